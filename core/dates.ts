@@ -1,0 +1,70 @@
+import { addMonths } from 'date-fns/addMonths';
+import { eachQuarterOfInterval } from 'date-fns/eachQuarterOfInterval';
+import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** `YYYY-MM-DD` on the Shanghai calendar. It is never an instant, so no time zone can shift it. */
+export type IsoDate = string;
+
+/** Whole days since 1970-01-01: the form of a date that series store and search. */
+export type EpochDay = number;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// China has had no daylight saving since 1991.
+const SHANGHAI_OFFSET_MS = 8 * HOUR_MS;
+
+export function epochDay(date: IsoDate): EpochDay {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function isoDate(day: EpochDay): IsoDate {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function isIsoDate(text: string): boolean {
+  if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
+  const day = epochDay(text);
+  return !Number.isNaN(day) && isoDate(day) === text;
+}
+
+export function shanghaiDay(atMs: number): EpochDay {
+  return Math.floor((atMs + SHANGHAI_OFFSET_MS) / DAY_MS);
+}
+
+export function shanghaiDate(atMs: number): IsoDate {
+  return isoDate(shanghaiDay(atMs));
+}
+
+/** `YYYY-MM-DD HH:mm` on a clock in Shanghai. */
+export function shanghaiDateTime(atMs: number): string {
+  return new Date(atMs + SHANGHAI_OFFSET_MS).toISOString().slice(0, 16).replace('T', ' ');
+}
+
+export function shanghaiMidnightMs(day: EpochDay): number {
+  return day * DAY_MS - SHANGHAI_OFFSET_MS;
+}
+
+/** The same calendar day in the device's zone, which is how date-fns and the system's pickers take a date. */
+export function toLocalDate(date: IsoDate): Date {
+  return parseISO(date);
+}
+
+export function fromLocalDate(local: Date): IsoDate {
+  return formatISO(local, { representation: 'date' });
+}
+
+/** Clamps to the month's end: a month after 31 January is the last of February. */
+export function plusMonths(date: IsoDate, months: number): IsoDate {
+  return fromLocalDate(addMonths(toLocalDate(date), months));
+}
+
+/** The first day of each calendar quarter (3) or year (12) that begins after `from` and no later than `to`. */
+export function periodStartsBetween(from: EpochDay, to: EpochDay, months: 3 | 12): EpochDay[] {
+  const interval = { start: toLocalDate(isoDate(from)), end: toLocalDate(isoDate(to)) };
+  const starts = months === 3 ? eachQuarterOfInterval(interval) : eachYearOfInterval(interval);
+  return starts.slice(1).map((start) => epochDay(fromLocalDate(start)));
+}

@@ -1,0 +1,59 @@
+import { E2, E4, type Fen, type NavE4, type UnitsE2 } from './money';
+import { decimalText } from './typedNumber';
+
+// Written out because Hermes' Intl has no signDisplay on iOS, and is slow in long lists.
+
+/** How a missing figure is shown. It is never read as zero. */
+export const MISSING = '—';
+
+function grouped(scaled: number, decimals: number): string {
+  return decimalText(Math.abs(scaled), decimals).replace(/\B(?=(\d{3})+\.)/g, ',');
+}
+
+function minus(value: number): string {
+  return value < 0 ? '-' : '';
+}
+
+function sign(value: number): string {
+  return value > 0 ? '+' : minus(value);
+}
+
+/** Halves go away from zero. The nudge keeps a half that a float holds a hair short (1.005) a half. */
+function roundScaled(value: number, scale: number): number {
+  return Math.sign(value) * Math.round(Math.abs(value) * scale + 1e-9);
+}
+
+/** A fraction as the whole basis points that screens show, so that colour and sign agree with the digits. */
+export function shownBp(fraction: number): number {
+  return roundScaled(fraction, E4);
+}
+
+export function formatYuan(fen: Fen | null): string {
+  return fen === null ? MISSING : `${minus(fen)}¥${grouped(fen, 2)}`;
+}
+
+export function formatYuanChange(fen: Fen | null): string {
+  return fen === null ? MISSING : `${sign(fen)}¥${grouped(fen, 2)}`;
+}
+
+export function formatUnits(unitsE2: UnitsE2 | null): string {
+  return unitsE2 === null ? MISSING : minus(unitsE2) + grouped(unitsE2, 2);
+}
+
+export function formatNav(navE4: NavE4 | null): string {
+  return navE4 === null ? MISSING : decimalText(navE4, 4);
+}
+
+export function formatPercent(fraction: number | null): string {
+  return fraction === null ? MISSING : `${minus(shownBp(fraction))}${grouped(shownBp(fraction), 2)}%`;
+}
+
+export function formatPercentChange(fraction: number | null): string {
+  return fraction === null ? MISSING : `${sign(shownBp(fraction))}${grouped(shownBp(fraction), 2)}%`;
+}
+
+export function formatTwoDecimals(value: number | null): string {
+  if (value === null) return MISSING;
+  const hundredths = roundScaled(value, E2);
+  return minus(hundredths) + grouped(hundredths, 2);
+}

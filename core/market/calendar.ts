@@ -1,0 +1,38 @@
+import type { EpochDay } from '../dates';
+import { fromDeltas, toDeltas } from '../deltas';
+import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+
+/** The trading days, ascending, running into the future. */
+export type Calendar = readonly EpochDay[];
+
+/** `market/calendar` */
+export interface CalendarDoc {
+  packed: string;
+}
+
+export function packCalendar(calendar: Calendar): CalendarDoc {
+  return { packed: JSON.stringify(toDeltas(calendar)) };
+}
+
+export function unpackCalendar(doc: CalendarDoc): Calendar {
+  return fromDeltas(JSON.parse(doc.packed) as number[]);
+}
+
+/** Null past the calendar's end. */
+export function tradingDayOnOrAfter(calendar: Calendar, day: EpochDay): EpochDay | null {
+  return calendar[indexAtOrAfter(calendar, day)] ?? null;
+}
+
+/** Null before the calendar's start. */
+export function tradingDayOnOrBefore(calendar: Calendar, day: EpochDay): EpochDay | null {
+  return calendar[indexAtOrBefore(calendar, day)] ?? null;
+}
+
+/** How many trading days come after `from`, up to and including `to`. */
+export function tradingDaysBetween(calendar: Calendar, from: EpochDay, to: EpochDay): number {
+  return indexAtOrBefore(calendar, to) - indexAtOrBefore(calendar, from);
+}
+
+export function isTradingDay(calendar: Calendar, day: EpochDay): boolean {
+  return tradingDayOnOrBefore(calendar, day) === day;
+}

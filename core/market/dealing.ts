@@ -1,0 +1,42 @@
+import type { EpochDay } from '../dates';
+import type { NavE4 } from '../money';
+import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+import { isTradingDay, tradingDayOnOrAfter, type Calendar } from './calendar';
+import type { FundSeries } from './navSeries';
+
+/** All that it takes to price and value one fund. */
+export interface FundMarket {
+  fund: FundSeries;
+  calendar: Calendar;
+}
+
+export interface Dealing {
+  day: EpochDay;
+  navE4: NavE4;
+}
+
+/** True when an order would have been dealt before the first NAV that the feed has, so that none will ever come. */
+export function predatesHistory({ fund, calendar }: FundMarket, orderDay: EpochDay): boolean {
+  return orderDay < calendar[0] || (tradingDayOnOrAfter(calendar, orderDay) ?? orderDay) < fund.series.days[0];
+}
+
+/** The first trading day on or after the order's for which the fund has a NAV, or null while that is unknown. */
+export function dealingFor(market: FundMarket, orderDay: EpochDay): Dealing | null {
+  if (predatesHistory(market, orderDay)) return null;
+  const { days, navE4 } = market.fund.series;
+  for (let row = indexAtOrAfter(days, orderDay); row < days.length; row++) {
+    if (isTradingDay(market.calendar, days[row])) return { day: days[row], navE4: navE4[row] };
+  }
+  return null;
+}
+
+/**
+ * The last order day that is dealt before the given day. Such orders take part in that day's split, dividend and
+ * move. A Saturday's order does not take part in Monday's, since it is priced after them.
+ */
+export function lastOrderDayBefore({ fund, calendar }: FundMarket, day: EpochDay): EpochDay {
+  const { days } = fund.series;
+  let row = indexAtOrBefore(days, day - 1);
+  while (row >= 0 && !isTradingDay(calendar, days[row])) row--;
+  return days[row] ?? day - 1;
+}

@@ -1,0 +1,30 @@
+import type { IsoDate } from '../dates';
+import type { NavE4 } from '../money';
+
+/** The operator's latest guess at a fund's NAV for a date. */
+export interface Estimate {
+  date: IsoDate;
+  navE4: NavE4;
+  atMs: number;
+}
+
+export type EstimatesByCode = Partial<Record<string, Estimate>>;
+
+/** `estimates/{shard}`. A shard with no estimates has no document. */
+export interface EstimateShardDoc {
+  packed: string;
+}
+
+type PackedEstimate = [code: string, date: IsoDate, navE4: NavE4, atMs: number];
+
+export function packEstimates(estimates: EstimatesByCode): EstimateShardDoc {
+  const rows = Object.entries(estimates).flatMap(([code, estimate]): PackedEstimate[] =>
+    estimate ? [[code, estimate.date, estimate.navE4, estimate.atMs]] : [],
+  );
+  return { packed: JSON.stringify(rows.sort()) };
+}
+
+export function unpackEstimates(doc: EstimateShardDoc): EstimatesByCode {
+  const rows = JSON.parse(doc.packed) as PackedEstimate[];
+  return Object.fromEntries(rows.map(([code, date, navE4, atMs]) => [code, { date, navE4, atMs }]));
+}

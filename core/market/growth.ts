@@ -1,0 +1,74 @@
+import type { EpochDay } from '../dates';
+import { E4, E8, E9, type NavE4 } from '../money';
+import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+import type { Calendar } from './calendar';
+import type { FundType } from './fund';
+import type { NavEvent, NavSeries } from './navSeries';
+
+/** Values through time, ascending by day. */
+export interface Curve {
+  days: readonly EpochDay[];
+  values: ArrayLike<number>;
+}
+
+/** How many units one unit becomes on an event's day, with the dividend reinvested at that day's NAV. */
+export function unitsPerUnit(event: Omit<NavEvent, 'day'>, navE4: NavE4): number {
+  return (event.splitE9 / E9) * (1 + event.dividendE8 / E4 / navE4);
+}
+
+function incomeGrowth({ incomePer10kE4 }: NavSeries): Float64Array {
+  const growth = new Float64Array(incomePer10kE4.length).fill(1);
+  for (let row = 1; row < growth.length; row++) growth[row] = growth[row - 1] * (1 + incomePer10kE4[row] / E8);
+  return growth;
+}
+
+/** The daily chain telescopes to units held × NAV, which costs less and gathers no rounding error. */
+function navGrowth({ days, navE4, events }: NavSeries): Float64Array {
+  const growth = new Float64Array(days.length);
+  let baseE4 = navE4[0];
+  let row = 0;
+  for (const event of events) {
+    const eventRow = indexAtOrAfter(days, event.day);
+    for (; row < eventRow; row++) growth[row] = navE4[row] / baseE4;
+    if (row > 0) baseE4 /= unitsPerUnit(event, navE4[row]);
+  }
+  for (const count = days.length; row < count; row++) growth[row] = navE4[row] / baseE4;
+  return growth;
+}
+
+/** What 1 yuan held from the first row is worth on every row, with payouts reinvested. All returns come from it. */
+export function growthCurve(type: FundType, series: NavSeries): Curve {
+  return { days: series.days, values: type === 'money' ? incomeGrowth(series) : navGrowth(series) };
+}
+
+/** The last value on or before the day, or null before the curve starts. */
+export function valueOn(curve: Curve, day: EpochDay): number | null {
+  return curve.values[indexAtOrBefore(curve.days, day)] ?? null;
+}
+
+/** `valueOn` for many ascending days in one pass. A day before the curve starts gives NaN. */
+export function valuesOn({ days, values }: Curve, wanted: readonly EpochDay[]): Float64Array {
+  const sampled = new Float64Array(wanted.length);
+  const lastRow = days.length - 1;
+  let row = indexAtOrBefore(days, wanted[0]);
+  for (let index = 0, count = wanted.length; index < count; index++) {
+    const day = wanted[index];
+    while (row < lastRow && days[row + 1] <= day) row++;
+    sampled[index] = values[row];
+  }
+  return sampled;
+}
+
+/** A curve with a value on every trading day of its life, and on no other day. */
+export interface TradingCurve extends Curve {
+  values: Float64Array;
+}
+
+export function onTradingDays(curve: Curve, calendar: Calendar): TradingCurve {
+  const lastDay = curve.days.at(-1);
+  const days =
+    lastDay === undefined
+      ? []
+      : calendar.slice(indexAtOrAfter(calendar, curve.days[0]), indexAtOrBefore(calendar, lastDay) + 1);
+  return { days, values: valuesOn(curve, days) };
+}

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { fundOf, weekdays } from '@/test/support/market';
+import { describeInBothZones } from '@/test/support/zones';
+import { isDelayed, isFundDelayed } from './status';
+
+const springFestival = ['09', '12', '13', '14', '15', '16'].map((day) => `2024-02-${day}`);
+const calendar = weekdays('2024-01-02', '2024-03-29', springFestival);
+const delayedAt = (time, latestDate, failed = false) =>
+  isDelayed({ latestDate, failed, lastGoodAtMs: 0 }, calendar, Date.parse(`${time}+08:00`));
+
+describeInBothZones('"Data delayed"', () => {
+  test("waits for the morning after before it misses a day's NAVs", () => {
+    expect(delayedAt('2024-03-06T07:59', '2024-03-04')).toBe(false);
+    expect(delayedAt('2024-03-06T08:00', '2024-03-04')).toBe(true);
+    expect(delayedAt('2024-03-06T08:00', '2024-03-05')).toBe(false);
+  });
+
+  test('stays quiet all through Spring Festival', () => {
+    expect(delayedAt('2024-02-19T14:00', '2024-02-08')).toBe(false);
+  });
+
+  test('shows after a failed job, though the data is fresh', () => {
+    expect(delayedAt('2024-03-06T09:00', '2024-03-05', true)).toBe(true);
+  });
+
+  test("shows past the calendar's end", () => {
+    expect(delayedAt('2024-03-29T22:00', '2024-03-29')).toBe(false);
+    expect(delayedAt('2024-04-01T10:00', '2024-03-29')).toBe(true);
+  });
+
+  test('shows for one fund after ten silent trading days, or while a bad row stops it', () => {
+    const fund = fundOf([['2024-03-01', 1]]);
+    expect(isFundDelayed(fund, calendar, '2024-03-14')).toBe(false);
+    expect(isFundDelayed(fund, calendar, '2024-03-15')).toBe(true);
+    expect(isFundDelayed({ ...fund, stoppedBefore: '2024-03-04' }, calendar, '2024-03-04')).toBe(true);
+  });
+});

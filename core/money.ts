@@ -1,0 +1,32 @@
+/** Whole fen: hundredths of a yuan. */
+export type Fen = number;
+
+/** Whole hundredths of a fund unit. A name that ends in `En` holds its quantity × 10ⁿ. */
+export type UnitsE2 = number;
+
+/** Whole ten-thousandths of a yuan per unit. */
+export type NavE4 = number;
+
+export const E2 = 100;
+export const E4 = 10_000;
+export const E8 = 100_000_000;
+export const E9 = 1_000_000_000;
+
+/** a × b / divisor for integers and a positive divisor, exactly, with halves rounded away from zero. */
+export function mulDiv(a: number, b: number, divisor: number): number {
+  const product = a * b;
+  if (product < 0) return 0 - mulDiv(-a, b, divisor);
+  if (product > Number.MAX_SAFE_INTEGER) {
+    return Number((2n * BigInt(a) * BigInt(b) + BigInt(divisor)) / (2n * BigInt(divisor)));
+  }
+  const remainder = product % divisor;
+  return (product - remainder) / divisor + (2 * remainder >= divisor ? 1 : 0);
+}
+
+export function worthFen(unitsE2: UnitsE2, navE4: NavE4): Fen {
+  return mulDiv(unitsE2, navE4, E4);
+}
+
+export function unitsE2For(amountFen: Fen, navE4: NavE4): UnitsE2 {
+  return mulDiv(amountFen, E4, navE4);
+}

@@ -1,0 +1,35 @@
+import type { BacktestSettings } from './backtest';
+import type { Mix } from './mix';
+
+export const PORTFOLIO_NAME_MAX_LENGTH = 40;
+export const PORTFOLIO_PAGE_SIZE = 20;
+
+/** Basis points by fund code. */
+export type Target = Record<string, number>;
+
+/** `users/{ownerId}/portfolios/{id}`. `Instant` is the reading SDK's Timestamp, or milliseconds on the device. */
+export interface Portfolio<Instant> {
+  id: string;
+  ownerId: string;
+  name: string;
+  status: 'draft' | 'live' | 'closed';
+  isPublic: boolean;
+  createdAt: Instant;
+  baseValue: 1;
+  /** How many entries its rebalance log has: 0 for a draft. */
+  seq: number;
+  target: Target;
+  /** The backtest that it was saved from. */
+  backtest: BacktestSettings;
+}
+
+export function targetOf(mix: Mix): Target {
+  return Object.fromEntries(mix.map(({ fundCode, weight }) => [fundCode, weight]));
+}
+
+/** Heaviest first, since a map keeps no order. */
+export function mixOf(target: Target): Mix {
+  return Object.entries(target)
+    .map(([fundCode, weight]) => ({ fundCode, weight }))
+    .sort((a, b) => b.weight - a.weight || Number(a.fundCode) - Number(b.fundCode));
+}

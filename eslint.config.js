@@ -1,0 +1,74 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const { configs: typescript } = require('typescript-eslint');
+
+const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
+const TOOLING = ['dev', 'test', 'bench'];
+
+// Each of the phone's layers may import only from those after it.
+const LAYERS = ['app', 'components', 'hooks', 'stores', 'lib', 'core'];
+const PHONE = [...LAYERS.slice(0, -1), 'constants', 'locales'];
+
+const zone = (targets, sources, message) => ({
+  target: targets.map((folder) => `./${folder}`),
+  from: sources.map((folder) => `./${folder}`),
+  message,
+});
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) =>
+    zone([layer], LAYERS.slice(0, index + 1), `Imports go one way: ${LAYERS.join(' → ')}.`),
+  ),
+  zone(['constants', 'locales'], LAYERS.slice(0, -1), 'Tokens and words depend on nothing but core.'),
+  zone(['core', 'backend'], PHONE, 'The server and the phone share only core.'),
+  zone([...PHONE, 'core'], ['backend'], 'The server and the phone share only core.'),
+  zone([...PHONE, 'core', 'backend'], TOOLING, 'What ships imports nothing from dev/, test/ or bench/.'),
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '.expo', '.local', 'test-results', 'expo-env.d.ts']),
+  expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    files: ['*.js', '**/*.mjs'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      ...Object.assign({}, ...typescript.recommendedTypeChecked.map((config) => config.rules)),
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: PHONE.filter((folder) => folder !== 'lib').map((folder) => `${folder}/**`),
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?firebase', message: 'Only lib talks to Firebase.' }] },
+      ],
+    },
+  },
+  {
+    files: ['core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\.|date-fns/)', message: 'core has no React, Firebase or I/O.' }] },
+      ],
+      'no-restricted-globals': ['error', 'fetch', 'process', 'performance', 'setTimeout', 'localStorage', 'console'],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: 'core has no clock.' },
+        { selector: 'MemberExpression[object.name="Date"][property.name="now"]', message: 'core has no clock.' },
+        { selector: 'MemberExpression[object.name="Math"][property.name="random"]', message: 'core is pure.' },
+      ],
+    },
+  },
+]);
