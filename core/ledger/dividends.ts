@@ -1,0 +1,75 @@
+import { epochDay, isoDate, type EpochDay } from '../dates';
+import { lastOrderDayBefore, type FundMarket } from '../market/dealing';
+import type { NavEvent } from '../market/navSeries';
+import { E8, E9, mulDiv, type Fen, type NavE4, type UnitsE2 } from '../money';
+import { indexAtOrBefore } from '../sorted';
+import { totalAfter, type Position } from './replay';
+import { pricedAt, type LedgerTrade, type TradeTerms } from './trade';
+
+/** People record a dividend on its ex-date, on the day it was paid, or on the day they noticed it. */
+const MATCH_WITHIN_DAYS = 10;
+
+export interface OwedDividend {
+  day: EpochDay;
+  perUnitE8: number;
+  amountFen: Fen;
+  navE4: NavE4;
+}
+
+export interface DividendMatch {
+  /** In the feed, and not in the ledger. */
+  unrecorded: OwedDividend[];
+  /** In the ledger, and not (or not yet) in the feed. */
+  unannounced: LedgerTrade[];
+}
+
+/** What the units held before an event become, and what they are paid. */
+export function throughEvent(heldE2: UnitsE2, event: NavEvent): { unitsE2: UnitsE2; payoutFen: Fen } {
+  const unitsE2 = mulDiv(heldE2, event.splitE9, E9);
+  return { unitsE2, payoutFen: mulDiv(unitsE2, event.dividendE8, E8) };
+}
+
+function owedDividends(position: Position, market: FundMarket): OwedDividend[] {
+  const { days, navE4, events } = market.fund.series;
+  return events
+    .map((event) => ({
+      day: event.day,
+      perUnitE8: event.dividendE8,
+      amountFen: throughEvent(totalAfter(position, 'unitsE2', lastOrderDayBefore(market, event.day)), event).payoutFen,
+      navE4: navE4[indexAtOrBefore(days, event.day)],
+    }))
+    .filter((owed) => owed.amountFen > 0);
+}
+
+/** Pairs the feed's dividends with the recorded ones, closest first, so that one record never covers two. */
+export function matchDividends(trades: readonly LedgerTrade[], position: Position, market: FundMarket): DividendMatch {
+  const owed = owedDividends(position, market);
+  const recorded = trades.filter((trade) => trade.type === 'dividend');
+  const pairs = recorded.flatMap((trade) => {
+    const day = epochDay(trade.date);
+    const near = owed.filter((dividend) => Math.abs(dividend.day - day) <= MATCH_WITHIN_DAYS);
+    return near.map((dividend) => ({ trade, dividend, gapDays: Math.abs(dividend.day - day) }));
+  });
+
+  const unrecorded = new Set(owed);
+  const unannounced = new Set(recorded);
+  for (const { trade, dividend } of pairs.sort((a, b) => a.gapDays - b.gapDays)) {
+    if (unrecorded.has(dividend) && unannounced.delete(trade)) unrecorded.delete(dividend);
+  }
+  return { unrecorded: [...unrecorded], unannounced: [...unannounced] };
+}
+
+/** The trade that one tap on "cash" or "reinvested" records. */
+export function dividendTerms(fundCode: string, owed: OwedDividend, reinvested: boolean): TradeTerms {
+  const cash: TradeTerms = {
+    fundCode,
+    type: 'dividend',
+    date: isoDate(owed.day),
+    afterCutoff: false,
+    amount: owed.amountFen,
+    units: 0,
+    nav: null,
+    fee: 0,
+  };
+  return reinvested ? pricedAt({ ...cash, units: null }, owed.navE4) : cash;
+}

@@ -1,0 +1,167 @@
+import { isoDate, type EpochDay, type IsoDate } from '../dates';
+import { groupBy } from '../groupBy';
+import { lastOrderDayBefore } from '../market/dealing';
+import type { FundSeries } from '../market/navSeries';
+import { E4, mulDiv, worthFen, type Fen, type NavE4, type UnitsE2 } from '../money';
+import { sum } from '../sum';
+import { dayMove, latestQuotedDay, type DayMove, type LiveFundMarket } from './dayMove';
+import { matchDividends, type OwedDividend } from './dividends';
+import { replay, totalAfter, type HistoryLine, type Position, type TradeLine } from './replay';
+import type { LedgerTrade } from './trade';
+
+/** P/L and its three parts. What needs a NAV is null without one. */
+export interface Valuation {
+  costFen: Fen;
+  marketValueFen: Fen | null;
+  profitFen: Fen | null;
+  holdingProfitFen: Fen | null;
+  /** Holding P/L over the cost of the units held. Net cost can be negative, so no percentage is taken over it. */
+  holdingReturn: number | null;
+  realisedFen: Fen;
+  cashDividendsFen: Fen;
+}
+
+export interface Holding extends Valuation {
+  fund: FundSeries;
+  unitsE2: UnitsE2;
+  averageCostE4: NavE4 | null;
+  navE4: NavE4 | null;
+  navDate: IsoDate | null;
+  incomeE2: UnitsE2;
+  /** Null when the fund is left out of the day's figure, or takes no part in it. */
+  move: DayMove | null;
+  leftOutOfDay: boolean;
+  unrecordedDividends: OwedDividend[];
+  pendingCount: number;
+  oversoldCount: number;
+  lines: HistoryLine[];
+}
+
+export interface LedgerDay {
+  date: IsoDate;
+  /** Null when every fund is left out. */
+  changeFen: Fen | null;
+  estimated: boolean;
+  leftOutCount: number;
+}
+
+export interface Ledger {
+  /** Largest first, sold-out funds last. */
+  holdings: Holding[];
+  /** Funds with trades whose market data is not at hand. Without their splits, not even their units are known. */
+  unknownFundCodes: string[];
+  /** Over the funds that can be valued. */
+  total: Valuation;
+  unvaluedCount: number;
+  day: LedgerDay | null;
+}
+
+interface Replayed {
+  trades: LedgerTrade[];
+  market: LiveFundMarket;
+  position: Position;
+}
+
+function valuation(
+  marketValueFen: Fen | null,
+  { costFen, realisedFen, cashDividendsFen }: Pick<Valuation, 'costFen' | 'realisedFen' | 'cashDividendsFen'>,
+): Valuation {
+  const holdingProfitFen = marketValueFen === null ? null : marketValueFen - costFen;
+  return {
+    costFen,
+    marketValueFen,
+    profitFen: holdingProfitFen === null ? null : holdingProfitFen + realisedFen + cashDividendsFen,
+    holdingProfitFen,
+    holdingReturn: holdingProfitFen === null || costFen === 0 ? null : holdingProfitFen / costFen,
+    realisedFen,
+    cashDividendsFen,
+  };
+}
+
+function marketValueFen(unitsE2: UnitsE2, navE4: NavE4 | null): Fen | null {
+  if (unitsE2 === 0) return 0;
+  return navE4 === null ? null : worthFen(unitsE2, navE4);
+}
+
+/** A fund that was sold out on the day still took part in that day's move. */
+function isHeldOn(day: EpochDay, { position, market }: Replayed): boolean {
+  const wasDealt = (market.fund.series.days.at(-1) ?? -Infinity) >= day;
+  const eve = wasDealt ? lastOrderDayBefore(market, day) : day - 1;
+  return position.unitsE2 > 0 || totalAfter(position, 'unitsE2', eve) > 0;
+}
+
+function holdingOf(replayed: Replayed, day: EpochDay | null): Holding {
+  const { trades, market, position } = replayed;
+  const { unitsE2, costFen, incomeE2, lines } = position;
+  const navE4 = market.fund.series.navE4.at(-1) ?? null;
+  const navDay = market.fund.series.days.at(-1);
+  const { unrecorded, unannounced } = matchDividends(trades, position, market);
+  const isInDay = day !== null && isHeldOn(day, replayed);
+  const move = isInDay ? dayMove(position, unannounced, market, day) : null;
+  const unsettled = lines.filter((line): line is TradeLine => line.kind === 'trade' && line.state !== 'settled');
+  const pendingCount = unsettled.filter((line) => line.state === 'pending').length;
+  return {
+    ...valuation(marketValueFen(unitsE2, navE4), position),
+    fund: market.fund,
+    unitsE2,
+    averageCostE4: unitsE2 > 0 ? mulDiv(costFen, E4, unitsE2) : null,
+    navE4,
+    navDate: navDay === undefined ? null : isoDate(navDay),
+    incomeE2,
+    move,
+    leftOutOfDay: isInDay && move === null,
+    unrecordedDividends: unrecorded,
+    pendingCount,
+    oversoldCount: unsettled.length - pendingCount,
+    lines,
+  };
+}
+
+/** The day that the ledger reports on: the latest for which any fund held then has a figure. */
+function reportedDay(funds: readonly Replayed[]): EpochDay | null {
+  const days = funds.flatMap((replayed) => {
+    const day = latestQuotedDay(replayed.market);
+    return day !== null && isHeldOn(day, replayed) ? day : [];
+  });
+  return days.length === 0 ? null : Math.max(...days);
+}
+
+function dayTotal(holdings: readonly Holding[], day: EpochDay): LedgerDay {
+  const moves = holdings.flatMap((holding) => holding.move ?? []);
+  return {
+    date: isoDate(day),
+    changeFen: moves.length === 0 ? null : sum(moves, (move) => move.changeFen),
+    estimated: moves.some((move) => move.estimated),
+    leftOutCount: holdings.filter((holding) => holding.leftOutOfDay).length,
+  };
+}
+
+function bySize(a: Holding, b: Holding): number {
+  return (
+    (b.marketValueFen ?? b.costFen) - (a.marketValueFen ?? a.costFen) ||
+    b.pendingCount - a.pendingCount ||
+    Number(a.fund.code) - Number(b.fund.code)
+  );
+}
+
+export function ledgerOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<string, LiveFundMarket>): Ledger {
+  const byFund = [...groupBy(trades, (trade) => trade.fundCode)];
+  const funds = byFund.flatMap(([code, own]): Replayed[] => {
+    const market = markets.get(code);
+    return market ? [{ trades: own, market, position: replay(own, market) }] : [];
+  });
+  const day = reportedDay(funds);
+  const holdings = funds.map((replayed) => holdingOf(replayed, day)).sort(bySize);
+  const valued = holdings.filter((holding) => holding.marketValueFen !== null);
+  return {
+    holdings,
+    unknownFundCodes: byFund.map(([code]) => code).filter((code) => !markets.has(code)),
+    total: valuation(valued.length === 0 ? null : sum(valued, (holding) => holding.marketValueFen ?? 0), {
+      costFen: sum(valued, (holding) => holding.costFen),
+      realisedFen: sum(valued, (holding) => holding.realisedFen),
+      cashDividendsFen: sum(valued, (holding) => holding.cashDividendsFen),
+    }),
+    unvaluedCount: byFund.length - valued.length,
+    day: day === null ? null : dayTotal(holdings, day),
+  };
+}

@@ -1,0 +1,137 @@
+import type { EpochDay } from '../dates';
+import { dealingFor, type FundMarket } from '../market/dealing';
+import { E8, E9, mulDiv, type Fen, type UnitsE2 } from '../money';
+import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+import { stepsOf, type IncomeStep, type SplitStep, type TradeStep } from './steps';
+import { figuresAt, type LedgerTrade, type TradeFigures } from './trade';
+
+export interface TradeLine {
+  kind: 'trade';
+  trade: LedgerTrade;
+  /** Only a settled trade is in the figures. */
+  state: 'settled' | 'pending' | 'oversold';
+  figures: TradeFigures | null;
+  /** The units that could be sold just before it. */
+  sellableE2: UnitsE2;
+}
+
+export interface SplitLine {
+  kind: 'split';
+  day: EpochDay;
+  splitE9: number;
+  beforeE2: UnitsE2;
+  afterE2: UnitsE2;
+}
+
+export type HistoryLine = TradeLine | SplitLine;
+
+/** Where one fund's trades leave their owner. */
+export interface Position {
+  unitsE2: UnitsE2;
+  /** The average cost of the units held, fees included. */
+  costFen: Fen;
+  realisedFen: Fen;
+  cashDividendsFen: Fen;
+  /** All that a money fund has paid, as units. */
+  incomeE2: UnitsE2;
+  /** Units that pending sells have spoken for. */
+  reservedE2: UnitsE2;
+  lines: HistoryLine[];
+  /** The running totals after each step, for asking about a past day. */
+  past: { days: EpochDay[]; unitsE2: UnitsE2[]; incomeE2: UnitsE2[] };
+  /** Money-fund units that have changed hands, but whose income has not yet followed them. */
+  inTransit: { deltaE2: UnitsE2; until: EpochDay }[];
+}
+
+function emptyPosition(): Position {
+  return {
+    unitsE2: 0,
+    costFen: 0,
+    realisedFen: 0,
+    cashDividendsFen: 0,
+    incomeE2: 0,
+    reservedE2: 0,
+    lines: [],
+    past: { days: [], unitsE2: [], incomeE2: [] },
+    inTransit: [],
+  };
+}
+
+function applySplit(position: Position, { event }: SplitStep): void {
+  const beforeE2 = position.unitsE2;
+  if (beforeE2 === 0) return;
+  position.unitsE2 = mulDiv(beforeE2, event.splitE9, E9);
+  position.lines.push({ kind: 'split', day: event.day, splitE9: event.splitE9, beforeE2, afterE2: position.unitsE2 });
+}
+
+/** A row may cover a weekend or a holiday, so income is shared by the days that each unit earned. */
+function applyIncome(position: Position, { day, dayCount, incomePer10kE4 }: IncomeStep): void {
+  let unitDaysE2 = position.unitsE2 * dayCount;
+  if (position.inTransit.length > 0) {
+    const firstDay = day - dayCount + 1;
+    position.inTransit = position.inTransit.filter(({ until }) => until > firstDay);
+    for (const { deltaE2, until } of position.inTransit) unitDaysE2 -= deltaE2 * Math.min(until - firstDay, dayCount);
+  }
+  const earnedE2 = mulDiv(unitDaysE2, incomePer10kE4, E8 * dayCount);
+  position.unitsE2 += earnedE2;
+  position.incomeE2 += earnedE2;
+}
+
+function settle(position: Position, { trade, day }: TradeStep, figures: TradeFigures, market: FundMarket): void {
+  const { amountFen, unitsE2 } = figures;
+  if (trade.type === 'sell') {
+    const soldCostFen = mulDiv(position.costFen, unitsE2, position.unitsE2);
+    position.costFen -= soldCostFen;
+    position.realisedFen += amountFen - soldCostFen;
+  } else if (trade.type === 'buy') position.costFen += amountFen;
+  else if (trade.units === 0) position.cashDividendsFen += amountFen;
+
+  const deltaE2 = trade.type === 'sell' ? -unitsE2 : unitsE2;
+  position.unitsE2 += deltaE2;
+  if (market.fund.type === 'money') {
+    const until = market.calendar[indexAtOrAfter(market.calendar, day) + 1] ?? Infinity;
+    position.inTransit.push({ deltaE2, until });
+  }
+}
+
+/** The units that a sell takes. A pending sell by amount is only weighed at the latest NAV, never priced at it. */
+function claimedE2(trade: LedgerTrade, figures: TradeFigures | null, { fund }: FundMarket): UnitsE2 {
+  return (figures ?? figuresAt(trade, fund.series.navE4.at(-1) ?? null))?.unitsE2 ?? 0;
+}
+
+function applyTrade(position: Position, step: TradeStep, market: FundMarket): void {
+  const { trade } = step;
+  const figures = figuresAt(trade, trade.nav) ?? figuresAt(trade, dealingFor(market, step.day)?.navE4 ?? null);
+  const sellableE2 = position.unitsE2 - position.reservedE2;
+  const soldE2 = trade.type === 'sell' ? claimedE2(trade, figures, market) : 0;
+  const oversold = trade.type === 'sell' && (soldE2 > sellableE2 || sellableE2 === 0);
+  const state = oversold ? 'oversold' : figures ? 'settled' : 'pending';
+  position.lines.push({ kind: 'trade', trade, state, figures, sellableE2 });
+
+  if (oversold) return;
+  if (figures) settle(position, step, figures, market);
+  else position.reservedE2 += soldE2;
+}
+
+/** The ledger of one fund: a fold over its trades, in step with the feed. */
+export function replay(trades: readonly LedgerTrade[], market: FundMarket): Position {
+  return stepsOf(trades, market).reduce((position, step) => {
+    if (step.kind === 'trade') applyTrade(position, step, market);
+    else if (step.kind === 'income') applyIncome(position, step);
+    else applySplit(position, step);
+    const { past } = position;
+    past.days.push(step.day);
+    past.unitsE2.push(position.unitsE2);
+    past.incomeE2.push(position.incomeE2);
+    return position;
+  }, emptyPosition());
+}
+
+/** A running total once every step up to and including the day has applied. */
+export function totalAfter({ past }: Position, total: 'unitsE2' | 'incomeE2', day: EpochDay): UnitsE2 {
+  return past[total][indexAtOrBefore(past.days, day)] ?? 0;
+}
+
+export function tradeLines({ lines }: Position): TradeLine[] {
+  return lines.filter((line) => line.kind === 'trade');
+}

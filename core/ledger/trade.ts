@@ -1,0 +1,67 @@
+import { epochDay, type EpochDay, type IsoDate } from '../dates';
+import { unitsE2For, worthFen, type Fen, type NavE4, type UnitsE2 } from '../money';
+
+export const TRADE_TYPES = ['buy', 'sell', 'dividend'] as const;
+
+export type TradeType = (typeof TRADE_TYPES)[number];
+
+export const MOST_TRADES = 10_000;
+export const MOST_TRADE_FEN = 1e12;
+export const MOST_TRADE_UNITS_E2 = 1e14;
+export const MOST_NAV_E4 = 1e9;
+export const EARLIEST_TRADE_DATE = '1990-01-01';
+
+/**
+ * What a user says of a trade. While its NAV is not out, `nav` and one of `amount` and `units` are null, and
+ * replay derives them. A cash dividend has 0 units and no NAV.
+ */
+export interface TradeTerms {
+  fundCode: string;
+  type: TradeType;
+  date: IsoDate;
+  /** Ordered after 15:00, so it counts as the next day's order. */
+  afterCutoff: boolean;
+  /** Cash paid with the fee, cash received after the fee, or a dividend's payout. */
+  amount: Fen | null;
+  units: UnitsE2 | null;
+  nav: NavE4 | null;
+  fee: Fen;
+}
+
+export interface LedgerTrade extends TradeTerms {
+  id: string;
+  /** Milliseconds. It only orders one day's trades of one type. */
+  createdAt: number;
+}
+
+export interface TradeFigures {
+  amountFen: Fen;
+  unitsE2: UnitsE2;
+  navE4: NavE4 | null;
+}
+
+export type TradeKind = 'buy' | 'sell' | 'cashDividend' | 'reinvestedDividend';
+
+export function tradeKind({ type, units }: Pick<TradeTerms, 'type' | 'units'>): TradeKind {
+  if (type !== 'dividend') return type;
+  return units === 0 ? 'cashDividend' : 'reinvestedDividend';
+}
+
+export function orderDay({ date, afterCutoff }: Pick<TradeTerms, 'date' | 'afterCutoff'>): EpochDay {
+  return epochDay(date) + (afterCutoff ? 1 : 0);
+}
+
+/** Derives whichever of amount and units is missing. Null when that takes a NAV and there is none. */
+export function figuresAt({ type, amount, units, fee }: TradeTerms, navE4: NavE4 | null): TradeFigures | null {
+  if (amount !== null && units !== null) return { amountFen: amount, unitsE2: units, navE4 };
+  if (navE4 === null) return null;
+  const feeOnTopFen = type === 'sell' ? -fee : fee;
+  if (amount !== null) return { amountFen: amount, unitsE2: unitsE2For(amount - feeOnTopFen, navE4), navE4 };
+  return units === null ? null : { amountFen: worthFen(units, navE4) + feeOnTopFen, unitsE2: units, navE4 };
+}
+
+/** Fixes the derived figure in the trade, so that it is rounded once and no later NAV correction moves it. */
+export function pricedAt(terms: TradeTerms, navE4: NavE4 | null): TradeTerms {
+  const figures = figuresAt(terms, navE4);
+  return figures ? { ...terms, amount: figures.amountFen, units: figures.unitsE2, nav: navE4 } : terms;
+}

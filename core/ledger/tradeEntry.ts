@@ -1,0 +1,167 @@
+import { isIsoDate, type IsoDate } from '../dates';
+import { dealingFor, predatesHistory, type Dealing, type FundMarket } from '../market/dealing';
+import { decimalText, readTypedNumber, type NumberProblem } from '../typedNumber';
+import {
+  EARLIEST_TRADE_DATE,
+  figuresAt,
+  MOST_NAV_E4,
+  MOST_TRADE_FEN,
+  MOST_TRADE_UNITS_E2,
+  orderDay,
+  pricedAt,
+  type TradeTerms,
+  type TradeType,
+} from './trade';
+
+/** The trade form, as typed. */
+export interface TradeEntry {
+  fundCode: string;
+  type: TradeType;
+  reinvested: boolean;
+  date: string;
+  afterCutoff: boolean;
+  by: 'amount' | 'units';
+  amount: string;
+  units: string;
+  /** With an amount: the units on the platform's confirmation, if the user gives them. */
+  confirmedUnits: string;
+  /** Null until the user types over the published NAV. */
+  nav: string | null;
+  fee: string;
+}
+
+export type EntryField = 'fundCode' | 'date' | NumberField;
+
+export type EntryProblem =
+  NumberProblem | 'zero' | 'notADate' | 'inFuture' | 'beforeHistory' | 'feeTakesAll' | 'tooSmall' | 'overTradeLimit';
+
+export type EntryProblems = Partial<Record<EntryField, EntryProblem>>;
+
+export interface ReadEntry {
+  /** Null while anything is wrong. */
+  terms: TradeTerms | null;
+  problems: EntryProblems;
+  /** The published NAV that the entry's date is dealt at. */
+  dealing: Dealing | null;
+}
+
+export const NUMBER_FIELDS = {
+  amount: { decimals: 2, most: MOST_TRADE_FEN, optional: false },
+  units: { decimals: 2, most: MOST_TRADE_UNITS_E2, optional: false },
+  confirmedUnits: { decimals: 2, most: MOST_TRADE_UNITS_E2, optional: true },
+  nav: { decimals: 4, most: MOST_NAV_E4, optional: true },
+  fee: { decimals: 2, most: MOST_TRADE_FEN, optional: true },
+} as const;
+
+export type NumberField = keyof typeof NUMBER_FIELDS;
+
+/** The number fields that this kind of trade has. What was typed in the others is kept, but does not count. */
+export function fieldsOf({ type, reinvested, by }: TradeEntry): NumberField[] {
+  if (type === 'dividend') return reinvested ? ['amount', 'nav', 'confirmedUnits'] : ['amount'];
+  return by === 'amount' ? ['amount', 'nav', 'fee', 'confirmedUnits'] : ['units', 'nav', 'fee'];
+}
+
+/** People buy with a sum of money and sell a number of units. */
+export function usualBasis(type: TradeType): TradeEntry['by'] {
+  return type === 'sell' ? 'units' : 'amount';
+}
+
+export function blankEntry(fundCode: string, type: TradeType, today: IsoDate): TradeEntry {
+  const untyped = { amount: '', units: '', confirmedUnits: '', nav: null, fee: '' };
+  return { fundCode, type, reinvested: false, date: today, afterCutoff: false, by: usualBasis(type), ...untyped };
+}
+
+function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
+  if (!isIsoDate(date) || date < EARLIEST_TRADE_DATE) return 'notADate';
+  return date > today ? 'inFuture' : undefined;
+}
+
+function readNumber(field: NumberField, text: string): number | null | EntryProblem {
+  const { decimals, most, optional } = NUMBER_FIELDS[field];
+  const { scaled, problem } = readTypedNumber(text, decimals);
+  if (problem === 'required' && optional) return null;
+  if (problem === 'tooLarge' || (scaled ?? 0) > most) return most === MOST_TRADE_FEN ? 'overTradeLimit' : 'tooLarge';
+  return problem ?? (scaled === 0 && field !== 'fee' ? 'zero' : scaled);
+}
+
+/** What is wrong with the figures together, derived ones included. `typed` is the field that they came from. */
+function figureProblems({ type, amount, units, fee }: TradeTerms, isCash: boolean, typed: NumberField): EntryProblems {
+  const feeTakesAll = amount !== null && fee > 0 && amount <= (type === 'buy' ? fee : 0);
+  if (feeTakesAll) return { fee: 'feeTakesAll' };
+  if (amount === 0 || (units === 0 && !isCash)) return { [typed]: 'tooSmall' };
+  return (amount ?? 0) > MOST_TRADE_FEN || (units ?? 0) > MOST_TRADE_UNITS_E2 ? { [typed]: 'overTradeLimit' } : {};
+}
+
+export function readEntry(entry: TradeEntry, market: FundMarket | undefined, today: IsoDate): ReadEntry {
+  const { fundCode, type, date } = entry;
+  const afterCutoff = entry.afterCutoff && type !== 'dividend';
+  const day = orderDay({ date, afterCutoff });
+  const fields = fieldsOf(entry);
+  const isCash = !fields.includes('nav');
+
+  const problems: EntryProblems = { fundCode: fundCode ? undefined : 'required', date: dateProblem(date, today) };
+  const typed: Partial<Record<NumberField, number | null>> = {};
+  for (const field of fields) {
+    const result = readNumber(field, entry[field] ?? '');
+    if (typeof result === 'string') problems[field] = result;
+    else typed[field] = result;
+  }
+
+  const canDeal = market !== undefined && !problems.date && !isCash;
+  const dealing = canDeal ? dealingFor(market, day) : null;
+  if (canDeal && typed.nav === null && predatesHistory(market, day)) problems.nav = 'beforeHistory';
+  if (!market || Object.values(problems).some(Boolean)) return { terms: null, problems, dealing };
+
+  const units = isCash ? 0 : (typed.units ?? typed.confirmedUnits ?? null);
+  const given = {
+    fundCode,
+    type,
+    date,
+    afterCutoff,
+    amount: typed.amount ?? null,
+    units,
+    nav: null,
+    fee: typed.fee ?? 0,
+  };
+  const terms = pricedAt(given, typed.nav ?? dealing?.navE4 ?? null);
+  const together = figureProblems(terms, isCash, fields[0]);
+  return { terms: Object.keys(together).length === 0 ? terms : null, problems: together, dealing };
+}
+
+/** The units that the amount alone would give, to hold beside confirmed ones. */
+export function unitsFromAmountE2(terms: TradeTerms): number | null {
+  return figuresAt({ ...terms, units: null }, terms.nav)?.unitsE2 ?? null;
+}
+
+/** Which figure the other can be derived from, or null when the units were confirmed separately. */
+function basisOf(terms: TradeTerms): TradeEntry['by'] | null {
+  const { type, amount, units, nav } = terms;
+  if (amount === null) return 'units';
+  if (units === null || units === 0) return 'amount';
+  const follows = {
+    amount: unitsFromAmountE2(terms) === units,
+    units: type !== 'dividend' && figuresAt({ ...terms, amount: null }, nav)?.amountFen === amount,
+  };
+  return [usualBasis(type), 'amount' as const, 'units' as const].find((basis) => follows[basis]) ?? null;
+}
+
+/** The form for editing a trade. Derived figures are left blank, so that they follow the edit. */
+export function entryOf(terms: TradeTerms, market: FundMarket): TradeEntry {
+  const { fundCode, type, date, afterCutoff, amount, units, nav, fee } = terms;
+  const basis = basisOf(terms);
+  const text = (scaled: number | null): string => (scaled ? decimalText(scaled, 2) : '');
+  const isPublishedNav = nav === null || nav === dealingFor(market, orderDay(terms))?.navE4;
+  return {
+    fundCode,
+    type,
+    reinvested: type === 'dividend' && units !== 0,
+    date,
+    afterCutoff,
+    by: basis ?? 'amount',
+    amount: basis === 'units' ? '' : text(amount),
+    units: basis === 'units' ? text(units) : '',
+    confirmedUnits: basis === null ? text(units) : '',
+    nav: isPublishedNav ? null : decimalText(nav, 4),
+    fee: text(fee),
+  };
+}
