@@ -68,3 +68,7 @@ export function periodStartsBetween(from: EpochDay, to: EpochDay, months: 3 | 12
   const starts = months === 3 ? eachQuarterOfInterval(interval) : eachYearOfInterval(interval);
   return starts.slice(1).map((start) => epochDay(fromLocalDate(start)));
 }
+
+export function latestDate(dates: readonly (IsoDate | null | undefined)[]): IsoDate | null {
+  return dates.reduce<IsoDate | null>((latest, date) => (date && date > (latest ?? '') ? date : latest), null);
+}

@@ -1,4 +1,4 @@
-import { E2, E4, type Fen, type NavE4, type UnitsE2 } from './money';
+import { E2, E4, roundScaled, type Fen, type NavE4, type UnitsE2 } from './money';
 import { decimalText } from './typedNumber';
 
 // Written out because Hermes' Intl has no signDisplay on iOS, and is slow in long lists.
@@ -16,11 +16,6 @@ function minus(value: number): string {
 
 function sign(value: number): string {
   return value > 0 ? '+' : minus(value);
-}
-
-/** Halves go away from zero. The nudge keeps a half that a float holds a hair short (1.005) a half. */
-function roundScaled(value: number, scale: number): number {
-  return Math.sign(value) * Math.round(Math.abs(value) * scale + 1e-9);
 }
 
 /** A fraction as the whole basis points that screens show, so that colour and sign agree with the digits. */

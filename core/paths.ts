@@ -1,4 +1,7 @@
-export const CATALOGUE_SHARDS = 8;
+/** Hong Kong: the region nearest to the app's users. */
+export const FUNCTIONS_REGION = 'asia-east2';
+
+const CATALOGUE_SHARDS = 8;
 
 /** Fund codes are six digits, and their last two spread evenly. */
 export function estimateShardOf(fundCode: string): string {
@@ -14,7 +17,7 @@ export const paths = {
   status: 'market/status',
   calendar: 'market/calendar',
   benchmark: 'market/benchmark',
-  catalogueShard: (shard: number): string => `catalogue/${shard}`,
+  catalogueShards: Array.from({ length: CATALOGUE_SHARDS }, (_, shard) => `catalogue/${shard}`),
   estimateShard: (shard: string): string => `estimates/${shard}`,
   fund: (code: string): string => `funds/${code}`,
   navHistory: (code: string): string => `navHistory/${code}`,

@@ -14,3 +14,9 @@ export function indexAtOrBefore(ascending: ArrayLike<number>, target: number): n
 export function indexAtOrAfter(ascending: ArrayLike<number>, target: number): number {
   return indexAtOrBefore(ascending, target - 1) + 1;
 }
+
+export function nearest(ascending: readonly number[], target: number): number {
+  const index = Math.max(0, indexAtOrBefore(ascending, target));
+  const [before, after = before] = ascending.slice(index, index + 2);
+  return target - before <= after - target ? before : after;
+}

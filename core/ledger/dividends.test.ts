@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
 import { buy, dividend, holdingIn, sell } from '@/test/support/trades';
 import { isoDate } from '../dates';
-import { dividendTerms } from './dividends';
+import { dividendTrade } from './dividends';
 
 const rows = [
   ['2024-03-01', 1.4],
@@ -16,8 +16,7 @@ const owedIn = (trades, within = market) => holdingIn(within, trades).unrecorded
 
 test('a dividend in the feed marks the holding, and enters P/L only once recorded', () => {
   const [owed] = owedIn([bought]);
-  const recorded = (reinvested) =>
-    holdingIn(market, [bought, { ...dividendTerms('000001', owed, reinvested), id: 'tap', createdAt: 0 }]);
+  const recorded = (reinvested) => holdingIn(market, [bought, dividendTrade('000001', owed, reinvested, [bought])]);
   expect(holdingIn(market, [bought]).profitFen).toBe(-20_000);
   expect(recorded(false)).toMatchObject({ unrecordedDividends: [], cashDividendsFen: 20_000, profitFen: 0 });
   expect(recorded(true)).toMatchObject({ unrecordedDividends: [], unitsE2: 215_385, cashDividendsFen: 0 });
@@ -36,4 +35,11 @@ test('units bought on the ex-date get nothing, and units sold on it are still pa
 test('one record covers only the nearer of two dividends', () => {
   const twice = marketOf([...rows, ['2024-03-19', 1.2, { dividend: 0.1 }]]);
   expect(owedIn([bought, cash('2024-03-19')], twice).map((owed) => isoDate(owed.day))).toEqual(['2024-03-12']);
+});
+
+test('two devices that record one dividend make the same trade, which never replaces another', () => {
+  const [owed] = owedIn([bought]);
+  const first = dividendTrade('000001', owed, false, [bought]);
+  expect(dividendTrade('000001', owed, false, [bought])).toEqual(first);
+  expect(dividendTrade('000001', owed, false, [bought, { ...first, date: '2024-06-03' }]).id).not.toBe(first.id);
 });

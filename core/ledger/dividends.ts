@@ -1,4 +1,4 @@
-import { epochDay, isoDate, type EpochDay } from '../dates';
+import { epochDay, isoDate, shanghaiMidnightMs, type EpochDay } from '../dates';
 import { lastOrderDayBefore, type FundMarket } from '../market/dealing';
 import type { NavEvent } from '../market/navSeries';
 import { E8, E9, mulDiv, type Fen, type NavE4, type UnitsE2 } from '../money';
@@ -11,7 +11,6 @@ const MATCH_WITHIN_DAYS = 10;
 
 export interface OwedDividend {
   day: EpochDay;
-  perUnitE8: number;
   amountFen: Fen;
   navE4: NavE4;
 }
@@ -34,7 +33,6 @@ function owedDividends(position: Position, market: FundMarket): OwedDividend[] {
   return events
     .map((event) => ({
       day: event.day,
-      perUnitE8: event.dividendE8,
       amountFen: throughEvent(totalAfter(position, 'unitsE2', lastOrderDayBefore(market, event.day)), event).payoutFen,
       navE4: navE4[indexAtOrBefore(days, event.day)],
     }))
@@ -59,17 +57,29 @@ export function matchDividends(trades: readonly LedgerTrade[], position: Positio
   return { unrecorded: [...unrecorded], unannounced: [...unannounced] };
 }
 
-/** The trade that one tap on "cash" or "reinvested" records. */
-export function dividendTerms(fundCode: string, owed: OwedDividend, reinvested: boolean): TradeTerms {
+/** The same on every device, so that two which both record a dividend make one trade. */
+function dividendId(stem: string, trades: readonly LedgerTrade[]): string {
+  return trades.some((trade) => trade.id === stem) ? dividendId(`${stem}_`, trades) : stem;
+}
+
+/** The trade that one tap on "cash" or "reinvested" adds to the others. */
+export function dividendTrade(
+  fundCode: string,
+  owed: OwedDividend,
+  reinvested: boolean,
+  others: readonly LedgerTrade[],
+): LedgerTrade {
+  const date = isoDate(owed.day);
   const cash: TradeTerms = {
     fundCode,
     type: 'dividend',
-    date: isoDate(owed.day),
+    date,
     afterCutoff: false,
     amount: owed.amountFen,
     units: 0,
     nav: null,
     fee: 0,
   };
-  return reinvested ? pricedAt({ ...cash, units: null }, owed.navE4) : cash;
+  const terms = reinvested ? pricedAt({ ...cash, units: null }, owed.navE4) : cash;
+  return { ...terms, id: dividendId(`dividend-${fundCode}-${date}`, others), createdAt: shanghaiMidnightMs(owed.day) };
 }

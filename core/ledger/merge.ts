@@ -109,3 +109,11 @@ export function afterPull(mine: DeviceTrade | undefined, theirs: CloudTrade): De
   if (mine && (mine.unsent || mine.editId === theirs.editId)) return mine;
   return adopted(mine, theirs, mine !== undefined && mine.madeHere && theirs.overwritten.includes(mine.editId));
 }
+
+export function isUnsent(mine: DeviceTrade): mine is DeviceTrade & { unsent: Unsent } {
+  return mine.unsent !== null;
+}
+
+export function liveTrades(versions: readonly TradeVersion[]): LedgerTrade[] {
+  return versions.filter((version) => !version.deleted).map((version) => version.trade);
+}

@@ -128,9 +128,17 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
   return { terms: Object.keys(together).length === 0 ? terms : null, problems: together, dealing };
 }
 
-/** The units that the amount alone would give, to hold beside confirmed ones. */
-export function unitsFromAmountE2(terms: TradeTerms): number | null {
+function unitsFromAmountE2(terms: TradeTerms): number | null {
   return figuresAt({ ...terms, units: null }, terms.nav)?.unitsE2 ?? null;
+}
+
+/** A forgotten fee explains a few percent between confirmed and derived units. More looks like a slip. */
+const DOUBTFUL_SHARE = 0.05;
+
+/** The units that the amount would give, when the confirmed ones are far from them. */
+export function doubtedUnitsE2(terms: TradeTerms): number | null {
+  const derivedE2 = basisOf(terms) === null ? unitsFromAmountE2(terms) : null;
+  return derivedE2 !== null && Math.abs((terms.units ?? 0) - derivedE2) > DOUBTFUL_SHARE * derivedE2 ? derivedE2 : null;
 }
 
 /** Which figure the other can be derived from, or null when the units were confirmed separately. */

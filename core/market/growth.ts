@@ -16,9 +16,13 @@ export function unitsPerUnit(event: Omit<NavEvent, 'day'>, navE4: NavE4): number
   return (event.splitE9 / E9) * (1 + event.dividendE8 / E4 / navE4);
 }
 
+export function incomeRatio(incomePer10kE4: number): number {
+  return 1 + incomePer10kE4 / E8;
+}
+
 function incomeGrowth({ incomePer10kE4 }: NavSeries): Float64Array {
   const growth = new Float64Array(incomePer10kE4.length).fill(1);
-  for (let row = 1; row < growth.length; row++) growth[row] = growth[row - 1] * (1 + incomePer10kE4[row] / E8);
+  for (let row = 1; row < growth.length; row++) growth[row] = growth[row - 1] * incomeRatio(incomePer10kE4[row]);
   return growth;
 }
 

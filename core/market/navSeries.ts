@@ -1,6 +1,7 @@
 import type { EpochDay, IsoDate } from '../dates';
 import { fromDeltas, toDeltas } from '../deltas';
 import type { NavE4 } from '../money';
+import { indexAtOrAfter } from '../sorted';
 import type { FundType } from './fund';
 
 /** A dividend, a split or both, on the day of one of the series' rows. */
@@ -62,18 +63,21 @@ function unpackOptional(deltas: number[], rowCount: number): number[] {
   return deltas.length > 0 ? fromDeltas(deltas) : new Array<number>(rowCount).fill(0);
 }
 
-export function packSeries(series: NavSeries): string {
+/** The rows from one day up to, but not including, another. */
+function packBetween(series: NavSeries, fromDay: EpochDay, untilDay: EpochDay): string {
+  const [first, end] = [fromDay, untilDay].map((day) => indexAtOrAfter(series.days, day));
+  const events = series.events.filter(({ day }) => day >= fromDay && day < untilDay);
   const packed: PackedSeries = {
-    days: toDeltas(series.days),
-    nav: toDeltas(series.navE4),
-    acc: packOptional(series.accNavE4),
-    income: packOptional(series.incomePer10kE4),
-    events: series.events.map(({ day, dividendE8, splitE9 }) => [day, dividendE8, splitE9]),
+    days: toDeltas(series.days.slice(first, end)),
+    nav: toDeltas(series.navE4.slice(first, end)),
+    acc: packOptional(series.accNavE4.slice(first, end)),
+    income: packOptional(series.incomePer10kE4.slice(first, end)),
+    events: events.map(({ day, dividendE8, splitE9 }) => [day, dividendE8, splitE9]),
   };
   return JSON.stringify(packed);
 }
 
-export function unpackSeries(text: string): NavSeries {
+function unpackSeries(text: string): NavSeries {
   const { days, nav, acc, income, events } = JSON.parse(text) as PackedSeries;
   return {
     days: fromDeltas(days),
@@ -82,6 +86,16 @@ export function unpackSeries(text: string): NavSeries {
     incomePer10kE4: unpackOptional(income, days.length),
     events: events.map(([day, dividendE8, splitE9]) => ({ day, dividendE8, splitE9 })),
   };
+}
+
+/** History grows in steps of this many days, and leaves the last month, where corrections fall, to the recent part. */
+const HISTORY_STEP_DAYS = 180;
+const ALWAYS_RECENT_DAYS = 30;
+
+export function packSeries(series: NavSeries): { history: string; recent: string } {
+  const settledDay = (series.days.at(-1) ?? 0) - ALWAYS_RECENT_DAYS;
+  const cutDay = Math.floor(settledDay / HISTORY_STEP_DAYS) * HISTORY_STEP_DAYS;
+  return { history: packBetween(series, -Infinity, cutDay), recent: packBetween(series, cutDay, Infinity) };
 }
 
 export function unpackFundSeries(history: NavHistoryDoc, recent: NavRecentDoc): FundSeries {

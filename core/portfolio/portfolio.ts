@@ -1,4 +1,4 @@
-import type { BacktestSettings } from './backtest';
+import type { BacktestRequest, BacktestSettings } from './backtest';
 import type { Mix } from './mix';
 
 export const PORTFOLIO_NAME_MAX_LENGTH = 40;
@@ -23,8 +23,22 @@ export interface Portfolio<Instant> {
   backtest: BacktestSettings;
 }
 
-export function targetOf(mix: Mix): Target {
-  return Object.fromEntries(mix.map(({ fundCode, weight }) => [fundCode, weight]));
+export function draftOf<Instant>(
+  naming: Pick<Portfolio<Instant>, 'id' | 'ownerId' | 'name'>,
+  { mix, from, to, rebalance }: BacktestRequest,
+  createdAt: Instant,
+): Portfolio<Instant> {
+  const target = Object.fromEntries(mix.map(({ fundCode, weight }) => [fundCode, weight]));
+  return {
+    ...naming,
+    status: 'draft',
+    isPublic: false,
+    createdAt,
+    baseValue: 1,
+    seq: 0,
+    target,
+    backtest: { from, to, rebalance },
+  };
 }
 
 /** Heaviest first, since a map keeps no order. */

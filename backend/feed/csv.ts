@@ -1,0 +1,71 @@
+import Papa from 'papaparse';
+import type { z } from 'zod';
+import type { Origin } from '@/core/feed/navRow';
+import type { FeedFile } from './feed';
+
+export type Cells = Partial<Record<string, string>>;
+
+export interface BadRow extends Origin {
+  reason: string;
+  cells: Cells;
+}
+
+export interface Table<Row> {
+  header: string[];
+  rows: { row: Row; line: number }[];
+  badRows: BadRow[];
+}
+
+const QUOTED_CELL_LENGTH = 40;
+
+function checkHeader(header: readonly string[], schema: z.ZodObject<Record<string, z.ZodType>>): void {
+  const columns = Object.entries(schema.shape);
+  const missing = columns.filter(([name, cell]) => !header.includes(name) && !cell.safeParse(undefined).success);
+  if (missing.length > 0) {
+    throw new Error(`its first line is not a comma-separated header with ${missing.map(([name]) => name).join(', ')}`);
+  }
+  const repeated = columns.find(([name]) => header.indexOf(name) !== header.lastIndexOf(name));
+  if (repeated) throw new Error(`its header has ${repeated[0]} twice`);
+}
+
+function reasonOf({ issues: [issue] }: z.ZodError, cells: Cells): string {
+  const column = String(issue.path[0]);
+  const cell = cells[column];
+  return cell === undefined
+    ? `${column} is blank`
+    : `${column} "${cell.slice(0, QUOTED_CELL_LENGTH)}" ${issue.message}`;
+}
+
+/** Reads a file row by row, setting the bad rows aside. It throws when none of the file can be trusted. */
+export function readTable<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
+  file: FeedFile,
+  schema: Schema,
+): Table<z.output<Schema>> {
+  const { data, errors } = Papa.parse<string[]>(file.text.replace(/\r\n?/g, '\n'), { delimiter: ',', newline: '\n' });
+  const header = (data[0] ?? []).map((name) => name.trim());
+  checkHeader(header, schema);
+  const columns = Object.keys(schema.shape).map((name) => ({ name, place: header.indexOf(name) }));
+  const hasQuotes = file.text.includes('"');
+  const table: Table<z.output<Schema>> = { header, rows: [], badRows: [] };
+
+  let nextLine = 1;
+  data.forEach((values, index) => {
+    const line = nextLine;
+    nextLine += hasQuotes ? values.join().split('\n').length : 1;
+    // A stray quote swallows the rows after it, so skipping only this one would lose them unseen.
+    if (index === errors[0]?.row) throw new Error(`line ${line} has a quotation mark that is not closed properly`);
+    if (index === 0 || values.every((value) => value.trim() === '')) return;
+
+    const cells: Cells = {};
+    for (const { name, place } of columns) cells[name] = values[place]?.trim() || undefined;
+    const parsed = values.length === header.length ? schema.safeParse(cells) : undefined;
+    if (parsed?.success) table.rows.push({ row: parsed.data, line });
+    else {
+      const reason = parsed
+        ? reasonOf(parsed.error, cells)
+        : `it has ${values.length} cells, and the header ${header.length}`;
+      table.badRows.push({ file: file.path, line, reason, cells });
+    }
+  });
+  return table;
+}

@@ -1,0 +1,70 @@
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
+import pMap from 'p-map';
+import { chunksOf } from '@/core/chunks';
+import { epochDay, latestDate } from '@/core/dates';
+import { isTradingDay, packCalendar, unpackCalendar, withTradingDays, type CalendarDoc } from '@/core/market/calendar';
+import { paths } from '@/core/paths';
+import { readDoc, readDocs, serverPaths } from '../documents';
+import { openCatalogue } from './catalogue';
+import { fundDocuments, type FundDocuments, type FundSourceDoc } from './fundDocuments';
+import { FUND_TABLES, FundRows } from './fundRows';
+import type { ImportContext, Importer, Written } from './importer';
+
+/** 500 funds are in hand at a time, in commits that stay well under Firestore's 10 MiB. */
+const FUNDS_PER_COMMIT = 25;
+const PARALLEL_COMMITS = 20;
+
+/** A fund's documents go in one commit, so that no reader meets a history and a recent part that do not join. */
+function stage(
+  db: Firestore,
+  commit: WriteBatch,
+  code: string,
+  before: FundSourceDoc | undefined,
+  { source, published }: FundDocuments,
+): void {
+  const isRepublished = source.publishedHash !== before?.publishedHash;
+  if (isRepublished || source.packed !== before.packed) commit.set(db.doc(serverPaths.fundSource(code)), source);
+  if (!published || !isRepublished) return;
+  commit.set(db.doc(paths.fund(code)), published.fund);
+  commit.set(db.doc(paths.navRecent(code)), published.recent);
+  if (source.historyHash !== before?.historyHash) commit.set(db.doc(paths.navHistory(code)), published.history);
+}
+
+async function write(rows: FundRows, { db, today, report }: ImportContext): Promise<Written> {
+  const [calendarDoc, catalogue] = await Promise.all([readDoc<CalendarDoc>(db, paths.calendar), openCatalogue(db)]);
+  const storedCalendar = calendarDoc ? unpackCalendar(calendarDoc) : [];
+  const addedDays = rows.tradingDays.filter((day) => !isTradingDay(storedCalendar, day));
+  const calendar = withTradingDays(storedCalendar, addedDays);
+
+  // Risk figures are taken over trading days, so a day added to the past touches every fund.
+  const touchedByCalendar = addedDays.some((day) => day <= epochDay(today)) ? catalogue.funds.keys() : [];
+  const codes = [...new Set([...rows.profiles.keys(), ...rows.deliveries.keys(), ...touchedByCalendar])];
+
+  const writeGroup = async (group: string[]): Promise<(string | null | undefined)[]> => {
+    const stored = await readDocs<FundSourceDoc>(db, group.map(serverPaths.fundSource));
+    const commit = db.batch();
+    const dates = group.map((code, index) => {
+      const documents = fundDocuments(code, stored[index], rows, calendar, report);
+      stage(db, commit, code, stored[index], documents);
+      if (documents.published) catalogue.funds.set(code, documents.published.fund);
+      return documents.published?.lastTradingDate;
+    });
+    await commit.commit();
+    return dates;
+  };
+  const dates = await pMap(chunksOf(codes, FUNDS_PER_COMMIT), writeGroup, { concurrency: PARALLEL_COMMITS });
+
+  const catalogueHashes = await catalogue.save();
+  // Last, so that a run that was cut off still sees which days are new.
+  if (addedDays.length > 0) await db.doc(paths.calendar).set(packCalendar(calendar));
+  return { latestDate: latestDate(dates.flat()), catalogueHashes };
+}
+
+export const fundsImporter: Importer = {
+  set: 'nav',
+  tables: FUND_TABLES,
+  newBatch(context) {
+    const rows = new FundRows(context.today, context.report);
+    return { take: (file) => rows.take(file), write: () => write(rows, context) };
+  },
+};

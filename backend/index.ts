@@ -1,0 +1,15 @@
+import { initializeApp } from 'firebase-admin/app';
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { httpFeed } from './feed/httpFeed';
+import { createFunctions } from './functions';
+
+const feedUrl = defineString('FEED_URL', {
+  description: "The address of the folder that holds the feed's manifest.json",
+});
+const feedToken = defineSecret('FEED_TOKEN');
+
+export const { ensureUser, importNightly, importIntraday } = createFunctions({
+  app: initializeApp(),
+  feed: () => httpFeed(feedUrl.value(), feedToken.value()),
+  feedSecrets: [feedToken.name],
+});
