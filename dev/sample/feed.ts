@@ -1,0 +1,111 @@
+import type { FeedFile } from '@/backend/feed/feed';
+import { chunksOf } from '@/core/chunks';
+import { epochDay, isoDate } from '@/core/dates';
+import { groupBy } from '@/core/groupBy';
+import { decimalText } from '@/core/typedNumber';
+import { writeFeed } from '../feedFolder';
+import { timelineAt, type Timeline } from './calendar';
+import { factorsOver, type Factors } from './factors';
+import { sampleFund, type SampleFund } from './funds';
+import { BENCHMARK_CODE, bondYields, indexDays, quoteOf, sampleIndices } from './indices';
+import { sampleManagers } from './managers';
+import { NAV_HEADER, navPath, type NavPath } from './navs';
+import { sampleNews } from './news';
+import { latestSession } from './session';
+import { fundHoldings, institutionHoldings, INSTITUTIONS, stockQuotes } from './stocks';
+import { tableFile, type Row } from './table';
+
+export interface SampleMarket {
+  nowMs: number;
+  fundCount?: number;
+}
+
+export const USUAL_FUND_COUNT = 300;
+export const MOST_SAMPLE_FUNDS = 20_000;
+
+const FUNDS_PER_HISTORY_FILE = 25;
+
+/** Estimates fall a little short of the real move, as the ones made from last quarter's holdings do. */
+const ESTIMATED_SHARE = 0.9;
+
+function navFile(name: string, rows: NavPath['rows']): FeedFile {
+  return { path: `nav/${name}.csv`, text: `${NAV_HEADER}\n${rows.map((row) => row.line).join('\n')}\n` };
+}
+
+/** History comes by fund and the latest weeks by day, as a large market delivers them, so a new day is one new file. */
+function* navAndEstimateFiles(funds: SampleFund[], factors: Factors, timeline: Timeline): Generator<FeedFile> {
+  const firstDailyDay = epochDay(`${timeline.dates[timeline.publishedTurn - 2].slice(0, 7)}-01`);
+  const { at, progress } = latestSession(timeline);
+  const latestRows: NavPath['rows'] = [];
+  const estimates: Row[] = [];
+
+  for (const [place, group] of chunksOf(funds, FUNDS_PER_HISTORY_FILE).entries()) {
+    const history = group.flatMap((fund) => {
+      const { rows, latestE4 } = navPath(fund, factors, timeline);
+      latestRows.push(...rows.filter((row) => row.day >= firstDailyDay));
+      if (latestE4) {
+        const nav = decimalText(Math.round(latestE4[0] + (latestE4[1] - latestE4[0]) * progress * ESTIMATED_SHARE), 4);
+        estimates.push({ fundCode: fund.code, date: timeline.dates[timeline.openedTurn], nav, at });
+      }
+      return rows.filter((row) => row.day < firstDailyDay);
+    });
+    yield navFile(`history-${String(place).padStart(3, '0')}`, history);
+  }
+  const byDay = [...groupBy(latestRows, (row) => row.day)].sort(([a], [b]) => a - b);
+  for (const [day, rows] of byDay) yield navFile(isoDate(day), rows);
+  yield tableFile('estimates', estimates);
+}
+
+function profileRow({ code, name, type, firstTurn, sizeBn, company, family }: SampleFund, { dates }: Timeline): Row {
+  return {
+    code,
+    name: name.text,
+    type,
+    inception: dates[firstTurn],
+    sizeBn: sizeBn.toFixed(3),
+    company,
+    initials: name.initials,
+    family,
+  };
+}
+
+export function* sampleFiles({ nowMs, fundCount = USUAL_FUND_COUNT }: SampleMarket): Generator<FeedFile> {
+  const timeline = timelineAt(nowMs);
+  const { days, firstShownDay, openedTurn, publishedTurn } = timeline;
+  const factors = factorsOver(openedTurn + 1);
+  const funds = Array.from({ length: fundCount }, (_, place) => sampleFund(place)).filter(
+    (fund) => fund.firstTurn < publishedTurn,
+  );
+  const indices = sampleIndices(factors);
+  const { managers, tenures } = sampleManagers(funds, timeline);
+  const indexQuotes = indices.map(({ code, closes, returns }) =>
+    quoteOf('index', code, closes[openedTurn - 1], returns[openedTurn], timeline),
+  );
+
+  yield tableFile(
+    'calendar',
+    days.filter((day) => day >= firstShownDay).map((day) => ({ date: isoDate(day) })),
+  );
+  yield tableFile(
+    'funds',
+    funds.map((fund) => profileRow(fund, timeline)),
+  );
+  yield* navAndEstimateFiles(funds, factors, timeline);
+  yield tableFile('managers', managers);
+  yield tableFile('tenures', tenures);
+  yield tableFile('holdings', fundHoldings(funds, timeline));
+  yield tableFile('institutions', INSTITUTIONS);
+  yield tableFile('institution_holdings', institutionHoldings(timeline));
+  yield tableFile(
+    'indices',
+    indices.map(({ code, name }) => ({ code, name })),
+  );
+  for (const index of indices) yield tableFile(`index_days/${index.code}`, indexDays(index, timeline));
+  yield tableFile('bond_yields', bondYields(factors, timeline));
+  yield tableFile('quotes', [...indexQuotes, ...stockQuotes(indices, timeline)]);
+  yield tableFile('news', sampleNews(indices, factors, timeline));
+}
+
+export function writeSampleFeed(folder: string, market: SampleMarket): void {
+  writeFeed(folder, { benchmark: BENCHMARK_CODE, label: 'Sample data' }, sampleFiles(market));
+}

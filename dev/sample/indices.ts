@@ -1,0 +1,68 @@
+import type { Timeline } from './calendar';
+import type { Factors } from './factors';
+import { randomFor } from './random';
+import { latestSession } from './session';
+import type { Row } from './table';
+import { SECTORS } from './words';
+
+export interface SampleIndex {
+  code: string;
+  name: string;
+  returns: number[];
+  closes: number[];
+}
+
+export const BENCHMARK_CODE = '900300';
+
+function indexOf(code: string, name: string, returns: number[]): SampleIndex {
+  let close = 2000;
+  return { code, name, returns, closes: returns.map((dayReturn) => (close *= 1 + dayReturn)) };
+}
+
+/** The benchmark comes first. */
+export function sampleIndices({ market, sectors }: Factors): SampleIndex[] {
+  const bySector = SECTORS.map((sector, place) =>
+    indexOf(
+      `90090${place}`,
+      `样本${sector.text}`,
+      market.map((dayReturn, turn) => dayReturn + sectors[place][turn]),
+    ),
+  );
+  return [indexOf(BENCHMARK_CODE, '样本300', market), ...bySector];
+}
+
+/** Earnings and book value grow steadily, so valuations rise and fall with the price. */
+export function indexDays({ code, returns, closes }: SampleIndex, timeline: Timeline): Row[] {
+  const random = randomFor(`index ${code}`);
+  const usualPe = code === BENCHMARK_CODE ? 13 : random.between(10, 32);
+  const rows = closes.slice(0, timeline.publishedTurn + 1).map((close, turn) => {
+    const pe = (usualPe * close) / closes[0] / Math.exp((0.06 * turn) / 252);
+    return {
+      indexCode: code,
+      date: timeline.dates[turn],
+      close: close.toFixed(2),
+      turnoverBn: ((close / 15) * Math.exp(0.15 * random.normal() + 20 * Math.abs(returns[turn]))).toFixed(2),
+      pe: pe.toFixed(2),
+      pb: (pe * (0.115 + 0.01 * Math.sin(turn / 300))).toFixed(2),
+      divYield: (32 / pe).toFixed(2),
+    };
+  });
+  return rows.filter((_, turn) => timeline.days[turn] >= timeline.firstShownDay);
+}
+
+export function bondYields({ bondYieldPct }: Factors, { days, dates, firstShownDay, publishedTurn }: Timeline): Row[] {
+  const rows = bondYieldPct.map((yieldPct, turn) => ({ date: dates[turn], bond10y: yieldPct.toFixed(4) }));
+  return rows.filter((_, turn) => days[turn] >= firstShownDay && turn <= publishedTurn);
+}
+
+export function quoteOf(
+  kind: 'index' | 'stock',
+  code: string,
+  closeBefore: number,
+  dayReturn: number,
+  timeline: Timeline,
+): Row {
+  const { at, progress } = latestSession(timeline);
+  const change = dayReturn * progress;
+  return { kind, code, price: (closeBefore * (1 + change)).toFixed(2), changePct: (change * 100).toFixed(2), at };
+}

@@ -1,0 +1,89 @@
+import { isoDate, type EpochDay } from '@/core/dates';
+import { E4 } from '@/core/money';
+import { decimalText } from '@/core/typedNumber';
+import type { Timeline } from './calendar';
+import type { Factors } from './factors';
+import type { SampleFund } from './funds';
+import { randomFor } from './random';
+
+export const NAV_HEADER = 'fundCode,date,nav,accNav,dividend,split,incomePer10k,dailyReturnPct';
+
+export interface NavPath {
+  rows: { day: EpochDay; line: string }[];
+  /** The last two true NAVs up to the trading day that has opened, published or not, to make an estimate from. */
+  latestE4: [before: number, now: number] | null;
+}
+
+const TURNS_BETWEEN_DIVIDENDS = 240;
+const TURNS_BETWEEN_SPLITS = 700;
+
+function dailyReturns(fund: SampleFund, { market, sectors, overseas, bond }: Factors): (turn: number) => number {
+  const random = randomFor(`returns ${fund.family}`);
+  const stockShare = {
+    equity: 1,
+    index: 0.97,
+    hybrid: random.between(0.4, 0.85),
+    bond: random.between(0, 0.1),
+    qdii: 0,
+    money: 0,
+  }[fund.type];
+  const overseasShare = fund.type === 'qdii' ? 1 : 0;
+  const activeness = fund.type === 'index' ? 0.1 : stockShare + overseasShare;
+  const yearlyEdge = activeness * (0.015 + 0.025 * random.normal()) - fund.yearlyFee;
+  return (turn) =>
+    stockShare * (market[turn] + sectors[fund.sector][turn]) +
+    overseasShare * overseas[turn] +
+    (1 - stockShare - overseasShare) * bond[turn] +
+    yearlyEdge / 252 +
+    activeness * 0.004 * random.normal();
+}
+
+function pricedPath(fund: SampleFund, factors: Factors, { days, dates, openedTurn, publishedTurn }: Timeline): NavPath {
+  const returnOn = fund.trait === 'flat' ? (): number => 0 : dailyReturns(fund, factors);
+  const lastPublished = fund.type === 'qdii' ? publishedTurn - 1 : publishedTurn;
+  const path: NavPath = { rows: [], latestE4: null };
+  let navE4 = E4;
+  let unitsPerOriginal = 1;
+  let paidE4 = 0;
+
+  for (let turn = fund.firstTurn; turn <= openedTurn; turn++) {
+    const age = turn - fund.firstTurn;
+    const isDue = (every: number): boolean => age > 0 && (age + Number(fund.family)) % every === 0;
+    const grownE4 = age === 0 ? E4 : Math.round(navE4 * (1 + returnOn(turn)));
+    // A payout is part of the gain above par, and a conversion brings the NAV back to par.
+    const dividendE4 =
+      fund.trait === 'paysDividends' && isDue(TURNS_BETWEEN_DIVIDENDS)
+        ? Math.max(0, Math.round((grownE4 - E4) * 0.3))
+        : 0;
+    const splitE4 = fund.trait === 'splits' && isDue(TURNS_BETWEEN_SPLITS) ? grownE4 : E4;
+    const returnPct = age === 0 ? '' : ((grownE4 / navE4 - 1) * 100).toFixed(2);
+
+    path.latestE4 = [navE4, grownE4];
+    navE4 = splitE4 === E4 ? grownE4 - dividendE4 : E4;
+    unitsPerOriginal *= splitE4 / E4;
+    paidE4 += dividendE4;
+    if (turn > lastPublished) continue;
+    const navs = `${decimalText(navE4, 4)},${decimalText(Math.round(navE4 * unitsPerOriginal) + paidE4, 4)}`;
+    const events = `${dividendE4 === 0 ? '' : decimalText(dividendE4, 4)},${splitE4 === E4 ? '' : decimalText(splitE4, 4)}`;
+    path.rows.push({ day: days[turn], line: `${fund.code},${dates[turn]},${navs},${events},,${returnPct}` });
+  }
+  return path;
+}
+
+/** A money fund has a row for every calendar day. */
+function incomePath(fund: SampleFund, { bondYieldPct }: Factors, { days, publishedTurn }: Timeline): NavPath {
+  const { normal } = randomFor(`income ${fund.family}`);
+  const rows: NavPath['rows'] = [];
+  let turn = fund.firstTurn;
+  for (let day = days[turn]; day <= days[publishedTurn]; day++) {
+    if (day === days[turn + 1]) turn += 1;
+    const yearlyRate = (0.7 * bondYieldPct[turn] + 0.05 * normal()) / 100 - fund.yearlyFee / 2;
+    rows.push({ day, line: `${fund.code},${isoDate(day)},1,1,,,${((yearlyRate * E4) / 365).toFixed(4)},` });
+  }
+  return { rows, latestE4: null };
+}
+
+export function navPath(fund: SampleFund, factors: Factors, timeline: Timeline): NavPath {
+  const path = (fund.type === 'money' ? incomePath : pricedPath)(fund, factors, timeline);
+  return { ...path, rows: path.rows.filter((row) => row.day >= timeline.firstShownDay) };
+}

@@ -1,0 +1,88 @@
+import { isoDate, periodStartsBetween, shanghaiDay, type IsoDate } from '@/core/dates';
+import type { Timeline } from './calendar';
+import type { SampleFund } from './funds';
+import { quoteOf, type SampleIndex } from './indices';
+import { randomFor } from './random';
+import type { Row } from './table';
+import { PLACES, SECTORS, TRADES, TREES } from './words';
+
+const STOCKS = Array.from({ length: 150 }, (_, place) => {
+  const sector = place % SECTORS.length;
+  const trade = TRADES[sector][Math.floor(place / SECTORS.length) % TRADES[sector].length];
+  const stem = PLACES[place % PLACES.length].text + TREES[Math.floor(place / PLACES.length)].text;
+  return { sector, stockCode: String(660_001 + place * 7), stockName: stem + trade };
+});
+
+export const INSTITUTIONS = [
+  { id: 'linhai', name: '林海养老投资' },
+  { id: 'qingshan', name: '青杉保险资管' },
+  { id: 'yuanye', name: '原野大学基金会' },
+];
+
+const REPORT_DELAY_DAYS = 20;
+
+/** The last two quarter ends whose reports are out. */
+function reportDates({ nowMs, firstShownDay }: Timeline): IsoDate[] {
+  return periodStartsBetween(firstShownDay, shanghaiDay(nowMs) - REPORT_DELAY_DAYS, 3)
+    .slice(-2)
+    .map((day) => isoDate(day - 1));
+}
+
+/** A holder's tastes last, and shift a little from one report to the next. */
+function favourites(
+  holder: string,
+  reportDate: IsoDate,
+  count: number,
+  sector?: number,
+): { stock: Row; liking: number }[] {
+  const [taste, mood] = [randomFor(`taste ${holder}`), randomFor(`mood ${holder} ${reportDate}`)];
+  return STOCKS.map(({ sector: own, ...stock }) => ({
+    stock,
+    liking: taste.between(0, 1) ** 4 + mood.between(0, 0.25) + (own === sector ? 0.5 : 0),
+  }))
+    .sort((a, b) => b.liking - a.liking)
+    .slice(0, count);
+}
+
+export function fundHoldings(funds: SampleFund[], timeline: Timeline): Row[] {
+  const holders = funds.filter((fund) => ['equity', 'hybrid', 'index'].includes(fund.type));
+  return reportDates(timeline).flatMap((reportDate) =>
+    holders.flatMap((fund) =>
+      favourites(fund.family, reportDate, 10, fund.sector).map(({ stock, liking }) => ({
+        fundCode: fund.code,
+        reportDate,
+        ...stock,
+        weightPct: (liking ** 2 * (fund.type === 'hybrid' ? 2.2 : 3.2)).toFixed(2),
+      })),
+    ),
+  );
+}
+
+export function institutionHoldings(timeline: Timeline): Row[] {
+  return reportDates(timeline).flatMap((reportDate) =>
+    INSTITUTIONS.flatMap(({ id }) =>
+      favourites(id, reportDate, 15).map(({ stock, liking }) => ({
+        institutionId: id,
+        reportDate,
+        ...stock,
+        shares: Math.round(liking * 12) * 2_500_000,
+      })),
+    ),
+  );
+}
+
+/** A stock trades at its own multiple of its sector's index. */
+export function stockQuotes([, ...sectorIndices]: SampleIndex[], timeline: Timeline): Row[] {
+  const turn = timeline.openedTurn;
+  return STOCKS.map(({ sector, stockCode }) => {
+    const { closes, returns } = sectorIndices[sector];
+    const closeBefore = closes[turn - 1] * randomFor(`price ${stockCode}`).between(0.002, 0.03);
+    return quoteOf(
+      'stock',
+      stockCode,
+      closeBefore,
+      returns[turn] + 0.012 * randomFor(`move ${stockCode} ${turn}`).normal(),
+      timeline,
+    );
+  });
+}
