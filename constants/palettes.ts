@@ -1,0 +1,95 @@
+export type Theme = 'dark' | 'light';
+export type GainColour = 'green' | 'red';
+
+/** The colours that text and icons may take. Each keeps a contrast of 4.5 on every ground, and on its own tint. */
+export const TONES = [
+  'main',
+  'supporting',
+  'faint',
+  'accent',
+  'gain',
+  'loss',
+  'good',
+  'danger',
+  'warning',
+  'information',
+  'paid',
+] as const;
+
+export type Tone = (typeof TONES)[number];
+
+export interface Palette extends Record<Tone, string> {
+  theme: Theme;
+  page: string;
+  card: string;
+  panel: string;
+  hairline: string;
+  brand: string;
+  brandDeep: string;
+  onBrand: string;
+}
+
+const BRAND = { brand: '#14B8A6', brandDeep: '#0D9488', onBrand: '#000000' };
+
+const THEMES: Record<Theme, Omit<Palette, 'gain' | 'loss'>> = {
+  dark: {
+    theme: 'dark',
+    ...BRAND,
+    page: '#000000',
+    card: '#1A1A1A',
+    panel: '#242424',
+    hairline: '#2A2A2A',
+    main: '#FFFFFF',
+    supporting: '#A0A0A0',
+    faint: '#949494',
+    accent: '#14B8A6',
+    good: '#10B981',
+    danger: '#F87171',
+    warning: '#F59E0B',
+    information: '#60A5FA',
+    paid: '#A78BFA',
+  },
+  light: {
+    theme: 'light',
+    ...BRAND,
+    page: '#F3F4F6',
+    card: '#FFFFFF',
+    panel: '#FFFFFF',
+    hairline: '#E5E7EB',
+    main: '#1A1A1A',
+    supporting: '#4B5563',
+    faint: '#555D6A',
+    accent: '#0B645D',
+    good: '#03674A',
+    danger: '#AC1818',
+    warning: '#8F400E',
+    information: '#1D4BCE',
+    paid: '#6D28D9',
+  },
+};
+
+function palettesOf(theme: Theme): Record<GainColour, Palette> {
+  const { good, danger } = THEMES[theme];
+  return { green: { ...THEMES[theme], gain: good, loss: danger }, red: { ...THEMES[theme], gain: danger, loss: good } };
+}
+
+export const PALETTES = { dark: palettesOf('dark'), light: palettesOf('light') };
+
+/** One for each fund of a mix. */
+export const SLICE_COLOURS = [
+  '#14B8A6',
+  '#60A5FA',
+  '#F59E0B',
+  '#A78BFA',
+  '#F472B6',
+  '#84CC16',
+  '#FB923C',
+  '#22D3EE',
+  '#94A3B8',
+  '#E879F9',
+];
+
+/** The colour at 15%. */
+export function tint(colour: string): string {
+  return `${colour}26`;
+}

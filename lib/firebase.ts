@@ -1,0 +1,44 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth } from 'firebase/auth';
+// The lite client has no cache or write queue: an answer is always the server's, and an offline write fails.
+import { doc, getDoc, getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFunctions, type Functions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '@/core/paths';
+import { tokenPersistence } from './account/tokenPersistence';
+import { overNetwork } from './network';
+import { surroundings } from './surroundings';
+
+export interface FirebaseServices {
+  auth: Auth;
+  db: Firestore;
+  functions: Functions;
+}
+
+/** All that differs from one build of the app to another. */
+export interface Surroundings {
+  firebaseOptions: FirebaseOptions;
+  /** Runs once, before the services are first used. */
+  prepare?(services: FirebaseServices): void;
+}
+
+let services: FirebaseServices | undefined;
+
+export function firebase(): FirebaseServices {
+  if (!services) {
+    const app = initializeApp(surroundings.firebaseOptions);
+    const auth = initializeAuth(app, { persistence: tokenPersistence });
+    services = { auth, db: getFirestore(app), functions: getFunctions(app, FUNCTIONS_REGION) };
+    surroundings.prepare?.(services);
+  }
+  return services;
+}
+
+export function missingFirebaseOptions(): string[] {
+  return Object.entries(surroundings.firebaseOptions).flatMap(([name, value]) => (value ? [] : name));
+}
+
+/** Null when the server has no such document. */
+export async function fetchDoc<Doc>(path: string): Promise<Doc | null> {
+  const snapshot = await overNetwork(() => getDoc(doc(firebase().db, path)));
+  return (snapshot.data() as Doc | undefined) ?? null;
+}

@@ -1,0 +1,109 @@
+import { sum } from '@/core/sum';
+import { newQueue } from '../inTurn';
+import type { KeyValue } from '../keyValue';
+
+/** What gives way first has the lowest rank. */
+export const RANK = { browsed: 0, catalogue: 1, essential: 2 } as const;
+
+export type Rank = (typeof RANK)[keyof typeof RANK];
+
+export interface MarketCache {
+  /** Undefined when they are absent or damaged. */
+  read(name: string): Promise<unknown[] | undefined>;
+  /** Never fails: documents that do not fit are simply not kept. */
+  write(name: string, rank: Rank, docs: readonly unknown[]): Promise<void>;
+  /** Keeps these as long as anything, whoever writes them. */
+  markEssential(names: readonly string[]): Promise<void>;
+  /** Retries a write that failed, evicting one entry each time, until it fits or nothing is left to evict. */
+  makingRoomFor(write: () => Promise<void>): Promise<void>;
+}
+
+interface Entry {
+  name: string;
+  rank: Rank;
+  bytes: number;
+  docCount: number;
+}
+
+const MOST_BYTES = 4_000_000;
+const INDEX_KEY = 'market/v1/index';
+
+/** A row for each document, since Android cannot read a row over 2 MB. */
+function keysOf({ name, docCount }: Entry): string[] {
+  return Array.from({ length: docCount }, (_, place) => `market/v1/${name}/${place}`);
+}
+
+/** The index lists entries in the order written, so this is the oldest of the lowest rank. */
+function nextToGo(entries: readonly Entry[], upToRank: Rank): Entry | undefined {
+  return entries.filter((entry) => entry.docCount > 0 && entry.rank <= upToRank).sort((a, b) => a.rank - b.rank)[0];
+}
+
+export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): MarketCache {
+  const inTurn = newQueue();
+  const writeIndex = (entries: readonly Entry[]): Promise<void> => storage.set([[INDEX_KEY, JSON.stringify(entries)]]);
+  const readIndex = (): Promise<Entry[]> =>
+    storage
+      .get([INDEX_KEY])
+      .then(([text]) => [...(JSON.parse(text ?? '[]') as Entry[])])
+      .catch(() => []);
+
+  async function evictingUntilDone(
+    attempt: (entries: Entry[]) => Promise<void>,
+    upToRank: Rank,
+    spared?: string,
+  ): Promise<void> {
+    const entries = await readIndex();
+    try {
+      await attempt(entries);
+    } catch (error) {
+      const victim = nextToGo(
+        entries.filter((entry) => entry.name !== spared),
+        upToRank,
+      );
+      if (!victim) throw error;
+      await storage.remove(keysOf(victim));
+      await writeIndex(entries.filter((entry) => entry !== victim));
+      await evictingUntilDone(attempt, upToRank, spared);
+    }
+  }
+
+  async function read(name: string): Promise<unknown[] | undefined> {
+    const entry = (await readIndex()).find((each) => each.name === name && each.docCount > 0);
+    return entry && (await storage.get(keysOf(entry))).map((text): unknown => JSON.parse(text ?? ''));
+  }
+
+  async function write(name: string, leastRank: Rank, docs: readonly unknown[]): Promise<void> {
+    const texts = docs.map((doc) => JSON.stringify(doc));
+    const rank = (await readIndex()).find((each) => each.name === name && each.rank > leastRank)?.rank ?? leastRank;
+    const entry = {
+      name,
+      rank,
+      bytes: sum(texts, (text) => new TextEncoder().encode(text).length),
+      docCount: docs.length,
+    };
+    const store = async (entries: Entry[]): Promise<void> => {
+      const index = [...entries.filter((each) => each.name !== name), entry];
+      if (sum(index, (each) => each.bytes) > mostBytes) throw new RangeError('The market cache is full.');
+      await storage.set([
+        [INDEX_KEY, JSON.stringify(index)],
+        ...keysOf(entry).map((key, place) => [key, texts[place]] as const),
+      ]);
+    };
+    await evictingUntilDone(store, rank, name);
+  }
+
+  async function markEssential(names: readonly string[]): Promise<void> {
+    const entries = new Map((await readIndex()).map((entry) => [entry.name, entry]));
+    for (const name of names)
+      entries.set(name, { name, bytes: 0, docCount: 0, ...entries.get(name), rank: RANK.essential });
+    await writeIndex([...entries.values()]);
+  }
+
+  const ignore = (): undefined => undefined;
+  return {
+    read: (name) => read(name).catch(ignore),
+    write: (name, rank, docs) => inTurn(() => write(name, rank, docs)).catch(ignore),
+    markEssential: (names) => inTurn(() => markEssential(names)).catch(ignore),
+    makingRoomFor: (attempt) => attempt().catch(() => inTurn(() => evictingUntilDone(attempt, RANK.essential))),
+  };
+}

@@ -1,0 +1,16 @@
+import { onlineManager } from '@tanstack/react-query';
+
+/** The server was not reached, or did not answer in time. In the second case a write may still have landed. */
+export class Unreachable extends Error {}
+
+const PATIENCE_MS = 30_000;
+
+/** Fails at once when the device is offline, and gives up on a connection that never answers. */
+export function overNetwork<Result>(request: () => Promise<Result>): Promise<Result> {
+  if (!onlineManager.isOnline()) return Promise.reject(new Unreachable('The device is offline.'));
+  return new Promise((resolve, reject) => {
+    const answer = request();
+    const timer = setTimeout(() => reject(new Unreachable('The server did not answer.')), PATIENCE_MS);
+    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

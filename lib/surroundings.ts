@@ -1,0 +1,8 @@
+import type { Surroundings } from './firebase';
+
+export const surroundings: Surroundings = {
+  firebaseOptions: {
+    apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  },
+};

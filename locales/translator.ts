@@ -1,0 +1,28 @@
+import { createInstance, type i18n } from 'i18next';
+import { en } from './en';
+import { zh } from './zh';
+
+export type Words = typeof en;
+
+/** Each in its own language, so that it can be found from the other. */
+export const LANGUAGE_NAMES = { en: 'English', zh: '简体中文' } as const;
+
+export type Language = keyof typeof LANGUAGE_NAMES;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Words };
+  }
+}
+
+export function createTranslator(language: Language): i18n {
+  const translator = createInstance();
+  void translator.init({
+    lng: language,
+    resources: { en: { translation: en }, zh: { translation: zh } },
+    initAsync: false,
+    // Nothing is ever rendered as HTML, so escaping would only garble names.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}
