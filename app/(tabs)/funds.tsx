@@ -1,0 +1,1 @@
+export { FundBrowser as default } from '@/components/funds/FundBrowser';

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountCard } from '@/components/account/AccountCard';
+import { GuestCard } from '@/components/account/GuestCard';
+import { Preferences } from '@/components/account/Preferences';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { TabHeader } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+import { useSession } from '@/stores/session';
+
+export default function MeRoute(): ReactElement {
+  const { t } = useTranslation();
+  const account = useSession((session) => session.account);
+  return (
+    <Screen header={<TabHeader title={t('tabs.me')} />}>
+      <Page>
+        {account ? <AccountCard account={account} /> : <GuestCard />}
+        <Preferences />
+        {account && <SignOutButton />}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { TabHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { LedgerHeadline } from '@/components/ledger/LedgerHeadline';
+import { SyncTag } from '@/components/ledger/SyncTag';
+import { ToolTiles } from '@/components/tools/ToolTiles';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useLedger } from '@/hooks/useLedger';
+
+export default function ToolsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const source = useLedger();
+  return (
+    <Screen header={<TabHeader title={t('tabs.tools')} />}>
+      {/* The tiles do not wait for the ledger. */}
+      <DataFrame source={{ ...source, data: source.data ?? null }} tags={<SyncTag ledger={source.data} />}>
+        {(ledger) => (
+          <>
+            {source.isLoading && <Skeleton bones={['line', 'figure', 'line']} />}
+            {ledger && ledger.trades.length > 0 && <LedgerHeadline ledger={ledger} />}
+            <ToolTiles tools={['ledger', 'trade', 'backtest', 'drafts']} />
+          </>
+        )}
+      </DataFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { BacktestEditor } from '@/components/backtest/BacktestEditor';
+import { entryOfLink, type BacktestLink } from '@/core/portfolio/backtestEntry';
+
+export default function BacktestRoute(): ReactElement {
+  const initial = entryOfLink(useLocalSearchParams<BacktestLink>());
+  // Coming back to this screen with another mix starts the form from that mix.
+  return <BacktestEditor key={JSON.stringify(initial)} initial={initial} />;
+}

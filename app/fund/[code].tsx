@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { BrowseFundsButton } from '@/components/funds/BrowseFundsButton';
+import { FundActions } from '@/components/funds/FundActions';
+import { FundOverview } from '@/components/funds/FundOverview';
+import { Prompt } from '@/components/ui/Prompt';
+import { useFundDetail } from '@/hooks/useFundDetail';
+
+export default function FundRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { code } = useLocalSearchParams<{ code: string }>();
+  const source = useFundDetail(code);
+  return (
+    <Screen
+      header={<BackHeader title={t('fund.title')} parent="/funds" />}
+      footer={source.data && <FundActions code={code} />}
+    >
+      <DataFrame source={source} bones={['line', 'figure', 'line', 'chart', 'control', 'row']}>
+        {(detail) =>
+          detail ? (
+            <FundOverview detail={detail} />
+          ) : (
+            <Prompt picture="search" title={t('fund.unknown.title')} body={t('fund.unknown.body')}>
+              <BrowseFundsButton />
+            </Prompt>
+          )
+        }
+      </DataFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoginPanel } from '@/components/account/LoginPanel';
+import { BackHeader, goBack } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+import { useSession } from '@/stores/session';
+
+export default function SignInRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { reason } = useLocalSearchParams<{ reason?: string }>();
+  const isSignedIn = useSession((session) => session.account !== null);
+  useEffect(() => {
+    if (isSignedIn) goBack('/');
+  }, [isSignedIn]);
+  return (
+    <Screen header={<BackHeader title={t('common.appName')} parent="/" />}>
+      <Page>
+        <LoginPanel isForSaving={reason === 'save'} />
+      </Page>
+    </Screen>
+  );
+}

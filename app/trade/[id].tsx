@@ -1,0 +1,27 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { TradeEditor } from '@/components/trade/TradeEditor';
+import { Button } from '@/components/ui/Button';
+import { Prompt } from '@/components/ui/Prompt';
+import { useTradeToEdit } from '@/hooks/useTradeToEdit';
+
+export default function EditTradeRoute(): ReactElement {
+  const { t } = useTranslation();
+  const source = useTradeToEdit(useLocalSearchParams<{ id: string }>().id);
+  if (source.data) return <TradeEditor initial={source.data.entry} existing={source.data.trade} />;
+  return (
+    <Screen header={<BackHeader title={t('trade.editTitle')} parent="/ledger" />}>
+      <DataFrame source={source} bones={['control', 'line', 'control', 'line', 'control']}>
+        {() => (
+          <Prompt picture="book-open" title={t('trade.gone.title')} body={t('trade.gone.body')}>
+            <Button label={t('trade.gone.action')} onPress={() => router.dismissTo('/ledger')} />
+          </Prompt>
+        )}
+      </DataFrame>
+    </Screen>
+  );
+}

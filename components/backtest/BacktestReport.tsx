@@ -1,0 +1,79 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { size } from '@/constants/scales';
+import { drawdownsOver } from '@/core/market/charts';
+import type { Backtest, BacktestRequest } from '@/core/portfolio/backtest';
+import type { BacktestResult } from '@/hooks/useBacktestResult';
+import { backtestProblemText } from '@/locales/problems';
+import { LineChart } from '../charts/LineChart';
+import { MixBar, MixLegend } from '../charts/MixBar';
+import type { ChartLine } from '../charts/plot';
+import { returnLines } from '../charts/returnLines';
+import { MethodsButton } from '../frame/MethodsButton';
+import { riskFacts } from '../funds/riskFacts';
+import { Card } from '../ui/Card';
+import { FactList } from '../ui/Facts';
+import { percentChange } from '../ui/figures';
+import { Headline } from '../ui/Headline';
+import { Prompt } from '../ui/Prompt';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+
+interface FindingsProps extends Pick<BacktestResult, 'benchmark' | 'nameOf'> {
+  request: BacktestRequest;
+  backtest: Backtest;
+}
+
+function Findings({ request, backtest: { curve, performance }, benchmark, nameOf }: FindingsProps): ReactElement {
+  const { t } = useTranslation();
+  const returns = useMemo(() => returnLines(t('chart.thisMix'), curve, curve.days, benchmark), [t, curve, benchmark]);
+  const drawdowns = useMemo(
+    (): ChartLine[] => [{ label: t('chart.drawdown'), curve: drawdownsOver(curve, curve.days), tone: 'loss' }],
+    [t, curve],
+  );
+  return (
+    <>
+      <Headline label={t('figure.cumulativeReturn')} {...percentChange(performance.cumulativeReturn)}>
+        <Text kind="note" tone="supporting">
+          {t(`backtest.settings.${request.rebalance}`, { from: request.from, to: request.to })}
+        </Text>
+      </Headline>
+      <LineChart title={t('chart.return')} measure="return" lines={returns} />
+      <Card>
+        <FactList
+          facts={[
+            { label: t('figure.annualisedReturn'), ...percentChange(performance.annualisedReturn) },
+            ...riskFacts(t, performance),
+          ]}
+        />
+      </Card>
+      <SectionTitle title={t('chart.drawdown')} />
+      <LineChart title={t('chart.drawdown')} measure="drawdown" lines={drawdowns} height={size.lowChart} />
+      <SectionTitle title={t('backtest.funds')} />
+      <Card>
+        <MixBar mix={request.mix} />
+        <MixLegend mix={request.mix} nameOf={nameOf} />
+      </Card>
+      <MethodsButton topics={['backtest', 'returns', 'annualised', 'drawdown', 'volatility', 'sharpe']} />
+    </>
+  );
+}
+
+/** A link can ask for a backtest that the form would have refused, so this says why there is none. */
+export function BacktestReport({
+  result: { request, outcome, missingCodes, benchmark, nameOf },
+}: {
+  result: BacktestResult;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (request && outcome?.backtest)
+    return <Findings request={request} backtest={outcome.backtest} benchmark={benchmark} nameOf={nameOf} />;
+  const unrunnable = request ? t('problem.fundNotAtHand', { code: missingCodes.join(', ') }) : t('problem.notADate');
+  return (
+    <Prompt
+      picture="sliders"
+      title={t('backtest.cannotRun')}
+      body={outcome?.problem ? backtestProblemText(t, outcome.problem) : unrunnable}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SLICE_COLOURS } from '@/constants/palettes';
+import { radius, size, space } from '@/constants/scales';
+import { formatPercent } from '@/core/format';
+import { totalWeightBp, WHOLE_BP, type Mix } from '@/core/portfolio/mix';
+import { usePalette } from '@/hooks/usePalette';
+import { Text } from '../ui/Text';
+import { Dot } from './Dot';
+
+/** A mix's weights as one bar. What they fall short of 100% shows as empty track. */
+export function MixBar({ mix }: { mix: Mix }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.bar, { backgroundColor: usePalette().hairline }]}>
+      {mix.map(({ fundCode, weight }, place) => (
+        <View key={fundCode} style={{ flexGrow: weight, backgroundColor: SLICE_COLOURS[place] }} />
+      ))}
+      <View style={{ flexGrow: Math.max(0, WHOLE_BP - totalWeightBp(mix)) }} />
+    </View>
+  );
+}
+
+export function MixLegend({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: string) => string }): ReactElement {
+  return (
+    <View style={styles.legend}>
+      {mix.map(({ fundCode, weight }, place) => (
+        <View key={fundCode} style={styles.line}>
+          <Dot colour={SLICE_COLOURS[place]} />
+          <Text style={styles.name}>{nameOf(fundCode)}</Text>
+          <Text kind="label" tone="supporting">
+            {formatPercent(weight / WHOLE_BP)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', height: size.bar, overflow: 'hidden', borderRadius: radius.round },
+  legend: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  name: { flex: 1 },
+});

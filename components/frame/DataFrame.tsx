@@ -1,0 +1,97 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import type { ScreenData } from '@/hooks/useScreenData';
+import type { Bone } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { Awaited } from './Awaited';
+import { FreshnessTags } from './FreshnessTags';
+import { Blocks, Page, usePageProps } from './Screen';
+
+interface Rows<Data, Row> {
+  of: (data: Data) => readonly Row[];
+  keyOf: (row: Row) => string;
+  render: (row: Row, data: Data) => ReactElement;
+  onEnd?: () => void;
+  /** What the rows answer. When it changes, the list goes back to its top. */
+  query?: string;
+}
+
+interface DataFrameProps<Data, Row> {
+  source: ScreenData<Data>;
+  /** The shape to show while there is no data. */
+  bones?: readonly Bone[];
+  /** More tags beside the as-of time. */
+  tags?: ReactNode;
+  /** A virtualised list under the content. */
+  rows?: Rows<Data, Row>;
+  children: (data: Data) => ReactNode;
+}
+
+const KEEP_TOP = { disabled: true };
+
+/** The body of every data screen: its as-of time, its loading and failed states, pull to refresh and the disclaimer. */
+export function DataFrame<Data, Row>({
+  source,
+  bones = [],
+  tags,
+  rows,
+  children,
+}: DataFrameProps<Data, Row>): ReactElement {
+  const { t } = useTranslation();
+  const { accent } = usePalette();
+  const pageProps = usePageProps();
+  const pull = useMutation({ mutationFn: source.refresh });
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => list.current?.scrollToTop(), [rows?.query]);
+  const { data } = source;
+
+  const refreshControl = (
+    <RefreshControl refreshing={pull.isPending} onRefresh={() => pull.mutate()} tintColor={accent} colors={[accent]} />
+  );
+  const top = (
+    <>
+      <FreshnessTags freshness={source.freshness}>{tags}</FreshnessTags>
+      {data === undefined ? <Awaited source={source} bones={bones} /> : children(data)}
+    </>
+  );
+  const disclaimer = (
+    <Text kind="fine" tone="faint" align="center" style={styles.disclaimer}>
+      {t('frame.disclaimer')}
+    </Text>
+  );
+
+  if (!rows || data === undefined) {
+    return (
+      <Page refreshControl={refreshControl}>
+        {top}
+        {disclaimer}
+      </Page>
+    );
+  }
+  return (
+    <FlashList
+      {...pageProps}
+      ref={list}
+      data={rows.of(data)}
+      keyExtractor={rows.keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{rows.render(item, data)}</View>}
+      onEndReached={rows.onEnd}
+      maintainVisibleContentPosition={KEEP_TOP}
+      refreshControl={refreshControl}
+      ListHeaderComponent={<Blocks>{top}</Blocks>}
+      ListHeaderComponentStyle={styles.top}
+      ListFooterComponent={disclaimer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingBottom: space.gutter },
+  row: { paddingBottom: space.s },
+  disclaimer: { paddingTop: space.s, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,51 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/constants/scales';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+/** A screen opened by a link has nothing behind it, so it names where back leads then. */
+export function goBack(parent: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+export function TabHeader({ title, subtitle }: { title: string; subtitle?: string }): ReactElement {
+  return (
+    <View style={styles.tab}>
+      <Text role="heading" kind="title" numberOfLines={1}>
+        {title}
+      </Text>
+      {subtitle !== undefined && <Text tone="supporting">{subtitle}</Text>}
+    </View>
+  );
+}
+
+interface BackHeaderProps {
+  title: string;
+  parent: Href;
+  /** One round button at the far end. */
+  children?: ReactNode;
+}
+
+export function BackHeader({ title, parent, children }: BackHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(parent)} />
+      <Text role="heading" kind="section" align="center" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.end}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { paddingTop: space.m },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  title: { flex: 1 },
+  end: { minWidth: size.target },
+});

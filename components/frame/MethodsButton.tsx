@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Words } from '@/locales/translator';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+/** Opens the formulas behind a screen's figures. */
+export function MethodsButton({ topics }: { topics: readonly (keyof Words['methods'])[] }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button look="plain" icon="help-circle" label={t('frame.howCalculated')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('frame.howCalculated')} onClose={() => setIsOpen(false)}>
+          {topics.map((topic) => (
+            <View key={topic}>
+              <Text kind="row">{t(`methods.${topic}.title`)}</Text>
+              <Text tone="supporting">{t(`methods.${topic}.body`)}</Text>
+            </View>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

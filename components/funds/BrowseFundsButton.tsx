@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+
+export function BrowseFundsButton(): ReactElement {
+  const { t } = useTranslation();
+  return <Button look="outlined" icon="search" label={t('funds.browse')} onPress={() => router.navigate('/funds')} />;
+}

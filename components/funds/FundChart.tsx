@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { chartDays, drawdownsOver, navsOver } from '@/core/market/charts';
+import type { FundDetail } from '@/hooks/useFundDetail';
+import { LineChart } from '../charts/LineChart';
+import type { ChartLine } from '../charts/plot';
+import { returnLines } from '../charts/returnLines';
+import { Choice } from '../ui/Choice';
+import { Notice } from '../ui/Notice';
+
+const PERIOD_MONTHS = { '1m': 1, '3m': 3, '1y': 12, '3y': 36, all: null } as const;
+const MEASURES = ['return', 'navE4', 'drawdown'] as const;
+
+type Period = keyof typeof PERIOD_MONTHS;
+type Measure = (typeof MEASURES)[number];
+
+function linesOf(
+  t: TFunction,
+  { fund, growth, calendar, benchmark }: FundDetail,
+  measure: Measure,
+  period: Period,
+): ChartLine[] {
+  const days = chartDays(growth, calendar, PERIOD_MONTHS[period]);
+  if (days.length < 2) return [];
+  if (measure === 'return') return returnLines(t('chart.thisFund'), growth, days, benchmark);
+  if (measure === 'drawdown') return [{ label: t('chart.drawdown'), curve: drawdownsOver(growth, days), tone: 'loss' }];
+  const { unit, accumulated } = navsOver(fund.series, days);
+  const lines: ChartLine[] = [
+    { label: t('chart.unitNav'), curve: unit, tone: 'accent' },
+    { label: t('chart.accumulatedNav'), curve: accumulated, tone: 'paid' },
+  ];
+  return lines.filter((line) => line.curve.days.length > 1);
+}
+
+export function FundChart({ detail }: { detail: FundDetail }): ReactElement {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<Period>('1y');
+  const [measure, setMeasure] = useState<Measure>('return');
+  const lines = useMemo(() => linesOf(t, detail, measure, period), [t, detail, measure, period]);
+  if (lines.length === 0) return <Notice tone="information" text={t('fund.tooNewToChart')} />;
+  return (
+    <>
+      <Choice
+        look="chips"
+        label={t('chart.measure')}
+        options={MEASURES}
+        labelOf={(option) => t(`chart.${option}`)}
+        value={measure}
+        onChange={setMeasure}
+      />
+      <LineChart key={period} title={t(`chart.${measure}`)} measure={measure} lines={lines} />
+      <Choice
+        label={t('chart.period')}
+        options={Object.keys(PERIOD_MONTHS) as Period[]}
+        labelOf={(option) => t(`shortPeriod.${option}`)}
+        value={period}
+        onChange={setPeriod}
+      />
+    </>
+  );
+}

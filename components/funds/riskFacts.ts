@@ -1,0 +1,15 @@
+import type { TFunction } from 'i18next';
+import { formatPercent, formatTwoDecimals } from '@/core/format';
+import type { Fact } from '../ui/figures';
+
+type Risk = Record<'volatility' | 'maxDrawdown' | 'sharpe', number | null>;
+
+export function riskFacts(t: TFunction, { volatility, maxDrawdown, sharpe }: Risk): Fact[] {
+  // A curve that never moved has no Sharpe ratio, which is not the same as one that is unknown.
+  const isFlat = sharpe === null && volatility !== null;
+  return [
+    { label: t('figure.maxDrawdown'), text: formatPercent(maxDrawdown) },
+    { label: t('figure.volatility'), text: formatPercent(volatility) },
+    { label: t('figure.sharpe'), text: isFlat ? t('figure.notApplicable') : formatTwoDecimals(sharpe) },
+  ];
+}

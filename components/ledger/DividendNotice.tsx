@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isoDate } from '@/core/dates';
+import { formatYuan } from '@/core/format';
+import { dividendTrade, type OwedDividend } from '@/core/ledger/dividends';
+import { useTradeCommit } from '@/hooks/useTradeCommit';
+import { useTrades } from '@/hooks/useTrades';
+import { Button, ButtonRow } from '../ui/Button';
+import { ErrorText } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { toast } from '../ui/Toasts';
+
+/** Asks about the oldest only, since reinvesting it changes what the later ones paid. */
+export function DividendNotice({
+  fundCode,
+  unrecorded: [owed, ...later],
+}: {
+  fundCode: string;
+  unrecorded: readonly OwedDividend[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const commit = useTradeCommit();
+  const trades = useTrades().data?.trades ?? [];
+  const record = useMutation({
+    mutationFn: (reinvested: boolean) =>
+      commit({ trade: dividendTrade(fundCode, owed, reinvested, trades), deleted: false }),
+    onSuccess: (refusal) => refusal ?? toast(t('dividend.recorded')),
+  });
+  const question = t('dividend.question', { date: isoDate(owed.day), amount: formatYuan(owed.amountFen) });
+  return (
+    <Notice
+      tone="warning"
+      text={later.length === 0 ? question : `${question} ${t('dividend.more', { count: later.length })}`}
+    >
+      <ErrorText>{record.data?.text}</ErrorText>
+      <ButtonRow>
+        <Button look="outlined" label={t('dividend.cash')} onPress={() => record.mutate(false)} />
+        <Button look="outlined" label={t('dividend.reinvested')} onPress={() => record.mutate(true)} />
+      </ButtonRow>
+    </Notice>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLedger, type LedgerView } from '@/hooks/useLedger';
+import { DataFrame } from '../frame/DataFrame';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { SectionTitle } from '../ui/SectionTitle';
+import { EmptyLedger } from './EmptyLedger';
+import { HoldingCard } from './HoldingCard';
+import { LedgerHeadline } from './LedgerHeadline';
+import { openTradeForm } from './links';
+import { OverwriteNotice } from './OverwriteNotice';
+import { SyncTag } from './SyncTag';
+
+/** The ledger's total over its holdings, with a screen's own content between the two. */
+export function LedgerFrame({ children }: { children: (ledger: LedgerView) => ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const source = useLedger();
+  return (
+    <DataFrame
+      source={source}
+      bones={['line', 'figure', 'line', 'card', 'card', 'card']}
+      tags={<SyncTag ledger={source.data} />}
+      rows={{
+        of: (ledger) => ledger.holdings,
+        keyOf: (holding) => holding.fund.code,
+        render: (holding) => <HoldingCard holding={holding} />,
+      }}
+    >
+      {(ledger) => (
+        <>
+          {ledger.overwrites.map((overwrite) => (
+            <OverwriteNotice key={overwrite.mine.trade.id} overwrite={overwrite} />
+          ))}
+          {ledger.trades.length === 0 ? <EmptyLedger /> : <LedgerHeadline ledger={ledger} />}
+          {ledger.unknownFundCodes.length > 0 && (
+            <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />
+          )}
+          {children(ledger)}
+          {ledger.holdings.length > 0 && (
+            <SectionTitle title={t('ledger.holdings')}>
+              <Button look="plain" icon="plus" label={t('common.add')} onPress={openTradeForm} />
+            </SectionTitle>
+          )}
+        </>
+      )}
+    </DataFrame>
+  );
+}

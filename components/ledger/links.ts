@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import type { TradeType } from '@/core/ledger/trade';
+
+export function openTradeForm(params: { fund?: string; type?: TradeType } = {}): void {
+  router.push({ pathname: '/trade/new', params });
+}
+
+export function openTrade(id: string): void {
+  router.push(`/trade/${id}`);
+}
+
+export function openHolding(code: string): void {
+  router.push(`/ledger/${code}`);
+}

@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { size } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { queryClient } from '@/lib/queries';
+import { createTranslator } from '@/locales/translator';
+import { languageOf, useSettings } from '@/stores/settings';
+import { Toasts } from '../ui/Toasts';
+
+/** What every screen stands in: its language, its theme, the query cache, and a phone-width column. */
+export function AppShell({ children }: { children: ReactNode }): ReactElement {
+  const { theme, page } = usePalette();
+  const language = useSettings(languageOf);
+  const translator = useMemo(() => createTranslator(language), [language]);
+  const navigationTheme = useMemo(() => {
+    const base = theme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: page } };
+  }, [theme, page]);
+
+  useEffect(() => void hideAsync(), []);
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+  useEffect(() => {
+    // A browser picks its Chinese glyphs and its speaking voice by this.
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <I18nextProvider i18n={translator}>
+        <ThemeProvider value={navigationTheme}>
+          <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+          <View style={styles.column}>
+            {children}
+            <Toasts />
+          </View>
+        </ThemeProvider>
+      </I18nextProvider>
+    </QueryClientProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: size.column, overflow: 'hidden' },
+});

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTrades } from '@/hooks/useTrades';
+import { useMotion } from '@/stores/motion';
+
+/** Keeps the ledger syncing whichever screen is open. */
+function BackgroundSync(): null {
+  useTrades();
+  return null;
+}
+
+export function AppStack(): ReactElement {
+  const isStill = useMotion((state) => state.isReduced);
+  return (
+    <>
+      <BackgroundSync />
+      <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }} />
+    </>
+  );
+}

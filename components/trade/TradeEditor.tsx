@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatUnits } from '@/core/format';
+import type { LedgerTrade } from '@/core/ledger/trade';
+import { doubtedUnitsE2, type TradeEntry } from '@/core/ledger/tradeEntry';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTradeForm } from '@/hooks/useTradeForm';
+import { askToSignIn } from '../account/askToSignIn';
+import { DataFrame } from '../frame/DataFrame';
+import { BackHeader } from '../frame/Headers';
+import { Screen } from '../frame/Screen';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ErrorText } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { toast } from '../ui/Toasts';
+import { DeleteTradeButton } from './DeleteTradeButton';
+import { TradeFields } from './TradeFields';
+import { TradeSummary } from './TradeSummary';
+
+export function TradeEditor({ initial, existing }: { initial: TradeEntry; existing?: LedgerTrade }): ReactElement {
+  const { t } = useTranslation();
+  const source = useTradeForm({
+    initial,
+    existing,
+    onGuest: askToSignIn,
+    onSaved: (trade) => finish(t('trade.saved'), trade),
+  });
+  const form = source.data;
+  const guard = useLeaveGuard(form.isDirty);
+  const doubtedE2 = form.terms && doubtedUnitsE2(form.terms);
+
+  function finish(news: string, { fundCode }: LedgerTrade): void {
+    guard.release();
+    toast(news);
+    router.dismissTo(`/ledger/${fundCode}`);
+  }
+
+  const header = (
+    <BackHeader title={t(existing ? 'trade.editTitle' : 'trade.addTitle')} parent="/ledger">
+      {existing && <DeleteTradeButton trade={existing} onDeleted={() => finish(t('trade.deleted'), existing)} />}
+    </BackHeader>
+  );
+  const footer = (
+    <>
+      {form.terms && <TradeSummary terms={form.terms} />}
+      <ErrorText>{form.refusal}</ErrorText>
+      <Button label={t('trade.save')} isBusy={form.isSaving || source.isLoading} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <DataFrame source={source}>
+        {() => (
+          <>
+            <TradeFields form={form} />
+            {doubtedE2 !== null && (
+              <Notice tone="warning" text={t('trade.unitsDoubt', { units: formatUnits(doubtedE2) })} />
+            )}
+          </>
+        )}
+      </DataFrame>
+      {guard.isAsking && (
+        <ConfirmSheet
+          title={t('trade.discard.title')}
+          body={t('trade.discard.body')}
+          confirmLabel={t('trade.discard.action')}
+          onConfirm={guard.leave}
+          onClose={guard.stay}
+        />
+      )}
+    </Screen>
+  );
+}

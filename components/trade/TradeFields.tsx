@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TRADE_TYPES } from '@/core/ledger/trade';
+import { usualBasis } from '@/core/ledger/tradeEntry';
+import type { TradeForm } from '@/hooks/useTradeForm';
+import { FundPicker } from '../funds/FundPicker';
+import { CheckRow } from '../ui/CheckRow';
+import { Choice } from '../ui/Choice';
+import { DateField } from '../ui/DateField';
+import { PickerField } from '../ui/PickerField';
+import { TradeNumbers } from './TradeNumbers';
+
+export function TradeFields({ form }: { form: TradeForm }): ReactElement {
+  const { t } = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  const { entry, fund, change, errorOf } = form;
+  // A NAV typed for one fund is never right for another.
+  const pickFund = (fundCode: string): void =>
+    change({ fundCode, nav: ['', fundCode].includes(entry.fundCode) ? entry.nav : null });
+
+  return (
+    <>
+      <Choice
+        label={t('trade.type')}
+        options={TRADE_TYPES}
+        labelOf={(type) => t(`tradeKind.${type}`)}
+        value={entry.type}
+        onChange={(type) => change({ type, by: entry[entry.by] ? entry.by : usualBasis(type) })}
+      />
+      <PickerField
+        label={t('trade.fund')}
+        value={fund ? `${fund.name} · ${fund.code}` : entry.fundCode}
+        placeholder={t('funds.choose')}
+        icon="chevron-down"
+        error={errorOf('fundCode')}
+        onPress={() => setIsPicking(true)}
+      />
+      <DateField
+        label={t('trade.date')}
+        value={entry.date}
+        latest={form.today}
+        error={errorOf('date')}
+        onChange={(date) => change({ date })}
+      />
+      {entry.type === 'dividend' ? (
+        <Choice
+          label={t('dividend.taken')}
+          options={['cash', 'reinvested'] as const}
+          labelOf={(way) => t(`dividend.${way}`)}
+          value={entry.reinvested ? 'reinvested' : 'cash'}
+          onChange={(way) => change({ reinvested: way === 'reinvested' })}
+        />
+      ) : (
+        <>
+          <CheckRow
+            label={t('trade.afterCutoff')}
+            isChecked={entry.afterCutoff}
+            onChange={(afterCutoff) => change({ afterCutoff })}
+          />
+          <Choice
+            label={t('trade.basis')}
+            options={['amount', 'units'] as const}
+            labelOf={(by) => t(`trade.by.${by}`)}
+            value={entry.by}
+            onChange={(by) => change({ by })}
+          />
+        </>
+      )}
+      <TradeNumbers form={form} />
+      {isPicking && <FundPicker onPick={pickFund} onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}

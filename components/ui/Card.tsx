@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  children: ReactNode;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, onPress, style }: CardProps): ReactElement {
+  const skin = [styles.card, { backgroundColor: usePalette().card }, style];
+  return onPress ? (
+    <Touchable onPress={onPress} style={skin}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={skin}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'flex-start', gap: space.m, padding: space.gutter, borderRadius: radius.card },
+});

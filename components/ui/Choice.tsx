@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radius, space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { Field } from './Field';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChoiceProps<Option extends string> {
+  label: string;
+  options: readonly Option[];
+  labelOf: (option: Option) => string;
+  value: Option;
+  onChange: (option: Option) => void;
+  /** A switch shares out its width. Chips keep theirs, and scroll sideways. */
+  look?: 'switch' | 'chips';
+}
+
+export function Choice<Option extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+  look = 'switch',
+}: ChoiceProps<Option>): ReactElement {
+  const { brand, card, hairline } = usePalette();
+  const isSwitch = look === 'switch';
+  const restingColour = isSwitch ? undefined : card;
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={isSwitch ? [styles.track, { backgroundColor: hairline }] : styles.chips}
+    >
+      {options.map((option) => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={isSwitch && styles.share}
+        >
+          <View
+            style={[
+              isSwitch ? styles.segment : styles.chip,
+              { backgroundColor: option === value ? brand : restingColour },
+            ]}
+          >
+            <Text kind="label" tone={option === value ? 'onBrand' : 'supporting'} align="center">
+              {labelOf(option)}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+  if (isSwitch) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+/** A choice with its label shown over it. */
+export function ChoiceField<Option extends string>(props: ChoiceProps<Option>): ReactElement {
+  return (
+    <Field label={props.label}>
+      <Choice {...props} />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.control },
+  share: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: space.s, borderRadius: radius.inner },
+  bleed: { flexGrow: 0, marginHorizontal: -space.gutter },
+  chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.gutter },
+  chip: { paddingHorizontal: space.gutter, paddingVertical: space.s, borderRadius: radius.round },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import type { Fact } from './figures';
+import { Text, type TextKind } from './Text';
+
+interface FactsProps {
+  /** One that does not apply can be left as false. */
+  facts: readonly (Fact | false)[];
+}
+
+/** A screen reader takes a label and its figure as one stop. */
+function spoken({ label, text }: Fact): { accessible: true; role: 'group'; 'aria-label': string } {
+  return { accessible: true, role: 'group', 'aria-label': `${label}: ${text}` };
+}
+
+/** Labelled figures, one to a line. */
+export function FactList({ facts }: FactsProps): ReactElement {
+  const borderColor = usePalette().hairline;
+  return (
+    <View style={styles.list}>
+      {facts
+        .filter((fact) => fact !== false)
+        .map((fact, place) => (
+          <View key={fact.label} {...spoken(fact)} style={[styles.line, place > 0 && styles.ruled, { borderColor }]}>
+            <Text tone="supporting" style={styles.label}>
+              {fact.label}
+            </Text>
+            <Text kind="row" tone={fact.tone} align="right" style={styles.value}>
+              {fact.text}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+/** Labelled figures side by side, wrapping when they do not fit. */
+export function FactStrip({ facts, kind = 'label' }: FactsProps & { kind?: TextKind }): ReactElement {
+  return (
+    <View style={styles.strip}>
+      {facts
+        .filter((fact) => fact !== false)
+        .map((fact) => (
+          <View key={fact.label} {...spoken(fact)} style={styles.cell}>
+            <Text kind="fine" tone="supporting">
+              {fact.label}
+            </Text>
+            <Text kind={kind} tone={fact.tone}>
+              {fact.text}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.s },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  ruled: { paddingTop: space.s, borderTopWidth: size.border },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
+  cell: { gap: space.hair },
+});

@@ -1,0 +1,111 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motion, radius, size, space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Takes the screen's height, for content that scrolls by itself. Otherwise it is as tall as its content. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+const TALL = ['94%'];
+const TIMING = { duration: motion.usualMs };
+
+// The library's own parts announce themselves in English, and as sliders. The close button serves screen readers.
+const SILENT = { accessible: false, accessibilityRole: 'none', accessibilityLabel: '' } as const;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} {...SILENT} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { page, hairline } = usePalette();
+  return <View style={[style, styles.background, { backgroundColor: page, borderColor: hairline }]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={[styles.handle, { backgroundColor: usePalette().faint }]} />;
+}
+
+/** Open for as long as it is rendered. The system's modal gives it the back button, Escape and a focus trap. */
+export function Sheet({ title, onClose, isTall = false, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const heading = (
+    <View style={styles.heading}>
+      <Text role="heading" kind="section" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.column}>
+        <BottomSheet
+          {...SILENT}
+          snapPoints={isTall ? TALL : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose
+          topInset={insets.top + space.gutter}
+          animationConfigs={TIMING}
+          keyboardBehavior={isTall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
+        >
+          {isTall ? (
+            <View style={[styles.content, styles.tall, { paddingBottom: insets.bottom }]}>
+              {heading}
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + space.section }]}>
+                {heading}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: size.column },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: size.border,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: size.tile,
+    height: space.xs,
+    marginVertical: space.m,
+    borderRadius: radius.round,
+  },
+  content: { gap: space.gutter, paddingHorizontal: space.gutter },
+  tall: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  title: { flex: 1 },
+});

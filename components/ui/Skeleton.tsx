@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { motion, radius, size, space, textStyles } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { useMotion } from '@/stores/motion';
+
+export type Bone = 'line' | 'figure' | 'control' | 'row' | 'card' | 'chart';
+
+/** The shape of a screen that is still loading. */
+export function Skeleton({ bones }: { bones: readonly Bone[] }): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().hairline;
+  const isStill = useMotion((state) => state.isReduced);
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+      Animated.timing(opacity, { toValue, duration: 2 * motion.slowMs, useNativeDriver: Platform.OS !== 'web' });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(motion.disabledOpacity), fadeTo(1)]));
+    if (!isStill) pulse.start();
+    return () => pulse.stop();
+  }, [opacity, isStill]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('frame.loading')} style={[styles.stack, { opacity }]}>
+      {bones.map((bone, place) => (
+        <View key={place} style={[styles[bone], { backgroundColor }]} />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.m },
+  line: { width: '45%', height: textStyles.body.lineHeight, borderRadius: radius.tag },
+  figure: { width: '70%', height: textStyles.figure.lineHeight, borderRadius: radius.control },
+  control: { height: size.control, borderRadius: radius.control },
+  row: { height: size.row, borderRadius: radius.card },
+  card: { height: size.lowChart, borderRadius: radius.card },
+  chart: { height: size.chart + size.row, borderRadius: radius.card },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { Tone } from '@/constants/palettes';
+import { textStyles } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+
+export type TextKind = keyof typeof textStyles;
+
+export interface TextProps extends NativeTextProps {
+  kind?: TextKind;
+  tone?: Tone | 'onBrand';
+  align?: 'center' | 'right';
+}
+
+/** With the system's larger text, small type doubles while type that is already large grows less. */
+const LARGEST_SCALED_SIZE = 34;
+
+export function Text({ kind = 'body', tone = 'main', align, style, ...props }: TextProps): ReactElement {
+  const color = usePalette()[tone];
+  const mostScale = Math.min(2, Math.max(1, LARGEST_SCALED_SIZE / textStyles[kind].fontSize));
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostScale}
+      style={[styles.figures, styles[kind], { color, textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  figures: { fontVariant: ['tabular-nums'] },
+});

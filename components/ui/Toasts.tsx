@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { radius, size, space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function toast(text: string, type: 'success' | 'error' = 'success'): void {
+  Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 6000 : 2500, onPress: () => Toast.hide() });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+function Bubble({ type, text1 }: ToastConfigParams<unknown>): ReactElement {
+  const { panel, hairline } = usePalette();
+  return (
+    <View role="status" style={[styles.bubble, { backgroundColor: panel, borderColor: hairline }]}>
+      {type === 'error' ? <Icon name="alert-circle" tone="danger" /> : <Icon name="check-circle" tone="good" />}
+      <Text kind="label" style={styles.text}>
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const bubble: ToastConfig[string] = (params) => params.isVisible && <Bubble {...params} />;
+const CONFIG: ToastConfig = { success: bubble, error: bubble };
+
+/** Sits above the tab bar and any pinned buttons, so that it covers no control. */
+export function Toasts(): ReactElement {
+  return (
+    <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + size.row + space.gutter} />
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    maxWidth: '90%',
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.m,
+    borderWidth: size.border,
+    borderRadius: radius.control,
+  },
+  text: { flexShrink: 1 },
+});

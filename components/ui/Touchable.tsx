@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { motion, size } from '@/constants/scales';
+import { pressFeedback } from '@/lib/haptics';
+import { useMotion } from '@/stores/motion';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a thumb-sized target that shows and feels its press. */
+export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps): ReactElement {
+  const isStill = useMotion((state) => state.isReduced);
+  return (
+    <Pressable
+      role={role}
+      onPress={() => {
+        pressFeedback();
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressed && !isStill && styles.shrunk,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  pressed: { opacity: motion.pressedOpacity },
+  shrunk: { transform: [{ scale: motion.pressedScale }] },
+  disabled: { opacity: motion.disabledOpacity },
+});

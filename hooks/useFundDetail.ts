@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import type { Benchmark } from '@/core/market/benchmark';
+import type { FundMarket } from '@/core/market/dealing';
+import type { Estimate } from '@/core/market/estimate';
+import { fundFigures } from '@/core/market/figures';
+import { isFundCode, type FundFigures, type FundProfile } from '@/core/market/fund';
+import { growthCurve, type Curve } from '@/core/market/growth';
+import { estimateShardOf } from '@/core/paths';
+import { benchmarkResource, estimatesResource, fundResource } from '@/lib/market/resources';
+import { useFundMarkets } from './useFundMarkets';
+import { allOf, useResource } from './useResources';
+import { useScreenData, type ScreenData } from './useScreenData';
+
+export interface FundDetail extends FundMarket {
+  growth: Curve;
+  /** From the series on screen, so that figures and chart never stand at different dates. */
+  figures: FundFigures;
+  profile: FundProfile | null;
+  benchmark: Benchmark | null;
+  /** Only while its date's official NAV is still to come. */
+  estimate: Estimate | null;
+}
+
+/** Its data is null when there is no such fund. */
+export function useFundDetail(code: string): ScreenData<FundDetail | null> {
+  const isCode = isFundCode(code);
+  const markets = useFundMarkets([code]);
+  const profile = useResource(isCode ? fundResource(code) : null);
+  const estimates = useResource(isCode ? estimatesResource(estimateShardOf(code)) : null);
+  const benchmark = useResource(benchmarkResource);
+
+  const market = markets.data.get(code);
+  const derived = useMemo(() => {
+    if (!market) return undefined;
+    const { type, series } = market.fund;
+    return { ...market, growth: growthCurve(type, series), figures: fundFigures(type, series, market.calendar) };
+  }, [market]);
+
+  const estimate = estimates.data?.[code];
+  const detail = derived && {
+    ...derived,
+    profile: profile.data ?? null,
+    benchmark: benchmark.data ?? null,
+    estimate: estimate && estimate.date > (derived.figures.navDate ?? '') ? estimate : null,
+  };
+  const data = detail ?? (markets.isLoading || markets.hasFailed ? undefined : null);
+  return useScreenData({ ...allOf(markets), data }, { funds: market && [market.fund] });
+}

@@ -1,0 +1,62 @@
+import { useEffect, useMemo } from 'react';
+import type { LiveFundMarket } from '@/core/ledger/dayMove';
+import { ledgerOf, type Ledger } from '@/core/ledger/holdings';
+import type { EstimatesByCode } from '@/core/market/estimate';
+import { estimateShardOf } from '@/core/paths';
+import { keepLongest } from '@/lib/market/resource';
+import { estimatesResource, seriesResource } from '@/lib/market/resources';
+import { useFundMarkets } from './useFundMarkets';
+import { allOf, useResources, type Loaded } from './useResources';
+import { useScreenData, type ScreenData } from './useScreenData';
+import { useTrades, type Trades } from './useTrades';
+
+export interface LedgerView extends Ledger, Trades {
+  syncHasFailed: boolean;
+}
+
+/** The prices that a ledger needs, which the device keeps longest of all market data. */
+function useLedgerMarkets(codes: readonly string[]): Loaded<ReadonlyMap<string, LiveFundMarket>> {
+  const shards = useMemo(() => [...new Set(codes.map(estimateShardOf))], [codes]);
+  const markets = useFundMarkets(codes);
+  const estimates = useResources(shards.map(estimatesResource));
+  useEffect(() => keepLongest([...codes.map(seriesResource), ...shards.map(estimatesResource)]), [codes, shards]);
+
+  const data = useMemo(() => {
+    const byCode = Object.assign({}, ...estimates.data) as EstimatesByCode;
+    return new Map([...markets.data].map(([code, market]) => [code, { ...market, estimate: byCode[code] }]));
+  }, [markets.data, estimates.data]);
+  return { ...allOf(markets, estimates), data };
+}
+
+/** The whole ledger, or with a code that one fund's part of it. */
+export function useLedger(onlyFundCode?: string): ScreenData<LedgerView> {
+  const stored = useTrades();
+  const trades = useMemo(
+    () => stored.data?.trades.filter((trade) => onlyFundCode === undefined || trade.fundCode === onlyFundCode),
+    [stored.data, onlyFundCode],
+  );
+  const codes = useMemo(() => [...new Set(trades?.map((trade) => trade.fundCode))].sort(), [trades]);
+  const markets = useLedgerMarkets(codes);
+
+  // A total over only the funds that have arrived so far would be a wrong figure.
+  const isLoading = stored.isLoading || (codes.length > 0 && markets.isLoading);
+  const ledger = useMemo(
+    () => (trades && !isLoading ? ledgerOf(trades, markets.data) : undefined),
+    [trades, isLoading, markets.data],
+  );
+  const data = ledger &&
+    trades &&
+    stored.data && { ...ledger, ...stored.data, trades, syncHasFailed: stored.hasFailed };
+
+  const current = ledger?.holdings.filter((holding) => holding.unitsE2 > 0) ?? [];
+  const estimatedAt = current.flatMap(
+    ({ move, fund }) => (move?.estimated && markets.data.get(fund.code)?.estimate?.atMs) || [],
+  );
+  return useScreenData(
+    { data, isLoading, hasFailed: markets.hasFailed || (!data && stored.hasFailed) },
+    {
+      funds: current.map((holding) => holding.fund),
+      estimatedAtMs: estimatedAt.length > 0 ? Math.max(...estimatedAt) : undefined,
+    },
+  );
+}

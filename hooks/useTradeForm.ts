@@ -1,0 +1,117 @@
+import { useFormik } from 'formik';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shanghaiDate, type IsoDate } from '@/core/dates';
+import { sellableE2At } from '@/core/ledger/oversell';
+import type { LedgerTrade } from '@/core/ledger/trade';
+import {
+  fieldsOf,
+  NUMBER_FIELDS,
+  readEntry,
+  type EntryField,
+  type ReadEntry,
+  type TradeEntry,
+} from '@/core/ledger/tradeEntry';
+import type { FundSeries } from '@/core/market/navSeries';
+import type { UnitsE2 } from '@/core/money';
+import { newId } from '@/lib/ids';
+import { useSession } from '@/stores/session';
+import { useFundMarkets } from './useFundMarkets';
+import { useNow } from './useNow';
+import { useScreenData, type ScreenData } from './useScreenData';
+import { useTradeCommit, type Refusal } from './useTradeCommit';
+import { useTrades } from './useTrades';
+
+export interface TradeForm extends Omit<ReadEntry, 'problems'> {
+  entry: TradeEntry;
+  fund: FundSeries | undefined;
+  today: IsoDate;
+  /** What "Sell all" would sell. Null for a guest, and for other kinds of trade. */
+  sellableE2: UnitsE2 | null;
+  errorOf: (field: EntryField) => string | undefined;
+  /** Why the last save did not happen, to show by the button, since the field at fault may be out of sight. */
+  refusal: string | undefined;
+  isDirty: boolean;
+  isSaving: boolean;
+  change: (typed: Partial<TradeEntry>) => void;
+  submit: () => void;
+}
+
+interface TradeFormOptions {
+  initial: TradeEntry;
+  /** The trade being edited, if one is. */
+  existing: LedgerTrade | undefined;
+  onSaved: (trade: LedgerTrade) => void;
+  onGuest: () => void;
+}
+
+export function useTradeForm({
+  initial,
+  existing,
+  onSaved,
+  onGuest,
+}: TradeFormOptions): ScreenData<TradeForm> & { data: TradeForm } {
+  const { t } = useTranslation();
+  const isGuest = useSession((session) => session.account === null);
+  const trades = useTrades().data?.trades;
+  const commit = useTradeCommit();
+  const today = shanghaiDate(useNow());
+  // One id for the life of the form, so that a double tap saves one trade.
+  const [identity] = useState(() => ({ id: existing?.id ?? newId(), createdAt: existing?.createdAt ?? Date.now() }));
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+
+  const formik = useFormik({ initialValues: initial, onSubmit: () => save() });
+  const entry = formik.values;
+  const markets = useFundMarkets([entry.fundCode]);
+  const market = markets.data.get(entry.fundCode);
+  const { terms, problems, dealing } = readEntry(entry, market, today);
+
+  async function save(): Promise<void> {
+    if (!terms) return;
+    if (isGuest) return onGuest();
+    const trade = { ...terms, ...identity };
+    const refused = await commit({ trade, deleted: false });
+    setRefusal(refused);
+    if (!refused) onSaved(trade);
+  }
+
+  const { type, date, afterCutoff } = entry;
+  const canSell = type === 'sell' && !isGuest && !problems.date;
+  const sellableE2 = useMemo(
+    () => (canSell && market && trades ? sellableE2At({ ...identity, date, afterCutoff }, trades, market) : null),
+    [canSell, market, trades, identity, date, afterCutoff],
+  );
+
+  function errorOf(field: EntryField): string | undefined {
+    if (field === 'fundCode' && entry.fundCode && !market && !markets.isLoading)
+      return t('problem.fundNotAtHand', { code: entry.fundCode });
+    if (refusal?.isOwnOversell && field === fieldsOf(entry)[0]) return refusal.text;
+    const problem = problems[field];
+    // A field that is merely unfinished is not scolded before the first try to save.
+    const isUnfinished =
+      problem === 'required' || problem === 'zero' || problem === 'tooSmall' || problem === 'notADate';
+    if (!problem || (isUnfinished && formik.submitCount === 0)) return undefined;
+    if (field === 'fundCode') return t('problem.noFund');
+    return t(`problem.${problem}`, { decimals: field === 'date' ? 0 : NUMBER_FIELDS[field].decimals });
+  }
+
+  const isFieldAtFault = refusal?.isOwnOversell || (formik.submitCount > 0 && !terms);
+  const data: TradeForm = {
+    entry,
+    fund: market?.fund,
+    today,
+    terms,
+    dealing,
+    sellableE2,
+    errorOf,
+    refusal: isFieldAtFault ? t('problem.checkFields') : refusal?.text,
+    isDirty: formik.dirty,
+    isSaving: formik.isSubmitting,
+    change(typed) {
+      setRefusal(null);
+      void formik.setValues((before) => ({ ...before, ...typed }), false);
+    },
+    submit: () => void formik.submitForm(),
+  };
+  return { ...useScreenData({ ...markets, data }, { funds: market && [market.fund] }), data };
+}

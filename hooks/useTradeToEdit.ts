@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import type { LedgerTrade } from '@/core/ledger/trade';
+import { entryOf, type TradeEntry } from '@/core/ledger/tradeEntry';
+import { useFundMarkets } from './useFundMarkets';
+import { allOf } from './useResources';
+import { useScreenData, type ScreenData } from './useScreenData';
+import { useTrades } from './useTrades';
+
+export interface TradeToEdit {
+  trade: LedgerTrade;
+  entry: TradeEntry;
+}
+
+/** The trade as it was when the form opened, so that a sync never pulls the form away. Null when there is none. */
+export function useTradeToEdit(id: string): ScreenData<TradeToEdit | null> {
+  const stored = useTrades();
+  const trade = stored.data?.trades.find((each) => each.id === id);
+  const markets = useFundMarkets(trade ? [trade.fundCode] : []);
+  const market = trade && markets.data.get(trade.fundCode);
+
+  const [opened, setOpened] = useState<TradeToEdit>();
+  if (!opened && trade && market) setOpened({ trade, entry: entryOf(trade, market) });
+  return useScreenData({ ...allOf(stored, markets), data: opened ?? (stored.data && !trade ? null : undefined) });
+}
