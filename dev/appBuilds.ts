@@ -1,0 +1,40 @@
+import path from 'node:path';
+import type { EmulatorPlan } from './emulators';
+import { ROOT } from './folders';
+import type { Defer } from './lifetime';
+import { LOOPBACK } from './ports';
+import { run, startService, tool, type Env, type Service } from './processes';
+
+/** Makes Metro swap the app's surroundings for the local ones. */
+export function localAppEnv(projectId: string): Env {
+  return {
+    RINGWOOD_SURROUNDINGS: path.join(ROOT, 'dev', 'appSurroundings.ts'),
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId,
+  };
+}
+
+export function exportApp(folder: string, flags: string[], env?: Env): Promise<void> {
+  return run(tool('expo', 'export', '--output-dir', folder, ...flags), { env, quiet: true });
+}
+
+/** Metro builds on the first request, which would otherwise be the user's, and look like a page that hangs. */
+async function warmUp(address: string): Promise<void> {
+  const page = await (await fetch(address)).text();
+  const bundle = await fetch(new URL(/<script src="([^"]+)"/.exec(page)?.[1].replaceAll('&amp;', '&') ?? '', address));
+  const body = await bundle.text();
+  if (!bundle.ok) throw new Error(`The app does not build: ${body}`);
+}
+
+export function startAppServer({ folder, projectId, host, ports }: EmulatorPlan, defer: Defer): Omit<Service, 'stop'> {
+  const command = tool('expo', 'start', '--port', String(ports.app), '--host', host === LOOPBACK ? 'localhost' : 'lan');
+  const server = startService("The app's server", command, {
+    env: localAppEnv(projectId),
+    log: path.join(folder, 'app.log'),
+    readyAt: /Waiting on http/,
+  });
+  defer(() => server.stop());
+  const ready = server.ready.then(() => warmUp(`http://localhost:${ports.app}`));
+  // The launcher awaits it only once the market is loaded.
+  ready.catch(() => undefined);
+  return { ready, ended: server.ended };
+}

@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { Platform } from 'react-native';
+import type { Surroundings } from '@/lib/firebase';
+import { portsFrom } from './portPlan';
+
+export const surroundings: Surroundings = {
+  firebaseOptions: { apiKey: 'local', projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID },
+
+  // The emulators run on whichever machine served the app.
+  prepare({ auth, db, functions }) {
+    const { hostname, port } = new URL(
+      Platform.OS === 'web' ? location.origin : `http://${Constants.expoConfig?.hostUri}`,
+    );
+    const ports = portsFrom(Number(port));
+    connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
+    connectFirestoreEmulator(db, hostname, ports.firestore);
+    connectFunctionsEmulator(functions, hostname, ports.functions);
+  },
+};

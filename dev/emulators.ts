@@ -1,0 +1,146 @@
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
+import which from 'which';
+import { localPath, ROOT } from './folders';
+import type { Defer } from './lifetime';
+import type { Ports } from './portPlan';
+import { freePorts, LOOPBACK } from './ports';
+import { LOCAL_ONLY_ENV, run, startService, type Command, type Env } from './processes';
+
+export interface EmulatorPlan {
+  /** Where the run keeps its configuration, its logs and, with `keepsData`, its data. */
+  folder: string;
+  projectId: string;
+  host: string;
+  ports: Ports;
+  keepsData: boolean;
+}
+
+export interface Emulators {
+  plan: EmulatorPlan;
+  admin: App;
+  ended: Promise<never>;
+  save(): Promise<void>;
+}
+
+export const THROWAWAY_PROJECT_ID = 'demo-ringwood-test';
+
+const DATA_FOLDER = 'data';
+const OLDEST_JAVA = 17;
+
+export function requireJava(): void {
+  const { stderr } = spawnSync('java', ['-version'], { encoding: 'utf8' });
+  if (Number(/version "(\d+)/.exec(stderr ?? '')?.[1]) >= OLDEST_JAVA) return;
+  throw new Error(`The Firebase emulators need Java ${OLDEST_JAVA} or newer on the PATH, so install it and try again.`);
+}
+
+function writeJson(file: string, content: unknown): void {
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(file, JSON.stringify(content, null, 2));
+}
+
+/** The installed CLI comes with its emulators. A copy in node_modules would download its own. */
+function firebaseCli(): { command: Command; env: Env } {
+  const installed = which
+    .sync('firebase', { all: true, nothrow: true })
+    ?.find((file) => !file.startsWith(path.join(ROOT, 'node_modules')));
+  return installed
+    ? { command: [installed], env: { npm_config_offline: 'true' } }
+    : { command: ['npx', '--yes', 'firebase-tools@14.27.0'], env: {} };
+}
+
+async function writeProject({ folder, host, ports }: EmulatorPlan): Promise<void> {
+  const open = (port: number): object => ({ host, port });
+  const inner = (port: number): object => ({ host: LOOPBACK, port });
+  writeJson(path.join(folder, 'firebase.json'), {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: 'functions' },
+    emulators: {
+      auth: open(ports.auth),
+      firestore: { ...open(ports.firestore), websocketPort: ports.websocket },
+      functions: open(ports.functions),
+      hub: inner(ports.hub),
+      logging: inner(ports.logging),
+      eventarc: inner(ports.eventarc),
+      tasks: inner(ports.tasks),
+      ui: { enabled: false },
+      // Test files each use a project of their own.
+      singleProjectMode: false,
+    },
+  });
+  copyFileSync(path.join(ROOT, 'backend', 'firestore.rules'), path.join(folder, 'firestore.rules'));
+  writeJson(path.join(folder, 'config', 'configstore', 'firebase-tools.json'), {
+    motd: { fetched: Date.now() },
+    usage: false,
+  });
+  await build({
+    entryPoints: [path.join(ROOT, 'dev', 'functionsEntry.ts')],
+    outfile: path.join(folder, 'functions', 'dist', 'index.js'),
+    bundle: true,
+    platform: 'node',
+    external: ['firebase-admin', 'firebase-functions'],
+  });
+  copyFileSync(path.join(ROOT, 'backend', 'package.json'), path.join(folder, 'functions', 'package.json'));
+}
+
+/** Starts Auth, Firestore and Functions, and points this process and its children at them. */
+export async function startEmulators(plan: EmulatorPlan, defer: Defer): Promise<Emulators> {
+  const { folder, projectId, ports, keepsData } = plan;
+  await writeProject(plan);
+
+  // The CLI finds a project's running emulators through a file in the temporary folder.
+  const scratch = mkdtempSync(path.join(tmpdir(), 'ringwood-'));
+  defer(() => rmSync(scratch, { recursive: true, force: true }));
+  const cli = firebaseCli();
+  const place = { cwd: folder, env: { ...cli.env, TMPDIR: scratch, XDG_CONFIG_HOME: path.join(folder, 'config') } };
+  const firebase = (...args: string[]): Command => [...cli.command, ...args, '--project', projectId];
+
+  const importing = existsSync(path.join(folder, DATA_FOLDER)) ? ['--import', DATA_FOLDER] : [];
+  const keeping = keepsData ? [...importing, '--export-on-exit', DATA_FOLDER] : [];
+  const service = startService(
+    'The Firebase emulators',
+    firebase('emulators:start', '--only', 'auth,firestore,functions', ...keeping),
+    {
+      ...place,
+      log: path.join(folder, 'emulators.log'),
+      readyAt: /All emulators ready/,
+    },
+  );
+  defer(() => service.stop());
+  await service.ready;
+
+  Object.assign(process.env, LOCAL_ONLY_ENV, {
+    GCLOUD_PROJECT: projectId,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+    RINGWOOD_APP_PORT: String(ports.app),
+  });
+  const admin = initializeApp({ projectId });
+  if (!keepsData) defer(() => deleteApp(admin));
+  return {
+    plan,
+    admin,
+    ended: service.ended,
+    save: () => run(firebase('emulators:export', DATA_FOLDER, '--force'), { ...place, quiet: true }),
+  };
+}
+
+/** Emulators for a test or a benchmark: on free ports, and with nothing kept. */
+export async function startThrowawayEmulators(defer: Defer): Promise<Emulators> {
+  requireJava();
+  const ports = await freePorts();
+  const folder = localPath(`run-${ports.app}`);
+  let hasStarted = false;
+  // The folder of a run that failed to start stays, for its log.
+  defer(() => hasStarted && rmSync(folder, { recursive: true }));
+  const emulators = await startEmulators(
+    { folder, projectId: THROWAWAY_PROJECT_ID, host: LOOPBACK, ports, keepsData: false },
+    defer,
+  );
+  hasStarted = true;
+  return emulators;
+}

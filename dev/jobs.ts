@@ -1,0 +1,40 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { serverPaths } from '@/backend/documents';
+import { httpFeed } from '@/backend/feed/httpFeed';
+import { JOBS, runJob, type JobName, type JobResult } from '@/backend/import/job';
+import { describeProblem } from '@/backend/import/report';
+import { serveFolder } from './serveFolder';
+
+const PROBLEMS_SHOWN = 5;
+
+function tellProblems({ problems, counts }: JobResult, say: (line: string) => void): void {
+  if (problems.length === 0) return;
+  say(
+    `  ${counts.failed} files failed. Rows: ${counts.skipped} skipped, ${counts.held} held back, ${counts.loaded} loaded with a remark.`,
+  );
+  for (const problem of problems.slice(0, PROBLEMS_SHOWN)) say(`    ${describeProblem(problem)}`);
+}
+
+/** Stands in for the scheduler: runs every job to its end on a feed folder, over HTTP as in production. */
+export async function runAllJobs(db: Firestore, feedFolder: string, say: (line: string) => void): Promise<void> {
+  const server = await serveFolder(feedFolder);
+  try {
+    for (const job of Object.keys(JOBS) as JobName[]) {
+      // Nothing else runs jobs here, so a lease can only be left over from a run that was stopped.
+      await db.doc(serverPaths.lease(job)).delete();
+      let result;
+      do {
+        result = await runJob(job, {
+          db,
+          feed: httpFeed(server.url, 'local'),
+          clock: Date.now,
+          onProgress: ({ set, filesDone, fileCount }) =>
+            say(`  ${set}: ${filesDone} of ${fileCount} changed files read`),
+        });
+        if (result) tellProblems(result, say);
+      } while (result?.filesLeft);
+    }
+  } finally {
+    server.close();
+  }
+}

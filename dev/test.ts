@@ -1,0 +1,60 @@
+import path from 'node:path';
+import { getFirestore } from 'firebase-admin/firestore';
+import { exportApp, localAppEnv } from './appBuilds';
+import { findOrInstallChromium } from './chromium';
+import { runCommand } from './cli';
+import { startThrowawayEmulators, type Emulators } from './emulators';
+import { runAllJobs } from './jobs';
+import { withCleanUp, type Defer } from './lifetime';
+import { run, tool } from './processes';
+import { writeSampleFeed } from './sample/feed';
+import { seedLogins } from './seedLogins';
+import { serveFolder } from './serveFolder';
+
+interface TestRun {
+  /** Passed on to the suite's own runner. */
+  args: string[];
+  /** Started at the first call, and shared by the suites. */
+  emulators: () => Promise<Emulators>;
+  defer: Defer;
+}
+
+async function onEmulators(project: string, { args, emulators }: TestRun): Promise<void> {
+  await emulators();
+  await run(tool('vitest', 'run', '--project', project, ...args));
+}
+
+async function inBrowser({ args, emulators, defer }: TestRun): Promise<void> {
+  const chromiumPath = await findOrInstallChromium();
+  const { admin, plan } = await emulators();
+  const [web, feed] = ['web', 'feed'].map((name) => path.join(plan.folder, name));
+
+  console.log('Building the app and importing the sample market…');
+  const building = exportApp(web, ['--platform', 'web'], localAppEnv(plan.projectId));
+  writeSampleFeed(feed, { nowMs: Date.now() });
+  await Promise.all([building, runAllJobs(getFirestore(admin), feed, console.log).then(() => seedLogins(admin))]);
+
+  const app = await serveFolder(web, { port: plan.ports.app, isApp: true });
+  defer(() => app.close());
+  await run(tool('playwright', 'test', ...args), { env: { CHROMIUM_PATH: chromiumPath } });
+}
+
+const SUITES: Record<string, (testRun: TestRun) => Promise<void>> = {
+  unit: ({ args }) => run(tool('vitest', 'run', '--project', 'unit', ...args)),
+  screens: ({ args }) => run(tool('jest', ...args)),
+  rules: (testRun) => onEmulators('rules', testRun),
+  functions: (testRun) => onEmulators('functions', testRun),
+  e2e: inBrowser,
+};
+
+runCommand(() =>
+  withCleanUp(async (defer) => {
+    const [wanted, ...args] = process.argv.slice(2);
+    let started: Promise<Emulators> | undefined;
+    const emulators = (): Promise<Emulators> => (started ??= startThrowawayEmulators(defer));
+    for (const name of wanted === 'all' ? Object.keys(SUITES) : [wanted]) {
+      console.log(`\n== ${name} ==`);
+      await SUITES[name]({ args, emulators, defer });
+    }
+  }),
+);
