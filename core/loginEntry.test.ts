@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+import { loginProblems } from './loginEntry';
+
+const entry = { purpose: 'signUp', name: '林', email: ' lin＠example.com ', password: '12345678' };
+
+test('a new account needs a name, an address and eight characters', () => {
+  expect(loginProblems(entry)).toEqual({});
+  expect(loginProblems({ ...entry, name: ' ', email: 'lin@example', password: '1234567' })).toEqual({
+    name: 'nameLength',
+    email: 'notAnEmail',
+    password: 'shortPassword',
+  });
+});
+
+test('signing in takes any password but none, and a reset needs only the address', () => {
+  expect(loginProblems({ ...entry, purpose: 'signIn', name: '', password: '1' })).toEqual({});
+  expect(loginProblems({ ...entry, purpose: 'signIn', password: '' })).toEqual({ password: 'noPassword' });
+  expect(loginProblems({ ...entry, purpose: 'reset', name: '', password: '' })).toEqual({});
+});

@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { openMarketCache, RANK } from '@/lib/market/cache';
+import { memoryStorage } from '../support/memoryStorage';
+
+const kilobyte = ['x'.repeat(998)];
+
+async function keptOf(cache, names) {
+  const docs = await Promise.all(names.map((name) => cache.read(name)));
+  return names.filter((_, place) => docs[place]);
+}
+
+test('over its cap, browsed screens go first, oldest first, then the catalogue', async () => {
+  const cache = openMarketCache(memoryStorage(), 4000);
+  const names = ['calendar', 'catalogue', 'older', 'newer'];
+  const ranks = [RANK.essential, RANK.catalogue, RANK.browsed, RANK.browsed];
+  for (const [place, name] of names.entries()) await cache.write(name, ranks[place], kilobyte);
+
+  await cache.write('first price', RANK.essential, kilobyte);
+  expect(await keptOf(cache, names)).toEqual(['calendar', 'catalogue', 'newer']);
+  await cache.write('more prices', RANK.essential, [...kilobyte, ...kilobyte]);
+  expect(await keptOf(cache, names)).toEqual(['calendar']);
+});
+
+test("browsing never pushes out the ledger's prices, though a fund's own screen wrote them", async () => {
+  const cache = openMarketCache(memoryStorage(), 1000);
+  await cache.markEssential(['held']);
+  await cache.write('held', RANK.browsed, kilobyte);
+  await cache.write('browsed', RANK.browsed, kilobyte);
+  expect(await keptOf(cache, ['held', 'browsed'])).toEqual(['held']);
+});
+
+test('the cap counts bytes, so Chinese text counts three times', async () => {
+  const cache = openMarketCache(memoryStorage(), 1000);
+  await cache.write('names', RANK.catalogue, ['年'.repeat(400)]);
+  expect(await cache.read('names')).toBeUndefined();
+});
+
+test('on a full device it gives way to the ledger, and only as far as it must', async () => {
+  const storage = memoryStorage({ capacity: 2500 });
+  const cache = openMarketCache(storage);
+  await cache.write('calendar', RANK.essential, kilobyte);
+  await cache.write('browsed', RANK.browsed, kilobyte);
+
+  await cache.makingRoomFor(() => storage.set([['ledger', kilobyte[0]]]));
+  expect([storage.map.has('ledger'), await keptOf(cache, ['calendar', 'browsed'])]).toEqual([true, ['calendar']]);
+  await expect(cache.makingRoomFor(() => storage.set([['huge', 'x'.repeat(9000)]]))).rejects.toThrow('full');
+});
+
+test('a damaged value or index reads as nothing cached, and caching carries on', async () => {
+  const storage = memoryStorage();
+  const cache = openMarketCache(storage);
+  await cache.write('fund', RANK.browsed, [{ nav: 1 }]);
+  storage.map.set('market/v1/fund/0', '{"na');
+  expect(await cache.read('fund')).toBeUndefined();
+
+  storage.map.set('market/v1/index', '{}');
+  await cache.write('fund', RANK.browsed, [{ nav: 2 }]);
+  expect(await cache.read('fund')).toEqual([{ nav: 2 }]);
+});

@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+import { chunkOf } from '@/core/ledger/storedTrades';
+import { deviceOn } from '../support/device';
+import { memoryCloud } from '../support/memoryCloud';
+import { memoryStorage } from '../support/memoryStorage';
+import { testSyncStories } from '../support/syncStories';
+import { buy } from '../support/trades';
+
+const newCloud = () => memoryCloud(Date.now).connect();
+const trade = (id) => buy('2024-03-01', { amount: 100, nav: 1, id });
+
+testSyncStories(newCloud);
+
+test('the next person on a device sees nothing of the last, whose unsynced trades wait for them', async () => {
+  const storage = memoryStorage();
+  await deviceOn(newCloud(), { storage, uid: 'first' }).save(trade('a'));
+  expect(await deviceOn(newCloud(), { storage, uid: 'second' }).trades()).toEqual([]);
+  expect(await deviceOn(newCloud(), { storage, uid: 'first' }).stored()).toMatchObject([{ unsent: {} }]);
+});
+
+test("two tabs that share storage keep each other's trades", async () => {
+  const storage = memoryStorage();
+  const [left, right] = [deviceOn(newCloud(), { storage }), deviceOn(newCloud(), { storage })];
+  await Promise.all([left.trades(), right.trades()]);
+  expect(chunkOf('a')).toBe(chunkOf('q'));
+  await left.save(trade('a'));
+  await right.save(trade('q'));
+  expect(await left.trades()).toHaveLength(2);
+});
+
+test('a damaged chunk is put aside, and its trades come back from the cloud', async () => {
+  const storage = memoryStorage();
+  const device = deviceOn(newCloud(), { storage });
+  await device.save(trade('a'), trade('b'));
+  await device.sync();
+  storage.map.set(`ledger/v1/user/${chunkOf('a')}`, '[[["a","0000');
+
+  expect(await device.trades()).toMatchObject([{ id: 'b' }]);
+  await device.sync();
+  expect(await device.trades()).toHaveLength(2);
+  expect([...storage.map.values()]).toContain('[[["a","0000');
+});
+
+test('a save that the device has no room for fails, and changes nothing', async () => {
+  const device = deviceOn(newCloud(), { storage: memoryStorage({ capacity: 150 }) });
+  await device.save(trade('a'));
+  await expect(device.save(trade('q'))).rejects.toThrow('full');
+  expect(await device.trades()).toMatchObject([{ id: 'a' }]);
+});

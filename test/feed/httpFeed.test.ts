@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
+import { readListedFile, readManifest } from '@/backend/feed/feed';
+import { httpFeed } from '@/backend/feed/httpFeed';
+import { sha256 } from '@/backend/hashes';
+
+const MEGABYTE = 1024 * 1024;
+
+async function feedServing(answer) {
+  const server = createServer(answer).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close().closeAllConnections());
+  return httpFeed(`http://127.0.0.1:${server.address().port}/v1/`, 'secret');
+}
+
+const holding = (content) => ({ read: async () => Buffer.from(content) });
+
+test('a file is asked for under the base address, with the bearer token', async () => {
+  const feed = await feedServing((request, response) =>
+    response.end(`${request.url} ${request.headers.authorization}`),
+  );
+  expect(String(await feed.read('nav/a b.csv'))).toBe('/v1/nav/a%20b.csv Bearer secret');
+});
+
+test('a refusal names its status, and a file that is cut off fails', async () => {
+  await expect((await feedServing((_, response) => response.writeHead(401).end())).read('a')).rejects.toThrow('401');
+  const cutOff = await feedServing((_, response) =>
+    response.writeHead(200, { 'content-length': 100 }).write('half', () => response.destroy()),
+  );
+  await expect(cutOff.read('a')).rejects.toThrow();
+});
+
+test('a file of 20 MB is read, and a larger one is refused by name, stated or streamed, before it ends', async () => {
+  const atLimit = await feedServing((_, response) => response.end(Buffer.alloc(20 * MEGABYTE)));
+  expect((await atLimit.read('a')).length).toBe(20 * MEGABYTE);
+  const stated = await feedServing((_, response) =>
+    response.writeHead(200, { 'content-length': 20 * MEGABYTE + 1 }).flushHeaders(),
+  );
+  await expect(stated.read('a')).rejects.toThrow('20 MB');
+  const streamed = await feedServing((_, response) => response.write(Buffer.alloc(21 * MEGABYTE)));
+  await expect(streamed.read('a')).rejects.toThrow('20 MB');
+});
+
+test('a byte-order mark is dropped, and text that is not UTF-8 is refused', async () => {
+  const read = (content) =>
+    readListedFile(holding(content), { path: 'funds.csv', sha256: sha256(Buffer.from(content)) });
+  expect((await read('\uFEFFcode')).text).toBe('code');
+  await expect(read([0xc4, 0xea, 0xc2, 0xd6])).rejects.toThrow('utf-8');
+});
+
+test('a manifest of another version, or with a path that leaves the feed, is refused', async () => {
+  const manifest = (version, path) =>
+    readManifest(holding(JSON.stringify({ version, files: [{ path, sha256: sha256('') }] })));
+  await expect(manifest(1, 'nav/a.csv')).resolves.toMatchObject({ version: 1 });
+  await expect(manifest(2, 'nav/a.csv')).rejects.toThrow('version');
+  for (const path of ['../a.csv', 'nav/../../a.csv', '/a.csv'])
+    await expect(manifest(1, path)).rejects.toThrow('inside the feed');
+});

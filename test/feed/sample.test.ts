@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { tableOf } from '@/backend/feed/feed';
+import { fundDocuments } from '@/backend/import/fundDocuments';
+import { FUND_TABLES, FundRows } from '@/backend/import/fundRows';
+import { Report } from '@/backend/import/report';
+import { isoDate } from '@/core/dates';
+import { FUND_TYPES, isFundCode } from '@/core/market/fund';
+import { unpackFundSeries } from '@/core/market/navSeries';
+import { MOST_SAMPLE_FUNDS, sampleFiles } from '@/dev/sample/feed';
+import { sampleFund } from '@/dev/sample/funds';
+
+const marketAt = (time, fundCount) => [...sampleFiles({ nowMs: Date.parse(`${time}+08:00`), fundCount })];
+const files = marketAt('2026-06-10T21:00', 16);
+
+test('the sample fills every table of the feed', () => {
+  const filled = files.filter((file) => file.text.trim().includes('\n')).map(tableOf);
+  expect([...new Set(filled)].sort().join(' ')).toBe(
+    'bond_yields calendar estimates funds holdings index_days indices institution_holdings institutions managers nav news quotes tenures',
+  );
+});
+
+test('it imports without a remark, ten years long, with all six types and every awkward kind of fund', () => {
+  const report = new Report();
+  const rows = new FundRows('2026-06-10', report);
+  for (const file of files.filter((each) => FUND_TABLES.includes(tableOf(each)))) rows.take(file);
+  const funds = [...rows.profiles.keys()].map((code) => {
+    const { fund, history, recent } = fundDocuments(code, undefined, rows, rows.tradingDays, report).published;
+    return { ...fund, ...unpackFundSeries(history, recent).series };
+  });
+  const events = funds.flatMap((fund) => fund.events);
+
+  expect(report.problems()).toEqual([]);
+  expect(new Set(funds.map((fund) => fund.type))).toEqual(new Set(FUND_TYPES));
+  expect(isoDate(funds[0].days[0]) <= '2016-06-10').toBe(true);
+  expect(funds.map((fund) => fund.navDate)).toEqual(
+    funds.map((fund) => (fund.type === 'qdii' ? '2026-06-09' : '2026-06-10')),
+  );
+  expect([events.some((event) => event.dividendE8 > 0), events.some((event) => event.splitE9 !== 1e9)]).toEqual([
+    true,
+    true,
+  ]);
+  expect(funds.filter((fund) => fund.volatility3y === 0)).toHaveLength(1);
+});
+
+test('a later, larger market keeps every past row of an earlier one', () => {
+  const linesOf = (market) =>
+    market.filter((file) => /^(nav|index_days|bond_yields)/.test(file.path)).flatMap((file) => file.text.split('\n'));
+  const later = new Set(linesOf(marketAt('2027-02-03T11:00', 30)));
+  expect(linesOf(files).filter((line) => !/201[56]-/.test(line) && !later.has(line))).toEqual([]);
+});
+
+test('the largest market still has six-digit codes', () => {
+  expect(isFundCode(sampleFund(MOST_SAMPLE_FUNDS - 1).code)).toBe(true);
+});

@@ -1,0 +1,76 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
+import path from 'node:path';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { freePorts } from '@/dev/ports';
+import { smallFeed } from '../support/feeds';
+import { publishFeed, scratchFolder } from '../support/scratch';
+
+function run(script, args, env = {}) {
+  const { status, stdout, stderr } = spawnSync(process.execPath, ['--import', 'tsx', script, ...args], {
+    encoding: 'utf8',
+    env: { ...process.env, ...env },
+  });
+  return { status, stdout, stderr };
+}
+
+const oneSentence = (words) => ({
+  status: 1,
+  stdout: '',
+  stderr: expect.stringMatching(new RegExp(`^.*${words}.*\n$`)),
+});
+
+describe('calc backtest', () => {
+  const calc = (args) =>
+    run('dev/calc/main.ts', ['backtest', ...args.split(' '), '--feed', publishFeed(scratchFolder(), smallFeed)]);
+
+  test('prints the five figures, with a dividend and a split counted', () => {
+    const figures = JSON.parse(calc('000001:100 --from 2024-01-02 --to 2024-03-04').stdout);
+    expect(Object.keys(figures)).toEqual([
+      'cumulativeReturn',
+      'annualisedReturn',
+      'volatility',
+      'maxDrawdown',
+      'sharpe',
+    ]);
+    expect(figures.cumulativeReturn).toBeCloseTo((1.6 / 1.5) * (2 / 1.5) - 1, 12);
+  });
+
+  test.each([
+    ['000001:50 --from 2024-01-02 --to 2024-03-04', 'weights must total 100%'],
+    ['000001:100 --from 2020-01-02 --to 2024-03-04', 'earliest common date is 2023-08-01'],
+    ['999999:100 --from 2024-01-02 --to 2024-03-04', 'no fund 999999'],
+    ['000001:100 --from 01/02/2024 --to 2024-03-04', 'YYYY-MM-DD'],
+  ])('refuses %s', (args, words) => {
+    expect(calc(args)).toEqual(oneSentence(words));
+  });
+});
+
+describe('npm start says in one sentence', () => {
+  const withJava = (version) => {
+    const folder = scratchFolder();
+    writeFileSync(path.join(folder, 'java'), `#!/bin/sh\necho 'openjdk version "${version}"' >&2`, { mode: 0o755 });
+    return { PATH: folder };
+  };
+
+  test('that Java is missing or too old', () => {
+    expect(run('dev/start.ts', [], { PATH: scratchFolder() })).toEqual(oneSentence('need Java 17'));
+    expect(run('dev/start.ts', [], withJava('1.8.0_292'))).toEqual(oneSentence('need Java 17'));
+  });
+
+  test('that a port is taken', async () => {
+    const ports = await freePorts();
+    const squatter = createServer().listen(ports.firestore, '127.0.0.1');
+    onTestFinished(() => void squatter.close());
+    await once(squatter, 'listening');
+    expect(run('dev/start.ts', ['--port', String(ports.app)], withJava('21.0.1'))).toEqual(
+      oneSentence(`Port ${ports.firestore} is taken`),
+    );
+  });
+
+  test('that a folder is not a feed', () => {
+    expect(run('dev/start.ts', ['--feed', scratchFolder()])).toEqual(oneSentence('no manifest.json'));
+  });
+});
