@@ -49,8 +49,12 @@ async function runImporter(
   deadlineMs: number,
 ): Promise<Tally> {
   const { db, manifest, report } = context;
-  const name = [importer.set, importer.dependsOn?.(manifest)].filter(Boolean).join('-');
-  const checkpoint = await openCheckpoint(db, name, filesOf(manifest, importer.tables));
+  const checkpoint = await openCheckpoint(
+    db,
+    importer.set,
+    filesOf(manifest, importer.tables),
+    importer.dependsOn?.(manifest),
+  );
   const fileCount = checkpoint.unread.length;
   const tally = { filesRead: 0, filesLeft: fileCount };
   let gathered = { batch: importer.newBatch(context), entries: [] as ManifestEntry[], rowCount: 0 };
