@@ -27,11 +27,13 @@ export interface Palette extends Record<Tone, string> {
   brand: string;
   brandDeep: string;
   onBrand: string;
+  /** The ground for a tag, tile or notice in each tone. */
+  tints: Record<Tone, string>;
 }
 
 const BRAND = { brand: '#14B8A6', brandDeep: '#0D9488', onBrand: '#000000' };
 
-const THEMES: Record<Theme, Omit<Palette, 'gain' | 'loss'>> = {
+const THEMES: Record<Theme, Omit<Palette, 'gain' | 'loss' | 'tints'>> = {
   dark: {
     theme: 'dark',
     ...BRAND,
@@ -68,12 +70,25 @@ const THEMES: Record<Theme, Omit<Palette, 'gain' | 'loss'>> = {
   },
 };
 
-function palettesOf(theme: Theme): Record<GainColour, Palette> {
+function coloursOf(theme: Theme, gainColour: GainColour): Omit<Palette, 'tints'> {
   const { good, danger } = THEMES[theme];
-  return { green: { ...THEMES[theme], gain: good, loss: danger }, red: { ...THEMES[theme], gain: danger, loss: good } };
+  return {
+    ...THEMES[theme],
+    ...(gainColour === 'green' ? { gain: good, loss: danger } : { gain: danger, loss: good }),
+  };
 }
 
-export const PALETTES = { dark: palettesOf('dark'), light: palettesOf('light') };
+function paletteOf(theme: Theme, gainColour: GainColour): Palette {
+  // Both themes tint with the bright hues, since the light theme's deep ones turn muddy.
+  const bright = coloursOf('dark', gainColour);
+  const tints = Object.fromEntries(TONES.map((tone) => [tone, tint(bright[tone])])) as Palette['tints'];
+  return { ...coloursOf(theme, gainColour), tints };
+}
+
+export const PALETTES: Record<Theme, Record<GainColour, Palette>> = {
+  dark: { green: paletteOf('dark', 'green'), red: paletteOf('dark', 'red') },
+  light: { green: paletteOf('light', 'green'), red: paletteOf('light', 'red') },
+};
 
 /** One for each fund of a mix. */
 export const SLICE_COLOURS = [

@@ -38,3 +38,9 @@ export function startAppServer({ folder, projectId, host, ports }: EmulatorPlan,
   ready.catch(() => undefined);
   return { ready, ended: server.ended };
 }
+
+/** The web, iOS and Android bundles as they ship. Hermes has no compiler for Linux on Arm, so there they stay JavaScript. */
+export function exportProductionApp(folder: string): Promise<void> {
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  return exportApp(folder, ['--platform', 'all', '--source-maps', ...bytecode]);
+}

@@ -1,7 +1,7 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 // The lite client has no cache or write queue: an answer is always the server's, and an offline write fails.
-import { doc, getDoc, getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { doc, getDoc, getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/core/paths';
 import { tokenPersistence } from './account/tokenPersistence';
@@ -25,6 +25,8 @@ let services: FirebaseServices | undefined;
 
 export function firebase(): FirebaseServices {
   if (!services) {
+    // Every failure reaches its caller, and the client would also log each dropped request as an error.
+    setLogLevel('silent');
     const app = initializeApp(surroundings.firebaseOptions);
     const auth = initializeAuth(app, { persistence: tokenPersistence });
     services = { auth, db: getFirestore(app), functions: getFunctions(app, FUNCTIONS_REGION) };

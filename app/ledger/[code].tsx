@@ -8,6 +8,7 @@ import { openFund } from '@/components/funds/FundResults';
 import { historyKey, HistoryRow } from '@/components/ledger/HistoryRow';
 import { HoldingActions } from '@/components/ledger/HoldingActions';
 import { HoldingOverview } from '@/components/ledger/HoldingOverview';
+import { OverwriteNotices } from '@/components/ledger/OverwriteNotices';
 import { SyncTag } from '@/components/ledger/SyncTag';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLedger } from '@/hooks/useLedger';
@@ -38,7 +39,12 @@ export default function HoldingRoute(): ReactElement {
           render: (line) => <HistoryRow line={line} />,
         }}
       >
-        {(ledger) => <HoldingOverview ledger={ledger} />}
+        {(ledger) => (
+          <>
+            <OverwriteNotices overwrites={ledger.overwrites} />
+            <HoldingOverview ledger={ledger} />
+          </>
+        )}
       </DataFrame>
     </Screen>
   );

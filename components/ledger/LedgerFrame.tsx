@@ -9,7 +9,7 @@ import { EmptyLedger } from './EmptyLedger';
 import { HoldingCard } from './HoldingCard';
 import { LedgerHeadline } from './LedgerHeadline';
 import { openTradeForm } from './links';
-import { OverwriteNotice } from './OverwriteNotice';
+import { OverwriteNotices } from './OverwriteNotices';
 import { SyncTag } from './SyncTag';
 
 /** The ledger's total over its holdings, with a screen's own content between the two. */
@@ -29,9 +29,7 @@ export function LedgerFrame({ children }: { children: (ledger: LedgerView) => Re
     >
       {(ledger) => (
         <>
-          {ledger.overwrites.map((overwrite) => (
-            <OverwriteNotice key={overwrite.mine.trade.id} overwrite={overwrite} />
-          ))}
+          <OverwriteNotices overwrites={ledger.overwrites} />
           {ledger.trades.length === 0 ? <EmptyLedger /> : <LedgerHeadline ledger={ledger} />}
           {ledger.unknownFundCodes.length > 0 && (
             <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />

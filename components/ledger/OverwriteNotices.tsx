@@ -11,7 +11,7 @@ import { ErrorText } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-export function OverwriteNotice({ overwrite }: { overwrite: Overwrite }): ReactElement {
+function OverwriteNotice({ overwrite }: { overwrite: Overwrite }): ReactElement {
   const { t } = useTranslation();
   const restore = useMutation({ mutationFn: useTradeCommit() });
   const dismiss = useMutation({ mutationFn: dismissOverwrite });
@@ -36,4 +36,8 @@ export function OverwriteNotice({ overwrite }: { overwrite: Overwrite }): ReactE
       </ButtonRow>
     </Notice>
   );
+}
+
+export function OverwriteNotices({ overwrites }: { overwrites: readonly Overwrite[] }): ReactElement[] {
+  return overwrites.map((overwrite) => <OverwriteNotice key={overwrite.mine.trade.id} overwrite={overwrite} />);
 }

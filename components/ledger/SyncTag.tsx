@@ -5,6 +5,7 @@ import { Tag } from '../ui/Tag';
 
 export function SyncTag({ ledger }: { ledger: LedgerView | undefined }): ReactElement | null {
   const { t } = useTranslation();
+  if (ledger?.overwrites.length) return <Tag tone="warning" icon="alert-triangle" label={t('sync.toReview')} />;
   if (ledger?.unsentCount)
     return <Tag tone="warning" icon="upload-cloud" label={t('sync.waiting', { count: ledger.unsentCount })} />;
   if (ledger?.syncHasFailed) return <Tag tone="warning" icon="cloud-off" label={t('sync.failed')} />;

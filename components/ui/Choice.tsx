@@ -79,8 +79,8 @@ export function ChoiceField<Option extends string>(props: ChoiceProps<Option>): 
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.control },
-  share: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: space.s, borderRadius: radius.inner },
+  share: { flex: 1, paddingVertical: space.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.s, borderRadius: radius.inner },
   bleed: { flexGrow: 0, marginHorizontal: -space.gutter },
   chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.gutter },
   chip: { paddingHorizontal: space.gutter, paddingVertical: space.s, borderRadius: radius.round },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tint, type Tone } from '@/constants/palettes';
+import type { Tone } from '@/constants/palettes';
 import { radius, size } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -12,7 +12,7 @@ export interface Emblem {
 
 export function IconTile({ icon, tone }: Emblem): ReactElement {
   return (
-    <View style={[styles.tile, { backgroundColor: tint(usePalette()[tone]) }]}>
+    <View style={[styles.tile, { backgroundColor: usePalette().tints[tone] }]}>
       <Icon name={icon} tone={tone} />
     </View>
   );

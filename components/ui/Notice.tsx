@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tint } from '@/constants/palettes';
 import { radius, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';
@@ -16,7 +15,7 @@ const ICONS = { information: 'info', good: 'check-circle', warning: 'alert-trian
 
 export function Notice({ tone, text, children }: NoticeProps): ReactElement {
   return (
-    <View style={[styles.notice, { backgroundColor: tint(usePalette()[tone]) }]}>
+    <View style={[styles.notice, { backgroundColor: usePalette().tints[tone] }]}>
       <View style={styles.line}>
         <Icon name={ICONS[tone]} tone={tone} size="large" />
         <Text role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.text}>

@@ -55,12 +55,15 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
   );
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.column}>
+      {/* It takes the first focus, or a browser would scroll after a control that is still sliding in. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.column}>
         <BottomSheet
           {...SILENT}
           snapPoints={isTall ? TALL : undefined}
           enableDynamicSizing={!isTall}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           topInset={insets.top + space.gutter}
           animationConfigs={TIMING}
           keyboardBehavior={isTall ? 'extend' : 'interactive'}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tint, type Tone } from '@/constants/palettes';
+import type { Tone } from '@/constants/palettes';
 import { radius, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -14,7 +14,7 @@ interface TagProps {
 
 export function Tag({ label, tone = 'supporting', icon }: TagProps): ReactElement {
   return (
-    <View style={[styles.tag, { backgroundColor: tint(usePalette()[tone]) }]}>
+    <View style={[styles.tag, { backgroundColor: usePalette().tints[tone] }]}>
       {icon && <Icon name={icon} tone={tone} size="small" />}
       <Text kind="tag" tone={tone} style={styles.label}>
         {label}

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function toast(text: string, type: 'success' | 'error' = 'success'): void {
-  Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 6000 : 2500, onPress: () => Toast.hide() });
+  Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 6000 : 2500 });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
@@ -27,7 +27,7 @@ function Bubble({ type, text1 }: ToastConfigParams<unknown>): ReactElement {
 const bubble: ToastConfig[string] = (params) => params.isVisible && <Bubble {...params} />;
 const CONFIG: ToastConfig = { success: bubble, error: bubble };
 
-/** Sits above the tab bar and any pinned buttons, so that it covers no control. */
+/** Sits above the tab bar and any pinned buttons, and lets taps through. */
 export function Toasts(): ReactElement {
   return (
     <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + size.row + space.gutter} />
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.s,
     maxWidth: '90%',
+    pointerEvents: 'none',
     paddingHorizontal: space.gutter,
     paddingVertical: space.m,
     borderWidth: size.border,

@@ -116,6 +116,7 @@ export const ledger = {
   },
   sync: {
     done: 'Synced',
+    toReview: 'An edit was overwritten',
     failed: 'Cannot sync now',
     waiting_one: '{{count}} change to sync',
     waiting_other: '{{count}} changes to sync',

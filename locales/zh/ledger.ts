@@ -107,6 +107,7 @@ export const ledger: typeof english = {
   },
   sync: {
     done: '已同步',
+    toReview: '有修改被覆盖',
     failed: '暂时无法同步',
     waiting_one: '{{count}} 项修改待同步',
     waiting_other: '{{count}} 项修改待同步',

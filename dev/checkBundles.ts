@@ -1,0 +1,58 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { exportProductionApp } from './appBuilds';
+import { runCommand } from './cli';
+import { ROOT } from './folders';
+import { TEST_LOGINS } from './logins';
+import { run } from './processes';
+
+interface Bundle {
+  folder: string;
+  /** A module that it must list, which shows that its source maps were really read. */
+  witness: string;
+  /** Turns a source map's name for a file into its path in the project. */
+  pathOf: (source: string) => string;
+}
+
+function faultsOf({ folder, witness, pathOf }: Bundle): string[] {
+  const files = readdirSync(folder).map((name) => ({ name, content: readFileSync(path.join(folder, name)) }));
+  const maps = files.filter(({ name }) => name.endsWith('.map'));
+  const sources = maps
+    .flatMap(({ content }) => (JSON.parse(content.toString()) as { sources: string[] }).sources)
+    .map(pathOf);
+  const secrets = Object.values(TEST_LOGINS).flatMap(({ email, password }) => [email, password]);
+  return [
+    ...(sources.includes(witness) ? [] : [`does not list ${witness}`]),
+    ...sources.filter((source) => /^(dev|test|bench)\/|\.test\.tsx?$/.test(source)).map((source) => `holds ${source}`),
+    ...secrets
+      .filter((secret) => files.some(({ content }) => content.includes(secret)))
+      .map((secret) => `holds "${secret}"`),
+  ];
+}
+
+runCommand(async () => {
+  const [app, functions] = [path.join(ROOT, 'dist'), path.join(ROOT, 'backend', 'dist')];
+  await exportProductionApp(app);
+  await run(['npm', 'run', 'bundle', '--workspace', 'backend'], { quiet: true });
+
+  const appBundle = (platform: string): Bundle => ({
+    folder: path.join(app, '_expo', 'static', 'js', platform),
+    witness: 'lib/surroundings.ts',
+    pathOf: (source) => source.replace(ROOT, '').replace(/^\//, ''),
+  });
+  const bundles: Record<string, Bundle> = {
+    web: appBundle('web'),
+    iOS: appBundle('ios'),
+    Android: appBundle('android'),
+    functions: {
+      folder: functions,
+      witness: 'backend/index.ts',
+      pathOf: (source) => path.relative(ROOT, path.resolve(functions, source)),
+    },
+  };
+  for (const [name, bundle] of Object.entries(bundles)) {
+    const faults = faultsOf(bundle);
+    if (faults.length > 0) throw new Error(`The ${name} bundle ${faults.join(', ')}.`);
+    console.log(`The ${name} bundle builds, and holds nothing from dev/, test/ or bench/.`);
+  }
+});

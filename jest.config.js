@@ -1,0 +1,29 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@gorhom',
+  '@shopify',
+  '@?firebase',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+];
+
+const projectFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/screens'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/screens/nativeModules.ts'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  resolver: 'react-native-worklets/jest/resolver.js',
+});
+
+// A file's first test also pays for compiling React Native.
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 180_000, maxWorkers: 2 };

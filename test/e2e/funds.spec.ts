@@ -1,0 +1,75 @@
+import { expect, FUNDS, test } from './phone';
+
+test('a guest finds a fund by code, name or initials, and reads its figures', async ({ phone }) => {
+  const { code, name, initials } = FUNDS.longName;
+  await phone.page.goto('/');
+  for (const text of [code, name, initials.toLowerCase()]) {
+    await phone.fill({ 'Search funds': 'no such fund' });
+    await phone.sees('No fund matches');
+    await phone.fill({ 'Search funds': text });
+    await phone.sees(`${code} · Hybrid`);
+  }
+  const listedReturn = /[+-]\d+\.\d\d%/.exec(await phone.button(new RegExp(code)).textContent())[0];
+  await phone.tap(new RegExp(code));
+
+  await phone.seesFacts(/^Unit NAV: \d\.\d{4}/, `1 year: ${listedReturn}`, /^Max drawdown: \d/);
+  await expect(phone.page.getByRole('img', { name: `At the end: Fund ${listedReturn}` })).toBeVisible();
+  for (const words of ['Sample data', /^As of \d{4}/, 'not investment advice']) await phone.sees(words);
+});
+
+test('touching the chart reads out that day', async ({ phone }) => {
+  await phone.page.goto(`/fund/${FUNDS.paying.code}`);
+  await phone.choose('NAV');
+  const chart = phone.page.getByRole('img', { name: /^NAV chart/ });
+  const [from, to] = (await chart.getAttribute('aria-label')).match(/\d{4}-\d\d-\d\d/g);
+  await expect(chart).toHaveText(new RegExp(`^${to}Unit\\d\\.\\d{4}Accumulated`));
+  await chart.tap();
+  await expect(chart).toHaveText(new RegExp(`^(?!${from}|${to})\\d{4}-\\d\\d-\\d\\dUnit`));
+});
+
+test('offline, search and a fund seen before still work, and another loads on reconnecting', async ({ phone }) => {
+  await phone.page.goto('/funds');
+  await phone.tap(new RegExp(FUNDS.equity.code));
+  await phone.seesFacts(/^Unit NAV/, /^Company/);
+  await phone.page.goto('/me');
+  await phone.sees('Preferences');
+  await phone.page.waitForLoadState('networkidle');
+  await phone.context.setOffline(true);
+
+  await phone.tab('Funds');
+  await phone.tap(new RegExp(FUNDS.equity.code));
+  await phone.seesFacts(/^Unit NAV/);
+  await phone.sees(/^Offline · As of \d{4}/);
+  await phone.tap('How this is calculated');
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await phone.tap(new RegExp(FUNDS.paying.code));
+  await phone.sees('You are offline');
+  await phone.context.setOffline(false);
+  await phone.seesFacts(/^Unit NAV/);
+});
+
+test('when the server does not answer, a screen says so and can be tried again', async ({ phone }) => {
+  phone.cutServer(true);
+  await phone.page.goto('/funds');
+  await phone.sees('This could not be loaded');
+  phone.cutServer(false);
+  await phone.tap('Try again');
+  await phone.sees('300 funds');
+});
+
+test('a link to nothing says so, and offers a way on', async ({ phone }) => {
+  const deadLinks = {
+    '/fund/999999': 'No such fund',
+    '/fund/a%2Fb': 'No such fund',
+    '/trade/gone': 'not in your ledger',
+    '/backtest/result?mix=999999:100': 'cannot run',
+    '/nowhere': 'No such page',
+  };
+  for (const [link, words] of Object.entries(deadLinks)) {
+    await phone.page.goto(link);
+    await phone.sees(words);
+  }
+  await phone.tap('Go to Home');
+  await phone.sees('Start your ledger');
+});

@@ -1,0 +1,114 @@
+import { daysAgo, expect, FUNDS, test } from './phone';
+
+const hundredUnits = { Date: daysAgo(60), 'Amount (¥)': '100' };
+
+test.beforeEach(({ phone }) => phone.signUp());
+
+test('check 1: a buy of 10,000 with a fee of 15 at 1.5 shows 6,656.67 units and a cost of 10,000', async ({
+  phone,
+}) => {
+  await phone.tab('Tools');
+  await phone.tap(/^Ledger/);
+  await phone.tap('Add first trade');
+  await phone.tap('Fund: Choose a fund');
+  await phone.pickFund(FUNDS.equity);
+  await phone.fill({ 'Amount (¥)': '10,000', 'Fee (¥)': '15', NAV: '1.5' });
+  await phone.tap('Save trade');
+  await phone.seesFacts('Units held: 6,656.67', 'Cost: ¥10,000.00');
+
+  await phone.tap('Back');
+  await expect(phone.button(new RegExp(FUNDS.equity.code))).toContainText(/6,656\.67\sunits.*Cost¥10,000\.00/);
+});
+
+test('check 2: a sell of 150 units from 100 is refused, and nothing is saved', async ({ phone }) => {
+  await phone.buy(FUNDS.flat, hundredUnits);
+  await phone.tap('Add sell');
+  await phone.fill({ Units: '150' });
+  await phone.tap('Save trade');
+  await phone.sees(/You cannot sell 150\.00\sunits on .*: only 100\.00 units were held/);
+
+  await phone.page.goto(`/ledger/${FUNDS.flat.code}`);
+  await phone.seesFacts('Units held: 100.00');
+  await expect(phone.button(/^Sell/)).toHaveCount(0);
+});
+
+test('an investor sells all, cannot pull the buy from under that sell, then edits and deletes it', async ({
+  phone,
+}) => {
+  await phone.buy(FUNDS.flat, hundredUnits);
+  await phone.tap('Add sell');
+  await phone.fill({ Date: daysAgo(30), NAV: '1.2' });
+  await phone.tap('Sell all');
+  await phone.tap('Save trade');
+  await phone.seesFacts('Units held: 0.00', 'Realised P/L: +¥20.00');
+
+  await phone.tap(/^Buy/);
+  await phone.tap('Delete trade');
+  await phone.tap('Delete');
+  await phone.sees(`your sell of 100.00 units on ${daysAgo(30)}`);
+  await phone.tap('Cancel');
+  await phone.tap('Back');
+
+  await phone.tap(/^Sell/);
+  await phone.fill({ Units: '40' });
+  await phone.tap('Save trade');
+  await phone.seesFacts('Units held: 60.00', 'Realised P/L: +¥8.00');
+
+  await phone.tap(/^Sell/);
+  await phone.tap('Delete trade');
+  await phone.tap('Delete');
+  await phone.seesFacts('Units held: 100.00');
+});
+
+test('an order placed after 15:00 today is saved once as pending, however often it is tapped', async ({ phone }) => {
+  await phone.page.goto(`/trade/new?fund=${FUNDS.equity.code}`);
+  await phone.page.getByRole('checkbox', { name: 'Ordered after 15:00' }).click();
+  await phone.fill({ 'Amount (¥)': '500' });
+  await phone.seesFacts('Units added: Pending');
+  await phone.button('Save trade').evaluate((button) => [button.click(), button.click()]);
+  await phone.sees('1 pending trade will count once its NAV is out.');
+  await phone.seesFacts('Cost: ¥0.00');
+});
+
+test("a fund's dividends are each recorded with one tap", async ({ phone }) => {
+  await phone.buy(FUNDS.paying, { Date: daysAgo(800), 'Amount (¥)': '10000' });
+  await phone.tap('Cash');
+  await phone.seesFacts(/^Cash dividends: \+¥/);
+  const unitsBefore = await phone.fact(/^Units held/).textContent();
+  await phone.tap('Reinvested');
+  await expect(phone.fact(/^Units held/)).not.toHaveText(unitsBefore);
+  await phone.seesFacts('Cost: ¥10,000.00');
+});
+
+test('splits and money-fund income apply by themselves', async ({ phone }) => {
+  await phone.buy(FUNDS.splitting, { Date: daysAgo(1200), 'Amount (¥)': '1000' });
+  await phone.sees('Unit split');
+  await phone.buy(FUNDS.money, { Date: daysAgo(100), 'Amount (¥)': '10000' });
+  await phone.seesFacts(/^Units from income: [1-9]/, /^Market value: ¥10,[01]/);
+});
+
+test('a half-typed trade is not left without a question', async ({ phone }) => {
+  await phone.tap('Add first trade');
+  await phone.fill({ 'Amount (¥)': '12.345' });
+  await phone.sees('Use at most 2 decimals.');
+  await phone.tap('Back');
+  await phone.tap('Cancel');
+  await expect(phone.field('Amount (¥)')).toHaveValue('12.345');
+  await phone.tap('Back');
+  await phone.tap('Discard');
+  await phone.sees('Start your ledger');
+});
+
+test('a save that the device has no room for says so and keeps the form', async ({ phone }) => {
+  await phone.page.goto(`/trade/new?fund=${FUNDS.flat.code}`);
+  await phone.fill(hundredUnits);
+  await phone.seesFacts('Units added: 100.00');
+  await phone.page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await phone.tap('Save trade');
+  await phone.sees('could not be saved on the device');
+  await expect(phone.field('Amount (¥)')).toHaveValue('100');
+});

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect } from '@playwright/test';
+import { portsFrom } from '@/dev/portPlan';
+import { LOOPBACK } from '@/dev/ports';
+import { sampleFund } from '@/dev/sample/funds';
+
+export { expect };
+
+export const ports = portsFrom(Number(process.env.RINGWOOD_APP_PORT));
+
+const fundAt = (place) => ({
+  code: sampleFund(place).code,
+  name: sampleFund(place).name.text,
+  initials: sampleFund(place).name.initials,
+});
+
+export const FUNDS = {
+  equity: fundAt(0),
+  paying: fundAt(1),
+  splitting: fundAt(3),
+  money: fundAt(4),
+  flat: fundAt(6),
+  longName: fundAt(7),
+};
+
+/** One person's browser. A request to another host or an uncaught error fails the test. */
+async function phoneIn(context, faults) {
+  let isServerCut = false;
+  await context.route(
+    (url) => url.hostname !== LOOPBACK || url.port !== String(ports.app),
+    (route) => {
+      const isOutside = new URL(route.request().url()).hostname !== LOOPBACK;
+      if (isOutside) faults.push(`asked for ${route.request().url()}`);
+      return isOutside || isServerCut ? route.abort() : route.continue();
+    },
+  );
+  const page = await context.newPage();
+  page.on('pageerror', (error) => faults.push(error.message));
+  page.on(
+    'console',
+    (line) => line.type() === 'error' && !line.text().startsWith('Failed to load resource') && faults.push(line.text()),
+  );
+
+  const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
+  const phone = {
+    page,
+    context,
+    button: byRole('button'),
+    field: byRole('textbox'),
+    fact: byRole('group'),
+    text: (words) => page.getByText(words).filter({ visible: true }).first(),
+    sees: (words) => expect(phone.text(words)).toBeVisible(),
+    seesFacts: (...facts) => Promise.all(facts.map((fact) => expect(phone.fact(fact).first()).toBeVisible())),
+    tap: (name) => phone.button(name).click(),
+    tab: (name) => byRole('tab')(name).click(),
+    choose: (name) => byRole('radio')(name).click(),
+    cutServer: (isCut) => (isServerCut = isCut),
+
+    async fill(fields) {
+      for (const [name, value] of Object.entries(fields)) await phone.field(name).fill(value);
+    },
+    async signUp(name = 'Wei') {
+      const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+      await page.goto('/sign-in');
+      await phone.tap('New here? Create an account');
+      await phone.fill({ Name: name, 'E-mail': login.email, Password: login.password });
+      await phone.tap('Create account');
+      await expect(phone.button('Add first trade')).toBeVisible({ timeout: 60_000 });
+      return login;
+    },
+    async submitLogin({ email, password }) {
+      await phone.fill({ 'E-mail': email, Password: password });
+      await phone.tap('Sign in');
+    },
+    async signIn(login) {
+      await page.goto('/sign-in');
+      await phone.submitLogin(login);
+      await phone.sees(/^Hi, /);
+    },
+    async pickFund({ code }) {
+      await page.getByRole('dialog').getByRole('textbox').fill(code);
+      await page.getByRole('dialog').getByRole('button', { name: code }).click();
+    },
+    async buy({ code }, fields) {
+      await page.goto(`/trade/new?fund=${code}`);
+      await phone.fill(fields);
+      await phone.tap('Save trade');
+      await phone.sees('Synced');
+    },
+  };
+  return phone;
+}
+
+export const test = base.extend({
+  async phone({ context }, provide) {
+    const faults = [];
+    await provide(await phoneIn(context, faults));
+    expect(faults).toEqual([]);
+  },
+  async tablet({ browser }, provide) {
+    const [context, faults] = [await browser.newContext({ timezoneId: 'Asia/Shanghai' }), []];
+    await provide(await phoneIn(context, faults));
+    await context.close();
+    expect(faults).toEqual([]);
+  },
+});
+
+/** The sample market ends today, so dates are counted back from now. */
+export const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString().slice(0, 10);

@@ -1,0 +1,22 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+// The server is the stored fixture. The browser tests cover the real one.
+jest.mock('@/lib/surroundings', () => ({
+  surroundings: { firebaseOptions: { apiKey: 'key', projectId: 'demo-fixture' } },
+}));
+jest.mock('@/lib/firebase', () => ({
+  firebase: () => ({}),
+  fetchDoc: jest.fn(),
+  missingFirebaseOptions: jest.fn(() => []),
+}));
+jest.mock('@/lib/account/auth', () => ({ watchIdentity: () => () => {}, fetchProfile: jest.fn() }));
+jest.mock('@/lib/ledger/cloud', () => ({ openCloud: jest.fn() }));
+jest.mock('@/lib/portfolios', () => ({ fetchPortfolios: jest.fn() }));

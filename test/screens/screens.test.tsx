@@ -1,0 +1,66 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { missingFirebaseOptions } from '@/lib/firebase';
+import { findLabel, findText, launch } from './launch';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+test.each([
+  ['/', 'Hi, 林悦'],
+  ['/funds', '柏川现金宝货币'],
+  ['/tools', '¥23,001.00'],
+  ['/fund/000001', '+33.33%'],
+  ['/fund/000002', /^Income per 10,000 units/],
+  ['/ledger', 'Realised P/L'],
+  ['/ledger/000001', 'Unit split'],
+  ['/trade/new', 'Save trade'],
+  ['/trade/bought', '¥3,015.00'],
+  ['/backtest?mix=000001:100', '松岳成长股票'],
+  ['/backtest/result?mix=000001:100&from=2024-01-02&to=2024-03-04', '+42.22%'],
+  ['/drafts', 'All in growth'],
+])('the data screen %s shows its content, its as-of time and the disclaimer', async (route, words) => {
+  await launch(route);
+  for (const text of [words, /As of 2024-03-0/, /not investment advice/])
+    expect(await findText(text)).toBeOnTheScreen();
+});
+
+test.each([
+  ['/', 'Add first trade'],
+  ['/circles', 'No circles yet'],
+  ['/me', 'You are browsing as a guest'],
+  ['/drafts', 'Run a backtest'],
+  ['/sign-in', 'Forgot your password?'],
+  ['/nowhere', 'No such page'],
+])('a guest at %s is told what to do next', async (route, words) => {
+  await launch(route, { isGuest: true });
+  expect(await findText(words)).toBeOnTheScreen();
+});
+
+test('a build with no Firebase settings names them', async () => {
+  missingFirebaseOptions.mockReturnValueOnce(['apiKey']);
+  await launch('/', { isGuest: true });
+  expect(await findText(/without these Firebase settings: apiKey/)).toBeOnTheScreen();
+});
+
+test("a trade takes its fund from the sheet, and its date from the system's picker with that day's NAV", async () => {
+  await launch('/trade/new');
+  fireEvent.press(await findLabel('Fund: Choose a fund'));
+  fireEvent.press(await findText('松岳成长股票'));
+  fireEvent.press(await findLabel(/^Date: /));
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  await act(async () => picker.onValueChange({}, new Date(2024, 2, 1, 23, 30)));
+  if (Platform.OS === 'ios') fireEvent.press(await findLabel('Done'));
+
+  fireEvent.changeText(await findLabel('Amount (¥)'), '900');
+  expect(await findLabel('At NAV: 0.9000')).toBeOnTheScreen();
+  fireEvent.press(await findLabel('Save trade'));
+  expect(await findLabel('Units held: 4,000.00')).toBeOnTheScreen();
+});

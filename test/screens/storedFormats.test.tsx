@@ -1,0 +1,34 @@
+import { useSettings } from '@/stores/settings';
+import { findLabel, findText, launch } from './launch';
+
+test('a version 1 device opens whole with no network: session, settings, trades, outbox, notice and prices', async () => {
+  await launch('/ledger', { isOnline: false });
+  // 2,000 units split in two, less 1,000 sold, at 1.00; and 20,000 in the money fund, which has earned 1.00.
+  for (const fact of [
+    'Market value: ¥23,001.00',
+    'Cost: ¥22,261.25',
+    'Realised P/L: +¥241.25',
+    'Cash dividends: +¥200.00',
+  ]) {
+    expect(await findLabel(fact)).toBeOnTheScreen();
+  }
+  for (const words of [
+    'Offline · As of 2024-03-05 10:30',
+    '+¥30.00',
+    '1 pending',
+    /^Sell 000001 .* ¥500\.00/,
+    'Restore mine',
+  ]) {
+    expect(await findText(words)).toBeOnTheScreen();
+  }
+  expect(useSettings.getState()).toMatchObject({ theme: 'light', language: 'en', gainColour: 'red' });
+});
+
+test.each([
+  ['/funds', '2 funds'],
+  ['/fund/000001', '松岳基金'],
+  ['/fund/000001', '样本300'],
+])('a version 1 market cache opens %s with no network', async (route, words) => {
+  await launch(route, { isOnline: false });
+  expect(await findText(words)).toBeOnTheScreen();
+});
