@@ -4,16 +4,17 @@ import { ROOT } from './folders';
 import type { Defer } from './lifetime';
 import { LOOPBACK } from './ports';
 import { run, startService, tool, type Env, type Service } from './processes';
+import { serveFolder } from './serveFolder';
 
 /** Makes Metro swap the app's surroundings for the local ones. */
-export function localAppEnv(projectId: string): Env {
+function localAppEnv(projectId: string): Env {
   return {
     RINGWOOD_SURROUNDINGS: path.join(ROOT, 'dev', 'appSurroundings.ts'),
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId,
   };
 }
 
-export function exportApp(folder: string, flags: string[], env?: Env): Promise<void> {
+function exportApp(folder: string, flags: string[], env?: Env): Promise<void> {
   return run(tool('expo', 'export', '--output-dir', folder, ...flags), { env, quiet: true });
 }
 
@@ -43,4 +44,13 @@ export function startAppServer({ folder, projectId, host, ports }: EmulatorPlan,
 export function exportProductionApp(folder: string): Promise<void> {
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   return exportApp(folder, ['--platform', 'all', '--source-maps', ...bytecode]);
+}
+
+/** Serves an optimised web build that talks to these emulators, and returns its address. */
+export async function serveLocalWebBuild({ folder, projectId, ports }: EmulatorPlan, defer: Defer): Promise<string> {
+  const web = path.join(folder, 'web');
+  await exportApp(web, ['--platform', 'web'], localAppEnv(projectId));
+  const server = await serveFolder(web, { port: ports.app, isApp: true });
+  defer(() => server.close());
+  return server.url;
 }

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { getFirestore } from 'firebase-admin/firestore';
-import { exportApp, localAppEnv } from './appBuilds';
+import { serveLocalWebBuild } from './appBuilds';
 import { findOrInstallChromium } from './chromium';
 import { runCommand } from './cli';
 import { startThrowawayEmulators, type Emulators } from './emulators';
@@ -9,7 +9,6 @@ import { withCleanUp, type Defer } from './lifetime';
 import { run, tool } from './processes';
 import { writeSampleFeed } from './sample/feed';
 import { seedLogins } from './seedLogins';
-import { serveFolder } from './serveFolder';
 
 interface TestRun {
   /** Passed on to the suite's own runner. */
@@ -27,15 +26,12 @@ async function onEmulators(project: string, { args, emulators }: TestRun): Promi
 async function inBrowser({ args, emulators, defer }: TestRun): Promise<void> {
   const chromiumPath = await findOrInstallChromium();
   const { admin, plan } = await emulators();
-  const [web, feed] = ['web', 'feed'].map((name) => path.join(plan.folder, name));
+  const feed = path.join(plan.folder, 'feed');
 
   console.log('Building the app and importing the sample market…');
-  const building = exportApp(web, ['--platform', 'web'], localAppEnv(plan.projectId));
+  const serving = serveLocalWebBuild(plan, defer);
   writeSampleFeed(feed, { nowMs: Date.now() });
-  await Promise.all([building, runAllJobs(getFirestore(admin), feed, console.log).then(() => seedLogins(admin))]);
-
-  const app = await serveFolder(web, { port: plan.ports.app, isApp: true });
-  defer(() => app.close());
+  await Promise.all([serving, runAllJobs(getFirestore(admin), feed, console.log).then(() => seedLogins(admin))]);
   await run(tool('playwright', 'test', ...args), { env: { CHROMIUM_PATH: chromiumPath } });
 }
 
