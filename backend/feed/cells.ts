@@ -25,7 +25,7 @@ export function oneLine(mostLetters: number): Cell<string> {
   return z
     .string()
     .max(mostLetters, `is over ${mostLetters} characters`)
-    .transform((text) => text.replace(/\s+/g, ' '));
+    .transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 }
 
 export function decimal(least: number, most: number): Cell<number> {

@@ -5,27 +5,36 @@ import type { FeedFile } from './feed';
 
 export type Cells = Partial<Record<string, string>>;
 
+type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
+
 export interface BadRow extends Origin {
   reason: string;
   cells: Cells;
 }
 
 export interface Table<Row> {
-  header: string[];
+  columns: string[];
   rows: { row: Row; line: number }[];
   badRows: BadRow[];
 }
 
 const QUOTED_CELL_LENGTH = 40;
 
-function checkHeader(header: readonly string[], schema: z.ZodObject<Record<string, z.ZodType>>): void {
-  const columns = Object.entries(schema.shape);
-  const missing = columns.filter(([name, cell]) => !header.includes(name) && !cell.safeParse(undefined).success);
-  if (missing.length > 0) {
-    throw new Error(`its first line is not a comma-separated header with ${missing.map(([name]) => name).join(', ')}`);
-  }
-  const repeated = columns.find(([name]) => header.indexOf(name) !== header.lastIndexOf(name));
-  if (repeated) throw new Error(`its header has ${repeated[0]} twice`);
+/** Were "Dividend" or "acc_nav" taken for unknown columns and ignored, every return would be wrong without a word. */
+function plainName(heading: string): string {
+  return heading.toLowerCase().replace(/[^a-z\d]/g, '');
+}
+
+/** The schema's columns that the header has, and where. */
+function columnsIn(header: readonly string[], schema: RowSchema): { name: string; place: number }[] {
+  const headings = header.map(plainName);
+  const columns = Object.keys(schema.shape).map((name) => ({ name, place: headings.indexOf(plainName(name)) }));
+  const missing = columns.filter(({ name, place }) => place < 0 && !schema.shape[name].safeParse(undefined).success);
+  if (missing.length > 0)
+    throw new Error(`its first line is not a header with ${missing.map(({ name }) => name).join(', ')}`);
+  const repeated = columns.find(({ name, place }) => place !== headings.lastIndexOf(plainName(name)));
+  if (repeated) throw new Error(`its header has ${repeated.name} twice`);
+  return columns.filter(({ place }) => place >= 0);
 }
 
 function reasonOf({ issues: [issue] }: z.ZodError, cells: Cells): string {
@@ -37,23 +46,20 @@ function reasonOf({ issues: [issue] }: z.ZodError, cells: Cells): string {
 }
 
 /** Reads a file row by row, setting the bad rows aside. It throws when none of the file can be trusted. */
-export function readTable<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
-  file: FeedFile,
-  schema: Schema,
-): Table<z.output<Schema>> {
-  const { data, errors } = Papa.parse<string[]>(file.text.replace(/\r\n?/g, '\n'), { delimiter: ',', newline: '\n' });
-  const header = (data[0] ?? []).map((name) => name.trim());
-  checkHeader(header, schema);
-  const columns = Object.keys(schema.shape).map((name) => ({ name, place: header.indexOf(name) }));
+export function readTable<Schema extends RowSchema>(file: FeedFile, schema: Schema): Table<z.output<Schema>> {
+  const { data, errors } = Papa.parse<string[]>(file.text.replace(/\r\n?/g, '\n').replace(/\n+$/, ''));
+  const [header = []] = data;
+  const columns = columnsIn(header, schema);
   const hasQuotes = file.text.includes('"');
-  const table: Table<z.output<Schema>> = { header, rows: [], badRows: [] };
+  const misquotedRow = errors.find((error) => error.type === 'Quotes')?.row;
+  const table: Table<z.output<Schema>> = { columns: columns.map(({ name }) => name), rows: [], badRows: [] };
 
   let nextLine = 1;
   data.forEach((values, index) => {
     const line = nextLine;
     nextLine += hasQuotes ? values.join().split('\n').length : 1;
     // A stray quote swallows the rows after it, so skipping only this one would lose them unseen.
-    if (index === errors[0]?.row) throw new Error(`line ${line} has a quotation mark that is not closed properly`);
+    if (index === misquotedRow) throw new Error(`line ${line} has a quotation mark that is not closed properly`);
     if (index === 0 || values.every((value) => value.trim() === '')) return;
 
     const cells: Cells = {};

@@ -51,8 +51,8 @@ function carriedEvent({ cells }: BadRow): boolean {
 
 /** A NAV file's rows, by fund code. */
 export function readDeliveries(file: FeedFile, today: IsoDate): Read<Map<string, Delivery>> {
-  const { header, rows, badRows } = readTable(file, z.object({ ...navColumns, date: cell.dateUpTo(today) }));
-  const impliesDividends = header.includes('accNav') && !header.includes('dividend');
+  const { columns, rows, badRows } = readTable(file, z.object({ ...navColumns, date: cell.dateUpTo(today) }));
+  const impliesDividends = columns.includes('accNav') && !columns.includes('dividend');
   const deliveries = new Map<string, Delivery>();
   const deliveryOf = (code: string): Delivery => {
     const delivery = deliveries.get(code) ?? { file: file.path, rows: [], lostEventDays: [] };

@@ -23,7 +23,9 @@ function linesOf(
 ): ChartLine[] {
   const days = chartDays(growth, calendar, PERIOD_MONTHS[period]);
   if (days.length < 2) return [];
-  if (measure === 'return') return returnLines(t('chart.thisFund'), growth, days, benchmark);
+  // Beside a stock index, a money fund's line would look flat.
+  const yardstick = fund.type === 'money' ? null : benchmark;
+  if (measure === 'return') return returnLines(t('chart.thisFund'), growth, days, yardstick);
   if (measure === 'drawdown') return [{ label: t('chart.drawdown'), curve: drawdownsOver(growth, days), tone: 'loss' }];
   const { unit, accumulated } = navsOver(fund.series, days);
   const lines: ChartLine[] = [

@@ -27,7 +27,9 @@ export function FundPicker({ onPick, onClose }: { onPick: (code: string) => void
         <BottomSheetFlatList<number>
           data={matches.rows}
           keyExtractor={String}
-          renderItem={({ item }) => <FundRow fund={matches.fundAt(item)} onPick={pick} />}
+          renderItem={({ item }) => (
+            <FundRow fund={matches.fundAt(item)} marketDate={source.freshness.asOf} onPick={pick} />
+          )}
           ListEmptyComponent={<NoMatches matches={matches} />}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets

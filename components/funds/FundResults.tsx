@@ -25,7 +25,9 @@ export function FundResults({ text, type = null }: { text: string; type?: FundTy
       rows={{
         of: (matches) => matches.rows,
         keyOf: String,
-        render: (row, matches) => <FundRow fund={matches.fundAt(row)} onPick={openFund} />,
+        render: (row, matches) => (
+          <FundRow fund={matches.fundAt(row)} marketDate={source.freshness.asOf} onPick={openFund} />
+        ),
         query: `${type} ${text}`,
       }}
     >

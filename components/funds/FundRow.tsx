@@ -7,7 +7,14 @@ import { ItemLine } from '../ui/ItemLine';
 import { Text } from '../ui/Text';
 import { FUND_EMBLEMS } from './emblems';
 
-export function FundRow({ fund, onPick }: { fund: FundSummary; onPick: (code: string) => void }): ReactElement {
+interface FundRowProps {
+  fund: FundSummary;
+  /** A fund whose figures end before it says when they do. */
+  marketDate: string | null;
+  onPick: (code: string) => void;
+}
+
+export function FundRow({ fund, marketDate, onPick }: FundRowProps): ReactElement {
   const { t } = useTranslation();
   const { text, tone } = percentChange(fund.return1y);
   return (
@@ -23,6 +30,11 @@ export function FundRow({ fund, onPick }: { fund: FundSummary; onPick: (code: st
         <Text kind="fine" tone="supporting">
           {t('period.1y')}
         </Text>
+        {fund.navDate !== null && fund.navDate < (marketDate ?? '') && (
+          <Text kind="fine" tone="faint">
+            {t('funds.upTo', { date: fund.navDate })}
+          </Text>
+        )}
       </ItemLine>
     </Card>
   );

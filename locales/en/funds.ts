@@ -17,6 +17,7 @@ export const funds = {
     type: 'Fund type',
     choose: 'Choose a fund',
     browse: 'Browse funds',
+    upTo: 'to {{date}}',
     count_one: '{{count}} fund',
     count_other: '{{count}} funds',
     noMatch: {

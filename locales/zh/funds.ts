@@ -19,6 +19,7 @@ export const funds: typeof english = {
     type: '基金类型',
     choose: '选择基金',
     browse: '浏览基金',
+    upTo: '至 {{date}}',
     count_one: '{{count}} 只基金',
     count_other: '{{count}} 只基金',
     noMatch: { title: '没有匹配的基金', body: '试试六位代码、名称中的几个字，或拼音首字母。' },

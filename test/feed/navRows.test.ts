@@ -42,6 +42,8 @@ describe('a NAV file', () => {
       'Windows line ends, blank rows and padding',
       'fundCode, date ,nav\r\n\r\n000001,2024-03-04, 1.1\r\n,,\r\n"000001","2024-03-05","1.2"',
     ],
+    ['semicolons', march('04,1.1', '05,1.2').replaceAll(',', ';')],
+    ['tabs', march('04,1.1', '05,1.2').replaceAll(',', '\t')],
     ['rows in any order, of which the last for a day wins', march('05,9', '05,1.2', '04,1.1')],
   ])('gives the clean result with %s', (_, text) => {
     expect(afterRuns(text)).toEqual(clean);
@@ -64,16 +66,21 @@ describe('a NAV file', () => {
     ]);
   });
 
+  test('keeps its dividends when the header is in another case or spacing', () => {
+    const text = csv('Fund Code,DATE,NAV,Dividend', '000001,2024-03-04,1.1,', '000001,2024-03-05,1,0.1');
+    expect(afterRuns(text).series.events).toMatchObject([{ dividendE8: 10_000_000 }]);
+  });
+
   test('counts the lines of a quoted cell when it reports a later row', () => {
     const text = csv('fundCode,date,nav,note', '000001,2024-03-04,1,"two', 'lines"', '000001,2024-03-05,x,');
     expect(afterRuns(text).problems).toMatchObject([{ line: 4 }]);
   });
 
   test.each([
-    ['fundCode;date;nav\n000001;2024-03-04;1', 'not a comma-separated header with fundCode, nav, date'],
+    ['March NAVs\nfundCode,date,nav', 'its first line is not a header with fundCode, nav, date'],
     ['fundCode,date,nav,nav\n', 'has nav twice'],
     ['fundCode,date,nav\n000001,"2024-03-04,1\n000001,2024-03-05,1', 'line 2 has a quotation mark'],
-    ['', 'not a comma-separated header'],
+    ['', 'not a header'],
   ])('is refused whole when it cannot be trusted: %j', (text, reason) => {
     expect(() => afterRuns(text)).toThrow(reason);
   });
