@@ -1,13 +1,19 @@
 import { useEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/deviceState';
 import { missingFirebaseOptions } from '@/lib/firebase';
+import { restoreLedger } from '@/stores/ledger';
 import { followSignIns, useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
 export interface Launch {
-  /** The stored settings and session have been read. Nothing waits for the network. */
+  /** What the device stores has been read. Nothing waits for the network. */
   isReady: boolean;
   missingSettings: string[];
+}
+
+async function restoreFromDevice(): Promise<void> {
+  await Promise.all([useSettings, useSession].map(async (store) => store.persist.rehydrate()));
+  await restoreLedger();
 }
 
 export function useLaunch(): Launch {
@@ -15,9 +21,8 @@ export function useLaunch(): Launch {
   const [missingSettings] = useState(missingFirebaseOptions);
 
   useEffect(() => {
-    void Promise.all([useSettings, useSession].map(async (store) => store.persist.rehydrate())).then(() =>
-      setIsReady(true),
-    );
+    // The screens read again whatever fails here, and they can say so.
+    void Promise.allSettled([restoreFromDevice()]).then(() => setIsReady(true));
     return watchDeviceState();
   }, []);
 

@@ -1,10 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import type { LiveFundMarket } from '@/core/ledger/dayMove';
 import { ledgerOf, type Ledger } from '@/core/ledger/holdings';
+import { fundCodesOf } from '@/core/ledger/trade';
 import type { EstimatesByCode } from '@/core/market/estimate';
 import { estimateShardOf } from '@/core/paths';
 import { keepLongest } from '@/lib/market/resource';
-import { estimatesResource, seriesResource } from '@/lib/market/resources';
+import { estimatesResource, ledgerResources } from '@/lib/market/resources';
 import { useFundMarkets } from './useFundMarkets';
 import { allOf, useResources, type Loaded } from './useResources';
 import { useScreenData, type ScreenData } from './useScreenData';
@@ -16,10 +17,9 @@ export interface LedgerView extends Ledger, Trades {
 
 /** The prices that a ledger needs, which the device keeps longest of all market data. */
 function useLedgerMarkets(codes: readonly string[]): Loaded<ReadonlyMap<string, LiveFundMarket>> {
-  const shards = useMemo(() => [...new Set(codes.map(estimateShardOf))], [codes]);
   const markets = useFundMarkets(codes);
-  const estimates = useResources(shards.map(estimatesResource));
-  useEffect(() => keepLongest([...codes.map(seriesResource), ...shards.map(estimatesResource)]), [codes, shards]);
+  const estimates = useResources([...new Set(codes.map(estimateShardOf))].map(estimatesResource));
+  useEffect(() => keepLongest(ledgerResources(codes)), [codes]);
 
   const data = useMemo(() => {
     const byCode = Object.assign({}, ...estimates.data) as EstimatesByCode;
@@ -35,7 +35,7 @@ export function useLedger(onlyFundCode?: string): ScreenData<LedgerView> {
     () => stored.data?.trades.filter((trade) => onlyFundCode === undefined || trade.fundCode === onlyFundCode),
     [stored.data, onlyFundCode],
   );
-  const codes = useMemo(() => [...new Set(trades?.map((trade) => trade.fundCode))].sort(), [trades]);
+  const codes = useMemo(() => fundCodesOf(trades ?? []), [trades]);
   const markets = useLedgerMarkets(codes);
 
   // A total over only the funds that have arrived so far would be a wrong figure.

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import { edited, type TradeVersion } from '@/core/ledger/merge';
+import { edited, liveTrades, type TradeVersion } from '@/core/ledger/merge';
+import { fundCodesOf } from '@/core/ledger/trade';
 import { userStorage } from '@/lib/deviceStorage';
 import { firebase } from '@/lib/firebase';
 import { newId } from '@/lib/ids';
@@ -7,6 +8,7 @@ import { newQueue } from '@/lib/inTurn';
 import { openCloud } from '@/lib/ledger/cloud';
 import { openShelf, type Shelf, type StoredLedger, type TradeUpdate } from '@/lib/ledger/shelf';
 import { syncLedger } from '@/lib/ledger/sync';
+import { ledgerResources } from '@/lib/market/resources';
 import { queryClient } from '@/lib/queries';
 import { confirmAccount, userQueryKey, useSession, type Account } from './session';
 
@@ -29,6 +31,14 @@ function shelfOf(uid: string): Shelf {
 async function mirror(uid: string): Promise<void> {
   const stored = await shelfOf(uid).read();
   if (useSession.getState().account?.uid === uid) useLedgerStore.setState({ stored: { ...stored, uid } });
+}
+
+/** Reads the user's ledger and its prices from the device, so that the first screen is drawn once, and whole. */
+export async function restoreLedger(): Promise<void> {
+  const { account } = useSession.getState();
+  if (account) await mirror(account.uid);
+  const codes = fundCodesOf(liveTrades(useLedgerStore.getState().stored?.trades ?? []));
+  await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
 }
 
 /** Shows what the device has, then exchanges changes with the cloud. */

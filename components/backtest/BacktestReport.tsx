@@ -5,7 +5,7 @@ import { drawdownsOver } from '@/core/market/charts';
 import type { Backtest, BacktestRequest } from '@/core/portfolio/backtest';
 import type { BacktestResult } from '@/hooks/useBacktestResult';
 import { backtestProblemText } from '@/locales/problems';
-import { LineChart } from '../charts/LineChart';
+import { LineChart } from '../onDemand';
 import { MixBar, MixLegend } from '../charts/MixBar';
 import type { ChartLine } from '../charts/plot';
 import { returnLines } from '../charts/returnLines';

@@ -5,7 +5,7 @@ import { formatPercent } from '@/core/format';
 import { evenly, mixOfEntry, withFund, withoutFund, type WeightEntry } from '@/core/portfolio/backtestEntry';
 import { mixProblem, MOST_FUNDS_IN_MIX, totalWeightBp, WHOLE_BP } from '@/core/portfolio/mix';
 import { MixBar } from '../charts/MixBar';
-import { FundPicker } from '../funds/FundPicker';
+import { FundPicker } from '../onDemand';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FactList } from '../ui/Facts';

@@ -10,7 +10,7 @@ import { newId } from '@/lib/ids';
 import type { Account } from '@/stores/session';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Input';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../onDemand';
 import { toast } from '../ui/Toasts';
 
 interface SaveDraftSheetProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Words } from '@/locales/translator';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { Sheet } from '../onDemand';
 import { Text } from '../ui/Text';
 
 /** Opens the formulas behind a screen's figures. */

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chartDays, drawdownsOver, navsOver } from '@/core/market/charts';
 import type { FundDetail } from '@/hooks/useFundDetail';
-import { LineChart } from '../charts/LineChart';
+import { LineChart } from '../onDemand';
 import type { ChartLine } from '../charts/plot';
 import { returnLines } from '../charts/returnLines';
 import { Choice } from '../ui/Choice';

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTrades } from '@/hooks/useTrades';
 import { useMotion } from '@/stores/motion';
+import { Preload } from '../onDemand';
 
 /** Keeps the ledger syncing whichever screen is open. */
 function BackgroundSync(): null {
@@ -14,6 +15,7 @@ export function AppStack(): ReactElement {
   return (
     <>
       <BackgroundSync />
+      <Preload />
       <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }} />
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TRADE_TYPES } from '@/core/ledger/trade';
 import { usualBasis } from '@/core/ledger/tradeEntry';
 import type { TradeForm } from '@/hooks/useTradeForm';
-import { FundPicker } from '../funds/FundPicker';
+import { FundPicker } from '../onDemand';
 import { CheckRow } from '../ui/CheckRow';
 import { Choice } from '../ui/Choice';
 import { DateField } from '../ui/DateField';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from './Button';
 import { ErrorText } from './Field';
-import { Sheet } from './Sheet';
+import { Sheet } from '../onDemand';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {

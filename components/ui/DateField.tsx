@@ -7,7 +7,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
-import { Sheet } from './Sheet';
+import { Sheet } from '../onDemand';
 
 export interface DateFieldProps extends FieldProps {
   value: string;

@@ -65,3 +65,7 @@ export function pricedAt(terms: TradeTerms, navE4: NavE4 | null): TradeTerms {
   const figures = figuresAt(terms, navE4);
   return figures ? { ...terms, amount: figures.amountFen, units: figures.unitsE2, nav: navE4 } : terms;
 }
+
+export function fundCodesOf(trades: readonly LedgerTrade[]): string[] {
+  return [...new Set(trades.map((trade) => trade.fundCode))].sort();
+}

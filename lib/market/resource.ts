@@ -1,5 +1,5 @@
-import type { QueryFunctionContext } from '@tanstack/react-query';
 import { marketCache } from '../deviceStorage';
+import { queryClient } from '../queries';
 import type { Rank } from './cache';
 
 /** A class, because the query layer then compares it by identity and never walks a series. */
@@ -13,7 +13,9 @@ export class Fetched<Value, Docs = unknown> {
 /** Market data that shows at once from the device, and is then brought up to date from the server. */
 export interface Resource<Value> {
   queryKey: ['market', name: string];
-  queryFn: (context: QueryFunctionContext) => Promise<Fetched<Value>>;
+  /** Brings the device's copy into memory, without asking the server. */
+  restore: () => Promise<unknown>;
+  queryFn: () => Promise<Fetched<Value>>;
   staleTime: number;
   refetchInterval: number;
 }
@@ -41,22 +43,26 @@ export function defineResource<Value, Docs extends unknown[]>({
   fetch,
   decode,
 }: Definition<Value, Docs>): Resource<Value> {
-  const fromDevice = (): Promise<Fetched<Value, Docs> | undefined> =>
-    marketCache
+  const queryKey: Resource<Value>['queryKey'] = ['market', name];
+
+  // A query keeps its data when it fails, so this copy is what stays on screen offline.
+  async function restore(): Promise<Fetched<Value, Docs> | undefined> {
+    const inMemory = queryClient.getQueryData<Fetched<Value, Docs>>(queryKey);
+    if (inMemory) return inMemory;
+    const stored = await marketCache
       .read(name)
       .then((docs) => docs && new Fetched(docs as Docs, decode(docs as Docs)))
       .catch(() => undefined);
+    return queryClient.setQueryData<Fetched<Value, Docs>>(queryKey, stored, { updatedAt: 0 });
+  }
 
   return {
-    queryKey: ['market', name],
+    queryKey,
+    restore,
     staleTime: freshMs,
     refetchInterval: freshMs,
-    async queryFn({ client, queryKey }) {
-      const inMemory = client.getQueryData<Fetched<Value, Docs>>(queryKey);
-      const held = inMemory ?? (await fromDevice());
-      // A query keeps its data when it fails, so this is what stays on screen offline.
-      if (held && !inMemory) client.setQueryData(queryKey, held, { updatedAt: 0 });
-
+    async queryFn() {
+      const held = await restore();
       const docs = await fetch(held?.docs);
       if (held && isSame(docs, held.docs)) return held;
       const fetched = new Fetched(docs, decode(docs));

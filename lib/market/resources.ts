@@ -8,7 +8,7 @@ import type { Fund } from '@/core/market/fund';
 import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import { searchIndexOf, type SearchIndex } from '@/core/market/search';
 import type { MarketStatus } from '@/core/market/status';
-import { paths } from '@/core/paths';
+import { estimateShardOf, paths } from '@/core/paths';
 import { fetchDoc } from '../firebase';
 import { queryClient } from '../queries';
 import { RANK, type Rank } from './cache';
@@ -86,4 +86,10 @@ async function atHand<Value>(resource: Resource<Value>): Promise<Value | undefin
 export async function marketAtHand(code: string): Promise<FundMarket | null> {
   const [fund, calendar] = await Promise.all([atHand(seriesResource(code)), atHand(calendarResource)]);
   return fund && calendar ? { fund, calendar } : null;
+}
+
+/** All that it takes to value a ledger of these funds. */
+export function ledgerResources(codes: readonly string[]): Resource<unknown>[] {
+  const shards = new Set(codes.map(estimateShardOf));
+  return [statusResource, calendarResource, ...codes.map(seriesResource), ...[...shards].map(estimatesResource)];
 }
