@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { LedgerTrade } from '@/core/ledger/trade';
 import { entryOf, type TradeEntry } from '@/core/ledger/tradeEntry';
+import { useSession } from '@/stores/session';
 import { useFundMarkets } from './useFundMarkets';
 import { allOf } from './useResources';
 import { useScreenData, type ScreenData } from './useScreenData';
@@ -18,7 +19,9 @@ export function useTradeToEdit(id: string): ScreenData<TradeToEdit | null> {
   const markets = useFundMarkets(trade ? [trade.fundCode] : []);
   const market = trade && markets.data.get(trade.fundCode);
 
-  const [opened, setOpened] = useState<TradeToEdit>();
-  if (!opened && trade && market) setOpened({ trade, entry: entryOf(trade, market) });
+  const uid = useSession((session) => session.account?.uid);
+  const [held, setHeld] = useState<TradeToEdit & { uid: string | undefined }>();
+  const opened = held?.uid === uid ? held : undefined;
+  if (!opened && trade && market) setHeld({ uid, trade, entry: entryOf(trade, market) });
   return useScreenData({ ...allOf(stored, markets), data: opened ?? (stored.data && !trade ? null : undefined) });
 }
