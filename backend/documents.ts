@@ -4,6 +4,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 export const serverPaths = {
   lease: (job: string): string => `jobs/${job}`,
   checkpoint: (name: string): string => `importCheckpoints/${name}/shards`,
+  staleMark: (set: string): string => `jobs/stale-${set}`,
+  source: (table: string): string => `tableSources/${table}/shards`,
+  fundSources: 'fundSources',
   fundSource: (code: string): string => `fundSources/${code}`,
   reports: 'importReports',
 } as const;

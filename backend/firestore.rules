@@ -44,9 +44,21 @@ service cloud.firestore {
       return value.matches('[A-Za-z0-9_-]{1,64}');
     }
 
+    // The length shows that no one item holds two codes and a comma.
+    function areFundCodes(codes) {
+      return codes.join(',').matches('([0-9]{6}(,[0-9]{6})*)?') && codes.join('').size() == codes.size() * 6;
+    }
+
     // Market data is read by name only, so that nobody can run up the bill by listing it.
     match /{collection}/{id} {
-      allow get: if collection in ['market', 'catalogue', 'funds', 'navHistory', 'navRecent', 'estimates'];
+      allow get: if collection in [
+        'market', 'catalogue', 'funds', 'navHistory', 'navRecent', 'estimates', 'indices', 'managers', 'stockHolders',
+        'institutions', 'news'
+      ];
+    }
+
+    match /news/{id} {
+      allow list: if request.query.limit <= 10;
     }
 
     match /importReports/{id} {
@@ -129,6 +141,18 @@ service cloud.firestore {
         allow create, update: if ownerMayWrite(uid) && isId(id) && isValid(request.resource.data);
       }
 
+      match /lists/watchlist {
+        function isWatchlist(watched) {
+          return hasExactly(watched, ['codes'])
+            && watched.codes is list
+            && watched.codes.size() <= 100
+            && areFundCodes(watched.codes);
+        }
+
+        allow get: if ownerMayRead(uid);
+        allow create, update: if ownerMayWrite(uid) && isWatchlist(request.resource.data);
+      }
+
       match /portfolios/{id} {
         // Rules have no loops. A weight that is not a positive integer spoils the total.
         function weightAt(weights, place) {
@@ -143,8 +167,8 @@ service cloud.firestore {
 
         function isMix(target) {
           return target is map
-            && target.keys().join(',').matches('[0-9]{6}(,[0-9]{6}){0,9}')
-            && target.keys().join('').size() == target.size() * 6
+            && target.size() <= 10
+            && areFundCodes(target.keys())
             && isIntIn(totalOf(target.values()), 9999, 10001);
         }
 

@@ -8,9 +8,10 @@ import { FUNCTIONS_REGION } from '@/core/paths';
 import { ENSURE_USER, type EnsureUserReply } from '@/core/user';
 import { ensureUser } from './ensureUser';
 import type { Feed } from './feed/feed';
-import { runJob, type JobName } from './import/job';
-import { JOB_TIMEOUT_SECONDS } from './import/lease';
 import { describeProblem } from './import/report';
+import { runJob } from './jobs/job';
+import { JOB_TIMEOUT_SECONDS } from './jobs/lease';
+import type { JobName } from './jobs/plan';
 
 /** All that differs from one deployment of the functions to another. */
 export interface Surroundings {
@@ -24,6 +25,7 @@ export interface Functions {
   [ENSURE_USER]: CallableFunction<unknown, Promise<EnsureUserReply>>;
   importNightly: ScheduleFunction;
   importIntraday: ScheduleFunction;
+  importNews: ScheduleFunction;
 }
 
 function scheduled(job: JobName, schedule: string, { app, feed, feedSecrets }: Surroundings): ScheduleFunction {
@@ -50,5 +52,6 @@ export function createFunctions(surroundings: Surroundings): Functions {
     // NAVs come out through the evening, and the stragglers by the next morning.
     importNightly: scheduled('nightly', '0 0,7,19-23 * * *', surroundings),
     importIntraday: scheduled('intraday', '*/5 9-15 * * 1-5', surroundings),
+    importNews: scheduled('news', '*/15 * * * *', surroundings),
   };
 }

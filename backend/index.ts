@@ -8,7 +8,7 @@ const feedUrl = defineString('FEED_URL', {
 });
 const feedToken = defineSecret('FEED_TOKEN');
 
-export const { ensureUser, importNightly, importIntraday } = createFunctions({
+export const { ensureUser, importNightly, importIntraday, importNews } = createFunctions({
   app: initializeApp(),
   feed: () => httpFeed(feedUrl.value(), feedToken.value()),
   feedSecrets: [feedToken.name],

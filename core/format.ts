@@ -52,3 +52,20 @@ export function formatTwoDecimals(value: number | null): string {
   const hundredths = roundScaled(value, E2);
   return minus(hundredths) + grouped(hundredths, 2);
 }
+
+export function formatWhole(value: number | null): string {
+  return value === null ? MISSING : formatTwoDecimals(roundScaled(value, 1)).slice(0, -3);
+}
+
+export function formatWholeChange(value: number): string {
+  return sign(value) + formatWhole(Math.abs(value));
+}
+
+/** A figure that is already in percent, as the feed's weights and yields are. */
+export function formatPoints(points: number | null): string {
+  return formatPercent(points && points / E2);
+}
+
+export function formatPercentile(percentile: number | null): string {
+  return percentile === null ? MISSING : `${formatWhole(percentile)}%`;
+}

@@ -1,8 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { serverPaths } from '@/backend/documents';
 import { httpFeed } from '@/backend/feed/httpFeed';
-import { JOBS, runJob, type JobName, type JobResult } from '@/backend/import/job';
 import { describeProblem } from '@/backend/import/report';
+import { runJob, type JobResult } from '@/backend/jobs/job';
+import { JOBS } from '@/backend/jobs/plan';
+import { keysOf } from '@/core/records';
 import { serveFolder } from './serveFolder';
 
 const PROBLEMS_SHOWN = 5;
@@ -19,7 +21,7 @@ function tellProblems({ problems, counts }: JobResult, say: (line: string) => vo
 export async function runAllJobs(db: Firestore, feedFolder: string, say: (line: string) => void): Promise<void> {
   const server = await serveFolder(feedFolder);
   try {
-    for (const job of Object.keys(JOBS) as JobName[]) {
+    for (const job of keysOf(JOBS)) {
       // Nothing else runs jobs here, so a lease can only be left over from a run that was stopped.
       await db.doc(serverPaths.lease(job)).delete();
       let result;

@@ -1,12 +1,12 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { readDoc } from '@/backend/documents';
+import { readDoc, readDocs } from '@/backend/documents';
 import { newUser } from '@/backend/ensureUser';
-import { openCatalogue } from '@/backend/import/catalogue';
 import { toTradeDoc } from '@/core/ledger/storedTrades';
-import type { LedgerTrade } from '@/core/ledger/trade';
+import { fundCodesOf, type LedgerTrade } from '@/core/ledger/trade';
 import { unpackCalendar, type CalendarDoc } from '@/core/market/calendar';
+import { summaryAt, unpackCatalogue, type CatalogueShardDoc } from '@/core/market/catalogue';
 import type { FundMarket } from '@/core/market/dealing';
 import { FUND_TYPES } from '@/core/market/fund';
 import { unpackFundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
@@ -27,7 +27,9 @@ async function marketOf(db: Firestore, code: string): Promise<FundMarket | undef
 
 /** Trades in one fund of each type that has three years behind it, from whichever feed is loaded. */
 async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
-  const funds = [...(await openCatalogue(db)).funds.values()].sort((a, b) => Number(a.code) - Number(b.code));
+  const shards = await readDocs<CatalogueShardDoc>(db, paths.catalogueShards);
+  const catalogue = unpackCatalogue(shards.filter((shard) => shard !== undefined));
+  const funds = catalogue.code.map((_, row) => summaryAt(catalogue, row));
   const picked = FUND_TYPES.flatMap((type) => funds.find((fund) => fund.type === type && fund.return3y) ?? []);
   const markets = await Promise.all(picked.map((fund) => marketOf(db, fund.code)));
   return markets.filter((market) => market !== undefined).flatMap(sampleTrades);
@@ -46,6 +48,7 @@ async function createLogin(
     const doc = toTradeDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
     batch.set(db.collection(paths.trades(uid)).doc(trade.id), doc);
   });
+  batch.set(db.doc(paths.watchlist(uid)), { codes: fundCodesOf(trades).slice(0, 2) });
   await batch.set(db.doc(paths.tradeCounter(uid)), { rev: trades.length, at: Timestamp.now() }).commit();
 }
 

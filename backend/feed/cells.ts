@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { IsoDate } from '@/core/dates';
+import { HOUR_MS, shanghaiDate, type IsoDate } from '@/core/dates';
 import { isFundCode } from '@/core/market/fund';
 import { E4 } from '@/core/money';
 
@@ -11,10 +11,6 @@ const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 export const fundCode = z.string().refine(isFundCode, 'is not six digits');
 
 export const date = z.iso.date('is not a date in the form YYYY-MM-DD');
-
-export const instantMs = z.iso
-  .datetime({ offset: true, error: 'is not an ISO 8601 time with an offset' })
-  .transform(Date.parse);
 
 /** One row dated 2052 for 2025 would otherwise become the market date. */
 export function dateUpTo(today: IsoDate): Cell<IsoDate> {
@@ -34,3 +30,20 @@ export function decimal(least: number, most: number): Cell<number> {
 }
 
 export const nav = decimal(1 / E4, 100_000);
+
+/** An id or a code of the operator's own. Firestore keeps the refused ones for itself. */
+export const id = oneLine(100).refine((text) => !/^(\.*|__.*__)$/.test(text), 'cannot be used as an id');
+
+export const name = oneLine(100);
+
+export function orNull<Value>(cell: Cell<Value>): z.ZodType<Value | null, string | undefined> {
+  return cell.optional().transform((value) => value ?? null);
+}
+
+/** A clock a little ahead is no fault, but a later day would stay "latest" until it came. */
+export function instantUpTo(today: IsoDate): Cell<number> {
+  return z.iso
+    .datetime({ offset: true, error: 'is not an ISO 8601 time with an offset' })
+    .transform(Date.parse)
+    .refine((atMs) => shanghaiDate(atMs - HOUR_MS) <= today, 'is in the future');
+}

@@ -16,13 +16,13 @@ const calendarRow = z.object({ date: cell.date });
 
 const fundRow = z.object({
   code: cell.fundCode,
-  name: cell.oneLine(100),
+  name: cell.name,
   type: z.enum(FUND_TYPES, `is not one of ${FUND_TYPES.join(', ')}`),
   inception: cell.date,
-  sizeBn: cell.decimal(0, 100_000).nullable().default(null),
-  company: cell.oneLine(100).nullable().default(null),
-  initials: cell.oneLine(100).nullable().default(null),
-  family: cell.oneLine(40).nullable().default(null),
+  sizeBn: cell.orNull(cell.decimal(0, 100_000)),
+  company: cell.orNull(cell.name),
+  initials: cell.orNull(cell.name),
+  family: cell.orNull(cell.id),
 });
 
 const navColumns = {

@@ -21,12 +21,12 @@ async function bodyOf(response: Response): Promise<Uint8Array> {
   return Buffer.concat(parts);
 }
 
-export function httpFeed(baseUrl: string, token: string): Feed {
+export function httpFeed(baseUrl: string, token: string, timeoutMs = DOWNLOAD_TIMEOUT_MS): Feed {
   return {
     async read(path) {
       const url = `${baseUrl.replace(/\/$/, '')}/${path.split('/').map(encodeURIComponent).join('/')}`;
       const request = new AbortController();
-      const timer = setTimeout(() => request.abort(new Error('the feed took over a minute')), DOWNLOAD_TIMEOUT_MS);
+      const timer = setTimeout(() => request.abort(new Error(`the feed took over ${timeoutMs / 1000} s`)), timeoutMs);
       try {
         return await bodyOf(
           await fetch(url, { headers: { authorization: `Bearer ${token}` }, signal: request.signal }),

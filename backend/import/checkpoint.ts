@@ -1,19 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { groupBy } from '@/core/groupBy';
-import { serverPaths } from '../documents';
 import type { ManifestEntry } from '../feed/feed';
-import { sha256 } from '../hashes';
+import { openHashBook } from '../hashBook';
 
 export interface Checkpoint {
   unread: ManifestEntry[];
   markRead(entries: readonly ManifestEntry[]): Promise<void>;
-}
-
-type Hashes = Record<string, string>;
-
-/** Sixteen shards hold the hashes of about 150,000 files. */
-function shardOf({ path }: ManifestEntry): string {
-  return sha256(path)[0];
 }
 
 /** Which of the listed files have been imported at their present hash, and under the present setting. */
@@ -23,23 +14,14 @@ export async function openCheckpoint(
   listed: readonly ManifestEntry[],
   setting = '',
 ): Promise<Checkpoint> {
-  const shards = db.collection(serverPaths.checkpoint(name));
-  const { docs } = await shards.get();
-  const hashes = new Map(docs.flatMap((doc) => Object.entries(JSON.parse(doc.get('packed') as string) as Hashes)));
-  const stampOf = (entry: ManifestEntry): string => entry.sha256 + setting;
-  const isRead = (entry: ManifestEntry): boolean => hashes.get(entry.path) === stampOf(entry);
-  const listedByShard = groupBy(listed, shardOf);
-
+  const book = await openHashBook(db, name);
+  const listedPaths = new Set(listed.map((entry) => entry.path));
+  for (const path of book.hashes.keys()) if (!listedPaths.has(path)) book.hashes.delete(path);
   return {
-    unread: listed.filter((entry) => !isRead(entry)),
-    async markRead(entries) {
-      for (const entry of entries) hashes.set(entry.path, stampOf(entry));
-      const batch = db.batch();
-      for (const shard of new Set(entries.map(shardOf))) {
-        const read = (listedByShard.get(shard) ?? []).filter(isRead).map((entry) => [entry.path, stampOf(entry)]);
-        batch.set(shards.doc(shard), { packed: JSON.stringify(Object.fromEntries(read)) });
-      }
-      await batch.commit();
+    unread: listed.filter((entry) => book.hashes.get(entry.path) !== entry.sha256 + setting),
+    markRead(entries) {
+      for (const entry of entries) book.hashes.set(entry.path, entry.sha256 + setting);
+      return book.save();
     },
   };
 }

@@ -18,7 +18,7 @@ export const estimatesImporter: Importer = {
       fundCode: cell.fundCode,
       date: cell.dateUpTo(today),
       nav: cell.nav,
-      at: cell.instantMs,
+      at: cell.instantUpTo(today),
     });
     const estimates = new Map<string, Estimate>();
 

@@ -2,8 +2,7 @@ import { isoDate, type IsoDate } from '@/core/dates';
 import { EMPTY_SOURCE, packSource, unpackSource, withDelivery, type NavSource } from '@/core/feed/navSource';
 import { vet } from '@/core/feed/vet';
 import { isTradingDay, type Calendar } from '@/core/market/calendar';
-import { fundFigures } from '@/core/market/figures';
-import type { Fund, FundProfile } from '@/core/market/fund';
+import type { FundProfile } from '@/core/market/fund';
 import { packSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import { versionOf } from '../hashes';
 import type { FundRows } from './fundRows';
@@ -13,13 +12,11 @@ import type { Report } from './report';
 export interface FundSourceDoc {
   profile: FundProfile | null;
   packed: string;
-  /** What was last published from it, so that unchanged documents are not written again. */
+  /** Of the history last published from it, which is not written again while it stays the same. */
   historyHash: string | null;
-  publishedHash: string | null;
 }
 
 export interface PublishedFund {
-  fund: Fund;
   history: NavHistoryDoc;
   recent: NavRecentDoc;
   lastTradingDate: IsoDate | null;
@@ -39,7 +36,6 @@ function publish(profile: FundProfile, source: NavSource, calendar: Calendar, re
   const historyHash = versionOf(packed.history);
   const lastTradingDay = series.days.findLast((day) => isTradingDay(calendar, day));
   return {
-    fund: { ...profile, ...fundFigures(type, series, calendar) },
     history: { hash: historyHash, packed: packed.history },
     recent: {
       code,
@@ -51,11 +47,6 @@ function publish(profile: FundProfile, source: NavSource, calendar: Calendar, re
     },
     lastTradingDate: lastTradingDay === undefined ? null : isoDate(lastTradingDay),
   };
-}
-
-/** Firestore hands a map back in an order of its own, so the keys are sorted. */
-function hashOf({ fund, recent }: PublishedFund): string {
-  return versionOf(JSON.stringify(fund, Object.keys(fund).sort()) + JSON.stringify(recent));
 }
 
 /** A fund's documents once the gathered rows are merged into those stored. */
@@ -76,6 +67,5 @@ export function fundDocuments(
   if (!profile && origin) report.add({ ...origin, outcome: 'held', reason: `fund ${code} is not in the funds table` });
 
   const published = profile && publish(profile, source, calendar, report);
-  const hashes = { historyHash: published?.history.hash ?? null, publishedHash: published && hashOf(published) };
-  return { source: { profile, packed: packSource(source), ...hashes }, published };
+  return { source: { profile, packed: packSource(source), historyHash: published?.history.hash ?? null }, published };
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { chunksOf } from '@/core/chunks';
@@ -5,7 +6,6 @@ import { epochDay, latestDate } from '@/core/dates';
 import { isTradingDay, packCalendar, unpackCalendar, withTradingDays, type CalendarDoc } from '@/core/market/calendar';
 import { paths } from '@/core/paths';
 import { readDoc, readDocs, serverPaths } from '../documents';
-import { openCatalogue } from './catalogue';
 import { fundDocuments, type FundDocuments, type FundSourceDoc } from './fundDocuments';
 import { FUND_TABLES, FundRows } from './fundRows';
 import type { ImportContext, Importer, Written } from './importer';
@@ -22,22 +22,24 @@ function stage(
   before: FundSourceDoc | undefined,
   { source, published }: FundDocuments,
 ): void {
-  const isRepublished = source.publishedHash !== before?.publishedHash;
-  if (isRepublished || source.packed !== before.packed) commit.set(db.doc(serverPaths.fundSource(code)), source);
-  if (!published || !isRepublished) return;
-  commit.set(db.doc(paths.fund(code)), published.fund);
+  if (isDeepStrictEqual(source, before)) return;
+  commit.set(db.doc(serverPaths.fundSource(code)), source);
+  if (!published) return;
   commit.set(db.doc(paths.navRecent(code)), published.recent);
   if (source.historyHash !== before?.historyHash) commit.set(db.doc(paths.navHistory(code)), published.history);
 }
 
 async function write(rows: FundRows, { db, today, report }: ImportContext): Promise<Written> {
-  const [calendarDoc, catalogue] = await Promise.all([readDoc<CalendarDoc>(db, paths.calendar), openCatalogue(db)]);
+  const calendarDoc = await readDoc<CalendarDoc>(db, paths.calendar);
   const storedCalendar = calendarDoc ? unpackCalendar(calendarDoc) : [];
   const addedDays = rows.tradingDays.filter((day) => !isTradingDay(storedCalendar, day));
   const calendar = withTradingDays(storedCalendar, addedDays);
 
-  // Risk figures are taken over trading days, so a day added to the past touches every fund.
-  const touchedByCalendar = addedDays.some((day) => day <= epochDay(today)) ? catalogue.funds.keys() : [];
+  // NAVs past a lapsed calendar's end move the market date once it is extended, so every fund is looked at again.
+  const hasPastChanged = addedDays.some((day) => day <= epochDay(today));
+  const touchedByCalendar = hasPastChanged
+    ? (await db.collection(serverPaths.fundSources).select().get()).docs.map(({ id }) => id)
+    : [];
   const codes = [...new Set([...rows.profiles.keys(), ...rows.deliveries.keys(), ...touchedByCalendar])];
 
   const writeGroup = async (group: string[]): Promise<(string | null | undefined)[]> => {
@@ -46,7 +48,6 @@ async function write(rows: FundRows, { db, today, report }: ImportContext): Prom
     const dates = group.map((code, index) => {
       const documents = fundDocuments(code, stored[index], rows, calendar, report);
       stage(db, commit, code, stored[index], documents);
-      if (documents.published) catalogue.funds.set(code, documents.published.fund);
       return documents.published?.lastTradingDate;
     });
     await commit.commit();
@@ -54,10 +55,9 @@ async function write(rows: FundRows, { db, today, report }: ImportContext): Prom
   };
   const dates = await pMap(chunksOf(codes, FUNDS_PER_COMMIT), writeGroup, { concurrency: PARALLEL_COMMITS });
 
-  const catalogueHashes = await catalogue.save();
   // Last, so that a run that was cut off still sees which days are new.
   if (addedDays.length > 0) await db.doc(paths.calendar).set(packCalendar(calendar));
-  return { latestDate: latestDate(dates.flat()), catalogueHashes };
+  return { latestDate: latestDate(dates.flat()) };
 }
 
 export const fundsImporter: Importer = {

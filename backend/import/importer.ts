@@ -12,7 +12,7 @@ export interface ImportContext {
 }
 
 export interface Written {
-  latestDate: IsoDate | null;
+  latestDate?: IsoDate | null;
   catalogueHashes?: string[];
 }
 

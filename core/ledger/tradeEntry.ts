@@ -76,7 +76,7 @@ function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
   return date > today ? 'inFuture' : undefined;
 }
 
-function readNumber(field: NumberField, text: string): number | null | EntryProblem {
+export function readNumber(field: NumberField, text: string): number | null | EntryProblem {
   const { decimals, most, optional } = NUMBER_FIELDS[field];
   const { scaled, problem } = readTypedNumber(text, decimals);
   if (problem === 'required' && optional) return null;

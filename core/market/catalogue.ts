@@ -1,3 +1,5 @@
+import type { IsoDate } from '../dates';
+import { searchTermsOf, type SearchTerms } from '../search';
 import type { Fund, FundFigures } from './fund';
 
 const FIGURES = [
@@ -16,7 +18,7 @@ const FIGURES = [
   'sharpe3y',
 ] as const satisfies readonly (keyof FundFigures)[];
 
-const COLUMNS = ['code', 'name', 'initials', 'type', 'sizeBn', ...FIGURES] as const;
+const COLUMNS = ['code', 'name', 'initials', 'type', 'sizeBn', 'score', 'tenureYears', ...FIGURES] as const;
 
 type Column = (typeof COLUMNS)[number];
 
@@ -29,6 +31,7 @@ export type Catalogue = { [Key in Column]: FundSummary[Key][] };
 /** `catalogue/{shard}` */
 export interface CatalogueShardDoc {
   hash: string;
+  marketDate: IsoDate;
   packed: string;
 }
 
@@ -36,8 +39,16 @@ function byColumn<Result extends Record<Column, unknown>>(valueOf: (column: Colu
   return Object.fromEntries(COLUMNS.map((column) => [column, valueOf(column)])) as Result;
 }
 
-export function packCatalogueShard(funds: readonly FundSummary[]): string {
-  return JSON.stringify(byColumn<Catalogue>((column) => funds.map((fund) => fund[column])));
+export const CATALOGUE_SHARDS = 8;
+
+/** Each shard takes the next eighth of the codes, so the whole catalogue is in their order. */
+export function packCatalogue(funds: readonly FundSummary[]): string[] {
+  const byCode = [...funds].sort((a, b) => Number(a.code) - Number(b.code));
+  const size = Math.ceil(byCode.length / CATALOGUE_SHARDS);
+  return Array.from({ length: CATALOGUE_SHARDS }, (_, shard) => {
+    const own = byCode.slice(shard * size, (shard + 1) * size);
+    return JSON.stringify(byColumn<Catalogue>((column) => own.map((fund) => fund[column])));
+  });
 }
 
 export function unpackCatalogue(shards: readonly Pick<CatalogueShardDoc, 'packed'>[]): Catalogue {
@@ -47,4 +58,8 @@ export function unpackCatalogue(shards: readonly Pick<CatalogueShardDoc, 'packed
 
 export function summaryAt(catalogue: Catalogue, row: number): FundSummary {
   return byColumn((column) => catalogue[column][row]);
+}
+
+export function fundTermsOf({ code, name, initials }: Catalogue): SearchTerms {
+  return searchTermsOf(code.map((each, row) => `${each}\t${name[row]}\t${initials[row] ?? ''}`));
 }

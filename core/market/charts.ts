@@ -1,9 +1,8 @@
 import type { EpochDay } from '../dates';
 import { indexAtOrBefore } from '../sorted';
-import type { Benchmark } from './benchmark';
 import type { Calendar } from './calendar';
 import { periodDays, periodStart } from './figures';
-import { valuesOn, type Curve } from './growth';
+import { curveOf, valuesOn, type Curve } from './growth';
 import type { NavSeries } from './navSeries';
 import { drawdownsOf } from './risk';
 
@@ -15,8 +14,10 @@ export function returnsOver(curve: Curve, days: readonly EpochDay[]): Curve | nu
   return { days: covered, values: values.map((value) => value / values[0] - 1) };
 }
 
-export function benchmarkReturnsOver(benchmark: Benchmark, days: readonly EpochDay[]): Curve | null {
-  return returnsOver({ days: benchmark.days, values: benchmark.closeE4 }, days);
+/** A curve's own points over its last months, or all of them when that is null or more. */
+export function lastMonthsOf(curve: Curve, months: number | null): Curve {
+  const start = (months === null ? null : periodStart(curve, months)) ?? -Infinity;
+  return curveOf(curve.days, (day, row) => (day >= start ? curve.values[row] : null));
 }
 
 export function drawdownsOver(curve: Curve, days: readonly EpochDay[]): Curve {
@@ -24,7 +25,7 @@ export function drawdownsOver(curve: Curve, days: readonly EpochDay[]): Curve {
 }
 
 /** The days that a chart of the last `months` plots. It shows the whole curve when that is null or shorter. */
-export function chartDays(curve: Curve, calendar: Calendar, months: number | null): EpochDay[] {
+export function chartDays(curve: Pick<Curve, 'days'>, calendar: Calendar, months: number | null): EpochDay[] {
   const lastDay = curve.days.at(-1);
   if (lastDay === undefined) return [];
   const days = periodDays(calendar, (months === null ? null : periodStart(curve, months)) ?? curve.days[0], lastDay);

@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 import { calendar, seriesOf, weekdays } from '@/test/support/market';
 import { describeInBothZones } from '@/test/support/zones';
 import { isoDate } from '../dates';
-import { fundFigures } from './figures';
+import { fundFigures, yearlyReturns } from './figures';
 import { growthCurve, onTradingDays } from './growth';
 import { drawdownsOf, performanceOf } from './risk';
 
-const figuresOf = (rows, type = 'equity') => fundFigures(type, seriesOf(rows), calendar);
+const figuresOf = (rows, type = 'equity') => fundFigures(growthCurve(type, seriesOf(rows)), seriesOf(rows), calendar);
 
 test('after a dividend of half the NAV, a rise from 1.00 to 1.10 is +10%, not +5%', () => {
   const rows = [
@@ -57,6 +57,20 @@ test('volatility is the sample deviation, and Sharpe takes 2% off the annualised
 test('a curve that never moves, or earns the same every day, has no Sharpe ratio', () => {
   expect(performanceOf(new Float64Array(500).fill(1)).sharpe).toBeNull();
   expect(performanceOf(Float64Array.from({ length: 500 }, (_, day) => 1.0001 ** day)).sharpe).toBeNull();
+});
+
+test('yearly returns run between year ends, and mark a first and a last year that are partial', () => {
+  const rows = [
+    ['2022-06-01', 1],
+    ['2022-12-30', 2],
+    ['2023-12-29', 3],
+    ['2024-03-01', 1.5],
+  ];
+  expect(yearlyReturns(growthCurve('equity', seriesOf(rows)))).toEqual([
+    { year: '2024', value: -0.5, isPartial: true },
+    { year: '2023', value: 0.5, isPartial: false },
+    { year: '2022', value: 1, isPartial: true },
+  ]);
 });
 
 test('a fund with no NAVs has no figures', () => {

@@ -1,13 +1,13 @@
-import { epochDay, isoDate, plusMonths, type EpochDay } from '../dates';
+import { epochDay, isoDate, periodStartsBetween, plusMonths, type EpochDay } from '../dates';
 import { indexAtOrBefore } from '../sorted';
 import type { Calendar } from './calendar';
-import type { FundFigures, FundType } from './fund';
-import { growthCurve, valueOn, valuesOn, type Curve } from './growth';
+import type { FundFigures } from './fund';
+import { lastDateOf, valueOn, valuesOn, type Curve } from './growth';
 import type { NavSeries } from './navSeries';
 import { FEWEST_DAILY_VALUES, performanceOf, type Performance } from './risk';
 
 /** The day that a period ending on the curve's last day starts from, or null when the curve is younger. */
-export function periodStart(curve: Curve, months: number): EpochDay | null {
+export function periodStart(curve: Pick<Curve, 'days'>, months: number): EpochDay | null {
   const lastDay = curve.days.at(-1);
   if (lastDay === undefined) return null;
   const start = epochDay(plusMonths(isoDate(lastDay), -months));
@@ -44,13 +44,11 @@ function stored(figure: number | null | undefined): number | null {
   return Math.trunc(figure * 1e6 + Math.sign(figure) * 1e-7) / 1e6 + 0;
 }
 
-export function fundFigures(type: FundType, series: NavSeries, calendar: Calendar): FundFigures {
-  const growth = growthCurve(type, series);
-  const lastDay = series.days.at(-1);
+export function fundFigures(growth: Curve, series: NavSeries, calendar: Calendar): FundFigures {
   const oneYear = periodPerformance(growth, calendar, 12);
   const threeYears = periodPerformance(growth, calendar, 36);
   return {
-    navDate: lastDay === undefined ? null : isoDate(lastDay),
+    navDate: lastDateOf(series),
     navE4: series.navE4.at(-1) ?? null,
     dayReturn: stored(returnSince(growth, series.days.at(-2) ?? null)),
     return1m: stored(periodReturn(growth, 1)),
@@ -64,4 +62,32 @@ export function fundFigures(type: FundType, series: NavSeries, calendar: Calenda
     sharpe1y: stored(oneYear?.sharpe),
     sharpe3y: stored(threeYears?.sharpe),
   };
+}
+
+export interface YearReturn {
+  year: string;
+  value: number;
+  /** The curve starts or ends inside this year. */
+  isPartial: boolean;
+}
+
+/** The last trading day of a year can be a few days before its end. */
+const YEAR_END = /12-(2[89]|3[01])$/;
+
+/** The return of each calendar year, latest first. */
+export function yearlyReturns(curve: Curve): YearReturn[] {
+  const { days } = curve;
+  if (days.length < 2) return [];
+  const [first, last] = [days[0], days[days.length - 1]];
+  const bounds = [...new Set([first, ...periodStartsBetween(first, last, 12).map((start) => start - 1), last])];
+  const values = valuesOn(curve, bounds);
+  const dates = bounds.map(isoDate);
+  return dates
+    .slice(1)
+    .map((end, before) => ({
+      year: end.slice(0, 4),
+      value: values[before + 1] / values[before] - 1,
+      isPartial: !YEAR_END.test(end) || dates[before].slice(0, 4) === end.slice(0, 4),
+    }))
+    .reverse();
 }

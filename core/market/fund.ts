@@ -1,9 +1,19 @@
 import type { IsoDate } from '../dates';
 import type { NavE4 } from '../money';
+import type { Standing } from '../research/standings';
+import type { Holding } from '../research/stocks';
 
 export const FUND_TYPES = ['equity', 'bond', 'hybrid', 'index', 'money', 'qdii'] as const;
 
 export type FundType = (typeof FUND_TYPES)[number];
+
+export const PERIOD_MONTHS = { '1m': 1, '3m': 3, '1y': 12, '3y': 36, '5y': 60, '10y': 120, all: null } as const;
+export const RETURN_PERIODS = ['1m', '3m', '1y', '3y'] as const;
+export const RISK_PERIODS = ['1y', '3y'] as const;
+
+export type Period = keyof typeof PERIOD_MONTHS;
+export type ReturnPeriod = (typeof RETURN_PERIODS)[number];
+export type RiskPeriod = (typeof RISK_PERIODS)[number];
 
 export function isFundCode(text: string): boolean {
   return /^\d{6}$/.test(text);
@@ -39,4 +49,11 @@ export interface FundFigures {
 }
 
 /** `funds/{code}` */
-export type Fund = FundProfile & FundFigures;
+export interface Fund extends FundProfile, FundFigures, Standing {
+  managerIds: string[];
+  /** Those who run it now. */
+  managers: { id: string; name: string; from: IsoDate | null }[];
+  /** The longest career among them. */
+  tenureYears: number | null;
+  topHoldings: Holding[];
+}

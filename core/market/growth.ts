@@ -1,4 +1,4 @@
-import type { EpochDay } from '../dates';
+import { isoDate, type EpochDay, type IsoDate } from '../dates';
 import { E4, E8, E9, type NavE4 } from '../money';
 import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
 import type { Calendar } from './calendar';
@@ -75,4 +75,31 @@ export function onTradingDays(curve: Curve, calendar: Calendar): TradingCurve {
       ? []
       : calendar.slice(indexAtOrAfter(calendar, curve.days[0]), indexAtOrBefore(calendar, lastDay) + 1);
   return { days, values: valuesOn(curve, days) };
+}
+
+/** The curve of those days that have a value. */
+export function curveOf(days: readonly EpochDay[], valueAt: (day: EpochDay, row: number) => number | null): Curve {
+  const curve = { days: [] as EpochDay[], values: [] as number[] };
+  days.forEach((day, row) => {
+    const value = valueAt(day, row);
+    if (value === null) return;
+    curve.days.push(day);
+    curve.values.push(value);
+  });
+  return curve;
+}
+
+/** The value of that very day, or failing that one from at most `mostAgeDays` before. */
+export function freshValueOn(curve: Curve, day: EpochDay, mostAgeDays = 0): number | null {
+  const row = indexAtOrBefore(curve.days, day);
+  return row >= 0 && day - curve.days[row] <= mostAgeDays ? curve.values[row] : null;
+}
+
+export function lastDateOf({ days }: Pick<Curve, 'days'>): IsoDate | null {
+  return days.length === 0 ? null : isoDate(days[days.length - 1]);
+}
+
+/** Of a curve that has any. */
+export function lastValueOf({ values }: Curve): number {
+  return values[values.length - 1];
 }

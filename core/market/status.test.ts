@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
 import { fundOf, weekdays } from '@/test/support/market';
 import { describeInBothZones } from '@/test/support/zones';
-import { isDelayed, isFundDelayed } from './status';
+import { hasFailed, isDayOverdue, isFundDelayed, isQuoteOverdue } from './status';
 
 const springFestival = ['09', '12', '13', '14', '15', '16'].map((day) => `2024-02-${day}`);
 const calendar = weekdays('2024-01-02', '2024-03-29', springFestival);
-const delayedAt = (time, latestDate, failed = false) =>
-  isDelayed({ latestDate, failed, lastGoodAtMs: 0 }, calendar, Date.parse(`${time}+08:00`));
+const instant = (time) => Date.parse(`${time}+08:00`);
+const delayedAt = (time, latestDate) => isDayOverdue(latestDate, calendar, instant(time));
+const isQuoteLateAt = (time, quoted) => isQuoteOverdue(instant(quoted), calendar, instant(time));
 
 describeInBothZones('"Data delayed"', () => {
   test("waits for the morning after before it misses a day's NAVs", () => {
@@ -19,8 +20,16 @@ describeInBothZones('"Data delayed"', () => {
     expect(delayedAt('2024-02-19T14:00', '2024-02-08')).toBe(false);
   });
 
-  test('shows after a failed job, though the data is fresh', () => {
-    expect(delayedAt('2024-03-06T09:00', '2024-03-05', true)).toBe(true);
+  test('shows after a failed job, only where its data is used', () => {
+    const status = { sets: { nav: { failed: false }, news: { failed: true } } };
+    expect([hasFailed(status, ['nav', 'research']), hasFailed(status, ['nav', 'news'])]).toEqual([false, true]);
+  });
+
+  test('gives a quote twenty minutes of trading, and does not count lunch, nights or holidays', () => {
+    expect(isQuoteLateAt('2024-03-05T10:20', '2024-03-05T10:00')).toBe(false);
+    expect(isQuoteLateAt('2024-03-05T10:21', '2024-03-05T10:00')).toBe(true);
+    expect(isQuoteLateAt('2024-03-05T13:15', '2024-03-05T11:30')).toBe(false);
+    expect(isQuoteLateAt('2024-02-19T09:45', '2024-02-08T15:00')).toBe(false);
   });
 
   test("shows past the calendar's end", () => {

@@ -1,8 +1,25 @@
-import { epochDay, HOUR_MS, shanghaiDay, type IsoDate } from '../dates';
+import { epochDay, HOUR_MS, MINUTE_MS, shanghaiDay, shanghaiMidnightMs, type IsoDate } from '../dates';
+import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+import { sum } from '../sum';
 import { tradingDayOnOrAfter, tradingDayOnOrBefore, tradingDaysBetween, type Calendar } from './calendar';
+import { lastDateOf } from './growth';
 import type { FundSeries } from './navSeries';
 
-export type DataSet = 'nav' | 'estimates' | 'benchmark';
+/** What the feed delivers, then what the jobs work out from it. */
+export type DataSet =
+  | 'nav'
+  | 'estimates'
+  | 'indices'
+  | 'bondYields'
+  | 'tenures'
+  | 'holdings'
+  | 'filings'
+  | 'prices'
+  | 'news'
+  | 'research'
+  | 'gauges'
+  | 'institutions'
+  | 'quotes';
 
 export interface DataSetStatus {
   /** The latest date in the data. For `nav` it is the market date. */
@@ -25,19 +42,54 @@ export interface MarketStatus {
 /** A trading day's figures come out through its evening, and are overdue at this hour of the next morning. */
 const OVERDUE_HOUR = 8;
 
-export const SILENT_TRADING_DAYS = 10;
+const SILENT_TRADING_DAYS = 10;
 
-/** Judges a daily set against the trading calendar, so that a holiday is no delay. */
-export function isDelayed(set: DataSetStatus, calendar: Calendar, nowMs: number): boolean {
-  const calendarEnded = tradingDayOnOrAfter(calendar, shanghaiDay(nowMs)) === null;
-  if (set.failed || set.latestDate === null || calendarEnded) return true;
+/** The exchanges' morning and afternoon, in hours. */
+const SESSIONS = [
+  [9.5, 11.5],
+  [13, 15],
+] as const;
+
+const QUOTE_GRACE_MS = 20 * MINUTE_MS;
+
+function hasEnded(calendar: Calendar, nowMs: number): boolean {
+  return tradingDayOnOrAfter(calendar, shanghaiDay(nowMs)) === null;
+}
+
+/** Judges daily data against the trading calendar, so that a holiday is no delay. */
+export function isDayOverdue(latestDate: IsoDate, calendar: Calendar, nowMs: number): boolean {
   const dueDay = tradingDayOnOrBefore(calendar, shanghaiDay(nowMs - OVERDUE_HOUR * HOUR_MS) - 1);
-  return dueDay !== null && epochDay(set.latestDate) < dueDay;
+  return hasEnded(calendar, nowMs) || (dueDay !== null && epochDay(latestDate) < dueDay);
+}
+
+/** How long the exchanges were open between two instants. */
+function tradingMsBetween(calendar: Calendar, fromMs: number, toMs: number): number {
+  const days = calendar.slice(
+    indexAtOrAfter(calendar, shanghaiDay(fromMs)),
+    indexAtOrBefore(calendar, shanghaiDay(toMs)) + 1,
+  );
+  const sessions = days.flatMap((day) =>
+    SESSIONS.map((hours) => hours.map((hour) => shanghaiMidnightMs(day) + hour * HOUR_MS)),
+  );
+  return sum(sessions, ([openMs, closeMs]) => Math.max(0, Math.min(closeMs, toMs) - Math.max(openMs, fromMs)));
+}
+
+/** A quote ages only while the market trades, so neither lunch nor the night is a delay. */
+export function isQuoteOverdue(atMs: number, calendar: Calendar, nowMs: number): boolean {
+  return hasEnded(calendar, nowMs) || tradingMsBetween(calendar, atMs, nowMs) > QUOTE_GRACE_MS;
+}
+
+export function hasFailed(status: MarketStatus, sets: readonly DataSet[]): boolean {
+  return sets.some((set) => status.sets[set]?.failed);
+}
+
+export function isSilent(navDate: IsoDate | null, calendar: Calendar, marketDate: IsoDate): boolean {
+  return (
+    navDate !== null && tradingDaysBetween(calendar, epochDay(navDate), epochDay(marketDate)) >= SILENT_TRADING_DAYS
+  );
 }
 
 /** A fund is delayed by itself when a bad row has stopped its series, or when it has gone silent. */
 export function isFundDelayed(fund: FundSeries, calendar: Calendar, marketDate: IsoDate): boolean {
-  const lastDay = fund.series.days.at(-1);
-  if (fund.stoppedBefore !== null) return true;
-  return lastDay !== undefined && tradingDaysBetween(calendar, lastDay, epochDay(marketDate)) >= SILENT_TRADING_DAYS;
+  return fund.stoppedBefore !== null || isSilent(lastDateOf(fund.series), calendar, marketDate);
 }

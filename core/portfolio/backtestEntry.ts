@@ -79,7 +79,11 @@ export function withoutFund(weights: readonly WeightEntry[], fundCode: string): 
 }
 
 /** Dates that the user has not set are the last three years of the common history, or as many as it has. */
-export function rangeOfEntry(entry: BacktestEntry, common: DateRange | null, today: IsoDate): DateRange {
+export function rangeOfEntry(
+  entry: Pick<BacktestEntry, 'from' | 'to'>,
+  common: DateRange | null,
+  today: IsoDate,
+): DateRange {
   const to = entry.to ?? common?.to ?? today;
   const usualFrom = plusMonths(isIsoDate(to) ? to : today, -USUAL_MONTHS);
   return { from: entry.from ?? latestDate([usualFrom, common?.from]) ?? usualFrom, to };

@@ -1,14 +1,12 @@
 import { parseArgs } from 'node:util';
-import { isIsoDate, type IsoDate } from '@/core/dates';
 import { isFundCode } from '@/core/market/fund';
 import type { Performance } from '@/core/market/risk';
 import { REBALANCE_RULES, runBacktest, testableFund } from '@/core/portfolio/backtest';
 import type { PortfolioPosition } from '@/core/portfolio/mix';
 import { readTypedNumber } from '@/core/typedNumber';
 import { backtestProblemText } from '@/locales/problems';
-import { createTranslator } from '@/locales/translator';
-import { SAMPLE_FEED, typedPath } from '../folders';
-import { loadFunds } from './market';
+import { loadFunds } from './funds';
+import { dateOf, oneOf, t, TEXT } from './options';
 
 export const BACKTEST_USAGE = `backtest CODE:60 CODE:40 --from DATE --to DATE [--rebalance ${REBALANCE_RULES.join('|')}]`;
 
@@ -21,35 +19,26 @@ function positionOf(argument: string): PortfolioPosition {
   );
 }
 
-function dateOf(option: string, value: string | undefined): IsoDate {
-  if (value !== undefined && isIsoDate(value)) return value;
-  throw new Error(`--${option} needs a date in the form YYYY-MM-DD.`);
-}
-
 export async function backtest(args: string[]): Promise<Performance> {
-  const text = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { from: text, to: text, rebalance: text, feed: text },
+    options: { from: TEXT, to: TEXT, rebalance: TEXT, feed: TEXT },
   });
-  const rebalance = REBALANCE_RULES.find((rule) => rule === (values.rebalance ?? 'none'));
-  if (!rebalance) throw new Error(`--rebalance is one of ${REBALANCE_RULES.join(', ')}.`);
   const request = {
     mix: positionals.map(positionOf),
-    from: dateOf('from', values.from),
-    to: dateOf('to', values.to),
-    rebalance,
+    from: dateOf('--from', values.from),
+    to: dateOf('--to', values.to),
+    rebalance: oneOf('--rebalance', REBALANCE_RULES, values.rebalance ?? 'none'),
   };
-
-  const { calendar, funds } = await loadFunds(
-    typedPath(values.feed ?? SAMPLE_FEED),
+  const markets = await loadFunds(
+    values.feed,
     request.mix.map((position) => position.fundCode),
   );
   const outcome = runBacktest(
     request,
-    funds.map((fund) => testableFund(fund, calendar)),
+    markets.map(({ fund, calendar }) => testableFund(fund, calendar)),
   );
-  if (outcome.problem) throw new Error(backtestProblemText(createTranslator('en').t, outcome.problem));
+  if (outcome.problem) throw new Error(backtestProblemText(t, outcome.problem));
   return outcome.backtest.performance;
 }

@@ -1,7 +1,13 @@
 import { runCommand } from '../cli';
 import { backtest, BACKTEST_USAGE } from './backtest';
+import { dca, DCA_USAGE } from './dca';
+import { market, MARKET_USAGE } from './market';
 
-const COMMANDS = new Map([['backtest', { usage: BACKTEST_USAGE, run: backtest }]]);
+const COMMANDS = new Map<string, { usage: string; run: (args: string[]) => Promise<object> }>([
+  ['backtest', { usage: BACKTEST_USAGE, run: backtest }],
+  ['dca', { usage: DCA_USAGE, run: dca }],
+  ['market', { usage: MARKET_USAGE, run: market }],
+]);
 
 runCommand(async () => {
   const [name, ...args] = process.argv.slice(2);

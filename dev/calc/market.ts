@@ -1,50 +1,36 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { filesOf, readListedFile, readManifest, tableOf, type Feed, type FeedFile } from '@/backend/feed/feed';
-import { fundDocuments } from '@/backend/import/fundDocuments';
-import { FUND_TABLES, FundRows } from '@/backend/import/fundRows';
-import { describeProblem, Report } from '@/backend/import/report';
-import { shanghaiDate } from '@/core/dates';
-import { withTradingDays, type Calendar } from '@/core/market/calendar';
-import { unpackFundSeries, type FundSeries } from '@/core/market/navSeries';
+import { parseArgs } from 'node:util';
+import { gaugesFrom } from '@/backend/derive/gauges';
+import { epochDay, isoDate } from '@/core/dates';
+import { bandOf } from '@/core/gauges/fearGreed';
+import { freshValueOn, type Curve } from '@/core/market/growth';
+import { mapValues } from '@/core/records';
+import { indexAtOrBefore } from '@/core/sorted';
+import { withFeed } from './feedFolder';
+import { dateOf, t, TEXT } from './options';
 
-export interface LoadedFunds {
-  calendar: Calendar;
-  funds: FundSeries[];
-}
+export const MARKET_USAGE = 'market DATE';
 
-/** Blanks the NAV lines of other funds, which keeps the line numbers and spares parsing a whole market. */
-function withOnly(codes: readonly string[], file: FeedFile): FeedFile {
-  if (tableOf(file) !== 'nav') return file;
-  const wanted = new RegExp(`\\b0*(${codes.map(Number).join('|')})\\b`);
-  const lines = file.text
-    .split('\n')
-    .map((line, index) => (index === 0 || line.includes('"') || wanted.test(line) ? line : ''));
-  return { ...file, text: lines.join('\n') };
-}
+/** The gauges of the benchmark's last close on or before the date, which `date` names. */
+export async function market(args: string[]): Promise<object> {
+  const { values, positionals } = parseArgs({ args, allowPositionals: true, options: { feed: TEXT } });
+  const asked = dateOf('market', positionals.join(' '));
+  const { indices, market: gauges } = await withFeed(values.feed, ({ sources, manifest }) =>
+    gaugesFrom(sources, manifest.benchmark),
+  );
+  if (!gauges) throw new Error('The feed has no closes for its benchmark.');
+  const { days } = gauges.benchmark.closes;
+  if (epochDay(asked) < days[0]) throw new Error(`The benchmark's closes start on ${isoDate(days[0])}.`);
 
-/** The funds as a phone would get them, through the import's own steps. Rows left out go to standard error. */
-export async function loadFunds(folder: string, codes: readonly string[]): Promise<LoadedFunds> {
-  const feed: Feed = { read: (file) => readFile(path.join(folder, file)) };
-  const manifest = await readManifest(feed).catch((cause: unknown) => {
-    throw new Error(`Cannot read the manifest in ${folder}`, { cause });
-  });
-  const report = new Report();
-  const rows = new FundRows(shanghaiDate(Date.now()), report);
-  for (const entry of filesOf(manifest, FUND_TABLES)) {
-    try {
-      rows.take(withOnly(codes, await readListedFile(feed, entry)));
-    } catch (cause) {
-      throw new Error(`Cannot read ${entry.path}`, { cause });
-    }
-  }
-
-  const calendar = withTradingDays([], rows.tradingDays);
-  const published = codes.map((code) => fundDocuments(code, undefined, rows, calendar, report).published);
-  for (const problem of report.problems()) if (problem.outcome !== 'loaded') console.error(describeProblem(problem));
-  const funds = published.map((fund, index) => {
-    if (!fund) throw new Error(`The feed has no fund ${codes[index]}.`);
-    return unpackFundSeries(fund.history, fund.recent);
-  });
-  return { calendar, funds };
+  const day = days[indexAtOrBefore(days, epochDay(asked))];
+  const on = (curve: Curve): number | null => freshValueOn(curve, day);
+  const fearGreed = on(gauges.fearGreed.fearGreed);
+  return {
+    date: isoDate(day),
+    fearGreed,
+    band: fearGreed === null ? null : t(`band.${bandOf(fearGreed)}`).toLowerCase(),
+    ...mapValues(gauges.stockBond, on),
+    indices: Object.fromEntries(
+      indices.map(({ code, curves }) => [code, { pePct: on(curves.pePct), pbPct: on(curves.pbPct) }]),
+    ),
+  };
 }

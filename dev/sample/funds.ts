@@ -13,7 +13,7 @@ export interface SampleFund {
   firstTurn: number;
   sizeBn: number;
   yearlyFee: number;
-  trait: 'flat' | 'paysDividends' | 'splits' | null;
+  trait: 'flat' | 'defensive' | 'paysDividends' | 'splits' | null;
 }
 
 /** The order in which types come round, so that even a tiny market has all six. */
@@ -34,7 +34,14 @@ const TYPE_ROUND: FundType[] = [
 ];
 
 /** The first round of funds is as old as the market, and has every trait in it. */
-const FIRST_TRAITS: Partial<Record<number, SampleFund['trait']>> = { 1: 'paysDividends', 3: 'splits', 6: 'flat' };
+const FIRST_TRAITS: Partial<Record<number, SampleFund['trait']>> = {
+  1: 'paysDividends',
+  3: 'splits',
+  6: 'flat',
+  8: 'defensive',
+};
+
+const USUAL_TRAITS: Partial<Record<FundType, SampleFund['trait']>> = { index: 'splits', equity: 'defensive' };
 
 /** Late in 2025, which leaves some funds too young for the three-year figures. */
 const LATEST_FIRST_TURN = 2900;
@@ -53,7 +60,7 @@ function firstClass(place: number): SampleFund {
   const random = randomFor(`fund ${code}`);
   const type = TYPE_ROUND[place % TYPE_ROUND.length];
   const isFirstRound = place < TYPE_ROUND.length;
-  const usualTrait = type === 'index' ? 'splits' : 'paysDividends';
+  const usualTrait = USUAL_TRAITS[type] ?? 'paysDividends';
   const trait = isFirstRound ? (FIRST_TRAITS[place] ?? null) : random.chance(0.3) ? usualTrait : null;
 
   const deal = Math.floor(place / COMPANIES_AT_A_TIME);

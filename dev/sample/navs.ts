@@ -20,7 +20,7 @@ const TURNS_BETWEEN_SPLITS = 700;
 function dailyReturns(fund: SampleFund, { market, sectors, overseas, bond }: Factors): (turn: number) => number {
   const random = randomFor(`returns ${fund.family}`);
   const stockShare = {
-    equity: 1,
+    equity: fund.trait === 'defensive' ? 0.3 : 1,
     index: 0.97,
     hybrid: random.between(0.4, 0.85),
     bond: random.between(0, 0.1),

@@ -28,7 +28,7 @@ function reportDates({ nowMs, firstShownDay }: Timeline): IsoDate[] {
     .map((day) => isoDate(day - 1));
 }
 
-/** A holder's tastes last, and shift a little from one report to the next. */
+/** A holder's tastes last, and shift a little from one report to the next. Everybody likes the first few stocks. */
 function favourites(
   holder: string,
   reportDate: IsoDate,
@@ -36,9 +36,9 @@ function favourites(
   sector?: number,
 ): { stock: Row; liking: number }[] {
   const [taste, mood] = [randomFor(`taste ${holder}`), randomFor(`mood ${holder} ${reportDate}`)];
-  return STOCKS.map(({ sector: own, ...stock }) => ({
+  return STOCKS.map(({ sector: own, ...stock }, place) => ({
     stock,
-    liking: taste.between(0, 1) ** 4 + mood.between(0, 0.25) + (own === sector ? 0.5 : 0),
+    liking: taste.between(0, 1) ** 4 + mood.between(0, 0.25) + (own === sector ? 0.5 : 0) + 0.6 / (place + 1),
   }))
     .sort((a, b) => b.liking - a.liking)
     .slice(0, count);

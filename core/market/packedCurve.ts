@@ -1,0 +1,17 @@
+import { fromDeltas, toDeltas } from '../deltas';
+import { roundScaled } from '../money';
+import type { Curve } from './growth';
+
+/** A curve as JSON of integer deltas, which Firestore holds as one unindexed string. */
+export type PackedCurve = string;
+
+export function packCurve({ days, values }: Curve, decimals: number): PackedCurve {
+  const scaled = Array.from(values, (value) => roundScaled(value, 10 ** decimals));
+  return JSON.stringify({ decimals, days: toDeltas(days), values: toDeltas(scaled) });
+}
+
+export function unpackCurve(packed: PackedCurve): Curve {
+  const { decimals, days, values } = JSON.parse(packed) as { decimals: number; days: number[]; values: number[] };
+  const scale = 10 ** decimals;
+  return { days: fromDeltas(days), values: fromDeltas(values).map((value) => value / scale) };
+}

@@ -1,0 +1,19 @@
+/** Flat objects of one shape, as JSON that names each field once. */
+export function packRows<Row extends object>(rows: readonly Row[]): string {
+  const fields = Object.keys(rows[0] ?? {}) as (keyof Row)[];
+  return JSON.stringify([fields, ...rows.map((row) => fields.map((field) => row[field]))]);
+}
+
+export function unpackRows<Row>(packed: string): Row[] {
+  const [fields, ...tuples] = JSON.parse(packed) as [string[], ...unknown[][]];
+  return tuples.map((tuple) => {
+    const row: Record<string, unknown> = {};
+    for (let place = 0; place < fields.length; place++) row[fields[place]] = tuple[place];
+    return row as Row;
+  });
+}
+
+/** A document that is only a list. */
+export interface RowsDoc {
+  packed: string;
+}

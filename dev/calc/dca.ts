@@ -1,0 +1,38 @@
+import { parseArgs } from 'node:util';
+import { FREQUENCIES, runDca } from '@/core/dca/dca';
+import { readNumber } from '@/core/ledger/tradeEntry';
+import { isFundCode } from '@/core/market/fund';
+import { E2 } from '@/core/money';
+import { dcaProblemText } from '@/locales/problems';
+import { loadFunds } from './funds';
+import { dateOf, oneOf, t, TEXT } from './options';
+
+export const DCA_USAGE = `dca CODE --amount YUAN --every ${FREQUENCIES.join('|')} --from DATE --to DATE`;
+
+export async function dca(args: string[]): Promise<object> {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { amount: TEXT, every: TEXT, from: TEXT, to: TEXT, feed: TEXT },
+  });
+  if (positionals.length !== 1 || !isFundCode(positionals[0])) throw new Error('dca takes one six-digit fund code.');
+  const amountFen = readNumber('amount', values.amount ?? '') ?? 'required';
+  if (typeof amountFen === 'string') throw new Error(`--amount: ${t(`problem.${amountFen}`, { decimals: 2 })}`);
+  const plan = {
+    amountFen,
+    every: oneOf('--every', FREQUENCIES, values.every),
+    from: dateOf('--from', values.from),
+    to: dateOf('--to', values.to),
+  };
+
+  const [market] = await loadFunds(values.feed, positionals);
+  const { dca: result, problem } = runDca(plan, market);
+  if (problem) throw new Error(dcaProblemText(t, problem));
+  return {
+    buys: result.buyDays.length,
+    invested: result.investedFen / E2,
+    finalValue: result.finalValueFen / E2,
+    return: result.return,
+    irr: result.irr,
+  };
+}

@@ -1,0 +1,31 @@
+import { tableOf, type FeedFile } from '@/backend/feed/feed';
+import { fundDocuments } from '@/backend/import/fundDocuments';
+import { FUND_TABLES, FundRows } from '@/backend/import/fundRows';
+import { withTradingDays } from '@/core/market/calendar';
+import type { FundMarket } from '@/core/market/dealing';
+import { unpackFundSeries } from '@/core/market/navSeries';
+import { withFeed } from './feedFolder';
+
+/** Blanks the NAV lines of other funds, which keeps the line numbers and spares parsing a whole market. */
+function withOnly(codes: readonly string[], file: FeedFile): FeedFile {
+  if (tableOf(file) !== 'nav') return file;
+  const wanted = new RegExp(`\\b0*(${codes.map(Number).join('|')})\\b`);
+  const lines = file.text
+    .split('\n')
+    .map((line, index) => (index === 0 || line.includes('"') || wanted.test(line) ? line : ''));
+  return { ...file, text: lines.join('\n') };
+}
+
+/** The funds as a phone would get them. */
+export function loadFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {
+  return withFeed(feed, async ({ today, report, eachFile }) => {
+    const rows = new FundRows(today, report);
+    await eachFile(FUND_TABLES, (file) => rows.take(withOnly(codes, file)));
+    const calendar = withTradingDays([], rows.tradingDays);
+    return codes.map((code) => {
+      const { published } = fundDocuments(code, undefined, rows, calendar, report);
+      if (!published) throw new Error(`The feed has no fund ${code}.`);
+      return { fund: unpackFundSeries(published.history, published.recent), calendar };
+    });
+  });
+}
