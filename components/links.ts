@@ -12,3 +12,15 @@ export function openTrade(id: string): void {
 export function openHolding(code: string): void {
   router.push(`/ledger/${code}`);
 }
+
+export function openFund(code: string): void {
+  router.push(`/fund/${code}`);
+}
+
+export function openManager(id: string): void {
+  router.push({ pathname: '/manager/[id]', params: { id } });
+}
+
+export function openStock(code: string): void {
+  router.push({ pathname: '/stock/[code]', params: { code } });
+}

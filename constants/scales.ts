@@ -27,6 +27,7 @@ export const textStyles = {
   feature: { fontSize: 22, lineHeight: 30, fontWeight: '700' },
   section: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   row: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  reading: { fontSize: 16, lineHeight: 27, fontWeight: '400' },
   body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   note: { fontSize: 13, lineHeight: 18, fontWeight: '400' },

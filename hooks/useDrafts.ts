@@ -27,7 +27,7 @@ export function useDrafts(): ScreenData<Drafts> {
     staleTime: 0,
   });
   const drafts = account ? pages.data?.pages.flatMap((page) => page.portfolios) : [];
-  const catalogue = useResource(drafts?.length ? catalogueResource : null).data?.catalogue;
+  const catalogue = useResource(drafts?.length ? catalogueResource : null).data?.funds;
 
   const data = drafts && {
     drafts,

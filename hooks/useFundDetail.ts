@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import type { Benchmark } from '@/core/market/benchmark';
 import type { FundMarket } from '@/core/market/dealing';
 import type { Estimate } from '@/core/market/estimate';
-import { fundFigures } from '@/core/market/figures';
-import { isFundCode, type FundFigures, type FundProfile } from '@/core/market/fund';
+import { fundFigures, yearlyReturns, type YearReturn } from '@/core/market/figures';
+import { isFundCode, type Fund, type FundFigures } from '@/core/market/fund';
 import { growthCurve, type Curve } from '@/core/market/growth';
 import { estimateShardOf } from '@/core/paths';
 import { benchmarkResource, estimatesResource, fundResource } from '@/lib/market/resources';
@@ -15,7 +15,8 @@ export interface FundDetail extends FundMarket {
   growth: Curve;
   /** From the series on screen, so that figures and chart never stand at different dates. */
   figures: FundFigures;
-  profile: FundProfile | null;
+  years: YearReturn[];
+  profile: Fund | null;
   benchmark: Benchmark | null;
   /** Only while its date's official NAV is still to come. */
   estimate: Estimate | null;
@@ -33,7 +34,8 @@ export function useFundDetail(code: string): ScreenData<FundDetail | null> {
   const derived = useMemo(() => {
     if (!market) return undefined;
     const { type, series } = market.fund;
-    return { ...market, growth: growthCurve(type, series), figures: fundFigures(type, series, market.calendar) };
+    const growth = growthCurve(type, series);
+    return { ...market, growth, figures: fundFigures(growth, series, market.calendar), years: yearlyReturns(growth) };
   }, [market]);
 
   const estimate = estimates.data?.[code];
@@ -44,5 +46,8 @@ export function useFundDetail(code: string): ScreenData<FundDetail | null> {
     estimate: estimate && estimate.date > (derived.figures.navDate ?? '') ? estimate : null,
   };
   const data = detail ?? (markets.isLoading || markets.hasFailed ? undefined : null);
-  return useScreenData({ ...allOf(markets), data }, { funds: market && [market.fund] });
+  return useScreenData(
+    { ...allOf(markets, profile), data },
+    { sets: ['nav', 'research'], funds: market && [market.fund] },
+  );
 }

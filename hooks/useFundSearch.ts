@@ -1,29 +1,22 @@
 import { useDeferredValue, useMemo } from 'react';
-import { summaryAt, type FundSummary } from '@/core/market/catalogue';
-import type { FundType } from '@/core/market/fund';
-import { searchFunds } from '@/core/market/search';
-import { catalogueResource } from '@/lib/market/resources';
-import { useResource } from './useResources';
-import { useScreenData, type ScreenData } from './useScreenData';
+import { fundTermsOf, summaryAt, type FundSummary } from '@/core/market/catalogue';
+import { searchRows } from '@/core/search';
+import { useCatalogue } from './useCatalogue';
+import type { ScreenData } from './useScreenData';
 
 /** Matches are catalogue rows, so that only the few on screen are made into objects. */
 export interface FundMatches {
   rows: number[];
   fundAt: (row: number) => FundSummary;
-  isMarketEmpty: boolean;
 }
 
-export function useFundSearch(typed: string, type: FundType | null = null): ScreenData<FundMatches> {
-  const { data: index, ...state } = useResource(catalogueResource);
+export function useFundSearch(typed: string): ScreenData<FundMatches | null> {
+  const { data: catalogue, ...screen } = useCatalogue();
+  const terms = useMemo(() => (catalogue ? fundTermsOf(catalogue) : []), [catalogue]);
   const text = useDeferredValue(typed);
   const data = useMemo(
-    (): FundMatches | undefined =>
-      index && {
-        rows: searchFunds(index, { text, type }),
-        fundAt: (row) => summaryAt(index.catalogue, row),
-        isMarketEmpty: index.rows.length === 0,
-      },
-    [index, text, type],
+    () => catalogue && { rows: searchRows(terms, text), fundAt: (row: number) => summaryAt(catalogue, row) },
+    [catalogue, terms, text],
   );
-  return useScreenData({ ...state, data });
+  return { ...screen, data };
 }

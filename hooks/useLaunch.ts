@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/deviceState';
 import { missingFirebaseOptions } from '@/lib/firebase';
 import { restoreLedger } from '@/stores/ledger';
+import { useScreenerStore } from '@/stores/screener';
 import { followSignIns, useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
+import { useTrays } from '@/stores/trays';
 
 export interface Launch {
   /** What the device stores has been read. Nothing waits for the network. */
@@ -12,7 +14,9 @@ export interface Launch {
 }
 
 async function restoreFromDevice(): Promise<void> {
-  await Promise.all([useSettings, useSession].map(async (store) => store.persist.rehydrate()));
+  await Promise.all(
+    [useSettings, useSession, useScreenerStore, useTrays].map(async (store) => store.persist.rehydrate()),
+  );
   await restoreLedger();
 }
 

@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { shanghaiDateTime } from '@/core/dates';
 import type { LiveFundMarket } from '@/core/ledger/dayMove';
 import { ledgerOf, type Ledger } from '@/core/ledger/holdings';
 import { fundCodesOf } from '@/core/ledger/trade';
@@ -56,7 +57,7 @@ export function useLedger(onlyFundCode?: string): ScreenData<LedgerView> {
     { data, isLoading, hasFailed: markets.hasFailed || (!data && stored.hasFailed) },
     {
       funds: current.map((holding) => holding.fund),
-      estimatedAtMs: estimatedAt.length > 0 ? Math.max(...estimatedAt) : undefined,
+      ...(estimatedAt.length > 0 && { sets: ['nav', 'estimates'], asOf: shanghaiDateTime(Math.max(...estimatedAt)) }),
     },
   );
 }

@@ -1,6 +1,15 @@
-import { latestDate, isoDate, shanghaiDateTime } from '@/core/dates';
+import { latestDate, shanghaiDateTime, type IsoDate } from '@/core/dates';
+import type { Calendar } from '@/core/market/calendar';
+import { lastDateOf } from '@/core/market/growth';
 import type { FundSeries } from '@/core/market/navSeries';
-import { isDelayed, isFundDelayed } from '@/core/market/status';
+import {
+  hasFailed,
+  isDayOverdue,
+  isFundDelayed,
+  isQuoteOverdue,
+  type DataSet,
+  type MarketStatus,
+} from '@/core/market/status';
 import { calendarResource, statusResource } from '@/lib/market/resources';
 import { refreshShownData } from '@/lib/queries';
 import { useIsOnline } from './useIsOnline';
@@ -21,36 +30,54 @@ export interface ScreenData<Data> extends Loaded<Data | undefined> {
   refresh: () => Promise<void>;
 }
 
-interface Subject {
-  /** The funds on screen. Without any, the whole market is judged. */
+/** What a screen shows. With nothing said, it is the NAVs of the whole market. */
+export interface Subject {
+  /** The data sets whose failure makes it late. */
+  sets?: readonly DataSet[];
+  /** Its latest date, if it should gain one every trading day. Null for data that comes when it comes. */
+  dailyDate?: IsoDate | null;
+  quotedAtMs?: number;
   funds?: readonly FundSeries[];
-  /** When the estimates on screen were made, if any are. */
-  estimatedAtMs?: number;
+  /** The time to show, when that is neither of the above. */
+  asOf?: string | null;
 }
 
-function lastNavDate({ series }: FundSeries): string | undefined {
-  const day = series.days.at(-1);
-  return day === undefined ? undefined : isoDate(day);
+function isLate(
+  { sets = ['nav'], funds = [], quotedAtMs, ...subject }: Subject,
+  status: MarketStatus,
+  calendar: Calendar,
+  nowMs: number,
+): boolean {
+  const marketDate = status.sets.nav?.latestDate ?? null;
+  const { dailyDate = marketDate } = subject;
+  return (
+    hasFailed(status, sets) ||
+    (dailyDate !== null && isDayOverdue(dailyDate, calendar, nowMs)) ||
+    (quotedAtMs !== undefined && isQuoteOverdue(quotedAtMs, calendar, nowMs)) ||
+    (marketDate !== null && funds.some((fund) => isFundDelayed(fund, calendar, marketDate)))
+  );
 }
 
-export function useScreenData<Data>(
-  loaded: Loaded<Data | undefined>,
-  { funds = [], estimatedAtMs }: Subject = {},
-): ScreenData<Data> {
+function asOfOf({ asOf, quotedAtMs, funds = [], dailyDate }: Subject, marketDate: IsoDate | null): string | null {
+  if (quotedAtMs !== undefined) return shanghaiDateTime(quotedAtMs);
+  return (
+    asOf ??
+    latestDate(funds.map((fund) => lastDateOf(fund.series))) ??
+    (dailyDate === undefined ? marketDate : dailyDate)
+  );
+}
+
+export function useScreenData<Data>(loaded: Loaded<Data | undefined>, subject: Subject = {}): ScreenData<Data> {
   const status = useResource(statusResource).data;
   const calendar = useResource(calendarResource).data;
   const isOnline = useIsOnline();
   const nowMs = useNow();
 
-  const navs = status?.sets.nav;
-  const marketDate = navs?.latestDate ?? null;
-  const isLate =
-    !!navs &&
-    !!calendar &&
-    (isDelayed(navs, calendar, nowMs) ||
-      (marketDate !== null && funds.some((fund) => isFundDelayed(fund, calendar, marketDate))));
-  const state = !isOnline ? 'offline' : loaded.hasFailed || isLate ? 'delayed' : 'current';
-  const asOf =
-    estimatedAtMs === undefined ? (latestDate(funds.map(lastNavDate)) ?? marketDate) : shanghaiDateTime(estimatedAtMs);
-  return { ...loaded, freshness: { state, asOf, label: status?.label ?? null }, refresh: refreshShownData };
+  const isDelayed = loaded.hasFailed || (!!status && !!calendar && isLate(subject, status, calendar, nowMs));
+  const freshness: Freshness = {
+    state: !isOnline ? 'offline' : isDelayed ? 'delayed' : 'current',
+    asOf: asOfOf(subject, status?.sets.nav?.latestDate ?? null),
+    label: status?.label ?? null,
+  };
+  return { ...loaded, freshness, refresh: refreshShownData };
 }

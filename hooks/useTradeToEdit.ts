@@ -12,8 +12,8 @@ export interface TradeToEdit {
   entry: TradeEntry;
 }
 
-/** The trade as it was when the form opened, so that a sync never pulls the form away. Null when there is none. */
-export function useTradeToEdit(id: string): ScreenData<TradeToEdit | null> {
+/** The trade as it was when the form opened, so that a sync never pulls the form away. */
+export function useTradeToEdit(id: string): ScreenData<TradeToEdit | 'gone'> {
   const stored = useTrades();
   const trade = stored.data?.trades.find((each) => each.id === id);
   const markets = useFundMarkets(trade ? [trade.fundCode] : []);
@@ -23,5 +23,5 @@ export function useTradeToEdit(id: string): ScreenData<TradeToEdit | null> {
   const [held, setHeld] = useState<TradeToEdit & { uid: string | undefined }>();
   const opened = held?.uid === uid ? held : undefined;
   if (!opened && trade && market) setHeld({ uid, trade, entry: entryOf(trade, market) });
-  return useScreenData({ ...allOf(stored, markets), data: opened ?? (stored.data && !trade ? null : undefined) });
+  return useScreenData({ ...allOf(stored, markets), data: opened ?? (stored.data && !trade ? 'gone' : undefined) });
 }

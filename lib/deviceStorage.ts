@@ -20,6 +20,7 @@ export const userStorage: KeyValue = { ...storage, set: (rows) => marketCache.ma
 
 export const storeStorage: StateStorage = {
   getItem: async (key) => (await userStorage.get([key]))[0],
-  setItem: (key, value) => userStorage.set([[key, value]]),
+  // On a full device a preference holds until the app closes, which is no reason to interrupt anyone.
+  setItem: (key, value) => userStorage.set([[key, value]]).catch(() => undefined),
   removeItem: (key) => userStorage.remove([key]),
 };

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { DcaProblem } from '@/core/dca/dca';
 import { formatPercent, formatUnits } from '@/core/format';
 import type { TradeLine } from '@/core/ledger/replay';
 import type { BacktestProblem } from '@/core/portfolio/backtest';
@@ -20,4 +21,8 @@ export function backtestProblemText(t: TFunction, problem: BacktestProblem): str
 export function oversellText(t: TFunction, { trade, sellableE2 }: TradeLine, changedId: string): string {
   const facts = { size: tradeSizeText(t, trade), date: trade.date, held: formatUnits(sellableE2) };
   return t(trade.id === changedId ? 'problem.oversell' : 'problem.breaksSell', facts);
+}
+
+export function dcaProblemText(t: TFunction, problem: DcaProblem): string {
+  return t(`dcaProblem.${problem.kind}`, { date: 'date' in problem ? problem.date : '' });
 }

@@ -1,10 +1,8 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { HOUR_MS } from '@/core/dates';
 import type { Role } from '@/core/user';
 import { createLogin, fetchProfile, watchIdentity, type Identity, type Login } from '@/lib/account/auth';
-import { storeStorage } from '@/lib/deviceStorage';
 import { queryClient } from '@/lib/queries';
+import { storedOnDevice } from './storedOnDevice';
 
 /** Name and role are null until the server has told them. */
 export interface Account extends Identity {
@@ -17,14 +15,7 @@ interface Session {
 }
 
 /** Stored without its tokens, so that a start shows the user's ledger without waiting for the network. */
-export const useSession = create<Session>()(
-  persist((): Session => ({ account: null }), {
-    name: 'session',
-    version: 1,
-    storage: createJSONStorage(() => storeStorage),
-    skipHydration: true,
-  }),
-);
+export const useSession = storedOnDevice<Session>('session', { account: null });
 
 /** Whatever is kept in memory for a user goes under this key, and is dropped when they leave. */
 export function userQueryKey(uid: string | undefined, subject: string): string[] {

@@ -1,25 +1,22 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import type { GainColour, Theme } from '@/constants/palettes';
 import { deviceLanguage } from '@/lib/deviceLanguage';
-import { storeStorage } from '@/lib/deviceStorage';
 import type { Language } from '@/locales/translator';
+import { storedOnDevice } from './storedOnDevice';
 
 /** Null means that the user has not chosen, and gets what is usual for them. */
 export interface Settings {
   theme: Theme;
   language: Language | null;
   gainColour: GainColour | null;
+  hidesAmounts: boolean;
 }
 
-export const useSettings = create<Settings>()(
-  persist((): Settings => ({ theme: 'dark', language: null, gainColour: null }), {
-    name: 'settings',
-    version: 1,
-    storage: createJSONStorage(() => storeStorage),
-    skipHydration: true,
-  }),
-);
+export const useSettings = storedOnDevice<Settings>('settings', {
+  theme: 'dark',
+  language: null,
+  gainColour: null,
+  hidesAmounts: false,
+});
 
 const DEVICE_LANGUAGE = deviceLanguage();
 

@@ -1,33 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FUND_TYPES, type FundType } from '@/core/market/fund';
-import { TabHeader } from '../frame/Headers';
-import { Screen } from '../frame/Screen';
-import { Choice } from '../ui/Choice';
-import { FundResults } from './FundResults';
-import { FundSearchInput } from './FundSearchInput';
+import { CompareTray } from '@/components/compare/CompareTray';
+import { TabHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { SearchInput } from '@/components/frame/Search';
+import { FundResults } from '@/components/funds/FundResults';
+import { Screener } from '@/components/screener/Screener';
 
-export function FundBrowser(): ReactElement {
+/** A search looks at every fund, so that a filter from last week cannot hide the one asked for. */
+export default function FundsRoute(): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [type, setType] = useState<FundType | 'all'>('all');
   const header = (
     <>
       <TabHeader title={t('tabs.funds')} />
-      <FundSearchInput value={text} onChange={setText} />
-      <Choice
-        look="chips"
-        label={t('funds.type')}
-        options={['all', ...FUND_TYPES] as const}
-        labelOf={(option) => t(`fundType.${option}`)}
-        value={type}
-        onChange={setType}
-      />
+      <SearchInput subject="funds" value={text} onChange={setText} />
     </>
   );
   return (
     <Screen header={header}>
-      <FundResults text={text} type={type === 'all' ? null : type} />
+      {text.trim() === '' ? <Screener /> : <FundResults text={text} />}
+      <CompareTray kind="funds" />
     </Screen>
   );
 }

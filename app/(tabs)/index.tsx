@@ -1,1 +1,22 @@
-export { Home as default } from '@/components/home/Home';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { SearchInput } from '@/components/frame/Search';
+import { FundResults } from '@/components/funds/FundResults';
+import { Today } from '@/components/home/Today';
+import { useSession } from '@/stores/session';
+
+/** The catalogue loads only once something is typed, so Home never waits for it. */
+export default function HomeRoute(): ReactElement {
+  const { t } = useTranslation();
+  const name = useSession((session) => session.account?.displayName);
+  const [text, setText] = useState('');
+  const header = (
+    <>
+      <TabHeader title={name ? t('home.greeting', { name }) : t('common.appName')} />
+      <SearchInput subject="funds" value={text} onChange={setText} />
+    </>
+  );
+  return <Screen header={header}>{text.trim() === '' ? <Today /> : <FundResults text={text} />}</Screen>;
+}

@@ -15,12 +15,12 @@ export default function ToolsRoute(): ReactElement {
   return (
     <Screen header={<TabHeader title={t('tabs.tools')} />}>
       {/* The tiles do not wait for the ledger. */}
-      <DataFrame source={{ ...source, data: source.data ?? null }} tags={<SyncTag ledger={source.data} />}>
-        {(ledger) => (
+      <DataFrame source={{ ...source, data: { ledger: source.data } }} tags={<SyncTag ledger={source.data} />}>
+        {({ ledger }) => (
           <>
             {source.isLoading && <Skeleton bones={['line', 'figure', 'line']} />}
-            {ledger && ledger.trades.length > 0 && <LedgerHeadline ledger={ledger} />}
-            <ToolTiles tools={['ledger', 'trade', 'backtest', 'drafts']} />
+            {ledger && ledger.trades.length > 0 && <LedgerHeadline canHide ledger={ledger} />}
+            <ToolTiles />
           </>
         )}
       </DataFrame>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CompareTray } from '@/components/compare/CompareTray';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -14,22 +15,20 @@ export default function FundRoute(): ReactElement {
   const { t } = useTranslation();
   const { code } = useLocalSearchParams<{ code: string }>();
   const source = useFundDetail(code);
+  const absent = (
+    <Prompt picture="search" title={t('fund.unknown.title')} body={t('fund.unknown.body')}>
+      <BrowseFundsButton />
+    </Prompt>
+  );
   return (
     <Screen
       header={<BackHeader title={t('fund.title')} parent="/funds" />}
       footer={source.data && <FundActions code={code} />}
     >
-      <DataFrame source={source} bones={['line', 'figure', 'line', 'chart', 'control', 'row']}>
-        {(detail) =>
-          detail ? (
-            <FundOverview detail={detail} />
-          ) : (
-            <Prompt picture="search" title={t('fund.unknown.title')} body={t('fund.unknown.body')}>
-              <BrowseFundsButton />
-            </Prompt>
-          )
-        }
+      <DataFrame source={source} bones={['line', 'figure', 'line', 'chart', 'control', 'row']} absent={absent}>
+        {(detail) => <FundOverview detail={detail} />}
       </DataFrame>
+      <CompareTray kind="funds" />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { openFund } from '@/components/funds/FundResults';
+import { openFund } from '@/components/links';
 import { historyKey, HistoryRow } from '@/components/ledger/HistoryRow';
 import { HoldingActions } from '@/components/ledger/HoldingActions';
 import { HoldingOverview } from '@/components/ledger/HoldingOverview';

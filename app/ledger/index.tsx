@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { LedgerBreakdown } from '@/components/ledger/LedgerBreakdown';
-import { LedgerFrame } from '@/components/ledger/LedgerFrame';
-import { openTradeForm } from '@/components/ledger/links';
+import { HoldingList } from '@/components/ledger/HoldingList';
+import { openTradeForm } from '@/components/links';
 import { IconButton } from '@/components/ui/IconButton';
 
 export default function LedgerRoute(): ReactElement {
@@ -16,7 +15,7 @@ export default function LedgerRoute(): ReactElement {
   );
   return (
     <Screen header={header}>
-      <LedgerFrame>{({ total }) => total.marketValueFen !== null && <LedgerBreakdown valuation={total} />}</LedgerFrame>
+      <HoldingList />
     </Screen>
   );
 }

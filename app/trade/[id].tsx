@@ -12,7 +12,8 @@ import { useTradeToEdit } from '@/hooks/useTradeToEdit';
 export default function EditTradeRoute(): ReactElement {
   const { t } = useTranslation();
   const source = useTradeToEdit(useLocalSearchParams<{ id: string }>().id);
-  if (source.data) return <TradeEditor initial={source.data.entry} existing={source.data.trade} />;
+  if (source.data && source.data !== 'gone')
+    return <TradeEditor initial={source.data.entry} existing={source.data.trade} />;
   return (
     <Screen header={<BackHeader title={t('trade.editTitle')} parent="/ledger" />}>
       <DataFrame source={source} bones={['control', 'line', 'control', 'line', 'control']}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Portfolio } from '@/core/portfolio/portfolio';
 import { useDrafts } from '@/hooks/useDrafts';
 import { useSession } from '@/stores/session';
+import { GuestSignInButton } from '../account/GuestSignInButton';
 import { DataFrame } from '../frame/DataFrame';
 import { Button } from '../ui/Button';
 import { Prompt } from '../ui/Prompt';
@@ -35,14 +36,7 @@ export function DraftList(): ReactElement {
               body={t(account ? 'drafts.empty.body' : 'drafts.empty.guestBody')}
             >
               <Button icon="play" label={t('drafts.runBacktest')} onPress={() => router.push('/backtest')} />
-              {!account && (
-                <Button
-                  look="outlined"
-                  icon="log-in"
-                  label={t('login.signIn.action')}
-                  onPress={() => router.push('/sign-in')}
-                />
-              )}
+              <GuestSignInButton />
             </Prompt>
           )
         }

@@ -26,7 +26,7 @@ export function MixEditor({ weights, nameOf, errorOf, onChange }: MixEditorProps
   const [isPicking, setIsPicking] = useState(false);
   const mix = mixOfEntry(weights);
 
-  function add(code: string): void {
+  function add({ code }: { code: string }): void {
     if (weights.some((weight) => weight.fundCode === code)) toast(t('backtestProblem.repeatedFund', { code }), 'error');
     else onChange(withFund(weights, code));
   }

@@ -43,7 +43,7 @@ export function WeightRow({ weight, name, colour, error, onChange, onRemove }: W
             after={<Text tone="supporting">%</Text>}
           />
         </View>
-        <IconButton look="plain" icon="x" label={t('backtest.remove', { name })} onPress={onRemove} />
+        <IconButton look="plain" icon="x" label={t('common.remove', { name })} onPress={onRemove} />
       </View>
       <ErrorText>{error}</ErrorText>
     </View>

@@ -1,31 +1,27 @@
 import { useId, type ReactElement } from 'react';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
-import { tint } from '@/constants/palettes';
+import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { size } from '@/constants/scales';
 import type { EpochDay } from '@/core/dates';
 import { usePalette } from '@/hooks/usePalette';
-import type { ChartLine, Plot, PlotShape } from './plot';
+import type { ChartBand, ChartLine, Plot } from './plot';
 
-interface PlotAreaProps extends Omit<PlotShape, 'leastSpan'> {
+interface PlotAreaProps {
   lines: readonly ChartLine[];
+  bands: readonly ChartBand[];
   plot: Plot;
+  areEquals: boolean;
   /** The touched day, and each line's value on it. */
   mark: { day: EpochDay; values: (number | null)[] } | null;
 }
 
 const SHADE_OPACITY = 0.3;
 
-export function PlotArea({
-  lines,
-  plot: { x, y, ticks, paths, shade },
-  mark,
-  width,
-  height,
-  hangs,
-}: PlotAreaProps): ReactElement {
+export function PlotArea({ lines, bands, plot, areEquals, mark }: PlotAreaProps): ReactElement {
+  const { width, height, hangs, x, ys, ticks, paths, shade } = plot;
   const palette = usePalette();
   const shadeId = useId();
   const colours = lines.map((line) => palette[line.tone]);
+  const [y] = ys;
   return (
     <Svg width={width} height={height}>
       <Defs>
@@ -34,10 +30,13 @@ export function PlotArea({
           <Stop offset={1} stopColor={colours[0]} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      {ticks.map((tick) => (
-        <Line key={tick} x1={0} x2={width} y1={y(tick)} y2={y(tick)} stroke={tint(palette.supporting)} />
+      {bands.map(({ label, tone, from = -Infinity, to = Infinity }) => (
+        <Rect key={label} x={0} y={y(to)} width={width} height={y(from) - y(to)} fill={palette.tints[tone]} />
       ))}
-      <Path d={shade} fill={`url(#${shadeId})`} />
+      {ticks.map((tick) => (
+        <Line key={tick.y} x1={0} x2={width} y1={tick.y} y2={tick.y} stroke={palette.tints.supporting} />
+      ))}
+      {!areEquals && bands.length === 0 && <Path d={shade} fill={`url(#${shadeId})`} />}
       {paths
         .map((path, place) => (
           <Path
@@ -45,7 +44,7 @@ export function PlotArea({
             d={path}
             fill="none"
             stroke={colours[place]}
-            strokeWidth={place === 0 ? 2 : 1.25}
+            strokeWidth={place === 0 && !areEquals ? 2 : 1.5}
             strokeLinejoin="round"
           />
         ))
@@ -57,7 +56,7 @@ export function PlotArea({
             <Circle
               key={place}
               cx={x(mark.day)}
-              cy={y(value)}
+              cy={ys[place](value)}
               r={size.dot / 2}
               fill={colours[place]}
               stroke={palette.panel}

@@ -3,59 +3,94 @@ import { area, line } from 'd3-shape';
 import type { Tone } from '@/constants/palettes';
 import { outlineOf } from '@/core/market/charts';
 import type { Curve } from '@/core/market/growth';
+import { MEASURES, type Measure, type MeasureName } from './measures';
 
 export interface ChartLine {
   label: string;
   curve: Curve;
   tone: Tone;
+  /** A line of another measure than the chart's has a scale of its own, and no axis. */
+  measure?: MeasureName;
 }
 
+/** A stretch of the axis to tint. An end that is left out is the chart's edge. */
+export interface ChartBand {
+  label: string;
+  tone: Tone;
+  from?: number;
+  to?: number;
+}
+
+type Scale = ScaleLinear<number, number>;
+type Point = [number, number];
+
 export interface Plot {
-  x: ScaleLinear<number, number>;
-  y: ScaleLinear<number, number>;
-  ticks: number[];
+  axisWidth: number;
+  width: number;
+  height: number;
+  hangs: boolean;
+  x: Scale;
+  /** For each line. The first has the axis. */
+  ys: Scale[];
+  ticks: { y: number; text: string }[];
   /** An SVG path for each line, and one for the shading of the first. */
   paths: string[];
   shade: string;
 }
 
-export interface PlotShape {
-  width: number;
-  height: number;
-  /** The least that the axis spans, so that a flat line gets ticks that differ. */
-  leastSpan: number;
-  /** Values grow downwards from zero, as a drawdown's do. */
-  hangs: boolean;
-}
-
 const TICK_COUNT = 4;
 const EDGE = 8;
+const TICK_LETTER_WIDTH = 7;
 const POINTS_PER_COLUMN = 2;
 
-export function plotOf(lines: readonly ChartLine[], { width, height, leastSpan, hangs }: PlotShape): Plot {
+function scaleFor(points: readonly Point[], { leastSpan, reaches = [], hangs }: Measure, height: number): Scale {
+  const values = [...points.map(([, value]) => value), ...reaches];
+  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+  const slack = Math.max(0, leastSpan - (highest - lowest));
+  const domain = hangs ? [highest + slack, lowest] : [lowest - slack / 2, highest + slack / 2];
+  return scaleLinear(domain, [height - EDGE, EDGE])
+    .nice(TICK_COUNT)
+    .clamp(true);
+}
+
+function withoutTrailingZeros(text: string): string {
+  return text.replace(/\.\d+/, (decimals) => decimals.replace(/\.?0+$/, ''));
+}
+
+export function plotOf(lines: readonly ChartLine[], measure: Measure, fullWidth: number, height: number): Plot {
   const points = lines.map(({ curve }) =>
-    outlineOf(curve.values, width / POINTS_PER_COLUMN).map((index): [number, number] => [
+    outlineOf(curve.values, fullWidth / POINTS_PER_COLUMN).map((index): Point => [
       curve.days[index],
       curve.values[index],
     ]),
   );
-  const values = points.flat().map(([, value]) => value);
-  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const slack = Math.max(0, leastSpan - (highest - lowest));
-  const { days } = lines[0].curve;
+  const shared = scaleFor(points.filter((_, place) => !lines[place].measure).flat(), measure, height);
+  const ys = lines.map((each, place) =>
+    each.measure ? scaleFor(points[place], MEASURES[each.measure], height) : shared,
+  );
+  const ticks = shared
+    .ticks(TICK_COUNT)
+    .map((tick) => ({ y: shared(tick), text: withoutTrailingZeros(measure.format(tick)) }));
 
+  const axisWidth = EDGE + TICK_LETTER_WIDTH * Math.max(...ticks.map(({ text }) => text.length + 1));
+  const width = fullWidth - axisWidth;
+  const { days } = lines[0].curve;
   const x = scaleLinear([days[0], days[days.length - 1]], [0, width - EDGE]).clamp(true);
-  const domain = hangs ? [highest + slack, lowest] : [lowest - slack / 2, highest + slack / 2];
-  const y = scaleLinear(domain, [height - EDGE, EDGE]).nice(TICK_COUNT);
-  const placed = points.map((each) => each.map(([day, value]): [number, number] => [x(day), y(value)]));
+  const placed = points.map((each, place) => each.map(([day, value]): Point => [x(day), ys[place](value)]));
+  const { hangs = false } = measure;
+  const shade =
+    area()
+      .y0(hangs ? EDGE : height - EDGE)
+      .digits(1)(placed[0]) ?? '';
   return {
+    axisWidth,
+    width,
+    height,
+    hangs,
     x,
-    y,
-    ticks: y.ticks(TICK_COUNT),
+    ys,
+    ticks,
+    shade,
     paths: placed.map((each) => line().digits(1)(each) ?? ''),
-    shade:
-      area()
-        .y0(hangs ? EDGE : height - EDGE)
-        .digits(1)(placed[0]) ?? '',
   };
 }

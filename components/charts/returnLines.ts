@@ -1,6 +1,6 @@
 import type { EpochDay } from '@/core/dates';
 import type { Benchmark } from '@/core/market/benchmark';
-import { benchmarkReturnsOver, returnsOver } from '@/core/market/charts';
+import { returnsOver } from '@/core/market/charts';
 import type { Curve } from '@/core/market/growth';
 import type { ChartLine } from './plot';
 
@@ -12,7 +12,7 @@ export function returnLines(
   benchmark: Benchmark | null,
 ): ChartLine[] {
   const own = returnsOver(curve, days);
-  const market = benchmark && benchmarkReturnsOver(benchmark, days);
+  const market = benchmark && returnsOver(benchmark.closes, days);
   const lines: (ChartLine | null)[] = [
     own && { label, curve: own, tone: 'accent' },
     market && { label: benchmark.name, curve: market, tone: 'warning' },

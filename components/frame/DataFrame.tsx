@@ -10,21 +10,24 @@ import type { Bone } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Awaited } from './Awaited';
 import { FreshnessTags } from './FreshnessTags';
+import { NoDataYet } from './NoDataYet';
 import { Blocks, Page, usePageProps } from './Screen';
 
-interface Rows<Data, Row> {
+export interface Rows<Data, Row> {
   of: (data: Data) => readonly Row[];
   keyOf: (row: Row) => string;
-  render: (row: Row, data: Data) => ReactElement;
+  render: (row: Row, data: Data, place: number) => ReactElement;
   onEnd?: () => void;
   /** What the rows answer. When it changes, the list goes back to its top. */
   query?: string;
 }
 
 interface DataFrameProps<Data, Row> {
-  source: ScreenData<Data>;
+  source: ScreenData<Data | null>;
   /** The shape to show while there is no data. */
   bones?: readonly Bone[];
+  /** What to show when the server has no such data. */
+  absent?: ReactNode;
   /** More tags beside the as-of time. */
   tags?: ReactNode;
   /** A virtualised list under the content. */
@@ -38,6 +41,7 @@ const KEEP_TOP = { disabled: true };
 export function DataFrame<Data, Row>({
   source,
   bones = [],
+  absent = <NoDataYet />,
   tags,
   rows,
   children,
@@ -56,7 +60,7 @@ export function DataFrame<Data, Row>({
   const top = (
     <>
       <FreshnessTags freshness={source.freshness}>{tags}</FreshnessTags>
-      {data === undefined ? <Awaited source={source} bones={bones} /> : children(data)}
+      {data === undefined ? <Awaited source={source} bones={bones} /> : data === null ? absent : children(data)}
     </>
   );
   const disclaimer = (
@@ -65,7 +69,7 @@ export function DataFrame<Data, Row>({
     </Text>
   );
 
-  if (!rows || data === undefined) {
+  if (!rows || data === undefined || data === null) {
     return (
       <Page refreshControl={refreshControl}>
         {top}
@@ -79,7 +83,7 @@ export function DataFrame<Data, Row>({
       ref={list}
       data={rows.of(data)}
       keyExtractor={rows.keyOf}
-      renderItem={({ item }) => <View style={styles.row}>{rows.render(item, data)}</View>}
+      renderItem={({ item, index }) => <View style={styles.row}>{rows.render(item, data, index)}</View>}
       onEndReached={rows.onEnd}
       maintainVisibleContentPosition={KEEP_TOP}
       refreshControl={refreshControl}

@@ -12,14 +12,11 @@ export function goBack(parent: Href): void {
   else router.replace(parent);
 }
 
-export function TabHeader({ title, subtitle }: { title: string; subtitle?: string }): ReactElement {
+export function TabHeader({ title }: { title: string }): ReactElement {
   return (
-    <View style={styles.tab}>
-      <Text role="heading" kind="title" numberOfLines={1}>
-        {title}
-      </Text>
-      {subtitle !== undefined && <Text tone="supporting">{subtitle}</Text>}
-    </View>
+    <Text role="heading" kind="title" numberOfLines={1} style={styles.tab}>
+      {title}
+    </Text>
   );
 }
 

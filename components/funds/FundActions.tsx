@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openTradeForm } from '../ledger/links';
+import { openTradeForm } from '../links';
 import { Button, ButtonRow } from '../ui/Button';
 
 export function FundActions({ code }: { code: string }): ReactElement {

@@ -2,17 +2,17 @@ import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chartDays, drawdownsOver, navsOver } from '@/core/market/charts';
+import { PERIOD_MONTHS, type Period } from '@/core/market/fund';
 import type { FundDetail } from '@/hooks/useFundDetail';
-import { LineChart } from '../onDemand';
+import { PeriodChoice } from '../charts/PeriodChoice';
 import type { ChartLine } from '../charts/plot';
 import { returnLines } from '../charts/returnLines';
+import { LineChart } from '../onDemand';
 import { Choice } from '../ui/Choice';
 import { Notice } from '../ui/Notice';
 
-const PERIOD_MONTHS = { '1m': 1, '3m': 3, '1y': 12, '3y': 36, all: null } as const;
 const MEASURES = ['return', 'navE4', 'drawdown'] as const;
 
-type Period = keyof typeof PERIOD_MONTHS;
 type Measure = (typeof MEASURES)[number];
 
 function linesOf(
@@ -52,13 +52,7 @@ export function FundChart({ detail }: { detail: FundDetail }): ReactElement {
         onChange={setMeasure}
       />
       <LineChart key={period} title={t(`chart.${measure}`)} measure={measure} lines={lines} />
-      <Choice
-        label={t('chart.period')}
-        options={Object.keys(PERIOD_MONTHS) as Period[]}
-        labelOf={(option) => t(`shortPeriod.${option}`)}
-        value={period}
-        onChange={setPeriod}
-      />
+      <PeriodChoice value={period} onChange={setPeriod} />
     </>
   );
 }

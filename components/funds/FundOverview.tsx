@@ -5,22 +5,36 @@ import { MethodsButton } from '../frame/MethodsButton';
 import { Notice } from '../ui/Notice';
 import { FundAbout } from './FundAbout';
 import { FundChart } from './FundChart';
-import { FundFigureCards } from './FundFigureCards';
+import { FundHoldings } from './FundHoldings';
+import { FundManagers } from './FundManagers';
+import { FundPills } from './FundPills';
 import { FundQuote } from './FundQuote';
+import { FundReturns } from './FundReturns';
+import { FundRisk } from './FundRisk';
+import { FundScore } from './FundScore';
 import { FundTitle } from './FundTitle';
 
 export function FundOverview({ detail }: { detail: FundDetail }): ReactElement {
   const { t } = useTranslation();
-  const { fund, figures, profile } = detail;
+  const { fund, profile } = detail;
   return (
     <>
       <FundTitle fund={fund} />
       {fund.stoppedBefore !== null && <Notice tone="warning" text={t('fund.stopped', { date: fund.stoppedBefore })} />}
       <FundQuote detail={detail} />
+      <FundPills fund={fund} />
       <FundChart detail={detail} />
-      <FundFigureCards figures={figures} />
-      {profile && <FundAbout profile={profile} />}
-      <MethodsButton topics={['returns', 'periods', 'drawdown', 'volatility', 'sharpe']} />
+      {profile && <FundScore fund={profile} />}
+      <FundReturns detail={detail} />
+      <FundRisk figures={detail.figures} />
+      {profile && (
+        <>
+          <FundManagers fund={profile} />
+          <FundHoldings holdings={profile.topHoldings} />
+          <FundAbout profile={profile} />
+        </>
+      )}
+      <MethodsButton topics={['returns', 'periods', 'ranks', 'drawdown', 'volatility', 'sharpe']} />
     </>
   );
 }

@@ -1,48 +1,30 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '@/constants/scales';
 import { useFundSearch } from '@/hooks/useFundSearch';
-import { Awaited } from '../frame/Awaited';
-import { Sheet } from '../ui/Sheet';
-import { FUND_LIST_BONES } from './FundResults';
-import { FundRow } from './FundRow';
-import { FundSearchInput } from './FundSearchInput';
-import { NoMatches } from './NoMatches';
+import { PickerSheet } from '../frame/PickerSheet';
+import { matchRows } from './FundResults';
+import type { NamedFund } from './FundRow';
 
-export function FundPicker({ onPick, onClose }: { onPick: (code: string) => void; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+export function FundPicker({
+  onPick,
+  onClose,
+}: {
+  onPick: (fund: NamedFund) => void;
+  onClose: () => void;
+}): ReactElement {
   const [text, setText] = useState('');
   const source = useFundSearch(text);
-  const matches = source.data;
-  const pick = (code: string): void => {
+  const pick = (fund: NamedFund): void => {
     onClose();
-    onPick(code);
+    onPick(fund);
   };
   return (
-    <Sheet isTall title={t('funds.choose')} onClose={onClose}>
-      <FundSearchInput inSheet value={text} onChange={setText} />
-      {matches ? (
-        <BottomSheetFlatList<number>
-          data={matches.rows}
-          keyExtractor={String}
-          renderItem={({ item }) => (
-            <FundRow fund={matches.fundAt(item)} marketDate={source.freshness.asOf} onPick={pick} />
-          )}
-          ListEmptyComponent={<NoMatches matches={matches} />}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          windowSize={5}
-          contentContainerStyle={styles.list}
-        />
-      ) : (
-        <Awaited source={source} bones={FUND_LIST_BONES} />
-      )}
-    </Sheet>
+    <PickerSheet
+      subject="funds"
+      value={text}
+      onChange={setText}
+      source={source}
+      rows={matchRows(source.freshness.asOf, pick)}
+      onClose={onClose}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: space.s, paddingBottom: space.section },
-});

@@ -1,37 +1,31 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FundType } from '@/core/market/fund';
-import { useFundSearch } from '@/hooks/useFundSearch';
-import { DataFrame } from '../frame/DataFrame';
+import { useFundSearch, type FundMatches } from '@/hooks/useFundSearch';
+import { DataFrame, type Rows } from '../frame/DataFrame';
+import { NoMatches } from '../frame/Search';
+import { LIST_BONES } from '../ui/Skeleton';
 import { Tag } from '../ui/Tag';
-import { FundRow } from './FundRow';
-import { NoMatches } from './NoMatches';
+import { FundRow, type NamedFund } from './FundRow';
 
-export const FUND_LIST_BONES = ['row', 'row', 'row', 'row', 'row'] as const;
-
-export function openFund(code: string): void {
-  router.push(`/fund/${code}`);
+export function matchRows(marketDate: string | null, onPick?: (fund: NamedFund) => void): Rows<FundMatches, number> {
+  return {
+    of: (matches) => matches.rows,
+    keyOf: String,
+    render: (row, matches) => <FundRow fund={matches.fundAt(row)} marketDate={marketDate} onPick={onPick} />,
+  };
 }
 
-export function FundResults({ text, type = null }: { text: string; type?: FundType | null }): ReactElement {
+export function FundResults({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
-  const source = useFundSearch(text, type);
+  const source = useFundSearch(text);
   return (
     <DataFrame
       source={source}
-      bones={FUND_LIST_BONES}
+      bones={LIST_BONES}
       tags={source.data && <Tag label={t('funds.count', { count: source.data.rows.length })} />}
-      rows={{
-        of: (matches) => matches.rows,
-        keyOf: String,
-        render: (row, matches) => (
-          <FundRow fund={matches.fundAt(row)} marketDate={source.freshness.asOf} onPick={openFund} />
-        ),
-        query: `${type} ${text}`,
-      }}
+      rows={{ ...matchRows(source.freshness.asOf), query: text }}
     >
-      {(matches) => matches.rows.length === 0 && <NoMatches matches={matches} />}
+      {(matches) => matches.rows.length === 0 && <NoMatches subject="funds" />}
     </DataFrame>
   );
 }

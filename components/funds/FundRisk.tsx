@@ -1,19 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FundFigures } from '@/core/market/fund';
+import { RISK_PERIODS, type FundFigures, type RiskPeriod } from '@/core/market/fund';
 import { Card } from '../ui/Card';
 import { Choice } from '../ui/Choice';
-import { FactList, FactStrip } from '../ui/Facts';
-import { percentChange } from '../ui/figures';
+import { FactList } from '../ui/Facts';
 import { SectionTitle } from '../ui/SectionTitle';
 import { riskFacts } from './riskFacts';
 
-const RETURN_PERIODS = ['1m', '3m', '1y', '3y'] as const;
-const RISK_PERIODS = ['1y', '3y'] as const;
-
-export function FundFigureCards({ figures }: { figures: FundFigures }): ReactElement {
+export function FundRisk({ figures }: { figures: FundFigures }): ReactElement {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<(typeof RISK_PERIODS)[number]>(figures.volatility3y === null ? '1y' : '3y');
+  const [period, setPeriod] = useState<RiskPeriod>(figures.volatility3y === null ? '1y' : '3y');
   const risk = {
     volatility: figures[`volatility${period}`],
     maxDrawdown: figures[`maxDrawdown${period}`],
@@ -21,15 +17,6 @@ export function FundFigureCards({ figures }: { figures: FundFigures }): ReactEle
   };
   return (
     <>
-      <SectionTitle title={t('fund.returns')} />
-      <Card>
-        <FactStrip
-          facts={RETURN_PERIODS.map((each) => ({
-            label: t(`period.${each}`),
-            ...percentChange(figures[`return${each}`]),
-          }))}
-        />
-      </Card>
       <SectionTitle title={t('fund.risk')} />
       <Card>
         <Choice

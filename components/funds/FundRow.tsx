@@ -1,41 +1,67 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FundSummary } from '@/core/market/catalogue';
+import type { FundProfile } from '@/core/market/fund';
+import { openFund } from '../links';
 import { Card } from '../ui/Card';
-import { percentChange } from '../ui/figures';
+import { EndFigure, FactStrip } from '../ui/Facts';
+import { percentChange, type Fact } from '../ui/figures';
 import { ItemLine } from '../ui/ItemLine';
 import { Text } from '../ui/Text';
 import { FUND_EMBLEMS } from './emblems';
 
-interface FundRowProps {
-  fund: FundSummary;
-  /** A fund whose figures end before it says when they do. */
-  marketDate: string | null;
-  onPick: (code: string) => void;
+export type NamedFund = Pick<FundProfile, 'code' | 'name' | 'type'>;
+
+interface FundCardProps {
+  fund: NamedFund;
+  rank?: number;
+  end?: ReactNode;
+  /** Without it, a tap opens the fund. */
+  onPick?: (fund: NamedFund) => void;
+  children?: ReactNode;
 }
 
-export function FundRow({ fund, marketDate, onPick }: FundRowProps): ReactElement {
+export function FundCard({ fund, rank, end, onPick, children }: FundCardProps): ReactElement {
   const { t } = useTranslation();
-  const { text, tone } = percentChange(fund.return1y);
+  const { icon, tone } = FUND_EMBLEMS[fund.type];
   return (
-    <Card onPress={() => onPick(fund.code)}>
+    <Card onPress={() => (onPick ? onPick(fund) : openFund(fund.code))}>
       <ItemLine
-        emblem={FUND_EMBLEMS[fund.type]}
+        emblem={{ icon: rank ?? icon, tone }}
         title={fund.name}
         detail={`${fund.code} · ${t(`fundType.${fund.type}`)}`}
       >
-        <Text kind="row" tone={tone}>
-          {text}
-        </Text>
-        <Text kind="fine" tone="supporting">
-          {t('period.1y')}
-        </Text>
-        {fund.navDate !== null && fund.navDate < (marketDate ?? '') && (
-          <Text kind="fine" tone="faint">
-            {t('funds.upTo', { date: fund.navDate })}
-          </Text>
-        )}
+        {end}
       </ItemLine>
+      {children}
     </Card>
+  );
+}
+
+interface FundRowProps extends Pick<FundCardProps, 'rank' | 'onPick'> {
+  fund: FundSummary;
+  /** A fund whose figures end before it says when they do. */
+  marketDate: string | null;
+  /** The one-year return, unless given. */
+  figure?: Fact;
+  more?: readonly Fact[];
+}
+
+export function FundRow({ fund, marketDate, figure, more = [], ...card }: FundRowProps): ReactElement {
+  const { t } = useTranslation();
+  const end = (
+    <>
+      <EndFigure {...(figure ?? { label: t('period.1y'), ...percentChange(fund.return1y) })} />
+      {fund.navDate !== null && fund.navDate < (marketDate ?? '') && (
+        <Text kind="fine" tone="faint">
+          {t('funds.upTo', { date: fund.navDate })}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <FundCard fund={fund} end={end} {...card}>
+      {more.length > 0 && <FactStrip facts={more} />}
+    </FundCard>
   );
 }

@@ -1,17 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { FundSeries } from '@/core/market/navSeries';
-import { Text } from '../ui/Text';
+import { SubjectTitle } from '../ui/SubjectTitle';
+import type { NamedFund } from './FundRow';
 
-export function FundTitle({ fund }: { fund: FundSeries }): ReactElement {
+export function FundTitle({ fund }: { fund: NamedFund }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <View>
-      <Text role="heading" kind="feature">
-        {fund.name}
-      </Text>
-      <Text tone="supporting">{`${fund.code} · ${t(`fundType.${fund.type}`)}`}</Text>
-    </View>
-  );
+  return <SubjectTitle title={fund.name} detail={`${fund.code} · ${t(`fundType.${fund.type}`)}`} />;
 }

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/stores/session';
+import { GuestSignInButton } from '../account/GuestSignInButton';
 import { BrowseFundsButton } from '../funds/BrowseFundsButton';
 import { Button } from '../ui/Button';
 import { Prompt } from '../ui/Prompt';
 import { Rings } from '../ui/Rings';
-import { openTradeForm } from './links';
+import { openTradeForm } from '../links';
 
 export function EmptyLedger(): ReactElement {
   const { t } = useTranslation();
@@ -18,16 +18,7 @@ export function EmptyLedger(): ReactElement {
       body={t(isGuest ? 'ledger.empty.guestBody' : 'ledger.empty.body')}
     >
       <Button icon="plus" label={t('ledger.addFirstTrade')} onPress={openTradeForm} />
-      {isGuest ? (
-        <Button
-          look="outlined"
-          icon="log-in"
-          label={t('login.signIn.action')}
-          onPress={() => router.push('/sign-in')}
-        />
-      ) : (
-        <BrowseFundsButton />
-      )}
+      {isGuest ? <GuestSignInButton /> : <BrowseFundsButton />}
     </Prompt>
   );
 }

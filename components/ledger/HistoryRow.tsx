@@ -10,7 +10,7 @@ import type { Emblem } from '../ui/IconTile';
 import { ItemLine } from '../ui/ItemLine';
 import { Tag, TagRow } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { openTrade } from './links';
+import { openTrade } from '../links';
 
 const EMBLEMS: Record<TradeKind | 'split', Emblem> = {
   buy: { icon: 'arrow-down-left', tone: 'accent' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../ui/Button';
-import { openTradeForm } from './links';
+import { openTradeForm } from '../links';
 
 export function HoldingActions({ code, canSell }: { code: string; canSell: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { yuanChange } from '../ui/figures';
 import { ItemLine } from '../ui/ItemLine';
 import { Tag, TagRow } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { openHolding } from './links';
+import { openHolding } from '../links';
 
 export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
   const { t } = useTranslation();

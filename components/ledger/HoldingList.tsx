@@ -1,19 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLedger, type LedgerView } from '@/hooks/useLedger';
+import { useLedger } from '@/hooks/useLedger';
 import { DataFrame } from '../frame/DataFrame';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
 import { EmptyLedger } from './EmptyLedger';
 import { HoldingCard } from './HoldingCard';
+import { LedgerBreakdown } from './LedgerBreakdown';
 import { LedgerHeadline } from './LedgerHeadline';
-import { openTradeForm } from './links';
+import { openTradeForm } from '../links';
 import { OverwriteNotices } from './OverwriteNotices';
 import { SyncTag } from './SyncTag';
 
-/** The ledger's total over its holdings, with a screen's own content between the two. */
-export function LedgerFrame({ children }: { children: (ledger: LedgerView) => ReactNode }): ReactElement {
+export function HoldingList(): ReactElement {
   const { t } = useTranslation();
   const source = useLedger();
   return (
@@ -34,7 +34,7 @@ export function LedgerFrame({ children }: { children: (ledger: LedgerView) => Re
           {ledger.unknownFundCodes.length > 0 && (
             <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />
           )}
-          {children(ledger)}
+          {ledger.total.marketValueFen !== null && <LedgerBreakdown valuation={ledger.total} />}
           {ledger.holdings.length > 0 && (
             <SectionTitle title={t('ledger.holdings')}>
               <Button look="plain" icon="plus" label={t('common.add')} onPress={openTradeForm} />

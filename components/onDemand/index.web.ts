@@ -22,6 +22,7 @@ function onDemand<Props extends object>(pick: (parts: typeof Parts) => Component
 
 export const LineChart = onDemand((parts) => parts.LineChart);
 export const FundPicker = onDemand((parts) => parts.FundPicker);
+export const ManagerPicker = onDemand((parts) => parts.ManagerPicker);
 export const Sheet = onDemand((parts) => parts.Sheet);
 
 /** Fetches the parts once the first screen is up, so that they are there if the connection then goes. */

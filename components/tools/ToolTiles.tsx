@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { keysOf } from '@/core/records';
 import { Card } from '../ui/Card';
 import { IconTile, type Emblem } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -12,13 +13,17 @@ const TOOLS = {
   trade: { href: '/trade/new', emblem: { icon: 'plus-circle', tone: 'warning' } },
   backtest: { href: '/backtest', emblem: { icon: 'activity', tone: 'information' } },
   drafts: { href: '/drafts', emblem: { icon: 'bookmark', tone: 'paid' } },
+  dca: { href: '/dca', emblem: { icon: 'repeat', tone: 'accent' } },
+  fearGreed: { href: '/fear-greed', emblem: { icon: 'thermometer', tone: 'warning' } },
+  stockBond: { href: '/stock-bond', emblem: { icon: 'shuffle', tone: 'information' } },
+  valuation: { href: '/valuation', emblem: { icon: 'layers', tone: 'paid' } },
 } satisfies Record<string, { href: Href; emblem: Emblem }>;
 
-export function ToolTiles({ tools }: { tools: readonly (keyof typeof TOOLS)[] }): ReactElement {
+export function ToolTiles(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.grid}>
-      {tools.map((tool) => (
+      {keysOf(TOOLS).map((tool) => (
         <Card key={tool} onPress={() => router.push(TOOLS[tool].href)} style={styles.tile}>
           <IconTile {...TOOLS[tool].emblem} />
           <View style={styles.words}>

@@ -1,18 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TRADE_TYPES } from '@/core/ledger/trade';
 import { usualBasis } from '@/core/ledger/tradeEntry';
 import type { TradeForm } from '@/hooks/useTradeForm';
-import { FundPicker } from '../onDemand';
+import { FundField } from '../funds/FundField';
 import { CheckRow } from '../ui/CheckRow';
 import { Choice } from '../ui/Choice';
 import { DateField } from '../ui/DateField';
-import { PickerField } from '../ui/PickerField';
 import { TradeNumbers } from './TradeNumbers';
 
 export function TradeFields({ form }: { form: TradeForm }): ReactElement {
   const { t } = useTranslation();
-  const [isPicking, setIsPicking] = useState(false);
   const { entry, fund, change, errorOf } = form;
   // A NAV typed for one fund is never right for another.
   const pickFund = (fundCode: string): void =>
@@ -27,14 +25,7 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
         value={entry.type}
         onChange={(type) => change({ type, by: entry[entry.by] ? entry.by : usualBasis(type) })}
       />
-      <PickerField
-        label={t('trade.fund')}
-        value={fund ? `${fund.name} · ${fund.code}` : entry.fundCode}
-        placeholder={t('funds.choose')}
-        icon="chevron-down"
-        error={errorOf('fundCode')}
-        onPress={() => setIsPicking(true)}
-      />
+      <FundField code={entry.fundCode} fund={fund} error={errorOf('fundCode')} onChange={pickFund} />
       <DateField
         label={t('trade.date')}
         value={entry.date}
@@ -67,7 +58,6 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
         </>
       )}
       <TradeNumbers form={form} />
-      {isPicking && <FundPicker onPick={pickFund} onClose={() => setIsPicking(false)} />}
     </>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
 import { Field } from './Field';
+import { Sideways } from './Sideways';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,8 +13,8 @@ interface ChoiceProps<Option extends string> {
   labelOf: (option: Option) => string;
   value: Option;
   onChange: (option: Option) => void;
-  /** A switch shares out its width. Chips keep theirs, and scroll sideways. */
-  look?: 'switch' | 'chips';
+  /** A switch shares out its width. Chips keep theirs, and scroll sideways or wrap. */
+  look?: 'switch' | 'chips' | 'wrapped';
 }
 
 export function Choice<Option extends string>({
@@ -31,7 +32,9 @@ export function Choice<Option extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={isSwitch ? [styles.track, { backgroundColor: hairline }] : styles.chips}
+      style={
+        isSwitch ? [styles.track, { backgroundColor: hairline }] : [styles.chips, look === 'wrapped' && styles.wrapped]
+      }
     >
       {options.map((option) => (
         <Touchable
@@ -55,17 +58,7 @@ export function Choice<Option extends string>({
       ))}
     </View>
   );
-  if (isSwitch) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bleed}
-    >
-      {group}
-    </ScrollView>
-  );
+  return look === 'chips' ? <Sideways>{group}</Sideways> : group;
 }
 
 /** A choice with its label shown over it. */
@@ -81,7 +74,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.control },
   share: { flex: 1, paddingVertical: space.xs },
   segment: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.s, borderRadius: radius.inner },
-  bleed: { flexGrow: 0, marginHorizontal: -space.gutter },
-  chips: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.gutter },
+  chips: { flexDirection: 'row', gap: space.s },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   chip: { paddingHorizontal: space.gutter, paddingVertical: space.s, borderRadius: radius.round },
 });

@@ -11,8 +11,8 @@ interface FactsProps {
 }
 
 /** A screen reader takes a label and its figure as one stop. */
-function spoken({ label, text }: Fact): { accessible: true; role: 'group'; 'aria-label': string } {
-  return { accessible: true, role: 'group', 'aria-label': `${label}: ${text}` };
+function spoken({ label, text, note }: Fact): { accessible: true; role: 'group'; 'aria-label': string } {
+  return { accessible: true, role: 'group', 'aria-label': `${label}: ${text}${note ? `, ${note}` : ''}` };
 }
 
 /** Labelled figures, one to a line. */
@@ -24,9 +24,14 @@ export function FactList({ facts }: FactsProps): ReactElement {
         .filter((fact) => fact !== false)
         .map((fact, place) => (
           <View key={fact.label} {...spoken(fact)} style={[styles.line, place > 0 && styles.ruled, { borderColor }]}>
-            <Text tone="supporting" style={styles.label}>
-              {fact.label}
-            </Text>
+            <View style={styles.label}>
+              <Text tone="supporting">{fact.label}</Text>
+              {fact.note !== undefined && (
+                <Text kind="fine" tone="faint">
+                  {fact.note}
+                </Text>
+              )}
+            </View>
             <Text kind="row" tone={fact.tone} align="right" style={styles.value}>
               {fact.text}
             </Text>
@@ -38,20 +43,37 @@ export function FactList({ facts }: FactsProps): ReactElement {
 
 /** Labelled figures side by side, wrapping when they do not fit. */
 export function FactStrip({ facts, kind = 'label' }: FactsProps & { kind?: TextKind }): ReactElement {
+  const shown = facts.filter((fact) => fact !== false);
   return (
     <View style={styles.strip}>
-      {facts
-        .filter((fact) => fact !== false)
-        .map((fact) => (
-          <View key={fact.label} {...spoken(fact)} style={styles.cell}>
-            <Text kind="fine" tone="supporting">
-              {fact.label}
-            </Text>
-            <Text kind={kind} tone={fact.tone}>
-              {fact.text}
-            </Text>
-          </View>
-        ))}
+      {shown.map((fact, place) => (
+        <View
+          key={fact.label}
+          {...spoken(fact)}
+          style={[styles.cell, place > 0 && place === shown.length - 1 && styles.lastCell]}
+        >
+          <Text kind="fine" tone="supporting">
+            {fact.label}
+          </Text>
+          <Text kind={kind} tone={fact.tone}>
+            {fact.text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The figure at the end of a list's line, with its label under it. */
+export function EndFigure(fact: Fact): ReactElement {
+  return (
+    <View {...spoken(fact)} style={styles.cell}>
+      <Text kind="row" tone={fact.tone} align="right">
+        {fact.text}
+      </Text>
+      <Text kind="fine" tone="supporting" align="right">
+        {fact.label}
+      </Text>
     </View>
   );
 }
@@ -63,5 +85,6 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1 },
   strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
+  lastCell: { alignItems: 'flex-end' },
   cell: { gap: space.hair },
 });

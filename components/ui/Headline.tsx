@@ -8,7 +8,13 @@ import { Text } from './Text';
 const DIGIT_WIDTH = 0.58;
 
 /** A screen's one big number, which shrinks to fit, since a number must never wrap or be cut. */
-export function Headline({ label, text, tone, children }: Fact & { children?: ReactNode }): ReactElement {
+export function Headline({
+  label,
+  text,
+  tone,
+  corner,
+  children,
+}: Fact & { corner?: ReactNode; children?: ReactNode }): ReactElement {
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.gutter;
   const fontSize = Math.min(textStyles.figure.fontSize, width / (text.length * DIGIT_WIDTH));
   return (
@@ -21,6 +27,7 @@ export function Headline({ label, text, tone, children }: Fact & { children?: Re
           {text}
         </Text>
       </View>
+      <View style={styles.corner}>{corner}</View>
       {children}
     </View>
   );
@@ -42,6 +49,7 @@ export function HeadlineNote({ label, text, tone, children }: Fact & { children?
 }
 
 const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: -space.m, right: -space.s },
   headline: { gap: space.xs },
   note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s, rowGap: space.xs },
   label: { flexShrink: 1 },

@@ -4,16 +4,24 @@ import type { Tone } from '@/constants/palettes';
 import { radius, size } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 export interface Emblem {
-  icon: IconName;
+  /** An icon, or a place in a ranking. */
+  icon: IconName | number;
   tone: Tone;
 }
 
 export function IconTile({ icon, tone }: Emblem): ReactElement {
   return (
     <View style={[styles.tile, { backgroundColor: usePalette().tints[tone] }]}>
-      <Icon name={icon} tone={tone} />
+      {typeof icon === 'number' ? (
+        <Text kind="row" tone={tone} allowFontScaling={false}>
+          {icon}
+        </Text>
+      ) : (
+        <Icon name={icon} tone={tone} />
+      )}
     </View>
   );
 }

@@ -19,6 +19,8 @@ interface SheetProps {
   onClose: () => void;
   /** Takes the screen's height, for content that scrolls by itself. Otherwise it is as tall as its content. */
   isTall?: boolean;
+  /** With a tall sheet: stays at its foot, and the content scrolls above it. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -42,7 +44,7 @@ function Handle(): ReactElement {
 }
 
 /** Open for as long as it is rendered. The system's modal gives it the back button, Escape and a focus trap. */
-export function Sheet({ title, onClose, isTall = false, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, isTall = false, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const heading = (
@@ -74,9 +76,14 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
           onClose={onClose}
         >
           {isTall ? (
-            <View style={[styles.content, styles.tall, { paddingBottom: insets.bottom }]}>
+            <View style={[styles.content, styles.tall, { paddingBottom: insets.bottom + (footer ? space.m : 0) }]}>
               {heading}
-              {children}
+              {footer ? (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">{children}</BottomSheetScrollView>
+              ) : (
+                children
+              )}
+              {footer}
             </View>
           ) : (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

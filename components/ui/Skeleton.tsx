@@ -7,6 +7,8 @@ import { useMotion } from '@/stores/motion';
 
 export type Bone = 'line' | 'figure' | 'control' | 'row' | 'card' | 'chart';
 
+export const LIST_BONES: readonly Bone[] = ['row', 'row', 'row', 'row', 'row'];
+
 /** The shape of a screen that is still loading. */
 export function Skeleton({ bones }: { bones: readonly Bone[] }): ReactElement {
   const { t } = useTranslation();

@@ -13,9 +13,12 @@ export function toast(text: string, type: 'success' | 'error' = 'success'): void
 }
 
 function Bubble({ type, text1 }: ToastConfigParams<unknown>): ReactElement {
-  const { panel, hairline } = usePalette();
+  const { panel, good, danger } = usePalette();
   return (
-    <View role="status" style={[styles.bubble, { backgroundColor: panel, borderColor: hairline }]}>
+    <View
+      role="status"
+      style={[styles.bubble, { backgroundColor: panel, borderColor: type === 'error' ? danger : good }]}
+    >
       {type === 'error' ? <Icon name="alert-circle" tone="danger" /> : <Icon name="check-circle" tone="good" />}
       <Text kind="label" style={styles.text}>
         {text1}

@@ -10,6 +10,8 @@ export interface Figure {
 
 export interface Fact extends Figure {
   label: string;
+  /** Small print under the label, where there is room for it. */
+  note?: string;
 }
 
 function toneOf(change: number | null): Tone {

@@ -1,43 +1,31 @@
-import { HOUR_MS, MINUTE_MS } from '@/core/dates';
-import { unpackBenchmark } from '@/core/market/benchmark';
+import { HOUR_MS, type IsoDate } from '@/core/dates';
+import type { Benchmark } from '@/core/market/benchmark';
 import { unpackCalendar } from '@/core/market/calendar';
-import { unpackCatalogue, type CatalogueShardDoc } from '@/core/market/catalogue';
+import { unpackCatalogue, type Catalogue, type CatalogueShardDoc } from '@/core/market/catalogue';
 import type { FundMarket } from '@/core/market/dealing';
 import { unpackEstimates, type EstimatesByCode } from '@/core/market/estimate';
 import type { Fund } from '@/core/market/fund';
 import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
-import { searchIndexOf, type SearchIndex } from '@/core/market/search';
+import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
 import type { MarketStatus } from '@/core/market/status';
 import { estimateShardOf, paths } from '@/core/paths';
 import { fetchDoc } from '../firebase';
 import { queryClient } from '../queries';
-import { RANK, type Rank } from './cache';
+import { RANK } from './cache';
+import { oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Fetched, type Resource } from './resource';
-
-const PRICES_FRESH_MS = 5 * MINUTE_MS;
-
-/** Its value is null when the server has no such document. */
-function oneDoc<Doc, Value>(
-  path: string,
-  rank: Rank,
-  freshMs: number,
-  decode: (doc: Doc) => Value,
-): Resource<Value | null> {
-  return defineResource<Value | null, [Doc | null]>({
-    name: path,
-    rank,
-    freshMs,
-    fetch: async () => [await fetchDoc<Doc>(path)],
-    decode: ([doc]) => (doc === null ? null : decode(doc)),
-  });
-}
 
 export const statusResource = oneDoc(paths.status, RANK.essential, PRICES_FRESH_MS, (doc: MarketStatus) => doc);
 export const calendarResource = oneDoc(paths.calendar, RANK.essential, HOUR_MS, unpackCalendar);
-export const benchmarkResource = oneDoc(paths.benchmark, RANK.catalogue, PRICES_FRESH_MS, unpackBenchmark);
+export const benchmarkResource = oneDoc(
+  paths.benchmark,
+  RANK.essential,
+  PRICES_FRESH_MS,
+  (doc: Benchmark<PackedCurve>): Benchmark => ({ ...doc, closes: unpackCurve(doc.closes) }),
+);
 
 export function fundResource(code: string): Resource<Fund | null> {
-  return oneDoc(paths.fund(code), RANK.browsed, HOUR_MS, (doc: Fund) => doc);
+  return oneDoc(paths.fund(code), RANK.browsed, PRICES_FRESH_MS, (doc: Fund) => doc);
 }
 
 export function estimatesResource(shard: string): Resource<EstimatesByCode | null> {
@@ -64,7 +52,10 @@ export function seriesResource(code: string): Resource<FundSeries | null> {
   });
 }
 
-export const catalogueResource = defineResource<SearchIndex, (CatalogueShardDoc | null)[]>({
+export const catalogueResource = defineResource<
+  { funds: Catalogue; marketDate?: IsoDate },
+  (CatalogueShardDoc | null)[]
+>({
   name: 'catalogue',
   rank: RANK.catalogue,
   freshMs: PRICES_FRESH_MS,
@@ -74,7 +65,10 @@ export const catalogueResource = defineResource<SearchIndex, (CatalogueShardDoc 
       held?.[shard] && held[shard].hash === hashes?.[shard] ? held[shard] : await fetchDoc<CatalogueShardDoc>(path);
     return Promise.all(paths.catalogueShards.map(shardAt));
   },
-  decode: (shards) => searchIndexOf(unpackCatalogue(shards.filter((shard) => shard !== null))),
+  decode: (shards) => ({
+    funds: unpackCatalogue(shards.filter((shard) => shard !== null)),
+    marketDate: shards[0]?.marketDate,
+  }),
 });
 
 /** The copy that the screens already have, or else the server's or the device's. */

@@ -8,7 +8,6 @@ export const backtest = {
     full: 'A mix holds at most ten funds.',
     splitEvenly: 'Split evenly',
     weightOf: 'Weight of {{name}}',
-    remove: 'Remove {{name}}',
     total: 'Total',
     from: 'Start date',
     to: 'End date',

@@ -8,6 +8,7 @@ export const general = {
     delete: 'Delete',
     done: 'Done',
     tryAgain: 'Try again',
+    remove: 'Remove {{name}}',
   },
   tabs: { home: 'Home', funds: 'Funds', tools: 'Tools', circles: 'Circles', me: 'Me' },
   frame: {
@@ -25,13 +26,18 @@ export const general = {
       title: 'This could not be loaded',
       body: 'The server did not answer. Check your connection and try again.',
     },
+    noData: { title: 'No data yet', body: 'The market data has nothing for this so far. Look again later.' },
   },
-  home: { greeting: 'Hi, {{name}}', subtitle: 'Know your funds, year by year' },
+  home: { greeting: 'Hi, {{name}}' },
   tools: {
     ledger: { title: 'Ledger', body: 'Holdings, cost and P/L' },
     trade: { title: 'Record a trade', body: 'A buy, a sell or a dividend' },
     backtest: { title: 'Backtest', body: 'How a mix would have done' },
     drafts: { title: 'Draft portfolios', body: 'The mixes you have saved' },
+    dca: { title: 'DCA calculator', body: 'What regular buys would be worth' },
+    fearGreed: { title: 'Fear-Greed', body: 'The market’s mood today' },
+    stockBond: { title: 'Stock-Bond', body: 'Which is better value now' },
+    valuation: { title: 'Index valuation', body: 'PE, PB and dividend yield' },
   },
   circles: {
     empty: {
@@ -48,4 +54,26 @@ export const general = {
       body: 'It was built without these Firebase settings: {{detail}}.',
     },
   },
+  search: {
+    clear: 'Clear search',
+    funds: {
+      label: 'Search funds',
+      hint: 'Fund code, name or initials',
+      none: 'No fund matches',
+      advice: 'Try the six-digit code, a shorter part of the name, or its pinyin initials.',
+    },
+    managers: {
+      label: 'Search managers',
+      hint: 'Name or company',
+      none: 'No manager matches',
+      advice: 'Try the surname alone, or the company.',
+    },
+    stocks: {
+      label: 'Search stocks',
+      hint: 'Stock code or name',
+      none: 'No stock matches',
+      advice: 'Only stocks in some fund’s latest report are listed. Try the code, or part of the name.',
+    },
+  },
+  news: { title: 'News', none: 'There is no news yet.' },
 };

@@ -30,6 +30,8 @@ export const ledger = {
       body: 'Record what you bought, and see its cost, value and P/L every day.',
       guestBody: 'Record what you bought, and see its cost, value and P/L every day. Already have a ledger? Sign in.',
     },
+    hideAmounts: 'Hide amounts',
+    showAmounts: 'Show amounts',
   },
   holding: {
     title: 'Holding',

@@ -41,4 +41,52 @@ export const methods = {
     title: 'Splits and money funds',
     body: 'Splits and a money fund’s income change your units by themselves. A money fund earns from the trading day after a buy, up to the day before the trading day after a sell, so a little income can follow a sale.',
   },
+  ranks: {
+    title: 'Rank in its type',
+    body: 'By return, among funds of the same type that have one for the period. A fund with no NAV for 10 trading days is not ranked.',
+  },
+  fundScore: {
+    title: 'A fund’s score',
+    body: 'Five parts, each a percentile among funds of its type over three years, or over one year for a younger fund. It is not rated with under a year of history, among fewer than five funds, or after 10 trading days without a NAV.',
+  },
+  managerScore: {
+    title: 'A manager’s score',
+    body: 'The scores of the funds that they run now, each over the three years or the one year that lies wholly inside their tenure. Funds are weighted by size, or equally if a size is unknown. A predecessor’s results never count.',
+  },
+  scoreParts: {
+    title: 'The five parts',
+    body: 'Annualised return counts for 40%. Low drawdown, low volatility, selection and timing count for 15% each. Where a part does not apply, the others are scaled to 100%.',
+  },
+  skill: {
+    title: 'Selection and timing',
+    body: 'They are α and γ in the fit y = α + βx + γx² of the fund’s weekly excess returns on the benchmark’s. They apply only to equity and hybrid funds.',
+  },
+  managerCurve: {
+    title: 'A manager’s curve',
+    body: 'The average daily return of the funds that they ran on each day, chained.',
+  },
+  fearGreed: {
+    title: 'Fear and greed',
+    body: 'The average of five parts’ percentiles, rounded. It takes at least three parts, each with 250 days behind it. Up to 24 is extreme fear, up to 44 fear, up to 55 neutral, up to 75 greed, and above that extreme greed.',
+  },
+  percentile: {
+    title: 'Percentile',
+    body: 'The share of the other days in the ten years up to a date that had a lower value. No day is judged by what came after it. The words and the tinted bands split those ten years into fifths.',
+  },
+  spread: {
+    title: 'The spread',
+    body: 'The benchmark’s earnings yield, 100 ÷ PE, less the ten-year government bond’s yield. A high spread means that stocks are cheap. With no bond yield for over seven days, there is no new point.',
+  },
+  valuation: {
+    title: 'PE, PB and dividend yield',
+    body: 'Price over earnings, price over book value, and dividends over price. A high PE or PB is expensive, and a high yield is cheap. A PE or PB at or below zero is skipped. In the table, an index’s tag is from its PE.',
+  },
+  dca: {
+    title: 'Regular buys',
+    body: 'Each instalment planned before the end date buys on the first trading day from then on that has a NAV. Dividends are reinvested, and no fees are counted.',
+  },
+  irr: {
+    title: 'IRR',
+    body: 'The yearly rate at which the buys, each from its own day, grow into the final value, counting 365 days a year. It is “n/a” when no such rate can be found.',
+  },
 };

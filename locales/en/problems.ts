@@ -24,6 +24,8 @@ export const problems = {
     notAnEmail: 'Enter an e-mail address, as in name@example.com.',
     noPassword: 'Enter your password.',
     shortPassword: 'Use at least 8 characters.',
+    minAboveMax: 'The minimum is above the maximum.',
+    overHundred: 'This can be at most 100.',
   },
   failure: {
     unreachable: 'Ringwood cannot be reached. Check your connection and try again.',

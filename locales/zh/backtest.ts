@@ -10,7 +10,6 @@ export const backtest: typeof english = {
     full: '一个组合最多十只基金。',
     splitEvenly: '平均分配',
     weightOf: '{{name}}的权重',
-    remove: '移除{{name}}',
     total: '合计',
     from: '开始日期',
     to: '结束日期',

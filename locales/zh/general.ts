@@ -10,6 +10,7 @@ export const general: typeof english = {
     delete: '删除',
     done: '完成',
     tryAgain: '重试',
+    remove: '移除{{name}}',
   },
   tabs: { home: '首页', funds: '基金', tools: '工具', circles: '圈子', me: '我的' },
   frame: {
@@ -21,13 +22,18 @@ export const general: typeof english = {
     howCalculated: '计算方法',
     noConnection: { title: '当前处于离线状态', body: '本机还没有保存这部分数据，联网后会自动加载。' },
     noAnswer: { title: '加载失败', body: '服务器没有响应，请检查网络后重试。' },
+    noData: { title: '暂无数据', body: '行情数据中暂时还没有这项内容，请稍后再来。' },
   },
-  home: { greeting: '你好，{{name}}', subtitle: '看懂基金，记下每一年' },
+  home: { greeting: '你好，{{name}}' },
   tools: {
     ledger: { title: '账本', body: '持仓、成本与盈亏' },
     trade: { title: '记一笔', body: '买入、卖出或分红' },
     backtest: { title: '组合回测', body: '看看组合的历史表现' },
     drafts: { title: '组合草稿', body: '你保存的基金组合' },
+    dca: { title: '定投计算器', body: '看看定投能有多少收益' },
+    fearGreed: { title: '恐惧贪婪指数', body: '今天的市场情绪' },
+    stockBond: { title: '股债性价比', body: '现在哪个更划算' },
+    valuation: { title: '指数估值', body: '市盈率、市净率与股息率' },
   },
   circles: { empty: { title: '还没有圈子', body: '圈子是投资者和理财师讨论基金与话题的地方，目前还没有开设。' } },
   deadEnd: {
@@ -36,4 +42,26 @@ export const general: typeof english = {
     crashed: { title: '出了点问题', body: '这个页面无法显示，已保存的交易不受影响。' },
     unconfigured: { title: '此版本尚未配置', body: '构建时缺少以下 Firebase 配置：{{detail}}。' },
   },
+  search: {
+    clear: '清除搜索',
+    funds: {
+      label: '搜索基金',
+      hint: '基金代码、名称或拼音首字母',
+      none: '没有匹配的基金',
+      advice: '试试六位代码、名称中的几个字，或拼音首字母。',
+    },
+    managers: {
+      label: '搜索基金经理',
+      hint: '姓名或基金公司',
+      none: '没有匹配的基金经理',
+      advice: '试试只输入姓氏，或基金公司名称。',
+    },
+    stocks: {
+      label: '搜索股票',
+      hint: '股票代码或名称',
+      none: '没有匹配的股票',
+      advice: '这里只有出现在基金最新报告中的股票。试试代码，或名称中的几个字。',
+    },
+  },
+  news: { title: '资讯', none: '暂时还没有资讯。' },
 };

@@ -31,6 +31,8 @@ export const ledger: typeof english = {
       body: '记下你买的基金，每天都能看到成本、市值和盈亏。',
       guestBody: '记下你买的基金，每天都能看到成本、市值和盈亏。已有账本？请登录。',
     },
+    hideAmounts: '隐藏金额',
+    showAmounts: '显示金额',
   },
   holding: {
     title: '持仓详情',

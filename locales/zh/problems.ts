@@ -26,6 +26,8 @@ export const problems: typeof english = {
     notAnEmail: '请填写邮箱地址，例如 name@example.com。',
     noPassword: '请填写密码。',
     shortPassword: '密码至少 8 位。',
+    minAboveMax: '最小值不能大于最大值。',
+    overHundred: '最大为 100。',
   },
   failure: {
     unreachable: '无法连接服务器，请检查网络后重试。',

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { CompareScreen } from '@/components/compare/CompareScreen';
+import { ManagerFindings } from '@/components/compare/ManagerFindings';
+import { useManagers } from '@/hooks/useManagers';
+import { useTrays } from '@/stores/trays';
+
+export default function CompareManagersRoute(): ReactElement {
+  const source = useManagers(useTrays((trays) => trays.managers).map(({ id }) => id));
+  const companyOf = (id: string): string | null | undefined =>
+    source.data?.managers.find((manager) => manager.id === id)?.company;
+  return (
+    <CompareScreen kind="managers" source={source} detailOf={companyOf}>
+      {(managers) => <ManagerFindings {...managers} />}
+    </CompareScreen>
+  );
+}

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DcaEditor } from '@/components/dca/DcaEditor';
+import { dcaEntryOfLink, type DcaLink } from '@/core/dca/dcaEntry';
+
+export default function DcaRoute(): ReactElement {
+  return <DcaEditor initial={dcaEntryOfLink(useLocalSearchParams<DcaLink>())} />;
+}

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DcaReport } from '@/components/dca/DcaReport';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { dcaEntryOfLink, type DcaLink } from '@/core/dca/dcaEntry';
+import { useDca } from '@/hooks/useDca';
+
+export default function DcaResultRoute(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<DcaLink>();
+  const source = useDca(dcaEntryOfLink(params));
+  const isWaiting = !source.data.fund && (source.isLoading || source.hasFailed);
+  return (
+    <Screen header={<BackHeader title={t('dca.resultTitle')} parent={{ pathname: '/dca', params }} />}>
+      <DataFrame
+        source={{ ...source, data: isWaiting ? undefined : source.data }}
+        bones={['line', 'figure', 'card', 'chart']}
+      >
+        {(view) => <DcaReport view={view} />}
+      </DataFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { StockList } from '@/components/stocks/StockList';
+import { Choice } from '@/components/ui/Choice';
+import { Text } from '@/components/ui/Text';
+
+export default function FavouriteStocksRoute(): ReactElement {
+  const { t } = useTranslation();
+  const [order, setOrder] = useState<'fundCount' | 'totalWeightPct'>('fundCount');
+  return (
+    <Screen header={<BackHeader title={t('favourites.title')} parent="/funds" />}>
+      <StockList order={order}>
+        <Choice
+          label={t('screener.sortBy')}
+          options={['fundCount', 'totalWeightPct']}
+          labelOf={(option) => t(`favourites.${option}`)}
+          value={order}
+          onChange={setOrder}
+        />
+        <Text kind="note" tone="faint">
+          {t('favourites.note')}
+        </Text>
+      </StockList>
+    </Screen>
+  );
+}

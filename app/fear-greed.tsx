@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { FearGreedReport } from '@/components/gauges/FearGreedReport';
+import { useFearGreed } from '@/hooks/useGauges';
+
+export default function FearGreedRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('tools.fearGreed.title')} parent="/tools" />}>
+      <DataFrame source={useFearGreed()} bones={['chart', 'line', 'chart']}>
+        {(sentiment) => <FearGreedReport {...sentiment} />}
+      </DataFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { InstitutionHoldings } from '@/components/institutions/InstitutionHoldings';
+
+export default function InstitutionRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen header={<BackHeader title={t('institutions.holdings')} parent="/institution" />}>
+      <InstitutionHoldings id={id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { InstitutionList } from '@/components/institutions/InstitutionList';
+
+export default function InstitutionsRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('institutions.title')} parent="/funds" />}>
+      <InstitutionList />
+    </Screen>
+  );
+}

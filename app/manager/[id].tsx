@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CompareTray } from '@/components/compare/CompareTray';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { ManagerProfile } from '@/components/managers/ManagerProfile';
+
+export default function ManagerRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen header={<BackHeader title={t('manager.title')} parent="/manager" />}>
+      <ManagerProfile id={id} />
+      <CompareTray kind="managers" isLowest />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CompareTray } from '@/components/compare/CompareTray';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { NoMatches, SearchInput } from '@/components/frame/Search';
+import { openManager } from '@/components/links';
+import { managerRows } from '@/components/managers/ManagerRow';
+import { LIST_BONES } from '@/components/ui/Skeleton';
+import { useManagerSearch } from '@/hooks/useManagers';
+
+export default function ManagersRoute(): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const header = (
+    <>
+      <BackHeader title={t('managers.title')} parent="/funds" />
+      <SearchInput subject="managers" value={text} onChange={setText} />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <DataFrame
+        source={useManagerSearch(text)}
+        bones={LIST_BONES}
+        rows={{ ...managerRows(({ id }) => openManager(id)), query: text }}
+      >
+        {(managers) => managers.length === 0 && <NoMatches subject="managers" />}
+      </DataFrame>
+      <CompareTray kind="managers" isLowest />
+    </Screen>
+  );
+}

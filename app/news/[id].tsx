@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { Article } from '@/components/news/Article';
+import { useNewsItem } from '@/hooks/useNews';
+
+export default function NewsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen header={<BackHeader title={t('news.title')} parent="/" />}>
+      <DataFrame source={useNewsItem(id)} bones={['figure', 'line', 'chart']}>
+        {(item) => <Article item={item} />}
+      </DataFrame>
+    </Screen>
+  );
+}

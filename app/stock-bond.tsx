@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { StockBondReport } from '@/components/gauges/StockBondReport';
+import { useStockBond } from '@/hooks/useGauges';
+
+export default function StockBondRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('tools.stockBond.title')} parent="/tools" />}>
+      <DataFrame source={useStockBond()} bones={['line', 'figure', 'card', 'chart']}>
+        {(curves) => <StockBondReport curves={curves} />}
+      </DataFrame>
+    </Screen>
+  );
+}

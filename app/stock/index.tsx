@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { SearchInput } from '@/components/frame/Search';
+import { StockList } from '@/components/stocks/StockList';
+import { Text } from '@/components/ui/Text';
+
+export default function StocksRoute(): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const header = (
+    <>
+      <BackHeader title={t('stocks.title')} parent="/funds" />
+      <SearchInput subject="stocks" value={text} onChange={setText} />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <StockList order="holderCount" text={text}>
+        <Text kind="note" tone="faint">
+          {t('stocks.note')}
+        </Text>
+      </StockList>
+    </Screen>
+  );
+}

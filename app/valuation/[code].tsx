@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { IndexReport } from '@/components/gauges/IndexReport';
+import { useIndexHistory } from '@/hooks/useGauges';
+
+export default function IndexRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { code, view } = useLocalSearchParams<{ code: string; view?: string }>();
+  return (
+    <Screen header={<BackHeader title={t('valuation.indexTitle')} parent="/valuation" />}>
+      <DataFrame source={useIndexHistory(code)} bones={['line', 'control', 'figure', 'chart']}>
+        {(index) => <IndexReport index={index} opensAt={view} />}
+      </DataFrame>
+    </Screen>
+  );
+}

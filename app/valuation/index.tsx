@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { ValuationTable } from '@/components/gauges/ValuationTable';
+
+export default function ValuationRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('tools.valuation.title')} parent="/tools" />}>
+      <ValuationTable />
+    </Screen>
+  );
+}

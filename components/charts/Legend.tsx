@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/constants/palettes';
+import { space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { Text } from '../ui/Text';
+import { Dot } from './Dot';
+
+export function Legend({
+  entries,
+}: {
+  entries: readonly { label: string; tone: Tone; text?: string }[];
+}): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={styles.legend}>
+      {entries.map(({ label, tone, text }) => (
+        <View key={tone} style={styles.entry}>
+          <Dot colour={palette[tone]} />
+          <Text kind="note" tone="supporting" numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+          {text !== undefined && <Text kind="label">{text}</Text>}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, rowGap: space.hair },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  label: { flexShrink: 1 },
+});

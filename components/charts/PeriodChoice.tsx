@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Period } from '@/core/market/fund';
+import { Choice } from '../ui/Choice';
+
+const PERIODS: Record<'months' | 'years', Period[]> = {
+  months: ['1m', '3m', '1y', '3y', 'all'],
+  years: ['1y', '3y', '5y', '10y', 'all'],
+};
+
+interface PeriodChoiceProps {
+  value: Period;
+  onChange: (period: Period) => void;
+  reach?: keyof typeof PERIODS;
+}
+
+export function PeriodChoice({ value, onChange, reach = 'months' }: PeriodChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      label={t('chart.period')}
+      options={PERIODS[reach]}
+      labelOf={(period) => t(`shortPeriod.${period}`)}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isoDate } from '@/core/dates';
+import type { Dca } from '@/core/dca/dca';
+import { formatWhole, formatYuan } from '@/core/format';
+import { lastDateOf } from '@/core/market/growth';
+import type { DcaView } from '@/hooks/useDca';
+import { dcaProblemText } from '@/locales/problems';
+import type { ChartLine } from '../charts/plot';
+import { MethodsButton } from '../frame/MethodsButton';
+import { FundTitle } from '../funds/FundTitle';
+import { LineChart } from '../onDemand';
+import { Card } from '../ui/Card';
+import { FactList } from '../ui/Facts';
+import { percentChange, yuanChange, type Fact } from '../ui/figures';
+import { Headline, HeadlineNote } from '../ui/Headline';
+import { Notice } from '../ui/Notice';
+import { Prompt } from '../ui/Prompt';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+
+export function dcaFacts(t: TFunction, dca: Dca): [invested: Fact, finalValue: Fact, gain: Fact] {
+  return [
+    { label: t('dca.invested'), text: formatYuan(dca.investedFen) },
+    { label: t('dca.finalValue'), text: formatYuan(dca.finalValueFen) },
+    { label: t('dca.return'), ...percentChange(dca.return) },
+  ];
+}
+
+export function DcaReport({ view: { fund, history, result } }: { view: DcaView }): ReactElement {
+  const { t } = useTranslation();
+  if (!fund || !history || !result?.dca) {
+    return (
+      <Prompt
+        picture="sliders"
+        title={t('dca.cannotRun')}
+        body={result?.problem ? dcaProblemText(t, result.problem) : t('dca.badLink')}
+      />
+    );
+  }
+  const { dca, plan } = result;
+  const { lumpSum, curves, buyDays, irr } = dca;
+  const [invested, finalValue, gain] = dcaFacts(t, dca);
+  const lines: ChartLine[] = [
+    { label: t('dca.value'), curve: curves.value, tone: 'accent' },
+    { label: t('dca.invested'), curve: curves.invested, tone: 'warning' },
+  ];
+  return (
+    <>
+      <FundTitle fund={fund} />
+      <Headline {...finalValue}>
+        <HeadlineNote
+          label={t('dca.gainBy', { date: lastDateOf(curves.value) })}
+          {...yuanChange(dca.finalValueFen - dca.investedFen)}
+        />
+        <Text kind="note" tone="supporting">
+          {t(`dca.plan.${plan.every}`, { amount: formatYuan(plan.amountFen), from: plan.from, to: plan.to })}
+        </Text>
+      </Headline>
+      {plan.to > history.to && <Notice tone="warning" text={t('dca.endsEarly', { date: history.to })} />}
+      <Card>
+        <FactList
+          facts={[
+            invested,
+            gain,
+            { label: t('dca.irr'), ...(irr === null ? { text: t('figure.notApplicable') } : percentChange(irr)) },
+            { label: t('dca.buys'), text: formatWhole(buyDays.length) },
+          ]}
+        />
+      </Card>
+      {curves.value.days.length > 1 && <LineChart title={t('dca.value')} measure="fen" lines={lines} />}
+      <SectionTitle title={t('dca.lumpSum.title')} />
+      <Card>
+        <Text tone="supporting">{t('dca.lumpSum.body', { amount: invested.text, date: isoDate(buyDays[0]) })}</Text>
+        <FactList
+          facts={[
+            { label: t('dca.lumpSum.value'), text: formatYuan(lumpSum.finalValueFen) },
+            { label: t('dca.lumpSum.return'), ...percentChange(lumpSum.return) },
+            { label: t('dca.lumpSum.lead'), ...yuanChange(dca.finalValueFen - lumpSum.finalValueFen) },
+          ]}
+        />
+      </Card>
+      <MethodsButton topics={['dca', 'irr', 'returns']} />
+    </>
+  );
+}

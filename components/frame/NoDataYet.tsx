@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Prompt } from '../ui/Prompt';
+
+export function NoDataYet(): ReactElement {
+  const { t } = useTranslation();
+  return <Prompt picture="inbox" title={t('frame.noData.title')} body={t('frame.noData.body')} />;
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Input } from '../ui/Input';
+import { Prompt } from '../ui/Prompt';
+
+interface SearchInputProps {
+  subject: 'funds' | 'managers' | 'stocks';
+  value: string;
+  onChange: (text: string) => void;
+  inSheet?: boolean;
+}
+
+export function SearchInput({ subject, value, onChange, inSheet }: SearchInputProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Input
+      label={t(`search.${subject}.label`)}
+      placeholder={t(`search.${subject}.hint`)}
+      value={value}
+      onChangeText={onChange}
+      inSheet={inSheet}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      maxLength={60}
+      before={<Icon name="search" tone="supporting" />}
+      after={
+        value !== '' && (
+          <IconButton look="plain" icon="x-circle" label={t('search.clear')} onPress={() => onChange('')} />
+        )
+      }
+    />
+  );
+}
+
+export function NoMatches({ subject }: Pick<SearchInputProps, 'subject'>): ReactElement {
+  const { t } = useTranslation();
+  return <Prompt picture="search" title={t(`search.${subject}.none`)} body={t(`search.${subject}.advice`)} />;
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FundPicker } from '../onDemand';
+import { PickerField } from '../ui/PickerField';
+import type { NamedFund } from './FundRow';
+
+interface FundFieldProps {
+  code: string;
+  /** Undefined until the fund of that code is at hand. */
+  fund: NamedFund | undefined;
+  error: string | undefined;
+  onChange: (code: string) => void;
+}
+
+export function FundField({ code, fund, error, onChange }: FundFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <PickerField
+        label={t('trade.fund')}
+        value={fund ? `${fund.name} · ${code}` : code}
+        placeholder={t('funds.choose')}
+        icon="chevron-down"
+        error={error}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && <FundPicker onPick={(picked) => onChange(picked.code)} onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}

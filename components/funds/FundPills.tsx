@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWatchSwitch } from '@/hooks/useWatchlist';
+import { askToSignIn } from '../account/askToSignIn';
+import { ComparePill } from '../compare/ComparePill';
+import { Pill, PillRow } from '../ui/Pill';
+import { toast } from '../ui/Toasts';
+import type { NamedFund } from './FundRow';
+
+export function FundPills({ fund: { code, name } }: { fund: NamedFund }): ReactElement {
+  const { t } = useTranslation();
+  const { isWatched, toggle } = useWatchSwitch(code, (reason) => toast(reason, 'error'));
+  return (
+    <PillRow>
+      <Pill
+        icon="star"
+        label={t(isWatched ? 'watchlist.watching' : 'watchlist.watch')}
+        isOn={isWatched}
+        onPress={toggle ?? askToSignIn}
+      />
+      <ComparePill kind="funds" item={{ id: code, name }} />
+      <Pill
+        icon="repeat"
+        label={t('dca.short')}
+        onPress={() => router.push({ pathname: '/dca', params: { fund: code } })}
+      />
+    </PillRow>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RETURN_PERIODS, type FundType, type ReturnPeriod } from '@/core/market/fund';
+import { useRankings } from '@/hooks/useRankings';
+import { DataFrame } from '../frame/DataFrame';
+import { Choice } from '../ui/Choice';
+import { percentChange } from '../ui/figures';
+import { Prompt } from '../ui/Prompt';
+import { LIST_BONES } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { FundRow } from './FundRow';
+import { TypeChoice } from './TypeChoice';
+
+export function Rankings(): ReactElement {
+  const { t } = useTranslation();
+  const [type, setType] = useState<FundType | 'all'>('all');
+  const [period, setPeriod] = useState<ReturnPeriod>('1y');
+  const source = useRankings(type, period);
+  return (
+    <DataFrame
+      source={source}
+      bones={LIST_BONES}
+      rows={{
+        of: (ranked) => ranked,
+        keyOf: ({ fund }) => fund.code,
+        render: ({ fund, rank }) => (
+          <FundRow
+            fund={fund}
+            rank={rank}
+            marketDate={source.freshness.asOf}
+            figure={{ label: t(`period.${period}`), ...percentChange(fund[`return${period}`]) }}
+          />
+        ),
+      }}
+    >
+      {(ranked) => (
+        <>
+          <TypeChoice value={type} onChange={setType} />
+          <Choice
+            label={t('rankings.period')}
+            options={RETURN_PERIODS}
+            labelOf={(option) => t(`shortPeriod.${option}`)}
+            value={period}
+            onChange={setPeriod}
+          />
+          {ranked.length === 0 ? (
+            <Prompt picture="award" title={t('rankings.none.title')} body={t('rankings.none.body')} />
+          ) : (
+            <Text kind="note" tone="faint">
+              {t('rankings.note')}
+            </Text>
+          )}
+        </>
+      )}
+    </DataFrame>
+  );
+}

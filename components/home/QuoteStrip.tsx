@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { size, space } from '@/constants/scales';
+import { formatTwoDecimals } from '@/core/format';
+import type { Quote } from '@/core/market/quote';
+import { E2 } from '@/core/money';
+import { Card } from '../ui/Card';
+import { percentChange } from '../ui/figures';
+import { Sideways } from '../ui/Sideways';
+import { Text } from '../ui/Text';
+
+const MOST_QUOTES = 12;
+
+export function QuoteStrip({ quotes }: { quotes: readonly Quote[] }): ReactElement {
+  return (
+    <Sideways>
+      {quotes.slice(0, MOST_QUOTES).map(({ code, name, price, changePct }) => {
+        const { text, tone } = percentChange(changePct / E2);
+        return (
+          <Card
+            key={code}
+            onPress={() => router.push({ pathname: '/valuation/[code]', params: { code, view: 'close' } })}
+            style={styles.quote}
+          >
+            <Text kind="note" tone="supporting">
+              {name}
+            </Text>
+            <Text kind="row">{formatTwoDecimals(price)}</Text>
+            <Text kind="label" tone={tone}>
+              {text}
+            </Text>
+          </Card>
+        );
+      })}
+    </Sideways>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: { gap: space.hair, minWidth: size.shortInput, padding: space.m },
+});

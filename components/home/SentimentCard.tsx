@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { size } from '@/constants/scales';
+import { bandOf, type FearGreed } from '@/core/gauges/fearGreed';
+import { lastDateOf, lastValueOf } from '@/core/market/growth';
+import { BAND_TONES, Dial } from '../gauges/Dial';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function SentimentCard({ fearGreed }: FearGreed): ReactElement {
+  const { t } = useTranslation();
+  const reading = lastValueOf(fearGreed);
+  const band = bandOf(reading);
+  return (
+    <Card onPress={() => router.push('/fear-greed')} style={styles.card}>
+      <Dial reading={reading} width={size.row} />
+      <View style={styles.words}>
+        <Text kind="note" tone="supporting">{`${t('tools.fearGreed.title')} · ${lastDateOf(fearGreed)}`}</Text>
+        <Text kind="section" tone={BAND_TONES[band]}>{`${reading} · ${t(`band.${band}`)}`}</Text>
+      </View>
+      <Icon name="chevron-right" tone="supporting" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface PillProps {
+  label: string;
+  /** What a screen reader says, when the label alone does not tell what a tap does. */
+  spoken?: string;
+  icon?: IconName;
+  isOn?: boolean;
+  onPress: () => void;
+}
+
+/** A small button for a secondary action. */
+export function Pill({ label, spoken = label, icon, isOn = false, onPress }: PillProps): ReactElement {
+  const { card, tints } = usePalette();
+  const tone = isOn ? 'accent' : 'main';
+  return (
+    <Touchable aria-label={spoken} onPress={onPress} style={styles.target}>
+      <View style={[styles.pill, { backgroundColor: isOn ? tints.accent : card }]}>
+        {icon && <Icon name={icon} tone={tone} size="small" />}
+        <Text kind="label" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function PillRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.wrap}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.inner,
+  },
+  label: { flexShrink: 1 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s, marginVertical: -space.xs },
+});

@@ -1,0 +1,34 @@
+import type { FearGreed } from '@/core/gauges/fearGreed';
+import type { StockBond } from '@/core/gauges/stockBond';
+import type { IndexHistory, IndexValuation } from '@/core/gauges/valuation';
+import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
+import type { Quote } from '@/core/market/quote';
+import { paths } from '@/core/paths';
+import { mapValues } from '@/core/records';
+import { RANK } from './cache';
+import { listDoc, oneDoc, PRICES_FRESH_MS } from './oneDoc';
+import type { Resource } from './resource';
+
+export const quotesResource = listDoc<Quote>(paths.quotes, RANK.essential, PRICES_FRESH_MS);
+export const valuationsResource = listDoc<IndexValuation>(paths.valuations, RANK.essential, PRICES_FRESH_MS);
+
+export const fearGreedResource = oneDoc(
+  paths.fearGreed,
+  RANK.essential,
+  PRICES_FRESH_MS,
+  (doc: FearGreed<PackedCurve>): FearGreed => ({ ...doc, fearGreed: unpackCurve(doc.fearGreed) }),
+);
+
+export const stockBondResource = oneDoc(
+  paths.stockBond,
+  RANK.essential,
+  PRICES_FRESH_MS,
+  (doc: StockBond<PackedCurve>): StockBond => mapValues(doc, unpackCurve),
+);
+
+export function indexResource(code: string): Resource<IndexHistory | null> {
+  return oneDoc(paths.index(code), RANK.browsed, PRICES_FRESH_MS, (doc: IndexHistory<PackedCurve>) => ({
+    ...doc,
+    curves: mapValues(doc.curves, unpackCurve),
+  }));
+}

@@ -1,0 +1,31 @@
+import { MINUTE_MS } from '@/core/dates';
+import { unpackRows, type RowsDoc } from '@/core/packedRows';
+import { fetchDoc } from '../firebase';
+import type { Rank } from './cache';
+import { defineResource, type Resource } from './resource';
+
+export const PRICES_FRESH_MS = 5 * MINUTE_MS;
+
+/** Its value is null when the server has no such document. */
+export function oneDoc<Doc, Value>(
+  path: string,
+  rank: Rank,
+  freshMs: number,
+  decode: (doc: Doc) => Value,
+): Resource<Value | null> {
+  return defineResource<Value | null, [Doc | null]>({
+    name: path,
+    rank,
+    freshMs,
+    fetch: async () => [await fetchDoc<Doc>(path)],
+    decode: ([doc]) => (doc === null ? null : decode(doc)),
+  });
+}
+
+/** A document that is only a list. Its value is null when there is no such document, or nothing in it. */
+export function listDoc<Row>(path: string, rank: Rank, freshMs: number): Resource<Row[] | null> {
+  return oneDoc(path, rank, freshMs, ({ packed }: RowsDoc) => {
+    const rows = unpackRows<Row>(packed);
+    return rows.length === 0 ? null : rows;
+  });
+}

@@ -1,0 +1,42 @@
+export const dca = {
+  dca: {
+    short: 'DCA',
+    resultTitle: 'DCA result',
+    amount: 'Amount each time (¥)',
+    frequency: 'How often',
+    every: { weekly: 'Weekly', biweekly: 'Biweekly', monthly: 'Monthly' },
+    bound: { from: 'The fund’s first NAV is of {{date}}.', to: 'Its latest is of {{date}}.' },
+    calculate: 'Calculate',
+    startThen: 'Start on that date',
+    plan: {
+      weekly: '{{amount}} a week, {{from}} to {{to}}',
+      biweekly: '{{amount}} every two weeks, {{from}} to {{to}}',
+      monthly: '{{amount}} a month, {{from}} to {{to}}',
+    },
+    invested: 'Invested',
+    finalValue: 'Final value',
+    value: 'Value',
+    return: 'Return',
+    irr: 'IRR, a year',
+    buys: 'Buys',
+    gainBy: 'by {{date}}',
+    endsEarly:
+      'The fund has no NAV after {{date}}, so the plan stops and is valued there. End on that date or earlier for a whole plan.',
+    cannotRun: 'This plan cannot be worked out',
+    badLink: 'Its fund, amount or dates cannot be read. Go back and enter them.',
+    lumpSum: {
+      title: 'Against a lump sum',
+      body: 'Had the whole {{amount}} gone in on {{date}}:',
+      value: 'Lump-sum value',
+      return: 'Lump-sum return',
+      lead: 'DCA less lump sum',
+    },
+  },
+  dcaProblem: {
+    noHistory: 'This fund has no NAV history yet. Choose another.',
+    endNotAfterStart: 'The end date must be after the start date.',
+    noBuys: 'No trading day with a NAV falls in this range. Choose a later end date.',
+    startsBeforeHistory: 'This fund’s NAVs begin on {{date}}. Start on that date or later.',
+    startsAfterHistory: 'This fund’s latest NAV is of {{date}}. Start before that date.',
+  },
+};

@@ -1,0 +1,61 @@
+import type { gauges as english } from '../en/gauges';
+
+export const gauges: typeof english = {
+  band: { extremeFear: '极度恐惧', fear: '恐惧', neutral: '中性', greed: '贪婪', extremeGreed: '极度贪婪' },
+  level: { veryCheap: '很便宜', cheap: '偏便宜', fair: '适中', dear: '偏贵', veryDear: '很贵' },
+  fearGreed: {
+    reading: '指数',
+    spoken: '恐惧贪婪指数 {{reading}}，满分 100：{{band}}',
+    history: '近一年走势',
+    parts: '分项指标',
+    leftOut: '数据缺失或历史太短，未计入本次读数。',
+    meaning: {
+      extremeFear: '投资者比平时恐惧得多。',
+      fear: '投资者比平时更谨慎。',
+      neutral: '市场情绪与平时相当。',
+      greed: '投资者比平时更乐观。',
+      extremeGreed: '投资者比平时亢奋得多。',
+    },
+    part: {
+      momentum: { title: '动量', body: '基准指数相对 125 日均线的位置。' },
+      strength: { title: '强度', body: '各指数在 60 日高低点之间的位置。' },
+      volume: { title: '量能', body: '近 20 日上涨日与下跌日的成交额对比。' },
+      calm: { title: '平静度', body: '近 20 日的下行波动相对近 250 日的水平。' },
+      safeHaven: { title: '避险需求', body: '股票近 20 日收益相对国债的差额。' },
+    },
+  },
+  stockBond: {
+    spread: '股债利差',
+    equityYield: '股票盈利收益率（1/PE）',
+    bondYield: '十年期国债收益率',
+    wider: '当前利差高于 {{share}} 的可比交易日。',
+    meaning: {
+      veryCheap: '相对债券，股票很便宜。',
+      cheap: '相对债券，股票偏便宜。',
+      fair: '相对债券，股票估值适中。',
+      dear: '相对债券，股票偏贵。',
+      veryDear: '相对债券，股票很贵。',
+    },
+  },
+  valuation: {
+    indexTitle: '指数详情',
+    figure: {
+      pe: '市盈率',
+      pb: '市净率',
+      divYield: '股息率',
+      pePct: '市盈率分位',
+      pbPct: '市净率分位',
+      divYieldPct: '股息率分位',
+      close: '收盘点位',
+    },
+    atPercentile: '分位 {{share}}',
+    underTenYears: '历史不足十年',
+    percentile: '历史分位',
+    tenYearPercentile: '近十年分位',
+    percentileThen: '分位走势',
+    shortHistory: '历史不足十年，数据始于 {{date}}。',
+    above: '{{level}}：高于 {{value}}',
+    below: '{{level}}：低于 {{value}}',
+    noHistory: '这项指标暂无历史数据。',
+  },
+};
