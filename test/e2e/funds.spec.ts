@@ -12,7 +12,11 @@ test('a guest finds a fund by code, name or initials, and reads its figures', as
   const listedReturn = /[+-]\d+\.\d\d%/.exec(await phone.button(new RegExp(code)).textContent())[0];
   await phone.tap(new RegExp(code));
 
-  await phone.seesFacts(/^Unit NAV: \d\.\d{4}/, `1 year: ${listedReturn}`, /^Max drawdown: \d/);
+  await phone.seesFacts(
+    /^Unit NAV: \d\.\d{4}/,
+    new RegExp(`^1 year: \\${listedReturn}, No\\. \\d+ of \\d+ in its type`),
+    /^Max drawdown: \d/,
+  );
   await expect(phone.page.getByRole('img', { name: `At the end: Fund ${listedReturn}` })).toBeVisible();
   for (const words of ['Sample data', /^As of \d{4}/, 'not investment advice']) await phone.sees(words);
 });
@@ -29,21 +33,19 @@ test('touching the chart reads out that day', async ({ phone }) => {
 
 test('offline, search and a fund seen before still work, and another loads on reconnecting', async ({ phone }) => {
   await phone.page.goto('/funds');
-  await phone.tap(new RegExp(FUNDS.equity.code));
+  await phone.openFund(FUNDS.equity);
   await phone.seesFacts(/^Unit NAV/, /^Company/);
-  await phone.page.goto('/me');
-  await phone.sees('Preferences');
-  await phone.page.waitForLoadState('networkidle');
+  await phone.restart();
   await phone.context.setOffline(true);
 
   await phone.tab('Funds');
-  await phone.tap(new RegExp(FUNDS.equity.code));
+  await phone.openFund(FUNDS.equity);
   await phone.seesFacts(/^Unit NAV/);
   await phone.sees(/^Offline · As of \d{4}/);
-  await phone.tap('How this is calculated');
+  await phone.button('How this is calculated').last().click();
   await phone.tap('Close');
   await phone.tap('Back');
-  await phone.tap(new RegExp(FUNDS.paying.code));
+  await phone.openFund(FUNDS.paying);
   await phone.sees('You are offline');
   await phone.context.setOffline(false);
   await phone.seesFacts(/^Unit NAV/);

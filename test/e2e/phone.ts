@@ -77,6 +77,16 @@ async function phoneIn(context, faults) {
       await phone.submitLogin(login);
       await phone.sees(/^Hi, /);
     },
+    /** A new start on a screen with no data, with all of the app's code loaded, as it is on a phone. */
+    async restart() {
+      const lastScript = page.waitForResponse(/parts-.*\.js/);
+      await page.goto('/me');
+      await (await lastScript).finished();
+    },
+    async openFund({ code }) {
+      await phone.fill({ 'Search funds': code });
+      await phone.tap(new RegExp(code));
+    },
     async pickFund({ code }) {
       await page.getByRole('dialog').getByRole('textbox').fill(code);
       await page.getByRole('dialog').getByRole('button', { name: code }).click();

@@ -1,18 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { readListedFile, readManifest } from '@/backend/feed/feed';
-import { httpFeed } from '@/backend/feed/httpFeed';
 import { sha256 } from '@/backend/hashes';
+import { feedServing } from '../support/feedServer';
 
 const MEGABYTE = 1024 * 1024;
-
-async function feedServing(answer) {
-  const server = createServer(answer).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => void server.close().closeAllConnections());
-  return httpFeed(`http://127.0.0.1:${server.address().port}/v1/`, 'secret');
-}
 
 const holding = (content) => ({ read: async () => Buffer.from(content) });
 

@@ -24,22 +24,22 @@ test('it imports without a remark, ten years long, with all six types and every 
   const rows = new FundRows('2026-06-10', report);
   for (const file of files.filter((each) => FUND_TABLES.includes(tableOf(each)))) rows.take(file);
   const funds = [...rows.profiles.keys()].map((code) => {
-    const { fund, history, recent } = fundDocuments(code, undefined, rows, rows.tradingDays, report).published;
-    return { ...fund, ...unpackFundSeries(history, recent).series };
+    const { history, recent } = fundDocuments(code, undefined, rows, rows.tradingDays, report).published;
+    return { type: recent.type, ...unpackFundSeries(history, recent).series };
   });
   const events = funds.flatMap((fund) => fund.events);
 
   expect(report.problems()).toEqual([]);
   expect(new Set(funds.map((fund) => fund.type))).toEqual(new Set(FUND_TYPES));
   expect(isoDate(funds[0].days[0]) <= '2016-06-10').toBe(true);
-  expect(funds.map((fund) => fund.navDate)).toEqual(
+  expect(funds.map((fund) => isoDate(fund.days.at(-1)))).toEqual(
     funds.map((fund) => (fund.type === 'qdii' ? '2026-06-09' : '2026-06-10')),
   );
   expect([events.some((event) => event.dividendE8 > 0), events.some((event) => event.splitE9 !== 1e9)]).toEqual([
     true,
     true,
   ]);
-  expect(funds.filter((fund) => fund.volatility3y === 0)).toHaveLength(1);
+  expect(funds.filter((fund) => fund.type !== 'money' && new Set(fund.navE4).size === 1)).toHaveLength(1);
 });
 
 test('a later, larger market keeps every past row of an earlier one', () => {

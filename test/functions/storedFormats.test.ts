@@ -6,8 +6,7 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { expect, test } from 'vitest';
 import { readDoc } from '@/backend/documents';
-import { openCatalogue } from '@/backend/import/catalogue';
-import { runJob } from '@/backend/import/job';
+import { runJob } from '@/backend/jobs/job';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { paths } from '@/core/paths';
 import { openCloud } from '@/lib/ledger/cloud';
@@ -15,6 +14,7 @@ import { deviceOn } from '../support/device';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
 import { publishFeed, scratchFolder } from '../support/scratch';
+import { catalogueIn } from './market';
 import { guestClient, serverApp } from './world';
 
 async function restore(app, isWanted) {
@@ -65,5 +65,5 @@ test('a version 1 market takes a new day, with none of the old files still in th
     navE4: [12_000, 15_000, 15_000, 9000, 10_000, 11_000],
     events: [{ dividendE8: 1e7 }, { splitE9: 2e9 }],
   });
-  expect([...(await openCatalogue(db)).funds.values()]).toMatchObject([{ dayReturn: 0.1 }, { name: '柏川现金宝货币' }]);
+  expect(await catalogueIn(db)).toMatchObject([{ dayReturn: 0.1, tenureYears: 10 }, { name: '柏川现金宝货币' }]);
 });

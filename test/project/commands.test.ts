@@ -22,12 +22,12 @@ const oneSentence = (words) => ({
   stderr: expect.stringMatching(new RegExp(`^.*${words}.*\n$`)),
 });
 
-describe('calc backtest', () => {
+describe('calc', () => {
   const calc = (args) =>
-    run('dev/calc/main.ts', ['backtest', ...args.split(' '), '--feed', publishFeed(scratchFolder(), smallFeed)]);
+    run('dev/calc/main.ts', [...args.split(' '), '--feed', publishFeed(scratchFolder(), smallFeed)]);
 
-  test('prints the five figures, with a dividend and a split counted', () => {
-    const figures = JSON.parse(calc('000001:100 --from 2024-01-02 --to 2024-03-04').stdout);
+  test("prints a backtest's five figures, with a dividend and a split counted", () => {
+    const figures = JSON.parse(calc('backtest 000001:100 --from 2024-01-02 --to 2024-03-04').stdout);
     expect(Object.keys(figures)).toEqual([
       'cumulativeReturn',
       'annualisedReturn',
@@ -38,11 +38,28 @@ describe('calc backtest', () => {
     expect(figures.cumulativeReturn).toBeCloseTo((1.6 / 1.5) * (2 / 1.5) - 1, 12);
   });
 
+  test('prints a DCA plan in yuan', () => {
+    const { stdout } = calc('dca 000001 --amount 1,500 --every monthly --from 2024-01-02 --to 2024-02-01');
+    expect(JSON.parse(stdout)).toMatchObject({ buys: 1, invested: 1500, finalValue: 1600 });
+  });
+
+  test("prints the market's gauges, with null for what is missing", () => {
+    expect(JSON.parse(calc('market 2024-03-04').stdout)).toMatchObject({
+      fearGreed: null,
+      band: null,
+      spread: 5.5,
+      indices: { '000300': { pePct: 100 }, '000905': { pePct: null } },
+    });
+  });
+
   test.each([
-    ['000001:50 --from 2024-01-02 --to 2024-03-04', 'weights must total 100%'],
-    ['000001:100 --from 2020-01-02 --to 2024-03-04', 'earliest common date is 2023-08-01'],
-    ['999999:100 --from 2024-01-02 --to 2024-03-04', 'no fund 999999'],
-    ['000001:100 --from 01/02/2024 --to 2024-03-04', 'YYYY-MM-DD'],
+    ['dca 000001 --amount 0 --every monthly --from 2024-01-02 --to 2024-03-04', 'above zero'],
+    ['dca 000001 --amount 10 --every monthly --from 2020-01-02 --to 2024-03-04', 'begin on 2023-08-01'],
+    ['market 2001-01-01', 'start on 2023-08-01'],
+    ['backtest 000001:50 --from 2024-01-02 --to 2024-03-04', 'weights must total 100%'],
+    ['backtest 000001:100 --from 2020-01-02 --to 2024-03-04', 'earliest common date is 2023-08-01'],
+    ['backtest 999999:100 --from 2024-01-02 --to 2024-03-04', 'no fund 999999'],
+    ['backtest 000001:100 --from 01/02/2024 --to 2024-03-04', 'YYYY-MM-DD'],
   ])('refuses %s', (args, words) => {
     expect(calc(args)).toEqual(oneSentence(words));
   });

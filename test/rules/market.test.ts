@@ -2,6 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDoc, getDocs, limit, query, setDoc } from 'firebase/firestore';
 import { test } from 'vitest';
 import { serverPaths } from '@/backend/documents';
+import { NEWS_PAGE_SIZE } from '@/core/market/news';
 import { paths } from '@/core/paths';
 import { rulesWorld, STRANGERS } from './world';
 
@@ -10,7 +11,11 @@ const { as, seed } = rulesWorld('market');
 const PUBLIC = [
   paths.status,
   paths.calendar,
-  paths.benchmark,
+  paths.fearGreed,
+  paths.index('000300'),
+  paths.manager('m1'),
+  paths.stockHolders('600519', 0),
+  paths.institution('linhai'),
   paths.catalogueShards[0],
   paths.estimateShard('01'),
   paths.fund('000001'),
@@ -21,6 +26,7 @@ const CLOSED = [
   serverPaths.lease('nightly'),
   serverPaths.fundSource('000001'),
   `${serverPaths.checkpoint('nav')}/0`,
+  `${serverPaths.source('holdings')}/0`,
   'purchases/one',
   'users/other/entitlements/course',
 ];
@@ -30,7 +36,7 @@ test.each(PUBLIC)('anyone reads %s by name, and nobody lists its collection', as
   await assertFails(getDocs(query(doc(as('guest'), path).parent, limit(1))));
 });
 
-test.each([...PUBLIC, ...CLOSED, `${serverPaths.reports}/one`])(
+test.each([...PUBLIC, ...CLOSED, paths.newsItem('one'), `${serverPaths.reports}/one`])(
   'no client creates, changes or deletes %s',
   async (path) => {
     for (const who of STRANGERS) await assertFails(setDoc(doc(as(who), path), { packed: '[]' }));
@@ -41,6 +47,12 @@ test.each([...PUBLIC, ...CLOSED, `${serverPaths.reports}/one`])(
     }
   },
 );
+
+test('anyone reads the news, a page at a time', async () => {
+  const page = (size) => getDocs(query(collection(as('guest'), paths.news), limit(size)));
+  await assertSucceeds(Promise.all([page(NEWS_PAGE_SIZE), getDoc(doc(as('guest'), paths.newsItem('one')))]));
+  await assertFails(page(NEWS_PAGE_SIZE + 1));
+});
 
 test.each(CLOSED)('no client reads %s', async (path) => {
   for (const who of STRANGERS) await assertFails(getDoc(doc(as(who), path)));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getNetworkStateAsync } from 'expo-network';
 import { renderRouter, screen } from 'expo-router/testing-library';
+import { getDocs } from 'firebase/firestore/lite';
 import { fetchProfile } from '@/lib/account/auth';
 import { fetchDoc } from '@/lib/firebase';
 import { openCloud } from '@/lib/ledger/cloud';
@@ -8,8 +9,10 @@ import { overNetwork } from '@/lib/network';
 import { fetchPortfolios } from '@/lib/portfolios';
 import { queryClient } from '@/lib/queries';
 import { useLedgerStore } from '@/stores/ledger';
+import { useScreenerStore } from '@/stores/screener';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
+import { useTrays } from '@/stores/trays';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { memoryCloud } from '../support/memoryCloud';
 
@@ -18,7 +21,8 @@ const PATIENCE = { timeout: 10_000 };
 /** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. */
 export async function launch(route, { isGuest = false, isOnline = true } = {}) {
   queryClient.clear();
-  for (const store of [useSession, useSettings, useLedgerStore]) await store.setState(store.getInitialState());
+  for (const store of [useSession, useSettings, useLedgerStore, useScreenerStore, useTrays])
+    await store.setState(store.getInitialState());
   await AsyncStorage.clear();
   if (!isGuest) await AsyncStorage.multiSet(Object.entries(storedOnDevice('v1')));
 
@@ -26,6 +30,7 @@ export async function launch(route, { isGuest = false, isOnline = true } = {}) {
   const answer = (reply) => overNetwork(async () => reply);
   getNetworkStateAsync.mockResolvedValue({ isConnected: isOnline });
   fetchDoc.mockImplementation((path) => answer(docs[path] ?? null));
+  getDocs.mockResolvedValue({ docs: [{ data: () => docs['news/n%2F1'] }] });
   fetchProfile.mockImplementation(() => answer({ displayName: '林悦', role: 'investor' }));
   fetchPortfolios.mockImplementation(() => answer({ portfolios: [docs['users/lin/portfolios/mix']], next: null }));
   openCloud.mockReturnValue(memoryCloud(Date.now).connect(answer));

@@ -19,4 +19,8 @@ jest.mock('@/lib/firebase', () => ({
 }));
 jest.mock('@/lib/account/auth', () => ({ watchIdentity: () => () => {}, fetchProfile: jest.fn() }));
 jest.mock('@/lib/ledger/cloud', () => ({ openCloud: jest.fn() }));
+jest.mock('firebase/firestore/lite', () => {
+  const part = () => ({});
+  return { collection: part, documentId: part, limit: part, orderBy: part, query: part, getDocs: jest.fn() };
+});
 jest.mock('@/lib/portfolios', () => ({ fetchPortfolios: jest.fn() }));

@@ -25,10 +25,18 @@ test('a version 1 device opens whole with no network: session, settings, trades,
 });
 
 test.each([
-  ['/funds', '2 funds'],
+  ['/', '4,221.00'],
+  ['/', '收评'],
+  ['/watchlist', '松岳成长股票'],
+  ['/funds', '1 fund'],
+  ['/funds', /^Manager tenure ≥ 5/],
+  ['/funds', 'Compare (2)'],
+  ['/fear-greed', 'Extreme greed'],
+  ['/stock-bond', '5.50%'],
+  ['/valuation', '12.50'],
   ['/fund/000001', '松岳基金'],
   ['/fund/000001', '样本300'],
-])('a version 1 market cache opens %s with no network', async (route, words) => {
+])('a version 1 device opens %s with no network, and shows %s', async (route, words) => {
   await launch(route, { isOnline: false });
   expect(await findText(words)).toBeOnTheScreen();
 });

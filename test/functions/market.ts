@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onTestFinished } from 'vitest';
+import { readDoc, readDocs } from '@/backend/documents';
+import { httpFeed } from '@/backend/feed/httpFeed';
+import { runJob } from '@/backend/jobs/job';
+import { summaryAt, unpackCatalogue } from '@/core/market/catalogue';
+import { unpackFundSeries } from '@/core/market/navSeries';
+import { unpackRows } from '@/core/packedRows';
+import { paths } from '@/core/paths';
+import { serveFolder } from '@/dev/serveFolder';
+import { SMALL_FEED_NOW_MS, smallFeed } from '../support/feeds';
+import { publishFeed, scratchFolder } from '../support/scratch';
+import { serverApp } from './world';
+
+export async function catalogueIn(db) {
+  const catalogue = unpackCatalogue(await readDocs(db, paths.catalogueShards));
+  return catalogue.code.map((_, row) => summaryAt(catalogue, row));
+}
+
+/** An empty database, and the small feed on a server of its own. */
+export async function newMarket() {
+  const app = serverApp(`demo-${randomUUID()}`);
+  const db = getFirestore(app);
+  const folder = publishFeed(scratchFolder(), smallFeed);
+  const server = await serveFolder(folder);
+  onTestFinished(() => server.close());
+  const feed = httpFeed(server.url, 'token');
+  const read = (docPath) => readDoc(db, docPath);
+
+  const everything = async (valueOf) => {
+    const snapshots = await Promise.all(
+      [...(await db.listCollections()), db.collectionGroup('shards')].map((each) => each.get()),
+    );
+    return Object.fromEntries(snapshots.flatMap(({ docs }) => docs.map((doc) => [doc.ref.path, valueOf(doc)])));
+  };
+  return {
+    ...{ app, db, feed, folder, server, read, everything },
+    deliver: (files, about) => publishFeed(folder, { ...smallFeed, ...files }, about),
+    run: (job = 'nightly', inputs = {}) => runJob(job, { db, feed, clock: () => SMALL_FEED_NOW_MS, ...inputs }),
+    navsOf: async (code) =>
+      unpackFundSeries(await read(paths.navHistory(code)), await read(paths.navRecent(code))).series.navE4,
+    listed: async (code) => (await catalogueIn(db)).find((fund) => fund.code === code),
+    rowsOf: async (docPath) => unpackRows((await read(docPath)).packed),
+    navStatus: async () => (await read(paths.status)).sets.nav,
+  };
+}
+
+export async function importedMarket() {
+  const market = await newMarket();
+  await market.run();
+  return market;
+}
