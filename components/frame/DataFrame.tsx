@@ -59,7 +59,9 @@ export function DataFrame<Data, Row>({
   );
   const top = (
     <>
-      <FreshnessTags freshness={source.freshness}>{tags}</FreshnessTags>
+      <FreshnessTags freshness={source.freshness} isRefreshing={pull.isPending} onRefresh={() => pull.mutate()}>
+        {tags}
+      </FreshnessTags>
       {data === undefined ? <Awaited source={source} bones={bones} /> : data === null ? absent : children(data)}
     </>
   );

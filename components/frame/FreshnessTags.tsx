@@ -1,7 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { size, space } from '@/constants/scales';
 import type { Freshness } from '@/hooks/useScreenData';
 import { Tag, TagRow } from '../ui/Tag';
+import { Touchable } from '../ui/Touchable';
+
+interface FreshnessTagsProps {
+  freshness: Freshness;
+  isRefreshing: boolean;
+  /** A tap on the time refreshes too, since neither a browser nor a screen reader can pull. */
+  onRefresh: () => void;
+  children?: ReactNode;
+}
 
 const LOOKS = {
   current: { icon: 'clock', tone: 'supporting' },
@@ -11,18 +22,33 @@ const LOOKS = {
 
 export function FreshnessTags({
   freshness: { state, asOf, label },
+  isRefreshing,
+  onRefresh,
   children,
-}: {
-  freshness: Freshness;
-  children?: ReactNode;
-}): ReactElement {
+}: FreshnessTagsProps): ReactElement {
   const { t } = useTranslation();
-  const words = [state !== 'current' && t(`frame.${state}`), asOf && t('frame.asOf', { time: asOf })].filter(Boolean);
+  const { icon, tone } = LOOKS[state];
+  const status = [state !== 'current' && t(`frame.${state}`), asOf && t('frame.asOf', { time: asOf })]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <TagRow>
-      {words.length > 0 && <Tag {...LOOKS[state]} label={words.join(' · ')} />}
+      {status !== '' && (
+        <Touchable aria-label={t('frame.refresh', { status })} onPress={onRefresh} style={styles.target}>
+          <Tag icon={isRefreshing ? 'refresh-cw' : icon} tone={tone} label={status} />
+        </Touchable>
+      )}
       {!!label && <Tag tone="information" label={label} />}
       {children}
     </TagRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // The target is taller than the tag, and takes no more room than it.
+  target: {
+    maxWidth: '100%',
+    marginVertical: (space.section - size.target) / 2,
+    paddingVertical: (size.target - space.section) / 2,
+  },
+});

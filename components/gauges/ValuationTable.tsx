@@ -20,8 +20,8 @@ const SORT_ORDER: ValuationFigure[] = ['pePct', 'pe', 'pbPct', 'pb', 'divYieldPc
 
 function ValuationRow({ valuation, tableDate }: { valuation: IndexValuation; tableDate: string | null }): ReactElement {
   const { t } = useTranslation();
-  const { indexCode, name, date, pePct, hasShortHistory } = valuation;
-  const details = [indexCode, date !== tableDate && date, hasShortHistory && t('valuation.underTenYears')];
+  const { indexCode, name, date, pePct, shortHistories } = valuation;
+  const details = [indexCode, date !== tableDate && date];
   return (
     <Card onPress={() => router.push({ pathname: '/valuation/[code]', params: { code: indexCode } })}>
       <View style={styles.line}>
@@ -50,6 +50,11 @@ function ValuationRow({ valuation, tableDate }: { valuation: IndexValuation; tab
               >
                 {t('valuation.atPercentile', { share: formatPercentile(percentile) })}
               </Text>
+              {shortHistories.includes(measure) && (
+                <Text kind="fine" tone="faint">
+                  {t('valuation.underTenYears')}
+                </Text>
+              )}
             </View>
           );
         })}

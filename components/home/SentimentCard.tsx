@@ -18,8 +18,13 @@ export function SentimentCard({ fearGreed }: FearGreed): ReactElement {
     <Card onPress={() => router.push('/fear-greed')} style={styles.card}>
       <Dial reading={reading} width={size.row} />
       <View style={styles.words}>
-        <Text kind="note" tone="supporting">{`${t('tools.fearGreed.title')} · ${lastDateOf(fearGreed)}`}</Text>
+        <Text kind="note" tone="supporting">
+          {t('tools.fearGreed.title')}
+        </Text>
         <Text kind="section" tone={BAND_TONES[band]}>{`${reading} · ${t(`band.${band}`)}`}</Text>
+        <Text kind="fine" tone="faint">
+          {lastDateOf(fearGreed)}
+        </Text>
       </View>
       <Icon name="chevron-right" tone="supporting" />
     </Card>

@@ -38,5 +38,11 @@ export function ResearchTiles(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: space.xs },
-  tile: { width: '25%', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
+  tile: {
+    width: '25%',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
 });

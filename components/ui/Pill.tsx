@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '@/constants/scales';
+import { radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,11 +17,11 @@ interface PillProps {
 
 /** A small button for a secondary action. */
 export function Pill({ label, spoken = label, icon, isOn = false, onPress }: PillProps): ReactElement {
-  const { card, tints } = usePalette();
+  const { card, hairline, tints } = usePalette();
   const tone = isOn ? 'accent' : 'main';
   return (
     <Touchable aria-label={spoken} onPress={onPress} style={styles.target}>
-      <View style={[styles.pill, { backgroundColor: isOn ? tints.accent : card }]}>
+      <View style={[styles.pill, { backgroundColor: isOn ? tints.accent : card, borderColor: hairline }]}>
         {icon && <Icon name={icon} tone={tone} size="small" />}
         <Text kind="label" tone={tone} style={styles.label}>
           {label}
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.m,
     paddingVertical: space.s,
+    borderWidth: size.border,
     borderRadius: radius.inner,
   },
   label: { flexShrink: 1 },

@@ -40,7 +40,7 @@ describeInBothZones('a percentile', () => {
       pe: null,
       pePct: null,
       pb: 1,
-      hasShortHistory: true,
+      shortHistories: ['pe', 'pb'],
     });
   });
 });

@@ -30,8 +30,8 @@ export interface IndexValuation extends Record<ValuationFigure, number | null> {
   indexCode: string;
   name: string;
   date: IsoDate | null;
-  /** Some of its percentiles are of fewer than ten years. */
-  hasShortHistory: boolean;
+  /** The measures whose percentiles are of fewer than ten years. */
+  shortHistories: ValuationMeasure[];
 }
 
 /** A PE or PB at or below zero comes of losses, and says nothing of price. */
@@ -60,6 +60,6 @@ export function latestValuation({ code, name, curves }: IndexHistory): IndexValu
     name,
     date: lastDateOf({ days }),
     ...recordOf(VALUATION_FIGURES, (figure) => freshValueOn(curves[figure], days[days.length - 1])),
-    hasShortHistory: VALUATION_MEASURES.some((measure) => shortHistorySince(curves[measure]) !== null),
+    shortHistories: VALUATION_MEASURES.filter((measure) => shortHistorySince(curves[measure]) !== null),
   };
 }

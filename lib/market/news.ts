@@ -1,4 +1,4 @@
-import { collection, documentId, getDocs, limit, orderBy, query, startAfter } from 'firebase/firestore/lite';
+import { collection, documentId, getDocs, limit, orderBy, query, startAfter, type Query } from 'firebase/firestore/lite';
 import { HOUR_MS } from '@/core/dates';
 import { NEWS_PAGE_SIZE, type NewsItem } from '@/core/market/news';
 import { docIdOf, paths } from '@/core/paths';
@@ -9,16 +9,18 @@ import { oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Resource } from './resource';
 
 /** The id breaks ties, so that items published at one instant are neither skipped nor repeated between pages. */
-export async function fetchNews(after?: NewsItem): Promise<NewsItem[]> {
+function pageAfter(after: NewsItem | undefined): Query {
   const newest = query(
     collection(firebase().db, paths.news),
     orderBy('publishedAt', 'desc'),
     orderBy(documentId(), 'desc'),
     limit(NEWS_PAGE_SIZE),
   );
-  const { docs } = await overNetwork(() =>
-    getDocs(after ? query(newest, startAfter(after.publishedAt, docIdOf(after.id))) : newest),
-  );
+  return after ? query(newest, startAfter(after.publishedAt, docIdOf(after.id))) : newest;
+}
+
+export async function fetchNews(after?: NewsItem): Promise<NewsItem[]> {
+  const { docs } = await overNetwork(() => getDocs(pageAfter(after)));
   return docs.map((snapshot) => snapshot.data() as NewsItem);
 }
 

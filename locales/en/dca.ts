@@ -5,7 +5,7 @@ export const dca = {
     amount: 'Amount each time (¥)',
     frequency: 'How often',
     every: { weekly: 'Weekly', biweekly: 'Biweekly', monthly: 'Monthly' },
-    bound: { from: 'The fund’s first NAV is of {{date}}.', to: 'Its latest is of {{date}}.' },
+    bound: { from: 'The fund’s first NAV is dated {{date}}.', to: 'Its latest is dated {{date}}.' },
     calculate: 'Calculate',
     startThen: 'Start on that date',
     plan: {
@@ -37,6 +37,6 @@ export const dca = {
     endNotAfterStart: 'The end date must be after the start date.',
     noBuys: 'No trading day with a NAV falls in this range. Choose a later end date.',
     startsBeforeHistory: 'This fund’s NAVs begin on {{date}}. Start on that date or later.',
-    startsAfterHistory: 'This fund’s latest NAV is of {{date}}. Start before that date.',
+    startsAfterHistory: 'This fund’s latest NAV is dated {{date}}. Start before that date.',
   },
 };

@@ -53,7 +53,7 @@ export const gauges = {
       close: 'Close',
     },
     atPercentile: 'Pctl. {{share}}',
-    underTenYears: 'under 10 years of history',
+    underTenYears: 'Under 10 years',
     percentile: 'Percentile',
     tenYearPercentile: 'Ten-year percentile',
     percentileThen: 'Percentile over time',

@@ -27,6 +27,7 @@ export const general = {
       body: 'The server did not answer. Check your connection and try again.',
     },
     noData: { title: 'No data yet', body: 'The market data has nothing for this so far. Look again later.' },
+    refresh: '{{status}}. Refresh',
   },
   home: { greeting: 'Hi, {{name}}' },
   tools: {

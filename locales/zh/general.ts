@@ -23,6 +23,7 @@ export const general: typeof english = {
     noConnection: { title: '当前处于离线状态', body: '本机还没有保存这部分数据，联网后会自动加载。' },
     noAnswer: { title: '加载失败', body: '服务器没有响应，请检查网络后重试。' },
     noData: { title: '暂无数据', body: '行情数据中暂时还没有这项内容，请稍后再来。' },
+    refresh: '{{status}}，点按刷新',
   },
   home: { greeting: '你好，{{name}}' },
   tools: {

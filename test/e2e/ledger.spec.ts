@@ -1,3 +1,7 @@
+import { groupBy } from '@/core/groupBy';
+import { chunkOf, packChunk } from '@/core/ledger/storedTrades';
+import { MOST_TRADES } from '@/core/ledger/trade';
+import { buy } from '../support/trades';
 import { daysAgo, expect, FUNDS, test } from './phone';
 
 const hundredUnits = { Date: daysAgo(60), 'Amount (¥)': '100' };
@@ -111,4 +115,23 @@ test('a save that the device has no room for says so and keeps the form', async 
   await phone.tap('Save trade');
   await phone.sees('could not be saved on the device');
   await expect(phone.field('Amount (¥)')).toHaveValue('100');
+});
+
+test('a ledger takes its 10,000th trade, and refuses the next by name', async ({ phone }) => {
+  const stored = Array.from({ length: MOST_TRADES - 1 }, (_, place) => {
+    const trade = buy(daysAgo(30 + (place % 3000)), { amount: 1, nav: 1, fundCode: FUNDS.flat.code });
+    return { trade, deleted: false, editId: trade.id, madeHere: false, unsent: null, lost: null };
+  });
+  const chunks = [...groupBy(stored, ({ trade }) => chunkOf(trade.id))].map(([chunk, own]) => [chunk, packChunk(own)]);
+  await phone.page.evaluate((rows) => {
+    const revKey = Object.keys(localStorage).find((key) => key.endsWith('pulledRev'));
+    for (const [chunk, text] of rows) localStorage.setItem(revKey.replace('pulledRev', chunk), text);
+  }, chunks);
+
+  await phone.buy(FUNDS.flat, hundredUnits);
+  await phone.seesFacts('Cost: ¥10,099.00');
+  await phone.tap('Add buy');
+  await phone.fill(hundredUnits);
+  await phone.tap('Save trade');
+  await phone.sees('A ledger holds at most 10,000 trades.');
 });

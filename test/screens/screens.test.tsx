@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
-import { missingFirebaseOptions } from '@/lib/firebase';
+import { Platform, RefreshControl } from 'react-native';
+import { fetchDoc, missingFirebaseOptions } from '@/lib/firebase';
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -56,6 +56,22 @@ test.each([
 ])('a guest at %s is told what to do next', async (route, words) => {
   await launch(route, { isGuest: true });
   expect(await findText(words)).toBeOnTheScreen();
+});
+
+test('pulling Home down brings new quotes, and a pull that fails keeps them', async () => {
+  await launch('/', { isGuest: true });
+  await findText('4,221.00');
+  const pull = () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  const usual = fetchDoc.getMockImplementation();
+  fetchDoc.mockImplementation(async (path) => JSON.parse(JSON.stringify(await usual(path)).replace('4221', '4250')));
+  pull();
+  expect(await findText('4,250.00')).toBeOnTheScreen();
+
+  fetchDoc.mockClear().mockRejectedValue(new Error('unavailable'));
+  pull();
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(fetchDoc).toHaveBeenCalledWith('market/quotes');
+  expect(await findText('4,250.00')).toBeOnTheScreen();
 });
 
 test('a build with no Firebase settings names them', async () => {
