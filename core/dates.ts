@@ -1,6 +1,4 @@
 import { addMonths } from 'date-fns/addMonths';
-import { eachQuarterOfInterval } from 'date-fns/eachQuarterOfInterval';
-import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -64,9 +62,15 @@ export function plusMonths(date: IsoDate, months: number): IsoDate {
 
 /** The first day of each calendar quarter (3) or year (12) that begins after `from` and no later than `to`. */
 export function periodStartsBetween(from: EpochDay, to: EpochDay, months: 3 | 12): EpochDay[] {
-  const interval = { start: toLocalDate(isoDate(from)), end: toLocalDate(isoDate(to)) };
-  const starts = months === 3 ? eachQuarterOfInterval(interval) : eachYearOfInterval(interval);
-  return starts.slice(1).map((start) => epochDay(fromLocalDate(start)));
+  const periodOf = (day: EpochDay): number => {
+    const date = new Date(day * DAY_MS);
+    return Math.floor((12 * (date.getUTCFullYear() - 1970) + date.getUTCMonth()) / months);
+  };
+  const first = periodOf(from) + 1;
+  return Array.from(
+    { length: periodOf(to) + 1 - first },
+    (_, later) => Date.UTC(1970, (first + later) * months) / DAY_MS,
+  );
 }
 
 export function latestDate(dates: readonly (IsoDate | null | undefined)[]): IsoDate | null {

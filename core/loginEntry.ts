@@ -1,6 +1,6 @@
 import { DISPLAY_NAME_MAX_LENGTH } from './user';
 
-export const SHORTEST_PASSWORD = 8;
+const SHORTEST_PASSWORD = 8;
 
 /** The sign-in form, as typed. */
 export interface LoginEntry {

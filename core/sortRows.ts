@@ -1,30 +1,27 @@
-const ROW_SPAN = 2 ** 16;
-const STEPS_PER_ONE = 1e6;
-const LARGEST = 1e5;
+/** Keeps most keys positive, where a larger row makes a larger number. */
+const OFFSET = 2 ** 13;
+const MISSING_KEY = 1e300;
+const WORDS_PER_KEY = 4;
 
 /**
  * Rows below 65,536 in the order of their values, to six decimals. Missing values come last, and ties by row.
- * Each value and its row share one number, which sorts natively: a comparator takes a phone five times as long.
+ * A row replaces the lowest 16 bits of its value, so that they sort natively: a comparator takes a phone five times
+ * as long.
  */
 export function sortRows(rows: readonly number[], values: readonly (number | null)[], isDescending: boolean): number[] {
   const count = rows.length;
-  const scale = isDescending ? -STEPS_PER_ONE : STEPS_PER_ONE;
   const keys = new Float64Array(count);
-  const { round } = Math;
+  const words = new Uint16Array(keys.buffer);
   for (let place = 0; place < count; place++) {
     const row = rows[place];
     const value = values[row];
-    const steps =
-      value === null
-        ? LARGEST * STEPS_PER_ONE + 1
-        : round((value > LARGEST ? LARGEST : value < -LARGEST ? -LARGEST : value) * scale);
-    keys[place] = steps * ROW_SPAN + row;
+    keys[place] = value === null ? MISSING_KEY : isDescending ? OFFSET - value : OFFSET + value;
+    words[place * WORDS_PER_KEY] = row;
   }
-  // Converting to 16 bits keeps a number's remainder by 65,536, which is its row.
-  const sorted = new Uint16Array(keys.sort());
-  const result = new Array<number>(count);
-  for (let place = 0; place < count; place++) result[place] = sorted[place];
-  return result;
+  keys.sort();
+  const sorted = rows.slice();
+  for (let place = 0; place < count; place++) sorted[place] = words[place * WORDS_PER_KEY];
+  return sorted;
 }
 
 export function sortedBy<Item>(
@@ -32,5 +29,9 @@ export function sortedBy<Item>(
   valueOf: (item: Item) => number | null,
   isDescending: boolean,
 ): Item[] {
-  return sortRows([...items.keys()], items.map(valueOf), isDescending).map((row) => items[row]);
+  return sortRows(
+    items.map((_, row) => row),
+    items.map(valueOf),
+    isDescending,
+  ).map((row) => items[row]);
 }

@@ -27,7 +27,7 @@ export interface Emulators {
   save(): Promise<void>;
 }
 
-export const THROWAWAY_PROJECT_ID = 'demo-ringwood-test';
+const THROWAWAY_PROJECT_ID = 'demo-ringwood-test';
 
 const DATA_FOLDER = 'data';
 const OLDEST_JAVA = 17;

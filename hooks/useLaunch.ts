@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/deviceState';
 import { missingFirebaseOptions } from '@/lib/firebase';
 import { restoreLedger } from '@/stores/ledger';
@@ -30,9 +30,8 @@ export function useLaunch(): Launch {
     return watchDeviceState();
   }, []);
 
-  // Deferred, so that loading Firebase comes after the first screen is drawn.
-  const mayConnect = useDeferredValue(isReady && missingSettings.length === 0);
-  useEffect(() => (mayConnect ? followSignIns() : undefined), [mayConnect]);
+  const canConnect = isReady && missingSettings.length === 0;
+  useEffect(() => (canConnect ? followSignIns() : undefined), [canConnect]);
 
   return { isReady, missingSettings };
 }

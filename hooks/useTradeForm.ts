@@ -85,7 +85,7 @@ export function useTradeForm({
   function errorOf(field: EntryField): string | undefined {
     if (field === 'fundCode' && entry.fundCode && !market && !markets.isLoading)
       return t('problem.fundNotAtHand', { code: entry.fundCode });
-    if (refusal?.isOwnOversell && field === fieldsOf(entry)[0]) return refusal.text;
+    if (refusal?.isOwnOversell && field === fieldsOf(entry)[0]) return t('problem.moreThanHeld');
     const problem = problems[field];
     // A field that is merely unfinished is not scolded before the first try to save.
     const isUnfinished =
@@ -95,7 +95,6 @@ export function useTradeForm({
     return t(`problem.${problem}`, { decimals: field === 'date' ? 0 : NUMBER_FIELDS[field].decimals });
   }
 
-  const isFieldAtFault = refusal?.isOwnOversell || (formik.submitCount > 0 && !terms);
   const data: TradeForm = {
     entry,
     fund: market?.fund,
@@ -104,7 +103,7 @@ export function useTradeForm({
     dealing,
     sellableE2,
     errorOf,
-    refusal: isFieldAtFault ? t('problem.checkFields') : refusal?.text,
+    refusal: formik.submitCount > 0 && !terms ? t('problem.checkFields') : refusal?.text,
     isDirty: formik.dirty,
     isSaving: formik.isSubmitting,
     change(typed) {

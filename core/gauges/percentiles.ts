@@ -3,7 +3,7 @@ import { curveOf, type Curve } from '../market/growth';
 import { percentileAmong } from '../percentile';
 import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
 
-export const WINDOW_MONTHS = 120;
+const WINDOW_MONTHS = 120;
 
 // Every series asks about the same few thousand days, and the calendar arithmetic is most of a percentile's cost.
 const windowStarts = new Map<EpochDay, EpochDay>();
@@ -39,7 +39,7 @@ export function shortHistorySince({ days }: Curve): string | null {
   return days.length > 0 && days[0] > windowStart(days[days.length - 1]) ? isoDate(days[0]) : null;
 }
 
-export const VALUE_LEVELS = ['veryCheap', 'cheap', 'fair', 'dear', 'veryDear'] as const;
+const VALUE_LEVELS = ['veryCheap', 'cheap', 'fair', 'dear', 'veryDear'] as const;
 
 export type ValueLevel = (typeof VALUE_LEVELS)[number];
 

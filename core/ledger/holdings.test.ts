@@ -122,6 +122,14 @@ describeInBothZones('a holding', () => {
     expect(holding.lines.at(-1)).toMatchObject({ state: 'oversold', trade: { date: '2024-03-06' } });
   });
 
+  test("of one day's two sells that are too many, the one entered later is left out, and then the later id", () => {
+    const bought = buy('2024-03-01', { units: 100, nav: 1 });
+    const sold = (id, createdAt) => sell('2024-03-05', { units: 80, nav: 1, id, createdAt });
+    const leftOut = (...sells) =>
+      holdingIn(navAt(1), [...sells, bought]).lines.find((line) => line.state === 'oversold').trade.id;
+    expect([leftOut(sold('a', 2), sold('b', 1)), leftOut(sold('b', 1), sold('a', 1))]).toEqual(['a', 'b']);
+  });
+
   test('a fund with no NAV, or no data at all, is left out of the total and counted', () => {
     const trades = ['000001', '000002', '000003'].map((fundCode) =>
       buy('2024-03-01', { units: 100, nav: 1, fundCode }),

@@ -3,7 +3,7 @@ import type { LedgerTrade } from './trade';
 export const MOST_TRADES_PER_FLUSH = 200;
 
 /** Enough for each of a person's devices to learn that it lost, however long it stayed offline. */
-export const MOST_OVERWRITTEN_IDS = 10;
+const MOST_OVERWRITTEN_IDS = 10;
 
 /** A trade as one edit left it. A delete keeps the trade as a tombstone. */
 export interface TradeVersion {

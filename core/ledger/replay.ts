@@ -1,6 +1,7 @@
 import type { EpochDay } from '../dates';
 import { dealingFor, type FundMarket } from '../market/dealing';
 import { E8, E9, mulDiv, type Fen, type UnitsE2 } from '../money';
+import { recordOf } from '../records';
 import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
 import { stepsOf, type IncomeStep, type SplitStep, type TradeStep } from './steps';
 import { figuresAt, type LedgerTrade, type TradeFigures } from './trade';
@@ -38,12 +39,12 @@ export interface Position {
   reservedE2: UnitsE2;
   lines: HistoryLine[];
   /** The running totals after each step, for asking about a past day. */
-  past: { days: EpochDay[]; unitsE2: UnitsE2[]; incomeE2: UnitsE2[] };
+  past: Record<'days' | 'unitsE2' | 'incomeE2', Float64Array>;
   /** Money-fund units that have changed hands, but whose income has not yet followed them. */
   inTransit: { deltaE2: UnitsE2; until: EpochDay }[];
 }
 
-function emptyPosition(): Position {
+function emptyPosition(stepCount: number): Position {
   return {
     unitsE2: 0,
     costFen: 0,
@@ -52,7 +53,7 @@ function emptyPosition(): Position {
     incomeE2: 0,
     reservedE2: 0,
     lines: [],
-    past: { days: [], unitsE2: [], incomeE2: [] },
+    past: recordOf(['days', 'unitsE2', 'incomeE2'], () => new Float64Array(stepCount)),
     inTransit: [],
   };
 }
@@ -115,16 +116,17 @@ function applyTrade(position: Position, step: TradeStep, market: FundMarket): vo
 
 /** The ledger of one fund: a fold over its trades, in step with the feed. */
 export function replay(trades: readonly LedgerTrade[], market: FundMarket): Position {
-  return stepsOf(trades, market).reduce((position, step) => {
+  const steps = stepsOf(trades, market);
+  return steps.reduce((position, step, place) => {
     if (step.kind === 'trade') applyTrade(position, step, market);
     else if (step.kind === 'income') applyIncome(position, step);
     else applySplit(position, step);
     const { past } = position;
-    past.days.push(step.day);
-    past.unitsE2.push(position.unitsE2);
-    past.incomeE2.push(position.incomeE2);
+    past.days[place] = step.day;
+    past.unitsE2[place] = position.unitsE2;
+    past.incomeE2[place] = position.incomeE2;
     return position;
-  }, emptyPosition());
+  }, emptyPosition(steps.length));
 }
 
 /** A running total once every step up to and including the day has applied. */

@@ -10,7 +10,7 @@ export const REBALANCE_RULES = ['none', 'quarterly', 'yearly'] as const;
 
 export type RebalanceRule = (typeof REBALANCE_RULES)[number];
 
-export const SHORTEST_BACKTEST_DAYS = 30;
+const SHORTEST_BACKTEST_DAYS = 30;
 
 export interface DateRange {
   from: IsoDate;
@@ -88,10 +88,10 @@ function stretchEnds(days: readonly EpochDay[], rule: RebalanceRule): number[] {
   return [...starts.map((start) => indexAtOrAfter(days, start)), last];
 }
 
-/** Adds a holding's worth on each day after the one on which `stake` bought it. */
-function addHolding(worth: Float64Array, growth: Float64Array, stake: number): void {
-  const units = stake / growth[0];
-  for (let index = worth.length - 1; index > 0; index--) worth[index] += units * growth[index];
+/** Adds a holding's worth on each day after `start`, when `stake` bought it, up to `end`. */
+function addHolding(worth: Float64Array, growth: Float64Array, start: number, end: number, stake: number): void {
+  const units = stake / growth[start];
+  for (let index = end; index > start; index--) worth[index] += units * growth[index];
 }
 
 function mixValues(request: BacktestRequest, funds: readonly TestableFund[], days: readonly EpochDay[]): Float64Array {
@@ -101,9 +101,8 @@ function mixValues(request: BacktestRequest, funds: readonly TestableFund[], day
   values[0] = 1;
   let start = 0;
   for (const end of stretchEnds(days, request.rebalance)) {
-    const stretch = values.subarray(start, end + 1);
     request.mix.forEach(({ weight }, fund) => {
-      addHolding(stretch, growths[fund].subarray(start), (stretch[0] * weight) / totalBp);
+      addHolding(values, growths[fund], start, end, (values[start] * weight) / totalBp);
     });
     start = end;
   }

@@ -9,7 +9,7 @@ const PART_WEIGHTS = { return: 40, risk: 15, stability: 15, selection: 15, timin
 
 export const SCORE_PARTS = keysOf(PART_WEIGHTS);
 
-export const FEWEST_PEERS = 5;
+const FEWEST_PEERS = 5;
 
 /** Selection and timing are skills of funds whose managers pick stocks. */
 export const STOCK_PICKING_TYPES: readonly FundType[] = ['equity', 'hybrid'];

@@ -60,20 +60,12 @@ export function columnOf(
 }
 
 export function rowsOfType({ type: types }: Catalogue, type: FundFilter['type']): number[] {
-  const rows: number[] = [];
-  for (let row = 0, count = types.length; row < count; row++) if (type === 'all' || types[row] === type) rows.push(row);
-  return rows;
-}
-
-/** A plain loop that narrows in place, since a callback for each of 20,000 funds takes a phone twice as long. */
-function keepWithin(rows: number[], values: readonly (number | null)[], least: number, most: number): void {
+  const rows = new Array<number>(types.length);
   let kept = 0;
-  for (let place = 0, count = rows.length; place < count; place++) {
-    const row = rows[place];
-    const value = values[row];
-    if (value !== null && value >= least && value <= most) rows[kept++] = row;
-  }
+  for (let row = 0, count = types.length; row < count; row++)
+    if (type === 'all' || types[row] === type) rows[kept++] = row;
   rows.length = kept;
+  return rows;
 }
 
 /** The limits that can be set on a figure, the minimum first. */
@@ -83,13 +75,16 @@ export function limitsOn(figure: ScreenFigure): Limit[] {
 
 /** The catalogue rows that pass. A fund that lacks a figure fails any limit on it. */
 export function filterFunds(catalogue: Catalogue, { type, riskPeriod, limits }: FundFilter): number[] {
-  const rows = rowsOfType(catalogue, type);
-  for (const figure of new Set(keysOf(limits).map((limit) => LIMITS[limit].figure))) {
-    const bounds = { min: -Infinity, max: Infinity };
-    for (const limit of limitsOn(figure)) bounds[LIMITS[limit].side] = limits[limit] ?? bounds[LIMITS[limit].side];
-    keepWithin(rows, catalogue[columnOf(figure, riskPeriod)], bounds.min, bounds.max);
-  }
-  return rows;
+  return (Object.entries(limits) as [Limit, number][]).reduce(
+    (rows, [limit, bound]) => {
+      const { figure, side } = LIMITS[limit];
+      const values = catalogue[columnOf(figure, riskPeriod)];
+      return rows.filter(
+        side === 'min' ? (row) => (values[row] ?? NaN) >= bound : (row) => (values[row] ?? NaN) <= bound,
+      );
+    },
+    rowsOfType(catalogue, type),
+  );
 }
 
 export function screenFunds(catalogue: Catalogue, filter: FundFilter, { figure, isDescending }: FundOrder): number[] {

@@ -2,7 +2,7 @@ import { DAY_MS, epochDay, HOUR_MS, isoDate, shanghaiDate, shanghaiDay, type Epo
 import { indexAtOrBefore } from '@/core/sorted';
 
 /** Every path starts here, whenever it is generated. The feed shows the last ten years of it. */
-export const ORIGIN_DAY = epochDay('2014-01-01');
+const ORIGIN_DAY = epochDay('2014-01-01');
 
 const YEARS_SHOWN = 10;
 

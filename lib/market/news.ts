@@ -1,4 +1,13 @@
-import { collection, documentId, getDocs, limit, orderBy, query, startAfter, type Query } from 'firebase/firestore/lite';
+import {
+  collection,
+  documentId,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  type Query,
+} from 'firebase/firestore/lite';
 import { HOUR_MS } from '@/core/dates';
 import { NEWS_PAGE_SIZE, type NewsItem } from '@/core/market/news';
 import { docIdOf, paths } from '@/core/paths';

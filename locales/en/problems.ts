@@ -26,6 +26,7 @@ export const problems = {
     shortPassword: 'Use at least 8 characters.',
     minAboveMax: 'The minimum is above the maximum.',
     overHundred: 'This can be at most 100.',
+    moreThanHeld: 'This is more than you held on that date.',
   },
   failure: {
     unreachable: 'Ringwood cannot be reached. Check your connection and try again.',

@@ -28,6 +28,7 @@ export const problems: typeof english = {
     shortPassword: '密码至少 8 位。',
     minAboveMax: '最小值不能大于最大值。',
     overHundred: '最大为 100。',
+    moreThanHeld: '超过了当日持有的份额。',
   },
   failure: {
     unreachable: '无法连接服务器，请检查网络后重试。',

@@ -80,10 +80,12 @@ test("a ranking's first is No. 1 on its own screen, which leads to its manager a
   await phone.seesFacts(/^Tenure: [\d.]+\syears/);
   await phone.tap('Compare');
   await phone.tap('Compare (1)');
+  const picked = (await phone.button(/^Remove /).getAttribute('aria-label')).replace('Remove ', '');
   await phone.tap('Add manager');
   await phone.fill({ 'Search managers': '松岳' });
   await phone
     .button(/松岳基金 · /)
+    .filter({ hasNotText: picked })
     .first()
     .click();
   await phone.seesFacts(/^Tenure: A .*, B /);

@@ -1,0 +1,24 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* Black until the app has loaded, so that a start does not flash white. */
+      body {
+        overflow: hidden;
+        margin: 0;
+        background: #000;
+      }
+      #root {
+        display: flex;
+        height: 100dvh;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Ringwood needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
