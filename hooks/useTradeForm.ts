@@ -16,6 +16,7 @@ import type { FundSeries } from '@/core/market/navSeries';
 import type { UnitsE2 } from '@/core/money';
 import { newId } from '@/lib/ids';
 import { useSession } from '@/stores/session';
+import { keepUnfinished, resumed } from '@/stores/unfinishedTrade';
 import { useFundMarkets } from './useFundMarkets';
 import { useNow } from './useNow';
 import { useScreenData, type ScreenData } from './useScreenData';
@@ -60,7 +61,7 @@ export function useTradeForm({
   const [identity] = useState(() => ({ id: existing?.id ?? newId(), createdAt: existing?.createdAt ?? Date.now() }));
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
-  const formik = useFormik({ initialValues: initial, onSubmit: () => save() });
+  const formik = useFormik({ initialValues: existing ? initial : resumed(initial), onSubmit: () => save() });
   const entry = formik.values;
   const markets = useFundMarkets([entry.fundCode]);
   const market = markets.data.get(entry.fundCode);
@@ -104,10 +105,11 @@ export function useTradeForm({
     sellableE2,
     errorOf,
     refusal: formik.submitCount > 0 && !terms ? t('problem.checkFields') : refusal?.text,
-    isDirty: formik.dirty,
+    isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
     isSaving: formik.isSubmitting,
     change(typed) {
       setRefusal(null);
+      if (!existing) keepUnfinished(initial, { ...entry, ...typed });
       void formik.setValues((before) => ({ ...before, ...typed }), false);
     },
     submit: () => void formik.submitForm(),

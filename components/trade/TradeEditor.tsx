@@ -6,6 +6,7 @@ import type { LedgerTrade } from '@/core/ledger/trade';
 import { doubtedUnitsE2, type TradeEntry } from '@/core/ledger/tradeEntry';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTradeForm } from '@/hooks/useTradeForm';
+import { dropUnfinished } from '@/stores/unfinishedTrade';
 import { askToSignIn } from '../account/askToSignIn';
 import { DataFrame } from '../frame/DataFrame';
 import { BackHeader } from '../frame/Headers';
@@ -32,9 +33,15 @@ export function TradeEditor({ initial, existing }: { initial: TradeEntry; existi
   const doubtedE2 = form.terms && doubtedUnitsE2(form.terms);
 
   function finish(news: string, { fundCode }: LedgerTrade): void {
+    dropUnfinished();
     guard.release();
     toast(news);
     router.dismissTo(`/ledger/${fundCode}`);
+  }
+
+  function discard(): void {
+    dropUnfinished();
+    guard.leave();
   }
 
   const header = (
@@ -66,7 +73,7 @@ export function TradeEditor({ initial, existing }: { initial: TradeEntry; existi
           title={t('trade.discard.title')}
           body={t('trade.discard.body')}
           confirmLabel={t('trade.discard.action')}
-          onConfirm={guard.leave}
+          onConfirm={discard}
           onClose={guard.stay}
         />
       )}

@@ -91,16 +91,21 @@ test('splits and money-fund income apply by themselves', async ({ phone }) => {
   await phone.seesFacts(/^Units from income: [1-9]/, /^Market value: ¥10,[01]/);
 });
 
-test('a half-typed trade is not left without a question', async ({ phone }) => {
+test("a half-typed trade outlasts the browser's back button, and is not discarded without a question", async ({
+  phone,
+}) => {
   await phone.tap('Add first trade');
   await phone.fill({ 'Amount (¥)': '12.345' });
   await phone.sees('Use at most 2 decimals.');
+  await phone.page.goBack();
+  await phone.tap('Add first trade');
   await phone.tap('Back');
   await phone.tap('Cancel');
   await expect(phone.field('Amount (¥)')).toHaveValue('12.345');
   await phone.tap('Back');
   await phone.tap('Discard');
-  await phone.sees('Start your ledger');
+  await phone.tap('Add first trade');
+  await expect(phone.field('Amount (¥)')).toHaveValue('');
 });
 
 test('a save that the device has no room for says so and keeps the form', async ({ phone }) => {
