@@ -52,7 +52,7 @@ export function valuationCurves({ close, divYield, ...ratios }: IndexCurves): In
   };
 }
 
-/** Valuations often come a day after the close, so the row is of the last day that has any. */
+/** Valuations often come a day after the close, so the row is of the last day that has one. */
 export function latestValuation({ code, name, curves }: IndexHistory): IndexValuation {
   const days = VALUATION_MEASURES.flatMap((measure) => curves[measure].days.slice(-1)).sort((a, b) => a - b);
   return {

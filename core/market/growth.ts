@@ -99,7 +99,7 @@ export function lastDateOf({ days }: Pick<Curve, 'days'>): IsoDate | null {
   return days.length === 0 ? null : isoDate(days[days.length - 1]);
 }
 
-/** Of a curve that has any. */
+/** The curve must not be empty. */
 export function lastValueOf({ values }: Curve): number {
   return values[values.length - 1];
 }

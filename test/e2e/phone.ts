@@ -79,9 +79,11 @@ async function phoneIn(context, faults) {
     },
     /** A new start on a screen with no data, with all of the app's code loaded, as it is on a phone. */
     async restart() {
-      const lastScript = page.waitForResponse(/parts-.*\.js/);
       await page.goto('/me');
-      await (await lastScript).finished();
+      await page.waitForFunction(() => {
+        const loaded = performance.getEntriesByType('resource').map((entry) => entry.name);
+        return [/parts-.*\.js/, /\.ttf/].every((file) => loaded.some((name) => file.test(name)));
+      });
     },
     async openFund({ code }) {
       await phone.fill({ 'Search funds': code });
