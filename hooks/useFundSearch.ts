@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { fundTermsOf, summaryAt, type FundSummary } from '@/core/market/catalogue';
 import { searchRows } from '@/core/search';
 import { useCatalogue } from './useCatalogue';
@@ -10,10 +10,9 @@ export interface FundMatches {
   fundAt: (row: number) => FundSummary;
 }
 
-export function useFundSearch(typed: string): ScreenData<FundMatches | null> {
+export function useFundSearch(text: string): ScreenData<FundMatches | null> {
   const { data: catalogue, ...screen } = useCatalogue();
   const terms = useMemo(() => (catalogue ? fundTermsOf(catalogue) : []), [catalogue]);
-  const text = useDeferredValue(typed);
   const data = useMemo(
     () => catalogue && { rows: searchRows(terms, text), fundAt: (row: number) => summaryAt(catalogue, row) },
     [catalogue, terms, text],

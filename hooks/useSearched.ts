@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { searchRows, searchTermsOf } from '@/core/search';
 import { sortedBy } from '@/core/sortRows';
 
@@ -12,9 +12,8 @@ export interface Listing<Item> {
 export function useSearched<Item>(
   items: Item[] | null | undefined,
   listing: Listing<Item>,
-  typed: string,
+  text: string,
 ): Item[] | null | undefined {
-  const text = useDeferredValue(typed);
   const ordered = useMemo(() => items && sortedBy(items, listing.weightOf, true), [items, listing]);
   const terms = useMemo(
     () => searchTermsOf(ordered?.map((item) => listing.textsOf(item).join('\t')) ?? []),

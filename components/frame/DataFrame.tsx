@@ -30,7 +30,7 @@ interface DataFrameProps<Data, Row> {
   absent?: ReactNode;
   /** More tags beside the as-of time. */
   tags?: ReactNode;
-  /** A virtualised list under the content. */
+  /** A virtualised list under the content. Never change it in a deferred render: FlashList throws if one yields. */
   rows?: Rows<Data, Row>;
   children: (data: Data) => ReactNode;
 }

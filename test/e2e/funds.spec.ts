@@ -75,3 +75,21 @@ test('a link to nothing says so, and offers a way on', async ({ phone }) => {
   await phone.tap('Go to Home');
   await phone.sees('Start your ledger');
 });
+
+test('quick typing on a slow phone may shorten a list while its rows are still being measured', async ({ phone }) => {
+  await phone.page.goto('/stock');
+  await expect(phone.button(/Holders/).nth(5)).toBeVisible();
+  const devTools = await phone.context.newCDPSession(phone.page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 10 });
+  await phone.field('Search stocks').evaluate(async (input) => {
+    input.focus();
+    const rowCount = () => document.querySelectorAll('[aria-label^=Holders]').length;
+    for (let round = 0; round < 10; round++) {
+      const narrows = round % 2 === 0;
+      input.select();
+      document.execCommand('insertText', false, narrows ? '660001' : '6');
+      while (rowCount() > 1 === narrows) await new Promise(requestAnimationFrame);
+    }
+  });
+  await expect(phone.button(/Holders/).nth(5)).toBeVisible();
+});
