@@ -111,7 +111,7 @@ export const research: typeof english = {
     holdings: '机构持仓',
     note: '知名机构持有什么，又调整了什么。',
     noReport: '暂无报告',
-    stocks: '持股数',
+    stocks: '股票数',
     shares: '持有股数',
     sinceLast: '较上期变动',
     firstReport: '报告期 {{reportDate}}，没有更早的报告可供比较。',
