@@ -56,6 +56,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['lib/**', 'backend/**'],
+    ignores: [...TESTS, 'lib/queryOf.ts', 'lib/live/client.ts', 'backend/queries.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['callee.name', 'callee.property.name'].map((name) => ({
+          selector: `CallExpression[${name}=/^(where|orderBy)$/]`,
+          message: 'Declare the query as a shape in core, so that its index is deployed.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['core/**'],
     ignores: TESTS,
     rules: {

@@ -1,3 +1,7 @@
+const { readdirSync } = require('node:fs');
+
+const MOCKS = readdirSync(`${__dirname}/test/screens/mocks`).map((name) => `<rootDir>/test/screens/mocks/${name}`);
+
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -8,12 +12,16 @@ const UNTRANSPILED = [
   'standard-navigation',
   'd3-',
   'internmap',
+  'marked',
+  'github-slugger',
+  '@jsamr',
+  '@exodus',
 ];
 
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/screens'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/screens/nativeModules.ts'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', ...MOCKS],
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',

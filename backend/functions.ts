@@ -1,17 +1,21 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall, type CallableFunction } from 'firebase-functions/https';
+import { onCall } from 'firebase-functions/https';
 import { info } from 'firebase-functions/logger';
-import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
-import { FUNCTIONS_REGION } from '@/core/paths';
-import { ENSURE_USER, type EnsureUserReply } from '@/core/user';
+import type { ScheduleFunction } from 'firebase-functions/scheduler';
+import { ENSURE_USER } from '@/core/user';
+import { alertFunctions } from './alerts/functions';
+import { communityFunctions } from './community/functions';
 import { ensureUser } from './ensureUser';
 import type { Feed } from './feed/feed';
 import { describeProblem } from './import/report';
 import { runJob } from './jobs/job';
-import { JOB_TIMEOUT_SECONDS } from './jobs/lease';
 import type { JobName } from './jobs/plan';
+import { learningFunctions } from './learning/functions';
+import { portfolioFunctions } from './portfolios/functions';
+import type { Server } from './server';
+import { onTimetable, USUAL_OPTIONS, type FunctionGroup } from './triggers';
 
 /** All that differs from one deployment of the functions to another. */
 export interface Surroundings {
@@ -21,37 +25,29 @@ export interface Surroundings {
   feedSecrets: string[];
 }
 
-export interface Functions {
-  [ENSURE_USER]: CallableFunction<unknown, Promise<EnsureUserReply>>;
-  importNightly: ScheduleFunction;
-  importIntraday: ScheduleFunction;
-  importNews: ScheduleFunction;
-}
-
 function scheduled(job: JobName, schedule: string, { app, feed, feedSecrets }: Surroundings): ScheduleFunction {
-  const limits = { timeoutSeconds: JOB_TIMEOUT_SECONDS, memory: '2GiB', maxInstances: 1 } as const;
-  return onSchedule(
-    { schedule, timeZone: 'Asia/Shanghai', region: FUNCTIONS_REGION, secrets: feedSecrets, ...limits },
-    async () => {
-      const result = await runJob(job, { db: getFirestore(app), feed: feed(), clock: Date.now });
-      if (!result) return info(`The ${job} import is already running.`);
-      const { problems, ...totals } = result;
-      // Failing the run is what lets the operator's alerts see it.
-      if (totals.counts.failed > 0) throw new Error(describeProblem(problems[0]));
-      return info(`The ${job} import ran.`, totals);
-    },
-  );
+  const run = async (): Promise<void> => {
+    const result = await runJob(job, { db: getFirestore(app), feed: feed(), clock: Date.now });
+    if (!result) return info(`The ${job} import is already running.`);
+    const { problems, ...totals } = result;
+    // Failing the run is what lets the operator's alerts see it.
+    if (totals.counts.failed > 0) throw new Error(describeProblem(problems[0]));
+    return info(`The ${job} import ran.`, totals);
+  };
+  return onTimetable(schedule, run, { secrets: feedSecrets, memory: '2GiB' });
 }
 
-export function createFunctions(surroundings: Surroundings): Functions {
-  const { app } = surroundings;
+export function createFunctions(surroundings: Surroundings): FunctionGroup {
+  const server: Server = { db: getFirestore(surroundings.app), auth: getAuth(surroundings.app), clock: Date.now };
   return {
-    [ENSURE_USER]: onCall({ region: FUNCTIONS_REGION, maxInstances: 10 }, (request) =>
-      ensureUser(getFirestore(app), getAuth(app), request),
-    ),
+    [ENSURE_USER]: onCall(USUAL_OPTIONS, (request) => ensureUser(server.db, server.auth, request)),
     // NAVs come out through the evening, and the stragglers by the next morning.
     importNightly: scheduled('nightly', '0 0,7,19-23 * * *', surroundings),
     importIntraday: scheduled('intraday', '*/5 9-15 * * 1-5', surroundings),
     importNews: scheduled('news', '*/15 * * * *', surroundings),
+    community: communityFunctions(server),
+    portfolios: portfolioFunctions(server),
+    learning: learningFunctions(server),
+    alerts: alertFunctions(server),
   };
 }

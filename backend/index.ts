@@ -8,8 +8,9 @@ const feedUrl = defineString('FEED_URL', {
 });
 const feedToken = defineSecret('FEED_TOKEN');
 
-export const { ensureUser, importNightly, importIntraday, importNews } = createFunctions({
-  app: initializeApp(),
-  feed: () => httpFeed(feedUrl.value(), feedToken.value()),
-  feedSecrets: [feedToken.name],
-});
+export const { ensureUser, importNightly, importIntraday, importNews, community, portfolios, learning, alerts } =
+  createFunctions({
+    app: initializeApp(),
+    feed: () => httpFeed(feedUrl.value(), feedToken.value()),
+    feedSecrets: [feedToken.name],
+  });

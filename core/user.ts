@@ -22,3 +22,8 @@ export interface EnsureUserRequest {
 }
 
 export type EnsureUserReply = Pick<User<never>, 'displayName' | 'role'>;
+
+/** A ban ends by itself. */
+export function isBanned(bannedUntilMs: number | null, nowMs: number): boolean {
+  return bannedUntilMs !== null && bannedUntilMs > nowMs;
+}

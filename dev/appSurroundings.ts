@@ -6,15 +6,16 @@ import { Platform } from 'react-native';
 import type { Surroundings } from '@/lib/firebase';
 import { portsFrom } from './portPlan';
 
+// The emulators run on whichever machine served the app.
+const { hostname, port } = new URL(Platform.OS === 'web' ? location.origin : `http://${Constants.expoConfig?.hostUri}`);
+const ports = portsFrom(Number(port));
+
 export const surroundings: Surroundings = {
   firebaseOptions: { apiKey: 'local', projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID },
+  contactEmail: 'help@ringwood.test',
+  liveSettings: { host: `${hostname}:${ports.firestore}`, ssl: false },
 
-  // The emulators run on whichever machine served the app.
   prepare({ auth, db, functions }) {
-    const { hostname, port } = new URL(
-      Platform.OS === 'web' ? location.origin : `http://${Constants.expoConfig?.hostUri}`,
-    );
-    const ports = portsFrom(Number(port));
     connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
     connectFirestoreEmulator(db, hostname, ports.firestore);
     connectFunctionsEmulator(functions, hostname, ports.functions);

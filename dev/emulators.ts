@@ -3,8 +3,12 @@ import { copyFileSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 import which from 'which';
+import { assembleRules } from '@/backend/access/rules';
+import type { Server } from '@/backend/server';
 import { localPath, ROOT } from './folders';
 import type { Defer } from './lifetime';
 import type { Ports } from './portPlan';
@@ -22,7 +26,7 @@ export interface EmulatorPlan {
 
 export interface Emulators {
   plan: EmulatorPlan;
-  admin: App;
+  server: Server;
   ended: Promise<never>;
   save(): Promise<void>;
 }
@@ -72,7 +76,7 @@ async function writeProject({ folder, host, ports }: EmulatorPlan): Promise<void
       singleProjectMode: false,
     },
   });
-  copyFileSync(path.join(ROOT, 'backend', 'firestore.rules'), path.join(folder, 'firestore.rules'));
+  writeFileSync(path.join(folder, 'firestore.rules'), assembleRules(path.join(ROOT, 'backend', 'rules')));
   writeJson(path.join(folder, 'config', 'configstore', 'firebase-tools.json'), {
     motd: { fetched: Date.now() },
     usage: false,
@@ -123,10 +127,19 @@ export async function startEmulators(plan: EmulatorPlan, defer: Defer): Promise<
   if (!keepsData) defer(() => deleteApp(admin));
   return {
     plan,
-    admin,
+    server: { db: getFirestore(admin), auth: getAuth(admin), clock: Date.now },
     ended: service.ended,
     save: () => run(firebase('emulators:export', DATA_FOLDER, '--force'), { ...place, quiet: true }),
   };
+}
+
+/** For bulk writes that bring their own counts. The emulator would start a process for each event. */
+export async function withoutTriggers({ ports }: EmulatorPlan, work: () => Promise<void>): Promise<void> {
+  const tell = (order: string): Promise<Response> =>
+    fetch(`http://${LOOPBACK}:${ports.hub}/functions/${order}BackgroundTriggers`, { method: 'PUT' });
+  await tell('disable');
+  await work();
+  await tell('enable');
 }
 
 /** Emulators for a test or a benchmark: on free ports, and with nothing kept. */

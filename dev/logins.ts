@@ -1,18 +1,21 @@
+import type { Role } from '@/core/user';
+
 export interface TestLogin {
   email: string;
   password: string;
   displayName: string;
+  role: Role;
   about: string;
 }
 
-const PASSWORD = 'growth-rings';
+function login(name: string, displayName: string, role: Role, about: string): TestLogin {
+  return { email: `${name}@ringwood.test`, password: 'growth-rings', displayName, role, about };
+}
 
 export const TEST_LOGINS = {
-  investor: {
-    email: 'investor@ringwood.test',
-    password: PASSWORD,
-    displayName: 'Lin Yue',
-    about: 'a few years of trades',
-  },
-  newcomer: { email: 'newcomer@ringwood.test', password: PASSWORD, displayName: 'Chen Mo', about: 'an empty ledger' },
-} satisfies Record<string, TestLogin>;
+  investor: login('investor', 'Lin Yue', 'investor', 'a few years of trades'),
+  newcomer: login('newcomer', 'Chen Mo', 'investor', 'an empty ledger'),
+  planner: login('planner', 'Zhou Heng', 'planner', 'a planner with live portfolios'),
+  secondPlanner: login('planner2', '沈知秋', 'planner', 'another planner'),
+  moderator: login('moderator', 'Gu An', 'moderator', 'staff, with reports to review'),
+};

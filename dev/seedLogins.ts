@@ -1,62 +1,19 @@
-import type { App } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore, Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { readDoc, readDocs } from '@/backend/documents';
+import type { Auth } from 'firebase-admin/auth';
 import { newUser } from '@/backend/ensureUser';
-import { toTradeDoc } from '@/core/ledger/storedTrades';
-import { fundCodesOf, type LedgerTrade } from '@/core/ledger/trade';
-import { unpackCalendar, type CalendarDoc } from '@/core/market/calendar';
-import { summaryAt, unpackCatalogue, type CatalogueShardDoc } from '@/core/market/catalogue';
-import type { FundMarket } from '@/core/market/dealing';
-import { FUND_TYPES } from '@/core/market/fund';
-import { unpackFundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
+import type { Server } from '@/backend/server';
 import { paths } from '@/core/paths';
 import { TEST_LOGINS, type TestLogin } from './logins';
-import { sampleTrades } from './sample/trades';
 
-async function marketOf(db: Firestore, code: string): Promise<FundMarket | undefined> {
-  const [calendar, history, recent] = await Promise.all([
-    readDoc<CalendarDoc>(db, paths.calendar),
-    readDoc<NavHistoryDoc>(db, paths.navHistory(code)),
-    readDoc<NavRecentDoc>(db, paths.navRecent(code)),
-  ]);
-  return (
-    calendar && history && recent && { calendar: unpackCalendar(calendar), fund: unpackFundSeries(history, recent) }
-  );
-}
-
-/** Trades in one fund of each type that has three years behind it, from whichever feed is loaded. */
-async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
-  const shards = await readDocs<CatalogueShardDoc>(db, paths.catalogueShards);
-  const catalogue = unpackCatalogue(shards.filter((shard) => shard !== undefined));
-  const funds = catalogue.code.map((_, row) => summaryAt(catalogue, row));
-  const picked = FUND_TYPES.flatMap((type) => funds.find((fund) => fund.type === type && fund.return3y) ?? []);
-  const markets = await Promise.all(picked.map((fund) => marketOf(db, fund.code)));
-  return markets.filter((market) => market !== undefined).flatMap(sampleTrades);
-}
-
-async function createLogin(
-  admin: App,
-  { email, password, displayName }: TestLogin,
-  trades: LedgerTrade[],
-): Promise<void> {
-  const db = getFirestore(admin);
-  const { uid } = await getAuth(admin).createUser({ email, password });
-  const batch = db.batch().set(db.doc(paths.user(uid)), newUser(uid, displayName));
-  trades.forEach((trade, index) => {
-    const edit = { trade, deleted: false, editId: trade.id, editedAtMs: trade.createdAt, overwritten: [] };
-    const doc = toTradeDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
-    batch.set(db.collection(paths.trades(uid)).doc(trade.id), doc);
-  });
-  batch.set(db.doc(paths.watchlist(uid)), { codes: fundCodesOf(trades).slice(0, 2) });
-  await batch.set(db.doc(paths.tradeCounter(uid)), { rev: trades.length, at: Timestamp.now() }).commit();
+export async function uidOf(auth: Auth, { email }: TestLogin): Promise<string> {
+  return (await auth.getUserByEmail(email)).uid;
 }
 
 /** Creates the test logins that do not exist yet, and leaves the others as their users left them. */
-export async function seedLogins(admin: App): Promise<void> {
-  for (const login of Object.values(TEST_LOGINS)) {
-    const { users } = await getAuth(admin).getUsers([{ email: login.email }]);
-    if (users.length > 0) continue;
-    await createLogin(admin, login, login === TEST_LOGINS.investor ? await investorTrades(getFirestore(admin)) : []);
+export async function seedLogins({ db, auth }: Server): Promise<void> {
+  for (const { email, password, displayName, role } of Object.values(TEST_LOGINS)) {
+    if ((await auth.getUsers([{ email }])).users.length > 0) continue;
+    const { uid } = await auth.createUser({ email, password });
+    await db.doc(paths.user(uid)).set({ ...newUser(uid, displayName), role });
+    await auth.setCustomUserClaims(uid, { role });
   }
 }

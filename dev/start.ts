@@ -3,7 +3,6 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { setInterval } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { getFirestore } from 'firebase-admin/firestore';
 import { messageOf } from '@/backend/errors';
 import { MANIFEST_PATH } from '@/backend/feed/feed';
 import { sha256 } from '@/backend/hashes';
@@ -13,12 +12,14 @@ import { runCommand } from './cli';
 import { requireJava, startEmulators, type EmulatorPlan, type Emulators } from './emulators';
 import { localPath, ROOT, SAMPLE_FEED, typedPath } from './folders';
 import { runAllJobs } from './jobs';
+import { runAlertJobs } from './ledger/jobs';
 import { withCleanUp } from './lifetime';
 import { TEST_LOGINS } from './logins';
+import { runPortfolioJobs } from './portfolios/jobs';
 import { portsFrom } from './portPlan';
 import { firstTakenPort, LOOPBACK } from './ports';
 import { writeSampleFeed } from './sample/feed';
-import { seedLogins } from './seedLogins';
+import { seedSamples } from './seed';
 
 interface Launch extends EmulatorPlan {
   feed: string;
@@ -48,15 +49,17 @@ async function planLaunch(): Promise<Launch> {
   return { feed, host, ports, folder: localPath(name), projectId: `demo-ringwood-${name}`, keepsData: true };
 }
 
-async function loadMarket({ admin }: Emulators, feed: string): Promise<void> {
+async function loadMarket({ server }: Emulators, feed: string): Promise<void> {
   if (feed === SAMPLE_FEED) writeSampleFeed(feed, { nowMs: Date.now() });
-  await runAllJobs(getFirestore(admin), feed, console.log);
+  await runAllJobs(server.db, feed, console.log);
 }
 
 /** Saving as it goes means that even a crash of the machine costs at most five minutes of local data. */
 async function keepCurrent(emulators: Emulators, feed: string): Promise<void> {
   for await (const tick of setInterval(JOBS_EVERY_MS, 'The five-minute run failed, and will be tried again')) {
     await loadMarket(emulators, feed)
+      .then(() => runPortfolioJobs(emulators.server))
+      .then(() => runAlertJobs(emulators.server))
       .then(() => emulators.save())
       .catch((error: unknown) => console.error(`${tick}: ${messageOf(error)}`));
   }
@@ -88,7 +91,7 @@ runCommand(async () => {
 
     console.log(`[2/3] Importing ${launch.feed === SAMPLE_FEED ? 'the sample market' : launch.feed}…`);
     await loadMarket(emulators, launch.feed);
-    await seedLogins(emulators.admin);
+    await seedSamples(emulators, defer);
 
     console.log('[3/3] Building the app…');
     await app.ready;

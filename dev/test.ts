@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { getFirestore } from 'firebase-admin/firestore';
 import { serveLocalWebBuild } from './appBuilds';
 import { findOrInstallChromium } from './chromium';
 import { runCommand } from './cli';
@@ -8,7 +7,7 @@ import { runAllJobs } from './jobs';
 import { withCleanUp, type Defer } from './lifetime';
 import { run, tool } from './processes';
 import { writeSampleFeed } from './sample/feed';
-import { seedLogins } from './seedLogins';
+import { seedSamples } from './seed';
 
 interface TestRun {
   /** Passed on to the suite's own runner. */
@@ -25,13 +24,14 @@ async function onEmulators(project: string, { args, emulators }: TestRun): Promi
 
 async function inBrowser({ args, emulators, defer }: TestRun): Promise<void> {
   const chromiumPath = await findOrInstallChromium();
-  const { admin, plan } = await emulators();
+  const started = await emulators();
+  const { server, plan } = started;
   const feed = path.join(plan.folder, 'feed');
 
   console.log('Building the app and importing the sample market…');
   const serving = serveLocalWebBuild(plan, defer);
   writeSampleFeed(feed, { nowMs: Date.now() });
-  await Promise.all([serving, runAllJobs(getFirestore(admin), feed, console.log).then(() => seedLogins(admin))]);
+  await Promise.all([serving, runAllJobs(server.db, feed, console.log).then(() => seedSamples(started, defer))]);
   await run(tool('playwright', 'test', ...args), { env: { CHROMIUM_PATH: chromiumPath } });
 }
 

@@ -2,7 +2,8 @@ import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import type { BacktestRequest } from '@/core/portfolio/backtest';
 import type { Portfolio } from '@/core/portfolio/portfolio';
 import { catalogueResource } from '@/lib/market/resources';
-import { deleteDraft, fetchPortfolios, saveDraft, type PageCursor } from '@/lib/portfolios';
+import { deleteDraft, fetchPortfolios, saveDraft } from '@/lib/portfolios';
+import type { Cursor } from '@/lib/pages';
 import { queryClient } from '@/lib/queries';
 import { confirmAccount, userQueryKey, useSession, type Account } from '@/stores/session';
 import { useResource } from './useResources';
@@ -22,11 +23,11 @@ export function useDrafts(): ScreenData<Drafts> {
     queryFn: account
       ? ({ pageParam }) => confirmAccount(account).then(() => fetchPortfolios(account.uid, pageParam))
       : skipToken,
-    initialPageParam: null as PageCursor,
+    initialPageParam: null as Cursor,
     getNextPageParam: (page) => page.next,
     staleTime: 0,
   });
-  const drafts = account ? pages.data?.pages.flatMap((page) => page.portfolios) : [];
+  const drafts = account ? pages.data?.pages.flatMap((page) => page.docs) : [];
   const catalogue = useResource(drafts?.length ? catalogueResource : null).data?.funds;
 
   const data = drafts && {

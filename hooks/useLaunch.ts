@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/deviceState';
-import { missingFirebaseOptions } from '@/lib/firebase';
+import { missingSettings } from '@/lib/firebase';
 import { restoreLedger } from '@/stores/ledger';
 import { useScreenerStore } from '@/stores/screener';
 import { followSignIns, useSession } from '@/stores/session';
@@ -22,7 +22,7 @@ async function restoreFromDevice(): Promise<void> {
 
 export function useLaunch(): Launch {
   const [isReady, setIsReady] = useState(false);
-  const [missingSettings] = useState(missingFirebaseOptions);
+  const [missing] = useState(missingSettings);
 
   useEffect(() => {
     // The screens read again whatever fails here, and they can say so.
@@ -30,8 +30,8 @@ export function useLaunch(): Launch {
     return watchDeviceState();
   }, []);
 
-  const canConnect = isReady && missingSettings.length === 0;
+  const canConnect = isReady && missing.length === 0;
   useEffect(() => (canConnect ? followSignIns() : undefined), [canConnect]);
 
-  return { isReady, missingSettings };
+  return { isReady, missingSettings: missing };
 }

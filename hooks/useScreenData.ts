@@ -81,3 +81,9 @@ export function useScreenData<Data>(loaded: Loaded<Data | undefined>, subject: S
   };
   return { ...loaded, freshness, refresh: refreshShownData };
 }
+
+/** For what people write, which has no market date to be late against. */
+export function useUndatedData<Data>(loaded: Loaded<Data | undefined>): ScreenData<Data> {
+  const state = !useIsOnline() ? 'offline' : loaded.hasFailed && loaded.data !== undefined ? 'delayed' : 'current';
+  return { ...loaded, freshness: { state, asOf: null, label: null }, refresh: refreshShownData };
+}

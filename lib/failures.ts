@@ -1,4 +1,5 @@
 import { FirebaseError } from 'firebase/app';
+import type { RefusalDetails } from '@/core/call';
 import { Unreachable } from './network';
 
 /** Why a request failed, in the terms that a user is told. */
@@ -31,7 +32,13 @@ const FAILURES: Partial<Record<string, Failure>> = {
   unknown: 'unreachable',
 };
 
+/** The reason that a callable gave for refusing, if it gave one. */
+export function refusalReasonOf(error: unknown): string | undefined {
+  return error instanceof FirebaseError ? (error as { details?: RefusalDetails }).details?.reason : undefined;
+}
+
 export function failureOf(error: unknown): Failure {
   if (error instanceof Unreachable) return 'unreachable';
+  if (refusalReasonOf(error) !== undefined) return 'refused';
   return (error instanceof FirebaseError && FAILURES[error.code]) || 'unknown';
 }

@@ -1,10 +1,12 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
+import type { FirestoreSettings } from 'firebase/firestore';
 // The lite client has no cache or write queue: an answer is always the server's, and an offline write fails.
 import { doc, getDoc, getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/core/paths';
 import { tokenPersistence } from './account/tokenPersistence';
+import { withMillis } from './instants';
 import { overNetwork } from './network';
 import { surroundings } from './surroundings';
 
@@ -17,8 +19,12 @@ export interface FirebaseServices {
 /** All that differs from one build of the app to another. */
 export interface Surroundings {
   firebaseOptions: FirebaseOptions;
+  /** Where users reach the operator. Both stores require it. */
+  contactEmail: string | undefined;
   /** Runs once, before the services are first used. */
   prepare?(services: FirebaseServices): void;
+  /** For the full Firestore client, which only listeners use. */
+  liveSettings?: FirestoreSettings;
 }
 
 let services: FirebaseServices | undefined;
@@ -35,12 +41,13 @@ export function firebase(): FirebaseServices {
   return services;
 }
 
-export function missingFirebaseOptions(): string[] {
-  return Object.entries(surroundings.firebaseOptions).flatMap(([name, value]) => (value ? [] : name));
+export function missingSettings(): string[] {
+  const { firebaseOptions, contactEmail } = surroundings;
+  return Object.entries({ ...firebaseOptions, contactEmail }).flatMap(([name, value]) => (value ? [] : name));
 }
 
 /** Null when the server has no such document. */
 export async function fetchDoc<Doc>(path: string): Promise<Doc | null> {
   const snapshot = await overNetwork(() => getDoc(doc(firebase().db, path)));
-  return (snapshot.data() as Doc | undefined) ?? null;
+  return withMillis(snapshot.data() ?? null);
 }

@@ -6,11 +6,11 @@ export class Unreachable extends Error {}
 const PATIENCE_MS = 30_000;
 
 /** Fails at once when the device is offline, and gives up on a connection that never answers. */
-export function overNetwork<Result>(request: () => Promise<Result>): Promise<Result> {
+export function overNetwork<Result>(request: () => Promise<Result>, patienceMs = PATIENCE_MS): Promise<Result> {
   if (!onlineManager.isOnline()) return Promise.reject(new Unreachable('The device is offline.'));
   return new Promise((resolve, reject) => {
     const answer = request();
-    const timer = setTimeout(() => reject(new Unreachable('The server did not answer.')), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Unreachable('The server did not answer.')), patienceMs);
     void answer.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

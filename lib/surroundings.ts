@@ -5,4 +5,5 @@ export const surroundings: Surroundings = {
     apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   },
+  contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
 };

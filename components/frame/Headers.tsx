@@ -12,11 +12,14 @@ export function goBack(parent: Href): void {
   else router.replace(parent);
 }
 
-export function TabHeader({ title }: { title: string }): ReactElement {
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactElement {
   return (
-    <Text role="heading" kind="title" numberOfLines={1} style={styles.tab}>
-      {title}
-    </Text>
+    <View style={[styles.bar, styles.tab]}>
+      <Text role="heading" kind="title" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
   );
 }
 
@@ -41,7 +44,7 @@ export function BackHeader({ title, parent, children }: BackHeaderProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  tab: { paddingTop: space.m },
+  tab: { minHeight: size.target, marginTop: space.xs },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   title: { flex: 1 },
   end: { minWidth: size.target },

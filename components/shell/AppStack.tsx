@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTrades } from '@/hooks/useTrades';
 import { useMotion } from '@/stores/motion';
+import { LearningWatch } from '../learning/LearningWatch';
+import { NoticeWatch } from '../notices/NoticeWatch';
 import { Preload } from '../onDemand';
 
 /** Keeps the ledger syncing whichever screen is open. */
@@ -15,6 +17,8 @@ export function AppStack(): ReactElement {
   return (
     <>
       <BackgroundSync />
+      <NoticeWatch />
+      <LearningWatch />
       <Preload />
       <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }} />
     </>

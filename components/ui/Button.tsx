@@ -13,11 +13,20 @@ interface ButtonProps {
   look?: 'filled' | 'outlined' | 'plain' | 'danger';
   icon?: IconName;
   isBusy?: boolean;
+  /** Whoever disables a button also says why, beside it. */
+  isDisabled?: boolean;
 }
 
 const TEXT_TONES = { filled: 'onBrand', outlined: 'accent', plain: 'accent', danger: 'danger' } as const;
 
-export function Button({ label, onPress, look = 'filled', icon, isBusy = false }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  look = 'filled',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+}: ButtonProps): ReactElement {
   const palette = usePalette();
   const tone = TEXT_TONES[look];
   const skin = {
@@ -27,7 +36,13 @@ export function Button({ label, onPress, look = 'filled', icon, isBusy = false }
     plain: null,
   }[look];
   return (
-    <Touchable onPress={onPress} disabled={isBusy} aria-busy={isBusy} aria-label={label} style={[styles.button, skin]}>
+    <Touchable
+      onPress={onPress}
+      disabled={isBusy || isDisabled}
+      aria-busy={isBusy}
+      aria-label={label}
+      style={[styles.button, skin]}
+    >
       {isBusy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon name={icon} tone={tone} />}
       <Text kind={look === 'plain' ? 'label' : 'row'} tone={tone} align="center" style={styles.label}>
         {label}

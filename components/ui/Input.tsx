@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { size, textStyles } from '@/constants/scales';
+import { size, space, textStyles } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
 import { Field, type FieldProps } from './Field';
 import { InputBox } from './InputBox';
@@ -29,7 +29,7 @@ export function Input({ label, isWrong, inSheet, before, after, ...props }: Inpu
         selectionColor={accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.control, { color: main }]}
+        style={[styles.control, props.multiline && styles.lines, { color: main }]}
         {...props}
       />
       {after}
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  lines: { minHeight: size.lowChart, paddingVertical: space.m, textAlignVertical: 'top' },
 });

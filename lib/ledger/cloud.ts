@@ -4,19 +4,20 @@ import {
   getDoc,
   getDocs,
   limit,
-  orderBy,
   query,
   runTransaction,
   serverTimestamp,
   Timestamp,
-  where,
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore/lite';
 import { MOST_TRADES_PER_FLUSH, type CloudTrade } from '@/core/ledger/merge';
 import { fromTradeDoc, toTradeDoc, type TradeDoc } from '@/core/ledger/storedTrades';
 import { paths } from '@/core/paths';
+import { ledgerQueries } from '@/core/ledger/queries';
+import { ask } from '@/core/queryShape';
 import { overNetwork } from '../network';
+import { queryOf } from '../queryOf';
 
 export interface TradeWrite {
   id: string;
@@ -83,7 +84,10 @@ export function openCloud(db: Firestore, userId: string): Cloud {
     },
 
     async pull(afterRev) {
-      const page = query(trades, where('rev', '>', afterRev), orderBy('rev'), limit(MOST_TRADES_PER_FLUSH));
+      const page = query(
+        queryOf(db, ask(ledgerQueries.changedSince, { rev: afterRev }, paths.user(userId))),
+        limit(MOST_TRADES_PER_FLUSH),
+      );
       const { docs } = await overNetwork(() => getDocs(page));
       return {
         trades: docs.map(tradeOf),

@@ -1,36 +1,16 @@
-import {
-  collection,
-  documentId,
-  getDocs,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  type Query,
-} from 'firebase/firestore/lite';
 import { HOUR_MS } from '@/core/dates';
 import { NEWS_PAGE_SIZE, type NewsItem } from '@/core/market/news';
+import { marketQueries } from '@/core/market/queries';
 import { docIdOf, paths } from '@/core/paths';
-import { firebase } from '../firebase';
-import { overNetwork } from '../network';
+import { ask } from '@/core/queryShape';
+import { fetchPage } from '../pages';
 import { RANK } from './cache';
 import { oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Resource } from './resource';
 
-/** The id breaks ties, so that items published at one instant are neither skipped nor repeated between pages. */
-function pageAfter(after: NewsItem | undefined): Query {
-  const newest = query(
-    collection(firebase().db, paths.news),
-    orderBy('publishedAt', 'desc'),
-    orderBy(documentId(), 'desc'),
-    limit(NEWS_PAGE_SIZE),
-  );
-  return after ? query(newest, startAfter(after.publishedAt, docIdOf(after.id))) : newest;
-}
-
 export async function fetchNews(after?: NewsItem): Promise<NewsItem[]> {
-  const { docs } = await overNetwork(() => getDocs(pageAfter(after)));
-  return docs.map((snapshot) => snapshot.data() as NewsItem);
+  const cursor = after ? [after.publishedAt, docIdOf(after.id)] : null;
+  return (await fetchPage<NewsItem>(ask(marketQueries.news, {}), cursor, NEWS_PAGE_SIZE)).docs;
 }
 
 export const latestNewsResource = defineResource<NewsItem[], [NewsItem[]]>({

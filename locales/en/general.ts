@@ -52,7 +52,7 @@ export const general = {
     crashed: { title: 'Something went wrong', body: 'This screen could not be shown. Your saved trades are safe.' },
     unconfigured: {
       title: 'This build is not set up',
-      body: 'It was built without these Firebase settings: {{detail}}.',
+      body: 'It was built without these settings: {{detail}}.',
     },
   },
   search: {

@@ -41,7 +41,7 @@ export const general: typeof english = {
     goHome: '回到首页',
     notFound: { title: '页面不存在', body: '链接可能已失效或输入有误。' },
     crashed: { title: '出了点问题', body: '这个页面无法显示，已保存的交易不受影响。' },
-    unconfigured: { title: '此版本尚未配置', body: '构建时缺少以下 Firebase 配置：{{detail}}。' },
+    unconfigured: { title: '此版本尚未配置', body: '构建时缺少以下配置：{{detail}}。' },
   },
   search: {
     clear: '清除搜索',

@@ -8,6 +8,14 @@ import { ledger } from './ledger';
 import { methods } from './methods';
 import { problems } from './problems';
 import { research } from './research';
+import { me } from './me';
+import { moderation } from './moderation';
+import { community } from './community';
+import { analysis } from './analysis';
+import { transfer } from './transfer';
+import { learning } from './learning';
+import { notices } from './notices';
+import { portfolios } from './portfolios';
 
 export const zh = {
   ...general,
@@ -18,6 +26,14 @@ export const zh = {
   ...gauges,
   ...dca,
   ...account,
+  ...portfolios,
+  ...notices,
+  ...learning,
+  ...transfer,
+  ...analysis,
+  ...community,
+  ...moderation,
+  ...me,
   ...problems,
   methods,
 };

@@ -30,7 +30,9 @@ async function phoneIn(context, faults) {
     (url) => url.hostname !== LOOPBACK || url.port !== String(ports.app),
     (route) => {
       const isOutside = new URL(route.request().url()).hostname !== LOOPBACK;
-      if (isOutside) faults.push(`asked for ${route.request().url()}`);
+      // The full Firestore client probes this image when its connection drops.
+      const isProbe = route.request().url().includes('/images/cleardot.gif');
+      if (isOutside && !isProbe) faults.push(`asked for ${route.request().url()}`);
       return isOutside || isServerCut ? route.abort() : route.continue();
     },
   );
@@ -40,6 +42,16 @@ async function phoneIn(context, faults) {
     'console',
     (line) => line.type() === 'error' && !line.text().startsWith('Failed to load resource') && faults.push(line.text()),
   );
+
+  // A listener's request never ends, so the browser's own "network idle" never comes.
+  const pending = new Set();
+  let lastRequestMs = 0;
+  page.on(
+    'request',
+    (request) => /\/Listen\//.test(request.url()) || request.resourceType() === 'media' || pending.add(request),
+  );
+  for (const end of ['requestfinished', 'requestfailed'])
+    page.on(end, (request) => pending.delete(request) && (lastRequestMs = Date.now()));
 
   const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
   const phone = {
@@ -56,6 +68,12 @@ async function phoneIn(context, faults) {
     choose: (name) => byRole('radio')(name).click(),
     cutServer: (isCut) => (isServerCut = isCut),
 
+    async settleAt(route) {
+      await page.goto(route, { waitUntil: 'commit' });
+      pending.clear();
+      await expect(page.getByRole('heading').first()).toBeVisible();
+      await expect.poll(() => pending.size === 0 && Date.now() - lastRequestMs > 400, { intervals: [100] }).toBe(true);
+    },
     async fill(fields) {
       for (const [name, value] of Object.entries(fields)) await phone.field(name).fill(value);
     },
@@ -109,12 +127,18 @@ export const test = base.extend({
     await provide(await phoneIn(context, faults));
     expect(faults).toEqual([]);
   },
-  async tablet({ browser }, provide) {
-    const [context, faults] = [await browser.newContext({ timezoneId: 'Asia/Shanghai' }), []];
-    await provide(await phoneIn(context, faults));
-    await context.close();
+  /** Opens a further browser with an empty profile. */
+  async newPhone({ browser }, provide) {
+    const [contexts, faults] = [[], []];
+    await provide(async () => {
+      const context = await browser.newContext({ timezoneId: 'Asia/Shanghai' });
+      contexts.push(context);
+      return phoneIn(context, faults);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
     expect(faults).toEqual([]);
   },
+  tablet: async ({ newPhone }, provide) => provide(await newPhone()),
 });
 
 /** The sample market ends today, so dates are counted back from now. */

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp as deleteAdminApp, initializeApp as initializeAdminApp } from 'firebase-admin/app';
+import { getAuth as getAdminAuth } from 'firebase-admin/auth';
+import { getFirestore as getAdminFirestore } from 'firebase-admin/firestore';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { onTestFinished } from 'vitest';
-import { FUNCTIONS_REGION } from '@/core/paths';
+import { newUser } from '@/backend/ensureUser';
+import { FUNCTIONS_REGION, paths } from '@/core/paths';
 import { ENSURE_USER } from '@/core/user';
 import { portsFrom } from '@/dev/portPlan';
 import { LOOPBACK } from '@/dev/ports';
@@ -23,6 +26,11 @@ export function serverApp(projectId = process.env.GCLOUD_PROJECT) {
   return app;
 }
 
+export function serverOf(projectId) {
+  const app = serverApp(projectId);
+  return { db: getAdminFirestore(app), auth: getAdminAuth(app), clock: Date.now };
+}
+
 export function guestClient() {
   const app = initializeApp({ apiKey: 'local', projectId: process.env.GCLOUD_PROJECT }, randomUUID());
   onTestFinished(() => deleteApp(app));
@@ -30,11 +38,22 @@ export function guestClient() {
   connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(db, LOOPBACK, ports.firestore);
   connectFunctionsEmulator(functions, LOOPBACK, ports.functions);
-  return { auth, db, ensureUser: async (request) => (await httpsCallable(functions, ENSURE_USER)(request)).data };
+  const call = async ({ name }, request) => (await httpsCallable(functions, name)(request)).data;
+  return { auth, db, call, ensureUser: (request) => call({ name: ENSURE_USER }, request) };
 }
 
 export async function signedUpClient() {
   const client = guestClient();
   const { user } = await createUserWithEmailAndPassword(client.auth, `${randomUUID()}@example.com`, randomUUID());
   return { ...client, user };
+}
+
+/** A signed-in user with their document and their role's claim. */
+export async function member(fields = {}) {
+  const [client, { db, auth }] = [await signedUpClient(), serverOf()];
+  const user = { ...newUser(client.user.uid, 'Member'), ...fields };
+  await db.doc(paths.user(user.id)).set(user);
+  await auth.setCustomUserClaims(user.id, { role: user.role });
+  await client.user.getIdToken(true);
+  return { ...client, uid: user.id };
 }

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel, Timestamp } from 'firebase/firestore';
+import { doc, setLogLevel, Timestamp, writeBatch } from 'firebase/firestore';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { assembleRules } from '@/backend/access/rules';
 
 const HOUR_MS = 3_600_000;
 
@@ -18,33 +18,46 @@ const USERS = {
 /** A database of its own under the real rules, reset to the users above before each test. */
 export function rulesWorld(name) {
   let environment;
-  const seed = (path, data) =>
-    environment.withSecurityRulesDisabled((server) => setDoc(doc(server.firestore(), path), data));
+  const clients = {};
+  /** Writes documents by path, past the rules. Null deletes one. */
+  const seedAll = (docs) =>
+    environment.withSecurityRulesDisabled((server) => {
+      const db = server.firestore();
+      const batch = writeBatch(db);
+      for (const [path, data] of Object.entries(docs)) {
+        if (data) batch.set(doc(db, path), data);
+        else batch.delete(doc(db, path));
+      }
+      return batch.commit();
+    });
+  const seed = (path, data) => seedAll({ [path]: data });
 
   beforeAll(async () => {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
       projectId: `demo-rules-${name}`,
-      firestore: { rules: readFileSync('backend/firestore.rules', 'utf8') },
+      firestore: { rules: assembleRules('backend/rules') },
     });
   });
   beforeEach(async () => {
     await environment.clearFirestore();
     const usual = { role: 'investor', avatarUrl: null, bannedUntil: null, deleted: false };
-    await Promise.all(
-      Object.entries(USERS).map(([id, user]) => seed(`users/${id}`, { id, displayName: id, ...usual, ...user })),
-    );
+    const users = Object.entries(USERS).map(([id, user]) => [
+      `users/${id}`,
+      { id, displayName: id, ...usual, ...user },
+    ]);
+    await seedAll(Object.fromEntries(users));
   });
   afterAll(() => environment.cleanup());
 
   /** The database as somebody sees it. The demoted moderator still carries the old token. */
   const as = (who) => {
     const role = ['moderator', 'demoted'].includes(who) ? 'moderator' : 'investor';
-    return (
+    return (clients[who] ??= (
       who === 'guest' ? environment.unauthenticatedContext() : environment.authenticatedContext(who, { role })
-    ).firestore();
+    ).firestore());
   };
-  return { as, seed };
+  return { as, seed, seedAll };
 }
 
 export const STRANGERS = ['guest', 'other', 'moderator'];

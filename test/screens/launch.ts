@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getNetworkStateAsync } from 'expo-network';
 import { renderRouter, screen } from 'expo-router/testing-library';
-import { getDocs } from 'firebase/firestore/lite';
 import { fetchProfile } from '@/lib/account/auth';
+import { writeWithinQuota } from '@/lib/community/quota';
 import { fetchDoc } from '@/lib/firebase';
 import { openCloud } from '@/lib/ledger/cloud';
+import { watchDoc, watchList } from '@/lib/live';
 import { overNetwork } from '@/lib/network';
-import { fetchPortfolios } from '@/lib/portfolios';
+import { fetchPage } from '@/lib/pages';
 import { queryClient } from '@/lib/queries';
 import { useLedgerStore } from '@/stores/ledger';
 import { useScreenerStore } from '@/stores/screener';
@@ -15,24 +16,34 @@ import { useSettings } from '@/stores/settings';
 import { useTrays } from '@/stores/trays';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { memoryCloud } from '../support/memoryCloud';
+import { matchesIn } from '../support/memoryQueries';
 
 const PATIENCE = { timeout: 10_000 };
 
-/** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. */
-export async function launch(route, { isGuest = false, isOnline = true } = {}) {
+/** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. `docs` join the fixture's. */
+export async function launch(route, { isGuest = false, isOnline = true, role = 'investor', docs: more = {} } = {}) {
   queryClient.clear();
   for (const store of [useSession, useSettings, useLedgerStore, useScreenerStore, useTrays])
     await store.setState(store.getInitialState());
   await AsyncStorage.clear();
   if (!isGuest) await AsyncStorage.multiSet(Object.entries(storedOnDevice('v1')));
 
-  const docs = storedInFirestore('v1');
+  const docs = { ...storedInFirestore('v1'), ...more };
+  docs['users/lin'] = { ...docs['users/lin'], role };
   const answer = (reply) => overNetwork(async () => reply);
   getNetworkStateAsync.mockResolvedValue({ isConnected: isOnline });
   fetchDoc.mockImplementation((path) => answer(docs[path] ?? null));
-  getDocs.mockResolvedValue({ docs: [{ data: () => docs['news/n%2F1'] }] });
-  fetchProfile.mockImplementation(() => answer({ displayName: '林悦', role: 'investor' }));
-  fetchPortfolios.mockImplementation(() => answer({ portfolios: [docs['users/lin/portfolios/mix']], next: null }));
+  fetchPage.mockImplementation((asked, after) =>
+    answer({ docs: after ? [] : matchesIn(docs, asked), cursors: [], next: null }),
+  );
+  const watch = (value, { onValue, onLost }) => {
+    answer(value).then(onValue, onLost);
+    return () => {};
+  };
+  watchDoc.mockImplementation((path, watcher) => watch(docs[path] ?? null, watcher));
+  watchList.mockImplementation((asked, size, watcher) => watch(matchesIn(docs, asked).slice(0, size), watcher));
+  writeWithinQuota.mockReset().mockImplementation((_, write) => answer(!!Object.assign(docs, write.docs)));
+  fetchProfile.mockImplementation(() => answer({ displayName: '林悦', role }));
   openCloud.mockReturnValue(memoryCloud(Date.now).connect(answer));
   renderRouter('./app', { initialUrl: route });
 }

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform, RefreshControl } from 'react-native';
-import { fetchDoc, missingFirebaseOptions } from '@/lib/firebase';
+import { fetchDoc, missingSettings } from '@/lib/firebase';
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -75,9 +75,9 @@ test('pulling Home down brings new quotes, and a pull that fails keeps them', as
 });
 
 test('a build with no Firebase settings names them', async () => {
-  missingFirebaseOptions.mockReturnValueOnce(['apiKey']);
+  missingSettings.mockReturnValueOnce(['apiKey']);
   await launch('/', { isGuest: true });
-  expect(await findText(/without these Firebase settings: apiKey/)).toBeOnTheScreen();
+  expect(await findText(/without these settings: apiKey/)).toBeOnTheScreen();
 });
 
 test("a trade takes its fund from the sheet, and its date from the system's picker with that day's NAV", async () => {

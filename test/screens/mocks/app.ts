@@ -10,17 +10,17 @@ jest.mock('expo-network', () => ({
 
 // The server is the stored fixture. The browser tests cover the real one.
 jest.mock('@/lib/surroundings', () => ({
-  surroundings: { firebaseOptions: { apiKey: 'key', projectId: 'demo-fixture' } },
+  surroundings: { firebaseOptions: { apiKey: 'key', projectId: 'demo-fixture' }, contactEmail: 'help@example.com' },
 }));
 jest.mock('@/lib/firebase', () => ({
   firebase: () => ({}),
   fetchDoc: jest.fn(),
-  missingFirebaseOptions: jest.fn(() => []),
+  missingSettings: jest.fn(() => []),
 }));
 jest.mock('@/lib/account/auth', () => ({ watchIdentity: () => () => {}, fetchProfile: jest.fn() }));
 jest.mock('@/lib/ledger/cloud', () => ({ openCloud: jest.fn() }));
-jest.mock('firebase/firestore/lite', () => {
-  const part = () => ({});
-  return { collection: part, documentId: part, limit: part, orderBy: part, query: part, getDocs: jest.fn() };
-});
-jest.mock('@/lib/portfolios', () => ({ fetchPortfolios: jest.fn() }));
+jest.mock('@/lib/pages', () => ({ fetchPage: jest.fn() }));
+jest.mock('@/lib/live', () => ({ watchDoc: jest.fn(), watchList: jest.fn() }));
+jest.mock('@/lib/calls', () => ({ callServer: jest.fn() }));
+jest.mock('@/lib/community/quota', () => ({ writeWithinQuota: jest.fn() }));
+jest.mock('firebase/firestore/lite', () => ({ serverTimestamp: Date.now }));

@@ -1,0 +1,20 @@
+import { communityQueries, communityUnindexed } from '@/core/community/queries';
+import { learningQueries, learningUnindexed } from '@/core/learning/queries';
+import { ledgerQueries, ledgerUnindexed } from '@/core/ledger/queries';
+import { marketQueries, marketUnindexed } from '@/core/market/queries';
+import { portfolioQueries, portfolioUnindexed } from '@/core/portfolio/queries';
+import type { QueryShape } from '@/core/queryShape';
+import type { Unindexed } from './indexes';
+
+/** Every query that the app or the server makes. ESLint allows no other way to make one. */
+export const QUERY_SHAPES = [marketQueries, ledgerQueries, portfolioQueries, communityQueries, learningQueries].flatMap(
+  (queries) => Object.values<QueryShape>(queries),
+);
+
+export const UNINDEXED: Unindexed = {
+  ...marketUnindexed,
+  ...ledgerUnindexed,
+  ...portfolioUnindexed,
+  ...communityUnindexed,
+  ...learningUnindexed,
+};

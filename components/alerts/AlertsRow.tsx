@@ -1,0 +1,3 @@
+export function AlertsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditorRows(): null {
+  return null;
+}

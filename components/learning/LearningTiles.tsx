@@ -1,0 +1,3 @@
+export function LearningTiles(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LearningWatch(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PurchaseRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportLedgerButton(): null {
+  return null;
+}

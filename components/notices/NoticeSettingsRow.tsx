@@ -1,0 +1,3 @@
+export function NoticeSettingsRow(): null {
+  return null;
+}

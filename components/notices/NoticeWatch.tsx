@@ -1,0 +1,3 @@
+export function NoticeWatch(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface AlertNews {
+  kind: 'alert';
+}

@@ -1,0 +1,41 @@
+export type StaffAction =
+  | 'hide'
+  | 'autoHide'
+  | 'restore'
+  | 'dismiss'
+  | 'pin'
+  | 'unpin'
+  | 'ban'
+  | 'unban'
+  | 'saveCircle'
+  | 'approvePlanner'
+  | 'declinePlanner'
+  | 'revokePlanner'
+  | 'blockWord'
+  | 'allowWord'
+  | 'grantModerator'
+  | 'revokeModerator'
+  | 'saveSession'
+  | 'startSession'
+  | 'endSession'
+  | 'deleteSession'
+  | 'saveCourse'
+  | 'deleteCourse'
+  | 'saveLesson'
+  | 'moveLesson'
+  | 'deleteLesson';
+
+export const MODERATION_LOG = 'moderationLog';
+
+/** People appear only in the two id fields, which their account's deletion clears. */
+export interface LogEntry<Instant> {
+  id: string;
+  action: StaffAction;
+  /** Null for the server and the operator. */
+  moderatorId: string | null;
+  /** The user who was acted on, or whose words were. */
+  subjectId: string | null;
+  /** The reason given, or the name of what was changed. */
+  detail: string;
+  at: Instant;
+}

@@ -1,0 +1,5 @@
+import type { QueryShape } from '../queryShape';
+
+export const communityQueries = {} satisfies Record<string, QueryShape>;
+
+export const communityUnindexed = {};

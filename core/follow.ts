@@ -1,0 +1,13 @@
+export type FollowTarget = 'portfolio' | 'user';
+
+/** `users/{userId}/follows/{targetType}~{targetId}` */
+export interface Follow<Instant> {
+  userId: string;
+  targetType: FollowTarget;
+  targetId: string;
+  createdAt: Instant;
+}
+
+export function followPath(uid: string, targetType: FollowTarget, targetId: string): string {
+  return `users/${uid}/follows/${targetType}~${targetId}`;
+}

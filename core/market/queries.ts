@@ -1,0 +1,25 @@
+import { DOC_ID, type QueryShape } from '../queryShape';
+
+export const marketQueries = {
+  // The id breaks ties, so that items published at one instant are neither skipped nor repeated between pages.
+  news: { collection: 'news', order: { publishedAt: 'desc', [DOC_ID]: 'desc' } },
+  importReports: { collection: 'importReports', order: { atMs: 'desc' } },
+} satisfies Record<string, QueryShape>;
+
+export const marketUnindexed = {
+  market: ['*'],
+  catalogue: ['*'],
+  navHistory: ['*'],
+  navRecent: ['*'],
+  estimates: ['*'],
+  funds: ['*'],
+  fundSources: ['*'],
+  shards: ['*'],
+  indices: ['*'],
+  managers: ['*'],
+  stockHolders: ['*'],
+  institutions: ['*'],
+  lists: ['*'],
+  importReports: ['problems'],
+  news: ['body', 'title'],
+};

@@ -1,0 +1,37 @@
+export type Comparison = '==' | 'in' | 'array-contains' | '<' | '<=' | '>' | '>=';
+
+/** The document's id, as a field to order by. */
+export const DOC_ID = '__name__';
+
+/** A query without its values. The emulator needs no indexes, so the index file is made from these. */
+export interface QueryShape<Field extends string = string> {
+  collection: string;
+  /** Across every collection of that name, whatever its parent. */
+  isGroup?: boolean;
+  where?: Record<Field, Comparison>;
+  order?: Record<string, 'asc' | 'desc'>;
+}
+
+export interface Ask {
+  shape: QueryShape;
+  filters: [field: string, comparison: Comparison, value: unknown][];
+  /** The collection's whole path. A group query ignores it. */
+  path: string;
+}
+
+/** `parent` is the document that holds the collection. */
+export function ask<Field extends string = never>(
+  shape: QueryShape<Field>,
+  values: Record<NoInfer<Field>, unknown>,
+  parent?: string,
+): Ask {
+  const comparisons = Object.entries(shape.where ?? {}) as [Field, Comparison][];
+  return {
+    shape,
+    filters: comparisons.map(([field, comparison]) => [field, comparison, values[field]]),
+    path: parent ? `${parent}/${shape.collection}` : shape.collection,
+  };
+}
+
+/** Each read costs a phone 1 to 3 ms, and the rules refuse a longer page of most lists. */
+export const PAGE_SIZE = 20;

@@ -1,0 +1,45 @@
+import { doc, getDoc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
+import { nextSlotOf, quotaPath, UNUSED_QUOTA, type Quota, type QuotaKind } from '@/core/community/quota';
+import { failureOf } from '../failures';
+import { overNetwork } from '../network';
+
+export interface RationedWrite {
+  uid: string;
+  kind: QuotaKind;
+  /** By path. The first is the one that the quota pays for, and the rest go in the same commit. */
+  docs: Record<string, object>;
+}
+
+/** Longer than usual, since a post with nine photos is 4 MB. */
+const UPLOAD_PATIENCE_MS = 120_000;
+
+/**
+ * Creates documents and spends one step of the user's quota. Doing it again adds nothing, and answers false, so a
+ * retry is safe. A full quota is refused by the rules.
+ */
+export async function writeWithinQuota(db: Firestore, write: RationedWrite): Promise<boolean> {
+  const [path] = Object.keys(write.docs);
+  const quotaRef = doc(db, quotaPath(write.uid, write.kind));
+  let countSeen: number | undefined;
+  const commit = (): Promise<boolean> =>
+    runTransaction(db, async (transaction) => {
+      const [existing, stored] = await Promise.all([transaction.get(doc(db, path)), transaction.get(quotaRef)]);
+      if (existing.exists()) return false;
+      const quota = (stored.data() as Quota<unknown> | undefined) ?? UNUSED_QUOTA;
+      countSeen = quota.count;
+      const times = { ...quota.times, [nextSlotOf(quota)]: serverTimestamp() };
+      transaction.set(quotaRef, { count: quota.count + 1, lastPath: path, times } satisfies Quota<unknown>);
+      for (const [docPath, data] of Object.entries(write.docs)) transaction.set(doc(db, docPath), data);
+      return true;
+    });
+
+  try {
+    return await overNetwork(commit, UPLOAD_PATIENCE_MS);
+  } catch (error) {
+    if (countSeen === undefined || failureOf(error) === 'unreachable') throw error;
+    // A race lost to the user's other device is refused just as a full quota is. Only the count tells them apart.
+    const countNow = ((await overNetwork(() => getDoc(quotaRef))).get('count') as number | undefined) ?? 0;
+    if (countNow === countSeen) throw error;
+    return writeWithinQuota(db, write);
+  }
+}

@@ -1,0 +1,58 @@
+import {
+  collection,
+  doc,
+  initializeFirestore,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  setLogLevel,
+  where,
+} from 'firebase/firestore';
+import type { Ask } from '@/core/queryShape';
+import { firebase } from '../firebase';
+import { withMillis } from '../instants';
+import { surroundings } from '../surroundings';
+
+export interface Listener<Value> {
+  /** Offline, a listener raises no error. It repeats what it last had, marked as from its cache. */
+  onValue: (value: Value, isFromCache: boolean) => void;
+  onError: (error: unknown) => void;
+}
+
+const WITH_CONNECTION_NEWS = { includeMetadataChanges: true };
+
+setLogLevel('silent');
+const db = initializeFirestore(firebase().auth.app, surroundings.liveSettings ?? {});
+
+export function listenToDoc<Doc>(path: string, { onValue, onError }: Listener<Doc | null>): () => void {
+  return onSnapshot(
+    doc(db, path),
+    WITH_CONNECTION_NEWS,
+    (snapshot) => onValue(withMillis(snapshot.data() ?? null), snapshot.metadata.fromCache),
+    onError,
+  );
+}
+
+export function listenToList<Doc>(
+  { shape, filters, path }: Ask,
+  size: number,
+  { onValue, onError }: Listener<Doc[]>,
+): () => void {
+  const asked = query(
+    collection(db, path),
+    ...filters.map((filter) => where(...filter)),
+    ...Object.entries(shape.order ?? {}).map((order) => orderBy(...order)),
+    limit(size),
+  );
+  return onSnapshot(
+    asked,
+    WITH_CONNECTION_NEWS,
+    ({ docs, metadata }) =>
+      onValue(
+        docs.map((snapshot) => withMillis<Doc>(snapshot.data())),
+        metadata.fromCache,
+      ),
+    onError,
+  );
+}

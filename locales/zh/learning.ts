@@ -1,0 +1,3 @@
+import type { learning as english } from '../en/learning';
+
+export const learning: typeof english = {};

@@ -1,0 +1,3 @@
+import type { portfolios as english } from '../en/portfolios';
+
+export const portfolios: typeof english = {};

@@ -1,0 +1,57 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './phone';
+
+/** Text that runs off the screen, other than in a row that scrolls sideways, and controls too small for a thumb. */
+function layoutFaults() {
+  const shown = (selector) => [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility());
+  const box = (node) => node.getBoundingClientRect();
+  const scrollsSideways = (node) =>
+    !!node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+  const cut = shown('[dir=auto]').filter((node) => box(node).right > innerWidth + 1 && !scrollsSideways(node));
+  const small = shown('button, input, [role=tab], [role=radio], [role=checkbox]').filter(
+    (node) => Math.min(box(node).width, box(node).height) < 43.5,
+  );
+  return [...cut, ...small].map((node) => node.ariaLabel ?? node.textContent);
+}
+
+/** Saves a picture of the screen, and fails on a serious axe finding, cut text, a small target or a missing word. */
+export async function expectWhole(page, name) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: /^(Loading|加载中)$/ })).toHaveCount(0);
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect
+    .soft(
+      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      name,
+    )
+    .toEqual([]);
+  expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+  expect.soft(await page.locator('body').innerText(), name).not.toMatch(/{{|undefined|NaN|^[a-z]\w+(\.\w+)+$/m);
+}
+
+/** Visits each route as this user: narrow, in English and dark, then wide, in Chinese and light. */
+export function testWholeScreens(subject, login, routes, prepare = async () => {}) {
+  for (const [width, language, theme] of [
+    [320, 'English', 'Dark'],
+    [430, '简体中文', 'Light'],
+  ]) {
+    test(`${subject} screens are whole at ${width} points, in ${language}, ${theme}`, async ({ phone }) => {
+      test.slow();
+      const { page } = phone;
+      await page.setViewportSize({ width, height: width * 2 });
+      if (login) await phone.signIn(login);
+      await prepare(phone);
+      await page.goto('/me');
+      await phone.choose(theme);
+      await phone.choose(language);
+      for (const [name, route] of Object.entries(routes)) {
+        await phone.settleAt(route);
+        await expectWhole(page, name);
+      }
+    });
+  }
+}

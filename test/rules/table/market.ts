@@ -1,0 +1,28 @@
+import { serverPaths } from '@/backend/documents';
+import { NEWS_PAGE_SIZE } from '@/core/market/news';
+import { paths } from '@/core/paths';
+import { EVERYONE, MODERATORS, OWNER, READING_OWNERS } from '../access';
+
+export default [
+  ...[
+    paths.status,
+    paths.index('000300'),
+    paths.manager('m1'),
+    paths.stockHolders('600519', 0),
+    paths.institution('linhai'),
+    paths.catalogueShards[0],
+    paths.estimateShard('01'),
+    paths.fund('000001'),
+    paths.navHistory('000001'),
+    paths.navRecent('000001'),
+  ].map((path) => ({ path: () => path, get: EVERYONE })),
+  ...[
+    serverPaths.lease('nightly'),
+    serverPaths.fundSource('000001'),
+    `${serverPaths.checkpoint('nav')}/0`,
+    `${serverPaths.source('holdings')}/0`,
+  ].map((path) => ({ path: () => path })),
+  { path: () => paths.newsItem('one'), get: EVERYONE, list: EVERYONE, pageSize: NEWS_PAGE_SIZE },
+  { path: () => `${serverPaths.reports}/one`, get: MODERATORS, list: MODERATORS },
+  { path: paths.watchlist, doc: () => ({ codes: ['000001'] }), get: READING_OWNERS, create: OWNER, update: OWNER },
+];
