@@ -1,21 +1,23 @@
 import { account } from './account';
+import { analysis } from './analysis';
 import { backtest } from './backtest';
+import { community } from './community';
 import { dca } from './dca';
 import { funds } from './funds';
 import { gauges } from './gauges';
 import { general } from './general';
+import { learning } from './learning';
 import { ledger } from './ledger';
+import { ledgerMethods } from './ledgerMethods';
+import { me } from './me';
 import { methods } from './methods';
+import { moderation } from './moderation';
+import { notices } from './notices';
+import { portfolioMethods } from './portfolioMethods';
+import { portfolios } from './portfolios';
 import { problems } from './problems';
 import { research } from './research';
-import { me } from './me';
-import { moderation } from './moderation';
-import { community } from './community';
-import { analysis } from './analysis';
 import { transfer } from './transfer';
-import { learning } from './learning';
-import { notices } from './notices';
-import { portfolios } from './portfolios';
 
 export const en = {
   ...general,
@@ -35,5 +37,5 @@ export const en = {
   ...moderation,
   ...me,
   ...problems,
-  methods,
+  methods: { ...methods, ...ledgerMethods, ...portfolioMethods },
 };
