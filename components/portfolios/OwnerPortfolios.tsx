@@ -1,0 +1,4 @@
+export function OwnerPortfolios({ uid }: { uid: string }): null {
+  void uid;
+  return null;
+}
