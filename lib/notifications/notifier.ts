@@ -1,0 +1,39 @@
+import type * as Notifications from 'expo-notifications';
+import type { Notifier } from '.';
+
+const SHOWN = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+
+async function system(): Promise<typeof Notifications> {
+  const notifications = await import('expo-notifications');
+  notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(SHOWN) });
+  return notifications;
+}
+
+export const notifier: Notifier = {
+  isAllowed: async () => (await (await system()).getPermissionsAsync()).granted,
+  ask: async () => (await (await system()).requestPermissionsAsync()).granted,
+  cancel: async (id) => (await system()).cancelScheduledNotificationAsync(id),
+
+  async raise({ id, title, body, href }, atMs) {
+    const { scheduleNotificationAsync, SchedulableTriggerInputTypes } = await system();
+    await scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { href } },
+      trigger: atMs === null ? null : { type: SchedulableTriggerInputTypes.DATE, date: atMs },
+    });
+  },
+
+  async watchTaps(open) {
+    const notifications = await system();
+    const onTap = (response: Notifications.NotificationResponse | null): void => {
+      const href = response?.notification.request.content.data?.href;
+      if (typeof href !== 'string') return;
+      notifications.clearLastNotificationResponse();
+      open(href);
+    };
+    // The tap that started the app came before anything listened.
+    onTap(notifications.getLastNotificationResponse());
+    const subscription = notifications.addNotificationResponseReceivedListener(onTap);
+    return () => subscription.remove();
+  },
+};

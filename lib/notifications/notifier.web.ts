@@ -1,0 +1,45 @@
+import type { LocalNotification, Notifier } from '.';
+
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+const tapWatchers = new Set<(href: string) => void>();
+
+// Safari on a phone has none, unless the page is on the home screen.
+const hasNotifications = (): boolean => 'Notification' in globalThis;
+
+function show({ id, title, body, href }: LocalNotification): void {
+  try {
+    const shown = new Notification(title, { body, tag: id });
+    shown.addEventListener('click', () => {
+      window.focus();
+      shown.close();
+      tapWatchers.forEach((open) => open(href));
+    });
+  } catch {
+    // Chrome on Android lets only a service worker notify. The app's own screens still tell the news.
+  }
+}
+
+/** A browser notifies only while the page is open. */
+export const notifier: Notifier = {
+  isAllowed: () => Promise.resolve(hasNotifications() && Notification.permission === 'granted'),
+  ask: async () => hasNotifications() && (await Notification.requestPermission()) === 'granted',
+
+  raise(notification, atMs) {
+    const waitMs = atMs === null ? 0 : atMs - Date.now();
+    clearTimeout(timers.get(notification.id));
+    if (waitMs <= LONGEST_TIMER_MS) timers.set(notification.id, setTimeout(show, waitMs, notification));
+    return Promise.resolve();
+  },
+
+  cancel(id) {
+    clearTimeout(timers.get(id));
+    return Promise.resolve();
+  },
+
+  watchTaps(open) {
+    tapWatchers.add(open);
+    return Promise.resolve(() => void tapWatchers.delete(open));
+  },
+};
