@@ -13,6 +13,7 @@ import { describeProblem } from './import/report';
 import { runJob } from './jobs/job';
 import type { JobName } from './jobs/plan';
 import { learningFunctions } from './learning/functions';
+import type { Stores } from './learning/stores/verifier';
 import { portfolioFunctions } from './portfolios/functions';
 import type { Server } from './server';
 import { onTimetable, USUAL_OPTIONS, type FunctionGroup } from './triggers';
@@ -23,6 +24,7 @@ export interface Surroundings {
   /** Called only while a job runs, since a secret cannot be read before. */
   feed: () => Feed;
   feedSecrets: string[];
+  stores: Stores;
 }
 
 function scheduled(job: JobName, schedule: string, { app, feed, feedSecrets }: Surroundings): ScheduleFunction {
@@ -47,7 +49,7 @@ export function createFunctions(surroundings: Surroundings): FunctionGroup {
     importNews: scheduled('news', '*/15 * * * *', surroundings),
     community: communityFunctions(server),
     portfolios: portfolioFunctions(server),
-    learning: learningFunctions(server),
+    learning: learningFunctions(server, surroundings.stores),
     alerts: alertFunctions(server),
   };
 }

@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { httpFeed } from './feed/httpFeed';
 import { createFunctions } from './functions';
+import { configuredStores } from './learning/stores/configured';
 
 const feedUrl = defineString('FEED_URL', {
   description: "The address of the folder that holds the feed's manifest.json",
@@ -13,4 +14,5 @@ export const { ensureUser, importNightly, importIntraday, importNews, community,
     app: initializeApp(),
     feed: () => httpFeed(feedUrl.value(), feedToken.value()),
     feedSecrets: [feedToken.name],
+    stores: configuredStores(process.env),
   });

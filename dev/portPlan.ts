@@ -1,4 +1,15 @@
-const SERVICES = ['app', 'auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks', 'websocket'] as const;
+const SERVICES = [
+  'app',
+  'auth',
+  'firestore',
+  'functions',
+  'hub',
+  'logging',
+  'eventarc',
+  'tasks',
+  'websocket',
+  'media',
+] as const;
 
 export type Ports = Record<(typeof SERVICES)[number], number>;
 

@@ -9,9 +9,9 @@ export interface Served {
   close(): void;
 }
 
-/** Serves a folder on loopback. With `isApp`, an unknown path gets index.html, as the app's router needs. */
-export async function serveFolder(folder: string, { port = 0, isApp = false } = {}): Promise<Served> {
-  const server = createServer(sirv(folder, { dev: true, single: isApp })).listen(port, LOOPBACK);
+/** Serves a folder over HTTP. With `isApp`, an unknown path gets index.html, as the app's router needs. */
+export async function serveFolder(folder: string, { port = 0, host = LOOPBACK, isApp = false } = {}): Promise<Served> {
+  const server = createServer(sirv(folder, { dev: true, single: isApp })).listen(port, host);
   await once(server, 'listening');
   return {
     url: `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`,

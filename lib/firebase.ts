@@ -7,6 +7,7 @@ import { getFunctions, type Functions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/core/paths';
 import { tokenPersistence } from './account/tokenPersistence';
 import { withMillis } from './instants';
+import type { Billing } from './learning/billing';
 import { overNetwork } from './network';
 import { surroundings } from './surroundings';
 
@@ -25,6 +26,10 @@ export interface Surroundings {
   prepare?(services: FirebaseServices): void;
   /** For the full Firestore client, which only listeners use. */
   liveSettings?: FirestoreSettings;
+  /** Without a store's billing client, the app says that purchases are unavailable. */
+  billing?: Billing;
+  /** Where this build fetches a video from, if not from the address that staff gave. */
+  locateVideo?(url: string): string;
 }
 
 let services: FirebaseServices | undefined;

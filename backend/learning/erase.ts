@@ -1,6 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { learningQueries } from '@/core/learning/queries';
+import { ask } from '@/core/queryShape';
+import { changeEach, deleteEach, queryOf } from '../queries';
 
-/** Runs before everything under the user's own document is deleted, and may be run again. */
-export function eraseLearning(db: Firestore, uid: string): Promise<void> {
-  return Promise.resolve(void [db, uid]);
+/** Deletes the user's live comments, and releases their purchases for a new account to restore. It may be run again. */
+export async function eraseLearning(db: Firestore, userId: string): Promise<void> {
+  await deleteEach(queryOf(db, ask(learningQueries.commentsBy, { userId })));
+  for (const owned of [learningQueries.transactionsOwnedBy, learningQueries.storeAccountsOf])
+    await changeEach(queryOf(db, ask(owned, { userId })), (batch, { ref }) => batch.update(ref, { userId: null }));
 }

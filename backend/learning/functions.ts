@@ -1,7 +1,40 @@
+import { onRequest } from 'firebase-functions/https';
+import { z } from 'zod';
+import { isProductId } from '@/core/learning/edits';
+import type { Receipt } from '@/core/learning/purchase';
+import { guardedCall } from '../calls';
 import type { Server } from '../server';
-import type { FunctionGroup } from '../triggers';
+import { onTimetable, USUAL_OPTIONS, type FunctionGroup } from '../triggers';
+import { editContent } from './editContent';
+import { editSchema } from './editSchema';
+import { hearStore, redeem, sweepStores } from './purchases';
+import { accountTokenOf } from './storeRecords';
+import type { Stores } from './stores/verifier';
 
-export function learningFunctions(server: Server): FunctionGroup {
-  void server;
-  return {};
+const receiptSchema: z.ZodType<Receipt> = z.object({
+  store: z.string().max(20),
+  productId: z.string().refine(isProductId),
+  proof: z.string().min(1).max(20_000),
+});
+
+export function learningFunctions(server: Server, stores: Stores): FunctionGroup {
+  const { db } = server;
+  return {
+    // A ban is on writing, so a banned user may still buy and restore.
+    issueAccountToken: guardedCall(server, { access: 'reader', schema: z.null() }, (_, { id }) =>
+      accountTokenOf(db, id),
+    ),
+    verifyReceipt: guardedCall(server, { access: 'reader', schema: receiptSchema }, (receipt, { id }) =>
+      redeem(db, stores, receipt, id),
+    ),
+    // Each store posts to the path of its own name.
+    storeNotifications: onRequest(USUAL_OPTIONS, async (request, response) => {
+      const notification = { body: request.body as unknown, authorization: request.headers.authorization };
+      response.sendStatus(await hearStore(db, stores, request.path.replace(/.*\//, ''), notification));
+    }),
+    sweepStores: onTimetable('30 4 * * *', () => sweepStores(db, stores)),
+    editContent: guardedCall(server, { access: 'moderator', schema: editSchema }, (edit, { id }) =>
+      editContent(db, edit, id),
+    ),
+  };
 }

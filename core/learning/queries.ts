@@ -1,5 +1,36 @@
 import type { QueryShape } from '../queryShape';
 
-export const learningQueries = {} satisfies Record<string, QueryShape>;
+export const learningQueries = {
+  // "live" sorts before "scheduled", so whatever is on air leads the first page.
+  schedule: {
+    collection: 'liveSessions',
+    where: { isPublished: '==', state: '>=' },
+    order: { state: 'asc', startAt: 'asc' },
+  },
+  recordings: {
+    collection: 'liveSessions',
+    where: { isPublished: '==', state: '==', kind: '==' },
+    order: { startAt: 'desc' },
+  },
+  allSessions: { collection: 'liveSessions', order: { startAt: 'desc' } },
+  lastComments: { collection: 'comments', where: { status: '==' }, order: { at: 'desc' } },
+  commentsBy: { collection: 'comments', isGroup: true, where: { userId: '==' } },
+  catalogue: { collection: 'courses', where: { isPublished: '==' }, order: { createdAt: 'desc' } },
+  allCourses: { collection: 'courses', order: { createdAt: 'desc' } },
+  coursesSelling: { collection: 'courses', where: { productId: '==' } },
+  lessons: { collection: 'lessons', order: { place: 'asc' } },
+  purchases: { collection: 'purchases', order: { at: 'desc' } },
+  purchasesOf: { collection: 'purchases', where: { productId: '==' } },
+  entitlementsTo: { collection: 'entitlements', where: { productId: 'in' } },
+  storeAccountsOf: { collection: 'storeAccounts', where: { userId: '==' } },
+  transactionsOwnedBy: { collection: 'storeTransactions', where: { userId: '==' } },
+  transactionsOf: { collection: 'storeTransactions', where: { 'sale.productId': '==' } },
+  openTransactions: { collection: 'storeTransactions', where: { store: '==', isOpen: '==' } },
+} satisfies Record<string, QueryShape>;
 
-export const learningUnindexed = {};
+export const learningUnindexed = {
+  liveSessions: ['summary', 'streamUrl', 'replayUrl'],
+  comments: ['text'],
+  courses: ['summary', 'lessons'],
+  lessons: ['bodyMd', 'videoUrl'],
+};

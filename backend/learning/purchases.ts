@@ -1,0 +1,67 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+import pMap from 'p-map';
+import type { PurchaseState, Receipt } from '@/core/learning/purchase';
+import { learningQueries } from '@/core/learning/queries';
+import { ask } from '@/core/queryShape';
+import { readDoc } from '../documents';
+import { messageOf } from '../errors';
+import { queryOf } from '../queries';
+import { receiptRefusal, settle } from './settle';
+import { transactionPath, type StoreTransaction } from './storeRecords';
+import { Unverified, type StoreNotification, type Stores, type StoreVerifier } from './stores/verifier';
+
+// One failure must not keep the rest from being done. The run still fails at its end.
+const DOGGEDLY = { concurrency: 4, stopOnError: false };
+
+export async function redeem(db: Firestore, stores: Stores, receipt: Receipt, uid: string): Promise<PurchaseState> {
+  const verifier = stores.get(receipt.store);
+  if (!verifier) throw receiptRefusal('storeNotSetUp', 'This server cannot verify receipts from that store.');
+  const report = await verifier.verify(receipt).catch((error: unknown) => {
+    if (!(error instanceof Unverified)) throw error;
+    warn(`A receipt from ${receipt.store} was refused. ${messageOf(error)}`);
+    return null;
+  });
+  if (report?.sale?.productId !== receipt.productId)
+    throw receiptRefusal('badReceipt', 'The store does not vouch for this receipt.');
+  return settle(db, receipt.store, report, uid);
+}
+
+/** Gives the HTTP status to answer with. The stores send again whatever is not answered with 200. */
+export async function hearStore(
+  db: Firestore,
+  stores: Stores,
+  store: string,
+  notification: StoreNotification,
+): Promise<number> {
+  const verifier = stores.get(store);
+  if (!verifier) return 404;
+  const productOf = async (storeTxId: string): Promise<string | undefined> =>
+    (await readDoc<StoreTransaction>(db, transactionPath(store, storeTxId)))?.sale?.productId;
+  try {
+    for (const report of await verifier.hear(notification, productOf)) await settle(db, store, report);
+    return 200;
+  } catch (error) {
+    warn(`A notification from ${store} was not taken. ${messageOf(error)}`);
+    return error instanceof Unverified ? 401 : 503;
+  }
+}
+
+async function sweepRefunds(db: Firestore, store: string, verifier: StoreVerifier): Promise<void> {
+  await pMap((await verifier.recentRefunds?.()) ?? [], (report) => settle(db, store, report), DOGGEDLY);
+}
+
+async function sweepOpen(db: Firestore, store: string, verifier: StoreVerifier): Promise<void> {
+  const askAgain = async ({ sale, storeTxId }: StoreTransaction): Promise<unknown> =>
+    sale && settle(db, store, await verifier.verify({ productId: sale.productId, proof: storeTxId }));
+  const { docs } = await queryOf(db, ask(learningQueries.openTransactions, { store, isOpen: true })).get();
+  await pMap(docs, (open) => askAgain(open.data() as StoreTransaction), DOGGEDLY);
+}
+
+/** Catches what notifications missed: refunds, payments that came through, and acknowledgements that failed. */
+export async function sweepStores(db: Firestore, stores: Stores): Promise<void> {
+  const sweeps = [...stores]
+    .filter(([, verifier]) => 'recentRefunds' in verifier)
+    .flatMap((store) => [sweepRefunds, sweepOpen].map((sweep) => () => sweep(db, ...store)));
+  await pMap(sweeps, (sweep) => sweep(), { ...DOGGEDLY, concurrency: 1 });
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import type { Firestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+import { learningQueries } from '@/core/learning/queries';
+import type { Standing } from '@/core/learning/standing';
+import { paths } from '@/core/paths';
+import { ask } from '@/core/queryShape';
+import type { Caller } from '../calls';
+import { sha256 } from '../hashes';
+import { docIn, firstIn, type Work } from './reading';
+import type { Sale } from './stores/verifier';
+
+/** The server's own memory of a transaction. It outlives its owner's account, and so does a refund. */
+export interface StoreTransaction extends Standing {
+  store: string;
+  storeTxId: string;
+  sale: Sale | null;
+  /** Null until someone claims it, and again once their account is deleted. */
+  userId: string | null;
+  /** Its payment or our acknowledgement is outstanding, so the sweep asks about it. */
+  isOpen: boolean;
+}
+
+export interface StoreAccount {
+  token: string;
+  userId: string | null;
+}
+
+export function transactionPath(store: string, storeTxId: string): string {
+  return `storeTransactions/${store}-${sha256(storeTxId)}`;
+}
+
+export function storeAccountPath(token: string): string {
+  return `storeAccounts/${sha256(token)}`;
+}
+
+/** Read in the transaction, so that nothing is written for an account whose deletion has begun. */
+export async function isOpenAccount(work: Work, uid: string): Promise<boolean> {
+  return (await docIn<Caller>(work, paths.user(uid)))?.deleted === false;
+}
+
+export function accountTokenOf(db: Firestore, userId: string): Promise<string> {
+  return db.runTransaction(async (transaction) => {
+    const work = { db, transaction };
+    if (!(await isOpenAccount(work, userId))) throw new HttpsError('permission-denied', 'This account is closed.');
+    const issued = await firstIn<StoreAccount>(work, ask(learningQueries.storeAccountsOf, { userId }));
+    if (issued) return issued.token;
+    const token = randomUUID();
+    transaction.create(db.doc(storeAccountPath(token)), { token, userId } satisfies StoreAccount);
+    return token;
+  });
+}

@@ -1,0 +1,74 @@
+import { X509Certificate } from '@peculiar/x509';
+import { z } from 'zod';
+import { signedPayloadOf } from './appleSignature';
+import { orUnverified, type StoreReport, type StoreVerifier } from './verifier';
+
+export interface AppleSettings {
+  bundleId: string;
+  /** Apple Root CA - G3, as base64 or PEM. */
+  rootCertificate: string;
+}
+
+const transactionSchema = z.object({
+  bundleId: z.string(),
+  productId: z.string(),
+  originalTransactionId: z.string().min(1),
+  environment: z.enum(['Production', 'Sandbox']),
+  purchaseDate: z.number(),
+  signedDate: z.number(),
+  revocationDate: z.number().optional(),
+  appAccountToken: z.string().optional(),
+});
+
+const bodySchema = z.object({ signedPayload: z.string() });
+
+const notificationSchema = z.object({
+  notificationType: z.string(),
+  signedDate: z.number(),
+  data: z.object({ signedTransactionInfo: z.string().optional() }).optional(),
+});
+
+export function appleVerifier({ bundleId, rootCertificate }: AppleSettings): StoreVerifier {
+  const root = new X509Certificate(rootCertificate);
+
+  async function reportOf(jws: string): Promise<StoreReport> {
+    const signed = transactionSchema.parse(await signedPayloadOf(jws, root));
+    if (signed.bundleId !== bundleId) throw new Error(`The transaction is for the app ${signed.bundleId}.`);
+    const isReal = signed.environment === 'Production';
+    return {
+      // A restore may have an id of its own, and the two environments number theirs separately.
+      storeTxId: `${isReal ? '' : 'test-'}${signed.originalTransactionId}`,
+      paidAtMs: signed.purchaseDate,
+      ruling: signed.revocationDate ? { signedAtMs: signed.signedDate, revokedAtMs: signed.revocationDate } : null,
+      sale: {
+        productId: signed.productId,
+        orderedAtMs: signed.purchaseDate,
+        accountToken: signed.appAccountToken?.toLowerCase() || null,
+        environment: isReal ? 'production' : 'test',
+      },
+    };
+  }
+
+  async function reportsIn(body: unknown): Promise<StoreReport[]> {
+    const payload = await signedPayloadOf(bodySchema.parse(body).signedPayload, root);
+    const { notificationType, signedDate: signedAtMs, data } = notificationSchema.parse(payload);
+    if (!data?.signedTransactionInfo) return [];
+    const report = await reportOf(data.signedTransactionInfo);
+    switch (notificationType) {
+      case 'REFUND':
+      case 'REVOKE':
+        return [{ ...report, ruling: { signedAtMs, revokedAtMs: report.ruling?.revokedAtMs ?? signedAtMs } }];
+      case 'REFUND_REVERSED':
+        return [{ ...report, ruling: { signedAtMs, revokedAtMs: null } }];
+      case 'ONE_TIME_CHARGE':
+        return [report];
+      default:
+        return [];
+    }
+  }
+
+  return {
+    verify: ({ proof }) => orUnverified(() => reportOf(proof)),
+    hear: ({ body }) => orUnverified(() => reportsIn(body)),
+  };
+}

@@ -1,0 +1,53 @@
+import { createRemoteJWKSet, jwtVerify } from 'jose';
+import { z } from 'zod';
+import { fetchPurchase, fetchVoided, type PlayApiSettings } from './playApi';
+import { orUnverified, type StoreNotification, type StoreVerifier } from './verifier';
+
+export interface GoogleSettings extends PlayApiSettings {
+  /** The service account that Pub/Sub signs its pushes as. Their audience is the package name. */
+  pushAccount: string | undefined;
+  /** Where Google publishes the keys that it signs them with. */
+  keysUrl: string;
+}
+
+const pushSchema = z.object({ message: z.object({ data: z.string() }) });
+
+const hintSchema = z.object({
+  packageName: z.string(),
+  oneTimeProductNotification: z.object({ purchaseToken: z.string(), sku: z.string() }).optional(),
+  voidedPurchaseNotification: z.object({ purchaseToken: z.string() }).optional(),
+});
+
+export function googleVerifier(settings: GoogleSettings): StoreVerifier {
+  const keys = createRemoteJWKSet(new URL(settings.keysUrl));
+
+  async function hintIn({ body, authorization = '' }: StoreNotification): Promise<z.infer<typeof hintSchema>> {
+    const { payload } = await jwtVerify(authorization.replace(/^Bearer /, ''), keys, {
+      algorithms: ['RS256'],
+      issuer: ['https://accounts.google.com', 'accounts.google.com'],
+      audience: settings.packageName,
+      requiredClaims: ['email', 'exp'],
+    });
+    if (payload.email !== settings.pushAccount || payload.email_verified !== true)
+      throw new Error('The push was signed for another account.');
+    return hintSchema.parse(JSON.parse(Buffer.from(pushSchema.parse(body).message.data, 'base64').toString()));
+  }
+
+  return {
+    verify: ({ productId, proof }) => fetchPurchase(settings, productId, proof),
+    recentRefunds: () => fetchVoided(settings),
+
+    // A notification is only a hint of what to ask the API.
+    async hear(notification, productOf) {
+      const hint = await orUnverified(() => hintIn(notification));
+      const { oneTimeProductNotification: changed, voidedPurchaseNotification: voided } = hint;
+      const token = (changed ?? voided)?.purchaseToken;
+      if (hint.packageName !== settings.packageName || !token) return [];
+
+      const refunds = voided ? (await fetchVoided(settings)).filter(({ storeTxId }) => storeTxId === token) : [];
+      if (refunds.length > 0) return refunds;
+      const productId = changed?.sku ?? (await productOf(token));
+      return productId ? [await fetchPurchase(settings, productId, token)] : [];
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import type { Receipt, StoreEnvironment } from '@/core/learning/purchase';
+import type { Standing } from '@/core/learning/standing';
+
+export interface Sale {
+  productId: string;
+  orderedAtMs: number;
+  /** The UUID of the account that bought. A code redeemed in the store, or a family's copy, has none. */
+  accountToken: string | null;
+  environment: StoreEnvironment;
+}
+
+/** What a store vouches for about one of its transactions. */
+export interface StoreReport extends Standing {
+  storeTxId: string;
+  /** Null when the store names the transaction and no more. */
+  sale: Sale | null;
+  /** Present while the store waits to hear that the buyer has the goods. */
+  acknowledge?: () => Promise<unknown>;
+}
+
+export interface StoreNotification {
+  body: unknown;
+  authorization: string | undefined;
+}
+
+/** Proof that does not hold up. Any other error means that the store could not be asked. */
+export class Unverified extends Error {}
+
+export interface StoreVerifier {
+  verify(receipt: Omit<Receipt, 'store'>): Promise<StoreReport>;
+  /** `productOf` tells what a transaction bought, if the server has seen it. */
+  hear(
+    notification: StoreNotification,
+    productOf: (storeTxId: string) => Promise<string | undefined>,
+  ): Promise<StoreReport[]>;
+  /** For a store that can be asked. Its transaction ids then serve as proofs. */
+  recentRefunds?(): Promise<StoreReport[]>;
+}
+
+/** By name. A store that is not set up is absent. */
+export type Stores = ReadonlyMap<string, StoreVerifier>;
+
+/** For a check whose every failure counts against the proof. */
+export async function orUnverified<Result>(check: () => Result | Promise<Result>): Promise<Result> {
+  try {
+    return await check();
+  } catch (cause) {
+    throw new Unverified('The proof does not hold', { cause });
+  }
+}

@@ -1,0 +1,82 @@
+/** `courses/{courseId}/lessons/{id}`. Its text and video are what is paid for. */
+export interface Lesson {
+  id: string;
+  courseId: string;
+  title: string;
+  bodyMd: string;
+  videoUrl: string | null;
+  free: boolean;
+  isPublished: boolean;
+  /** Lessons are read in the rising order of this. */
+  place: number;
+  revision: number;
+}
+
+/** What anyone may know of a published lesson. */
+export interface LessonOutline extends Pick<Lesson, 'id' | 'title' | 'free'> {
+  hasVideo: boolean;
+  readingMinutes: number;
+}
+
+/** `courses/{id}` */
+export interface Course<Instant> {
+  id: string;
+  title: string;
+  teacher: string;
+  summary: string;
+  isPaid: boolean;
+  /** The same in every store. */
+  productId: string | null;
+  isPublished: boolean;
+  lessons: LessonOutline[];
+  createdAt: Instant;
+  revision: number;
+}
+
+/** `users/{uid}/lists/lessons`: one document, so that the catalogue shows every course's progress for one read. */
+export interface Progress {
+  doneIds: string[];
+}
+
+export const MOST_LESSONS = 60;
+
+const WORDS_A_MINUTE = 200;
+const HANZI_A_MINUTE = 350;
+
+export function coursePath(id: string): string {
+  return `courses/${id}`;
+}
+
+export function lessonPath(courseId: string, id: string): string {
+  return `${coursePath(courseId)}/lessons/${id}`;
+}
+
+export function progressPath(uid: string): string {
+  return `users/${uid}/lists/lessons`;
+}
+
+function readingMinutesOf(text: string): number {
+  const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return Math.max(1, Math.ceil(count(/\w+/g) / WORDS_A_MINUTE + count(/[\u4e00-\u9fff]/g) / HANZI_A_MINUTE));
+}
+
+export function outlineOf(lessons: readonly Lesson[]): LessonOutline[] {
+  return lessons
+    .filter((lesson) => lesson.isPublished)
+    .sort((a, b) => a.place - b.place)
+    .map(({ id, title, free, videoUrl, bodyMd }) => ({
+      id,
+      title,
+      free,
+      hasVideo: videoUrl !== null,
+      readingMinutes: readingMinutesOf(bodyMd),
+    }));
+}
+
+export function needsPurchase({ isPaid }: Course<unknown>, { free }: LessonOutline): boolean {
+  return isPaid && !free;
+}
+
+export function doneCountOf({ lessons }: Course<unknown>, doneIds: readonly string[]): number {
+  return lessons.filter(({ id }) => doneIds.includes(id)).length;
+}

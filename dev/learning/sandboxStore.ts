@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import type { Firestore } from 'firebase-admin/firestore';
+import { onRequest, type HttpsFunction } from 'firebase-functions/https';
+import { z } from 'zod';
+import { hearStore } from '@/backend/learning/purchases';
+import {
+  orUnverified,
+  Unverified,
+  type StoreReport,
+  type Stores,
+  type StoreVerifier,
+} from '@/backend/learning/stores/verifier';
+import { USUAL_OPTIONS } from '@/backend/triggers';
+import { FINAL_REFUND } from '@/core/learning/standing';
+import { ordersPage } from './ordersPage';
+import { SANDBOX, SANDBOX_ORDERS, type SandboxOrder } from './sandboxOrders';
+
+const named = z.object({ id: z.uuid() });
+const state = z.enum(['pending', 'paid', 'refunded']);
+const ordered = z.object({ shopper: z.string(), productId: z.string(), accountToken: z.string(), state });
+
+export function sandboxStores(db: Firestore): Stores {
+  async function reportOf(sent: unknown): Promise<StoreReport> {
+    const { id } = await orUnverified(() => named.parse(sent));
+    const order = (await db.collection(SANDBOX_ORDERS).doc(id).get()).data() as SandboxOrder | undefined;
+    if (!order) throw new Unverified('The sandbox store has no such order.');
+    return {
+      storeTxId: id,
+      paidAtMs: order.state === 'pending' ? null : order.atMs,
+      ruling: order.state === 'refunded' ? FINAL_REFUND : null,
+      sale: {
+        productId: order.productId,
+        orderedAtMs: order.atMs,
+        accountToken: order.accountToken,
+        environment: 'test',
+      },
+    };
+  }
+  const verifier: StoreVerifier = {
+    verify: ({ proof }) => reportOf({ id: proof }),
+    hear: async ({ body }) => [await reportOf(body)],
+  };
+  return new Map([[SANDBOX, verifier]]);
+}
+
+/** The store's own side: it takes orders from the sandbox billing client, and has a page to approve and refund them. */
+export function sandboxStoreFront(db: Firestore): HttpsFunction {
+  const orders = db.collection(SANDBOX_ORDERS);
+  const all = async (): Promise<SandboxOrder[]> =>
+    (await orders.orderBy('atMs', 'desc').get()).docs.map((order) => order.data() as SandboxOrder);
+
+  return onRequest({ ...USUAL_OPTIONS, cors: true }, async (request, response) => {
+    const body = request.body as unknown;
+    switch (`${request.method} ${request.path}`) {
+      case 'POST /order': {
+        const order: SandboxOrder = { ...ordered.parse(body), id: randomUUID(), atMs: Date.now() };
+        await orders.doc(order.id).set(order);
+        return void response.json(order);
+      }
+      case 'POST /owned': {
+        const { shopper } = ordered.pick({ shopper: true }).parse(body);
+        return void response.json(
+          (await all()).filter((order) => order.shopper === shopper && order.state !== 'refunded'),
+        );
+      }
+      case 'POST /': {
+        const change = named.extend({ state }).parse(body);
+        await orders.doc(change.id).update(change);
+        await hearStore(db, sandboxStores(db), SANDBOX, { body, authorization: undefined });
+      }
+    }
+    return void response.send(ordersPage(await all()));
+  });
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { newUser } from '@/backend/ensureUser';
+import { hearStore, redeem, sweepStores } from '@/backend/learning/purchases';
+import { accountTokenOf } from '@/backend/learning/storeRecords';
+import { entitlementPath } from '@/core/learning/purchase';
+import { COURSE_FIELDS } from '../support/learning';
+import { serverOf } from './world';
+
+/** An empty database with two users and two paid courses, and the server's side of one store. */
+export async function newShop(store, verifier) {
+  const { db } = serverOf(`demo-shop-${randomUUID().slice(0, 8)}`);
+  const stores = new Map([[store, verifier]]);
+  await Promise.all([
+    ...['ann', 'bo'].map((uid) => db.doc(`users/${uid}`).set(newUser(uid, uid))),
+    ...['one', 'two'].map((id) => db.doc(`courses/${id}`).set({ ...COURSE_FIELDS, id, productId: `course.${id}` })),
+  ]);
+  return {
+    db,
+    annToken: await accountTokenOf(db, 'ann'),
+    /** The purchase's state, or the reason for refusing it. */
+    send: (uid, proof, fields) =>
+      redeem(db, stores, { store, productId: 'course.one', proof, ...fields }, uid).catch(
+        (error) => error.details?.reason ?? Promise.reject(error),
+      ),
+    hear: (notification) => hearStore(db, stores, store, notification),
+    sweep: () => sweepStores(db, stores),
+    access: async (uid) => (await db.doc(entitlementPath(uid, 'course.one')).get()).get('state'),
+    purchases: async (uid) => (await db.collection(`users/${uid}/purchases`).get()).docs.map((each) => each.data()),
+  };
+}
