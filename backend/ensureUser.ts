@@ -2,8 +2,12 @@ import type { Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
+import { communityPaths } from '@/core/community/paths';
+import { blockedWordIn, type BlockedWords } from '@/core/community/words';
 import { paths } from '@/core/paths';
 import { DISPLAY_NAME_MAX_LENGTH, type EnsureUserReply, type EnsureUserRequest, type User } from '@/core/user';
+import { syncClaims } from './accounts/claims';
+import { readDoc } from './documents';
 
 const requestSchema: z.ZodType<EnsureUserRequest> = z.object({
   displayName: z.string().trim().min(1).max(DISPLAY_NAME_MAX_LENGTH).nullable(),
@@ -41,13 +45,14 @@ export async function ensureUser(
   const user = await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(ref)).data() as User<Timestamp> | undefined;
     if (stored) return stored;
-    const created = newUser(uid, data.displayName);
+    const blocked = await readDoc<BlockedWords>(db, communityPaths.blockedWords);
+    const created = newUser(uid, blockedWordIn(data.displayName ?? '', blocked?.words ?? []) ? null : data.displayName);
     transaction.create(ref, created);
     return created;
   });
   if (user.deleted) throw new HttpsError('permission-denied', 'This account is closed.');
 
   const { displayName, role } = user;
-  if (account.customClaims?.role !== role) await auth.setCustomUserClaims(uid, { ...account.customClaims, role });
+  if (account.customClaims?.role !== role) await syncClaims({ db, auth }, uid);
   return { displayName, role };
 }

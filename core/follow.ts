@@ -11,3 +11,5 @@ export interface Follow<Instant> {
 export function followPath(uid: string, targetType: FollowTarget, targetId: string): string {
   return `users/${uid}/follows/${targetType}~${targetId}`;
 }
+
+export const MOST_PEOPLE_FOLLOWED = 150;

@@ -1,6 +1,10 @@
+import type { Call } from './call';
+
 export type Role = 'investor' | 'planner' | 'moderator';
 
 export const DISPLAY_NAME_MAX_LENGTH = 30;
+export const BIO_MAX_LENGTH = 160;
+export const MOST_BLOCKED_USERS = 500;
 
 /** `users/{id}`, which anyone may read, so it holds no e-mail. `Instant` is the reading SDK's Timestamp. */
 export interface User<Instant> {
@@ -11,6 +15,12 @@ export interface User<Instant> {
   createdAt: Instant;
   bannedUntil: Instant | null;
   deleted: boolean;
+  /** These are absent until they are first set. */
+  bio?: string;
+  followerCount?: number;
+  postCount?: number;
+  /** A deleted account whose data is not all gone yet. */
+  isErasing?: boolean;
 }
 
 /** The idempotent callable that creates the caller's user document and sets their role claim. */
@@ -24,6 +34,11 @@ export interface EnsureUserRequest {
 export type EnsureUserReply = Pick<User<never>, 'displayName' | 'role'>;
 
 /** A ban ends by itself. */
-export function isBanned(bannedUntilMs: number | null, nowMs: number): boolean {
+export function isBanned(bannedUntilMs: number | null, nowMs: number): bannedUntilMs is number {
   return bannedUntilMs !== null && bannedUntilMs > nowMs;
 }
+
+/** Stands in for the author of whatever outlasts their account. */
+export const DELETED_USER_ID = 'deleted-user';
+
+export const DELETE_ACCOUNT: Call<null> = { name: 'community-deleteAccount' };

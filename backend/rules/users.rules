@@ -1,7 +1,43 @@
 match /users/{uid} {
+  function isProfile(user, changed) {
+    return changed.hasOnly(['displayName', 'bio', 'avatarUrl'])
+      && (!('displayName' in changed) || (isName(user.displayName, 30) && isClean(user.displayName)))
+      && (!('bio' in changed) || (isText(user.bio, 160) && isClean(user.bio)))
+      && (user.avatarUrl == null || (user.avatarUrl[0:23] == 'data:image/jpeg;base64,' && isThumbnail(user.avatarUrl[23:user.avatarUrl.size()])));
+  }
+
   allow get: if true;
+  allow list: if isModerator() && request.query.limit <= 20;
   allow update: if isOwner(uid)
     && isInGoodStanding(resource.data)
-    && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName'])
-    && isName(request.resource.data.displayName, 30);
+    && isProfile(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
+
+  // A list of ids gains at most one at a time, so that each can be checked.
+  function addedTo(field) {
+    return request.resource.data[field].removeAll(resource == null ? [] : resource.data[field]);
+  }
+
+  function isIdList(field, most) {
+    return hasExactly(request.resource.data, [field])
+      && request.resource.data[field].size() <= most
+      && addedTo(field).size() <= 1;
+  }
+
+  match /lists/memberships {
+    allow get: if ownerMayRead(uid);
+    allow create, update: if ownerMayWrite(uid)
+      && isIdList('circleIds', 100)
+      && (addedTo('circleIds') == [] || openCircleName(addedTo('circleIds')[0]) != null);
+  }
+
+  match /lists/blocks {
+    allow get: if ownerMayRead(uid);
+    allow create, update: if ownerMayWrite(uid)
+      && isIdList('userIds', 500)
+      && (addedTo('userIds') == [] || isSomeoneElse(addedTo('userIds')[0]));
+  }
+}
+
+function isSomeoneElse(uid) {
+  return isId(uid) && uid != request.auth.uid && !account(uid).deleted;
 }

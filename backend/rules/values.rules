@@ -32,3 +32,12 @@ function isClean(text) {
   let words = /databases/$(database)/documents/directories/blockedWords;
   return !exists(words) || !text.matches(get(words).data.pattern);
 }
+
+// In base64, where a JPEG starts with "/9j/". A thumbnail is 12 KB.
+function isJpeg(value, mostLetters) {
+  return isText(value, mostLetters) && value[0:4] == '/9j/';
+}
+
+function isThumbnail(value) {
+  return isJpeg(value, 16000);
+}

@@ -1,19 +1,39 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, limit, query, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 import { test } from 'vitest';
+import { jpegUri } from '@/core/community/photos';
+import { blockedWordsOf } from '@/core/community/words';
 import { rulesWorld, STRANGERS } from './world';
 
-const { as } = rulesWorld('users');
+const { as, seed } = rulesWorld('users');
+const avatar = (length) => jpegUri('/9j/'.padEnd(length, 'A'));
 const change = (who, uid, fields) => updateDoc(doc(as(who), 'users', uid), fields);
 
-test('anyone reads a profile, and nobody lists them', async () => {
+test('anyone reads a profile, and no investor lists them', async () => {
   await assertSucceeds(getDoc(doc(as('guest'), 'users/owner')));
   await assertFails(getDocs(query(collection(as('other'), 'users'), limit(1))));
 });
 
-test('a user renames themselves, and nobody else can', async () => {
-  await assertSucceeds(change('owner', 'owner', { displayName: '林'.repeat(30) }));
-  for (const who of STRANGERS) await assertFails(change(who, 'owner', { displayName: 'Mallory' }));
+test('a user edits their name, biography and avatar, and nobody else can', async () => {
+  await assertSucceeds(
+    change('owner', 'owner', { displayName: '林'.repeat(30), bio: '年'.repeat(160), avatarUrl: avatar(16_000) }),
+  );
+  await assertFails(change('owner', 'owner', { avatarUrl: avatar(16_001) }));
+  await assertSucceeds(change('owner', 'owner', { bio: '', avatarUrl: null }));
+  for (const who of [...STRANGERS, 'demoted']) await assertFails(change(who, 'owner', { displayName: 'Mallory' }));
 });
 
 test.each([
@@ -21,9 +41,15 @@ test.each([
   { role: 'planner' },
   { deleted: true },
   { isPaid: true },
+  { followerCount: 9000 },
+  { bio: 'a'.repeat(161) },
+  { bio: 'Sure profit' },
+  { displayName: 'SURE PROFIT' },
+  { avatarUrl: 'https://example.com/tracker.jpg' },
   { displayName: ' ' },
   { displayName: 'a'.repeat(31) },
 ])('a user cannot set %j', async (fields) => {
+  await seed('directories/blockedWords', blockedWordsOf(['sure profit']));
   await assertFails(change('owner', 'owner', fields));
 });
 
@@ -42,4 +68,33 @@ test('only the server creates or deletes a user document', async () => {
     setDoc(doc(as('newcomer'), 'users/newcomer'), { id: 'newcomer', displayName: 'New', role: 'investor' }),
   );
   await assertFails(deleteDoc(doc(as('owner'), 'users/owner')));
+});
+
+test.each(['owner', 'deleted', 'nobody'])('%s cannot be followed or blocked by the owner', async (targetId) => {
+  const follow = { userId: 'owner', targetType: 'user', targetId, createdAt: serverTimestamp() };
+  await assertFails(setDoc(doc(as('owner'), `users/owner/follows/user~${targetId}`), follow));
+  await assertFails(setDoc(doc(as('owner'), 'users/owner/lists/blocks'), { userIds: [targetId] }));
+});
+
+test("a user lists their own followers, and nobody else's", async () => {
+  const filters = [where('targetType', '==', 'user'), where('targetId', '==', 'owner'), limit(20)];
+  const followers = (who) => getDocs(query(collectionGroup(as(who), 'follows'), ...filters));
+  await assertSucceeds(followers('owner'));
+  for (const who of STRANGERS) await assertFails(followers(who));
+});
+
+test('an application cannot approve itself, and only an investor applies', async () => {
+  const apply = (userId, fields) =>
+    setDoc(doc(as(userId), 'applications', userId), {
+      userId,
+      statement: 'A certified planner since 2015.',
+      state: 'pending',
+      reason: '',
+      createdAt: serverTimestamp(),
+      ...fields,
+    });
+  await assertSucceeds(apply('owner'));
+  await assertFails(apply('owner', { state: 'approved' }));
+  await assertFails(apply('owner', { statement: 'Trust me.' }));
+  await assertFails(apply('moderator'));
 });

@@ -1,0 +1,34 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { fundCodeOfCircle, MOST_TOPICS, newCircle, type Topic, type Topics } from '@/core/community/circle';
+import type { OrderAbout } from '@/core/community/moderation';
+import { communityPaths } from '@/core/community/paths';
+import { blockedWordsOf, MOST_BLOCKED_WORDS, type BlockedWords } from '@/core/community/words';
+import { refusal } from '../calls';
+import { logAction } from './log';
+
+export function saveCircle(db: Firestore, moderatorId: string, circle: Topic): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const refs = [communityPaths.circle(circle.id), communityPaths.topics].map((path) => db.doc(path));
+    const [stored, directory] = await transaction.getAll(...refs);
+    if (fundCodeOfCircle(circle.id) === null) {
+      const others = (directory.data() as Topics | undefined)?.topics.filter(({ id }) => id !== circle.id) ?? [];
+      if (others.length >= MOST_TOPICS) throw refusal('tooManyTopics', `There are at most ${MOST_TOPICS} topics.`);
+      if (others.some(({ name }) => name === circle.name)) throw refusal('nameTaken', 'Another circle has that name.');
+      transaction.set(directory.ref, { topics: [circle, ...others] } satisfies Topics);
+    }
+    transaction.set(stored.ref, { ...newCircle(circle), ...stored.data(), ...circle });
+    logAction(db, transaction, { action: 'saveCircle', moderatorId, detail: circle.name });
+  });
+}
+
+export function changeWords(db: Firestore, moderatorId: string, { action, word }: OrderAbout<'word'>): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const stored = await transaction.get(db.doc(communityPaths.blockedWords));
+    const others = (stored.data() as BlockedWords | undefined)?.words.filter((each) => each !== word) ?? [];
+    const words = action === 'blockWord' ? [word, ...others] : others;
+    if (words.length > MOST_BLOCKED_WORDS) throw refusal('tooManyWords', `The list holds ${MOST_BLOCKED_WORDS} words.`);
+    if (words.length > 0) transaction.set(stored.ref, blockedWordsOf(words));
+    else transaction.delete(stored.ref);
+    logAction(db, transaction, { action, moderatorId, detail: word });
+  });
+}

@@ -1,0 +1,29 @@
+import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
+import { communityPaths } from '@/core/community/paths';
+import { communityQueries as queries } from '@/core/community/queries';
+import { quotaPath } from '@/core/community/quota';
+import { paths } from '@/core/paths';
+import { ask } from '@/core/queryShape';
+import { DELETED_USER_ID } from '@/core/user';
+import { changeEach, deleteEach, queryOf } from '../queries';
+
+function updateEach(query: Query, fields: Record<string, unknown>): Promise<void> {
+  return changeEach(query, (batch, { ref }) => batch.update(ref, fields));
+}
+
+/** Takes a user out of everything that is not under their own document. The triggers mend the counts. */
+export async function eraseFromCommunity(db: Firestore, uid: string): Promise<void> {
+  const targetPath = paths.user(uid);
+  await updateEach(queryOf(db, ask(queries.allPostsOf, { authorId: uid })), { authorId: DELETED_USER_ID });
+  await deleteEach(queryOf(db, ask(queries.repliesOf, { authorId: uid })));
+  await deleteEach(queryOf(db, ask(queries.followers, { targetType: 'user', targetId: uid })));
+  await updateEach(queryOf(db, ask(queries.blockers, { userIds: uid })), { userIds: FieldValue.arrayRemove(uid) });
+  // A reporter's quota names the last report that it paid for.
+  await changeEach(queryOf(db, ask(queries.reportsOn, { targetPath })), (batch, report) =>
+    batch.delete(report.ref).update(db.doc(quotaPath(report.get('reporterId') as string, 'reports')), { lastPath: '' }),
+  );
+  for (const path of [communityPaths.review(targetPath), communityPaths.application(uid), communityPaths.ban(uid)])
+    await db.doc(path).delete();
+  await updateEach(queryOf(db, ask(queries.loggedBy, { moderatorId: uid })), { moderatorId: DELETED_USER_ID });
+  await updateEach(queryOf(db, ask(queries.loggedAbout, { subjectId: uid })), { subjectId: DELETED_USER_ID });
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Outcome } from '@/core/community/notices';
+import { communityPaths } from '@/core/community/paths';
+import type { Post, Reply } from '@/core/community/post';
+import { noticePath } from '@/core/notices/notice';
+import { readDoc } from '../documents';
+import { deliver } from '../notices/deliver';
+
+const EXCERPT_LENGTH = 80;
+
+/** A trigger, which may repeat, gives the notice a fixed id. */
+export function tellOutcome(
+  db: Firestore,
+  uids: string[],
+  told: { outcome: Outcome; reason?: string; postId?: string | null },
+  id: string = randomUUID(),
+): Promise<void> {
+  return deliver(db, uids, { id, fromId: null, news: { kind: 'moderation', reason: '', postId: null, ...told } });
+}
+
+export function replyNoticeId(postId: string, replyId: string): string {
+  return `reply~${postId}~${replyId}`;
+}
+
+/** Tells a post's author of a reply, and takes its words back once the reply is hidden or deleted. */
+export async function tellOfReply(db: Firestore, postId: string, replyId: string): Promise<void> {
+  const post = await readDoc<Post<unknown>>(db, communityPaths.post(postId));
+  if (!post) return;
+  const visibleReply = async (): Promise<Reply<unknown> | undefined> => {
+    const reply = await readDoc<Reply<unknown>>(db, communityPaths.reply(postId, replyId));
+    return reply?.status === 'visible' ? reply : undefined;
+  };
+  const id = replyNoticeId(postId, replyId);
+  const reply = await visibleReply();
+  const blocks = await readDoc<{ userIds: string[] }>(db, communityPaths.blocks(post.authorId));
+  if (reply && reply.authorId !== post.authorId && !blocks?.userIds.includes(reply.authorId)) {
+    const excerpt = [...reply.text].slice(0, EXCERPT_LENGTH).join('');
+    await deliver(db, [post.authorId], {
+      id,
+      fromId: reply.authorId,
+      news: { kind: 'reply', postId, replyId, excerpt },
+    });
+  }
+  // Asked again, since it may have gone while the notice was on its way.
+  if (!(await visibleReply())) await db.doc(noticePath(post.authorId, id)).delete();
+}

@@ -1,0 +1,44 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+import { MOST_PINNED } from '@/core/community/circle';
+import type { OrderAbout } from '@/core/community/moderation';
+import { communityPaths } from '@/core/community/paths';
+import type { Hideable, Post } from '@/core/community/post';
+import { communityQueries } from '@/core/community/queries';
+import { noticePath } from '@/core/notices/notice';
+import { ask } from '@/core/queryShape';
+import { refusal } from '../calls';
+import { readDoc } from '../documents';
+import { changeEach, deleteEach, queryOf } from '../queries';
+import { logAction } from './log';
+import { replyNoticeId } from './outcomes';
+
+/** The post goes last, so that a deletion that is cut off can be repeated, and nobody can take its id and its images. */
+export async function deletePost(db: Firestore, uid: string, postId: string): Promise<void> {
+  const ref = db.doc(communityPaths.post(postId));
+  const post = await readDoc<Post<unknown>>(db, ref.path);
+  if (!post) return;
+  if (post.authorId !== uid) throw new HttpsError('permission-denied', 'Only its author can delete a post.');
+
+  await ref.update({ status: 'hidden', hiddenReason: post.hiddenReason ?? '' } satisfies Hideable);
+  await deleteEach(queryOf(db, ask(communityQueries.likesOf, { postId })));
+  await deleteEach(ref.collection('images').select());
+  await changeEach(ref.collection('replies'), (batch, reply) =>
+    batch.delete(reply.ref).delete(db.doc(noticePath(uid, replyNoticeId(postId, reply.id)))),
+  );
+  await ref.delete();
+}
+
+export function setPinned(db: Firestore, moderatorId: string, { action, postId }: OrderAbout<'postId'>): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const ref = db.doc(communityPaths.post(postId));
+    const post = (await transaction.get(ref)).data() as Post<unknown> | undefined;
+    if (post?.status !== 'visible') throw refusal('gone', 'That post is hidden or deleted.');
+    const pinnedFirst = queryOf(db, ask(communityQueries.newest, post)).limit(MOST_PINNED);
+    const others = (await transaction.get(pinnedFirst)).docs.filter((each) => each.get('pinned') && each.id !== postId);
+    if (action === 'pin' && others.length >= MOST_PINNED)
+      throw refusal('tooManyPins', `A circle has at most ${MOST_PINNED} pinned posts.`);
+    transaction.update(ref, { pinned: action === 'pin' });
+    logAction(db, transaction, { action, moderatorId, subjectId: post.authorId, detail: post.circleName });
+  });
+}

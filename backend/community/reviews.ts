@@ -1,0 +1,99 @@
+import { Timestamp, type DocumentSnapshot, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { communityPaths, idAt } from '@/core/community/paths';
+import { VISIBLE, type Hideable } from '@/core/community/post';
+import type { OrderAbout } from '@/core/community/moderation';
+import { communityQueries } from '@/core/community/queries';
+import { authorIdOf, postIdAt, REPORTS_TO_HIDE, type Report, type Review } from '@/core/community/report';
+import { ask } from '@/core/queryShape';
+import { refusal } from '../calls';
+import { deleteEach, queryOf } from '../queries';
+import { logAction } from './log';
+import { tellOutcome } from './outcomes';
+
+/** A post, a reply, a comment or a user. */
+type Reported = Parameters<typeof authorIdOf>[0] & Partial<Hideable> & { deleted?: boolean; pinned?: boolean };
+
+interface Dossier {
+  /** Undefined once it has been deleted. */
+  target: Reported | undefined;
+  review: DocumentSnapshot;
+  open: Report<Timestamp>[];
+}
+
+const COMPLAINTS_SHOWN = 10;
+
+async function dossierOf(db: Firestore, transaction: Transaction, targetPath: string): Promise<Dossier> {
+  const [stored, review] = await transaction.getAll(db.doc(targetPath), db.doc(communityPaths.review(targetPath)));
+  const open = await transaction.get(queryOf(db, ask(communityQueries.reportsInState, { targetPath, state: 'open' })));
+  const target = stored.data() as Reported | undefined;
+  return {
+    target: target?.deleted ? undefined : target,
+    review,
+    open: open.docs.map((report) => report.data() as Report<Timestamp>),
+  };
+}
+
+/** A hidden post gives up its pin, which would otherwise come back past the circle's limit. */
+function hiding(target: Reported, hiddenReason: string | null): Partial<Reported> {
+  return { status: 'hidden', hiddenReason, ...(target.pinned && { pinned: false }) };
+}
+
+/** Brings the queue's entry into line with the open reports, and hides what has enough of them. */
+export async function countReports(db: Firestore, targetPath: string): Promise<void> {
+  const hidden = await db.runTransaction(async (transaction) => {
+    const { target, review, open } = await dossierOf(db, transaction, targetPath);
+    if (target?.status === 'hidden' && target.hiddenReason !== null) return null;
+    const isHiding = target?.status === 'visible' && open.length >= REPORTS_TO_HIDE;
+    const isHidden = isHiding || target?.status === 'hidden';
+    if (!target || (open.length === 0 && !isHidden)) {
+      transaction.delete(review.ref);
+      return null;
+    }
+    if (isHiding) {
+      transaction.update(db.doc(targetPath), hiding(target, null));
+      logAction(db, transaction, { action: 'autoHide', moderatorId: null, subjectId: authorIdOf(target) });
+    }
+    const at = (review.get('at') as Timestamp | undefined) ?? Timestamp.now();
+    const complaints = open.slice(0, COMPLAINTS_SHOWN).map(({ reason, note }) => ({ reason, note }));
+    const entry: Review<Timestamp> = { targetPath, state: 'open', openCount: open.length, complaints, at };
+    transaction.set(review.ref, entry);
+    return isHidden ? { authorId: authorIdOf(target), noticeId: `hidden-${idAt(targetPath)}-${at.toMillis()}` } : null;
+  });
+  if (hidden)
+    await tellOutcome(db, [hidden.authorId], { outcome: 'autoHidden', postId: postIdAt(targetPath) }, hidden.noticeId);
+}
+
+/** For something that was deleted. */
+export async function dropReports(db: Firestore, targetPath: string): Promise<void> {
+  await deleteEach(queryOf(db, ask(communityQueries.reportsOn, { targetPath })));
+  await countReports(db, targetPath);
+}
+
+/** Any verdict resolves the open reports, so it takes three new people to hide a thing again. */
+export async function giveVerdict(db: Firestore, moderatorId: string, order: OrderAbout<'targetPath'>): Promise<void> {
+  const { action, targetPath } = order;
+  const reason = order.action === 'hide' ? order.reason : '';
+  const { target, open } = await db.runTransaction(async (transaction) => {
+    const { target, review, open } = await dossierOf(db, transaction, targetPath);
+    if (!target || (action === 'hide' && !target.status)) throw refusal('gone', 'There is no such writing.');
+    for (const { reporterId } of open)
+      transaction.update(db.doc(communityPaths.report(reporterId, targetPath)), { state: 'resolved' });
+    if (target.status)
+      transaction.update(db.doc(targetPath), action === 'hide' ? hiding(target, reason) : { ...VISIBLE });
+
+    const entry: Review<Timestamp> = { targetPath, state: 'hidden', openCount: 0, complaints: [], at: Timestamp.now() };
+    if (action === 'hide') transaction.set(review.ref, entry);
+    else transaction.delete(review.ref);
+    logAction(db, transaction, { action, moderatorId, subjectId: authorIdOf(target), detail: reason });
+    return { target, open };
+  });
+
+  const [author, reporters] = [[authorIdOf(target)], open.map(({ reporterId }) => reporterId)];
+  if (action === 'hide' || target.status === 'hidden')
+    await tellOutcome(db, author, {
+      outcome: action === 'hide' ? 'hidden' : 'restored',
+      reason,
+      postId: postIdAt(targetPath),
+    });
+  await tellOutcome(db, reporters, { outcome: action === 'hide' ? 'reportUpheld' : 'reportDismissed' });
+}

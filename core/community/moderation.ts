@@ -1,0 +1,57 @@
+import type { Call } from '../call';
+import type { Topic } from './circle';
+
+/** A century stands for ever. */
+export const BAN_DAYS = { day: 1, week: 7, month: 30, permanent: 36_500 } as const;
+
+export type BanLength = keyof typeof BAN_DAYS;
+
+export const STATEMENT_MIN_LENGTH = 20;
+export const STATEMENT_MAX_LENGTH = 500;
+
+/** `bans/{userId}`. The reason is kept out of the user's document, which anyone reads. */
+export interface Ban<Instant> {
+  userId: string;
+  reason: string;
+  until: Instant;
+}
+
+/** `applications/{userId}`: an investor asks to be a planner. Approval deletes it. */
+export interface Application<Instant> {
+  userId: string;
+  statement: string;
+  state: 'pending' | 'declined';
+  /** Why it was declined. */
+  reason: string;
+  createdAt: Instant;
+}
+
+export type Order =
+  | { action: 'hide'; targetPath: string; reason: string }
+  | { action: 'restore' | 'dismiss'; targetPath: string }
+  | { action: 'pin' | 'unpin'; postId: string }
+  | { action: 'ban'; userId: string; length: BanLength; reason: string }
+  | { action: 'unban' | 'approvePlanner'; userId: string }
+  | { action: 'declinePlanner' | 'revokePlanner'; userId: string; reason: string }
+  | { action: 'saveCircle'; circle: Topic }
+  | { action: 'blockWord' | 'allowWord'; word: string };
+
+export type OrderAbout<Field extends string> = Extract<Order, Record<Field, unknown>>;
+
+/** The reasons for which the community's callables refuse. */
+export const REFUSALS = [
+  'banned',
+  'notModerator',
+  'gone',
+  'staffAccount',
+  'tooManyPins',
+  'tooManyTopics',
+  'tooManyWords',
+  'nameTaken',
+  'signInAgain',
+] as const;
+
+export const MODERATE: Call<Order> = { name: 'community-moderate' };
+
+/** A callable, because other people's replies and likes go with the post. */
+export const DELETE_POST: Call<{ postId: string }> = { name: 'community-deletePost' };

@@ -1,0 +1,28 @@
+/** A document's path as the id of another that is about it. */
+function keyOf(path: string): string {
+  return path.replaceAll('/', '~');
+}
+
+export const communityPaths = {
+  circle: (id: string): string => `circles/${id}`,
+  topics: 'directories/topics',
+  blockedWords: 'directories/blockedWords',
+  post: (id: string): string => `posts/${id}`,
+  image: (postId: string, place: number): string => `posts/${postId}/images/${place}`,
+  thumbnails: (postId: string): string => `posts/${postId}/images/thumbnails`,
+  reply: (postId: string, id: string): string => `posts/${postId}/replies/${id}`,
+  like: (uid: string, postId: string): string => `users/${uid}/likes/${postId}`,
+  memberships: (uid: string): string => `users/${uid}/lists/memberships`,
+  blocks: (uid: string): string => `users/${uid}/lists/blocks`,
+  report: (uid: string, targetPath: string): string => `users/${uid}/reports/${keyOf(targetPath)}`,
+  review: (targetPath: string): string => `reviews/${keyOf(targetPath)}`,
+  application: (uid: string): string => `applications/${uid}`,
+  ban: (uid: string): string => `bans/${uid}`,
+} as const;
+
+export function idAt(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** What the rules take as an id. A link may hold anything else, such as a slash. */
+export const ID_PATTERN = /^[\w-]{1,64}$/;

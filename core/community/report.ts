@@ -1,0 +1,71 @@
+import { communityPaths, idAt } from './paths';
+
+export const REPORT_REASONS = ['spam', 'scam', 'abuse', 'misleading', 'other'] as const;
+export const REPORTS_TO_HIDE = 3;
+export const NOTE_MAX_LENGTH = 200;
+
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+const TARGET_PATTERNS = {
+  post: /^posts\/[\w-]+$/,
+  reply: /^posts\/[\w-]+\/replies\/[\w-]+$/,
+  comment: /^liveSessions\/[\w-]+\/comments\/[\w-]+$/,
+  user: /^users\/[\w-]+$/,
+};
+
+export type TargetKind = keyof typeof TARGET_PATTERNS;
+
+/** Something that can be reported. A user is their own author. */
+export interface Target {
+  kind: TargetKind;
+  path: string;
+  authorId: string;
+}
+
+export function kindAt(path: string): TargetKind | undefined {
+  return (Object.keys(TARGET_PATTERNS) as TargetKind[]).find((kind) => TARGET_PATTERNS[kind].test(path));
+}
+
+export function postIdAt(path: string): string | null {
+  return path.startsWith('posts/') ? path.split('/')[1] : null;
+}
+
+/** The spec names a post's writer `authorId`, and a comment's `userId`. */
+export function authorIdOf(target: { id: string; authorId?: string; userId?: string }): string {
+  return target.authorId ?? target.userId ?? target.id;
+}
+
+export interface Complaint {
+  reason: ReportReason;
+  note: string;
+}
+
+/** Its id is its target's path, so a user reports a thing once. */
+export interface Report<Instant> extends Complaint {
+  id: string;
+  targetPath: string;
+  postId: string | null;
+  reporterId: string;
+  state: 'open' | 'resolved';
+  createdAt: Instant;
+}
+
+export function newReport<Instant>(
+  reporterId: string,
+  targetPath: string,
+  complaint: Complaint,
+  createdAt: Instant,
+): Report<Instant> {
+  const id = idAt(communityPaths.report(reporterId, targetPath));
+  return { id, targetPath, postId: postIdAt(targetPath), reporterId, ...complaint, state: 'open', createdAt };
+}
+
+/** `reviews/{target}`: an entry in the moderators' queue, or in their list of what is hidden. It names no reporter. */
+export interface Review<Instant> {
+  targetPath: string;
+  state: 'open' | 'hidden';
+  openCount: number;
+  /** The first few. */
+  complaints: Complaint[];
+  at: Instant;
+}

@@ -1,0 +1,23 @@
+export const MOST_BLOCKED_WORDS = 300;
+export const WORD_MAX_LENGTH = 30;
+
+/** `directories/blockedWords`, which is absent while there are none. */
+export interface BlockedWords {
+  words: string[];
+  /** For the rules, which match a whole text and have no loops. */
+  pattern: string;
+}
+
+/** Reads the same in JavaScript and in the rules. Latin words match whole, so "ass" spares "asset". */
+function patternOf(word: string): string {
+  const escaped = word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return `${/^\w/.test(word) ? '\\b' : ''}${escaped}${/\w$/.test(word) ? '\\b' : ''}`;
+}
+
+export function blockedWordsOf(words: string[]): BlockedWords {
+  return { words, pattern: `(?is).*(?:${words.map(patternOf).join('|')}).*` };
+}
+
+export function blockedWordIn(text: string, words: readonly string[]): string | undefined {
+  return words.find((word) => new RegExp(patternOf(word), 'i').test(text));
+}

@@ -1,0 +1,17 @@
+import { newCircle } from '@/core/community/circle';
+import { newPostDocs, VISIBLE } from '@/core/community/post';
+
+export const CIRCLE = newCircle({ id: 'index-funds', name: 'Index funds', about: 'Low fees', isClosed: false });
+export const PHOTO = { full: '/9j/full', thumbnail: '/9j/small' };
+
+export function postDocs(id, authorId, now, { photos = [], ...fields } = {}) {
+  const words = { id, circleId: CIRCLE.id, circleName: CIRCLE.name, authorId, text: `Post ${id}`, tags: [] };
+  const docs = newPostDocs(words, photos, now);
+  return { ...docs, [`posts/${id}`]: { ...docs[`posts/${id}`], ...fields } };
+}
+
+export const postOf = (id, ...rest) => postDocs(id, ...rest)[`posts/${id}`];
+
+export function replyOf(postId, id, authorId, createdAt, fields = {}) {
+  return { id, postId, authorId, text: `Reply ${id}`, ...VISIBLE, createdAt, ...fields };
+}
