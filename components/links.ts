@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { TradeType } from '@/core/ledger/trade';
 
-export function openTradeForm(params: { fund?: string; type?: TradeType } = {}): void {
+export function openTradeForm(params: { fund?: string; type?: TradeType; account?: string } = {}): void {
   router.push({ pathname: '/trade/new', params });
 }
 
@@ -9,8 +9,8 @@ export function openTrade(id: string): void {
   router.push(`/trade/${id}`);
 }
 
-export function openHolding(code: string): void {
-  router.push(`/ledger/${code}`);
+export function openHolding(code: string, account?: string): void {
+  router.push({ pathname: '/ledger/[code]', params: { code, account } });
 }
 
 export function openFund(code: string): void {
@@ -23,4 +23,16 @@ export function openManager(id: string): void {
 
 export function openStock(code: string): void {
   router.push({ pathname: '/stock/[code]', params: { code } });
+}
+
+export function openCircle(id: string): void {
+  router.push(`/circle/${id}`);
+}
+
+export function openPost(id: string): void {
+  router.push(`/post/${id}`);
+}
+
+export function openPerson(uid: string): void {
+  router.push(`/user/${uid}`);
 }

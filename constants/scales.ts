@@ -10,6 +10,7 @@ export const size = {
   target: 44,
   control: 48,
   avatar: 56,
+  portrait: 80,
   tabBar: 60,
   row: 72,
   shortInput: 104,

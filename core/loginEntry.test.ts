@@ -1,14 +1,17 @@
 import { expect, test } from 'vitest';
 import { loginProblems } from './loginEntry';
 
-const entry = { purpose: 'signUp', name: '林', email: ' lin＠example.com ', password: '12345678' };
+const entry = { purpose: 'signUp', name: '林', email: ' lin＠example.com ', password: '12345678', acceptsTerms: true };
 
-test('a new account needs a name, an address and eight characters', () => {
+test('a new account needs a name, an address, eight characters and accepted terms', () => {
   expect(loginProblems(entry)).toEqual({});
-  expect(loginProblems({ ...entry, name: ' ', email: 'lin@example', password: '1234567' })).toEqual({
+  expect(
+    loginProblems({ ...entry, name: ' ', email: 'lin@example', password: '1234567', acceptsTerms: false }),
+  ).toEqual({
     name: 'nameLength',
     email: 'notAnEmail',
     password: 'shortPassword',
+    acceptsTerms: 'termsNotAccepted',
   });
 });
 

@@ -2,10 +2,12 @@ import { useEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/deviceState';
 import { missingSettings } from '@/lib/firebase';
 import { restoreLedger } from '@/stores/ledger';
+import { useNoticeSwitches } from '@/stores/noticeSwitches';
 import { useScreenerStore } from '@/stores/screener';
 import { followSignIns, useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { useTrays } from '@/stores/trays';
+import { useUnsent } from '@/stores/unsent';
 
 export interface Launch {
   /** What the device stores has been read. Nothing waits for the network. */
@@ -15,7 +17,9 @@ export interface Launch {
 
 async function restoreFromDevice(): Promise<void> {
   await Promise.all(
-    [useSettings, useSession, useScreenerStore, useTrays].map(async (store) => store.persist.rehydrate()),
+    [useSettings, useSession, useScreenerStore, useTrays, useNoticeSwitches, useUnsent].map(async (store) =>
+      store.persist.rehydrate(),
+    ),
   );
   await restoreLedger();
 }

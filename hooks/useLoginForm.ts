@@ -19,7 +19,7 @@ export interface LoginForm {
   submit: () => void;
 }
 
-const BLANK: LoginEntry = { purpose: 'signIn', name: '', email: '', password: '' };
+const BLANK: LoginEntry = { purpose: 'signIn', name: '', email: '', password: '', acceptsTerms: false };
 
 function send({ purpose, name, email, password }: LoginEntry): Promise<void> {
   const login = { email: cleanEmail(email), password };

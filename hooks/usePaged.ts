@@ -1,7 +1,8 @@
 import { skipToken, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { MINUTE_MS } from '@/core/dates';
-import type { Cursor, Page } from '@/lib/pages';
+import type { Ask } from '@/core/queryShape';
+import { fetchPage, type Cursor, type Page } from '@/lib/pages';
+import { confirmAccount, userQueryKey, useSession } from '@/stores/session';
 import type { Loaded } from './useResources';
 
 export interface Paged<Doc> {
@@ -9,6 +10,8 @@ export interface Paged<Doc> {
   hasMore: boolean;
   loadMore: () => void;
 }
+
+const FRESH_MS = 10_000;
 
 /** A list from the server, a page at a time. With nothing to fetch, it stays without data. */
 export function usePaged<Doc>(
@@ -20,9 +23,19 @@ export function usePaged<Doc>(
     queryFn: fetch ? ({ pageParam }) => fetch(pageParam) : skipToken,
     initialPageParam: null as Cursor,
     getNextPageParam: (page) => page.next,
-    staleTime: MINUTE_MS,
+    staleTime: FRESH_MS,
   });
   const docs = useMemo(() => data?.pages.flatMap((page) => page.docs), [data]);
   const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
   return { data: docs && { docs, hasMore: hasNextPage, loadMore }, isLoading, hasFailed: isError };
+}
+
+/** A list that only some may read. A guest's is empty. */
+export function usePrivateList<Doc>(subject: string, askOf: (uid: string) => Ask): Loaded<Paged<Doc> | undefined> {
+  const account = useSession((session) => session.account);
+  return usePaged(userQueryKey(account?.uid, subject), async (after) => {
+    if (!account) return { docs: [], next: null };
+    await confirmAccount(account);
+    return fetchPage<Doc>(askOf(account.uid), after);
+  });
 }

@@ -17,6 +17,10 @@ export function allOf(...states: LoadState[]): LoadState {
   return { isLoading: states.some((state) => state.isLoading), hasFailed: states.some((state) => state.hasFailed) };
 }
 
+export function loadedOf<Data>({ data, isLoading, isError }: UseQueryResult<Data>): Loaded<Data | undefined> {
+  return { data, isLoading, hasFailed: isError };
+}
+
 function combine<Value>(results: UseQueryResult<Fetched<Value>>[]): Loaded<(Fetched<Value> | undefined)[]> {
   const states = results.map((result) => ({ isLoading: result.isPending, hasFailed: result.isError }));
   return { ...allOf(...states), data: results.map((result) => result.data) };

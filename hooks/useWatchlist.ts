@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Fund } from '@/core/market/fund';
+import { paths } from '@/core/paths';
 import { MOST_WATCHED } from '@/core/research/watchlist';
 import { failureOf } from '@/lib/failures';
 import { fundResource } from '@/lib/market/resources';
 import { useSession } from '@/stores/session';
-import { setWatched, watchlistResource } from '@/stores/watchlist';
-import { allOf, useResource, useResources, type Loaded } from './useResources';
+import { setListed, type OwnList } from '@/stores/ownLists';
+import { useOwnList } from './useOwnList';
+import { allOf, useResources } from './useResources';
 import { useScreenData, type ScreenData } from './useScreenData';
 
 export interface Watched {
@@ -20,15 +22,11 @@ export interface WatchSwitch {
   toggle: (() => void) | undefined;
 }
 
-function useWatchedCodes(): Loaded<string[] | undefined> {
-  const account = useSession((session) => session.account);
-  const loaded = useResource(account && watchlistResource(account));
-  return account ? loaded : { ...loaded, data: [] };
-}
+const WATCHLIST: OwnList = { pathOf: paths.watchlist, field: 'codes' };
 
 /** The funds last added, up to so many. Each is one read, so the catalogue is not needed. */
 export function useWatchlist(most = MOST_WATCHED): ScreenData<Watched> {
-  const codes = useWatchedCodes();
+  const codes = useOwnList(WATCHLIST);
   const docs = useResources(codes.data?.slice(0, most).map(fundResource) ?? []);
   const funds = docs.data.flatMap((fund) => fund ?? []);
   const isKnown = !docs.isLoading && (funds.length > 0 || !docs.hasFailed);
@@ -41,9 +39,9 @@ export function useWatchlist(most = MOST_WATCHED): ScreenData<Watched> {
 export function useWatchSwitch(code: string, onRefused: (reason: string) => void): WatchSwitch {
   const { t } = useTranslation();
   const account = useSession((session) => session.account);
-  const codes = useWatchedCodes().data ?? [];
+  const codes = useOwnList(WATCHLIST).data ?? [];
   const change = useMutation({
-    mutationFn: async (isWatched: boolean) => account && setWatched(account, code, isWatched),
+    mutationFn: async (isWatched: boolean) => account && setListed(WATCHLIST, account, code, isWatched),
     onError: (error) => onRefused(t(`failure.${failureOf(error)}`)),
     // Taps reach the server in the order made.
     scope: { id: 'watchlist' },

@@ -11,6 +11,10 @@
         margin: 0;
         background: #000;
       }
+      /* A text box grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
         height: 100dvh;

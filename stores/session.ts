@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@/core/dates';
-import type { Role } from '@/core/user';
+import type { Role, User } from '@/core/user';
 import { createLogin, fetchProfile, watchIdentity, type Identity, type Login } from '@/lib/account/auth';
+import { failureOf } from '@/lib/failures';
 import { queryClient } from '@/lib/queries';
 import { storedOnDevice } from './storedOnDevice';
 
@@ -44,15 +45,33 @@ export function followSignIns(): () => void {
   });
 }
 
-/** The rules read the user's document, so every request for their data waits for this first. */
-export async function confirmAccount({ uid, displayName }: Account): Promise<void> {
-  const profile = await queryClient.fetchQuery({
+/** Asks for the user's document, and keeps the session's name and role in step with it. */
+export function profileQuery({ uid, displayName }: Account): {
+  queryKey: string[];
+  queryFn: () => Promise<User<number>>;
+} {
+  return {
     queryKey: userQueryKey(uid, 'profile'),
-    queryFn: () => fetchProfile(uid, displayName),
-    staleTime: HOUR_MS,
-    gcTime: HOUR_MS,
+    async queryFn() {
+      const user = await fetchProfile(uid, displayName);
+      const { account } = useSession.getState();
+      const isNews = account?.uid === uid && (account.displayName !== user.displayName || account.role !== user.role);
+      if (isNews) useSession.setState({ account: { ...account, displayName: user.displayName, role: user.role } });
+      return user;
+    },
+  };
+}
+
+/** The rules read the user's document, so every request for their data waits for this first. */
+export async function confirmAccount(account: Account): Promise<void> {
+  await queryClient.fetchQuery({ ...profileQuery(account), staleTime: HOUR_MS, gcTime: HOUR_MS });
+}
+
+/** Writes as this user. A refusal may be the first news of a ban or a lost role, so their document is read again. */
+export async function actAs<Result>(account: Account, write: () => Promise<Result>): Promise<Result> {
+  await confirmAccount(account);
+  return write().catch(async (error: unknown) => {
+    if (failureOf(error) !== 'unreachable') await queryClient.prefetchQuery({ ...profileQuery(account), staleTime: 0 });
+    throw error;
   });
-  const { account } = useSession.getState();
-  const isNews = account?.uid === uid && (account.displayName !== profile.displayName || account.role !== profile.role);
-  if (isNews) useSession.setState({ account: { ...account, ...profile } });
 }

@@ -1,19 +1,39 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CircleLists, CircleMatches } from '@/components/community/CircleLists';
+import { FollowingFeed } from '@/components/community/FollowingFeed';
 import { TabHeader } from '@/components/frame/Headers';
-import { Page, Screen } from '@/components/frame/Screen';
-import { BrowseFundsButton } from '@/components/funds/BrowseFundsButton';
-import { Prompt } from '@/components/ui/Prompt';
+import { Screen } from '@/components/frame/Screen';
+import { SearchInput } from '@/components/frame/Search';
+import { LearningTiles } from '@/components/learning/LearningTiles';
+import { Choice } from '@/components/ui/Choice';
+
+const VIEWS = ['circles', 'following'] as const;
 
 export default function CirclesRoute(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Screen header={<TabHeader title={t('tabs.circles')} />}>
-      <Page>
-        <Prompt picture="message-circle" title={t('circles.empty.title')} body={t('circles.empty.body')}>
-          <BrowseFundsButton />
-        </Prompt>
-      </Page>
-    </Screen>
+  const [view, setView] = useState<(typeof VIEWS)[number]>('circles');
+  const [text, setText] = useState('');
+  const header = (
+    <>
+      <TabHeader title={t('tabs.circles')} />
+      <Choice
+        label={t('tabs.circles')}
+        options={VIEWS}
+        labelOf={(option) => t(`circle.view.${option}`)}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'circles' && <SearchInput subject="circles" value={text} onChange={setText} />}
+    </>
   );
+  const circles =
+    text.trim() === '' ? (
+      <CircleLists>
+        <LearningTiles />
+      </CircleLists>
+    ) : (
+      <CircleMatches text={text} />
+    );
+  return <Screen header={header}>{view === 'circles' ? circles : <FollowingFeed />}</Screen>;
 }

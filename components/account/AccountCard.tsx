@@ -4,23 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { tint } from '@/constants/palettes';
 import { radius, size, space } from '@/constants/scales';
+import { useMe } from '@/hooks/useMe';
 import { usePalette } from '@/hooks/usePalette';
 import type { Account } from '@/stores/session';
-import { Icon } from '../ui/Icon';
+import { Avatar } from '../community/Avatar';
 import { Rings } from '../ui/Rings';
 import { Text } from '../ui/Text';
 
 export function AccountCard({ account: { displayName, email, role } }: { account: Account }): ReactElement {
   const { t } = useTranslation();
-  const { brand, brandDeep, onBrand, card } = usePalette();
+  const { brand, brandDeep, onBrand } = usePalette();
   return (
     <LinearGradient colors={[brand, brandDeep]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
       <View style={styles.watermark}>
         <Rings width={size.lowChart} colour={tint(onBrand)} />
       </View>
-      <View style={[styles.avatar, { backgroundColor: card }]}>
-        <Icon name="user" tone="accent" size="large" />
-      </View>
+      <Avatar person={useMe().data} size="avatar" />
       <View style={styles.words}>
         {displayName !== null && (
           <Text kind="section" tone="onBrand">
@@ -50,12 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.feature,
   },
   watermark: { position: 'absolute', top: -size.avatar, right: -size.avatar },
-  avatar: {
-    width: size.avatar,
-    height: size.avatar,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
   words: { flex: 1, gap: space.hair },
 });

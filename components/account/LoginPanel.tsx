@@ -9,6 +9,7 @@ import { TextField } from '../ui/Input';
 import { Notice } from '../ui/Notice';
 import { Rings } from '../ui/Rings';
 import { Text } from '../ui/Text';
+import { TermsConsent } from './TermsConsent';
 
 export function LoginPanel({ isForSaving }: { isForSaving: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -65,6 +66,13 @@ export function LoginPanel({ isForSaving }: { isForSaving: boolean }): ReactElem
               onPress={() => setIsPasswordShown(!isPasswordShown)}
             />
           }
+        />
+      )}
+      {purpose === 'signUp' && (
+        <TermsConsent
+          isGiven={entry.acceptsTerms}
+          error={errorOf('acceptsTerms')}
+          onChange={(acceptsTerms) => change({ acceptsTerms })}
         />
       )}
       {failure !== undefined && <Notice tone="danger" text={failure} />}

@@ -30,6 +30,8 @@ interface DataFrameProps<Data, Row> {
   absent?: ReactNode;
   /** More tags beside the as-of time. */
   tags?: ReactNode;
+  /** Leaves out the disclaimer. */
+  hasNoFigures?: boolean;
   /** A virtualised list under the content. Never change it in a deferred render: FlashList throws if one yields. */
   rows?: Rows<Data, Row>;
   children: (data: Data) => ReactNode;
@@ -43,6 +45,7 @@ export function DataFrame<Data, Row>({
   bones = [],
   absent = <NoDataYet />,
   tags,
+  hasNoFigures,
   rows,
   children,
 }: DataFrameProps<Data, Row>): ReactElement {
@@ -65,7 +68,7 @@ export function DataFrame<Data, Row>({
       {data === undefined ? <Awaited source={source} bones={bones} /> : data === null ? absent : children(data)}
     </>
   );
-  const disclaimer = (
+  const disclaimer = hasNoFigures ? null : (
     <Text kind="fine" tone="faint" align="center" style={styles.disclaimer}>
       {t('frame.disclaimer')}
     </Text>

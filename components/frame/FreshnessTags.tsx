@@ -25,12 +25,13 @@ export function FreshnessTags({
   isRefreshing,
   onRefresh,
   children,
-}: FreshnessTagsProps): ReactElement {
+}: FreshnessTagsProps): ReactElement | null {
   const { t } = useTranslation();
   const { icon, tone } = LOOKS[state];
   const status = [state !== 'current' && t(`frame.${state}`), asOf && t('frame.asOf', { time: asOf })]
     .filter(Boolean)
     .join(' · ');
+  if (status === '' && !label && !children) return null;
   return (
     <TagRow>
       {status !== '' && (

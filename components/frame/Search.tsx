@@ -6,7 +6,7 @@ import { Input } from '../ui/Input';
 import { Prompt } from '../ui/Prompt';
 
 interface SearchInputProps {
-  subject: 'funds' | 'managers' | 'stocks';
+  subject: 'funds' | 'managers' | 'stocks' | 'circles';
   value: string;
   onChange: (text: string) => void;
   inSheet?: boolean;

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fundCircleId } from '@/core/community/circle';
 import { useWatchSwitch } from '@/hooks/useWatchlist';
 import { askToSignIn } from '../account/askToSignIn';
 import { ComparePill } from '../compare/ComparePill';
+import { openCircle } from '../links';
 import { Pill, PillRow } from '../ui/Pill';
 import { toast } from '../ui/Toasts';
 import type { NamedFund } from './FundRow';
@@ -25,6 +27,7 @@ export function FundPills({ fund: { code, name } }: { fund: NamedFund }): ReactE
         label={t('dca.short')}
         onPress={() => router.push({ pathname: '/dca', params: { fund: code } })}
       />
+      <Pill icon="message-circle" label={t('circle.open')} onPress={() => openCircle(fundCircleId(code))} />
     </PillRow>
   );
 }

@@ -21,6 +21,7 @@ function onDemand<Props extends object>(pick: (parts: typeof Parts) => Component
 }
 
 export const LineChart = onDemand((parts) => parts.LineChart);
+export const ImageViewer = onDemand((parts) => parts.ImageViewer);
 export const FundPicker = onDemand((parts) => parts.FundPicker);
 export const ManagerPicker = onDemand((parts) => parts.ManagerPicker);
 export const Sheet = onDemand((parts) => parts.Sheet);

@@ -1,26 +1,26 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useExitIfDeleted } from '@/hooks/useMe';
 import { useTrades } from '@/hooks/useTrades';
-import { useMotion } from '@/stores/motion';
 import { LearningWatch } from '../learning/LearningWatch';
 import { NoticeWatch } from '../notices/NoticeWatch';
 import { Preload } from '../onDemand';
+import { ScreenStack } from './ScreenStack';
 
 /** Keeps the ledger syncing whichever screen is open. */
 function BackgroundSync(): null {
   useTrades();
+  useExitIfDeleted();
   return null;
 }
 
 export function AppStack(): ReactElement {
-  const isStill = useMotion((state) => state.isReduced);
   return (
     <>
       <BackgroundSync />
       <NoticeWatch />
       <LearningWatch />
       <Preload />
-      <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }} />
+      <ScreenStack />
     </>
   );
 }

@@ -11,7 +11,12 @@ interface DeadEndProps {
   onWayOut?: () => void;
 }
 
-const PICTURES = { notFound: 'compass', crashed: 'alert-triangle', unconfigured: 'settings' } as const;
+const PICTURES = {
+  notFound: 'compass',
+  crashed: 'alert-triangle',
+  unconfigured: 'settings',
+  staffOnly: 'shield',
+} as const;
 
 /** A whole screen for when the app cannot show what was asked for. */
 export function DeadEnd({ cause, detail = '', onWayOut }: DeadEndProps): ReactElement {

@@ -10,15 +10,16 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   look?: 'raised' | 'filled' | 'plain';
+  isDisabled?: boolean;
 }
 
 const ICON_TONES = { raised: 'main', filled: 'onBrand', plain: 'supporting' } as const;
 
-export function IconButton({ icon, label, onPress, look = 'raised' }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress, look = 'raised', isDisabled }: IconButtonProps): ReactElement {
   const { card, brand } = usePalette();
   const backgroundColor = { raised: card, filled: brand, plain: undefined }[look];
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.round, { backgroundColor }]}>
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={[styles.round, { backgroundColor }]}>
       <Icon name={icon} tone={ICON_TONES[look]} size={look === 'plain' ? 'medium' : 'large'} />
     </Touchable>
   );

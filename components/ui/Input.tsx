@@ -10,11 +10,13 @@ interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   label: string;
   isWrong?: boolean;
   inSheet?: boolean;
+  /** With `multiline`: starts as one line, and grows to a few. */
+  isLow?: boolean;
   before?: ReactNode;
   after?: ReactNode;
 }
 
-export function Input({ label, isWrong, inSheet, before, after, ...props }: InputProps): ReactElement {
+export function Input({ label, isWrong, inSheet, isLow, before, after, ...props }: InputProps): ReactElement {
   const { main, faint, accent, theme } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const Control = inSheet ? SheetTextInput : TextInput;
@@ -29,7 +31,7 @@ export function Input({ label, isWrong, inSheet, before, after, ...props }: Inpu
         selectionColor={accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.control, props.multiline && styles.lines, { color: main }]}
+        style={[styles.control, props.multiline && (isLow ? styles.lowLines : styles.lines), { color: main }]}
         {...props}
       />
       {after}
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  lowLines: { maxHeight: size.shortInput, paddingVertical: space.m },
   lines: { minHeight: size.lowChart, paddingVertical: space.m, textAlignVertical: 'top' },
 });

@@ -12,6 +12,8 @@ export interface MenuItem {
   label: string;
   detail?: string;
   isDangerous?: boolean;
+  /** In a sheet: it leads to another, which takes this one's place. */
+  keepsOpen?: boolean;
   onPress: () => void;
 }
 
@@ -47,7 +49,7 @@ interface MenuSheetProps {
 /** What can be done to something. It closes as one is chosen. */
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
   const choose = (item: MenuItem): void => {
-    onClose();
+    if (!item.keepsOpen) onClose();
     item.onPress();
   };
   return (

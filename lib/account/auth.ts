@@ -1,14 +1,17 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
+  type User as AuthUser,
 } from 'firebase/auth';
-import { httpsCallable } from 'firebase/functions';
 import { paths } from '@/core/paths';
-import { ENSURE_USER, type EnsureUserReply, type EnsureUserRequest, type User } from '@/core/user';
+import { ENSURE_USER, type EnsureUserRequest, type User } from '@/core/user';
 import type { Language } from '@/locales/translator';
+import { callServer } from '../calls';
 import { failureOf } from '../failures';
 import { fetchDoc, firebase } from '../firebase';
 import { overNetwork } from '../network';
@@ -49,19 +52,34 @@ export function endSignIn(): Promise<void> {
   return signOut(firebase().auth);
 }
 
-/** The user's name and role. If their document or their claim is missing, the server makes it first. */
-export async function fetchProfile(uid: string, nameIfNew: string | null): Promise<EnsureUserReply> {
-  const { auth, functions } = firebase();
-  const stored = await fetchDoc<User<unknown>>(paths.user(uid));
+async function signedInUser(): Promise<AuthUser> {
+  const { auth } = firebase();
   await auth.authStateReady();
-  const user = auth.currentUser;
-  if (user?.uid !== uid) throw new Error('That user is no longer signed in.');
+  if (!auth.currentUser) throw new Error('Nobody is signed in.');
+  return auth.currentUser;
+}
 
-  const { claims } = await user.getIdTokenResult();
-  if (stored && claims.role === stored.role) return { displayName: stored.displayName, role: stored.role };
+/** The user's document. If it is missing, or their claim differs from it, the server mends that first. */
+export async function fetchProfile(uid: string, nameIfNew: string | null): Promise<User<number>> {
+  const fetchStored = (): Promise<User<number> | null> => fetchDoc(paths.user(uid));
+  const [stored, user] = [await fetchStored(), await signedInUser()];
+  if (user.uid !== uid) throw new Error('That user is no longer signed in.');
+  if (stored && (stored.deleted || (await user.getIdTokenResult()).claims.role === stored.role)) return stored;
 
-  const ensureUser = httpsCallable<EnsureUserRequest, EnsureUserReply>(functions, ENSURE_USER);
-  const { data } = await overNetwork(() => ensureUser({ displayName: nameIfNew }));
+  await callServer<EnsureUserRequest, unknown>({ name: ENSURE_USER }, { displayName: nameIfNew });
   await user.getIdToken(true);
-  return data;
+  const ensured = stored ?? (await fetchStored());
+  if (!ensured) throw new Error('The server made no document for this user.');
+  return ensured;
+}
+
+export async function confirmPassword(password: string): Promise<void> {
+  const user = await signedInUser();
+  await overNetwork(() => reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password)));
+}
+
+/** How far the server's clock is ahead of the device's, to the second. A new token tells it, and costs no read. */
+export async function fetchClockOffsetMs(): Promise<number> {
+  const user = await signedInUser();
+  return Date.parse((await overNetwork(() => user.getIdTokenResult(true))).issuedAtTime) - Date.now();
 }

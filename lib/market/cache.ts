@@ -14,6 +14,8 @@ export interface MarketCache {
   write(name: string, rank: Rank, docs: readonly unknown[]): Promise<void>;
   /** Keeps these as long as anything, whoever writes them. */
   markEssential(names: readonly string[]): Promise<void>;
+  /** Drops every entry whose name holds this id. */
+  forget(id: string): Promise<void>;
   /** Retries a write that failed, evicting one entry each time, until it fits or nothing is left to evict. */
   makingRoomFor(write: () => Promise<void>): Promise<void>;
 }
@@ -99,11 +101,18 @@ export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): Mark
     await writeIndex([...entries.values()]);
   }
 
+  async function forget(id: string): Promise<void> {
+    const entries = await readIndex();
+    await storage.remove(entries.filter(({ name }) => name.includes(id)).flatMap(keysOf));
+    await writeIndex(entries.filter(({ name }) => !name.includes(id)));
+  }
+
   const ignore = (): undefined => undefined;
   return {
     read: (name) => read(name).catch(ignore),
     write: (name, rank, docs) => inTurn(() => write(name, rank, docs)).catch(ignore),
     markEssential: (names) => inTurn(() => markEssential(names)).catch(ignore),
+    forget: (id) => inTurn(() => forget(id)),
     makingRoomFor: (attempt) => attempt().catch(() => inTurn(() => evictingUntilDone(attempt, RANK.essential))),
   };
 }

@@ -28,7 +28,10 @@ export const account = {
     resetSent: 'If that address has an account, a reset link is on its way to it.',
   },
   account: {
-    guest: { title: 'You are browsing as a guest', body: 'Sign in to keep a ledger and save portfolios.' },
+    guest: {
+      title: 'You are browsing as a guest',
+      body: 'Sign in to keep a ledger, publish portfolios and post in circles.',
+    },
     signInToSave: 'Saving needs an account. What you entered will be there when you come back.',
     signOut: 'Sign out',
     unsynced: {

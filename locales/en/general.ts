@@ -7,6 +7,7 @@ export const general = {
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
+    save: 'Save',
     tryAgain: 'Try again',
     remove: 'Remove {{name}}',
   },
@@ -27,6 +28,7 @@ export const general = {
       body: 'The server did not answer. Check your connection and try again.',
     },
     noData: { title: 'No data yet', body: 'The market data has nothing for this so far. Look again later.' },
+    leave: { title: 'Discard your changes?', body: 'What you entered has not been saved.', action: 'Discard' },
     refresh: '{{status}}. Refresh',
   },
   home: { greeting: 'Hi, {{name}}' },
@@ -35,20 +37,16 @@ export const general = {
     trade: { title: 'Record a trade', body: 'A buy, a sell or a dividend' },
     backtest: { title: 'Backtest', body: 'How a mix would have done' },
     drafts: { title: 'Draft portfolios', body: 'The mixes you have saved' },
+    portfolios: { title: 'Live portfolios', body: 'Yours, and those you follow' },
     dca: { title: 'DCA calculator', body: 'What regular buys would be worth' },
     fearGreed: { title: 'Fear-Greed', body: 'The market’s mood today' },
     stockBond: { title: 'Stock-Bond', body: 'Which is better value now' },
     valuation: { title: 'Index valuation', body: 'PE, PB and dividend yield' },
   },
-  circles: {
-    empty: {
-      title: 'No circles yet',
-      body: 'Circles are where investors and planners discuss funds and topics. None has been opened.',
-    },
-  },
   deadEnd: {
     goHome: 'Go to Home',
     notFound: { title: 'No such page', body: 'The link may be old or mistyped.' },
+    staffOnly: { title: 'For moderators only', body: 'Your account cannot open this screen.' },
     crashed: { title: 'Something went wrong', body: 'This screen could not be shown. Your saved trades are safe.' },
     unconfigured: {
       title: 'This build is not set up',
@@ -68,6 +66,12 @@ export const general = {
       hint: 'Name or company',
       none: 'No manager matches',
       advice: 'Try the surname alone, or the company.',
+    },
+    circles: {
+      label: 'Search circles',
+      hint: 'Topic, fund name or code',
+      none: 'No circle matches',
+      advice: 'Every fund has a circle. Try its six-digit code, or a shorter part of the name.',
     },
     stocks: {
       label: 'Search stocks',

@@ -24,6 +24,7 @@ export const problems = {
     notAnEmail: 'Enter an e-mail address, as in name@example.com.',
     noPassword: 'Enter your password.',
     shortPassword: 'Use at least 8 characters.',
+    termsNotAccepted: 'Accept the terms to create an account.',
     minAboveMax: 'The minimum is above the maximum.',
     overHundred: 'This can be at most 100.',
     moreThanHeld: 'This is more than you held on that date.',

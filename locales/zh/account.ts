@@ -20,7 +20,7 @@ export const account: typeof english = {
     resetSent: '如果该邮箱已注册，重置链接很快就会送达。',
   },
   account: {
-    guest: { title: '你正在以游客身份浏览', body: '登录后可以记账、保存组合。' },
+    guest: { title: '你正在以游客身份浏览', body: '登录后可以记账、发布组合、参与圈子讨论。' },
     signInToSave: '保存需要先登录，已填写的内容会为你保留。',
     signOut: '退出登录',
     unsynced: {

@@ -26,6 +26,7 @@ export const problems: typeof english = {
     notAnEmail: '请填写邮箱地址，例如 name@example.com。',
     noPassword: '请填写密码。',
     shortPassword: '密码至少 8 位。',
+    termsNotAccepted: '请先同意用户协议和隐私政策。',
     minAboveMax: '最小值不能大于最大值。',
     overHundred: '最大为 100。',
     moreThanHeld: '超过了当日持有的份额。',

@@ -31,6 +31,9 @@ test('a refused or unreachable sign-in says why and leaves a guest', async ({ ph
   await phone.tap('New here? Create an account');
   await phone.fill({ Name: 'Twin' });
   await phone.tap('Create account');
+  await phone.sees('Accept the terms to create an account.');
+  await phone.page.getByRole('checkbox').click();
+  await phone.tap('Create account');
   await phone.sees('already has an account');
   await phone.tap('Back');
   await phone.sees('You are browsing as a guest');

@@ -82,6 +82,7 @@ async function phoneIn(context, faults) {
       await page.goto('/sign-in');
       await phone.tap('New here? Create an account');
       await phone.fill({ Name: name, 'E-mail': login.email, Password: login.password });
+      await page.getByRole('checkbox').click();
       await phone.tap('Create account');
       await expect(phone.button('Add first trade')).toBeVisible({ timeout: 60_000 });
       return login;

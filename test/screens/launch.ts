@@ -10,10 +10,12 @@ import { overNetwork } from '@/lib/network';
 import { fetchPage } from '@/lib/pages';
 import { queryClient } from '@/lib/queries';
 import { useLedgerStore } from '@/stores/ledger';
+import { useNoticeSwitches } from '@/stores/noticeSwitches';
 import { useScreenerStore } from '@/stores/screener';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { useTrays } from '@/stores/trays';
+import { useUnsent } from '@/stores/unsent';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { memoryCloud } from '../support/memoryCloud';
 import { matchesIn } from '../support/memoryQueries';
@@ -23,8 +25,16 @@ const PATIENCE = { timeout: 10_000 };
 /** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. `docs` join the fixture's. */
 export async function launch(route, { isGuest = false, isOnline = true, role = 'investor', docs: more = {} } = {}) {
   queryClient.clear();
-  for (const store of [useSession, useSettings, useLedgerStore, useScreenerStore, useTrays])
-    await store.setState(store.getInitialState());
+  for (const store of [
+    useSession,
+    useSettings,
+    useLedgerStore,
+    useScreenerStore,
+    useTrays,
+    useNoticeSwitches,
+    useUnsent,
+  ])
+    await store.setState(store.getInitialState(), true);
   await AsyncStorage.clear();
   if (!isGuest) await AsyncStorage.multiSet(Object.entries(storedOnDevice('v1')));
 
@@ -43,8 +53,9 @@ export async function launch(route, { isGuest = false, isOnline = true, role = '
   watchDoc.mockImplementation((path, watcher) => watch(docs[path] ?? null, watcher));
   watchList.mockImplementation((asked, size, watcher) => watch(matchesIn(docs, asked).slice(0, size), watcher));
   writeWithinQuota.mockReset().mockImplementation((_, write) => answer(!!Object.assign(docs, write.docs)));
-  fetchProfile.mockImplementation(() => answer({ displayName: '林悦', role }));
-  openCloud.mockReturnValue(memoryCloud(Date.now).connect(answer));
+  fetchProfile.mockImplementation(() => answer(docs['users/lin']));
+  const clouds = {};
+  openCloud.mockImplementation((db, uid, book) => (clouds[book?.name] ??= memoryCloud(Date.now).connect(answer)));
   renderRouter('./app', { initialUrl: route });
 }
 

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactCard } from '@/components/account/ContactCard';
+import { BackHeader } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+
+export default function ContactRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('about.contact.title')} parent="/me" />}>
+      <Page>
+        <ContactCard />
+      </Page>
+    </Screen>
+  );
+}

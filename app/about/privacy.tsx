@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { PolicyScreen } from '@/components/account/PolicyScreen';
+
+export default function PrivacyRoute(): ReactElement {
+  return <PolicyScreen policy="privacy" />;
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountDeletion } from '@/components/account/AccountDeletion';
+import { BackHeader } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+
+export default function DeleteAccountRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('closing.title')} parent="/me" />}>
+      <Page>
+        <AccountDeletion />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PeopleScreen } from '@/components/people/PeopleScreen';
+import { useFollowedIds } from '@/hooks/useFollowedPeople';
+import { setFollowingPerson } from '@/stores/people';
+
+export default function FollowingRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PeopleScreen
+      kind="following"
+      uids={useFollowedIds()}
+      removal={{ label: t('person.unfollow'), act: (account, uid) => setFollowingPerson(account, uid, false) }}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberScreen } from '@/components/account/MemberScreen';
+import { ProfileEditor } from '@/components/account/ProfileEditor';
+import { BackHeader } from '@/components/frame/Headers';
+
+export default function EditProfileRoute(): ReactElement {
+  const { t } = useTranslation();
+  const header = <BackHeader title={t('me.editProfile')} parent="/me" />;
+  return (
+    <MemberScreen header={header}>
+      {(account, me) => <ProfileEditor header={header} account={account} me={me} />}
+    </MemberScreen>
+  );
+}

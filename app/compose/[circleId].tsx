@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GuestCard } from '@/components/account/GuestCard';
+import { Gone } from '@/components/community/Gone';
+import { PostComposer } from '@/components/community/PostComposer';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { useCircle } from '@/hooks/useCircles';
+import { useSession } from '@/stores/session';
+
+export default function ComposeRoute(): ReactElement {
+  const { t } = useTranslation();
+  const source = useCircle(useLocalSearchParams<{ circleId: string }>().circleId);
+  const account = useSession((session) => session.account);
+  if (account && source.data) return <PostComposer account={account} circle={source.data} />;
+  return (
+    <Screen header={<BackHeader title={t('composer.title')} parent="/circles" />}>
+      <DataFrame hasNoFigures source={source} bones={['line', 'card']} absent={<Gone what="circle" />}>
+        {() => <GuestCard />}
+      </DataFrame>
+    </Screen>
+  );
+}

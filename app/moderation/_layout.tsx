@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { StaffOnly } from '@/components/moderation/StaffOnly';
+import { ScreenStack } from '@/components/shell/ScreenStack';
+
+export default function ModerationLayout(): ReactElement {
+  return <ScreenStack screenLayout={({ children }) => <StaffOnly>{children}</StaffOnly>} />;
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+import { EditorRows } from '@/components/learning/EditorRows';
+import { DESK_ICONS } from '@/components/moderation/StaffScreen';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { keysOf } from '@/core/records';
+
+export default function ModerationRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('staff.title')} parent="/me" />}>
+      <Page>
+        <Menu>
+          {keysOf(DESK_ICONS).map((desk) => (
+            <MenuRow
+              key={desk}
+              icon={DESK_ICONS[desk]}
+              label={t(`staff.${desk}.title`)}
+              detail={t(`staff.${desk}.body`)}
+              onPress={() => router.push(`/moderation/${desk}`)}
+            />
+          ))}
+        </Menu>
+        <Menu>
+          <EditorRows />
+        </Menu>
+      </Page>
+    </Screen>
+  );
+}

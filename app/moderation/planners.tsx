@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Applications, ApprovedPlanners } from '@/components/moderation/Planners';
+import { ReasonSheet, type UnreasonedOrder } from '@/components/moderation/ReasonSheet';
+import { StaffScreen } from '@/components/moderation/StaffScreen';
+import { Choice } from '@/components/ui/Choice';
+
+const LISTS = ['applications', 'approved'] as const;
+
+export default function PlannersRoute(): ReactElement {
+  const { t } = useTranslation();
+  const [list, setList] = useState<(typeof LISTS)[number]>('applications');
+  const [asked, setAsked] = useState<UnreasonedOrder | null>(null);
+  const switcher = (
+    <Choice
+      label={t('staff.planners.title')}
+      options={LISTS}
+      labelOf={(option) => t(`staff.planners.${option}`)}
+      value={list}
+      onChange={setList}
+    />
+  );
+  return (
+    <StaffScreen desk="planners" switcher={switcher}>
+      {list === 'applications' ? <Applications onAsk={setAsked} /> : <ApprovedPlanners onAsk={setAsked} />}
+      {asked && <ReasonSheet order={asked} onClose={() => setAsked(null)} />}
+    </StaffScreen>
+  );
+}

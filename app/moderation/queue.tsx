@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Queue } from '@/components/moderation/Queue';
+import { StaffScreen } from '@/components/moderation/StaffScreen';
+import { Choice } from '@/components/ui/Choice';
+
+const STATES = ['open', 'hidden'] as const;
+
+export default function QueueRoute(): ReactElement {
+  const { t } = useTranslation();
+  const [state, setState] = useState<(typeof STATES)[number]>('open');
+  const switcher = (
+    <Choice
+      label={t('staff.queue.title')}
+      options={STATES}
+      labelOf={(option) => t(`staff.queue.${option}`)}
+      value={state}
+      onChange={setState}
+    />
+  );
+  return (
+    <StaffScreen desk="queue" switcher={switcher}>
+      <Queue key={state} state={state} />
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { PersonMenu, Profile } from '@/components/people/Profile';
+import { usePerson } from '@/hooks/usePerson';
+import { useUndatedData } from '@/hooks/useScreenData';
+import { useSession } from '@/stores/session';
+
+export default function PersonRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { uid } = useLocalSearchParams<{ uid: string }>();
+  const isMe = useSession((session) => session.account?.uid === uid);
+  const source = useUndatedData(usePerson(uid, { isSubject: true }));
+  const header = (
+    <BackHeader title={t('person.title')} parent="/circles">
+      {source.data && !isMe && <PersonMenu person={source.data} />}
+    </BackHeader>
+  );
+  return (
+    <Screen header={header}>
+      <Profile uid={uid} isMe={isMe} source={source} />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { communityPaths } from '@/core/community/paths';
+import { useComposer } from '@/hooks/useComposer';
+import { sendReply } from '@/stores/posts';
+import type { Account } from '@/stores/session';
+import { unsentKey } from '@/stores/unsent';
+import { SendBar } from '../ui/SendBar';
+
+export function ReplyBar({ account, postId }: { account: Account; postId: string }): ReactElement {
+  const { t } = useTranslation();
+  const key = unsentKey(account.uid, communityPaths.post(postId));
+  const { draft, bar, failure, isSending, write, send } = useComposer(key, 'replies', (written) =>
+    sendReply(account, postId, written),
+  );
+  return (
+    <SendBar
+      label={t('reply.write')}
+      sendLabel={t('reply.send')}
+      text={draft.text}
+      bar={bar}
+      failure={failure}
+      isSending={isSending}
+      onChange={write}
+      onSend={send}
+    />
+  );
+}

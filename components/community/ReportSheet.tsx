@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NOTE_MAX_LENGTH, REPORT_REASONS, type ReportReason, type Target } from '@/core/community/report';
+import { useWriteBar } from '@/hooks/useWriteBar';
+import { sendReport } from '@/stores/people';
+import { useAction } from '../frame/useAction';
+import { Sheet } from '../onDemand';
+import { ChoiceField } from '../ui/Choice';
+import { TextField } from '../ui/Input';
+import { SubmitButton } from '../ui/SubmitButton';
+import { toast } from '../ui/Toasts';
+
+export function ReportSheet({ target, onClose }: { target: Target; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState<ReportReason>('spam');
+  const [note, setNote] = useState('');
+  const bar = useWriteBar('reports');
+  const report = useAction((account) => sendReport(account, target.path, { reason, note: note.trim() }), {
+    isInForm: true,
+    onDone(isNew) {
+      onClose();
+      toast(t(isNew ? 'report.sent' : 'report.sentBefore'));
+    },
+  });
+  return (
+    <Sheet title={t('report.action')} onClose={onClose}>
+      <ChoiceField
+        look="wrapped"
+        label={t('report.why')}
+        options={REPORT_REASONS}
+        labelOf={(option) => t(`report.reason.${option}`)}
+        value={reason}
+        onChange={setReason}
+      />
+      <TextField
+        inSheet
+        label={t('report.note')}
+        hint={t('report.anonymous')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={NOTE_MAX_LENGTH}
+      />
+      <SubmitButton
+        label={t('report.send')}
+        bar={bar?.text}
+        failure={report.failure}
+        isBusy={report.isBusy}
+        onPress={report.run}
+      />
+    </Sheet>
+  );
+}

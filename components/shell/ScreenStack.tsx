@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ComponentProps, ReactElement } from 'react';
+import { useMotion } from '@/stores/motion';
+
+export function ScreenStack(props: Pick<ComponentProps<typeof Stack>, 'screenLayout'>): ReactElement {
+  const isStill = useMotion((state) => state.isReduced);
+  return <Stack {...props} screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }} />;
+}
