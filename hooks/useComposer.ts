@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { MOST_PHOTOS } from '@/core/community/photos';
 import { lengthOf, POST_MAX_LENGTH, REPLY_MAX_LENGTH } from '@/core/community/post';
+import { COMMENT_MAX_LENGTH } from '@/core/learning/session';
 import { photoShelf } from '@/lib/community/photoShelf';
 import { mayReadPhotos, pickPhotos } from '@/lib/community/photos';
 import { queryClient } from '@/lib/queries';
@@ -30,9 +31,9 @@ export interface PhotoAttacher {
   pick: () => void;
 }
 
-const MOST_LENGTHS = { posts: POST_MAX_LENGTH, replies: REPLY_MAX_LENGTH };
+const MOST_LENGTHS = { posts: POST_MAX_LENGTH, replies: REPLY_MAX_LENGTH, comments: COMMENT_MAX_LENGTH };
 
-/** A post or a reply in the making. It is stored on the device as it is typed. */
+/** A post, a reply or a comment in the making. It is stored on the device as it is typed. */
 export function useComposer(
   key: string,
   kind: keyof typeof MOST_LENGTHS,

@@ -41,7 +41,7 @@ function isSameWriting({ text, tags, photoIds }: Unsent, sent: Partial<Post<unkn
 }
 
 /** The draft goes only once the server has exactly what it says. Otherwise it stays, as a new one. */
-async function sendDraft(
+export async function sendDraft(
   account: Account,
   place: string,
   kind: QuotaKind,

@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { fundCodeOfCircle, MOST_TOPICS, newCircle, type Topic, type Topics } from '@/core/community/circle';
 import type { OrderAbout } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
-import { blockedWordsOf, MOST_BLOCKED_WORDS, type BlockedWords } from '@/core/community/words';
+import { blockedWordsOf, isTooLong, type BlockedWords } from '@/core/community/words';
 import { refusal } from '../calls';
 import { logAction } from './log';
 
@@ -26,8 +26,9 @@ export function changeWords(db: Firestore, moderatorId: string, { action, word }
     const stored = await transaction.get(db.doc(communityPaths.blockedWords));
     const others = (stored.data() as BlockedWords | undefined)?.words.filter((each) => each !== word) ?? [];
     const words = action === 'blockWord' ? [word, ...others] : others;
-    if (words.length > MOST_BLOCKED_WORDS) throw refusal('tooManyWords', `The list holds ${MOST_BLOCKED_WORDS} words.`);
-    if (words.length > 0) transaction.set(stored.ref, blockedWordsOf(words));
+    const blocked = blockedWordsOf(words);
+    if (isTooLong(blocked)) throw refusal('tooManyWords', 'The list of words is full.');
+    if (words.length > 0) transaction.set(stored.ref, blocked);
     else transaction.delete(stored.ref);
     logAction(db, transaction, { action, moderatorId, detail: word });
   });

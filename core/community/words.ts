@@ -1,4 +1,6 @@
-export const MOST_BLOCKED_WORDS = 300;
+/** The rules cannot match a longer one, and would then refuse everything. It is about 300 words. */
+const PATTERN_MAX_BYTES = 4096;
+
 export const WORD_MAX_LENGTH = 30;
 
 /** `directories/blockedWords`, which is absent while there are none. */
@@ -16,6 +18,10 @@ function patternOf(word: string): string {
 
 export function blockedWordsOf(words: string[]): BlockedWords {
   return { words, pattern: `(?is).*(?:${words.map(patternOf).join('|')}).*` };
+}
+
+export function isTooLong({ pattern }: BlockedWords): boolean {
+  return new TextEncoder().encode(pattern).length > PATTERN_MAX_BYTES;
 }
 
 export function blockedWordIn(text: string, words: readonly string[]): string | undefined {

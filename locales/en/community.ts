@@ -176,7 +176,7 @@ export const community = {
       staffAccount: 'A moderator’s account is changed only by the operator.',
       tooManyPins: 'A circle has at most 3 pinned posts. Unpin one first.',
       tooManyTopics: 'There can be at most 200 topic circles.',
-      tooManyWords: 'The list holds at most 300 words.',
+      tooManyWords: 'The list is full. Remove a word first.',
       nameTaken: 'Another circle has that name.',
       signInAgain: 'Enter your password again.',
     },

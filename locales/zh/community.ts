@@ -157,7 +157,7 @@ export const community: typeof english = {
       staffAccount: '管理员账号只能由运营方变更。',
       tooManyPins: '每个圈子最多置顶 3 篇，请先取消一篇。',
       tooManyTopics: '话题圈子最多 200 个。',
-      tooManyWords: '屏蔽词最多 300 个。',
+      tooManyWords: '屏蔽词已满，请先移除一些。',
       nameTaken: '已有同名的圈子。',
       signInAgain: '请重新输入密码。',
     },

@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, getDocs, limit, query, where } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { packTag } from '@/core/community/tags';
-import { blockedWordIn, blockedWordsOf } from '@/core/community/words';
+import { blockedWordIn, blockedWordsOf, isTooLong } from '@/core/community/words';
 import { CIRCLE, PHOTO, postDocs, replyOf } from '../support/community';
 import { minutesAgo, NOW, writingWorld } from './writing';
 
@@ -17,10 +17,9 @@ const jpeg = (length) => '/9j/'.padEnd(length, 'A');
 test('a post at every limit at once is taken', async () => {
   const photos = Array(9).fill({ full: jpeg(400_000), thumbnail: jpeg(16_000) });
   const tags = [...Array(4).fill('fund/000001/松岳成长'), packTag({ kind: 'manager', id: '张/三', name: 'A/B' })];
-  await seed(
-    'directories/blockedWords',
-    blockedWordsOf(Array.from({ length: 300 }, (_, n) => `word${n}`.padEnd(30, 'x'))),
-  );
+  const blocked = blockedWordsOf([...Array.from({ length: 313 }, (_, n) => `word${n}`.padEnd(8, 'x')), 'lastwordxyz']);
+  expect([blocked.pattern.length, isTooLong(blocked)]).toEqual([4096, false]);
+  await seed('directories/blockedWords', blocked);
   await seed('funds/000001', { name: '松岳成长' });
   await assertSucceeds(
     post({ text: '📈年\n.'.repeat(500), photos, tags, circleId: 'fund-000001', circleName: '松岳成长' }),
