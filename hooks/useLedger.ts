@@ -13,6 +13,7 @@ import { useScreenData, type ScreenData } from './useScreenData';
 import { useTrades, type Trades } from './useTrades';
 
 export interface LedgerView extends Ledger, Trades {
+  markets: ReadonlyMap<string, LiveFundMarket>;
   syncHasFailed: boolean;
 }
 
@@ -29,12 +30,20 @@ function useLedgerMarkets(codes: readonly string[]): Loaded<ReadonlyMap<string, 
   return { ...allOf(markets, estimates), data };
 }
 
-/** The whole ledger, or with a code that one fund's part of it. */
-export function useLedger(onlyFundCode?: string): ScreenData<LedgerView> {
+export interface LedgerScope {
+  fundCode?: string;
+  accountId?: string;
+}
+
+/** The whole ledger, or its part in one fund or one account. */
+export function useLedger({ fundCode, accountId }: LedgerScope = {}): ScreenData<LedgerView> {
   const stored = useTrades();
   const trades = useMemo(
-    () => stored.data?.trades.filter((trade) => onlyFundCode === undefined || trade.fundCode === onlyFundCode),
-    [stored.data, onlyFundCode],
+    () =>
+      stored.data?.trades.filter(
+        (trade) => (!fundCode || trade.fundCode === fundCode) && (!accountId || trade.accountId === accountId),
+      ),
+    [stored.data, fundCode, accountId],
   );
   const codes = useMemo(() => fundCodesOf(trades ?? []), [trades]);
   const markets = useLedgerMarkets(codes);
@@ -45,9 +54,13 @@ export function useLedger(onlyFundCode?: string): ScreenData<LedgerView> {
     () => (trades && !isLoading ? ledgerOf(trades, markets.data) : undefined),
     [trades, isLoading, markets.data],
   );
-  const data = ledger &&
-    trades &&
-    stored.data && { ...ledger, ...stored.data, trades, syncHasFailed: stored.hasFailed };
+  const data = useMemo(
+    () =>
+      ledger &&
+      trades &&
+      stored.data && { ...ledger, ...stored.data, trades, markets: markets.data, syncHasFailed: stored.hasFailed },
+    [ledger, trades, markets.data, stored.data, stored.hasFailed],
+  );
 
   const current = ledger?.holdings.filter((holding) => holding.unitsE2 > 0) ?? [];
   const estimatedAt = current.flatMap(

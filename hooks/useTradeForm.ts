@@ -2,6 +2,7 @@ import { useFormik } from 'formik';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shanghaiDate, type IsoDate } from '@/core/dates';
+import { kept } from '@/core/ledger/merge';
 import { sellableE2At } from '@/core/ledger/oversell';
 import type { LedgerTrade } from '@/core/ledger/trade';
 import {
@@ -70,17 +71,18 @@ export function useTradeForm({
   async function save(): Promise<void> {
     if (!terms) return;
     if (isGuest) return onGuest();
-    const trade = { ...terms, ...identity };
-    const refused = await commit({ trade, deleted: false });
+    const trade = { ...terms, ...identity, accountId: entry.accountId, importedAt: existing?.importedAt };
+    const refused = await commit([kept(trade)]);
     setRefusal(refused);
     if (!refused) onSaved(trade);
   }
 
-  const { type, date, afterCutoff } = entry;
+  const { type, accountId, date, afterCutoff } = entry;
   const canSell = type === 'sell' && !isGuest && !problems.date;
   const sellableE2 = useMemo(
-    () => (canSell && market && trades ? sellableE2At({ ...identity, date, afterCutoff }, trades, market) : null),
-    [canSell, market, trades, identity, date, afterCutoff],
+    () =>
+      canSell && market && trades ? sellableE2At({ ...identity, accountId, date, afterCutoff }, trades, market) : null,
+    [canSell, market, trades, identity, accountId, date, afterCutoff],
   );
 
   function errorOf(field: EntryField): string | undefined {

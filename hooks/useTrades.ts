@@ -1,41 +1,69 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { MINUTE_MS } from '@/core/dates';
-import { isUnsent, liveTrades, type DeviceTrade, type TradeVersion } from '@/core/ledger/merge';
+import { shownAccounts, type LedgerAccount } from '@/core/ledger/account';
+import type { BookItems } from '@/core/ledger/books';
+import { isUnsent, liveItems, type OnDevice, type Version } from '@/core/ledger/merge';
+import type { RegularPlan } from '@/core/ledger/plan';
+import type { BookName } from '@/core/ledger/stored';
 import type { LedgerTrade } from '@/core/ledger/trade';
+import { sum } from '@/core/sum';
 import { loadAndSync, useLedgerStore } from '@/stores/ledger';
 import { userQueryKey, useSession } from '@/stores/session';
 import type { Loaded } from './useResources';
 
-export interface Overwrite {
-  mine: TradeVersion;
-  theirs: TradeVersion;
-}
+export type Overwrite<Names extends BookName = BookName> = {
+  [Name in Names]: { book: Name; mine: Version<BookItems[Name]>; theirs: Version<BookItems[Name]> };
+}[Names];
 
 export interface Trades {
   trades: LedgerTrade[];
+  /** With the deleted ones. */
+  tradeVersions: readonly Version<LedgerTrade>[];
+  /** Never empty: the default account comes first. */
+  accounts: LedgerAccount[];
+  plans: RegularPlan[];
   unsentCount: number;
   overwrites: Overwrite[];
+  /** This device has had the whole ledger from the cloud at least once. */
+  hasPulled: boolean;
 }
+
+type Books = { [Name in BookName]: readonly OnDevice<BookItems[Name]>[] };
 
 const SYNC_EVERY_MS = MINUTE_MS;
 const RETRY_UNSENT_MS = 10_000;
-const NO_TRADES: DeviceTrade[] = [];
+const NONE: never[] = [];
 
-function tradesOf(stored: readonly DeviceTrade[]): Trades {
+function overwritesIn<Name extends BookName>(books: Books, book: Name): Overwrite<Name>[] {
+  return books[book].flatMap((theirs) => (theirs.lost ? [{ book, mine: theirs.lost, theirs }] : NONE));
+}
+
+function tradesOf(books: Books, hasPulled: boolean): Trades {
+  const [trades, plans] = [liveItems(books.trades), liveItems(books.plans)];
   return {
-    trades: liveTrades(stored),
-    unsentCount: stored.filter(isUnsent).length,
-    overwrites: stored.flatMap((theirs) => (theirs.lost ? { mine: theirs.lost, theirs } : [])),
+    trades,
+    tradeVersions: books.trades,
+    accounts: shownAccounts(books.accounts, new Set([...trades, ...plans].map((each) => each.accountId))),
+    plans: plans.sort((a, b) => a.createdAt - b.createdAt),
+    unsentCount: sum(Object.values<readonly OnDevice<unknown>[]>(books), (book) => book.filter(isUnsent).length),
+    overwrites: [...overwritesIn(books, 'trades'), ...overwritesIn(books, 'accounts'), ...overwritesIn(books, 'plans')],
+    hasPulled,
   };
 }
 
-/** The user's trades, kept in sync for as long as anything shows them. A guest has none. */
+/** The user's trades, accounts and plans, kept in sync for as long as anything shows them. A guest has none. */
 export function useTrades(): Loaded<Trades | undefined> {
   const account = useSession((session) => session.account);
   const stored = useLedgerStore((state) => (state.stored?.uid === account?.uid ? state.stored : null));
-  const onDevice = account ? stored?.trades : NO_TRADES;
-  const data = useMemo(() => onDevice && tradesOf(onDevice), [onDevice]);
+  const [isRead, hasPulled] = [!account || !!stored, (stored?.trades.pulledRev ?? null) !== null];
+  const trades = stored?.trades.versions ?? NONE;
+  const accounts = stored?.accounts.versions ?? NONE;
+  const plans = stored?.plans.versions ?? NONE;
+  const data = useMemo(
+    () => (isRead ? tradesOf({ trades, accounts, plans }, hasPulled) : undefined),
+    [isRead, trades, accounts, plans, hasPulled],
+  );
 
   const sync = useQuery({
     queryKey: userQueryKey(account?.uid, 'ledger'),
@@ -45,8 +73,7 @@ export function useTrades(): Loaded<Trades | undefined> {
   });
 
   // A new device must not call a ledger empty, or show half of it, before it has asked the cloud.
-  const isFirstSync =
-    account !== null && (stored?.pulledRev ?? null) === null && !sync.isFetched && !data?.trades.length;
+  const isFirstSync = account !== null && !hasPulled && !sync.isFetched && !data?.trades.length;
   return {
     data: isFirstSync ? undefined : data,
     isLoading: isFirstSync,

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { formatNav, formatUnits, formatYuan } from '@/core/format';
-import type { TradeVersion } from '@/core/ledger/merge';
+import type { LedgerAccount } from '@/core/ledger/account';
+import type { RegularPlan } from '@/core/ledger/plan';
 import { tradeKind, type TradeTerms } from '@/core/ledger/trade';
 
 /** In units, or in yuan while those are pending. */
@@ -8,10 +9,13 @@ export function tradeSizeText(t: TFunction, { amount, units }: TradeTerms): stri
   return units ? t('ledger.unitCount', { units: formatUnits(units) }) : formatYuan(amount);
 }
 
+function oneLine(parts: readonly (string | number | boolean | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** Every field of a trade on one line, so that any two versions of it read differently. */
-export function versionText(t: TFunction, { trade, deleted }: TradeVersion): string {
-  if (deleted) return t('sync.deleted');
-  const parts = [
+export function tradeText(t: TFunction, trade: TradeTerms): string {
+  return oneLine([
     `${t(`tradeKind.${tradeKind(trade)}`)} ${trade.fundCode}`,
     trade.date,
     trade.afterCutoff && t('trade.afterCutoff'),
@@ -19,6 +23,29 @@ export function versionText(t: TFunction, { trade, deleted }: TradeVersion): str
     trade.units && tradeSizeText(t, trade),
     trade.nav && t('trade.atNav', { nav: formatNav(trade.nav) }),
     trade.fee && t('trade.withFee', { fee: formatYuan(trade.fee) }),
-  ];
-  return parts.filter(Boolean).join(' · ');
+  ]);
+}
+
+export function planText(t: TFunction, plan: RegularPlan): string {
+  return oneLine([
+    plan.fundCode,
+    t(`dca.every.${plan.every}`),
+    formatYuan(plan.amount),
+    plan.fee && t('trade.withFee', { fee: formatYuan(plan.fee) }),
+    plan.pausedOn && t('plans.paused'),
+  ]);
+}
+
+export function accountName(t: TFunction, accounts: readonly LedgerAccount[], id: string): string {
+  return accounts.find((account) => account.id === id)?.name || t('accounts.default');
+}
+
+/** Adds the account's name to a line, for a user who has more than one. */
+export function withAccount(
+  t: TFunction,
+  text: string,
+  { accountId }: { accountId: string },
+  accounts: readonly LedgerAccount[],
+): string {
+  return oneLine([text, accounts.length > 1 && accountName(t, accounts, accountId)]);
 }

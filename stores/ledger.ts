@@ -1,16 +1,23 @@
 import { create } from 'zustand';
-import { edited, liveTrades, type TradeVersion } from '@/core/ledger/merge';
+import { BOOKS, type BookItems } from '@/core/ledger/books';
+import { edited, liveItems, type Version } from '@/core/ledger/merge';
+import type { BookName } from '@/core/ledger/stored';
 import { fundCodesOf } from '@/core/ledger/trade';
+import { keysOf } from '@/core/records';
 import { userStorage } from '@/lib/deviceStorage';
 import { firebase } from '@/lib/firebase';
 import { newId } from '@/lib/ids';
 import { newQueue } from '@/lib/inTurn';
 import { openCloud } from '@/lib/ledger/cloud';
-import { openShelf, type Shelf, type StoredLedger, type TradeUpdate } from '@/lib/ledger/shelf';
-import { syncLedger } from '@/lib/ledger/sync';
+import { openShelf, type Shelf, type StoredBook, type Update } from '@/lib/ledger/shelf';
+import { syncBook } from '@/lib/ledger/sync';
 import { ledgerResources } from '@/lib/market/resources';
 import { queryClient } from '@/lib/queries';
 import { confirmAccount, userQueryKey, useSession, type Account } from './session';
+
+export type StoredLedger = { [Name in BookName]: StoredBook<BookItems[Name]> };
+
+type Shelves = { [Name in BookName]: Shelf<BookItems[Name]> };
 
 interface LedgerState {
   /** A mirror of the device's storage. It names its user, so that nobody is shown another's for a single frame. */
@@ -19,17 +26,27 @@ interface LedgerState {
 
 export const useLedgerStore = create<LedgerState>(() => ({ stored: null }));
 
-const shelves = new Map<string, Shelf>();
+const shelvesByUser = new Map<string, Shelves>();
 const syncInTurn = newQueue();
 
-function shelfOf(uid: string): Shelf {
-  const shelf = shelves.get(uid) ?? openShelf(userStorage, uid);
-  shelves.set(uid, shelf);
-  return shelf;
+function shelvesOf(uid: string): Shelves {
+  const shelves = shelvesByUser.get(uid) ?? {
+    accounts: openShelf(userStorage, uid, BOOKS.accounts),
+    trades: openShelf(userStorage, uid, BOOKS.trades),
+    plans: openShelf(userStorage, uid, BOOKS.plans),
+  };
+  shelvesByUser.set(uid, shelves);
+  return shelves;
+}
+
+/** Read from storage, so that a change is checked against what another browser tab has saved too. */
+export async function storedLedger(uid: string): Promise<StoredLedger> {
+  const { accounts, trades, plans } = shelvesOf(uid);
+  return { accounts: await accounts.read(), plans: await plans.read(), trades: await trades.read() };
 }
 
 async function mirror(uid: string): Promise<void> {
-  const stored = await shelfOf(uid).read();
+  const stored = await storedLedger(uid);
   if (useSession.getState().account?.uid === uid) useLedgerStore.setState({ stored: { ...stored, uid } });
 }
 
@@ -37,35 +54,55 @@ async function mirror(uid: string): Promise<void> {
 export async function restoreLedger(): Promise<void> {
   const { account } = useSession.getState();
   if (account) await mirror(account.uid);
-  const codes = fundCodesOf(liveTrades(useLedgerStore.getState().stored?.trades ?? []));
+  const codes = fundCodesOf(liveItems(useLedgerStore.getState().stored?.trades.versions ?? []));
   await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
 }
 
-/** Shows what the device has, then exchanges changes with the cloud. */
+function syncOne<Name extends BookName>(uid: string, name: Name): Promise<void> {
+  const host = { nowMs: Date.now, onFlushed: () => mirror(uid) };
+  return syncInTurn(() => syncBook(shelvesOf(uid)[name], openCloud(firebase().db, uid, BOOKS[name]), host));
+}
+
+/** Shows what the device has, then exchanges changes with the cloud. A book that fails holds up no other. */
 export async function loadAndSync(account: Account): Promise<void> {
   const { uid } = account;
   await mirror(uid);
   await confirmAccount(account);
-  await syncInTurn(() => syncLedger(shelfOf(uid), openCloud(firebase().db, uid), Date.now)).finally(() => mirror(uid));
-}
-
-async function update(uid: string, change: TradeUpdate): Promise<void> {
-  await shelfOf(uid).update([change]);
+  const syncs = keysOf(BOOKS).map((name) => syncOne(uid, name));
+  await Promise.allSettled(syncs);
   await mirror(uid);
+  await Promise.all(syncs);
 }
 
-/** Resolves once the edit is safe on the device. The cloud gets it when it can. */
-export async function storeVersion(uid: string, version: TradeVersion): Promise<void> {
-  await update(uid, { id: version.trade.id, apply: (before) => edited(before, version, newId(), Date.now()) });
+function update<Name extends BookName>(uid: string, name: Name, updates: Update<BookItems[Name]>[]): Promise<void> {
+  return shelvesOf(uid)
+    [name].update(updates)
+    .finally(() => mirror(uid));
+}
+
+/** Resolves once the edits are safe on the device. The cloud gets them when it can. */
+export async function storeVersions<Name extends BookName>(
+  uid: string,
+  name: Name,
+  versions: readonly Version<BookItems[Name]>[],
+): Promise<void> {
+  const [editId, nowMs] = [newId(), Date.now()];
+  await update(
+    uid,
+    name,
+    versions.map((version) => ({ id: version.item.id, apply: (before) => edited(before, version, editId, nowMs) })),
+  );
   void queryClient.invalidateQueries({ queryKey: userQueryKey(uid, 'ledger') });
 }
 
-export async function dismissOverwrite(id: string): Promise<void> {
+export async function dismissOverwrite(name: BookName, id: string): Promise<void> {
   const { account } = useSession.getState();
-  if (account) await update(account.uid, { id, apply: (mine) => mine && { ...mine, lost: null } });
+  if (account) await update(account.uid, name, [{ id, apply: (mine) => mine && { ...mine, lost: null } }]);
 }
 
-/** Read from storage, so that a change is checked against what another browser tab has saved too. */
-export async function storedTrades(uid: string): Promise<StoredLedger['trades']> {
-  return (await shelfOf(uid).read()).trades;
+/** Removes the user's whole ledger from the device. It waits for any sync under way, which would write some back. */
+export async function forgetLedger(uid: string): Promise<void> {
+  await syncInTurn(() => Promise.all(Object.values(shelvesOf(uid)).map((shelf) => shelf.clear())));
+  shelvesByUser.delete(uid);
+  if (useLedgerStore.getState().stored?.uid === uid) useLedgerStore.setState({ stored: null });
 }

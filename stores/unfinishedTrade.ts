@@ -5,7 +5,7 @@ import { useSession } from './session';
 let unfinished: { formKey: string; entry: TradeEntry } | null = null;
 
 function keyOf(blank: TradeEntry): string {
-  return [useSession.getState().account?.uid, blank.fundCode, blank.type].join();
+  return [useSession.getState().account?.uid, blank.fundCode, blank.type, blank.accountId].join();
 }
 
 export function keepUnfinished(blank: TradeEntry, entry: TradeEntry): void {

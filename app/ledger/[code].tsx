@@ -5,18 +5,21 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { openFund } from '@/components/links';
+import { AccountScopeChoice } from '@/components/ledger/AccountChoice';
 import { historyKey, HistoryRow } from '@/components/ledger/HistoryRow';
 import { HoldingActions } from '@/components/ledger/HoldingActions';
 import { HoldingOverview } from '@/components/ledger/HoldingOverview';
 import { OverwriteNotices } from '@/components/ledger/OverwriteNotices';
 import { SyncTag } from '@/components/ledger/SyncTag';
 import { IconButton } from '@/components/ui/IconButton';
+import { useAccountScope } from '@/hooks/useAccountScope';
 import { useLedger } from '@/hooks/useLedger';
 
 export default function HoldingRoute(): ReactElement {
   const { t } = useTranslation();
   const { code } = useLocalSearchParams<{ code: string }>();
-  const source = useLedger(code);
+  const scope = useAccountScope();
+  const source = useLedger({ fundCode: code, accountId: scope.accountId });
   const header = (
     <BackHeader title={t('holding.title')} parent="/ledger">
       <IconButton icon="bar-chart-2" label={t('holding.viewFund')} onPress={() => openFund(code)} />
@@ -26,7 +29,7 @@ export default function HoldingRoute(): ReactElement {
     <Screen
       header={header}
       footer={
-        source.data && <HoldingActions code={code} canSell={source.data.holdings.some(({ unitsE2 }) => unitsE2 > 0)} />
+        source.data && <HoldingActions code={code} holding={source.data.holdings.at(0)} accountId={scope.accountId} />
       }
     >
       <DataFrame
@@ -36,12 +39,13 @@ export default function HoldingRoute(): ReactElement {
         rows={{
           of: ({ holdings }) => holdings.flatMap(({ lines }) => lines).reverse(),
           keyOf: historyKey,
-          render: (line) => <HistoryRow line={line} />,
+          render: (line, { accounts }) => <HistoryRow line={line} accounts={accounts} />,
         }}
       >
         {(ledger) => (
           <>
-            <OverwriteNotices overwrites={ledger.overwrites} />
+            <OverwriteNotices ledger={ledger} />
+            <AccountScopeChoice scope={scope} />
             <HoldingOverview ledger={ledger} />
           </>
         )}

@@ -1,11 +1,48 @@
 match /users/{uid} {
-  function counterPath() {
-    return /databases/$(database)/documents/users/$(uid)/counters/trades;
+  function counterPath(book) {
+    return /databases/$(database)/documents/users/$(uid)/counters/$(book);
   }
 
-  match /counters/trades {
+  // An edit dated in the future would beat every later one.
+  function hasValidEdit(item) {
+    return item.deleted is bool
+      && isId(item.editId)
+      && item.createdAt is timestamp
+      && item.editedAt is timestamp
+      && item.editedAt <= request.time
+      && item.overwritten.size() <= 10
+      && item.overwritten.join('').matches('[A-Za-z0-9_-]{0,640}');
+  }
+
+  // A pull asks only for revs above its last, so a write must take one that this commit hands out.
+  function takesNewRev(item, book) {
+    return isIntIn(item.rev, get(counterPath(book)).data.rev + 1, getAfter(counterPath(book)).data.rev);
+  }
+
+  // An item is never deleted. It becomes a tombstone, which is how other devices learn of it.
+  function ownerFlushes(book, id, fields) {
+    let item = request.resource.data;
+    return ownerMayWrite(uid)
+      && item.keys().hasOnly(
+        fields.concat(['id', 'userId', 'createdAt', 'deleted', 'editId', 'editedAt', 'overwritten', 'rev'])
+      )
+      && isId(id)
+      && item.id == id
+      && item.userId == uid
+      && hasValidEdit(item)
+      && takesNewRev(item, book);
+  }
+
+  function ownerPulls() {
+    return ownerMayRead(uid) && request.query.limit <= 200;
+  }
+
+  match /counters/{book} {
     function advances(after, fromRev) {
-      return hasExactly(after, ['rev', 'at']) && after.at == request.time && isIntIn(after.rev, fromRev, fromRev + 200);
+      return book in ['trades', 'accounts', 'plans']
+        && hasExactly(after, ['rev', 'at'])
+        && after.at == request.time
+        && isIntIn(after.rev, fromRev, fromRev + 200);
     }
 
     allow get: if ownerMayRead(uid);
@@ -13,9 +50,9 @@ match /users/{uid} {
     allow update: if ownerMayWrite(uid) && advances(request.resource.data, resource.data.rev);
   }
 
-  // A trade is never deleted. It becomes a tombstone, which is how other devices learn of it.
   match /trades/{id} {
-    function hasValidTerms(trade) {
+    // The last three fields may be absent, as they are in the first stored format.
+    function isTrade(trade) {
       return trade.fundCode.matches('[0-9]{6}')
         && trade.type in ['buy', 'sell', 'dividend']
         && isDate(trade.date)
@@ -24,39 +61,39 @@ match /users/{uid} {
         && (trade.units == null || isIntIn(trade.units, trade.type == 'dividend' ? 0 : 1, 100000000000000))
         && (trade.amount != null || trade.units != null)
         && (trade.nav == null || isIntIn(trade.nav, 1, 1000000000))
-        && isIntIn(trade.fee, 0, 1000000000000);
-    }
-
-    // An edit dated in the future would beat every later one.
-    function hasValidEdit(trade) {
-      return trade.deleted is bool
-        && isId(trade.editId)
-        && trade.createdAt is timestamp
-        && trade.editedAt is timestamp
-        && trade.editedAt <= request.time
-        && trade.overwritten.size() <= 10
-        && trade.overwritten.join('').matches('[A-Za-z0-9_-]{0,640}');
-    }
-
-    // A pull asks only for revs above its last, so a write must take one that this commit hands out.
-    function takesNewRev(trade) {
-      return isIntIn(trade.rev, get(counterPath()).data.rev + 1, getAfter(counterPath()).data.rev);
-    }
-
-    function isValid(trade) {
-      return hasExactly(trade, [
-          'id', 'userId', 'fundCode', 'type', 'date', 'afterCutoff', 'amount', 'units', 'nav', 'fee',
-          'createdAt', 'deleted', 'editId', 'editedAt', 'overwritten', 'rev'
-        ])
-        && trade.id == id
-        && trade.userId == uid
-        && hasValidTerms(trade)
-        && hasValidEdit(trade)
-        && takesNewRev(trade);
+        && isIntIn(trade.fee, 0, 1000000000000)
+        && isId(trade.get('accountId', 'default'))
+        && trade.get('importedAt', 0) is int
+        && (!('isOpening' in trade) || (trade.isOpening == true && trade.type == 'buy'));
     }
 
     allow get: if ownerMayRead(uid);
-    allow list: if ownerMayRead(uid) && request.query.limit <= 200;
-    allow create, update: if ownerMayWrite(uid) && isId(id) && isValid(request.resource.data);
+    allow list: if ownerPulls();
+    allow create, update: if isTrade(request.resource.data) && ownerFlushes('trades', id, [
+      'fundCode', 'type', 'date', 'afterCutoff', 'amount', 'units', 'nav', 'fee', 'accountId', 'importedAt', 'isOpening'
+    ]);
+  }
+
+  match /accounts/{id} {
+    allow get: if ownerMayRead(uid);
+    allow list: if ownerPulls();
+    allow create, update: if isName(request.resource.data.name, 30) && ownerFlushes('accounts', id, ['name']);
+  }
+
+  match /plans/{id} {
+    function isPlan(plan) {
+      return plan.fundCode.matches('[0-9]{6}')
+        && isId(plan.accountId)
+        && isIntIn(plan.amount, 1, 1000000000000)
+        && isIntIn(plan.fee, 0, plan.amount - 1)
+        && plan.every in ['weekly', 'biweekly', 'monthly']
+        && isDate(plan.from)
+        && (plan.pausedOn == null || isDate(plan.pausedOn));
+    }
+
+    allow get: if ownerMayRead(uid);
+    allow list: if ownerPulls();
+    allow create, update: if isPlan(request.resource.data)
+      && ownerFlushes('plans', id, ['fundCode', 'accountId', 'amount', 'fee', 'every', 'from', 'pausedOn']);
   }
 }

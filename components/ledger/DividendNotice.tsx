@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/dates';
 import { formatYuan } from '@/core/format';
 import { dividendTrade, type OwedDividend } from '@/core/ledger/dividends';
+import { kept } from '@/core/ledger/merge';
 import { useTradeCommit } from '@/hooks/useTradeCommit';
 import { useTrades } from '@/hooks/useTrades';
+import { accountName } from '@/locales/trades';
 import { Button, ButtonRow } from '../ui/Button';
 import { ErrorText } from '../ui/Field';
 import { Notice } from '../ui/Notice';
@@ -21,13 +23,16 @@ export function DividendNotice({
 }): ReactElement {
   const { t } = useTranslation();
   const commit = useTradeCommit();
-  const trades = useTrades().data?.trades ?? [];
+  const { trades = [], accounts = [] } = useTrades().data ?? {};
   const record = useMutation({
-    mutationFn: (reinvested: boolean) =>
-      commit({ trade: dividendTrade(fundCode, owed, reinvested, trades), deleted: false }),
+    mutationFn: (reinvested: boolean) => commit([kept(dividendTrade(fundCode, owed, reinvested, trades))]),
     onSuccess: (refusal) => refusal ?? toast(t('dividend.recorded')),
   });
-  const question = t('dividend.question', { date: isoDate(owed.day), amount: formatYuan(owed.amountFen) });
+  const question = t(accounts.length > 1 ? 'dividend.questionIn' : 'dividend.question', {
+    account: accountName(t, accounts, owed.accountId),
+    date: isoDate(owed.day),
+    amount: formatYuan(owed.amountFen),
+  });
   return (
     <Notice
       tone="warning"

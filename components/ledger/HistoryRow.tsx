@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/dates';
 import { formatNav, formatUnits, formatYuan } from '@/core/format';
+import type { LedgerAccount } from '@/core/ledger/account';
 import type { HistoryLine, SplitLine, TradeLine } from '@/core/ledger/replay';
 import { tradeKind, type TradeKind } from '@/core/ledger/trade';
 import { E9 } from '@/core/money';
+import { withAccount } from '@/locales/trades';
 import { Card } from '../ui/Card';
 import type { Emblem } from '../ui/IconTile';
 import { ItemLine } from '../ui/ItemLine';
@@ -17,17 +19,23 @@ const EMBLEMS: Record<TradeKind | 'split', Emblem> = {
   sell: { icon: 'arrow-up-right', tone: 'information' },
   cashDividend: { icon: 'gift', tone: 'warning' },
   reinvestedDividend: { icon: 'repeat', tone: 'warning' },
+  opening: { icon: 'flag', tone: 'paid' },
   split: { icon: 'git-branch', tone: 'supporting' },
 };
 
-function TradeRow({ line: { trade, figures, state, sellableE2 } }: { line: TradeLine }): ReactElement {
+interface RowProps<Line> {
+  line: Line;
+  accounts: readonly LedgerAccount[];
+}
+
+function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: RowProps<TradeLine>): ReactElement {
   const { t } = useTranslation();
   const kind = tradeKind(trade);
   const unitsE2 = figures?.unitsE2 ?? trade.units;
   const detail = figures?.navE4 ? `${trade.date} · ${t('trade.atNav', { nav: formatNav(figures.navE4) })}` : trade.date;
   return (
     <Card onPress={() => openTrade(trade.id)}>
-      <ItemLine emblem={EMBLEMS[kind]} title={t(`tradeKind.${kind}`)} detail={detail}>
+      <ItemLine emblem={EMBLEMS[kind]} title={t(`tradeKind.${kind}`)} detail={withAccount(t, detail, trade, accounts)}>
         <Text kind="row">{formatYuan(figures?.amountFen ?? trade.amount)}</Text>
         {!!unitsE2 && (
           <Text kind="note" tone="supporting" align="right">
@@ -49,11 +57,13 @@ function TradeRow({ line: { trade, figures, state, sellableE2 } }: { line: Trade
   );
 }
 
-function SplitRow({ line: { day, splitE9, beforeE2, afterE2 } }: { line: SplitLine }): ReactElement {
+function SplitRow({ line, accounts }: RowProps<SplitLine>): ReactElement {
   const { t } = useTranslation();
+  const { day, splitE9, beforeE2, afterE2 } = line;
+  const detail = withAccount(t, `${isoDate(day)} · ×${splitE9 / E9}`, line, accounts);
   return (
     <Card>
-      <ItemLine emblem={EMBLEMS.split} title={t('tradeKind.split')} detail={`${isoDate(day)} · ×${splitE9 / E9}`}>
+      <ItemLine emblem={EMBLEMS.split} title={t('tradeKind.split')} detail={detail}>
         <Text kind="row">{formatUnits(afterE2)}</Text>
         <Text kind="note" tone="supporting" align="right">
           {t('trade.splitFrom', { units: formatUnits(beforeE2) })}
@@ -64,9 +74,13 @@ function SplitRow({ line: { day, splitE9, beforeE2, afterE2 } }: { line: SplitLi
 }
 
 export function historyKey(line: HistoryLine): string {
-  return line.kind === 'trade' ? line.trade.id : String(line.day);
+  return line.kind === 'trade' ? line.trade.id : `${line.accountId} ${line.day}`;
 }
 
-export function HistoryRow({ line }: { line: HistoryLine }): ReactElement {
-  return line.kind === 'trade' ? <TradeRow line={line} /> : <SplitRow line={line} />;
+export function HistoryRow({ line, accounts }: RowProps<HistoryLine>): ReactElement {
+  return line.kind === 'trade' ? (
+    <TradeRow line={line} accounts={accounts} />
+  ) : (
+    <SplitRow line={line} accounts={accounts} />
+  );
 }

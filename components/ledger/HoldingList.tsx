@@ -29,7 +29,7 @@ export function HoldingList(): ReactElement {
     >
       {(ledger) => (
         <>
-          <OverwriteNotices overwrites={ledger.overwrites} />
+          <OverwriteNotices ledger={ledger} />
           {ledger.trades.length === 0 ? <EmptyLedger /> : <LedgerHeadline ledger={ledger} />}
           {ledger.unknownFundCodes.length > 0 && (
             <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />

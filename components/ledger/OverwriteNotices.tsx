@@ -1,43 +1,58 @@
 import { useMutation } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { LedgerAccount } from '@/core/ledger/account';
+import { useBookWrite } from '@/hooks/useBookWrite';
 import { useTradeCommit } from '@/hooks/useTradeCommit';
-import type { Overwrite } from '@/hooks/useTrades';
-import { versionText } from '@/locales/trades';
+import type { Overwrite, Trades } from '@/hooks/useTrades';
+import { planText, tradeText, withAccount } from '@/locales/trades';
 import { dismissOverwrite } from '@/stores/ledger';
 import { Button, ButtonRow } from '../ui/Button';
 import { ErrorText } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-function OverwriteNotice({ overwrite }: { overwrite: Overwrite }): ReactElement {
+/** An undo on one device can overwrite a whole import on another. The rest come up as these are dealt with. */
+const MOST_SHOWN = 3;
+
+function sideText(t: TFunction, overwrite: Overwrite, side: 'mine' | 'theirs', accounts: LedgerAccount[]): string {
+  if (overwrite[side].deleted) return t('sync.deleted');
+  if (overwrite.book === 'accounts') return overwrite[side].item.name;
+  const text = overwrite.book === 'trades' ? tradeText(t, overwrite[side].item) : planText(t, overwrite[side].item);
+  return withAccount(t, text, overwrite[side].item, accounts);
+}
+
+function OverwriteNotice({ overwrite, accounts }: { overwrite: Overwrite; accounts: LedgerAccount[] }): ReactElement {
   const { t } = useTranslation();
-  const restore = useMutation({ mutationFn: useTradeCommit() });
-  const dismiss = useMutation({ mutationFn: dismissOverwrite });
+  const [commit, write] = [useTradeCommit(), useBookWrite()];
+  const restore = useMutation({
+    mutationFn: () =>
+      overwrite.book === 'trades' ? commit([overwrite.mine]) : write(overwrite.book, [overwrite.mine]),
+  });
+  const dismiss = useMutation({ mutationFn: () => dismissOverwrite(overwrite.book, overwrite.mine.item.id) });
   return (
-    <Notice tone="warning" text={t('sync.overwritten')}>
+    <Notice tone="warning" text={t(`sync.overwritten.${overwrite.book}`)}>
       {(['mine', 'theirs'] as const).map((side) => (
         <View key={side}>
           <Text kind="tag" tone="supporting">
             {t(`sync.${side}`)}
           </Text>
-          <Text kind="label">{versionText(t, overwrite[side])}</Text>
+          <Text kind="label">{sideText(t, overwrite, side, accounts)}</Text>
         </View>
       ))}
       <ErrorText>{dismiss.isError ? t('problem.storageFull') : restore.data?.text}</ErrorText>
       <ButtonRow>
-        <Button look="outlined" label={t('sync.keepTheirs')} onPress={() => dismiss.mutate(overwrite.mine.trade.id)} />
-        <Button
-          label={t('sync.restoreMine')}
-          isBusy={restore.isPending}
-          onPress={() => restore.mutate(overwrite.mine)}
-        />
+        <Button look="outlined" label={t('sync.keepTheirs')} onPress={() => dismiss.mutate()} />
+        <Button label={t('sync.restoreMine')} isBusy={restore.isPending} onPress={() => restore.mutate()} />
       </ButtonRow>
     </Notice>
   );
 }
 
-export function OverwriteNotices({ overwrites }: { overwrites: readonly Overwrite[] }): ReactElement[] {
-  return overwrites.map((overwrite) => <OverwriteNotice key={overwrite.mine.trade.id} overwrite={overwrite} />);
+export function OverwriteNotices({ ledger: { overwrites, accounts } }: { ledger: Trades }): ReactElement[] {
+  return overwrites
+    .slice(0, MOST_SHOWN)
+    .map((overwrite) => <OverwriteNotice key={overwrite.mine.item.id} overwrite={overwrite} accounts={accounts} />);
 }

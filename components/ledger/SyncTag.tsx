@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { LedgerView } from '@/hooks/useLedger';
 import { Tag } from '../ui/Tag';
 
-export function SyncTag({ ledger }: { ledger: LedgerView | undefined }): ReactElement | null {
+type SyncState = Pick<LedgerView, 'trades' | 'overwrites' | 'unsentCount' | 'syncHasFailed'>;
+
+export function SyncTag({ ledger }: { ledger: SyncState | undefined }): ReactElement | null {
   const { t } = useTranslation();
   if (ledger?.overwrites.length) return <Tag tone="warning" icon="alert-triangle" label={t('sync.toReview')} />;
   if (ledger?.unsentCount)

@@ -1,13 +1,9 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '@/constants/scales';
 import { keysOf } from '@/core/records';
-import { Card } from '../ui/Card';
-import { IconTile, type Emblem } from '../ui/IconTile';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import type { Emblem } from '../ui/IconTile';
+import { TileGrid } from '../ui/TileGrid';
 
 const PLACES = {
   rankings: { href: '/rankings', emblem: { icon: 'award', tone: 'warning' } },
@@ -22,27 +18,10 @@ const PLACES = {
 
 export function ResearchTiles(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Card style={styles.grid}>
-      {keysOf(PLACES).map((place) => (
-        <Touchable key={place} onPress={() => router.push(PLACES[place].href)} style={styles.tile}>
-          <IconTile {...PLACES[place].emblem} />
-          <Text kind="fine" align="center" maxFontSizeMultiplier={1.4}>
-            {t(`${place}.title`)}
-          </Text>
-        </Touchable>
-      ))}
-    </Card>
-  );
+  const tiles = keysOf(PLACES).map((place) => ({
+    label: t(`${place}.title`),
+    emblem: PLACES[place].emblem,
+    onPress: () => router.push(PLACES[place].href),
+  }));
+  return <TileGrid tiles={tiles} />;
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: space.xs },
-  tile: {
-    width: '25%',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-  },
-});

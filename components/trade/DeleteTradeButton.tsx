@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { removed } from '@/core/ledger/merge';
 import type { LedgerTrade } from '@/core/ledger/trade';
 import { useTradeCommit } from '@/hooks/useTradeCommit';
-import { versionText } from '@/locales/trades';
+import { tradeText } from '@/locales/trades';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 
@@ -24,11 +25,11 @@ export function DeleteTradeButton({ trade, onDeleted }: { trade: LedgerTrade; on
       {isAsking && (
         <ConfirmSheet
           title={t('trade.deleteQuestion')}
-          body={versionText(t, { trade, deleted: false })}
+          body={tradeText(t, trade)}
           confirmLabel={t('common.delete')}
           error={removal.data?.text}
           isBusy={removal.isPending}
-          onConfirm={() => removal.mutate({ trade, deleted: true })}
+          onConfirm={() => removal.mutate([removed(trade)])}
           onClose={() => setIsAsking(false)}
         />
       )}

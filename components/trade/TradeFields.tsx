@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TRADE_TYPES } from '@/core/ledger/trade';
-import { usualBasis } from '@/core/ledger/tradeEntry';
+import { ENTRY_TYPES, usualBasis } from '@/core/ledger/tradeEntry';
 import type { TradeForm } from '@/hooks/useTradeForm';
 import { FundField } from '../funds/FundField';
+import { AccountField } from '../ledger/AccountChoice';
 import { CheckRow } from '../ui/CheckRow';
 import { Choice } from '../ui/Choice';
 import { DateField } from '../ui/DateField';
+import { Notice } from '../ui/Notice';
 import { TradeNumbers } from './TradeNumbers';
 
 export function TradeFields({ form }: { form: TradeForm }): ReactElement {
@@ -20,12 +21,14 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
     <>
       <Choice
         label={t('trade.type')}
-        options={TRADE_TYPES}
-        labelOf={(type) => t(`tradeKind.${type}`)}
+        options={ENTRY_TYPES}
+        labelOf={(type) => t(type === 'opening' ? 'trade.openingShort' : `tradeKind.${type}`)}
         value={entry.type}
         onChange={(type) => change({ type, by: entry[entry.by] ? entry.by : usualBasis(type) })}
       />
+      {entry.type === 'opening' && <Notice tone="information" text={t('trade.openingAbout')} />}
       <FundField code={entry.fundCode} fund={fund} error={errorOf('fundCode')} onChange={pickFund} />
+      <AccountField value={entry.accountId} onChange={(accountId) => change({ accountId })} />
       <DateField
         label={t('trade.date')}
         value={entry.date}
@@ -33,7 +36,7 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
         error={errorOf('date')}
         onChange={(date) => change({ date })}
       />
-      {entry.type === 'dividend' ? (
+      {entry.type === 'dividend' && (
         <Choice
           label={t('dividend.taken')}
           options={['cash', 'reinvested'] as const}
@@ -41,7 +44,8 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
           value={entry.reinvested ? 'reinvested' : 'cash'}
           onChange={(way) => change({ reinvested: way === 'reinvested' })}
         />
-      ) : (
+      )}
+      {(entry.type === 'buy' || entry.type === 'sell') && (
         <>
           <CheckRow
             label={t('trade.afterCutoff')}

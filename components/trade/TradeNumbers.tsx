@@ -45,7 +45,7 @@ function lookOf(t: TFunction, field: NumberField, form: TradeForm): FieldLook {
   switch (field) {
     case 'amount':
       return {
-        label: t('trade.amount'),
+        label: t(entry.type === 'opening' ? 'trade.totalCost' : 'trade.amount'),
         hint: t(`trade.amountHint.${entry.type}`),
         ...(selling && { after: selling.after }),
       };

@@ -34,7 +34,7 @@ export interface Dca {
 export type DcaOutcome = { dca: Dca; problem?: undefined } | { dca?: undefined; problem: DcaProblem };
 
 /** Counted from the start each time, so that a short month does not drag later instalments off the 31st. */
-function plannedDay({ from, every }: DcaPlan, instalment: number): EpochDay {
+export function plannedDay({ from, every }: Pick<DcaPlan, 'from' | 'every'>, instalment: number): EpochDay {
   if (every === 'monthly') return epochDay(plusMonths(from, instalment));
   return epochDay(from) + instalment * (every === 'weekly' ? 7 : 14);
 }

@@ -3,13 +3,15 @@ import { lastOrderDayBefore, type FundMarket } from '../market/dealing';
 import type { NavEvent } from '../market/navSeries';
 import { E8, E9, mulDiv, type Fen, type NavE4, type UnitsE2 } from '../money';
 import { indexAtOrBefore } from '../sorted';
-import { totalAfter, type Position } from './replay';
+import { DEFAULT_ACCOUNT_ID } from './account';
+import { totalAfter, type Replayed } from './replay';
 import { pricedAt, type LedgerTrade, type TradeTerms } from './trade';
 
 /** People record a dividend on its ex-date, on the day it was paid, or on the day they noticed it. */
 const MATCH_WITHIN_DAYS = 10;
 
 export interface OwedDividend {
+  accountId: string;
   day: EpochDay;
   amountFen: Fen;
   navE4: NavE4;
@@ -20,6 +22,8 @@ export interface DividendMatch {
   unrecorded: OwedDividend[];
   /** In the ledger, and not (or not yet) in the feed. */
   unannounced: LedgerTrade[];
+  /** In both, each with its ex-date. */
+  exDays: Map<LedgerTrade, EpochDay>;
 }
 
 /** What the units held before an event become, and what they are paid. */
@@ -28,10 +32,11 @@ export function throughEvent(heldE2: UnitsE2, event: NavEvent): { unitsE2: Units
   return { unitsE2, payoutFen: mulDiv(unitsE2, event.dividendE8, E8) };
 }
 
-function owedDividends(position: Position, market: FundMarket): OwedDividend[] {
+function owedDividends({ trades, position }: Replayed, market: FundMarket): OwedDividend[] {
   const { days, navE4, events } = market.fund.series;
   return events
     .map((event) => ({
+      accountId: trades[0].accountId,
       day: event.day,
       amountFen: throughEvent(totalAfter(position, 'unitsE2', lastOrderDayBefore(market, event.day)), event).payoutFen,
       navE4: navE4[indexAtOrBefore(days, event.day)],
@@ -40,9 +45,9 @@ function owedDividends(position: Position, market: FundMarket): OwedDividend[] {
 }
 
 /** Pairs the feed's dividends with the recorded ones, closest first, so that one record never covers two. */
-export function matchDividends(trades: readonly LedgerTrade[], position: Position, market: FundMarket): DividendMatch {
-  const owed = owedDividends(position, market);
-  const recorded = trades.filter((trade) => trade.type === 'dividend');
+export function matchDividends(replayed: Replayed, market: FundMarket): DividendMatch {
+  const owed = owedDividends(replayed, market);
+  const recorded = replayed.trades.filter((trade) => trade.type === 'dividend');
   const pairs = recorded.flatMap((trade) => {
     const day = epochDay(trade.date);
     const near = owed.filter((dividend) => Math.abs(dividend.day - day) <= MATCH_WITHIN_DAYS);
@@ -51,10 +56,13 @@ export function matchDividends(trades: readonly LedgerTrade[], position: Positio
 
   const unrecorded = new Set(owed);
   const unannounced = new Set(recorded);
+  const exDays = new Map<LedgerTrade, EpochDay>();
   for (const { trade, dividend } of pairs.sort((a, b) => a.gapDays - b.gapDays)) {
-    if (unrecorded.has(dividend) && unannounced.delete(trade)) unrecorded.delete(dividend);
+    if (!unrecorded.has(dividend) || !unannounced.delete(trade)) continue;
+    unrecorded.delete(dividend);
+    exDays.set(trade, dividend.day);
   }
-  return { unrecorded: [...unrecorded], unannounced: [...unannounced] };
+  return { unrecorded: [...unrecorded], unannounced: [...unannounced], exDays };
 }
 
 /** The same on every device, so that two which both record a dividend make one trade. */
@@ -81,5 +89,7 @@ export function dividendTrade(
     fee: 0,
   };
   const terms = reinvested ? pricedAt({ ...cash, units: null }, owed.navE4) : cash;
-  return { ...terms, id: dividendId(`dividend-${fundCode}-${date}`, others), createdAt: shanghaiMidnightMs(owed.day) };
+  const { accountId } = owed;
+  const stem = `dividend-${fundCode}-${date}${accountId === DEFAULT_ACCOUNT_ID ? '' : `-${accountId}`}`;
+  return { ...terms, accountId, id: dividendId(stem, others), createdAt: shanghaiMidnightMs(owed.day) };
 }

@@ -1,12 +1,13 @@
 import { isoDate, type EpochDay, type IsoDate } from '../dates';
 import { groupBy } from '../groupBy';
 import { lastOrderDayBefore } from '../market/dealing';
+import { lastDateOf } from '../market/growth';
 import type { FundSeries } from '../market/navSeries';
 import { E4, mulDiv, worthFen, type Fen, type NavE4, type UnitsE2 } from '../money';
 import { sum } from '../sum';
 import { dayMove, latestQuotedDay, type DayMove, type LiveFundMarket } from './dayMove';
 import { matchDividends, type OwedDividend } from './dividends';
-import { replay, totalAfter, type HistoryLine, type Position, type TradeLine } from './replay';
+import { replayAccounts, totalAfter, type HistoryLine, type Replayed, type TradeLine } from './replay';
 import type { LedgerTrade } from './trade';
 
 /** P/L and its three parts. What needs a NAV is null without one. */
@@ -34,6 +35,7 @@ export interface Holding extends Valuation {
   unrecordedDividends: OwedDividend[];
   pendingCount: number;
   oversoldCount: number;
+  /** Of all its accounts, oldest first. */
   lines: HistoryLine[];
 }
 
@@ -56,10 +58,9 @@ export interface Ledger {
   day: LedgerDay | null;
 }
 
-interface Replayed {
-  trades: LedgerTrade[];
+interface ReplayedFund {
   market: LiveFundMarket;
-  position: Position;
+  accounts: Replayed[];
 }
 
 function valuation(
@@ -83,34 +84,54 @@ function marketValueFen(unitsE2: UnitsE2, navE4: NavE4 | null): Fen | null {
   return navE4 === null ? null : worthFen(unitsE2, navE4);
 }
 
-/** A fund that was sold out on the day still took part in that day's move. */
-function isHeldOn(day: EpochDay, { position, market }: Replayed): boolean {
-  const wasDealt = (market.fund.series.days.at(-1) ?? -Infinity) >= day;
-  const eve = wasDealt ? lastOrderDayBefore(market, day) : day - 1;
-  return position.unitsE2 > 0 || totalAfter(position, 'unitsE2', eve) > 0;
+function totalOf(parts: readonly Valuation[]): Valuation {
+  const isKnown = parts.length > 0 && parts.every((part) => part.marketValueFen !== null);
+  return valuation(isKnown ? sum(parts, (part) => part.marketValueFen ?? 0) : null, {
+    costFen: sum(parts, (part) => part.costFen),
+    realisedFen: sum(parts, (part) => part.realisedFen),
+    cashDividendsFen: sum(parts, (part) => part.cashDividendsFen),
+  });
 }
 
-function holdingOf(replayed: Replayed, day: EpochDay | null): Holding {
-  const { trades, market, position } = replayed;
-  const { unitsE2, costFen, incomeE2, lines } = position;
+/** A fund that was sold out on the day still took part in that day's move. */
+function isHeldOn(day: EpochDay, { accounts, market }: ReplayedFund): boolean {
+  const wasDealt = (market.fund.series.days.at(-1) ?? -Infinity) >= day;
+  const eve = wasDealt ? lastOrderDayBefore(market, day) : day - 1;
+  return accounts.some(({ position }) => position.unitsE2 > 0 || totalAfter(position, 'unitsE2', eve) > 0);
+}
+
+/** Whether a day's move is known depends on the fund alone, so its accounts all have one or all have none. */
+function combinedMove(moves: readonly (DayMove | null)[]): DayMove | null {
+  return moves[0] && { ...moves[0], changeFen: sum(moves, (move) => move?.changeFen ?? 0) };
+}
+
+/** Each account is valued by itself, so that the accounts' subtotals add up to the combined view. */
+function holdingOf(replayed: ReplayedFund, day: EpochDay | null): Holding {
+  const { market, accounts } = replayed;
+  const positions = accounts.map(({ position }) => position);
   const navE4 = market.fund.series.navE4.at(-1) ?? null;
-  const navDay = market.fund.series.days.at(-1);
-  const { unrecorded, unannounced } = matchDividends(trades, position, market);
+  const total = totalOf(positions.map((position) => valuation(marketValueFen(position.unitsE2, navE4), position)));
+  const unitsE2 = sum(positions, (position) => position.unitsE2);
+  const matches = accounts.map((account) => matchDividends(account, market));
   const isInDay = day !== null && isHeldOn(day, replayed);
-  const move = isInDay ? dayMove(position, unannounced, market, day) : null;
+  const move = isInDay
+    ? combinedMove(positions.map((position, place) => dayMove(position, matches[place].unannounced, market, day)))
+    : null;
+  const lines = positions.flatMap((position) => position.lines);
+  if (positions.length > 1) lines.sort((a, b) => a.day - b.day);
   const unsettled = lines.filter((line): line is TradeLine => line.kind === 'trade' && line.state !== 'settled');
   const pendingCount = unsettled.filter((line) => line.state === 'pending').length;
   return {
-    ...valuation(marketValueFen(unitsE2, navE4), position),
+    ...total,
     fund: market.fund,
     unitsE2,
-    averageCostE4: unitsE2 > 0 ? mulDiv(costFen, E4, unitsE2) : null,
+    averageCostE4: unitsE2 > 0 ? mulDiv(total.costFen, E4, unitsE2) : null,
     navE4,
-    navDate: navDay === undefined ? null : isoDate(navDay),
-    incomeE2,
+    navDate: lastDateOf(market.fund.series),
+    incomeE2: sum(positions, (position) => position.incomeE2),
     move,
     leftOutOfDay: isInDay && move === null,
-    unrecordedDividends: unrecorded,
+    unrecordedDividends: matches.flatMap((match) => match.unrecorded).sort((a, b) => a.day - b.day),
     pendingCount,
     oversoldCount: unsettled.length - pendingCount,
     lines,
@@ -118,7 +139,7 @@ function holdingOf(replayed: Replayed, day: EpochDay | null): Holding {
 }
 
 /** The day that the ledger reports on: the latest for which any fund held then has a figure. */
-function reportedDay(funds: readonly Replayed[]): EpochDay | null {
+function reportedDay(funds: readonly ReplayedFund[]): EpochDay | null {
   const days = funds.flatMap((replayed) => {
     const day = latestQuotedDay(replayed.market);
     return day !== null && isHeldOn(day, replayed) ? day : [];
@@ -146,9 +167,9 @@ function bySize(a: Holding, b: Holding): number {
 
 export function ledgerOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<string, LiveFundMarket>): Ledger {
   const byFund = [...groupBy(trades, (trade) => trade.fundCode)];
-  const funds = byFund.flatMap(([code, own]): Replayed[] => {
+  const funds = byFund.flatMap(([code, own]): ReplayedFund[] => {
     const market = markets.get(code);
-    return market ? [{ trades: own, market, position: replay(own, market) }] : [];
+    return market ? [{ market, accounts: replayAccounts(own, market) }] : [];
   });
   const day = reportedDay(funds);
   const holdings = funds.map((replayed) => holdingOf(replayed, day)).sort(bySize);
@@ -156,11 +177,7 @@ export function ledgerOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<st
   return {
     holdings,
     unknownFundCodes: byFund.map(([code]) => code).filter((code) => !markets.has(code)),
-    total: valuation(valued.length === 0 ? null : sum(valued, (holding) => holding.marketValueFen ?? 0), {
-      costFen: sum(valued, (holding) => holding.costFen),
-      realisedFen: sum(valued, (holding) => holding.realisedFen),
-      cashDividendsFen: sum(valued, (holding) => holding.cashDividendsFen),
-    }),
+    total: totalOf(valued),
     unvaluedCount: byFund.length - valued.length,
     day: day === null ? null : dayTotal(holdings, day),
   };

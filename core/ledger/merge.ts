@@ -1,18 +1,24 @@
-import type { LedgerTrade } from './trade';
+import { keysOf } from '../records';
 
-export const MOST_TRADES_PER_FLUSH = 200;
+export const MOST_PER_FLUSH = 200;
 
 /** Enough for each of a person's devices to learn that it lost, however long it stayed offline. */
 const MOST_OVERWRITTEN_IDS = 10;
 
-/** A trade as one edit left it. A delete keeps the trade as a tombstone. */
-export interface TradeVersion {
-  trade: LedgerTrade;
+/** A trade, an account or a plan. */
+export interface Identified {
+  id: string;
+  /** Milliseconds. */
+  createdAt: number;
+}
+
+/** An item as one edit left it. A delete keeps the item as a tombstone. */
+export interface Version<Item> {
+  item: Item;
   deleted: boolean;
 }
 
-/** A trade in the cloud. */
-export interface CloudTrade extends TradeVersion {
+export interface InCloud<Item> extends Version<Item> {
   editId: string;
   /** On the server's clock. */
   editedAtMs: number;
@@ -28,13 +34,12 @@ export interface Unsent {
   replaces: string[];
 }
 
-/** A trade on a device. */
-export interface DeviceTrade extends TradeVersion {
+export interface OnDevice<Item> extends Version<Item> {
   editId: string;
   madeHere: boolean;
   unsent: Unsent | null;
   /** This device's version that another device's later edit overwrote, until the user has dealt with the notice. */
-  lost: TradeVersion | null;
+  lost: Version<Item> | null;
 }
 
 /** A reading of the server's clock, taken just before a flush. */
@@ -44,31 +49,31 @@ export interface ServerClock {
   offsetMs: number;
 }
 
-export function edited(
-  before: DeviceTrade | undefined,
-  version: TradeVersion,
+export function edited<Item>(
+  before: OnDevice<Item> | undefined,
+  { item, deleted }: Version<Item>,
   editId: string,
   nowMs: number,
-): DeviceTrade {
+): OnDevice<Item> {
   const replaces = before ? [...(before.unsent?.replaces ?? []), before.editId] : [];
-  return { ...version, editId, madeHere: true, unsent: { editedAtMs: nowMs, replaces }, lost: null };
+  return { item, deleted, editId, madeHere: true, unsent: { editedAtMs: nowMs, replaces }, lost: null };
 }
 
-/** What the cloud should hold once it has met a device's edit: its own trade, unchanged, if the edit loses. */
-export function lastWrite(
-  mine: DeviceTrade & { unsent: Unsent },
-  theirs: CloudTrade | undefined,
+/** What the cloud should hold once it has met a device's edit: its own version, unchanged, if the edit loses. */
+export function lastWrite<Item>(
+  mine: OnDevice<Item> & { unsent: Unsent },
+  theirs: InCloud<Item> | undefined,
   clock: ServerClock,
-): CloudTrade {
-  const { trade, deleted, editId, unsent } = mine;
+): InCloud<Item> {
+  const { item, deleted, editId, unsent } = mine;
   const editedAtMs = Math.min(unsent.editedAtMs + clock.offsetMs, clock.nowMs);
-  if (!theirs) return { trade, deleted, editId, editedAtMs, overwritten: [] };
+  if (!theirs) return { item, deleted, editId, editedAtMs, overwritten: [] };
   // A flush that landed but was never acknowledged comes again.
   if (theirs.editId === editId || theirs.overwritten.includes(editId)) return theirs;
   // An edit made in sight of the cloud's version is later than it, whatever the clocks say.
   if (unsent.replaces.includes(theirs.editId)) {
     return {
-      trade,
+      item,
       deleted,
       editId,
       editedAtMs: Math.max(editedAtMs, theirs.editedAtMs),
@@ -77,19 +82,27 @@ export function lastWrite(
   }
   if (editedAtMs <= theirs.editedAtMs) return theirs;
   const overwritten = [...theirs.overwritten, theirs.editId].slice(-MOST_OVERWRITTEN_IDS);
-  return { trade, deleted, editId, editedAtMs, overwritten };
+  return { item, deleted, editId, editedAtMs, overwritten };
 }
 
-function isSameVersion(a: TradeVersion, b: TradeVersion): boolean {
+/** Two devices that import one file, or name one account, differ only in these, and neither has lost anything. */
+const ENTRY_TIMES = ['createdAt', 'importedAt'];
+
+function isSameVersion<Item extends Identified>(a: Version<Item>, b: Version<Item>): boolean {
   if (a.deleted || b.deleted) return a.deleted === b.deleted;
-  return (Object.keys(a.trade) as (keyof LedgerTrade)[]).every((key) => a.trade[key] === b.trade[key]);
+  const fields = keysOf<keyof Item & string>({ ...a.item, ...b.item });
+  return fields.every((field) => ENTRY_TIMES.includes(field) || a.item[field] === b.item[field]);
 }
 
-function adopted(mine: DeviceTrade | undefined, theirs: CloudTrade, mineLost: boolean): DeviceTrade {
-  const { trade, deleted, editId } = theirs;
-  const lost = mine && mineLost ? { trade: mine.trade, deleted: mine.deleted } : (mine?.lost ?? null);
+function adopted<Item extends Identified>(
+  mine: OnDevice<Item> | undefined,
+  theirs: InCloud<Item>,
+  mineLost: boolean,
+): OnDevice<Item> {
+  const { item, deleted, editId } = theirs;
+  const lost = mine && mineLost ? { item: mine.item, deleted: mine.deleted } : (mine?.lost ?? null);
   return {
-    trade,
+    item,
     deleted,
     editId,
     madeHere: false,
@@ -98,22 +111,37 @@ function adopted(mine: DeviceTrade | undefined, theirs: CloudTrade, mineLost: bo
   };
 }
 
-/** The device's trade once a flush of the edit `sentEditId` has left `theirs` in the cloud. */
-export function afterFlush(mine: DeviceTrade, sentEditId: string, theirs: CloudTrade): DeviceTrade {
+/** The device's item once a flush of the edit `sentEditId` has left `theirs` in the cloud. */
+export function afterFlush<Item extends Identified>(
+  mine: OnDevice<Item>,
+  sentEditId: string,
+  theirs: InCloud<Item>,
+): OnDevice<Item> {
   // The user edited it again while the flush was under way, so the next flush decides.
   if (mine.editId !== sentEditId) return mine;
   return theirs.editId === sentEditId ? { ...mine, unsent: null } : adopted(mine, theirs, true);
 }
 
-export function afterPull(mine: DeviceTrade | undefined, theirs: CloudTrade): DeviceTrade {
+export function afterPull<Item extends Identified>(
+  mine: OnDevice<Item> | undefined,
+  theirs: InCloud<Item>,
+): OnDevice<Item> {
   if (mine && (mine.unsent || mine.editId === theirs.editId)) return mine;
   return adopted(mine, theirs, mine !== undefined && mine.madeHere && theirs.overwritten.includes(mine.editId));
 }
 
-export function isUnsent(mine: DeviceTrade): mine is DeviceTrade & { unsent: Unsent } {
+export function isUnsent<Item>(mine: OnDevice<Item>): mine is OnDevice<Item> & { unsent: Unsent } {
   return mine.unsent !== null;
 }
 
-export function liveTrades(versions: readonly TradeVersion[]): LedgerTrade[] {
-  return versions.filter((version) => !version.deleted).map((version) => version.trade);
+export function liveItems<Item>(versions: readonly Version<Item>[]): Item[] {
+  return versions.filter((version) => !version.deleted).map((version) => version.item);
+}
+
+export function kept<Item>(item: Item): Version<Item> {
+  return { item, deleted: false };
+}
+
+export function removed<Item>(item: Item): Version<Item> {
+  return { item, deleted: true };
 }

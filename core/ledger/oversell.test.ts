@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
 import { buy, sell } from '@/test/support/trades';
+import { kept, removed } from './merge';
 import { sellableE2At, sellBrokenBy } from './oversell';
 
 const market = marketOf([
@@ -9,7 +10,7 @@ const market = marketOf([
 ]);
 const march = buy('2024-03-01', { units: 500, nav: 1 });
 const april = sell('2024-04-01', { units: 500, nav: 1 });
-const brokenBy = (trade, trades = [march, april]) => sellBrokenBy({ id: trade.id, trade }, trades, market)?.trade.id;
+const brokenBy = (trade, trades = [march, april]) => sellBrokenBy([kept(trade)], trades, market)?.trade.id;
 
 test('a sell of all 500 may become 400', () => {
   expect(brokenBy({ ...april, units: 40_000 })).toBeUndefined();
@@ -22,7 +23,7 @@ test('moving the sell before the buy is refused, naming the sell', () => {
 test('cutting the buy, moving it to another fund or deleting it is refused, naming the sell', () => {
   expect(brokenBy({ ...march, units: 30_000 })).toBe(april.id);
   expect(brokenBy({ ...march, fundCode: '000002' })).toBe(april.id);
-  expect(sellBrokenBy({ id: march.id, trade: null }, [march, april], market)).toMatchObject({
+  expect(sellBrokenBy([removed(march)], [march, april], market)).toMatchObject({
     trade: april,
     sellableE2: 0,
   });

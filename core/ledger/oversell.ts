@@ -1,46 +1,42 @@
 import type { FundMarket } from '../market/dealing';
 import type { UnitsE2 } from '../money';
-import { replay, tradeLines, type TradeLine } from './replay';
+import { kept, liveItems, type Version } from './merge';
+import { replayAccounts, tradeLines, type TradeLine } from './replay';
 import type { LedgerTrade } from './trade';
-
-/** An add or an edit, or with no trade a delete. */
-export interface TradeChange {
-  id: string;
-  trade: LedgerTrade | null;
-}
 
 function linesOf(trades: readonly LedgerTrade[], market: FundMarket): TradeLine[] {
   const own = trades.filter((trade) => trade.fundCode === market.fund.code);
-  return tradeLines(replay(own, market));
+  return replayAccounts(own, market).flatMap(({ position }) => tradeLines(position));
 }
 
-function withChange(trades: readonly LedgerTrade[], { id, trade }: TradeChange): LedgerTrade[] {
-  return trades.filter((other) => other.id !== id).concat(trade ?? []);
+function withChanges(trades: readonly LedgerTrade[], changes: readonly Version<LedgerTrade>[]): LedgerTrade[] {
+  const changed = new Set(changes.map(({ item }) => item.id));
+  return trades.filter((other) => !changed.has(other.id)).concat(liveItems(changes));
+}
+
+export function oversoldLines(trades: readonly LedgerTrade[], market: FundMarket): TradeLine[] {
+  return linesOf(trades, market).filter((line) => line.state === 'oversold');
 }
 
 /**
- * The first sell in this fund that the change would push past the units held. A sell that a merge left oversold
- * does not stand in the way of other changes, or its owner could never mend the history around it.
+ * The first sell in this fund that the changes would push past the units held in its account. A sell that a merge left
+ * oversold does not stand in the way of other changes, or its owner could never mend the history around it.
  */
 export function sellBrokenBy(
-  change: TradeChange,
+  changes: readonly Version<LedgerTrade>[],
   trades: readonly LedgerTrade[],
   market: FundMarket,
 ): TradeLine | null {
-  const isOversold = (line: TradeLine): boolean => line.state === 'oversold';
-  const broken = linesOf(withChange(trades, change), market).filter(isOversold);
+  const broken = oversoldLines(withChanges(trades, changes), market);
   if (broken.length === 0) return null;
-  const brokenBefore = new Set(
-    linesOf(trades, market)
-      .filter(isOversold)
-      .map((line) => line.trade.id),
-  );
-  return broken.find(({ trade }) => trade.id === change.id || !brokenBefore.has(trade.id)) ?? null;
+  const excused = new Set(oversoldLines(trades, market).map((line) => line.trade.id));
+  for (const { item } of changes) excused.delete(item.id);
+  return broken.find(({ trade }) => !excused.has(trade.id)) ?? null;
 }
 
-/** What "Sell all" sells: the units free to sell at this sell's place in the history. */
+/** What "Sell all" sells: the units free to sell at this sell's place in its account's history. */
 export function sellableE2At(
-  sell: Pick<LedgerTrade, 'id' | 'createdAt' | 'date' | 'afterCutoff'>,
+  sell: Pick<LedgerTrade, 'id' | 'createdAt' | 'accountId' | 'date' | 'afterCutoff'>,
   trades: readonly LedgerTrade[],
   market: FundMarket,
 ): UnitsE2 {
@@ -53,6 +49,6 @@ export function sellableE2At(
     nav: null,
     fee: 0,
   };
-  const lines = linesOf(withChange(trades, { id: sell.id, trade: probe }), market);
+  const lines = linesOf(withChanges(trades, [kept(probe)]), market);
   return lines.find((line) => line.trade === probe)?.sellableE2 ?? 0;
 }

@@ -1,4 +1,5 @@
 import type { EpochDay } from '../dates';
+import { groupBy } from '../groupBy';
 import { dealingFor, type FundMarket } from '../market/dealing';
 import { E8, E9, mulDiv, type Fen, type UnitsE2 } from '../money';
 import { recordOf } from '../records';
@@ -8,6 +9,7 @@ import { figuresAt, type LedgerTrade, type TradeFigures } from './trade';
 
 export interface TradeLine {
   kind: 'trade';
+  day: EpochDay;
   trade: LedgerTrade;
   /** Only a settled trade is in the figures. */
   state: 'settled' | 'pending' | 'oversold';
@@ -19,6 +21,7 @@ export interface TradeLine {
 export interface SplitLine {
   kind: 'split';
   day: EpochDay;
+  accountId: string;
   splitE9: number;
   beforeE2: UnitsE2;
   afterE2: UnitsE2;
@@ -26,7 +29,7 @@ export interface SplitLine {
 
 export type HistoryLine = TradeLine | SplitLine;
 
-/** Where one fund's trades leave their owner. */
+/** Where one account's trades in one fund leave their owner. */
 export interface Position {
   unitsE2: UnitsE2;
   /** The average cost of the units held, fees included. */
@@ -58,11 +61,12 @@ function emptyPosition(stepCount: number): Position {
   };
 }
 
-function applySplit(position: Position, { event }: SplitStep): void {
+function applySplit(position: Position, { event }: SplitStep, accountId: string): void {
   const beforeE2 = position.unitsE2;
   if (beforeE2 === 0) return;
   position.unitsE2 = mulDiv(beforeE2, event.splitE9, E9);
-  position.lines.push({ kind: 'split', day: event.day, splitE9: event.splitE9, beforeE2, afterE2: position.unitsE2 });
+  const { day, splitE9 } = event;
+  position.lines.push({ kind: 'split', day, accountId, splitE9, beforeE2, afterE2: position.unitsE2 });
 }
 
 /** A row may cover a weekend or a holiday, so income is shared by the days that each unit earned. */
@@ -89,7 +93,7 @@ function settle(position: Position, { trade, day }: TradeStep, figures: TradeFig
 
   const deltaE2 = trade.type === 'sell' ? -unitsE2 : unitsE2;
   position.unitsE2 += deltaE2;
-  if (market.fund.type === 'money') {
+  if (market.fund.type === 'money' && !trade.isOpening) {
     const until = market.calendar[indexAtOrAfter(market.calendar, day) + 1] ?? Infinity;
     position.inTransit.push({ deltaE2, until });
   }
@@ -107,26 +111,37 @@ function applyTrade(position: Position, step: TradeStep, market: FundMarket): vo
   const soldE2 = trade.type === 'sell' ? claimedE2(trade, figures, market) : 0;
   const oversold = trade.type === 'sell' && (soldE2 > sellableE2 || sellableE2 === 0);
   const state = oversold ? 'oversold' : figures ? 'settled' : 'pending';
-  position.lines.push({ kind: 'trade', trade, state, figures, sellableE2 });
+  position.lines.push({ kind: 'trade', day: step.day, trade, state, figures, sellableE2 });
 
   if (oversold) return;
   if (figures) settle(position, step, figures, market);
   else position.reservedE2 += soldE2;
 }
 
-/** The ledger of one fund: a fold over its trades, in step with the feed. */
+/** The ledger of one fund in one account: a fold over its trades, in step with the feed. */
 export function replay(trades: readonly LedgerTrade[], market: FundMarket): Position {
   const steps = stepsOf(trades, market);
   return steps.reduce((position, step, place) => {
     if (step.kind === 'trade') applyTrade(position, step, market);
     else if (step.kind === 'income') applyIncome(position, step);
-    else applySplit(position, step);
+    else applySplit(position, step, trades[0].accountId);
     const { past } = position;
     past.days[place] = step.day;
     past.unitsE2[place] = position.unitsE2;
     past.incomeE2[place] = position.incomeE2;
     return position;
   }, emptyPosition(steps.length));
+}
+
+export interface Replayed {
+  trades: LedgerTrade[];
+  position: Position;
+}
+
+/** Each account has its own units and its own average cost, as each platform does. */
+export function replayAccounts(fundTrades: readonly LedgerTrade[], market: FundMarket): Replayed[] {
+  const byAccount = groupBy(fundTrades, (trade) => trade.accountId);
+  return [...byAccount.values()].map((trades) => ({ trades, position: replay(trades, market) }));
 }
 
 /** A running total once every step up to and including the day has applied. */

@@ -1,4 +1,5 @@
 import type { EpochDay } from '../dates';
+import { tradingDayOnOrBefore, type Calendar } from '../market/calendar';
 import { lastOrderDayBefore, type FundMarket } from '../market/dealing';
 import type { NavEvent } from '../market/navSeries';
 import { E9 } from '../money';
@@ -21,8 +22,10 @@ export type Step = TradeStep | SplitStep | IncomeStep;
 const PLACE_IN_DAY = { feed: 0, dividend: 1, buy: 2, sell: 3 } as const;
 const PLACES = 4;
 
-function tradeStep(trade: LedgerTrade): TradeStep {
-  const day = orderDay(trade);
+/** Units held on a Saturday were held at Friday's close, so an opening balance takes part in Monday's events. */
+function tradeStep(trade: LedgerTrade, calendar: Calendar): TradeStep {
+  const ordered = orderDay(trade);
+  const day = (trade.isOpening && tradingDayOnOrBefore(calendar, ordered)) ?? ordered;
   return { kind: 'trade', day, order: day * PLACES + PLACE_IN_DAY[trade.type], trade };
 }
 
@@ -59,7 +62,7 @@ function byOrderThenEntry(a: TradeStep, b: TradeStep): number {
 /** By date; then split, dividend, buy, sell; then time of entry; then id. */
 export function stepsOf(trades: readonly LedgerTrade[], market: FundMarket): Step[] {
   if (trades.length === 0) return [];
-  const own: Step[] = trades.map(tradeStep).sort(byOrderThenEntry);
+  const own: Step[] = trades.map((trade) => tradeStep(trade, market.calendar)).sort(byOrderThenEntry);
   const fromFeed = [...splitSteps(market), ...incomeSteps(market, own[0].day)];
   return fromFeed.length === 0 ? own : own.concat(fromFeed).sort(byOrder);
 }

@@ -26,12 +26,17 @@ export interface TradeTerms {
   units: UnitsE2 | null;
   nav: NavE4 | null;
   fee: Fen;
+  /** A buy that stands for all that came before: the units held at the date's close, and their total cost. */
+  isOpening?: true;
 }
 
 export interface LedgerTrade extends TradeTerms {
   id: string;
   /** Milliseconds. It only orders one day's trades of one type. */
   createdAt: number;
+  accountId: string;
+  /** When the import that brought it ran, in milliseconds. It is how that import is known, and undone. */
+  importedAt?: number;
 }
 
 export interface TradeFigures {
@@ -40,9 +45,10 @@ export interface TradeFigures {
   navE4: NavE4 | null;
 }
 
-export type TradeKind = 'buy' | 'sell' | 'cashDividend' | 'reinvestedDividend';
+export type TradeKind = 'buy' | 'sell' | 'cashDividend' | 'reinvestedDividend' | 'opening';
 
-export function tradeKind({ type, units }: Pick<TradeTerms, 'type' | 'units'>): TradeKind {
+export function tradeKind({ type, units, isOpening }: TradeTerms): TradeKind {
+  if (isOpening) return 'opening';
   if (type !== 'dividend') return type;
   return units === 0 ? 'cashDividend' : 'reinvestedDividend';
 }
@@ -61,11 +67,11 @@ export function figuresAt({ type, amount, units, fee }: TradeTerms, navE4: NavE4
 }
 
 /** Fixes the derived figure in the trade, so that it is rounded once and no later NAV correction moves it. */
-export function pricedAt(terms: TradeTerms, navE4: NavE4 | null): TradeTerms {
+export function pricedAt<Terms extends TradeTerms>(terms: Terms, navE4: NavE4 | null): Terms {
   const figures = figuresAt(terms, navE4);
   return figures ? { ...terms, amount: figures.amountFen, units: figures.unitsE2, nav: navE4 } : terms;
 }
 
-export function fundCodesOf(trades: readonly LedgerTrade[]): string[] {
+export function fundCodesOf(trades: readonly { fundCode: string }[]): string[] {
   return [...new Set(trades.map((trade) => trade.fundCode))].sort();
 }

@@ -1,6 +1,7 @@
 import { isIsoDate, type IsoDate } from '../dates';
 import { dealingFor, predatesHistory, type Dealing, type FundMarket } from '../market/dealing';
 import { decimalText, readTypedNumber, type NumberProblem } from '../typedNumber';
+import { DEFAULT_ACCOUNT_ID } from './account';
 import {
   EARLIEST_TRADE_DATE,
   figuresAt,
@@ -9,14 +10,20 @@ import {
   MOST_TRADE_UNITS_E2,
   orderDay,
   pricedAt,
+  TRADE_TYPES,
+  type LedgerTrade,
   type TradeTerms,
-  type TradeType,
 } from './trade';
+
+export const ENTRY_TYPES = [...TRADE_TYPES, 'opening'] as const;
+
+export type EntryType = (typeof ENTRY_TYPES)[number];
 
 /** The trade form, as typed. */
 export interface TradeEntry {
   fundCode: string;
-  type: TradeType;
+  accountId: string;
+  type: EntryType;
   reinvested: boolean;
   date: string;
   afterCutoff: boolean;
@@ -57,21 +64,35 @@ export type NumberField = keyof typeof NUMBER_FIELDS;
 
 /** The number fields that this kind of trade has. What was typed in the others is kept, but does not count. */
 export function fieldsOf({ type, reinvested, by }: TradeEntry): NumberField[] {
+  if (type === 'opening') return ['units', 'amount'];
   if (type === 'dividend') return reinvested ? ['amount', 'nav', 'confirmedUnits'] : ['amount'];
   return by === 'amount' ? ['amount', 'nav', 'fee', 'confirmedUnits'] : ['units', 'nav', 'fee'];
 }
 
 /** People buy with a sum of money and sell a number of units. */
-export function usualBasis(type: TradeType): TradeEntry['by'] {
+export function usualBasis(type: EntryType): TradeEntry['by'] {
   return type === 'sell' ? 'units' : 'amount';
 }
 
-export function blankEntry(fundCode: string, type: TradeType, today: IsoDate): TradeEntry {
-  const untyped = { amount: '', units: '', confirmedUnits: '', nav: null, fee: '' };
-  return { fundCode, type, reinvested: false, date: today, afterCutoff: false, by: usualBasis(type), ...untyped };
+export function blankEntry(
+  fundCode: string,
+  type: EntryType,
+  today: IsoDate,
+  accountId = DEFAULT_ACCOUNT_ID,
+): TradeEntry {
+  const untyped = {
+    reinvested: false,
+    afterCutoff: false,
+    amount: '',
+    units: '',
+    confirmedUnits: '',
+    nav: null,
+    fee: '',
+  };
+  return { fundCode, accountId, type, date: today, by: usualBasis(type), ...untyped };
 }
 
-function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
+export function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
   if (!isIsoDate(date) || date < EARLIEST_TRADE_DATE) return 'notADate';
   return date > today ? 'inFuture' : undefined;
 }
@@ -85,7 +106,11 @@ export function readNumber(field: NumberField, text: string): number | null | En
 }
 
 /** What is wrong with the figures together, derived ones included. `typed` is the field that they came from. */
-function figureProblems({ type, amount, units, fee }: TradeTerms, isCash: boolean, typed: NumberField): EntryProblems {
+export function figureProblems(
+  { type, amount, units, fee }: TradeTerms,
+  isCash: boolean,
+  typed: NumberField,
+): EntryProblems {
   const feeTakesAll = amount !== null && fee > 0 && amount <= (type === 'buy' ? fee : 0);
   if (feeTakesAll) return { fee: 'feeTakesAll' };
   if (amount === 0 || (units === 0 && !isCash)) return { [typed]: 'tooSmall' };
@@ -94,7 +119,7 @@ function figureProblems({ type, amount, units, fee }: TradeTerms, isCash: boolea
 
 export function readEntry(entry: TradeEntry, market: FundMarket | undefined, today: IsoDate): ReadEntry {
   const { fundCode, type, date } = entry;
-  const afterCutoff = entry.afterCutoff && type !== 'dividend';
+  const afterCutoff = entry.afterCutoff && (type === 'buy' || type === 'sell');
   const day = orderDay({ date, afterCutoff });
   const fields = fieldsOf(entry);
   const isCash = !fields.includes('nav');
@@ -113,9 +138,9 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
   if (!market || Object.values(problems).some(Boolean)) return { terms: null, problems, dealing };
 
   const units = isCash ? 0 : (typed.units ?? typed.confirmedUnits ?? null);
-  const given = {
+  const given: TradeTerms = {
     fundCode,
-    type,
+    ...(type === 'opening' ? { type: 'buy', isOpening: true } : { type }),
     date,
     afterCutoff,
     amount: typed.amount ?? null,
@@ -154,13 +179,16 @@ function basisOf(terms: TradeTerms): TradeEntry['by'] | null {
 }
 
 /** The form for editing a trade. Derived figures are left blank, so that they follow the edit. */
-export function entryOf(terms: TradeTerms, market: FundMarket): TradeEntry {
-  const { fundCode, type, date, afterCutoff, amount, units, nav, fee } = terms;
+export function entryOf(terms: LedgerTrade, market: FundMarket): TradeEntry {
+  const { fundCode, accountId, type, date, afterCutoff, amount, units, nav, fee } = terms;
   const basis = basisOf(terms);
   const text = (scaled: number | null): string => (scaled ? decimalText(scaled, 2) : '');
+  if (terms.isOpening)
+    return { ...blankEntry(fundCode, 'opening', date, accountId), amount: text(amount), units: text(units) };
   const isPublishedNav = nav === null || nav === dealingFor(market, orderDay(terms))?.navE4;
   return {
     fundCode,
+    accountId,
     type,
     reinvested: type === 'dividend' && units !== 0,
     date,

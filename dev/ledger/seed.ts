@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { readDoc, readDocs } from '@/backend/documents';
-import { toTradeDoc } from '@/core/ledger/storedTrades';
+import { bookPaths, toItemDoc } from '@/core/ledger/stored';
 import { fundCodesOf, type LedgerTrade } from '@/core/ledger/trade';
 import { unpackCalendar, type CalendarDoc } from '@/core/market/calendar';
 import { summaryAt, unpackCatalogue, type CatalogueShardDoc } from '@/core/market/catalogue';
@@ -36,13 +36,13 @@ async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
 
 export async function seedLedger({ db, auth }: Seeding): Promise<void> {
   const uid = await uidOf(auth, TEST_LOGINS.investor);
-  if (await readDoc(db, paths.tradeCounter(uid))) return;
+  if (await readDoc(db, bookPaths.counter(uid, 'trades'))) return;
   const [trades, batch] = [await investorTrades(db), db.batch()];
   trades.forEach((trade, index) => {
-    const edit = { trade, deleted: false, editId: trade.id, editedAtMs: trade.createdAt, overwritten: [] };
-    const doc = toTradeDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
-    batch.set(db.collection(paths.trades(uid)).doc(trade.id), doc);
+    const edit = { item: trade, deleted: false, editId: trade.id, editedAtMs: trade.createdAt, overwritten: [] };
+    const doc = toItemDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
+    batch.set(db.collection(bookPaths.items(uid, 'trades')).doc(trade.id), doc);
   });
   batch.set(db.doc(paths.watchlist(uid)), { codes: fundCodesOf(trades).slice(0, 2) });
-  await batch.set(db.doc(paths.tradeCounter(uid)), { rev: trades.length, at: Timestamp.now() }).commit();
+  await batch.set(db.doc(bookPaths.counter(uid, 'trades')), { rev: trades.length, at: Timestamp.now() }).commit();
 }

@@ -1,4 +1,5 @@
 import { epochDay, isoDate, plusMonths, shanghaiMidnightMs, type IsoDate } from '@/core/dates';
+import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/account';
 import { dividendTrade, matchDividends } from '@/core/ledger/dividends';
 import { replay } from '@/core/ledger/replay';
 import { pricedAt, type LedgerTrade, type TradeTerms } from '@/core/ledger/trade';
@@ -16,6 +17,7 @@ export function sampleTrades(market: FundMarket, place: number): LedgerTrade[] {
   const record = (terms: TradeTerms): void => {
     trades.push({
       ...terms,
+      accountId: DEFAULT_ACCOUNT_ID,
       id: `sample-${fundCode}-${trades.length}`,
       createdAt: shanghaiMidnightMs(epochDay(terms.date)),
     });
@@ -39,7 +41,7 @@ export function sampleTrades(market: FundMarket, place: number): LedgerTrade[] {
       order(date, { type: 'sell', amount: null, units: mulDiv(replay(trades, market).unitsE2, 1, 3), fee: 0 });
     }
   }
-  const { unrecorded } = matchDividends(trades, replay(trades, market), market);
+  const { unrecorded } = matchDividends({ trades, position: replay(trades, market) }, market);
   for (const owed of unrecorded.slice(0, -1)) trades.push(dividendTrade(fundCode, owed, false, trades));
   return trades;
 }

@@ -11,66 +11,64 @@ import {
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore/lite';
-import { MOST_TRADES_PER_FLUSH, type CloudTrade } from '@/core/ledger/merge';
-import { fromTradeDoc, toTradeDoc, type TradeDoc } from '@/core/ledger/storedTrades';
+import { MOST_PER_FLUSH, type Identified, type InCloud } from '@/core/ledger/merge';
+import { bookPaths, fromItemDoc, toItemDoc, type Book, type ItemDoc } from '@/core/ledger/stored';
 import { paths } from '@/core/paths';
 import { ledgerQueries } from '@/core/ledger/queries';
 import { ask } from '@/core/queryShape';
 import { overNetwork } from '../network';
 import { queryOf } from '../queryOf';
 
-export interface TradeWrite {
+export interface Write<Item> {
   id: string;
-  /** What the cloud should hold, given what it does. Returning that very trade writes nothing. */
-  decide(theirs: CloudTrade | undefined): CloudTrade;
+  /** What the cloud should hold, given what it does. Returning that very version writes nothing. */
+  decide(theirs: InCloud<Item> | undefined): InCloud<Item>;
 }
 
-export interface Flushed {
+export interface Flushed<Item> {
   /** What the cloud now holds for each write. */
-  trades: CloudTrade[];
+  versions: InCloud<Item>[];
   revBefore: number;
   revAfter: number;
 }
 
-/** One user's ledger in the cloud. */
-export interface Cloud {
+/** One book of one user's ledger in the cloud. */
+export interface Cloud<Item> {
   serverNowMs(): Promise<number>;
-  flush(writes: readonly TradeWrite[]): Promise<Flushed>;
-  /** The next page of trades written after a rev, and the last rev in it. */
-  pull(afterRev: number): Promise<{ trades: CloudTrade[]; lastRev: number; hasMore: boolean }>;
+  flush(writes: readonly Write<Item>[]): Promise<Flushed<Item>>;
+  /** The next page of versions written after a rev, and the last rev in it. */
+  pull(afterRev: number): Promise<{ versions: InCloud<Item>[]; lastRev: number; hasMore: boolean }>;
 }
 
 function revOf(snapshot: DocumentSnapshot): number {
   return (snapshot.get('rev') as number | undefined) ?? 0;
 }
 
-function tradeOf(snapshot: DocumentSnapshot): CloudTrade {
-  return fromTradeDoc(snapshot.data() as TradeDoc<Timestamp>);
-}
+export function openCloud<Item extends Identified>(db: Firestore, userId: string, book: Book<Item>): Cloud<Item> {
+  const counter = doc(db, bookPaths.counter(userId, book.name));
+  const items = collection(db, bookPaths.items(userId, book.name));
+  const versionOf = (snapshot: DocumentSnapshot): InCloud<Item> =>
+    fromItemDoc(book, snapshot.data() as ItemDoc<Item, Timestamp>);
 
-export function openCloud(db: Firestore, userId: string): Cloud {
-  const counter = doc(db, paths.tradeCounter(userId));
-  const trades = collection(db, paths.trades(userId));
-
-  const flush: Cloud['flush'] = (writes) =>
+  const flush: Cloud<Item>['flush'] = (writes) =>
     overNetwork(() =>
       runTransaction(db, async (transaction) => {
-        const refs = [counter, ...writes.map(({ id }) => doc(trades, id))];
+        const refs = [counter, ...writes.map(({ id }) => doc(items, id))];
         const [counted, ...stored] = await Promise.all(refs.map((ref) => transaction.get(ref)));
         const revBefore = revOf(counted);
         let rev = revBefore;
         const decided = stored.map((snapshot, place) => {
-          const theirs = snapshot.exists() ? tradeOf(snapshot) : undefined;
+          const theirs = snapshot.exists() ? versionOf(snapshot) : undefined;
           const winner = writes[place].decide(theirs);
           if (winner !== theirs)
             transaction.set(
               snapshot.ref,
-              toTradeDoc(winner, { userId, rev: ++rev }, (atMs) => Timestamp.fromMillis(atMs)),
+              toItemDoc(winner, { userId, rev: ++rev }, (atMs) => Timestamp.fromMillis(atMs)),
             );
           return winner;
         });
         transaction.set(counter, { rev, at: serverTimestamp() });
-        return { trades: decided, revBefore, revAfter: rev };
+        return { versions: decided, revBefore, revAfter: rev };
       }),
     );
 
@@ -85,14 +83,14 @@ export function openCloud(db: Firestore, userId: string): Cloud {
 
     async pull(afterRev) {
       const page = query(
-        queryOf(db, ask(ledgerQueries.changedSince, { rev: afterRev }, paths.user(userId))),
-        limit(MOST_TRADES_PER_FLUSH),
+        queryOf(db, ask(ledgerQueries[book.name], { rev: afterRev }, paths.user(userId))),
+        limit(MOST_PER_FLUSH),
       );
       const { docs } = await overNetwork(() => getDocs(page));
       return {
-        trades: docs.map(tradeOf),
+        versions: docs.map(versionOf),
         lastRev: Math.max(afterRev, ...docs.map(revOf)),
-        hasMore: docs.length === MOST_TRADES_PER_FLUSH,
+        hasMore: docs.length === MOST_PER_FLUSH,
       };
     },
   };

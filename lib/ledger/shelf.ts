@@ -1,45 +1,46 @@
 import { groupBy } from '@/core/groupBy';
-import type { DeviceTrade } from '@/core/ledger/merge';
-import { chunkOf, LEDGER_CHUNKS, packChunk, unpackChunk } from '@/core/ledger/storedTrades';
+import type { Identified, OnDevice } from '@/core/ledger/merge';
+import { chunkOf, LEDGER_CHUNKS, packChunk, unpackChunk, type Book } from '@/core/ledger/stored';
 import { newQueue } from '../inTurn';
 import type { KeyValue } from '../keyValue';
 
-export interface StoredLedger {
-  trades: DeviceTrade[];
+export interface StoredBook<Item> {
+  versions: OnDevice<Item>[];
   /** The last rev pulled from the cloud. Null until a first sync has finished. */
   pulledRev: number | null;
 }
 
-export interface TradeUpdate {
+export interface Update<Item> {
   id: string;
-  apply(before: DeviceTrade | undefined): DeviceTrade | undefined;
+  apply(before: OnDevice<Item> | undefined): OnDevice<Item> | undefined;
 }
 
-/** One user's ledger on the device. Storage is the only copy that counts, so two browser tabs cannot undo each other. */
-export interface Shelf {
-  read(): Promise<StoredLedger>;
-  update(updates: readonly TradeUpdate[]): Promise<void>;
+/** A book on the device. Storage is the only copy that counts, so two browser tabs cannot undo each other. */
+export interface Shelf<Item> {
+  read(): Promise<StoredBook<Item>>;
+  update(updates: readonly Update<Item>[]): Promise<void>;
   setPulledRev(rev: number): Promise<void>;
+  clear(): Promise<void>;
 }
 
-const CHUNKS = Array.from({ length: LEDGER_CHUNKS }, (_, chunk) => chunk);
-
-export function openShelf(storage: KeyValue, uid: string): Shelf {
+export function openShelf<Item extends Identified>(storage: KeyValue, uid: string, book: Book<Item>): Shelf<Item> {
+  const [folder, chunkCount] = book.name === 'trades' ? [uid, LEDGER_CHUNKS] : [`${uid}/${book.name}`, 1];
+  const chunks = Array.from({ length: chunkCount }, (_, chunk) => chunk);
   const inTurn = newQueue();
-  const keyOf = (part: number | string): string => `ledger/v1/${uid}/${part}`;
+  const keyOf = (part: number | string): string => `ledger/v1/${folder}/${part}`;
   const revKey = keyOf('pulledRev');
-  const decoded = new Map<number, { text: string | null; trades: DeviceTrade[] }>();
-  let whole: { parts: DeviceTrade[][]; trades: DeviceTrade[] } | undefined;
+  const decoded = new Map<number, { text: string | null; versions: OnDevice<Item>[] }>();
+  let whole: { parts: OnDevice<Item>[][]; versions: OnDevice<Item>[] } | undefined;
 
-  /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole ledger again. */
-  async function readChunk(chunk: number): Promise<DeviceTrade[]> {
+  /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole book again. */
+  async function readChunk(chunk: number): Promise<OnDevice<Item>[]> {
     const [text] = await storage.get([keyOf(chunk)]);
     const known = decoded.get(chunk);
-    if (known?.text === text) return known.trades;
+    if (known?.text === text) return known.versions;
     try {
-      const trades = text === null ? [] : unpackChunk(text);
-      decoded.set(chunk, { text, trades });
-      return trades;
+      const versions = text === null ? [] : unpackChunk(book, text);
+      decoded.set(chunk, { text, versions });
+      return versions;
     } catch {
       await storage.set([[keyOf(`damaged/${chunk}`), text ?? '']]);
       await storage.remove([revKey, keyOf(chunk)]);
@@ -47,25 +48,25 @@ export function openShelf(storage: KeyValue, uid: string): Shelf {
     }
   }
 
-  async function read(): Promise<StoredLedger> {
-    const parts = await Promise.all(CHUNKS.map(readChunk));
+  async function read(): Promise<StoredBook<Item>> {
+    const parts = await Promise.all(chunks.map(readChunk));
     // The same array for the same trades spares the screens a replay.
-    if (!whole?.parts.every((part, chunk) => part === parts[chunk])) whole = { parts, trades: parts.flat() };
+    if (!whole?.parts.every((part, chunk) => part === parts[chunk])) whole = { parts, versions: parts.flat() };
     const [rev] = await storage.get([revKey]);
-    return { trades: whole.trades, pulledRev: /^\d+$/.test(rev ?? '') ? Number(rev) : null };
+    return { versions: whole.versions, pulledRev: /^\d+$/.test(rev ?? '') ? Number(rev) : null };
   }
 
-  async function updatedRow([chunk, updates]: [number, TradeUpdate[]]): Promise<[string, string]> {
-    const byId = new Map((await readChunk(chunk)).map((each) => [each.trade.id, each]));
+  async function updatedRow([chunk, updates]: [number, Update<Item>[]]): Promise<[string, string]> {
+    const byId = new Map((await readChunk(chunk)).map((each) => [each.item.id, each]));
     for (const update of updates) {
       const after = update.apply(byId.get(update.id));
       if (after) byId.set(update.id, after);
     }
-    return [keyOf(chunk), packChunk([...byId.values()])];
+    return [keyOf(chunk), packChunk(book, [...byId.values()])];
   }
 
-  async function update(updates: readonly TradeUpdate[]): Promise<void> {
-    const rows = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id))].map(updatedRow));
+  async function update(updates: readonly Update<Item>[]): Promise<void> {
+    const rows = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id) % chunkCount)].map(updatedRow));
     if (rows.length > 0) await storage.set(rows);
   }
 
@@ -73,5 +74,7 @@ export function openShelf(storage: KeyValue, uid: string): Shelf {
     read: () => inTurn(read),
     update: (updates) => inTurn(() => update(updates)),
     setPulledRev: (rev) => inTurn(() => storage.set([[revKey, String(rev)]])),
+    clear: () =>
+      inTurn(() => storage.remove([revKey, ...chunks.flatMap((chunk) => [chunk, `damaged/${chunk}`].map(keyOf))])),
   };
 }

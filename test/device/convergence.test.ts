@@ -64,11 +64,11 @@ function worldWith(skews) {
   const act = {
     async edit({ who, id, deletes }, afterMs = 1000) {
       trueMs += afterMs;
-      const seen = (await devices[who].stored()).find((each) => each.trade.id === id);
+      const seen = (await devices[who].stored()).find((each) => each.item.id === id);
       // The fee makes every version unique.
       const trade = { ...template, id, fee: edits.length };
       await (deletes ? devices[who].remove(trade) : devices[who].save(trade));
-      edits.push({ who, version: { trade, deleted: deletes }, overFee: seen?.trade.fee });
+      edits.push({ who, version: { item: trade, deleted: deletes }, overFee: seen?.item.fee });
     },
     async sync(plan) {
       trueMs += 1000;
@@ -81,7 +81,7 @@ function worldWith(skews) {
   return { cloud, devices, edits, act };
 }
 
-const byId = (versions) => new Map(versions.map(({ trade, deleted }) => [trade.id, { trade, deleted }]));
+const byId = (versions) => new Map(versions.map(({ item, deleted }) => [item.id, { item, deleted }]));
 
 test('two devices converge and lose no trade, whatever the order of edits, restarts and disconnections', async () => {
   const converges = async (skews, steps) => {
@@ -98,8 +98,8 @@ test('two devices converge and lose no trade, whatever the order of edits, resta
 
       // A device's last word on a trade won, was knowingly replaced, or waits there in a notice.
       const lastWords = byId(edits.filter((each) => each.who === index).map((each) => each.version));
-      const wasSeen = ({ trade }) =>
-        lastWrites.get(trade.id).trade === trade || edits.some((each) => each.overFee === trade.fee);
+      const wasSeen = ({ item }) =>
+        lastWrites.get(item.id).item === item || edits.some((each) => each.overFee === item.fee);
       const unseen = [...lastWords.values()].filter((version) => !version.deleted && !wasSeen(version));
       expect(await device.notices()).toEqual(expect.arrayContaining(unseen));
     }

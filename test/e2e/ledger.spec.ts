@@ -1,5 +1,6 @@
 import { groupBy } from '@/core/groupBy';
-import { chunkOf, packChunk } from '@/core/ledger/storedTrades';
+import { BOOKS } from '@/core/ledger/books';
+import { chunkOf, packChunk } from '@/core/ledger/stored';
 import { MOST_TRADES } from '@/core/ledger/trade';
 import { buy } from '../support/trades';
 import { daysAgo, expect, FUNDS, test } from './phone';
@@ -125,11 +126,14 @@ test('a save that the device has no room for says so and keeps the form', async 
 test('a ledger takes its 10,000th trade, and refuses the next by name', async ({ phone }) => {
   const stored = Array.from({ length: MOST_TRADES - 1 }, (_, place) => {
     const trade = buy(daysAgo(30 + (place % 3000)), { amount: 1, nav: 1, fundCode: FUNDS.flat.code });
-    return { trade, deleted: false, editId: trade.id, madeHere: false, unsent: null, lost: null };
+    return { item: trade, deleted: false, editId: trade.id, madeHere: false, unsent: null, lost: null };
   });
-  const chunks = [...groupBy(stored, ({ trade }) => chunkOf(trade.id))].map(([chunk, own]) => [chunk, packChunk(own)]);
+  const chunks = [...groupBy(stored, ({ item }) => chunkOf(item.id))].map(([chunk, own]) => [
+    chunk,
+    packChunk(BOOKS.trades, own),
+  ]);
   await phone.page.evaluate((rows) => {
-    const revKey = Object.keys(localStorage).find((key) => key.endsWith('pulledRev'));
+    const revKey = Object.keys(localStorage).find((key) => /v1\/[^/]+\/pulledRev$/.test(key));
     for (const [chunk, text] of rows) localStorage.setItem(revKey.replace('pulledRev', chunk), text);
   }, chunks);
 

@@ -7,12 +7,14 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 import { expect, test } from 'vitest';
 import { readDoc } from '@/backend/documents';
 import { runJob } from '@/backend/jobs/job';
+import { BOOKS } from '@/core/ledger/books';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { paths } from '@/core/paths';
 import { openCloud } from '@/lib/ledger/cloud';
 import { deviceOn } from '../support/device';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
-import { storedInFirestore } from '../support/fixtures';
+import { storedInFirestore, storedOnDevice } from '../support/fixtures';
+import { memoryStorage } from '../support/memoryStorage';
 import { publishFeed, scratchFolder } from '../support/scratch';
 import { catalogueIn } from './market';
 import { guestClient, serverApp } from './world';
@@ -24,7 +26,7 @@ async function restore(app, isWanted) {
   return db;
 }
 
-test('a version 1 ledger in the cloud opens whole on a new device, and can be edited', async () => {
+test("a version 1 ledger in the cloud opens whole on a new device, can be edited, and takes an old device's unsent edit", async () => {
   const app = serverApp();
   await restore(app, (docPath) => docPath.startsWith('users/'));
   const login = { uid: 'lin', email: 'lin@example.com', password: randomUUID() };
@@ -32,7 +34,7 @@ test('a version 1 ledger in the cloud opens whole on a new device, and can be ed
   const { auth, db } = guestClient();
   await signInWithEmailAndPassword(auth, login.email, login.password);
 
-  const device = deviceOn(openCloud(db, 'lin'));
+  const device = deviceOn(openCloud(db, 'lin', BOOKS.trades));
   await device.sync();
   const trades = await device.trades();
   expect(trades.map(({ id, date, amount, units, nav, fee }) => [id, date, amount, units, nav, fee])).toEqual([
@@ -44,6 +46,19 @@ test('a version 1 ledger in the cloud opens whole on a new device, and can be ed
   await device.remove(trades[1]);
   await device.sync();
   expect(await readDoc(getFirestore(app), 'users/lin/trades/paid')).toMatchObject({ deleted: true, rev: 8 });
+
+  const rows = Object.entries(storedOnDevice('v1')).map(([key, text]) => [key.replace(/^(.+?\/){2}/, ''), text]);
+  const storage = memoryStorage({ rows: Object.fromEntries(rows) });
+  const old = deviceOn(openCloud(db, 'lin', BOOKS.trades), { storage, uid: 'lin' });
+  await old.sync();
+  await device.sync();
+  expect(await device.trades()).toEqual(await old.trades());
+  expect((await device.trades()).map(({ id, accountId }) => `${id} ${accountId}`)).toEqual([
+    'bought default',
+    'parked default',
+    'pending default',
+    'sold default',
+  ]);
 });
 
 test('a version 1 market takes a new day, with none of the old files still in the feed', async () => {

@@ -1,19 +1,34 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
+import { BOOKS } from '@/core/ledger/books';
 import { paths } from '@/core/paths';
 import { openCloud } from '@/lib/ledger/cloud';
 import { deviceOn } from '../support/device';
 import { testSyncStories } from '../support/syncStories';
-import { buy } from '../support/trades';
+import { buy, opening, planOf } from '../support/trades';
 import { serverApp, signedUpClient } from './world';
 
-async function newCloud() {
+async function newCloud(book = BOOKS.trades) {
   const { db, user, ensureUser } = await signedUpClient();
   await ensureUser({ displayName: 'Lin' });
-  return { ...openCloud(db, user.uid), uid: user.uid };
+  return { ...openCloud(db, user.uid, book), uid: user.uid };
 }
 
 testSyncStories(newCloud);
+
+test.each([
+  ['accounts', { id: 'bank', name: '招商银行', createdAt: 5 }],
+  ['plans', planOf({ pausedOn: '2024-05-01' })],
+  ['trades', opening('2024-03-01', { amount: 100, units: 80, accountId: 'bank', importedAt: 1_709_606_101_000 })],
+])('every field of one of the %s reaches a second device', async (name, item) => {
+  const book = BOOKS[name];
+  const cloud = await newCloud(book);
+  const [phone, tablet] = [deviceOn(cloud, { book }), deviceOn(cloud, { book })];
+  await phone.save(item);
+  await phone.sync();
+  await tablet.sync();
+  expect(await tablet.trades()).toEqual([item]);
+});
 
 test("a banned user's ledger keeps working on the device, and syncs afterwards", async () => {
   const cloud = await newCloud();

@@ -14,52 +14,45 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { beforeEach, test } from 'vitest';
-import { MOST_TRADES_PER_FLUSH } from '@/core/ledger/merge';
-import { toTradeDoc } from '@/core/ledger/storedTrades';
+import { BOOKS } from '@/core/ledger/books';
+import { MOST_PER_FLUSH } from '@/core/ledger/merge';
+import { bookPaths } from '@/core/ledger/stored';
 import { MOST_NAV_E4, MOST_TRADE_FEN, MOST_TRADE_UNITS_E2 } from '@/core/ledger/trade';
-import { paths } from '@/core/paths';
-import { buy } from '../support/trades';
+import { itemDoc } from './table/ledger';
 import { rulesWorld, STRANGERS } from './world';
 
-const { as, seed } = rulesWorld('ledger');
+const { as, seedAll } = rulesWorld('ledger');
 
-function tradeDoc(userId, id, rev) {
-  const edit = {
-    trade: buy('2024-03-01', { amount: 100, nav: 1, id }),
-    deleted: false,
-    editId: 'edit',
-    editedAtMs: 0,
-    overwritten: [],
-  };
-  return toTradeDoc(edit, { userId, rev }, Timestamp.fromMillis);
-}
+const BOOK_NAMES = Object.keys(BOOKS);
 
-function flush(who, uid, { id = 'new', fields = {} } = {}) {
+function flush(who, uid, { book = 'trades', id = 'new', fields = {}, without } = {}) {
   const db = as(who);
+  const { [without]: _, ...item } = { ...itemDoc(book, uid, id, 2), ...fields };
   return writeBatch(db)
-    .set(doc(db, paths.trades(uid), id), { ...tradeDoc(uid, id, 2), ...fields })
-    .set(doc(db, paths.tradeCounter(uid)), { rev: 2, at: serverTimestamp() })
+    .set(doc(db, bookPaths.items(uid, book), id), item)
+    .set(doc(db, bookPaths.counter(uid, book)), { rev: 2, at: serverTimestamp() })
     .commit();
 }
 
-const readsOf = (who, uid, size = MOST_TRADES_PER_FLUSH) => [
-  getDocs(query(collection(as(who), paths.trades(uid)), limit(size))),
-  getDoc(doc(as(who), paths.trades(uid), 'old')),
-  getDoc(doc(as(who), paths.tradeCounter(uid))),
+const readsOf = (who, uid, size = MOST_PER_FLUSH) => [
+  getDocs(query(collection(as(who), bookPaths.items(uid, 'trades')), limit(size))),
+  getDoc(doc(as(who), bookPaths.items(uid, 'trades'), 'old')),
+  getDoc(doc(as(who), bookPaths.counter(uid, 'trades'))),
 ];
 
 beforeEach(async () => {
-  const seedLedger = (uid) => [
-    seed(paths.tradeCounter(uid), { rev: 1, at: Timestamp.now() }),
-    seed(`${paths.trades(uid)}/old`, tradeDoc(uid, 'old', 1)),
+  const bookOf = (uid, book) => [
+    [bookPaths.counter(uid, book), { rev: 1, at: Timestamp.now() }],
+    [`${bookPaths.items(uid, book)}/old`, itemDoc(book, uid, 'old', 1)],
   ];
-  await Promise.all(['owner', 'banned', 'pardoned', 'deleted'].flatMap(seedLedger));
+  const users = ['owner', 'banned', 'pardoned', 'deleted'];
+  await seedAll(Object.fromEntries(users.flatMap((uid) => BOOK_NAMES.flatMap((book) => bookOf(uid, book)))));
 });
 
 test('an owner reads their ledger, a page at a time', async () => {
   await assertSucceeds(Promise.all(readsOf('owner', 'owner')));
-  await assertFails(Promise.all(readsOf('owner', 'owner', MOST_TRADES_PER_FLUSH + 1)));
-  await assertFails(getDocs(collection(as('owner'), paths.trades('owner'))));
+  await assertFails(Promise.all(readsOf('owner', 'owner', MOST_PER_FLUSH + 1)));
+  await assertFails(getDocs(collection(as('owner'), bookPaths.items('owner', 'trades'))));
 });
 
 test.each(STRANGERS)("%s neither reads nor writes another's ledger", async (who) => {
@@ -82,6 +75,7 @@ test.each([
   { type: 'dividend', units: 0, nav: null },
   { amount: MOST_TRADE_FEN, units: MOST_TRADE_UNITS_E2, nav: MOST_NAV_E4 },
   { overwritten: ['one', 'two'] },
+  { accountId: 'bank', isOpening: true, importedAt: 1_709_606_101_000 },
 ])('an owner stores a trade with %j', async (fields) => {
   await assertSucceeds(flush('owner', 'owner', { fields }));
 });
@@ -108,27 +102,65 @@ test.each([
   { editedAt: Timestamp.fromDate(new Date('2100-01-01')) },
   { overwritten: ['x'.repeat(1000)] },
   { overwritten: new Array(11).fill('x') },
+  { accountId: '' },
+  { accountId: null },
+  { importedAt: 'today' },
+  { isOpening: 'yes' },
+  { isOpening: true, type: 'sell' },
   { rev: 1 },
   { rev: 3 },
 ])('an owner cannot store a trade with bad field %#', async (fields) => {
   await assertFails(flush('owner', 'owner', { fields }));
 });
 
-test('a trade becomes a tombstone, and is never removed', async () => {
-  await assertFails(deleteDoc(doc(as('owner'), paths.trades('owner'), 'old')));
-  await assertSucceeds(flush('owner', 'owner', { id: 'old', fields: { deleted: true } }));
+test('a trade may have no account, as in the first stored format, and may lack nothing else', async () => {
+  for (const without of ['fee', 'nav', 'deleted', 'createdAt']) await assertFails(flush('owner', 'owner', { without }));
+  await assertSucceeds(flush('owner', 'owner', { without: 'accountId' }));
+});
+
+test.each([
+  ['accounts', [{ name: ' ' }, { name: '长'.repeat(31) }, { name: 1 }, { balance: 1 }, { rev: 1 }]],
+  [
+    'plans',
+    [
+      { fundCode: '1' },
+      { accountId: '' },
+      { amount: 0 },
+      { fee: 100_000 },
+      { every: 'daily' },
+      { from: 'soon' },
+      { pausedOn: true },
+      { note: '' },
+      { rev: 1 },
+    ],
+  ],
+])('an owner cannot store %s with bad fields', async (book, faults) => {
+  for (const fields of faults) await assertFails(flush('owner', 'owner', { book, fields }));
+});
+
+test("an account's name may be 30 Chinese characters", async () => {
+  await assertSucceeds(flush('owner', 'owner', { book: 'accounts', fields: { name: '长'.repeat(30) } }));
+});
+
+test.each(BOOK_NAMES)('one of the %s becomes a tombstone, and is never removed', async (book) => {
+  await assertFails(deleteDoc(doc(as('owner'), bookPaths.items('owner', book), 'old')));
+  await assertSucceeds(flush('owner', 'owner', { book, id: 'old', fields: { deleted: true } }));
 });
 
 test('a trade is not written without the counter', async () => {
-  await assertFails(setDoc(doc(as('owner'), paths.trades('owner'), 'new'), tradeDoc('owner', 'new', 2)));
+  await assertFails(
+    setDoc(doc(as('owner'), bookPaths.items('owner', 'trades'), 'new'), itemDoc('trades', 'owner', 'new', 2)),
+  );
 });
 
 test("a counter only advances, by at most one flush, at the server's time, and only by its owner", async () => {
-  const count = (who, uid, rev, at = serverTimestamp()) => setDoc(doc(as(who), paths.tradeCounter(uid)), { rev, at });
-  for (const rev of [0, 2 + MOST_TRADES_PER_FLUSH]) await assertFails(count('owner', 'owner', rev));
+  const count = (who, uid, rev, at = serverTimestamp()) =>
+    setDoc(doc(as(who), bookPaths.counter(uid, 'trades')), { rev, at });
+  for (const rev of [0, 2 + MOST_PER_FLUSH]) await assertFails(count('owner', 'owner', rev));
   await assertFails(count('owner', 'owner', 2, Timestamp.now()));
-  await assertFails(deleteDoc(doc(as('owner'), paths.tradeCounter('owner'))));
-  await assertSucceeds(count('owner', 'owner', 1 + MOST_TRADES_PER_FLUSH));
+  await assertFails(deleteDoc(doc(as('owner'), bookPaths.counter('owner', 'trades'))));
+  await assertSucceeds(count('owner', 'owner', 1 + MOST_PER_FLUSH));
   await assertFails(count('owner', 'other', 0));
   await assertSucceeds(count('other', 'other', 0));
+  await assertFails(setDoc(doc(as('owner'), bookPaths.counter('owner', 'posts')), { rev: 0, at: serverTimestamp() }));
 });

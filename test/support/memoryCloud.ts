@@ -5,13 +5,13 @@ export function memoryCloud(nowMs) {
 
   const flush = (writes) => {
     const revBefore = rev;
-    const trades = writes.map(({ id, decide }) => {
+    const versions = writes.map(({ id, decide }) => {
       const theirs = docs.get(id)?.trade;
       const winner = decide(theirs);
       if (winner !== theirs) docs.set(id, { trade: winner, rev: ++rev });
       return winner;
     });
-    return { trades, revBefore, revAfter: rev };
+    return { versions, revBefore, revAfter: rev };
   };
   // Pages of two, so that small tests page too.
   const pull = (afterRev) => {
@@ -19,7 +19,11 @@ export function memoryCloud(nowMs) {
       .filter((doc) => doc.rev > afterRev)
       .sort((a, b) => a.rev - b.rev)
       .slice(0, 2);
-    return { trades: page.map((doc) => doc.trade), lastRev: page.at(-1)?.rev ?? afterRev, hasMore: page.length === 2 };
+    return {
+      versions: page.map((doc) => doc.trade),
+      lastRev: page.at(-1)?.rev ?? afterRev,
+      hasMore: page.length === 2,
+    };
   };
 
   return {

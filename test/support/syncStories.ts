@@ -49,7 +49,7 @@ export function testSyncStories(newCloud) {
       await (turn === 'first' ? syncAll(loser, winner, loser) : syncAll(winner, loser, winner));
 
       expect([await loser.trades(), await winner.trades()]).toMatchObject([[{ fee: 2 }], [{ fee: 2 }]]);
-      expect([await loser.notices(), await winner.notices()]).toMatchObject([[{ trade: { fee: 1 } }], []]);
+      expect([await loser.notices(), await winner.notices()]).toMatchObject([[{ item: { fee: 1 } }], []]);
     },
   );
 
@@ -58,7 +58,7 @@ export function testSyncStories(newCloud) {
     await loser.editAgo(10, { ...bought, fee: 1 });
     await winner.editAgo(5, null);
     await syncAll(winner, loser);
-    await loser.save((await loser.notices())[0].trade);
+    await loser.save((await loser.notices())[0].item);
     await syncAll(loser, winner);
     expect([await winner.trades(), await winner.notices(), await loser.notices()]).toMatchObject([
       [{ fee: 1 }],

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { AccountSheet } from '@/components/ledger/AccountSheet';
+import { AccountSubtotalCard } from '@/components/ledger/AccountSubtotalCard';
+import { LedgerHeadline } from '@/components/ledger/LedgerHeadline';
+import { LedgerScreen } from '@/components/ledger/LedgerScreen';
+import { SyncTag } from '@/components/ledger/SyncTag';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useAccounts, type AccountSubtotal } from '@/hooks/useAccounts';
+
+export default function AccountsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const source = useAccounts();
+  const [sheet, setSheet] = useState<{ existing?: AccountSubtotal } | null>(null);
+  return (
+    <LedgerScreen
+      title={t('accounts.title')}
+      footer={source.data && <Button icon="plus" label={t('accounts.add')} onPress={() => setSheet({})} />}
+    >
+      <DataFrame
+        source={source}
+        bones={['line', 'figure', 'line', 'card', 'card']}
+        tags={<SyncTag ledger={source.data?.combined} />}
+      >
+        {({ combined, subtotals }) => (
+          <>
+            {combined.trades.length > 0 && <LedgerHeadline ledger={combined} />}
+            {subtotals.length === 1 && <Text tone="supporting">{t('accounts.about')}</Text>}
+            {subtotals.map((existing) => (
+              <AccountSubtotalCard
+                key={existing.account.id}
+                subtotal={existing}
+                onEdit={() => setSheet({ existing })}
+              />
+            ))}
+          </>
+        )}
+      </DataFrame>
+      {sheet && <AccountSheet {...sheet} onClose={() => setSheet(null)} />}
+    </LedgerScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@/stores/session';
+import { GuestSignInButton } from '../account/GuestSignInButton';
+import { BackHeader } from '../frame/Headers';
+import { Page, Screen } from '../frame/Screen';
+import { Prompt } from '../ui/Prompt';
+import { Rings } from '../ui/Rings';
+
+interface LedgerScreenProps {
+  title: string;
+  parent?: Href;
+  /** One round button at the header's far end. */
+  action?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen reached from the ledger. A guest is asked to sign in, and comes back to it. */
+export function LedgerScreen({ title, parent = '/ledger', action, footer, children }: LedgerScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const isMember = useSession((session) => session.account !== null);
+  const header = (
+    <BackHeader title={title} parent={parent}>
+      {isMember && action}
+    </BackHeader>
+  );
+  return (
+    <Screen header={header} footer={isMember && footer}>
+      {isMember ? (
+        children
+      ) : (
+        <Page>
+          <Prompt picture={<Rings />} title={t('ledger.guest.title')} body={t('ledger.guest.body')}>
+            <GuestSignInButton look="filled" />
+          </Prompt>
+        </Page>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { Timestamp } from 'firebase/firestore';
+import { MOST_PER_FLUSH } from '@/core/ledger/merge';
+import { bookPaths, toItemDoc } from '@/core/ledger/stored';
+import { buy, planOf } from '../../support/trades';
+import { OWNER, READING_OWNERS } from '../access';
+
+const ITEMS = {
+  trades: buy('2024-03-01', { amount: 100, nav: 1 }),
+  accounts: { name: '支付宝' },
+  plans: planOf(),
+};
+
+export function itemDoc(book, userId, id, rev, now = Timestamp.fromMillis(0)) {
+  const edit = { item: { ...ITEMS[book], id }, deleted: false, editId: 'edit', overwritten: [] };
+  return toItemDoc(edit, { userId, rev }, () => now);
+}
+
+const OWNED = { get: READING_OWNERS, create: OWNER };
+
+// An item's update needs its counter's too, so ledger.test.ts has the update that is allowed.
+export default Object.keys(ITEMS).flatMap((book) => [
+  {
+    ...OWNED,
+    path: (uid) => `${bookPaths.items(uid, book)}/one`,
+    doc: (uid, now) => itemDoc(book, uid, 'one', 1, now),
+    given: (uid, now) => ({ [bookPaths.counter(uid, book)]: { rev: 0, at: now } }),
+    beside: (uid, now) => ({ [bookPaths.counter(uid, book)]: { rev: 1, at: now } }),
+    list: READING_OWNERS,
+    pageSize: MOST_PER_FLUSH,
+  },
+  { ...OWNED, path: (uid) => bookPaths.counter(uid, book), doc: (_, now) => ({ rev: 0, at: now }), update: OWNER },
+]);
