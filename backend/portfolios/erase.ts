@@ -1,6 +1,15 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { noticeQueries } from '@/core/notices/queries';
+import { paths } from '@/core/paths';
+import { portfolioQueries } from '@/core/portfolio/queries';
+import { ask } from '@/core/queryShape';
+import { deleteEach, queryOf } from '../queries';
+import { followsOf } from './followers';
 
 /** Runs before everything under the user's own document is deleted, and may be run again. */
-export function erasePortfolios(db: Firestore, uid: string): Promise<void> {
-  return Promise.resolve(void [db, uid]);
+export async function erasePortfolios(db: Firestore, uid: string): Promise<void> {
+  await deleteEach(queryOf(db, ask(portfolioQueries.recordsOf, { ownerId: uid })));
+  for (const { id } of await db.collection(paths.portfolios(uid)).listDocuments())
+    await deleteEach(followsOf(db, { ownerId: uid, id }));
+  await deleteEach(queryOf(db, ask(noticeQueries.sentBy, { fromId: uid })));
 }

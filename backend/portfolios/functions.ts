@@ -1,7 +1,23 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { Follow } from '@/core/follow';
+import type { Rebalance } from '@/core/portfolio/rebalance';
 import type { Server } from '../server';
-import type { FunctionGroup } from '../triggers';
+import { onTimetable, onWrite, type FunctionGroup } from '../triggers';
+import { takeEntry } from './entries';
+import { recountFollowers } from './followers';
+import { refreshRecords } from './records';
 
 export function portfolioFunctions(server: Server): FunctionGroup {
-  void server;
-  return {};
+  const { db } = server;
+  return {
+    onEntry: onWrite<Rebalance<Timestamp>>(
+      'users/{uid}/portfolios/{id}/rebalances/{seq}',
+      async ({ params, after }) => after && takeEntry(db, params.uid, after),
+    ),
+    onFollow: onWrite<Follow<Timestamp>>('users/{uid}/follows/{id}', ({ before, after }) =>
+      recountFollowers(db, after ?? before),
+    ),
+    // Twenty minutes after each import of NAVs starts.
+    refreshRecords: onTimetable('20 0,7,19-23 * * *', () => refreshRecords(server), { memory: '2GiB' }),
+  };
 }

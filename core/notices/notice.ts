@@ -1,7 +1,15 @@
 import type { AlertNews } from '../alerts/alert';
 import type { CommunityNews } from '../community/notices';
 
-export type News = CommunityNews | AlertNews;
+export interface RebalanceNews {
+  kind: 'rebalance';
+  portfolioKey: string;
+  name: string;
+  isClosing: boolean;
+  note: string | null;
+}
+
+export type News = RebalanceNews | CommunityNews | AlertNews;
 
 /** `users/{uid}/inbox/{id}` */
 export interface Notice<Instant> {

@@ -4,13 +4,14 @@ import { growthCurve, onTradingDays, type TradingCurve } from '../market/growth'
 import type { FundSeries } from '../market/navSeries';
 import { FEWEST_DAILY_VALUES, performanceOf, type Performance } from '../market/risk';
 import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
-import { mixProblem, totalWeightBp, type Mix, type MixProblem } from './mix';
+import { holdMix } from './holdMix';
+import { mixProblem, type Mix, type MixProblem } from './mix';
 
 export const REBALANCE_RULES = ['none', 'quarterly', 'yearly'] as const;
 
 export type RebalanceRule = (typeof REBALANCE_RULES)[number];
 
-const SHORTEST_BACKTEST_DAYS = 30;
+export const SHORTEST_BACKTEST_DAYS = 30;
 
 export interface DateRange {
   from: IsoDate;
@@ -88,22 +89,13 @@ function stretchEnds(days: readonly EpochDay[], rule: RebalanceRule): number[] {
   return [...starts.map((start) => indexAtOrAfter(days, start)), last];
 }
 
-/** Adds a holding's worth on each day after `start`, when `stake` bought it, up to `end`. */
-function addHolding(worth: Float64Array, growth: Float64Array, start: number, end: number, stake: number): void {
-  const units = stake / growth[start];
-  for (let index = end; index > start; index--) worth[index] += units * growth[index];
-}
-
 function mixValues(request: BacktestRequest, funds: readonly TestableFund[], days: readonly EpochDay[]): Float64Array {
-  const totalBp = totalWeightBp(request.mix);
   const growths = funds.map(({ growth }) => growth.values.subarray(indexAtOrAfter(growth.days, days[0])));
   const values = new Float64Array(days.length);
   values[0] = 1;
   let start = 0;
   for (const end of stretchEnds(days, request.rebalance)) {
-    request.mix.forEach(({ weight }, fund) => {
-      addHolding(values, growths[fund], start, end, (values[start] * weight) / totalBp);
-    });
+    holdMix(values, request.mix, growths, start, end);
     start = end;
   }
   return values;

@@ -27,6 +27,10 @@ function percentText(weightBp: number): string {
   return String(weightBp / E2);
 }
 
+export function weightEntriesOf(mix: Mix): WeightEntry[] {
+  return mix.map(({ fundCode, weight }) => ({ fundCode, percent: percentText(weight) }));
+}
+
 export function linkOf({ mix, from, to, rebalance }: BacktestRequest): BacktestLink {
   return { mix: mix.map(({ fundCode, weight }) => `${fundCode}:${percentText(weight)}`).join(), from, to, rebalance };
 }

@@ -1,3 +1,4 @@
+import { mulDiv, type Fen } from '../money';
 import { sum } from '../sum';
 
 export const MOST_FUNDS_IN_MIX = 10;
@@ -38,4 +39,10 @@ export function mixProblem(mix: Mix): MixProblem | null {
 /** Equal weights that total exactly 100%: the first funds take the odd basis points. */
 export function equalWeightsBp(count: number): number[] {
   return Array.from({ length: count }, (_, index) => Math.floor(WHOLE_BP / count) + (index < WHOLE_BP % count ? 1 : 0));
+}
+
+/** Each fund's share of a sum. The running total is what is rounded, so the shares add up to the fen. */
+export function sharesFen(mix: Mix, sumFen: Fen): Fen[] {
+  const firstFen = (count: number): Fen => mulDiv(sumFen, totalWeightBp(mix.slice(0, count)), totalWeightBp(mix));
+  return mix.map((_, place) => firstFen(place + 1) - firstFen(place));
 }

@@ -1,8 +1,11 @@
+import { paths } from '../paths';
 import type { BacktestRequest, BacktestSettings } from './backtest';
 import type { Mix } from './mix';
 
 export const PORTFOLIO_NAME_MAX_LENGTH = 40;
-export const PORTFOLIO_PAGE_SIZE = 20;
+
+/** A card can cost three reads: the follow, the record and its owner. */
+export const PORTFOLIO_PAGE_SIZE = 8;
 
 /** Basis points by fund code. */
 export type Target = Record<string, number>;
@@ -18,9 +21,35 @@ export interface Portfolio<Instant> {
   baseValue: 1;
   /** How many entries its rebalance log has: 0 for a draft. */
   seq: number;
+  /** Empty once it is closed. */
   target: Target;
   /** The backtest that it was saved from. */
   backtest: BacktestSettings;
+}
+
+export type PortfolioRef = Pick<Portfolio<never>, 'ownerId' | 'id'>;
+
+/** Clients choose ids, so only the owner's and the portfolio's together name one. */
+export function portfolioKey({ ownerId, id }: PortfolioRef): string {
+  return `${ownerId}~${id}`;
+}
+
+/** Null for text that is no key, as a mistyped link may be. */
+export function refOfKey(key: string): PortfolioRef | null {
+  const parts = /^([\w-]{1,128})~([\w-]{1,64})$/.exec(key);
+  return parts && { ownerId: parts[1], id: parts[2] };
+}
+
+export function portfolioPath({ ownerId, id }: PortfolioRef): string {
+  return `${paths.portfolios(ownerId)}/${id}`;
+}
+
+export function targetOf(mix: Mix): Target {
+  return Object.fromEntries(mix.map(({ fundCode, weight }) => [fundCode, weight]));
+}
+
+export function isSameTarget(a: Target, b: Target): boolean {
+  return Object.keys({ ...a, ...b }).every((code) => a[code] === b[code]);
 }
 
 export function draftOf<Instant>(
@@ -28,7 +57,6 @@ export function draftOf<Instant>(
   { mix, from, to, rebalance }: BacktestRequest,
   createdAt: Instant,
 ): Portfolio<Instant> {
-  const target = Object.fromEntries(mix.map(({ fundCode, weight }) => [fundCode, weight]));
   return {
     ...naming,
     status: 'draft',
@@ -36,7 +64,7 @@ export function draftOf<Instant>(
     createdAt,
     baseValue: 1,
     seq: 0,
-    target,
+    target: targetOf(mix),
     backtest: { from, to, rebalance },
   };
 }

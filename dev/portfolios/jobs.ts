@@ -1,5 +1,9 @@
+import { serverPaths } from '@/backend/documents';
+import { RECORDS_JOB, refreshRecords } from '@/backend/portfolios/records';
 import type { Server } from '@/backend/server';
 
-export function runPortfolioJobs(server: Server): Promise<void> {
-  return Promise.resolve(void server);
+/** Stands in for the scheduler. A lease can only be left over from a run that was stopped. */
+export async function runPortfolioJobs(server: Server): Promise<void> {
+  await server.db.doc(serverPaths.lease(RECORDS_JOB)).delete();
+  await refreshRecords(server);
 }

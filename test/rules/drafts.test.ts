@@ -16,7 +16,8 @@ import {
 import { test } from 'vitest';
 import { paths } from '@/core/paths';
 import { equalWeightsBp } from '@/core/portfolio/mix';
-import { draftOf, PORTFOLIO_NAME_MAX_LENGTH, PORTFOLIO_PAGE_SIZE } from '@/core/portfolio/portfolio';
+import { draftOf, PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolio/portfolio';
+import { PAGE_SIZE } from '@/core/queryShape';
 import { rulesWorld, STRANGERS } from './world';
 
 const { as, seed } = rulesWorld('drafts');
@@ -37,8 +38,8 @@ test('an owner saves a draft, saves it again, renames, lists and deletes it', as
   await assertSucceeds(setDoc(ref('owner'), draft('owner')));
   await assertSucceeds(setDoc(ref('owner'), draft('owner')));
   await assertSucceeds(updateDoc(ref('owner'), { name: 'Bold' }));
-  await assertSucceeds(Promise.all([getDoc(ref('owner')), page('owner', PORTFOLIO_PAGE_SIZE)]));
-  await assertFails(page('owner', PORTFOLIO_PAGE_SIZE + 1));
+  await assertSucceeds(Promise.all([getDoc(ref('owner')), page('owner', PAGE_SIZE)]));
+  await assertFails(page('owner', PAGE_SIZE + 1));
   await assertSucceeds(deleteDoc(ref('owner')));
   await assertSucceeds(deleteDoc(ref('owner')));
 });

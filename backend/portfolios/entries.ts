@@ -1,0 +1,15 @@
+import type { Firestore, Timestamp } from 'firebase-admin/firestore';
+import { portfolioPath, type Portfolio } from '@/core/portfolio/portfolio';
+import type { Rebalance } from '@/core/portfolio/rebalance';
+import { readDoc } from '../documents';
+import { tellFollowers } from './followers';
+import { openMarket } from './market';
+import { refreshRecord } from './records';
+
+/** All that follows from a new log entry. The record comes first, so that a notice opens on it. */
+export async function takeEntry(db: Firestore, ownerId: string, entry: Rebalance<Timestamp>): Promise<void> {
+  const portfolio = await readDoc<Portfolio<unknown>>(db, portfolioPath({ ownerId, id: entry.portfolioId }));
+  if (!portfolio) return;
+  await refreshRecord(db, portfolio, await openMarket(db));
+  await tellFollowers(db, portfolio, entry);
+}

@@ -1,0 +1,47 @@
+import type { Firestore, Query, Timestamp } from 'firebase-admin/firestore';
+import { shanghaiDate } from '@/core/dates';
+import type { Follow } from '@/core/follow';
+import { portfolioKey, refOfKey, type Portfolio, type PortfolioRef } from '@/core/portfolio/portfolio';
+import { portfolioQueries } from '@/core/portfolio/queries';
+import { kindOf, type Rebalance } from '@/core/portfolio/rebalance';
+import { recordPath, type PortfolioRecord } from '@/core/portfolio/record';
+import { ask } from '@/core/queryShape';
+import { deliver } from '../notices/deliver';
+import { queryOf } from '../queries';
+import { recount } from '../recount';
+
+export function followsOf(db: Firestore, portfolio: PortfolioRef): Query {
+  return queryOf(db, ask(portfolioQueries.followers, { targetType: 'portfolio', targetId: portfolioKey(portfolio) }));
+}
+
+export async function recountFollowers(db: Firestore, follow: Follow<unknown> | undefined): Promise<void> {
+  const portfolio = follow?.targetType === 'portfolio' && refOfKey(follow.targetId);
+  if (portfolio) await recount<PortfolioRecord>(recordPath(portfolio), 'followerCount', followsOf(db, portfolio));
+}
+
+/** Holds the date, so that a portfolio sends at most one notice a day. */
+export function noticeIdOf(portfolio: PortfolioRef, { at }: Rebalance<Timestamp>): string {
+  return `rebalance~${portfolioKey(portfolio)}~${shanghaiDate(at.toMillis())}`;
+}
+
+/** Tells those who followed when the entry was made. */
+export async function tellFollowers(
+  db: Firestore,
+  portfolio: Portfolio<unknown>,
+  entry: Rebalance<Timestamp>,
+): Promise<void> {
+  const { docs } = await followsOf(db, portfolio).select('userId', 'createdAt').get();
+  const follows = docs.map((doc) => doc.data() as Pick<Follow<Timestamp>, 'userId' | 'createdAt'>);
+  const uids = follows.filter(({ createdAt }) => createdAt <= entry.at).map(({ userId }) => userId);
+  await deliver(db, uids, {
+    id: noticeIdOf(portfolio, entry),
+    fromId: portfolio.ownerId,
+    news: {
+      kind: 'rebalance',
+      portfolioKey: portfolioKey(portfolio),
+      name: portfolio.name,
+      isClosing: kindOf(entry) === 'closed',
+      note: entry.note,
+    },
+  });
+}

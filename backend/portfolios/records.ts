@@ -1,0 +1,86 @@
+import type { Firestore, Timestamp } from 'firebase-admin/firestore';
+import pMap from 'p-map';
+import { epochDay } from '@/core/dates';
+import { paths } from '@/core/paths';
+import { portfolioPath, type Portfolio } from '@/core/portfolio/portfolio';
+import { portfolioQueries } from '@/core/portfolio/queries';
+import type { Rebalance } from '@/core/portfolio/rebalance';
+import { recordPath, resultsOf, standingAfter, type PortfolioRecord } from '@/core/portfolio/record';
+import { ask } from '@/core/queryShape';
+import { readDoc } from '../documents';
+import { withLease } from '../jobs/lease';
+import { isOpenAccount } from '../notices/deliver';
+import { batchesOf, queryOf } from '../queries';
+import type { Server } from '../server';
+import { followsOf } from './followers';
+import { openMarket, type StoredMarket } from './market';
+
+type Derived = Omit<PortfolioRecord, 'followerCount'>;
+
+export const RECORDS_JOB = 'portfolioRecords';
+
+const PARALLEL_READS = 20;
+
+function isBehind(stored: PortfolioRecord | undefined, seq: number, navsAtMs: number): boolean {
+  return !stored || stored.seq < seq || (stored.seq === seq && stored.navsAtMs < navsAtMs);
+}
+
+async function readLog(db: Firestore, portfolio: Portfolio<unknown>): Promise<Rebalance<number>[]> {
+  const { docs } = await queryOf(db, ask(portfolioQueries.log, {}, portfolioPath(portfolio))).get();
+  const entries = docs.map((doc) => doc.data() as Rebalance<Timestamp>);
+  return entries.map((entry) => ({ ...entry, at: entry.at.toMillis() })).reverse();
+}
+
+async function derive(
+  { id, ownerId, name, isPublic }: Portfolio<unknown>,
+  log: readonly Rebalance<number>[],
+  { calendar, marketDate, navsAtMs, fund }: StoredMarket,
+): Promise<Derived> {
+  const codes = new Set(log.flatMap(({ after }) => Object.keys(after)));
+  const funds = (await pMap(codes, fund, { concurrency: PARALLEL_READS })).filter((each) => each !== null);
+  const growths = new Map(funds.map(({ code, growth }) => [code, growth]));
+  return {
+    ...{ id, ownerId, name, isPublic, marketDate, navsAtMs },
+    ...standingAfter(log[log.length - 1]),
+    ...resultsOf(log, { calendar, growths, marketDay: marketDate === null ? 0 : epochDay(marketDate) }),
+    publishedAtMs: log[0].at,
+    fundNames: Object.fromEntries(funds.map((each) => [each.code, each.name])),
+  };
+}
+
+/** Of two runs at once, the one that saw more stands. A deleted owner's record is never brought back. */
+function store(db: Firestore, record: Derived): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const [stored, owner] = await transaction.getAll(db.doc(recordPath(record)), db.doc(paths.user(record.ownerId)));
+    if (!isOpenAccount(owner) || !isBehind(stored.data() as PortfolioRecord | undefined, record.seq, record.navsAtMs))
+      return;
+    if (stored.exists) return void transaction.update(stored.ref, record);
+    const followers = await transaction.get(followsOf(db, record).count());
+    transaction.create(stored.ref, { ...record, followerCount: followers.data().count });
+  });
+}
+
+/** Works a published portfolio's record out afresh, if its log or the NAVs have moved on. */
+export async function refreshRecord(db: Firestore, portfolio: Portfolio<unknown>, market: StoredMarket): Promise<void> {
+  if (!isBehind(await readDoc<PortfolioRecord>(db, recordPath(portfolio)), portfolio.seq, market.navsAtMs)) return;
+  const log = await readLog(db, portfolio);
+  if (log.length > 0) await store(db, await derive(portfolio, log, market));
+}
+
+/** Each record is its own checkpoint, so a run that is cut off is finished by the next. One that fails stops no other. */
+export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
+  const published = queryOf(db, ask(portfolioQueries.published, { status: ['live', 'closed'] }));
+  const failures: unknown[] = [];
+  await withLease(db, RECORDS_JOB, clock(), async () => {
+    for await (const docs of batchesOf(published)) {
+      // Opened for each batch, to bound the funds that are held in memory.
+      const market = await openMarket(db);
+      await pMap(
+        docs.map((doc) => doc.data() as Portfolio<unknown>),
+        (portfolio) => refreshRecord(db, portfolio, market).catch((error: unknown) => failures.push(error)),
+        { concurrency: PARALLEL_READS },
+      );
+    }
+  });
+  if (failures.length > 0) throw new AggregateError(failures, `${failures.length} records could not be refreshed.`);
+}

@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import { Timestamp } from 'firebase-admin/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { expect, test } from 'vitest';
+import { readDoc } from '@/backend/documents';
+import { deliver } from '@/backend/notices/deliver';
+import { takeEntry } from '@/backend/portfolios/entries';
+import { erasePortfolios } from '@/backend/portfolios/erase';
+import { openMarket } from '@/backend/portfolios/market';
+import { refreshRecord, refreshRecords } from '@/backend/portfolios/records';
+import { queryOf } from '@/backend/queries';
+import { DAY_MS, isoDate } from '@/core/dates';
+import { paths } from '@/core/paths';
+import { portfolioPath } from '@/core/portfolio/portfolio';
+import { discoverQueries } from '@/core/portfolio/queries';
+import { recordPath } from '@/core/portfolio/record';
+import { ask } from '@/core/queryShape';
+import { appendEntry, Outdated } from '@/lib/portfolios/log';
+import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
+import { storedInFirestore } from '../support/fixtures';
+import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
+import { importedMarket } from './market';
+import { member, serverOf } from './world';
+
+const at = (time) => Timestamp.fromMillis(Date.parse(`2024-${time.replace(' ', 'T')}+08:00`));
+const LONG_AGO = Timestamp.fromMillis(0);
+const OPENING = [at('01-31 10:00'), ALL_IN];
+const PATIENCE = { timeout: 45_000, interval: 250 };
+
+const users = (...uids) => Object.fromEntries(uids.map((uid) => [paths.user(uid), { deleted: false }]));
+const countIn = async (db, path) => (await db.collection(path).get()).size;
+const inboxSize = (db, uid) => countIn(db, `users/${uid}/inbox`);
+
+function lay(db, ...groups) {
+  const batch = db.batch();
+  for (const [path, data] of groups.flatMap(Object.entries)) batch.set(db.doc(path), data);
+  return batch.commit();
+}
+
+async function layLive(db, ownerId, steps, { followers = [], isPublic = true, id } = {}) {
+  const live = published(draftBy(ownerId, LONG_AGO, { id }), steps, isPublic);
+  const follows = followers.map((uid) => followOf(uid, live.portfolio, at('02-05 10:00')));
+  await lay(db, live.docs, users(ownerId, ...followers), Object.fromEntries(follows));
+  return live;
+}
+
+test('a released draft is published and rebalanced, its follower is told, and the count follows their account', async () => {
+  const [{ db }, owner, follower] = [serverOf(), await member(), await member()];
+  const draft = { ...storedInFirestore('v1', Timestamp.fromMillis)['users/lin/portfolios/mix'], ownerId: owner.uid };
+  const record = () => expect.poll(() => readDoc(db, recordPath(draft)), PATIENCE);
+  await db.doc(portfolioPath(draft)).set(draft);
+
+  const publishing = { after: draft.target, note: null, isPublic: true };
+  await appendEntry(owner.db, draft, publishing);
+  await appendEntry(owner.db, draft, publishing);
+  await expect(appendEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(Outdated);
+  const [path, follow] = followOf(follower.uid, draft, serverTimestamp());
+  await setDoc(doc(follower.db, path), follow);
+
+  const live = { ...draft, status: 'live', seq: 1 };
+  const race = await Promise.allSettled(
+    ['From the phone', 'From the tablet'].map((note) =>
+      appendEntry(owner.db, live, { after: SIXTY_FORTY, note, isPublic: true }),
+    ),
+  );
+  expect(race.flatMap(({ reason }) => reason ?? [])).toEqual([expect.any(Outdated)]);
+  expect(await countIn(db, `${portfolioPath(draft)}/rebalances`)).toBe(2);
+  await record().toMatchObject({ seq: 2, target: SIXTY_FORTY, cumulativeReturn: null, followerCount: 1 });
+  await expect.poll(() => inboxSize(db, follower.uid), PATIENCE).toBe(1);
+
+  await db.recursiveDelete(db.doc(paths.user(follower.uid)));
+  await record().toMatchObject({ followerCount: 0 });
+}, 120_000);
+
+test('the nightly job settles a pending entry, and a run that saw older NAVs does not undo it', async () => {
+  const market = await importedMarket();
+  const { db, read } = market;
+  const { portfolio, log } = await layLive(db, 'zhou', [OPENING, [at('03-04 21:00'), SIXTY_FORTY]], {
+    followers: ['lin'],
+  });
+  const lastNight = await openMarket(db);
+  for (const entry of log.toReversed()) await takeEntry(db, 'zhou', entry);
+  const pending = await read(recordPath(portfolio));
+  expect(pending).toMatchObject({
+    publishedAtMs: OPENING[0].toMillis(),
+    target: SIXTY_FORTY,
+    drifted: ALL_IN,
+    followerCount: 1,
+  });
+  expect(pending.cumulativeReturn).toBeCloseTo(2 / 1.5 - 1, 12);
+
+  const rows = [
+    '000001,2024-03-05,1.05,',
+    '000001,2024-03-06,0.945,',
+    '000002,2024-03-05,1,1',
+    '000002,2024-03-06,1,1',
+  ];
+  market.deliver({ 'nav/later.csv': csv('fundCode,date,nav,incomePer10k', ...rows) });
+  await market.run('nightly', { clock: () => SMALL_FEED_NOW_MS + 2 * DAY_MS });
+  await refreshRecords({ db, clock: Date.now });
+  await refreshRecord(db, portfolio, lastNight);
+  const settled = await read(recordPath(portfolio));
+  expect(settled.effectiveDays.map(isoDate)).toEqual(['2024-02-01', '2024-03-05']);
+  expect(settled.cumulativeReturn).toBeCloseTo((2.1 / 1.5) * (0.6 * 0.9 + 0.4 * 1.0001) - 1, 12);
+  expect(settled).toMatchObject({
+    followerCount: 1,
+    marketDate: '2024-03-06',
+    fundNames: { '000001': '松岳成长股票' },
+  });
+});
+
+test('owners who chose one id have a record each, and Discover puts a missing figure last', async () => {
+  const { db } = await importedMarket();
+  await layLive(db, 'new', [[at('03-04 21:00'), ALL_IN]], { followers: ['lin'] });
+  await layLive(db, 'old', [OPENING]);
+  await layLive(db, 'shy', [OPENING], { isPublic: false });
+  await layLive(db, 'done', [OPENING, [at('02-29 10:00'), {}]]);
+  await lay(db, users('idle'), { 'users/idle/portfolios/mix': draftBy('idle', LONG_AGO) });
+  await refreshRecords({ db, clock: Date.now });
+  expect(await countIn(db, 'portfolioRecords')).toBe(4);
+
+  const found = {};
+  for (const [order, shape] of Object.entries(discoverQueries)) {
+    const { docs } = await queryOf(db, ask(shape, { isPublic: true, status: 'live' })).get();
+    found[order] = docs.map((record) => record.get('ownerId')).join();
+  }
+  expect(found).toEqual({ return: 'old,new', drawdown: 'old,new', age: 'old,new', followers: 'new,old' });
+});
+
+test('a follower gets one notice for each portfolio and Shanghai day, however often triggers repeat', async () => {
+  const { db } = serverOf(`demo-${randomUUID()}`);
+  const steps = [OPENING, ...['03-04 00:01', '03-04 23:59', '03-05 00:01'].map((time) => [at(time), SIXTY_FORTY])];
+  for (const ownerId of ['zhou', 'shen']) {
+    const { log } = await layLive(db, ownerId, steps, { followers: ['lin'] });
+    for (const entry of [...log, ...log]) await takeEntry(db, ownerId, entry);
+  }
+  expect((await db.collection('users/lin/inbox').get()).docs.map(({ id }) => id)).toEqual([
+    'rebalance~shen~mix~2024-03-04',
+    'rebalance~shen~mix~2024-03-05',
+    'rebalance~zhou~mix~2024-03-04',
+    'rebalance~zhou~mix~2024-03-05',
+  ]);
+});
+
+test('a delivery to hundreds skips closed accounts, and a repeat leaves a read notice read', async () => {
+  const { db } = serverOf(`demo-${randomUUID()}`);
+  const uids = Array.from({ length: 201 }, (_, place) => `reader${place}`);
+  await lay(db, users('zhou', ...uids), { [paths.user('gone')]: { deleted: true } });
+  const delivery = { id: 'one', fromId: 'zhou', news: { kind: 'rebalance' } };
+  await deliver(db, uids.slice(0, 5), delivery);
+  await db.doc('users/reader0/inbox/one').update({ isRead: true });
+  await deliver(db, ['gone', 'unknown', 'reader7', ...uids], delivery);
+  await deliver(db, uids.slice(0, 1), { ...delivery, id: 'two', fromId: 'gone' });
+
+  const { docs } = await db.collectionGroup('inbox').get();
+  expect(docs.map(({ ref }) => ref.parent.parent.id).sort()).toEqual(uids.toSorted());
+  expect(docs.filter((notice) => notice.get('isRead'))).toHaveLength(1);
+});
+
+test('erasing an owner leaves nothing of theirs with others, and no late trigger or job brings it back', async () => {
+  const { db } = serverOf(`demo-${randomUUID()}`);
+  const steps = [OPENING, [at('03-04 21:00'), SIXTY_FORTY]];
+  const { log } = await layLive(db, 'zhou', steps, { followers: ['lin'] });
+  await layLive(db, 'zhou', steps, { id: 'secret', isPublic: false });
+  await layLive(db, 'shen', steps, { followers: ['lin'] });
+  const runAll = async () => {
+    for (const ownerId of ['zhou', 'shen']) await takeEntry(db, ownerId, log[1]);
+    await refreshRecords({ db, clock: Date.now });
+    const groups = await Promise.all(
+      ['portfolioRecords', 'follows', 'inbox'].map((name) => db.collectionGroup(name).get()),
+    );
+    return groups.flatMap(({ docs }) => docs.map(({ id }) => id));
+  };
+  expect(await runAll()).toHaveLength(7);
+
+  await db.doc(paths.user('zhou')).update({ deleted: true });
+  await erasePortfolios(db, 'zhou');
+  expect(await runAll()).toEqual(['shen~mix', 'portfolio~shen~mix', 'rebalance~shen~mix~2024-03-04']);
+});

@@ -1,0 +1,160 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, Timestamp, updateDoc, writeBatch } from 'firebase/firestore';
+import { test } from 'vitest';
+import { noticePath } from '@/core/notices/notice';
+import { equalWeightsBp } from '@/core/portfolio/mix';
+import { portfolioPath } from '@/core/portfolio/portfolio';
+import { MOST_LOG_ENTRIES, nextEntry, NOTE_MAX_LENGTH, rebalancePath, statusAfter } from '@/core/portfolio/rebalance';
+import { awaitedRecord, recordPath } from '@/core/portfolio/record';
+import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
+import { rulesWorld, STRANGERS } from './world';
+
+const { as, seed, seedAll } = rulesWorld('portfolios');
+
+const EARLIER = Timestamp.fromMillis(Date.now() - 86_400_000);
+const tenFunds = (first) => Object.fromEntries(equalWeightsBp(10).map((weight, place) => [first + place, weight]));
+
+async function given(targets, { isPublic = true, ownerId = 'owner', ...fields } = {}) {
+  const steps = targets.map((after) => [EARLIER, after]);
+  const { docs, portfolio } = published({ ...draftBy(ownerId, EARLIER), ...fields }, steps, isPublic);
+  await seedAll(docs);
+  return portfolio;
+}
+
+/** The honest commit for a change, but for the fields given. Null leaves that document out. */
+function commit(was, after, { entry = {}, change = {}, who = was.ownerId } = {}) {
+  const [db, honest] = [as(who), nextEntry(was, { after, note: null }, serverTimestamp())];
+  const batch = writeBatch(db);
+  if (entry) batch.set(doc(db, rebalancePath(was, entry.seq ?? honest.seq)), { ...honest, ...entry });
+  if (change)
+    batch.update(doc(db, portfolioPath(was)), {
+      status: statusAfter(honest),
+      seq: honest.seq,
+      target: after,
+      ...change,
+    });
+  return batch.commit();
+}
+
+test.each([true, false])('an owner publishes with isPublic %s, rebalances and closes', async (isPublic) => {
+  const draft = await given([], { target: tenFunds(100_000) });
+  await assertSucceeds(commit(draft, draft.target, { change: { isPublic } }));
+  const entry = { note: '调'.repeat(NOTE_MAX_LENGTH) };
+  await assertSucceeds(commit({ ...draft, seq: 1 }, tenFunds(200_000), { entry }));
+  await assertSucceeds(commit({ ...draft, seq: 2, target: tenFunds(200_000) }, tenFunds(200_000)));
+  await assertSucceeds(commit({ ...draft, seq: 3, target: tenFunds(200_000) }, {}));
+});
+
+test.each([
+  ['a back-dated entry', ALL_IN, { entry: { at: EARLIER } }],
+  ['a false before', ALL_IN, { entry: { before: ALL_IN } }],
+  ['an empty before', ALL_IN, { entry: { before: {} } }],
+  ['weights short of 100%', { '000001': 9998 }, {}],
+  ['weights over 100%', { '000001': 6000, '000002': 6000 }, {}],
+  ['a short position', { '000001': 10_001, '000002': -1 }, {}],
+  ['a change of positions with no entry', ALL_IN, { entry: null }],
+  ['a change of positions that claims the last entry', ALL_IN, { entry: null, change: { seq: 1 } }],
+  ['an entry with no change of positions', ALL_IN, { change: null }],
+  ['positions that differ from the entry', ALL_IN, { change: { target: SIXTY_FORTY } }],
+  ['a gap in the log', ALL_IN, { entry: { id: '3', seq: 3 }, change: { seq: 3 } }],
+  ['an entry over an older one', ALL_IN, { entry: { id: '1', seq: 1 }, change: { seq: 1 } }],
+  ['hiding it along with an entry', ALL_IN, { change: { isPublic: false } }],
+  ['renaming it', ALL_IN, { change: { name: 'Another' } }],
+  ['making it a draft again', ALL_IN, { change: { status: 'draft' } }],
+  ['closing while holding funds', ALL_IN, { change: { status: 'closed' } }],
+  ['holding nothing while live', {}, { change: { status: 'live' } }],
+  ['a return of its own', ALL_IN, { entry: { cumulativeReturn: 9 } }],
+  ['too long a note', ALL_IN, { entry: { note: 'a'.repeat(NOTE_MAX_LENGTH + 1) } }],
+  ...STRANGERS.map((who) => [`a rebalance by ${who}`, ALL_IN, { who }]),
+])('%s is denied', async (_, after, cheat) => {
+  await assertFails(commit(await given([SIXTY_FORTY]), after, cheat));
+});
+
+test.each([
+  ['with no entry', { entry: null }],
+  ['back-dated', { entry: { at: EARLIER } }],
+  ['with a past', { entry: { before: ALL_IN } }],
+  ['neither public nor private', { change: { isPublic: 'later' } }],
+])('publishing %s is denied', async (_, cheat) => {
+  await assertFails(commit(await given([]), SIXTY_FORTY, cheat));
+});
+
+test.each(['banned', 'deleted'])('a %s owner adds no entry', async (ownerId) => {
+  await assertFails(commit(await given([SIXTY_FORTY], { ownerId }), ALL_IN));
+});
+
+test('an entry is neither edited nor deleted, and a live portfolio is neither deleted nor hidden', async () => {
+  const live = await given([SIXTY_FORTY, ALL_IN]);
+  const [entry, portfolio] = [rebalancePath(live, 2), portfolioPath(live)].map((path) => doc(as('owner'), path));
+  await assertFails(updateDoc(entry, { note: 'As I foresaw' }));
+  await assertFails(deleteDoc(entry));
+  await assertFails(deleteDoc(portfolio));
+  await assertFails(updateDoc(portfolio, { isPublic: false }));
+});
+
+test('a private portfolio is never revealed', async () => {
+  const live = await given([SIXTY_FORTY], { isPublic: false });
+  await assertFails(updateDoc(doc(as('owner'), portfolioPath(live)), { isPublic: true }));
+  await assertFails(commit(live, ALL_IN, { change: { isPublic: true } }));
+});
+
+test('a closed portfolio is not reopened, closed again or deleted', async () => {
+  const closed = await given([SIXTY_FORTY, {}]);
+  await assertFails(commit(closed, ALL_IN));
+  await assertFails(commit(closed, {}));
+  await assertFails(updateDoc(doc(as('owner'), portfolioPath(closed)), { status: 'live' }));
+  await assertFails(deleteDoc(doc(as('owner'), portfolioPath(closed))));
+});
+
+test.each(STRANGERS)("%s reads no part of another's private portfolio", async (who) => {
+  const live = await given([SIXTY_FORTY], { isPublic: false });
+  await assertSucceeds(getDoc(doc(as('owner'), recordPath(live))));
+  await seed(recordPath(live), awaitedRecord(live));
+  for (const path of [portfolioPath(live), rebalancePath(live, 1), recordPath(live)]) {
+    await assertFails(getDoc(doc(as(who), path)));
+    await assertSucceeds(getDoc(doc(as('owner'), path)));
+  }
+});
+
+test('a full log takes only the entry that closes it', async () => {
+  const live = await given([SIXTY_FORTY], { seq: MOST_LOG_ENTRIES - 2 });
+  await assertSucceeds(commit(live, SIXTY_FORTY));
+  await assertFails(commit({ ...live, seq: MOST_LOG_ENTRIES }, ALL_IN));
+  await assertSucceeds(commit({ ...live, seq: MOST_LOG_ENTRIES }, {}));
+});
+
+test('blocked words stay out of public names and notes', async () => {
+  await seed('directories/blockedWords', { pattern: '(?is).*guaranteed.*' });
+  const entry = { note: 'Guaranteed to rise' };
+  const draft = await given([], { id: 'bold', name: 'Guaranteed' });
+  await assertFails(commit(draft, SIXTY_FORTY, { change: { isPublic: true } }));
+  await assertSucceeds(commit(draft, SIXTY_FORTY, { entry }));
+  const live = await given([SIXTY_FORTY]);
+  await assertFails(commit(live, ALL_IN, { entry }));
+  await assertSucceeds(commit(live, tenFunds(100_000), { entry: { note: 'May rise' } }));
+});
+
+test('only another’s public, live portfolio is followed, and never from an earlier day', async () => {
+  const follow = (who, portfolio, fields) => {
+    const [path, data] = followOf(who, portfolio, serverTimestamp());
+    return setDoc(doc(as(who), path), { ...data, ...fields });
+  };
+  const live = await given([SIXTY_FORTY]);
+  await assertFails(follow('owner', live));
+  await assertFails(follow('other', live, { createdAt: EARLIER }));
+  await assertFails(follow('other', live, { userId: 'moderator' }));
+  await assertFails(follow('other', { ...live, id: 'mix~again' }));
+  await assertFails(follow('other', { ...live, id: 'again' }, { targetId: 'owner~mix' }));
+  await assertFails(follow('other', await given([SIXTY_FORTY], { id: 'private', isPublic: false })));
+  await assertFails(follow('other', await given([SIXTY_FORTY, {}], { id: 'closed' })));
+  await assertFails(follow('other', await given([SIXTY_FORTY], { ownerId: 'deleted' })));
+  await assertSucceeds(follow('other', live));
+});
+
+test('a notice can be marked read, and changed in no other way', async () => {
+  await seed(noticePath('owner', 'one'), { isRead: false, fromId: 'other' });
+  const notice = doc(as('owner'), noticePath('owner', 'one'));
+  await assertFails(updateDoc(notice, { isRead: true, fromId: null }));
+  await assertSucceeds(updateDoc(notice, { isRead: true }));
+  await assertFails(updateDoc(notice, { isRead: false }));
+});
