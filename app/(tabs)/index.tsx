@@ -5,6 +5,7 @@ import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
 import { FundResults } from '@/components/funds/FundResults';
 import { Today } from '@/components/home/Today';
+import { Bell } from '@/components/notices/Bell';
 import { useSession } from '@/stores/session';
 
 /** The catalogue loads only once something is typed, so Home never waits for it. */
@@ -14,7 +15,9 @@ export default function HomeRoute(): ReactElement {
   const [text, setText] = useState('');
   const header = (
     <>
-      <TabHeader title={name ? t('home.greeting', { name }) : t('common.appName')} />
+      <TabHeader title={name ? t('home.greeting', { name }) : t('common.appName')}>
+        <Bell />
+      </TabHeader>
       <SearchInput subject="funds" value={text} onChange={setText} />
     </>
   );

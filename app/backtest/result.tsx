@@ -1,12 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BacktestReport } from '@/components/backtest/BacktestReport';
 import { SaveDraftButton } from '@/components/backtest/SaveDraftButton';
+import { ShareBacktestButton } from '@/components/backtest/ShareBacktestButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { IconButton } from '@/components/ui/IconButton';
+import { space } from '@/constants/scales';
 import type { BacktestLink } from '@/core/portfolio/backtestEntry';
 import { useBacktestResult } from '@/hooks/useBacktestResult';
 
@@ -18,7 +21,10 @@ export default function BacktestResultRoute(): ReactElement {
   const form = { pathname: '/backtest', params };
   const header = (
     <BackHeader title={t('backtest.resultTitle')} parent={form}>
-      <IconButton icon="sliders" label={t('backtest.edit')} onPress={() => router.dismissTo(form)} />
+      <View style={styles.actions}>
+        <IconButton icon="sliders" label={t('backtest.edit')} onPress={() => router.dismissTo(form)} />
+        <ShareBacktestButton source={source} />
+      </View>
     </BackHeader>
   );
   return (
@@ -29,3 +35,7 @@ export default function BacktestResultRoute(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.xs },
+});

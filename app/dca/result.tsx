@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DcaReport } from '@/components/dca/DcaReport';
+import { ShareDcaButton } from '@/components/dca/ShareDcaButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -13,8 +14,13 @@ export default function DcaResultRoute(): ReactElement {
   const params = useLocalSearchParams<DcaLink>();
   const source = useDca(dcaEntryOfLink(params));
   const isWaiting = !source.data.fund && (source.isLoading || source.hasFailed);
+  const header = (
+    <BackHeader title={t('dca.resultTitle')} parent={{ pathname: '/dca', params }}>
+      <ShareDcaButton source={source} />
+    </BackHeader>
+  );
   return (
-    <Screen header={<BackHeader title={t('dca.resultTitle')} parent={{ pathname: '/dca', params }} />}>
+    <Screen header={header}>
       <DataFrame
         source={{ ...source, data: isWaiting ? undefined : source.data }}
         bones={['line', 'figure', 'card', 'chart']}

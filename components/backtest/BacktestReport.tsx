@@ -10,7 +10,6 @@ import { MixBar, MixLegend } from '../charts/MixBar';
 import type { ChartLine } from '../charts/plot';
 import { returnLines } from '../charts/returnLines';
 import { MethodsButton } from '../frame/MethodsButton';
-import { riskFacts } from '../funds/riskFacts';
 import { Card } from '../ui/Card';
 import { FactList } from '../ui/Facts';
 import { percentChange } from '../ui/figures';
@@ -18,6 +17,7 @@ import { Headline } from '../ui/Headline';
 import { Prompt } from '../ui/Prompt';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
+import { performanceFacts } from './performanceFacts';
 
 interface FindingsProps extends Pick<BacktestResult, 'benchmark' | 'nameOf'> {
   request: BacktestRequest;
@@ -40,12 +40,7 @@ function Findings({ request, backtest: { curve, performance }, benchmark, nameOf
       </Headline>
       <LineChart title={t('chart.return')} measure="return" lines={returns} />
       <Card>
-        <FactList
-          facts={[
-            { label: t('figure.annualisedReturn'), ...percentChange(performance.annualisedReturn) },
-            ...riskFacts(t, performance),
-          ]}
-        />
+        <FactList facts={performanceFacts(t, performance)} />
       </Card>
       <SectionTitle title={t('chart.drawdown')} />
       <LineChart title={t('chart.drawdown')} measure="drawdown" lines={drawdowns} height={size.lowChart} />

@@ -3,13 +3,13 @@ import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BacktestRequest } from '@/core/portfolio/backtest';
-import { PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolio/portfolio';
-import { addDraft } from '@/hooks/useDrafts';
 import { failureOf } from '@/lib/failures';
 import { newId } from '@/lib/ids';
+import { saveDraft } from '@/lib/portfolios/drafts';
+import { changePortfolios } from '@/stores/portfolios';
 import type { Account } from '@/stores/session';
 import { Button } from '../ui/Button';
-import { TextField } from '../ui/Input';
+import { DraftNameField } from '../portfolios/Fields';
 import { Sheet } from '../onDemand';
 import { toast } from '../ui/Toasts';
 
@@ -27,10 +27,10 @@ export function SaveDraftSheet({ account, request, onClose }: SaveDraftSheetProp
     validate: ({ name }) => (name.trim() === '' ? { name: t('drafts.nameMissing') } : {}),
     async onSubmit({ name }, { setErrors }) {
       try {
-        await addDraft(account, { id, name: name.trim() }, request);
+        await changePortfolios(account, () => saveDraft({ id, ownerId: account.uid, name: name.trim() }, request));
         onClose();
         toast(t('drafts.saved'));
-        router.dismissTo('/drafts');
+        router.dismissTo('/portfolios?list=mine');
       } catch (error) {
         setErrors({ name: t(`failure.${failureOf(error)}`) });
       }
@@ -39,16 +39,12 @@ export function SaveDraftSheet({ account, request, onClose }: SaveDraftSheetProp
   const save = (): void => void formik.submitForm();
   return (
     <Sheet title={t('backtest.saveDraft')} onClose={onClose}>
-      <TextField
+      <DraftNameField
         inSheet
-        label={t('drafts.name')}
-        placeholder={t('drafts.nameExample')}
-        hint={t('drafts.private')}
         error={formik.submitCount > 0 ? formik.errors.name : undefined}
         value={formik.values.name}
         onChangeText={formik.handleChange('name')}
         onSubmitEditing={save}
-        maxLength={PORTFOLIO_NAME_MAX_LENGTH}
       />
       <Button label={t('drafts.save')} isBusy={formik.isSubmitting} onPress={save} />
     </Sheet>

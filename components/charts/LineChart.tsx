@@ -10,7 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { Text } from '../ui/Text';
 import { Legend } from './Legend';
 import { MEASURES, type MeasureName } from './measures';
-import { plotOf, type ChartBand, type ChartLine } from './plot';
+import { plotOf, type ChartBand, type ChartEvents, type ChartLine } from './plot';
 import { PlotArea } from './PlotArea';
 
 interface LineChartProps {
@@ -20,6 +20,7 @@ interface LineChartProps {
   lines: readonly ChartLine[];
   areEquals?: boolean;
   bands?: readonly ChartBand[];
+  events?: ChartEvents;
   height?: number;
 }
 
@@ -34,6 +35,7 @@ export function LineChart({
   lines,
   areEquals = false,
   bands = [],
+  events,
   height = size.chart,
 }: LineChartProps): ReactElement {
   const { t } = useTranslation();
@@ -84,7 +86,7 @@ export function LineChart({
         ))}
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View collapsable={false}>
-            <PlotArea lines={lines} bands={bands} plot={plot} areEquals={areEquals} mark={mark} />
+            <PlotArea lines={lines} bands={bands} events={events} plot={plot} areEquals={areEquals} mark={mark} />
           </View>
         </GestureDetector>
         <View style={styles.dates}>
@@ -97,6 +99,7 @@ export function LineChart({
         </View>
       </GestureHandlerRootView>
       {bands.length > 0 && <Legend entries={bands} />}
+      {events && events.days.length > 0 && <Legend entries={[events]} />}
     </View>
   );
 }

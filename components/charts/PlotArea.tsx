@@ -2,12 +2,14 @@ import { useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { size } from '@/constants/scales';
 import type { EpochDay } from '@/core/dates';
+import { valueOn } from '@/core/market/growth';
 import { usePalette } from '@/hooks/usePalette';
-import type { ChartBand, ChartLine, Plot } from './plot';
+import type { ChartBand, ChartEvents, ChartLine, Plot } from './plot';
 
 interface PlotAreaProps {
   lines: readonly ChartLine[];
   bands: readonly ChartBand[];
+  events: ChartEvents | undefined;
   plot: Plot;
   areEquals: boolean;
   /** The touched day, and each line's value on it. */
@@ -16,12 +18,15 @@ interface PlotAreaProps {
 
 const SHADE_OPACITY = 0.3;
 
-export function PlotArea({ lines, bands, plot, areEquals, mark }: PlotAreaProps): ReactElement {
+export function PlotArea({ lines, bands, events, plot, areEquals, mark }: PlotAreaProps): ReactElement {
   const { width, height, hangs, x, ys, ticks, paths, shade } = plot;
   const palette = usePalette();
   const shadeId = useId();
   const colours = lines.map((line) => palette[line.tone]);
   const [y] = ys;
+  const point = (key: number, day: EpochDay, cy: number, fill: string): ReactElement => (
+    <Circle key={key} cx={x(day)} cy={cy} r={size.dot / 2} fill={fill} stroke={palette.panel} />
+  );
   return (
     <Svg width={width} height={height}>
       <Defs>
@@ -49,20 +54,9 @@ export function PlotArea({ lines, bands, plot, areEquals, mark }: PlotAreaProps)
           />
         ))
         .reverse()}
+      {events?.days.map((day) => point(day, day, y(valueOn(lines[0].curve, day) ?? 0), palette[events.tone]))}
       {mark && <Line x1={x(mark.day)} x2={x(mark.day)} y1={0} y2={height} stroke={palette.supporting} />}
-      {mark?.values.map(
-        (value, place) =>
-          value !== null && (
-            <Circle
-              key={place}
-              cx={x(mark.day)}
-              cy={ys[place](value)}
-              r={size.dot / 2}
-              fill={colours[place]}
-              stroke={palette.panel}
-            />
-          ),
-      )}
+      {mark?.values.map((value, place) => value !== null && point(place, mark.day, ys[place](value), colours[place]))}
     </Svg>
   );
 }

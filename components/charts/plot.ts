@@ -1,6 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import type { Tone } from '@/constants/palettes';
+import type { EpochDay } from '@/core/dates';
 import { outlineOf } from '@/core/market/charts';
 import type { Curve } from '@/core/market/growth';
 import { MEASURES, type Measure, type MeasureName } from './measures';
@@ -19,6 +20,13 @@ export interface ChartBand {
   tone: Tone;
   from?: number;
   to?: number;
+}
+
+/** Days to point out on the first line. */
+export interface ChartEvents {
+  label: string;
+  tone: Tone;
+  days: readonly EpochDay[];
 }
 
 type Scale = ScaleLinear<number, number>;

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/dates';
-import type { Dca } from '@/core/dca/dca';
+import type { Dca, DcaPlan } from '@/core/dca/dca';
 import { formatWhole, formatYuan } from '@/core/format';
 import { lastDateOf } from '@/core/market/growth';
 import type { DcaView } from '@/hooks/useDca';
@@ -28,6 +28,23 @@ export function dcaFacts(t: TFunction, dca: Dca): [invested: Fact, finalValue: F
   ];
 }
 
+export function irrFact(t: TFunction, { irr }: Dca): Fact {
+  return { label: t('dca.irr'), ...(irr === null ? { text: t('figure.notApplicable') } : percentChange(irr)) };
+}
+
+/** None for a plan of one day. */
+export function dcaLines(t: TFunction, { curves }: Dca): ChartLine[] {
+  if (curves.value.days.length < 2) return [];
+  return [
+    { label: t('dca.value'), curve: curves.value, tone: 'accent' },
+    { label: t('dca.invested'), curve: curves.invested, tone: 'warning' },
+  ];
+}
+
+export function dcaPlanText(t: TFunction, { every, amountFen, from, to }: DcaPlan): string {
+  return t(`dca.plan.${every}`, { amount: formatYuan(amountFen), from, to });
+}
+
 export function DcaReport({ view: { fund, history, result } }: { view: DcaView }): ReactElement {
   const { t } = useTranslation();
   if (!fund || !history || !result?.dca) {
@@ -40,12 +57,9 @@ export function DcaReport({ view: { fund, history, result } }: { view: DcaView }
     );
   }
   const { dca, plan } = result;
-  const { lumpSum, curves, buyDays, irr } = dca;
+  const { lumpSum, curves, buyDays } = dca;
   const [invested, finalValue, gain] = dcaFacts(t, dca);
-  const lines: ChartLine[] = [
-    { label: t('dca.value'), curve: curves.value, tone: 'accent' },
-    { label: t('dca.invested'), curve: curves.invested, tone: 'warning' },
-  ];
+  const lines = dcaLines(t, dca);
   return (
     <>
       <FundTitle fund={fund} />
@@ -55,21 +69,16 @@ export function DcaReport({ view: { fund, history, result } }: { view: DcaView }
           {...yuanChange(dca.finalValueFen - dca.investedFen)}
         />
         <Text kind="note" tone="supporting">
-          {t(`dca.plan.${plan.every}`, { amount: formatYuan(plan.amountFen), from: plan.from, to: plan.to })}
+          {dcaPlanText(t, plan)}
         </Text>
       </Headline>
       {plan.to > history.to && <Notice tone="warning" text={t('dca.endsEarly', { date: history.to })} />}
       <Card>
         <FactList
-          facts={[
-            invested,
-            gain,
-            { label: t('dca.irr'), ...(irr === null ? { text: t('figure.notApplicable') } : percentChange(irr)) },
-            { label: t('dca.buys'), text: formatWhole(buyDays.length) },
-          ]}
+          facts={[invested, gain, irrFact(t, dca), { label: t('dca.buys'), text: formatWhole(buyDays.length) }]}
         />
       </Card>
-      {curves.value.days.length > 1 && <LineChart title={t('dca.value')} measure="fen" lines={lines} />}
+      {lines.length > 0 && <LineChart title={t('dca.value')} measure="fen" lines={lines} />}
       <SectionTitle title={t('dca.lumpSum.title')} />
       <Card>
         <Text tone="supporting">{t('dca.lumpSum.body', { amount: invested.text, date: isoDate(buyDays[0]) })}</Text>

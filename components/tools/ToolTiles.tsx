@@ -12,7 +12,7 @@ const TOOLS = {
   ledger: { href: '/ledger', emblem: { icon: 'book-open', tone: 'accent' } },
   trade: { href: '/trade/new', emblem: { icon: 'plus-circle', tone: 'warning' } },
   backtest: { href: '/backtest', emblem: { icon: 'activity', tone: 'information' } },
-  drafts: { href: '/drafts', emblem: { icon: 'bookmark', tone: 'paid' } },
+  portfolios: { href: '/portfolios', emblem: { icon: 'pie-chart', tone: 'paid' } },
   dca: { href: '/dca', emblem: { icon: 'repeat', tone: 'accent' } },
   fearGreed: { href: '/fear-greed', emblem: { icon: 'thermometer', tone: 'warning' } },
   stockBond: { href: '/stock-bond', emblem: { icon: 'shuffle', tone: 'information' } },

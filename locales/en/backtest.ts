@@ -3,7 +3,7 @@ export const backtest = {
     title: 'Backtest',
     resultTitle: 'Backtest result',
     funds: 'Funds and weights',
-    noFundsYet: 'Pick up to ten funds, and see how the mix would have done.',
+    noFundsYet: 'Pick up to ten funds, and give each a weight.',
     addFund: 'Add fund',
     full: 'A mix holds at most ten funds.',
     splitEvenly: 'Split evenly',
@@ -26,7 +26,7 @@ export const backtest = {
     saveDraft: 'Save as draft portfolio',
   },
   backtestProblem: {
-    fundCount: 'A backtest takes one to ten funds.',
+    fundCount: 'A mix takes one to ten funds.',
     repeatedFund: 'Fund {{code}} is already in the mix.',
     weightNotPositive: 'Fund {{code}} needs a weight above zero.',
     weightTotal: 'The weights must total 100%. They now total {{total}}.',
@@ -44,6 +44,8 @@ export const backtest = {
     save: 'Save draft',
     saved: 'Draft saved',
     open: 'View backtest',
+    edit: 'Edit',
+    editTitle: 'Edit draft',
     delete: 'Delete {{name}}',
     deleteQuestion: 'Delete this draft?',
     deleteBody: '“{{name}}” will be gone from all your devices.',
@@ -52,7 +54,7 @@ export const backtest = {
     empty: {
       title: 'No portfolios yet',
       body: 'Run a backtest, and save the mix that you like as a draft.',
-      guestBody: 'Run a backtest and save the mix, or sign in to see the drafts that you have.',
+      guestBody: 'Run a backtest and save the mix, or sign in to see the portfolios that you have.',
     },
   },
 };

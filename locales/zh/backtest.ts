@@ -5,7 +5,7 @@ export const backtest: typeof english = {
     title: '组合回测',
     resultTitle: '回测结果',
     funds: '基金与权重',
-    noFundsYet: '最多选十只基金，看看这个组合过去的表现。',
+    noFundsYet: '最多选十只基金，并为每只设置权重。',
     addFund: '添加基金',
     full: '一个组合最多十只基金。',
     splitEvenly: '平均分配',
@@ -45,6 +45,8 @@ export const backtest: typeof english = {
     save: '保存草稿',
     saved: '草稿已保存',
     open: '查看回测',
+    edit: '编辑',
+    editTitle: '编辑草稿',
     delete: '删除{{name}}',
     deleteQuestion: '删除这份草稿？',
     deleteBody: '“{{name}}”将从你的所有设备上删除。',
@@ -53,7 +55,7 @@ export const backtest: typeof english = {
     empty: {
       title: '还没有组合',
       body: '先做一次回测，再把满意的组合存为草稿。',
-      guestBody: '先做一次回测并保存组合，或登录查看已有的草稿。',
+      guestBody: '先做一次回测并保存组合，或登录查看已有的组合。',
     },
   },
 };

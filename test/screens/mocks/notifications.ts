@@ -6,3 +6,5 @@ jest.mock('@/lib/notifications', () => ({
   cancelReminder: jest.fn(async () => {}),
   watchNotificationTaps: jest.fn(async () => () => {}),
 }));
+jest.mock('@/lib/notifications/background', () => ({ setBackgroundCheck: jest.fn(async () => {}) }));
+jest.mock('@/lib/inbox', () => ({ countUnread: jest.fn(async () => 0), markRead: jest.fn(async () => {}) }));

@@ -8,33 +8,36 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ItemLine } from '../ui/ItemLine';
+import { Pill, PillRow } from '../ui/Pill';
+import { portfolioHref } from './links';
 
 interface DraftCardProps {
   draft: Portfolio<number>;
   nameOf: (fundCode: string) => string;
+  onPublish: () => void;
   onDelete: () => void;
 }
 
-export function DraftCard({ draft: { name, target, backtest }, nameOf, onDelete }: DraftCardProps): ReactElement {
+export function DraftCard({ draft, nameOf, onPublish, onDelete }: DraftCardProps): ReactElement {
   const { t } = useTranslation();
+  const { name, target, backtest } = draft;
   const mix = mixOf(target);
-  const { from, to, rebalance } = backtest;
   return (
     <Card>
-      <ItemLine
-        emblem={{ icon: 'bookmark', tone: 'paid' }}
-        title={name}
-        detail={t(`backtest.settings.${rebalance}`, { from, to })}
-      >
+      <ItemLine emblem={{ icon: 'bookmark', tone: 'paid' }} title={name} detail={t('portfolio.status.draft')}>
         <IconButton look="plain" icon="trash-2" label={t('drafts.delete', { name })} onPress={onDelete} />
       </ItemLine>
       <MixBar mix={mix} />
       <MixLegend mix={mix} nameOf={nameOf} />
-      <Button
-        look="outlined"
-        label={t('drafts.open')}
-        onPress={() => router.push({ pathname: '/backtest/result', params: linkOf({ mix, ...backtest }) })}
-      />
+      <PillRow>
+        <Pill
+          icon="activity"
+          label={t('drafts.open')}
+          onPress={() => router.push({ pathname: '/backtest/result', params: linkOf({ mix, ...backtest }) })}
+        />
+        <Pill icon="edit-2" label={t('drafts.edit')} onPress={() => router.push(portfolioHref(draft, '/edit'))} />
+      </PillRow>
+      <Button look="outlined" icon="flag" label={t('publish.title')} onPress={onPublish} />
     </Card>
   );
 }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+import { NoticeSwitches } from '@/components/notices/NoticeSwitches';
+import { PermissionNotice } from '@/components/notices/PermissionNotice';
+
+export default function NotificationsRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('noticeSettings.title')} parent="/me" />}>
+      <Page>
+        <PermissionNotice />
+        <NoticeSwitches />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { Discover } from '@/components/portfolios/Discover';
+import { FollowedPortfolios } from '@/components/portfolios/FollowedPortfolios';
+import { MyPortfolios } from '@/components/portfolios/MyPortfolios';
+import { Choice } from '@/components/ui/Choice';
+import { IconButton } from '@/components/ui/IconButton';
+import { discoverQueries, type DiscoverOrder } from '@/core/portfolio/queries';
+import { keysOf } from '@/core/records';
+
+const LISTS = ['mine', 'followed', 'discover'] as const;
+
+export default function PortfoliosRoute(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ list?: string }>();
+  const list = LISTS.find((each) => each === params.list) ?? 'mine';
+  const [order, setOrder] = useState<DiscoverOrder>('return');
+  const header = (
+    <>
+      <BackHeader title={t('tools.portfolios.title')} parent="/tools">
+        <IconButton
+          look="filled"
+          icon="plus"
+          label={t('drafts.newBacktest')}
+          onPress={() => router.push('/backtest')}
+        />
+      </BackHeader>
+      <Choice
+        label={t('tools.portfolios.title')}
+        options={LISTS}
+        labelOf={(option) => t(`portfolios.list.${option}`)}
+        value={list}
+        onChange={(option) => router.setParams({ list: option })}
+      />
+      {list === 'discover' && (
+        <Choice
+          look="chips"
+          label={t('portfolios.sortBy')}
+          options={keysOf(discoverQueries)}
+          labelOf={(option) => t(`portfolios.order.${option}`)}
+          value={order}
+          onChange={setOrder}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen header={header}>
+      {list === 'mine' && <MyPortfolios />}
+      {list === 'followed' && <FollowedPortfolios />}
+      {list === 'discover' && <Discover order={order} />}
+    </Screen>
+  );
+}

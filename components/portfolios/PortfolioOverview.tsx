@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shanghaiDate } from '@/core/dates';
+import { kindOf } from '@/core/portfolio/rebalance';
+import { returnSince } from '@/core/portfolio/record';
+import type { PortfolioView } from '@/hooks/usePortfolio';
+import { performanceFacts } from '../backtest/performanceFacts';
+import { Byline } from '../community/Byline';
+import { MethodsButton } from '../frame/MethodsButton';
+import { Card } from '../ui/Card';
+import { FactList } from '../ui/Facts';
+import { percentChange } from '../ui/figures';
+import { Headline } from '../ui/Headline';
+import { Notice } from '../ui/Notice';
+import { SectionTitle } from '../ui/SectionTitle';
+import { TagRow } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { lifeText, returnFact } from './figures';
+import { Holdings } from './Holdings';
+import { RecordChart } from './RecordChart';
+import { StatusTags } from './StatusTags';
+
+function SinceFollowed({ view: { curve, follow } }: { view: PortfolioView }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!follow.data) return null;
+  const gain = returnSince(curve, follow.data.createdAt);
+  const note = t(gain === null ? 'portfolio.followedLately' : 'portfolio.followedOn', {
+    date: shanghaiDate(follow.data.createdAt),
+  });
+  return (
+    <Card>
+      <FactList facts={[{ label: t('portfolio.sinceFollowed'), note, ...percentChange(gain) }]} />
+    </Card>
+  );
+}
+
+export function PortfolioOverview({ view }: { view: PortfolioView }): ReactElement {
+  const { t } = useTranslation();
+  const { record, log } = view;
+  const pending = log.docs.find(({ seq }) => seq > record.effectiveDays.length);
+  return (
+    <>
+      <Card>
+        <TagRow>
+          <StatusTags record={record} />
+        </TagRow>
+        <Text role="heading" kind="feature">
+          {record.name}
+        </Text>
+        <Byline uid={record.ownerId} />
+      </Card>
+      <Headline {...returnFact(t, record)}>
+        <Text kind="note" tone="supporting">
+          {lifeText(t, record)} · {t('portfolio.beforeFees')}
+        </Text>
+      </Headline>
+      {pending && <Notice tone="information" text={t(`portfolio.pending.${kindOf(pending)}`)} />}
+      <SinceFollowed view={view} />
+      <RecordChart view={view} />
+      <Holdings view={view} />
+      <SectionTitle title={t('portfolio.risk')} />
+      <Card>
+        <FactList facts={performanceFacts(t, record.performance)} />
+        {!record.performance && (
+          <Text kind="note" tone="faint">
+            {t('portfolio.tooYoung')}
+          </Text>
+        )}
+      </Card>
+      <MethodsButton
+        topics={['liveRecord', 'lateNavs', 'drift', 'sinceFollowed', 'annualised', 'drawdown', 'volatility', 'sharpe']}
+      />
+      <SectionTitle title={t('portfolio.log')}>
+        <Text kind="note" tone="faint">
+          {t('portfolio.entries', { count: record.seq })}
+        </Text>
+      </SectionTitle>
+    </>
+  );
+}

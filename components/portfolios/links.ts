@@ -1,0 +1,5 @@
+import { portfolioKey, type PortfolioRef } from '@/core/portfolio/portfolio';
+
+export function portfolioHref(portfolio: PortfolioRef, page: '' | '/edit' | '/rebalance' = ''): string {
+  return `/portfolio/${portfolioKey(portfolio)}${page}`;
+}

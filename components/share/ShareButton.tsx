@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { shareImageOf } from '@/lib/shareImage';
+import { Sheet } from '../onDemand';
+import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/Field';
+import { IconButton } from '../ui/IconButton';
+import { ReportCard, type Report } from './ReportCard';
+
+const WAY = Platform.OS === 'web' ? 'download' : 'share';
+
+function ShareSheet({ report, onClose }: { report: Report; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const card = useRef<View>(null);
+  const name = ['ringwood', report.kind, report.asOf].filter(Boolean).join('-');
+  const sharing = useMutation({ mutationFn: () => shareImageOf(card, name) });
+  const footer = (
+    <View style={styles.footer}>
+      {sharing.isError && <ErrorText>{t('shareImage.failed')}</ErrorText>}
+      <Button icon={WAY} label={t(`shareImage.${WAY}`)} isBusy={sharing.isPending} onPress={() => sharing.mutate()} />
+    </View>
+  );
+  return (
+    <Sheet isTall title={t('shareImage.title')} footer={footer} onClose={onClose}>
+      <View tabIndex={0}>
+        <ReportCard ref={card} report={report} />
+      </View>
+    </Sheet>
+  );
+}
+
+/** Shows the picture first, so that nothing leaves that the user has not seen. */
+export function ShareButton(report: Report): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="share-2" label={t('shareImage.title')} onPress={() => setIsOpen(true)} />
+      {isOpen && <ShareSheet report={report} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: space.s },
+});

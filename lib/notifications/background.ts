@@ -1,0 +1,20 @@
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+const TASK = 'checkInbox';
+
+/** The least that the systems take. They run it when they see fit. */
+const EVERY_MINUTES = 15;
+
+export function defineBackgroundCheck(check: () => Promise<void>): void {
+  defineTask(TASK, () =>
+    check().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
+}
+
+export function setBackgroundCheck(isOn: boolean): Promise<void> {
+  return isOn ? registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES }) : unregisterTaskAsync(TASK);
+}

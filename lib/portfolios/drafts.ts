@@ -1,0 +1,18 @@
+import { doc, serverTimestamp, setDoc, updateDoc, type FieldValue } from 'firebase/firestore/lite';
+import type { BacktestRequest } from '@/core/portfolio/backtest';
+import { draftOf, portfolioPath, type Portfolio, type PortfolioRef } from '@/core/portfolio/portfolio';
+import { firebase } from '../firebase';
+import { overNetwork } from '../network';
+
+/** Saving one id twice leaves one draft, so a retry is safe. */
+export function saveDraft(
+  naming: Pick<Portfolio<never>, 'id' | 'ownerId' | 'name'>,
+  request: BacktestRequest,
+): Promise<void> {
+  const draft: Portfolio<FieldValue> = draftOf(naming, request, serverTimestamp());
+  return overNetwork(() => setDoc(doc(firebase().db, portfolioPath(draft)), draft));
+}
+
+export function editDraft(draft: PortfolioRef, edit: Pick<Portfolio<never>, 'name' | 'target'>): Promise<void> {
+  return overNetwork(() => updateDoc(doc(firebase().db, portfolioPath(draft)), edit));
+}

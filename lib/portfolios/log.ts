@@ -1,0 +1,42 @@
+import { doc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
+import { isSameTarget, portfolioPath, type Portfolio } from '@/core/portfolio/portfolio';
+import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolio/rebalance';
+import { failureOf } from '../failures';
+import { overNetwork } from '../network';
+
+/** A portfolio as its owner last saw it. */
+export type SeenPortfolio = Omit<Portfolio<never>, 'createdAt' | 'baseValue' | 'backtest'>;
+
+export type NewEntry = Pick<Rebalance<never>, 'after' | 'note'> & Pick<SeenPortfolio, 'isPublic'>;
+
+/** Another device has changed the portfolio, or deleted the draft. */
+export class Outdated extends Error {
+  constructor(readonly current: SeenPortfolio | undefined) {
+    super('The portfolio has changed.');
+  }
+}
+
+/** Publishes, rebalances or closes. Doing it again adds nothing, so a retry after a lost answer is safe. */
+export function appendEntry(db: Firestore, seen: SeenPortfolio, { isPublic, ...change }: NewEntry): Promise<void> {
+  const entry = nextEntry(seen, change, serverTimestamp());
+  const [portfolioRef, entryRef] = [portfolioPath(seen), rebalancePath(seen, entry.seq)].map((path) => doc(db, path));
+  const commit = (): Promise<void> =>
+    runTransaction(db, async (transaction) => {
+      const [stored, taken] = await Promise.all([transaction.get(portfolioRef), transaction.get(entryRef)]);
+      const current = stored.data() as SeenPortfolio | undefined;
+      const logged = taken.data() as Rebalance<unknown> | undefined;
+      const isDone = logged && isSameTarget(logged.after, entry.after) && logged.note === entry.note;
+      if (isDone && current?.isPublic === isPublic) return;
+      if (current?.seq !== seen.seq || current.name !== seen.name || !isSameTarget(current.target, seen.target))
+        throw new Outdated(current);
+      transaction.set(entryRef, entry);
+      transaction.update(portfolioRef, { status: statusAfter(entry), isPublic, seq: entry.seq, target: entry.after });
+    });
+  // A race lost to another device is refused just as a ban is. Looking again tells them apart.
+  return overNetwork(() =>
+    commit().catch((error: unknown) => {
+      if (failureOf(error) !== 'refused') throw error;
+      return commit();
+    }),
+  );
+}

@@ -1,0 +1,67 @@
+import type { Follow } from '@/core/follow';
+import { paths } from '@/core/paths';
+import {
+  PORTFOLIO_PAGE_SIZE,
+  portfolioPath,
+  refOfKey,
+  type Portfolio,
+  type PortfolioRef,
+} from '@/core/portfolio/portfolio';
+import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/portfolio/queries';
+import type { Rebalance } from '@/core/portfolio/rebalance';
+import { awaitedRecord, recordPath, type PortfolioRecord } from '@/core/portfolio/record';
+import { ask } from '@/core/queryShape';
+import { failureOf } from '../failures';
+import { fetchDoc } from '../firebase';
+import { fetchPage, type Cursor, type Page } from '../pages';
+
+/** A draft, or a published portfolio's record. */
+export type OwnPortfolio = (Portfolio<number> & { status: 'draft' }) | PortfolioRecord;
+
+const LOG_PAGE_SIZE = 10;
+
+/** To a stranger, a private portfolio and a missing one are refused alike. */
+function fetchIfVisible<Doc>(path: string): Promise<Doc | null> {
+  return fetchDoc<Doc>(path).catch((error: unknown) => {
+    if (failureOf(error) !== 'refused') throw error;
+    return null;
+  });
+}
+
+export async function fetchRecord(ref: PortfolioRef): Promise<PortfolioRecord | null> {
+  const record = await fetchIfVisible<PortfolioRecord>(recordPath(ref));
+  if (record) return record;
+  const portfolio = await fetchIfVisible<Portfolio<number>>(portfolioPath(ref));
+  return portfolio && portfolio.status !== 'draft' ? awaitedRecord(portfolio) : null;
+}
+
+export function fetchLog(ref: PortfolioRef, after: Cursor): Promise<Page<Rebalance<number>>> {
+  return fetchPage(ask(portfolioQueries.log, {}, portfolioPath(ref)), after, LOG_PAGE_SIZE);
+}
+
+async function withRecord(portfolio: Portfolio<number>): Promise<OwnPortfolio> {
+  const { status } = portfolio;
+  if (status === 'draft') return { ...portfolio, status };
+  return { ...((await fetchDoc<PortfolioRecord>(recordPath(portfolio))) ?? awaitedRecord(portfolio)), status };
+}
+
+export async function fetchOwnPortfolios(uid: string, after: Cursor): Promise<Page<OwnPortfolio>> {
+  const asked = ask(portfolioQueries.mine, {}, paths.user(uid));
+  const { docs, next } = await fetchPage<Portfolio<number>>(asked, after, PORTFOLIO_PAGE_SIZE);
+  return { docs: await Promise.all(docs.map(withRecord)), next };
+}
+
+export async function fetchFollowed(uid: string, after: Cursor): Promise<Page<PortfolioRecord>> {
+  const asked = ask(portfolioQueries.followed, { targetType: 'portfolio' }, paths.user(uid));
+  const { docs, next } = await fetchPage<Follow<number>>(asked, after, PORTFOLIO_PAGE_SIZE);
+  const records = await Promise.all(docs.flatMap(({ targetId }) => refOfKey(targetId) ?? []).map(fetchRecord));
+  return { docs: records.filter((record) => record !== null), next };
+}
+
+export function fetchDiscovered(order: DiscoverOrder, after: Cursor): Promise<Page<PortfolioRecord>> {
+  return fetchPage(ask(discoverQueries[order], { isPublic: true, status: 'live' }), after, PORTFOLIO_PAGE_SIZE);
+}
+
+export function fetchPublicRecords(ownerId: string, after: Cursor): Promise<Page<PortfolioRecord>> {
+  return fetchPage(ask(portfolioQueries.publicRecordsOf, { ownerId, isPublic: true }), after, PORTFOLIO_PAGE_SIZE);
+}

@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { TEST_LOGINS } from '@/dev/logins';
+import { en } from '@/locales/en';
+import { zh } from '@/locales/zh';
+import { expect, FUNDS, test } from './phone';
+import { expectWhole } from './whole';
+
+const RESULT = `/backtest/result?mix=${FUNDS.equity.code}:60,${FUNDS.paying.code}:40`;
+const weightOf = (fund) => `Weight of ${fund.name}`;
+
+/** A headless browser has no prompt or banner, so this keeps what the page asks of them. */
+function recordNotifications() {
+  window.Notification = class extends EventTarget {
+    static permission = 'default';
+    static asked = 0;
+    static titles = [];
+    static async requestPermission() {
+      this.asked += 1;
+      return (this.permission = 'granted');
+    }
+    constructor(title) {
+      super();
+      Notification.titles.push(title);
+    }
+  };
+}
+
+async function saveDraft(phone, name, words = en) {
+  await phone.page.goto(RESULT);
+  await phone.tap(words.backtest.saveDraft);
+  await phone.fill({ [words.drafts.name]: name });
+  await phone.tap(words.drafts.save);
+  await expect(phone.button(words.publish.title)).toBeVisible();
+}
+
+test('check 4: a draft goes live and is rebalanced for good, and a follower is told', async ({ phone, tablet }) => {
+  test.slow();
+  const name = `Mix ${randomUUID().slice(0, 8)}`;
+  await tablet.context.addInitScript(recordNotifications);
+  for (const { page } of [phone, tablet]) await page.setViewportSize({ width: 390, height: 2000 });
+  await Promise.all([phone.signUp('Planner'), tablet.signUp('Follower')]);
+  await saveDraft(phone, 'First try');
+  await phone.tap('Edit');
+  await phone.fill({ Name: name });
+  await phone.tap('Save draft');
+  await phone.tap('Publish as live');
+  await phone.sees('The record is permanent');
+  await phone.tap('Publish publicly');
+  await phone.seesFacts('Return since it went live: —', `${FUNDS.equity.name}: Before 0.00%, After 60.00%`);
+  await phone.sees(/^Since \d/);
+
+  await tablet.tab('Tools');
+  await tablet.tap(/^Live portfolios/);
+  await tablet.choose('Discover');
+  await tablet.tap(new RegExp(`^${name}`));
+  await expect(tablet.button('Follow')).toBeEnabled();
+  expect(await tablet.page.evaluate(() => Notification.asked)).toBe(0);
+  await tablet.tap('Follow');
+  await tablet.seesFacts(/^Since I followed: —/);
+  await tablet.sees('1 follower');
+  await tablet.tap('Back');
+  await tablet.tap('Back');
+  await tablet.tab('Home');
+
+  await phone.tap('Rebalance');
+  await phone.fill({ [weightOf(FUNDS.equity)]: '30', 'Note (optional)': '<b>Less</b> risk' });
+  await phone.tap('Review rebalance');
+  await phone.sees('weights must total 100%');
+  await phone.tap('Add fund');
+  await phone.pickFund(FUNDS.money);
+  await phone.tap('Review rebalance');
+  await phone.context.setOffline(true);
+  await expect(phone.button('Record rebalance')).toBeDisabled();
+  await phone.sees('You are offline');
+  await phone.context.setOffline(false);
+  await phone.tap('Record rebalance');
+  await phone.sees('2 entries, permanent');
+  const changes = [
+    `${FUNDS.equity.name}: Before 60.00%, After 30.00%`,
+    `${FUNDS.money.name}: Before 0.00%, After 30.00%`,
+  ];
+  await phone.seesFacts(...changes);
+  await phone.sees('Pending the next NAV');
+  await expect(phone.button(/edit|delete|remove/i)).toHaveCount(0);
+  await expectWhole(phone.page, 'pending');
+
+  await tablet.tap('Inbox, 1 unread');
+  await expect
+    .poll(() => tablet.page.evaluate(() => [Notification.asked, Notification.titles]))
+    .toEqual([1, [`${name} was rebalanced`]]);
+  await tablet.tap(new RegExp(`^${name} was rebalanced`));
+  await tablet.seesFacts(...changes);
+  await tablet.sees('<b>Less</b> risk');
+  await tablet.tap('Back');
+  await tablet.tap('Back');
+  await expect(tablet.button('Inbox')).toBeVisible();
+
+  await phone.tap('Close portfolio');
+  await phone.tap('Close for good');
+  await phone.sees('Closing is pending');
+  await expect(phone.button('Rebalance')).toHaveCount(0);
+});
+
+for (const [width, words, language, theme, login] of [
+  [320, en, 'English', 'Dark', TEST_LOGINS.secondPlanner],
+  [430, zh, '简体中文', 'Light', TEST_LOGINS.planner],
+]) {
+  test(`portfolio screens, sheets and images are whole at ${width} points, in ${language}, ${theme}`, async ({
+    phone,
+    tablet,
+  }) => {
+    test.slow();
+    const { page } = phone;
+    const sheet = async (name, inside = async () => {}) => {
+      const close = page.getByRole('dialog').getByRole('button', { name: words.common.close, exact: true });
+      await close.click({ trial: true });
+      await expectWhole(page, name);
+      await inside();
+      await close.click();
+    };
+    const image = async (name) => {
+      await phone.tap(words.shareImage.title);
+      await sheet(`share-${name}`, async () => {
+        const [download] = await Promise.all([page.waitForEvent('download'), phone.tap(words.shareImage.download)]);
+        expect(download.suggestedFilename()).toMatch(new RegExp(`^ringwood-${name}-[\\d-]{10}\\.png$`));
+        const file = test.info().outputPath(`image-${name}.png`);
+        await download.saveAs(file);
+        expect((await sharp(file).stats()).entropy).toBeGreaterThan(1);
+      });
+    };
+    await page.setViewportSize({ width, height: width * 2 });
+    await phone.signIn(login);
+    await page.goto('/me');
+    await phone.choose(theme);
+    await phone.choose(language);
+    await phone.tap(words.noticeSettings.title);
+    await expectWhole(page, 'switches');
+    await phone.settleAt('/inbox');
+    await expectWhole(page, 'inbox');
+
+    await page.goto(`/dca/result?fund=${FUNDS.longName.code}`);
+    await image('dca');
+    await saveDraft(phone, '长期持有的六四组合 Long-term sixty-forty', words);
+    await phone.sees(FUNDS.paying.name);
+    await expectWhole(page, 'mine');
+    await phone.tap(words.drafts.open);
+    await image('backtest');
+    await phone.tap(words.common.back);
+    await phone.tap(words.drafts.edit);
+    await expectWhole(page, 'edit');
+    await phone.tap(words.common.back);
+    await phone.tap(words.publish.title);
+    await phone.choose(words.publish.private.title);
+    await expectWhole(page, 'publish');
+    await phone.tap(words.publish.private.action);
+    await phone.tap(words.closePortfolio.action);
+    await sheet('close');
+    const privateUrl = page.url();
+    await phone.tap(words.rebalance.title);
+    await expectWhole(page, 'rebalance');
+    await phone.tap(words.rebalance.review);
+    await sheet('review');
+
+    await phone.settleAt('/portfolios?list=followed');
+    await expectWhole(page, 'followed');
+    await phone.choose(words.portfolios.list.discover);
+    await expectWhole(page, 'discover');
+    await phone.tap(/^Four Seasons/);
+    await page.setViewportSize({ width, height: 2000 });
+    await phone.sees(words.portfolio.marks_other.replace('{{count}}', '11'));
+    await expectWhole(page, 'detail');
+    await page.setViewportSize({ width, height: width * 2 });
+    await image('portfolio');
+    await phone.tap(words.copyMix.title);
+    await sheet('shares');
+
+    await tablet.page.goto(privateUrl);
+    await tablet.sees('This portfolio is not available');
+  });
+}

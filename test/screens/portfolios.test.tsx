@@ -1,0 +1,191 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { epochDay } from '@/core/dates';
+import { awaitedRecord, recordPath, resultsOf, standingAfter } from '@/core/portfolio/record';
+import { askForNotifications } from '@/lib/notifications';
+import { editDraft } from '@/lib/portfolios/drafts';
+import { appendEntry, Outdated } from '@/lib/portfolios/log';
+import { shareImageOf } from '@/lib/shareImage';
+import { writeFields } from '@/lib/writes';
+import { calendar } from '../support/market';
+import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
+import { findLabel, findText, launch } from './launch';
+
+jest.mock('@/lib/portfolios/drafts');
+jest.mock('@/lib/portfolios/log', () => ({ ...jest.requireActual('@/lib/portfolios/log'), appendEntry: jest.fn() }));
+jest.mock('@/lib/shareImage', () => ({ shareImageOf: jest.fn() }));
+jest.mock('@/lib/writes', () => ({ serverNow: Date.now, writeFields: jest.fn() }));
+
+beforeEach(() => jest.clearAllMocks());
+
+const on = (date) => Date.parse(`2024-${date}T10:00+08:00`);
+const press = async (label) => fireEvent.press(await findLabel(label));
+const type = async (label, text) => fireEvent.changeText(await findLabel(label), text);
+
+const days = calendar.filter((day) => day >= epochDay('2024-01-02') && day <= epochDay('2024-03-04'));
+const stepUp = (day) => (day < epochDay('2024-02-01') ? 1 : day < epochDay('2024-03-01') ? 1.1 : 1.65);
+const MARKET = { calendar, marketDay: days.at(-1), growths: new Map([['000001', { days, values: days.map(stepUp) }]]) };
+const STEPS = [
+  [on('01-02'), ALL_IN],
+  [on('02-20'), SIXTY_FORTY, 'Taking some off'],
+];
+
+/** The server's record has seen the first `derivedCount` entries. */
+function liveDocs(ownerId, steps = STEPS, { id = 'live', name = 'Steady', derivedCount = steps.length } = {}) {
+  const { portfolio, log, docs } = published(draftBy(ownerId, 0, { id, name }), steps);
+  const seen = log.slice(0, derivedCount);
+  if (seen.length === 0) return docs;
+  const record = { ...awaitedRecord(portfolio), ...standingAfter(seen.at(-1)), ...resultsOf(seen, MARKET) };
+  const fundNames = { '000001': '松岳成长股票', '000002': '柏川现金宝货币' };
+  return {
+    ...docs,
+    [recordPath(portfolio)]: { ...record, publishedAtMs: log[0].at, marketDate: '2024-03-04', fundNames },
+  };
+}
+
+const ZHOU = {
+  'users/zhou': {
+    id: 'zhou',
+    displayName: 'Zhou Heng',
+    role: 'planner',
+    avatarUrl: null,
+    createdAt: 0,
+    bannedUntil: null,
+    deleted: false,
+  },
+};
+const FOLLOW = Object.fromEntries([followOf('lin', { ownerId: 'zhou', id: 'live' }, on('02-10'))]);
+const DOCS = {
+  ...ZHOU,
+  ...liveDocs('zhou'),
+  ...liveDocs('zhou', [...STEPS, [on('02-26'), {}]], { id: 'old', name: 'Gave up' }),
+};
+
+test.each([
+  ['/portfolios', 'All in growth'],
+  ['/portfolios?list=followed', '+43.00%'],
+  ['/portfolios?list=discover', /^Zhou Heng · Since 2024-01-02/],
+  ['/portfolio/zhou~live', 'At the NAV of 2024-02-21'],
+  ['/portfolio/zhou~old', /^2024-01-02 to 2024-02-27/],
+  ['/portfolio/zhou~nothing', 'This portfolio is not available'],
+  ['/portfolio/nonsense', 'This portfolio is not available'],
+])('%s shows its content, its as-of time and the disclaimer', async (route, words) => {
+  await launch(route, { docs: { ...DOCS, ...FOLLOW } });
+  for (const text of [words, /As of 2024-/, /not investment advice/]) expect(await findText(text)).toBeOnTheScreen();
+});
+
+test.each([
+  ['/portfolios', 'Run a backtest'],
+  ['/portfolios?list=followed', 'You follow none yet'],
+  ['/portfolios?list=discover', 'No public portfolios yet'],
+  ['/portfolio/lin~mix/edit', /only by its owner/],
+  ['/portfolio/lin~mix/rebalance', /only by its owner/],
+])('a guest at %s is told what to do next', async (route, words) => {
+  await launch(route, { isGuest: true });
+  expect(await findText(words)).toBeOnTheScreen();
+});
+
+test('a profile lists closed portfolios beside live ones', async () => {
+  await launch('/user/zhou', { docs: DOCS });
+  for (const text of ['Steady', 'Gave up', 'Closed']) expect(await findText(text)).toBeOnTheScreen();
+});
+
+test('a follower sees drifted weights, their own return, and what a sum would take', async () => {
+  await launch('/portfolio/zhou~live', { docs: { ...DOCS, ...FOLLOW } });
+  for (const label of [
+    'Return since it went live: +43.00%',
+    'Since I followed: +30.00%, Followed on 2024-02-10',
+    '松岳成长股票: Target 60.00%, Now 69.23%',
+    '松岳成长股票: Before 100.00%, After 60.00%',
+    'Unfollow',
+  ])
+    expect(await findLabel(label)).toBeOnTheScreen();
+  await press('What would this take?');
+  await type('Sum to invest', '25,000.01');
+  expect(await findLabel(/^松岳成长股票: ¥15,000.01/)).toBeOnTheScreen();
+  await type('Sum to invest', '-5');
+  expect(await findText('This cannot be negative.')).toBeOnTheScreen();
+});
+
+test('permission is asked at a follow, and not before', async () => {
+  await launch('/portfolio/zhou~live', { docs: DOCS });
+  await findLabel('Follow');
+  await waitFor(() => expect(screen.getByLabelText('Follow')).toBeEnabled());
+  expect(askForNotifications).not.toHaveBeenCalled();
+  await press('Follow');
+  await waitFor(() => expect(askForNotifications).toHaveBeenCalledTimes(1));
+  expect(writeFields).toHaveBeenCalledWith(...followOf('lin', { ownerId: 'zhou', id: 'live' }, expect.any(Number)));
+});
+
+test.each([0, 1])('entries show as pending while the server has worked out only %i of them', async (derivedCount) => {
+  await launch('/portfolio/lin~live', { docs: liveDocs('lin', STEPS, { derivedCount }) });
+  expect(await findText('Pending the next NAV')).toBeOnTheScreen();
+  expect(await findLabel(/^柏川现金宝货币: Target 40.00%/)).toBeOnTheScreen();
+});
+
+test('a released draft is published privately, after the warning', async () => {
+  await launch('/portfolios');
+  await press('Publish as live');
+  expect(await findText(/The record is permanent/)).toBeOnTheScreen();
+  fireEvent.press(await findText('Private'));
+  await press('Publish privately');
+  await waitFor(() => expect(screen).toHavePathname('/portfolio/lin~mix'));
+  expect(appendEntry.mock.calls).toMatchObject([
+    [undefined, { id: 'mix', seq: 0 }, { after: ALL_IN, isPublic: false }],
+  ]);
+});
+
+test('offline, an owner is told why they cannot rebalance', async () => {
+  await launch('/portfolio/lin~live', { docs: liveDocs('lin') });
+  await findLabel('Rebalance');
+  act(() => onlineManager.setOnline(false));
+  expect(await findText(/^You are offline/)).toBeOnTheScreen();
+  expect(await findLabel('Rebalance')).toBeDisabled();
+});
+
+test('a rebalance must total 100%, and is shown again if another device got there first', async () => {
+  const docs = liveDocs('lin');
+  await launch('/portfolio/lin~live/rebalance', { docs });
+  await type('Weight of 松岳成长股票', '70');
+  await press('Review rebalance');
+  expect(await findText(/must total 100%. They now total 110.00%/)).toBeOnTheScreen();
+  await type('Weight of 柏川现金宝货币', '30');
+  await type('Note (optional)', ' More growth ');
+  await press('Review rebalance');
+  expect(await findLabel('松岳成长股票: Before 60.00%, After 70.00%')).toBeOnTheScreen();
+
+  appendEntry.mockRejectedValueOnce(new Outdated({ ...docs['users/lin/portfolios/live'], seq: 3, target: ALL_IN }));
+  await press('Record rebalance');
+  expect(await findText(/has changed since you opened it/)).toBeOnTheScreen();
+  expect(await findLabel('松岳成长股票: Before 100.00%, After 70.00%')).toBeOnTheScreen();
+  await press('Record rebalance');
+  await waitFor(() => expect(screen).toHavePathname('/portfolio/lin~live'));
+  const entry = { after: { '000001': 7000, '000002': 3000 }, note: 'More growth', isPublic: true };
+  expect(appendEntry.mock.lastCall).toMatchObject([undefined, { seq: 3 }, entry]);
+});
+
+test('a draft is renamed, but never to nothing', async () => {
+  await launch('/portfolio/lin~mix/edit');
+  await type('Name', ' ');
+  await press('Save draft');
+  expect(await findText('Give the draft a name.')).toBeOnTheScreen();
+  editDraft.mockResolvedValue();
+  await type('Name', 'Bolder');
+  await press('Save draft');
+  await waitFor(() => expect(screen).toHavePathname('/portfolios'));
+  expect(editDraft.mock.calls).toMatchObject([[{ id: 'mix' }, { name: 'Bolder', target: ALL_IN }]]);
+});
+
+test.each([
+  ['/portfolio/zhou~old', 'portfolio', '2024-02-27'],
+  ['/backtest/result?mix=000001:100&from=2024-01-02&to=2024-03-03', 'backtest', '2024-03-01'],
+  ['/dca/result?fund=000001', 'dca', '2024-03-04'],
+])('the image of %s carries the last day of its own figures', async (route, kind, date) => {
+  await launch(route, { docs: DOCS });
+  await press('Share as an image');
+  expect(await findText(new RegExp(`^As of ${date} · Before fees`))).toBeOnTheScreen();
+  shareImageOf.mockRejectedValueOnce(new Error('No room'));
+  await press('Share image');
+  expect(await findText(/could not be shared/)).toBeOnTheScreen();
+  expect(shareImageOf.mock.lastCall[1]).toBe(`ringwood-${kind}-${date}`);
+});
