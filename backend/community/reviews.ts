@@ -76,6 +76,7 @@ export async function giveVerdict(db: Firestore, moderatorId: string, order: Ord
   const { target, open } = await db.runTransaction(async (transaction) => {
     const { target, review, open } = await dossierOf(db, transaction, targetPath);
     if (!target || (action === 'hide' && !target.status)) throw refusal('gone', 'There is no such writing.');
+    if (action === 'dismiss' && target.status === 'hidden') throw refusal('gone', 'It has been hidden meanwhile.');
     for (const { reporterId } of open)
       transaction.update(db.doc(communityPaths.report(reporterId, targetPath)), { state: 'resolved' });
     if (target.status)

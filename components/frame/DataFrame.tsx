@@ -92,15 +92,19 @@ export function DataFrame<Data, Row>({
       onEndReached={rows.onEnd}
       maintainVisibleContentPosition={KEEP_TOP}
       refreshControl={refreshControl}
-      ListHeaderComponent={<Blocks>{top}</Blocks>}
-      ListHeaderComponentStyle={styles.top}
+      ListHeaderComponent={
+        <Blocks>
+          {top}
+          {/* Ends the top with a gap, but only if it has anything in it. */}
+          <View />
+        </Blocks>
+      }
       ListFooterComponent={disclaimer}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  top: { paddingBottom: space.gutter },
   row: { paddingBottom: space.s },
   disclaimer: { paddingTop: space.s, paddingHorizontal: space.gutter },
 });

@@ -83,7 +83,7 @@ export const moderation = {
       edit: 'Edit circle',
       name: 'Name',
       about: 'What it is for',
-      close: 'Closed: readable, but unlisted and taking no posts',
+      close: 'Closed to new posts and members',
       none: 'No topic circles yet',
       advice: 'Open the first one below. Funds have their circles already.',
     },

@@ -85,7 +85,7 @@ export const moderation: typeof english = {
       edit: '编辑圈子',
       name: '名称',
       about: '简介',
-      close: '关闭：仍可浏览，但不再展示，也不能发帖',
+      close: '关闭圈子，不再接受发帖和加入',
       none: '还没有话题圈子',
       advice: '在下方新建第一个。基金圈子无需创建。',
     },

@@ -64,6 +64,7 @@ async function phoneIn(context, faults) {
     sees: (words) => expect(phone.text(words)).toBeVisible(),
     seesFacts: (...facts) => Promise.all(facts.map((fact) => expect(phone.fact(fact).first()).toBeVisible())),
     tap: (name) => phone.button(name).click(),
+    confirm: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     tab: (name) => byRole('tab')(name).click(),
     choose: (name) => byRole('radio')(name).click(),
     cutServer: (isCut) => (isServerCut = isCut),

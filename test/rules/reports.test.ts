@@ -23,7 +23,7 @@ test('a post, a reply, a comment and a user can each be reported once', async ()
   }
 });
 
-test.each(['posts/mine', 'users/owner', 'posts/hidden', 'posts/missing', 'users/deleted', 'circles/index-funds'])(
+test.each(['posts/mine', 'users/owner', 'posts/hidden', 'posts/missing', 'users/deleted', 'circles/low-fees'])(
   '%s cannot be reported',
   async (path) => {
     await seed('posts/mine', postOf('mine', 'owner', minutesAgo(1)));

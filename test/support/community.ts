@@ -1,7 +1,7 @@
 import { newCircle } from '@/core/community/circle';
 import { newPostDocs, VISIBLE } from '@/core/community/post';
 
-export const CIRCLE = newCircle({ id: 'index-funds', name: 'Index funds', about: 'Low fees', isClosed: false });
+export const CIRCLE = newCircle({ id: 'low-fees', name: 'Low fees', about: 'What funds charge', isClosed: false });
 export const PHOTO = { full: '/9j/full', thumbnail: '/9j/small' };
 
 export function postDocs(id, authorId, now, { photos = [], ...fields } = {}) {

@@ -17,7 +17,11 @@ jest.mock('@/lib/firebase', () => ({
   fetchDoc: jest.fn(),
   missingSettings: jest.fn(() => []),
 }));
-jest.mock('@/lib/account/auth', () => ({ watchIdentity: () => () => {}, fetchProfile: jest.fn() }));
+jest.mock('@/lib/account/auth', () => ({
+  watchIdentity: () => () => {},
+  fetchProfile: jest.fn(),
+  fetchClockOffsetMs: async () => 0,
+}));
 jest.mock('@/lib/ledger/cloud', () => ({ openCloud: jest.fn() }));
 jest.mock('@/lib/pages', () => ({ fetchPage: jest.fn() }));
 jest.mock('@/lib/live', () => ({ watchDoc: jest.fn(), watchList: jest.fn() }));

@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import { countFollowers, countLikes, countMembers, countPosts, countReplies } from '@/backend/community/counts';
+import { tellOfReply } from '@/backend/community/outcomes';
+import { deletePost } from '@/backend/community/posts';
+import { recount } from '@/backend/recount';
+import { HOUR_MS } from '@/core/dates';
+import { CIRCLE, postDocs, replyOf } from '../support/community';
+import { everythingIn, quietTown } from './town';
+
+const like = { postId: 'p', at: new Date() };
+
+test('an event that is delivered twice counts once, and what is hidden does not count', async () => {
+  const { db, put, read } = await quietTown();
+  await put({
+    'users/bo/likes/p': like,
+    'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()),
+    'posts/p/replies/h': replyOf('p', 'h', 'bo', new Date(), { status: 'hidden' }),
+    ...postDocs('h', 'ann', new Date(), { status: 'hidden' }),
+    'users/bo/lists/memberships': { circleIds: [CIRCLE.id] },
+    'users/bo/follows/user~ann': { targetType: 'user', targetId: 'ann' },
+  });
+  for (let delivery = 0; delivery < 2; delivery++) {
+    await countLikes(db, 'p');
+    await countReplies(db, 'p');
+    await countPosts(db, await read('posts/p'));
+    await countMembers(db, CIRCLE.id);
+    await countFollowers(db, 'ann');
+  }
+  const post = await read('posts/p');
+  expect(post).toMatchObject({ likeCount: 1, replyCount: 1 });
+  expect(post.hotAt.toMillis() - post.createdAt.toMillis()).toBe(24 * HOUR_MS);
+  expect(await read(`circles/${CIRCLE.id}`)).toMatchObject({ memberCount: 1, postCount: 1 });
+  expect(await read('users/ann')).toMatchObject({ followerCount: 1, postCount: 1 });
+});
+
+test('an older count that is written last does not replace a newer one', async () => {
+  const { db, put, read } = await quietTown();
+  const older = await db.collectionGroup('likes').count().get();
+  await put({ 'users/bo/likes/p': like });
+  await countLikes(db, 'p');
+  await recount('posts/p', 'likeCount', { firestore: db, count: () => ({ get: async () => older }) });
+  expect(await read('posts/p')).toMatchObject({ likeCount: 1 });
+});
+
+test("a fund's circle is stored at its first member", async () => {
+  const { db, put, read } = await quietTown();
+  await put({
+    'funds/000001': { code: '000001', name: '松岳成长' },
+    'users/bo/lists/memberships': { circleIds: ['fund-000001'] },
+  });
+  await countMembers(db, 'fund-000001');
+  expect(await read('circles/fund-000001')).toMatchObject({ name: '松岳成长', fundCode: '000001', memberCount: 1 });
+});
+
+test('an author hears once of a reply, not of their own or a blocked one, and not once it is hidden', async () => {
+  const { db, put, all, order } = await quietTown();
+  await put({ 'users/ann/lists/blocks': { userIds: ['cy'] } });
+  for (const uid of ['ann', 'bo', 'bo', 'cy']) {
+    await put({ [`posts/p/replies/${uid}`]: replyOf('p', uid, uid, new Date()) });
+    await tellOfReply(db, 'p', uid);
+  }
+  expect(await all('users/ann/inbox')).toMatchObject([{ fromId: 'bo', news: { excerpt: 'Reply bo' } }]);
+  await order({ action: 'hide', targetPath: 'posts/p/replies/bo', reason: 'Rude' });
+  await tellOfReply(db, 'p', 'bo');
+  expect(await all('users/ann/inbox')).toEqual([]);
+});
+
+test('deleting a post takes its images, replies, likes and notices with it', async () => {
+  const { db, put } = await quietTown();
+  await put({ 'users/bo/likes/p': like, 'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()) });
+  await tellOfReply(db, 'p', 'r');
+  await deletePost(db, 'ann', 'p');
+  expect(Object.keys(await everythingIn(db)).filter((path) => !/^(users|circles)\/[^/]+$/.test(path))).toEqual([]);
+});

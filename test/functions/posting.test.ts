@@ -1,0 +1,63 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+import { serverTimestamp } from 'firebase/firestore/lite';
+import { expect, test } from 'vitest';
+import { MODERATE } from '@/core/community/moderation';
+import { writeWithinQuota } from '@/lib/community/quota';
+import { CIRCLE, postDocs } from '../support/community';
+import { member, serverOf } from './world';
+
+const PATIENCE = { timeout: 40_000, interval: 300 };
+
+async function author() {
+  const [client, { db }] = [await member(), serverOf()];
+  const circleId = randomUUID();
+  await db.doc(`circles/${circleId}`).set({ ...CIRCLE, id: circleId });
+  const post = (id) =>
+    writeWithinQuota(client.db, {
+      uid: client.uid,
+      kind: 'posts',
+      docs: postDocs(id, client.uid, serverTimestamp(), { circleId }),
+    });
+  const storedIds = async () =>
+    (await db.collection('posts').where('circleId', '==', circleId).get()).docs.map(({ id }) => id);
+  return { ...client, post, storedIds };
+}
+
+test('thirty posts at once, each tried twice, store exactly ten', { timeout: 180_000 }, async () => {
+  const { post, storedIds } = await author();
+  const ids = Array.from({ length: 30 }, () => randomUUID());
+  await Promise.allSettled(ids.map(post));
+  const retries = await Promise.allSettled(ids.map(post));
+
+  expect(await storedIds()).toEqual(ids.filter((_, place) => retries[place].status === 'fulfilled').sort());
+  expect(retries.flatMap(({ reason }) => reason?.code ?? [])).toEqual(Array(20).fill('permission-denied'));
+});
+
+test('a ban stops an old token at once, and reaches the claims', async () => {
+  const [{ post, user, uid }, moderator] = [await author(), await member({ role: 'moderator' })];
+  const claimedBan = async () => (await user.getIdTokenResult(true)).claims.bannedUntilMs;
+  await moderator.call(MODERATE, { action: 'ban', userId: uid, length: 'day', reason: 'Spam' });
+  await expect(post(randomUUID())).rejects.toMatchObject({ code: 'permission-denied' });
+  await expect.poll(claimedBan, PATIENCE).toBeGreaterThan(Date.now());
+
+  await moderator.call(MODERATE, { action: 'unban', userId: uid });
+  expect(await post(randomUUID())).toBe(true);
+  await expect.poll(claimedBan, PATIENCE).toBe(0);
+});
+
+test("the operator's command makes and unmakes a moderator, and names an unknown address", async () => {
+  const { user } = await member();
+  const run = (...args) =>
+    promisify(execFile)('npm', ['run', '-s', 'moderator', '--', ...args, '--project', process.env.GCLOUD_PROJECT]);
+  const claimedRole = async () => (await user.getIdTokenResult(true)).claims.role;
+  await run(user.email);
+  expect(await claimedRole()).toBe('moderator');
+  await run(user.email, '--revoke');
+  expect(await claimedRole()).toBe('investor');
+  await expect(run('nobody@example.com')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('nobody@example.com has no account'),
+  });
+});
