@@ -37,8 +37,6 @@ export const paths = {
   institution: (id: string): string => `institutions/${docIdOf(id)}`,
   newsItem: (id: string): string => `news/${docIdOf(id)}`,
   user: (uid: string): string => `users/${uid}`,
-  trades: (uid: string): string => `users/${uid}/trades`,
-  tradeCounter: (uid: string): string => `users/${uid}/counters/trades`,
   portfolios: (uid: string): string => `users/${uid}/portfolios`,
   watchlist: (uid: string): string => `users/${uid}/lists/watchlist`,
 } as const;

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { exportProductionApp } from './appBuilds';
-import { runCommand } from './cli';
+import { runCommand } from '@/backend/commands/run';
 import { ROOT } from './folders';
 import { TEST_LOGINS } from './logins';
 import { run } from './processes';

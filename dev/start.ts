@@ -8,7 +8,7 @@ import { MANIFEST_PATH } from '@/backend/feed/feed';
 import { sha256 } from '@/backend/hashes';
 import { MINUTE_MS } from '@/core/dates';
 import { startAppServer } from './appBuilds';
-import { runCommand } from './cli';
+import { runCommand } from '@/backend/commands/run';
 import { requireJava, startEmulators, type EmulatorPlan, type Emulators } from './emulators';
 import { localPath, ROOT, SAMPLE_FEED, typedPath } from './folders';
 import { runAllJobs } from './jobs';

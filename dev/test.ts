@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { serveLocalWebBuild } from './appBuilds';
 import { findOrInstallChromium } from './chromium';
-import { runCommand } from './cli';
+import { runCommand } from '@/backend/commands/run';
 import { startThrowawayEmulators, type Emulators } from './emulators';
 import { runAllJobs } from './jobs';
 import { withCleanUp, type Defer } from './lifetime';

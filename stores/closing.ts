@@ -2,11 +2,12 @@ import { DELETE_ACCOUNT } from '@/core/user';
 import { confirmPassword, endSignIn } from '@/lib/account/auth';
 import { callServer } from '@/lib/calls';
 import { marketCache } from '@/lib/deviceStorage';
+import { forgetLedger } from './ledger';
 import { discardAllUnsent } from './unsent';
 
 async function leaveDevice(uid: string): Promise<void> {
   await endSignIn();
-  await Promise.all([discardAllUnsent(uid), marketCache.forget(uid)]);
+  await Promise.all([forgetLedger(uid), discardAllUnsent(uid), marketCache.forget(uid)]);
 }
 
 export async function deleteAccount(uid: string, password: string): Promise<void> {

@@ -53,7 +53,7 @@ export function ReviewCard({
       {!!text && <Text selectable>{text}</Text>}
       {imageUrls.length > 0 && <PostImages key={id} post={{ id, imageUrls }} />}
       <PostTags tags={tags} />
-      {grounds.length > 0 && <Notice tone="warning" text={grounds.join('\n')} />}
+      {grounds.length > 0 && <Notice tone="warning" text={[...new Set(grounds)].join('\n')} />}
       {!!hiddenReason && <Notice tone="information" text={t('writing.reason', { reason: hiddenReason })} />}
       <PillRow>
         <Pill

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { runCommand } from '../cli';
+import { runCommand } from '@/backend/commands/run';
 import { typedPath } from '../folders';
 import { MOST_SAMPLE_FUNDS, USUAL_FUND_COUNT, writeSampleFeed } from './feed';
 

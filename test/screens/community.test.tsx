@@ -40,7 +40,7 @@ test.each([
   ['/moderation/queue', '2 reports'],
   ['/moderation/bans', 'Nobody is banned'],
   ['/moderation/planners', 'No applications are waiting'],
-  ['/moderation/circles', CIRCLE.about],
+  ['/moderation/circles', CIRCLE.name],
   ['/moderation/words', 'moonshot'],
   ['/moderation/feed', 'Scores and rankings'],
   ['/moderation/log', 'User banned'],
