@@ -13,7 +13,7 @@ import { openShelf, type Shelf, type StoredBook, type Update } from '@/lib/ledge
 import { syncBook } from '@/lib/ledger/sync';
 import { ledgerResources } from '@/lib/market/resources';
 import { queryClient } from '@/lib/queries';
-import { confirmAccount, userQueryKey, useSession, type Account } from './session';
+import { actAs, userQueryKey, useSession, type Account } from './session';
 
 export type StoredLedger = { [Name in BookName]: StoredBook<BookItems[Name]> };
 
@@ -67,11 +67,12 @@ function syncOne<Name extends BookName>(uid: string, name: Name): Promise<void> 
 export async function loadAndSync(account: Account): Promise<void> {
   const { uid } = account;
   await mirror(uid);
-  await confirmAccount(account);
-  const syncs = keysOf(BOOKS).map((name) => syncOne(uid, name));
-  await Promise.allSettled(syncs);
-  await mirror(uid);
-  await Promise.all(syncs);
+  await actAs(account, async () => {
+    const syncs = keysOf(BOOKS).map((name) => syncOne(uid, name));
+    await Promise.allSettled(syncs);
+    await mirror(uid);
+    await Promise.all(syncs);
+  });
 }
 
 function update<Name extends BookName>(uid: string, name: Name, updates: Update<BookItems[Name]>[]): Promise<void> {

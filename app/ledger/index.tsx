@@ -5,17 +5,24 @@ import { Screen } from '@/components/frame/Screen';
 import { HoldingList } from '@/components/ledger/HoldingList';
 import { openTradeForm } from '@/components/links';
 import { IconButton } from '@/components/ui/IconButton';
+import { useAccountScope } from '@/hooks/useAccountScope';
 
 export default function LedgerRoute(): ReactElement {
   const { t } = useTranslation();
+  const scope = useAccountScope();
   const header = (
     <BackHeader title={t('tools.ledger.title')} parent="/tools">
-      <IconButton look="filled" icon="plus" label={t('trade.addTitle')} onPress={openTradeForm} />
+      <IconButton
+        look="filled"
+        icon="plus"
+        label={t('trade.addTitle')}
+        onPress={() => openTradeForm({ account: scope.accountId })}
+      />
     </BackHeader>
   );
   return (
     <Screen header={header}>
-      <HoldingList />
+      <HoldingList scope={scope} />
     </Screen>
   );
 }

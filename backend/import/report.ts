@@ -1,25 +1,14 @@
+import { IMPORT_OUTCOMES, type ImportOutcome, type Problem } from '@/core/feed/importReport';
 import type { Finding } from '@/core/feed/vet';
 import { messageOf } from '../errors';
 import type { BadRow } from '../feed/csv';
-
-/** Gravest first. A failed file changes nothing, and is tried again at the next run. */
-const OUTCOMES = ['failed', 'skipped', 'held', 'loaded'] as const;
-
-type Outcome = (typeof OUTCOMES)[number];
-
-export interface Problem {
-  file: string;
-  line: number | null;
-  outcome: Outcome;
-  reason: string;
-}
 
 /** Keeps a report within one document, without letting a flood of one kind hide another. */
 const LISTED_PER_OUTCOME = 250;
 
 /** What one run has to tell the operator. */
 export class Report {
-  readonly counts: Record<Outcome, number> = { failed: 0, skipped: 0, held: 0, loaded: 0 };
+  readonly counts: Record<ImportOutcome, number> = { failed: 0, skipped: 0, held: 0, loaded: 0 };
   private readonly listed: Problem[] = [];
 
   add(problem: Problem | Finding): void {
@@ -36,7 +25,7 @@ export class Report {
   }
 
   problems(): Problem[] {
-    return OUTCOMES.flatMap((outcome) => this.listed.filter((problem) => problem.outcome === outcome));
+    return IMPORT_OUTCOMES.flatMap((outcome) => this.listed.filter((problem) => problem.outcome === outcome));
   }
 }
 

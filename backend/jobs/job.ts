@@ -1,10 +1,11 @@
 import { shanghaiDate } from '@/core/dates';
+import type { Problem } from '@/core/feed/importReport';
 import type { Derivation } from '../derive/derivation';
 import { publish } from '../derive/publish';
 import { serverPaths } from '../documents';
 import { MANIFEST_PATH, readManifest } from '../feed/feed';
 import type { ImportContext } from '../import/importer';
-import { Report, type Problem } from '../import/report';
+import { Report } from '../import/report';
 import { storedSources } from '../import/sources';
 import { JOB_TIMEOUT_SECONDS, withLease } from './lease';
 import { JOBS, type JobName } from './plan';

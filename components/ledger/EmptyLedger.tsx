@@ -1,24 +1,33 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/stores/session';
 import { GuestSignInButton } from '../account/GuestSignInButton';
-import { BrowseFundsButton } from '../funds/BrowseFundsButton';
+import { openTradeForm } from '../links';
 import { Button } from '../ui/Button';
 import { Prompt } from '../ui/Prompt';
 import { Rings } from '../ui/Rings';
-import { openTradeForm } from '../links';
 
-export function EmptyLedger(): ReactElement {
+export function EmptyLedger({ account }: { account: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const isGuest = useSession((session) => session.account === null);
   return (
     <Prompt
       picture={<Rings />}
-      title={t('ledger.empty.title')}
+      title={t(account ? 'accounts.empty' : 'ledger.empty.title')}
       body={t(isGuest ? 'ledger.empty.guestBody' : 'ledger.empty.body')}
     >
-      <Button icon="plus" label={t('ledger.addFirstTrade')} onPress={openTradeForm} />
-      {isGuest ? <GuestSignInButton /> : <BrowseFundsButton />}
+      <Button icon="plus" label={t('ledger.addFirstTrade')} onPress={() => openTradeForm({ account })} />
+      {isGuest ? (
+        <GuestSignInButton />
+      ) : (
+        <Button
+          look="outlined"
+          icon="download"
+          label={t('importing.title')}
+          onPress={() => router.push({ pathname: '/ledger/import', params: { account } })}
+        />
+      )}
     </Prompt>
   );
 }

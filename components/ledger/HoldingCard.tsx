@@ -11,13 +11,13 @@ import { Tag, TagRow } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { openHolding } from '../links';
 
-export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
+export function HoldingCard({ holding, account }: { holding: Holding; account: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const { fund, unitsE2, move, pendingCount, oversoldCount, unrecordedDividends } = holding;
   const isSoldOut = unitsE2 === 0 && pendingCount === 0;
   const detail = `${fund.code} · ${isSoldOut ? t('ledger.soldOut') : t('ledger.unitCount', { units: formatUnits(unitsE2) })}`;
   return (
-    <Card onPress={() => openHolding(fund.code)}>
+    <Card onPress={() => openHolding(fund.code, account)}>
       <ItemLine emblem={FUND_EMBLEMS[fund.type]} title={fund.name} detail={detail}>
         <Text kind="row">{formatYuan(holding.marketValueFen)}</Text>
       </ItemLine>

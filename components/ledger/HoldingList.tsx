@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { AccountScope } from '@/hooks/useAccountScope';
 import { useLedger } from '@/hooks/useLedger';
 import { DataFrame } from '../frame/DataFrame';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
+import { AccountScopeChoice } from './AccountChoice';
 import { EmptyLedger } from './EmptyLedger';
 import { HoldingCard } from './HoldingCard';
 import { LedgerBreakdown } from './LedgerBreakdown';
 import { LedgerHeadline } from './LedgerHeadline';
+import { LedgerTiles } from './LedgerTiles';
 import { openTradeForm } from '../links';
 import { OverwriteNotices } from './OverwriteNotices';
+import { DueInstalments } from './plans/DueInstalments';
 import { SyncTag } from './SyncTag';
 
-export function HoldingList(): ReactElement {
+export function HoldingList({ scope }: { scope: AccountScope }): ReactElement {
   const { t } = useTranslation();
-  const source = useLedger();
+  const { accountId: account } = scope;
+  const source = useLedger({ accountId: account });
   return (
     <DataFrame
       source={source}
@@ -24,20 +29,23 @@ export function HoldingList(): ReactElement {
       rows={{
         of: (ledger) => ledger.holdings,
         keyOf: (holding) => holding.fund.code,
-        render: (holding) => <HoldingCard holding={holding} />,
+        render: (holding) => <HoldingCard holding={holding} account={account} />,
       }}
     >
       {(ledger) => (
         <>
           <OverwriteNotices ledger={ledger} />
-          {ledger.trades.length === 0 ? <EmptyLedger /> : <LedgerHeadline ledger={ledger} />}
+          <AccountScopeChoice scope={scope} />
+          {ledger.trades.length === 0 ? <EmptyLedger account={account} /> : <LedgerHeadline ledger={ledger} />}
           {ledger.unknownFundCodes.length > 0 && (
             <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />
           )}
+          <LedgerTiles account={account} />
+          {ledger.plans.length > 0 && <DueInstalments accountId={account} />}
           {ledger.total.marketValueFen !== null && <LedgerBreakdown valuation={ledger.total} />}
           {ledger.holdings.length > 0 && (
             <SectionTitle title={t('ledger.holdings')}>
-              <Button look="plain" icon="plus" label={t('common.add')} onPress={openTradeForm} />
+              <Button look="plain" icon="plus" label={t('common.add')} onPress={() => openTradeForm({ account })} />
             </SectionTitle>
           )}
         </>

@@ -23,7 +23,6 @@ export interface RegularPlan extends Identified {
 }
 
 export interface Instalment {
-  plan: RegularPlan;
   /** Before any weekend or holiday moved it. */
   plannedDate: IsoDate;
   /** What confirming it adds. Its id is the same on every device, so two that both confirm it make one trade. */
@@ -37,7 +36,7 @@ function instalmentOf(plan: RegularPlan, planned: EpochDay, day: EpochDay): Inst
   const plannedDate = isoDate(planned);
   const identity = { id: `${ID_PREFIX}${plan.id}-${plannedDate}`, createdAt: shanghaiMidnightMs(planned), accountId };
   const order = { fundCode, date: isoDate(day), afterCutoff: false, amount, units: null, nav: null, fee };
-  return { plan, plannedDate, trade: { ...identity, ...order, type: 'buy' } };
+  return { plannedDate, trade: { ...identity, ...order, type: 'buy' } };
 }
 
 /** Each buys on the first trading day on or after its planned date, for as long as the calendar runs. */

@@ -9,6 +9,8 @@ export const ledgerQueries = {
   trades: changedSince('trades'),
   accounts: changedSince('accounts'),
   plans: changedSince('plans'),
+  tradesInFund: { collection: 'trades', where: { fundCode: '==' } },
+  alertWishes: { collection: 'alertWishes', isGroup: true },
 } satisfies Record<string, QueryShape>;
 
-export const ledgerUnindexed = {};
+export const ledgerUnindexed = { alertMarks: ['*'] };

@@ -59,6 +59,13 @@ function byOrderThenEntry(a: TradeStep, b: TradeStep): number {
   return a.order - b.order || a.trade.createdAt - b.trade.createdAt || (a.trade.id < b.trade.id ? -1 : 1);
 }
 
+export function inReplayOrder(trades: readonly LedgerTrade[]): LedgerTrade[] {
+  return trades
+    .map((trade) => tradeStep(trade, []))
+    .sort(byOrderThenEntry)
+    .map((step) => step.trade);
+}
+
 /** By date; then split, dividend, buy, sell; then time of entry; then id. */
 export function stepsOf(trades: readonly LedgerTrade[], market: FundMarket): Step[] {
   if (trades.length === 0) return [];

@@ -92,7 +92,7 @@ export function blankEntry(
   return { fundCode, accountId, type, date: today, by: usualBasis(type), ...untyped };
 }
 
-export function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
+function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
   if (!isIsoDate(date) || date < EARLIEST_TRADE_DATE) return 'notADate';
   return date > today ? 'inFuture' : undefined;
 }
@@ -105,16 +105,14 @@ export function readNumber(field: NumberField, text: string): number | null | En
   return problem ?? (scaled === 0 && field !== 'fee' ? 'zero' : scaled);
 }
 
-/** What is wrong with the figures together, derived ones included. `typed` is the field that they came from. */
-export function figureProblems(
+/** What is wrong with the figures together, derived ones included. */
+export function figureFault(
   { type, amount, units, fee }: TradeTerms,
   isCash: boolean,
-  typed: NumberField,
-): EntryProblems {
-  const feeTakesAll = amount !== null && fee > 0 && amount <= (type === 'buy' ? fee : 0);
-  if (feeTakesAll) return { fee: 'feeTakesAll' };
-  if (amount === 0 || (units === 0 && !isCash)) return { [typed]: 'tooSmall' };
-  return (amount ?? 0) > MOST_TRADE_FEN || (units ?? 0) > MOST_TRADE_UNITS_E2 ? { [typed]: 'overTradeLimit' } : {};
+): 'feeTakesAll' | 'tooSmall' | 'overTradeLimit' | null {
+  if (amount !== null && fee > 0 && amount <= (type === 'buy' ? fee : 0)) return 'feeTakesAll';
+  if (amount === 0 || (units === 0 && !isCash)) return 'tooSmall';
+  return (amount ?? 0) > MOST_TRADE_FEN || (units ?? 0) > MOST_TRADE_UNITS_E2 ? 'overTradeLimit' : null;
 }
 
 export function readEntry(entry: TradeEntry, market: FundMarket | undefined, today: IsoDate): ReadEntry {
@@ -122,7 +120,7 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
   const afterCutoff = entry.afterCutoff && (type === 'buy' || type === 'sell');
   const day = orderDay({ date, afterCutoff });
   const fields = fieldsOf(entry);
-  const isCash = !fields.includes('nav');
+  const isCash = type === 'dividend' && !entry.reinvested;
 
   const problems: EntryProblems = { fundCode: fundCode ? undefined : 'required', date: dateProblem(date, today) };
   const typed: Partial<Record<NumberField, number | null>> = {};
@@ -132,7 +130,7 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
     else typed[field] = result;
   }
 
-  const canDeal = market !== undefined && !problems.date && !isCash;
+  const canDeal = market !== undefined && !problems.date && fields.includes('nav');
   const dealing = canDeal ? dealingFor(market, day) : null;
   if (canDeal && typed.nav === null && predatesHistory(market, day)) problems.nav = 'beforeHistory';
   if (!market || Object.values(problems).some(Boolean)) return { terms: null, problems, dealing };
@@ -149,8 +147,9 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
     fee: typed.fee ?? 0,
   };
   const terms = pricedAt(given, typed.nav ?? dealing?.navE4 ?? null);
-  const together = figureProblems(terms, isCash, fields[0]);
-  return { terms: Object.keys(together).length === 0 ? terms : null, problems: together, dealing };
+  const fault = figureFault(terms, isCash);
+  if (!fault) return { terms, problems: {}, dealing };
+  return { terms: null, problems: { [fault === 'feeTakesAll' ? 'fee' : fields[0]]: fault }, dealing };
 }
 
 function unitsFromAmountE2(terms: TradeTerms): number | null {

@@ -16,16 +16,22 @@ function withOnly(codes: readonly string[], file: FeedFile): FeedFile {
   return { ...file, text: lines.join('\n') };
 }
 
-/** The funds as a phone would get them. */
-export function loadFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {
+/** Those of the funds that the feed has, as a phone would get them. */
+export function findFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {
   return withFeed(feed, async ({ today, report, eachFile }) => {
     const rows = new FundRows(today, report);
     await eachFile(FUND_TABLES, (file) => rows.take(withOnly(codes, file)));
     const calendar = withTradingDays([], rows.tradingDays);
-    return codes.map((code) => {
+    return codes.flatMap((code) => {
       const { published } = fundDocuments(code, undefined, rows, calendar, report);
-      if (!published) throw new Error(`The feed has no fund ${code}.`);
-      return { fund: unpackFundSeries(published.history, published.recent), calendar };
+      return published ? { fund: unpackFundSeries(published.history, published.recent), calendar } : [];
     });
   });
+}
+
+export async function loadFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {
+  const markets = await findFunds(feed, codes);
+  const missing = codes.find((code) => !markets.some(({ fund }) => fund.code === code));
+  if (missing) throw new Error(`The feed has no fund ${missing}.`);
+  return markets;
 }

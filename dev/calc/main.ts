@@ -1,12 +1,14 @@
-import { runCommand } from '../cli';
+import { runCommand } from '@/backend/commands/run';
 import { backtest, BACKTEST_USAGE } from './backtest';
 import { dca, DCA_USAGE } from './dca';
+import { ledger, LEDGER_USAGE } from './ledger';
 import { market, MARKET_USAGE } from './market';
 
 const COMMANDS = new Map<string, { usage: string; run: (args: string[]) => Promise<object> }>([
   ['backtest', { usage: BACKTEST_USAGE, run: backtest }],
   ['dca', { usage: DCA_USAGE, run: dca }],
   ['market', { usage: MARKET_USAGE, run: market }],
+  ['ledger', { usage: LEDGER_USAGE, run: ledger }],
 ]);
 
 runCommand(async () => {

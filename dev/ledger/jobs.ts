@@ -1,5 +1,1 @@
-import type { Server } from '@/backend/server';
-
-export function runAlertJobs(server: Server): Promise<void> {
-  return Promise.resolve(void server);
-}
+export { sendAlerts as runAlertJobs } from '@/backend/alerts/send';

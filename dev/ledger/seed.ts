@@ -1,28 +1,20 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { openMarket } from '@/backend/alerts/market';
 import { readDoc, readDocs } from '@/backend/documents';
-import { bookPaths, toItemDoc } from '@/core/ledger/stored';
+import { alertPaths, type AlertWishes } from '@/core/alerts/wishes';
+import { isoDate, shanghaiDay } from '@/core/dates';
+import { DEFAULT_ACCOUNT_ID, newAccount } from '@/core/ledger/account';
+import type { Identified } from '@/core/ledger/merge';
+import type { RegularPlan } from '@/core/ledger/plan';
+import { bookPaths, toItemDoc, type BookName } from '@/core/ledger/stored';
 import { fundCodesOf, type LedgerTrade } from '@/core/ledger/trade';
-import { unpackCalendar, type CalendarDoc } from '@/core/market/calendar';
 import { summaryAt, unpackCatalogue, type CatalogueShardDoc } from '@/core/market/catalogue';
-import type { FundMarket } from '@/core/market/dealing';
 import { FUND_TYPES } from '@/core/market/fund';
-import { unpackFundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import { paths } from '@/core/paths';
 import { TEST_LOGINS } from '../logins';
 import { sampleTrades } from '../sample/trades';
 import type { Seeding } from '../seed';
 import { uidOf } from '../seedLogins';
-
-async function marketOf(db: Firestore, code: string): Promise<FundMarket | undefined> {
-  const [calendar, history, recent] = await Promise.all([
-    readDoc<CalendarDoc>(db, paths.calendar),
-    readDoc<NavHistoryDoc>(db, paths.navHistory(code)),
-    readDoc<NavRecentDoc>(db, paths.navRecent(code)),
-  ]);
-  return (
-    calendar && history && recent && { calendar: unpackCalendar(calendar), fund: unpackFundSeries(history, recent) }
-  );
-}
 
 /** Trades in one fund of each type that has three years behind it, from whichever feed is loaded. */
 async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
@@ -30,19 +22,38 @@ async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
   const catalogue = unpackCatalogue(shards.filter((shard) => shard !== undefined));
   const funds = catalogue.code.map((_, row) => summaryAt(catalogue, row));
   const picked = FUND_TYPES.flatMap((type) => funds.find((fund) => fund.type === type && fund.return3y) ?? []);
-  const markets = await Promise.all(picked.map((fund) => marketOf(db, fund.code)));
+  const markets = await Promise.all(picked.map((fund) => openMarket(db).fundMarket(fund.code)));
   return markets.filter((market) => market !== undefined).flatMap(sampleTrades);
+}
+
+/** It began three weeks ago, so that an instalment waits to be confirmed. */
+function samplePlan({ fundCode, accountId }: LedgerTrade): RegularPlan {
+  const schedule = { every: 'biweekly', from: isoDate(shanghaiDay(Date.now()) - 19), pausedOn: null } as const;
+  return { id: 'sample', createdAt: 0, fundCode, accountId, amount: 50_000, fee: 60, ...schedule };
 }
 
 export async function seedLedger({ db, auth }: Seeding): Promise<void> {
   const uid = await uidOf(auth, TEST_LOGINS.investor);
   if (await readDoc(db, bookPaths.counter(uid, 'trades'))) return;
-  const [trades, batch] = [await investorTrades(db), db.batch()];
-  trades.forEach((trade, index) => {
-    const edit = { item: trade, deleted: false, editId: trade.id, editedAtMs: trade.createdAt, overwritten: [] };
-    const doc = toItemDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
-    batch.set(db.collection(bookPaths.items(uid, 'trades')).doc(trade.id), doc);
-  });
-  batch.set(db.doc(paths.watchlist(uid)), { codes: fundCodesOf(trades).slice(0, 2) });
-  await batch.set(db.doc(bookPaths.counter(uid, 'trades')), { rev: trades.length, at: Timestamp.now() }).commit();
+  const batch = db.batch();
+  function lay<Item extends Identified>(book: BookName, items: readonly Item[]): void {
+    items.forEach((item, index) => {
+      const edit = { item, deleted: false, editId: item.id, editedAtMs: item.createdAt, overwritten: [] };
+      const doc = toItemDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
+      batch.set(db.collection(bookPaths.items(uid, book)).doc(item.id), doc);
+    });
+    batch.set(db.doc(bookPaths.counter(uid, book)), { rev: items.length, at: Timestamp.now() });
+  }
+
+  const bank = newAccount('柏川银行', [], 0);
+  const inOneAccount = await investorTrades(db);
+  const codes = fundCodesOf(inOneAccount);
+  const trades = inOneAccount.map((trade) =>
+    codes.slice(-2).includes(trade.fundCode) ? { ...trade, accountId: bank.id } : trade,
+  );
+  lay('accounts', [{ ...bank, id: DEFAULT_ACCOUNT_ID, name: '松岳财富' }, bank]);
+  lay('trades', trades);
+  lay('plans', trades.slice(0, 1).map(samplePlan));
+  batch.set(db.doc(paths.watchlist(uid)), { codes: codes.slice(0, 2) });
+  await batch.set(db.doc(alertPaths.wishes(uid)), { managers: true, dividends: true } satisfies AlertWishes).commit();
 }

@@ -123,6 +123,7 @@ export const ledger: typeof english = {
     about: '为每个购买平台建一个账户，份额和成本分开计算。',
     account: '账户',
     all: '全部账户',
+    empty: '这个账户还没有交易',
     default: '默认账户',
     add: '添加账户',
     edit: '修改账户',
@@ -146,7 +147,7 @@ export const ledger: typeof english = {
     edit: '修改计划',
     save: '保存计划',
     saved: '计划已保存',
-    mine: '我的计划',
+    short: '定投计划',
     empty: {
       title: '让账本跟上你的定投',
       body: '记下你的定投安排，每期会避开节假日自动生成草稿，点一下即可入账。不会发生实际扣款。',

@@ -1,3 +1,25 @@
 import type { ledgerMethods as english } from '../en/ledgerMethods';
 
-export const ledgerMethods: typeof english = {};
+export const ledgerMethods: typeof english = {
+  myIrr: {
+    title: '资金年化收益率（IRR）',
+    body: '使历次投入恰好增长为历次取回加当前市值的年化收益率。它计入手续费、现金分红和买卖时点，按实际天数、一年 365 天计算。期初持仓视为在当日按市值投入。',
+  },
+  timeWeighted: {
+    title: '时间加权收益率',
+    body: '每日盈亏除以前一日市值，扣除当日手续费后逐日连乘。它不受投入和取回的影响，反映的是选基水平，可以直接与指数比较。',
+  },
+  sameFlows: {
+    title: '与基准对比',
+    body: '每笔投入按当日收盘点位买入指数，每笔取回按当日收盘点位卖出。指数不计手续费，其点位也不含成分股分红。',
+  },
+  profitCalendar: {
+    title: '每日盈亏',
+    body: '按正式净值计算的市值变动，加上收到的现金，减去支付的现金。手续费计入交易当日，已记录的分红计入除息日，周末收益计入下一交易日。期初持仓已有的盈亏，以及基金首个净值之前、最新交易日净值之后的盈亏单独列出。各项相加即为累计盈亏。',
+  },
+  lookThrough: {
+    title: '间接持有的股票',
+    body: '每只基金的市值乘以该股票在其最新报告前十大重仓股中的占比，再按股票汇总。报告按季度披露，基金当前的持仓可能已经变化。',
+  },
+  overlap: { title: '重合度', body: '对两只基金共同的前十大重仓股，逐只取较小的占比后相加。' },
+};

@@ -43,6 +43,16 @@ describe('calc', () => {
     expect(JSON.parse(stdout)).toMatchObject({ buys: 1, invested: 1500, finalValue: 1600 });
   });
 
+  test("prints a file's holdings in yuan and its refused rows, and names the option that settles a doubt", () => {
+    const file = path.join(scratchFolder(), 'trades.csv');
+    writeFileSync(file, 'date,code,type,amount\n01/02/2024,1,buy,"1,500"\n03/04/2024,1,sell,9000\n');
+    expect(calc(`ledger ${file}`)).toMatchObject({ status: 1, stderr: expect.stringMatching(/line 2[^]*--dates mdy/) });
+    expect(JSON.parse(calc(`ledger ${file} --dates mdy`).stdout)).toEqual({
+      holdings: { '000001': { units: 2000, cost: 1500, marketValue: 2000, profit: 500 } },
+      refused: [{ row: 3, reason: expect.stringContaining('only 2,000.00 units were held') }],
+    });
+  });
+
   test("prints the market's gauges, with null for what is missing", () => {
     expect(JSON.parse(calc('market 2024-03-04').stdout)).toMatchObject({
       fearGreed: null,

@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase/firestore';
+import { alertPaths } from '@/core/alerts/wishes';
 import { MOST_PER_FLUSH } from '@/core/ledger/merge';
 import { bookPaths, toItemDoc } from '@/core/ledger/stored';
 import { buy, planOf } from '../../support/trades';
@@ -18,7 +19,7 @@ export function itemDoc(book, userId, id, rev, now = Timestamp.fromMillis(0)) {
 const OWNED = { get: READING_OWNERS, create: OWNER };
 
 // An item's update needs its counter's too, so ledger.test.ts has the update that is allowed.
-export default Object.keys(ITEMS).flatMap((book) => [
+const BOOK_ROWS = Object.keys(ITEMS).flatMap((book) => [
   {
     ...OWNED,
     path: (uid) => `${bookPaths.items(uid, book)}/one`,
@@ -30,3 +31,9 @@ export default Object.keys(ITEMS).flatMap((book) => [
   },
   { ...OWNED, path: (uid) => bookPaths.counter(uid, book), doc: (_, now) => ({ rev: 0, at: now }), update: OWNER },
 ]);
+
+export default [
+  ...BOOK_ROWS,
+  { ...OWNED, path: alertPaths.wishes, doc: () => ({ dividends: true, indexLevels: ['pe:20:000300'] }), update: OWNER },
+  { path: alertPaths.marks, doc: () => ({ packed: '{}' }) },
+];

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertSettings } from '@/components/alerts/AlertSettings';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { LedgerScreen } from '@/components/ledger/LedgerScreen';
+import { useAlertWishes } from '@/hooks/useAlertWishes';
+
+export default function AlertsRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LedgerScreen title={t('alerts.title')} parent="/me">
+      <DataFrame source={useAlertWishes()} bones={['line', 'card', 'line', 'row']}>
+        {(view) => <AlertSettings view={view} />}
+      </DataFrame>
+    </LedgerScreen>
+  );
+}

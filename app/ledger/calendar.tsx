@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AnalysisScreen } from '@/components/ledger/analysis/AnalysisScreen';
+import { ProfitCalendarReport } from '@/components/ledger/analysis/ProfitCalendarReport';
+import { useProfitCalendar } from '@/hooks/useLedgerAnalysis';
+
+export default function ProfitCalendarRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AnalysisScreen title={t('profitCalendar.title')} source={useProfitCalendar()}>
+      {(calendar, ledger) => <ProfitCalendarReport calendar={calendar} ledger={ledger} />}
+    </AnalysisScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/frame/Screen';
+import { LedgerScreen } from '@/components/ledger/LedgerScreen';
+import { PlanEditor } from '@/components/ledger/plans/PlanEditor';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useTrades } from '@/hooks/useTrades';
+
+export default function PlanRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const ledger = useTrades().data;
+  if (ledger) return <PlanEditor ledger={ledger} planId={id} />;
+  return (
+    <LedgerScreen title={t('plans.title')} parent="/ledger/plans">
+      <Page>
+        <Skeleton bones={['line', 'control', 'line', 'control']} />
+      </Page>
+    </LedgerScreen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AnalysisScreen } from '@/components/ledger/analysis/AnalysisScreen';
+import { RealReturnReport } from '@/components/ledger/analysis/RealReturnReport';
+import { useRealReturn } from '@/hooks/useLedgerAnalysis';
+
+export default function RealReturnRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AnalysisScreen title={t('realReturn.title')} source={useRealReturn()}>
+      {(real, ledger) => <RealReturnReport real={real} ledger={ledger} />}
+    </AnalysisScreen>
+  );
+}

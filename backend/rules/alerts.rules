@@ -1,0 +1,20 @@
+match /users/{uid}/alertWishes/mine {
+  // The count shows that no one item holds two levels.
+  function areIndexLevels(levels) {
+    let text = levels.concat(['']).join('|');
+    return levels.size() <= 10
+      && text.matches('((pe|pb|divYield):[1-9][0-9]?:[^|]{1,40}[|])*')
+      && text.size() == text.replace('[|]', '').size() + levels.size();
+  }
+
+  function areAlertWishes(wishes) {
+    return wishes.keys().hasOnly(['managers', 'dividends', 'fearGreed', 'indexLevels'])
+      && wishes.get('managers', false) is bool
+      && wishes.get('dividends', false) is bool
+      && wishes.get('fearGreed', false) is bool
+      && areIndexLevels(wishes.get('indexLevels', []));
+  }
+
+  allow get: if ownerMayRead(uid);
+  allow create, update: if ownerMayWrite(uid) && areAlertWishes(request.resource.data);
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTrades } from '@/hooks/useTrades';
+import { TileGrid } from '../ui/TileGrid';
+import { shareLedger } from './shareLedger';
+
+const FOR_TRADES = [
+  { title: 'realReturn.short', path: '/ledger/return', emblem: { icon: 'trending-up', tone: 'accent' } },
+  { title: 'profitCalendar.short', path: '/ledger/calendar', emblem: { icon: 'calendar', tone: 'warning' } },
+  { title: 'lookThrough.title', path: '/ledger/look-through', emblem: { icon: 'pie-chart', tone: 'paid' } },
+  { title: 'exporting.short', path: null, emblem: { icon: 'upload', tone: 'information' } },
+] as const;
+
+const FOR_ANYONE = [
+  { title: 'plans.short', path: '/ledger/plans', emblem: { icon: 'repeat', tone: 'paid' } },
+  { title: 'accounts.title', path: '/ledger/accounts', emblem: { icon: 'briefcase', tone: 'information' } },
+  { title: 'alerts.short', path: '/alerts', emblem: { icon: 'bell', tone: 'warning' } },
+  { title: 'importing.short', path: '/ledger/import', emblem: { icon: 'download', tone: 'accent' } },
+] as const;
+
+/** `account` is the one that the ledger is narrowed to, which the screens that it opens keep. */
+export function LedgerTiles({ account }: { account: string | undefined }): ReactElement | null {
+  const { t } = useTranslation();
+  const ledger = useTrades().data;
+  if (!ledger) return null;
+  const tiles = [...(ledger.trades.length > 0 ? FOR_TRADES : []), ...FOR_ANYONE].map(({ title, path, emblem }) => ({
+    label: t(title),
+    emblem,
+    onPress: () => (path ? router.push({ pathname: path, params: { account } }) : void shareLedger(t, ledger)),
+  }));
+  return <TileGrid tiles={tiles} />;
+}

@@ -1,0 +1,124 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatWhole } from '@/core/format';
+import { groupBy } from '@/core/groupBy';
+import { VERDICTS, type ReviewedRow, type Verdict } from '@/core/ledger/import/review';
+import { MOST_TRADES } from '@/core/ledger/trade';
+import { doubtedUnitsE2 } from '@/core/ledger/tradeEntry';
+import { useImport, type ImportView, type OpenedFile } from '@/hooks/useImport';
+import { fileRefusalText } from '@/locales/importing';
+import { DataFrame } from '../../frame/DataFrame';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Choice } from '../../ui/Choice';
+import { FactStrip } from '../../ui/Facts';
+import { Notice } from '../../ui/Notice';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
+import { LedgerScreen } from '../LedgerScreen';
+import { ImportSettings } from './ImportSettings';
+import { Progress } from './Progress';
+import { ReviewedRowCard, VERDICT_LOOKS } from './ReviewedRowCard';
+
+interface ImportPreviewProps {
+  file: OpenedFile;
+  onSaved: () => void;
+  onStartOver: () => void;
+}
+
+type Filter = Verdict | 'doubted' | 'all';
+
+function rowsByFilter(rows: ReviewedRow[] = []): Map<Filter, ReviewedRow[]> {
+  const doubted = rows.filter((row) => row.verdict === 'new' && doubtedUnitsE2(row.trade) !== null);
+  const byVerdict = groupBy(rows, (row) => row.verdict);
+  const groups: [Filter, ReviewedRow[] | undefined][] = [
+    ['all', rows],
+    ['refused', byVerdict.get('refused')],
+    ['doubted', doubted],
+    ['new', byVerdict.get('new')],
+    ['known', byVerdict.get('known')],
+  ];
+  return new Map(groups.flatMap(([filter, own]) => (own?.length ? [[filter, own]] : [])));
+}
+
+function ImportButton({ view, count }: { view: ImportView; count: number }): ReactElement {
+  const { t } = useTranslation();
+  if (count === 0) return <Notice tone="information" text={t('importing.nothingNew')} />;
+  const sizes = { held: formatWhole(view.heldCount), added: formatWhole(count) };
+  return (
+    <SubmitButton
+      bar={view.heldCount + count > MOST_TRADES ? t('importing.overLimit', sizes) : undefined}
+      failure={view.failure}
+      label={view.isSaving ? t('importing.step.saving') : t('importing.confirm', { count })}
+      isBusy={view.isSaving}
+      onPress={view.save}
+    />
+  );
+}
+
+export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const source = useImport(file, onSaved);
+  const view = source.data;
+  const { review, refusal, pricing } = view;
+  const groups = useMemo(() => rowsByFilter(review?.rows), [review]);
+  const [chosen, setChosen] = useState<Filter>('all');
+  const filter = groups.has(chosen) ? chosen : 'all';
+  const countOf = (each: Filter): number => groups.get(each)?.length ?? 0;
+  return (
+    <LedgerScreen
+      title={t('importing.title')}
+      footer={review && <ImportButton view={view} count={review.trades.length} />}
+    >
+      <DataFrame
+        source={source}
+        rows={{
+          of: () => groups.get(filter) ?? [],
+          keyOf: (row) => String(row.line.number),
+          render: (row) => <ReviewedRowCard row={row} view={view} />,
+        }}
+      >
+        {() => (
+          <>
+            <Text role="heading" kind="feature" numberOfLines={2}>
+              {file.name}
+            </Text>
+            {refusal && <Notice tone="danger" text={fileRefusalText(t, refusal)} />}
+            <ImportSettings view={view} onStartOver={onStartOver} />
+            {pricing && <Progress label={t('importing.step.pricing', pricing)} {...pricing} />}
+            {view.lacksPrices && (
+              <Notice tone="danger" text={t('importing.noPrices')}>
+                <Button look="outlined" label={t('common.tryAgain')} onPress={() => void source.refresh()} />
+              </Notice>
+            )}
+            {review && (
+              <Card>
+                <FactStrip
+                  kind="feature"
+                  facts={VERDICTS.map((verdict) => ({
+                    label: t(`importing.verdict.${verdict}`),
+                    text: formatWhole(countOf(verdict)),
+                    tone: groups.has(verdict) ? VERDICT_LOOKS[verdict].tone : 'faint',
+                  }))}
+                />
+              </Card>
+            )}
+            {groups.has('doubted') && (
+              <Notice tone="warning" text={t('importing.doubts', { count: countOf('doubted') })} />
+            )}
+            {groups.size > 2 && (
+              <Choice
+                look="chips"
+                label={t('importing.show')}
+                options={[...groups.keys()]}
+                labelOf={(each) => t(`importing.verdict.${each}`)}
+                value={filter}
+                onChange={setChosen}
+              />
+            )}
+          </>
+        )}
+      </DataFrame>
+    </LedgerScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { unusedPlaces } from '@/core/ledger/import/layout';
+import { CUTOFF_SECONDS } from '@/core/ledger/import/rows';
+import type { ImportView } from '@/hooks/useImport';
+import { askedQuestion, columnTitle } from '@/locales/importing';
+import { Button } from '../../ui/Button';
+import { CheckRow } from '../../ui/CheckRow';
+import { Notice } from '../../ui/Notice';
+import { Pill, PillRow } from '../../ui/Pill';
+import { AccountField } from '../AccountChoice';
+import { AccountSheet } from '../AccountSheet';
+import { ColumnsSheet } from './ColumnsSheet';
+
+/** How the file is being read: what must be asked about it, and what the user may change. */
+export function ImportSettings({ view, onStartOver }: { view: ImportView; onStartOver: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'columns' | 'account' | null>(null);
+  const { layout, question, trades } = view.reading;
+  const asked = question && askedQuestion(t, question, layout);
+  const unused = layout && !question ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
+  const lacksAccounts = trades.some((row) => row.accountName === '');
+  return (
+    <>
+      <PillRow>
+        <Pill icon="x" label={t('importing.startOver')} onPress={onStartOver} />
+        {layout && <Pill icon="columns" label={t('importing.columns')} onPress={() => setSheet('columns')} />}
+        {lacksAccounts && <Pill icon="plus" label={t('accounts.add')} onPress={() => setSheet('account')} />}
+      </PillRow>
+      {asked && (
+        <Notice tone="warning" text={asked.text}>
+          {asked.options.map(({ label, answer }, place) => (
+            <Button key={place} look="outlined" label={label} onPress={() => view.answer(answer)} />
+          ))}
+        </Notice>
+      )}
+      {unused.length > 0 && (
+        <Notice tone="information" text={t('importing.unusedColumns', { titles: unused.join(', ') })} />
+      )}
+      {lacksAccounts && (
+        <AccountField label={t('importing.toAccount')} value={view.accountId} onChange={view.chooseAccount} />
+      )}
+      {trades.some((row) => row.seconds >= CUTOFF_SECONDS) && (
+        <CheckRow
+          label={t('importing.timesAreOrders')}
+          isChecked={!!view.answers.timesAreOrders}
+          onChange={(timesAreOrders) => view.answer({ timesAreOrders })}
+        />
+      )}
+      {sheet === 'columns' && layout && (
+        <ColumnsSheet layout={layout} onChange={(columns) => view.answer({ columns })} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'account' && (
+        <AccountSheet onSaved={({ id }) => view.chooseAccount(id)} onClose={() => setSheet(null)} />
+      )}
+    </>
+  );
+}

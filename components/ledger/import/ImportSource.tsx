@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FileRefusal } from '@/core/ledger/import/sheet';
+import type { OpenedFile } from '@/hooks/useImport';
+import { clipboardText, pickFile } from '@/lib/ledger/pickFile';
+import { sheetsOf, type ChosenFile } from '@/lib/ledger/readFile';
+import { fileRefusalText } from '@/locales/importing';
+import { Button, ButtonRow } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { TextField } from '../../ui/Input';
+import { Notice } from '../../ui/Notice';
+import { Prompt } from '../../ui/Prompt';
+import { toast } from '../../ui/Toasts';
+import { Progress } from './Progress';
+
+export interface ImportSourceProps {
+  /** It outlasts the preview, so that a row can be mended and checked again. */
+  cells: string;
+  onCells: (cells: string) => void;
+  onOpened: (file: OpenedFile) => void;
+}
+
+const SOURCES = ['file', 'paste'] as const;
+
+export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): ReactElement {
+  const { t } = useTranslation();
+  const [from, setFrom] = useState<(typeof SOURCES)[number]>(cells ? 'paste' : 'file');
+  const opening = useMutation({
+    mutationFn: (source: ChosenFile | string) => sheetsOf(source),
+    onSuccess: (sheets, source) =>
+      onOpened({ sheets, name: typeof source === 'string' ? t('importing.pasted') : source.name, atMs: Date.now() }),
+    gcTime: 0,
+  });
+  const choose = (): void =>
+    void pickFile().then(
+      (file) => file && opening.mutate(file),
+      () => toast(t('fileProblem.notOpened'), 'error'),
+    );
+  const paste = (): void =>
+    void clipboardText().then((text) => (text ? opening.mutate(text) : toast(t('importing.clipboardEmpty'), 'error')));
+
+  const { error, isPending } = opening;
+  return (
+    <>
+      <Choice
+        label={t('importing.source')}
+        options={SOURCES}
+        labelOf={(source) => t(`importing.from.${source}`)}
+        value={from}
+        onChange={setFrom}
+      />
+      {isPending && <Progress label={t('importing.step.reading')} />}
+      {error && (
+        <Notice
+          tone="danger"
+          text={error instanceof FileRefusal ? fileRefusalText(t, error) : t('fileProblem.notOpened')}
+        />
+      )}
+      {from === 'file' ? (
+        <Prompt picture="file-plus" title={t('importing.intro.title')} body={t('importing.intro.body')}>
+          <Button icon="folder" label={t('importing.chooseFile')} isBusy={isPending} onPress={choose} />
+        </Prompt>
+      ) : (
+        <>
+          <TextField
+            multiline
+            numberOfLines={8}
+            label={t('importing.cells')}
+            hint={t('importing.cellsHint')}
+            autoCapitalize="none"
+            value={cells}
+            onChangeText={onCells}
+          />
+          <ButtonRow>
+            {cells.trim() === '' ? (
+              <Button icon="clipboard" label={t('importing.fromClipboard')} isBusy={isPending} onPress={paste} />
+            ) : (
+              <Button
+                icon="check"
+                label={t('importing.check')}
+                isBusy={isPending}
+                onPress={() => opening.mutate(cells)}
+              />
+            )}
+          </ButtonRow>
+        </>
+      )}
+    </>
+  );
+}

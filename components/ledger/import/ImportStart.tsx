@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pastImports, type PastImport } from '@/core/ledger/import/history';
+import { useUndatedData } from '@/hooks/useScreenData';
+import { useTrades } from '@/hooks/useTrades';
+import { localDateTime } from '@/locales/times';
+import { DataFrame } from '../../frame/DataFrame';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ItemLine } from '../../ui/ItemLine';
+import { Menu, MenuRow } from '../../ui/Menu';
+import { Notice } from '../../ui/Notice';
+import { PillRow } from '../../ui/Pill';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+import { LedgerScreen } from '../LedgerScreen';
+import { SyncTag } from '../SyncTag';
+import { shareLedger } from '../shareLedger';
+import { ImportSource, type ImportSourceProps } from './ImportSource';
+import { Progress } from './Progress';
+import { UndoImportButton } from './UndoImportButton';
+
+function JustImported({ past, unsentCount }: { past: PastImport; unsentCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const total = past.trades.length;
+  const sent = { done: Math.max(0, total - unsentCount), total };
+  return (
+    <Notice tone="good" text={t('importing.done', { count: total })}>
+      {unsentCount > 0 && <Progress label={t('importing.step.syncing', sent)} {...sent} />}
+      <PillRow>
+        <Button label={t('trade.gone.action')} onPress={() => router.dismissTo('/ledger')} />
+        <UndoImportButton past={past} />
+      </PillRow>
+    </Notice>
+  );
+}
+
+/** `doneAtMs` names the import that the user has just made. */
+export function ImportStart({
+  doneAtMs,
+  ...sourceProps
+}: ImportSourceProps & { doneAtMs: number | null }): ReactElement {
+  const { t } = useTranslation();
+  const { data, isLoading, hasFailed } = useTrades();
+  const source = useUndatedData({ data, isLoading, hasFailed: hasFailed && !data });
+  const imports = useMemo(() => (data ? pastImports(data) : []), [data]);
+  const done = imports.find(({ atMs }) => atMs === doneAtMs);
+  const earlier = imports.filter((past) => past !== done);
+  return (
+    <LedgerScreen title={t('importing.title')}>
+      <DataFrame
+        hasNoFigures
+        source={source}
+        bones={['control', 'chart']}
+        tags={<SyncTag ledger={data && { ...data, syncHasFailed: hasFailed }} />}
+      >
+        {({ unsentCount }) => (
+          <>
+            {done && <JustImported past={done} unsentCount={hasFailed ? 0 : unsentCount} />}
+            <ImportSource {...sourceProps} />
+            {earlier.length > 0 && <SectionTitle title={t('importing.past')} />}
+            {earlier.map((past) => (
+              <Card key={past.atMs}>
+                <ItemLine
+                  emblem={{ icon: 'download', tone: 'accent' }}
+                  title={t('accounts.tradeCount', { count: past.trades.length })}
+                  detail={localDateTime(past.atMs)}
+                >
+                  <UndoImportButton past={past} />
+                </ItemLine>
+              </Card>
+            ))}
+            <SectionTitle title={t('importing.format.title')} />
+            <Text tone="supporting">{t('importing.format.body')}</Text>
+            <Menu>
+              <MenuRow
+                icon="file-text"
+                label={t('importing.template')}
+                onPress={() => void shareLedger(t, { trades: [], accounts: [] })}
+              />
+              <MenuRow
+                icon="flag"
+                label={t('importing.opening')}
+                detail={t('importing.openingDetail')}
+                onPress={() => router.push('/trade/new?type=opening')}
+              />
+            </Menu>
+          </>
+        )}
+      </DataFrame>
+    </LedgerScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/scales';
+import { formatUnits } from '@/core/format';
+import type { ReviewedRow } from '@/core/ledger/import/review';
+import { doubtedUnitsE2 } from '@/core/ledger/tradeEntry';
+import type { ImportView } from '@/hooks/useImport';
+import { rowProblemText } from '@/locales/importing';
+import { tradeText, withAccount } from '@/locales/trades';
+import { Card } from '../../ui/Card';
+import { Tag, TagRow } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+
+export const VERDICT_LOOKS = {
+  new: { icon: 'plus-circle', tone: 'accent' },
+  known: { icon: 'check', tone: 'supporting' },
+  refused: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportView }): ReactElement {
+  const { t } = useTranslation();
+  const doubtedE2 = row.verdict === 'new' ? doubtedUnitsE2(row.trade) : null;
+  return (
+    <Card style={styles.card}>
+      <TagRow>
+        <Tag {...VERDICT_LOOKS[row.verdict]} label={t(`importing.verdict.${row.verdict}`)} />
+        <Text kind="fine" tone="faint">
+          {t('importing.line', { number: row.line.number })}
+        </Text>
+        {doubtedE2 !== null && <Tag tone="warning" label={t('importing.doubt', { units: formatUnits(doubtedE2) })} />}
+      </TagRow>
+      <Text kind="label">
+        {row.verdict === 'refused' ? rowProblemText(t, row.problem) : view.fundName(row.trade.fundCode)}
+      </Text>
+      <Text kind="note" tone="supporting" numberOfLines={row.verdict === 'refused' ? 3 : undefined}>
+        {row.verdict === 'refused'
+          ? row.line.cells.filter(Boolean).join(' · ')
+          : withAccount(t, tradeText(t, row.trade), row.trade, view.accounts)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingVertical: space.m },
+});

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlans } from '@/hooks/usePlans';
+import { Button } from '../../ui/Button';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { InstalmentCard } from './InstalmentCard';
+
+/** The oldest draft, on the ledger itself, so that confirming it is one tap. */
+export function DueInstalments({ accountId }: { accountId: string | undefined }): ReactElement | null {
+  const { t } = useTranslation();
+  const view = usePlans().data;
+  const drafts = view?.drafts.filter(({ trade }) => !accountId || trade.accountId === accountId) ?? [];
+  if (!view || drafts.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('plans.due', { count: drafts.length })}>
+        {drafts.length > 1 && (
+          <Button look="plain" label={t('plans.seeAll')} onPress={() => router.push('/ledger/plans')} />
+        )}
+      </SectionTitle>
+      <InstalmentCard key={drafts[0].trade.id} draft={drafts[0]} view={view} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatYuan } from '@/core/format';
+import type { RegularPlan } from '@/core/ledger/plan';
+import { usePlans, type PlansView } from '@/hooks/usePlans';
+import { withAccount } from '@/locales/trades';
+import { DataFrame } from '../../frame/DataFrame';
+import { Card } from '../../ui/Card';
+import { ItemLine } from '../../ui/ItemLine';
+import { Prompt } from '../../ui/Prompt';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Tag, TagRow } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { OverwriteNotices } from '../OverwriteNotices';
+import { SyncTag } from '../SyncTag';
+import { ConfirmDraftsButton, InstalmentCard } from './InstalmentCard';
+
+function PlanCard({ plan, view }: { plan: RegularPlan; view: PlansView }): ReactElement {
+  const { t } = useTranslation();
+  const date = view.nextDateOf(plan);
+  return (
+    <Card onPress={() => router.push({ pathname: '/ledger/plan', params: { id: plan.id } })}>
+      <ItemLine
+        emblem={plan.pausedOn ? { icon: 'pause', tone: 'supporting' } : { icon: 'repeat', tone: 'paid' }}
+        title={view.fundName(plan.fundCode)}
+        detail={withAccount(t, t(`dca.every.${plan.every}`), plan, view.accounts)}
+      >
+        <Text kind="row">{formatYuan(plan.amount)}</Text>
+      </ItemLine>
+      <TagRow>
+        {plan.pausedOn ? (
+          <Tag label={t('plans.paused')} />
+        ) : (
+          <Tag tone="accent" icon="calendar" label={date ? t('plans.next', { date }) : t('plans.nextUnknown')} />
+        )}
+      </TagRow>
+    </Card>
+  );
+}
+
+export function PlanList(): ReactElement {
+  const { t } = useTranslation();
+  const source = usePlans();
+  return (
+    <DataFrame
+      source={source}
+      bones={['line', 'card', 'card']}
+      tags={<SyncTag ledger={source.data} />}
+      rows={{
+        of: (view) => view.drafts,
+        keyOf: ({ trade }) => trade.id,
+        // The list reuses its rows, and one draft's open question must never pass to the next.
+        render: (draft, view) => <InstalmentCard key={draft.trade.id} draft={draft} view={view} />,
+      }}
+    >
+      {(view) => (
+        <>
+          <OverwriteNotices ledger={view} />
+          {view.plans.length === 0 && (
+            <Prompt picture="repeat" title={t('plans.empty.title')} body={t('plans.empty.body')} />
+          )}
+          {view.plans.map((plan) => (
+            <PlanCard key={plan.id} plan={plan} view={view} />
+          ))}
+          {view.drafts.length > 0 && (
+            <SectionTitle title={t('plans.due', { count: view.drafts.length })}>
+              {view.drafts.length > 1 && <ConfirmDraftsButton look="plain" drafts={view.drafts} />}
+            </SectionTitle>
+          )}
+        </>
+      )}
+    </DataFrame>
+  );
+}

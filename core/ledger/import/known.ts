@@ -1,0 +1,60 @@
+import { groupBy } from '../../groupBy';
+import { dealingFor, type FundMarket } from '../../market/dealing';
+import { orderDay, pricedAt, tradeKind, type LedgerTrade, type TradeTerms } from '../trade';
+import type { FileTrade } from './rows';
+
+function subjectOf(trade: LedgerTrade): string {
+  return `${trade.accountId} ${trade.fundCode} ${tradeKind(trade)}`;
+}
+
+/** The ways in which a row can be a trade of the ledger, surest first. Null where a way does not apply. */
+const LIKENESSES: ((trade: LedgerTrade) => string | null)[] = [
+  (trade) => `${subjectOf(trade)} ${trade.date} ${trade.afterCutoff} ${trade.amount} ${trade.units} ${trade.fee}`,
+  // It came from this very row, and has been edited since.
+  (trade) => trade.id,
+  // It was typed without its fee, or on the evening before the day that the platform gives.
+  ...[({ date }: LedgerTrade) => date, orderDay].flatMap((dayOf) =>
+    (['amount', 'units'] as const).map(
+      (figure) => (trade: LedgerTrade) =>
+        trade[figure] ? `${subjectOf(trade)} ${dayOf(trade)} ${trade[figure]}` : null,
+    ),
+  ),
+];
+
+function asReplayed(trade: LedgerTrade, market: FundMarket | undefined): LedgerTrade {
+  const isPending = market && (trade.amount === null || trade.units === null);
+  return isPending ? pricedAt(trade, dealingFor(market, orderDay(trade))?.navE4 ?? null) : trade;
+}
+
+/** The file's trades that the ledger lacks. Each of its trades answers for one row, so two alike rows stay two. */
+export function notInLedger(
+  fromFile: readonly LedgerTrade[],
+  ledger: readonly LedgerTrade[],
+  markets: ReadonlyMap<string, FundMarket>,
+): LedgerTrade[] {
+  let rows = [...fromFile];
+  let free = ledger.map((trade) => asReplayed(trade, markets.get(trade.fundCode)));
+  for (const likenessOf of LIKENESSES) {
+    if (rows.length === 0 || free.length === 0) break;
+    const alike = groupBy(free, likenessOf);
+    rows = rows.filter((row) => {
+      const likeness = likenessOf(row);
+      return likeness === null || !alike.get(likeness)?.pop();
+    });
+    free = [...alike.values()].flat();
+  }
+  return rows;
+}
+
+/** The account that already has most of a file's trades, so that a file with no accounts is not imported beside itself. */
+export function accountHolding(rows: readonly FileTrade[], ledger: readonly LedgerTrade[]): string | undefined {
+  if (ledger.length === 0 || rows.some((row) => row.accountName)) return undefined;
+  const keyOf = (terms: TradeTerms, size: number | null): string =>
+    `${terms.fundCode} ${terms.type} ${terms.date} ${size}`;
+  const inFile = new Set(rows.map(({ terms }) => keyOf(terms, terms.amount ?? terms.units)));
+  const found = ledger.filter(
+    (trade) => inFile.has(keyOf(trade, trade.amount)) || inFile.has(keyOf(trade, trade.units)),
+  );
+  const [most] = [...groupBy(found, (trade) => trade.accountId).values()].sort((a, b) => b.length - a.length);
+  return most?.[0].accountId;
+}

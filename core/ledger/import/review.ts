@@ -1,0 +1,118 @@
+import { groupBy } from '../../groupBy';
+import type { FundMarket } from '../../market/dealing';
+import { shortHash } from '../../shortHash';
+import { accountNamed, MOST_ACCOUNTS, newAccount, type LedgerAccount } from '../account';
+import { orderDay, tradeKind, type LedgerTrade } from '../trade';
+import { notInLedger } from './known';
+import { refusedSells } from './oversells';
+import { pricedFromFile } from './pricing';
+import type { Reading } from './reading';
+import type { FileTrade, RefusedRow, RowProblem } from './rows';
+import type { Line } from './sheet';
+
+export const VERDICTS = ['new', 'known', 'refused'] as const;
+
+export type Verdict = (typeof VERDICTS)[number];
+
+export type ReviewedRow =
+  { verdict: 'new' | 'known'; line: Line; trade: LedgerTrade } | ({ verdict: 'refused' } & RefusedRow);
+
+/** The ledger that a file is to join. */
+export interface Destination {
+  trades: readonly LedgerTrade[];
+  accounts: readonly LedgerAccount[];
+  markets: ReadonlyMap<string, FundMarket>;
+  /** For the rows that name none. */
+  accountId: string;
+  nowMs: number;
+}
+
+export interface Review {
+  /** In the file's order. */
+  rows: ReviewedRow[];
+  /** What importing adds. */
+  trades: LedgerTrade[];
+  accounts: LedgerAccount[];
+}
+
+/** By date, time and content, so that the order of a file's rows changes nothing. */
+function inOwnOrder(rows: readonly FileTrade[]): { row: FileTrade; content: string }[] {
+  return rows
+    .map((row) => {
+      const { date, fundCode, afterCutoff, amount, units, nav, fee } = row.terms;
+      const content = `${date} ${fundCode} ${tradeKind(row.terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee}`;
+      return { row, content, order: `${1e6 + orderDay(row.terms)} ${1e6 + row.seconds} ${content} ${row.accountName}` };
+    })
+    .sort((a, b) => (a.order < b.order ? -1 : Number(a.order > b.order)));
+}
+
+/** Finds each name's account, adding those that the ledger lacks to the list. Null once the list is full. */
+function accountFinder(accounts: LedgerAccount[], { accountId, nowMs }: Destination): (name: string) => string | null {
+  const ids = new Map<string, string | null>([['', accountId]]);
+  return (name) => {
+    if (!ids.has(name)) {
+      if (!accountNamed(accounts, name) && accounts.length < MOST_ACCOUNTS)
+        accounts.push(newAccount(name, accounts, nowMs));
+      ids.set(name, accountNamed(accounts, name)?.id ?? null);
+    }
+    return ids.get(name) ?? null;
+  };
+}
+
+/** An id comes from its row's content and how many alike came before, so two devices that import one file agree. */
+function idMaker(): (content: string) => string {
+  const counts = new Map<string, number>();
+  return (content) => {
+    const count = counts.get(content) ?? 0;
+    counts.set(content, count + 1);
+    return `${shortHash(content)}_${count}`;
+  };
+}
+
+/** Marks each row as new, already in the ledger, or refused. */
+export function reviewOf(reading: Pick<Reading, 'trades' | 'refused'>, destination: Destination): Review {
+  const { markets, nowMs } = destination;
+  const accounts = [...destination.accounts];
+  const [accountIdOf, idOf] = [accountFinder(accounts, destination), idMaker()];
+  const rows = reading.refused.map((row): ReviewedRow => ({ ...row, verdict: 'refused' }));
+  const refuse = (line: Line, problem: RowProblem): void => void rows.push({ verdict: 'refused', line, problem });
+
+  const lines = new Map<LedgerTrade, Line>();
+  for (const { row, content } of inOwnOrder(reading.trades)) {
+    const market = markets.get(row.terms.fundCode);
+    const terms = market && pricedFromFile(row.terms, market);
+    const accountId = accountIdOf(row.accountName);
+    if (!terms) refuse(row.line, { of: 'fund', code: row.terms.fundCode });
+    else if (typeof terms === 'string') refuse(row.line, { of: 'row', fault: terms });
+    else if (accountId === null) refuse(row.line, { of: 'row', fault: 'tooManyAccounts' });
+    else {
+      const id = idOf(`${content} ${accountId}`);
+      lines.set({ ...terms, id, accountId, createdAt: nowMs + lines.size, importedAt: nowMs }, row.line);
+    }
+  }
+
+  const added = new Set(notInLedger([...lines.keys()], destination.trades, markets));
+  const heldByFund = groupBy(destination.trades, (trade) => trade.fundCode);
+  for (const [code, own] of groupBy([...added], (trade) => trade.fundCode)) {
+    const market = markets.get(code);
+    for (const [sell, broken] of market ? refusedSells(own, heldByFund.get(code) ?? [], market) : []) {
+      const line = lines.get(sell);
+      if (line) refuse(line, { of: 'sell', line: broken, isOwn: broken.trade === sell });
+      lines.delete(sell);
+      added.delete(sell);
+    }
+  }
+
+  // A trade that was imported and then edited into another row of this file keeps its id.
+  const takenIds = new Set(destination.trades.map(({ id }) => id));
+  for (const trade of added) while (takenIds.has(trade.id)) trade.id = idOf(trade.id);
+
+  lines.forEach((line, trade) => rows.push({ verdict: added.has(trade) ? 'new' : 'known', line, trade }));
+  const trades = [...added];
+  const usedIds = new Set(trades.map((trade) => trade.accountId));
+  return {
+    rows: rows.sort((a, b) => a.line.number - b.line.number),
+    trades,
+    accounts: accounts.slice(destination.accounts.length).filter(({ id }) => usedIds.has(id)),
+  };
+}

@@ -1,0 +1,91 @@
+import { readFile, stat } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import { shanghaiDate } from '@/core/dates';
+import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/account';
+import { ledgerOf } from '@/core/ledger/holdings';
+import { FIELDS } from '@/core/ledger/import/columns';
+import { DATE_ORDERS } from '@/core/ledger/import/dateCells';
+import { unusedPlaces } from '@/core/ledger/import/layout';
+import { readSheets, type Answers, type Reading } from '@/core/ledger/import/reading';
+import { reviewOf } from '@/core/ledger/import/review';
+import { FileRefusal } from '@/core/ledger/import/sheet';
+import { doubtedUnitsE2 } from '@/core/ledger/tradeEntry';
+import { E2 } from '@/core/money';
+import { sheetsOf } from '@/lib/ledger/readFile';
+import { askedQuestion, columnTitle, fileRefusalText, rowProblemText } from '@/locales/importing';
+import { typedPath } from '../folders';
+import { findFunds } from './funds';
+import { oneOf, t, TEXT } from './options';
+
+export const LEDGER_USAGE = `ledger FILE [--sheet NAME] [--column FIELD=NUMBER] [--all buy|opening] [--dates ${DATE_ORDERS.join('|')}] [--decimal .|,]`;
+
+const OPTIONS = {
+  feed: TEXT,
+  sheet: TEXT,
+  column: { ...TEXT, multiple: true },
+  all: TEXT,
+  dates: TEXT,
+  decimal: TEXT,
+} as const;
+
+function columnOf(pair: string): [field: string, place: number | null] {
+  const [field, number] = pair.split('=');
+  if (!/^\d+$/.test(number)) throw new Error('--column is FIELD=NUMBER, counted from 1, or 0 for none.');
+  return [oneOf('The field of --column', FIELDS, field), Number(number) === 0 ? null : Number(number) - 1];
+}
+
+/** The option that gives an answer. */
+function optionFor({ sheet, columns = {}, kind, dateOrder, decimalMark }: Answers): string {
+  const [column] = Object.entries(columns).map(([field, place]) => `${field}=${(place ?? -1) + 1}`);
+  return Object.entries({ sheet, column, all: kind, dates: dateOrder, decimal: decimalMark })
+    .flatMap(([name, value]) => (value ? `--${name} ${value}` : []))
+    .join();
+}
+
+async function readTrades(file: string, answers: Answers): Promise<Reading> {
+  try {
+    const sheets = await sheetsOf({ name: file, size: (await stat(file)).size, bytes: () => readFile(file) });
+    const reading = readSheets(sheets, answers, shanghaiDate(Date.now()));
+    if (!reading.question) return reading;
+    const { text, options } = askedQuestion(t, reading.question, reading.layout);
+    throw new Error([text, ...options.map(({ label, answer }) => `  ${optionFor(answer)}  (${label})`)].join('\n'));
+  } catch (error) {
+    throw error instanceof FileRefusal ? new Error(fileRefusalText(t, error)) : error;
+  }
+}
+
+export async function ledger(args: string[]): Promise<object> {
+  const { values, positionals } = parseArgs({ args, allowPositionals: true, options: OPTIONS });
+  if (positionals.length !== 1) throw new Error('ledger takes one file.');
+  const { layout, ...reading } = await readTrades(typedPath(positionals[0]), {
+    sheet: values.sheet,
+    columns: Object.fromEntries(values.column?.map(columnOf) ?? []),
+    kind: values.all ? oneOf('--all', ['buy', 'opening'] as const, values.all) : undefined,
+    dateOrder: values.dates ? oneOf('--dates', DATE_ORDERS, values.dates) : undefined,
+    decimalMark: values.decimal ? oneOf('--decimal', ['.', ','] as const, values.decimal) : undefined,
+  });
+
+  const found = await findFunds(values.feed, reading.fundCodes);
+  const markets = new Map(found.map((market) => [market.fund.code, { ...market, estimate: undefined }]));
+  const empty = { trades: [], accounts: shownAccounts([], new Set()), accountId: DEFAULT_ACCOUNT_ID };
+  const { rows, trades } = reviewOf(reading, { ...empty, markets, nowMs: Date.now() });
+
+  const unused = layout ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
+  if (unused.length > 0) console.error(`Columns not used: ${unused.join(', ')}.`);
+  for (const row of rows)
+    if (row.verdict === 'new' && doubtedUnitsE2(row.trade) !== null)
+      console.error(`Line ${row.line.number} is taken as written, though its amount, units and NAV disagree.`);
+
+  const yuan = (fen: number | null): number | null => fen && fen / E2;
+  return {
+    holdings: Object.fromEntries(
+      ledgerOf(trades, markets).holdings.map(({ fund, unitsE2, costFen, marketValueFen, profitFen }) => [
+        fund.code,
+        { units: unitsE2 / E2, cost: yuan(costFen), marketValue: yuan(marketValueFen), profit: yuan(profitFen) },
+      ]),
+    ),
+    refused: rows.flatMap((row) =>
+      row.verdict === 'refused' ? { row: row.line.number, reason: rowProblemText(t, row.problem) } : [],
+    ),
+  };
+}

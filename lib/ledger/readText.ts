@@ -1,0 +1,65 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { analyse } from 'chardet';
+import { parse, type ParseResult } from 'papaparse';
+import { HEADER_WITHIN_LINES, headerScore, looksLikeTrade } from '@/core/ledger/import/layout';
+import { FileRefusal, lineOf, MOST_LINES, type Line, type Sheet } from '@/core/ledger/import/sheet';
+import { sum } from '@/core/sum';
+
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'GB18030'];
+const SAMPLE_BYTES = 4096;
+const DELIMITERS = ['\t', ';', ',', '|', '，'];
+
+export function textOf(bytes: Uint8Array): string {
+  // The detector is slow without JIT, so it gets a few lines, from the first that is not plain ASCII.
+  const start = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 0x7f),
+  );
+  const likely = analyse(bytes.subarray(start, start + SAMPLE_BYTES)).find(({ name }) => ENCODINGS.includes(name));
+  return new TextDecoder(likely?.name).decode(bytes);
+}
+
+function parsed(text: string, delimiter: string, mostRows: number): ParseResult<string[]> {
+  // The parser takes a quote after a space for part of the cell.
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *("(?:[^"]|"")*")`, 'gm');
+  return parse<string[]>(text.includes(' "') ? text.replace(quotedCell, '$1$2') : text, {
+    delimiter,
+    newline: '\n',
+    preview: mostRows,
+  });
+}
+
+/** The parser's own guess is misled by titles and decimal commas. The right separator is the one that shows a table. */
+function delimiterOf(text: string): string {
+  const top = text.split('\n', HEADER_WITHIN_LINES).join('\n');
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = top.includes(delimiter)
+      ? parsed(top, delimiter, 0).data.map((row) => lineOf(0, row)?.cells ?? [])
+      : [];
+    const named = Math.max(0, ...rows.map(headerScore));
+    return (named >= 2 ? named * HEADER_WITHIN_LINES : 0) + rows.filter(looksLikeTrade).length;
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+/** Separated text, from a file or the clipboard. */
+export function sheetOfText(typed: string): Sheet {
+  const text = typed.replace(/\r\n?/g, '\n');
+  const delimiter = delimiterOf(text);
+  const { data, errors, meta } = parsed(text, delimiter, MOST_LINES);
+  // A spreadsheet can save thousands of lines of bare separators below its last row.
+  if (meta.truncated && /\d/.test(text.slice(meta.cursor))) throw new FileRefusal('tooManyRows');
+
+  const lines: Line[] = [];
+  const hasQuotes = text.includes('"');
+  let number = 1;
+  data.forEach((cells, place) => {
+    const breakCount = hasQuotes ? sum(cells, (cell) => (cell.includes('\n') ? cell.split('\n').length - 1 : 0)) : 0;
+    // A stray quote swallows the lines after it.
+    if (breakCount > 0 && errors.some((error) => error.row === place)) throw new FileRefusal('brokenQuote', number);
+    const line = lineOf(number, cells);
+    if (line) lines.push(line);
+    number += 1 + breakCount;
+  });
+  return { name: '', lines, isCommaSeparated: delimiter === ',' || delimiter === '，' };
+}

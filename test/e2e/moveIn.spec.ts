@@ -1,0 +1,188 @@
+import { readFile } from 'node:fs/promises';
+import { utils, write } from '@e965/xlsx';
+import { TEST_LOGINS } from '@/dev/logins';
+import { daysAgo, expect, FUNDS, test } from './phone';
+import { expectWhole, testWholeScreens } from './whole';
+
+const { flat, equity } = FUNDS;
+
+async function chooseFile(phone, name, content) {
+  const choosing = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose a file');
+  await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+const isSynced = (phone) => expect(phone.text('Synced')).toBeVisible({ timeout: 60_000 });
+
+test('600 trades are imported once however often, reach a second device, are exported, and undone', async ({
+  phone,
+  tablet,
+}) => {
+  test.slow();
+  // Each of 300 days has a buy of 100 on one platform, and of 200 on the other.
+  const rows = Array.from({ length: 300 }, (_, day) => [
+    [daysAgo(30 + day), Number(flat.code), '定投', 100, '支付宝'],
+    [daysAgo(30 + day), Number(equity.code), '申购', 200, '天天基金'],
+  ]).flat();
+  const sheet = utils.aoa_to_sheet([
+    ['交易明细'],
+    ['交易日期', '基金代码', '业务类型', '确认金额（元）', '平台'],
+    ...rows,
+  ]);
+  const workbook = write(utils.book_new(sheet), { type: 'buffer', bookType: 'xlsx' });
+
+  const login = await phone.signUp();
+  await phone.page.goto('/ledger');
+  await phone.tap('Import trades');
+  await chooseFile(phone, 'trades.xlsx', workbook);
+  await phone.seesFacts('New: 600', 'Already there: 0', 'Refused: 0');
+  await phone.tap('Import 600 trades');
+  await phone.sees('600 trades imported.');
+  await phone.sees(/Syncing: \d+ of 600/);
+  await isSynced(phone);
+
+  await chooseFile(phone, 'trades.xlsx', workbook);
+  await phone.seesFacts('New: 0', 'Already there: 600');
+  await phone.sees('nothing new to import');
+  await phone.tap('Start over');
+
+  await tablet.signIn(login);
+  await tablet.tap('Ledger');
+  await tablet.seesFacts('Cost: ¥90,000.00');
+  await tablet.choose('支付宝');
+  await tablet.seesFacts('Market value: ¥30,000.00');
+  await tablet.context.setOffline(true);
+  const downloading = tablet.page.waitForEvent('download');
+  await tablet.tap('Export');
+  const exported = await readFile(await (await downloading).path());
+  await tablet.context.setOffline(false);
+  await chooseFile(phone, 'export.csv', exported);
+  await phone.seesFacts('New: 0', 'Already there: 600', 'Refused: 0');
+  await phone.tap('Start over');
+
+  await phone.tap(/^Undo the import/);
+  await phone.tap('Remove trades');
+  await phone.sees('Import undone');
+  await expect(phone.text(/changes? to sync/)).toHaveCount(0, { timeout: 60_000 });
+  await tablet.page.reload();
+  await tablet.sees('Start your ledger');
+  await expect(tablet.page.getByRole('radio')).toHaveCount(0);
+});
+
+test('pasted cells are asked about, mapped and refused row by row, and a file past a limit is refused by name', async ({
+  phone,
+}) => {
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.signUp();
+  await phone.page.goto('/ledger/import');
+  await chooseFile(phone, 'huge.csv', Buffer.alloc(5 * 1024 * 1024 + 1));
+  await phone.sees('at most 5 MB');
+  await chooseFile(phone, 'long.csv', `date,code,type,amount\n${`2024-03-04,${flat.code},buy,1\n`.repeat(10_001)}`);
+  await phone.sees('more than 10,000 rows');
+  await phone.tap('Start over');
+
+  await phone.choose('Pasted cells');
+  const cells = [
+    'Date\tCode\tAction\tPaid\tCut',
+    `03/04/2024\t${flat.code}\tbuy\t1,200\t200`,
+    `05/06/2024\t${flat.code}\tsell\t5,000\t`,
+    `05/06/2024\t${flat.code}\tgift\t1\t`,
+  ];
+  await phone.fill({ Cells: cells.join('\n') });
+  await expectWhole(phone.page, 'paste');
+  await phone.tap('Check rows');
+  await phone.tap('Paid · 1,200');
+  await phone.sees('“03/04/2024” on line 2');
+  await expectWhole(phone.page, 'question');
+  await phone.tap('Month, day, year');
+  await phone.sees('Not used: Cut.');
+  await phone.tap('Columns');
+  await phone.tap('Fee: None');
+  await expectWhole(phone.page, 'columns');
+  await phone.choose('Cut');
+  await phone.tap('Done');
+  await phone.seesFacts('New: 1', 'Refused: 2');
+  await phone.choose('Refused');
+  await phone.sees('only 1,000.00 units were held');
+  await phone.sees('Type “gift” cannot be read.');
+  await expectWhole(phone.page, 'preview');
+  await phone.tap('Import 1 trade');
+  await isSynced(phone);
+  await expectWhole(phone.page, 'done');
+  await phone.tap('Open ledger');
+  await phone.seesFacts('Cost: ¥1,200.00', 'Market value: ¥1,000.00');
+});
+
+test('an opening balance and a plan in a new account, with one instalment confirmed on two devices', async ({
+  phone,
+  tablet,
+}) => {
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  const login = await phone.signUp();
+  await phone.page.goto('/ledger');
+  await phone.tap('Accounts');
+  await phone.tap('Add account');
+  await phone.fill({ Platform: 'Bank' });
+  await phone.button('Save account').hover();
+  await expectWhole(phone.page, 'account');
+  await phone.tap('Save account');
+  await phone.tap('Holdings in Bank');
+  await phone.tap('Add first trade');
+  await phone.choose('Opening');
+  await phone.tap('Fund: Choose a fund');
+  await phone.pickFund(flat);
+  await phone.fill({ Date: daysAgo(90), Units: '1000', 'Total cost (¥)': '800' });
+  await phone.tap('Save trade');
+  await phone.seesFacts('Cost: ¥800.00', 'Market value: ¥1,000.00');
+  await phone.sees(`${daysAgo(90)} · Bank`);
+
+  await phone.tap('Back');
+  await phone.tap('Plans');
+  await phone.tap('Add plan');
+  await phone.tap('Fund: Choose a fund');
+  await phone.pickFund(flat);
+  await phone.fill({ 'Amount each time (¥)': '500', 'First instalment': daysAgo(20) });
+  await phone.tap('Save plan');
+  await phone.sees('1 to confirm');
+  await isSynced(phone);
+
+  await tablet.signIn(login);
+  await tablet.tap('Ledger');
+  await tablet.sees('1 to confirm');
+  await tablet.context.setOffline(true);
+  for (const device of [tablet, phone]) await device.tap('Confirm');
+  await phone.sees('Instalment recorded');
+  await isSynced(phone);
+  await tablet.context.setOffline(false);
+  await isSynced(tablet);
+  await tablet.seesFacts('Cost: ¥1,300.00');
+  await tablet.tap('Calendar');
+  await tablet.seesFacts(/^On no trading day: \+¥200.00/, 'Total P/L: +¥200.00');
+
+  await phone.page.goto('/me');
+  await phone.tap('Market alerts');
+  await phone.page.getByRole('checkbox', { name: 'My fund pays a dividend' }).click();
+  await phone.tap('Add an index alert');
+  await phone.fill({ 'Percentile to cross (1–99)': '20' });
+  await phone.button('Save alert').hover();
+  await expectWhole(phone.page, 'level');
+  await phone.tap('Save alert');
+  await phone.sees('PE percentile crosses 20%');
+  await tablet.settleAt('/alerts');
+  await expect(tablet.page.getByRole('checkbox', { checked: true })).toHaveAccessibleName('My fund pays a dividend');
+  await expectWhole(tablet.page, 'alerts');
+  await tablet.tap(/^Remove .* crosses 20%/);
+  await expect(tablet.text('crosses 20%')).toHaveCount(0);
+});
+
+testWholeScreens('ledger', TEST_LOGINS.investor, {
+  import: '/ledger/import',
+  accounts: '/ledger/accounts',
+  plans: '/ledger/plans',
+  plan: '/ledger/plan?id=sample',
+  return: '/ledger/return',
+  calendar: '/ledger/calendar',
+  lookThrough: '/ledger/look-through',
+  opening: '/trade/new?type=opening',
+  alerts: '/alerts',
+});

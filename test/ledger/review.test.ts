@@ -1,0 +1,115 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { newAccount } from '@/core/ledger/account';
+import { ledgerCsv } from '@/core/ledger/exportCsv';
+import { pastImports } from '@/core/ledger/import/history';
+import { accountHolding } from '@/core/ledger/import/known';
+import { removed } from '@/core/ledger/merge';
+import { sellBrokenBy } from '@/core/ledger/oversell';
+import { deviceOn } from '../support/device';
+import { imported } from '../support/importing';
+import { marketOf } from '../support/market';
+import { memoryCloud } from '../support/memoryCloud';
+import { buy, holdingIn, sell } from '../support/trades';
+
+const market = marketOf([
+  ['2024-01-02', 1.5],
+  ['2024-02-01', 1.5, { dividend: 0.1 }],
+  ['2024-03-01', 0.9, { split: 2 }],
+  ['2024-03-04', 1],
+]);
+const read = (rows, options) =>
+  imported(['date,code,type,amount,units,fee,account', ...rows].join('\n'), [market], options);
+const BUY = '2024-01-02,1,buy,1500';
+
+test('the first released export imports whole, and exports as the same file', async () => {
+  const file = readFileSync('test/fixtures/v2/export.csv');
+  const { reasons, ledger } = await imported(file, [market]);
+  expect(reasons).toEqual([]);
+  expect(ledger.accounts.map(({ name }) => name)).toEqual(['', '支付宝', '=Bank, "A"']);
+  // 2,000 and 2,133.33 units split in two, less 1,100 sold.
+  expect(holdingIn(market, ledger.trades)).toMatchObject({
+    unitsE2: 716_666,
+    costFen: 473_770,
+    cashDividendsFen: 20_000,
+    pendingCount: 2,
+  });
+  const linesOf = (text) => text.split('\r\n').sort();
+  expect(linesOf(ledgerCsv(ledger.trades, ledger.accounts))).toEqual(linesOf(file.toString()));
+});
+
+test('two identical rows are two trades, the same file again adds nothing, and a third such row adds one', async () => {
+  const { ledger, verdicts } = await read([BUY, BUY]);
+  expect(verdicts).toEqual(['new', 'new']);
+  expect((await read([BUY, BUY], { into: ledger })).verdicts).toEqual(['known', 'known']);
+  const third = await read([BUY, BUY, BUY], { into: ledger });
+  expect(new Set(third.ledger.trades.map(({ id }) => id)).size).toBe(3);
+});
+
+test('a trade that was typed without its fee, or the evening before, or is pending, is already there', async () => {
+  const trades = [buy('2024-01-02', { amount: 1500, nav: 1.5 }), buy('2024-01-31', { amount: 300, afterCutoff: true })];
+  const { verdicts } = await read([`${BUY},998.5,2.25`, '2024-02-01,1,buy,,200', '2024-01-02,1,buy,900'], {
+    into: { trades },
+  });
+  expect(verdicts).toEqual(['known', 'known', 'new']);
+});
+
+test('an imported trade that was edited since is neither added again nor overwritten', async () => {
+  const [first] = (await read([BUY])).trades;
+  const into = { trades: [{ ...first, date: '2024-02-01' }] };
+  expect((await read([BUY], { into })).verdicts).toEqual(['known']);
+  const both = await read([BUY, '2024-02-01,1,buy,1500'], { into });
+  expect(both.verdicts).toEqual(['new', 'known']);
+  expect(both.trades[0].id).not.toBe(first.id);
+});
+
+test('the same trade on another platform is new, and a file with no accounts finds the one that it went to', async () => {
+  const { ledger, accounts } = await read([`${BUY},,,Ant Fortune`]);
+  expect((await read([`${BUY},,,Bank`, `${BUY},,,ant  fortune`], { into: ledger })).verdicts).toEqual(['new', 'known']);
+  expect(accountHolding((await read([BUY])).reading.trades, ledger.trades)).toBe(accounts[0].id);
+});
+
+test("a sell cannot use another account's units, or those that a sell in the ledger needs", async () => {
+  const trades = [buy('2024-01-02', { units: 100, nav: 1.5 }), sell('2024-03-04', { units: 150, nav: 1 })];
+  const { reasons, ledger } = await read(
+    ['2024-01-02,1,sell,,20', '2024-02-01,1,sell,,20', '2024-03-04,1,sell,,1,,Bank'],
+    { into: { trades } },
+  );
+  expect(reasons).toEqual([
+    expect.stringMatching(/^3: .* only 120.00 units for your sell of 150.00\sunits on 2024-03-04/),
+    expect.stringMatching(/^4: .* only 0.00 units were held/),
+  ]);
+  expect(holdingIn(market, ledger.trades)).toMatchObject({ unitsE2: 1000, oversoldCount: 0 });
+  expect(ledger.accounts).toHaveLength(1);
+});
+
+test('the rows of a 21st account are refused by name', async () => {
+  const { reasons } = await read(Array.from({ length: 20 }, (_, place) => `${BUY},,,Bank ${10 + place}`));
+  expect(reasons).toEqual([expect.stringMatching(/^21: .* at most 20/)]);
+});
+
+test('two devices that import one file offline end with one copy of it, and no notices', async () => {
+  const cloud = memoryCloud(Date.now).connect();
+  const devices = [deviceOn(cloud), deviceOn(cloud)];
+  for (const [nowMs, device] of devices.entries())
+    await device.save(...(await read([BUY, BUY, `${BUY},,,Bank`], { nowMs })).trades);
+  for (const device of [...devices, ...devices]) await device.sync();
+  for (const device of devices) expect([(await device.trades()).length, await device.notices()]).toEqual([3, []]);
+});
+
+test('an undo takes its own trades and unused accounts, and is refused while a later sell needs them', async () => {
+  const first = await read([`${BUY},,,Bank`, `${BUY},,,Broker`], { nowMs: 1000 });
+  const { ledger } = await read(['2024-03-04,1,sell,,10,,Bank'], { into: first.ledger, nowMs: 2000 });
+  const [later, earlier] = pastImports(ledger);
+  expect([later, earlier]).toMatchObject([
+    { trades: [{ type: 'sell' }], accounts: [] },
+    { accounts: [{ name: 'Broker' }] },
+  ]);
+  expect(sellBrokenBy(earlier.trades.map(removed), ledger.trades, market).trade).toBe(later.trades[0]);
+  expect(sellBrokenBy(later.trades.map(removed), ledger.trades, market)).toBeNull();
+});
+
+test('a new account never takes the id of one that was renamed', () => {
+  const renamed = { ...newAccount('Bank', [], 0), name: 'Old bank' };
+  expect(newAccount('Bank', [renamed], 0).id).not.toBe(renamed.id);
+});

@@ -1,0 +1,29 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { doc, setDoc } from 'firebase/firestore';
+import { test } from 'vitest';
+import { alertPaths, MOST_INDEX_LEVELS } from '@/core/alerts/wishes';
+import { rulesWorld } from './world';
+
+const { as } = rulesWorld('alerts');
+const wish = (wishes) => setDoc(doc(as('owner'), alertPaths.wishes('owner')), wishes);
+const levels = (count) => Array.from({ length: count }, (_, place) => `divYield:${99 - place}:H30269`);
+
+test('an owner asks for any of the alerts, and up to ten index levels', async () => {
+  await assertSucceeds(wish({ fearGreed: true }));
+  await assertSucceeds(wish({ indexLevels: [] }));
+  await assertSucceeds(wish({ managers: true, dividends: false, indexLevels: levels(MOST_INDEX_LEVELS) }));
+});
+
+test.each([
+  { news: true },
+  { managers: 'yes' },
+  { dividends: 1 },
+  { fearGreed: null },
+  { indexLevels: 'pe:20:000300' },
+  { indexLevels: levels(MOST_INDEX_LEVELS + 1) },
+  ...['', 'pe:0:000300', 'pe:100:000300', 'close:20:000300', 'pe:20:', 'pe:20:1|pe:20:2', 20].map((level) => ({
+    indexLevels: [level],
+  })),
+])('an owner cannot ask for %j', async (wishes) => {
+  await assertFails(wish(wishes));
+});

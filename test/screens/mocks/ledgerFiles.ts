@@ -1,0 +1,1 @@
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

@@ -1,0 +1,76 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getDocumentAsync } from 'expo-document-picker';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { openCloud } from '@/lib/ledger/cloud';
+import { shareFile } from '@/lib/share';
+import { forgetLedger } from '@/stores/ledger';
+import { storedInFirestore } from '../support/fixtures';
+import { findLabel, findText, launch } from './launch';
+
+jest.mock('@/lib/share', () => ({ shareFile: jest.fn(async () => {}) }));
+// A file's address stands for its content.
+jest.mock('expo-file-system', () => ({
+  File: class {
+    constructor(content) {
+      Object.assign(this, { size: content.length, arrayBuffer: async () => Buffer.from(content) });
+    }
+  },
+}));
+
+const press = async (label) => fireEvent.press(await findLabel(label));
+const type = async (label, text) => fireEvent.changeText(await findLabel(label), text);
+
+test.each([
+  ['/ledger/return', 'Paid in: ¥23,015.00'],
+  ['/ledger/calendar', 'Total P/L: +¥1,181.00'],
+  ['/ledger/look-through', '¥255.00: 1.11%'],
+  ['/ledger/accounts', 'Edit Default'],
+  ['/ledger/plans', 'Add plan'],
+  ['/alerts', 'Add an index alert'],
+])('%s shows %s with its as-of time, and asks a guest to sign in', async (route, label) => {
+  await launch(route);
+  for (const found of [await findLabel(label), await findText(/As of 2024-/)]) expect(found).toBeOnTheScreen();
+  screen.unmount();
+  await launch(route, { isGuest: true });
+  expect(await findText('Sign in to use your ledger')).toBeOnTheScreen();
+});
+
+test('a chosen file is previewed and imported offline, and forgetting the ledger leaves none of it', async () => {
+  const uri =
+    'date,code,type,amount,平台\n2024-01-02,1,buy,3015,\n2024-03-04,1,buy,100,银行\n2024-03-04,1,sell,200,银行';
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'trades.csv', uri }] });
+  await launch('/ledger/import', { isOnline: false });
+  await press('Choose a file');
+  for (const fact of ['New: 1', 'Already there: 1', 'Refused: 1']) expect(await findLabel(fact)).toBeOnTheScreen();
+  await press('Import 1 trade');
+  expect(await findText('1 trade imported.')).toBeOnTheScreen();
+
+  const ledgerKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.includes('/ledger/'));
+  expect(await ledgerKeys()).toContain('ringwood/demo-fixture/ledger/v1/lin/accounts/0');
+  await act(() => forgetLedger('lin'));
+  expect(await ledgerKeys()).toEqual([]);
+});
+
+test('a plan is saved from its form, and can be paused', async () => {
+  await launch('/ledger/plans');
+  await press('Add plan');
+  await press('Fund: Choose a fund');
+  fireEvent.press(await findText('松岳成长股票'));
+  await type('Amount each time (¥)', '1,000');
+  await findLabel(/^Fund: 松岳成长股票/);
+  await press('Save plan');
+  fireEvent.press(await findText('¥1,000.00'));
+  await press('Pause this plan');
+  await press('Save plan');
+  expect(await findText('Paused')).toBeOnTheScreen();
+});
+
+test('a banned user is told why their change waits, and can still export', async () => {
+  const banned = { ...storedInFirestore('v1')['users/lin'], bannedUntil: Date.now() + 3_600_000 };
+  await launch('/ledger', { docs: { 'users/lin': banned } });
+  const refuse = () => Promise.reject(new Error('refused'));
+  openCloud.mockReturnValue({ serverNowMs: refuse, pull: async (lastRev) => ({ versions: [], lastRev }) });
+  expect(await findText('1 change will sync when your ban ends')).toBeOnTheScreen();
+  fireEvent.press(await findText('Export'));
+  await waitFor(() => expect(shareFile.mock.lastCall[0].content).toContain(',buy after 15:00,500.00,,,0.00,'));
+});

@@ -1,0 +1,32 @@
+import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/account';
+import { readSheets } from '@/core/ledger/import/reading';
+import { reviewOf } from '@/core/ledger/import/review';
+import { sheetsOf } from '@/lib/ledger/readFile';
+import { rowProblemText } from '@/locales/importing';
+import { createTranslator } from '@/locales/translator';
+import { byCode } from './trades';
+
+const { t } = createTranslator('en');
+
+/** A file's bytes or text through the whole import, into an empty ledger unless `into` is one. */
+export async function imported(content, markets, { answers = {}, into = {}, nowMs = 1e12 } = {}) {
+  const bytes = Buffer.from(content);
+  const sheets = await sheetsOf({ name: 'file', size: bytes.length, bytes: async () => bytes });
+  const reading = readSheets(sheets, answers, '2025-01-01');
+  const before = { trades: [], accounts: shownAccounts([], new Set()), accountId: DEFAULT_ACCOUNT_ID, ...into };
+  const review = reviewOf(reading, { ...before, markets: byCode(markets), nowMs });
+  return {
+    ...review,
+    reading,
+    question: reading.question,
+    verdicts: review.rows.map((row) => row.verdict),
+    reasons: review.rows.flatMap(({ line, problem }) =>
+      problem ? `${line.number}: ${rowProblemText(t, problem)}` : [],
+    ),
+    ledger: {
+      trades: [...before.trades, ...review.trades],
+      accounts: [...before.accounts, ...review.accounts],
+      plans: [],
+    },
+  };
+}
