@@ -6,6 +6,7 @@ import { space } from '@/constants/scales';
 import { useHome } from '@/hooks/useHome';
 import { Awaited } from '../frame/Awaited';
 import { DataFrame } from '../frame/DataFrame';
+import { LearningTiles } from '../learning/LearningTiles';
 import { SyncTag } from '../ledger/SyncTag';
 import { NewsCard } from '../news/NewsCard';
 import { Button } from '../ui/Button';
@@ -55,6 +56,7 @@ export function Today(): ReactElement {
               </View>
             </>
           )}
+          <LearningTiles />
           <SectionTitle title={t('news.title')} />
           {!news.data && <Awaited source={news} bones={['card', 'card']} />}
           {news.data?.items.length === 0 && (

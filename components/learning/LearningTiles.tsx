@@ -1,3 +1,36 @@
-export function LearningTiles(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { keysOf } from '@/core/records';
+import { Card } from '../ui/Card';
+import { IconTile, type Emblem } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+
+const EMBLEMS = {
+  live: { icon: 'radio', tone: 'accent' },
+  courses: { icon: 'book-open', tone: 'paid' },
+} satisfies Record<string, Emblem>;
+
+export function LearningTiles(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.pair}>
+      {keysOf(EMBLEMS).map((place) => (
+        <Card key={place} onPress={() => router.push(`/${place}`)} style={styles.tile}>
+          <IconTile {...EMBLEMS[place]} />
+          <Text kind="label" maxFontSizeMultiplier={1.4} style={styles.name}>
+            {t(`${place}.title`)}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.s },
+  tile: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s },
+  name: { flex: 1 },
+});

@@ -1,3 +1,28 @@
-export function LearningWatch(): null {
-  return null;
+import { useEffect, useState, type ReactElement } from 'react';
+import { useSession } from '@/stores/session';
+import { useViewing } from '@/stores/viewing';
+import { ReminderWatch } from './live/ReminderWatch';
+import { ReceiptWatch } from './purchases/ReceiptWatch';
+
+/** The first screen has the device to itself for this long. */
+const START_AFTER_MS = 2000;
+
+export function LearningWatch(): ReactElement | null {
+  const account = useSession((session) => session.account);
+  const followed = useViewing((viewing) => viewing.followed);
+  const [hasStarted, setHasStarted] = useState(false);
+  useEffect(() => {
+    void useViewing.persist.rehydrate();
+    const timer = setTimeout(() => setHasStarted(true), START_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return hasStarted ? (
+    <>
+      {account && <ReceiptWatch account={account} />}
+      {followed.map((session) => (
+        <ReminderWatch key={session.id} followed={session} />
+      ))}
+    </>
+  ) : null;
 }

@@ -1,3 +1,21 @@
-export function PurchaseRows(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../ui/Menu';
+import { useRestore } from './purchases/useRestore';
+
+export function PurchaseRows(): ReactElement {
+  const { t } = useTranslation();
+  const restore = useRestore();
+  return (
+    <>
+      <MenuRow icon="shopping-bag" label={t('purchases.title')} onPress={() => router.push('/purchases')} />
+      <MenuRow
+        icon="rotate-ccw"
+        label={t('purchases.restore')}
+        detail={restore.isBusy ? t('purchases.restoring') : undefined}
+        onPress={() => restore.isBusy || restore.run()}
+      />
+    </>
+  );
 }

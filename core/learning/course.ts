@@ -1,3 +1,5 @@
+import type { PurchaseState } from './purchase';
+
 /** `courses/{courseId}/lessons/{id}`. Its text and video are what is paid for. */
 export interface Lesson {
   id: string;
@@ -33,11 +35,6 @@ export interface Course<Instant> {
   revision: number;
 }
 
-/** `users/{uid}/lists/lessons`: one document, so that the catalogue shows every course's progress for one read. */
-export interface Progress {
-  doneIds: string[];
-}
-
 export const MOST_LESSONS = 60;
 
 const WORDS_A_MINUTE = 200;
@@ -51,6 +48,7 @@ export function lessonPath(courseId: string, id: string): string {
   return `${coursePath(courseId)}/lessons/${id}`;
 }
 
+/** The ids of a user's finished lessons, in one document, so that the catalogue shows all progress for one read. */
 export function progressPath(uid: string): string {
   return `users/${uid}/lists/lessons`;
 }
@@ -73,8 +71,12 @@ export function outlineOf(lessons: readonly Lesson[]): LessonOutline[] {
     }));
 }
 
-export function needsPurchase({ isPaid }: Course<unknown>, { free }: LessonOutline): boolean {
-  return isPaid && !free;
+export function isLocked(
+  { isPaid }: Course<unknown>,
+  { free }: LessonOutline,
+  purchase: PurchaseState | null,
+): boolean {
+  return isPaid && !free && purchase !== 'active';
 }
 
 export function doneCountOf({ lessons }: Course<unknown>, doneIds: readonly string[]): number {

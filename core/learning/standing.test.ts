@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { assert, property, shuffledSubarray } from 'fast-check';
 import { expect, test } from 'vitest';
 import { bestStateOf } from './purchase';
 import { combined, FINAL_REFUND, stateOf, type Standing } from './standing';
@@ -19,8 +19,8 @@ test.each([
   ['a final refund', [{ paidAtMs: null, ruling: FINAL_REFUND }, paid(9e12), reversal(9e12)], 'refunded'],
 ])('%s ends the same however its news is repeated and ordered', (_, news, state) => {
   const twice = [...news, ...news];
-  fc.assert(
-    fc.property(fc.shuffledSubarray(twice, { minLength: twice.length }), (heard) => {
+  assert(
+    property(shuffledSubarray(twice, { minLength: twice.length }), (heard) => {
       expect(stateOf(heard.reduce(combined))).toBe(state);
     }),
     { seed: 7, numRuns: 50 },

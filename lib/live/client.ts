@@ -1,6 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   initializeFirestore,
   limit,
   onSnapshot,
@@ -24,6 +27,9 @@ const WITH_CONNECTION_NEWS = { includeMetadataChanges: true };
 
 setLogLevel('silent');
 const db = initializeFirestore(firebase().auth.app, surroundings.liveSettings ?? {});
+
+// On a phone the client is not told of the connection, and would wait out a backoff of up to a minute after its return.
+onlineManager.subscribe((isOnline) => void (isOnline ? enableNetwork(db) : disableNetwork(db)));
 
 export function listenToDoc<Doc>(path: string, { onValue, onError }: Listener<Doc | null>): () => void {
   return onSnapshot(

@@ -5,7 +5,7 @@ export interface Watcher<Value> {
   /** Called only with the server's own answers. */
   onValue: (value: Value) => void;
   /** The connection was lost or the listener failed. It is tried again, and the next value says that it is back. */
-  onLost: () => void;
+  onLost: (error?: unknown) => void;
 }
 
 type Listen<Value> = (client: typeof Client, listener: Client.Listener<Value>) => () => void;
@@ -24,9 +24,9 @@ function watch<Value>(listen: Listen<Value>, { onValue, onLost }: Watcher<Value>
       retryMs = FIRST_RETRY_MS;
       return onValue(value);
     },
-    onError() {
+    onError(error) {
       if (isStopped) return;
-      onLost();
+      onLost(error);
       const timer = setTimeout(start, retryMs);
       stop = () => clearTimeout(timer);
       retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);

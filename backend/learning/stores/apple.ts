@@ -1,4 +1,3 @@
-import { X509Certificate } from '@peculiar/x509';
 import { z } from 'zod';
 import { signedPayloadOf } from './appleSignature';
 import { orUnverified, type StoreReport, type StoreVerifier } from './verifier';
@@ -29,10 +28,8 @@ const notificationSchema = z.object({
 });
 
 export function appleVerifier({ bundleId, rootCertificate }: AppleSettings): StoreVerifier {
-  const root = new X509Certificate(rootCertificate);
-
   async function reportOf(jws: string): Promise<StoreReport> {
-    const signed = transactionSchema.parse(await signedPayloadOf(jws, root));
+    const signed = transactionSchema.parse(await signedPayloadOf(jws, rootCertificate));
     if (signed.bundleId !== bundleId) throw new Error(`The transaction is for the app ${signed.bundleId}.`);
     const isReal = signed.environment === 'Production';
     return {
@@ -50,7 +47,7 @@ export function appleVerifier({ bundleId, rootCertificate }: AppleSettings): Sto
   }
 
   async function reportsIn(body: unknown): Promise<StoreReport[]> {
-    const payload = await signedPayloadOf(bodySchema.parse(body).signedPayload, root);
+    const payload = await signedPayloadOf(bodySchema.parse(body).signedPayload, rootCertificate);
     const { notificationType, signedDate: signedAtMs, data } = notificationSchema.parse(payload);
     if (!data?.signedTransactionInfo) return [];
     const report = await reportOf(data.signedTransactionInfo);

@@ -11,9 +11,9 @@ const headerSchema = z.object({ x5c: z.array(z.base64()).length(3) });
 const datedSchema = z.looseObject({ signedDate: z.int().positive() });
 
 /** The payload of a JWS that the App Store signed. The root that comes with it proves nothing, and is ignored. */
-export async function signedPayloadOf(jws: string, root: X509Certificate): Promise<unknown> {
+export async function signedPayloadOf(jws: string, rootCertificate: string): Promise<unknown> {
   const { x5c } = headerSchema.parse(decodeProtectedHeader(jws));
-  const [leaf, intermediate] = x5c.slice(0, 2).map((encoded) => new X509Certificate(encoded));
+  const [leaf, intermediate, root] = x5c.with(2, rootCertificate).map((encoded) => new X509Certificate(encoded));
   const payload = datedSchema.parse(decodeJwt(jws));
   const date = new Date(payload.signedDate);
 

@@ -3,7 +3,7 @@
 set -e
 cd "$(dirname "$0")"
 reach='hypot(X-240,Y-128)'
-ring="clip(2.2-abs(mod($reach,10)-5),0,1)*clip(T/5+1-floor($reach/10)-(atan2(Y-128,X-240)+PI)/(2*PI),0,0.01)*100*lt($reach,120)"
+ring="clip(2.2-abs(mod($reach,10)-5),0,1)*(0.25+0.75*gt(T/7.5+4,floor($reach/10)+(atan2(Y-128,X-240)+PI)/(2*PI)))*lt($reach,120)"
 ink="max($ring,gt(Y,264)*lt(X,T*8))"
 ffmpeg -y -loglevel error -f lavfi -i "color=black:s=480x270:r=6:d=60,format=gbrp,geq=r='20*$ink':g='184*$ink':b='166*$ink'" \
   -pix_fmt yuv420p -c:v libx264 -crf 34 -g 90 -movflags +faststart -bitexact rings.mp4

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { PagedList } from '@/components/frame/PagedList';
+import { CourseCard } from '@/components/learning/courses/CourseCard';
+import { NEW } from '@/components/learning/editors/Edited';
+import { Button } from '@/components/ui/Button';
+import type { Course } from '@/core/learning/course';
+import { learningQueries } from '@/core/learning/queries';
+import { ask } from '@/core/queryShape';
+import { usePrivateList } from '@/hooks/usePaged';
+
+function open(place: string): void {
+  router.push(`/moderation/courses/${place}`);
+}
+
+export default function CourseDeskRoute(): ReactElement {
+  const { t } = useTranslation();
+  const add = <Button icon="plus" label={t('editor.courses.add')} onPress={() => open(`${NEW}/details`)} />;
+  return (
+    <Screen header={<BackHeader title={t('courses.title')} parent="/moderation" />} footer={add}>
+      <PagedList
+        list={usePrivateList<Course<number>>('allCourses', () => ask(learningQueries.allCourses, {}))}
+        keyOf={({ id }) => id}
+        render={(course) => <CourseCard course={course} purchase={null} onPress={() => open(course.id)} />}
+        empty={{ picture: 'book-open', title: t('courses.empty.title'), body: t('editor.draftAdvice') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { NEW } from '@/components/learning/editors/Edited';
+import { SessionDesk } from '@/components/learning/editors/SessionDesk';
+import { Button } from '@/components/ui/Button';
+
+export default function SessionDeskRoute(): ReactElement {
+  const { t } = useTranslation();
+  const add = (
+    <Button icon="plus" label={t('editor.sessions.add')} onPress={() => router.push(`/moderation/sessions/${NEW}`)} />
+  );
+  return (
+    <Screen header={<BackHeader title={t('live.title')} parent="/moderation" />} footer={add}>
+      <SessionDesk />
+    </Screen>
+  );
+}

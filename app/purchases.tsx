@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { PagedList } from '@/components/frame/PagedList';
+import { PurchaseCard } from '@/components/learning/purchases/PurchaseCard';
+import { RestoreButton } from '@/components/learning/purchases/RestoreButton';
+import { Button } from '@/components/ui/Button';
+import type { Purchase } from '@/core/learning/purchase';
+import { learningQueries } from '@/core/learning/queries';
+import { paths } from '@/core/paths';
+import { ask } from '@/core/queryShape';
+import { usePrivateList } from '@/hooks/usePaged';
+
+export default function PurchasesRoute(): ReactElement {
+  const { t } = useTranslation();
+  const browse = <Button label={t('courses.browse')} onPress={() => router.push('/courses')} />;
+  return (
+    <Screen
+      header={<BackHeader title={t('purchases.title')} parent="/me" />}
+      footer={<RestoreButton look="outlined" />}
+    >
+      <PagedList
+        list={usePrivateList<Purchase<number>>('purchases', (uid) =>
+          ask(learningQueries.purchases, {}, paths.user(uid)),
+        )}
+        keyOf={({ id }) => id}
+        render={(purchase) => <PurchaseCard purchase={purchase} />}
+        empty={{
+          picture: 'shopping-bag',
+          title: t('purchases.empty.title'),
+          body: t('purchases.empty.body'),
+          children: browse,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCourse, useDoneIds } from '@/hooks/useCourses';
+import { DataFrame } from '../../frame/DataFrame';
+import { BackHeader } from '../../frame/Headers';
+import { Screen } from '../../frame/Screen';
+import { Button } from '../../ui/Button';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+import { BuyButton } from '../purchases/BuyButton';
+import { Withdrawn } from '../Withdrawn';
+import { CourseCard } from './CourseCard';
+import { LessonRow } from './LessonRow';
+
+export function CourseDetail({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const source = useCourse(id);
+  const doneIds = useDoneIds();
+  const mine = source.data;
+  const lessons = mine?.course.lessons ?? [];
+  const next = lessons.find((lesson) => !doneIds.includes(lesson.id));
+
+  const footer =
+    mine?.course.isPaid && mine.purchase !== 'active' && lessons.length > 0 ? (
+      <BuyButton {...mine} />
+    ) : (
+      next && (
+        <Button
+          icon="play"
+          label={t(next === lessons[0] ? 'courses.start' : 'courses.continue')}
+          onPress={() => router.push(`/courses/${id}/${next.id}`)}
+        />
+      )
+    );
+  return (
+    <Screen header={<BackHeader title={t('courses.course')} parent="/courses" />} footer={footer}>
+      <DataFrame
+        source={source}
+        bones={['chart', 'row', 'row', 'row']}
+        absent={<Withdrawn from="courses" />}
+        rows={{
+          of: () => lessons,
+          keyOf: (lesson) => lesson.id,
+          render: (lesson, shown) => <LessonRow {...shown} lesson={lesson} />,
+        }}
+      >
+        {(shown) => (
+          <>
+            <CourseCard isWide {...shown}>
+              <Text>{shown.course.summary}</Text>
+            </CourseCard>
+            <SectionTitle title={t('courses.lessons')} />
+            {lessons.length === 0 && <Text tone="supporting">{t('courses.noLessons')}</Text>}
+          </>
+        )}
+      </DataFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DONE_LESSONS, useDoneIds } from '@/hooks/useCourses';
+import { setListed } from '@/stores/ownLists';
+import { useAction } from '../../frame/useAction';
+import { Button, ButtonRow } from '../../ui/Button';
+
+interface LessonActionsProps {
+  courseId: string;
+  lessonId: string;
+  nextId: string | undefined;
+}
+
+export function LessonActions({ courseId, lessonId, nextId }: LessonActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const isDone = useDoneIds().includes(lessonId);
+  const marking = useAction((account) => setListed(DONE_LESSONS, account, lessonId, !isDone));
+  const moveOn = (): void =>
+    nextId ? router.replace(`/courses/${courseId}/${nextId}`) : router.dismissTo(`/courses/${courseId}`);
+  return (
+    <ButtonRow>
+      <Button
+        look={isDone ? 'outlined' : 'filled'}
+        icon={isDone ? 'check-circle' : undefined}
+        label={t(isDone ? 'courses.done' : 'courses.markDone')}
+        isBusy={marking.isBusy}
+        onPress={marking.run}
+      />
+      <Button
+        look={isDone ? 'filled' : 'outlined'}
+        label={t(nextId ? 'courses.next' : 'courses.allLessons')}
+        onPress={moveOn}
+      />
+    </ButtonRow>
+  );
+}

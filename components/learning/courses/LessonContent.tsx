@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { Lesson } from '@/core/learning/course';
+import { useUndatedData } from '@/hooks/useScreenData';
+import { useShownDoc } from '@/hooks/useWatchedDoc';
+import { Awaited } from '../../frame/Awaited';
+import { Markdown, Player } from '../media';
+import { Withdrawn } from '../Withdrawn';
+
+export function LessonBody({
+  lesson,
+  path,
+}: {
+  lesson: Pick<Lesson, 'bodyMd' | 'videoUrl'>;
+  path?: string;
+}): ReactElement {
+  return (
+    <>
+      {lesson.videoUrl !== null && <Player url={lesson.videoUrl} path={path} />}
+      <Markdown text={lesson.bodyMd} />
+    </>
+  );
+}
+
+/** Rendered only while the lesson is unlocked, so that its text leaves memory when it locks. */
+export function LessonContent({ path }: { path: string }): ReactElement {
+  const source = useUndatedData(useShownDoc<Lesson>(path));
+  if (source.data === undefined) return <Awaited source={source} bones={['card', 'line', 'chart']} />;
+  return source.data ? <LessonBody lesson={source.data} path={path} /> : <Withdrawn from="courses" />;
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isLocked, lessonPath } from '@/core/learning/course';
+import { useCourse } from '@/hooks/useCourses';
+import { DataFrame } from '../../frame/DataFrame';
+import { BackHeader } from '../../frame/Headers';
+import { Screen } from '../../frame/Screen';
+import { Prompt } from '../../ui/Prompt';
+import { SubjectTitle } from '../../ui/SubjectTitle';
+import { BuyButton } from '../purchases/BuyButton';
+import { RestoreButton } from '../purchases/RestoreButton';
+import { Withdrawn } from '../Withdrawn';
+import { LessonActions } from './LessonActions';
+import { LessonContent } from './LessonContent';
+
+export function LessonReader({ courseId, lessonId }: { courseId: string; lessonId: string }): ReactElement {
+  const { t } = useTranslation();
+  const source = useCourse(courseId);
+  const lessons = source.data?.course.lessons ?? [];
+  const place = lessons.findIndex(({ id }) => id === lessonId);
+  const data = source.data && (place < 0 ? null : { ...source.data, lesson: lessons[place] });
+  const isOpen = !!data && !isLocked(data.course, data.lesson, data.purchase);
+
+  const title = data ? t('courses.lessonOf', { place: place + 1, total: lessons.length }) : t('courses.course');
+  return (
+    <Screen
+      header={<BackHeader title={title} parent={`/courses/${courseId}`} />}
+      footer={isOpen && <LessonActions courseId={courseId} lessonId={lessonId} nextId={lessons.at(place + 1)?.id} />}
+    >
+      <DataFrame source={{ ...source, data }} bones={['figure', 'line', 'chart']} absent={<Withdrawn from="courses" />}>
+        {({ course, purchase, lesson }) => (
+          <>
+            <SubjectTitle title={lesson.title} detail={course.title} />
+            {isOpen ? (
+              <LessonContent path={lessonPath(courseId, lessonId)} />
+            ) : (
+              <Prompt
+                picture="lock"
+                title={t('courses.lockedTitle')}
+                body={t(purchase === 'refunded' ? 'courses.refundedBody' : 'courses.lockedBody')}
+              >
+                <BuyButton course={course} purchase={purchase} />
+                <RestoreButton look="plain" />
+              </Prompt>
+            )}
+          </>
+        )}
+      </DataFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Edit } from '@/core/learning/edits';
+import { useContentEdit } from '@/hooks/useContentEditor';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { toast } from '../../ui/Toasts';
+
+export type GraveEdit = Exclude<Edit, { action: `save${string}` | 'moveLesson' }>;
+
+interface ConfirmEditSheetProps {
+  edit: GraveEdit;
+  onDone?: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmEditSheet({ edit, onDone, onClose }: ConfirmEditSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const words = `editor.${edit.action}` as const;
+  const { send, isBusy, failure } = useContentEdit(() => {
+    onClose();
+    toast(t(`${words}.done`));
+    onDone?.();
+  });
+  return (
+    <ConfirmSheet
+      title={t(`${words}.title`)}
+      body={t(`${words}.body`)}
+      confirmLabel={t(`${words}.action`)}
+      error={failure}
+      isBusy={isBusy}
+      onConfirm={() => send(edit)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContentForm, type ContentForm, type EditorPlan } from '@/hooks/useContentEditor';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { BackHeader, goBack } from '../../frame/Headers';
+import { LeaveSheet } from '../../frame/LeaveSheet';
+import { Page, Screen } from '../../frame/Screen';
+import { CheckRow } from '../../ui/CheckRow';
+import { Choice } from '../../ui/Choice';
+import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { toast } from '../../ui/Toasts';
+import { ConfirmEditSheet, type GraveEdit } from './ConfirmEditSheet';
+
+interface EditorScreenProps<Entry, Fields> {
+  title: string;
+  parent: Href;
+  plan: EditorPlan<Entry, Fields>;
+  /** Null for something new. */
+  deletion: GraveEdit | null;
+  /** Where a save leads, if not back. */
+  nextOf?: (id: string) => Href;
+  preview: (form: ContentForm<Entry, Fields>) => ReactNode;
+  children: (form: ContentForm<Entry, Fields>) => ReactNode;
+}
+
+const VIEWS = ['edit', 'preview'] as const;
+
+export function EditorScreen<Entry extends { isPublished: boolean }, Fields>({
+  title,
+  parent,
+  plan,
+  deletion,
+  nextOf,
+  preview,
+  children,
+}: EditorScreenProps<Entry, Fields>): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('edit');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useContentForm(plan, (id) => finish(id));
+  const guard = useLeaveGuard(form.isDirty);
+
+  function finish(savedId?: string): void {
+    form.discard();
+    guard.release();
+    if (savedId) toast(t('editor.saved'));
+    if (savedId && nextOf) router.replace(nextOf(savedId));
+    else if (savedId) goBack(parent);
+    else router.dismissTo(parent);
+  }
+
+  function leave(): void {
+    form.discard();
+    guard.leave();
+  }
+
+  function save(): void {
+    setView('edit');
+    form.save();
+  }
+
+  const header = (
+    <>
+      <BackHeader title={title} parent={parent}>
+        {deletion && <IconButton icon="trash-2" label={t('common.delete')} onPress={() => setIsDeleting(true)} />}
+      </BackHeader>
+      <Choice label={title} options={VIEWS} labelOf={(each) => t(`editor.${each}`)} value={view} onChange={setView} />
+    </>
+  );
+  const { isPublished } = form.entry;
+  const footer = (
+    <SubmitButton
+      label={t(isPublished ? 'editor.publish' : 'editor.saveDraft')}
+      failure={form.failure}
+      isBusy={form.isSaving}
+      onPress={save}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Page key={view}>
+        {view === 'preview' ? (
+          preview(form)
+        ) : (
+          <>
+            {form.isResumed && form.isDirty && <Notice tone="information" text={t('editor.resumed')} />}
+            {children(form)}
+            <CheckRow
+              label={t('editor.isPublished')}
+              isChecked={isPublished}
+              onChange={(isOn) => form.change({ ...form.entry, isPublished: isOn })}
+            />
+          </>
+        )}
+      </Page>
+      <LeaveSheet guard={{ ...guard, leave }} />
+      {deletion && isDeleting && (
+        <ConfirmEditSheet edit={deletion} onDone={finish} onClose={() => setIsDeleting(false)} />
+      )}
+    </Screen>
+  );
+}

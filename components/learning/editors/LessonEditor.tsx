@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { coursePath, type Lesson } from '@/core/learning/course';
+import { isHttpsUrl, lessonProblems, type LessonFields } from '@/core/learning/edits';
+import { CheckRow } from '../../ui/CheckRow';
+import { Text } from '../../ui/Text';
+import { LessonBody } from '../courses/LessonContent';
+import { EditorScreen } from './EditorScreen';
+import { EntryField } from './EntryField';
+
+const BLANK = { title: '', bodyMd: '', free: false, isPublished: false };
+
+export function LessonEditor({ courseId, stored }: { courseId: string; stored: Lesson | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EditorScreen<LessonFields & { videoUrl: string }, LessonFields>
+      title={t(stored ? 'editor.lessons.edit' : 'editor.lessons.add')}
+      parent={`/moderation/courses/${courseId}`}
+      plan={{
+        folder: `${coursePath(courseId)}/lessons`,
+        stored,
+        initial: { ...(stored ?? BLANK), videoUrl: stored?.videoUrl ?? '' },
+        fieldsOf: (entry) => ({ ...entry, videoUrl: entry.videoUrl.trim() || null }),
+        problemsOf: lessonProblems,
+        editOf: (save) => ({ action: 'saveLesson', courseId, ...save }),
+      }}
+      deletion={stored && { action: 'deleteLesson', courseId, id: stored.id }}
+      preview={({ fields: { title, bodyMd, videoUrl } }) => (
+        <>
+          <Text kind="feature">{title}</Text>
+          <LessonBody lesson={{ bodyMd, videoUrl: isHttpsUrl(videoUrl ?? '') ? videoUrl : null }} />
+        </>
+      )}
+    >
+      {(form) => (
+        <>
+          <EntryField form={form} name="title" />
+          <EntryField form={form} name="bodyMd" hint={t('editor.hint.bodyMd')} />
+          <EntryField form={form} name="videoUrl" />
+          <CheckRow
+            label={t('editor.field.free')}
+            isChecked={form.entry.free}
+            onChange={(free) => form.change({ free })}
+          />
+        </>
+      )}
+    </EditorScreen>
+  );
+}

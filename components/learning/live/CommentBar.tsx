@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sessionPath, type LiveSession } from '@/core/learning/session';
+import { useComposer } from '@/hooks/useComposer';
+import { sendComment } from '@/stores/comments';
+import { useSession, type Account } from '@/stores/session';
+import { unsentKey } from '@/stores/unsent';
+import { Button } from '../../ui/Button';
+import { SendBar } from '../../ui/SendBar';
+import { Text } from '../../ui/Text';
+
+function Composer({ account, sessionId }: { account: Account; sessionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const key = unsentKey(account.uid, sessionPath(sessionId));
+  const composer = useComposer(key, 'comments', (draft) => sendComment(account, sessionId, draft));
+  return (
+    <SendBar
+      {...composer}
+      label={t('live.write')}
+      sendLabel={t('live.send')}
+      text={composer.draft.text}
+      onChange={composer.write}
+      onSend={composer.send}
+    />
+  );
+}
+
+export function CommentBar({ session }: { session: LiveSession<number> }): ReactElement {
+  const { t } = useTranslation();
+  const account = useSession((signedIn) => signedIn.account);
+  if (session.state === 'ended') {
+    return (
+      <Text kind="note" tone="supporting" align="center">
+        {t('live.commentsClosed')}
+      </Text>
+    );
+  }
+  if (account) return <Composer account={account} sessionId={session.id} />;
+  return (
+    <Button look="outlined" icon="log-in" label={t('live.signInToComment')} onPress={() => router.push('/sign-in')} />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import type { LiveSession } from '@/core/learning/session';
+import { useLiveComments } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
+import { Page } from '../../frame/Screen';
+import { Skeleton } from '../../ui/Skeleton';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { CommentRow } from './CommentRow';
+
+/** The newest comment is at the foot, by the composer. */
+export function CommentStream({ session }: { session: LiveSession<number> }): ReactElement {
+  const { t } = useTranslation();
+  const { comments, isReconnecting } = useLiveComments(session.id);
+  const nowMs = useNow();
+  return (
+    <>
+      <View role="status" aria-live="polite" style={styles.status}>
+        {isReconnecting && <Tag icon="wifi-off" tone="warning" label={t('live.reconnecting')} />}
+      </View>
+      {comments?.length ? (
+        <FlatList
+          inverted
+          data={comments}
+          renderItem={({ item }) => <CommentRow comment={item} nowMs={nowMs} />}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <Page>
+          {comments ? (
+            <Text tone="supporting" align="center">
+              {t(session.state === 'ended' ? 'live.hadNoComments' : 'live.noComments')}
+            </Text>
+          ) : (
+            <Skeleton bones={['control', 'control', 'control']} />
+          )}
+        </Page>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center' },
+  list: { paddingLeft: space.gutter, paddingRight: space.xs, paddingVertical: space.s },
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { playableUrlOf, sessionPath, type LiveSession } from '@/core/learning/session';
+import { useNow } from '@/hooks/useNow';
+import { useUndatedData } from '@/hooks/useScreenData';
+import { useWatchedDoc } from '@/hooks/useWatchedDoc';
+import { DataFrame } from '../../frame/DataFrame';
+import { BackHeader } from '../../frame/Headers';
+import { Screen } from '../../frame/Screen';
+import { Choice } from '../../ui/Choice';
+import { Player } from '../media';
+import { Withdrawn } from '../Withdrawn';
+import { CommentBar } from './CommentBar';
+import { CommentStream } from './CommentStream';
+import { FollowSessionButton } from './FollowSessionButton';
+import { SessionAbout } from './SessionAbout';
+
+const PANES = ['about', 'comments'] as const;
+
+export function SessionRoom({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const source = useUndatedData(useWatchedDoc<LiveSession<number>>(sessionPath(id)));
+  const nowMs = useNow();
+  const [chosen, setChosen] = useState<(typeof PANES)[number]>();
+
+  const session = source.data;
+  const pane = chosen ?? (session?.state === 'live' ? 'comments' : 'about');
+  const isTalking = !!session && pane === 'comments';
+  const isAhead = session?.state === 'scheduled' && session.startAt > nowMs;
+  const url = session && playableUrlOf(session);
+  return (
+    <Screen
+      header={<BackHeader title={isTalking ? session.title : t('live.title')} parent="/live" />}
+      footer={isTalking ? <CommentBar session={session} /> : isAhead && <FollowSessionButton session={session} />}
+    >
+      <View style={styles.room}>
+        {session && (
+          <View style={styles.stage}>
+            {!!url &&
+              (session.state === 'live' ? <Player isLive url={url} /> : <Player url={url} path={sessionPath(id)} />)}
+            <Choice
+              label={session.title}
+              options={PANES}
+              labelOf={(each) => t(`live.${each}`)}
+              value={pane}
+              onChange={setChosen}
+            />
+          </View>
+        )}
+        {isTalking ? (
+          <CommentStream session={session} />
+        ) : (
+          <DataFrame source={source} bones={['card', 'control', 'figure', 'card']} absent={<Withdrawn from="live" />}>
+            {(found) => <SessionAbout session={found} />}
+          </DataFrame>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With the keyboard open on a small phone, the player gives way to the composer.
+  room: { flex: 1, overflow: 'hidden' },
+  stage: { gap: space.m, paddingHorizontal: space.gutter, paddingBottom: space.m },
+});

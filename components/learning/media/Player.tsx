@@ -1,0 +1,95 @@
+import { useEvent } from 'expo';
+import { useIsFocused } from 'expo-router';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { radius, size, space } from '@/constants/scales';
+import { usePalette } from '@/hooks/usePalette';
+import { surroundings } from '@/lib/surroundings';
+import { keepPlace, placeIn, useViewing } from '@/stores/viewing';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+
+interface PlayerProps {
+  url: string;
+  /** The document whose place is remembered. A live stream and a preview have none. */
+  path?: string;
+  /** A phone then starts it at once. A browser always waits for a tap. */
+  isLive?: boolean;
+}
+
+const KEEP_PLACE_EVERY_MS = 1000;
+
+function useRememberedPlace(player: VideoPlayer, path: string | undefined, isReady: boolean): void {
+  const hasResumed = useRef(false);
+  useEffect(() => {
+    if (!path || !isReady) return undefined;
+    const place = placeIn(useViewing.getState(), path);
+    if (place && !hasResumed.current) player.seekBy(place.atSeconds - player.currentTime);
+    hasResumed.current = true;
+    const keep = (): void => keepPlace({ path, atSeconds: player.currentTime, lengthSeconds: player.duration });
+    const timer = setInterval(keep, KEEP_PLACE_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [player, path, isReady]);
+}
+
+function Playback({ url, path, isLive, onRetry }: PlayerProps & { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { card, hairline, brand, onBrand } = usePalette();
+  const player = useVideoPlayer(surroundings.locateVideo?.(url) ?? url, (created) => isLive && created.play());
+  const { status, oldStatus } = useEvent(player, 'statusChange', { status: player.status });
+  const isFocused = useIsFocused();
+  useRememberedPlace(player, path, isFocused && status === 'readyToPlay');
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [player, isFocused]);
+
+  // A player is also idle once it has played to the end.
+  const isLoading = status === 'loading' || (status === 'idle' && !oldStatus);
+  if (status === 'error') {
+    return (
+      <View style={[styles.stage, styles.failure, { backgroundColor: card }]}>
+        <Icon name="video-off" tone="supporting" size="large" />
+        <Text role="alert" kind="note" tone="supporting" align="center">
+          {t('player.failed')}
+        </Text>
+        <Button look="plain" icon="refresh-cw" label={t('common.tryAgain')} onPress={onRetry} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.stage, styles.framed, { backgroundColor: onBrand, borderColor: hairline }]}>
+      <VideoView
+        player={player}
+        playsInline
+        contentFit="contain"
+        fullscreenOptions={{ enable: true }}
+        style={styles.video}
+      />
+      {isLoading && (
+        <ActivityIndicator aria-label={t('frame.loading')} size="large" color={brand} style={styles.spinner} />
+      )}
+    </View>
+  );
+}
+
+export function Player(props: PlayerProps): ReactElement {
+  const [attempt, setAttempt] = useState(0);
+  return <Playback key={[props.url, props.path, attempt].join()} {...props} onRetry={() => setAttempt(attempt + 1)} />;
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    aspectRatio: 16 / 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+  },
+  framed: { borderWidth: size.border },
+  failure: { gap: space.xs, paddingHorizontal: space.gutter },
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  spinner: { pointerEvents: 'none' },
+});

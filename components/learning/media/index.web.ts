@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import { createElement, type ComponentType } from 'react';
+import { loadedOf } from '@/hooks/useResources';
+import { useUndatedData } from '@/hooks/useScreenData';
+import { Awaited } from '../../frame/Awaited';
+import type * as Parts from './parts';
+
+function awaited<Props extends object>(pick: (parts: typeof Parts) => ComponentType<Props>): ComponentType<Props> {
+  return function Media(props) {
+    const code = useQuery({ queryKey: ['mediaCode'], queryFn: () => import('./parts'), gcTime: Infinity });
+    const source = useUndatedData(loadedOf(code));
+    return source.data ? createElement(pick(source.data), props) : createElement(Awaited, { source, bones: ['card'] });
+  };
+}
+
+export const Markdown = awaited((parts) => parts.Markdown);
+export const Player = awaited((parts) => parts.Player);

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { restorePurchases } from '@/stores/purchases';
+import { useAction, type Action } from '../../frame/useAction';
+import { toast } from '../../ui/Toasts';
+
+export function useRestore(): Action<void> {
+  const { t } = useTranslation();
+  return useAction(restorePurchases, {
+    onDone({ courseCount: count, snag }) {
+      if (snag) toast(t(`purchases.outcome.${snag}`), 'error');
+      else toast(count > 0 ? t('purchases.restored', { count }) : t('purchases.nothingToRestore'));
+    },
+  });
+}

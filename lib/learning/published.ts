@@ -1,0 +1,10 @@
+import { failureOf } from '../failures';
+import { fetchDoc } from '../firebase';
+
+/** Null too for what staff have not published, which the rules refuse to show. */
+export function fetchPublished<Doc>(path: string): Promise<Doc | null> {
+  return fetchDoc<Doc>(path).catch((error: unknown) => {
+    if (failureOf(error) === 'refused') return null;
+    throw error;
+  });
+}
