@@ -34,6 +34,12 @@ export const nav = decimal(1 / E4, 100_000);
 /** An id or a code of the operator's own. Firestore keeps the refused ones for itself. */
 export const id = oneLine(100).refine((text) => !/^(\.*|__.*__)$/.test(text), 'cannot be used as an id');
 
+/** A stock's or an index's. Read as it stands, "600,519" would be another stock than 600519. */
+export const securityCode = id.refine(
+  (text) => !/^\d+([.,' ]\d+)+(e\+\d+)?$/i.test(text),
+  'is a code that a spreadsheet has formatted as a number',
+);
+
 export const name = oneLine(100);
 
 export function orNull<Value>(cell: Cell<Value>): z.ZodType<Value | null, string | undefined> {

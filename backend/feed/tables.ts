@@ -19,7 +19,7 @@ function table<Row>(definition: FeedTable<Row>): FeedTable<Row> {
 }
 
 const ratio = cell.orNull(cell.decimal(-1e6, 1e6));
-const stock = { stockCode: cell.id, stockName: cell.name };
+const stock = { stockCode: cell.securityCode, stockName: cell.name };
 const ONE_EACH = 2 ** 32;
 
 export const managersTable = table({
@@ -67,7 +67,7 @@ export const indicesTable = table({
   name: 'indices',
   key: ['code'],
   shardCount: 1,
-  schemaOn: () => z.object({ code: cell.id, name: cell.name }),
+  schemaOn: () => z.object({ code: cell.securityCode, name: cell.name }),
 });
 
 export const indexDaysTable = table({
@@ -76,7 +76,7 @@ export const indexDaysTable = table({
   shardCount: ONE_EACH,
   schemaOn: (today) =>
     z.object({
-      indexCode: cell.id,
+      indexCode: cell.securityCode,
       date: cell.dateUpTo(today),
       close: cell.decimal(0.0001, 1e7),
       turnoverBn: cell.orNull(cell.decimal(0, 1e6)),
@@ -100,7 +100,7 @@ export const quotesTable = table({
   schemaOn: (today) =>
     z.object({
       kind: z.enum(['index', 'stock'], 'is not index or stock'),
-      code: cell.id,
+      code: cell.securityCode,
       price: cell.decimal(0, 1e7),
       changePct: cell.decimal(-100, 1e5),
       at: cell.instantUpTo(today),

@@ -25,14 +25,26 @@ interface Entry {
   rank: Rank;
   bytes: number;
   docCount: number;
+  checksum?: number;
 }
 
 const MOST_BYTES = 4_000_000;
+const FNV_PRIME = 16_777_619;
 const INDEX_KEY = 'market/v1/index';
 
 /** A row for each document, since Android cannot read a row over 2 MB. */
 function keysOf({ name, docCount }: Entry): string[] {
   return Array.from({ length: docCount }, (_, place) => `market/v1/${name}/${place}`);
+}
+
+/** FNV-1a over four bytes at a time, since a phone has no JIT and the catalogue is 2.5 MB. */
+function measure(texts: readonly string[]): Pick<Entry, 'bytes' | 'checksum'> {
+  const padding = '   ';
+  const { buffer, length } = new TextEncoder().encode(texts.join('') + padding);
+  const words = new Int32Array(buffer, 0, length >> 2);
+  let checksum = length;
+  for (let place = 0; place < words.length; place++) checksum = Math.imul(checksum ^ words[place], FNV_PRIME);
+  return { bytes: length - padding.length, checksum };
 }
 
 /** The index lists entries in the order written, so this is the oldest of the lowest rank. */
@@ -71,7 +83,11 @@ export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): Mark
 
   async function read(name: string): Promise<unknown[] | undefined> {
     const entry = (await readIndex()).find((each) => each.name === name && each.docCount > 0);
-    return entry && (await storage.get(keysOf(entry))).map((text): unknown => JSON.parse(text ?? ''));
+    if (!entry) return undefined;
+    const texts = (await storage.get(keysOf(entry))).map((text) => text ?? '');
+    // A changed digit still parses, and a fund's history would keep it for months.
+    const isDamaged = entry.checksum !== undefined && entry.checksum !== measure(texts).checksum;
+    return isDamaged ? undefined : texts.map((text): unknown => JSON.parse(text));
   }
 
   async function write(name: string, leastRank: Rank, docs: readonly unknown[]): Promise<void> {
@@ -80,7 +96,7 @@ export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): Mark
     const entry = {
       name,
       rank,
-      bytes: sum(texts, (text) => new TextEncoder().encode(text).length),
+      ...measure(texts),
       docCount: docs.length,
     };
     const store = async (entries: Entry[]): Promise<void> => {

@@ -36,7 +36,6 @@ export const general = {
     ledger: { title: 'Ledger', body: 'Holdings, cost and P/L' },
     trade: { title: 'Record a trade', body: 'A buy, a sell or a dividend' },
     backtest: { title: 'Backtest', body: 'How a mix would have done' },
-    drafts: { title: 'Draft portfolios', body: 'The mixes you have saved' },
     portfolios: { title: 'Live portfolios', body: 'Yours, and those you follow' },
     dca: { title: 'DCA calculator', body: 'What regular buys would be worth' },
     fearGreed: { title: 'Fear-Greed', body: 'The market’s mood today' },

@@ -32,7 +32,6 @@ export const general: typeof english = {
     ledger: { title: '账本', body: '持仓、成本与盈亏' },
     trade: { title: '记一笔', body: '买入、卖出或分红' },
     backtest: { title: '组合回测', body: '看看组合的历史表现' },
-    drafts: { title: '组合草稿', body: '你保存的基金组合' },
     portfolios: { title: '实盘组合', body: '我的组合与关注' },
     dca: { title: '定投计算器', body: '看看定投能有多少收益' },
     fearGreed: { title: '恐惧贪婪指数', body: '今天的市场情绪' },

@@ -50,8 +50,10 @@ test('a damaged value or index reads as nothing cached, and caching carries on',
   const storage = memoryStorage();
   const cache = openMarketCache(storage);
   await cache.write('fund', RANK.browsed, [{ nav: 1 }]);
-  storage.map.set('market/v1/fund/0', '{"na');
-  expect(await cache.read('fund')).toBeUndefined();
+  for (const damaged of ['{"na', '{"nav":7}', '{}', 'null', '']) {
+    storage.map.set('market/v1/fund/0', damaged);
+    expect(await cache.read('fund')).toBeUndefined();
+  }
 
   storage.map.set('market/v1/index', '{}');
   await cache.write('fund', RANK.browsed, [{ nav: 2 }]);

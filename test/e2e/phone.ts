@@ -69,6 +69,17 @@ async function phoneIn(context, faults) {
     choose: (name) => byRole('radio')(name).click(),
     cutServer: (isCut) => (isServerCut = isCut),
 
+    /** The next commit that holds these words reaches the server, and the connection goes before its answer. */
+    async loseAnswerTo(words) {
+      let isSpent = false;
+      await page.route(/:commit/, async (route) => {
+        if (isSpent || !route.request().postData()?.includes(words)) return route.fallback();
+        isSpent = true;
+        await route.fetch();
+        isServerCut = true;
+        return route.abort();
+      });
+    },
     async settleAt(route) {
       await page.goto(route, { waitUntil: 'commit' });
       pending.clear();

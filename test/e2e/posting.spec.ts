@@ -117,16 +117,7 @@ test('a draft outlasts bad photos, a refusal, a lost connection and a restart, a
   await expectWhole(page, 'offline');
   await context.setOffline(false);
 
-  // The post reaches the server, and the answer never comes back.
-  await page.route(
-    /:commit/,
-    async (route) => {
-      await route.fetch();
-      phone.cutServer(true);
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await phone.loseAnswerTo('No promises');
   await phone.tap('Post');
   await expect(phone.text('Ringwood cannot be reached.')).toBeVisible({ timeout: 60_000 });
   phone.cutServer(false);

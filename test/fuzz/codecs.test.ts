@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { packSource, unpackSource } from '@/core/feed/navSource';
+import { packCalendar, unpackCalendar } from '@/core/market/calendar';
+import { packCatalogue, summaryAt, unpackCatalogue } from '@/core/market/catalogue';
+import { packEstimates, unpackEstimates } from '@/core/market/estimate';
+import { packSeries, unpackFundSeries } from '@/core/market/navSeries';
+import { packCurve, unpackCurve } from '@/core/market/packedCurve';
+import { packRows, unpackRows } from '@/core/packedRows';
+import { openMarketCache, RANK } from '@/lib/market/cache';
+import { memoryStorage } from '../support/memoryStorage';
+
+const SEEDED = { seed: 9 };
+
+const text = fc.string({ unit: 'binary' });
+const code = fc.stringMatching(/^\d{6}$/);
+const scaled = fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 1e12 }));
+const figure = fc.option(fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0));
+
+const daily = (fields) =>
+  fc
+    .uniqueArray(fc.record({ day: fc.integer({ min: 19_000, max: 20_000 }), ...fields }), {
+      selector: ({ day }) => day,
+    })
+    .map((rows) => rows.sort((a, b) => a.day - b.day));
+const column = (rows, name) => rows.map((row) => row[name]);
+
+const series = daily({ nav: scaled, acc: scaled, income: fc.integer(), dividendE8: scaled, splitE9: scaled }).map(
+  (rows) => ({
+    days: column(rows, 'day'),
+    navE4: column(rows, 'nav'),
+    accNavE4: column(rows, 'acc'),
+    incomePer10kE4: column(rows, 'income'),
+    events: rows.filter((row) => row.dividendE8).map(({ day, dividendE8, splitE9 }) => ({ day, dividendE8, splitE9 })),
+  }),
+);
+
+const sourceRows = daily({
+  navE4: scaled,
+  accNavE4: scaled,
+  dividendE8: fc.option(scaled),
+  splitE9: scaled,
+  incomePer10kE4: fc.option(fc.integer()),
+  publishedReturn: fc.constantFrom(null, 0.6, -0.75),
+  origin: fc.constant(null),
+});
+
+test.each(
+  Object.entries({
+    'a calendar': [daily({}).map((rows) => column(rows, 'day')), (days) => unpackCalendar(packCalendar(days))],
+    'a curve': [
+      daily({ value: scaled }).map((rows) => ({
+        days: column(rows, 'day'),
+        values: rows.map(({ value }) => value / 1e4),
+      })),
+      (curve) => unpackCurve(packCurve(curve, 4)),
+    ],
+    'a series': [
+      series,
+      (whole) => {
+        const { history, recent } = packSeries(whole);
+        return unpackFundSeries({ packed: history }, { packed: recent }).series;
+      },
+    ],
+    "a fund's source": [sourceRows.map((rows) => ({ rows, stops: [] })), (source) => unpackSource(packSource(source))],
+    'a shard of estimates': [
+      fc.dictionary(code, fc.record({ date: text, navE4: scaled, atMs: scaled })),
+      (estimates) => unpackEstimates(packEstimates(estimates)),
+    ],
+    'a list': [fc.array(fc.record({ name: text, weight: figure })), (rows) => unpackRows(packRows(rows))],
+    'the catalogue': [
+      fc
+        .uniqueArray(fc.record({ code, name: text, score: figure }), { selector: (fund) => fund.code })
+        .map((funds) => funds.sort((a, b) => a.code - b.code)),
+      (funds) => {
+        const catalogue = unpackCatalogue(packCatalogue(funds).map((packed) => ({ packed })));
+        return catalogue.code
+          .map((_, row) => summaryAt(catalogue, row))
+          .map(({ code, name, score }) => ({ code, name, score }));
+      },
+    ],
+  }),
+)('%s comes out as it went in', (_, [arbitrary, throughStorage]) => {
+  fc.assert(
+    fc.property(arbitrary, (value) => void expect(throughStorage(value)).toEqual(value)),
+    SEEDED,
+  );
+});
+
+test('a cached value with any one character changed is never shown', async () => {
+  const damage = fc.asyncProperty(fc.jsonValue(), fc.nat(), fc.integer({ min: 1, max: 15 }), async (doc, at, bits) => {
+    const storage = memoryStorage();
+    const cache = openMarketCache(storage);
+    await cache.write('doc', RANK.browsed, [doc]);
+    const letters = [...storage.map.get('market/v1/doc/0')];
+    letters[at % letters.length] = String.fromCodePoint(letters[at % letters.length].codePointAt(0) ^ bits);
+    storage.map.set('market/v1/doc/0', letters.join(''));
+    expect(await cache.read('doc')).toBeUndefined();
+  });
+  await fc.assert(damage, SEEDED);
+});

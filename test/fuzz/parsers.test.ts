@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readTable } from '@/backend/feed/csv';
+import { holdingsTable } from '@/backend/feed/tables';
+import { blockedWordIn } from '@/core/community/words';
+import { dcaEntryOfLink, runDcaEntry } from '@/core/dca/dcaEntry';
+import { formatYuan } from '@/core/format';
+import { entryOfLink, rangeOfEntry, requestOfEntry } from '@/core/portfolio/backtestEntry';
+import { searchRows, searchTermsOf } from '@/core/search';
+import { readTypedNumber } from '@/core/typedNumber';
+
+const TODAY = '2024-06-28';
+const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 9, numRuns: 500 });
+const madeOf = (...pieces) => fc.string({ unit: fc.constantFrom(...pieces), maxLength: 12 });
+
+const numberLike = madeOf(...'0019.,， -¥e５。');
+const dateLike = fc.oneof(
+  fc.stringMatching(/^\d{4}-[01]\d-[0-3]\d$/),
+  fc.constantFrom('0000-01-01', '9999-12-31', '2024-02-29'),
+  fc.string(),
+);
+
+test('a typed number is refused by name, or has exactly the digits that were typed', () => {
+  const significant = (digits) =>
+    digits
+      .normalize('NFKC')
+      .replace(/\D/g, '')
+      .replace(/^0+|0+$/g, '');
+  holds(numberLike, (typed) => {
+    const { scaled, problem } = readTypedNumber(typed, 2);
+    if (!problem) expect(significant(String(scaled))).toBe(significant(typed));
+  });
+});
+
+test('any amount that a screen shows can be pasted back', () => {
+  holds(
+    fc.integer({ min: 0, max: 1e14 }),
+    (fen) => void expect(readTypedNumber(formatYuan(fen), 2)).toEqual({ scaled: fen }),
+  );
+});
+
+test('any link opens a backtest or a DCA form', () => {
+  const mix = madeOf('000001', '000002', ':', ',', '50', '-', '__proto__');
+  const link = fc.record({ mix, fund: mix, amount: numberLike, from: dateLike, to: dateLike }, { requiredKeys: [] });
+  holds(link, (params) => {
+    const entry = entryOfLink(params);
+    const weights = requestOfEntry(entry, rangeOfEntry(entry, null, TODAY))?.mix.map(({ weight }) => weight) ?? [];
+    expect(weights.filter((weight) => !Number.isSafeInteger(weight))).toEqual([]);
+    expect(runDcaEntry(dcaEntryOfLink(params), undefined, TODAY).result).toBeNull();
+  });
+});
+
+test('every line of a damaged feed table is loaded or reported, unless the file is refused by name', () => {
+  const good = '000001,2024-03-31,600519,茅台,9.5';
+  const line = fc.oneof(
+    fc.constant(good),
+    fc
+      .tuple(fc.nat(good.length), madeOf(...'",;\t x9'))
+      .map(([at, junk]) => good.slice(0, at) + junk.slice(0, 2) + good.slice(at)),
+  );
+  holds(fc.array(line, { minLength: 1 }), (lines) => {
+    const file = {
+      path: 'holdings.csv',
+      text: ['fundCode,reportDate,stockCode,stockName,weightPct', ...lines].join('\n'),
+    };
+    let table;
+    try {
+      table = readTable(file, holdingsTable.schemaOn(TODAY));
+    } catch (error) {
+      return void expect(error.message).toMatch(/^line \d+ has a quotation mark/);
+    }
+    // Two quotation marks can make one cell of several lines.
+    if (!/".*\n.*"/s.test(file.text)) expect(table.rows.length + table.badRows.length).toBe(lines.length);
+  });
+});
+
+test.each(['"600,519"', '600.519', '600519.0', '6.01E+05'])('the stock code %s is refused by name', (code) => {
+  const text = `fundCode,reportDate,stockCode,stockName,weightPct\n000001,2024-03-31,${code},茅台,9.5\n000001,2024-03-31,BRK.B,Berkshire,1`;
+  expect(readTable({ path: 'holdings.csv', text }, holdingsTable.schemaOn(TODAY))).toMatchObject({
+    rows: [{ row: { stockCode: 'BRK.B' } }],
+    badRows: [{ reason: expect.stringContaining('formatted as a number') }],
+  });
+});
+
+test('search text and blocked words are text, never patterns', () => {
+  holds(madeOf(...'\\^$.*+?()[]{}|a年').filter(Boolean), (text) => {
+    expect(searchRows(searchTermsOf(['zzz', text]), text)).toEqual([1]);
+    expect([blockedWordIn(text, [text]), blockedWordIn('zzz', [text])]).toEqual([text, undefined]);
+  });
+});
