@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/deviceState';
 import { missingSettings } from '@/lib/firebase';
+import { forgetIfDeleted } from '@/stores/closing';
 import { restoreLedger } from '@/stores/ledger';
 import { useNoticeSwitches } from '@/stores/noticeSwitches';
 import { useScreenerStore } from '@/stores/screener';
@@ -35,7 +36,7 @@ export function useLaunch(): Launch {
   }, []);
 
   const canConnect = isReady && missing.length === 0;
-  useEffect(() => (canConnect ? followSignIns() : undefined), [canConnect]);
+  useEffect(() => (canConnect ? followSignIns((uid) => void forgetIfDeleted(uid)) : undefined), [canConnect]);
 
   return { isReady, missingSettings: missing };
 }

@@ -23,6 +23,6 @@ export function useMe(isAsking = true): Loaded<User<number> | undefined> {
 export function useExitIfDeleted(): void {
   const me = useMe(false).data;
   useEffect(() => {
-    if (me?.deleted) void leaveDeletedAccount(me.id, !!me.isErasing);
+    if (me?.deleted) void leaveDeletedAccount(me);
   }, [me]);
 }

@@ -1,24 +1,32 @@
-import { DELETE_ACCOUNT } from '@/core/user';
+import { paths } from '@/core/paths';
+import { DELETE_ACCOUNT, type User } from '@/core/user';
 import { confirmPassword, endSignIn } from '@/lib/account/auth';
 import { callServer } from '@/lib/calls';
 import { marketCache } from '@/lib/deviceStorage';
+import { fetchDoc } from '@/lib/firebase';
 import { forgetLedger } from './ledger';
 import { discardAllUnsent } from './unsent';
 
-async function leaveDevice(uid: string): Promise<void> {
-  await endSignIn();
+async function forget(uid: string): Promise<void> {
   await Promise.all([forgetLedger(uid), discardAllUnsent(uid), marketCache.forget(uid)]);
 }
 
 export async function deleteAccount(uid: string, password: string): Promise<void> {
   await confirmPassword(password);
   await callServer(DELETE_ACCOUNT, null);
-  await leaveDevice(uid);
+  await endSignIn();
+  await forget(uid);
 }
 
 /** For an account that turns out to be deleted: on another device, or here by a request whose answer never came. */
-export async function leaveDeletedAccount(uid: string, isErasing: boolean): Promise<void> {
+export async function leaveDeletedAccount({ isErasing }: User<number>): Promise<void> {
   // The server finishes by itself too, only later.
   if (isErasing) await callServer(DELETE_ACCOUNT, null).catch(() => undefined);
-  await leaveDevice(uid);
+  await endSignIn();
+}
+
+/** Firebase signs a deleted user out without saying why. Anyone else's unsent work must wait for them. */
+export async function forgetIfDeleted(uid: string): Promise<void> {
+  const user = await fetchDoc<User<number>>(paths.user(uid)).catch(() => null);
+  if (user?.deleted) await forget(uid);
 }

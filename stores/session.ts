@@ -35,13 +35,15 @@ export async function signUp(login: Login, displayName: string): Promise<void> {
 }
 
 /** Keeps the session in step with Firebase. Returns how to stop. */
-export function followSignIns(): () => void {
+export function followSignIns(onLeft: (uid: string) => void): () => void {
   return watchIdentity((identity) => {
     const leaving = useSession.getState().account?.uid;
     if (identity?.uid === leaving) return;
     useSession.setState({ account: identity && { ...identity, displayName: nameBeingSignedUp, role: null } });
     nameBeingSignedUp = null;
-    if (leaving) queryClient.removeQueries({ queryKey: ['user', leaving] });
+    if (!leaving) return;
+    queryClient.removeQueries({ queryKey: ['user', leaving] });
+    onLeft(leaving);
   });
 }
 
