@@ -2,13 +2,19 @@ import { paths } from '@/core/paths';
 import { DELETE_ACCOUNT, type User } from '@/core/user';
 import { confirmPassword, endSignIn } from '@/lib/account/auth';
 import { callServer } from '@/lib/calls';
-import { marketCache } from '@/lib/deviceStorage';
+import { marketCache, userStorage } from '@/lib/deviceStorage';
 import { fetchDoc } from '@/lib/firebase';
+import { receiptsKeyOf } from '@/lib/learning/receipts';
 import { forgetLedger } from './ledger';
 import { discardAllUnsent } from './unsent';
 
 async function forget(uid: string): Promise<void> {
-  await Promise.all([forgetLedger(uid), discardAllUnsent(uid), marketCache.forget(uid)]);
+  await Promise.all([
+    forgetLedger(uid),
+    discardAllUnsent(uid),
+    marketCache.forget(uid),
+    userStorage.remove([receiptsKeyOf(uid)]),
+  ]);
 }
 
 export async function deleteAccount(uid: string, password: string): Promise<void> {

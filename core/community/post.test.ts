@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../dates';
 import { extentWithin, FULL_FIT } from './photos';

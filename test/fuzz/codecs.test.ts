@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { packSource, unpackSource } from '@/core/feed/navSource';
 import { packCalendar, unpackCalendar } from '@/core/market/calendar';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readTable } from '@/backend/feed/csv';
 import { holdingsTable } from '@/backend/feed/tables';
