@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/dates';
-import { kindOf } from '@/core/portfolio/rebalance';
-import { returnSince } from '@/core/portfolio/record';
+import { pendingKindOf, returnSince } from '@/core/portfolio/record';
 import type { PortfolioView } from '@/hooks/usePortfolio';
 import { performanceFacts } from '../backtest/performanceFacts';
 import { Byline } from '../community/Byline';
@@ -36,8 +35,8 @@ function SinceFollowed({ view: { curve, follow } }: { view: PortfolioView }): Re
 
 export function PortfolioOverview({ view }: { view: PortfolioView }): ReactElement {
   const { t } = useTranslation();
-  const { record, log } = view;
-  const pending = log.docs.find(({ seq }) => seq > record.effectiveDays.length);
+  const { record } = view;
+  const pending = pendingKindOf(record);
   return (
     <>
       <Card>
@@ -54,7 +53,7 @@ export function PortfolioOverview({ view }: { view: PortfolioView }): ReactEleme
           {lifeText(t, record)} · {t('portfolio.beforeFees')}
         </Text>
       </Headline>
-      {pending && <Notice tone="information" text={t(`portfolio.pending.${kindOf(pending)}`)} />}
+      {pending && <Notice tone="information" text={t(`portfolio.pending.${pending}`)} />}
       <SinceFollowed view={view} />
       <RecordChart view={view} />
       <Holdings view={view} />

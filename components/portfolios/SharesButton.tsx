@@ -46,7 +46,7 @@ export function SharesButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: str
             />
           </Card>
           <Text kind="fine" tone="faint">
-            {t('copyMix.note')} {t('frame.disclaimer')}
+            {`${t('copyMix.note')}\n${t('frame.disclaimer')}`}
           </Text>
         </Sheet>
       )}

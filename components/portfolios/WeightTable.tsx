@@ -27,7 +27,7 @@ export function WeightTable({ headings, lines, nameOf, onOpen }: WeightTableProp
     const cells = (
       <>
         {mark}
-        <Text kind={onOpen ? 'body' : 'note'} style={styles.name}>
+        <Text kind={onOpen ? 'label' : 'note'} style={styles.name}>
           {nameOf(fundCode)}
         </Text>
         <Text kind="note" tone="supporting" align="right" style={styles.figure}>

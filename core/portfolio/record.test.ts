@@ -126,6 +126,17 @@ test('a stopped fund that is kept stands still while the others go on', () => {
   expect(found.cumulativeReturn).toBeCloseTo(0.05, 12);
 });
 
+test.each([
+  ['none', all('flat'), 0.1],
+  ['a tenth', { flat: 9000, silent: 1000 }, 1.05 * 1.1 - 1],
+  ['all', all('silent'), 1.5 * 1.1 - 1],
+])('with %s held before a silence, buying during it earns no more of the rise that ends it', (_, opening, gain) => {
+  const funds = { flat: FLAT, silent: navs({ 1: 1, 4: 1, 25: 1.5, 26: 1.65 }) };
+  const steps = [['2024-02-29 10:00', opening], ...['18', '20'].map((day) => [`2024-03-${day} 10:00`, all('silent')])];
+  expect(results(steps, funds, march(22)).cumulativeReturn).toBeCloseTo(0, 12);
+  expect(results(steps, funds, march(26)).cumulativeReturn).toBeCloseTo(gain, 12);
+});
+
 test('an unknown code is cash, and a fund that takes the code later rewrites nothing', () => {
   const falling = FLAT.map(([date]) => [date, date > march(5) ? 0.8 : 1]);
   const steps = [['2024-03-04 10:00', { falling: 5000, unborn: 5000 }]];

@@ -5,7 +5,7 @@ import { FEWEST_DAILY_VALUES, performanceOf, type Performance } from '../market/
 import { indexAtOrAfter } from '../sorted';
 import { SHORTEST_BACKTEST_DAYS } from './backtest';
 import { portfolioKey, type Portfolio, type PortfolioRef, type Target } from './portfolio';
-import { statusAfter, type Rebalance } from './rebalance';
+import { statusAfter, type EntryKind, type Rebalance } from './rebalance';
 import { replayLog, type Replay } from './replayLog';
 import type { LogEntry, LogMarket } from './timing';
 
@@ -68,6 +68,13 @@ export function resultsOf(log: readonly LogEntry[], market: LogMarket): Results 
 export function standingAfter(entry: Rebalance<unknown>): Standing {
   const status = statusAfter(entry);
   return { seq: entry.seq, status, target: status === 'closed' ? entry.before : entry.after };
+}
+
+/** The weightiest of the changes that wait for a NAV. */
+export function pendingKindOf({ seq, status, effectiveDays }: PortfolioRecord): EntryKind | null {
+  if (effectiveDays.length === seq) return null;
+  if (status === 'closed') return 'closed';
+  return effectiveDays.length === 0 ? 'published' : 'rebalanced';
 }
 
 /** What stands for a published portfolio's record in the moments before the server writes it. */

@@ -5,7 +5,7 @@ export const portfolioMethods = {
   },
   lateNavs: {
     title: 'Late NAVs',
-    body: 'An entry waits for a day on which every fund involved has a NAV, and the curve ends on the last day that all its funds have reported. A fund that is silent for 10 trading days holds up neither, and counts at its last value.',
+    body: 'An entry waits for a day on which every fund involved has a NAV, and the curve ends on the last day that all its funds have reported. A fund that is silent for 10 trading days holds up neither, and counts at its last value. Money added to it meanwhile earns only from its next NAV.',
   },
   drift: {
     title: 'Target and drifted weights',

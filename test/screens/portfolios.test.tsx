@@ -117,9 +117,12 @@ test('permission is asked at a follow, and not before', async () => {
   expect(writeFields).toHaveBeenCalledWith(...followOf('lin', { ownerId: 'zhou', id: 'live' }, expect.any(Number)));
 });
 
-test.each([0, 1])('entries show as pending while the server has worked out only %i of them', async (derivedCount) => {
+test.each([
+  [0, /^The record starts/],
+  [1, /^A rebalance is pending/],
+])('entries show as pending while the server has worked out only %i of them', async (derivedCount, words) => {
   await launch('/portfolio/lin~live', { docs: liveDocs('lin', STEPS, { derivedCount }) });
-  expect(await findText('Pending the next NAV')).toBeOnTheScreen();
+  for (const text of [words, 'Pending the next NAV']) expect(await findText(text)).toBeOnTheScreen();
   expect(await findLabel(/^柏川现金宝货币: Target 40.00%/)).toBeOnTheScreen();
 });
 
