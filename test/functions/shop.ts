@@ -3,6 +3,7 @@ import { newUser } from '@/backend/ensureUser';
 import { hearStore, redeem, sweepStores } from '@/backend/learning/purchases';
 import { accountTokenOf } from '@/backend/learning/storeRecords';
 import { entitlementPath } from '@/core/learning/purchase';
+import { SANDBOX, SANDBOX_ORDERS } from '@/dev/learning/sandboxOrders';
 import { COURSE_FIELDS } from '../support/learning';
 import { serverOf } from './world';
 
@@ -27,4 +28,14 @@ export async function newShop(store, verifier) {
     access: async (uid) => (await db.doc(entitlementPath(uid, 'course.one')).get()).get('state'),
     purchases: async (uid) => (await db.collection(`users/${uid}/purchases`).get()).docs.map((each) => each.data()),
   };
+}
+
+/** A receipt that the running functions accept, for a course outside the catalogue. */
+export async function sandboxReceipt({ db }) {
+  const [id, { productId }] = [randomUUID(), COURSE_FIELDS];
+  await db.doc('courses/unlisted').set({ ...COURSE_FIELDS, id: 'unlisted', isPublished: false });
+  await db
+    .doc(`${SANDBOX_ORDERS}/${id}`)
+    .set({ id, shopper: '', productId, accountToken: null, state: 'paid', atMs: Date.now() });
+  return { store: SANDBOX, productId, proof: id };
 }

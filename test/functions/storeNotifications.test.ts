@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { entitlementPath, VERIFY_RECEIPT } from '@/core/learning/purchase';
+import { FUNCTIONS_REGION } from '@/core/paths';
+import { SANDBOX, SANDBOX_ORDERS } from '@/dev/learning/sandboxOrders';
+import { portsFrom } from '@/dev/portPlan';
+import { LOOPBACK } from '@/dev/ports';
+import { sandboxReceipt } from './shop';
+import { member, serverOf } from './world';
+
+const { RINGWOOD_APP_PORT, GCLOUD_PROJECT } = process.env;
+const FUNCTIONS = `http://${LOOPBACK}:${portsFrom(Number(RINGWOOD_APP_PORT)).functions}/${GCLOUD_PROJECT}/${FUNCTIONS_REGION}`;
+
+async function post(store, body) {
+  const request = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
+  return (await fetch(`${FUNCTIONS}/learning-storeNotifications/${store}`, request)).status;
+}
+
+test("the endpoint gives a notification to its store's verifier, and knows no store that is not set up", async () => {
+  const [server, buyer] = [serverOf(), await member()];
+  const receipt = await sandboxReceipt(server);
+  const access = async () => (await server.db.doc(entitlementPath(buyer.uid, receipt.productId)).get()).get('state');
+  await buyer.call(VERIFY_RECEIPT, receipt);
+  await server.db.doc(`${SANDBOX_ORDERS}/${receipt.proof}`).update({ state: 'refunded' });
+
+  expect([await post('apple', { id: receipt.proof }), await post(SANDBOX, {}), await access()]).toEqual([
+    404,
+    401,
+    'active',
+  ]);
+  expect([await post(SANDBOX, { id: receipt.proof }), await access()]).toEqual([200, 'refunded']);
+});
