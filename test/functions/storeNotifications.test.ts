@@ -7,8 +7,8 @@ import { LOOPBACK } from '@/dev/ports';
 import { sandboxReceipt } from './shop';
 import { member, serverOf } from './world';
 
-const { RINGWOOD_APP_PORT, GCLOUD_PROJECT } = process.env;
-const FUNCTIONS = `http://${LOOPBACK}:${portsFrom(Number(RINGWOOD_APP_PORT)).functions}/${GCLOUD_PROJECT}/${FUNCTIONS_REGION}`;
+const ports = portsFrom(Number(process.env.RINGWOOD_APP_PORT));
+const FUNCTIONS = `http://${LOOPBACK}:${ports.functions}/${process.env.GCLOUD_PROJECT}/${FUNCTIONS_REGION}`;
 
 async function post(store, body) {
   const request = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
