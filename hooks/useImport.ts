@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { shanghaiDate } from '@/core/dates';
 import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '@/core/ledger/account';
 import { accountHolding } from '@/core/ledger/import/known';
-import { readSheets, type Answers, type Reading } from '@/core/ledger/import/reading';
+import { readSheets, UNREAD, type Answers, type Reading } from '@/core/ledger/import/reading';
 import { reviewOf, type Review } from '@/core/ledger/import/review';
 import { FileRefusal, type Sheet } from '@/core/ledger/import/sheet';
 import { kept } from '@/core/ledger/merge';
@@ -40,8 +40,6 @@ export interface ImportView {
   failure: string | undefined;
   save: () => void;
 }
-
-const UNREAD: Reading = { layout: null, question: null, trades: [], refused: [], fundCodes: [] };
 
 function tryReading({ sheets, atMs }: OpenedFile, answers: Answers): Pick<ImportView, 'reading' | 'refusal'> {
   try {

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
-import { formatUnits } from '@/core/format';
-import type { Layout } from '@/core/ledger/import/layout';
+import { formatNav, formatUnits } from '@/core/format';
+import type { Doubt } from '@/core/ledger/import/doubts';
+import { unusedPlaces, type Layout } from '@/core/ledger/import/layout';
 import { scaledSizeOf } from '@/core/ledger/import/numberCells';
-import type { Answers, Question } from '@/core/ledger/import/reading';
+import type { Answers, Question, Reading } from '@/core/ledger/import/reading';
 import type { RowProblem } from '@/core/ledger/import/rows';
 import type { FileRefusal } from '@/core/ledger/import/sheet';
 import { oversellText } from './problems';
@@ -33,6 +34,12 @@ export function rowProblemText(t: TFunction, problem: RowProblem): string {
   }
 }
 
+export function doubtText(t: TFunction, doubt: Doubt): string {
+  if (doubt.about === 'twin') return t('importing.doubt.twin', { date: doubt.date });
+  if (doubt.about === 'nav') return t('importing.doubt.nav', { nav: formatNav(doubt.navE4) });
+  return t('importing.doubt.units', { units: formatUnits(doubt.unitsE2) });
+}
+
 export function columnTitle(t: TFunction, { columns }: Layout, place: number): string {
   return clipped(columns[place].title) || t('importing.columnNumber', { number: place + 1 });
 }
@@ -40,6 +47,17 @@ export function columnTitle(t: TFunction, { columns }: Layout, place: number): s
 /** A column's title with one of its values, which tells two of one title apart. */
 export function columnText(t: TFunction, layout: Layout, place: number): string {
   return [columnTitle(t, layout, place), clipped(layout.columns[place].sample)].filter(Boolean).join(' · ');
+}
+
+/** What of a file was passed over, so that nothing is in silence. Empty when nothing was. */
+export function passedOverText(t: TFunction, { layout, question, skippedLines }: Reading): string {
+  const titles = layout && !question ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
+  return [
+    titles.length > 0 && t('importing.unusedColumns', { titles: titles.join(', ') }),
+    skippedLines.length > 0 && t('importing.skippedLines', { lines: clipped(skippedLines.join(', ')) }),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 export interface AskedQuestion {

@@ -33,8 +33,8 @@ export function IndexLevelSheet({ valuations, onClose }: IndexLevelSheetProps): 
   return (
     <Sheet title={t('alerts.addLevel')} onClose={onClose}>
       <ChoiceField
-        look="chips"
-        label={t('valuation.indexTitle')}
+        look="wrapped"
+        label={t('alerts.index')}
         options={[...names.keys()]}
         labelOf={(code) => names.get(code) ?? code}
         value={values.indexCode}

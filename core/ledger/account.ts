@@ -29,6 +29,11 @@ export function accountNamed(accounts: readonly LedgerAccount[], name: string): 
   return accounts.find((account) => nameKey(account.name) === nameKey(name));
 }
 
+/** The account that was made under this name, whatever it is called now. */
+export function accountFirstNamed(accounts: readonly LedgerAccount[], name: string): LedgerAccount | undefined {
+  return accounts.find((account) => account.id === shortHash(nameKey(name)));
+}
+
 /** Its id comes from its name, so that two devices which both add a platform make one account. */
 export function newAccount(name: string, others: readonly LedgerAccount[], nowMs: number): LedgerAccount {
   let id = shortHash(nameKey(name));

@@ -55,6 +55,8 @@ const trades: Book<LedgerTrade> = {
     };
     return { item, deleted: deleted === 1 };
   },
+  // Or a few large imports, each undone, would fill the device.
+  leavesNoTrace: (trade) => trade.importedAt !== undefined,
   defaults: { accountId: DEFAULT_ACCOUNT_ID },
 };
 

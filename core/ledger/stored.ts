@@ -7,6 +7,8 @@ export interface Book<Item> {
   name: BookName;
   pack(version: Version<Item>): unknown;
   unpack(packed: unknown): Version<Item>;
+  /** True when a device has no use for the item's tombstone once the cloud has it. */
+  leavesNoTrace?(item: Item): boolean;
   /** For the fields that an older document may lack. */
   defaults?: Partial<Item>;
 }

@@ -5,14 +5,12 @@ import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/account';
 import { ledgerOf } from '@/core/ledger/holdings';
 import { FIELDS } from '@/core/ledger/import/columns';
 import { DATE_ORDERS } from '@/core/ledger/import/dateCells';
-import { unusedPlaces } from '@/core/ledger/import/layout';
 import { readSheets, type Answers, type Reading } from '@/core/ledger/import/reading';
 import { reviewOf } from '@/core/ledger/import/review';
 import { FileRefusal } from '@/core/ledger/import/sheet';
-import { doubtedUnitsE2 } from '@/core/ledger/tradeEntry';
 import { E2 } from '@/core/money';
 import { sheetsOf } from '@/lib/ledger/readFile';
-import { askedQuestion, columnTitle, fileRefusalText, rowProblemText } from '@/locales/importing';
+import { askedQuestion, doubtText, fileRefusalText, passedOverText, rowProblemText } from '@/locales/importing';
 import { typedPath } from '../folders';
 import { findFunds } from './funds';
 import { oneOf, t, TEXT } from './options';
@@ -57,7 +55,7 @@ async function readTrades(file: string, answers: Answers): Promise<Reading> {
 export async function ledger(args: string[]): Promise<object> {
   const { values, positionals } = parseArgs({ args, allowPositionals: true, options: OPTIONS });
   if (positionals.length !== 1) throw new Error('ledger takes one file.');
-  const { layout, ...reading } = await readTrades(typedPath(positionals[0]), {
+  const reading = await readTrades(typedPath(positionals[0]), {
     sheet: values.sheet,
     columns: Object.fromEntries(values.column?.map(columnOf) ?? []),
     kind: values.all ? oneOf('--all', ['buy', 'opening'] as const, values.all) : undefined,
@@ -70,11 +68,10 @@ export async function ledger(args: string[]): Promise<object> {
   const empty = { trades: [], accounts: shownAccounts([], new Set()), accountId: DEFAULT_ACCOUNT_ID };
   const { rows, trades } = reviewOf(reading, { ...empty, markets, nowMs: Date.now() });
 
-  const unused = layout ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
-  if (unused.length > 0) console.error(`Columns not used: ${unused.join(', ')}.`);
-  for (const row of rows)
-    if (row.verdict === 'new' && doubtedUnitsE2(row.trade) !== null)
-      console.error(`Line ${row.line.number} is taken as written, though its amount, units and NAV disagree.`);
+  const doubts = rows.map(
+    (row) => row.verdict === 'new' && row.doubt && `Line ${row.line.number}. ${doubtText(t, row.doubt)}.`,
+  );
+  for (const remark of [passedOverText(t, reading), ...doubts]) if (remark) console.error(remark);
 
   const yuan = (fen: number | null): number | null => fen && fen / E2;
   return {

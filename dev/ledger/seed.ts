@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { openMarket } from '@/backend/alerts/market';
-import { readDoc, readDocs } from '@/backend/documents';
+import { readDoc } from '@/backend/documents';
 import { alertPaths, type AlertWishes } from '@/core/alerts/wishes';
 import { isoDate, shanghaiDay } from '@/core/dates';
 import { DEFAULT_ACCOUNT_ID, newAccount } from '@/core/ledger/account';
@@ -8,9 +8,9 @@ import type { Identified } from '@/core/ledger/merge';
 import type { RegularPlan } from '@/core/ledger/plan';
 import { bookPaths, toItemDoc, type BookName } from '@/core/ledger/stored';
 import { fundCodesOf, type LedgerTrade } from '@/core/ledger/trade';
-import { summaryAt, unpackCatalogue, type CatalogueShardDoc } from '@/core/market/catalogue';
 import { FUND_TYPES } from '@/core/market/fund';
 import { paths } from '@/core/paths';
+import { catalogueIn } from '../catalogue';
 import { TEST_LOGINS } from '../logins';
 import { sampleTrades } from '../sample/trades';
 import type { Seeding } from '../seed';
@@ -18,9 +18,7 @@ import { uidOf } from '../seedLogins';
 
 /** Trades in one fund of each type that has three years behind it, from whichever feed is loaded. */
 async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
-  const shards = await readDocs<CatalogueShardDoc>(db, paths.catalogueShards);
-  const catalogue = unpackCatalogue(shards.filter((shard) => shard !== undefined));
-  const funds = catalogue.code.map((_, row) => summaryAt(catalogue, row));
+  const funds = await catalogueIn(db);
   const picked = FUND_TYPES.flatMap((type) => funds.find((fund) => fund.type === type && fund.return3y) ?? []);
   const markets = await Promise.all(picked.map((fund) => openMarket(db).fundMarket(fund.code)));
   return markets.filter((market) => market !== undefined).flatMap(sampleTrades);

@@ -27,6 +27,7 @@ function workbookOf(content: Uint8Array | string): WorkBook {
       raw: true,
       cellNF: true,
       cellText: false,
+      cellHTML: false,
       sheetStubs: true,
       sheetRows: MOST_LINES,
     });

@@ -56,13 +56,17 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
     return { versions: whole.versions, pulledRev: /^\d+$/.test(rev ?? '') ? Number(rev) : null };
   }
 
+  function isNeeded({ item, deleted, unsent, lost }: OnDevice<Item>): boolean {
+    return !deleted || unsent !== null || lost !== null || !book.leavesNoTrace?.(item);
+  }
+
   async function updatedRow([chunk, updates]: [number, Update<Item>[]]): Promise<[string, string]> {
     const byId = new Map((await readChunk(chunk)).map((each) => [each.item.id, each]));
     for (const update of updates) {
       const after = update.apply(byId.get(update.id));
       if (after) byId.set(update.id, after);
     }
-    return [keyOf(chunk), packChunk(book, [...byId.values()])];
+    return [keyOf(chunk), packChunk(book, [...byId.values()].filter(isNeeded))];
   }
 
   async function update(updates: readonly Update<Item>[]): Promise<void> {

@@ -75,6 +75,7 @@ export const analysis = {
     levels: 'Index valuation',
     levelsAbout: 'Choose a ten-year percentile, and hear when an index crosses it, up or down.',
     addLevel: 'Add an index alert',
+    index: 'Index',
     measure: 'Figure',
     percentile: 'Percentile to cross (1–99)',
     badPercentile: 'Enter a whole number from 1 to 99.',

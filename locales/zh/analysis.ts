@@ -73,6 +73,7 @@ export const analysis: typeof english = {
     levels: '指数估值',
     levelsAbout: '设定一个十年分位，指数向上或向下穿过它时提醒你。',
     addLevel: '添加估值提醒',
+    index: '指数',
     measure: '指标',
     percentile: '提醒分位（1–99）',
     badPercentile: '请输入 1 到 99 的整数。',

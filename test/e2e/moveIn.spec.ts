@@ -95,7 +95,7 @@ test('pasted cells are asked about, mapped and refused row by row, and a file pa
   await phone.sees('“03/04/2024” on line 2');
   await expectWhole(phone.page, 'question');
   await phone.tap('Month, day, year');
-  await phone.sees('Not used: Cut.');
+  await phone.sees('Columns not used: Cut.');
   await phone.tap('Columns');
   await phone.tap('Fee: None');
   await expectWhole(phone.page, 'columns');

@@ -96,6 +96,7 @@ describeInBothZones('a file as people save it gives the clean result', () => {
       'with other titles': respelled({
         date: ' Trade Date',
         fundCode: 'FUND_CODE',
+        nav: 'price_cny',
         amount: '确认金额（元）',
         fee: 'Fees [CNY]',
       }),
@@ -117,6 +118,7 @@ describeInBothZones('a file as people save it gives the clean result', () => {
       'with slashes and times': dated('2024/3/1 21:30:05', '2024/3/15 下午3:10'),
       'with bare and Chinese dates': dated('20240301', '2024年3月15日 10:00'),
       'with serial and named dates': dated('45352', '15-Mar-24'),
+      'with serial dates shown as numbers': dated('45,352', '45 366,5'),
       'with instants': dated('2024-02-29T16:00:00.000Z', '2024-03-15T09:30:00+08:00'),
       'with the day first, as one date proves': dated('01/03/2024', '15.03.2024'),
       'with the month first, as one date proves': dated('3/1/2024', '3/15/2024 2:05 PM'),

@@ -54,6 +54,54 @@ test('a trade that was typed without its fee, or the evening before, or is pendi
   expect(verdicts).toEqual(['known', 'known', 'new']);
 });
 
+test("a confirmation dated after the user's own trade is that trade if its NAV proves it, and is otherwise marked", async () => {
+  const into = { trades: [buy('2024-03-01', { amount: 900, nav: 0.9 })] };
+  expect((await read(['2024-03-04,1,buy,900,1000'], { into })).verdicts).toEqual(['known']);
+  expect((await read(['2024-03-04,1,buy,900'], { into })).rows).toMatchObject([
+    { verdict: 'new', doubt: { date: '2024-03-01' } },
+  ]);
+  expect((await read(['2024-03-08,1,buy,900'], { into })).rows).toMatchObject([{ verdict: 'new', doubt: null }]);
+  const onSaturday = { trades: [buy('2024-03-02', { amount: 900, nav: 1 })] };
+  expect((await read(['2024-03-04,1,buy,900'], { into: onSaturday })).verdicts).toEqual(['known']);
+});
+
+test("a file's own figures stand, and are marked when they disagree with each other or with the published NAV", async () => {
+  const { rows } = await imported(
+    'date,code,type,amount,units,nav\n2024-03-04,1,buy,100,50,1\n2024-03-04,1,buy,100,,0.5',
+    [market],
+  );
+  expect(rows).toMatchObject([
+    { trade: { units: 5000 }, doubt: { unitsE2: 10_000 } },
+    { trade: { units: 20_000 }, doubt: { navE4: 10_000 } },
+  ]);
+});
+
+test('a file still adds nothing after its account has been renamed', async () => {
+  const { trades, accounts } = (await read([`${BUY},,,Bank`])).ledger;
+  const into = { trades, accounts: accounts.with(1, { ...accounts[1], name: 'Savings' }) };
+  expect((await read([`${BUY},,,Bank`], { into })).verdicts).toEqual(['known']);
+});
+
+test('an undone import takes no room on any device once it has synced, and can be made again', async () => {
+  let clockMs = 0;
+  const nowMs = () => (clockMs += 1000);
+  const cloud = memoryCloud(() => clockMs).connect();
+  const [phone, tablet] = [deviceOn(cloud, { nowMs }), deviceOn(cloud, { nowMs })];
+  const [trade] = (await read([BUY])).trades;
+  const counts = [];
+  for (const act of [phone.save, phone.remove, phone.save]) {
+    await act(trade);
+    for (const device of [phone, tablet])
+      counts.push(
+        await device
+          .sync()
+          .then(device.stored)
+          .then(({ length }) => length),
+      );
+  }
+  expect(counts).toEqual([1, 1, 0, 0, 1, 1]);
+});
+
 test('an imported trade that was edited since is neither added again nor overwritten', async () => {
   const [first] = (await read([BUY])).trades;
   const into = { trades: [{ ...first, date: '2024-02-01' }] };

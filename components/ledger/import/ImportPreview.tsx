@@ -4,7 +4,6 @@ import { formatWhole } from '@/core/format';
 import { groupBy } from '@/core/groupBy';
 import { VERDICTS, type ReviewedRow, type Verdict } from '@/core/ledger/import/review';
 import { MOST_TRADES } from '@/core/ledger/trade';
-import { doubtedUnitsE2 } from '@/core/ledger/tradeEntry';
 import { useImport, type ImportView, type OpenedFile } from '@/hooks/useImport';
 import { fileRefusalText } from '@/locales/importing';
 import { DataFrame } from '../../frame/DataFrame';
@@ -29,7 +28,7 @@ interface ImportPreviewProps {
 type Filter = Verdict | 'doubted' | 'all';
 
 function rowsByFilter(rows: ReviewedRow[] = []): Map<Filter, ReviewedRow[]> {
-  const doubted = rows.filter((row) => row.verdict === 'new' && doubtedUnitsE2(row.trade) !== null);
+  const doubted = rows.filter((row) => row.verdict === 'new' && row.doubt);
   const byVerdict = groupBy(rows, (row) => row.verdict);
   const groups: [Filter, ReviewedRow[] | undefined][] = [
     ['all', rows],
@@ -84,7 +83,6 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
               {file.name}
             </Text>
             {refusal && <Notice tone="danger" text={fileRefusalText(t, refusal)} />}
-            <ImportSettings view={view} onStartOver={onStartOver} />
             {pricing && <Progress label={t('importing.step.pricing', pricing)} {...pricing} />}
             {view.lacksPrices && (
               <Notice tone="danger" text={t('importing.noPrices')}>
@@ -103,6 +101,7 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
                 />
               </Card>
             )}
+            <ImportSettings view={view} onStartOver={onStartOver} />
             {groups.has('doubted') && (
               <Notice tone="warning" text={t('importing.doubts', { count: countOf('doubted') })} />
             )}

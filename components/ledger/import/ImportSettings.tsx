@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { unusedPlaces } from '@/core/ledger/import/layout';
 import { CUTOFF_SECONDS } from '@/core/ledger/import/rows';
 import type { ImportView } from '@/hooks/useImport';
-import { askedQuestion, columnTitle } from '@/locales/importing';
+import { askedQuestion, passedOverText } from '@/locales/importing';
 import { Button } from '../../ui/Button';
 import { CheckRow } from '../../ui/CheckRow';
 import { Notice } from '../../ui/Notice';
@@ -18,7 +17,7 @@ export function ImportSettings({ view, onStartOver }: { view: ImportView; onStar
   const [sheet, setSheet] = useState<'columns' | 'account' | null>(null);
   const { layout, question, trades } = view.reading;
   const asked = question && askedQuestion(t, question, layout);
-  const unused = layout && !question ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
+  const passedOver = passedOverText(t, view.reading);
   const lacksAccounts = trades.some((row) => row.accountName === '');
   return (
     <>
@@ -34,9 +33,7 @@ export function ImportSettings({ view, onStartOver }: { view: ImportView; onStar
           ))}
         </Notice>
       )}
-      {unused.length > 0 && (
-        <Notice tone="information" text={t('importing.unusedColumns', { titles: unused.join(', ') })} />
-      )}
+      {passedOver !== '' && <Notice tone="information" text={passedOver} />}
       {lacksAccounts && (
         <AccountField label={t('importing.toAccount')} value={view.accountId} onChange={view.chooseAccount} />
       )}

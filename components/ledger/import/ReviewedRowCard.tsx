@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
-import { formatUnits } from '@/core/format';
 import type { ReviewedRow } from '@/core/ledger/import/review';
-import { doubtedUnitsE2 } from '@/core/ledger/tradeEntry';
 import type { ImportView } from '@/hooks/useImport';
-import { rowProblemText } from '@/locales/importing';
+import { doubtText, rowProblemText } from '@/locales/importing';
 import { tradeText, withAccount } from '@/locales/trades';
 import { Card } from '../../ui/Card';
 import { Tag, TagRow } from '../../ui/Tag';
@@ -20,7 +18,6 @@ export const VERDICT_LOOKS = {
 
 export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportView }): ReactElement {
   const { t } = useTranslation();
-  const doubtedE2 = row.verdict === 'new' ? doubtedUnitsE2(row.trade) : null;
   return (
     <Card style={styles.card}>
       <TagRow>
@@ -28,7 +25,7 @@ export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportV
         <Text kind="fine" tone="faint">
           {t('importing.line', { number: row.line.number })}
         </Text>
-        {doubtedE2 !== null && <Tag tone="warning" label={t('importing.doubt', { units: formatUnits(doubtedE2) })} />}
+        {row.verdict === 'new' && row.doubt && <Tag tone="warning" label={doubtText(t, row.doubt)} />}
       </TagRow>
       <Text kind="label">
         {row.verdict === 'refused' ? rowProblemText(t, row.problem) : view.fundName(row.trade.fundCode)}

@@ -50,7 +50,7 @@ const TITLE = /^([^([【/]*)[([【/]?([^)\]】]*)/;
 
 /** What a column's title names, whatever its letter case, spacing or unit. */
 export function columnNameOf(title: string): ColumnName | undefined {
-  return BY_NAME.get(keyword(TITLE.exec(folded(title))?.[1] ?? ''));
+  return BY_NAME.get(keyword(TITLE.exec(folded(title))?.[1] ?? '').replace(/(cny|rmb|yuan|元|份)$/, ''));
 }
 
 /** The power of ten that a title's unit stands for, as 4 in "金额（万元）". Null for a unit that we do not know. */

@@ -32,7 +32,7 @@ function inAnyOrder(date: IsoDate | undefined): DateCell['readings'] {
 }
 
 function readingsOf(text: string): DateCell['readings'] {
-  const serial = /^\d{5}(\.\d+)?$/.test(text) ? Math.floor(Number(text)) : 0;
+  const serial = Number(/^(\d\d)[,. ]?(\d{3})(?:[.,]\d+)?$/.exec(text)?.slice(1).join(''));
   if (serial >= SERIALS.first && serial <= SERIALS.last) return inAnyOrder(isoDate(serial - SERIALS.ofEpoch));
 
   const parts = text

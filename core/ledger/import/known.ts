@@ -1,4 +1,5 @@
 import { groupBy } from '../../groupBy';
+import { tradingDaysBetween } from '../../market/calendar';
 import { dealingFor, type FundMarket } from '../../market/dealing';
 import { orderDay, pricedAt, tradeKind, type LedgerTrade, type TradeTerms } from '../trade';
 import type { FileTrade } from './rows';
@@ -26,12 +27,55 @@ function asReplayed(trade: LedgerTrade, market: FundMarket | undefined): LedgerT
   return isPending ? pricedAt(trade, dealingFor(market, orderDay(trade))?.navE4 ?? null) : trade;
 }
 
+/** A platform confirms a trade up to this many trading days after it. */
+const CONFIRMED_WITHIN_DAYS = 2;
+
+export interface Unmatched {
+  rows: LedgerTrade[];
+  /** For a row that may be the confirmation of a trade which the user entered a day or two before, that trade. */
+  twins: Map<LedgerTrade, LedgerTrade>;
+}
+
+/** A row is surely its twin's confirmation when both deal on one day, or it has the twin's NAV and not its own date's. */
+function withoutConfirmations(
+  rows: LedgerTrade[],
+  free: LedgerTrade[],
+  markets: ReadonlyMap<string, FundMarket>,
+): Unmatched {
+  const sizeOf = (trade: LedgerTrade): string =>
+    `${subjectOf(trade)} ${trade.type === 'sell' ? trade.units : trade.amount}`;
+  const entered = groupBy(
+    free.filter((trade) => trade.importedAt === undefined),
+    sizeOf,
+  );
+  const twins: Unmatched['twins'] = new Map();
+  const isConfirmation = (row: LedgerTrade): boolean => {
+    const [alike, market] = [entered.get(sizeOf(row)), markets.get(row.fundCode)];
+    if (!alike || !market) return false;
+    const day = orderDay(row);
+    const place = alike.findIndex(
+      (trade) =>
+        orderDay(trade) < day &&
+        tradingDaysBetween(market.calendar, orderDay(trade) - 1, day) <= 1 + CONFIRMED_WITHIN_DAYS,
+    );
+    if (place < 0) return false;
+    const [twin] = alike.splice(place, 1);
+    twins.set(row, twin);
+    const [dealt, twinDealt] = [day, orderDay(twin)].map((each) => dealingFor(market, each));
+    return (
+      (!!dealt && dealt.day === twinDealt?.day) ||
+      (row.nav === twin.nav && row.nav !== dealt?.navE4 && (row.nav !== null || row.units === 0))
+    );
+  };
+  return { rows: entered.size === 0 ? rows : rows.filter((row) => !isConfirmation(row)), twins };
+}
+
 /** The file's trades that the ledger lacks. Each of its trades answers for one row, so two alike rows stay two. */
 export function notInLedger(
   fromFile: readonly LedgerTrade[],
   ledger: readonly LedgerTrade[],
   markets: ReadonlyMap<string, FundMarket>,
-): LedgerTrade[] {
+): Unmatched {
   let rows = [...fromFile];
   let free = ledger.map((trade) => asReplayed(trade, markets.get(trade.fundCode)));
   for (const likenessOf of LIKENESSES) {
@@ -43,7 +87,7 @@ export function notInLedger(
     });
     free = [...alike.values()].flat();
   }
-  return rows;
+  return withoutConfirmations(rows, free, markets);
 }
 
 /** The account that already has most of a file's trades, so that a file with no accounts is not imported beside itself. */
@@ -56,5 +100,7 @@ export function accountHolding(rows: readonly FileTrade[], ledger: readonly Ledg
     (trade) => inFile.has(keyOf(trade, trade.amount)) || inFile.has(keyOf(trade, trade.units)),
   );
   const [most] = [...groupBy(found, (trade) => trade.accountId).values()].sort((a, b) => b.length - a.length);
-  return most?.[0].accountId;
+  const accountId = most?.[0].accountId;
+  const heldCount = ledger.filter((trade) => trade.accountId === accountId).length;
+  return 2 * most?.length >= Math.min(rows.length, heldCount) ? accountId : undefined;
 }

@@ -30,7 +30,18 @@ export interface Reading {
   trades: FileTrade[];
   refused: RefusedRow[];
   fundCodes: string[];
+  /** Below the header: totals and remarks. */
+  skippedLines: number[];
 }
+
+export const UNREAD: Reading = {
+  layout: null,
+  question: null,
+  trades: [],
+  refused: [],
+  fundCodes: [],
+  skippedLines: [],
+};
 
 function mayHoldTrades({ lines }: Sheet): boolean {
   return lines.slice(0, 2 * HEADER_WITHIN_LINES).some(({ cells }) => looksLikeTrade(cells));
@@ -38,13 +49,7 @@ function mayHoldTrades({ lines }: Sheet): boolean {
 
 /** Reads a file's trades as it gives them, or finds what must be asked first. Throws a `FileRefusal`. */
 export function readSheets(sheets: readonly Sheet[], answers: Answers, today: IsoDate): Reading {
-  const asking = (question: Question, layout: Layout | null): Reading => ({
-    layout,
-    question,
-    trades: [],
-    refused: [],
-    fundCodes: [],
-  });
+  const asking = (question: Question, layout: Layout | null): Reading => ({ ...UNREAD, layout, question });
   const likely = sheets.length === 1 ? sheets : sheets.filter(mayHoldTrades);
   if (likely.length === 0) throw new FileRefusal('noRows');
   const sheet = likely.length === 1 ? likely[0] : likely.find(({ name }) => name === answers.sheet);
@@ -64,5 +69,7 @@ export function readSheets(sheets: readonly Sheet[], answers: Answers, today: Is
   const trades = rows.filter((row) => 'terms' in row);
   const fundCodes = fundCodesOf(trades.map(({ terms }) => terms));
   if (fundCodes.length > MOST_FILE_FUNDS) throw new FileRefusal('tooManyFunds');
-  return { layout, question: null, trades, fundCodes, refused: rows.filter((row) => 'problem' in row) };
+  const taken = new Set(lines.map(({ line }) => line));
+  const skippedLines = layout.body.filter((line) => !taken.has(line)).map((line) => line.number);
+  return { layout, question: null, trades, fundCodes, skippedLines, refused: rows.filter((row) => 'problem' in row) };
 }

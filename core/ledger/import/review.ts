@@ -1,8 +1,9 @@
 import { groupBy } from '../../groupBy';
 import type { FundMarket } from '../../market/dealing';
 import { shortHash } from '../../shortHash';
-import { accountNamed, MOST_ACCOUNTS, newAccount, type LedgerAccount } from '../account';
+import { accountFirstNamed, accountNamed, MOST_ACCOUNTS, newAccount, type LedgerAccount } from '../account';
 import { orderDay, tradeKind, type LedgerTrade } from '../trade';
+import { doubtOf, type Doubt } from './doubts';
 import { notInLedger } from './known';
 import { refusedSells } from './oversells';
 import { pricedFromFile } from './pricing';
@@ -15,7 +16,8 @@ export const VERDICTS = ['new', 'known', 'refused'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 export type ReviewedRow =
-  { verdict: 'new' | 'known'; line: Line; trade: LedgerTrade } | ({ verdict: 'refused' } & RefusedRow);
+  | { verdict: 'new' | 'known'; line: Line; trade: LedgerTrade; doubt: Doubt | null }
+  | ({ verdict: 'refused' } & RefusedRow);
 
 /** The ledger that a file is to join. */
 export interface Destination {
@@ -51,9 +53,10 @@ function accountFinder(accounts: LedgerAccount[], { accountId, nowMs }: Destinat
   const ids = new Map<string, string | null>([['', accountId]]);
   return (name) => {
     if (!ids.has(name)) {
-      if (!accountNamed(accounts, name) && accounts.length < MOST_ACCOUNTS)
-        accounts.push(newAccount(name, accounts, nowMs));
-      ids.set(name, accountNamed(accounts, name)?.id ?? null);
+      const found = accountNamed(accounts, name) ?? accountFirstNamed(accounts, name);
+      const made = !found && accounts.length < MOST_ACCOUNTS ? newAccount(name, accounts, nowMs) : undefined;
+      if (made) accounts.push(made);
+      ids.set(name, (found ?? made)?.id ?? null);
     }
     return ids.get(name) ?? null;
   };
@@ -91,7 +94,8 @@ export function reviewOf(reading: Pick<Reading, 'trades' | 'refused'>, destinati
     }
   }
 
-  const added = new Set(notInLedger([...lines.keys()], destination.trades, markets));
+  const unmatched = notInLedger([...lines.keys()], destination.trades, markets);
+  const added = new Set(unmatched.rows);
   const heldByFund = groupBy(destination.trades, (trade) => trade.fundCode);
   for (const [code, own] of groupBy([...added], (trade) => trade.fundCode)) {
     const market = markets.get(code);
@@ -107,7 +111,11 @@ export function reviewOf(reading: Pick<Reading, 'trades' | 'refused'>, destinati
   const takenIds = new Set(destination.trades.map(({ id }) => id));
   for (const trade of added) while (takenIds.has(trade.id)) trade.id = idOf(trade.id);
 
-  lines.forEach((line, trade) => rows.push({ verdict: added.has(trade) ? 'new' : 'known', line, trade }));
+  lines.forEach((line, trade) => {
+    const isNew = added.has(trade);
+    const doubt = isNew ? doubtOf(trade, unmatched.twins.get(trade), markets.get(trade.fundCode)) : null;
+    rows.push({ verdict: isNew ? 'new' : 'known', line, trade, doubt });
+  });
   const trades = [...added];
   const usedIds = new Set(trades.map((trade) => trade.accountId));
   return {
