@@ -40,12 +40,12 @@ export function ContentMenu(props: ContentMenuProps): ReactElement {
         label={t(`content.more.${props.target.kind}`)}
         onPress={() => setOpened(props)}
       />
-      {opened && <Steps {...opened} onClose={() => setOpened(null)} />}
+      {opened && <ContentSteps {...opened} onClose={() => setOpened(null)} />}
     </>
   );
 }
 
-function Steps({
+export function ContentSteps({
   target,
   isHidden,
   onDelete,
