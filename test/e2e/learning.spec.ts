@@ -111,14 +111,18 @@ test('a payment that the server never heard of is sent at the next launch, or re
   await reinstalled.sees('留足备用金');
 });
 
-test('a pending payment opens the lesson when the store approves it', async ({ phone }) => {
+test('a pending payment can be made again if the store declines it, and opens the lesson once approved', async ({
+  phone,
+}) => {
   const login = await phone.signUp();
   await phone.page.goto(PAID_LESSON);
-  await phone.tap('Unlock for ¥68.00');
-  await checkOut(phone, 'Pay later');
-  await phone.sees('Your payment is pending');
-  await inStore(phone, login, 'Approve');
-  await phone.sees(PAID_WORDS);
+  for (const [answer, words] of Object.entries({ Decline: 'refunded or cancelled', Approve: PAID_WORDS })) {
+    await phone.tap('Unlock for ¥68.00');
+    await checkOut(phone, 'Pay later');
+    await phone.sees('Your payment is pending');
+    await inStore(phone, login, answer);
+    await phone.sees(words);
+  }
 });
 
 test("two viewers see each other's comments, and one who loses the connection catches up", async ({

@@ -23,7 +23,7 @@ export function CourseDetail({ id }: { id: string }): ReactElement {
 
   const footer =
     mine?.course.isPaid && mine.purchase !== 'active' && lessons.length > 0 ? (
-      <BuyButton {...mine} />
+      <BuyButton key={mine.purchase} {...mine} />
     ) : (
       next && (
         <Button

@@ -39,7 +39,7 @@ export function LessonReader({ courseId, lessonId }: { courseId: string; lessonI
                 title={t('courses.lockedTitle')}
                 body={t(purchase === 'refunded' ? 'courses.refundedBody' : 'courses.lockedBody')}
               >
-                <BuyButton course={course} purchase={purchase} />
+                <BuyButton key={purchase} course={course} purchase={purchase} />
                 <RestoreButton look="plain" />
               </Prompt>
             )}

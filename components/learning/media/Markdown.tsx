@@ -66,7 +66,13 @@ class LessonRenderer extends Renderer {
 
 function markedStylesOf({ main, accent, card, hairline }: Palette): MarkedStyles {
   const text = { ...textStyles.reading, color: main };
-  const heading = { color: main, marginVertical: 0, marginTop: space.gutter, paddingBottom: 0, borderBottomWidth: 0 };
+  const heading = {
+    color: main,
+    marginVertical: 0,
+    marginTop: space.gutter,
+    paddingBottom: space.xs,
+    borderBottomWidth: 0,
+  };
   const minor = { ...textStyles.row, ...heading };
   return {
     text,

@@ -12,7 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { toast } from '../../ui/Toasts';
 import { PurchaseSheet } from './PurchaseSheet';
 
-/** The way to buy a paid course, or the reason that there is none. */
+/** The way to buy a paid course, or why there is none. Keyed by the purchase, it forgets its last try when that changes. */
 export function BuyButton({ course, purchase }: MyCourse): ReactElement {
   const { t } = useTranslation();
   const { billing } = surroundings;
