@@ -71,7 +71,7 @@ export function draftOf<Instant>(
 
 /** Heaviest first, since a map keeps no order. */
 export function mixOf(target: Target): Mix {
-  return Object.entries(target)
-    .map(([fundCode, weight]) => ({ fundCode, weight }))
+  return Object.keys(target)
+    .map((fundCode) => ({ fundCode, weight: target[fundCode] }))
     .sort((a, b) => b.weight - a.weight || Number(a.fundCode) - Number(b.fundCode));
 }

@@ -19,9 +19,8 @@ const all = (code) => ({ [code]: 10_000 });
 
 /** Steps are `[Shanghai time, after]`. */
 function results(steps, funds, marketDate) {
-  const log = steps.map(([time, after], place) => ({
+  const log = steps.map(([time, after]) => ({
     at: Date.parse(`${time.replace(' ', 'T')}+08:00`),
-    before: steps[place - 1]?.[1] ?? {},
     after,
   }));
   const growths = new Map(

@@ -6,8 +6,8 @@ import { indexAtOrAfter } from '../sorted';
 import { SHORTEST_BACKTEST_DAYS } from './backtest';
 import { portfolioKey, type Portfolio, type PortfolioRef, type Target } from './portfolio';
 import { statusAfter, type EntryKind, type Rebalance } from './rebalance';
-import { replayLog, type Replay } from './replayLog';
-import type { LogEntry, LogMarket } from './timing';
+import { replayLog, type LogEntry, type Replay } from './replayLog';
+import type { LogMarket } from './timing';
 
 const CURVE_DECIMALS = 8;
 

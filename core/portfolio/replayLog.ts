@@ -5,7 +5,10 @@ import { sum } from '../sum';
 import { holdMix } from './holdMix';
 import { totalWeightBp, WHOLE_BP } from './mix';
 import { mixOf, targetOf, type Target } from './portfolio';
-import { timingOf, type LogEntry, type LogMarket } from './timing';
+import type { Rebalance } from './rebalance';
+import { timingOf, type LogMarket } from './timing';
+
+export type LogEntry = Pick<Rebalance<number>, 'at' | 'after'>;
 
 export interface Replay {
   effectiveDays: EpochDay[];
@@ -59,8 +62,9 @@ function weightsOf(holdings: readonly Holding[]): Target {
 /** A live portfolio's whole past, from nothing but its log and the NAVs. */
 export function replayLog(log: readonly LogEntry[], market: LogMarket): Replay {
   const { calendar } = market;
-  const { effectiveDays, settledDay } = timingOf(log, market);
-  const mixes = effectiveDays.map((_, place) => mixOf(log[place].after)).filter((mix) => mix.length > 0);
+  const moves = log.map(({ at, after }) => ({ atMs: at, mix: mixOf(after) }));
+  const { effectiveDays, settledDay } = timingOf(moves, market);
+  const mixes = effectiveDays.map((_, place) => moves[place].mix).filter((mix) => mix.length > 0);
   const isFrozen = mixes.length < effectiveDays.length;
 
   const first = indexAtOrAfter(calendar, effectiveDays[0] ?? Infinity);

@@ -3,9 +3,13 @@ import { tradingDayOnOrAfter, type Calendar } from '../market/calendar';
 import type { Curve } from '../market/growth';
 import { isSilent } from '../market/status';
 import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
-import type { Rebalance } from './rebalance';
+import type { Mix } from './mix';
 
-export type LogEntry = Pick<Rebalance<number>, 'at' | 'before' | 'after'>;
+/** A log entry, as the mix that it moves to. It moves from that of the entry before it. */
+export interface Move {
+  atMs: number;
+  mix: Mix;
+}
 
 export interface LogMarket {
   calendar: Calendar;
@@ -34,32 +38,36 @@ function holdsUp(code: string, day: EpochDay, { calendar, marketDay, growths }: 
   return !isSilent(isoDate(days[row]), calendar, isoDate(silenceEnd));
 }
 
-function firstPricedDay(codes: readonly string[], earliest: EpochDay, market: LogMarket): EpochDay | null {
+function firstPricedDay(involved: Mix, earliest: EpochDay, market: LogMarket): EpochDay | null {
   const { calendar, marketDay } = market;
   for (let index = indexAtOrAfter(calendar, earliest); calendar[index] <= marketDay; index++) {
     const day = calendar[index];
-    if (!codes.some((code) => holdsUp(code, day, market))) return day;
+    if (!involved.some(({ fundCode }) => holdsUp(fundCode, day, market))) return day;
   }
   return null;
 }
 
-function lastReportedDay(codes: readonly string[], market: LogMarket): EpochDay {
-  const late = codes.filter((code) => holdsUp(code, market.marketDay, market));
-  return Math.min(market.marketDay, ...late.map((code) => market.growths.get(code)?.days.at(-1) ?? Infinity));
+function lastReportedDay(held: Mix, market: LogMarket): EpochDay {
+  const late = held.filter(({ fundCode }) => holdsUp(fundCode, market.marketDay, market));
+  return Math.min(
+    market.marketDay,
+    ...late.map(({ fundCode }) => market.growths.get(fundCode)?.days.at(-1) ?? Infinity),
+  );
 }
 
-export function timingOf(log: readonly LogEntry[], market: LogMarket): Timing {
+export function timingOf(moves: readonly Move[], market: LogMarket): Timing {
   const effectiveDays: EpochDay[] = [];
   let pendingFrom = Infinity;
-  for (const { at, before, after } of log) {
-    const earliest = Math.max(shanghaiDay(at) + 1, effectiveDays.at(-1) ?? -Infinity);
-    const day = firstPricedDay([...Object.keys(before), ...Object.keys(after)], earliest, market);
+  let held: Mix = [];
+  for (const { atMs, mix } of moves) {
+    const earliest = Math.max(shanghaiDay(atMs) + 1, effectiveDays.at(-1) ?? -Infinity);
+    const day = firstPricedDay(held.concat(mix), earliest, market);
     if (day === null) {
       pendingFrom = tradingDayOnOrAfter(market.calendar, earliest) ?? Infinity;
       break;
     }
     effectiveDays.push(day);
+    held = mix;
   }
-  const held = Object.keys(log[effectiveDays.length - 1]?.after ?? {});
   return { effectiveDays, settledDay: Math.min(pendingFrom, lastReportedDay(held, market)) };
 }
