@@ -34,7 +34,7 @@ export const learning = {
     reconnecting: 'Reconnecting',
     noComments: 'No comments yet. Ask the first question.',
     hadNoComments: 'There were no comments.',
-    commentsClosed: 'Comments are closed.',
+    commentsClosed: 'This session has ended, and comments are closed.',
     signInToComment: 'Sign in to comment',
     write: 'Write a comment',
     send: 'Send comment',

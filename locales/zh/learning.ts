@@ -34,7 +34,7 @@ export const learning: typeof english = {
     reconnecting: '正在重新连接',
     noComments: '还没有评论，来提第一个问题吧。',
     hadNoComments: '本场没有评论。',
-    commentsClosed: '评论已关闭。',
+    commentsClosed: '节目已结束，评论已关闭。',
     signInToComment: '登录后评论',
     write: '写评论',
     send: '发送评论',

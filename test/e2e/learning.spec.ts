@@ -251,7 +251,7 @@ test('staff publish a session and a course, and lose no typing on the way', asyn
   for (const name of ['Go live: Gold, briefly', 'Go live']) await staff.tap(name);
   await expect(viewer.page.locator('video')).toBeVisible();
   for (const name of ['End session: Gold, briefly', 'End session']) await staff.tap(name);
-  await viewer.sees('has no replay yet');
+  await viewer.sees('This session has ended');
 
   await staff.page.goto('/moderation/courses');
   await staff.tap('New course');

@@ -90,7 +90,7 @@ test('Markdown shows HTML as text, opens only https links and loads no other pic
 test('an ended session plays its replay, and takes no comments', async () => {
   await open('/live/past');
   fireEvent.press(await findText('Comments'));
-  expect(await findText('Comments are closed.')).toBeOnTheScreen();
+  expect(await findText(/comments are closed/)).toBeOnTheScreen();
   expect(useVideoPlayer.mock.lastCall[0]).toBe(REPLAY_URL);
 });
 

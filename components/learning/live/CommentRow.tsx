@@ -2,20 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { commentPath, type LiveComment } from '@/core/learning/session';
-import { removeDoc } from '@/lib/writes';
+import type { LiveComment } from '@/core/learning/session';
 import { agoText } from '@/locales/times';
-import { actAs } from '@/stores/session';
 import { Avatar } from '../../community/Avatar';
-import { ContentMenu } from '../../community/ContentMenu';
 import { openPerson } from '../../links';
+import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
-export function CommentRow({ comment, nowMs }: { comment: LiveComment<number>; nowMs: number }): ReactElement {
+interface CommentRowProps {
+  comment: LiveComment<number>;
+  nowMs: number;
+  onMore: () => void;
+}
+
+export function CommentRow({ comment, nowMs, onMore }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const { userId, authorName, text, at } = comment;
-  const path = commentPath(comment);
   return (
     <View style={styles.row}>
       <Touchable aria-label={authorName} onPress={() => openPerson(userId)}>
@@ -25,10 +28,7 @@ export function CommentRow({ comment, nowMs }: { comment: LiveComment<number>; n
         <Text kind="note" tone="supporting">{`${authorName} · ${agoText(t, at, nowMs)}`}</Text>
         <Text>{text}</Text>
       </View>
-      <ContentMenu
-        target={{ kind: 'comment', path, authorId: userId }}
-        onDelete={(account) => actAs(account, () => removeDoc(path))}
-      />
+      <IconButton look="plain" icon="more-horizontal" label={t('content.more.comment')} onPress={onMore} />
     </View>
   );
 }

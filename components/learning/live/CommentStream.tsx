@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import type { LiveSession } from '@/core/learning/session';
+import { commentPath, type LiveComment, type LiveSession } from '@/core/learning/session';
 import { useLiveComments } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
+import { removeDoc } from '@/lib/writes';
+import { actAs } from '@/stores/session';
+import { ContentSteps } from '../../community/ContentMenu';
 import { Page } from '../../frame/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { Tag } from '../../ui/Tag';
@@ -16,6 +19,8 @@ export function CommentStream({ session }: { session: LiveSession<number> }): Re
   const { t } = useTranslation();
   const { comments, isReconnecting } = useLiveComments(session.id);
   const nowMs = useNow();
+  // Held here, since a busy stream drops the comment's row while its report is being typed.
+  const [picked, setPicked] = useState<LiveComment<number> | null>(null);
   return (
     <>
       <View role="status" aria-live="polite" style={styles.status}>
@@ -25,7 +30,7 @@ export function CommentStream({ session }: { session: LiveSession<number> }): Re
         <FlatList
           inverted
           data={comments}
-          renderItem={({ item }) => <CommentRow comment={item} nowMs={nowMs} />}
+          renderItem={({ item }) => <CommentRow comment={item} nowMs={nowMs} onMore={() => setPicked(item)} />}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
@@ -39,6 +44,13 @@ export function CommentStream({ session }: { session: LiveSession<number> }): Re
             <Skeleton bones={['control', 'control', 'control']} />
           )}
         </Page>
+      )}
+      {picked && (
+        <ContentSteps
+          target={{ kind: 'comment', path: commentPath(picked), authorId: picked.userId }}
+          onDelete={(account) => actAs(account, () => removeDoc(commentPath(picked)))}
+          onClose={() => setPicked(null)}
+        />
       )}
     </>
   );

@@ -26,7 +26,9 @@ export function SessionRoom({ id }: { id: string }): ReactElement {
   const [chosen, setChosen] = useState<(typeof PANES)[number]>();
 
   const session = source.data;
-  const pane = chosen ?? (session?.state === 'live' ? 'comments' : 'about');
+  // Going live opens the comments, and they stay open when it ends.
+  if (!chosen && session?.state === 'live') setChosen('comments');
+  const pane = chosen ?? 'about';
   const isTalking = !!session && pane === 'comments';
   const isAhead = session?.state === 'scheduled' && session.startAt > nowMs;
   const url = session && playableUrlOf(session);
