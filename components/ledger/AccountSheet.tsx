@@ -38,7 +38,7 @@ export function AccountSheet({ existing, onSaved, onClose }: AccountSheetProps):
   });
 
   function problemOf(name: string): { name?: string } {
-    if (name === '') return { name: t('accounts.nameMissing') };
+    if (name === '' || name.length > ACCOUNT_NAME_MAX_LENGTH) return { name: t('problem.nameLength') };
     if (accountNamed(others, name)) return { name: t('accounts.nameTaken') };
     return !existing && others.length >= MOST_ACCOUNTS ? { name: t('accounts.tooMany') } : {};
   }

@@ -16,7 +16,7 @@ export interface LedgerAccount extends Identified {
 export function tidyName(typed: string): string {
   return typed
     .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
 

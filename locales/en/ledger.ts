@@ -146,7 +146,6 @@ export const ledger = {
     save: 'Save account',
     delete: 'Remove this account',
     cannotDelete: 'An account that you added can be removed once it has no trades or plans.',
-    nameMissing: 'Enter the platform’s name.',
     nameTaken: 'You already have an account of that name.',
     tooMany: 'A ledger has at most 20 accounts.',
     tradeCount_one: '{{count}} trade',

@@ -135,7 +135,6 @@ export const ledger: typeof english = {
     save: '保存账户',
     delete: '移除这个账户',
     cannotDelete: '自己添加的账户，在没有交易和定投计划后可以移除。',
-    nameMissing: '请输入平台名称。',
     nameTaken: '已有同名账户。',
     tooMany: '一个账本最多 20 个账户。',
     tradeCount_one: '{{count}} 笔交易',
