@@ -2,8 +2,9 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { AppShell } from '@/components/shell/AppShell';
-import { AppStack } from '@/components/shell/AppStack';
+import { Backstage } from '@/components/shell/Backstage';
 import { DeadEnd } from '@/components/shell/DeadEnd';
+import { ScreenStack } from '@/components/shell/ScreenStack';
 import { useLaunch } from '@/hooks/useLaunch';
 
 void preventAutoHideAsync();
@@ -17,11 +18,16 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 }
 
 export default function AppLayout(): ReactElement | null {
-  const { isReady, missingSettings } = useLaunch();
+  const { isReady, isUnderWay, missingSettings } = useLaunch();
   if (!isReady) return null;
   return (
     <AppShell>
-      {missingSettings.length > 0 ? <DeadEnd cause="unconfigured" detail={missingSettings.join(', ')} /> : <AppStack />}
+      {missingSettings.length > 0 ? (
+        <DeadEnd cause="unconfigured" detail={missingSettings.join(', ')} />
+      ) : (
+        <ScreenStack />
+      )}
+      {isUnderWay && <Backstage />}
     </AppShell>
   );
 }

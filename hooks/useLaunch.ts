@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/deviceState';
 import { missingSettings } from '@/lib/firebase';
+import { holdUntilDrawn } from '@/lib/firstFrame';
 import { forgetIfDeleted } from '@/stores/closing';
 import { restoreLedger } from '@/stores/ledger';
 import { useNoticeSwitches } from '@/stores/noticeSwitches';
@@ -13,6 +14,8 @@ import { useUnsent } from '@/stores/unsent';
 export interface Launch {
   /** What the device stores has been read. Nothing waits for the network. */
   isReady: boolean;
+  /** The first screen is drawn, so the rest of the app may start. */
+  isUnderWay: boolean;
   missingSettings: string[];
 }
 
@@ -27,6 +30,7 @@ async function restoreFromDevice(): Promise<void> {
 
 export function useLaunch(): Launch {
   const [isReady, setIsReady] = useState(false);
+  const [isDrawn, setIsDrawn] = useState(false);
   const [missing] = useState(missingSettings);
 
   useEffect(() => {
@@ -35,8 +39,12 @@ export function useLaunch(): Launch {
     return watchDeviceState();
   }, []);
 
-  const canConnect = isReady && missing.length === 0;
-  useEffect(() => (canConnect ? followSignIns((uid) => void forgetIfDeleted(uid)) : undefined), [canConnect]);
+  useLayoutEffect(() => {
+    if (isReady) void holdUntilDrawn().then(() => setIsDrawn(true));
+  }, [isReady]);
 
-  return { isReady, missingSettings: missing };
+  const isUnderWay = isDrawn && missing.length === 0;
+  useEffect(() => (isUnderWay ? followSignIns((uid) => void forgetIfDeleted(uid)) : undefined), [isUnderWay]);
+
+  return { isReady, isUnderWay, missingSettings: missing };
 }

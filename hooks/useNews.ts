@@ -24,7 +24,10 @@ export function useNewsFeed(): ScreenData<NewsFeed> {
   const items = useMemo(() => latest?.concat(...(older.data?.pages ?? [])), [latest, older.data]);
   const hasMore = older.data ? older.hasNextPage : lastOfLatest !== undefined;
   const loadMore = (): void => void (hasMore && older.fetchNextPage({ cancelRefetch: false }));
-  return useScreenData({ ...state, data: items && { items, loadMore } }, { sets: ['news'], dailyDate: null });
+  return useScreenData(
+    { ...state, data: items && { items, loadMore } },
+    { sets: ['news'], dailyDate: null, asOf: latest?.[0] && publishedTime(latest[0]) },
+  );
 }
 
 export function useNewsItem(id: string): ScreenData<NewsItem | null> {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { NEWS_PAGE_SIZE } from '@/core/market/news';
 import { useHome } from '@/hooks/useHome';
 import { Awaited } from '../frame/Awaited';
 import { DataFrame } from '../frame/DataFrame';
@@ -19,21 +20,13 @@ import { LedgerGlance } from './LedgerGlance';
 import { QuoteStrip } from './QuoteStrip';
 import { SentimentCard } from './SentimentCard';
 
+/** It has one page of news and no virtualised list, which would add a fifth to the cold start. */
 export function Today(): ReactElement {
   const { t } = useTranslation();
   const source = useHome();
   const { quotes, sentiment, ledger, watched, news } = source.data;
   return (
-    <DataFrame
-      source={source}
-      tags={<SyncTag ledger={ledger.data} />}
-      rows={{
-        of: () => news.data?.items ?? [],
-        keyOf: ({ id }) => id,
-        render: (item) => <NewsCard item={item} />,
-        onEnd: news.data?.loadMore,
-      }}
-    >
+    <DataFrame source={source} tags={<SyncTag ledger={ledger.data} />}>
       {() => (
         <>
           <LedgerGlance source={ledger} />
@@ -63,6 +56,14 @@ export function Today(): ReactElement {
             <Card>
               <Text tone="supporting">{t('news.none')}</Text>
             </Card>
+          )}
+          {!!news.data?.items.length && (
+            <View style={styles.list}>
+              {news.data.items.slice(0, NEWS_PAGE_SIZE).map((item) => (
+                <NewsCard key={item.id} item={item} />
+              ))}
+              <Button look="plain" label={t('news.all')} onPress={() => router.push('/news')} />
+            </View>
           )}
         </>
       )}

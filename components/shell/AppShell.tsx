@@ -11,7 +11,6 @@ import { usePalette } from '@/hooks/usePalette';
 import { queryClient } from '@/lib/queries';
 import { createTranslator } from '@/locales/translator';
 import { languageOf, useSettings } from '@/stores/settings';
-import { Toasts } from '../ui/Toasts';
 
 /** What every screen stands in: its language, its theme, the query cache, and a phone-width column. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
@@ -35,10 +34,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
       <I18nextProvider i18n={translator}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-          <View style={styles.column}>
-            {children}
-            <Toasts />
-          </View>
+          <View style={styles.column}>{children}</View>
         </ThemeProvider>
       </I18nextProvider>
     </QueryClientProvider>

@@ -79,5 +79,5 @@ export const general = {
       advice: 'Only stocks in some fund’s latest report are listed. Try the code, or part of the name.',
     },
   },
-  news: { title: 'News', none: 'There is no news yet.' },
+  news: { title: 'News', all: 'All news', none: 'There is no news yet.' },
 };

@@ -72,5 +72,5 @@ export const general: typeof english = {
       advice: '这里只有出现在基金最新报告中的股票。试试代码，或名称中的几个字。',
     },
   },
-  news: { title: '资讯', none: '暂时还没有资讯。' },
+  news: { title: '资讯', all: '全部资讯', none: '暂时还没有资讯。' },
 };

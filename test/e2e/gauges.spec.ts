@@ -103,12 +103,15 @@ test('the valuation table sorts both ways and leads to a history, and Stock-Bond
   await phone.sees(/^Stocks are .* against bonds\. The spread is wider than on \d+%/);
 });
 
-test('Home pages through the news, opens an item, and hides amounts across a restart', async ({ phone }) => {
+test('Home leads to all the news, opens an item, and hides amounts across a restart', async ({ phone }) => {
   await phone.page.setViewportSize({ width: 390, height: 7000 });
   await phone.signIn(TEST_LOGINS.investor);
+  await expect(phone.button(/^收评/)).toHaveCount(10);
+  await phone.tap('All news');
   await expect(phone.button(/^收评/)).toHaveCount(40);
   await phone.button(/^收评/).last().click();
   await phone.sees(/^债券方面.*本文依据示例数据生成/);
+  await phone.tap('Back');
   await phone.tap('Back');
 
   await phone.tap('Hide amounts');

@@ -38,6 +38,7 @@ test.each([
   ['/stock-bond', '5.50%'],
   ['/valuation', '12.50'],
   ['/valuation/000300', /shorter than ten years/],
+  ['/news', '收评'],
   ['/news/n%2F1', '第二段'],
   ['/dca?fund=000001', 'Final value'],
   ['/dca/result?fund=000001', 'Against a lump sum'],

@@ -4,23 +4,18 @@ import { useTrades } from '@/hooks/useTrades';
 import { LearningWatch } from '../learning/LearningWatch';
 import { NoticeWatch } from '../notices/NoticeWatch';
 import { Preload } from '../onDemand';
-import { ScreenStack } from './ScreenStack';
+import { Toasts } from '../ui/Toasts';
 
-/** Keeps the ledger syncing whichever screen is open. */
-function BackgroundSync(): null {
+/** What goes on whichever screen is open, such as the ledger's sync. */
+export function Backstage(): ReactElement {
   useTrades();
   useExitIfDeleted();
-  return null;
-}
-
-export function AppStack(): ReactElement {
   return (
     <>
-      <BackgroundSync />
       <NoticeWatch />
       <LearningWatch />
       <Preload />
-      <ScreenStack />
+      <Toasts />
     </>
   );
 }
