@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
@@ -32,11 +32,16 @@ export function Blocks({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** How every scrolling body is padded, and how it treats the keyboard. */
-export function usePageProps(): Pick<ScrollViewProps, 'contentContainerStyle' | 'keyboardShouldPersistTaps'> {
+export function usePageProps(): Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'tabIndex'
+> {
   const paddingBottom = useSafeAreaInsets().bottom + space.section;
   return {
     contentContainerStyle: { paddingHorizontal: space.gutter, paddingBottom },
     keyboardShouldPersistTaps: 'handled',
+    // Without it, a keyboard cannot scroll a page that holds no control.
+    tabIndex: Platform.OS === 'web' ? 0 : undefined,
   };
 }
 

@@ -17,6 +17,9 @@ interface ChoiceProps<Option extends string> {
   look?: 'switch' | 'chips' | 'wrapped';
 }
 
+/** With more options than this, a long label needs the room that a short one leaves. */
+const MOST_EQUAL_SHARES = 3;
+
 export function Choice<Option extends string>({
   label,
   options,
@@ -42,7 +45,7 @@ export function Choice<Option extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={isSwitch && styles.share}
+          style={isSwitch && [styles.share, options.length > MOST_EQUAL_SHARES && styles.byLength]}
         >
           <View
             style={[
@@ -72,7 +75,8 @@ export function ChoiceField<Option extends string>(props: ChoiceProps<Option>): 
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radius.control },
-  share: { flex: 1, paddingVertical: space.xs },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: space.xs },
+  byLength: { flexBasis: 'auto' },
   segment: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.s, borderRadius: radius.inner },
   chips: { flexDirection: 'row', gap: space.s },
   wrapped: { flexWrap: 'wrap', rowGap: 0 },

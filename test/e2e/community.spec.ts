@@ -2,7 +2,7 @@ import { chartPicture } from '@/dev/community/pictures';
 import { TEST_LOGINS } from '@/dev/logins';
 import { daysAgo, expect, FUNDS, test } from './phone';
 import { db, newLogin, ownCircle } from './server';
-import { expectWhole, testWholeScreens } from './whole';
+import { expectWhole } from './whole';
 
 /** A list may reuse its rows in any order, so the first post is the one that is highest on screen. */
 const topPost = ({ button }) =>
@@ -189,22 +189,4 @@ test("deleting an account takes the password, clears both of the user's devices,
   await phone.tap('Sign in');
   await phone.submitLogin(login);
   await phone.sees('The e-mail or the password is wrong.');
-});
-
-testWholeScreens('community', TEST_LOGINS.investor, {
-  circle: '/circle/first-steps',
-  post: '/post/drawdown',
-  compose: `/compose/fund-${FUNDS.longName.code}`,
-  person: '/user/sample-tao',
-  ...Object.fromEntries(
-    ['profile', 'planner', 'following', 'followers', 'blocked', 'delete'].map((name) => [name, `/account/${name}`]),
-  ),
-  ...Object.fromEntries(['terms', 'privacy', 'contact'].map((name) => [name, `/about/${name}`])),
-});
-
-testWholeScreens('moderation', TEST_LOGINS.moderator, {
-  moderation: '/moderation',
-  ...Object.fromEntries(
-    ['queue', 'bans', 'planners', 'circles', 'words', 'feed', 'log'].map((name) => [name, `/moderation/${name}`]),
-  ),
 });

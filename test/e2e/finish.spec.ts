@@ -1,46 +1,44 @@
 import { TEST_LOGINS } from '@/dev/logins';
-import { timelineAt } from '@/dev/sample/calendar';
-import { sampleFund } from '@/dev/sample/funds';
-import { sampleManagers } from '@/dev/sample/managers';
-import { FUNDS } from './phone';
-import { testWholeScreens } from './whole';
+import { en } from '@/locales/en';
+import { zh } from '@/locales/zh';
+import { expect, test } from './phone';
+import { everyAddress } from './routes';
+import { db } from './server';
+import { expectWhole } from './whole';
 
-const mix = `${FUNDS.longName.code}:33.33,${FUNDS.money.code}:66.67`;
-const ROUTES = {
-  home: '/',
-  funds: '/funds',
-  tools: '/tools',
-  circles: '/circles',
-  me: '/me',
-  fund: `/fund/${FUNDS.longName.code}`,
-  ledger: '/ledger',
-  holding: `/ledger/${FUNDS.paying.code}`,
-  trade: `/trade/new?fund=${FUNDS.longName.code}`,
-  backtest: `/backtest?mix=${mix}`,
-  result: `/backtest/result?mix=${mix}`,
-  drafts: '/drafts',
-  rankings: '/rankings',
-  watchlist: '/watchlist',
-  compare: '/compare/funds',
-  managers: '/manager',
-  manager: `/manager/${sampleManagers([sampleFund(0)], timelineAt(Date.now())).managers[0].id}`,
-  stocks: '/stock',
-  stock: '/stock/660001',
-  favourites: '/favourite-stocks',
-  institutions: '/institution',
-  institution: '/institution/linhai',
-  fearGreed: '/fear-greed',
-  stockBond: '/stock-bond',
-  valuation: '/valuation',
-  index: '/valuation/900300',
-  dca: `/dca?fund=${FUNDS.longName.code}`,
-  dcaResult: `/dca/result?fund=${FUNDS.longName.code}&amount=100000`,
-};
+const ANY = /./;
+const BUT_STAFF_DESKS = /^(?!\/moderation\/)/;
 
-testWholeScreens('research and tool', TEST_LOGINS.investor, ROUTES, async (phone) => {
-  await phone.page.goto('/compare/funds');
-  for (const fund of [FUNDS.longName, FUNDS.equity, FUNDS.splitting, FUNDS.money]) {
-    await phone.tap('Add fund');
-    await phone.pickFund(fund);
-  }
-});
+for (const [who, width, words, theme, wanted] of [
+  ['guest', 430, zh, 'Light', BUT_STAFF_DESKS],
+  ['investor', 320, en, 'Dark', BUT_STAFF_DESKS],
+  ['planner', 430, en, 'Light', /^\/(me|user|portfolio|account|circle|post)/],
+  ['moderator', 320, zh, 'Dark', ANY],
+]) {
+  const language = words === zh ? '简体中文' : 'English';
+  test(`routes open whole for the ${who}, at ${width} points, in ${language}, ${theme}`, async ({ phone }) => {
+    test.setTimeout(600_000);
+    const { page } = phone;
+    await page.setViewportSize({ width, height: width * 2 });
+    if (who !== 'guest') await phone.signIn(TEST_LOGINS[who]);
+    await page.goto('/compare/funds');
+    for (const { id } of (await db.collection('funds').limit(4).get()).docs) {
+      await phone.tap('Add fund');
+      await phone.pickFund({ code: id });
+    }
+    await page.goto('/me');
+    await phone.choose(theme);
+    await phone.choose(language);
+
+    for (const { name, address } of (await everyAddress()).filter((route) => wanted.test(route.address))) {
+      await phone.settleAt(address);
+      await expectWhole(page, name);
+      await expect(page.getByText(words.deadEnd.crashed.title)).toHaveCount(0);
+
+      // A screen that was opened by its link has nothing behind it, and must still lead somewhere.
+      const [back, url] = [phone.button(words.common.back), page.url()];
+      if (await back.isVisible()) await back.click().then(() => expect(page).not.toHaveURL(url));
+      else await expect(page.getByRole('tablist').or(phone.button(words.deadEnd.goHome)), address).toBeVisible();
+    }
+  });
+}

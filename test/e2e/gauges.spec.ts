@@ -1,16 +1,13 @@
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { packCurve, unpackCurve } from '@/core/market/packedCurve';
 import { paths } from '@/core/paths';
 import { TEST_LOGINS } from '@/dev/logins';
 import { expect, FUNDS, test } from './phone';
+import { db } from './server';
 
 test('check 8: a seeded reading of 80 shows "extreme greed"', async ({ phone }) => {
-  const server = initializeApp();
-  const doc = getFirestore(server).doc(paths.fearGreed);
+  const doc = db.doc(paths.fearGreed);
   const { days, values } = unpackCurve((await doc.get()).get('fearGreed'));
   await doc.update({ fearGreed: packCurve({ days, values: values.with(-1, 80) }, 0) });
-  await deleteApp(server);
 
   await phone.page.goto('/');
   await phone.tap(/80 · Extreme greed/);

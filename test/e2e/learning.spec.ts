@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 import { FUNCTIONS_REGION } from '@/core/paths';
 import { SAMPLE_VIDEO_URL } from '@/dev/learning/sampleVideo';
 import { TEST_LOGINS } from '@/dev/logins';
 import { LOOPBACK } from '@/dev/ports';
 import { SESSION_FIELDS } from '../support/learning';
 import { expect, ports, test } from './phone';
-import { expectWhole, testWholeScreens } from './whole';
+import { db } from './server';
+import { expectWhole } from './whole';
 
 const PAID_LESSON = '/courses/building-a-mix/2-overlap';
 const PAID_WORDS = 'Owning more funds spreads your risk';
@@ -15,7 +15,7 @@ const STORE_PAGE = `http://${LOOPBACK}:${ports.functions}/${process.env.GCLOUD_P
 
 async function newSession(fields) {
   const id = randomUUID();
-  const ref = getFirestore(initializeApp({ projectId: process.env.GCLOUD_PROJECT }, id)).doc(`liveSessions/${id}`);
+  const ref = db.doc(`liveSessions/${id}`);
   const startAt = Timestamp.fromMillis(SESSION_FIELDS.startAt);
   await ref.set({ ...SESSION_FIELDS, id, startAt, streamUrl: SAMPLE_VIDEO_URL, state: 'live', revision: 1, ...fields });
   return { ref, route: `/live/${id}` };
@@ -277,19 +277,4 @@ test('staff publish a session and a course, and lose no typing on the way', asyn
   for (const name of ['Edit course', 'Delete', 'Delete course']) await staff.tap(name);
   await expect(staff.button('New course')).toBeVisible();
   await expect(staff.text('Money funds')).toHaveCount(0);
-});
-
-testWholeScreens('learning', TEST_LOGINS.moderator, {
-  schedule: '/live',
-  'on air': '/live/bond-funds',
-  upcoming: '/live/quarterly-reports',
-  courses: '/courses',
-  course: '/courses/regular-investing',
-  lesson: '/courses/building-a-mix/1-loss',
-  locked: PAID_LESSON,
-  'session desk': '/moderation/sessions',
-  'session editor': '/moderation/sessions/index-costs',
-  'course editor': '/moderation/courses/building-a-mix/details',
-  'lesson desk': '/moderation/courses/building-a-mix',
-  'lesson editor': '/moderation/courses/building-a-mix/lessons/2-overlap',
 });

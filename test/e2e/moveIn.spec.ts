@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { utils, write } from '@e965/xlsx';
 import { TEST_LOGINS } from '@/dev/logins';
 import { daysAgo, expect, FUNDS, test } from './phone';
-import { expectWhole, testWholeScreens } from './whole';
+import { expectWhole } from './whole';
 
 const { flat, equity } = FUNDS;
 
@@ -173,16 +173,4 @@ test('an opening balance and a plan in a new account, with one instalment confir
   await expectWhole(tablet.page, 'alerts');
   await tablet.tap(/^Remove .* crosses 20%/);
   await expect(tablet.text('crosses 20%')).toHaveCount(0);
-});
-
-testWholeScreens('ledger', TEST_LOGINS.investor, {
-  import: '/ledger/import',
-  accounts: '/ledger/accounts',
-  plans: '/ledger/plans',
-  plan: '/ledger/plan?id=sample',
-  return: '/ledger/return',
-  calendar: '/ledger/calendar',
-  lookThrough: '/ledger/look-through',
-  opening: '/trade/new?type=opening',
-  alerts: '/alerts',
 });

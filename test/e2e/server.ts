@@ -7,13 +7,14 @@ import { CIRCLE, postDocs } from '../support/community';
 
 const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, randomUUID());
 
+export const auth = getAuth(app);
 export const db = getFirestore(app);
 
 /** An account made past the sign-up form, for journeys that are about something else. */
 export async function newLogin(displayName) {
   const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
-  const { uid } = await getAuth(app).createUser(login);
-  await getAuth(app).setCustomUserClaims(uid, { role: 'investor' });
+  const { uid } = await auth.createUser(login);
+  await auth.setCustomUserClaims(uid, { role: 'investor' });
   await db.doc(`users/${uid}`).set(newUser(uid, displayName));
   return { ...login, uid };
 }

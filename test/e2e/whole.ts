@@ -32,26 +32,3 @@ export async function expectWhole(page, name) {
   expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(/{{|undefined|NaN|^[a-z]\w+(\.\w+)+$/m);
 }
-
-/** Visits each route as this user: narrow, in English and dark, then wide, in Chinese and light. */
-export function testWholeScreens(subject, login, routes, prepare = async () => {}) {
-  for (const [width, language, theme] of [
-    [320, 'English', 'Dark'],
-    [430, '简体中文', 'Light'],
-  ]) {
-    test(`${subject} screens are whole at ${width} points, in ${language}, ${theme}`, async ({ phone }) => {
-      test.slow();
-      const { page } = phone;
-      await page.setViewportSize({ width, height: width * 2 });
-      if (login) await phone.signIn(login);
-      await prepare(phone);
-      await page.goto('/me');
-      await phone.choose(theme);
-      await phone.choose(language);
-      for (const [name, route] of Object.entries(routes)) {
-        await phone.settleAt(route);
-        await expectWhole(page, name);
-      }
-    });
-  }
-}
