@@ -9,19 +9,30 @@ import { messageOf } from '../errors';
 import { queryOf } from '../queries';
 import { receiptRefusal, settle } from './settle';
 import { transactionPath, type StoreTransaction } from './storeRecords';
-import { Unverified, type StoreNotification, type Stores, type StoreVerifier } from './stores/verifier';
+import {
+  Unverified,
+  type StoreNotification,
+  type StoreReport,
+  type Stores,
+  type StoreVerifier,
+} from './stores/verifier';
 
 // One failure must not keep the rest from being done. The run still fails at its end.
 const DOGGEDLY = { concurrency: 4, stopOnError: false };
 
-export async function redeem(db: Firestore, stores: Stores, receipt: Receipt, uid: string): Promise<PurchaseState> {
-  const verifier = stores.get(receipt.store);
-  if (!verifier) throw receiptRefusal('storeNotSetUp', 'This server cannot verify receipts from that store.');
-  const report = await verifier.verify(receipt).catch((error: unknown) => {
+/** Null if the store does not vouch for it. */
+function reportOn(verifier: StoreVerifier, receipt: Receipt): Promise<StoreReport | null> {
+  return verifier.verify(receipt).catch((error: unknown) => {
     if (!(error instanceof Unverified)) throw error;
     warn(`A receipt from ${receipt.store} was refused. ${messageOf(error)}`);
     return null;
   });
+}
+
+export async function redeem(db: Firestore, stores: Stores, receipt: Receipt, uid: string): Promise<PurchaseState> {
+  const verifier = stores.get(receipt.store);
+  if (!verifier) throw receiptRefusal('storeNotSetUp', 'This server cannot verify receipts from that store.');
+  const report = await reportOn(verifier, receipt);
   if (report?.sale?.productId !== receipt.productId)
     throw receiptRefusal('badReceipt', 'The store does not vouch for this receipt.');
   return settle(db, receipt.store, report, uid);
@@ -52,8 +63,11 @@ async function sweepRefunds(db: Firestore, store: string, verifier: StoreVerifie
 }
 
 async function sweepOpen(db: Firestore, store: string, verifier: StoreVerifier): Promise<void> {
-  const askAgain = async ({ sale, storeTxId }: StoreTransaction): Promise<unknown> =>
-    sale && settle(db, store, await verifier.verify({ productId: sale.productId, proof: storeTxId }));
+  const askAgain = async ({ sale, storeTxId }: StoreTransaction): Promise<unknown> => {
+    const report = sale && (await reportOn(verifier, { store, productId: sale.productId, proof: storeTxId }));
+    // One that the store has forgotten would fail every sweep from now on.
+    return report ? settle(db, store, report) : db.doc(transactionPath(store, storeTxId)).update({ isOpen: false });
+  };
   const { docs } = await queryOf(db, ask(learningQueries.openTransactions, { store, isOpen: true })).get();
   await pMap(docs, (open) => askAgain(open.data() as StoreTransaction), DOGGEDLY);
 }

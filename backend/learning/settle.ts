@@ -59,7 +59,9 @@ async function record(work: Work, store: string, report: StoreReport, claimant?:
   const sale =
     report.sale && report.sale.orderedAtMs > (known?.sale?.orderedAtMs ?? -1) ? report.sale : (known?.sale ?? null);
   const course = sale && (await firstIn<Course<Timestamp>>(work, ask(learningQueries.coursesSelling, sale)));
-  const userId = sale && course ? await ownerOf(work, sale, known?.userId, claimant) : null;
+  // Apple may reuse a refunded transaction's id when the same Apple ID buys again, for any of its accounts here.
+  const isResold = !!sale?.accountToken && !!known?.sale && sale.accountToken !== known.sale.accountToken;
+  const userId = sale && course ? await ownerOf(work, sale, isResold ? null : known?.userId, claimant) : null;
   if (claimant && !course) throw receiptRefusal('unknownProduct', 'No course is sold as this product.');
   if (claimant && claimant !== userId)
     throw receiptRefusal('anotherAccount', 'This purchase belongs to another account.');
@@ -67,7 +69,7 @@ async function record(work: Work, store: string, report: StoreReport, claimant?:
   const standing = combined(known ?? report, report);
   const state = stateOf(standing);
   if (sale && course && userId) {
-    await writePurchase(work, {
+    const purchase: Purchase<Timestamp> = {
       id: ref.id,
       userId,
       productId: sale.productId,
@@ -78,7 +80,13 @@ async function record(work: Work, store: string, report: StoreReport, claimant?:
       at: Timestamp.fromMillis(sale.orderedAtMs),
       courseId: course.id,
       courseTitle: course.title,
-    });
+    };
+    const former = known?.userId !== userId && known?.userId;
+    const lost =
+      former && (await isOpenAccount(work, former))
+        ? [{ ...purchase, userId: former, state: 'refunded' as const }]
+        : [];
+    await Promise.all([purchase, ...lost].map((each) => writePurchase(work, each)));
   }
   const isOpen = state === 'pending' || (state === 'active' && report.acknowledge !== undefined);
   const recorded: StoreTransaction = { ...standing, store, storeTxId, sale, userId, isOpen };

@@ -194,3 +194,17 @@ test('deleting an account removes its comments and releases its purchases, while
     'refunded',
   ]);
 });
+
+test.each([true, false])(
+  'another account that pays for a refunded transaction gets it (refund heard first: %s)',
+  async (isFirst) => {
+    const { send, receipt, refund, access, db } = await opened();
+    await send('ann', receipt);
+    if (isFirst) await refund(1);
+    const again = { appAccountToken: await accountTokenOf(db, 'bo'), purchaseDate: day(2), signedDate: day(2) };
+    await send('bo', await apple.transaction(again));
+    await refund(1);
+    expect(await send('ann', receipt)).toBe('anotherAccount');
+    expect([await access('ann'), await access('bo')]).toEqual(['refunded', 'active']);
+  },
+);

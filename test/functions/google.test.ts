@@ -118,3 +118,13 @@ test('the sweep finishes a pending payment and a failed acknowledgement, even if
   play.failing = /tokens/;
   await expect(sweep()).resolves.toBeUndefined();
 });
+
+test('the sweep gives up on a pending payment that Google has forgotten', async () => {
+  const { send, sweep, play } = await sold();
+  play.sell('slow', { purchaseState: 2 });
+  await send('bo', 'slow');
+  delete play.purchases.slow;
+  await sweep();
+  play.failing = /tokens/;
+  await expect(sweep()).resolves.toBeUndefined();
+});
