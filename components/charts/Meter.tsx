@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palettes';
-import { radius, size, space } from '@/constants/scales';
+import { space } from '@/constants/scales';
 import { formatWhole } from '@/core/format';
-import { usePalette } from '@/hooks/usePalette';
+import { Bar } from '../ui/Bar';
 import { FactList } from '../ui/Facts';
 import { Text } from '../ui/Text';
 
@@ -15,14 +15,11 @@ interface MeterProps {
   note?: string;
 }
 
-export function Meter({ label, value, tone = 'accent', note }: MeterProps): ReactElement {
-  const palette = usePalette();
+export function Meter({ label, value, tone, note }: MeterProps): ReactElement {
   return (
     <View style={styles.meter}>
       <FactList facts={[{ label, text: formatWhole(value) }]} />
-      <View style={[styles.bar, { backgroundColor: palette.hairline }]}>
-        <View style={[styles.bar, { width: `${value ?? 0}%`, backgroundColor: palette[tone] }]} />
-      </View>
+      <Bar share={(value ?? 0) / 100} tone={tone} />
       {note !== undefined && (
         <Text kind="fine" tone="faint">
           {note}
@@ -34,5 +31,4 @@ export function Meter({ label, value, tone = 'accent', note }: MeterProps): Reac
 
 const styles = StyleSheet.create({
   meter: { gap: space.xs },
-  bar: { height: size.dot, borderRadius: radius.round },
 });

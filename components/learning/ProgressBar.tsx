@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { space } from '@/constants/scales';
+import { Bar } from '../ui/Bar';
 import { Text } from '../ui/Text';
 
 export function ProgressBar({ share, label }: { share: number; label: string }): ReactElement {
-  const { hairline, brand } = usePalette();
   return (
     <View style={styles.line}>
-      <View style={[styles.track, { backgroundColor: hairline }]}>
-        <View style={{ width: `${100 * share}%`, backgroundColor: brand }} />
+      <View style={styles.track}>
+        <Bar share={share} />
       </View>
       <Text kind="fine" tone="supporting">
         {label}
@@ -20,5 +19,5 @@ export function ProgressBar({ share, label }: { share: number; label: string }):
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  track: { flex: 1, flexDirection: 'row', height: space.xs, overflow: 'hidden', borderRadius: radius.round },
+  track: { flex: 1 },
 });

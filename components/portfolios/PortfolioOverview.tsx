@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/dates';
-import { pendingKindOf, returnSince } from '@/core/portfolio/record';
+import { pendingKindOf, returnSinceActing } from '@/core/portfolio/record';
 import type { PortfolioView } from '@/hooks/usePortfolio';
 import { performanceFacts } from '../backtest/performanceFacts';
 import { Byline } from '../community/Byline';
@@ -22,7 +22,7 @@ import { StatusTags } from './StatusTags';
 function SinceFollowed({ view: { curve, follow } }: { view: PortfolioView }): ReactElement | null {
   const { t } = useTranslation();
   if (!follow.data) return null;
-  const gain = returnSince(curve, follow.data.createdAt);
+  const gain = returnSinceActing(curve, follow.data.createdAt);
   const note = t(gain === null ? 'portfolio.followedLately' : 'portfolio.followedOn', {
     date: shanghaiDate(follow.data.createdAt),
   });

@@ -19,7 +19,7 @@ export function periodDays(calendar: Calendar, start: EpochDay, end: EpochDay): 
   return [start].concat(calendar.slice(indexAtOrBefore(calendar, start) + 1, indexAtOrBefore(calendar, end) + 1));
 }
 
-function returnSince(curve: Curve, start: EpochDay | null): number | null {
+export function returnSince(curve: Curve, start: EpochDay | null): number | null {
   const startValue = start === null ? null : valueOn(curve, start);
   return startValue === null ? null : curve.values[curve.days.length - 1] / startValue - 1;
 }

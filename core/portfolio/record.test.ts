@@ -8,7 +8,7 @@ import { runBacktest, testableFund } from './backtest';
 import { equalWeightsBp, sharesFen } from './mix';
 import { mixOf, refOfKey } from './portfolio';
 import { weightChanges } from './rebalance';
-import { resultsOf, returnSince } from './record';
+import { resultsOf, returnSinceActing } from './record';
 
 const tradingDates = (from, to) => calendar.map(isoDate).filter((date) => date >= from && date <= to);
 const march = (day) => `2024-03-${String(day).padStart(2, '0')}`;
@@ -224,9 +224,9 @@ test('a value once shown never changes as NAVs and entries arrive, whatever days
 test('"since I followed" starts at the next trading day’s value', () => {
   const curve = { days: [4, 5, 6].map((day) => epochDay(march(day))), values: [1, 1.25, 1.5] };
   const eveningOf = (day) => shanghaiMidnightMs(epochDay(march(day))) + 21 * HOUR_MS;
-  expect(returnSince(curve, eveningOf(4))).toBeCloseTo(0.2, 12);
-  expect(returnSince(curve, eveningOf(1))).toBe(0.5);
-  expect(returnSince(curve, eveningOf(6))).toBeNull();
+  expect(returnSinceActing(curve, eveningOf(4))).toBeCloseTo(0.2, 12);
+  expect(returnSinceActing(curve, eveningOf(1))).toBe(0.5);
+  expect(returnSinceActing(curve, eveningOf(6))).toBeNull();
 });
 
 test('a sum is shared out to the fen', () => {

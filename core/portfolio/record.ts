@@ -1,4 +1,5 @@
 import { shanghaiDay, type IsoDate } from '../dates';
+import { returnSince } from '../market/figures';
 import { lastDateOf, lastValueOf, type Curve, type TradingCurve } from '../market/growth';
 import { packCurve, type PackedCurve } from '../market/packedCurve';
 import { FEWEST_DAILY_VALUES, performanceOf, type Performance } from '../market/risk';
@@ -97,7 +98,7 @@ export function awaitedRecord({ id, ownerId, name, isPublic, status, target }: P
 }
 
 /** From the first NAV that someone who acted at that time could count on, as an entry is. Null until that is out. */
-export function returnSince(curve: Curve, atMs: number): number | null {
+export function returnSinceActing(curve: Curve, atMs: number): number | null {
   const start = indexAtOrAfter(curve.days, shanghaiDay(atMs) + 1);
-  return start < curve.days.length ? lastValueOf(curve) / curve.values[start] - 1 : null;
+  return returnSince(curve, curve.days[start] ?? null);
 }

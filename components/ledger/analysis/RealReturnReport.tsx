@@ -1,17 +1,13 @@
 import type { TFunction } from 'i18next';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/dates';
 import { formatYuan } from '@/core/format';
 import { FEWEST_IRR_DAYS, type Outcome, type RealReturn } from '@/core/ledger/realReturn';
-import { chartDays } from '@/core/market/charts';
-import { PERIOD_MONTHS, type Period } from '@/core/market/fund';
 import { lastValueOf } from '@/core/market/growth';
 import type { LedgerView } from '@/hooks/useLedger';
-import { PeriodChoice } from '../../charts/PeriodChoice';
-import { returnLines } from '../../charts/returnLines';
+import { ReturnChart } from '../../charts/ReturnChart';
 import { MethodsButton } from '../../frame/MethodsButton';
-import { LineChart } from '../../onDemand';
 import { Card } from '../../ui/Card';
 import { FactList } from '../../ui/Facts';
 import { percentChange, yuanChange, type Figure } from '../../ui/figures';
@@ -26,16 +22,10 @@ function irrFigure(t: TFunction, { irr }: Outcome): Figure {
 
 function TimeWeightedChart({ real: { timeWeighted, against } }: { real: RealReturn }): ReactElement | null {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<Period>('all');
-  const lines = useMemo(() => {
-    const days = chartDays(timeWeighted, timeWeighted.days, PERIOD_MONTHS[period]);
-    return returnLines(t('realReturn.mine'), timeWeighted, days, against?.benchmark ?? null);
-  }, [t, timeWeighted, against, period]);
-  return lines.length === 0 ? null : (
+  return timeWeighted.days.length < 2 ? null : (
     <>
       <SectionTitle title={t('realReturn.curve')} />
-      <PeriodChoice value={period} onChange={setPeriod} />
-      <LineChart title={t('realReturn.curve')} measure="return" lines={lines} />
+      <ReturnChart label={t('realReturn.mine')} curve={timeWeighted} benchmark={against?.benchmark ?? null} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radius, size, space } from '@/constants/scales';
+import { space } from '@/constants/scales';
 import { usePalette } from '@/hooks/usePalette';
+import { Bar } from '../../ui/Bar';
 import { Text } from '../../ui/Text';
 
 /** A step under way. One that cannot be counted has no bar. */
@@ -14,7 +15,7 @@ export function Progress({
   done?: number;
   total?: number;
 }): ReactElement {
-  const { accent, hairline } = usePalette();
+  const { accent } = usePalette();
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.step}>
       <View style={styles.line}>
@@ -23,11 +24,7 @@ export function Progress({
           {label}
         </Text>
       </View>
-      {total > 0 && (
-        <View style={[styles.track, { backgroundColor: hairline }]}>
-          <View style={{ flexGrow: done / total, backgroundColor: accent }} />
-        </View>
-      )}
+      {total > 0 && <Bar share={done / total} />}
     </View>
   );
 }
@@ -36,5 +33,4 @@ const styles = StyleSheet.create({
   step: { gap: space.s },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   label: { flex: 1 },
-  track: { flexDirection: 'row', height: size.dot, overflow: 'hidden', borderRadius: radius.round },
 });

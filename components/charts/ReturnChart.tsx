@@ -1,0 +1,51 @@
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EpochDay } from '@/core/dates';
+import type { Benchmark } from '@/core/market/benchmark';
+import type { Calendar } from '@/core/market/calendar';
+import { chartDays } from '@/core/market/charts';
+import { PERIOD_MONTHS, type Period } from '@/core/market/fund';
+import type { Curve } from '@/core/market/growth';
+import { LineChart } from '../onDemand';
+import { PeriodChoice } from './PeriodChoice';
+import { returnLines } from './returnLines';
+
+interface ReturnChartProps extends Pick<ComponentProps<typeof PeriodChoice>, 'reach'> {
+  label: string;
+  curve: Curve;
+  benchmark: Benchmark | null;
+  /** The days to draw, if not the curve's own. */
+  calendar?: Calendar;
+  firstPeriod?: Period;
+  eventsFrom?: (firstDay: EpochDay) => ComponentProps<typeof LineChart>['events'];
+}
+
+/** A return against the benchmark's, over a period that the user picks. */
+export function ReturnChart({
+  label,
+  curve,
+  benchmark,
+  calendar = curve.days,
+  firstPeriod = 'all',
+  reach,
+  eventsFrom,
+}: ReturnChartProps): ReactElement | null {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState(firstPeriod);
+  const lines = useMemo(
+    () => returnLines(label, curve, chartDays(curve, calendar, PERIOD_MONTHS[period]), benchmark),
+    [label, curve, calendar, period, benchmark],
+  );
+  return lines.length === 0 ? null : (
+    <>
+      <LineChart
+        key={period}
+        title={t('chart.return')}
+        measure="return"
+        lines={lines}
+        events={eventsFrom?.(lines[0].curve.days[0])}
+      />
+      <PeriodChoice reach={reach} value={period} onChange={setPeriod} />
+    </>
+  );
+}
