@@ -15,9 +15,13 @@ const MOST_AT_ONCE = 5;
 
 const inTurn = newQueue();
 
+export function announcedKeyOf(uid: string): string {
+  return `announced/${uid}`;
+}
+
 /** Keeps the time of the newest notice that this device has told of. `advance` gives the times of any newer ones. */
 function withMark(uid: string, advance: (markMs: number) => Promise<number[]>): Promise<void> {
-  const key = `announced/${uid}`;
+  const key = announcedKeyOf(uid);
   return inTurn(async () => {
     const markMs = Number((await userStorage.get([key]))[0]);
     await userStorage.set([[key, String(Math.max(markMs, ...(await advance(markMs))))]]);

@@ -5,6 +5,7 @@ import { callServer } from '@/lib/calls';
 import { marketCache, userStorage } from '@/lib/deviceStorage';
 import { fetchDoc } from '@/lib/firebase';
 import { receiptsKeyOf } from '@/lib/learning/receipts';
+import { announcedKeyOf } from './announcements';
 import { forgetLedger } from './ledger';
 import { discardAllUnsent } from './unsent';
 
@@ -13,7 +14,7 @@ async function forget(uid: string): Promise<void> {
     forgetLedger(uid),
     discardAllUnsent(uid),
     marketCache.forget(uid),
-    userStorage.remove([receiptsKeyOf(uid)]),
+    userStorage.remove([receiptsKeyOf(uid), announcedKeyOf(uid)]),
   ]);
 }
 

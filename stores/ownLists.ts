@@ -18,7 +18,7 @@ export function ownListResource({ pathOf, field }: OwnList, account: Account): R
   return defineResource<string[], [Record<string, string[]> | null]>({
     name: path,
     rank: RANK.essential,
-    freshMs: MINUTE_MS,
+    freshMs: 5 * MINUTE_MS,
     fetch: () => confirmAccount(account).then(async () => [await fetchDoc<Record<string, string[]>>(path)]),
     decode: ([doc]) => [...(doc?.[field] ?? [])].reverse(),
   });

@@ -5,12 +5,12 @@ import { newReport, type Complaint } from '@/core/community/report';
 import { followPath, MOST_PEOPLE_FOLLOWED, type Follow } from '@/core/follow';
 import { paths } from '@/core/paths';
 import { ask } from '@/core/queryShape';
-import type { User } from '@/core/user';
+import { MOST_BLOCKED_USERS, type User } from '@/core/user';
 import { fetchDoc } from '@/lib/firebase';
 import { fetchPage } from '@/lib/pages';
 import { queryClient } from '@/lib/queries';
 import { removeDoc, serverNow, writeFields } from '@/lib/writes';
-import type { OwnList } from './ownLists';
+import { ownListResource, setListed, type OwnList } from './ownLists';
 import { actAs, confirmAccount, userQueryKey, type Account } from './session';
 import { NotSent, requireClean, sendWriting } from './writing';
 
@@ -54,6 +54,12 @@ export async function setFollowingPerson(account: Account, targetId: string, isF
   });
   for (const subject of [path, 'followedPeople'])
     await queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, subject) });
+}
+
+export async function setBlocked(account: Account, uid: string, isBlocked: boolean): Promise<void> {
+  const blocked = await queryClient.fetchQuery(ownListResource(BLOCKS, account));
+  if (isBlocked && blocked.value.length >= MOST_BLOCKED_USERS) throw new NotSent('blocksMost');
+  await setListed(BLOCKS, account, uid, isBlocked);
 }
 
 /** False if this user had reported it before. */

@@ -1,10 +1,10 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import type { Circle } from '@/core/community/circle';
 import { DELETE_POST } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { newPostDocs, VISIBLE, type Like, type Post, type Reply } from '@/core/community/post';
 import type { QuotaKind } from '@/core/community/quota';
 import { callServer } from '@/lib/calls';
+import { circleResource } from '@/lib/community/circles';
 import { photoShelf } from '@/lib/community/photoShelf';
 import type { SeenPost } from '@/lib/community/posts';
 import { fetchDoc } from '@/lib/firebase';
@@ -19,6 +19,7 @@ import { changeUnsent, discardUnsent, unsentKey, useUnsent, type Unsent } from '
 import { NotSent, sendWriting } from './writing';
 
 const likeInTurn = newQueue();
+const likesUnderWay = new Map<string, { count: number; isStored: boolean }>();
 
 /** The server's counts follow a moment later, so the user's own doing is shown without asking for them. */
 function showChange(uid: string, id: string, change: (post: SeenPost) => SeenPost | []): void {
@@ -35,9 +36,11 @@ function showChange(uid: string, id: string, change: (post: SeenPost) => SeenPos
   );
 }
 
-function isSameWriting({ text, tags, photoIds }: Unsent, sent: Partial<Post<unknown>> | null): boolean {
-  const { tags: sentTags = [], imageUrls = [] } = sent ?? {};
-  return sent?.text === text.trim() && sentTags.join() === tags.join() && imageUrls.length === photoIds.length;
+/** Whether the server holds what these documents say, whoever's try brought it there. */
+async function areStored(docs: Record<string, object>): Promise<boolean> {
+  const contentOf = (doc: unknown): string => JSON.stringify(doc, ['text', 'tags', 'imageUrls', 'jpeg']);
+  for (const [path, doc] of Object.entries(docs)) if (contentOf(await fetchDoc(path)) !== contentOf(doc)) return false;
+  return true;
 }
 
 /** The draft goes only once the server has exactly what it says. Otherwise it stays, as a new one. */
@@ -48,21 +51,27 @@ export async function sendDraft(
   docs: Record<string, object>,
 ): Promise<void> {
   const key = unsentKey(account.uid, place);
-  const [[path, writing]] = Object.entries(docs) as [string, { text: string; tags?: string[] }][];
-  const isNew = await sendWriting(account, { kind, docs, texts: [writing.text, ...(writing.tags ?? [])] });
-  const sent = isNew ? writing : await fetchDoc<Post<number>>(path);
+  const draft = useUnsent.getState()[key];
+  const [{ text, tags = [] }] = Object.values(docs) as { text: string; tags?: string[] }[];
+  const isSent = (await sendWriting(account, { kind, docs, texts: [text, ...tags] })) || (await areStored(docs));
   void queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, kind) });
 
-  const draft = useUnsent.getState()[key];
-  if (!draft || isSameWriting(draft, sent)) return discardUnsent(key);
+  if (isSent && useUnsent.getState()[key] === draft) return discardUnsent(key);
   changeUnsent(key, () => ({ id: newId() }));
-  if (!isNew) throw new NotSent('sentEarlier');
+  if (!isSent) throw new NotSent('sentEarlier');
 }
 
-export async function sendPost(account: Account, circle: Circle, { id, text, tags, photoIds }: Unsent): Promise<void> {
+export async function sendPost(
+  account: Account,
+  circleId: string,
+  { id, text, tags, photoIds }: Unsent,
+): Promise<void> {
   const photos = await Promise.all(photoIds.map((photoId) => photoShelf.get(photoId)));
   if (!photos.every((photo) => photo !== undefined)) throw new NotSent('photoLost');
-  const words = { id, circleId: circle.id, circleName: circle.name, authorId: account.uid, text: text.trim(), tags };
+  // Asked for afresh, since it may have been renamed or closed while the post was being written.
+  const circle = (await queryClient.fetchQuery({ ...circleResource(circleId), staleTime: 0 })).value;
+  if (!circle || circle.isClosed) throw new NotSent('circleClosed');
+  const words = { id, circleId, circleName: circle.name, authorId: account.uid, text: text.trim(), tags };
   await sendDraft(account, communityPaths.circle(circle.id), 'posts', newPostDocs(words, photos, serverNow()));
   showCircleCount(circle.id, 'postCount', 1);
 }
@@ -103,9 +112,18 @@ export async function setLiked(account: Account, postId: string, isLiked: boolea
   const path = communityPaths.like(account.uid, postId);
   const write = (): Promise<void> =>
     isLiked ? writeFields(path, { postId, at: serverNow() } satisfies Like<object>) : removeDoc(path);
+  const taps = likesUnderWay.get(path) ?? { count: 0, isStored: !isLiked };
+  likesUnderWay.set(path, taps);
+  taps.count += 1;
   show(isLiked);
-  await likeInTurn(() => actAs(account, write)).catch((error: unknown) => {
-    show(!isLiked);
-    throw error;
-  });
+  try {
+    await likeInTurn(() => actAs(account, write));
+    taps.isStored = isLiked;
+  } finally {
+    taps.count -= 1;
+    if (taps.count === 0) {
+      likesUnderWay.delete(path);
+      show(taps.isStored);
+    }
+  }
 }

@@ -9,7 +9,7 @@ import { actAs, userQueryKey, type Account } from './session';
 /** The app's own reason for not sending something, which it has words for. */
 export class NotSent extends Error {
   constructor(
-    readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'followsMost',
+    readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'circleClosed' | 'followsMost' | 'blocksMost',
     readonly word = '',
   ) {
     super(reason);

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeopleScreen } from '@/components/people/PeopleScreen';
 import { useOwnList } from '@/hooks/useOwnList';
-import { setListed } from '@/stores/ownLists';
-import { BLOCKS } from '@/stores/people';
+import { BLOCKS, setBlocked } from '@/stores/people';
 
 export default function BlockedRoute(): ReactElement {
   const { t } = useTranslation();
@@ -11,7 +10,7 @@ export default function BlockedRoute(): ReactElement {
     <PeopleScreen
       kind="blocked"
       uids={useOwnList(BLOCKS)}
-      removal={{ label: t('content.unblock.action'), act: (account, uid) => setListed(BLOCKS, account, uid, false) }}
+      removal={{ label: t('content.unblock.action'), act: (account, uid) => setBlocked(account, uid, false) }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { FirebaseAuthError } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import pMap from 'p-map';
@@ -37,8 +38,9 @@ async function erase({ db, auth }: Server, uid: string): Promise<void> {
   // The community is last, since it clears the log of whatever was done to the others' documents.
   for (const eraseFrom of [erasePortfolios, eraseLearning, eraseFromCommunity]) await eraseFrom(db, uid);
   for (const collection of await user.listCollections()) await db.recursiveDelete(collection);
-  const { errors } = await auth.deleteUsers([uid]);
-  if (errors.length > 0) throw new Error(errors[0].error.message);
+  await auth.deleteUser(uid).catch((error: FirebaseAuthError) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
   await user.set(tombstoneOf(uid, false));
 }
 

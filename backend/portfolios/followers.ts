@@ -11,7 +11,7 @@ import { queryOf } from '../queries';
 import { recount } from '../recount';
 
 export function followsOf(db: Firestore, portfolio: PortfolioRef): Query {
-  return queryOf(db, ask(portfolioQueries.followers, { targetType: 'portfolio', targetId: portfolioKey(portfolio) }));
+  return queryOf(db, ask(portfolioQueries.followsOf, { targetType: 'portfolio', targetId: portfolioKey(portfolio) }));
 }
 
 export async function recountFollowers(db: Firestore, follow: Follow<unknown> | undefined): Promise<void> {

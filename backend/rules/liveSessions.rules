@@ -13,7 +13,8 @@ match /liveSessions/{sessionId} {
         && comment.sessionId == sessionId
         && ownerMayWrite(comment.userId)
         && comment.authorName == account(comment.userId).displayName
-        && isName(comment.text, 300)
+        && comment.text.trim() != ''
+        && characterCount(comment.text) <= 300
         && isClean(comment.text)
         && comment.at == request.time
         && comment.status == 'visible'

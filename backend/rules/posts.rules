@@ -15,11 +15,6 @@ function isNewWriting(writing, id) {
     && writing.createdAt == request.time;
 }
 
-// size() counts an emoji as two.
-function characterCount(text) {
-  return text.replace('[\\x{10000}-\\x{10FFFF}]', '.').size();
-}
-
 match /posts/{postId} {
   function areTags(tags) {
     return tags.size() <= 5

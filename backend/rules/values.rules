@@ -41,3 +41,8 @@ function isJpeg(value, mostLetters) {
 function isThumbnail(value) {
   return isJpeg(value, 16000);
 }
+
+// size() counts an emoji as two.
+function characterCount(text) {
+  return text.replace('[\\x{10000}-\\x{10FFFF}]', '.').size();
+}

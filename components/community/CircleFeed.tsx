@@ -48,7 +48,7 @@ export function NewPostButton({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation();
   const bar = useWriteBar('posts');
   // A guest goes on, and is asked to sign in there.
-  const reason = circle.isClosed ? t('circle.takesNoPosts') : bar?.cause === 'guest' ? undefined : bar?.text;
+  const reason = circle.isClosed ? t('writing.circleClosed') : bar?.cause === 'guest' ? undefined : bar?.text;
   return (
     <SubmitButton
       icon="edit-3"

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Target } from '@/core/community/report';
 import { DELETED_USER_ID } from '@/core/user';
 import { useBlockedIds } from '@/hooks/useBlocks';
-import { setListed } from '@/stores/ownLists';
-import { BLOCKS } from '@/stores/people';
+import { setBlocked } from '@/stores/people';
 import { useSession, type Account } from '@/stores/session';
 import { useAction } from '../frame/useAction';
 import { BanSheet } from '../moderation/BanSheet';
@@ -59,7 +58,7 @@ export function ContentSteps({
   const isBlocked = useBlockedIds().includes(authorId);
   const deed = step === 'delete' ? 'delete' : isBlocked ? 'unblock' : 'block';
   const confirmed = useAction(
-    async (me) => (deed === 'delete' ? onDelete?.(me) : setListed(BLOCKS, me, authorId, !isBlocked))?.then(() => deed),
+    async (me) => (deed === 'delete' ? onDelete?.(me) : setBlocked(me, authorId, !isBlocked))?.then(() => deed),
     {
       isInForm: true,
       onDone(done = deed) {

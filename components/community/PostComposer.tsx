@@ -29,7 +29,7 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
   const { draft, length, mostLength, isEmpty, bar, failure, isSending, write, send } = useComposer(
     key,
     'posts',
-    (written) => sendPost(account, circle, written),
+    (written) => sendPost(account, circle.id, written),
     () => leaveSaying(t('composer.posted')),
   );
   const attacher = usePhotoAttacher(key, draft.photoIds.length);
@@ -45,7 +45,7 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
     <SubmitButton
       icon="send"
       label={t('composer.post')}
-      bar={circle.isClosed ? t('circle.takesNoPosts') : bar}
+      bar={circle.isClosed ? t('writing.circleClosed') : bar}
       failure={failure}
       isDisabled={isEmpty || attacher.isBusy}
       isBusy={isSending}

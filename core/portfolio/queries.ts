@@ -23,7 +23,7 @@ export const portfolioQueries = {
     order: { publishedAtMs: 'desc' },
   },
   followed: { collection: 'follows', where: { targetType: '==' }, order: { createdAt: 'desc' } },
-  followers: { collection: 'follows', isGroup: true, where: { targetType: '==', targetId: '==' } },
+  followsOf: { collection: 'follows', isGroup: true, where: { targetType: '==', targetId: '==' } },
 } satisfies Record<string, QueryShape>;
 
 export const portfolioUnindexed = { portfolios: ['target'], rebalances: ['*'], portfolioRecords: ['*'] };

@@ -18,7 +18,6 @@ export const community = {
     joinedMost: 'You can join at most 100 circles. Leave one first.',
     viewFund: 'View fund',
     closed: 'Closed',
-    takesNoPosts: 'This circle is closed to new posts.',
     order: 'Order of posts',
     newest: 'Newest',
     hot: 'Hot',
@@ -168,7 +167,9 @@ export const community = {
     blockedWord: '“{{word}}” is not allowed here. Reword it and try again.',
     sentEarlier: 'Your earlier try went through after all. This changed version has not been sent.',
     photoLost: 'One of the photos is no longer on this device. Remove it and try again.',
+    circleClosed: 'This circle is closed to new posts.',
     followsMost: 'You can follow at most 150 people. Unfollow someone first.',
+    blocksMost: 'You can block at most 500 people. Unblock someone first.',
     refusal: {
       banned: 'Your account is banned, so it cannot do this.',
       notModerator: 'Only moderators can do this.',

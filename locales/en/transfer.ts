@@ -28,8 +28,6 @@ export const transfer = {
       syncing: 'Saved here. Syncing: {{done}} of {{total}}',
     },
     pasted: 'Pasted cells',
-    rowCount_one: '{{count}} row',
-    rowCount_other: '{{count}} rows',
     startOver: 'Start over',
     columns: 'Columns',
     columnNumber: 'Column {{number}}',

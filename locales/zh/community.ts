@@ -20,7 +20,6 @@ export const community: typeof english = {
     joinedMost: '最多加入 100 个圈子，请先退出一个。',
     viewFund: '查看基金',
     closed: '已关闭',
-    takesNoPosts: '这个圈子已关闭，不能再发帖。',
     order: '帖子排序',
     newest: '最新',
     hot: '热门',
@@ -149,7 +148,9 @@ export const community: typeof english = {
     blockedWord: '这里不允许使用“{{word}}”，请修改后重试。',
     sentEarlier: '你上一次发送的内容其实已经成功，修改后的这一版尚未发送。',
     photoLost: '有一张图片已不在本机，请移除后重试。',
+    circleClosed: '这个圈子已关闭，不能再发帖。',
     followsMost: '最多关注 150 人，请先取消一些关注。',
+    blocksMost: '最多屏蔽 500 人，请先取消一些屏蔽。',
     refusal: {
       banned: '你的账号已被禁言，无法进行此操作。',
       notModerator: '只有管理员可以进行此操作。',

@@ -30,8 +30,6 @@ export const transfer: typeof english = {
       syncing: '已存入本机，正在同步：{{done}} / {{total}}',
     },
     pasted: '粘贴的表格',
-    rowCount_one: '共 {{count}} 行',
-    rowCount_other: '共 {{count}} 行',
     startOver: '重新选择',
     columns: '对应列',
     columnNumber: '第 {{number}} 列',

@@ -81,3 +81,18 @@ for (const [wrongness, days] of Object.entries({ fast: 365, slow: -365 })) {
     expect(docs.map((trade) => Math.round((Date.now() - trade.get('editedAt').toMillis()) / DAY_MS))).toEqual([0]);
   });
 }
+
+test('a like and an unlike that both fail leave the post as the server has it', async ({ phone }) => {
+  await phone.signIn(TEST_LOGINS.newcomer);
+  await phone.settleAt('/post/duration');
+  const stalled = [];
+  await phone.page.route(/:commit/, (route) => void stalled.push(route));
+  await phone.tap('Like, 2 likes');
+  await phone.tap('Remove like, 3 likes');
+  for (const count of [1, 2]) {
+    await expect.poll(() => stalled.length).toBe(count);
+    await Promise.all([phone.page.waitForEvent('requestfailed'), stalled.at(-1).abort()]);
+  }
+  await phone.sees('Ringwood cannot be reached.');
+  await expect(phone.button('Like, 2 likes')).toBeVisible();
+});

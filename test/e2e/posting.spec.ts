@@ -166,3 +166,26 @@ test('acceptance 12: in airplane mode the post button is disabled', async ({ pho
   await phone.sees('You are offline. This can be sent once you reconnect.');
   await expect(phone.button('New post')).toBeDisabled();
 });
+
+test('a photo that is swapped after a lost answer is not lost, though the circle is renamed meanwhile', async ({
+  phone,
+}) => {
+  const circle = await ownCircle();
+  const attachChart = async (seed) =>
+    attach(phone, file('chart.jpg', await chartPicture(seed).resize(300).jpeg().toBuffer()));
+  await phone.signIn(await newLogin('Second Thoughts'));
+  await phone.page.goto(`/compose/${circle.id}`);
+  await attachChart('first');
+  await phone.loseAnswerTo('/images/');
+  await phone.tap('Post');
+  await expect(phone.text('Ringwood cannot be reached.')).toBeVisible({ timeout: 60_000 });
+  phone.cutServer(false);
+
+  await phone.tap('Remove photo 1');
+  await attachChart('second');
+  await phone.tap('Post');
+  await phone.sees('Your earlier try went through after all.');
+  await db.doc(`circles/${circle.id}`).update({ name: 'Renamed' });
+  await phone.tap('Post');
+  await expect.poll(circle.posts).toHaveLength(2);
+});

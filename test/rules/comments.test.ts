@@ -31,7 +31,7 @@ function send(fields, count = 1) {
 }
 
 test('comments are open before and during a session, and closed after it and on a draft', async () => {
-  await assertSucceeds(send({ text: '问'.repeat(COMMENT_MAX_LENGTH) }));
+  await assertSucceeds(send({ text: '👍'.repeat(COMMENT_MAX_LENGTH) }));
   await hold({ state: 'scheduled' });
   await assertSucceeds(send({}, 2));
   for (const fields of [{ state: 'ended' }, { isPublished: false }])
