@@ -15,7 +15,6 @@ test.each([
   ['5.', 500],
   ['1.100', 110],
   ['1024.35', 102_435],
-  ['60%', 6000],
 ])('"%s" is read exactly', (typed, scaled) => {
   expect(readTypedNumber(typed, 2)).toEqual({ scaled });
 });
@@ -47,4 +46,14 @@ test('a NAV of "1,234" could be read two ways, so it is asked about', () => {
 
 test('a stored figure fills a field with all its decimals', () => {
   expect([decimalText(5, 2), decimalText(123_450, 2), decimalText(15_000, 4)]).toEqual(['0.05', '1234.50', '1.5000']);
+});
+
+test.each([
+  ['yuan', ['¥60', '60元']],
+  ['units', ['60份']],
+  ['percent', ['60%', '60％']],
+  ['plain', []],
+])('a field of %s takes only its own sign', (unit, taken) => {
+  const typed = ['¥60', '60元', '60份', '60%', '60％'];
+  expect(typed.filter((text) => readTypedNumber(text, 2, unit).scaled === 6000)).toEqual(taken);
 });

@@ -2,6 +2,9 @@ export type NumberProblem = 'required' | 'notANumber' | 'negative' | 'ambiguousC
 
 export type TypedNumber = { scaled: number; problem?: undefined } | { scaled?: undefined; problem: NumberProblem };
 
+/** What may stand around a number of each kind. A fee typed as "0.15%" is not ¥0.15. */
+const SIGNS = { yuan: /^\s*[¥+]|元\s*$/g, units: /^\s*\+|份\s*$/g, percent: /^\s*\+|%\s*$/g, plain: /^\s*\+/g };
+
 const THOUSANDS = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
 const DECIMAL = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 const ONE_COMMA = /^\d*,(\d*)$/;
@@ -13,14 +16,10 @@ function hasAmbiguousComma(text: string, decimals: number): boolean {
 }
 
 /** Reads a number as people type or paste it into a whole count of 10^-decimals, without passing through a float. */
-export function readTypedNumber(typed: string, decimals: number): TypedNumber {
+export function readTypedNumber(typed: string, decimals: number, unit: keyof typeof SIGNS = 'yuan'): TypedNumber {
   if (typed.trim() === '') return { problem: 'required' };
   // A Chinese keyboard gives full-width digits and the ideographic full stop.
-  const text = typed
-    .normalize('NFKC')
-    .replace('。', '.')
-    .replace(/^\s*[¥+]|[元份%]\s*$/g, '')
-    .trim();
+  const text = typed.normalize('NFKC').replace('。', '.').replace(SIGNS[unit], '').trim();
   if (/^[-−][\d.]/.test(text)) return { problem: 'negative' };
   if (hasAmbiguousComma(text, decimals)) return { problem: 'ambiguousComma' };
 

@@ -35,6 +35,6 @@ export function unpackLevel(packed: string): IndexLevel {
 
 /** Null unless it is a whole number from 1 to 99. */
 export function readPercentile(typed: string): number | null {
-  const { scaled = 0 } = readTypedNumber(typed, 0);
+  const { scaled = 0 } = readTypedNumber(typed, 0, 'percent');
   return scaled >= 1 && scaled <= 99 ? scaled : null;
 }

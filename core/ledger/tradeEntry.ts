@@ -53,11 +53,11 @@ export interface ReadEntry {
 }
 
 export const NUMBER_FIELDS = {
-  amount: { decimals: 2, most: MOST_TRADE_FEN, optional: false },
-  units: { decimals: 2, most: MOST_TRADE_UNITS_E2, optional: false },
-  confirmedUnits: { decimals: 2, most: MOST_TRADE_UNITS_E2, optional: true },
-  nav: { decimals: 4, most: MOST_NAV_E4, optional: true },
-  fee: { decimals: 2, most: MOST_TRADE_FEN, optional: true },
+  amount: { unit: 'yuan', decimals: 2, most: MOST_TRADE_FEN, optional: false },
+  units: { unit: 'units', decimals: 2, most: MOST_TRADE_UNITS_E2, optional: false },
+  confirmedUnits: { unit: 'units', decimals: 2, most: MOST_TRADE_UNITS_E2, optional: true },
+  nav: { unit: 'yuan', decimals: 4, most: MOST_NAV_E4, optional: true },
+  fee: { unit: 'yuan', decimals: 2, most: MOST_TRADE_FEN, optional: true },
 } as const;
 
 export type NumberField = keyof typeof NUMBER_FIELDS;
@@ -98,8 +98,8 @@ function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
 }
 
 export function readNumber(field: NumberField, text: string): number | null | EntryProblem {
-  const { decimals, most, optional } = NUMBER_FIELDS[field];
-  const { scaled, problem } = readTypedNumber(text, decimals);
+  const { unit, decimals, most, optional } = NUMBER_FIELDS[field];
+  const { scaled, problem } = readTypedNumber(text, decimals, unit);
   if (problem === 'required' && optional) return null;
   if (problem === 'tooLarge' || (scaled ?? 0) > most) return most === MOST_TRADE_FEN ? 'overTradeLimit' : 'tooLarge';
   return problem ?? (scaled === 0 && field !== 'fee' ? 'zero' : scaled);

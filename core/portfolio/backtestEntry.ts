@@ -50,13 +50,16 @@ export function entryOfLink({ mix = '', from, to, rebalance }: BacktestLink): Ba
 }
 
 export function weightProblem({ percent }: WeightEntry): NumberProblem | 'zero' | undefined {
-  const { scaled, problem } = readTypedNumber(percent, 2);
+  const { scaled, problem } = readTypedNumber(percent, 2, 'percent');
   return scaled === 0 ? 'zero' : problem;
 }
 
 /** A weight that cannot be read counts as none, which no backtest accepts. */
 export function mixOfEntry(weights: readonly WeightEntry[]): Mix {
-  return weights.map(({ fundCode, percent }) => ({ fundCode, weight: readTypedNumber(percent, 2).scaled ?? 0 }));
+  return weights.map(({ fundCode, percent }) => ({
+    fundCode,
+    weight: readTypedNumber(percent, 2, 'percent').scaled ?? 0,
+  }));
 }
 
 export function evenly(weights: readonly Pick<WeightEntry, 'fundCode'>[]): WeightEntry[] {

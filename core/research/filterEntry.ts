@@ -38,7 +38,8 @@ export function readFilterEntry(
   for (const limit of keysOf(LIMITS).filter((each) => entry[each].trim() !== '')) {
     const { figure } = LIMITS[limit];
     const isNegative = SIGNED_FIGURES.includes(figure) && MINUS.test(entry[limit]);
-    const { scaled, problem } = readTypedNumber(isNegative ? entry[limit].replace(MINUS, '') : entry[limit], 2);
+    const unit = PERCENT_FIGURES.includes(figure) ? 'percent' : 'plain';
+    const { scaled, problem } = readTypedNumber(isNegative ? entry[limit].replace(MINUS, '') : entry[limit], 2, unit);
     if (problem) problems[limit] = problem;
     else if ((figure === 'score' || figure === 'maxDrawdown') && scaled > 100 * E2) problems[limit] = 'overHundred';
     else limits[limit] = (isNegative ? -scaled : scaled) / (E2 * typedPerOne(limit, sizeUnitsPerBn));

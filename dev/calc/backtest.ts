@@ -12,7 +12,7 @@ export const BACKTEST_USAGE = `backtest CODE:60 CODE:40 --from DATE --to DATE [-
 
 function positionOf(argument: string): PortfolioPosition {
   const [fundCode, percent = '', ...extra] = argument.split(':');
-  const weight = readTypedNumber(percent, 2).scaled;
+  const weight = readTypedNumber(percent, 2, 'percent').scaled;
   if (isFundCode(fundCode) && weight !== undefined && extra.length === 0) return { fundCode, weight };
   throw new Error(
     `"${argument}" is not a six-digit fund code and a percentage with up to two decimals, as in 000001:60.`,
