@@ -28,6 +28,8 @@ export interface ImportView {
   answer: (more: Answers) => void;
   accountId: string;
   chooseAccount: (accountId: string) => void;
+  takesDoubles: boolean;
+  takeDoubles: (takes: boolean) => void;
   /** With those that the import would add. */
   accounts: LedgerAccount[];
   heldCount: number;
@@ -52,7 +54,9 @@ function tryReading({ sheets, atMs }: OpenedFile, answers: Answers): Pick<Import
 
 export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<ImportView> & { data: ImportView } {
   const [answers, setAnswers] = useState<Answers>({});
-  const [chosenAccountId, chooseAccount] = useState(useAccountScope().accountId);
+  const [chosenAccountId, chooseAccount] = useState<string>();
+  const [takesDoubles, takeDoubles] = useState(false);
+  const scope = useAccountScope();
   const { reading, refusal } = useMemo(() => tryReading(file, answers), [file, answers]);
   const loaded = useFundMarkets(reading.fundCodes);
   const { data: markets, isLoading } = loaded;
@@ -61,7 +65,7 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
 
   const { trades, accounts } = useTrades().data ?? {};
   const likelyAccountId = useMemo(() => accountHolding(reading.trades, trades ?? []), [reading, trades]);
-  const accountId = chosenAccountId ?? likelyAccountId ?? DEFAULT_ACCOUNT_ID;
+  const accountId = chosenAccountId ?? likelyAccountId ?? scope.accountId ?? DEFAULT_ACCOUNT_ID;
 
   const [commit, write] = [useTradeCommit(), useBookWrite()];
   const saving = useMutation({
@@ -76,9 +80,9 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
     () =>
       beingSaved ??
       (isReady && trades && accounts
-        ? reviewOf(reading, { trades, accounts, markets, accountId, nowMs: file.atMs })
+        ? reviewOf(reading, { trades, accounts, markets, accountId, takesDoubles, nowMs: file.atMs })
         : null),
-    [beingSaved, isReady, reading, trades, accounts, markets, accountId, file],
+    [beingSaved, isReady, reading, trades, accounts, markets, accountId, takesDoubles, file],
   );
 
   const data: ImportView = {
@@ -88,6 +92,8 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
     answer: (more) => setAnswers((before) => ({ ...before, ...more, columns: { ...before.columns, ...more.columns } })),
     accountId,
     chooseAccount,
+    takesDoubles,
+    takeDoubles,
     accounts: [...(accounts ?? []), ...(review?.accounts ?? [])],
     heldCount: beingSaved ? 0 : (trades?.length ?? 0),
     fundName: (code) => markets.get(code)?.fund.name ?? code,

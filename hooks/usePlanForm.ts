@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/dates';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/account';
 import { kept, removed } from '@/core/ledger/merge';
-import { missedInPause, MOST_PLANS, type RegularPlan } from '@/core/ledger/plan';
+import { closedByEdit, MOST_PLANS, type RegularPlan } from '@/core/ledger/plan';
 import { blankPlanEntry, planEntryOf, readPlanEntry, type PlanEntry, type PlanProblems } from '@/core/ledger/planEntry';
 import type { FundSeries } from '@/core/market/navSeries';
 import { newId } from '@/lib/ids';
@@ -53,8 +53,8 @@ export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined): 
     if (!existing && ledger.plans.length >= MOST_PLANS) return { text: t('plans.tooMany') };
     const { isPaused, ...fields } = entry;
     const plan = { ...fields, ...figures, ...identity, pausedOn: isPaused ? (existing?.pausedOn ?? today) : null };
-    const missed = existing && !isPaused ? missedInPause(existing, ledger.tradeVersions, market.calendar, today) : [];
-    return (await commit(missed.map(removed))) ?? write('plans', [kept(plan)]);
+    const closed = closedByEdit(plan, ledger, market.calendar, today);
+    return (await commit(closed.map(removed))) ?? write('plans', [kept(plan)]);
   }
 
   function errorOf(field: keyof PlanProblems): string | undefined {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { shanghaiDate, type IsoDate } from '@/core/dates';
 import { kept } from '@/core/ledger/merge';
 import { sellableE2At } from '@/core/ledger/oversell';
-import type { LedgerTrade } from '@/core/ledger/trade';
+import { overlapOf, type LedgerTrade } from '@/core/ledger/trade';
 import {
   fieldsOf,
   NUMBER_FIELDS,
@@ -30,6 +30,8 @@ export interface TradeForm extends Omit<ReadEntry, 'problems'> {
   today: IsoDate;
   /** What "Sell all" would sell. Null for a guest, and for other kinds of trade. */
   sellableE2: UnitsE2 | null;
+  /** A trade of the ledger that counts the same units, one of the two being an opening balance. */
+  overlap: LedgerTrade | undefined;
   errorOf: (field: EntryField) => string | undefined;
   /** Why the last save did not happen, to show by the button, since the field at fault may be out of sight. */
   refusal: string | undefined;
@@ -67,11 +69,12 @@ export function useTradeForm({
   const markets = useFundMarkets([entry.fundCode]);
   const market = markets.data.get(entry.fundCode);
   const { terms, problems, dealing } = readEntry(entry, market, today);
+  const trade = terms && { ...terms, ...identity, accountId: entry.accountId, importedAt: existing?.importedAt };
+  const overlap = trade && trades ? overlapOf(trade, trades) : undefined;
 
   async function save(): Promise<void> {
-    if (!terms) return;
+    if (!trade) return;
     if (isGuest) return onGuest();
-    const trade = { ...terms, ...identity, accountId: entry.accountId, importedAt: existing?.importedAt };
     const refused = await commit([kept(trade)]);
     setRefusal(refused);
     if (!refused) onSaved(trade);
@@ -105,6 +108,7 @@ export function useTradeForm({
     terms,
     dealing,
     sellableE2,
+    overlap,
     errorOf,
     refusal: formik.submitCount > 0 && !terms ? t('problem.checkFields') : refusal?.text,
     isDirty: JSON.stringify(entry) !== JSON.stringify(initial),

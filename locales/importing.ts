@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatNav, formatUnits } from '@/core/format';
+import { MIXED_READINGS } from '@/core/ledger/import/conventions';
 import type { Doubt } from '@/core/ledger/import/doubts';
 import { unusedPlaces, type Layout } from '@/core/ledger/import/layout';
 import { scaledSizeOf } from '@/core/ledger/import/numberCells';
@@ -27,6 +28,8 @@ export function rowProblemText(t: TFunction, problem: RowProblem): string {
       });
     case 'row':
       return t(`rowProblem.${problem.fault}`);
+    case 'double':
+      return t(`rowProblem.double.${problem.about}`, { date: problem.date });
     case 'fund':
       return t('rowProblem.unknownFund', { code: problem.code });
     case 'sell':
@@ -35,7 +38,7 @@ export function rowProblemText(t: TFunction, problem: RowProblem): string {
 }
 
 export function doubtText(t: TFunction, doubt: Doubt): string {
-  if (doubt.about === 'twin') return t('importing.doubt.twin', { date: doubt.date });
+  if (doubt.about === 'fee') return t('importing.doubt.fee');
   if (doubt.about === 'nav') return t('importing.doubt.nav', { nav: formatNav(doubt.navE4) });
   return t('importing.doubt.units', { units: formatUnits(doubt.unitsE2) });
 }
@@ -51,7 +54,10 @@ export function columnText(t: TFunction, layout: Layout, place: number): string 
 
 /** What of a file was passed over, so that nothing is in silence. Empty when nothing was. */
 export function passedOverText(t: TFunction, { layout, question, skippedLines }: Reading): string {
-  const titles = layout && !question ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
+  const titles =
+    layout && !question
+      ? unusedPlaces(layout).flatMap((place) => (layout.sumPlaces.includes(place) ? [] : columnTitle(t, layout, place)))
+      : [];
   return [
     titles.length > 0 && t('importing.unusedColumns', { titles: titles.join(', ') }),
     skippedLines.length > 0 && t('importing.skippedLines', { lines: clipped(skippedLines.join(', ')) }),
@@ -70,6 +76,15 @@ export function askedQuestion(t: TFunction, question: Question, layout: Layout |
     return {
       text: t('importQuestion.sheet'),
       options: question.names.map((sheet) => ({ label: sheet, answer: { sheet } })),
+    };
+  if (question.about === 'mixed')
+    return {
+      text: t('importQuestion.mixed', {
+        column: clipped(question.column),
+        line: question.line,
+        text: clipped(question.text),
+      }),
+      options: MIXED_READINGS.map((mixed) => ({ label: t(`importQuestion.counts.${mixed}`), answer: { mixed } })),
     };
   if (question.about === 'dateOrder' || question.about === 'decimalMark') {
     const options =

@@ -45,6 +45,9 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
           onChange={(way) => change({ reinvested: way === 'reinvested' })}
         />
       )}
+      {entry.type === 'dividend' && fund?.type === 'money' && (
+        <Notice tone="information" text={t('dividend.ofMoneyFund')} />
+      )}
       {(entry.type === 'buy' || entry.type === 'sell') && (
         <>
           <CheckRow
@@ -62,6 +65,7 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
         </>
       )}
       <TradeNumbers form={form} />
+      {form.overlap && <Notice tone="warning" text={t('trade.overlap', { date: form.overlap.date })} />}
     </>
   );
 }

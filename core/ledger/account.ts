@@ -13,6 +13,14 @@ export interface LedgerAccount extends Identified {
   name: string;
 }
 
+/** A trade is in the default account when nobody named its platform, so it may be any account's. */
+export function mayShareAccount(
+  { accountId: one }: { accountId: string },
+  { accountId: other }: { accountId: string },
+): boolean {
+  return one === other || one === DEFAULT_ACCOUNT_ID || other === DEFAULT_ACCOUNT_ID;
+}
+
 export function tidyName(typed: string): string {
   return typed
     .normalize('NFC')

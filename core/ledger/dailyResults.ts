@@ -6,15 +6,16 @@ import { predatesHistory, type FundMarket } from '../market/dealing';
 import { worthFen, type Fen, type NavE4, type UnitsE2 } from '../money';
 import { recordOf } from '../records';
 import { indexAtOrAfter } from '../sorted';
-import { matchDividends } from './dividends';
+import { earningDays } from './dividends';
 import { replayAccounts, tradeLines, type Replayed } from './replay';
 import { tradeKind, type LedgerTrade, type TradeKind } from './trade';
 
 /**
- * In fen, for each day of the calendar. `dealing` is the part of `profit` that the day's own trades made, which is
- * mostly their fees. `lingering` is money-fund value that was sold, but still earned over the days off before.
+ * In fen, for each day of the calendar. `buying` and `selling` are the parts of `profit` that the day's own trades made,
+ * which are mostly their fees. `sold` is the value of the units sold.
+ * `lingering` is money-fund value that was sold, but still earned over the days off before.
  */
-const MEASURES = ['profit', 'dealing', 'paid', 'valueChange', 'lingering'] as const;
+const MEASURES = ['profit', 'buying', 'selling', 'paid', 'sold', 'valueChange', 'lingering'] as const;
 
 export interface DailyResults extends Record<(typeof MEASURES)[number], Float64Array> {
   calendar: Calendar;
@@ -29,7 +30,7 @@ export interface DailyResults extends Record<(typeof MEASURES)[number], Float64A
   valueDay: EpochDay;
 }
 
-/** A settled trade, or with `early` the units of a reinvested dividend moving to its ex-date. */
+/** A settled trade, or with `early` a dividend's change of units moving to its ex-date. */
 interface Entry {
   kind: TradeKind | 'early';
   /** It counts from the first NAV on or after this day. */
@@ -42,19 +43,20 @@ interface Entry {
 
 /** A dividend counts on its ex-date, when the NAV falls by it, whichever day the user recorded it on. */
 function entriesOf(replayed: Replayed, market: FundMarket): Entry[] {
-  const { exDays } = matchDividends(replayed, market);
+  const exDays = earningDays(replayed, market);
   return tradeLines(replayed.position)
-    .flatMap(({ trade, day, state, figures }): Entry[] => {
+    .flatMap(({ trade, day, state, figures, replacedE2 }): Entry[] => {
       if (state !== 'settled' || !figures) return [];
       const { amountFen, unitsE2 } = figures;
       const [kind, exDay = day] = [tradeKind(trade), exDays.get(trade)];
-      if (kind === 'reinvestedDividend')
-        return [
-          { kind: 'early', day: exDay, amountFen: 0, unitsE2 },
-          { kind: 'early', day, amountFen: 0, unitsE2: -unitsE2 },
-        ];
+      const early = (addedE2: UnitsE2): Entry[] => [
+        { kind: 'early', day: exDay, amountFen: 0, unitsE2: addedE2 },
+        { kind: 'early', day, amountFen: 0, unitsE2: -addedE2 },
+      ];
+      if (kind === 'reinvestedDividend') return early(unitsE2 - replacedE2);
       const hasOwnDay = kind === 'cashDividend' || (kind !== 'opening' && predatesHistory(market, day));
-      return [{ kind, day: exDay, cashDay: hasOwnDay ? day : undefined, amountFen, unitsE2 }];
+      const entry = { kind, day: exDay, cashDay: hasOwnDay ? day : undefined, amountFen, unitsE2 };
+      return replacedE2 > 0 ? [entry, ...early(-replacedE2)] : [entry];
     })
     .sort((a, b) => a.day - b.day);
 }
@@ -66,11 +68,11 @@ function addPosition(results: DailyResults, replayed: Replayed, market: FundMark
   const entries = entriesOf(replayed, market);
   if (entries.length === 0) return;
   let [next, earlyE2, valueFen] = [0, 0, 0];
-  let [cashFen, dealingFen, paidFen, soldFen] = [0, 0, 0, 0];
+  let [cashFen, buyingFen, sellingFen, paidFen, soldFen] = [0, 0, 0, 0, 0];
 
   /** Takes the entries up to a day, at a NAV. Past the last NAV, cash moves on the entry's own day. */
   function settleUpTo(day: EpochDay, navE4: NavE4): void {
-    cashFen = dealingFen = paidFen = soldFen = 0;
+    cashFen = buyingFen = sellingFen = paidFen = soldFen = 0;
     for (; next < entries.length && entries[next].day <= day; next++) {
       const { kind, amountFen, unitsE2, cashDay = day === Infinity ? entries[next].day : day } = entries[next];
       if (kind === 'early') {
@@ -83,8 +85,8 @@ function addPosition(results: DailyResults, replayed: Replayed, market: FundMark
       cashFen += amount;
       paidFen += Math.max(0, -amount);
       if (kind === 'opening') results.undatedFen += worth - amountFen;
-      if (kind === 'buy') dealingFen += worth - amountFen;
-      if (kind === 'sell') [dealingFen, soldFen] = [dealingFen + amountFen - worth, soldFen + worth];
+      if (kind === 'buy') buyingFen += worth - amountFen;
+      if (kind === 'sell') [sellingFen, soldFen] = [sellingFen + amountFen - worth, soldFen + worth];
     }
   }
 
@@ -107,7 +109,9 @@ function addPosition(results: DailyResults, replayed: Replayed, market: FundMark
     if (isCatchingUp) results.undatedFen += changeFen + cashFen;
     else {
       results.profit[place] += changeFen + cashFen;
-      results.dealing[place] += dealingFen;
+      results.buying[place] += buyingFen;
+      results.selling[place] += sellingFen;
+      results.sold[place] += soldFen;
       results.paid[place] += paidFen;
     }
     isCatchingUp = false;

@@ -1,10 +1,10 @@
 import { epochDay, isoDate, shanghaiMidnightMs, type EpochDay } from '../dates';
 import { lastOrderDayBefore, type FundMarket } from '../market/dealing';
 import type { NavEvent } from '../market/navSeries';
-import { E8, E9, mulDiv, type Fen, type NavE4, type UnitsE2 } from '../money';
+import { E8, E9, mulDiv, worthFen, type Fen, type NavE4, type UnitsE2 } from '../money';
 import { indexAtOrBefore } from '../sorted';
 import { DEFAULT_ACCOUNT_ID } from './account';
-import { totalAfter, type Replayed } from './replay';
+import { totalAfter, tradeLines, type Replayed } from './replay';
 import { pricedAt, type LedgerTrade, type TradeTerms } from './trade';
 
 /** People record a dividend on its ex-date, on the day it was paid, or on the day they noticed it. */
@@ -63,6 +63,46 @@ export function matchDividends(replayed: Replayed, market: FundMarket): Dividend
     exDays.set(trade, dividend.day);
   }
   return { unrecorded: [...unrecorded], unannounced: [...unannounced], exDays };
+}
+
+/** A payout above this share of a holding's value was most likely earned by units that have been sold since. */
+const LIKELY_YIELD = 0.25;
+
+/** A late record is known for a dividend of the feed by an amount this near. */
+const LIKE_AMOUNT_SHARE = 0.05;
+
+/**
+ * The day on which each recorded dividend was earned: its ex-date, however late it was recorded. One that the feed
+ * lacks stays on its own day, unless too little was held by then: it then goes back to the sell of what earned it.
+ */
+export function earningDays(replayed: Replayed, market: FundMarket): Map<LedgerTrade, EpochDay> {
+  const { exDays, unrecorded, unannounced } = matchDividends(replayed, market);
+  if (unannounced.length === 0) return exDays;
+  const { position } = replayed;
+  const { days, navE4 } = market.fund.series;
+  const heldFenBefore = (day: EpochDay): Fen => {
+    const eve = lastOrderDayBefore(market, day);
+    return worthFen(totalAfter(position, 'unitsE2', eve), navE4[indexAtOrBefore(days, eve)] ?? 0);
+  };
+  // Latest first, without those that a later one of a larger holding outdoes.
+  let sells: { day: EpochDay; heldFen: Fen }[] = [];
+  for (const { trade, day, figures, state, replacedE2 } of tradeLines(position)) {
+    if (state !== 'settled' || !figures || trade.type === 'buy' || exDays.has(trade)) continue;
+    const heldFen = heldFenBefore(day);
+    const choices = [{ day, heldFen }, ...sells.filter((sell) => sell.heldFen > heldFen)];
+    if (trade.type === 'sell') {
+      sells = choices;
+      continue;
+    }
+    const amountFen = figures.amountFen - replacedE2;
+    const owed = unrecorded
+      .filter((each) => each.day < day && Math.abs(each.amountFen - amountFen) <= LIKE_AMOUNT_SHARE * amountFen)
+      .at(-1);
+    if (owed) unrecorded.splice(unrecorded.indexOf(owed), 1);
+    const earner = choices.find((each) => each.heldFen * LIKELY_YIELD >= amountFen) ?? choices[choices.length - 1];
+    exDays.set(trade, (owed ?? earner).day);
+  }
+  return exDays;
 }
 
 /** The same on every device, so that two which both record a dividend make one trade. */

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../dates';
 import { groupBy } from '../groupBy';
 import { decimalText } from '../typedNumber';
 import type { LedgerAccount } from './account';
+import type { Layout } from './import/layout';
 import { AFTER_CUTOFF } from './import/wordCells';
 import { inReplayOrder } from './steps';
 import { orderDay, type LedgerTrade } from './trade';
@@ -41,6 +42,14 @@ function sellTimes(trades: readonly LedgerTrade[]): Map<LedgerTrade, string> {
   const timeOf = (place: number): string => ` ${new Date((place + 1) * MINUTE_MS).toISOString().slice(11, 16)}`;
   return new Map(
     [...days.values()].flatMap((own) => (own.length > 1 ? own.map((sell, place) => [sell, timeOf(place)]) : [])),
+  );
+}
+
+/** Our own header, and on every row a fee to the fen, as nobody types it. */
+export function isExport({ columns, mapping, body }: Layout): boolean {
+  return (
+    columns.map(({ title }) => title).join() === HEADER &&
+    body.every(({ cells }) => /^\d+\.\d\d$/.test(cells[mapping.fee ?? -1]))
   );
 }
 

@@ -3,8 +3,9 @@ import { plannedDay, type Frequency } from '../dca/dca';
 import { groupBy } from '../groupBy';
 import { tradingDayOnOrAfter, type Calendar } from '../market/calendar';
 import type { Fen } from '../money';
-import type { Identified, Version } from './merge';
-import { orderDay, type LedgerTrade } from './trade';
+import { mayShareAccount } from './account';
+import { liveItems, type Identified, type Version } from './merge';
+import { CONFIRMED_WITHIN_DAYS, dealingPlace, type LedgerTrade } from './trade';
 
 export const MOST_PLANS = 50;
 
@@ -63,9 +64,29 @@ export function nextInstalmentDate(plan: RegularPlan, calendar: Calendar, today:
   return null;
 }
 
+function undecided(
+  plans: readonly RegularPlan[],
+  stored: readonly Version<LedgerTrade>[],
+  calendar: Calendar,
+  today: IsoDate,
+): Instalment[] {
+  const decided = new Set(stored.map(({ item }) => item.id));
+  return plans
+    .flatMap((plan) => instalmentsUpTo(plan, calendar, plan.pausedOn ?? today))
+    .filter(({ trade }) => !decided.has(trade.id));
+}
+
+/** The ways in which a buy on an instalment's day, or on its confirmation's, can be that instalment, surest first. */
+const LIKENESSES: ((buy: LedgerTrade, due: LedgerTrade) => boolean)[] = [
+  (buy, due) => buy.amount === due.amount && buy.accountId === due.accountId,
+  (buy, due) => buy.amount === due.amount && mayShareAccount(buy, due),
+  // A statement or an earlier plan tells what was bought then, whatever the plan's amount is now.
+  (buy, due) => buy.accountId === due.accountId && (buy.importedAt !== undefined || buy.id.startsWith(ID_PREFIX)),
+];
+
 /**
  * The instalments that have fallen due and wait for the user, oldest first. A confirmed one is a trade and a skipped
- * one a tombstone. A buy of that amount on that day which was typed or imported stands for one too.
+ * one a tombstone. A like buy that was typed, imported or left by a deleted plan stands for one too.
  */
 export function draftsOf(
   plans: readonly RegularPlan[],
@@ -74,31 +95,47 @@ export function draftsOf(
   today: IsoDate,
 ): Instalment[] {
   if (plans.length === 0) return [];
-  const keyOf = (buy: LedgerTrade): string =>
-    [buy.accountId, buy.fundCode, buy.amount, tradingDayOnOrAfter(calendar, orderDay(buy))].join();
+  const keyOf = (buy: LedgerTrade, lagDays: number): string =>
+    `${buy.fundCode} ${dealingPlace(buy, calendar) + lagDays}`;
   const codes = new Set(plans.map((plan) => plan.fundCode));
-  const decided = new Set(stored.map(({ item }) => item.id));
-  const otherBuys = groupBy(
-    stored.filter(
-      ({ item, deleted }) =>
-        !deleted && item.type === 'buy' && codes.has(item.fundCode) && !item.id.startsWith(ID_PREFIX),
-    ),
-    ({ item }) => keyOf(item),
-  );
-  return plans
-    .flatMap((plan) => instalmentsUpTo(plan, calendar, plan.pausedOn ?? today))
-    .filter(({ trade }) => !decided.has(trade.id) && !otherBuys.get(keyOf(trade))?.pop())
-    .sort((a, b) => epochDay(a.plannedDate) - epochDay(b.plannedDate));
+  const isFree = ({ id, type, isOpening, fundCode }: LedgerTrade): boolean =>
+    type === 'buy' &&
+    !isOpening &&
+    codes.has(fundCode) &&
+    !(id.startsWith(ID_PREFIX) && plans.some((plan) => id.startsWith(`${ID_PREFIX}${plan.id}-`)));
+  const freeBuys = groupBy(liveItems(stored).filter(isFree), (buy) => keyOf(buy, 0));
+
+  let drafts = undecided(plans, stored, calendar, today);
+  for (const isLike of LIKENESSES) {
+    for (let lagDays = 0; lagDays <= CONFIRMED_WITHIN_DAYS; lagDays++) {
+      drafts = drafts.filter(({ trade }) => {
+        const buys = freeBuys.get(keyOf(trade, lagDays)) ?? [];
+        const place = buys.findIndex((buy) => isLike(buy, trade));
+        if (place >= 0) buys.splice(place, 1);
+        return place < 0;
+      });
+    }
+  }
+  return drafts.sort((a, b) => epochDay(a.plannedDate) - epochDay(b.plannedDate));
 }
 
-/** What fell due while a plan was paused, which resuming it skips. */
-export function missedInPause(
-  plan: RegularPlan,
-  stored: readonly Version<LedgerTrade>[],
+/**
+ * The instalments that saving an edit closes: those that fell due in a pause which it ends, and those that other buys
+ * stand for, which a new amount or account would no longer match.
+ */
+export function closedByEdit(
+  edited: RegularPlan,
+  { plans, tradeVersions }: { plans: readonly RegularPlan[]; tradeVersions: readonly Version<LedgerTrade>[] },
   calendar: Calendar,
   today: IsoDate,
 ): LedgerTrade[] {
-  return draftsOf([{ ...plan, pausedOn: null }], stored, calendar, today)
+  const before = plans.find(({ id }) => id === edited.id);
+  if (!before) return [];
+  const running = { ...before, pausedOn: edited.pausedOn };
+  const all = plans.map((plan) => (plan === before ? running : plan));
+  const drafted = new Set(draftsOf(all, tradeVersions, calendar, today).map(({ trade }) => trade.id));
+  const hasNewTerms = edited.amount !== before.amount || edited.accountId !== before.accountId;
+  return undecided([running], tradeVersions, calendar, today)
     .map(({ trade }) => trade)
-    .filter(({ date }) => date > (plan.pausedOn ?? today) && date < today);
+    .filter(({ id, date }) => (drafted.has(id) ? date > (before.pausedOn ?? today) && date < today : hasNewTerms));
 }

@@ -131,3 +131,53 @@ test('a month that starts on a Saturday has no empty first week', () => {
   expect(weeksOf('2024-06').map((week) => week[0])).toEqual(['2024-06-03', '2024-06-10', '2024-06-17', '2024-06-24']);
   expect(weeksOf('2024-02').at(-1)).toEqual(['2024-02-26', '2024-02-27', '2024-02-28', '2024-02-29', null]);
 });
+
+test.each([
+  [{ units: 0 }, { dividend: 0.2 }],
+  [{ nav: 1.8 }, { dividend: 0.2 }],
+  [{ units: 0 }, {}],
+])('a dividend recorded weeks after most was sold is set against what earned it: %j, feed %j', (taken, event) => {
+  const market = marketOf([
+    ['2024-03-01', 2],
+    ['2024-03-04', 1.8, event],
+    ['2024-03-05', 1.8],
+    ['2024-03-18', 1.8],
+  ]);
+  const { twr } = studied(market, [
+    buy('2024-03-01', { amount: 20_000, nav: 2 }),
+    sell('2024-03-05', { units: 9990, nav: 1.8 }),
+    dividend('2024-03-18', { amount: 2000, ...taken }),
+  ]);
+  expect(twr).toBeCloseTo(0, 6);
+});
+
+test.each(['2024-03-04', '2024-03-05'])('a switch that buys on %s bears both fees in full', (date) => {
+  const navs = ['01', '04', '05'].map((day) => [`2024-03-${day}`, 2]);
+  const { twr } = studied(
+    [marketOf(navs), marketOf(navs, { code: '000002' })],
+    [
+      buy('2024-03-01', { amount: 10_000, nav: 2 }),
+      sell('2024-03-04', { units: 5000, nav: 2, fee: 150 }),
+      buy(date, { amount: 9850, nav: 2, fee: 150, fundCode: '000002' }),
+    ],
+  );
+  expect(twr).toBeCloseTo(-0.03, 12);
+});
+
+test("what a money fund pays beyond the feed's income is set against what earned it", () => {
+  const market = marketOf(
+    [
+      ['2024-03-04', 1],
+      ['2024-03-05', 1, { income: 0.5 }],
+      ['2024-03-06', 1],
+      ['2024-03-07', 1],
+    ],
+    { type: 'money' },
+  );
+  const { twr } = studied(market, [
+    buy('2024-03-04', { amount: 100_000, nav: 1 }),
+    sell('2024-03-05', { units: 100_000, nav: 1 }),
+    dividend('2024-03-07', { amount: 10, units: 0 }),
+  ]);
+  expect(twr).toBeCloseTo(0.0001, 12);
+});

@@ -30,11 +30,12 @@ export interface RealReturn {
 }
 
 /**
- * Trades are dealt at the close, so a day has two steps: the market's move on what was held, then the cost of dealing
- * on that and the money put in. In one step, the fee of a large buy would wipe out a small holding's return.
+ * Trades are dealt at the close, so a day has three steps: the market's move on what was held, the cost of selling
+ * on that, then the cost of buying on what is left and the money put in. In fewer, the fee of a large buy would wipe
+ * out a small holding's return, and a switch would count its money twice.
  */
 function timeWeightedCurve(results: DailyResults): Curve {
-  const { calendar, isValued, profit, dealing, paid, valueChange, lingering } = results;
+  const { calendar, isValued, profit, buying, selling, paid, sold, valueChange, lingering } = results;
   const curve = { days: [] as EpochDay[], values: [] as number[] };
   let [heldFen, growth] = [0, 1];
   const extend = (day: EpochDay): void => {
@@ -44,10 +45,14 @@ function timeWeightedCurve(results: DailyResults): Curve {
   calendar.forEach((day, place) => {
     if (!isValued[place]) return;
     if (curve.days.length === 0) extend(day - 1);
-    const marketFen = profit[place] - dealing[place];
-    const [earningFen, dealtFen] = [heldFen + lingering[place], heldFen + marketFen + paid[place]];
+    const marketFen = profit[place] - buying[place] - selling[place];
+    const earningFen = heldFen + lingering[place];
+    // Units can be sold on the day that they are bought.
+    const beforeSellsFen = Math.max(heldFen + marketFen, sold[place]);
+    const withBuysFen = beforeSellsFen - sold[place] + paid[place];
     if (earningFen > 0) growth *= 1 + marketFen / earningFen;
-    if (dealtFen > 0) growth *= 1 + dealing[place] / dealtFen;
+    if (beforeSellsFen > 0) growth *= 1 + selling[place] / beforeSellsFen;
+    if (withBuysFen > 0) growth *= 1 + buying[place] / withBuysFen;
     heldFen += valueChange[place];
     extend(day);
   });

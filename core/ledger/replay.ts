@@ -16,6 +16,8 @@ export interface TradeLine {
   figures: TradeFigures | null;
   /** The units that could be sold just before it. */
   sellableE2: UnitsE2;
+  /** The units of a money fund's income whose place this dividend took. */
+  replacedE2: UnitsE2;
 }
 
 export interface SplitLine {
@@ -38,6 +40,8 @@ export interface Position {
   cashDividendsFen: Fen;
   /** All that a money fund has paid, as units. */
   incomeE2: UnitsE2;
+  /** The part of that income which recorded dividends have stood for. */
+  recordedIncomeE2: UnitsE2;
   /** Units that pending sells have spoken for. */
   reservedE2: UnitsE2;
   lines: HistoryLine[];
@@ -54,6 +58,7 @@ function emptyPosition(stepCount: number): Position {
     realisedFen: 0,
     cashDividendsFen: 0,
     incomeE2: 0,
+    recordedIncomeE2: 0,
     reservedE2: 0,
     lines: [],
     past: recordOf(['days', 'unitsE2', 'incomeE2'], () => new Float64Array(stepCount)),
@@ -82,7 +87,24 @@ function applyIncome(position: Position, { day, dayCount, incomePer10kE4 }: Inco
   position.incomeE2 += earnedE2;
 }
 
-function settle(position: Position, { trade, day }: TradeStep, figures: TradeFigures, market: FundMarket): void {
+/**
+ * A money fund's dividend is income that the feed has been adding as units, so it takes their place. Only what it pays
+ * beyond them is new. A unit is worth one yuan.
+ */
+function replaceIncome(position: Position, { amountFen, unitsE2 }: TradeFigures): UnitsE2 {
+  const unrecordedE2 = position.incomeE2 - position.recordedIncomeE2;
+  const paidE2 = unitsE2 || Math.min(amountFen, position.unitsE2 - position.reservedE2);
+  const replacedE2 = Math.max(0, Math.min(paidE2, unrecordedE2));
+  position.recordedIncomeE2 += replacedE2;
+  return replacedE2;
+}
+
+function settle(
+  position: Position,
+  { trade, day, replacedE2 }: TradeLine,
+  figures: TradeFigures,
+  market: FundMarket,
+): void {
   const { amountFen, unitsE2 } = figures;
   if (trade.type === 'sell') {
     const soldCostFen = mulDiv(position.costFen, unitsE2, position.unitsE2);
@@ -91,8 +113,12 @@ function settle(position: Position, { trade, day }: TradeStep, figures: TradeFig
   } else if (trade.type === 'buy') position.costFen += amountFen;
   else if (trade.units === 0) position.cashDividendsFen += amountFen;
 
-  const deltaE2 = trade.type === 'sell' ? -unitsE2 : unitsE2;
+  const deltaE2 = trade.type === 'sell' ? -unitsE2 : unitsE2 - replacedE2;
   position.unitsE2 += deltaE2;
+  if (replacedE2 > 0 && position.unitsE2 === 0) {
+    position.realisedFen -= position.costFen;
+    position.costFen = 0;
+  }
   if (market.fund.type === 'money' && !trade.isOpening) {
     const until = market.calendar[indexAtOrAfter(market.calendar, day) + 1] ?? Infinity;
     position.inTransit.push({ deltaE2, until });
@@ -111,10 +137,13 @@ function applyTrade(position: Position, step: TradeStep, market: FundMarket): vo
   const soldE2 = trade.type === 'sell' ? claimedE2(trade, figures, market) : 0;
   const oversold = trade.type === 'sell' && (soldE2 > sellableE2 || sellableE2 === 0);
   const state = oversold ? 'oversold' : figures ? 'settled' : 'pending';
-  position.lines.push({ kind: 'trade', day: step.day, trade, state, figures, sellableE2 });
+  const replacedE2 =
+    figures && trade.type === 'dividend' && market.fund.type === 'money' ? replaceIncome(position, figures) : 0;
+  const line: TradeLine = { kind: 'trade', day: step.day, trade, state, figures, sellableE2, replacedE2 };
+  position.lines.push(line);
 
   if (oversold) return;
-  if (figures) settle(position, step, figures, market);
+  if (figures) settle(position, line, figures, market);
   else position.reservedE2 += soldE2;
 }
 

@@ -1,5 +1,7 @@
 import { epochDay, type EpochDay, type IsoDate } from '../dates';
+import type { Calendar } from '../market/calendar';
 import { unitsE2For, worthFen, type Fen, type NavE4, type UnitsE2 } from '../money';
+import { indexAtOrAfter } from '../sorted';
 
 export const TRADE_TYPES = ['buy', 'sell', 'dividend'] as const;
 
@@ -10,6 +12,9 @@ export const MOST_TRADE_FEN = 1e12;
 export const MOST_TRADE_UNITS_E2 = 1e14;
 export const MOST_NAV_E4 = 1e9;
 export const EARLIEST_TRADE_DATE = '1990-01-01';
+
+/** A platform confirms a trade up to this many trading days after it. */
+export const CONFIRMED_WITHIN_DAYS = 2;
 
 /**
  * What a user says of a trade. While its NAV is not out, `nav` and one of `amount` and `units` are null, and
@@ -55,6 +60,28 @@ export function tradeKind({ type, units, isOpening }: TradeTerms): TradeKind {
 
 export function orderDay({ date, afterCutoff }: Pick<TradeTerms, 'date' | 'afterCutoff'>): EpochDay {
   return epochDay(date) + (afterCutoff ? 1 : 0);
+}
+
+/** Where in the calendar an order is dealt, for counting trading days between orders. Before it, every day counts. */
+export function dealingPlace(order: TradeTerms, calendar: Calendar): number {
+  const day = orderDay(order);
+  return day < calendar[0] ? day - calendar[0] : indexAtOrAfter(calendar, day);
+}
+
+/** Whether the first is an opening balance that counts the second. Two balances of one day are two lots. */
+export function standsFor(opening: TradeTerms, trade: TradeTerms): boolean {
+  return !!opening.isOpening && orderDay(trade) + (trade.isOpening ? 1 : 0) <= orderDay(opening);
+}
+
+/** The opening balance that already counts a trade, or a trade that an opening balance would count again. */
+export function overlapOf(trade: LedgerTrade, ledger: readonly LedgerTrade[]): LedgerTrade | undefined {
+  return ledger.find(
+    (other) =>
+      other.fundCode === trade.fundCode &&
+      other.accountId === trade.accountId &&
+      other.id !== trade.id &&
+      (standsFor(other, trade) || standsFor(trade, other)),
+  );
 }
 
 /** Derives whichever of amount and units is missing. Null when that takes a NAV and there is none. */

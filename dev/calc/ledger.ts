@@ -4,6 +4,7 @@ import { shanghaiDate } from '@/core/dates';
 import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/account';
 import { ledgerOf } from '@/core/ledger/holdings';
 import { FIELDS } from '@/core/ledger/import/columns';
+import { MIXED_READINGS } from '@/core/ledger/import/conventions';
 import { DATE_ORDERS } from '@/core/ledger/import/dateCells';
 import { readSheets, type Answers, type Reading } from '@/core/ledger/import/reading';
 import { reviewOf } from '@/core/ledger/import/review';
@@ -15,7 +16,7 @@ import { typedPath } from '../folders';
 import { findFunds } from './funds';
 import { oneOf, t, TEXT } from './options';
 
-export const LEDGER_USAGE = `ledger FILE [--sheet NAME] [--column FIELD=NUMBER] [--all buy|opening] [--dates ${DATE_ORDERS.join('|')}] [--decimal .|,]`;
+export const LEDGER_USAGE = `ledger FILE [--sheet NAME] [--column FIELD=NUMBER] [--all buy|opening] [--dates ${DATE_ORDERS.join('|')}] [--decimal .|,] [--mixed ${MIXED_READINGS.join('|')}]`;
 
 const OPTIONS = {
   feed: TEXT,
@@ -24,6 +25,7 @@ const OPTIONS = {
   all: TEXT,
   dates: TEXT,
   decimal: TEXT,
+  mixed: TEXT,
 } as const;
 
 function columnOf(pair: string): [field: string, place: number | null] {
@@ -33,9 +35,9 @@ function columnOf(pair: string): [field: string, place: number | null] {
 }
 
 /** The option that gives an answer. */
-function optionFor({ sheet, columns = {}, kind, dateOrder, decimalMark }: Answers): string {
+function optionFor({ sheet, columns = {}, kind, dateOrder, decimalMark, mixed }: Answers): string {
   const [column] = Object.entries(columns).map(([field, place]) => `${field}=${(place ?? -1) + 1}`);
-  return Object.entries({ sheet, column, all: kind, dates: dateOrder, decimal: decimalMark })
+  return Object.entries({ sheet, column, all: kind, dates: dateOrder, decimal: decimalMark, mixed })
     .flatMap(([name, value]) => (value ? `--${name} ${value}` : []))
     .join();
 }
@@ -61,6 +63,7 @@ export async function ledger(args: string[]): Promise<object> {
     kind: values.all ? oneOf('--all', ['buy', 'opening'] as const, values.all) : undefined,
     dateOrder: values.dates ? oneOf('--dates', DATE_ORDERS, values.dates) : undefined,
     decimalMark: values.decimal ? oneOf('--decimal', ['.', ','] as const, values.decimal) : undefined,
+    mixed: values.mixed ? oneOf('--mixed', MIXED_READINGS, values.mixed) : undefined,
   });
 
   const found = await findFunds(values.feed, reading.fundCodes);

@@ -65,6 +65,8 @@ export const ledger = {
     type: 'Type of trade',
     openingShort: 'Opening',
     openingAbout: 'Start from what you held on a date, in place of the trades before it.',
+    overlap:
+      'An opening balance stands for all trades up to its date, so this and your entry of {{date}} would count the same units twice.',
     totalCost: 'Total cost (¥)',
     fund: 'Fund',
     date: 'Date',
@@ -121,6 +123,8 @@ export const ledger = {
     taken: 'How the dividend was taken',
     cash: 'Cash',
     reinvested: 'Reinvested',
+    ofMoneyFund:
+      'A money fund’s income is added by itself. What you record here takes its place, and is not counted twice.',
     toRecord_one: 'Dividend to record',
     toRecord_other: '{{count}} dividends to record',
     question: 'On {{date}} this fund paid {{amount}} on your units. How did you take it?',

@@ -40,12 +40,14 @@ export const transfer = {
     verdict: { all: 'All', doubted: 'To check', new: 'New', known: 'Already there', refused: 'Refused' },
     line: 'Line {{number}}',
     doubt: {
-      twin: 'This may be your trade of {{date}} again',
+      fee: 'The amount leaves out the fee, and so will P/L',
       units: 'At this NAV the amount is {{units}} units',
       nav: 'The published NAV was {{nav}}',
     },
     doubts_one: '{{count}} new row looks odd, and is marked for you to check. It imports as written.',
     doubts_other: '{{count}} new rows look odd, and are marked for you to check. They import as written.',
+    takeDoubles_one: 'Also import the {{count}} row that may be counted already',
+    takeDoubles_other: 'Also import the {{count}} rows that may be counted already',
     noPrices: 'Prices for some of these funds could not be loaded, so their rows cannot be checked.',
     overLimit: 'A ledger holds at most 10,000 trades. Yours has {{held}}, and this file would add {{added}}.',
     nothingNew: 'There is nothing new to import.',
@@ -70,6 +72,7 @@ export const transfer = {
     units: 'Units',
     nav: 'NAV',
     fee: 'Fee',
+    sellFee: 'Redemption charge',
     account: 'Account',
     status: 'Status',
   },
@@ -79,6 +82,9 @@ export const transfer = {
     noColumn: 'There is no column for “{{field}}”. Add one, and try again.',
     twoColumns: 'More than one column could be “{{field}}”. Which is it?',
     unknownUnit: 'The column “{{column}}” does not seem to be in yuan or fund units.',
+    mixed:
+      'The column “{{column}}” could hold yuan or units, and “{{text}}” on line {{line}} does not say which. What are such numbers?',
+    counts: { byType: 'Units if sold or reinvested, else yuan', yuan: 'All yuan', units: 'All units' },
     takeAsIs: 'It is: read it as written',
     leaveOut: 'Leave the column out',
     allAre: { buy: 'None: every row is a buy', opening: 'None: every row is an opening balance' },
@@ -102,6 +108,7 @@ export const transfer = {
     missing: '{{field}} is empty.',
     unreadable: '{{field}} “{{text}}” cannot be read.',
     foreign: '{{field}} “{{text}}” is not in yuan. If it is, remove the currency sign.',
+    wrongMeasure: '{{field}} “{{text}}” mixes up yuan and units. Check its column.',
     negative: '{{field}} “{{text}}” is negative.',
     tooLarge: '{{field}} “{{text}}” is too large.',
     overTradeLimit: '{{field}} “{{text}}” is over the limit of 10 billion yuan a trade.',
@@ -120,6 +127,14 @@ export const transfer = {
     beforeHistory: 'The fund’s history does not go back that far. Give the row its NAV, or both amount and units.',
     farFromNav: 'Its price is more than five times off the fund’s NAV on that day. Check its code and its columns.',
     tooManyAccounts: 'Its account would be the 21st, and a ledger has at most 20.',
+    double: {
+      twin: 'This is probably your trade of {{date}} again, under another date.',
+      otherAccount:
+        'This is probably your trade of {{date}}, which is in another account. If so, move that trade to this row’s account.',
+      beforeOpening:
+        'The opening balance of {{date}} already counts this. To use the full history, delete that balance first.',
+      afterHistory: 'This opening balance would count your earlier trades again, such as that of {{date}}.',
+    },
     unknownFund: 'No fund has the code {{code}}.',
   },
   exporting: {

@@ -54,11 +54,11 @@ test('a trade that was typed without its fee, or the evening before, or is pendi
   expect(verdicts).toEqual(['known', 'known', 'new']);
 });
 
-test("a confirmation dated after the user's own trade is that trade if its NAV proves it, and is otherwise marked", async () => {
+test("a confirmation dated after the user's own trade is that trade if its NAV proves it, and is otherwise held back", async () => {
   const into = { trades: [buy('2024-03-01', { amount: 900, nav: 0.9 })] };
   expect((await read(['2024-03-04,1,buy,900,1000'], { into })).verdicts).toEqual(['known']);
   expect((await read(['2024-03-04,1,buy,900'], { into })).rows).toMatchObject([
-    { verdict: 'new', doubt: { date: '2024-03-01' } },
+    { verdict: 'refused', problem: { about: 'twin', date: '2024-03-01' } },
   ]);
   expect((await read(['2024-03-08,1,buy,900'], { into })).rows).toMatchObject([{ verdict: 'new', doubt: null }]);
   const onSaturday = { trades: [buy('2024-03-02', { amount: 900, nav: 1 })] };

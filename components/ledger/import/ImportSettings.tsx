@@ -44,6 +44,13 @@ export function ImportSettings({ view, onStartOver }: { view: ImportView; onStar
           onChange={(timesAreOrders) => view.answer({ timesAreOrders })}
         />
       )}
+      {!!view.review?.doubleCount && (
+        <CheckRow
+          label={t('importing.takeDoubles', { count: view.review.doubleCount })}
+          isChecked={view.takesDoubles}
+          onChange={view.takeDoubles}
+        />
+      )}
       {sheet === 'columns' && layout && (
         <ColumnsSheet layout={layout} onChange={(columns) => view.answer({ columns })} onClose={() => setSheet(null)} />
       )}

@@ -2,6 +2,9 @@ import { keysOf } from '../../records';
 import { exponentOfUnit } from './numberCells';
 import { folded, keyword } from './sheet';
 
+/** Titles of the cash that left or reached the user, every charge counted. */
+const CASH_NAMES = '发生金额 清算金额 实付金额 实收金额 到账金额 实际到账金额';
+
 /** A field's names, best first. A platform's file often has several: the sum asked for and the sum confirmed, say. */
 const NAMES = {
   date: [
@@ -18,10 +21,11 @@ const NAMES = {
     'type 类型',
     '操作',
   ],
-  amount: ['确认金额 成交金额', 'amount 金额 交易金额 发生金额', '申请金额', 'totalcost 总成本'],
+  amount: ['确认金额 成交金额', `amount 金额 交易金额 ${CASH_NAMES}`, '申请金额', 'totalcost 总成本'],
   units: ['确认份额 成交份额 成交数量', 'units shares quantity qty 份额 交易份额 数量', '申请份额'],
   nav: ['确认净值 成交净值 成交价格 成交价 成交均价', 'nav unitnav 净值 单位净值', 'price unitprice 价格 单价'],
-  fee: ['fee fees 手续费 交易费用', 'commission charge charges 费用 佣金 申购费 赎回费'],
+  fee: ['fee fees 手续费 交易费用', 'commission charge charges 费用 佣金 申购费'],
+  sellFee: ['赎回费 redemptionfee'],
   account: ['account', 'platform 平台 渠道', '账户 账户名称'],
   status: ['确认状态 确认结果', 'status 状态 交易状态 订单状态'],
 };
@@ -30,7 +34,7 @@ export type Field = keyof typeof NAMES;
 
 export const FIELDS = keysOf(NAMES);
 
-export const FIGURE_FIELDS = ['amount', 'units', 'nav', 'fee'] as const;
+export const FIGURE_FIELDS = ['amount', 'units', 'nav', 'fee', 'sellFee'] as const;
 
 export type FigureField = (typeof FIGURE_FIELDS)[number];
 
@@ -48,14 +52,26 @@ const BY_NAME = new Map<string, ColumnName>(
 
 const TITLE = /^([^([【/]*)[([【/]?([^)\]】]*)/;
 
+function nameIn(title: string): string {
+  return keyword(TITLE.exec(folded(title))?.[1] ?? '').replace(/(cny|rmb|yuan|元|份)$/, '');
+}
+
+/** Which sum a title is known to mean: the cash that moved, or the turnover, which is units × price. */
+export function sumNamedBy(title: string): 'cash' | 'turnover' | null {
+  const name = nameIn(title);
+  return CASH_NAMES.split(' ').includes(name) ? 'cash' : name === '成交金额' ? 'turnover' : null;
+}
+
 /** What a column's title names, whatever its letter case, spacing or unit. */
 export function columnNameOf(title: string): ColumnName | undefined {
-  return BY_NAME.get(keyword(TITLE.exec(folded(title))?.[1] ?? '').replace(/(cny|rmb|yuan|元|份)$/, ''));
+  return BY_NAME.get(nameIn(title));
 }
 
 /** The power of ten that a title's unit stands for, as 4 in "金额（万元）". Null for a unit that we do not know. */
 export function exponentOfTitle(title: string): number | null {
   const unit = TITLE.exec(folded(title))?.[2] ?? '';
-  // A title may be given in both languages.
-  return exponentOfUnit(unit) ?? (columnNameOf(unit) ? 0 : null);
+  const fields = [title, unit].map((part) => columnNameOf(part)?.field);
+  // A title may be given in both languages. One of both amount and units is settled cell by cell.
+  const isKnown = fields[0] === fields[1] || fields.every((field) => field === 'amount' || field === 'units');
+  return exponentOfUnit(unit) ?? (fields[1] && isKnown ? 0 : null);
 }

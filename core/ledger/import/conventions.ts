@@ -1,14 +1,22 @@
 import { FIGURE_FIELDS, type FigureField } from './columns';
 import { isReadManyWays, possibleOrders, type DateOrder } from './dateCells';
-import type { Mapping } from './layout';
-import { doubtfulMarkOf, type DecimalMark, type NumberCell } from './numberCells';
+import type { Layout, Mapping } from './layout';
+import { doubtfulMarkOf, type DecimalMark, type Measure, type NumberCell } from './numberCells';
 import type { ParsedLine } from './parsedLines';
+
+export const SIZE_FIELDS = ['amount', 'units'] as const;
+
+type SizeField = (typeof SIZE_FIELDS)[number];
+
+/** What the bare numbers of a column such as "金额/份额" count. */
+export const MIXED_READINGS = ['byType', 'yuan', 'units'] as const;
 
 /** What one cell cannot tell, and the file as a whole or else the user does. */
 export interface Conventions {
   dateOrder: DateOrder;
   /** Null when no reading of the cell is safe. */
   markOf(cell: NumberCell, field: FigureField): DecimalMark | null;
+  measureOf(parsed: ParsedLine, field: SizeField): Measure;
   /** A minus here only shows which way the money or the units went. */
   isSigned(parsed: ParsedLine, field: FigureField): boolean;
   /** A time from 15:00 on makes a trade the next day's order. */
@@ -18,11 +26,14 @@ export interface Conventions {
 export interface ConventionAnswers {
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
+  mixed?: (typeof MIXED_READINGS)[number];
   timesAreOrders?: boolean;
 }
 
 export type ConventionQuestion = { line: number; text: string } & (
-  { about: 'dateOrder'; orders: DateOrder[] } | { about: 'decimalMark'; cell: NumberCell }
+  | { about: 'dateOrder'; orders: DateOrder[] }
+  | { about: 'decimalMark'; cell: NumberCell }
+  | { about: 'mixed'; column: string }
 );
 
 /** Money and units have two decimals, so "1,0000" is ten thousand mistyped, or grouped the Chinese way. */
@@ -60,13 +71,14 @@ function signedFigures(lines: readonly ParsedLine[]): Conventions['isSigned'] {
     'sell amount': areAllNegative('amount', 'sell'),
     'sell units': areAllNegative('units', 'sell'),
     fee: areAllNegative('fee'),
+    sellFee: areAllNegative('sellFee'),
   };
   return ({ type }, field) => signed[field] ?? signed[`${type?.kind} ${field}`] ?? false;
 }
 
 export function conventionsOf(
   lines: readonly ParsedLine[],
-  mapping: Mapping,
+  { mapping, columns }: Layout,
   answers: ConventionAnswers,
 ): Conventions | ConventionQuestion {
   const quoting = ({ line }: ParsedLine, field: keyof Mapping): { line: number; text: string } => ({
@@ -91,5 +103,23 @@ export function conventionsOf(
     const unclear = lines.find((parsed) => parsed[field]?.mark === null && !markOf(parsed[field], field));
     if (unclear?.[field]) return { about: 'decimalMark', cell: unclear[field], ...quoting(unclear, field) };
   }
-  return { dateOrder: orders[0], markOf, isSigned: signedFigures(lines), timesAreOrders: !!answers.timesAreOrders };
+
+  const mixedFields = SIZE_FIELDS.filter((field) => columns[mapping[field] ?? -1]?.isMixed);
+  for (const field of answers.mixed ? [] : mixedFields) {
+    const bare = lines.find((parsed) => parsed[field] && !parsed[field].measure);
+    if (bare) return { about: 'mixed', column: columns[mapping[field] ?? -1].title, ...quoting(bare, field) };
+  }
+  const measureOf: Conventions['measureOf'] = (parsed, field) => {
+    const usual = field === 'amount' ? 'yuan' : 'units';
+    const said = parsed[field]?.measure ?? (answers.mixed && mixedFields.includes(field) ? answers.mixed : usual);
+    if (said !== 'byType') return said;
+    return parsed.type?.kind === 'sell' || parsed.type?.kind === 'reinvestedDividend' ? 'units' : 'yuan';
+  };
+  return {
+    dateOrder: orders[0],
+    markOf,
+    measureOf,
+    isSigned: signedFigures(lines),
+    timesAreOrders: !!answers.timesAreOrders,
+  };
 }

@@ -1,7 +1,15 @@
 import { groupBy } from '../../groupBy';
-import { tradingDaysBetween } from '../../market/calendar';
 import { dealingFor, type FundMarket } from '../../market/dealing';
-import { orderDay, pricedAt, tradeKind, type LedgerTrade, type TradeTerms } from '../trade';
+import { DEFAULT_ACCOUNT_ID } from '../account';
+import {
+  CONFIRMED_WITHIN_DAYS,
+  dealingPlace,
+  orderDay,
+  pricedAt,
+  tradeKind,
+  type LedgerTrade,
+  type TradeTerms,
+} from '../trade';
 import type { FileTrade } from './rows';
 
 function subjectOf(trade: LedgerTrade): string {
@@ -27,13 +35,10 @@ function asReplayed(trade: LedgerTrade, market: FundMarket | undefined): LedgerT
   return isPending ? pricedAt(trade, dealingFor(market, orderDay(trade))?.navE4 ?? null) : trade;
 }
 
-/** A platform confirms a trade up to this many trading days after it. */
-const CONFIRMED_WITHIN_DAYS = 2;
-
 export interface Unmatched {
   rows: LedgerTrade[];
-  /** For a row that may be the confirmation of a trade which the user entered a day or two before, that trade. */
-  twins: Map<LedgerTrade, LedgerTrade>;
+  /** The ledger's trades that no row answers for. */
+  free: LedgerTrade[];
 }
 
 /** A row is surely its twin's confirmation when both deal on one day, or it has the twin's NAV and not its own date's. */
@@ -48,7 +53,7 @@ function withoutConfirmations(
     free.filter((trade) => trade.importedAt === undefined),
     sizeOf,
   );
-  const twins: Unmatched['twins'] = new Map();
+  const confirmed = new Set<LedgerTrade>();
   const isConfirmation = (row: LedgerTrade): boolean => {
     const [alike, market] = [entered.get(sizeOf(row)), markets.get(row.fundCode)];
     if (!alike || !market) return false;
@@ -56,18 +61,19 @@ function withoutConfirmations(
     const place = alike.findIndex(
       (trade) =>
         orderDay(trade) < day &&
-        tradingDaysBetween(market.calendar, orderDay(trade) - 1, day) <= 1 + CONFIRMED_WITHIN_DAYS,
+        dealingPlace(row, market.calendar) - dealingPlace(trade, market.calendar) <= CONFIRMED_WITHIN_DAYS,
     );
     if (place < 0) return false;
     const [twin] = alike.splice(place, 1);
-    twins.set(row, twin);
     const [dealt, twinDealt] = [day, orderDay(twin)].map((each) => dealingFor(market, each));
-    return (
+    const isSure =
       (!!dealt && dealt.day === twinDealt?.day) ||
-      (row.nav === twin.nav && row.nav !== dealt?.navE4 && (row.nav !== null || row.units === 0))
-    );
+      (row.nav === twin.nav && row.nav !== dealt?.navE4 && (row.nav !== null || row.units === 0));
+    if (isSure) confirmed.add(twin);
+    return isSure;
   };
-  return { rows: entered.size === 0 ? rows : rows.filter((row) => !isConfirmation(row)), twins };
+  const left = entered.size === 0 ? rows : rows.filter((row) => !isConfirmation(row));
+  return { rows: left, free: free.filter((trade) => !confirmed.has(trade)) };
 }
 
 /** The file's trades that the ledger lacks. Each of its trades answers for one row, so two alike rows stay two. */
@@ -90,9 +96,13 @@ export function notInLedger(
   return withoutConfirmations(rows, free, markets);
 }
 
-/** The account that already has most of a file's trades, so that a file with no accounts is not imported beside itself. */
+/**
+ * Where the rows with no account belong, if the file shows it. Beside rows that name theirs, as in an export, it is the
+ * default one. Otherwise it is the one that has most of them already, so that a file is not imported beside itself.
+ */
 export function accountHolding(rows: readonly FileTrade[], ledger: readonly LedgerTrade[]): string | undefined {
-  if (ledger.length === 0 || rows.some((row) => row.accountName)) return undefined;
+  if (rows.some((row) => row.accountName)) return DEFAULT_ACCOUNT_ID;
+  if (ledger.length === 0) return undefined;
   const keyOf = (terms: TradeTerms, size: number | null): string =>
     `${terms.fundCode} ${terms.type} ${terms.date} ${size}`;
   const inFile = new Set(rows.map(({ terms }) => keyOf(terms, terms.amount ?? terms.units)));

@@ -1,7 +1,7 @@
 import { recordOf } from '../../records';
-import { columnNameOf, exponentOfTitle, FIELDS, FIGURE_FIELDS, type Field } from './columns';
+import { columnNameOf, exponentOfTitle, FIELDS, FIGURE_FIELDS, sumNamedBy, type Field } from './columns';
 import { dateCellOf } from './dateCells';
-import { exponentOfUnit } from './numberCells';
+import { exponentOfUnit, measuresIn } from './numberCells';
 import type { Line, Sheet } from './sheet';
 import { kindCellOf } from './wordCells';
 
@@ -14,6 +14,9 @@ export interface Column {
   sample: string;
   /** Null when its unit is one that we do not know. */
   exponent: number | null;
+  /** Its title speaks of both yuan and units, as "金额/份额" does. */
+  isMixed: boolean;
+  sum: ReturnType<typeof sumNamedBy>;
 }
 
 /** Each field's column, from 0. */
@@ -29,6 +32,8 @@ export interface ColumnQuestion {
 export interface Layout {
   columns: Column[];
   mapping: Mapping;
+  /** The other columns of sums, which may show that the amount leaves out its fee. */
+  sumPlaces: number[];
   /** How many cells the header has. */
   width: number;
   body: Line[];
@@ -111,7 +116,14 @@ export function layoutOf({ lines }: Sheet, chosen: Partial<Mapping> = {}, hasKin
     const ofTitle = exponentOfTitle(title);
     const exponent =
       ofTitle === 0 ? (exponentOfUnit(unit) ?? (columnNameOf(unit) ? exponentOfTitle(unit) : null)) : ofTitle;
-    return { title: unit && exponent === null ? `${title} (${unit})` : title, sample, exponent };
+    const isMixed = measuresIn(`${title} ${unit}`).length > 1;
+    return {
+      title: unit && exponent === null ? `${title} (${unit})` : title,
+      sample,
+      exponent,
+      isMixed,
+      sum: sumNamedBy(title),
+    };
   });
   const taken = Object.values(chosen);
   const mapping = recordOf(FIELDS, (field) =>
@@ -120,5 +132,13 @@ export function layoutOf({ lines }: Sheet, chosen: Partial<Mapping> = {}, hasKin
       : chosen[field],
   );
   const question = questionOf(columns, mapping, chosen, hasKind);
-  return { columns, mapping, width: titles.length || widest, body, question };
+  const sumPlaces = unusedPlaces({ columns, mapping }).filter((place) => {
+    const { title, isMixed, sum } = columns[place];
+    return (
+      columnNameOf(title)?.field === 'amount' &&
+      !isMixed &&
+      (sum === 'cash' || (mapping.fee ?? mapping.sellFee) !== null)
+    );
+  });
+  return { columns, mapping, sumPlaces, width: titles.length || widest, body, question };
 }

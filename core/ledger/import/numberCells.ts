@@ -1,6 +1,9 @@
+import { keysOf } from '../../records';
 import { folded } from './sheet';
 
 export type DecimalMark = '.' | ',';
+
+export type Measure = 'yuan' | 'units';
 
 /** A number taken apart, with its separators still in its digits. */
 export interface NumberCell {
@@ -9,6 +12,8 @@ export interface NumberCell {
   isNegative: boolean;
   /** The decimal mark that its form proves. Null for a whole number, and for "1,200" or "1.200". */
   mark: DecimalMark | null;
+  /** What the cell itself says that it counts, as in "500份". */
+  measure?: Measure;
 }
 
 const EXPONENTS = new Map(
@@ -19,6 +24,17 @@ const PLAIN_UNITS = /人民币|单位|份额|[¥元份股]|\b(in|per)\b|cny|rmb|
 /** Null for anything but yuan, fund units and their multiples: dollars, a percentage, a word. */
 export function exponentOfUnit(unit: string): number | null {
   return EXPONENTS.get(folded(unit).replace(PLAIN_UNITS, '')) ?? null;
+}
+
+const MEASURE_WORDS = {
+  yuan: /金额|人民币|[¥元]|amount|cny|rmb|yuan/,
+  units: /数量|[份股]|unit(?!s?\s*(:|of))|share|quantity|qty/,
+};
+
+/** What a cell or a title speaks of. Yuan come first, since "元/份" is a price. */
+export function measuresIn(text: string): Measure[] {
+  const words = folded(text);
+  return keysOf(MEASURE_WORDS).filter((measure) => MEASURE_WORDS[measure].test(words));
 }
 
 const PLAIN = /^\d+(\.\d+)?$/;
@@ -44,7 +60,8 @@ export function numberCellOf(cell: string): NumberCell | null {
   const [fitsPoint, fitsComma] = [FORMS['.'].test(digits), FORMS[','].test(digits)];
   if (unitExponent === null || !(fitsPoint || fitsComma)) return null;
   const mark = fitsPoint === fitsComma ? null : fitsPoint ? '.' : ',';
-  return { digits, exponent: Number(power) + unitExponent, isNegative: sign === '-' || innerSign === '-', mark };
+  const isNegative = sign === '-' || innerSign === '-';
+  return { digits, exponent: Number(power) + unitExponent, isNegative, mark, measure: measuresIn(text).at(0) };
 }
 
 /** The one separator of "1,200" or "1.200", which could mark decimals or thousands. */

@@ -1,7 +1,7 @@
 import type { FundMarket } from '../../market/dealing';
 import { oversoldLines } from '../oversell';
 import type { TradeLine } from '../replay';
-import { orderDay, type LedgerTrade } from '../trade';
+import { orderDay, tradeKind, type LedgerTrade } from '../trade';
 
 /** The largest count up to `most` that fits, where none is taken to. Each try is a replay, so it halves the range. */
 function mostThatFit(most: number, fits: (count: number) => boolean): number {
@@ -16,7 +16,8 @@ function mostThatFit(most: number, fits: (count: number) => boolean): number {
 
 /**
  * The new sells of one fund that must be refused, each with the sell that would pass the units held: itself, or one
- * already in the ledger whose units it takes. `added` is in order of date.
+ * already in the ledger whose units it takes. A money fund's cash dividend takes units as a sell does. `added` is in
+ * order of date.
  */
 export function refusedSells(
   added: readonly LedgerTrade[],
@@ -24,7 +25,9 @@ export function refusedSells(
   market: FundMarket,
 ): Map<LedgerTrade, TradeLine> {
   const refused = new Map<LedgerTrade, TradeLine>();
-  if (!added.some((trade) => trade.type === 'sell')) return refused;
+  const takesUnits = (trade: LedgerTrade): boolean =>
+    trade.type === 'sell' || (market.fund.type === 'money' && tradeKind(trade) === 'cashDividend');
+  if (!added.some(takesUnits)) return refused;
   const excused = new Set(oversoldLines(ledger, market).map(({ trade }) => trade));
   const accepted = new Set(added);
   function refuse(sell: LedgerTrade, line: TradeLine): void {
@@ -34,7 +37,7 @@ export function refusedSells(
 
   function makeRoomFor(line: TradeLine): LedgerTrade[] {
     const isRival = (trade: LedgerTrade): boolean =>
-      trade.type === 'sell' && trade.accountId === line.trade.accountId && orderDay(trade) <= line.day;
+      takesUnits(trade) && trade.accountId === line.trade.accountId && orderDay(trade) <= line.day;
     const rivals = [...accepted].filter(isRival);
     const others = [...ledger, ...[...accepted].filter((trade) => !isRival(trade))];
     const fits = (count: number): boolean =>

@@ -57,7 +57,7 @@ export function parseLines(layout: Layout, isCommaSeparated: boolean, kind?: Row
   const fundCode = readerOf(layout, 'fundCode', fundCodeOf);
   const type = readerOf(layout, 'type', kindCellOf);
   const account = readerOf(layout, 'account', (cell) => tidyName(unguarded(cell)));
-  const [amount, units, nav, fee] = FIGURE_FIELDS.map((field) => readerOf(layout, field, numberCellOf));
+  const [amount, units, nav, fee, sellFee] = FIGURE_FIELDS.map((field) => readerOf(layout, field, numberCellOf));
   const typeOfAll = kind && layout.mapping.type === null ? { kind, afterCutoff: false } : undefined;
   const splitLines = new Set(isCommaSeparated ? linesSplitByCommas(layout) : []);
   return layout.body
@@ -70,6 +70,7 @@ export function parseLines(layout: Layout, isCommaSeparated: boolean, kind?: Row
       units: units(line),
       nav: nav(line),
       fee: fee(line),
+      sellFee: sellFee(line),
       accountName: account(line) ?? '',
       hasExtraCells: splitLines.has(line),
     }))

@@ -62,7 +62,7 @@ export function readSheets(sheets: readonly Sheet[], answers: Answers, today: Is
 
   const lines = parseLines(layout, sheet.isCommaSeparated, answers.kind);
   if (lines.length === 0 || lines.length > MOST_TRADES) throw new FileRefusal(lines.length ? 'tooManyRows' : 'noRows');
-  const conventions = conventionsOf(lines, layout.mapping, answers);
+  const conventions = conventionsOf(lines, layout, answers);
   if ('about' in conventions) return asking(conventions, layout);
 
   const rows = lines.map((parsed) => readRow(parsed, layout, conventions, today));

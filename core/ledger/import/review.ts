@@ -2,7 +2,9 @@ import { groupBy } from '../../groupBy';
 import type { FundMarket } from '../../market/dealing';
 import { shortHash } from '../../shortHash';
 import { accountFirstNamed, accountNamed, MOST_ACCOUNTS, newAccount, type LedgerAccount } from '../account';
+import { isExport } from '../exportCsv';
 import { orderDay, tradeKind, type LedgerTrade } from '../trade';
+import { doublesOf } from './doubles';
 import { doubtOf, type Doubt } from './doubts';
 import { notInLedger } from './known';
 import { refusedSells } from './oversells';
@@ -27,6 +29,8 @@ export interface Destination {
   /** For the rows that name none. */
   accountId: string;
   nowMs: number;
+  /** The user says that the rows which look counted already are trades of their own. */
+  takesDoubles?: boolean;
 }
 
 export interface Review {
@@ -35,6 +39,8 @@ export interface Review {
   /** What importing adds. */
   trades: LedgerTrade[];
   accounts: LedgerAccount[];
+  /** The rows that look counted already, whether they are taken or not. */
+  doubleCount: number;
 }
 
 /** By date, time and content, so that the order of a file's rows changes nothing. */
@@ -73,7 +79,7 @@ function idMaker(): (content: string) => string {
 }
 
 /** Marks each row as new, already in the ledger, or refused. */
-export function reviewOf(reading: Pick<Reading, 'trades' | 'refused'>, destination: Destination): Review {
+export function reviewOf(reading: Pick<Reading, 'layout' | 'trades' | 'refused'>, destination: Destination): Review {
   const { markets, nowMs } = destination;
   const accounts = [...destination.accounts];
   const [accountIdOf, idOf] = [accountFinder(accounts, destination), idMaker()];
@@ -96,15 +102,25 @@ export function reviewOf(reading: Pick<Reading, 'trades' | 'refused'>, destinati
 
   const unmatched = notInLedger([...lines.keys()], destination.trades, markets);
   const added = new Set(unmatched.rows);
-  const heldByFund = groupBy(destination.trades, (trade) => trade.fundCode);
-  for (const [code, own] of groupBy([...added], (trade) => trade.fundCode)) {
-    const market = markets.get(code);
-    for (const [sell, broken] of market ? refusedSells(own, heldByFund.get(code) ?? [], market) : []) {
-      const line = lines.get(sell);
-      if (line) refuse(line, { of: 'sell', line: broken, isOwn: broken.trade === sell });
-      lines.delete(sell);
-      added.delete(sell);
-    }
+  function withdraw(trade: LedgerTrade, problem: RowProblem): void {
+    const line = lines.get(trade);
+    if (line) refuse(line, problem);
+    lines.delete(trade);
+    added.delete(trade);
+  }
+  const [newByFund, heldByFund, freeByFund] = [unmatched.rows, destination.trades, unmatched.free].map((all) =>
+    groupBy(all, (trade) => trade.fundCode),
+  );
+  const isOurs = !!reading.layout && isExport(reading.layout);
+  let doubleCount = 0;
+  for (const [code, market] of markets) {
+    const [own = [], held = [], free = []] = [newByFund, heldByFund, freeByFund].map((byFund) => byFund.get(code));
+    const doubles = doublesOf({ rows: own, free }, held, market, isOurs);
+    doubleCount += doubles.size;
+    if (!destination.takesDoubles) doubles.forEach((double, trade) => withdraw(trade, { of: 'double', ...double }));
+    const left = own.filter((trade) => added.has(trade));
+    for (const [sell, broken] of refusedSells(left, held, market))
+      withdraw(sell, { of: 'sell', line: broken, isOwn: broken.trade === sell });
   }
 
   // A trade that was imported and then edited into another row of this file keeps its id.
@@ -113,7 +129,7 @@ export function reviewOf(reading: Pick<Reading, 'trades' | 'refused'>, destinati
 
   lines.forEach((line, trade) => {
     const isNew = added.has(trade);
-    const doubt = isNew ? doubtOf(trade, unmatched.twins.get(trade), markets.get(trade.fundCode)) : null;
+    const doubt = isNew ? doubtOf(trade, markets.get(trade.fundCode)) : null;
     rows.push({ verdict: isNew ? 'new' : 'known', line, trade, doubt });
   });
   const trades = [...added];
@@ -121,6 +137,7 @@ export function reviewOf(reading: Pick<Reading, 'trades' | 'refused'>, destinati
   return {
     rows: rows.sort((a, b) => a.line.number - b.line.number),
     trades,
+    doubleCount,
     accounts: accounts.slice(destination.accounts.length).filter(({ id }) => usedIds.has(id)),
   };
 }

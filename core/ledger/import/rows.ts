@@ -2,17 +2,16 @@ import type { IsoDate } from '../../dates';
 import { ACCOUNT_NAME_MAX_LENGTH } from '../account';
 import type { TradeLine } from '../replay';
 import { EARLIEST_TRADE_DATE, type TradeTerms } from '../trade';
-import { NUMBER_FIELDS } from '../tradeEntry';
-import { FIGURE_FIELDS, type Field, type FigureField } from './columns';
+import type { Field } from './columns';
 import type { Conventions } from './conventions';
+import type { Double } from './doubles';
+import { figuresOf, type FigureFault, type Figures } from './figures';
 import type { Layout } from './layout';
-import { scaledSizeOf } from './numberCells';
 import type { ParsedLine } from './parsedLines';
 import type { Line } from './sheet';
 import { isVoidStatus, type RowKind } from './wordCells';
 
-export type CellFault =
-  'missing' | 'foreign' | 'unreadable' | 'negative' | 'tooLarge' | 'overTradeLimit' | 'inFuture' | 'void' | 'tooLong';
+export type CellFault = FigureFault | 'missing' | 'foreign' | 'inFuture' | 'void' | 'tooLong';
 
 export type RowFault =
   | 'extraCells'
@@ -29,6 +28,7 @@ export type RowFault =
 export type RowProblem =
   | { of: 'cell'; fault: CellFault; field: Field; text: string }
   | { of: 'row'; fault: RowFault }
+  | ({ of: 'double' } & Double)
   | { of: 'fund'; code: string }
   | { of: 'sell'; line: TradeLine; isOwn: boolean };
 
@@ -50,9 +50,6 @@ export interface FileTrade {
 export const CUTOFF_SECONDS = 15 * 3600;
 
 const FOREIGN_MONEY = /[$€£]|usd|hkd|eur|美元|港[元币]/i;
-
-/** A platform writes 0 for a figure that it does not have. */
-type Figures = Record<FigureField, number>;
 
 function termsOf(
   kind: RowKind,
@@ -78,22 +75,6 @@ function termsOf(
   return kind === 'opening' ? { ...terms, type: 'buy', nav: null, fee: 0, isOpening: true } : terms;
 }
 
-function figureOf(
-  parsed: ParsedLine,
-  field: FigureField,
-  layout: Layout,
-  conventions: Conventions,
-): number | CellFault {
-  const cell = parsed[field];
-  if (cell === undefined) return 0;
-  const mark = cell && conventions.markOf(cell, field);
-  if (!cell || !mark) return 'unreadable';
-  const { decimals, most } = NUMBER_FIELDS[field];
-  const size = scaledSizeOf(cell, mark, decimals + (layout.columns[layout.mapping[field] ?? -1].exponent ?? 0));
-  if (cell.isNegative && size > 0 && !conventions.isSigned(parsed, field)) return 'negative';
-  return size <= most ? size : field === 'amount' || field === 'fee' ? 'overTradeLimit' : 'tooLarge';
-}
-
 export function readRow(
   parsed: ParsedLine,
   layout: Layout,
@@ -115,12 +96,9 @@ export function readRow(
   if (!fundCode) return refuse('fundCode');
   if (!type) return refuse('type');
 
-  const figures = { amount: 0, units: 0, nav: 0, fee: 0 };
-  for (const field of FIGURE_FIELDS) {
-    const figure = figureOf(parsed, field, layout, conventions);
-    if (typeof figure === 'string') return refuse(field, FOREIGN_MONEY.test(textOf(field)) ? 'foreign' : figure);
-    figures[field] = figure;
-  }
+  const figures = figuresOf(parsed, layout, conventions);
+  if ('fault' in figures)
+    return refuse(figures.field, FOREIGN_MONEY.test(textOf(figures.field)) ? 'foreign' : figures.fault);
   const { accountName } = parsed;
   if (accountName.includes('\ufffd')) return refuse('account');
   if (accountName.length > ACCOUNT_NAME_MAX_LENGTH) return refuse('account', 'tooLong');
