@@ -111,6 +111,16 @@ test('pasted cells are asked about, mapped and refused row by row, and a file pa
   await expectWhole(phone.page, 'done');
   await phone.tap('Open ledger');
   await phone.seesFacts('Cost: ¥1,200.00', 'Market value: ¥1,000.00');
+
+  await phone.page.goto('/ledger/import');
+  await chooseFile(phone, 'again.csv', `date,code,type,金额/份额,account\n2024-03-04,${flat.code},buy,1200,Alipay`);
+  await phone.sees('could hold yuan or units');
+  await expectWhole(phone.page, 'mixed');
+  await phone.tap('All yuan');
+  await phone.seesFacts('New: 0', 'Refused: 1');
+  await expectWhole(phone.page, 'double');
+  await phone.page.getByRole('checkbox', { name: /^Also import/ }).click();
+  await phone.seesFacts('New: 1');
 });
 
 test('an opening balance and a plan in a new account, with one instalment confirmed on two devices', async ({

@@ -17,7 +17,7 @@ const jpeg = (length) => '/9j/'.padEnd(length, 'A');
 test('a post at every limit at once is taken', async () => {
   const photos = Array(9).fill({ full: jpeg(400_000), thumbnail: jpeg(16_000) });
   const tags = [...Array(4).fill('fund/000001/松岳成长'), packTag({ kind: 'manager', id: '张/三', name: 'A/B' })];
-  const blocked = blockedWordsOf([...Array.from({ length: 313 }, (_, n) => `word${n}`.padEnd(8, 'x')), 'lastwordxyz']);
+  const blocked = blockedWordsOf([...Array.from({ length: 313 }, (_, n) => `word${n}`.padEnd(8, 'x')), 'lastwordxy']);
   expect([blocked.pattern.length, isTooLong(blocked)]).toEqual([4096, false]);
   await seed('directories/blockedWords', blocked);
   await seed('funds/000001', { name: '松岳成长' });
