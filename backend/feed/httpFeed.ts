@@ -22,6 +22,8 @@ async function bodyOf(response: Response): Promise<Uint8Array> {
 }
 
 export function httpFeed(baseUrl: string, token: string, timeoutMs = DOWNLOAD_TIMEOUT_MS): Feed {
+  // A server drops a connection that idles while a batch is worked on, and the next file would fail on it.
+  const headers = { authorization: `Bearer ${token}`, connection: 'close' };
   return {
     async read(path) {
       const url = `${baseUrl.replace(/\/$/, '')}/${path.split('/').map(encodeURIComponent).join('/')}`;
@@ -29,7 +31,7 @@ export function httpFeed(baseUrl: string, token: string, timeoutMs = DOWNLOAD_TI
       const timer = setTimeout(() => request.abort(new Error(`the feed took over ${timeoutMs / 1000} s`)), timeoutMs);
       try {
         return await bodyOf(
-          await fetch(url, { headers: { authorization: `Bearer ${token}` }, signal: request.signal }),
+          await fetch(url, { headers, signal: request.signal }),
         );
       } finally {
         clearTimeout(timer);

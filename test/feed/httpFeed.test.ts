@@ -14,6 +14,14 @@ test('a file is asked for under the base address, with the bearer token', async 
   expect(String(await feed.read('nav/a b.csv'))).toBe('/v1/nav/a%20b.csv Bearer secret');
 });
 
+test('no file depends on a connection that the server has since dropped', async () => {
+  const used = new Set();
+  const feed = await feedServing(({ socket }, response) =>
+    used.has(socket) ? socket.destroy() : used.add(socket) && response.end('ok'),
+  );
+  for (const path of ['a', 'b', 'c', 'd']) expect(String(await feed.read(path))).toBe('ok');
+});
+
 test('a refusal names its status, and a file that is cut off fails', async () => {
   await expect((await feedServing((_, response) => response.writeHead(401).end())).read('a')).rejects.toThrow('401');
   const cutOff = await feedServing((_, response) =>
