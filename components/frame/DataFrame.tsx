@@ -12,6 +12,7 @@ import { Awaited } from './Awaited';
 import { FreshnessTags } from './FreshnessTags';
 import { NoDataYet } from './NoDataYet';
 import { Blocks, Page, usePageProps } from './Screen';
+import { WhileOnTop } from './WhileOnTop';
 
 export interface Rows<Data, Row> {
   of: (data: Data) => readonly Row[];
@@ -83,24 +84,27 @@ export function DataFrame<Data, Row>({
     );
   }
   return (
-    <FlashList
-      {...pageProps}
-      ref={list}
-      data={rows.of(data)}
-      keyExtractor={rows.keyOf}
-      renderItem={({ item, index }) => <View style={styles.row}>{rows.render(item, data, index)}</View>}
-      onEndReached={rows.onEnd}
-      maintainVisibleContentPosition={KEEP_TOP}
-      refreshControl={refreshControl}
-      ListHeaderComponent={
-        <Blocks>
-          {top}
-          {/* Ends the top with a gap, but only if it has anything in it. */}
-          <View />
-        </Blocks>
-      }
-      ListFooterComponent={disclaimer}
-    />
+    <WhileOnTop>
+      {' '}
+      <FlashList
+        {...pageProps}
+        ref={list}
+        data={rows.of(data)}
+        keyExtractor={rows.keyOf}
+        renderItem={({ item, index }) => <View style={styles.row}>{rows.render(item, data, index)}</View>}
+        onEndReached={rows.onEnd}
+        maintainVisibleContentPosition={KEEP_TOP}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <Blocks>
+            {top}
+            {/* Ends the top with a gap, but only if it has anything in it. */}
+            <View />
+          </Blocks>
+        }
+        ListFooterComponent={disclaimer}
+      />
+    </WhileOnTop>
   );
 }
 

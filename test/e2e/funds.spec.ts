@@ -93,3 +93,24 @@ test('quick typing on a slow phone may shorten a list while its rows are still b
   });
   await expect(phone.button(/Holders/).nth(5)).toBeVisible();
 });
+
+test('a list under another screen draws no more rows, and keeps its place', async ({ phone }) => {
+  const { page } = phone;
+  const rows = page.getByText(/^\d{6} · /);
+  const middleRow = () => page.evaluate(() => document.elementFromPoint(195, 420).closest('button')?.innerText);
+  await phone.settleAt('/rankings');
+  await page.mouse.move(195, 420);
+  await page.mouse.wheel(0, 1500);
+  await expect.poll(() => page.mouse.wheel(0, 30).then(middleRow)).toMatch(/^\d\d\s/);
+  await phone.button('Back').click({ trial: true });
+  const [count, middle] = [await rows.count(), await middleRow()];
+
+  await page.mouse.click(195, 420);
+  await phone.sees('Add to ledger');
+  await phone.button('Back').click({ trial: true });
+  expect(await rows.count()).toBeLessThan(count + 5);
+  await phone.tap('Back');
+  await expect.poll(middleRow).toBe(middle);
+  await page.mouse.move(195, 420);
+  await expect.poll(() => page.mouse.wheel(0, 20_000).then(() => phone.button(/^100 /).isVisible())).toBe(true);
+});
