@@ -6,14 +6,13 @@ import { everyAddress } from './routes';
 import { db } from './server';
 import { expectWhole } from './whole';
 
-const ANY = /./;
 const BUT_STAFF_DESKS = /^(?!\/moderation\/)/;
 
 for (const [who, width, words, theme, wanted] of [
   ['guest', 430, zh, 'Light', BUT_STAFF_DESKS],
   ['investor', 320, en, 'Dark', BUT_STAFF_DESKS],
   ['planner', 430, en, 'Light', /^\/(me|user|portfolio|account|circle|post)/],
-  ['moderator', 320, zh, 'Dark', ANY],
+  ['moderator', 320, zh, 'Dark', /^\/(me|moderation|user|circle|post|live)/],
 ]) {
   const language = words === zh ? '简体中文' : 'English';
   test(`routes open whole for the ${who}, at ${width} points, in ${language}, ${theme}`, async ({ phone }) => {

@@ -113,7 +113,7 @@ test('pasted cells are asked about, mapped and refused row by row, and a file pa
   await phone.seesFacts('Cost: ¥1,200.00', 'Market value: ¥1,000.00');
 
   await phone.page.goto('/ledger/import');
-  await chooseFile(phone, 'again.csv', `date,code,type,金额/份额,account\n2024-03-04,${flat.code},buy,1200,Alipay`);
+  await chooseFile(phone, 'Second.csv', `date,code,type,金额/份额,account\n2024-03-04,${flat.code},buy,1200,Alipay`);
   await phone.sees('could hold yuan or units');
   await expectWhole(phone.page, 'mixed');
   await phone.tap('All yuan');
