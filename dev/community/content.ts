@@ -64,7 +64,6 @@ export const POSTS: SamplePost[] = [
     replies: [
       ['sample-mei', 'Seeing it in yuan changed my mind at once. I had only ever thought in percentages.'],
       ['sample-lao', '同意。我只看两件事：最多亏过多少，多久涨回来。'],
-      ['sample-tout', '别听他们的，跟我操作三个月翻倍，私信进群。'],
     ],
   },
   {

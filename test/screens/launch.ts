@@ -22,8 +22,11 @@ import { matchesIn } from '../support/memoryQueries';
 
 const PATIENCE = { timeout: 10_000 };
 
-/** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. `docs` join the fixture's. */
-export async function launch(route, { isGuest = false, isOnline = true, role = 'investor', docs: more = {} } = {}) {
+/** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. `docs` and `device` join the fixture's. */
+export async function launch(
+  route,
+  { isGuest = false, isOnline = true, role = 'investor', docs: more = {}, device = {} } = {},
+) {
   queryClient.clear();
   for (const store of [
     useSession,
@@ -36,7 +39,7 @@ export async function launch(route, { isGuest = false, isOnline = true, role = '
   ])
     await store.setState(store.getInitialState(), true);
   await AsyncStorage.clear();
-  if (!isGuest) await AsyncStorage.multiSet(Object.entries(storedOnDevice('v1')));
+  if (!isGuest) await AsyncStorage.multiSet(Object.entries({ ...storedOnDevice('v1'), ...device }));
 
   const docs = { ...storedInFirestore('v1'), ...more };
   docs['users/lin'] = { ...docs['users/lin'], role };

@@ -1,4 +1,5 @@
 import { useSettings } from '@/stores/settings';
+import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { findLabel, findText, launch } from './launch';
 
 test('a version 1 device opens whole with no network: session, settings, trades, outbox, notice and prices', async () => {
@@ -38,5 +39,21 @@ test.each([
   ['/fund/000001', '样本300'],
 ])('a version 1 device opens %s with no network, and shows %s', async (route, words) => {
   await launch(route, { isOnline: false });
+  expect(await findText(words)).toBeOnTheScreen();
+});
+
+test.each([
+  ['/post/share-classes', /^Same portfolio, different fees/],
+  ['/portfolio/zhou~rotation', '+17.60%'],
+  ['/inbox', 'Back to the long-term mix.'],
+  ['/courses/building-a-mix/2-overlap', /^Owning more funds spreads your risk/],
+  ['/live/bond-funds', /^Where do I find/],
+  ['/purchases', 'Build a mix you can hold'],
+  ['/moderation/queue', '2 reports'],
+  ['/ledger/accounts', '柏川银行'],
+  ['/ledger/plans', '¥500.00'],
+  ['/compose/first-steps', '14 / 2,000'],
+])('what version 2 stored opens at %s', async (route, words) => {
+  await launch(route, { role: 'moderator', docs: storedInFirestore('v2'), device: storedOnDevice('v2') });
   expect(await findText(words)).toBeOnTheScreen();
 });
