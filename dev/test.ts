@@ -35,9 +35,6 @@ async function inBrowser({ args, emulators, defer }: TestRun): Promise<void> {
   await run(tool('playwright', 'test', ...args), { env: { CHROMIUM_PATH: chromiumPath } });
 }
 
-// In a short run, Java's optimising compiler takes more time than it saves.
-process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
-
 const SUITES: Record<string, (testRun: TestRun) => Promise<void>> = {
   unit: ({ args }) => run(tool('vitest', 'run', '--project', 'unit', ...args)),
   screens: ({ args }) => run(tool('jest', ...args)),
@@ -51,18 +48,9 @@ runCommand(() =>
     const [wanted, ...args] = process.argv.slice(2);
     let started: Promise<Emulators> | undefined;
     const emulators = (): Promise<Emulators> => (started ??= startThrowawayEmulators(defer));
-    const inTurn = async (...names: string[]): Promise<void> => {
-      for (const name of names) {
-        console.log(`\n== ${name} ==`);
-        await SUITES[name]({ args, emulators, defer });
-      }
-    };
-    if (wanted !== 'all') return inTurn(wanted);
-
-    // The emulators' suites mostly wait for answers, so the others run beside them.
-    const lanes = [inTurn('unit', 'screens'), inTurn('rules'), inTurn('functions')];
-    await Promise.allSettled(lanes);
-    await Promise.all(lanes);
-    return inTurn('e2e');
+    for (const name of wanted === 'all' ? Object.keys(SUITES) : [wanted]) {
+      console.log(`\n== ${name} ==`);
+      await SUITES[name]({ args, emulators, defer });
+    }
   }),
 );

@@ -108,7 +108,7 @@ test.each([
   [
     'is cut off mid-file',
     (response, bytes) => response.write(bytes.subarray(0, -3), () => response.destroy()),
-    'terminated',
+    'its SHA-256 differs from',
   ],
 ])('a feed server that %s leaves the gauges as they were, and marks only that data', async (_, misbehave, reason) => {
   const market = await importedMarket();

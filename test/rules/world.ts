@@ -1,5 +1,6 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, Timestamp, writeBatch } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, doc, getFirestore, setLogLevel, Timestamp, writeBatch } from 'firebase/firestore';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { assembleRules } from '@/backend/access/rules';
 
@@ -19,23 +20,25 @@ const USERS = {
 export function rulesWorld(name) {
   let environment;
   const clients = {};
+  const projectId = `demo-rules-${name}`;
+  const server = getFirestore(initializeApp({ projectId }, projectId));
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
+  connectFirestoreEmulator(server, host, Number(port), { mockUserToken: 'owner' });
   /** Writes documents by path, past the rules. Null deletes one. */
-  const seedAll = (docs) =>
-    environment.withSecurityRulesDisabled((server) => {
-      const db = server.firestore();
-      const batch = writeBatch(db);
-      for (const [path, data] of Object.entries(docs)) {
-        if (data) batch.set(doc(db, path), data);
-        else batch.delete(doc(db, path));
-      }
-      return batch.commit();
-    });
+  const seedAll = (docs) => {
+    const batch = writeBatch(server);
+    for (const [path, data] of Object.entries(docs)) {
+      if (data) batch.set(doc(server, path), data);
+      else batch.delete(doc(server, path));
+    }
+    return batch.commit();
+  };
   const seed = (path, data) => seedAll({ [path]: data });
 
   beforeAll(async () => {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: `demo-rules-${name}`,
+      projectId,
       firestore: { rules: assembleRules('backend/rules') },
     });
   });
@@ -48,7 +51,7 @@ export function rulesWorld(name) {
     ]);
     await seedAll(Object.fromEntries(users));
   });
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), deleteApp(server.app)]));
 
   /** The database as somebody sees it. The demoted moderator still carries the old token. */
   const as = (who) => {
