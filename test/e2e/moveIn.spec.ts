@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { utils, write } from '@e965/xlsx';
-import { TEST_LOGINS } from '@/dev/logins';
 import { daysAgo, expect, FUNDS, test } from './phone';
 import { expectWhole } from './whole';
 
