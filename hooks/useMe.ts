@@ -19,7 +19,7 @@ export function useMe(isAsking = true): Loaded<User<number> | undefined> {
   );
 }
 
-/** Signs out of an account as soon as any request finds it deleted. */
+/** Signs out of an account as soon as a request finds it deleted. */
 export function useExitIfDeleted(): void {
   const me = useMe(false).data;
   useEffect(() => {
