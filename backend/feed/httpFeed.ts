@@ -30,9 +30,7 @@ export function httpFeed(baseUrl: string, token: string, timeoutMs = DOWNLOAD_TI
       const request = new AbortController();
       const timer = setTimeout(() => request.abort(new Error(`the feed took over ${timeoutMs / 1000} s`)), timeoutMs);
       try {
-        return await bodyOf(
-          await fetch(url, { headers, signal: request.signal }),
-        );
+        return await bodyOf(await fetch(url, { headers, signal: request.signal }));
       } finally {
         clearTimeout(timer);
         // Frees the connection of an answer that was refused unread.
