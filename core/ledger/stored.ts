@@ -1,3 +1,4 @@
+import { fingerprintOf } from '../fingerprint';
 import type { Identified, InCloud, OnDevice, Version } from './merge';
 
 export type BookName = 'trades' | 'accounts' | 'plans';
@@ -75,11 +76,12 @@ export function packChunk<Item>(book: Book<Item>, rows: readonly OnDevice<Item>[
       lost && book.pack(lost),
     ];
   });
-  return JSON.stringify(tuples);
+  const json = JSON.stringify(tuples);
+  return `${fingerprintOf(json).checksum}${json}`;
 }
 
-export function unpackChunk<Item>(book: Book<Item>, text: string): OnDevice<Item>[] {
-  return (JSON.parse(text) as DeviceTuple[]).map(([version, editId, madeHere, unsent, lost]) => {
+function rowsIn<Item>(book: Book<Item>, json: string): OnDevice<Item>[] {
+  return (JSON.parse(json) as DeviceTuple[]).map(([version, editId, madeHere, unsent, lost]) => {
     const { item, deleted } = book.unpack(version);
     return {
       item,
@@ -90,6 +92,25 @@ export function unpackChunk<Item>(book: Book<Item>, text: string): OnDevice<Item
       lost: lost === null ? null : book.unpack(lost),
     };
   });
+}
+
+export interface Chunk<Item> {
+  /** Of a damaged chunk, only the rows that hold something which the cloud cannot give back. */
+  rows: OnDevice<Item>[];
+  isDamaged: boolean;
+}
+
+/** The first two stored formats have no checksum before their rows. */
+export function unpackChunk<Item>(book: Book<Item>, text: string): Chunk<Item> {
+  const [checksum] = /^-?\d+/.exec(text) ?? [''];
+  const json = text.slice(checksum.length);
+  const isDamaged = checksum !== '' && Number(checksum) !== fingerprintOf(json).checksum;
+  try {
+    const rows = rowsIn(book, json);
+    return { rows: isDamaged ? rows.filter((row) => row.unsent ?? row.lost) : rows, isDamaged };
+  } catch {
+    return { rows: [], isDamaged: true };
+  }
 }
 
 export const LEDGER_CHUNKS = 16;

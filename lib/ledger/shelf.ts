@@ -37,15 +37,13 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
     const [text] = await storage.get([keyOf(chunk)]);
     const known = decoded.get(chunk);
     if (known?.text === text) return known.versions;
-    try {
-      const versions = text === null ? [] : unpackChunk(book, text);
-      decoded.set(chunk, { text, versions });
-      return versions;
-    } catch {
+    const { rows, isDamaged } = unpackChunk(book, text ?? '[]');
+    if (isDamaged) {
       await storage.set([[keyOf(`damaged/${chunk}`), text ?? '']]);
-      await storage.remove([revKey, keyOf(chunk)]);
-      return [];
-    }
+      await storage.remove([revKey]);
+      await storage.set([[keyOf(chunk), packChunk(book, rows)]]);
+    } else decoded.set(chunk, { text, versions: rows });
+    return rows;
   }
 
   async function read(): Promise<StoredBook<Item>> {

@@ -1,3 +1,4 @@
+import { fingerprintOf } from '@/core/fingerprint';
 import { sum } from '@/core/sum';
 import { newQueue } from '../inTurn';
 import type { KeyValue } from '../keyValue';
@@ -29,22 +30,11 @@ interface Entry {
 }
 
 const MOST_BYTES = 4_000_000;
-const FNV_PRIME = 16_777_619;
 const INDEX_KEY = 'market/v1/index';
 
 /** A row for each document, since Android cannot read a row over 2 MB. */
 function keysOf({ name, docCount }: Entry): string[] {
   return Array.from({ length: docCount }, (_, place) => `market/v1/${name}/${place}`);
-}
-
-/** FNV-1a over four bytes at a time, since a phone has no JIT and the catalogue is 2.5 MB. */
-function measure(texts: readonly string[]): Pick<Entry, 'bytes' | 'checksum'> {
-  const padding = '   ';
-  const { buffer, length } = new TextEncoder().encode(texts.join('') + padding);
-  const words = new Int32Array(buffer, 0, length >> 2);
-  let checksum = length;
-  for (let place = 0; place < words.length; place++) checksum = Math.imul(checksum ^ words[place], FNV_PRIME);
-  return { bytes: length - padding.length, checksum };
 }
 
 /** The index lists entries in the order written, so this is the oldest of the lowest rank. */
@@ -85,8 +75,7 @@ export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): Mark
     const entry = (await readIndex()).find((each) => each.name === name && each.docCount > 0);
     if (!entry) return undefined;
     const texts = (await storage.get(keysOf(entry))).map((text) => text ?? '');
-    // A changed digit still parses, and a fund's history would keep it for months.
-    const isDamaged = entry.checksum !== undefined && entry.checksum !== measure(texts).checksum;
+    const isDamaged = entry.checksum !== undefined && entry.checksum !== fingerprintOf(texts.join('')).checksum;
     return isDamaged ? undefined : texts.map((text): unknown => JSON.parse(text));
   }
 
@@ -96,7 +85,7 @@ export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): Mark
     const entry = {
       name,
       rank,
-      ...measure(texts),
+      ...fingerprintOf(texts.join('')),
       docCount: docs.length,
     };
     const store = async (entries: Entry[]): Promise<void> => {

@@ -41,6 +41,23 @@ test('a damaged chunk is put aside, and its trades come back from the cloud', as
   expect([...storage.map.values()]).toContain('[[["a","0000');
 });
 
+test('a changed digit in a stored trade is never shown, and an unsynced trade beside it is kept', async () => {
+  const storage = memoryStorage();
+  const device = deviceOn(newCloud(), { storage });
+  await device.save(trade('a'));
+  await device.sync();
+  await device.save(trade('q'));
+  const key = `ledger/v1/user/${chunkOf('a')}`;
+  storage.map.set(key, storage.map.get(key).replace(',10000,', ',70000,'));
+
+  expect(await device.trades()).toMatchObject([{ id: 'q' }]);
+  await device.sync();
+  expect(await device.trades()).toMatchObject([
+    { id: 'a', amount: 10_000 },
+    { id: 'q', amount: 10_000 },
+  ]);
+});
+
 test('a save that the device has no room for fails, and changes nothing', async () => {
   const device = deviceOn(newCloud(), { storage: memoryStorage({ capacity: 170 }) });
   await device.save(trade('a'));

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { packSource, unpackSource } from '@/core/feed/navSource';
+import { BOOKS } from '@/core/ledger/books';
+import { packChunk, unpackChunk } from '@/core/ledger/stored';
 import { packCalendar, unpackCalendar } from '@/core/market/calendar';
 import { packCatalogue, summaryAt, unpackCatalogue } from '@/core/market/catalogue';
 import { packEstimates, unpackEstimates } from '@/core/market/estimate';
@@ -9,6 +11,7 @@ import { packCurve, unpackCurve } from '@/core/market/packedCurve';
 import { packRows, unpackRows } from '@/core/packedRows';
 import { openMarketCache, RANK } from '@/lib/market/cache';
 import { memoryStorage } from '../support/memoryStorage';
+import { buy } from '../support/trades';
 
 const SEEDED = { seed: 9 };
 
@@ -87,14 +90,29 @@ test.each(
   );
 });
 
+const oneLetterChanged = fc.tuple(fc.nat(), fc.integer({ min: 1, max: 15 })).map(([at, bits]) => (stored) => {
+  const letters = [...stored];
+  letters[at % letters.length] = String.fromCodePoint(letters[at % letters.length].codePointAt(0) ^ bits);
+  return letters.join('');
+});
+
+test('a stored trade with any one character changed is never shown', () => {
+  const damage = fc.property(fc.integer({ min: 1, max: 1e6 }), oneLetterChanged, (amount, damaged) => {
+    const item = buy('2024-03-01', { amount, nav: 1 });
+    const rows = [{ item, deleted: false, editId: 'a', madeHere: true, unsent: null, lost: null }];
+    const stored = packChunk(BOOKS.trades, rows);
+    expect(unpackChunk(BOOKS.trades, stored)).toEqual({ rows, isDamaged: false });
+    expect(unpackChunk(BOOKS.trades, damaged(stored))).toEqual({ rows: [], isDamaged: true });
+  });
+  fc.assert(damage, SEEDED);
+});
+
 test('a cached value with any one character changed is never shown', async () => {
-  const damage = fc.asyncProperty(fc.jsonValue(), fc.nat(), fc.integer({ min: 1, max: 15 }), async (doc, at, bits) => {
+  const damage = fc.asyncProperty(fc.jsonValue(), oneLetterChanged, async (doc, damaged) => {
     const storage = memoryStorage();
     const cache = openMarketCache(storage);
     await cache.write('doc', RANK.browsed, [doc]);
-    const letters = [...storage.map.get('market/v1/doc/0')];
-    letters[at % letters.length] = String.fromCodePoint(letters[at % letters.length].codePointAt(0) ^ bits);
-    storage.map.set('market/v1/doc/0', letters.join(''));
+    storage.map.set('market/v1/doc/0', damaged(storage.map.get('market/v1/doc/0')));
     expect(await cache.read('doc')).toBeUndefined();
   });
   await fc.assert(damage, SEEDED);

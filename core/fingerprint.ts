@@ -1,0 +1,14 @@
+const FNV_PRIME = 16_777_619;
+const PADDING = '   ';
+
+/**
+ * A stored text's size, and a number that shows damage to it, since a changed digit still parses. It is FNV-1a over
+ * four bytes at a time: a phone has no JIT, and the catalogue is 2.5 MB.
+ */
+export function fingerprintOf(text: string): { bytes: number; checksum: number } {
+  const { buffer, length } = new TextEncoder().encode(text + PADDING);
+  const words = new Int32Array(buffer, 0, length >> 2);
+  let checksum = length;
+  for (let place = 0; place < words.length; place++) checksum = Math.imul(checksum ^ words[place], FNV_PRIME);
+  return { bytes: length - PADDING.length, checksum };
+}
