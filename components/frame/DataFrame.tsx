@@ -85,7 +85,6 @@ export function DataFrame<Data, Row>({
   }
   return (
     <WhileOnTop>
-      {' '}
       <FlashList
         {...pageProps}
         ref={list}

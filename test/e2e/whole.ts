@@ -14,6 +14,13 @@ function layoutFaults() {
   return [...cut, ...small].map((node) => node.ariaLabel ?? node.textContent);
 }
 
+/** A phone refuses a string outside a Text, which a browser simply shows. */
+function strayStrings() {
+  const outsideText = document.querySelectorAll('#root :not([dir=auto], [dir=auto] *, svg *)');
+  const children = [...outsideText].flatMap((node) => [...node.childNodes]);
+  return children.filter((child) => child.nodeType === Node.TEXT_NODE).map((child) => child.data);
+}
+
 /** Saves a picture of the screen, and fails on a serious axe finding, cut text, a small target or a missing word. */
 export async function expectWhole(page, name) {
   await expect(page.getByRole('heading').first()).toBeVisible();
@@ -21,7 +28,10 @@ export async function expectWhole(page, name) {
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect
     .soft(
@@ -29,6 +39,6 @@ export async function expectWhole(page, name) {
       name,
     )
     .toEqual([]);
-  expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+  for (const faults of [layoutFaults, strayStrings]) expect.soft(await page.evaluate(faults), name).toEqual([]);
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(/{{|undefined|NaN|^[a-z]\w+(\.\w+)+$/m);
 }

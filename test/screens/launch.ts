@@ -62,5 +62,16 @@ export async function launch(
   renderRouter('./app', { initialUrl: route });
 }
 
-export const findText = (words) => screen.findAllByText(words, {}, PATIENCE).then(([first]) => first);
-export const findLabel = (label) => screen.findAllByLabelText(label, {}, PATIENCE).then(([first]) => first);
+function straysIn(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(straysIn);
+}
+
+/** A phone refuses a string outside a Text, which the web and the test renderer both let by. */
+function firstOnSoundScreen([first]) {
+  expect([screen.toJSON()].flat().flatMap(straysIn)).toEqual([]);
+  return first;
+}
+
+export const findText = (words) => screen.findAllByText(words, {}, PATIENCE).then(firstOnSoundScreen);
+export const findLabel = (label) => screen.findAllByLabelText(label, {}, PATIENCE).then(firstOnSoundScreen);
