@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import type { EmulatorPlan } from './emulators';
 import { ROOT } from './folders';
@@ -5,6 +6,9 @@ import type { Defer } from './lifetime';
 import { LOOPBACK } from './ports';
 import { run, startService, tool, type Env, type Service } from './processes';
 import { serveFolder } from './serveFolder';
+
+/** Left to itself, Metro compiles on one of two cores. */
+const ON_EVERY_CORE = ['--max-workers', String(availableParallelism())];
 
 /** Makes Metro swap the app's surroundings for the local ones. */
 function localAppEnv(projectId: string): Env {
@@ -15,7 +19,7 @@ function localAppEnv(projectId: string): Env {
 }
 
 function exportApp(folder: string, flags: string[], env?: Env): Promise<void> {
-  return run(tool('expo', 'export', '--output-dir', folder, ...flags), { env, quiet: true });
+  return run(tool('expo', 'export', '--output-dir', folder, ...ON_EVERY_CORE, ...flags), { env, quiet: true });
 }
 
 /** Metro builds on the first request, which would otherwise be the user's, and look like a page that hangs. */
@@ -27,7 +31,8 @@ async function warmUp(address: string): Promise<void> {
 }
 
 export function startAppServer({ folder, projectId, host, ports }: EmulatorPlan, defer: Defer): Omit<Service, 'stop'> {
-  const command = tool('expo', 'start', '--port', String(ports.app), '--host', host === LOOPBACK ? 'localhost' : 'lan');
+  const reach = host === LOOPBACK ? 'localhost' : 'lan';
+  const command = tool('expo', 'start', '--port', String(ports.app), '--host', reach, ...ON_EVERY_CORE);
   const server = startService("The app's server", command, {
     env: localAppEnv(projectId),
     log: path.join(folder, 'app.log'),
