@@ -8,7 +8,7 @@ import { useAlertWishes } from '@/hooks/useAlertWishes';
 export default function AlertsRoute(): ReactElement {
   const { t } = useTranslation();
   return (
-    <LedgerScreen title={t('alerts.title')} parent="/me">
+    <LedgerScreen title={t('alerts.title')} parent="/me" subject="alerts">
       <DataFrame source={useAlertWishes()} bones={['line', 'card', 'line', 'row']}>
         {(view) => <AlertSettings view={view} />}
       </DataFrame>

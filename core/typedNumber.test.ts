@@ -24,6 +24,7 @@ test.each([
   ['  ', 'required'],
   ['abc', 'notANumber'],
   ['1e5', 'notANumber'],
+  ['0.15％', 'percentForYuan'],
   ['1.2.3', 'notANumber'],
   ['1,23,456', 'notANumber'],
   ['1.234,56', 'notANumber'],

@@ -1,4 +1,5 @@
-export type NumberProblem = 'required' | 'notANumber' | 'negative' | 'ambiguousComma' | 'tooManyDecimals' | 'tooLarge';
+export type NumberProblem =
+  'required' | 'notANumber' | 'percentForYuan' | 'negative' | 'ambiguousComma' | 'tooManyDecimals' | 'tooLarge';
 
 export type TypedNumber = { scaled: number; problem?: undefined } | { scaled?: undefined; problem: NumberProblem };
 
@@ -21,6 +22,7 @@ export function readTypedNumber(typed: string, decimals: number, unit: keyof typ
   // A Chinese keyboard gives full-width digits and the ideographic full stop.
   const text = typed.normalize('NFKC').replace('。', '.').replace(SIGNS[unit], '').trim();
   if (/^[-−][\d.]/.test(text)) return { problem: 'negative' };
+  if (unit === 'yuan' && /\d\s*%$/.test(text)) return { problem: 'percentForYuan' };
   if (hasAmbiguousComma(text, decimals)) return { problem: 'ambiguousComma' };
 
   const parts = DECIMAL.exec(THOUSANDS.test(text) ? text.replace(/[, ]/g, '') : text);

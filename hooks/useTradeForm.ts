@@ -32,6 +32,9 @@ export interface TradeForm extends Omit<ReadEntry, 'problems'> {
   sellableE2: UnitsE2 | null;
   /** A trade of the ledger that counts the same units, one of the two being an opening balance. */
   overlap: LedgerTrade | undefined;
+  /** Until the user says that the two are separate units, the trade is not saved. */
+  countsBoth: boolean;
+  setCountsBoth: (countsBoth: boolean) => void;
   errorOf: (field: EntryField) => string | undefined;
   /** Why the last save did not happen, to show by the button, since the field at fault may be out of sight. */
   refusal: string | undefined;
@@ -63,6 +66,7 @@ export function useTradeForm({
   // One id for the life of the form, so that a double tap saves one trade.
   const [identity] = useState(() => ({ id: existing?.id ?? newId(), createdAt: existing?.createdAt ?? Date.now() }));
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [countsBoth, setCountsBoth] = useState(false);
 
   const formik = useFormik({ initialValues: existing ? initial : resumed(initial), onSubmit: () => save() });
   const entry = formik.values;
@@ -71,9 +75,10 @@ export function useTradeForm({
   const { terms, problems, dealing } = readEntry(entry, market, today);
   const trade = terms && { ...terms, ...identity, accountId: entry.accountId, importedAt: existing?.importedAt };
   const overlap = trade && trades ? overlapOf(trade, trades) : undefined;
+  const isSavable = trade !== null && (countsBoth || !overlap);
 
   async function save(): Promise<void> {
-    if (!trade) return;
+    if (!isSavable) return;
     if (isGuest) return onGuest();
     const refused = await commit([kept(trade)]);
     setRefusal(refused);
@@ -109,8 +114,11 @@ export function useTradeForm({
     dealing,
     sellableE2,
     overlap,
+    countsBoth,
+    setCountsBoth,
     errorOf,
-    refusal: formik.submitCount > 0 && !terms ? t('problem.checkFields') : refusal?.text,
+    refusal:
+      formik.submitCount > 0 && !isSavable ? t(terms ? 'trade.overlapRefused' : 'problem.checkFields') : refusal?.text,
     isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
     isSaving: formik.isSubmitting,
     change(typed) {

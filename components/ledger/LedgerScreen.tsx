@@ -11,6 +11,8 @@ import { Rings } from '../ui/Rings';
 interface LedgerScreenProps {
   title: string;
   parent?: Href;
+  /** What a guest is told that signing in is for. */
+  subject?: 'ledger' | 'alerts';
   /** One round button at the header's far end. */
   action?: ReactNode;
   footer?: ReactNode;
@@ -18,7 +20,14 @@ interface LedgerScreenProps {
 }
 
 /** A screen reached from the ledger. A guest is asked to sign in, and comes back to it. */
-export function LedgerScreen({ title, parent = '/ledger', action, footer, children }: LedgerScreenProps): ReactElement {
+export function LedgerScreen({
+  title,
+  parent = '/ledger',
+  subject = 'ledger',
+  action,
+  footer,
+  children,
+}: LedgerScreenProps): ReactElement {
   const { t } = useTranslation();
   const isMember = useSession((session) => session.account !== null);
   const header = (
@@ -32,7 +41,7 @@ export function LedgerScreen({ title, parent = '/ledger', action, footer, childr
         children
       ) : (
         <Page>
-          <Prompt picture={<Rings />} title={t('ledger.guest.title')} body={t('ledger.guest.body')}>
+          <Prompt picture={<Rings />} title={t(`${subject}.guest.title`)} body={t(`${subject}.guest.body`)}>
             <GuestSignInButton look="filled" />
           </Prompt>
         </Page>

@@ -65,7 +65,12 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
         </>
       )}
       <TradeNumbers form={form} />
-      {form.overlap && <Notice tone="warning" text={t('trade.overlap', { date: form.overlap.date })} />}
+      {form.overlap && (
+        <>
+          <Notice tone="warning" text={t('trade.overlap', { date: form.overlap.date })} />
+          <CheckRow label={t('trade.countBoth')} isChecked={form.countsBoth} onChange={form.setCountsBoth} />
+        </>
+      )}
     </>
   );
 }

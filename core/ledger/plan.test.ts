@@ -97,7 +97,7 @@ test('two devices that confirm the same instalments offline record each once', a
 test.each([
   [{ amount: '1,000', fee: '1.5' }, { amount: 100_000, fee: 150 }, {}],
   [{ amount: '' }, null, { amount: 'required' }],
-  [{ fee: '0.15%' }, null, { fee: 'notANumber' }],
+  [{ fee: '0.15%' }, null, { fee: 'percentForYuan' }],
   [{ fee: '1000' }, null, { fee: 'feeTakesAll' }],
   [{ from: '2024-02-30' }, null, { from: 'notADate' }],
   [{ from: '2023-06-01' }, null, { from: 'beforeHistory' }],

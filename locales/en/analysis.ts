@@ -65,6 +65,10 @@ export const analysis = {
     title: 'Market alerts',
     short: 'Alerts',
     about: 'Alerts come to your inbox after the day’s data is in. You get only those that you ask for.',
+    guest: {
+      title: 'Sign in to get alerts',
+      body: 'Hear when your fund pays a dividend or changes manager, or an index turns cheap.',
+    },
     tellMe: 'Tell me when',
     wish: {
       managers: 'My fund changes manager',

@@ -67,6 +67,8 @@ export const ledger = {
     openingAbout: 'Start from what you held on a date, in place of the trades before it.',
     overlap:
       'An opening balance stands for all trades up to its date, so this and your entry of {{date}} would count the same units twice.',
+    countBoth: 'These are separate units, so count both',
+    overlapRefused: 'Not saved, since units would count twice. See the end of the form.',
     totalCost: 'Total cost (¥)',
     fund: 'Fund',
     date: 'Date',

@@ -2,6 +2,7 @@ export const problems = {
   problem: {
     required: 'Enter a number.',
     notANumber: 'Use digits only, as in 1200.50.',
+    percentForYuan: 'Enter this in yuan, not as a rate: 0.15% of ¥1,000 is 1.50.',
     negative: 'This cannot be negative.',
     ambiguousComma: 'The comma is unclear. Leave it out, and use a point for decimals.',
     tooManyDecimals: 'Use at most {{decimals}} decimals.',

@@ -67,6 +67,7 @@ export const analysis: typeof english = {
     title: '行情提醒',
     short: '提醒',
     about: '每天数据更新后，提醒会发到你的消息里。只会收到你开启的提醒。',
+    guest: { title: '登录后接收提醒', body: '你的基金分红、更换基金经理，或指数变得便宜时，都可以提醒你。' },
     tellMe: '这些情况提醒我',
     wish: { managers: '我的基金更换基金经理', dividends: '我的基金分红', fearGreed: '恐贪指数进入极端区间' },
     myFunds: '“我的基金”包括持有的和自选的基金。',

@@ -65,6 +65,8 @@ export const ledger: typeof english = {
     openingShort: '期初',
     openingAbout: '从某一天的持仓开始记账，不必补录此前的交易。',
     overlap: '期初持仓已包含当日及之前的全部交易，这笔记录会与 {{date}} 的那一笔重复计算。',
+    countBoth: '这是另外的份额，两笔都计入',
+    overlapRefused: '份额会重复计算，尚未保存。请看表单末尾的说明。',
     totalCost: '总成本（元）',
     fund: '基金',
     date: '日期',

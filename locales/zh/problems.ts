@@ -4,6 +4,7 @@ export const problems: typeof english = {
   problem: {
     required: '请填写数字。',
     notANumber: '请只填数字，例如 1200.50。',
+    percentForYuan: '请填写金额（元），而不是费率：1,000 元的 0.15% 是 1.50。',
     negative: '不能为负数。',
     ambiguousComma: '逗号的含义不明确。请去掉逗号，小数请用小数点。',
     tooManyDecimals: '最多保留 {{decimals}} 位小数。',

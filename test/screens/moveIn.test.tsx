@@ -49,7 +49,9 @@ test.each([
   for (const found of [await findLabel(label), await findText(/As of 2024-/)]) expect(found).toBeOnTheScreen();
   screen.unmount();
   await launch(route, { isGuest: true });
-  expect(await findText('Sign in to use your ledger')).toBeOnTheScreen();
+  expect(
+    await findText(route === '/alerts' ? 'Sign in to get alerts' : 'Sign in to use your ledger'),
+  ).toBeOnTheScreen();
 });
 
 test('a chosen file is previewed and imported offline, and forgetting the ledger leaves none of it', async () => {
@@ -80,6 +82,19 @@ test("GBK, UTF-16 and xlsx are read with only the phone's own decoder, which kno
   });
   const [sheet] = mockOnPhone('@/lib/ledger/readWorkbook').sheetsOfWorkbook(new Uint8Array(book));
   expect(sheet.lines).toEqual([{ number: 1, cells: ['支付宝', '1.4630'] }]);
+});
+
+test('an opening balance over earlier trades is saved only once the user says to count both', async () => {
+  await launch('/trade/new?fund=000001');
+  fireEvent.press(await findText('Opening'));
+  await type('Units', '100');
+  await type('Total cost (¥)', '100');
+  await findText(/would count the same units twice/);
+  await press('Save trade');
+  expect(await findText(/^Not saved, since units would count twice/)).toBeOnTheScreen();
+  await press('These are separate units, so count both');
+  await press('Save trade');
+  expect(await findLabel('Units held: 3,100.00')).toBeOnTheScreen();
 });
 
 test('a plan is saved from its form, and can be paused', async () => {
