@@ -2,11 +2,13 @@ import type { FearGreed } from '@/core/gauges/fearGreed';
 import { lastDateOf } from '@/core/market/growth';
 import type { Quote } from '@/core/market/quote';
 import { fearGreedResource, quotesResource } from '@/lib/market/gauges';
+import { latestNewsResource } from '@/lib/market/news';
+import { restoreLedger } from '@/stores/ledger';
 import { useLedger, type LedgerView } from './useLedger';
 import { useNewsFeed, type NewsFeed } from './useNews';
 import { allOf, useResource } from './useResources';
 import { useScreenData, type ScreenData } from './useScreenData';
-import { useWatchlist, type Watched } from './useWatchlist';
+import { restoreWatchlist, useWatchlist, type Watched } from './useWatchlist';
 
 /** No part waits for another. One that is undefined has not arrived, and one that is null is not in the feed. */
 export interface HomeParts {
@@ -18,6 +20,12 @@ export interface HomeParts {
 }
 
 const WATCHED_ON_HOME = 3;
+
+/** Reads all of Home from the device, so that it is drawn once, and whole. */
+export async function restoreHome(): Promise<void> {
+  const market = [quotesResource, fearGreedResource, latestNewsResource].map((resource) => resource.restore());
+  await Promise.all([restoreLedger(), restoreWatchlist(WATCHED_ON_HOME), ...market]);
+}
 
 export function useHome(): ScreenData<HomeParts> & { data: HomeParts } {
   const quotes = useResource(quotesResource);

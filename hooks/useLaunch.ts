@@ -3,13 +3,13 @@ import { watchDeviceState } from '@/lib/deviceState';
 import { missingSettings } from '@/lib/firebase';
 import { holdUntilDrawn } from '@/lib/firstFrame';
 import { forgetIfDeleted } from '@/stores/closing';
-import { restoreLedger } from '@/stores/ledger';
 import { useNoticeSwitches } from '@/stores/noticeSwitches';
 import { useScreenerStore } from '@/stores/screener';
 import { followSignIns, useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 import { useTrays } from '@/stores/trays';
 import { useUnsent } from '@/stores/unsent';
+import { restoreHome } from './useHome';
 
 export interface Launch {
   /** What the device stores has been read. Nothing waits for the network. */
@@ -25,7 +25,7 @@ async function restoreFromDevice(): Promise<void> {
       store.persist.rehydrate(),
     ),
   );
-  await restoreLedger();
+  await restoreHome();
 }
 
 export function useLaunch(): Launch {

@@ -6,7 +6,7 @@ import { MOST_WATCHED } from '@/core/research/watchlist';
 import { failureOf } from '@/lib/failures';
 import { fundResource } from '@/lib/market/resources';
 import { useSession } from '@/stores/session';
-import { setListed, type OwnList } from '@/stores/ownLists';
+import { ownListResource, setListed, type OwnList } from '@/stores/ownLists';
 import { useOwnList } from './useOwnList';
 import { allOf, useResources } from './useResources';
 import { useScreenData, type ScreenData } from './useScreenData';
@@ -23,6 +23,12 @@ export interface WatchSwitch {
 }
 
 const WATCHLIST: OwnList = { pathOf: paths.watchlist, field: 'codes' };
+
+export async function restoreWatchlist(most: number): Promise<void> {
+  const { account } = useSession.getState();
+  const codes = account && (await ownListResource(WATCHLIST, account).restore())?.value;
+  await Promise.all((codes ?? []).slice(0, most).map((code) => fundResource(code).restore()));
+}
 
 /** The funds last added, up to so many. Each is one read, so the catalogue is not needed. */
 export function useWatchlist(most = MOST_WATCHED): ScreenData<Watched> {

@@ -19,8 +19,10 @@ export async function fetchPage<Doc>(
   after: Cursor = null,
   size = PAGE_SIZE,
 ): Promise<Page<Doc> & { cursors: Cursor[] }> {
-  const bounds = [...(after ? [startAfter(...after)] : []), limit(size)];
-  const { docs } = await overNetwork(() => getDocs(query(queryOf(firebase().db, asked), ...bounds)));
+  const { docs } = await overNetwork(() => {
+    const bounds = [...(after ? [startAfter(...after)] : []), limit(size)];
+    return getDocs(query(queryOf(firebase().db, asked), ...bounds));
+  });
   const cursors = docs.map((snapshot) => [snapshot]);
   return { docs: docs.map((snapshot) => withMillis<Doc>(snapshot.data())), cursors, next: cursors[size - 1] ?? null };
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { BOOKS, type BookItems } from '@/core/ledger/books';
 import { edited, liveItems, type Version } from '@/core/ledger/merge';
 import type { BookName } from '@/core/ledger/stored';
@@ -47,10 +48,13 @@ export async function storedLedger(uid: string): Promise<StoredLedger> {
 
 async function mirror(uid: string): Promise<void> {
   const stored = await storedLedger(uid);
-  if (useSession.getState().account?.uid === uid) useLedgerStore.setState({ stored: { ...stored, uid } });
+  const shown = useLedgerStore.getState().stored;
+  // Most syncs bring nothing, and should redraw nothing.
+  const isShown = shown?.uid === uid && keysOf(BOOKS).every((name) => shallow(shown[name], stored[name]));
+  if (!isShown && useSession.getState().account?.uid === uid) useLedgerStore.setState({ stored: { ...stored, uid } });
 }
 
-/** Reads the user's ledger and its prices from the device, so that the first screen is drawn once, and whole. */
+/** Reads the user's ledger and its prices from the device, without asking the server. */
 export async function restoreLedger(): Promise<void> {
   const { account } = useSession.getState();
   if (account) await mirror(account.uid);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
@@ -20,11 +20,15 @@ import { LedgerGlance } from './LedgerGlance';
 import { QuoteStrip } from './QuoteStrip';
 import { SentimentCard } from './SentimentCard';
 
+/** As many as can be in sight before any scrolling. The rest are drawn just after. */
+const NEWS_IN_FIRST_FRAME = 1;
+
 /** It has one page of news and no virtualised list, which would add a fifth to the cold start. */
 export function Today(): ReactElement {
   const { t } = useTranslation();
   const source = useHome();
   const { quotes, sentiment, ledger, watched, news } = source.data;
+  const newsCount = useDeferredValue(NEWS_PAGE_SIZE, NEWS_IN_FIRST_FRAME);
   return (
     <DataFrame source={source} tags={<SyncTag ledger={ledger.data} />}>
       {() => (
@@ -59,7 +63,7 @@ export function Today(): ReactElement {
           )}
           {!!news.data?.items.length && (
             <View style={styles.list}>
-              {news.data.items.slice(0, NEWS_PAGE_SIZE).map((item) => (
+              {news.data.items.slice(0, newsCount).map((item) => (
                 <NewsCard key={item.id} item={item} />
               ))}
               <Button look="plain" label={t('news.all')} onPress={() => router.push('/news')} />

@@ -117,7 +117,7 @@ function holdingOf(replayed: ReplayedFund, day: EpochDay | null): Holding {
   const move = isInDay
     ? combinedMove(positions.map((position, place) => dayMove(position, matches[place].unannounced, market, day)))
     : null;
-  const lines = positions.flatMap((position) => position.lines);
+  const lines = new Array<HistoryLine>().concat(...positions.map((position) => position.lines));
   if (positions.length > 1) lines.sort((a, b) => a.day - b.day);
   const unsettled = lines.filter((line): line is TradeLine => line.kind === 'trade' && line.state !== 'settled');
   const pendingCount = unsettled.filter((line) => line.state === 'pending').length;

@@ -14,7 +14,7 @@ export class Fetched<Value, Docs = unknown> {
 export interface Resource<Value> {
   queryKey: ['market', name: string];
   /** Brings the device's copy into memory, without asking the server. */
-  restore: () => Promise<unknown>;
+  restore: () => Promise<Fetched<Value> | undefined>;
   queryFn: () => Promise<Fetched<Value>>;
   staleTime: number;
   refetchInterval: number;
