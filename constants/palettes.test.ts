@@ -31,3 +31,8 @@ test.each(['dark', 'light'])('all text in the %s theme has a contrast of 4.5', (
   );
   expect(tooFaint.map(([tone, ground]) => `${tone} on ${ground}`)).toEqual([]);
 });
+
+test.each(['dark', 'light'])('every chart line in the %s theme has a contrast of 3', (theme) => {
+  const { strokes, panel } = PALETTES[theme].green;
+  expect(TONES.filter((tone) => contrast(channels(strokes[tone]), channels(panel)) < 3)).toEqual([]);
+});

@@ -29,11 +29,13 @@ export interface Palette extends Record<Tone, string> {
   onBrand: string;
   /** The ground for a tag, tile or notice in each tone. */
   tints: Record<Tone, string>;
+  /** A chart's line in each tone. */
+  strokes: Record<Tone, string>;
 }
 
 const BRAND = { brand: '#14B8A6', brandDeep: '#0D9488', onBrand: '#000000' };
 
-const THEMES: Record<Theme, Omit<Palette, 'gain' | 'loss' | 'tints'>> = {
+const THEMES: Record<Theme, Omit<Palette, 'gain' | 'loss' | 'tints' | 'strokes'>> = {
   dark: {
     theme: 'dark',
     ...BRAND,
@@ -70,7 +72,10 @@ const THEMES: Record<Theme, Omit<Palette, 'gain' | 'loss' | 'tints'>> = {
   },
 };
 
-function coloursOf(theme: Theme, gainColour: GainColour): Omit<Palette, 'tints'> {
+/** A line needs a contrast of only 3, and the light theme's text colours are too deep to tell two lines apart. */
+const LIGHT_STROKES = { accent: '#0D9488', warning: '#D97706', information: '#2563EB', paid: '#A855F7' };
+
+function coloursOf(theme: Theme, gainColour: GainColour): Omit<Palette, 'tints' | 'strokes'> {
   const { good, danger } = THEMES[theme];
   return {
     ...THEMES[theme],
@@ -82,7 +87,8 @@ function paletteOf(theme: Theme, gainColour: GainColour): Palette {
   // Both themes tint with the bright hues, since the light theme's deep ones turn muddy.
   const bright = coloursOf('dark', gainColour);
   const tints = Object.fromEntries(TONES.map((tone) => [tone, tint(bright[tone])])) as Palette['tints'];
-  return { ...coloursOf(theme, gainColour), tints };
+  const colours = coloursOf(theme, gainColour);
+  return { ...colours, tints, strokes: theme === 'light' ? { ...colours, ...LIGHT_STROKES } : colours };
 }
 
 export const PALETTES: Record<Theme, Record<GainColour, Palette>> = {

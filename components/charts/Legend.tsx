@@ -16,7 +16,7 @@ export function Legend({
     <View style={styles.legend}>
       {entries.map(({ label, tone, text }) => (
         <View key={tone} style={styles.entry}>
-          <Dot colour={palette[tone]} />
+          <Dot colour={palette.strokes[tone]} />
           <Text kind="note" tone="supporting" numberOfLines={1} style={styles.label}>
             {label}
           </Text>

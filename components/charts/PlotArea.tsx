@@ -22,7 +22,7 @@ export function PlotArea({ lines, bands, events, plot, areEquals, mark }: PlotAr
   const { width, height, hangs, x, ys, ticks, paths, shade } = plot;
   const palette = usePalette();
   const shadeId = useId();
-  const colours = lines.map((line) => palette[line.tone]);
+  const colours = lines.map((line) => palette.strokes[line.tone]);
   const [y] = ys;
   const point = (key: number, day: EpochDay, cy: number, fill: string): ReactElement => (
     <Circle key={key} cx={x(day)} cy={cy} r={size.dot / 2} fill={fill} stroke={palette.panel} />
@@ -54,7 +54,7 @@ export function PlotArea({ lines, bands, events, plot, areEquals, mark }: PlotAr
           />
         ))
         .reverse()}
-      {events?.days.map((day) => point(day, day, y(valueOn(lines[0].curve, day) ?? 0), palette[events.tone]))}
+      {events?.days.map((day) => point(day, day, y(valueOn(lines[0].curve, day) ?? 0), palette.strokes[events.tone]))}
       {mark && <Line x1={x(mark.day)} x2={x(mark.day)} y1={0} y2={height} stroke={palette.supporting} />}
       {mark?.values.map((value, place) => value !== null && point(place, mark.day, ys[place](value), colours[place]))}
     </Svg>

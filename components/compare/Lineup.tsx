@@ -8,6 +8,7 @@ import { openFund, openManager } from '../links';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { Prompt } from '../ui/Prompt';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/Toasts';
@@ -26,6 +27,20 @@ export function Lineup({ kind, detailOf, onAdd }: LineupProps): ReactElement {
   const { t } = useTranslation();
   const items = useTrays((trays) => trays[kind]);
   const open = kind === 'funds' ? openFund : openManager;
+  const addButton = (
+    <Button
+      look={items.length < 2 ? 'filled' : 'plain'}
+      icon="plus"
+      label={t(`compare.${kind}.add`)}
+      onPress={items.length < MOST_COMPARED ? onAdd : () => toast(t('compare.full'), 'error')}
+    />
+  );
+  if (items.length === 0)
+    return (
+      <Prompt picture="columns" title={t('compare.none')} body={t(`compare.${kind}.needTwo`)}>
+        {addButton}
+      </Prompt>
+    );
   return (
     <Card style={styles.card}>
       {items.map(({ id, name }, place) => (
@@ -46,12 +61,7 @@ export function Lineup({ kind, detailOf, onAdd }: LineupProps): ReactElement {
         </View>
       ))}
       {items.length < 2 && <Text tone="supporting">{t(`compare.${kind}.needTwo`)}</Text>}
-      <Button
-        look={items.length < 2 ? 'filled' : 'plain'}
-        icon="plus"
-        label={t(`compare.${kind}.add`)}
-        onPress={items.length < MOST_COMPARED ? onAdd : () => toast(t('compare.full'), 'error')}
-      />
+      {addButton}
     </Card>
   );
 }

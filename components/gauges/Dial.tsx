@@ -43,7 +43,7 @@ export function Dial({ reading, width }: { reading: number; width: number }): Re
           key={band}
           d={arcOf(place)}
           fill="none"
-          stroke={palette[BAND_TONES[band]]}
+          stroke={palette.strokes[BAND_TONES[band]]}
           strokeWidth={18}
           strokeOpacity={band === bandOf(reading) ? 1 : motion.disabledOpacity}
         />

@@ -21,7 +21,7 @@ import { QuoteStrip } from './QuoteStrip';
 import { SentimentCard } from './SentimentCard';
 
 /** As many as can be in sight before any scrolling. The rest are drawn just after. */
-const NEWS_IN_FIRST_FRAME = 1;
+const NEWS_IN_FIRST_FRAME = 2;
 
 /** It has one page of news and no virtualised list, which would add a fifth to the cold start. */
 export function Today(): ReactElement {

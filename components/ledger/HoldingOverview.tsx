@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNav, formatUnits } from '@/core/format';
 import type { LedgerView } from '@/hooks/useLedger';
+import { GuestSignInButton } from '../account/GuestSignInButton';
 import { FundTitle } from '../funds/FundTitle';
 import { Notice } from '../ui/Notice';
 import { Prompt } from '../ui/Prompt';
@@ -15,7 +16,11 @@ export function HoldingOverview({ ledger }: { ledger: LedgerView }): ReactElemen
   const { t } = useTranslation();
   const holding = ledger.holdings.at(0);
   if (ledger.trades.length === 0)
-    return <Prompt picture="book-open" title={t('holding.empty.title')} body={t('holding.empty.body')} />;
+    return (
+      <Prompt picture="book-open" title={t('holding.empty.title')} body={t('holding.empty.body')}>
+        <GuestSignInButton />
+      </Prompt>
+    );
   if (!holding)
     return <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />;
 

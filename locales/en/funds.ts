@@ -15,8 +15,8 @@ export const funds = {
     choose: 'Choose a fund',
     browse: 'Browse funds',
     upTo: 'to {{date}}',
-    count_one: '{{count}} fund',
-    count_other: '{{count}} funds',
+    count_one: '{{count}}\u00a0fund',
+    count_other: '{{count}}\u00a0funds',
   },
   fund: {
     title: 'Fund',

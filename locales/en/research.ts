@@ -83,6 +83,7 @@ export const research = {
       'Of daily returns over the chart’s period. Near 1 they move together, and holding both spreads little risk.',
     shared: 'Shared holdings',
     sharedNote: 'Among the top ten of each, as reported: {{dates}}',
+    none: 'Nothing to compare yet',
     noneShared: 'No two have a top-ten stock in common.',
     noCommonDays: 'They have no stretch of history in common to chart.',
     funds: { title: 'Compare funds', add: 'Add fund', needTwo: 'Pick two to four funds to see them side by side.' },

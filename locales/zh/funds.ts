@@ -11,7 +11,7 @@ export const funds: typeof english = {
     qdii: 'QDII',
   },
   period: { '1m': '近1月', '3m': '近3月', '1y': '近1年', '3y': '近3年' },
-  shortPeriod: { '1m': '1月', '3m': '3月', '1y': '1年', '3y': '3年', all: '全部', '5y': '5年', '10y': '10年' },
+  shortPeriod: { '1m': '1个月', '3m': '3个月', '1y': '1年', '3y': '3年', all: '全部', '5y': '5年', '10y': '10年' },
   funds: {
     type: '基金类型',
     choose: '选择基金',

@@ -84,6 +84,7 @@ export const research: typeof english = {
     correlationNote: '按图表区间的日收益计算。越接近 1，涨跌越同步，同时持有对分散风险的作用越小。',
     shared: '共同持仓',
     sharedNote: '取各自的十大重仓股，报告期：{{dates}}',
+    none: '还没有对比项',
     noneShared: '十大重仓股没有重合。',
     noCommonDays: '没有共同的历史区间，无法绘图。',
     funds: { title: '基金对比', add: '添加基金', needTwo: '选择两到四只基金，逐项对比。' },
