@@ -1,10 +1,12 @@
 /** Up to 14 letters that stand for a text in an id. It keeps honest texts apart, and is no defence against forgery. */
 export function shortHash(text: string): string {
-  let [low, high] = [0x811c9dc5, 0x9e3779b9];
-  for (let place = 0; place < text.length; place++) {
+  const { imul } = Math;
+  let low = 0x811c9dc5;
+  let high = 0x9e3779b9;
+  for (let place = 0, end = text.length; place < end; place++) {
     const code = text.charCodeAt(place);
-    low = Math.imul(low ^ code, 0x01000193);
-    high = Math.imul(high ^ code ^ (high >>> 15), 0x85ebca6b);
+    low = imul(low ^ code, 0x01000193);
+    high = imul(high ^ code ^ (high >>> 15), 0x85ebca6b);
   }
   return (low >>> 0).toString(36) + (high >>> 0).toString(36);
 }

@@ -161,8 +161,9 @@ const DOUBTFUL_SHARE = 0.05;
 
 /** The units that the amount would give, when the confirmed ones are far from them. */
 export function doubtedUnitsE2(terms: TradeTerms): number | null {
-  const derivedE2 = basisOf(terms) === null ? unitsFromAmountE2(terms) : null;
-  return derivedE2 !== null && Math.abs((terms.units ?? 0) - derivedE2) > DOUBTFUL_SHARE * derivedE2 ? derivedE2 : null;
+  const derivedE2 = unitsFromAmountE2(terms);
+  const isFar = derivedE2 !== null && Math.abs((terms.units ?? 0) - derivedE2) > DOUBTFUL_SHARE * derivedE2;
+  return isFar && basisOf(terms) === null ? derivedE2 : null;
 }
 
 /** Which figure the other can be derived from, or null when the units were confirmed separately. */

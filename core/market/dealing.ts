@@ -17,7 +17,9 @@ export interface Dealing {
 
 /** True when an order would have been dealt before the first NAV that the feed has, so that none will ever come. */
 export function predatesHistory({ fund, calendar }: FundMarket, orderDay: EpochDay): boolean {
-  return orderDay < calendar[0] || (tradingDayOnOrAfter(calendar, orderDay) ?? orderDay) < fund.series.days[0];
+  if (orderDay < calendar[0]) return true;
+  const firstDay = fund.series.days[0];
+  return orderDay < firstDay && (tradingDayOnOrAfter(calendar, orderDay) ?? orderDay) < firstDay;
 }
 
 /** The first trading day on or after the order's for which the fund has a NAV, or null while that is unknown. */

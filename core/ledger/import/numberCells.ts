@@ -69,13 +69,13 @@ export function doubtfulMarkOf({ digits, mark }: NumberCell): DecimalMark | null
   return mark === null && EITHER_WAY.test(digits) ? (digits.at(-4) as DecimalMark) : null;
 }
 
-const NOT_DIGITS = { '.': /[,' ]/g, ',': /[.' ]/g };
+const GROUP_MARKS = { '.': /[,' ]/g, ',': /[.' ]/g };
 
 /** Its size as a whole count of 10^-decimals, rounded half up on its digits and never through a float. */
 export function scaledSizeOf({ digits, exponent }: NumberCell, mark: DecimalMark, decimals: number): number {
-  const [whole, fraction = ''] = digits.replace(NOT_DIGITS[mark], '').split(mark);
-  const keptCount = whole.length + decimals + exponent;
-  if (keptCount < 0) return 0;
-  const all = (whole + fraction).padEnd(keptCount + 1, '0');
-  return Number(all.slice(0, keptCount)) + (all[keptCount] >= '5' ? 1 : 0);
+  const ungrouped = digits.replace(GROUP_MARKS[mark], '');
+  const all = ungrouped.replace(mark, '');
+  const keptCount = (all === ungrouped ? all.length : ungrouped.indexOf(mark)) + decimals + exponent;
+  if (keptCount >= all.length) return Number(all) * 10 ** (keptCount - all.length);
+  return keptCount < 0 ? 0 : Number(all.slice(0, keptCount)) + (all[keptCount] >= '5' ? 1 : 0);
 }

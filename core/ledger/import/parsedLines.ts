@@ -24,12 +24,15 @@ function readerOf<Value>(
   field: Field,
   read: (cell: string) => Value,
 ): (line: Line) => Value | undefined {
-  const place = layout.mapping[field] ?? -1;
+  const place = layout.mapping[field];
+  if (place === null) return () => undefined;
   const known = new Map<string, Value>();
   return ({ cells }) => {
     const cell = cells[place];
-    if (cell && !known.has(cell)) known.set(cell, read(cell));
-    return known.get(cell);
+    if (!cell) return undefined;
+    let value = known.get(cell);
+    if (value === undefined) known.set(cell, (value = read(cell)));
+    return value;
   };
 }
 

@@ -49,9 +49,9 @@ function inOwnOrder(rows: readonly FileTrade[]): { row: FileTrade; content: stri
     .map((row) => {
       const { date, fundCode, afterCutoff, amount, units, nav, fee } = row.terms;
       const content = `${date} ${fundCode} ${tradeKind(row.terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee}`;
-      return { row, content, order: `${1e6 + orderDay(row.terms)} ${1e6 + row.seconds} ${content} ${row.accountName}` };
+      return { row, content, day: orderDay(row.terms), text: `${content} ${row.accountName}` };
     })
-    .sort((a, b) => (a.order < b.order ? -1 : Number(a.order > b.order)));
+    .sort((a, b) => a.day - b.day || a.row.seconds - b.row.seconds || (a.text < b.text ? -1 : Number(a.text > b.text)));
 }
 
 /** Finds each name's account, adding those that the ledger lacks to the list. Null once the list is full. */
@@ -96,7 +96,7 @@ export function reviewOf(reading: Pick<Reading, 'layout' | 'trades' | 'refused'>
     else if (accountId === null) refuse(row.line, { of: 'row', fault: 'tooManyAccounts' });
     else {
       const id = idOf(`${content} ${accountId}`);
-      lines.set({ ...terms, id, accountId, createdAt: nowMs + lines.size, importedAt: nowMs }, row.line);
+      lines.set({ id, accountId, createdAt: nowMs + lines.size, importedAt: nowMs, ...terms }, row.line);
     }
   }
 

@@ -89,7 +89,7 @@ export function readRow(
   });
 
   if (parsed.hasExtraCells) return { line, problem: { of: 'row', fault: 'extraCells' } };
-  if (textOf('status') && isVoidStatus(textOf('status'))) return refuse('status', 'void');
+  if (layout.mapping.status !== null && isVoidStatus(textOf('status'))) return refuse('status', 'void');
   const date = parsed.date?.readings[conventions.dateOrder];
   if (!parsed.date || !date || date < EARLIEST_TRADE_DATE) return refuse('date');
   if (date > today) return refuse('date', 'inFuture');
