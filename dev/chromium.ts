@@ -3,8 +3,13 @@ import { chromium } from '@playwright/test';
 import which from 'which';
 import { run, tool } from './processes';
 
+/** The same engine without the browser's own windows, which every test would otherwise pay to draw. */
+const HEADLESS_SHELL = 'chromium-headless-shell';
+
 function installedChromium(): string | undefined {
-  const onPath = ['chromium', 'chromium-browser', 'google-chrome'].map((name) => which.sync(name, { nothrow: true }));
+  const onPath = [HEADLESS_SHELL, 'chromium', 'chromium-browser', 'google-chrome'].map((name) =>
+    which.sync(name, { nothrow: true }),
+  );
   return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find(
     (file): file is string => !!file && existsSync(file),
   );
@@ -18,7 +23,15 @@ export async function findOrInstallChromium(): Promise<string> {
       const place = { quiet: true, env: { DEBIAN_FRONTEND: 'noninteractive' } };
       await run(['apt-get', 'update'], place);
       await run(
-        ['apt-get', 'install', '--yes', '--no-install-recommends', 'chromium', 'fonts-noto-cjk', 'fonts-liberation'],
+        [
+          'apt-get',
+          'install',
+          '--yes',
+          '--no-install-recommends',
+          HEADLESS_SHELL,
+          'fonts-noto-cjk',
+          'fonts-liberation',
+        ],
         place,
       );
     } else await run(tool('playwright', 'install', 'chromium'));
