@@ -94,8 +94,13 @@ function rowsIn<Item>(book: Book<Item>, json: string): OnDevice<Item>[] {
   });
 }
 
+/** The rows that hold something which the cloud cannot give back. */
+export function irreplaceable<Item>(rows: readonly OnDevice<Item>[]): OnDevice<Item>[] {
+  return rows.filter((row) => row.unsent ?? row.lost);
+}
+
 export interface Chunk<Item> {
-  /** Of a damaged chunk, only the rows that hold something which the cloud cannot give back. */
+  /** Of a damaged chunk, only the irreplaceable ones. */
   rows: OnDevice<Item>[];
   isDamaged: boolean;
 }
@@ -107,7 +112,7 @@ export function unpackChunk<Item>(book: Book<Item>, text: string): Chunk<Item> {
   const isDamaged = checksum !== '' && Number(checksum) !== fingerprintOf(json).checksum;
   try {
     const rows = rowsIn(book, json);
-    return { rows: isDamaged ? rows.filter((row) => row.unsent ?? row.lost) : rows, isDamaged };
+    return { rows: isDamaged ? irreplaceable(rows) : rows, isDamaged };
   } catch {
     return { rows: [], isDamaged: true };
   }

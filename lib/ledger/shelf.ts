@@ -1,6 +1,6 @@
 import { groupBy } from '@/core/groupBy';
 import type { Identified, OnDevice } from '@/core/ledger/merge';
-import { chunkOf, LEDGER_CHUNKS, packChunk, unpackChunk, type Book } from '@/core/ledger/stored';
+import { chunkOf, irreplaceable, LEDGER_CHUNKS, packChunk, unpackChunk, type Book } from '@/core/ledger/stored';
 import { newQueue } from '../inTurn';
 import type { KeyValue } from '../keyValue';
 
@@ -32,17 +32,31 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
   const decoded = new Map<number, { text: string | null; versions: OnDevice<Item>[] }>();
   let whole: { parts: OnDevice<Item>[][]; versions: OnDevice<Item>[] } | undefined;
 
+  /** A second copy of what only this device has. A full device goes without it, since an old copy would undo edits. */
+  async function keepSpare(chunk: number, rows: readonly OnDevice<Item>[]): Promise<void> {
+    const [key, spared] = [keyOf(`spare/${chunk}`), irreplaceable(rows)];
+    if (spared.length > 0) await storage.set([[key, packChunk(book, spared)]]).catch(() => storage.remove([key]));
+    else await storage.remove([key]);
+  }
+
   /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole book again. */
+  async function mend(chunk: number, text: string, salvaged: OnDevice<Item>[]): Promise<OnDevice<Item>[]> {
+    const [spareText] = await storage.get([keyOf(`spare/${chunk}`)]);
+    const spare = unpackChunk(book, spareText ?? '');
+    const rows = spare.isDamaged ? salvaged : spare.rows;
+    await storage.set([[keyOf(`damaged/${chunk}`), text]]);
+    await storage.remove([revKey]);
+    await storage.set([[keyOf(chunk), packChunk(book, rows)]]);
+    return rows;
+  }
+
   async function readChunk(chunk: number): Promise<OnDevice<Item>[]> {
     const [text] = await storage.get([keyOf(chunk)]);
     const known = decoded.get(chunk);
     if (known?.text === text) return known.versions;
     const { rows, isDamaged } = unpackChunk(book, text ?? '[]');
-    if (isDamaged) {
-      await storage.set([[keyOf(`damaged/${chunk}`), text ?? '']]);
-      await storage.remove([revKey]);
-      await storage.set([[keyOf(chunk), packChunk(book, rows)]]);
-    } else decoded.set(chunk, { text, versions: rows });
+    if (isDamaged) return mend(chunk, text ?? '', rows);
+    decoded.set(chunk, { text, versions: rows });
     return rows;
   }
 
@@ -58,18 +72,20 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
     return !deleted || unsent !== null || lost !== null || !book.leavesNoTrace?.(item);
   }
 
-  async function updatedRow([chunk, updates]: [number, Update<Item>[]]): Promise<[string, string]> {
+  async function updatedChunk([chunk, updates]: [number, Update<Item>[]]): Promise<[number, OnDevice<Item>[]]> {
     const byId = new Map((await readChunk(chunk)).map((each) => [each.item.id, each]));
     for (const update of updates) {
       const after = update.apply(byId.get(update.id));
       if (after) byId.set(update.id, after);
     }
-    return [keyOf(chunk), packChunk(book, [...byId.values()].filter(isNeeded))];
+    return [chunk, [...byId.values()].filter(isNeeded)];
   }
 
   async function update(updates: readonly Update<Item>[]): Promise<void> {
-    const rows = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id) % chunkCount)].map(updatedRow));
-    if (rows.length > 0) await storage.set(rows);
+    if (updates.length === 0) return;
+    const updated = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id) % chunkCount)].map(updatedChunk));
+    await storage.set(updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(book, rows)]));
+    for (const [chunk, rows] of updated) await keepSpare(chunk, rows);
   }
 
   return {
@@ -77,6 +93,11 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
     update: (updates) => inTurn(() => update(updates)),
     setPulledRev: (rev) => inTurn(() => storage.set([[revKey, String(rev)]])),
     clear: () =>
-      inTurn(() => storage.remove([revKey, ...chunks.flatMap((chunk) => [chunk, `damaged/${chunk}`].map(keyOf))])),
+      inTurn(() =>
+        storage.remove([
+          revKey,
+          ...chunks.flatMap((chunk) => [chunk, `damaged/${chunk}`, `spare/${chunk}`].map(keyOf)),
+        ]),
+      ),
   };
 }

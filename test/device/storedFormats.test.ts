@@ -4,9 +4,10 @@ import { deviceOn } from '../support/device';
 import { storedOnDevice } from '../support/fixtures';
 import { memoryStorage } from '../support/memoryStorage';
 
-function itemsIn(version, book) {
+function itemsIn(version, book, damaged = {}) {
   const rows = Object.entries(storedOnDevice(version)).map(([key, text]) => [key.replace(/^.*?\/.*?\//, ''), text]);
-  return deviceOn(null, { storage: memoryStorage({ rows: Object.fromEntries(rows) }), uid: 'lin', book }).trades();
+  const storage = memoryStorage({ rows: { ...Object.fromEntries(rows), ...damaged } });
+  return deviceOn(null, { storage, uid: 'lin', book }).trades();
 }
 
 test.each(Object.entries({ trades: 5, accounts: 2, plans: 1 }))(
@@ -17,3 +18,9 @@ test.each(Object.entries({ trades: 5, accounts: 2, plans: 1 }))(
     expect(items).toEqual(await itemsIn('v2', BOOKS[name]));
   },
 );
+
+test('the unsynced trade of version 4, which added spares, opens from its chunk or from its spare', async () => {
+  const trades = await itemsIn('v4', BOOKS.trades);
+  expect(trades).toMatchObject([{ date: '2024-03-01', amount: 150_000, units: 100_000 }]);
+  expect(await itemsIn('v4', BOOKS.trades, { 'ledger/v1/lin/0': 'null' })).toEqual(trades);
+});

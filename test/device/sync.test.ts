@@ -58,6 +58,32 @@ test('a changed digit in a stored trade is never shown, and an unsynced trade be
   ]);
 });
 
+test.each([
+  ['a changed digit', (text) => text.replace(',10000,', ',70000,')],
+  ['a cut', (text) => text.slice(0, -9)],
+])('a trade that only this device has outlasts %s in its chunk', async (_, damaged) => {
+  const [storage, cloud, only] = [memoryStorage(), memoryCloud(Date.now), trade('a')];
+  const device = deviceOn(cloud.connect(), { storage });
+  await device.save(only);
+  const key = `ledger/v1/user/${chunkOf('a')}`;
+  storage.map.set(key, damaged(storage.map.get(key)));
+  await device.sync();
+
+  const other = deviceOn(cloud.connect());
+  await other.sync();
+  expect([await device.trades(), await other.trades()]).toMatchObject([[only], [only]]);
+  expect([...storage.map.keys()].join()).not.toContain('spare');
+});
+
+test('a device with room for a trade and not for its spare saves it, and keeps no older spare', async () => {
+  const storage = memoryStorage({ capacity: 420 });
+  const device = deviceOn(newCloud(), { storage });
+  await device.save(trade('a'));
+  expect(storage.map.size).toBe(2);
+  await device.save(trade('q'));
+  expect([storage.map.size, (await device.trades()).length]).toEqual([1, 2]);
+});
+
 test('a save that the device has no room for fails, and changes nothing', async () => {
   const device = deviceOn(newCloud(), { storage: memoryStorage({ capacity: 170 }) });
   await device.save(trade('a'));
