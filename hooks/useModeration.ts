@@ -6,10 +6,12 @@ import type { Review } from '@/core/community/report';
 import type { BlockedWords } from '@/core/community/words';
 import type { ImportReport } from '@/core/feed/importReport';
 import { marketQueries } from '@/core/market/queries';
-import type { MarketStatus } from '@/core/market/status';
+import { healthOf, type DataSet, type DataSetStatus, type SetHealth } from '@/core/market/status';
 import { ask } from '@/core/queryShape';
+import { keysOf } from '@/core/records';
 import type { User } from '@/core/user';
-import { statusResource } from '@/lib/market/resources';
+import { calendarResource, statusResource } from '@/lib/market/resources';
+import { useNow } from './useNow';
 import { usePrivateList, type Paged } from './usePaged';
 import { usePrivateDoc } from './usePrivateDoc';
 import { allOf, useResource, type Loaded } from './useResources';
@@ -42,10 +44,18 @@ export function useBlockedWords(): Loaded<string[] | undefined> {
   return { ...state, data: data === null ? [] : data?.words };
 }
 
-export function useFeedHealth(): ScreenData<{ sets: MarketStatus['sets']; reports: Paged<ImportReport> }> {
+type SetReport = DataSetStatus & { set: DataSet; health: SetHealth };
+
+export function useFeedHealth(): ScreenData<{ sets: SetReport[]; reports: Paged<ImportReport> }> {
   const status = useResource(statusResource);
+  const calendar = useResource(calendarResource);
+  const nowMs = useNow();
   const list = usePrivateList<ImportReport>('importReports', () => ask(marketQueries.importReports, {}));
-  const data =
-    list.data && status.data !== undefined ? { sets: status.data?.sets ?? {}, reports: list.data } : undefined;
-  return useScreenData({ ...allOf(status, list), data });
+  const known = status.data?.sets ?? {};
+  const sets = keysOf(known).flatMap((set) =>
+    known[set] ? { ...known[set], set, health: healthOf(known[set], calendar.data ?? [], nowMs) } : [],
+  );
+  const isLoaded = status.data !== undefined && calendar.data !== undefined;
+  const data = list.data && isLoaded ? { sets, reports: list.data } : undefined;
+  return useScreenData({ ...allOf(status, calendar, list), data });
 }

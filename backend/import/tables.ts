@@ -1,3 +1,4 @@
+import { latestDate, type IsoDate } from '@/core/dates';
 import type { DataSet } from '@/core/market/status';
 import { readTable } from '../feed/csv';
 import { tableOf } from '../feed/feed';
@@ -11,7 +12,7 @@ export function tablesImporter(set: DataSet, ...tables: FeedTable[]): Importer {
     set,
     tables: tables.map((table) => table.name),
     newBatch({ db, today, report }) {
-      const gathered = tables.map((table) => ({ table, files: [] as object[][] }));
+      const gathered = tables.map((table) => ({ table, files: [] as { date?: IsoDate }[][] }));
       return {
         take(file) {
           const { table, files } = gathered[tables.findIndex(({ name }) => name === tableOf(file))];
@@ -22,7 +23,7 @@ export function tablesImporter(set: DataSet, ...tables: FeedTable[]): Importer {
         },
         async write() {
           for (const { table, files } of gathered) await storeRows(db, table, files.flat());
-          return {};
+          return { latestDate: latestDate(gathered.flatMap(({ files }) => files.flat().map(({ date }) => date))) };
         },
       };
     },

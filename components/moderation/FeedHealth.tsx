@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { shanghaiDateTime } from '@/core/dates';
 import { IMPORT_OUTCOMES, type ImportReport } from '@/core/feed/importReport';
 import { formatWhole, MISSING } from '@/core/format';
-import { keysOf } from '@/core/records';
 import { useFeedHealth } from '@/hooks/useModeration';
 import { DataFrame } from '../frame/DataFrame';
 import { NoDataYet } from '../frame/NoDataYet';
@@ -16,6 +15,7 @@ import { Tag, TagRow } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
 const TONES = { failed: 'danger', skipped: 'warning', held: 'warning', loaded: 'supporting' } as const;
+const HEALTH_TONES = { failing: 'danger', delayed: 'warning', working: 'good' } as const;
 const PROBLEMS_AT_FIRST = 3;
 const PROBLEMS_A_TAP = 30;
 
@@ -69,15 +69,15 @@ export function FeedHealth(): ReactElement {
       }}
     >
       {({ sets, reports }) => {
-        const facts = keysOf(sets).map((set) => {
-          const { failed, lastGoodAtMs } = sets[set] ?? {};
-          return {
-            label: t(`staff.feed.set.${set}`),
-            note: t('staff.feed.lastGood', { time: lastGoodAtMs ? shanghaiDateTime(lastGoodAtMs) : MISSING }),
-            text: t(failed ? 'staff.feed.failing' : 'staff.feed.working'),
-            tone: failed ? ('danger' as const) : ('good' as const),
-          };
-        });
+        const facts = sets.map(({ set, health, latestDate, lastGoodAtMs }) => ({
+          label: t(`staff.feed.set.${set}`),
+          note:
+            health === 'delayed'
+              ? t('staff.feed.endsOn', { date: latestDate })
+              : t('staff.feed.lastGood', { time: lastGoodAtMs ? shanghaiDateTime(lastGoodAtMs) : MISSING }),
+          text: t(`staff.feed.${health}`),
+          tone: HEALTH_TONES[health],
+        }));
         return (
           <>
             {facts.length === 0 ? (

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { fundOf, weekdays } from '@/test/support/market';
 import { describeInBothZones } from '@/test/support/zones';
-import { hasFailed, isDayOverdue, isFundDelayed, isQuoteOverdue } from './status';
+import { hasFailed, healthOf, isDayOverdue, isFundDelayed, isQuoteOverdue } from './status';
 
 const springFestival = ['09', '12', '13', '14', '15', '16'].map((day) => `2024-02-${day}`);
 const calendar = weekdays('2024-01-02', '2024-03-29', springFestival);
@@ -18,6 +18,17 @@ describeInBothZones('"Data delayed"', () => {
 
   test('stays quiet all through Spring Festival', () => {
     expect(delayedAt('2024-02-19T14:00', '2024-02-08')).toBe(false);
+  });
+
+  test('is the health of a daily set whose import succeeds on old data', () => {
+    const sets = [
+      { failed: false, latestDate: '2024-03-05' },
+      { failed: false, latestDate: '2024-03-04' },
+      { failed: true, latestDate: '2024-03-04' },
+      { failed: false, latestDate: null },
+    ];
+    const healths = sets.map((set) => healthOf(set, calendar, instant('2024-03-06T09:00')));
+    expect(healths).toEqual(['working', 'delayed', 'failing', 'working']);
   });
 
   test('shows after a failed job, only where its data is used', () => {

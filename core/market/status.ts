@@ -22,7 +22,7 @@ export type DataSet =
   | 'quotes';
 
 export interface DataSetStatus {
-  /** The latest date in the data. For `nav` it is the market date. */
+  /** The latest date in daily data. For `nav` it is the market date. */
   latestDate: IsoDate | null;
   /** When a job last brought new data of this set. */
   lastGoodAtMs: number | null;
@@ -81,6 +81,14 @@ export function isQuoteOverdue(atMs: number, calendar: Calendar, nowMs: number):
 
 export function hasFailed(status: MarketStatus, sets: readonly DataSet[]): boolean {
   return sets.some((set) => status.sets[set]?.failed);
+}
+
+export type SetHealth = 'failing' | 'delayed' | 'working';
+
+/** Only the sets that gain a row every trading day have a latest date to be late by. */
+export function healthOf({ failed, latestDate }: DataSetStatus, calendar: Calendar, nowMs: number): SetHealth {
+  if (failed) return 'failing';
+  return latestDate !== null && isDayOverdue(latestDate, calendar, nowMs) ? 'delayed' : 'working';
 }
 
 export function isSilent(navDate: IsoDate | null, calendar: Calendar, marketDate: IsoDate): boolean {

@@ -99,6 +99,8 @@ export const moderation = {
       title: 'Feed health',
       body: 'The market data’s imports',
       working: 'Working',
+      delayed: 'Delayed',
+      endsOn: 'Nothing after {{date}}',
       failing: 'Failing',
       lastGood: 'New data {{time}}',
       reports: 'Import problems',

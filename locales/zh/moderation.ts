@@ -101,6 +101,8 @@ export const moderation: typeof english = {
       title: '数据状态',
       body: '行情数据的导入情况',
       working: '正常',
+      delayed: '延迟',
+      endsOn: '数据止于 {{date}}',
       failing: '失败',
       lastGood: '最近更新 {{time}}',
       reports: '导入问题',

@@ -28,7 +28,11 @@ test('the jobs write series, figures, the catalogue, the benchmark, estimates an
   expect(unpackEstimates(await read(paths.estimateShard('01')))['000001']).toMatchObject({ navE4: 10_100 });
   expect(await read(paths.status)).toMatchObject({
     label: 'Sample data',
-    sets: { nav: { latestDate: '2024-03-04', failed: false } },
+    sets: {
+      nav: { latestDate: '2024-03-04', failed: false },
+      bondYields: { latestDate: '2024-03-01' },
+      holdings: { latestDate: null },
+    },
   });
 });
 
