@@ -46,6 +46,7 @@ export function withAccount(
   text: string,
   { accountId }: { accountId: string },
   accounts: readonly LedgerAccount[],
+  separator = ' · ',
 ): string {
-  return oneLine([text, accounts.length > 1 && accountName(t, accounts, accountId)]);
+  return accounts.length > 1 ? `${text}${separator}${accountName(t, accounts, accountId)}` : text;
 }

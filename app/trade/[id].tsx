@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuestSignInButton } from '@/components/account/GuestSignInButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -20,6 +21,7 @@ export default function EditTradeRoute(): ReactElement {
         {() => (
           <Prompt picture="book-open" title={t('trade.gone.title')} body={t('trade.gone.body')}>
             <Button label={t('trade.gone.action')} onPress={() => router.dismissTo('/ledger')} />
+            <GuestSignInButton />
           </Prompt>
         )}
       </DataFrame>

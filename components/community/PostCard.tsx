@@ -27,6 +27,7 @@ interface PostCardProps {
 }
 
 const LINES_IN_LIST = 6;
+const BLANK_LINES = /\n\s*\n/g;
 
 export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactEle
           </Text>
         ) : (
           <Touchable onPress={open}>
-            <Text numberOfLines={LINES_IN_LIST}>{post.text}</Text>
+            <Text numberOfLines={LINES_IN_LIST}>{post.text.replace(BLANK_LINES, '\n')}</Text>
           </Touchable>
         ))}
       {post.imageUrls.length > 0 && <PostImages key={post.id} post={post} />}

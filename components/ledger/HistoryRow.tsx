@@ -32,14 +32,22 @@ function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: Row
   const { t } = useTranslation();
   const kind = tradeKind(trade);
   const unitsE2 = figures?.unitsE2 ?? trade.units;
-  const detail = figures?.navE4 ? `${trade.date} · ${t('trade.atNav', { nav: formatNav(figures.navE4) })}` : trade.date;
   return (
     <Card onPress={() => openTrade(trade.id)}>
-      <ItemLine emblem={EMBLEMS[kind]} title={t(`tradeKind.${kind}`)} detail={withAccount(t, detail, trade, accounts)}>
+      <ItemLine
+        emblem={EMBLEMS[kind]}
+        title={t(`tradeKind.${kind}`)}
+        detail={withAccount(t, trade.date, trade, accounts, '\n')}
+      >
         <Text kind="row">{formatYuan(figures?.amountFen ?? trade.amount)}</Text>
         {!!unitsE2 && (
           <Text kind="note" tone="supporting" align="right">
             {t('ledger.unitCount', { units: formatUnits(unitsE2) })}
+          </Text>
+        )}
+        {!!figures?.navE4 && (
+          <Text kind="note" tone="supporting" align="right">
+            {t('trade.atNav', { nav: formatNav(figures.navE4) })}
           </Text>
         )}
       </ItemLine>
@@ -60,7 +68,7 @@ function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: Row
 function SplitRow({ line, accounts }: RowProps<SplitLine>): ReactElement {
   const { t } = useTranslation();
   const { day, splitE9, beforeE2, afterE2 } = line;
-  const detail = withAccount(t, `${isoDate(day)} · ×${splitE9 / E9}`, line, accounts);
+  const detail = withAccount(t, `${isoDate(day)} · ×${splitE9 / E9}`, line, accounts, '\n');
   return (
     <Card>
       <ItemLine emblem={EMBLEMS.split} title={t('tradeKind.split')} detail={detail}>

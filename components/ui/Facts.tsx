@@ -82,8 +82,9 @@ const styles = StyleSheet.create({
   list: { gap: space.s },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
   ruled: { paddingTop: space.s, borderTopWidth: size.border },
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  // A long label wraps beside its figure, which drops below only when it needs over half the line.
+  label: { flexGrow: 1, flexBasis: '40%' },
+  value: { flexShrink: 1, marginLeft: 'auto' },
   strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
   lastCell: { alignItems: 'flex-end' },
   cell: { gap: space.hair },

@@ -143,7 +143,7 @@ test('an opening balance and a plan in a new account, with one instalment confir
   await phone.fill({ Date: daysAgo(90), Units: '1000', 'Total cost (¥)': '800' });
   await phone.tap('Save trade');
   await phone.seesFacts('Cost: ¥800.00', 'Market value: ¥1,000.00');
-  await phone.sees(`${daysAgo(90)} · Bank`);
+  await phone.sees(`${daysAgo(90)} Bank`);
 
   await phone.tap('Back');
   await phone.tap('Plans');
