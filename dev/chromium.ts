@@ -5,6 +5,7 @@ import { run, tool } from './processes';
 
 /** The same engine without the browser's own windows, which every test would otherwise pay to draw. */
 const HEADLESS_SHELL = 'chromium-headless-shell';
+const DEBIAN_PACKAGES = [HEADLESS_SHELL, 'fonts-noto-cjk', 'fonts-liberation'];
 
 function installedChromium(): string | undefined {
   const onPath = [HEADLESS_SHELL, 'chromium', 'chromium-browser', 'google-chrome'].map((name) =>
@@ -22,18 +23,7 @@ export async function findOrInstallChromium(): Promise<string> {
     if (process.getuid?.() === 0 && which.sync('apt-get', { nothrow: true })) {
       const place = { quiet: true, env: { DEBIAN_FRONTEND: 'noninteractive' } };
       await run(['apt-get', 'update'], place);
-      await run(
-        [
-          'apt-get',
-          'install',
-          '--yes',
-          '--no-install-recommends',
-          HEADLESS_SHELL,
-          'fonts-noto-cjk',
-          'fonts-liberation',
-        ],
-        place,
-      );
+      await run(['apt-get', 'install', '--yes', '--no-install-recommends', ...DEBIAN_PACKAGES], place);
     } else await run(tool('playwright', 'install', 'chromium'));
   }
   const found = installedChromium();

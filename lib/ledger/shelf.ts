@@ -29,22 +29,24 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
   const inTurn = newQueue();
   const keyOf = (part: number | string): string => `ledger/v1/${folder}/${part}`;
   const revKey = keyOf('pulledRev');
+  const spareKeyOf = (chunk: number): string => keyOf(`spare/${chunk}`);
+  const damagedKeyOf = (chunk: number): string => keyOf(`damaged/${chunk}`);
   const decoded = new Map<number, { text: string | null; versions: OnDevice<Item>[] }>();
   let whole: { parts: OnDevice<Item>[][]; versions: OnDevice<Item>[] } | undefined;
 
   /** A second copy of what only this device has. A full device goes without it, since an old copy would undo edits. */
   async function keepSpare(chunk: number, rows: readonly OnDevice<Item>[]): Promise<void> {
-    const [key, spared] = [keyOf(`spare/${chunk}`), irreplaceable(rows)];
+    const [key, spared] = [spareKeyOf(chunk), irreplaceable(rows)];
     if (spared.length > 0) await storage.set([[key, packChunk(book, spared)]]).catch(() => storage.remove([key]));
     else await storage.remove([key]);
   }
 
   /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole book again. */
   async function mend(chunk: number, text: string, salvaged: OnDevice<Item>[]): Promise<OnDevice<Item>[]> {
-    const [spareText] = await storage.get([keyOf(`spare/${chunk}`)]);
+    const [spareText] = await storage.get([spareKeyOf(chunk)]);
     const spare = unpackChunk(book, spareText ?? '');
     const rows = spare.isDamaged ? salvaged : spare.rows;
-    await storage.set([[keyOf(`damaged/${chunk}`), text]]);
+    await storage.set([[damagedKeyOf(chunk), text]]);
     await storage.remove([revKey]);
     await storage.set([[keyOf(chunk), packChunk(book, rows)]]);
     return rows;
@@ -84,7 +86,9 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
   async function update(updates: readonly Update<Item>[]): Promise<void> {
     if (updates.length === 0) return;
     const updated = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id) % chunkCount)].map(updatedChunk));
-    await storage.set(updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(book, rows)]));
+    const packed = updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(book, rows)] as const);
+    // On a full device the spares give way to a save.
+    await storage.set(packed).catch(() => storage.remove(chunks.map(spareKeyOf)).then(() => storage.set(packed)));
     for (const [chunk, rows] of updated) await keepSpare(chunk, rows);
   }
 
@@ -93,11 +97,6 @@ export function openShelf<Item extends Identified>(storage: KeyValue, uid: strin
     update: (updates) => inTurn(() => update(updates)),
     setPulledRev: (rev) => inTurn(() => storage.set([[revKey, String(rev)]])),
     clear: () =>
-      inTurn(() =>
-        storage.remove([
-          revKey,
-          ...chunks.flatMap((chunk) => [chunk, `damaged/${chunk}`, `spare/${chunk}`].map(keyOf)),
-        ]),
-      ),
+      inTurn(() => storage.remove([revKey, ...[keyOf, spareKeyOf, damagedKeyOf].flatMap((key) => chunks.map(key))])),
   };
 }

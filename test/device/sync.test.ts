@@ -75,14 +75,17 @@ test.each([
   expect([...storage.map.keys()].join()).not.toContain('spare');
 });
 
-test('a device with room for a trade and not for its spare saves it, and keeps no older spare', async () => {
-  const storage = memoryStorage({ capacity: 420 });
-  const device = deviceOn(newCloud(), { storage });
-  await device.save(trade('a'));
-  expect(storage.map.size).toBe(2);
-  await device.save(trade('q'));
-  expect([storage.map.size, (await device.trades()).length]).toEqual([1, 2]);
-});
+test.each([300, 420])(
+  'a device with room for %i characters saves a trade, and drops the older spare',
+  async (capacity) => {
+    const storage = memoryStorage({ capacity });
+    const device = deviceOn(newCloud(), { storage });
+    await device.save(trade('a'));
+    expect(storage.map.size).toBe(2);
+    await device.save(trade('q'));
+    expect([storage.map.size, (await device.trades()).length]).toEqual([1, 2]);
+  },
+);
 
 test('a save that the device has no room for fails, and changes nothing', async () => {
   const device = deviceOn(newCloud(), { storage: memoryStorage({ capacity: 170 }) });
