@@ -20,6 +20,10 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH, args: CHROMIUM_ARGS },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH,
+      // A page lives for seconds, in which the optimising compilers cost more than they save.
+      args: [...CHROMIUM_ARGS, '--js-flags=--no-opt --no-maglev'],
+    },
   },
 });

@@ -18,8 +18,8 @@ function localAppEnv(projectId: string): Env {
   };
 }
 
-function exportApp(folder: string, flags: string[], env?: Env): Promise<void> {
-  return run(tool('expo', 'export', '--output-dir', folder, ...ON_EVERY_CORE, ...flags), { env, quiet: true });
+function exportApp(folder: string, flags: string[], how?: Parameters<typeof run>[1]): Promise<void> {
+  return run(tool('expo', 'export', '--output-dir', folder, ...ON_EVERY_CORE, ...flags), { ...how, quiet: true });
 }
 
 /** Metro builds on the first request, which would otherwise be the user's, and look like a page that hangs. */
@@ -54,7 +54,9 @@ export function exportProductionApp(folder: string): Promise<void> {
 /** Serves an optimised web build that talks to these emulators, and returns its address. */
 export async function serveLocalWebBuild({ folder, projectId, ports }: EmulatorPlan, defer: Defer): Promise<string> {
   const web = path.join(folder, 'web');
-  await exportApp(web, ['--platform', 'web'], localAppEnv(projectId));
+  const building = new AbortController();
+  defer(() => building.abort());
+  await exportApp(web, ['--platform', 'web'], { env: localAppEnv(projectId), yielding: true, signal: building.signal });
   const server = await serveFolder(web, { port: ports.app, isApp: true });
   defer(() => server.close());
   return server.url;

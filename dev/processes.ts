@@ -1,6 +1,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { ROOT } from './folders';
 
@@ -29,9 +30,18 @@ function optionsFor({ cwd, env }: Place): SpawnOptions {
   return { cwd, env: { ...process.env, ...LOCAL_ONLY_ENV, ...env } };
 }
 
-/** Runs a command to its end. A quiet one shows its output only if it fails. */
-export async function run([program, ...args]: Command, place: Place & { quiet?: boolean } = {}): Promise<void> {
-  const child = spawn(program, args, { ...optionsFor(place), stdio: place.quiet ? 'pipe' : 'inherit' });
+interface Manner {
+  /** Shows its output only if it fails. */
+  quiet?: boolean;
+  /** Takes only the processor time that other work leaves. */
+  yielding?: boolean;
+  signal?: AbortSignal;
+}
+
+/** Runs a command to its end. */
+export async function run([program, ...args]: Command, how: Place & Manner = {}): Promise<void> {
+  const child = spawn(program, args, { ...optionsFor(how), signal: how.signal, stdio: how.quiet ? 'pipe' : 'inherit' });
+  if (how.yielding && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const output: Buffer[] = [];
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (part: Buffer) => output.push(part));
   await once(child, 'close');

@@ -14,6 +14,8 @@ interface TestRun {
   args: string[];
   /** Started at the first call, and shared by the suites. */
   emulators: () => Promise<Emulators>;
+  /** The same for the app's web build. It gives the path of the Chromium to open it in. */
+  browser: () => Promise<string>;
   defer: Defer;
 }
 
@@ -22,16 +24,20 @@ async function onEmulators(project: string, { args, emulators }: TestRun): Promi
   await run(tool('vitest', 'run', '--project', project, ...args));
 }
 
-async function inBrowser({ args, emulators, defer }: TestRun): Promise<void> {
-  const chromiumPath = await findOrInstallChromium();
+async function readyBrowser({ plan }: Emulators, defer: Defer): Promise<string> {
+  const [chromiumPath] = await Promise.all([findOrInstallChromium(), serveLocalWebBuild(plan, defer)]);
+  return chromiumPath;
+}
+
+async function inBrowser({ args, emulators, browser, defer }: TestRun): Promise<void> {
   const started = await emulators();
   const { server, plan } = started;
   const feed = path.join(plan.folder, 'feed');
 
   console.log('Building the app and importing the sample market…');
-  const serving = serveLocalWebBuild(plan, defer);
   writeSampleFeed(feed, { nowMs: Date.now() });
-  await Promise.all([serving, runAllJobs(server.db, feed, console.log).then(() => seedSamples(started, defer))]);
+  const seeding = runAllJobs(server.db, feed, console.log).then(() => seedSamples(started, defer));
+  const [chromiumPath] = await Promise.all([browser(), seeding]);
   await run(tool('playwright', 'test', ...args), { env: { CHROMIUM_PATH: chromiumPath } });
 }
 
@@ -48,9 +54,13 @@ runCommand(() =>
     const [wanted, ...args] = process.argv.slice(2);
     let started: Promise<Emulators> | undefined;
     const emulators = (): Promise<Emulators> => (started ??= startThrowawayEmulators(defer));
+    let readied: Promise<string> | undefined;
+    const browser = (): Promise<string> => (readied ??= emulators().then((running) => readyBrowser(running, defer)));
+    // The build takes whatever time the other suites leave idle. Its own suite reports a failure.
+    if (wanted === 'all') browser().catch(() => undefined);
     for (const name of wanted === 'all' ? Object.keys(SUITES) : [wanted]) {
       console.log(`\n== ${name} ==`);
-      await SUITES[name]({ args, emulators, defer });
+      await SUITES[name]({ args, emulators, browser, defer });
     }
   }),
 );
