@@ -57,7 +57,7 @@ module.exports = defineConfig([
   },
   {
     files: ['lib/**', 'backend/**'],
-    ignores: [...TESTS, 'lib/queryOf.ts', 'lib/live/client.ts', 'backend/queries.ts'],
+    ignores: [...TESTS, 'lib/common/firebase/queryOf.ts', 'lib/common/live/client.ts', 'backend/common/queries.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -5,7 +5,7 @@ import { AppShell } from '@/components/shell/AppShell';
 import { Backstage } from '@/components/shell/Backstage';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { ScreenStack } from '@/components/shell/ScreenStack';
-import { useLaunch } from '@/hooks/useLaunch';
+import { useLaunch } from '@/hooks/common/useLaunch';
 
 void preventAutoHideAsync();
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AlertSettings } from '@/components/alerts/AlertSettings';
+import { AlertSettings } from '@/components/user/alerts/AlertSettings';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
-import { useAlertWishes } from '@/hooks/useAlertWishes';
+import { useAlertWishes } from '@/hooks/user/useAlertWishes';
 
 export default function AlertsRoute(): ReactElement {
   const { t } = useTranslation();

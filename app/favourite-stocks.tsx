@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { StockList } from '@/components/stocks/StockList';
-import { Choice } from '@/components/ui/Choice';
+import { StockList } from '@/components/funds/stocks/StockList';
+import { Choice } from '@/components/ui/forms/Choice';
 import { Text } from '@/components/ui/Text';
 
 export default function FavouriteStocksRoute(): ReactElement {

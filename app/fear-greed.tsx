@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { FearGreedReport } from '@/components/gauges/FearGreedReport';
-import { useFearGreed } from '@/hooks/useGauges';
+import { FearGreedReport } from '@/components/market/gauges/FearGreedReport';
+import { useFearGreed } from '@/hooks/market/useGauges';
 
 export default function FearGreedRoute(): ReactElement {
   const { t } = useTranslation();

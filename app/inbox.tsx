@@ -1,1 +1,1 @@
-export { Inbox as default } from '@/components/notices/Inbox';
+export { Inbox as default } from '@/components/user/notices/Inbox';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
-import { NoticeSwitches } from '@/components/notices/NoticeSwitches';
-import { PermissionNotice } from '@/components/notices/PermissionNotice';
+import { NoticeSwitches } from '@/components/user/notices/NoticeSwitches';
+import { PermissionNotice } from '@/components/user/notices/PermissionNotice';
 
 export default function NotificationsRoute(): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { Discover } from '@/components/portfolios/Discover';
-import { FollowedPortfolios } from '@/components/portfolios/FollowedPortfolios';
-import { MyPortfolios } from '@/components/portfolios/MyPortfolios';
-import { Choice } from '@/components/ui/Choice';
+import { Discover } from '@/components/portfolios/lists/Discover';
+import { FollowedPortfolios } from '@/components/portfolios/lists/FollowedPortfolios';
+import { MyPortfolios } from '@/components/portfolios/lists/MyPortfolios';
+import { Choice } from '@/components/ui/forms/Choice';
 import { IconButton } from '@/components/ui/IconButton';
-import { discoverQueries, type DiscoverOrder } from '@/core/portfolio/queries';
-import { keysOf } from '@/core/records';
+import { discoverQueries, type DiscoverOrder } from '@/core/portfolios/queries';
+import { keysOf } from '@/core/common/collections/records';
 
 const LISTS = ['mine', 'followed', 'discover'] as const;
 

@@ -9,9 +9,9 @@ import { RestoreButton } from '@/components/learning/purchases/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import type { Purchase } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
-import { paths } from '@/core/paths';
-import { ask } from '@/core/queryShape';
-import { usePrivateList } from '@/hooks/usePaged';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import { usePrivateList } from '@/hooks/common/usePaged';
 
 export default function PurchasesRoute(): ReactElement {
   const { t } = useTranslation();

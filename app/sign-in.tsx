@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoginPanel } from '@/components/account/LoginPanel';
+import { LoginPanel } from '@/components/user/account/LoginPanel';
 import { BackHeader, goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/user/session';
 
 export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();

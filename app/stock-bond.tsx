@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { StockBondReport } from '@/components/gauges/StockBondReport';
-import { useStockBond } from '@/hooks/useGauges';
+import { StockBondReport } from '@/components/market/gauges/StockBondReport';
+import { useStockBond } from '@/hooks/market/useGauges';
 
 export default function StockBondRoute(): ReactElement {
   const { t } = useTranslation();

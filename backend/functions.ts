@@ -4,19 +4,19 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { info } from 'firebase-functions/logger';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
-import { ENSURE_USER } from '@/core/user';
-import { alertFunctions } from './alerts/functions';
+import { ENSURE_USER } from '@/core/user/user';
+import { alertFunctions } from './user/alerts/functions';
 import { communityFunctions } from './community/functions';
-import { ensureUser } from './ensureUser';
-import type { Feed } from './feed/feed';
-import { describeProblem } from './import/report';
-import { runJob } from './jobs/job';
-import type { JobName } from './jobs/plan';
+import { ensureUser } from './user/ensureUser';
+import type { Feed } from './market/feed/feed';
+import { describeProblem } from './market/import/report';
+import { runJob } from './market/jobs/job';
+import type { JobName } from './market/jobs/plan';
 import { learningFunctions } from './learning/functions';
 import type { Stores } from './learning/stores/verifier';
 import { portfolioFunctions } from './portfolios/functions';
-import type { Server } from './server';
-import { onTimetable, USUAL_OPTIONS, type FunctionGroup } from './triggers';
+import type { Server } from './common/server';
+import { onTimetable, USUAL_OPTIONS, type FunctionGroup } from './common/triggers';
 
 /** All that differs from one deployment of the functions to another. */
 export interface Surroundings {

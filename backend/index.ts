@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { defineSecret, defineString } from 'firebase-functions/params';
-import { httpFeed } from './feed/httpFeed';
+import { httpFeed } from './market/feed/httpFeed';
 import { createFunctions } from './functions';
 import { configuredStores } from './learning/stores/configured';
 

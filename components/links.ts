@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { TradeType } from '@/core/ledger/trade';
+import type { TradeType } from '@/core/ledger/model/trade';
 
 export function openTradeForm(params: { fund?: string; type?: TradeType; account?: string } = {}): void {
   router.push({ pathname: '/trade/new', params });

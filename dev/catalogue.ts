@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { readDocs } from '@/backend/documents';
-import { summaryAt, unpackCatalogue, type CatalogueShardDoc, type FundSummary } from '@/core/market/catalogue';
-import { paths } from '@/core/paths';
+import { readDocs } from '@/backend/common/documents';
+import { summaryAt, unpackCatalogue, type CatalogueShardDoc, type FundSummary } from '@/core/funds/catalogue/catalogue';
+import { paths } from '@/core/common/documents/paths';
 
 /** Every fund of whichever feed is loaded. */
 export async function catalogueIn(db: Firestore): Promise<FundSummary[]> {

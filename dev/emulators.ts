@@ -8,7 +8,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import which from 'which';
 import { assembleRules } from '@/backend/access/rules';
-import type { Server } from '@/backend/server';
+import type { Server } from '@/backend/common/server';
 import { localPath, ROOT } from './folders';
 import type { Defer } from './lifetime';
 import type { Ports } from './portPlan';

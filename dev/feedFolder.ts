@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { MANIFEST_PATH, type FeedFile, type Manifest } from '@/backend/feed/feed';
-import { sha256 } from '@/backend/hashes';
+import { MANIFEST_PATH, type FeedFile, type Manifest } from '@/backend/market/feed/feed';
+import { sha256 } from '@/backend/common/hashes';
 
 /** Writes the files one at a time, since a large market does not fit in memory, and then their manifest. */
 export function writeFeed(

@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { httpFeed } from '@/backend/feed/httpFeed';
+import { httpFeed } from '@/backend/market/feed/httpFeed';
 import { createFunctions } from '@/backend/functions';
 import { sandboxStoreFront, sandboxStores } from './learning/sandboxStore';
 

@@ -1,10 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { serverPaths } from '@/backend/documents';
-import { httpFeed } from '@/backend/feed/httpFeed';
-import { describeProblem } from '@/backend/import/report';
-import { runJob, type JobResult } from '@/backend/jobs/job';
-import { JOBS } from '@/backend/jobs/plan';
-import { keysOf } from '@/core/records';
+import { serverPaths } from '@/backend/common/documents';
+import { httpFeed } from '@/backend/market/feed/httpFeed';
+import { describeProblem } from '@/backend/market/import/report';
+import { runJob, type JobResult } from '@/backend/market/jobs/job';
+import { JOBS } from '@/backend/market/jobs/plan';
+import { keysOf } from '@/core/common/collections/records';
 import { serveFolder } from './serveFolder';
 
 const PROBLEMS_SHOWN = 5;

@@ -1,4 +1,4 @@
-import type { Role } from '@/core/user';
+import type { Role } from '@/core/user/user';
 
 export interface TestLogin {
   email: string;

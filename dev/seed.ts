@@ -1,4 +1,4 @@
-import type { Server } from '@/backend/server';
+import type { Server } from '@/backend/common/server';
 import { seedCommunity } from './community/seed';
 import { withoutTriggers, type EmulatorPlan, type Emulators } from './emulators';
 import { seedLearning } from './learning/seed';

@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
-import { newUser } from '@/backend/ensureUser';
-import type { Server } from '@/backend/server';
-import { paths } from '@/core/paths';
+import { newUser } from '@/backend/user/ensureUser';
+import type { Server } from '@/backend/common/server';
+import { paths } from '@/core/common/documents/paths';
 import { TEST_LOGINS, type TestLogin } from './logins';
 
 export async function uidOf(auth: Auth, { email }: TestLogin): Promise<string> {

@@ -1,4 +1,4 @@
-import type { Surroundings } from './firebase';
+import type { Surroundings } from './common/firebase/firebase';
 
 export const surroundings: Surroundings = {
   firebaseOptions: {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircleLists, CircleMatches } from '@/components/community/CircleLists';
-import { FollowingFeed } from '@/components/community/FollowingFeed';
+import { CircleLists, CircleMatches } from '@/components/community/circles/CircleLists';
+import { FollowingFeed } from '@/components/community/posts/FollowingFeed';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
 import { LearningTiles } from '@/components/learning/LearningTiles';
-import { Choice } from '@/components/ui/Choice';
+import { Choice } from '@/components/ui/forms/Choice';
 
 const VIEWS = ['circles', 'following'] as const;
 

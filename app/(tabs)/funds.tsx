@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CompareTray } from '@/components/compare/CompareTray';
+import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
 import { FundResults } from '@/components/funds/FundResults';
-import { Screener } from '@/components/screener/Screener';
+import { Screener } from '@/components/funds/screener/Screener';
 
 /** A search looks at every fund, so that a filter from last week cannot hide the one asked for. */
 export default function FundsRoute(): ReactElement {

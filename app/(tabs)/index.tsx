@@ -4,9 +4,9 @@ import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
 import { FundResults } from '@/components/funds/FundResults';
-import { Today } from '@/components/home/Today';
-import { Bell } from '@/components/notices/Bell';
-import { useSession } from '@/stores/session';
+import { Today } from '@/components/market/home/Today';
+import { Bell } from '@/components/user/notices/Bell';
+import { useSession } from '@/stores/user/session';
 
 /** The catalogue loads only once something is typed, so Home never waits for it. */
 export default function HomeRoute(): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountCard } from '@/components/account/AccountCard';
-import { AboutMenu, MemberMenus } from '@/components/account/AccountMenus';
-import { GuestCard } from '@/components/account/GuestCard';
-import { Preferences } from '@/components/account/Preferences';
-import { SignOutButton } from '@/components/account/SignOutButton';
+import { AccountCard } from '@/components/user/account/AccountCard';
+import { AboutMenu, MemberMenus } from '@/components/user/account/AccountMenus';
+import { GuestCard } from '@/components/user/account/GuestCard';
+import { Preferences } from '@/components/user/account/Preferences';
+import { SignOutButton } from '@/components/user/account/SignOutButton';
 import { TabHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/user/session';
 
 export default function MeRoute(): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { LedgerHeadline } from '@/components/ledger/LedgerHeadline';
 import { SyncTag } from '@/components/ledger/SyncTag';
-import { ToolTiles } from '@/components/tools/ToolTiles';
+import { ToolTiles } from '@/components/shell/ToolTiles';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useLedger } from '@/hooks/useLedger';
+import { useLedger } from '@/hooks/ledger/useLedger';
 
 export default function ToolsRoute(): ReactElement {
   const { t } = useTranslation();

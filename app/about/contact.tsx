@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactCard } from '@/components/account/ContactCard';
+import { ContactCard } from '@/components/user/account/ContactCard';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PolicyScreen } from '@/components/account/PolicyScreen';
+import { PolicyScreen } from '@/components/user/account/PolicyScreen';
 
 export default function PrivacyRoute(): ReactElement {
   return <PolicyScreen policy="privacy" />;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PolicyScreen } from '@/components/account/PolicyScreen';
+import { PolicyScreen } from '@/components/user/account/PolicyScreen';
 
 export default function TermsRoute(): ReactElement {
   return <PolicyScreen policy="terms" />;

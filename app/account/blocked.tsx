@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeopleScreen } from '@/components/people/PeopleScreen';
-import { useOwnList } from '@/hooks/useOwnList';
-import { BLOCKS, setBlocked } from '@/stores/people';
+import { PeopleScreen } from '@/components/community/people/PeopleScreen';
+import { useOwnList } from '@/hooks/common/useOwnList';
+import { BLOCKS, setBlocked } from '@/stores/community/people';
 
 export default function BlockedRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountDeletion } from '@/components/account/AccountDeletion';
+import { AccountDeletion } from '@/components/user/account/AccountDeletion';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 

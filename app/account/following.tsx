@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeopleScreen } from '@/components/people/PeopleScreen';
-import { useFollowedIds } from '@/hooks/useFollowedPeople';
-import { setFollowingPerson } from '@/stores/people';
+import { PeopleScreen } from '@/components/community/people/PeopleScreen';
+import { useFollowedIds } from '@/hooks/community/useFollowedPeople';
+import { setFollowingPerson } from '@/stores/community/people';
 
 export default function FollowingRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberScreen } from '@/components/account/MemberScreen';
-import { PlannerApplication } from '@/components/account/PlannerApplication';
+import { MemberScreen } from '@/components/user/account/MemberScreen';
+import { PlannerApplication } from '@/components/user/account/PlannerApplication';
 import { BackHeader } from '@/components/frame/Headers';
 
 export default function PlannerRoute(): ReactElement {

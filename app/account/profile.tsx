@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberScreen } from '@/components/account/MemberScreen';
-import { ProfileEditor } from '@/components/account/ProfileEditor';
+import { MemberScreen } from '@/components/user/account/MemberScreen';
+import { ProfileEditor } from '@/components/user/account/ProfileEditor';
 import { BackHeader } from '@/components/frame/Headers';
 
 export default function EditProfileRoute(): ReactElement {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { BacktestEditor } from '@/components/backtest/BacktestEditor';
-import { entryOfLink, type BacktestLink } from '@/core/portfolio/backtestEntry';
+import { BacktestEditor } from '@/components/portfolios/backtest/BacktestEditor';
+import { entryOfLink, type BacktestLink } from '@/core/portfolios/backtest/backtestEntry';
 
 export default function BacktestRoute(): ReactElement {
   const initial = entryOfLink(useLocalSearchParams<BacktestLink>());

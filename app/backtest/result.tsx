@@ -2,16 +2,16 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BacktestReport } from '@/components/backtest/BacktestReport';
-import { SaveDraftButton } from '@/components/backtest/SaveDraftButton';
-import { ShareBacktestButton } from '@/components/backtest/ShareBacktestButton';
+import { BacktestReport } from '@/components/portfolios/backtest/BacktestReport';
+import { SaveDraftButton } from '@/components/portfolios/backtest/SaveDraftButton';
+import { ShareBacktestButton } from '@/components/portfolios/backtest/ShareBacktestButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { space } from '@/constants/scales';
-import type { BacktestLink } from '@/core/portfolio/backtestEntry';
-import { useBacktestResult } from '@/hooks/useBacktestResult';
+import type { BacktestLink } from '@/core/portfolios/backtest/backtestEntry';
+import { useBacktestResult } from '@/hooks/portfolios/useBacktestResult';
 
 export default function BacktestResultRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircleFeed, NewPostButton } from '@/components/community/CircleFeed';
+import { CircleFeed, NewPostButton } from '@/components/community/circles/CircleFeed';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { useCircle } from '@/hooks/useCircles';
+import { useCircle } from '@/hooks/community/useCircles';
 
 export default function CircleRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { CompareScreen } from '@/components/compare/CompareScreen';
-import { FundFindings } from '@/components/compare/FundFindings';
-import { useFundComparison } from '@/hooks/useFundComparison';
-import { useTrays } from '@/stores/trays';
+import { CompareScreen } from '@/components/funds/compare/CompareScreen';
+import { FundFindings } from '@/components/funds/compare/FundFindings';
+import { useFundComparison } from '@/hooks/funds/useFundComparison';
+import { useTrays } from '@/stores/funds/trays';
 
 export default function CompareFundsRoute(): ReactElement {
   const source = useFundComparison(useTrays((trays) => trays.funds).map(({ id }) => id));

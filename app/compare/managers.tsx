@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { CompareScreen } from '@/components/compare/CompareScreen';
-import { ManagerFindings } from '@/components/compare/ManagerFindings';
-import { useManagers } from '@/hooks/useManagers';
-import { useTrays } from '@/stores/trays';
+import { CompareScreen } from '@/components/funds/compare/CompareScreen';
+import { ManagerFindings } from '@/components/funds/compare/ManagerFindings';
+import { useManagers } from '@/hooks/funds/useManagers';
+import { useTrays } from '@/stores/funds/trays';
 
 export default function CompareManagersRoute(): ReactElement {
   const source = useManagers(useTrays((trays) => trays.managers).map(({ id }) => id));

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GuestCard } from '@/components/account/GuestCard';
-import { Gone } from '@/components/community/Gone';
-import { PostComposer } from '@/components/community/PostComposer';
+import { GuestCard } from '@/components/user/account/GuestCard';
+import { Gone } from '@/components/community/posts/Gone';
+import { PostComposer } from '@/components/community/posts/PostComposer';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { useCircle } from '@/hooks/useCircles';
-import { useSession } from '@/stores/session';
+import { useCircle } from '@/hooks/community/useCircles';
+import { useSession } from '@/stores/user/session';
 
 export default function ComposeRoute(): ReactElement {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { CourseCard } from '@/components/learning/courses/CourseCard';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { Text } from '@/components/ui/Text';
-import { useCourseCatalogue, type MyCourse } from '@/hooks/useCourses';
+import { useCourseCatalogue, type MyCourse } from '@/hooks/learning/useCourses';
 
 function render({ course, purchase }: MyCourse): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DcaEditor } from '@/components/dca/DcaEditor';
-import { dcaEntryOfLink, type DcaLink } from '@/core/dca/dcaEntry';
+import { DcaEditor } from '@/components/portfolios/dca/DcaEditor';
+import { dcaEntryOfLink, type DcaLink } from '@/core/portfolios/dca/dcaEntry';
 
 export default function DcaRoute(): ReactElement {
   return <DcaEditor initial={dcaEntryOfLink(useLocalSearchParams<DcaLink>())} />;

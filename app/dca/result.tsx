@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DcaReport } from '@/components/dca/DcaReport';
-import { ShareDcaButton } from '@/components/dca/ShareDcaButton';
+import { DcaReport } from '@/components/portfolios/dca/DcaReport';
+import { ShareDcaButton } from '@/components/portfolios/dca/ShareDcaButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { dcaEntryOfLink, type DcaLink } from '@/core/dca/dcaEntry';
-import { useDca } from '@/hooks/useDca';
+import { dcaEntryOfLink, type DcaLink } from '@/core/portfolios/dca/dcaEntry';
+import { useDca } from '@/hooks/portfolios/useDca';
 
 export default function DcaResultRoute(): ReactElement {
   const { t } = useTranslation();

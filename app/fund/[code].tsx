@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CompareTray } from '@/components/compare/CompareTray';
+import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { BrowseFundsButton } from '@/components/funds/BrowseFundsButton';
-import { FundActions } from '@/components/funds/FundActions';
-import { FundOverview } from '@/components/funds/FundOverview';
+import { FundActions } from '@/components/funds/detail/FundActions';
+import { FundOverview } from '@/components/funds/detail/FundOverview';
 import { Prompt } from '@/components/ui/Prompt';
-import { useFundDetail } from '@/hooks/useFundDetail';
+import { useFundDetail } from '@/hooks/funds/useFundDetail';
 
 export default function FundRoute(): ReactElement {
   const { t } = useTranslation();

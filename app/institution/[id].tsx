@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { InstitutionHoldings } from '@/components/institutions/InstitutionHoldings';
+import { InstitutionHoldings } from '@/components/funds/stocks/InstitutionHoldings';
 
 export default function InstitutionRoute(): ReactElement {
   const { t } = useTranslation();

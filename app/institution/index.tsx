@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { InstitutionList } from '@/components/institutions/InstitutionList';
+import { InstitutionList } from '@/components/funds/stocks/InstitutionList';
 
 export default function InstitutionsRoute(): ReactElement {
   const { t } = useTranslation();

@@ -5,15 +5,15 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { openFund } from '@/components/links';
-import { AccountScopeChoice } from '@/components/ledger/AccountChoice';
-import { historyKey, HistoryRow } from '@/components/ledger/HistoryRow';
-import { HoldingActions } from '@/components/ledger/HoldingActions';
-import { HoldingOverview } from '@/components/ledger/HoldingOverview';
+import { AccountScopeChoice } from '@/components/ledger/accounts/AccountChoice';
+import { historyKey, HistoryRow } from '@/components/ledger/holding/HistoryRow';
+import { HoldingActions } from '@/components/ledger/holding/HoldingActions';
+import { HoldingOverview } from '@/components/ledger/holding/HoldingOverview';
 import { OverwriteNotices } from '@/components/ledger/OverwriteNotices';
 import { SyncTag } from '@/components/ledger/SyncTag';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAccountScope } from '@/hooks/useAccountScope';
-import { useLedger } from '@/hooks/useLedger';
+import { useAccountScope } from '@/hooks/ledger/useAccountScope';
+import { useLedger } from '@/hooks/ledger/useLedger';
 
 export default function HoldingRoute(): ReactElement {
   const { t } = useTranslation();

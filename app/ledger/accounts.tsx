@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
-import { AccountSheet } from '@/components/ledger/AccountSheet';
-import { AccountSubtotalCard } from '@/components/ledger/AccountSubtotalCard';
+import { AccountSheet } from '@/components/ledger/accounts/AccountSheet';
+import { AccountSubtotalCard } from '@/components/ledger/accounts/AccountSubtotalCard';
 import { LedgerHeadline } from '@/components/ledger/LedgerHeadline';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
 import { SyncTag } from '@/components/ledger/SyncTag';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useAccounts, type AccountSubtotal } from '@/hooks/useAccounts';
+import { useAccounts, type AccountSubtotal } from '@/hooks/ledger/useAccounts';
 
 export default function AccountsRoute(): ReactElement {
   const { t } = useTranslation();

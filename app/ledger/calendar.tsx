@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnalysisScreen } from '@/components/ledger/analysis/AnalysisScreen';
-import { ProfitCalendarReport } from '@/components/ledger/analysis/ProfitCalendarReport';
-import { useProfitCalendar } from '@/hooks/useLedgerAnalysis';
+import { AnalysisScreen } from '@/components/ledger/reports/AnalysisScreen';
+import { ProfitCalendarReport } from '@/components/ledger/reports/ProfitCalendarReport';
+import { useProfitCalendar } from '@/hooks/ledger/useLedgerAnalysis';
 
 export default function ProfitCalendarRoute(): ReactElement {
   const { t } = useTranslation();

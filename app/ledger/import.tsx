@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { ImportPreview } from '@/components/ledger/import/ImportPreview';
 import { ImportStart } from '@/components/ledger/import/ImportStart';
-import type { OpenedFile } from '@/hooks/useImport';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { OpenedFile } from '@/hooks/ledger/useImport';
+import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 
 export default function ImportRoute(): ReactElement {
   const [cells, setCells] = useState('');

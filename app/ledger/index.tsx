@@ -5,7 +5,7 @@ import { Screen } from '@/components/frame/Screen';
 import { HoldingList } from '@/components/ledger/HoldingList';
 import { openTradeForm } from '@/components/links';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAccountScope } from '@/hooks/useAccountScope';
+import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 
 export default function LedgerRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnalysisScreen } from '@/components/ledger/analysis/AnalysisScreen';
-import { LookThroughReport } from '@/components/ledger/analysis/LookThroughReport';
-import { useLookThrough } from '@/hooks/useLedgerAnalysis';
+import { AnalysisScreen } from '@/components/ledger/reports/AnalysisScreen';
+import { LookThroughReport } from '@/components/ledger/reports/LookThroughReport';
+import { useLookThrough } from '@/hooks/ledger/useLedgerAnalysis';
 
 export default function LookThroughRoute(): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Page } from '@/components/frame/Screen';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
 import { PlanEditor } from '@/components/ledger/plans/PlanEditor';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useTrades } from '@/hooks/useTrades';
+import { useTrades } from '@/hooks/ledger/useTrades';
 
 export default function PlanRoute(): ReactElement {
   const { t } = useTranslation();

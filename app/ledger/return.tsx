@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnalysisScreen } from '@/components/ledger/analysis/AnalysisScreen';
-import { RealReturnReport } from '@/components/ledger/analysis/RealReturnReport';
-import { useRealReturn } from '@/hooks/useLedgerAnalysis';
+import { AnalysisScreen } from '@/components/ledger/reports/AnalysisScreen';
+import { RealReturnReport } from '@/components/ledger/reports/RealReturnReport';
+import { useRealReturn } from '@/hooks/ledger/useLedgerAnalysis';
 
 export default function RealReturnRoute(): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SessionShelf } from '@/components/learning/live/SessionShelf';
-import { Choice } from '@/components/ui/Choice';
-import { keysOf } from '@/core/records';
-import { LIVE_SHELVES, type LiveShelf } from '@/hooks/useLive';
+import { Choice } from '@/components/ui/forms/Choice';
+import { keysOf } from '@/core/common/collections/records';
+import { LIVE_SHELVES, type LiveShelf } from '@/hooks/learning/useLive';
 
 export default function LiveRoute(): ReactElement {
   const { t } = useTranslation();

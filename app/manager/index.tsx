@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CompareTray } from '@/components/compare/CompareTray';
+import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { NoMatches, SearchInput } from '@/components/frame/Search';
 import { openManager } from '@/components/links';
-import { managerRows } from '@/components/managers/ManagerRow';
+import { managerRows } from '@/components/funds/managers/ManagerRow';
 import { LIST_BONES } from '@/components/ui/Skeleton';
-import { useManagerSearch } from '@/hooks/useManagers';
+import { useManagerSearch } from '@/hooks/funds/useManagers';
 
 export default function ManagersRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StaffOnly } from '@/components/moderation/StaffOnly';
+import { StaffOnly } from '@/components/community/moderation/StaffOnly';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 
 export default function ModerationLayout(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Bans } from '@/components/moderation/Bans';
-import { StaffScreen } from '@/components/moderation/StaffScreen';
+import { Bans } from '@/components/community/moderation/Bans';
+import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function BansRoute(): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { FeedHealth } from '@/components/moderation/FeedHealth';
-import { StaffScreen } from '@/components/moderation/StaffScreen';
+import { FeedHealth } from '@/components/community/moderation/FeedHealth';
+import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function FeedHealthRoute(): ReactElement {
   return (

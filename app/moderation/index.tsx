@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { EditorRows } from '@/components/learning/EditorRows';
-import { DESK_ICONS } from '@/components/moderation/StaffScreen';
+import { DESK_ICONS } from '@/components/community/moderation/StaffScreen';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { keysOf } from '@/core/records';
+import { keysOf } from '@/core/common/collections/records';
 
 export default function ModerationRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Log } from '@/components/moderation/Log';
-import { StaffScreen } from '@/components/moderation/StaffScreen';
+import { Log } from '@/components/community/moderation/Log';
+import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function LogRoute(): ReactElement {
   return (

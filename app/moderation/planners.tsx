@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Applications, ApprovedPlanners } from '@/components/moderation/Planners';
-import { ReasonSheet, type UnreasonedOrder } from '@/components/moderation/ReasonSheet';
-import { StaffScreen } from '@/components/moderation/StaffScreen';
-import { Choice } from '@/components/ui/Choice';
+import { Applications, ApprovedPlanners } from '@/components/community/moderation/Planners';
+import { ReasonSheet, type UnreasonedOrder } from '@/components/community/moderation/ReasonSheet';
+import { StaffScreen } from '@/components/community/moderation/StaffScreen';
+import { Choice } from '@/components/ui/forms/Choice';
 
 const LISTS = ['applications', 'approved'] as const;
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Queue } from '@/components/moderation/Queue';
-import { StaffScreen } from '@/components/moderation/StaffScreen';
-import { Choice } from '@/components/ui/Choice';
+import { Queue } from '@/components/community/moderation/Queue';
+import { StaffScreen } from '@/components/community/moderation/StaffScreen';
+import { Choice } from '@/components/ui/forms/Choice';
 
 const STATES = ['open', 'hidden'] as const;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Words } from '@/components/moderation/Words';
-import { StaffScreen } from '@/components/moderation/StaffScreen';
+import { Words } from '@/components/community/moderation/Words';
+import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function WordsRoute(): ReactElement {
   return (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { Article } from '@/components/news/Article';
-import { useNewsItem } from '@/hooks/useNews';
+import { Article } from '@/components/market/news/Article';
+import { useNewsItem } from '@/hooks/market/useNews';
 
 export default function NewsRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GuestSignInButton } from '@/components/account/GuestSignInButton';
-import { ReplyBar } from '@/components/community/ReplyBar';
-import { Thread } from '@/components/community/Thread';
+import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
+import { ReplyBar } from '@/components/community/posts/ReplyBar';
+import { Thread } from '@/components/community/posts/Thread';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { usePost } from '@/hooks/usePosts';
-import { useSession } from '@/stores/session';
+import { usePost } from '@/hooks/community/usePosts';
+import { useSession } from '@/stores/user/session';
 
 export default function PostRoute(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { StockHolders } from '@/components/stocks/StockHolders';
+import { StockHolders } from '@/components/funds/stocks/StockHolders';
 
 export default function StockRoute(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
-import { StockList } from '@/components/stocks/StockList';
+import { StockList } from '@/components/funds/stocks/StockList';
 import { Text } from '@/components/ui/Text';
 
 export default function StocksRoute(): ReactElement {

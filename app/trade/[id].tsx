@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GuestSignInButton } from '@/components/account/GuestSignInButton';
+import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { TradeEditor } from '@/components/trade/TradeEditor';
+import { TradeEditor } from '@/components/ledger/trade/TradeEditor';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
-import { useTradeToEdit } from '@/hooks/useTradeToEdit';
+import { useTradeToEdit } from '@/hooks/ledger/useTradeToEdit';
 
 export default function EditTradeRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { TradeEditor } from '@/components/trade/TradeEditor';
-import { shanghaiDate } from '@/core/dates';
-import { blankEntry, ENTRY_TYPES } from '@/core/ledger/tradeEntry';
-import { isFundCode } from '@/core/market/fund';
-import { useAccountScope } from '@/hooks/useAccountScope';
-import { useNow } from '@/hooks/useNow';
+import { TradeEditor } from '@/components/ledger/trade/TradeEditor';
+import { shanghaiDate } from '@/core/common/dates';
+import { blankEntry, ENTRY_TYPES } from '@/core/ledger/model/tradeEntry';
+import { isFundCode } from '@/core/funds/fund';
+import { useAccountScope } from '@/hooks/ledger/useAccountScope';
+import { useNow } from '@/hooks/common/useNow';
 
 export default function NewTradeRoute(): ReactElement {
   const { fund = '', type } = useLocalSearchParams<{ fund?: string; type?: string }>();

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { PersonMenu, Profile } from '@/components/people/Profile';
-import { usePerson } from '@/hooks/usePerson';
-import { useUndatedData } from '@/hooks/useScreenData';
-import { useSession } from '@/stores/session';
+import { PersonMenu, Profile } from '@/components/community/people/Profile';
+import { usePerson } from '@/hooks/community/usePerson';
+import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useSession } from '@/stores/user/session';
 
 export default function PersonRoute(): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { IndexReport } from '@/components/gauges/IndexReport';
-import { useIndexHistory } from '@/hooks/useGauges';
+import { IndexReport } from '@/components/market/gauges/IndexReport';
+import { useIndexHistory } from '@/hooks/market/useGauges';
 
 export default function IndexRoute(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { ValuationTable } from '@/components/gauges/ValuationTable';
+import { ValuationTable } from '@/components/market/gauges/ValuationTable';
 
 export default function ValuationRoute(): ReactElement {
   const { t } = useTranslation();

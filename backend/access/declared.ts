@@ -1,10 +1,10 @@
 import { communityQueries, communityUnindexed } from '@/core/community/queries';
 import { learningQueries, learningUnindexed } from '@/core/learning/queries';
-import { ledgerQueries, ledgerUnindexed } from '@/core/ledger/queries';
+import { ledgerQueries, ledgerUnindexed } from '@/core/ledger/sync/queries';
 import { marketQueries, marketUnindexed } from '@/core/market/queries';
-import { noticeQueries, noticeUnindexed } from '@/core/notices/queries';
-import { portfolioQueries, portfolioUnindexed } from '@/core/portfolio/queries';
-import type { QueryShape } from '@/core/queryShape';
+import { noticeQueries, noticeUnindexed } from '@/core/user/notices/queries';
+import { portfolioQueries, portfolioUnindexed } from '@/core/portfolios/queries';
+import type { QueryShape } from '@/core/common/documents/queryShape';
 import type { Unindexed } from './indexes';
 
 /** Every query that the app or the server makes. ESLint allows no other way to make one. */

@@ -1,4 +1,4 @@
-import { DOC_ID, type QueryShape } from '@/core/queryShape';
+import { DOC_ID, type QueryShape } from '@/core/common/documents/queryShape';
 
 type Mode = { order: 'ASCENDING' | 'DESCENDING' } | { arrayConfig: 'CONTAINS' };
 type Scope = 'COLLECTION' | 'COLLECTION_GROUP';

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { setModerator } from '../accounts/moderators';
+import { setModerator } from '../user/moderators';
 import { runCommand } from './run';
 
 runCommand(async () => {

@@ -3,12 +3,12 @@ import { fundCodeOfCircle, newFundCircle, type Circle } from '@/core/community/c
 import { communityPaths } from '@/core/community/paths';
 import { hotAtMs, type Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
-import type { Fund } from '@/core/market/fund';
-import { paths } from '@/core/paths';
-import { ask } from '@/core/queryShape';
-import type { User } from '@/core/user';
-import { queryOf } from '../queries';
-import { recount } from '../recount';
+import type { Fund } from '@/core/funds/fund';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import type { User } from '@/core/user/user';
+import { queryOf } from '../common/queries';
+import { recount } from '../common/recount';
 
 const status = 'visible';
 

@@ -3,7 +3,7 @@ import { fundCodeOfCircle, MOST_TOPICS, newCircle, type Topic, type Topics } fro
 import type { OrderAbout } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { blockedWordsOf, isTooLong, type BlockedWords } from '@/core/community/words';
-import { refusal } from '../calls';
+import { refusal } from '../common/calls';
 import { logAction } from './log';
 
 export function saveCircle(db: Firestore, moderatorId: string, circle: Topic): Promise<void> {

@@ -2,10 +2,10 @@ import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore
 import { communityPaths } from '@/core/community/paths';
 import { communityQueries as queries } from '@/core/community/queries';
 import { quotaPath } from '@/core/community/quota';
-import { paths } from '@/core/paths';
-import { ask } from '@/core/queryShape';
-import { DELETED_USER_ID } from '@/core/user';
-import { changeEach, deleteEach, queryOf } from '../queries';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import { DELETED_USER_ID } from '@/core/user/user';
+import { changeEach, deleteEach, queryOf } from '../common/queries';
 
 function updateEach(query: Query, fields: Record<string, unknown>): Promise<void> {
   return changeEach(query, (batch, { ref }) => batch.update(ref, fields));

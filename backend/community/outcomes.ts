@@ -3,9 +3,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Outcome } from '@/core/community/notices';
 import { communityPaths } from '@/core/community/paths';
 import type { Post, Reply } from '@/core/community/post';
-import { noticePath } from '@/core/notices/notice';
-import { readDoc } from '../documents';
-import { deliver } from '../notices/deliver';
+import { noticePath } from '@/core/user/notices/notice';
+import { readDoc } from '../common/documents';
+import { deliver } from '../user/notices/deliver';
 
 const EXCERPT_LENGTH = 80;
 

@@ -5,11 +5,11 @@ import type { OrderAbout } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import type { Hideable, Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
-import { noticePath } from '@/core/notices/notice';
-import { ask } from '@/core/queryShape';
-import { refusal } from '../calls';
-import { readDoc } from '../documents';
-import { changeEach, deleteEach, queryOf } from '../queries';
+import { noticePath } from '@/core/user/notices/notice';
+import { ask } from '@/core/common/documents/queryShape';
+import { refusal } from '../common/calls';
+import { readDoc } from '../common/documents';
+import { changeEach, deleteEach, queryOf } from '../common/queries';
 import { logAction } from './log';
 import { replyNoticeId } from './outcomes';
 

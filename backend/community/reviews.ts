@@ -4,9 +4,9 @@ import { VISIBLE, type Hideable } from '@/core/community/post';
 import type { OrderAbout } from '@/core/community/moderation';
 import { communityQueries } from '@/core/community/queries';
 import { authorIdOf, postIdAt, REPORTS_TO_HIDE, type Report, type Review } from '@/core/community/report';
-import { ask } from '@/core/queryShape';
-import { refusal } from '../calls';
-import { deleteEach, queryOf } from '../queries';
+import { ask } from '@/core/common/documents/queryShape';
+import { refusal } from '../common/calls';
+import { deleteEach, queryOf } from '../common/queries';
 import { logAction } from './log';
 import { tellOutcome } from './outcomes';
 

@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { coursePath, lessonPath, MOST_LESSONS, outlineOf, type Course, type Lesson } from '@/core/learning/course';
 import type { EditOf } from '@/core/learning/edits';
 import { learningQueries } from '@/core/learning/queries';
-import { ask } from '@/core/queryShape';
+import { ask } from '@/core/common/documents/queryShape';
 import { editRefusal, existing, nextRevision } from './editing';
 import { docIn, docsIn, firstIn, type Work } from './reading';
 

@@ -1,6 +1,6 @@
 import type { HttpsError } from 'firebase-functions/https';
 import type { EditRefusal } from '@/core/learning/edits';
-import { refusal } from '../calls';
+import { refusal } from '../common/calls';
 
 export const editRefusal: (reason: EditRefusal, message: string) => HttpsError = refusal;
 

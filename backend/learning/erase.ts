@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { learningQueries } from '@/core/learning/queries';
-import { ask } from '@/core/queryShape';
-import { changeEach, deleteEach, queryOf } from '../queries';
+import { ask } from '@/core/common/documents/queryShape';
+import { changeEach, deleteEach, queryOf } from '../common/queries';
 
 /** Deletes the user's live comments, and releases their purchases for a new account to restore. It may be run again. */
 export async function eraseLearning(db: Firestore, userId: string): Promise<void> {

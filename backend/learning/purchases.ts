@@ -3,10 +3,10 @@ import { warn } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { PurchaseState, Receipt } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
-import { ask } from '@/core/queryShape';
-import { readDoc } from '../documents';
-import { messageOf } from '../errors';
-import { queryOf } from '../queries';
+import { ask } from '@/core/common/documents/queryShape';
+import { readDoc } from '../common/documents';
+import { messageOf } from '../common/errors';
+import { queryOf } from '../common/queries';
 import { receiptRefusal, settle } from './settle';
 import { transactionPath, type StoreTransaction } from './storeRecords';
 import {

@@ -1,6 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import type { Ask } from '@/core/queryShape';
-import { queryOf } from '../queries';
+import type { Ask } from '@/core/common/documents/queryShape';
+import { queryOf } from '../common/queries';
 
 /** A transaction, with the database that its paths and queries belong to. */
 export interface Work {

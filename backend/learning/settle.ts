@@ -12,9 +12,9 @@ import {
 } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
 import { combined, stateOf } from '@/core/learning/standing';
-import { paths } from '@/core/paths';
-import { ask } from '@/core/queryShape';
-import { refusal } from '../calls';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import { refusal } from '../common/calls';
 import { docIn, docsIn, firstIn, type Work } from './reading';
 import {
   isOpenAccount,

@@ -3,10 +3,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { learningQueries } from '@/core/learning/queries';
 import type { Standing } from '@/core/learning/standing';
-import { paths } from '@/core/paths';
-import { ask } from '@/core/queryShape';
-import type { Caller } from '../calls';
-import { sha256 } from '../hashes';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import type { Caller } from '../common/calls';
+import { sha256 } from '../common/hashes';
 import { docIn, firstIn, type Work } from './reading';
 import type { Sale } from './stores/verifier';
 

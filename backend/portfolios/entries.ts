@@ -1,7 +1,7 @@
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
-import { portfolioPath, type Portfolio } from '@/core/portfolio/portfolio';
-import type { Rebalance } from '@/core/portfolio/rebalance';
-import { readDoc } from '../documents';
+import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
+import type { Rebalance } from '@/core/portfolios/rebalance';
+import { readDoc } from '../common/documents';
 import { tellFollowers } from './followers';
 import { openMarket } from './market';
 import { refreshRecord } from './records';

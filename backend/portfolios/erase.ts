@@ -1,9 +1,9 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { noticeQueries } from '@/core/notices/queries';
-import { paths } from '@/core/paths';
-import { portfolioQueries } from '@/core/portfolio/queries';
-import { ask } from '@/core/queryShape';
-import { deleteEach, queryOf } from '../queries';
+import { noticeQueries } from '@/core/user/notices/queries';
+import { paths } from '@/core/common/documents/paths';
+import { portfolioQueries } from '@/core/portfolios/queries';
+import { ask } from '@/core/common/documents/queryShape';
+import { deleteEach, queryOf } from '../common/queries';
 import { followsOf } from './followers';
 
 /** Runs before everything under the user's own document is deleted, and may be run again. */

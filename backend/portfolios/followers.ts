@@ -1,14 +1,14 @@
 import type { Firestore, Query, Timestamp } from 'firebase-admin/firestore';
-import { shanghaiDate } from '@/core/dates';
-import type { Follow } from '@/core/follow';
-import { portfolioKey, refOfKey, type Portfolio, type PortfolioRef } from '@/core/portfolio/portfolio';
-import { portfolioQueries } from '@/core/portfolio/queries';
-import { kindOf, type Rebalance } from '@/core/portfolio/rebalance';
-import { recordPath, type PortfolioRecord } from '@/core/portfolio/record';
-import { ask } from '@/core/queryShape';
-import { deliver } from '../notices/deliver';
-import { queryOf } from '../queries';
-import { recount } from '../recount';
+import { shanghaiDate } from '@/core/common/dates';
+import type { Follow } from '@/core/user/follow';
+import { portfolioKey, refOfKey, type Portfolio, type PortfolioRef } from '@/core/portfolios/portfolio';
+import { portfolioQueries } from '@/core/portfolios/queries';
+import { kindOf, type Rebalance } from '@/core/portfolios/rebalance';
+import { recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
+import { ask } from '@/core/common/documents/queryShape';
+import { deliver } from '../user/notices/deliver';
+import { queryOf } from '../common/queries';
+import { recount } from '../common/recount';
 
 export function followsOf(db: Firestore, portfolio: PortfolioRef): Query {
   return queryOf(db, ask(portfolioQueries.followsOf, { targetType: 'portfolio', targetId: portfolioKey(portfolio) }));

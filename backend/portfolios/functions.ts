@@ -1,8 +1,8 @@
 import type { Timestamp } from 'firebase-admin/firestore';
-import type { Follow } from '@/core/follow';
-import type { Rebalance } from '@/core/portfolio/rebalance';
-import type { Server } from '../server';
-import { onTimetable, onWrite, type FunctionGroup } from '../triggers';
+import type { Follow } from '@/core/user/follow';
+import type { Rebalance } from '@/core/portfolios/rebalance';
+import type { Server } from '../common/server';
+import { onTimetable, onWrite, type FunctionGroup } from '../common/triggers';
 import { takeEntry } from './entries';
 import { recountFollowers } from './followers';
 import { refreshRecords } from './records';

@@ -3,9 +3,9 @@ import { unpackCalendar, type Calendar, type CalendarDoc } from '@/core/market/c
 import { growthCurve, type Curve } from '@/core/market/growth';
 import { unpackFundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import type { MarketStatus } from '@/core/market/status';
-import { paths } from '@/core/paths';
-import type { PortfolioRecord } from '@/core/portfolio/record';
-import { readDoc, readDocs } from '../documents';
+import { paths } from '@/core/common/documents/paths';
+import type { PortfolioRecord } from '@/core/portfolios/record/record';
+import { readDoc, readDocs } from '../common/documents';
 
 export interface GrowingFund {
   code: string;

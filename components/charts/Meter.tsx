@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palettes';
 import { space } from '@/constants/scales';
-import { formatWhole } from '@/core/format';
+import { formatWhole } from '@/core/common/format';
 import { Bar } from '../ui/Bar';
 import { FactList } from '../ui/Facts';
 import { Text } from '../ui/Text';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SLICE_COLOURS } from '@/constants/palettes';
 import { radius, size, space } from '@/constants/scales';
-import { formatPercent } from '@/core/format';
-import { totalWeightBp, WHOLE_BP, type Mix } from '@/core/portfolio/mix';
-import { usePalette } from '@/hooks/usePalette';
+import { formatPercent } from '@/core/common/format';
+import { totalWeightBp, WHOLE_BP, type Mix } from '@/core/portfolios/mix';
+import { usePalette } from '@/hooks/common/usePalette';
 import { Text } from '../ui/Text';
 import { Dot } from './Dot';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Period } from '@/core/market/fund';
-import { Choice } from '../ui/Choice';
+import type { Period } from '@/core/funds/fund';
+import { Choice } from '../ui/forms/Choice';
 
 const PERIODS: Record<'months' | 'years', Period[]> = {
   months: ['1m', '3m', '1y', '3y', 'all'],

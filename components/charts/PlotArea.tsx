@@ -1,9 +1,9 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { size } from '@/constants/scales';
-import type { EpochDay } from '@/core/dates';
+import type { EpochDay } from '@/core/common/dates';
 import { valueOn } from '@/core/market/growth';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 import type { ChartBand, ChartEvents, ChartLine, Plot } from './plot';
 
 interface PlotAreaProps {

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EpochDay } from '@/core/dates';
+import type { EpochDay } from '@/core/common/dates';
 import type { Benchmark } from '@/core/market/benchmark';
 import type { Calendar } from '@/core/market/calendar';
-import { chartDays } from '@/core/market/charts';
-import { PERIOD_MONTHS, type Period } from '@/core/market/fund';
+import { chartDays } from '@/core/funds/charts';
+import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import type { Curve } from '@/core/market/growth';
 import { LineChart } from '../onDemand';
 import { PeriodChoice } from './PeriodChoice';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import Svg, { Polyline } from 'react-native-svg';
 import type { Tone } from '@/constants/palettes';
 import { size, space } from '@/constants/scales';
-import { outlineOf } from '@/core/market/charts';
+import { outlineOf } from '@/core/funds/charts';
 import type { Curve } from '@/core/market/growth';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 
 const [WIDTH, HEIGHT] = [size.avatar, space.xl];
 

@@ -7,7 +7,7 @@ import {
   formatTwoDecimals,
   formatWhole,
   formatYuan,
-} from '@/core/format';
+} from '@/core/common/format';
 
 export interface Measure {
   format: (value: number | null) => string;

@@ -1,8 +1,8 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import type { Tone } from '@/constants/palettes';
-import type { EpochDay } from '@/core/dates';
-import { outlineOf } from '@/core/market/charts';
+import type { EpochDay } from '@/core/common/dates';
+import { outlineOf } from '@/core/funds/charts';
 import type { Curve } from '@/core/market/growth';
 import { MEASURES, type Measure, type MeasureName } from './measures';
 

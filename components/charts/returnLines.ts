@@ -1,6 +1,6 @@
-import type { EpochDay } from '@/core/dates';
+import type { EpochDay } from '@/core/common/dates';
 import type { Benchmark } from '@/core/market/benchmark';
-import { returnsOver } from '@/core/market/charts';
+import { returnsOver } from '@/core/funds/charts';
 import type { Curve } from '@/core/market/growth';
 import type { ChartLine } from './plot';
 

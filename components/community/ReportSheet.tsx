@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NOTE_MAX_LENGTH, REPORT_REASONS, type ReportReason, type Target } from '@/core/community/report';
-import { useWriteBar } from '@/hooks/useWriteBar';
-import { sendReport } from '@/stores/people';
+import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { sendReport } from '@/stores/community/people';
 import { useAction } from '../frame/useAction';
 import { Sheet } from '../onDemand';
-import { ChoiceField } from '../ui/Choice';
-import { TextField } from '../ui/Input';
-import { SubmitButton } from '../ui/SubmitButton';
+import { ChoiceField } from '../ui/forms/Choice';
+import { TextField } from '../ui/forms/Input';
+import { SubmitButton } from '../ui/forms/SubmitButton';
 import { toast } from '../ui/Toasts';
 
 export function ReportSheet({ target, onClose }: { target: Target; onClose: () => void }): ReactElement {

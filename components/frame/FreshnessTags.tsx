@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { size, space } from '@/constants/scales';
-import type { Freshness } from '@/hooks/useScreenData';
+import type { Freshness } from '@/hooks/common/useScreenData';
 import { Tag, TagRow } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import type { Paged } from '@/hooks/usePaged';
-import type { Loaded } from '@/hooks/useResources';
-import { useUndatedData } from '@/hooks/useScreenData';
+import type { Paged } from '@/hooks/common/usePaged';
+import type { Loaded } from '@/hooks/common/useResources';
+import { useUndatedData } from '@/hooks/common/useScreenData';
 import { Prompt } from '../ui/Prompt';
 import { LIST_BONES } from '../ui/Skeleton';
 import { DataFrame } from './DataFrame';

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
-import type { ScreenData } from '@/hooks/useScreenData';
+import type { ScreenData } from '@/hooks/common/useScreenData';
 import { Sheet } from '../ui/Sheet';
 import { LIST_BONES } from '../ui/Skeleton';
 import { Awaited } from './Awaited';

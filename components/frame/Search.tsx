@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Input } from '../ui/Input';
+import { Input } from '../ui/forms/Input';
 import { Prompt } from '../ui/Prompt';
 
 interface SearchInputProps {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useWriteFailure } from '@/hooks/useWriteFailure';
-import { useSession, type Account } from '@/stores/session';
+import { useWriteFailure } from '@/hooks/common/useWriteFailure';
+import { useSession, type Account } from '@/stores/user/session';
 import { toast } from '../ui/Toasts';
 
 export interface Action<Input> {

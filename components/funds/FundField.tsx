@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FundPicker } from '../onDemand';
-import { PickerField } from '../ui/PickerField';
+import { PickerField } from '../ui/forms/PickerField';
 import type { NamedFund } from './FundRow';
 
 interface FundFieldProps {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useFundSearch } from '@/hooks/useFundSearch';
+import { useFundSearch } from '@/hooks/funds/useFundSearch';
 import { PickerSheet } from '../frame/PickerSheet';
 import { matchRows } from './FundResults';
 import type { NamedFund } from './FundRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFundSearch, type FundMatches } from '@/hooks/useFundSearch';
+import { useFundSearch, type FundMatches } from '@/hooks/funds/useFundSearch';
 import { DataFrame, type Rows } from '../frame/DataFrame';
 import { NoMatches } from '../frame/Search';
 import { LIST_BONES } from '../ui/Skeleton';

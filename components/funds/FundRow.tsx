@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FundSummary } from '@/core/market/catalogue';
-import type { FundProfile } from '@/core/market/fund';
+import type { FundSummary } from '@/core/funds/catalogue/catalogue';
+import type { FundProfile } from '@/core/funds/fund';
 import { openFund } from '../links';
 import { Card } from '../ui/Card';
 import { EndFigure, FactStrip } from '../ui/Facts';

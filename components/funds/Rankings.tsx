@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RETURN_PERIODS, type FundType, type ReturnPeriod } from '@/core/market/fund';
-import { useRankings } from '@/hooks/useRankings';
+import { RETURN_PERIODS, type FundType, type ReturnPeriod } from '@/core/funds/fund';
+import { useRankings } from '@/hooks/funds/useRankings';
 import { DataFrame } from '../frame/DataFrame';
-import { Choice } from '../ui/Choice';
+import { Choice } from '../ui/forms/Choice';
 import { percentChange } from '../ui/figures';
 import { Prompt } from '../ui/Prompt';
 import { LIST_BONES } from '../ui/Skeleton';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FUND_TYPES, type FundType } from '@/core/market/fund';
-import { Choice } from '../ui/Choice';
+import { FUND_TYPES, type FundType } from '@/core/funds/fund';
+import { Choice } from '../ui/forms/Choice';
 
 const OPTIONS = ['all', ...FUND_TYPES] as const;
 

@@ -1,4 +1,4 @@
-import type { FundType } from '@/core/market/fund';
+import type { FundType } from '@/core/funds/fund';
 import type { Emblem } from '../ui/IconTile';
 
 export const FUND_EMBLEMS: Record<FundType, Emblem> = {

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatPercent, formatTwoDecimals } from '@/core/format';
+import { formatPercent, formatTwoDecimals } from '@/core/common/format';
 import type { Fact } from '../ui/figures';
 
 type Risk = Record<'volatility' | 'maxDrawdown' | 'sharpe', number | null>;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tint, type Tone } from '@/constants/palettes';
 import { radius, size, space } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 import { Icon, type IconName } from '../ui/Icon';
 import { Rings } from '../ui/Rings';
 

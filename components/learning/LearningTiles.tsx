@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { keysOf } from '@/core/records';
+import { keysOf } from '@/core/common/collections/records';
 import { Card } from '../ui/Card';
 import { IconTile, type Emblem } from '../ui/IconTile';
 import { Text } from '../ui/Text';

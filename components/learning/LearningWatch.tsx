@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useSession } from '@/stores/session';
-import { useViewing } from '@/stores/viewing';
+import { useSession } from '@/stores/user/session';
+import { useViewing } from '@/stores/learning/viewing';
 import { ReminderWatch } from './live/ReminderWatch';
 import { ReceiptWatch } from './purchases/ReceiptWatch';
 

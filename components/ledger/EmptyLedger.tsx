@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '@/stores/session';
-import { GuestSignInButton } from '../account/GuestSignInButton';
+import { useSession } from '@/stores/user/session';
+import { GuestSignInButton } from '../user/account/GuestSignInButton';
 import { openTradeForm } from '../links';
 import { Button } from '../ui/Button';
 import { Prompt } from '../ui/Prompt';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTrades } from '@/hooks/useTrades';
+import { useTrades } from '@/hooks/ledger/useTrades';
 import { Button } from '../ui/Button';
 import { shareLedger } from './shareLedger';
 

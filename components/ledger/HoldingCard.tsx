@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatUnits, formatYuan } from '@/core/format';
-import type { Holding } from '@/core/ledger/holdings';
+import { formatUnits, formatYuan } from '@/core/common/format';
+import type { Holding } from '@/core/ledger/accounting/holdings';
 import { FUND_EMBLEMS } from '../funds/emblems';
 import { Card } from '../ui/Card';
 import { FactStrip } from '../ui/Facts';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AccountScope } from '@/hooks/useAccountScope';
-import { useLedger } from '@/hooks/useLedger';
+import type { AccountScope } from '@/hooks/ledger/useAccountScope';
+import { useLedger } from '@/hooks/ledger/useLedger';
 import { DataFrame } from '../frame/DataFrame';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
-import { AccountScopeChoice } from './AccountChoice';
+import { AccountScopeChoice } from './accounts/AccountChoice';
 import { EmptyLedger } from './EmptyLedger';
 import { HoldingCard } from './HoldingCard';
 import { LedgerBreakdown } from './LedgerBreakdown';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
-import type { Valuation } from '@/core/ledger/holdings';
+import type { Valuation } from '@/core/ledger/accounting/holdings';
 import { MethodsButton } from '../frame/MethodsButton';
 import { Card } from '../ui/Card';
 import { FactList } from '../ui/Facts';

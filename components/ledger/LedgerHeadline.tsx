@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatYuan } from '@/core/format';
-import type { Ledger } from '@/core/ledger/holdings';
-import { sum } from '@/core/sum';
-import { useSettings } from '@/stores/settings';
+import { formatYuan } from '@/core/common/format';
+import type { Ledger } from '@/core/ledger/accounting/holdings';
+import { sum } from '@/core/common/math/sum';
+import { useSettings } from '@/stores/user/settings';
 import { yuanChange, type Figure } from '../ui/figures';
 import { Headline, HeadlineNote } from '../ui/Headline';
 import { IconButton } from '../ui/IconButton';

@@ -1,8 +1,8 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '@/stores/session';
-import { GuestSignInButton } from '../account/GuestSignInButton';
+import { useSession } from '@/stores/user/session';
+import { GuestSignInButton } from '../user/account/GuestSignInButton';
 import { BackHeader } from '../frame/Headers';
 import { Page, Screen } from '../frame/Screen';
 import { Prompt } from '../ui/Prompt';

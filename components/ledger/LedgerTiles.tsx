@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTrades } from '@/hooks/useTrades';
+import { useTrades } from '@/hooks/ledger/useTrades';
 import { TileGrid } from '../ui/TileGrid';
 import { shareLedger } from './shareLedger';
 

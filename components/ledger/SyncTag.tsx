@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LedgerView } from '@/hooks/useLedger';
-import { useWriteBar } from '@/hooks/useWriteBar';
+import type { LedgerView } from '@/hooks/ledger/useLedger';
+import { useWriteBar } from '@/hooks/community/useWriteBar';
 import { Tag } from '../ui/Tag';
 
 type SyncState = Pick<LedgerView, 'trades' | 'overwrites' | 'unsentCount' | 'syncHasFailed'>;

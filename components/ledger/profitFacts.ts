@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { formatPercentChange, formatYuan } from '@/core/format';
-import type { Valuation } from '@/core/ledger/holdings';
+import { formatPercentChange, formatYuan } from '@/core/common/format';
+import type { Valuation } from '@/core/ledger/accounting/holdings';
 import { yuanChange, type Fact } from '../ui/figures';
 
 /** Cost, then the three parts that add up to P/L. */

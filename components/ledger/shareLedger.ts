@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import { shanghaiDate } from '@/core/dates';
-import { ledgerCsv } from '@/core/ledger/exportCsv';
-import type { Trades } from '@/hooks/useTrades';
-import { shareFile } from '@/lib/share';
+import { shanghaiDate } from '@/core/common/dates';
+import { ledgerCsv } from '@/core/ledger/import/exportCsv';
+import type { Trades } from '@/hooks/ledger/useTrades';
+import { shareFile } from '@/lib/common/device/share';
 import { toast } from '../ui/Toasts';
 
 /** It needs nothing but the device, so it works offline and through a ban. With no trades, the file is a template. */

@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { createElement, useEffect, type ComponentType } from 'react';
-import { queryClient } from '@/lib/queries';
+import { queryClient } from '@/lib/common/queries';
 import type * as Parts from './parts';
 
 const PRELOAD_AFTER_MS = 1500;

@@ -1,6 +1,6 @@
 // Everything that needs the gesture and animation libraries, which are a third of the app's code.
 export { LineChart } from '../charts/LineChart';
-export { ImageViewer } from '../community/ImageViewer';
+export { ImageViewer } from '../community/images/ImageViewer';
 export { FundPicker } from '../funds/FundPicker';
-export { ManagerPicker } from '../managers/ManagerPicker';
+export { ManagerPicker } from '../funds/managers/ManagerPicker';
 export { Sheet } from '../ui/Sheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { weightChanges, type Change } from '@/core/portfolio/rebalance';
+import { weightChanges, type Change } from '@/core/portfolios/rebalance';
 import { Icon } from '../ui/Icon';
 import { WeightTable, type WeightLine } from './WeightTable';
 

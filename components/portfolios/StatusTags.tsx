@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PortfolioRecord } from '@/core/portfolio/record';
+import type { PortfolioRecord } from '@/core/portfolios/record/record';
 import { Tag } from '../ui/Tag';
 
 export function StatusTags({ record: { status, isPublic, followerCount } }: { record: PortfolioRecord }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
-import { formatPercent } from '@/core/format';
-import { WHOLE_BP } from '@/core/portfolio/mix';
+import { formatPercent } from '@/core/common/format';
+import { WHOLE_BP } from '@/core/portfolios/mix';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

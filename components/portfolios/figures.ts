@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { isoDate, shanghaiDate, type EpochDay } from '@/core/dates';
-import type { PortfolioRecord } from '@/core/portfolio/record';
-import type { PortfolioView } from '@/hooks/usePortfolio';
+import { isoDate, shanghaiDate, type EpochDay } from '@/core/common/dates';
+import type { PortfolioRecord } from '@/core/portfolios/record/record';
+import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import type { ChartLine } from '../charts/plot';
 import { returnLines } from '../charts/returnLines';
 import { percentChange, type Fact } from '../ui/figures';

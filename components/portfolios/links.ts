@@ -1,4 +1,4 @@
-import { portfolioKey, type PortfolioRef } from '@/core/portfolio/portfolio';
+import { portfolioKey, type PortfolioRef } from '@/core/portfolios/portfolio';
 
 export function portfolioHref(portfolio: PortfolioRef, page: '' | '/edit' | '/rebalance' = ''): string {
   return `/portfolio/${portfolioKey(portfolio)}${page}`;

@@ -3,10 +3,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { shareImageOf } from '@/lib/shareImage';
+import { shareImageOf } from '@/lib/common/device/shareImage';
 import { Sheet } from '../onDemand';
 import { Button } from '../ui/Button';
-import { ErrorText } from '../ui/Field';
+import { ErrorText } from '../ui/forms/Field';
 import { IconButton } from '../ui/IconButton';
 import { ReportCard, type Report } from './ReportCard';
 

@@ -7,10 +7,10 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { size } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
-import { queryClient } from '@/lib/queries';
+import { usePalette } from '@/hooks/common/usePalette';
+import { queryClient } from '@/lib/common/queries';
 import { createTranslator } from '@/locales/translator';
-import { languageOf, useSettings } from '@/stores/settings';
+import { languageOf, useSettings } from '@/stores/user/settings';
 
 /** What every screen stands in: its language, its theme, the query cache, and a phone-width column. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {

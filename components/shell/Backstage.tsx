@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useExitIfDeleted } from '@/hooks/useMe';
-import { useTrades } from '@/hooks/useTrades';
+import { useExitIfDeleted } from '@/hooks/user/useMe';
+import { useTrades } from '@/hooks/ledger/useTrades';
 import { LearningWatch } from '../learning/LearningWatch';
-import { NoticeWatch } from '../notices/NoticeWatch';
+import { NoticeWatch } from '../user/notices/NoticeWatch';
 import { Preload } from '../onDemand';
 import { Toasts } from '../ui/Toasts';
 

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { useMotion } from '@/stores/motion';
+import { useMotion } from '@/stores/common/motion';
 
 export function ScreenStack(props: Pick<ComponentProps<typeof Stack>, 'screenLayout'>): ReactElement {
   const isStill = useMotion((state) => state.isReduced);

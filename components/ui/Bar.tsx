@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palettes';
 import { radius, size } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 
 /** A track, filled to a share from 0 to 1. */
 export function Bar({ share, tone = 'accent' }: { share: number; tone?: Tone }): ReactElement {

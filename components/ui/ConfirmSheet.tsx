@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from './Button';
-import { ErrorText } from './Field';
+import { ErrorText } from './forms/Field';
 import { Sheet } from '../onDemand';
 import { Text } from './Text';
 

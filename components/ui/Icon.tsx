@@ -2,7 +2,7 @@ import Feather from '@expo/vector-icons/Feather';
 import type { ComponentProps, ReactElement } from 'react';
 import type { Tone } from '@/constants/palettes';
 import { iconSize } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 
 export type IconName = ComponentProps<typeof Feather>['name'];
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 

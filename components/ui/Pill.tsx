@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import { size } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 
 // The same rings as assets/mark.svg. They crowd to one side, as a tree's do.
 const RINGS = [

@@ -10,7 +10,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radius, size, space } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { motion, radius, size, space, textStyles } from '@/constants/scales';
-import { usePalette } from '@/hooks/usePalette';
-import { useMotion } from '@/stores/motion';
+import { usePalette } from '@/hooks/common/usePalette';
+import { useMotion } from '@/stores/common/motion';
 
 export type Bone = 'line' | 'figure' | 'control' | 'row' | 'card' | 'chart';
 

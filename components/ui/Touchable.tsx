@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { motion, size } from '@/constants/scales';
-import { pressFeedback } from '@/lib/haptics';
-import { useMotion } from '@/stores/motion';
+import { pressFeedback } from '@/lib/common/device/haptics';
+import { useMotion } from '@/stores/common/motion';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;

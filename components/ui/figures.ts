@@ -1,6 +1,6 @@
 import type { Tone } from '@/constants/palettes';
-import { formatPercentChange, formatYuanChange, shownBp } from '@/core/format';
-import type { Fen } from '@/core/money';
+import { formatPercentChange, formatYuanChange, shownBp } from '@/core/common/format';
+import type { Fen } from '@/core/common/money';
 
 /** A number as it is shown. */
 export interface Figure {

@@ -1,4 +1,4 @@
-import type { Fund } from '../market/fund';
+import type { Fund } from '../funds/fund';
 
 export const CIRCLE_NAME_MAX_LENGTH = 60;
 export const CIRCLE_ABOUT_MAX_LENGTH = 120;

@@ -1,4 +1,4 @@
-import type { Call } from '../call';
+import type { Call } from '../common/documents/call';
 import type { Topic } from './circle';
 
 /** A century stands for ever. */

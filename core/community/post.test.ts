@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { HOUR_MS } from '../dates';
+import { HOUR_MS } from '../common/dates';
 import { extentWithin, FULL_FIT } from './photos';
 import { hotAtMs, likeCountWith } from './post';
 import { freeAtMs } from './quota';

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../dates';
+import { HOUR_MS } from '../common/dates';
 import { communityPaths } from './paths';
 
 export const POST_MAX_LENGTH = 2000;

@@ -1,4 +1,4 @@
-import type { QueryShape } from '../queryShape';
+import type { QueryShape } from '../common/documents/queryShape';
 import { MODERATION_LOG } from './log';
 
 const NEWEST = { createdAt: 'desc' } as const;

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../dates';
+import { MINUTE_MS } from '../common/dates';
 
 /** Each kind of writing may be done this often in any window. The rules hold the same figures. */
 export const WRITES_PER_WINDOW = 10;

@@ -1,4 +1,4 @@
-import type { Call } from '../call';
+import type { Call } from '../common/documents/call';
 import type { Course, Lesson } from './course';
 import type { LiveSession } from './session';
 

@@ -1,4 +1,4 @@
-import type { Call } from '../call';
+import type { Call } from '../common/documents/call';
 
 export type PurchaseState = 'pending' | 'active' | 'refunded';
 

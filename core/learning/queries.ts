@@ -1,4 +1,4 @@
-import type { QueryShape } from '../queryShape';
+import type { QueryShape } from '../common/documents/queryShape';
 
 export const learningQueries = {
   // "live" sorts before "scheduled", so whatever is on air leads the first page.

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../dates';
+import { MINUTE_MS } from '../common/dates';
 
 export const SESSION_KINDS = ['session', 'interview'] as const;
 

@@ -1,6 +1,6 @@
-import type { EpochDay } from '../dates';
-import { fromDeltas, toDeltas } from '../deltas';
-import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+import type { EpochDay } from '../common/dates';
+import { fromDeltas, toDeltas } from '../common/documents/deltas';
+import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
 
 /** The trading days, ascending, running into the future. */
 export type Calendar = readonly EpochDay[];

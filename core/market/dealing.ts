@@ -1,6 +1,6 @@
-import type { EpochDay } from '../dates';
-import type { NavE4 } from '../money';
-import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+import type { EpochDay } from '../common/dates';
+import type { NavE4 } from '../common/money';
+import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
 import { isTradingDay, tradingDayOnOrAfter, type Calendar } from './calendar';
 import type { FundSeries } from './navSeries';
 

@@ -1,5 +1,5 @@
-import type { IsoDate } from '../dates';
-import type { NavE4 } from '../money';
+import type { IsoDate } from '../common/dates';
+import type { NavE4 } from '../common/money';
 
 /** The operator's latest guess at a fund's NAV for a date. */
 export interface Estimate {

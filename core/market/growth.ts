@@ -1,8 +1,8 @@
-import { isoDate, type EpochDay, type IsoDate } from '../dates';
-import { E4, E8, E9, type NavE4 } from '../money';
-import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
+import { isoDate, type EpochDay, type IsoDate } from '../common/dates';
+import { E4, E8, E9, type NavE4 } from '../common/money';
+import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
 import type { Calendar } from './calendar';
-import type { FundType } from './fund';
+import type { FundType } from '../funds/fund';
 import type { NavEvent, NavSeries } from './navSeries';
 
 /** Values through time, ascending by day. */

@@ -1,8 +1,8 @@
-import type { EpochDay, IsoDate } from '../dates';
-import { fromDeltas, toDeltas } from '../deltas';
-import type { NavE4 } from '../money';
-import { indexAtOrAfter } from '../sorted';
-import type { FundType } from './fund';
+import type { EpochDay, IsoDate } from '../common/dates';
+import { fromDeltas, toDeltas } from '../common/documents/deltas';
+import type { NavE4 } from '../common/money';
+import { indexAtOrAfter } from '../common/collections/sorted';
+import type { FundType } from '../funds/fund';
 
 /** A dividend, a split or both, on the day of one of the series' rows. */
 export interface NavEvent {

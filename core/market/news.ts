@@ -1,4 +1,4 @@
-import { shanghaiDateTime } from '../dates';
+import { shanghaiDateTime } from '../common/dates';
 
 export const NEWS_PAGE_SIZE = 10;
 

@@ -1,5 +1,5 @@
-import { fromDeltas, toDeltas } from '../deltas';
-import { roundScaled } from '../money';
+import { fromDeltas, toDeltas } from '../common/documents/deltas';
+import { roundScaled } from '../common/money';
 import type { Curve } from './growth';
 
 /** A curve as JSON of integer deltas, which Firestore holds as one unindexed string. */

@@ -1,4 +1,4 @@
-import { DOC_ID, type QueryShape } from '../queryShape';
+import { DOC_ID, type QueryShape } from '../common/documents/queryShape';
 
 export const marketQueries = {
   // The id breaks ties, so that items published at one instant are neither skipped nor repeated between pages.

@@ -1,6 +1,6 @@
-import { epochDay, HOUR_MS, MINUTE_MS, shanghaiDay, shanghaiMidnightMs, type IsoDate } from '../dates';
-import { indexAtOrAfter, indexAtOrBefore } from '../sorted';
-import { sum } from '../sum';
+import { epochDay, HOUR_MS, MINUTE_MS, shanghaiDay, shanghaiMidnightMs, type IsoDate } from '../common/dates';
+import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
+import { sum } from '../common/math/sum';
 import { tradingDayOnOrAfter, tradingDayOnOrBefore, tradingDaysBetween, type Calendar } from './calendar';
 import { lastDateOf } from './growth';
 import type { FundSeries } from './navSeries';

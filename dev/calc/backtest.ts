@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
-import { isFundCode } from '@/core/market/fund';
+import { isFundCode } from '@/core/funds/fund';
 import type { Performance } from '@/core/market/risk';
-import { REBALANCE_RULES, runBacktest, testableFund } from '@/core/portfolio/backtest';
-import type { PortfolioPosition } from '@/core/portfolio/mix';
-import { readTypedNumber } from '@/core/typedNumber';
-import { backtestProblemText } from '@/locales/problems';
+import { REBALANCE_RULES, runBacktest, testableFund } from '@/core/portfolios/backtest/backtest';
+import type { PortfolioPosition } from '@/core/portfolios/mix';
+import { readTypedNumber } from '@/core/common/typedNumber';
+import { backtestProblemText } from '@/locales/text/problems';
 import { loadFunds } from './funds';
 import { dateOf, oneOf, t, TEXT } from './options';
 

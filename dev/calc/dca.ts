@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
-import { FREQUENCIES, runDca } from '@/core/dca/dca';
-import { readNumber } from '@/core/ledger/tradeEntry';
-import { isFundCode } from '@/core/market/fund';
-import { E2 } from '@/core/money';
-import { dcaProblemText } from '@/locales/problems';
+import { FREQUENCIES, runDca } from '@/core/portfolios/dca/dca';
+import { readNumber } from '@/core/ledger/model/tradeEntry';
+import { isFundCode } from '@/core/funds/fund';
+import { E2 } from '@/core/common/money';
+import { dcaProblemText } from '@/locales/text/problems';
 import { loadFunds } from './funds';
 import { dateOf, oneOf, t, TEXT } from './options';
 

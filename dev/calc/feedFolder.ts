@@ -1,11 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { readTable } from '@/backend/feed/csv';
-import { filesOf, readListedFile, readManifest, type Feed, type FeedFile, type Manifest } from '@/backend/feed/feed';
-import type { FeedTable } from '@/backend/feed/tables';
-import { describeProblem, Report } from '@/backend/import/report';
-import { upserted, type Sources } from '@/backend/import/sources';
-import { shanghaiDate, type IsoDate } from '@/core/dates';
+import { readTable } from '@/backend/market/feed/csv';
+import {
+  filesOf,
+  readListedFile,
+  readManifest,
+  type Feed,
+  type FeedFile,
+  type Manifest,
+} from '@/backend/market/feed/feed';
+import type { FeedTable } from '@/backend/market/feed/tables';
+import { describeProblem, Report } from '@/backend/market/import/report';
+import { upserted, type Sources } from '@/backend/market/import/sources';
+import { shanghaiDate, type IsoDate } from '@/core/common/dates';
 import { SAMPLE_FEED, typedPath } from '../folders';
 
 export interface FeedFolder {

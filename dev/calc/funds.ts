@@ -1,6 +1,6 @@
-import { tableOf, type FeedFile } from '@/backend/feed/feed';
-import { fundDocuments } from '@/backend/import/fundDocuments';
-import { FUND_TABLES, FundRows } from '@/backend/import/fundRows';
+import { tableOf, type FeedFile } from '@/backend/market/feed/feed';
+import { fundDocuments } from '@/backend/market/import/fundDocuments';
+import { FUND_TABLES, FundRows } from '@/backend/market/import/fundRows';
 import { withTradingDays } from '@/core/market/calendar';
 import type { FundMarket } from '@/core/market/dealing';
 import { unpackFundSeries } from '@/core/market/navSeries';

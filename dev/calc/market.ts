@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
-import { gaugesFrom } from '@/backend/derive/gauges';
-import { epochDay, isoDate } from '@/core/dates';
-import { bandOf } from '@/core/gauges/fearGreed';
+import { gaugesFrom } from '@/backend/market/derive/gauges';
+import { epochDay, isoDate } from '@/core/common/dates';
+import { bandOf } from '@/core/market/gauges/fearGreed';
 import { freshValueOn, type Curve } from '@/core/market/growth';
-import { mapValues } from '@/core/records';
-import { indexAtOrBefore } from '@/core/sorted';
+import { mapValues } from '@/core/common/collections/records';
+import { indexAtOrBefore } from '@/core/common/collections/sorted';
 import { withFeed } from './feedFolder';
 import { dateOf, t, TEXT } from './options';
 

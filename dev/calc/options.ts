@@ -1,4 +1,4 @@
-import { isIsoDate, type IsoDate } from '@/core/dates';
+import { isIsoDate, type IsoDate } from '@/core/common/dates';
 import { createTranslator } from '@/locales/translator';
 
 export const TEXT = { type: 'string' } as const;

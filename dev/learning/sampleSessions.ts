@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, shanghaiDay, shanghaiMidnightMs } from '@/core/dates';
+import { DAY_MS, HOUR_MS, shanghaiDay, shanghaiMidnightMs } from '@/core/common/dates';
 import type { LiveSession } from '@/core/learning/session';
 import { TEST_LOGINS, type TestLogin } from '../logins';
 import { SAMPLE_VIDEO_URL } from './sampleVideo';

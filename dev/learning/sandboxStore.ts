@@ -10,7 +10,7 @@ import {
   type Stores,
   type StoreVerifier,
 } from '@/backend/learning/stores/verifier';
-import { USUAL_OPTIONS } from '@/backend/triggers';
+import { USUAL_OPTIONS } from '@/backend/common/triggers';
 import { FINAL_REFUND } from '@/core/learning/standing';
 import { ordersPage } from './ordersPage';
 import { SANDBOX, SANDBOX_ORDERS, type SandboxOrder } from './sandboxOrders';

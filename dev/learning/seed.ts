@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { Timestamp } from 'firebase-admin/firestore';
-import { readDoc } from '@/backend/documents';
-import type { Server } from '@/backend/server';
-import { DAY_MS, MINUTE_MS } from '@/core/dates';
+import { readDoc } from '@/backend/common/documents';
+import type { Server } from '@/backend/common/server';
+import { DAY_MS, MINUTE_MS } from '@/core/common/dates';
 import { coursePath, lessonPath, outlineOf, type Course } from '@/core/learning/course';
 import { commentPath, sessionPath, type LiveComment, type LiveSession } from '@/core/learning/session';
 import { ROOT } from '../folders';

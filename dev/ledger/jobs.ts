@@ -1,1 +1,1 @@
-export { sendAlerts as runAlertJobs } from '@/backend/alerts/send';
+export { sendAlerts as runAlertJobs } from '@/backend/user/alerts/send';

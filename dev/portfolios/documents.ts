@@ -1,12 +1,12 @@
-import { followPath, type Follow } from '@/core/follow';
+import { followPath, type Follow } from '@/core/user/follow';
 import {
   portfolioKey,
   portfolioPath,
   type Portfolio,
   type PortfolioRef,
   type Target,
-} from '@/core/portfolio/portfolio';
-import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolio/rebalance';
+} from '@/core/portfolios/portfolio';
+import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
 
 export type Step<Instant> = [at: Instant, after: Target, note?: string | null];
 

@@ -1,4 +1,4 @@
-import type { FundType } from '@/core/market/fund';
+import type { FundType } from '@/core/funds/fund';
 import { TEST_LOGINS, type TestLogin } from '../logins';
 
 /** No weights close the portfolio. */

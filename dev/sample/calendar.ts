@@ -1,5 +1,5 @@
-import { DAY_MS, epochDay, HOUR_MS, isoDate, shanghaiDate, shanghaiDay, type EpochDay } from '@/core/dates';
-import { indexAtOrBefore } from '@/core/sorted';
+import { DAY_MS, epochDay, HOUR_MS, isoDate, shanghaiDate, shanghaiDay, type EpochDay } from '@/core/common/dates';
+import { indexAtOrBefore } from '@/core/common/collections/sorted';
 
 /** Every path starts here, whenever it is generated. The feed shows the last ten years of it. */
 const ORIGIN_DAY = epochDay('2014-01-01');

@@ -1,8 +1,8 @@
-import type { FeedFile } from '@/backend/feed/feed';
-import { chunksOf } from '@/core/chunks';
-import { epochDay, isoDate } from '@/core/dates';
-import { groupBy } from '@/core/groupBy';
-import { decimalText } from '@/core/typedNumber';
+import type { FeedFile } from '@/backend/market/feed/feed';
+import { chunksOf } from '@/core/common/collections/chunks';
+import { epochDay, isoDate } from '@/core/common/dates';
+import { groupBy } from '@/core/common/collections/groupBy';
+import { decimalText } from '@/core/common/typedNumber';
 import { writeFeed } from '../feedFolder';
 import { timelineAt, type Timeline } from './calendar';
 import { factorsOver, type Factors } from './factors';

@@ -1,4 +1,4 @@
-import type { FundType } from '@/core/market/fund';
+import type { FundType } from '@/core/funds/fund';
 import { randomFor } from './random';
 import { FLAT_THEME, joined, PLACES, SECTORS, SHARE_CLASSES, THEMES, TREES, type Word } from './words';
 

@@ -1,6 +1,6 @@
-import { isoDate, type EpochDay } from '@/core/dates';
-import { E4 } from '@/core/money';
-import { decimalText } from '@/core/typedNumber';
+import { isoDate, type EpochDay } from '@/core/common/dates';
+import { E4 } from '@/core/common/money';
+import { decimalText } from '@/core/common/typedNumber';
 import type { Timeline } from './calendar';
 import type { Factors } from './factors';
 import type { SampleFund } from './funds';

@@ -1,5 +1,5 @@
-import { HOUR_MS, shanghaiMidnightMs } from '@/core/dates';
-import { formatPercent } from '@/core/format';
+import { HOUR_MS, shanghaiMidnightMs } from '@/core/common/dates';
+import { formatPercent } from '@/core/common/format';
 import { CLOSING_HOUR, type Timeline } from './calendar';
 import type { Factors } from './factors';
 import type { SampleIndex } from './indices';

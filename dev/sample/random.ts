@@ -1,5 +1,5 @@
 import { randomLcg, randomNormal } from 'd3-random';
-import { sha256 } from '@/backend/hashes';
+import { sha256 } from '@/backend/common/hashes';
 
 export interface Random {
   between(least: number, most: number): number;

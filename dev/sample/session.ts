@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, shanghaiDateTime, shanghaiMidnightMs } from '@/core/dates';
+import { HOUR_MS, MINUTE_MS, shanghaiDateTime, shanghaiMidnightMs } from '@/core/common/dates';
 import { CLOSING_HOUR, OPENING_HOUR, type Timeline } from './calendar';
 
 const QUOTED_EVERY_MS = 5 * MINUTE_MS;

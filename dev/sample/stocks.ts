@@ -1,4 +1,4 @@
-import { isoDate, periodStartsBetween, shanghaiDay, type IsoDate } from '@/core/dates';
+import { isoDate, periodStartsBetween, shanghaiDay, type IsoDate } from '@/core/common/dates';
 import type { Timeline } from './calendar';
 import type { SampleFund } from './funds';
 import { quoteOf, type SampleIndex } from './indices';

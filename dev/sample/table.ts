@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { FeedFile } from '@/backend/feed/feed';
+import type { FeedFile } from '@/backend/market/feed/feed';
 
 export type Row = Record<string, string | number>;
 

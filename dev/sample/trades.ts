@@ -1,10 +1,10 @@
-import { epochDay, isoDate, plusMonths, shanghaiMidnightMs, type IsoDate } from '@/core/dates';
-import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/account';
-import { dividendTrade, matchDividends } from '@/core/ledger/dividends';
-import { replay } from '@/core/ledger/replay';
-import { pricedAt, type LedgerTrade, type TradeTerms } from '@/core/ledger/trade';
+import { epochDay, isoDate, plusMonths, shanghaiMidnightMs, type IsoDate } from '@/core/common/dates';
+import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
+import { dividendTrade, matchDividends } from '@/core/ledger/accounting/dividends';
+import { replay } from '@/core/ledger/accounting/replay';
+import { pricedAt, type LedgerTrade, type TradeTerms } from '@/core/ledger/model/trade';
 import { dealingFor, type FundMarket } from '@/core/market/dealing';
-import { E2, E4, mulDiv } from '@/core/money';
+import { E2, E4, mulDiv } from '@/core/common/money';
 
 const MONTHS_INVESTED = 36;
 const SOLD_MONTHS_AGO = 8;

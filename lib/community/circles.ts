@@ -1,15 +1,15 @@
 import { fundCodeOfCircle, newFundCircle, type Circle, type Topics } from '@/core/community/circle';
 import { communityPaths, ID_PATTERN } from '@/core/community/paths';
 import { communityQueries } from '@/core/community/queries';
-import { MINUTE_MS } from '@/core/dates';
-import type { Fund } from '@/core/market/fund';
-import { paths } from '@/core/paths';
-import { ask } from '@/core/queryShape';
-import { fetchDoc } from '../firebase';
+import { MINUTE_MS } from '@/core/common/dates';
+import type { Fund } from '@/core/funds/fund';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import { fetchDoc } from '../common/firebase/firebase';
 import { RANK } from '../market/cache';
 import { oneDoc } from '../market/oneDoc';
 import { defineResource, type Resource } from '../market/resource';
-import { fetchPage } from '../pages';
+import { fetchPage } from '../common/firebase/pages';
 
 const FRESH_MS = 10 * MINUTE_MS;
 const POPULAR_SHOWN = 12;

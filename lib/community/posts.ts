@@ -1,12 +1,12 @@
-import { chunksOf } from '@/core/chunks';
+import { chunksOf } from '@/core/common/collections/chunks';
 import { communityPaths, ID_PATTERN } from '@/core/community/paths';
 import { likeCountWith, type Like, type Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
-import { paths } from '@/core/paths';
-import { ask, PAGE_SIZE } from '@/core/queryShape';
-import { failureOf } from '../failures';
-import { fetchDoc } from '../firebase';
-import { fetchPage, type Cursor, type Page } from '../pages';
+import { paths } from '@/core/common/documents/paths';
+import { ask, PAGE_SIZE } from '@/core/common/documents/queryShape';
+import { failureOf } from '../common/failures';
+import { fetchDoc } from '../common/firebase/firebase';
+import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
 export type PostPage = Page<Post<number>>;
 

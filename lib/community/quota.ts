@@ -1,7 +1,7 @@
 import { doc, getDoc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
 import { nextSlotOf, quotaPath, UNUSED_QUOTA, type Quota, type QuotaKind } from '@/core/community/quota';
-import { failureOf } from '../failures';
-import { overNetwork } from '../network';
+import { failureOf } from '../common/failures';
+import { overNetwork } from '../common/network';
 
 export interface RationedWrite {
   uid: string;

@@ -1,5 +1,5 @@
-import { failureOf } from '../failures';
-import { fetchDoc } from '../firebase';
+import { failureOf } from '../common/failures';
+import { fetchDoc } from '../common/firebase/firebase';
 
 /** Null too for what staff have not published, which the rules refuse to show. */
 export function fetchPublished<Doc>(path: string): Promise<Doc | null> {

@@ -1,7 +1,7 @@
 import type { PurchaseState, Receipt } from '@/core/learning/purchase';
-import { refusalReasonOf } from '../failures';
-import { newQueue } from '../inTurn';
-import type { KeyValue } from '../keyValue';
+import { refusalReasonOf } from '../common/failures';
+import { newQueue } from '../common/inTurn';
+import type { KeyValue } from '../common/device/keyValue';
 
 export interface Courier {
   uid: string;

@@ -11,13 +11,13 @@ import {
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore/lite';
-import { MOST_PER_FLUSH, type Identified, type InCloud } from '@/core/ledger/merge';
-import { bookPaths, fromItemDoc, toItemDoc, type Book, type ItemDoc } from '@/core/ledger/stored';
-import { paths } from '@/core/paths';
-import { ledgerQueries } from '@/core/ledger/queries';
-import { ask } from '@/core/queryShape';
-import { overNetwork } from '../network';
-import { queryOf } from '../queryOf';
+import { MOST_PER_FLUSH, type Identified, type InCloud } from '@/core/ledger/sync/merge';
+import { bookPaths, fromItemDoc, toItemDoc, type Book, type ItemDoc } from '@/core/ledger/sync/stored';
+import { paths } from '@/core/common/documents/paths';
+import { ledgerQueries } from '@/core/ledger/sync/queries';
+import { ask } from '@/core/common/documents/queryShape';
+import { overNetwork } from '../common/network';
+import { queryOf } from '../common/firebase/queryOf';
 
 export interface Write<Item> {
   id: string;

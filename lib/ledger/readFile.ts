@@ -1,4 +1,4 @@
-import { FileRefusal, MOST_FILE_BYTES, type Sheet } from '@/core/ledger/import/sheet';
+import { FileRefusal, MOST_FILE_BYTES, type Sheet } from '@/core/ledger/import/read/sheet';
 
 /** A file that the user chose. Its size is known before it is read, so one that is too large never is. */
 export interface ChosenFile {

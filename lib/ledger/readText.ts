@@ -1,9 +1,9 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 import { parse, type ParseResult } from 'papaparse';
-import { HEADER_WITHIN_LINES, headerScore, looksLikeTrade } from '@/core/ledger/import/layout';
-import { FileRefusal, lineOf, MOST_LINES, type Line, type Sheet } from '@/core/ledger/import/sheet';
-import { sum } from '@/core/sum';
+import { HEADER_WITHIN_LINES, headerScore, looksLikeTrade } from '@/core/ledger/import/read/layout';
+import { FileRefusal, lineOf, MOST_LINES, type Line, type Sheet } from '@/core/ledger/import/read/sheet';
+import { sum } from '@/core/common/math/sum';
 
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'GB18030'];
 const SAMPLE_BYTES = 4096;

@@ -1,5 +1,5 @@
 import { read, SSF, utils, type CellObject, type WorkBook } from '@e965/xlsx';
-import { FileRefusal, lineOf, MOST_LINES, type Sheet } from '@/core/ledger/import/sheet';
+import { FileRefusal, lineOf, MOST_LINES, type Sheet } from '@/core/ledger/import/read/sheet';
 
 const formats = SSF as {
   is_date(format: unknown): boolean;

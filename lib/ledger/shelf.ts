@@ -1,8 +1,8 @@
-import { groupBy } from '@/core/groupBy';
-import type { Identified, OnDevice } from '@/core/ledger/merge';
-import { chunkOf, irreplaceable, LEDGER_CHUNKS, packChunk, unpackChunk, type Book } from '@/core/ledger/stored';
-import { newQueue } from '../inTurn';
-import type { KeyValue } from '../keyValue';
+import { groupBy } from '@/core/common/collections/groupBy';
+import type { Identified, OnDevice } from '@/core/ledger/sync/merge';
+import { chunkOf, irreplaceable, LEDGER_CHUNKS, packChunk, unpackChunk, type Book } from '@/core/ledger/sync/stored';
+import { newQueue } from '../common/inTurn';
+import type { KeyValue } from '../common/device/keyValue';
 
 export interface StoredBook<Item> {
   versions: OnDevice<Item>[];

@@ -1,5 +1,5 @@
-import { chunksOf } from '@/core/chunks';
-import { afterFlush, afterPull, isUnsent, lastWrite, MOST_PER_FLUSH, type Identified } from '@/core/ledger/merge';
+import { chunksOf } from '@/core/common/collections/chunks';
+import { afterFlush, afterPull, isUnsent, lastWrite, MOST_PER_FLUSH, type Identified } from '@/core/ledger/sync/merge';
 import type { Cloud } from './cloud';
 import type { Shelf } from './shelf';
 

@@ -1,7 +1,7 @@
-import { fingerprintOf } from '@/core/fingerprint';
-import { sum } from '@/core/sum';
-import { newQueue } from '../inTurn';
-import type { KeyValue } from '../keyValue';
+import { fingerprintOf } from '@/core/common/documents/fingerprint';
+import { sum } from '@/core/common/math/sum';
+import { newQueue } from '../common/inTurn';
+import type { KeyValue } from '../common/device/keyValue';
 
 /** What gives way first has the lowest rank. */
 export const RANK = { browsed: 0, catalogue: 1, essential: 2 } as const;

@@ -1,10 +1,10 @@
-import type { FearGreed } from '@/core/gauges/fearGreed';
-import type { StockBond } from '@/core/gauges/stockBond';
-import type { IndexHistory, IndexValuation } from '@/core/gauges/valuation';
+import type { FearGreed } from '@/core/market/gauges/fearGreed';
+import type { StockBond } from '@/core/market/gauges/stockBond';
+import type { IndexHistory, IndexValuation } from '@/core/market/gauges/valuation';
 import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
 import type { Quote } from '@/core/market/quote';
-import { paths } from '@/core/paths';
-import { mapValues } from '@/core/records';
+import { paths } from '@/core/common/documents/paths';
+import { mapValues } from '@/core/common/collections/records';
 import { RANK } from './cache';
 import { listDoc, oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import type { Resource } from './resource';

@@ -1,9 +1,9 @@
-import { HOUR_MS } from '@/core/dates';
+import { HOUR_MS } from '@/core/common/dates';
 import { NEWS_PAGE_SIZE, type NewsItem } from '@/core/market/news';
 import { marketQueries } from '@/core/market/queries';
-import { docIdOf, paths } from '@/core/paths';
-import { ask } from '@/core/queryShape';
-import { fetchPage } from '../pages';
+import { docIdOf, paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import { fetchPage } from '../common/firebase/pages';
 import { RANK } from './cache';
 import { oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Resource } from './resource';

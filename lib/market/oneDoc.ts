@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@/core/dates';
-import { unpackRows, type RowsDoc } from '@/core/packedRows';
-import { fetchDoc } from '../firebase';
+import { MINUTE_MS } from '@/core/common/dates';
+import { unpackRows, type RowsDoc } from '@/core/common/documents/packedRows';
+import { fetchDoc } from '../common/firebase/firebase';
 import type { Rank } from './cache';
 import { defineResource, type Resource } from './resource';
 

@@ -1,5 +1,5 @@
-import { marketCache } from '../deviceStorage';
-import { queryClient } from '../queries';
+import { marketCache } from '../common/device/deviceStorage';
+import { queryClient } from '../common/queries';
 import type { Rank } from './cache';
 
 /** A class, because the query layer then compares it by identity and never walks a series. */

@@ -1,8 +1,8 @@
 import { doc, serverTimestamp, setDoc, updateDoc, type FieldValue } from 'firebase/firestore/lite';
-import type { BacktestRequest } from '@/core/portfolio/backtest';
-import { draftOf, portfolioPath, type Portfolio, type PortfolioRef } from '@/core/portfolio/portfolio';
-import { firebase } from '../firebase';
-import { overNetwork } from '../network';
+import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
+import { draftOf, portfolioPath, type Portfolio, type PortfolioRef } from '@/core/portfolios/portfolio';
+import { firebase } from '../common/firebase/firebase';
+import { overNetwork } from '../common/network';
 
 /** Saving one id twice leaves one draft, so a retry is safe. */
 export function saveDraft(

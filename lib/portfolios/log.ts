@@ -1,8 +1,8 @@
 import { doc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
-import { isSameTarget, portfolioPath, type Portfolio } from '@/core/portfolio/portfolio';
-import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolio/rebalance';
-import { failureOf } from '../failures';
-import { overNetwork } from '../network';
+import { isSameTarget, portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
+import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
+import { failureOf } from '../common/failures';
+import { overNetwork } from '../common/network';
 
 /** A portfolio as its owner last saw it. */
 export type SeenPortfolio = Omit<Portfolio<never>, 'createdAt' | 'baseValue' | 'backtest'>;

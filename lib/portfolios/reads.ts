@@ -1,19 +1,19 @@
-import type { Follow } from '@/core/follow';
-import { paths } from '@/core/paths';
+import type { Follow } from '@/core/user/follow';
+import { paths } from '@/core/common/documents/paths';
 import {
   PORTFOLIO_PAGE_SIZE,
   portfolioPath,
   refOfKey,
   type Portfolio,
   type PortfolioRef,
-} from '@/core/portfolio/portfolio';
-import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/portfolio/queries';
-import type { Rebalance } from '@/core/portfolio/rebalance';
-import { awaitedRecord, recordPath, type PortfolioRecord } from '@/core/portfolio/record';
-import { ask } from '@/core/queryShape';
-import { failureOf } from '../failures';
-import { fetchDoc } from '../firebase';
-import { fetchPage, type Cursor, type Page } from '../pages';
+} from '@/core/portfolios/portfolio';
+import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
+import type { Rebalance } from '@/core/portfolios/rebalance';
+import { awaitedRecord, recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
+import { ask } from '@/core/common/documents/queryShape';
+import { failureOf } from '../common/failures';
+import { fetchDoc } from '../common/firebase/firebase';
+import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
 /** A draft, or a published portfolio's record. */
 export type OwnPortfolio = (Portfolio<number> & { status: 'draft' }) | PortfolioRecord;

@@ -1,8 +1,8 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { watchDoc } from '@/lib/live';
-import { listenToDoc } from '@/lib/live/client';
+import { watchDoc } from '@/lib/common/live';
+import { listenToDoc } from '@/lib/common/live/client';
 
-vi.mock('@/lib/live/client', () => ({ listenToDoc: vi.fn(() => () => {}) }));
+vi.mock('@/lib/common/live/client', () => ({ listenToDoc: vi.fn(() => () => {}) }));
 afterEach(() => vi.useRealTimers());
 
 test('a failed listener waits twice as long each time, up to 30 s, and starts over once it is answered', async () => {

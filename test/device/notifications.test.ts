@@ -1,9 +1,14 @@
 import * as system from 'expo-notifications';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { askForNotifications, scheduleReminder, showNotification, watchNotificationTaps } from '@/lib/notifications';
+import {
+  askForNotifications,
+  scheduleReminder,
+  showNotification,
+  watchNotificationTaps,
+} from '@/lib/user/notifications';
 
 const stored = vi.hoisted(() => new Map());
-vi.mock('@/lib/deviceStorage', () => ({
+vi.mock('@/lib/common/device/deviceStorage', () => ({
   userStorage: {
     get: async (keys) => keys.map((key) => stored.get(key) ?? null),
     set: async (rows) => rows.forEach((row) => stored.set(...row)),

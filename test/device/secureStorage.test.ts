@@ -1,5 +1,5 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { secureStorage } from '@/lib/account/secureStorage';
+import { secureStorage } from '@/lib/user/secureStorage';
 
 const keychain = vi.hoisted(() => ({ rows: new Map(), writesLeft: Infinity }));
 

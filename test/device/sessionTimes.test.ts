@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { reminderAtMs } from '@/core/learning/session';
 import { sessionFieldsOf } from '@/core/learning/sessionEntry';
-import { startText } from '@/locales/sessionTimes';
+import { startText } from '@/locales/text/sessionTimes';
 import { createTranslator } from '@/locales/translator';
 
 const { t } = createTranslator('en');

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { BOOKS } from '@/core/ledger/books';
+import { BOOKS } from '@/core/ledger/sync/books';
 import { deviceOn } from '../support/device';
 import { storedOnDevice } from '../support/fixtures';
 import { memoryStorage } from '../support/memoryStorage';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { chunkOf } from '@/core/ledger/stored';
+import { chunkOf } from '@/core/ledger/sync/stored';
 import { deviceOn } from '../support/device';
 import { memoryCloud } from '../support/memoryCloud';
 import { memoryStorage } from '../support/memoryStorage';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/core/dates';
+import { DAY_MS } from '@/core/common/dates';
 import { TEST_LOGINS } from '@/dev/logins';
 import { daysAgo, expect, FUNDS, test } from './phone';
 import { db, newLogin, ownCircle } from './server';

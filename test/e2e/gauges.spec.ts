@@ -1,5 +1,5 @@
 import { packCurve, unpackCurve } from '@/core/market/packedCurve';
-import { paths } from '@/core/paths';
+import { paths } from '@/core/common/documents/paths';
 import { TEST_LOGINS } from '@/dev/logins';
 import { expect, FUNDS, test } from './phone';
 import { db } from './server';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
-import { FUNCTIONS_REGION } from '@/core/paths';
+import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import { SAMPLE_VIDEO_URL } from '@/dev/learning/sampleVideo';
 import { TEST_LOGINS } from '@/dev/logins';
 import { LOOPBACK } from '@/dev/ports';

@@ -1,7 +1,7 @@
-import { groupBy } from '@/core/groupBy';
-import { BOOKS } from '@/core/ledger/books';
-import { chunkOf, packChunk } from '@/core/ledger/stored';
-import { MOST_TRADES } from '@/core/ledger/trade';
+import { groupBy } from '@/core/common/collections/groupBy';
+import { BOOKS } from '@/core/ledger/sync/books';
+import { chunkOf, packChunk } from '@/core/ledger/sync/stored';
+import { MOST_TRADES } from '@/core/ledger/model/trade';
 import { buy } from '../support/trades';
 import { daysAgo, expect, FUNDS, test } from './phone';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { readListedFile, readManifest } from '@/backend/feed/feed';
-import { sha256 } from '@/backend/hashes';
+import { readListedFile, readManifest } from '@/backend/market/feed/feed';
+import { sha256 } from '@/backend/common/hashes';
 import { feedServing } from '../support/feedServer';
 
 const MEGABYTE = 1024 * 1024;

@@ -1,9 +1,9 @@
 import { array, assert, boolean, integer, property, record } from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fundDocuments } from '@/backend/import/fundDocuments';
-import { FundRows } from '@/backend/import/fundRows';
-import { Report } from '@/backend/import/report';
-import { isoDate } from '@/core/dates';
+import { fundDocuments } from '@/backend/market/import/fundDocuments';
+import { FundRows } from '@/backend/market/import/fundRows';
+import { Report } from '@/backend/market/import/report';
+import { isoDate } from '@/core/common/dates';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { csv, NAV_HEADER, smallFeed } from '../support/feeds';
 import { calendar, weekdays } from '../support/market';

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { tableOf } from '@/backend/feed/feed';
-import { fundDocuments } from '@/backend/import/fundDocuments';
-import { FUND_TABLES, FundRows } from '@/backend/import/fundRows';
-import { Report } from '@/backend/import/report';
-import { isoDate } from '@/core/dates';
-import { FUND_TYPES, isFundCode } from '@/core/market/fund';
+import { tableOf } from '@/backend/market/feed/feed';
+import { fundDocuments } from '@/backend/market/import/fundDocuments';
+import { FUND_TABLES, FundRows } from '@/backend/market/import/fundRows';
+import { Report } from '@/backend/market/import/report';
+import { isoDate } from '@/core/common/dates';
+import { FUND_TYPES, isFundCode } from '@/core/funds/fund';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { MOST_SAMPLE_FUNDS, sampleFiles } from '@/dev/sample/feed';
 import { sampleFund } from '@/dev/sample/funds';

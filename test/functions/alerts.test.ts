@@ -1,12 +1,12 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { doc, setDoc } from 'firebase/firestore/lite';
 import { expect, test } from 'vitest';
-import { sendAlerts } from '@/backend/alerts/send';
-import { newUser } from '@/backend/ensureUser';
-import { alertPaths } from '@/core/alerts/wishes';
-import { bookPaths, toItemDoc } from '@/core/ledger/stored';
+import { sendAlerts } from '@/backend/user/alerts/send';
+import { newUser } from '@/backend/user/ensureUser';
+import { alertPaths } from '@/core/user/alerts/wishes';
+import { bookPaths, toItemDoc } from '@/core/ledger/sync/stored';
 import { packCurve } from '@/core/market/packedCurve';
-import { paths } from '@/core/paths';
+import { paths } from '@/core/common/documents/paths';
 import { SMALL_FEED_NOW_MS, smallFeed } from '../support/feeds';
 import { buy, sell } from '../support/trades';
 import { importedMarket } from './market';

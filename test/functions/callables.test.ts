@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
-import { paths } from '@/core/paths';
+import { paths } from '@/core/common/documents/paths';
 import * as deployed from '@/dev/functionsEntry';
 import { EVERYONE } from '../rules/access';
 import { guestClient, member, serverOf } from './world';

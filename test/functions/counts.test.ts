@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { countFollowers, countLikes, countMembers, countPosts, countReplies } from '@/backend/community/counts';
 import { tellOfReply } from '@/backend/community/outcomes';
 import { deletePost } from '@/backend/community/posts';
-import { recount } from '@/backend/recount';
-import { HOUR_MS } from '@/core/dates';
+import { recount } from '@/backend/common/recount';
+import { HOUR_MS } from '@/core/common/dates';
 import { CIRCLE, postDocs, replyOf } from '../support/community';
 import { everythingIn, quietTown } from './town';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
-import { deleteAccount, resumeDeletions } from '@/backend/accounts/deletion';
+import { deleteAccount, resumeDeletions } from '@/backend/user/deletion';
 import { countFollowers, countPosts } from '@/backend/community/counts';
 import { tellOfReply, tellOutcome } from '@/backend/community/outcomes';
 import { countReports } from '@/backend/community/reviews';
-import { newUser } from '@/backend/ensureUser';
-import { DELETED_USER_ID } from '@/core/user';
+import { newUser } from '@/backend/user/ensureUser';
+import { DELETED_USER_ID } from '@/core/user/user';
 import { ROWS } from '../rules/rows';
 import { CIRCLE, PHOTO, postDocs, replyOf } from '../support/community';
 import { everythingIn, quietTown } from './town';

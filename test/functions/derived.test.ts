@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test, vi } from 'vitest';
-import { gaugesDerivation } from '@/backend/derive/gauges';
+import { gaugesDerivation } from '@/backend/market/derive/gauges';
 import { unpackCurve } from '@/core/market/packedCurve';
-import { unpackRows } from '@/core/packedRows';
-import { paths } from '@/core/paths';
+import { unpackRows } from '@/core/common/documents/packedRows';
+import { paths } from '@/core/common/documents/paths';
 import { csv, smallFeed } from '../support/feeds';
 import { feedServing } from '../support/feedServer';
 import { publishFeed } from '../support/scratch';

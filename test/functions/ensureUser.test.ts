@@ -1,7 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
-import { paths } from '@/core/paths';
+import { paths } from '@/core/common/documents/paths';
 import { guestClient, serverApp, signedUpClient } from './world';
 
 const userDoc = (user) => getFirestore(serverApp()).doc(paths.user(user.uid));

@@ -1,11 +1,11 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test, vi } from 'vitest';
-import { serverPaths } from '@/backend/documents';
+import { serverPaths } from '@/backend/common/documents';
 import { createFunctions } from '@/backend/functions';
 import { unpackEstimates } from '@/core/market/estimate';
 import { unpackCurve } from '@/core/market/packedCurve';
-import { paths } from '@/core/paths';
+import { paths } from '@/core/common/documents/paths';
 import { calendarCsv, csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { importedMarket, newMarket } from './market';
 

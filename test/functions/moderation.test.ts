@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { countReports, dropReports } from '@/backend/community/reviews';
 import { blockedWordsOf } from '@/core/community/words';
-import { DAY_MS } from '@/core/dates';
+import { DAY_MS } from '@/core/common/dates';
 import { CIRCLE, postDocs } from '../support/community';
 import { quietTown } from './town';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { newUser } from '@/backend/ensureUser';
+import { newUser } from '@/backend/user/ensureUser';
 import { hearStore, redeem, sweepStores } from '@/backend/learning/purchases';
 import { accountTokenOf } from '@/backend/learning/storeRecords';
 import { entitlementPath } from '@/core/learning/purchase';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { entitlementPath, VERIFY_RECEIPT } from '@/core/learning/purchase';
-import { FUNCTIONS_REGION } from '@/core/paths';
+import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import { SANDBOX, SANDBOX_ORDERS } from '@/dev/learning/sandboxOrders';
 import { portsFrom } from '@/dev/portPlan';
 import { LOOPBACK } from '@/dev/ports';

@@ -1,7 +1,7 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
-import { BOOKS } from '@/core/ledger/books';
-import { paths } from '@/core/paths';
+import { BOOKS } from '@/core/ledger/sync/books';
+import { paths } from '@/core/common/documents/paths';
 import { openCloud } from '@/lib/ledger/cloud';
 import { deviceOn } from '../support/device';
 import { testSyncStories } from '../support/syncStories';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { carryOut, orderSchema } from '@/backend/community/orders';
 import { countReports } from '@/backend/community/reviews';
-import { readDoc } from '@/backend/documents';
-import { newUser } from '@/backend/ensureUser';
+import { readDoc } from '@/backend/common/documents';
+import { newUser } from '@/backend/user/ensureUser';
 import { communityPaths } from '@/core/community/paths';
 import { quotaPath } from '@/core/community/quota';
 import { newReport } from '@/core/community/report';

@@ -7,9 +7,9 @@ import { connectAuthEmulator, createUserWithEmailAndPassword, getAuth } from 'fi
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { onTestFinished } from 'vitest';
-import { newUser } from '@/backend/ensureUser';
-import { FUNCTIONS_REGION, paths } from '@/core/paths';
-import { ENSURE_USER } from '@/core/user';
+import { newUser } from '@/backend/user/ensureUser';
+import { FUNCTIONS_REGION, paths } from '@/core/common/documents/paths';
+import { ENSURE_USER } from '@/core/user/user';
 import { portsFrom } from '@/dev/portPlan';
 import { LOOPBACK } from '@/dev/ports';
 

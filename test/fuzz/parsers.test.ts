@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readTable } from '@/backend/feed/csv';
-import { holdingsTable } from '@/backend/feed/tables';
+import { readTable } from '@/backend/market/feed/csv';
+import { holdingsTable } from '@/backend/market/feed/tables';
 import { blockedWordIn } from '@/core/community/words';
-import { dcaEntryOfLink, runDcaEntry } from '@/core/dca/dcaEntry';
-import { formatYuan } from '@/core/format';
-import { entryOfLink, rangeOfEntry, requestOfEntry } from '@/core/portfolio/backtestEntry';
-import { searchRows, searchTermsOf } from '@/core/search';
-import { readTypedNumber } from '@/core/typedNumber';
+import { dcaEntryOfLink, runDcaEntry } from '@/core/portfolios/dca/dcaEntry';
+import { formatYuan } from '@/core/common/format';
+import { entryOfLink, rangeOfEntry, requestOfEntry } from '@/core/portfolios/backtest/backtestEntry';
+import { searchRows, searchTermsOf } from '@/core/funds/catalogue/search';
+import { readTypedNumber } from '@/core/common/typedNumber';
 
 const TODAY = '2024-06-28';
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 9, numRuns: 500 });

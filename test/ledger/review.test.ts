@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { newAccount } from '@/core/ledger/account';
-import { ledgerCsv } from '@/core/ledger/exportCsv';
+import { newAccount } from '@/core/ledger/model/account';
+import { ledgerCsv } from '@/core/ledger/import/exportCsv';
 import { pastImports } from '@/core/ledger/import/history';
-import { accountHolding } from '@/core/ledger/import/known';
-import { removed } from '@/core/ledger/merge';
-import { sellBrokenBy } from '@/core/ledger/oversell';
+import { accountHolding } from '@/core/ledger/import/review/known';
+import { removed } from '@/core/ledger/sync/merge';
+import { sellBrokenBy } from '@/core/ledger/accounting/oversell';
 import { deviceOn } from '../support/device';
 import { imported } from '../support/importing';
 import { marketOf } from '../support/market';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/account';
-import { ledgerCsv } from '@/core/ledger/exportCsv';
-import { accountHolding } from '@/core/ledger/import/known';
-import { overlapOf } from '@/core/ledger/trade';
+import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
+import { ledgerCsv } from '@/core/ledger/import/exportCsv';
+import { accountHolding } from '@/core/ledger/import/review/known';
+import { overlapOf } from '@/core/ledger/model/trade';
 import { imported } from '../support/importing';
 import { marketOf } from '../support/market';
 import { buy, dividend, holdingIn, opening, sell } from '../support/trades';

@@ -1,7 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { doc, setDoc } from 'firebase/firestore';
 import { test } from 'vitest';
-import { alertPaths, MOST_INDEX_LEVELS } from '@/core/alerts/wishes';
+import { alertPaths, MOST_INDEX_LEVELS } from '@/core/user/alerts/wishes';
 import { rulesWorld } from './world';
 
 const { as } = rulesWorld('alerts');

@@ -14,10 +14,10 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { test } from 'vitest';
-import { paths } from '@/core/paths';
-import { equalWeightsBp } from '@/core/portfolio/mix';
-import { draftOf, PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolio/portfolio';
-import { PAGE_SIZE } from '@/core/queryShape';
+import { paths } from '@/core/common/documents/paths';
+import { equalWeightsBp } from '@/core/portfolios/mix';
+import { draftOf, PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolios/portfolio';
+import { PAGE_SIZE } from '@/core/common/documents/queryShape';
 import { rulesWorld, STRANGERS } from './world';
 
 const { as, seed } = rulesWorld('drafts');

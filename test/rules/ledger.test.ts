@@ -14,10 +14,10 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { beforeEach, test } from 'vitest';
-import { BOOKS } from '@/core/ledger/books';
-import { MOST_PER_FLUSH } from '@/core/ledger/merge';
-import { bookPaths } from '@/core/ledger/stored';
-import { MOST_NAV_E4, MOST_TRADE_FEN, MOST_TRADE_UNITS_E2 } from '@/core/ledger/trade';
+import { BOOKS } from '@/core/ledger/sync/books';
+import { MOST_PER_FLUSH } from '@/core/ledger/sync/merge';
+import { bookPaths } from '@/core/ledger/sync/stored';
+import { MOST_NAV_E4, MOST_TRADE_FEN, MOST_TRADE_UNITS_E2 } from '@/core/ledger/model/trade';
 import { itemDoc } from './table/ledger';
 import { rulesWorld, STRANGERS } from './world';
 

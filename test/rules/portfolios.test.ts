@@ -1,11 +1,11 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, Timestamp, updateDoc, writeBatch } from 'firebase/firestore';
 import { test } from 'vitest';
-import { noticePath } from '@/core/notices/notice';
-import { equalWeightsBp } from '@/core/portfolio/mix';
-import { portfolioPath } from '@/core/portfolio/portfolio';
-import { MOST_LOG_ENTRIES, nextEntry, NOTE_MAX_LENGTH, rebalancePath, statusAfter } from '@/core/portfolio/rebalance';
-import { awaitedRecord, recordPath } from '@/core/portfolio/record';
+import { noticePath } from '@/core/user/notices/notice';
+import { equalWeightsBp } from '@/core/portfolios/mix';
+import { portfolioPath } from '@/core/portfolios/portfolio';
+import { MOST_LOG_ENTRIES, nextEntry, NOTE_MAX_LENGTH, rebalancePath, statusAfter } from '@/core/portfolios/rebalance';
+import { awaitedRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { rulesWorld, STRANGERS } from './world';
 

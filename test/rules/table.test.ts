@@ -15,7 +15,7 @@ import {
 import { expect, test } from 'vitest';
 import { QUERY_SHAPES, UNINDEXED } from '@/backend/access/declared';
 import { assembleRules } from '@/backend/access/rules';
-import { PAGE_SIZE } from '@/core/queryShape';
+import { PAGE_SIZE } from '@/core/common/documents/queryShape';
 import { EVERYONE } from './access';
 import { ROWS } from './rows';
 import { rulesWorld } from './world';

@@ -1,8 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { arrayRemove, arrayUnion, doc, getDoc, setDoc } from 'firebase/firestore';
 import { test } from 'vitest';
-import { paths } from '@/core/paths';
-import { MOST_WATCHED } from '@/core/research/watchlist';
+import { paths } from '@/core/common/documents/paths';
+import { MOST_WATCHED } from '@/core/funds/watchlist';
 import { rulesWorld, STRANGERS } from './world';
 
 const { as } = rulesWorld('watchlist');

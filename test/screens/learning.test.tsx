@@ -3,11 +3,11 @@ import { useVideoPlayer } from 'expo-video';
 import { FirebaseError } from 'firebase/app';
 import { Linking } from 'react-native';
 import { outlineOf } from '@/core/learning/course';
-import { callServer } from '@/lib/calls';
-import { fetchDoc } from '@/lib/firebase';
-import { askForNotifications, cancelReminder, scheduleReminder } from '@/lib/notifications';
-import { useNoticeSwitches } from '@/stores/noticeSwitches';
-import { useViewing } from '@/stores/viewing';
+import { callServer } from '@/lib/common/firebase/calls';
+import { fetchDoc } from '@/lib/common/firebase/firebase';
+import { askForNotifications, cancelReminder, scheduleReminder } from '@/lib/user/notifications';
+import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
+import { useViewing } from '@/stores/learning/viewing';
 import { commentOf, COURSE_FIELDS, LESSON_FIELDS, SESSION_FIELDS } from '../support/learning';
 import { findLabel, findText, launch } from './launch';
 

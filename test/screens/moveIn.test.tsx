@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openCloud } from '@/lib/ledger/cloud';
-import { shareFile } from '@/lib/share';
-import { forgetLedger } from '@/stores/ledger';
+import { shareFile } from '@/lib/common/device/share';
+import { forgetLedger } from '@/stores/ledger/ledger';
 import { storedInFirestore } from '../support/fixtures';
 import { findLabel, findText, launch } from './launch';
 
@@ -19,7 +19,7 @@ function mockOnPhone(name) {
 }
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('@/lib/share', () => ({ shareFile: jest.fn(async () => {}) }));
+jest.mock('@/lib/common/device/share', () => ({ shareFile: jest.fn(async () => {}) }));
 // Jest cannot load a module on demand.
 jest.mock('@/lib/ledger/readFile', () => {
   const { sheetOfText, textOf } = mockOnPhone('@/lib/ledger/readText');

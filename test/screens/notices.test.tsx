@@ -1,17 +1,17 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { noticePath } from '@/core/notices/notice';
-import { countUnread, markRead } from '@/lib/inbox';
-import { watchList } from '@/lib/live';
+import { noticePath } from '@/core/user/notices/notice';
+import { countUnread, markRead } from '@/lib/user/inbox';
+import { watchList } from '@/lib/common/live';
 import {
   askForNotifications,
   notificationPermission,
   showNotification,
   watchNotificationTaps,
-} from '@/lib/notifications';
-import { setBackgroundCheck } from '@/lib/notifications/background';
-import { fetchPage } from '@/lib/pages';
-import { checkInboxInBackground } from '@/stores/announcements';
+} from '@/lib/user/notifications';
+import { setBackgroundCheck } from '@/lib/user/notifications/background';
+import { fetchPage } from '@/lib/common/firebase/pages';
+import { checkInboxInBackground } from '@/stores/user/announcements';
 import { findLabel, findText, launch } from './launch';
 
 const rebalance = (name) => ({ kind: 'rebalance', portfolioKey: 'zhou~live', name, isClosing: false, note: null });

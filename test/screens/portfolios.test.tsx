@@ -1,20 +1,20 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { epochDay } from '@/core/dates';
-import { awaitedRecord, recordPath, resultsOf, standingAfter } from '@/core/portfolio/record';
-import { askForNotifications } from '@/lib/notifications';
+import { epochDay } from '@/core/common/dates';
+import { awaitedRecord, recordPath, resultsOf, standingAfter } from '@/core/portfolios/record/record';
+import { askForNotifications } from '@/lib/user/notifications';
 import { editDraft } from '@/lib/portfolios/drafts';
 import { appendEntry, Outdated } from '@/lib/portfolios/log';
-import { shareImageOf } from '@/lib/shareImage';
-import { writeFields } from '@/lib/writes';
+import { shareImageOf } from '@/lib/common/device/shareImage';
+import { writeFields } from '@/lib/common/firebase/writes';
 import { calendar } from '../support/market';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@/lib/portfolios/drafts');
 jest.mock('@/lib/portfolios/log', () => ({ ...jest.requireActual('@/lib/portfolios/log'), appendEntry: jest.fn() }));
-jest.mock('@/lib/shareImage', () => ({ shareImageOf: jest.fn() }));
-jest.mock('@/lib/writes', () => ({ serverNow: Date.now, writeFields: jest.fn() }));
+jest.mock('@/lib/common/device/shareImage', () => ({ shareImageOf: jest.fn() }));
+jest.mock('@/lib/common/firebase/writes', () => ({ serverNow: Date.now, writeFields: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform, RefreshControl } from 'react-native';
-import { fetchDoc, missingSettings } from '@/lib/firebase';
+import { fetchDoc, missingSettings } from '@/lib/common/firebase/firebase';
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,4 +1,4 @@
-import { useSettings } from '@/stores/settings';
+import { useSettings } from '@/stores/user/settings';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { findLabel, findText, launch } from './launch';
 

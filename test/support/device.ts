@@ -1,5 +1,5 @@
-import { BOOKS } from '@/core/ledger/books';
-import { edited, liveItems } from '@/core/ledger/merge';
+import { BOOKS } from '@/core/ledger/sync/books';
+import { edited, liveItems } from '@/core/ledger/sync/merge';
 import { openShelf } from '@/lib/ledger/shelf';
 import { syncBook } from '@/lib/ledger/sync';
 import { memoryStorage } from './memoryStorage';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { onTestFinished } from 'vitest';
-import { httpFeed } from '@/backend/feed/httpFeed';
+import { httpFeed } from '@/backend/market/feed/httpFeed';
 
 export async function feedServing(answer, timeoutMs) {
   const server = createServer(answer).listen(0, '127.0.0.1');

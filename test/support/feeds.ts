@@ -1,4 +1,4 @@
-import { isoDate } from '@/core/dates';
+import { isoDate } from '@/core/common/dates';
 import { weekdays } from './market';
 
 export const NAV_HEADER = 'fundCode,date,nav,dividend,split,dailyReturnPct';

@@ -1,8 +1,8 @@
-import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/account';
-import { readSheets } from '@/core/ledger/import/reading';
-import { reviewOf } from '@/core/ledger/import/review';
+import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/model/account';
+import { readSheets } from '@/core/ledger/import/read/reading';
+import { reviewOf } from '@/core/ledger/import/review/review';
 import { sheetsOf } from '@/lib/ledger/readFile';
-import { rowProblemText } from '@/locales/importing';
+import { rowProblemText } from '@/locales/text/importing';
 import { createTranslator } from '@/locales/translator';
 import { byCode } from './trades';
 

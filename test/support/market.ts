@@ -1,4 +1,4 @@
-import { epochDay } from '@/core/dates';
+import { epochDay } from '@/core/common/dates';
 
 export function weekdays(from, to, holidays = []) {
   const closed = new Set(holidays.map(epochDay));

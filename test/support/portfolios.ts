@@ -1,4 +1,4 @@
-import { draftOf, mixOf } from '@/core/portfolio/portfolio';
+import { draftOf, mixOf } from '@/core/portfolios/portfolio';
 
 export { followOf, published } from '@/dev/portfolios/documents';
 

@@ -1,6 +1,6 @@
-import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/account';
-import { ledgerOf } from '@/core/ledger/holdings';
-import { pricedAt } from '@/core/ledger/trade';
+import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
+import { ledgerOf } from '@/core/ledger/accounting/holdings';
+import { pricedAt } from '@/core/ledger/model/trade';
 import { scaled } from './market';
 
 let made = 0;

@@ -9,8 +9,8 @@ import { NEW } from '@/components/learning/editors/Edited';
 import { Button } from '@/components/ui/Button';
 import type { Course } from '@/core/learning/course';
 import { learningQueries } from '@/core/learning/queries';
-import { ask } from '@/core/queryShape';
-import { usePrivateList } from '@/hooks/usePaged';
+import { ask } from '@/core/common/documents/queryShape';
+import { usePrivateList } from '@/hooks/common/usePaged';
 
 function open(place: string): void {
   router.push(`/moderation/courses/${place}`);

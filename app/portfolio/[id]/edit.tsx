@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
-import { DraftEditor } from '@/components/portfolios/DraftEditor';
-import { MixScreen } from '@/components/portfolios/MixScreen';
+import { DraftEditor } from '@/components/portfolios/editors/DraftEditor';
+import { MixScreen } from '@/components/portfolios/editors/MixScreen';
 
 export default function EditDraftRoute(): ReactElement {
   const { t } = useTranslation();

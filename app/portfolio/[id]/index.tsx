@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { EntryCard } from '@/components/portfolios/EntryCard';
-import { hasAction, PortfolioAction } from '@/components/portfolios/PortfolioAction';
-import { DiscoverButton } from '@/components/portfolios/PortfolioList';
-import { PortfolioOverview } from '@/components/portfolios/PortfolioOverview';
-import { SharePortfolioButton } from '@/components/portfolios/SharePortfolioButton';
+import { EntryCard } from '@/components/portfolios/detail/EntryCard';
+import { hasAction, PortfolioAction } from '@/components/portfolios/detail/PortfolioAction';
+import { DiscoverButton } from '@/components/portfolios/lists/PortfolioList';
+import { PortfolioOverview } from '@/components/portfolios/detail/PortfolioOverview';
+import { SharePortfolioButton } from '@/components/portfolios/detail/SharePortfolioButton';
 import { Prompt } from '@/components/ui/Prompt';
-import { usePortfolio } from '@/hooks/usePortfolio';
+import { usePortfolio } from '@/hooks/portfolios/usePortfolio';
 
 export default function PortfolioRoute(): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
-import { RebalanceEditor } from '@/components/portfolios/RebalanceEditor';
-import { MixScreen } from '@/components/portfolios/MixScreen';
+import { RebalanceEditor } from '@/components/portfolios/editors/RebalanceEditor';
+import { MixScreen } from '@/components/portfolios/editors/MixScreen';
 
 export default function RebalanceRoute(): ReactElement {
   const { t } = useTranslation();

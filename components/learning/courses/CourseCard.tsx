@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { doneCountOf } from '@/core/learning/course';
-import { useDoneIds, type MyCourse } from '@/hooks/useCourses';
+import { useDoneIds, type MyCourse } from '@/hooks/learning/useCourses';
 import { Tag } from '../../ui/Tag';
 import { MediaCard } from '../MediaCard';
 import { ProgressBar } from '../ProgressBar';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCourse, useDoneIds } from '@/hooks/useCourses';
+import { useCourse, useDoneIds } from '@/hooks/learning/useCourses';
 import { DataFrame } from '../../frame/DataFrame';
 import { BackHeader } from '../../frame/Headers';
 import { Screen } from '../../frame/Screen';

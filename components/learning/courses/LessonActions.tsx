@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DONE_LESSONS, useDoneIds } from '@/hooks/useCourses';
-import { setListed } from '@/stores/ownLists';
+import { DONE_LESSONS, useDoneIds } from '@/hooks/learning/useCourses';
+import { setListed } from '@/stores/common/ownLists';
 import { useAction } from '../../frame/useAction';
 import { Button, ButtonRow } from '../../ui/Button';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Lesson } from '@/core/learning/course';
-import { useUndatedData } from '@/hooks/useScreenData';
-import { useShownDoc } from '@/hooks/useWatchedDoc';
+import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useShownDoc } from '@/hooks/common/useWatchedDoc';
 import { Awaited } from '../../frame/Awaited';
 import { Markdown, Player } from '../media';
 import { Withdrawn } from '../Withdrawn';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLocked, lessonPath } from '@/core/learning/course';
-import { useCourse } from '@/hooks/useCourses';
+import { useCourse } from '@/hooks/learning/useCourses';
 import { DataFrame } from '../../frame/DataFrame';
 import { BackHeader } from '../../frame/Headers';
 import { Screen } from '../../frame/Screen';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLocked, type LessonOutline } from '@/core/learning/course';
-import { useDoneIds, type MyCourse } from '@/hooks/useCourses';
+import { useDoneIds, type MyCourse } from '@/hooks/learning/useCourses';
 import { Card } from '../../ui/Card';
 import type { Emblem } from '../../ui/IconTile';
 import { ItemLine } from '../../ui/ItemLine';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Edit } from '@/core/learning/edits';
-import { useContentEdit } from '@/hooks/useContentEditor';
+import { useContentEdit } from '@/hooks/learning/useContentEditor';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { toast } from '../../ui/Toasts';
 

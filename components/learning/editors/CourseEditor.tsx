@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Course } from '@/core/learning/course';
 import { courseProblems, type CourseFields } from '@/core/learning/edits';
-import { ChoiceField } from '../../ui/Choice';
+import { ChoiceField } from '@/components/ui/forms/Choice';
 import { Text } from '../../ui/Text';
 import { CourseCard } from '../courses/CourseCard';
 import { EditorScreen } from './EditorScreen';

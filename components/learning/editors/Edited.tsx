@@ -1,8 +1,8 @@
 import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUndatedData } from '@/hooks/useScreenData';
-import { useShownDoc } from '@/hooks/useWatchedDoc';
+import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useShownDoc } from '@/hooks/common/useWatchedDoc';
 import { Awaited } from '../../frame/Awaited';
 import { BackHeader } from '../../frame/Headers';
 import { Page, Screen } from '../../frame/Screen';

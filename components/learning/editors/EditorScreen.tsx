@@ -1,16 +1,16 @@
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useContentForm, type ContentForm, type EditorPlan } from '@/hooks/useContentEditor';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useContentForm, type ContentForm, type EditorPlan } from '@/hooks/learning/useContentEditor';
+import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { BackHeader, goBack } from '../../frame/Headers';
 import { LeaveSheet } from '../../frame/LeaveSheet';
 import { Page, Screen } from '../../frame/Screen';
-import { CheckRow } from '../../ui/CheckRow';
-import { Choice } from '../../ui/Choice';
+import { CheckRow } from '@/components/ui/forms/CheckRow';
+import { Choice } from '@/components/ui/forms/Choice';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
-import { SubmitButton } from '../../ui/SubmitButton';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { toast } from '../../ui/Toasts';
 import { ConfirmEditSheet, type GraveEdit } from './ConfirmEditSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { TextField } from '../../ui/Input';
+import { TextField } from '@/components/ui/forms/Input';
 
 const ADDRESS = { inputMode: 'url', autoCapitalize: 'none', placeholder: 'https://' } as const;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { coursePath, type Lesson } from '@/core/learning/course';
 import { isHttpsUrl, lessonProblems, type LessonFields } from '@/core/learning/edits';
-import { CheckRow } from '../../ui/CheckRow';
+import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { Text } from '../../ui/Text';
 import { LessonBody } from '../courses/LessonContent';
 import { EditorScreen } from './EditorScreen';

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
-import { useComposer } from '@/hooks/useComposer';
-import { sendComment } from '@/stores/comments';
-import { useSession, type Account } from '@/stores/session';
-import { unsentKey } from '@/stores/unsent';
+import { useComposer } from '@/hooks/community/useComposer';
+import { sendComment } from '@/stores/learning/comments';
+import { useSession, type Account } from '@/stores/user/session';
+import { unsentKey } from '@/stores/community/unsent';
 import { Button } from '../../ui/Button';
-import { SendBar } from '../../ui/SendBar';
+import { SendBar } from '@/components/ui/forms/SendBar';
 import { Text } from '../../ui/Text';
 
 function Composer({ account, sessionId }: { account: Account; sessionId: string }): ReactElement {

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { followSession, unfollowSession } from '@/stores/reminders';
-import { useViewing, type FollowedSession } from '@/stores/viewing';
+import { followSession, unfollowSession } from '@/stores/learning/reminders';
+import { useViewing, type FollowedSession } from '@/stores/learning/viewing';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { toast } from '../../ui/Toasts';

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
-import { useShownDoc } from '@/hooks/useWatchedDoc';
-import { useNoticeSwitches } from '@/stores/noticeSwitches';
-import { noteFollowed, remindOf, unfollowSession } from '@/stores/reminders';
-import type { FollowedSession } from '@/stores/viewing';
+import { useShownDoc } from '@/hooks/common/useWatchedDoc';
+import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
+import { noteFollowed, remindOf, unfollowSession } from '@/stores/learning/reminders';
+import type { FollowedSession } from '@/stores/learning/viewing';
 
 /** Keeps a reminder true when staff move or withdraw its session, or the user changes their switch or language. */
 export function ReminderWatch({ followed }: { followed: FollowedSession }): null {

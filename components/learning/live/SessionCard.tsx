@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
-import { useNow } from '@/hooks/useNow';
-import { sixtiethsText, startText } from '@/locales/sessionTimes';
-import { placeIn, useViewing } from '@/stores/viewing';
+import { useNow } from '@/hooks/common/useNow';
+import { sixtiethsText, startText } from '@/locales/text/sessionTimes';
+import { placeIn, useViewing } from '@/stores/learning/viewing';
 import { Tag } from '../../ui/Tag';
 import { MediaCard } from '../MediaCard';
 import { ProgressBar } from '../ProgressBar';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessions, type LiveShelf } from '@/hooks/useLive';
+import { useSessions, type LiveShelf } from '@/hooks/learning/useLive';
 import { DataFrame } from '../../frame/DataFrame';
 import { Button } from '../../ui/Button';
 import { Prompt } from '../../ui/Prompt';

@@ -4,7 +4,7 @@ import { Renderer, useMarkdown, type MarkedStyles } from 'react-native-marked';
 import type { Palette } from '@/constants/palettes';
 import { radius, size, space, textStyles } from '@/constants/scales';
 import { isHttpsUrl } from '@/core/learning/edits';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/common/usePalette';
 
 /** HTML is shown as the text that it is. A link or a picture that is not https is only its words. */
 class LessonRenderer extends Renderer {

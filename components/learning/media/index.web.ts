@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createElement, type ComponentType } from 'react';
-import { loadedOf } from '@/hooks/useResources';
-import { useUndatedData } from '@/hooks/useScreenData';
+import { loadedOf } from '@/hooks/common/useResources';
+import { useUndatedData } from '@/hooks/common/useScreenData';
 import { Awaited } from '../../frame/Awaited';
 import type * as Parts from './parts';
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePrice, type MyCourse } from '@/hooks/useCourses';
-import { refreshShownData } from '@/lib/queries';
+import { usePrice, type MyCourse } from '@/hooks/learning/useCourses';
+import { refreshShownData } from '@/lib/common/queries';
 import { surroundings } from '@/lib/surroundings';
-import { buyCourse } from '@/stores/purchases';
-import { useSession } from '@/stores/session';
+import { buyCourse } from '@/stores/learning/purchases';
+import { useSession } from '@/stores/user/session';
 import { useAction } from '../../frame/useAction';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Course } from '@/core/learning/course';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { Sheet } from '../../onDemand';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Notice } from '../../ui/Notice';
-import { SubmitButton } from '../../ui/SubmitButton';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Text } from '../../ui/Text';
 
 interface PurchaseSheetProps {

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { surroundings } from '@/lib/surroundings';
-import { sendReceipts } from '@/stores/purchases';
-import { userQueryKey, type Account } from '@/stores/session';
+import { sendReceipts } from '@/stores/learning/purchases';
+import { userQueryKey, type Account } from '@/stores/user/session';
 
 /** Sends kept receipts at launch and whenever the app or its connection comes back, and new ones as the store gives them. */
 export function ReceiptWatch({ account }: { account: Account }): null {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { restorePurchases } from '@/stores/purchases';
+import { restorePurchases } from '@/stores/learning/purchases';
 import { useAction, type Action } from '../../frame/useAction';
 import { toast } from '../../ui/Toasts';
 

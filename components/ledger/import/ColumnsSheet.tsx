@@ -1,13 +1,13 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FIELDS, type Field } from '@/core/ledger/import/columns';
-import type { Layout, Mapping } from '@/core/ledger/import/layout';
-import { columnText, columnTitle } from '@/locales/importing';
+import { FIELDS, type Field } from '@/core/ledger/import/cells/columns';
+import type { Layout, Mapping } from '@/core/ledger/import/read/layout';
+import { columnText, columnTitle } from '@/locales/text/importing';
 import { Blocks } from '../../frame/Screen';
 import { Sheet } from '../../onDemand';
 import { Button, ButtonRow } from '../../ui/Button';
-import { Choice } from '../../ui/Choice';
-import { PickerField } from '../../ui/PickerField';
+import { Choice } from '@/components/ui/forms/Choice';
+import { PickerField } from '@/components/ui/forms/PickerField';
 
 interface ColumnsSheetProps {
   layout: Layout;

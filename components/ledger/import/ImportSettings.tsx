@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CUTOFF_SECONDS } from '@/core/ledger/import/rows';
-import type { ImportView } from '@/hooks/useImport';
-import { askedQuestion, passedOverText } from '@/locales/importing';
+import { CUTOFF_SECONDS } from '@/core/ledger/import/read/rows';
+import type { ImportView } from '@/hooks/ledger/useImport';
+import { askedQuestion, passedOverText } from '@/locales/text/importing';
 import { Button } from '../../ui/Button';
-import { CheckRow } from '../../ui/CheckRow';
+import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { Notice } from '../../ui/Notice';
 import { Pill, PillRow } from '../../ui/Pill';
-import { AccountField } from '../AccountChoice';
-import { AccountSheet } from '../AccountSheet';
+import { AccountField } from '../accounts/AccountChoice';
+import { AccountSheet } from '../accounts/AccountSheet';
 import { ColumnsSheet } from './ColumnsSheet';
 
 /** How the file is being read: what must be asked about it, and what the user may change. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlans } from '@/hooks/usePlans';
+import { usePlans } from '@/hooks/ledger/usePlans';
 import { Button } from '../../ui/Button';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { InstalmentCard } from './InstalmentCard';

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatYuan } from '@/core/format';
-import { kept, removed } from '@/core/ledger/merge';
-import type { Instalment } from '@/core/ledger/plan';
-import type { PlansView } from '@/hooks/usePlans';
-import { useTradeCommit } from '@/hooks/useTradeCommit';
-import { tradeText, withAccount } from '@/locales/trades';
+import { formatYuan } from '@/core/common/format';
+import { kept, removed } from '@/core/ledger/sync/merge';
+import type { Instalment } from '@/core/ledger/plans/plan';
+import type { PlansView } from '@/hooks/ledger/usePlans';
+import { useTradeCommit } from '@/hooks/ledger/useTradeCommit';
+import { tradeText, withAccount } from '@/locales/text/trades';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FREQUENCIES } from '@/core/dca/dca';
-import { LATEST_PLAN_START } from '@/core/ledger/planEntry';
-import { decimalText } from '@/core/typedNumber';
-import type { PlanForm } from '@/hooks/usePlanForm';
+import { FREQUENCIES } from '@/core/portfolios/dca/dca';
+import { LATEST_PLAN_START } from '@/core/ledger/plans/planEntry';
+import { decimalText } from '@/core/common/typedNumber';
+import type { PlanForm } from '@/hooks/ledger/usePlanForm';
 import { FundField } from '../../funds/FundField';
-import { CheckRow } from '../../ui/CheckRow';
-import { ChoiceField } from '../../ui/Choice';
-import { DateField } from '../../ui/DateField';
-import { ErrorText } from '../../ui/Field';
-import { TextField } from '../../ui/Input';
+import { CheckRow } from '@/components/ui/forms/CheckRow';
+import { ChoiceField } from '@/components/ui/forms/Choice';
+import { DateField } from '@/components/ui/forms/DateField';
+import { ErrorText } from '@/components/ui/forms/Field';
+import { TextField } from '@/components/ui/forms/Input';
 import { SubjectTitle } from '../../ui/SubjectTitle';
 import { Text } from '../../ui/Text';
-import { AccountField } from '../AccountChoice';
+import { AccountField } from '../accounts/AccountChoice';
 
 export function PlanFields({ form, isNew }: { form: PlanForm; isNew: boolean }): ReactElement {
   const { t } = useTranslation();

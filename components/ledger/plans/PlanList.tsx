@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatYuan } from '@/core/format';
-import type { RegularPlan } from '@/core/ledger/plan';
-import { usePlans, type PlansView } from '@/hooks/usePlans';
-import { withAccount } from '@/locales/trades';
+import { formatYuan } from '@/core/common/format';
+import type { RegularPlan } from '@/core/ledger/plans/plan';
+import { usePlans, type PlansView } from '@/hooks/ledger/usePlans';
+import { withAccount } from '@/locales/text/trades';
 import { DataFrame } from '../../frame/DataFrame';
 import { Card } from '../../ui/Card';
 import { ItemLine } from '../../ui/ItemLine';

@@ -1,7 +1,7 @@
-import { groupBy } from '../../groupBy';
-import type { LedgerAccount } from '../account';
-import type { RegularPlan } from '../plan';
-import type { LedgerTrade } from '../trade';
+import { groupBy } from '../../common/collections/groupBy';
+import type { LedgerAccount } from '../model/account';
+import type { RegularPlan } from '../plans/plan';
+import type { LedgerTrade } from '../model/trade';
 
 /** What is left in the ledger of one import, which is what undoing it removes. */
 export interface PastImport {

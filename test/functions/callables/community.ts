@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DELETE_POST, MODERATE } from '@/core/community/moderation';
-import { DELETE_ACCOUNT, ENSURE_USER } from '@/core/user';
+import { DELETE_ACCOUNT, ENSURE_USER } from '@/core/user/user';
 import { MODERATORS, OWNER, SIGNED_IN } from '../../rules/access';
 import { postOf } from '../../support/community';
 

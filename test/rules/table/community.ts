@@ -2,8 +2,8 @@ import { communityPaths as at } from '@/core/community/paths';
 import { quotaPath } from '@/core/community/quota';
 import { newReport } from '@/core/community/report';
 import { blockedWordsOf } from '@/core/community/words';
-import { followPath } from '@/core/follow';
-import { paths } from '@/core/paths';
+import { followPath } from '@/core/user/follow';
+import { paths } from '@/core/common/documents/paths';
 import { CIRCLE, PHOTO, postOf, replyOf } from '../../support/community';
 import { EVERYONE, firstQuotaStep, MODERATORS, OWNER, READING_OWNERS, SIGNED_IN } from '../access';
 

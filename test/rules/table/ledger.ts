@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase/firestore';
-import { alertPaths } from '@/core/alerts/wishes';
-import { MOST_PER_FLUSH } from '@/core/ledger/merge';
-import { bookPaths, toItemDoc } from '@/core/ledger/stored';
+import { alertPaths } from '@/core/user/alerts/wishes';
+import { MOST_PER_FLUSH } from '@/core/ledger/sync/merge';
+import { bookPaths, toItemDoc } from '@/core/ledger/sync/stored';
 import { buy, planOf } from '../../support/trades';
 import { OWNER, READING_OWNERS } from '../access';
 

@@ -1,6 +1,6 @@
-import { serverPaths } from '@/backend/documents';
+import { serverPaths } from '@/backend/common/documents';
 import { NEWS_PAGE_SIZE } from '@/core/market/news';
-import { paths } from '@/core/paths';
+import { paths } from '@/core/common/documents/paths';
 import { EVERYONE, MODERATORS, OWNER, READING_OWNERS } from '../access';
 
 export default [

@@ -1,7 +1,7 @@
-import { noticePath } from '@/core/notices/notice';
-import { portfolioPath } from '@/core/portfolio/portfolio';
-import { rebalancePath } from '@/core/portfolio/rebalance';
-import { awaitedRecord, recordPath } from '@/core/portfolio/record';
+import { noticePath } from '@/core/user/notices/notice';
+import { portfolioPath } from '@/core/portfolios/portfolio';
+import { rebalancePath } from '@/core/portfolios/rebalance';
+import { awaitedRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../../support/portfolios';
 import { EVERYONE, OWNER, READING_OWNERS } from '../access';
 

@@ -12,19 +12,19 @@ jest.mock('expo-network', () => ({
 jest.mock('@/lib/surroundings', () => ({
   surroundings: { firebaseOptions: { apiKey: 'key', projectId: 'demo-fixture' }, contactEmail: 'help@example.com' },
 }));
-jest.mock('@/lib/firebase', () => ({
+jest.mock('@/lib/common/firebase/firebase', () => ({
   firebase: () => ({}),
   fetchDoc: jest.fn(),
   missingSettings: jest.fn(() => []),
 }));
-jest.mock('@/lib/account/auth', () => ({
+jest.mock('@/lib/user/auth', () => ({
   watchIdentity: () => () => {},
   fetchProfile: jest.fn(),
   fetchClockOffsetMs: async () => 0,
 }));
 jest.mock('@/lib/ledger/cloud', () => ({ openCloud: jest.fn() }));
-jest.mock('@/lib/pages', () => ({ fetchPage: jest.fn() }));
-jest.mock('@/lib/live', () => ({ watchDoc: jest.fn(), watchList: jest.fn() }));
-jest.mock('@/lib/calls', () => ({ callServer: jest.fn() }));
+jest.mock('@/lib/common/firebase/pages', () => ({ fetchPage: jest.fn() }));
+jest.mock('@/lib/common/live', () => ({ watchDoc: jest.fn(), watchList: jest.fn() }));
+jest.mock('@/lib/common/firebase/calls', () => ({ callServer: jest.fn() }));
 jest.mock('@/lib/community/quota', () => ({ writeWithinQuota: jest.fn() }));
 jest.mock('firebase/firestore/lite', () => ({ serverTimestamp: Date.now }));

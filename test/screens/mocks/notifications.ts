@@ -1,4 +1,4 @@
-jest.mock('@/lib/notifications', () => ({
+jest.mock('@/lib/user/notifications', () => ({
   notificationPermission: jest.fn(async () => 'unasked'),
   askForNotifications: jest.fn(async () => true),
   showNotification: jest.fn(async () => {}),
@@ -6,5 +6,5 @@ jest.mock('@/lib/notifications', () => ({
   cancelReminder: jest.fn(async () => {}),
   watchNotificationTaps: jest.fn(async () => () => {}),
 }));
-jest.mock('@/lib/notifications/background', () => ({ setBackgroundCheck: jest.fn(async () => {}) }));
-jest.mock('@/lib/inbox', () => ({ countUnread: jest.fn(async () => 0), markRead: jest.fn(async () => {}) }));
+jest.mock('@/lib/user/notifications/background', () => ({ setBackgroundCheck: jest.fn(async () => {}) }));
+jest.mock('@/lib/user/inbox', () => ({ countUnread: jest.fn(async () => 0), markRead: jest.fn(async () => {}) }));

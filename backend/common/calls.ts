@@ -1,0 +1,45 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
+import { z } from 'zod';
+import type { RefusalDetails } from '@/core/common/documents/call';
+import { paths } from '@/core/common/documents/paths';
+import { isBanned, type User } from '@/core/user/user';
+import { readDoc } from './documents';
+import type { Server } from './server';
+import { USUAL_OPTIONS } from './triggers';
+
+export type Caller = User<Timestamp>;
+
+/** A reader is anyone with an open account, banned or not. A writer is not banned. */
+export type Access = 'reader' | 'writer' | 'moderator';
+
+/** A refusal that the app explains in the user's language. */
+export function refusal(reason: string, message: string): HttpsError {
+  return new HttpsError('failed-precondition', message, { reason } satisfies RefusalDetails);
+}
+
+/** A token lives for an hour, so bans, deletions and roles are read from the user's document. */
+async function admitted({ db, clock }: Server, access: Access, uid: string | undefined): Promise<Caller> {
+  if (!uid) throw new HttpsError('unauthenticated', 'Sign in first.');
+  const user = await readDoc<Caller>(db, paths.user(uid));
+  if (!user || user.deleted) throw new HttpsError('permission-denied', 'This account is closed.');
+  if (access !== 'reader' && isBanned(user.bannedUntil?.toMillis() ?? null, clock()))
+    throw new HttpsError('permission-denied', 'This account is banned.', { reason: 'banned' });
+  if (access === 'moderator' && user.role !== 'moderator')
+    throw new HttpsError('permission-denied', 'Only moderators can do this.', { reason: 'notModerator' });
+  return user;
+}
+
+/** A callable that checks who is calling, and then what they sent. */
+export function guardedCall<Request, Reply>(
+  server: Server,
+  { access, schema, ...options }: { access: Access; schema: z.ZodType<Request> } & CallableOptions,
+  handle: (request: Request, caller: Caller) => Promise<Reply>,
+): CallableFunction<unknown, Promise<Reply>> {
+  return onCall<unknown, Promise<Reply>>({ ...USUAL_OPTIONS, ...options }, async ({ auth, data }) => {
+    const caller = await admitted(server, access, auth?.uid);
+    const parsed = schema.safeParse(data);
+    if (!parsed.success) throw new HttpsError('invalid-argument', z.prettifyError(parsed.error));
+    return handle(parsed.data, caller);
+  });
+}

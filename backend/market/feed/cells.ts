@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { HOUR_MS, shanghaiDate, type IsoDate } from '@/core/common/dates';
+import { isFundCode } from '@/core/funds/fund';
+import { E4 } from '@/core/common/money';
+
+type Cell<Value> = z.ZodType<Value, string>;
+
+const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+
+/** Each message follows the column's name and the cell's text in the import report. */
+export const fundCode = z.string().refine(isFundCode, 'is not six digits');
+
+export const date = z.iso.date('is not a date in the form YYYY-MM-DD');
+
+/** One row dated 2052 for 2025 would otherwise become the market date. */
+export function dateUpTo(today: IsoDate): Cell<IsoDate> {
+  return date.refine((text) => text <= today, 'is in the future');
+}
+
+export function oneLine(mostLetters: number): Cell<string> {
+  return z
+    .string()
+    .max(mostLetters, `is over ${mostLetters} characters`)
+    .transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+}
+
+export function decimal(least: number, most: number): Cell<number> {
+  const isInRange = (text: string): boolean => DECIMAL.test(text) && Number(text) >= least && Number(text) <= most;
+  return z.string().refine(isInRange, `is not a number from ${least} to ${most}`).transform(Number);
+}
+
+export const nav = decimal(1 / E4, 100_000);
+
+/** An id or a code of the operator's own. Firestore keeps the refused ones for itself. */
+export const id = oneLine(100).refine((text) => !/^(\.*|__.*__)$/.test(text), 'cannot be used as an id');
+
+/** A stock's or an index's. Read as it stands, "600,519" would be another stock than 600519. */
+export const securityCode = id.refine(
+  (text) => !/^\d+([.,' ]\d+)+(e\+\d+)?$/i.test(text),
+  'is a code that a spreadsheet has formatted as a number',
+);
+
+export const name = oneLine(100);
+
+export function orNull<Value>(cell: Cell<Value>): z.ZodType<Value | null, string | undefined> {
+  return cell.optional().transform((value) => value ?? null);
+}
+
+/** A clock a little ahead is no fault, but a later day would stay "latest" until it came. */
+export function instantUpTo(today: IsoDate): Cell<number> {
+  return z.iso
+    .datetime({ offset: true, error: 'is not an ISO 8601 time with an offset' })
+    .transform(Date.parse)
+    .refine((atMs) => shanghaiDate(atMs - HOUR_MS) <= today, 'is in the future');
+}

@@ -1,0 +1,34 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import type { IsoDate } from '@/core/common/dates';
+import type { DataSet } from '@/core/market/status';
+import type { FeedFile, Manifest } from '../feed/feed';
+import type { Report } from './report';
+
+export interface ImportContext {
+  db: Firestore;
+  manifest: Manifest;
+  today: IsoDate;
+  report: Report;
+}
+
+export interface Written {
+  latestDate?: IsoDate | null;
+  catalogueHashes?: string[];
+}
+
+/** Rows gathered from some files, to be written together. Writing the same rows twice must change nothing. */
+export interface Batch {
+  /** Returns how many rows it took. If it throws, it has taken none. */
+  take(file: FeedFile): number;
+  write(): Promise<Written>;
+}
+
+/** Turns some of the feed's tables into one data set's documents. */
+export interface Importer {
+  set: DataSet;
+  /** In the order that they are read. */
+  tables: readonly string[];
+  /** What, besides a file's content, decides what it yields. When this changes, every file is read again. */
+  dependsOn?(manifest: Manifest): string;
+  newBatch(context: ImportContext): Batch;
+}

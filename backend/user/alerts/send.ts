@@ -1,0 +1,101 @@
+import type { AlertNews } from '@/core/user/alerts/alert';
+import {
+  alertId,
+  alertsOf,
+  dividendSighting,
+  fearGreedSighting,
+  indexSighting,
+  managerSighting,
+  type Marks,
+  type Sighting,
+} from '@/core/user/alerts/sightings';
+import { alertPaths, unpackLevel, type AlertWishes } from '@/core/user/alerts/wishes';
+import { chunksOf } from '@/core/common/collections/chunks';
+import { epochDay, isoDate, shanghaiDay, type EpochDay } from '@/core/common/dates';
+import { ledgerQueries } from '@/core/ledger/sync/queries';
+import { lastOrderDayBefore } from '@/core/market/dealing';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import { readDoc } from '../../common/documents';
+import { deliver } from '../notices/deliver';
+import { batchesOf, queryOf } from '../../common/queries';
+import type { Server } from '../../common/server';
+import { heldAfter, tradedSince, type Traded } from './holdings';
+import { openMarket, type MarketReader } from './market';
+
+/** `users/{uid}/alertMarks/mine` holds it as JSON: what the last run saw for this user. */
+interface Memory {
+  traded: Traded;
+  marks: Marks;
+}
+
+const NO_MEMORY: Memory = { traded: { codes: [], rev: 0 }, marks: {} };
+const USERS_AT_ONCE = 20;
+
+async function sightingsFor(
+  wishes: AlertWishes,
+  codes: readonly string[],
+  market: MarketReader,
+  today: EpochDay,
+): Promise<Sighting[]> {
+  const sightings = await Promise.all<Sighting | null | undefined>([
+    ...(wishes.managers ? codes : []).map((code) => market.fund(code).then((fund) => fund && managerSighting(fund))),
+    ...(wishes.dividends ? codes : []).map((code) =>
+      market.fundMarket(code).then((found) => found && dividendSighting(found.fund, today)),
+    ),
+    wishes.fearGreed
+      ? market.fearGreed().then((readings) => readings && fearGreedSighting(readings))
+      : Promise.resolve(null),
+    ...(wishes.indexLevels ?? []).map(async (level) =>
+      indexSighting(unpackLevel(level), (await market.valuations()) ?? []),
+    ),
+  ]);
+  return sightings.filter((sighting) => !!sighting);
+}
+
+/** Tells one user what has happened since the last look. The marks move last, so a run that is cut off loses nothing. */
+export async function alertUser({ db, clock }: Server, uid: string, market = openMarket(db)): Promise<void> {
+  const [wishes, watchlist, stored] = await Promise.all([
+    readDoc<AlertWishes>(db, alertPaths.wishes(uid)),
+    readDoc<{ codes: string[] }>(db, paths.watchlist(uid)),
+    readDoc<{ packed: string }>(db, alertPaths.marks(uid)),
+  ]);
+  if (!wishes) return;
+  const before = { ...NO_MEMORY, ...(JSON.parse(stored?.packed ?? '{}') as Partial<Memory>) };
+  const [today, watched] = [shanghaiDay(clock()), watchlist?.codes ?? []];
+  const traded = wishes.managers || wishes.dividends ? await tradedSince(db, uid, before.traded) : before.traded;
+  const codes = [...new Set([...watched, ...traded.codes])];
+  const { news, marks } = alertsOf(await sightingsFor(wishes, codes, market, today), before.marks);
+
+  async function concernsUser(item: AlertNews): Promise<boolean> {
+    if (!('fundCode' in item) || watched.includes(item.fundCode)) return true;
+    const fund = await market.fundMarket(item.fundCode);
+    if (!fund) return false;
+    return heldAfter(db, uid, fund, item.about === 'dividend' ? lastOrderDayBefore(fund, epochDay(item.date)) : today);
+  }
+  for (const item of news)
+    if (await concernsUser(item))
+      await deliver(db, [uid], { id: alertId(item, isoDate(today)), news: item, fromId: null });
+
+  const packed = JSON.stringify({ traded, marks } satisfies Memory);
+  if (packed === stored?.packed) return;
+  // A run that is late must leave nothing behind a deleted account.
+  await db.runTransaction(async (transaction) => {
+    const user = await transaction.get(db.doc(paths.user(uid)));
+    if (user.get('deleted') === false) transaction.set(db.doc(alertPaths.marks(uid)), { packed });
+  });
+}
+
+/** Looks at the market for everyone who has asked. One user's failure holds up no other, and then fails the run. */
+export async function sendAlerts(server: Server): Promise<void> {
+  const market = openMarket(server.db);
+  const failures: unknown[] = [];
+  for await (const docs of batchesOf(queryOf(server.db, ask(ledgerQueries.alertWishes, {})))) {
+    const uids = docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []);
+    for (const some of chunksOf(uids, USERS_AT_ONCE))
+      await Promise.all(
+        some.map((uid) => alertUser(server, uid, market).catch((error: unknown) => failures.push(error))),
+      );
+  }
+  if (failures.length > 0) throw new Error(`Alerts failed for ${failures.length} users`, { cause: failures[0] });
+}

@@ -1,0 +1,58 @@
+import type { Auth } from 'firebase-admin/auth';
+import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { HttpsError, type CallableRequest } from 'firebase-functions/https';
+import { z } from 'zod';
+import { communityPaths } from '@/core/community/paths';
+import { blockedWordIn, type BlockedWords } from '@/core/community/words';
+import { paths } from '@/core/common/documents/paths';
+import { DISPLAY_NAME_MAX_LENGTH, type EnsureUserReply, type EnsureUserRequest, type User } from '@/core/user/user';
+import { syncClaims } from './claims';
+import { readDoc } from '../common/documents';
+
+const requestSchema: z.ZodType<EnsureUserRequest> = z.object({
+  displayName: z.string().trim().min(1).max(DISPLAY_NAME_MAX_LENGTH).nullable(),
+});
+
+export function newUser(uid: string, displayName: string | null): User<Timestamp> {
+  return {
+    id: uid,
+    // Never made from the e-mail address, since anyone can read this document.
+    displayName: displayName ?? `Ringwood ${uid.slice(0, 6)}`,
+    role: 'investor',
+    avatarUrl: null,
+    createdAt: Timestamp.now(),
+    bannedUntil: null,
+    deleted: false,
+  };
+}
+
+/** Creates the caller's user document if it is missing, and brings their role claim into line with it. */
+export async function ensureUser(
+  db: Firestore,
+  auth: Auth,
+  request: CallableRequest<unknown>,
+): Promise<EnsureUserReply> {
+  if (!request.auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+  const { data } = requestSchema.safeParse(request.data);
+  if (!data) throw new HttpsError('invalid-argument', `A name has 1 to ${DISPLAY_NAME_MAX_LENGTH} characters.`);
+
+  // A token outlives its account by up to an hour.
+  const { uid } = request.auth;
+  const [account] = (await auth.getUsers([{ uid }])).users;
+  if (!account || account.disabled) throw new HttpsError('permission-denied', 'This account is closed.');
+
+  const ref = db.doc(paths.user(uid));
+  const user = await db.runTransaction(async (transaction) => {
+    const stored = (await transaction.get(ref)).data() as User<Timestamp> | undefined;
+    if (stored) return stored;
+    const blocked = await readDoc<BlockedWords>(db, communityPaths.blockedWords);
+    const created = newUser(uid, blockedWordIn(data.displayName ?? '', blocked?.words ?? []) ? null : data.displayName);
+    transaction.create(ref, created);
+    return created;
+  });
+  if (user.deleted) throw new HttpsError('permission-denied', 'This account is closed.');
+
+  const { displayName, role } = user;
+  if (account.customClaims?.role !== role) await syncClaims({ db, auth }, uid);
+  return { displayName, role };
+}

@@ -1,0 +1,38 @@
+import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import pMap from 'p-map';
+import { chunksOf } from '@/core/common/collections/chunks';
+import { noticePath, type Notice } from '@/core/user/notices/notice';
+import { paths } from '@/core/common/documents/paths';
+
+export type Delivery = Pick<Notice<never>, 'id' | 'news' | 'fromId'>;
+
+const INBOXES_PER_COMMIT = 200;
+const PARALLEL_COMMITS = 4;
+
+export function isOpenAccount(user: DocumentSnapshot): boolean {
+  return user.get('deleted') === false;
+}
+
+/** A transaction, so that an account which closes meanwhile is either seen closed or has the notice erased. */
+function deliverTogether(db: Firestore, uids: readonly string[], delivery: Delivery): Promise<void> {
+  const notice: Notice<FieldValue> = { ...delivery, isRead: false, at: FieldValue.serverTimestamp() };
+  const wanted = [
+    ...uids.map((uid) => noticePath(uid, delivery.id)),
+    ...uids.map(paths.user),
+    ...(delivery.fromId === null ? [] : [paths.user(delivery.fromId)]),
+  ];
+  return db.runTransaction(async (transaction) => {
+    const found = await transaction.getAll(...wanted.map((path) => db.doc(path)), { fieldMask: ['deleted'] });
+    const [held, readers, senders = []] = chunksOf(found, uids.length);
+    if (!senders.every(isOpenAccount)) return;
+    held.forEach(({ exists, ref }, place) => {
+      if (!exists && isOpenAccount(readers[place])) transaction.create(ref, notice);
+    });
+  });
+}
+
+/** Puts a notice in these users' inboxes, once each however often it is called. A closed account gets and sends none. */
+export async function deliver(db: Firestore, uids: readonly string[], delivery: Delivery): Promise<void> {
+  const groups = chunksOf([...new Set(uids)], INBOXES_PER_COMMIT);
+  await pMap(groups, (group) => deliverTogether(db, group, delivery), { concurrency: PARALLEL_COMMITS });
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MOST_JOINED, type Circle } from '@/core/community/circle';
+import { useOwnList } from '@/hooks/common/useOwnList';
+import { MEMBERSHIPS, setJoined } from '@/stores/community/circles';
+import { useSession } from '@/stores/user/session';
+import { useAction } from '@/components/frame/useAction';
+import { openFund } from '@/components/links';
+import { CircleSheet } from '../moderation/CircleSheet';
+import { Card } from '@/components/ui/Card';
+import { ItemLine } from '@/components/ui/ItemLine';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import { circleDetail, circleEmblem } from './CircleRow';
+
+export function CircleCard({ circle }: { circle: Circle }): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, about, fundCode, isClosed } = circle;
+  const isStaff = useSession((session) => session.account?.role === 'moderator');
+  const [isEditing, setIsEditing] = useState(false);
+  const joinedIds = useOwnList(MEMBERSHIPS).data ?? [];
+  const isJoined = joinedIds.includes(id);
+  const membership = useAction((account) => setJoined(account, id, !isJoined));
+  const toggle = (): void => {
+    if (!isJoined && joinedIds.length >= MOST_JOINED) toast(t('circle.joinedMost'), 'error');
+    else if (!membership.isBusy) membership.run();
+  };
+  return (
+    <Card>
+      <ItemLine emblem={circleEmblem(circle)} title={name} detail={circleDetail(t, circle)} />
+      {about !== '' && <Text tone="supporting">{about}</Text>}
+      <PillRow>
+        {isJoined ? (
+          <Pill icon="check" label={t('circle.joined')} spoken={t('circle.leave')} onPress={toggle} />
+        ) : (
+          !isClosed && <Pill isOn icon="plus" label={t('circle.join')} onPress={toggle} />
+        )}
+        {fundCode !== null && (
+          <Pill icon="bar-chart-2" label={t('circle.viewFund')} onPress={() => openFund(fundCode)} />
+        )}
+        {isStaff && <Pill icon="edit-2" label={t('staff.circles.edit')} onPress={() => setIsEditing(true)} />}
+      </PillRow>
+      {isEditing && <CircleSheet circle={circle} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Circle } from '@/core/community/circle';
+import { FEED_ORDERS, useCircleFeed, type FeedOrder } from '@/hooks/community/usePosts';
+import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { Choice } from '@/components/ui/forms/Choice';
+import { Prompt } from '@/components/ui/Prompt';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { CircleCard } from './CircleCard';
+import { FeedState, postRows } from '../posts/FeedState';
+import { Gone } from '../posts/Gone';
+
+export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circle | null> }): ReactElement {
+  const { t } = useTranslation();
+  const [order, setOrder] = useState<FeedOrder>('newest');
+  const feed = useCircleFeed(id, order);
+  return (
+    <DataFrame
+      source={source}
+      bones={['card', 'control', 'card']}
+      absent={<Gone what="circle" />}
+      rows={postRows(feed, true)}
+    >
+      {(circle) => (
+        <>
+          <CircleCard circle={circle} />
+          <Choice
+            look="chips"
+            label={t('circle.order')}
+            options={FEED_ORDERS}
+            labelOf={(option) => t(`circle.${option}`)}
+            value={order}
+            onChange={setOrder}
+          />
+          <FeedState feed={feed}>
+            <Prompt picture="edit-3" title={t('circle.quiet.title')} body={t('circle.quiet.body')} />
+          </FeedState>
+        </>
+      )}
+    </DataFrame>
+  );
+}
+
+export function NewPostButton({ circle }: { circle: Circle }): ReactElement {
+  const { t } = useTranslation();
+  const bar = useWriteBar('posts');
+  // A guest goes on, and is asked to sign in there.
+  const reason = circle.isClosed ? t('writing.circleClosed') : bar?.cause === 'guest' ? undefined : bar?.text;
+  return (
+    <SubmitButton
+      icon="edit-3"
+      label={t('composer.title')}
+      bar={reason}
+      onPress={() => router.push(`/compose/${circle.id}`)}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { MOST_JOINED } from '@/core/community/circle';
+import { useCircleLists, useCircleSearch } from '@/hooks/community/useCircles';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { PagedList } from '@/components/frame/PagedList';
+import { BrowseFundsButton } from '@/components/funds/BrowseFundsButton';
+import { Button } from '@/components/ui/Button';
+import { Prompt } from '@/components/ui/Prompt';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { LIST_BONES } from '@/components/ui/Skeleton';
+import { CircleRow } from './CircleRow';
+
+const JOINED_AT_FIRST = 8;
+
+export function CircleLists({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const [mostJoined, setMostJoined] = useState(JOINED_AT_FIRST);
+  return (
+    <DataFrame
+      source={useCircleLists(mostJoined)}
+      bones={LIST_BONES}
+      rows={{ of: ({ others }) => others, keyOf: ({ id }) => id, render: (circle) => <CircleRow circle={circle} /> }}
+    >
+      {({ joined, joinedCount, others }) => (
+        <>
+          {children}
+          {joined.length > 0 && (
+            <>
+              <SectionTitle title={t('circle.mine')}>
+                {joinedCount > mostJoined && (
+                  <Button
+                    look="plain"
+                    label={t('circle.allMine', { count: joinedCount })}
+                    onPress={() => setMostJoined(MOST_JOINED)}
+                  />
+                )}
+              </SectionTitle>
+              <View style={styles.list}>
+                {joined.map((circle) => (
+                  <CircleRow key={circle.id} circle={circle} />
+                ))}
+              </View>
+            </>
+          )}
+          {others.length > 0 && <SectionTitle title={t('circle.discover')} />}
+          {others.length + joinedCount === 0 && (
+            <Prompt picture="message-circle" title={t('circle.none.title')} body={t('circle.none.body')}>
+              <BrowseFundsButton />
+            </Prompt>
+          )}
+        </>
+      )}
+    </DataFrame>
+  );
+}
+
+export function CircleMatches({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      list={useCircleSearch(text)}
+      keyOf={({ id }) => id}
+      render={(circle) => <CircleRow circle={circle} />}
+      empty={{ picture: 'search', title: t('search.circles.none'), body: t('search.circles.advice') }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.s },
+});

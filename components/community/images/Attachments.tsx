@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { MOST_PHOTOS } from '@/core/community/photos';
+import { MOST_TAGS } from '@/core/community/post';
+import { packTag, type Tag } from '@/core/community/tags';
+import { useDraftThumbnail, type PhotoAttacher } from '@/hooks/community/useComposer';
+import { changeUnsent, detachPhoto, type Unsent } from '@/stores/community/unsent';
+import { FundPicker, ManagerPicker } from '@/components/onDemand';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { toast } from '@/components/ui/Toasts';
+import { PostTags } from '../posts/PostTags';
+import { Thumbnail, ThumbnailGrid } from './Thumbnails';
+
+interface AttachmentsProps {
+  draftKey: string;
+  draft: Unsent;
+  attacher: PhotoAttacher;
+}
+
+function DraftPhoto({ id, place, onRemove }: { id: string; place: number; onRemove: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return <Thumbnail isRemovable jpeg={useDraftThumbnail(id)} label={t('photo.remove', { place })} onPress={onRemove} />;
+}
+
+export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: AttachmentsProps): ReactElement {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState<Tag['kind'] | null>(null);
+  const setTags = (changed: string[]): void => changeUnsent(draftKey, () => ({ tags: [...new Set(changed)] }));
+  const addTag = (tag: Tag): void => setTags([...tags, packTag(tag)]);
+  const pickTag = (kind: Tag['kind']): void =>
+    tags.length < MOST_TAGS ? setPicking(kind) : toast(t('composer.mostTags'), 'error');
+  return (
+    <>
+      <PillRow>
+        <Pill
+          icon="image"
+          label={t('composer.photos', { count: photoIds.length, most: MOST_PHOTOS })}
+          spoken={t('composer.addPhotos')}
+          onPress={() => (photoIds.length < MOST_PHOTOS ? attacher.pick() : toast(t('composer.mostPhotos'), 'error'))}
+        />
+        <Pill icon="trending-up" label={t('composer.tagFund')} onPress={() => pickTag('fund')} />
+        <Pill icon="user" label={t('composer.tagManager')} onPress={() => pickTag('manager')} />
+      </PillRow>
+      {attacher.isDenied && (
+        <Notice tone="information" text={t('photo.denied')}>
+          <Button look="outlined" label={t('photo.openSettings')} onPress={() => void Linking.openSettings()} />
+        </Notice>
+      )}
+      {attacher.problems.length > 0 && <Notice tone="warning" text={attacher.problems.join('\n')} />}
+      <PostTags tags={tags} onRemove={(tag) => setTags(tags.filter((each) => each !== tag))} />
+      {photoIds.length > 0 && (
+        <ThumbnailGrid>
+          {photoIds.map((id, place) => (
+            <DraftPhoto key={id} id={id} place={place + 1} onRemove={() => void detachPhoto(draftKey, id)} />
+          ))}
+        </ThumbnailGrid>
+      )}
+      {attacher.isBusy && <Skeleton bones={['row']} />}
+      {picking === 'fund' && (
+        <FundPicker
+          onPick={({ code, name }) => addTag({ kind: 'fund', id: code, name })}
+          onClose={() => setPicking(null)}
+        />
+      )}
+      {picking === 'manager' && (
+        <ManagerPicker
+          onPick={({ id, name }) => addTag({ kind: 'manager', id, name })}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+}

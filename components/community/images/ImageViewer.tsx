@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/scales';
+import { jpegUri } from '@/core/community/photos';
+import type { ImageDoc } from '@/core/community/post';
+import { usePalette } from '@/hooks/common/usePalette';
+import { useImageDoc } from '@/hooks/community/usePosts';
+import { Awaited } from '@/components/frame/Awaited';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { ZoomableImage } from './ZoomableImage';
+
+interface ImageViewerProps {
+  paths: string[];
+  place: number;
+  onMove: (place: number) => void;
+  onClose: () => void;
+}
+
+export function ImageViewer({ paths, place, onMove, onClose }: ImageViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const source = useImageDoc<ImageDoc>(paths[place]);
+  const title = t('photo.place', { place: place + 1, total: paths.length });
+  const turn = (by: number): void => onMove((place + by + paths.length) % paths.length);
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView
+        style={[styles.viewer, { backgroundColor: usePalette().page, paddingTop: top, paddingBottom: bottom }]}
+      >
+        <View style={styles.bar}>
+          <Text role="heading" kind="section">
+            {title}
+          </Text>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        </View>
+        {source.data ? (
+          <ZoomableImage key={place} uri={jpegUri(source.data.jpeg)} label={title} onSwipe={turn} />
+        ) : (
+          <View style={styles.waiting}>
+            <Awaited source={source} bones={['chart']} />
+          </View>
+        )}
+        {paths.length > 1 && (
+          <View style={styles.bar}>
+            <IconButton icon="chevron-left" label={t('photo.previous')} onPress={() => turn(-1)} />
+            <IconButton icon="chevron-right" label={t('photo.next')} onPress={() => turn(1)} />
+          </View>
+        )}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.gutter },
+  waiting: { flex: 1, justifyContent: 'center', padding: space.gutter },
+});

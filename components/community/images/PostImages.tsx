@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { communityPaths } from '@/core/community/paths';
+import type { Post, ThumbnailsDoc } from '@/core/community/post';
+import { useImageDoc } from '@/hooks/community/usePosts';
+import { ImageViewer } from '@/components/onDemand';
+import { Thumbnail, ThumbnailGrid } from './Thumbnails';
+
+export function PostImages({ post: { id, imageUrls } }: { post: Pick<Post<never>, 'id' | 'imageUrls'> }): ReactElement {
+  const { t } = useTranslation();
+  const jpegs = useImageDoc<ThumbnailsDoc>(communityPaths.thumbnails(id)).data?.jpegs;
+  const [viewed, setViewed] = useState<number | null>(null);
+  return (
+    <ThumbnailGrid>
+      {imageUrls.map((path, place) => (
+        <Thumbnail
+          key={path}
+          jpeg={jpegs?.[place]}
+          label={t('photo.place', { place: place + 1, total: imageUrls.length })}
+          onPress={() => setViewed(place)}
+        />
+      ))}
+      {viewed !== null && (
+        <ImageViewer paths={imageUrls} place={viewed} onMove={setViewed} onClose={() => setViewed(null)} />
+      )}
+    </ThumbnailGrid>
+  );
+}

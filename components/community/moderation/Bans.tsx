@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBans } from '@/hooks/community/useModeration';
+import { useNow } from '@/hooks/common/useNow';
+import { banText } from '@/locales/text/times';
+import { Byline } from '../people/Byline';
+import { PagedList } from '@/components/frame/PagedList';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Tag, TagRow } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useOrder } from './useOrder';
+
+export function Bans(): ReactElement {
+  const { t } = useTranslation();
+  const order = useOrder();
+  const nowMs = useNow();
+  return (
+    <PagedList
+      list={useBans()}
+      keyOf={({ userId }) => userId}
+      render={({ userId, until, reason }) => (
+        <Card>
+          <Byline uid={userId}>
+            <Pill label={t('staff.action.unban')} onPress={() => order.run({ action: 'unban', userId })} />
+          </Byline>
+          <TagRow>
+            <Tag tone="danger" label={banText(t, until, nowMs)} />
+          </TagRow>
+          <Text tone="supporting">{t('writing.reason', { reason })}</Text>
+        </Card>
+      )}
+      empty={{ picture: 'user-check', title: t('staff.bans.none'), body: t('staff.bans.advice') }}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OrderAbout } from '@/core/community/moderation';
+import { NOTE_MAX_LENGTH } from '@/core/community/report';
+import { Sheet } from '@/components/onDemand';
+import { TextField } from '@/components/ui/forms/Input';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { useOrder } from './useOrder';
+
+type Unreasoned<Each> = Each extends unknown ? Omit<Each, 'reason'> : never;
+
+export type UnreasonedOrder = Unreasoned<OrderAbout<'reason'>>;
+
+interface ReasonSheetProps {
+  order: UnreasonedOrder;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Asks a moderator why, and then gives the order. */
+export function ReasonSheet({ order, onClose, children }: ReasonSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState('');
+  const { run, isBusy, failure } = useOrder(onClose);
+  const title = t(`staff.action.${order.action}`);
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {children}
+      <TextField
+        inSheet
+        label={t('staff.reason')}
+        hint={t('staff.reasonHint')}
+        value={reason}
+        onChangeText={setReason}
+        maxLength={NOTE_MAX_LENGTH}
+      />
+      <SubmitButton
+        look="danger"
+        label={title}
+        failure={failure}
+        isDisabled={reason.trim() === ''}
+        isBusy={isBusy}
+        onPress={() => run({ ...order, reason })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberScreen } from '@/components/user/account/MemberScreen';
+import { BackHeader } from '@/components/frame/Headers';
+import { DeadEnd } from '@/components/shell/DeadEnd';
+
+/** A courtesy only. The rules and the functions are what keep others out. */
+export function StaffOnly({ children }: { children: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MemberScreen header={<BackHeader title={t('staff.title')} parent="/me" />}>
+      {(_, me) =>
+        me.role === 'moderator' ? children : <DeadEnd cause="staffOnly" onWayOut={() => router.dismissTo('/')} />
+      }
+    </MemberScreen>
+  );
+}

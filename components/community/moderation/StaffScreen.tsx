@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+
+export const DESK_ICONS = {
+  queue: 'flag',
+  bans: 'user-x',
+  planners: 'award',
+  circles: 'hash',
+  words: 'type',
+  feed: 'activity',
+  log: 'list',
+} as const;
+
+interface StaffScreenProps {
+  desk: keyof typeof DESK_ICONS;
+  /** Stays under the title. */
+  switcher?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function StaffScreen({ desk, switcher, footer, children }: StaffScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const header = (
+    <>
+      <BackHeader title={t(`staff.${desk}.title`)} parent="/moderation" />
+      {switcher}
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

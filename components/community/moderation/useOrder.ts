@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import type { Order } from '@/core/community/moderation';
+import { giveOrder } from '@/stores/community/moderation';
+import { useAction, type Action } from '@/components/frame/useAction';
+import { toast } from '@/components/ui/Toasts';
+
+/** A form passes what to do once the order is carried out, and shows a failure itself. */
+export function useOrder(onDone?: () => void): Action<Order> {
+  const { t } = useTranslation();
+  return useAction((account, order: Order) => giveOrder(account, order).then(() => order.action), {
+    isInForm: !!onDone,
+    onDone(action) {
+      onDone?.();
+      toast(t(`staff.done.${action}`));
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/constants/scales';
+import { useNow } from '@/hooks/common/useNow';
+import { usePerson } from '@/hooks/community/usePerson';
+import { agoText } from '@/locales/text/times';
+import { openPerson } from '@/components/links';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { Avatar } from './Avatar';
+import { RoleBadge } from './RoleBadge';
+
+interface BylineProps {
+  uid: string;
+  atMs?: number;
+  detail?: string;
+  /** Shown at the line's end. */
+  children?: ReactNode;
+}
+
+/** Who wrote something, and when. It opens their profile. */
+export function Byline({ uid, atMs, detail, children }: BylineProps): ReactElement {
+  const { t } = useTranslation();
+  const person = usePerson(uid).data;
+  const nowMs = useNow();
+  const small = [atMs !== undefined && agoText(t, atMs, nowMs), detail].filter(Boolean).join(' · ');
+  const who = (
+    <>
+      <Avatar person={person} />
+      <View style={styles.words}>
+        <View style={styles.naming}>
+          <Text kind="label" tone={person ? 'main' : 'supporting'} numberOfLines={1} style={styles.name}>
+            {person === null ? t('person.deleted') : (person?.displayName ?? '…')}
+          </Text>
+          {person && <RoleBadge of={person.role} />}
+        </View>
+        {small !== '' && (
+          <Text kind="fine" tone="faint" numberOfLines={2}>
+            {small}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.line}>
+      {person ? (
+        <Touchable onPress={() => openPerson(uid)} style={styles.who}>
+          {who}
+        </Touchable>
+      ) : (
+        <View style={styles.who}>{who}</View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s, flexShrink: 1 },
+  who: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.target },
+  words: { flex: 1, gap: space.hair },
+  naming: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { followPath } from '@/core/user/follow';
+import { usePrivateDoc } from '@/hooks/common/usePrivateDoc';
+import { setFollowingPerson } from '@/stores/community/people';
+import { useAction } from '@/components/frame/useAction';
+import { Button } from '@/components/ui/Button';
+
+export function FollowButton({ uid }: { uid: string }): ReactElement {
+  const { t } = useTranslation();
+  const { data: follow, isLoading } = usePrivateDoc((mine) => followPath(mine, 'user', uid));
+  const change = useAction((account) => setFollowingPerson(account, uid, !follow));
+  return (
+    <Button
+      look={follow ? 'outlined' : 'filled'}
+      icon={follow ? 'user-check' : 'user-plus'}
+      label={t(follow ? 'person.unfollow' : 'person.follow')}
+      isBusy={change.isBusy || isLoading}
+      onPress={change.run}
+    />
+  );
+}

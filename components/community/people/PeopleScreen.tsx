@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Paged } from '@/hooks/common/usePaged';
+import type { Loaded } from '@/hooks/common/useResources';
+import type { Account } from '@/stores/user/session';
+import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
+import { Byline } from './Byline';
+import { BackHeader } from '@/components/frame/Headers';
+import { PagedList } from '@/components/frame/PagedList';
+import { Screen } from '@/components/frame/Screen';
+import { useAction } from '@/components/frame/useAction';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+
+interface PeopleScreenProps {
+  kind: 'followers' | 'following' | 'blocked';
+  uids: Loaded<Paged<string> | string[] | undefined>;
+  /** Takes someone off the list. */
+  removal?: { label: string; act: (account: Account, uid: string) => Promise<void> };
+}
+
+export function PeopleScreen({ kind, uids, removal }: PeopleScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const remove = useAction(async (account, uid: string) => removal?.act(account, uid));
+  return (
+    <Screen header={<BackHeader title={t(`person.${kind}.title`)} parent="/me" />}>
+      <PagedList
+        list={uids}
+        keyOf={(uid) => uid}
+        render={(uid) => (
+          <Card>
+            <Byline uid={uid}>{removal && <Pill label={removal.label} onPress={() => remove.run(uid)} />}</Byline>
+          </Card>
+        )}
+        empty={{
+          picture: 'users',
+          title: t(`person.${kind}.none`),
+          body: t(`person.${kind}.advice`),
+          children: <GuestSignInButton />,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { paths } from '@/core/common/documents/paths';
+import { isBanned, type User } from '@/core/user/user';
+import { useBlockedIds } from '@/hooks/community/useBlocks';
+import { useNow } from '@/hooks/common/useNow';
+import { usePostsOf } from '@/hooks/community/usePosts';
+import type { ScreenData } from '@/hooks/common/useScreenData';
+import { ContentMenu } from '../ContentMenu';
+import { FeedState, postRows } from '../posts/FeedState';
+import { Gone } from '../posts/Gone';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { useOrder } from '../moderation/useOrder';
+import { OwnerPortfolios } from '@/components/portfolios/lists/OwnerPortfolios';
+import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { ProfileCard } from './ProfileCard';
+
+interface ProfileProps {
+  uid: string;
+  isMe: boolean;
+  source: ScreenData<User<number> | null>;
+}
+
+export function Profile({ uid, isMe, source }: ProfileProps): ReactElement {
+  const { t } = useTranslation();
+  const isBlocked = useBlockedIds().includes(uid);
+  const feed = usePostsOf(uid);
+  return (
+    <DataFrame
+      source={source}
+      bones={['chart', 'card']}
+      absent={<Gone what="person" />}
+      rows={isBlocked ? undefined : postRows(feed)}
+    >
+      {(person) => (
+        <>
+          <ProfileCard person={person} isMe={isMe} />
+          <OwnerPortfolios uid={uid} />
+          <SectionTitle title={t('person.posts')} />
+          {isBlocked ? (
+            <Notice tone="information" text={t('person.isBlocked')} />
+          ) : (
+            <FeedState feed={feed}>
+              <Text tone="supporting">{t('person.noPosts')}</Text>
+            </FeedState>
+          )}
+        </>
+      )}
+    </DataFrame>
+  );
+}
+
+export function PersonMenu({ person: { id, bannedUntil } }: { person: User<number> }): ReactElement {
+  const { t } = useTranslation();
+  const order = useOrder();
+  const unban = (): void => order.run({ action: 'unban', userId: id });
+  return (
+    <ContentMenu
+      target={{ kind: 'user', path: paths.user(id), authorId: id }}
+      staffItems={[
+        isBanned(bannedUntil, useNow()) && { icon: 'user-check', label: t('staff.action.unban'), onPress: unban },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Role } from '@/core/user/user';
+import { Tag } from '@/components/ui/Tag';
+
+const LOOKS = {
+  planner: { icon: 'award', tone: 'accent' },
+  moderator: { icon: 'shield', tone: 'information' },
+} as const;
+
+export function RoleBadge({ of: role }: { of: Role }): ReactElement | null {
+  const { t } = useTranslation();
+  return role === 'investor' ? null : <Tag {...LOOKS[role]} label={t(`person.badge.${role}`)} />;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Paged } from '@/hooks/common/usePaged';
+import type { Feed } from '@/hooks/community/usePosts';
+import type { ScreenData } from '@/hooks/common/useScreenData';
+import type { SeenPost } from '@/lib/community/posts';
+import { Awaited } from '@/components/frame/Awaited';
+import type { Rows } from '@/components/frame/DataFrame';
+import { Button } from '@/components/ui/Button';
+import { PostCard } from './PostCard';
+
+export function postRows({ data }: Feed, isInCircle = false): Rows<unknown, SeenPost> {
+  return {
+    of: () => data?.docs ?? [],
+    keyOf: ({ id }) => id,
+    render: (post) => <PostCard post={post} isInCircle={isInCircle} />,
+    onEnd: data?.loadMore,
+  };
+}
+
+/** What stands above a list of writings while it has no rows. `children` say that there are none. */
+export function FeedState({ feed, children }: { feed: ScreenData<Paged<unknown>>; children: ReactElement }): ReactNode {
+  const { t } = useTranslation();
+  if (!feed.data) return <Awaited source={feed} bones={['card', 'card']} />;
+  if (feed.data.docs.length > 0) return null;
+  // Whole pages can be by people whom the reader has blocked.
+  return feed.data.hasMore ? (
+    <Button look="outlined" label={t('post.earlier')} onPress={feed.data.loadMore} />
+  ) : (
+    children
+  );
+}

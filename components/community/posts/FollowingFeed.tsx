@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFollowingFeed } from '@/hooks/community/usePosts';
+import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { Prompt } from '@/components/ui/Prompt';
+import { FeedState, postRows } from './FeedState';
+
+export function FollowingFeed(): ReactElement {
+  const { t } = useTranslation();
+  const feed = useFollowingFeed();
+  return (
+    <DataFrame source={feed} bones={['card', 'card', 'card']} rows={postRows(feed)}>
+      {() => (
+        <FeedState feed={feed}>
+          <Prompt picture="users" title={t('person.quietFeed.title')} body={t('person.quietFeed.body')}>
+            <GuestSignInButton />
+          </Prompt>
+        </FeedState>
+      )}
+    </DataFrame>
+  );
+}

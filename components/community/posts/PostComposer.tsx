@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Circle } from '@/core/community/circle';
+import { communityPaths } from '@/core/community/paths';
+import { formatWhole } from '@/core/common/format';
+import { useComposer, usePhotoAttacher } from '@/hooks/community/useComposer';
+import { sendPost } from '@/stores/community/posts';
+import type { Account } from '@/stores/user/session';
+import { discardUnsent, unsentKey } from '@/stores/community/unsent';
+import { BackHeader, goBack } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { Input } from '@/components/ui/forms/Input';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { Tag, TagRow } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import { Attachments } from '../images/Attachments';
+
+export function PostComposer({ account, circle }: { account: Account; circle: Circle }): ReactElement {
+  const { t } = useTranslation();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [key, parent] = [unsentKey(account.uid, communityPaths.circle(circle.id)), `/circle/${circle.id}`];
+  const leaveSaying = (words: string): void => {
+    toast(words);
+    goBack(parent);
+  };
+  const { draft, length, mostLength, isEmpty, bar, failure, isSending, write, send } = useComposer(
+    key,
+    'posts',
+    (written) => sendPost(account, circle.id, written),
+    () => leaveSaying(t('composer.posted')),
+  );
+  const attacher = usePhotoAttacher(key, draft.photoIds.length);
+
+  const header = (
+    <BackHeader title={t('composer.title')} parent={parent}>
+      {!isEmpty && (
+        <IconButton icon="trash-2" label={t('composer.discard.action')} onPress={() => setIsDiscarding(true)} />
+      )}
+    </BackHeader>
+  );
+  const footer = (
+    <SubmitButton
+      icon="send"
+      label={t('composer.post')}
+      bar={circle.isClosed ? t('writing.circleClosed') : bar}
+      failure={failure}
+      isDisabled={isEmpty || attacher.isBusy}
+      isBusy={isSending}
+      onPress={send}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Page>
+        <TagRow>
+          <Tag icon="hash" tone="accent" label={circle.name} />
+        </TagRow>
+        <Input
+          multiline
+          autoCorrect
+          label={t('composer.text')}
+          placeholder={t('composer.hint')}
+          value={draft.text}
+          onChangeText={write}
+          readOnly={isSending}
+          isWrong={length > mostLength}
+        />
+        <Text kind="fine" tone={length > mostLength ? 'danger' : 'faint'} align="right">
+          {formatWhole(length)} / {formatWhole(mostLength)}
+        </Text>
+        <Attachments draftKey={key} draft={draft} attacher={attacher} />
+        <Text kind="note" tone="faint">
+          {t('composer.kept')}
+        </Text>
+      </Page>
+      {isDiscarding && (
+        <ConfirmSheet
+          title={t('composer.discard.title')}
+          body={t('composer.discard.body')}
+          confirmLabel={t('composer.discard.action')}
+          onConfirm={() => void discardUnsent(key).then(() => leaveSaying(t('composer.discard.done')))}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { communityPaths } from '@/core/community/paths';
+import type { Post } from '@/core/community/post';
+import { deletePost } from '@/stores/community/posts';
+import { goBack } from '@/components/frame/Headers';
+import { useOrder } from '../moderation/useOrder';
+import { ContentMenu } from '../ContentMenu';
+
+export function PostMenu({ post, isWhole }: { post: Post<number>; isWhole?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const order = useOrder();
+  const [targetPath, isHidden] = [communityPaths.post(post.id), post.status === 'hidden'];
+  const action = post.pinned ? 'unpin' : 'pin';
+  return (
+    <ContentMenu
+      target={{ kind: 'post', path: targetPath, authorId: post.authorId }}
+      isHidden={isHidden}
+      onDelete={(account) => deletePost(account, post).then(() => isWhole && goBack('/circles'))}
+      staffItems={[
+        isHidden
+          ? {
+              icon: 'eye',
+              label: t('staff.action.restore'),
+              onPress: () => order.run({ action: 'restore', targetPath }),
+            }
+          : {
+              icon: 'arrow-up',
+              label: t(`staff.action.${action}`),
+              onPress: () => order.run({ action, postId: post.id }),
+            },
+      ]}
+    />
+  );
+}

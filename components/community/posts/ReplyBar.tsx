@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { communityPaths } from '@/core/community/paths';
+import { useComposer } from '@/hooks/community/useComposer';
+import { sendReply } from '@/stores/community/posts';
+import type { Account } from '@/stores/user/session';
+import { unsentKey } from '@/stores/community/unsent';
+import { SendBar } from '@/components/ui/forms/SendBar';
+
+export function ReplyBar({ account, postId }: { account: Account; postId: string }): ReactElement {
+  const { t } = useTranslation();
+  const key = unsentKey(account.uid, communityPaths.post(postId));
+  const { draft, bar, failure, isSending, write, send } = useComposer(key, 'replies', (written) =>
+    sendReply(account, postId, written),
+  );
+  return (
+    <SendBar
+      label={t('reply.write')}
+      sendLabel={t('reply.send')}
+      text={draft.text}
+      bar={bar}
+      failure={failure}
+      isSending={isSending}
+      onChange={write}
+      onSend={send}
+    />
+  );
+}

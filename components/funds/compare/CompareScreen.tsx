@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTrays, type TrayItem, type TrayKind } from '@/stores/funds/trays';
+import { Awaited } from '@/components/frame/Awaited';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { FundPicker, ManagerPicker } from '@/components/onDemand';
+import { pickForComparing } from './ComparePill';
+import { Lineup } from './Lineup';
+
+interface CompareScreenProps<Data> {
+  kind: TrayKind;
+  source: ScreenData<Data | null>;
+  detailOf: (id: string) => string | null | undefined;
+  children: (data: Data) => ReactElement;
+}
+
+/** The line-up stays in view while the figures load or fail, so that it can always be changed. */
+export function CompareScreen<Data>({ kind, source, detailOf, children }: CompareScreenProps<Data>): ReactElement {
+  const { t } = useTranslation();
+  const count = useTrays((trays) => trays[kind].length);
+  const [isPicking, setIsPicking] = useState(false);
+  const pick = (item: TrayItem): void => pickForComparing(t, kind, item);
+  const close = (): void => setIsPicking(false);
+  return (
+    <Screen header={<BackHeader title={t(`compare.${kind}.title`)} parent="/funds" />}>
+      <DataFrame source={{ ...source, data: { compared: source.data } }}>
+        {({ compared }) => (
+          <>
+            <Lineup kind={kind} detailOf={detailOf} onAdd={() => setIsPicking(true)} />
+            {count >= 2 &&
+              (compared ? children(compared) : <Awaited source={source} bones={['chart', 'control', 'card']} />)}
+          </>
+        )}
+      </DataFrame>
+      {isPicking &&
+        (kind === 'funds' ? (
+          <FundPicker onPick={({ code, name }) => pick({ id: code, name })} onClose={close} />
+        ) : (
+          <ManagerPicker onPick={pick} onClose={close} />
+        ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { keysOf } from '@/core/common/collections/records';
+import { conditionsOf, PRESETS, without } from '@/core/funds/catalogue/screener';
+import type { Screened } from '@/hooks/funds/useScreener';
+import { setFilter } from '@/stores/funds/screener';
+import { Button } from '@/components/ui/Button';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Sideways } from '@/components/ui/Sideways';
+import { FilterSheet } from './FilterSheet';
+import { conditionText, figureLabel } from './screenFacts';
+import { SortSheet } from './SortSheet';
+
+/** The match count and the order, over the conditions in force or, with none, some presets to start from. */
+export function FilterBar({ screened: { catalogue, filter, order, rows } }: { screened: Screened }): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
+  const conditions = conditionsOf(filter);
+  const opener = <Pill icon="sliders" label={t('screener.filters')} onPress={() => setSheet('filter')} />;
+  return (
+    <>
+      <SectionTitle title={t('funds.count', { count: rows.length })}>
+        <Button
+          look="plain"
+          icon={order.isDescending ? 'arrow-down' : 'arrow-up'}
+          label={t('screener.sortedBy', { figure: figureLabel(t, order.figure, filter.riskPeriod) })}
+          onPress={() => setSheet('sort')}
+        />
+      </SectionTitle>
+      {conditions.length === 0 ? (
+        <Sideways>
+          {opener}
+          {keysOf(PRESETS).map((preset) => (
+            <Pill key={preset} label={t(`screener.preset.${preset}`)} onPress={() => setFilter(PRESETS[preset])} />
+          ))}
+        </Sideways>
+      ) : (
+        <PillRow>
+          {opener}
+          {conditions.map((condition) => {
+            const name = conditionText(t, filter, condition);
+            return (
+              <Pill
+                key={condition}
+                isOn
+                icon="x"
+                label={name}
+                spoken={t('common.remove', { name })}
+                onPress={() => setFilter(without(filter, condition))}
+              />
+            );
+          })}
+        </PillRow>
+      )}
+      {sheet === 'filter' && <FilterSheet catalogue={catalogue} initial={filter} onClose={() => setSheet(null)} />}
+      {sheet === 'sort' && <SortSheet onClose={() => setSheet(null)} />}
+    </>
+  );
+}

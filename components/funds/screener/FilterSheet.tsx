@@ -1,0 +1,130 @@
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import type { Catalogue } from '@/core/funds/catalogue/catalogue';
+import { RISK_PERIODS } from '@/core/funds/fund';
+import { entryOfFilter, readFilterEntry, SIGNED_FIGURES } from '@/core/funds/catalogue/filterEntry';
+import {
+  filterFunds,
+  LIMITS,
+  limitsOn,
+  NO_FILTER,
+  type FundFilter,
+  type ScreenFigure,
+} from '@/core/funds/catalogue/screener';
+import { sizeUnitsPerBn } from '@/locales/text/figures';
+import { setFilter } from '@/stores/funds/screener';
+import { Blocks } from '@/components/frame/Screen';
+import { TypeChoice } from '../TypeChoice';
+import { Sheet } from '@/components/onDemand';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/forms/Choice';
+import { ErrorText, Field } from '@/components/ui/forms/Field';
+import { Input } from '@/components/ui/forms/Input';
+import { Text } from '@/components/ui/Text';
+import { figureLabel } from './screenFacts';
+
+interface FilterSheetProps {
+  catalogue: Catalogue;
+  initial: FundFilter;
+  onClose: () => void;
+}
+
+// The decimal keypads have no minus sign.
+const SIGNED_KEYPAD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+  default: 'default',
+} as const);
+
+export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const sizeUnits = sizeUnitsPerBn(i18n.language);
+  const { values, handleChange, setValues, submitForm } = useFormik({
+    initialValues: entryOfFilter(initial, sizeUnits),
+    validate: (entry) => readFilterEntry(entry, sizeUnits).problems,
+    onSubmit(entry) {
+      setFilter(readFilterEntry(entry, sizeUnits).filter);
+      onClose();
+    },
+  });
+  const { filter, problems } = readFilterEntry(values, sizeUnits);
+  const isReadable = Object.keys(problems).length === 0;
+
+  function limitField(figure: ScreenFigure): ReactElement {
+    const label = figureLabel(t, figure, values.riskPeriod);
+    const problem = limitsOn(figure)
+      .flatMap((limit) => problems[limit] ?? [])
+      .at(0);
+    return (
+      <Field key={figure} label={label} error={problem && t(`problem.${problem}`, { decimals: 2 })}>
+        <View style={styles.pair}>
+          {limitsOn(figure).map((limit) => (
+            <View key={limit} style={styles.half}>
+              <Input
+                inSheet
+                label={`${label}, ${t(`screener.${LIMITS[limit].side}`)}`}
+                placeholder={t(`screener.${LIMITS[limit].side}`)}
+                value={values[limit]}
+                onChangeText={handleChange(limit)}
+                isWrong={limit in problems}
+                keyboardType={SIGNED_FIGURES.includes(figure) ? SIGNED_KEYPAD : 'decimal-pad'}
+                after={
+                  figure !== 'sharpe' && (
+                    <Text kind="note" tone="supporting">
+                      {t(`screener.unit.${figure}`)}
+                    </Text>
+                  )
+                }
+              />
+            </View>
+          ))}
+        </View>
+      </Field>
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorText>{isReadable ? undefined : t('screener.checkFields')}</ErrorText>
+      <ButtonRow>
+        <Button
+          look="outlined"
+          label={t('screener.reset')}
+          onPress={() => void setValues(entryOfFilter(NO_FILTER, sizeUnits))}
+        />
+        <Button
+          label={
+            isReadable ? t('screener.show', { count: filterFunds(catalogue, filter).length }) : t('screener.showNone')
+          }
+          onPress={() => void submitForm()}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Sheet isTall title={t('screener.filters')} footer={footer} onClose={onClose}>
+      <Blocks>
+        <Field label={t('funds.type')}>
+          <TypeChoice look="wrapped" value={values.type} onChange={handleChange('type')} />
+        </Field>
+        {(['sizeBn', 'return1y', 'return3y'] as const).map(limitField)}
+        <ChoiceField
+          label={t('fund.riskPeriod')}
+          options={RISK_PERIODS}
+          labelOf={(period) => t(`period.${period}`)}
+          value={values.riskPeriod}
+          onChange={handleChange('riskPeriod')}
+        />
+        {(['maxDrawdown', 'sharpe', 'tenureYears', 'score'] as const).map(limitField)}
+      </Blocks>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.s },
+  half: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NO_FILTER, tightestCondition, without } from '@/core/funds/catalogue/screener';
+import type { Screened } from '@/hooks/funds/useScreener';
+import { setFilter } from '@/stores/funds/screener';
+import { Button } from '@/components/ui/Button';
+import { Prompt } from '@/components/ui/Prompt';
+import { conditionText } from './screenFacts';
+
+export function NoFundPasses({ screened: { catalogue, filter } }: { screened: Screened }): ReactElement {
+  const { t } = useTranslation();
+  const tightest = tightestCondition(catalogue, filter);
+  const advice =
+    tightest &&
+    t('screener.none.loosen', { name: conditionText(t, filter, tightest.condition), count: tightest.count });
+  return (
+    <Prompt picture="filter" title={t('screener.none.title')} body={advice ?? t('screener.none.several')}>
+      <Button
+        look="outlined"
+        label={t(tightest ? 'screener.none.drop' : 'screener.none.clear')}
+        onPress={() => setFilter(tightest ? without(filter, tightest.condition) : NO_FILTER)}
+      />
+    </Prompt>
+  );
+}

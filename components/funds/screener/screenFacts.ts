@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import { formatPercent, formatTwoDecimals, formatWhole } from '@/core/common/format';
+import type { FundSummary } from '@/core/funds/catalogue/catalogue';
+import type { RiskPeriod } from '@/core/funds/fund';
+import { columnOf, LIMITS, type FundFilter, type Limit, type ScreenFigure } from '@/core/funds/catalogue/screener';
+import { sizeText, yearsText } from '@/locales/text/figures';
+import { percentChange, type Fact, type Figure } from '@/components/ui/figures';
+
+const SHOWN: Record<ScreenFigure, (value: number | null, t: TFunction) => Figure> = {
+  score: (value) => ({ text: formatWhole(value) }),
+  return1y: percentChange,
+  return3y: percentChange,
+  maxDrawdown: (value) => ({ text: formatPercent(value) }),
+  sharpe: (value) => ({ text: formatTwoDecimals(value) }),
+  sizeBn: (value, t) => ({ text: sizeText(t, value) }),
+  tenureYears: (value, t) => ({ text: yearsText(t, value) }),
+};
+
+/** Drawdown and Sharpe say which period they are of. */
+export function figureLabel(t: TFunction, figure: ScreenFigure, riskPeriod: RiskPeriod): string {
+  return t(`screener.figure.${figure}`, { period: t(`shortPeriod.${riskPeriod}`) });
+}
+
+export function screenFact(t: TFunction, fund: FundSummary, figure: ScreenFigure, riskPeriod: RiskPeriod): Fact {
+  return { label: figureLabel(t, figure, riskPeriod), ...SHOWN[figure](fund[columnOf(figure, riskPeriod)], t) };
+}
+
+export function conditionText(t: TFunction, filter: FundFilter, condition: Limit | 'type'): string {
+  if (condition === 'type') return t(`fundType.${filter.type}`);
+  const { figure, side } = LIMITS[condition];
+  return `${figureLabel(t, figure, filter.riskPeriod)} ${side === 'min' ? '≥' : '≤'} ${SHOWN[figure](filter.limits[condition] ?? null, t).text}`;
+}

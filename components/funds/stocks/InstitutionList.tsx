@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatWhole } from '@/core/common/format';
+import type { InstitutionSummary } from '@/core/funds/stocks/institution';
+import { useInstitutions } from '@/hooks/funds/useInstitutions';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { Card } from '@/components/ui/Card';
+import { EndFigure } from '@/components/ui/Facts';
+import { ItemLine } from '@/components/ui/ItemLine';
+import { LIST_BONES } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+
+export function InstitutionList(): ReactElement {
+  const { t } = useTranslation();
+  const render = ({ id, name, reportDate, stockCount }: InstitutionSummary): ReactElement => (
+    <Card onPress={() => router.push({ pathname: '/institution/[id]', params: { id } })}>
+      <ItemLine
+        emblem={{ icon: 'briefcase', tone: 'information' }}
+        title={name}
+        detail={reportDate ? t('stocks.reported', { date: reportDate }) : t('institutions.noReport')}
+      >
+        <EndFigure label={t('institutions.stocks')} text={formatWhole(reportDate ? stockCount : null)} />
+      </ItemLine>
+    </Card>
+  );
+  return (
+    <DataFrame source={useInstitutions()} bones={LIST_BONES} rows={{ of: (all) => all, keyOf: ({ id }) => id, render }}>
+      {() => (
+        <Text kind="note" tone="faint">
+          {t('institutions.note')}
+        </Text>
+      )}
+    </DataFrame>
+  );
+}

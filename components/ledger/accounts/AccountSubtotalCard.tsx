@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatYuan } from '@/core/common/format';
+import type { AccountSubtotal } from '@/hooks/ledger/useAccounts';
+import { accountName } from '@/locales/text/trades';
+import { Card } from '@/components/ui/Card';
+import { FactStrip } from '@/components/ui/Facts';
+import { yuanChange } from '@/components/ui/figures';
+import { ItemLine } from '@/components/ui/ItemLine';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+
+interface AccountSubtotalCardProps {
+  subtotal: AccountSubtotal;
+  onEdit: () => void;
+}
+
+export function AccountSubtotalCard({ subtotal, onEdit }: AccountSubtotalCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { account, ledger, tradeCount } = subtotal;
+  const name = accountName(t, [account], account.id);
+  return (
+    <Card>
+      <ItemLine
+        emblem={{ icon: 'briefcase', tone: 'information' }}
+        title={name}
+        detail={t('accounts.tradeCount', { count: tradeCount })}
+      >
+        {tradeCount > 0 && <Text kind="row">{formatYuan(ledger.total.marketValueFen)}</Text>}
+      </ItemLine>
+      {tradeCount > 0 && (
+        <FactStrip
+          facts={[
+            { label: t('ledger.cost'), text: formatYuan(ledger.total.costFen) },
+            { label: t('ledger.profit'), ...yuanChange(ledger.total.profitFen) },
+          ]}
+        />
+      )}
+      <PillRow>
+        <Pill
+          icon="book-open"
+          label={t('ledger.holdings')}
+          spoken={t('accounts.openNamed', { name })}
+          onPress={() => router.dismissTo({ pathname: '/ledger', params: { account: account.id } })}
+        />
+        <Pill
+          icon="edit-2"
+          label={t('accounts.editShort')}
+          spoken={t('accounts.editNamed', { name })}
+          onPress={onEdit}
+        />
+      </PillRow>
+    </Card>
+  );
+}

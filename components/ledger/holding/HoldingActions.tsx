@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Holding } from '@/core/ledger/accounting/holdings';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { openTradeForm } from '@/components/links';
+
+interface HoldingActionsProps {
+  code: string;
+  holding: Holding | undefined;
+  /** Without one, a new trade starts in the account of the fund's latest. */
+  accountId: string | undefined;
+}
+
+export function HoldingActions({ code, holding, accountId }: HoldingActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const latest = holding?.lines.findLast((line) => line.kind === 'trade');
+  const place = { fund: code, account: accountId ?? latest?.trade.accountId };
+  return (
+    <ButtonRow>
+      {!!holding?.unitsE2 && (
+        <Button
+          look="outlined"
+          label={t('holding.addSell')}
+          onPress={() => openTradeForm({ ...place, type: 'sell' })}
+        />
+      )}
+      <Button label={t('holding.addBuy')} onPress={() => openTradeForm(place)} />
+    </ButtonRow>
+  );
+}

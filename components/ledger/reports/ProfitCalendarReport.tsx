@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { quartersOf, SPAN_LENGTHS, WEEKDAYS, weeksOf, type ProfitCalendar } from '@/core/ledger/reports/profitCalendar';
+import type { LedgerView } from '@/hooks/ledger/useLedger';
+import { MethodsButton } from '@/components/frame/MethodsButton';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/forms/Choice';
+import { FactList } from '@/components/ui/Facts';
+import { yuanChange } from '@/components/ui/figures';
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { ProfitGrid } from './ProfitGrid';
+import { UnrecordedNotice } from './UnrecordedNotice';
+
+/** A page is a month of days, or a year of months. */
+const PAGES = ['month', 'year'] as const;
+
+export function ProfitCalendarReport({
+  calendar,
+  ledger,
+}: {
+  calendar: ProfitCalendar;
+  ledger: LedgerView;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [paging, setPaging] = useState<(typeof PAGES)[number]>('month');
+  // A year, a month or a day. The screen shows its last day with a figure.
+  const [wanted, setWanted] = useState('');
+  const dates = [...calendar.day.keys()];
+  const date = dates.findLast((each) => each.startsWith(wanted)) ?? dates[dates.length - 1];
+  const [pages, page] = [[...calendar[paging].keys()], date.slice(0, SPAN_LENGTHS[paging])];
+  const [earlier, later] = [pages[pages.indexOf(page) - 1], pages[pages.indexOf(page) + 1]];
+
+  const monthName = (month: string): string => t('profitCalendar.months').split(' ')[Number(month.slice(-2)) - 1];
+  const title = t(`profitCalendar.pageTitle.${paging}`, {
+    year: date.slice(0, SPAN_LENGTHS.year),
+    month: monthName(date.slice(0, SPAN_LENGTHS.month)),
+  });
+  const total = yuanChange(calendar[paging].get(page) ?? null);
+  const lateCount = ledger.holdings.filter(({ unitsE2, navDate }) => unitsE2 > 0 && navDate && navDate < date).length;
+  function openMonth(month: string): void {
+    setWanted(month);
+    setPaging('month');
+  }
+
+  return (
+    <>
+      <Choice
+        label={t('profitCalendar.title')}
+        options={PAGES}
+        labelOf={(each) => t(`profitCalendar.paging.${each}`)}
+        value={paging}
+        onChange={setPaging}
+      />
+      <Card>
+        <View style={styles.pager}>
+          <IconButton
+            icon="chevron-left"
+            label={t('profitCalendar.earlier')}
+            isDisabled={!earlier}
+            onPress={() => setWanted(earlier)}
+          />
+          <View accessible role="group" aria-label={`${title}: ${total.text}`} style={styles.total}>
+            <Text kind="note" tone="supporting" align="center">
+              {title}
+            </Text>
+            <Text kind="feature" tone={total.tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
+              {total.text}
+            </Text>
+          </View>
+          <IconButton
+            icon="chevron-right"
+            label={t('profitCalendar.later')}
+            isDisabled={!later}
+            onPress={() => setWanted(later)}
+          />
+        </View>
+        {paging === 'year' ? (
+          <ProfitGrid rows={quartersOf(page)} profits={calendar.month} labelOf={monthName} onChoose={openMonth} />
+        ) : (
+          <>
+            <ProfitGrid
+              headings={WEEKDAYS.map((weekday) => t(`profitCalendar.weekday.${weekday}`))}
+              rows={weeksOf(page)}
+              profits={calendar.day}
+              labelOf={(day) => String(Number(day.slice(-2)))}
+              chosen={date}
+              onChoose={setWanted}
+            />
+            <FactList facts={[{ label: date, ...yuanChange(calendar.day.get(date) ?? null) }]} />
+            {lateCount > 0 && (
+              <Text kind="note" tone="faint">
+                {t('profitCalendar.lateNavs', { count: lateCount })}
+              </Text>
+            )}
+          </>
+        )}
+      </Card>
+      <UnrecordedNotice ledger={ledger} />
+      <SectionTitle title={t('profitCalendar.byYear')} />
+      <Card>
+        <FactList
+          facts={[
+            ...[...calendar.year].reverse().map(([label, fen]) => ({ label, ...yuanChange(fen) })),
+            calendar.undatedFen !== 0 && {
+              label: t('profitCalendar.undated'),
+              note: t('profitCalendar.undatedNote'),
+              ...yuanChange(calendar.undatedFen),
+            },
+            { label: t('profitCalendar.total'), ...yuanChange(calendar.totalFen) },
+          ]}
+        />
+      </Card>
+      <MethodsButton topics={['profitCalendar', 'profit']} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  total: { flex: 1 },
+});

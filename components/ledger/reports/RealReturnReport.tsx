@@ -1,0 +1,93 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isoDate } from '@/core/common/dates';
+import { formatYuan } from '@/core/common/format';
+import { FEWEST_IRR_DAYS, type Outcome, type RealReturn } from '@/core/ledger/reports/realReturn';
+import { lastValueOf } from '@/core/market/growth';
+import type { LedgerView } from '@/hooks/ledger/useLedger';
+import { ReturnChart } from '@/components/charts/ReturnChart';
+import { MethodsButton } from '@/components/frame/MethodsButton';
+import { Card } from '@/components/ui/Card';
+import { FactList } from '@/components/ui/Facts';
+import { percentChange, yuanChange, type Figure } from '@/components/ui/figures';
+import { Headline, HeadlineNote } from '@/components/ui/Headline';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { UnrecordedNotice } from './UnrecordedNotice';
+
+function irrFigure(t: TFunction, { irr }: Outcome): Figure {
+  return irr === null ? { text: t('figure.notApplicable') } : percentChange(irr);
+}
+
+function TimeWeightedChart({ real: { timeWeighted, against } }: { real: RealReturn }): ReactElement | null {
+  const { t } = useTranslation();
+  return timeWeighted.days.length < 2 ? null : (
+    <>
+      <SectionTitle title={t('realReturn.curve')} />
+      <ReturnChart label={t('realReturn.mine')} curve={timeWeighted} benchmark={against?.benchmark ?? null} />
+    </>
+  );
+}
+
+function BenchmarkCard({ real: { mine, against } }: { real: RealReturn }): ReactElement {
+  const { t } = useTranslation();
+  if (!against) return <Text tone="supporting">{t('realReturn.noBenchmark')}</Text>;
+  const { benchmark, outcome } = against;
+  return (
+    <Card>
+      <Text tone="supporting">{t('realReturn.sameFlows', { name: benchmark.name })}</Text>
+      <FactList
+        facts={[
+          {
+            label: t('realReturn.wouldBeWorth'),
+            text: formatYuan(outcome.valueFen),
+            note: outcome.valueFen < 0 ? t('realReturn.overdrawn') : undefined,
+          },
+          { label: t('realReturn.wouldGain'), ...yuanChange(outcome.gainFen) },
+          { label: t('realReturn.itsIrr'), ...irrFigure(t, outcome) },
+          { label: t('realReturn.lead'), ...yuanChange(mine.gainFen - outcome.gainFen) },
+        ]}
+      />
+    </Card>
+  );
+}
+
+export function RealReturnReport({ real, ledger }: { real: RealReturn; ledger: LedgerView }): ReactElement {
+  const { t } = useTranslation();
+  const { mine, timeWeighted } = real;
+  const hasOpening = ledger.trades.some((trade) => trade.isOpening);
+  return (
+    <>
+      <Headline label={t('realReturn.irr')} {...irrFigure(t, mine)}>
+        <HeadlineNote label={t('realReturn.since', { date: isoDate(real.from) })} {...yuanChange(mine.gainFen)} />
+        {timeWeighted.days.length > 0 && (
+          <HeadlineNote label={t('realReturn.timeWeighted')} {...percentChange(lastValueOf(timeWeighted) - 1)} />
+        )}
+        {real.to - real.from < FEWEST_IRR_DAYS && (
+          <Text kind="note" tone="information">
+            {t('realReturn.tooSoon')}
+          </Text>
+        )}
+      </Headline>
+      <UnrecordedNotice ledger={ledger} />
+      <Card>
+        <FactList
+          facts={[
+            {
+              label: t('realReturn.paid'),
+              text: formatYuan(real.paidFen),
+              note: hasOpening ? t('realReturn.withOpening') : undefined,
+            },
+            { label: t('realReturn.received'), text: formatYuan(real.receivedFen) },
+            { label: t('ledger.marketValue'), text: formatYuan(mine.valueFen) },
+          ]}
+        />
+      </Card>
+      <TimeWeightedChart real={real} />
+      <SectionTitle title={t('realReturn.against')} />
+      <BenchmarkCard real={real} />
+      <MethodsButton topics={['myIrr', 'timeWeighted', 'sameFlows']} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { size, space } from '@/constants/scales';
+import { formatTwoDecimals } from '@/core/common/format';
+import type { Quote } from '@/core/market/quote';
+import { E2 } from '@/core/common/money';
+import { Card } from '@/components/ui/Card';
+import { percentChange } from '@/components/ui/figures';
+import { Sideways } from '@/components/ui/Sideways';
+import { Text } from '@/components/ui/Text';
+
+const MOST_QUOTES = 12;
+
+export function QuoteStrip({ quotes }: { quotes: readonly Quote[] }): ReactElement {
+  return (
+    <Sideways>
+      {quotes.slice(0, MOST_QUOTES).map(({ code, name, price, changePct }) => {
+        const { text, tone } = percentChange(changePct / E2);
+        return (
+          <Card
+            key={code}
+            onPress={() => router.push({ pathname: '/valuation/[code]', params: { code, view: 'close' } })}
+            style={styles.quote}
+          >
+            <Text kind="note" tone="supporting">
+              {name}
+            </Text>
+            <Text kind="row">{formatTwoDecimals(price)}</Text>
+            <Text kind="label" tone={tone}>
+              {text}
+            </Text>
+          </Card>
+        );
+      })}
+    </Sideways>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: { gap: space.hair, minWidth: size.shortInput, padding: space.m },
+});

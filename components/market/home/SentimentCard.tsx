@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { size } from '@/constants/scales';
+import { bandOf, type FearGreed } from '@/core/market/gauges/fearGreed';
+import { lastDateOf, lastValueOf } from '@/core/market/growth';
+import { BAND_TONES, Dial } from '../gauges/Dial';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+
+export function SentimentCard({ fearGreed }: FearGreed): ReactElement {
+  const { t } = useTranslation();
+  const reading = lastValueOf(fearGreed);
+  const band = bandOf(reading);
+  return (
+    <Card onPress={() => router.push('/fear-greed')} style={styles.card}>
+      <Dial reading={reading} width={size.row} />
+      <View style={styles.words}>
+        <Text kind="note" tone="supporting">
+          {t('tools.fearGreed.title')}
+        </Text>
+        <Text kind="section" tone={BAND_TONES[band]}>{`${reading} · ${t(`band.${band}`)}`}</Text>
+        <Text kind="fine" tone="faint">
+          {lastDateOf(fearGreed)}
+        </Text>
+      </View>
+      <Icon name="chevron-right" tone="supporting" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useNewsFeed } from '@/hooks/market/useNews';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { NoDataYet } from '@/components/frame/NoDataYet';
+import { NewsCard } from './NewsCard';
+
+export function NewsList(): ReactElement {
+  const source = useNewsFeed();
+  return (
+    <DataFrame
+      source={source}
+      bones={['card', 'card', 'card']}
+      rows={{
+        of: ({ items }) => items,
+        keyOf: ({ id }) => id,
+        render: (item) => <NewsCard item={item} />,
+        onEnd: source.data?.loadMore,
+      }}
+    >
+      {({ items }) => items.length === 0 && <NoDataYet />}
+    </DataFrame>
+  );
+}

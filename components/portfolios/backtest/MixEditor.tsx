@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SLICE_COLOURS } from '@/constants/palettes';
+import { formatPercent } from '@/core/common/format';
+import { evenly, mixOfEntry, withFund, withoutFund, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
+import { mixProblem, MOST_FUNDS_IN_MIX, totalWeightBp, WHOLE_BP } from '@/core/portfolios/mix';
+import { MixBar } from '@/components/charts/MixBar';
+import { FundPicker } from '@/components/onDemand';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FactList } from '@/components/ui/Facts';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import { WeightRow } from './WeightRow';
+
+interface MixEditorProps {
+  weights: WeightEntry[];
+  nameOf: (fundCode: string) => string;
+  errorOf: (weight: WeightEntry) => string | undefined;
+  onChange: (weights: WeightEntry[]) => void;
+}
+
+export function MixEditor({ weights, nameOf, errorOf, onChange }: MixEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  const mix = mixOfEntry(weights);
+
+  function add({ code }: { code: string }): void {
+    if (weights.some((weight) => weight.fundCode === code)) toast(t('backtestProblem.repeatedFund', { code }), 'error');
+    else onChange(withFund(weights, code));
+  }
+
+  return (
+    <>
+      <SectionTitle title={t('backtest.funds')}>
+        {weights.length > 1 && (
+          <Button look="plain" label={t('backtest.splitEvenly')} onPress={() => onChange(evenly(weights))} />
+        )}
+      </SectionTitle>
+      <Card>
+        {weights.map((weight, place) => (
+          <WeightRow
+            key={weight.fundCode}
+            weight={weight}
+            name={nameOf(weight.fundCode)}
+            colour={SLICE_COLOURS[place]}
+            error={errorOf(weight)}
+            onChange={(percent) => onChange(weights.map((each) => (each === weight ? { ...each, percent } : each)))}
+            onRemove={() => onChange(withoutFund(weights, weight.fundCode))}
+          />
+        ))}
+        {weights.length === 0 ? (
+          <Text tone="supporting">{t('backtest.noFundsYet')}</Text>
+        ) : (
+          <>
+            <MixBar mix={mix} />
+            <FactList
+              facts={[
+                {
+                  label: t('backtest.total'),
+                  text: formatPercent(totalWeightBp(mix) / WHOLE_BP),
+                  tone: mixProblem(mix) ? 'warning' : 'accent',
+                },
+              ]}
+            />
+          </>
+        )}
+        {weights.length < MOST_FUNDS_IN_MIX ? (
+          <Button look="outlined" icon="plus" label={t('backtest.addFund')} onPress={() => setIsPicking(true)} />
+        ) : (
+          <Text kind="note" tone="faint">
+            {t('backtest.full')}
+          </Text>
+        )}
+      </Card>
+      {isPicking && <FundPicker onPick={add} onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FREQUENCIES } from '@/core/portfolios/dca/dca';
+import type { DcaEntry } from '@/core/portfolios/dca/dcaEntry';
+import { useDca } from '@/hooks/portfolios/useDca';
+import { dcaProblemText } from '@/locales/text/problems';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { FundField } from '@/components/funds/FundField';
+import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/forms/Choice';
+import { DateField } from '@/components/ui/forms/DateField';
+import { FactStrip } from '@/components/ui/Facts';
+import { TextField } from '@/components/ui/forms/Input';
+import { Notice } from '@/components/ui/Notice';
+import { dcaFacts } from './DcaReport';
+
+export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { values, submitCount, handleChange, submitForm } = useFormik({
+    initialValues: initial,
+    onSubmit: () => showResult(),
+  });
+  const source = useDca(values);
+  const { fund, history, range, problems, result, today } = source.data;
+
+  function showResult(): void {
+    if (result?.dca) router.push({ pathname: '/dca/result', params: { ...values, ...range } });
+  }
+  function errorOf(field: keyof typeof problems): string | undefined {
+    return problems[field] && submitCount > 0 ? t(`problem.${problems[field]}`, { decimals: 2 }) : undefined;
+  }
+  function fundError(): string | undefined {
+    if (values.fund === '') return submitCount > 0 ? t('problem.noFund') : undefined;
+    return fund || source.isLoading ? undefined : t('problem.fundNotAtHand', { code: values.fund });
+  }
+
+  const problem = submitCount > 0 ? result?.problem : undefined;
+  const footer = (
+    <>
+      {result?.dca && <FactStrip facts={dcaFacts(t, result.dca)} />}
+      {problem && (
+        <Notice tone="danger" text={dcaProblemText(t, problem)}>
+          {problem.kind === 'startsBeforeHistory' && (
+            <Button look="outlined" label={t('dca.startThen')} onPress={() => handleChange('from')(problem.date)} />
+          )}
+        </Notice>
+      )}
+      <Button icon="play" label={t('dca.calculate')} isBusy={source.isLoading} onPress={() => void submitForm()} />
+    </>
+  );
+  return (
+    <Screen header={<BackHeader title={t('tools.dca.title')} parent="/tools" />} footer={footer}>
+      <DataFrame source={source}>
+        {() => (
+          <>
+            <FundField code={values.fund} fund={fund} error={fundError()} onChange={handleChange('fund')} />
+            <TextField
+              label={t('dca.amount')}
+              value={values.amount}
+              onChangeText={handleChange('amount')}
+              error={errorOf('amount')}
+              inputMode="decimal"
+            />
+            <ChoiceField
+              label={t('dca.frequency')}
+              options={FREQUENCIES}
+              labelOf={(every) => t(`dca.every.${every}`)}
+              value={values.every}
+              onChange={handleChange('every')}
+            />
+            {(['from', 'to'] as const).map((end) => (
+              <DateField
+                key={end}
+                label={t(`backtest.${end}`)}
+                hint={history ? t(`dca.bound.${end}`, { date: history[end] }) : undefined}
+                error={errorOf(end)}
+                value={range[end]}
+                latest={today}
+                onChange={handleChange(end)}
+              />
+            ))}
+          </>
+        )}
+      </DataFrame>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { portfolioKey } from '@/core/portfolios/portfolio';
+import { MOST_LOG_ENTRIES } from '@/core/portfolios/rebalance';
+import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
+import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { askForNotifications } from '@/lib/user/notifications';
+import { setFollowingPortfolio } from '@/stores/portfolios/portfolios';
+import { useAction } from '@/components/frame/useAction';
+import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { portfolioHref } from '../links';
+
+/** A closed portfolio has nothing left to do, but to be unfollowed. */
+export function hasAction({ record, follow }: PortfolioView): boolean {
+  return record.status === 'live' || !!follow.data;
+}
+
+export function PortfolioAction({ view: { record, isMine, follow } }: { view: PortfolioView }): ReactElement {
+  const { t } = useTranslation();
+  const bar = useWriteBar();
+  const following = useAction(async (account, isFollowing: boolean) => {
+    await setFollowingPortfolio(account, portfolioKey(record), isFollowing);
+    // The follow stands whatever the answer, and however long it takes.
+    if (isFollowing) askForNotifications().catch(() => undefined);
+  });
+
+  if (isMine) {
+    return (
+      <SubmitButton
+        icon="refresh-cw"
+        label={t('rebalance.title')}
+        bar={record.seq >= MOST_LOG_ENTRIES ? t('rebalance.logFull') : bar?.text}
+        onPress={() => router.push(portfolioHref(record, '/rebalance'))}
+      />
+    );
+  }
+  if (bar?.cause === 'guest')
+    return <Button icon="log-in" label={t('portfolio.signInToFollow')} onPress={() => following.run(true)} />;
+  return (
+    <SubmitButton
+      look={follow.data ? 'outlined' : 'filled'}
+      icon={follow.data ? 'bell-off' : 'bell'}
+      label={t(follow.data ? 'portfolio.unfollow' : 'portfolio.follow')}
+      bar={bar?.text}
+      isBusy={following.isBusy || follow.isLoading}
+      onPress={() => following.run(!follow.data)}
+    />
+  );
+}

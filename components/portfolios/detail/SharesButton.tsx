@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPercent, formatYuan } from '@/core/common/format';
+import { MOST_TRADE_FEN } from '@/core/ledger/model/trade';
+import { sharesFen, WHOLE_BP, type Mix } from '@/core/portfolios/mix';
+import { readTypedNumber } from '@/core/common/typedNumber';
+import { Sheet } from '@/components/onDemand';
+import { Card } from '@/components/ui/Card';
+import { FactList } from '@/components/ui/Facts';
+import { TextField } from '@/components/ui/forms/Input';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+
+const USUAL_SUM = '10000';
+
+/** "What would this take?": the yuan for each fund, out of a sum that the user names. */
+export function SharesButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: string) => string }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [typed, setTyped] = useState(USUAL_SUM);
+  const { scaled: sumFen = 0, ...read } = readTypedNumber(typed, 2);
+  const problem = read.problem ?? ((sumFen === 0 && 'zero') || (sumFen > MOST_TRADE_FEN && 'overTradeLimit'));
+  const shares = problem ? [] : sharesFen(mix, sumFen);
+  return (
+    <>
+      <Pill icon="divide-circle" label={t('copyMix.title')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('copyMix.title')} onClose={() => setIsOpen(false)}>
+          <TextField
+            inSheet
+            selectTextOnFocus
+            inputMode="decimal"
+            label={t('copyMix.sum')}
+            before={<Text tone="supporting">¥</Text>}
+            error={problem ? t(`problem.${problem}`, { decimals: 2 }) : undefined}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <Card>
+            <FactList
+              facts={mix.map(({ fundCode, weight }, place) => ({
+                label: nameOf(fundCode),
+                note: `${fundCode} · ${formatPercent(weight / WHOLE_BP)}`,
+                text: formatYuan(shares.at(place) ?? null),
+              }))}
+            />
+          </Card>
+          <Text kind="fine" tone="faint">
+            {`${t('copyMix.note')}\n${t('frame.disclaimer')}`}
+          </Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Portfolio } from '@/core/portfolios/portfolio';
+import { useMixForm } from '@/hooks/portfolios/useMixForm';
+import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { editDraft } from '@/lib/portfolios/drafts';
+import { changePortfolios } from '@/stores/portfolios/portfolios';
+import { goBack } from '@/components/frame/Headers';
+import { Page, Screen } from '@/components/frame/Screen';
+import { useAction } from '@/components/frame/useAction';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { toast } from '@/components/ui/Toasts';
+import { DraftNameField } from './Fields';
+import { MixFields, type EditorProps } from './MixScreen';
+
+export function DraftEditor({ portfolio, header }: EditorProps): ReactElement {
+  const { t } = useTranslation();
+  const bar = useWriteBar();
+  const saving = useAction(
+    (account, edit: Pick<Portfolio<never>, 'name' | 'target'>) =>
+      changePortfolios(account, () => editDraft(portfolio, edit)),
+    { isInForm: true, onDone: finish },
+  );
+  const form = useMixForm(portfolio, portfolio.name, (target, name) => name !== '' && saving.run({ name, target }));
+  const nameError = form.hasTried && form.text.trim() === '' ? t('drafts.nameMissing') : undefined;
+
+  function finish(): void {
+    form.guard.release();
+    toast(t('drafts.saved'));
+    goBack('/portfolios');
+  }
+
+  const footer = (
+    <SubmitButton
+      label={t('drafts.save')}
+      bar={bar?.text}
+      failure={nameError ? t('problem.checkFields') : (form.problem ?? saving.failure)}
+      isBusy={saving.isBusy}
+      onPress={form.submit}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Page>
+        <DraftNameField error={nameError} value={form.text} onChangeText={(text) => form.change({ text })} />
+        <MixFields form={form} />
+      </Page>
+    </Screen>
+  );
+}

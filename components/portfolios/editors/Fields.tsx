@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolios/portfolio';
+import { NOTE_MAX_LENGTH } from '@/core/portfolios/rebalance';
+import { TextField } from '@/components/ui/forms/Input';
+
+type FieldProps = Omit<ComponentProps<typeof TextField>, 'label'> & { value: string };
+
+export function DraftNameField(props: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('drafts.name')}
+      placeholder={t('drafts.nameExample')}
+      hint={t('drafts.private')}
+      maxLength={PORTFOLIO_NAME_MAX_LENGTH}
+      {...props}
+    />
+  );
+}
+
+export function NoteField(props: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      multiline
+      autoCorrect
+      label={t('rebalance.note')}
+      placeholder={t('rebalance.noteExample')}
+      hint={`${props.value.length} / ${NOTE_MAX_LENGTH}`}
+      maxLength={NOTE_MAX_LENGTH}
+      {...props}
+    />
+  );
+}

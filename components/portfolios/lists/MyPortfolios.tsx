@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Portfolio } from '@/core/portfolios/portfolio';
+import { useFundNames } from '@/hooks/funds/useFundNames';
+import { useOwnPortfolios } from '@/hooks/portfolios/usePortfolios';
+import { useSession } from '@/stores/user/session';
+import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
+import { Prompt } from '@/components/ui/Prompt';
+import { DeleteDraftSheet } from '../editors/DeleteDraftSheet';
+import { DraftCard } from './DraftCard';
+import { DiscoverButton, PortfolioList, RunBacktestButton } from './PortfolioList';
+import { PublishSheet } from '../editors/PublishSheet';
+import { RecordCard } from './RecordCard';
+
+export function MyPortfolios(): ReactElement {
+  const { t } = useTranslation();
+  const isGuest = useSession((session) => session.account === null);
+  const source = useOwnPortfolios();
+  const [doomed, setDoomed] = useState<Portfolio<number> | null>(null);
+  const [chosen, setChosen] = useState<Portfolio<number> | null>(null);
+  const nameOf = useFundNames(!!chosen || !!source.data?.docs.some(({ status }) => status === 'draft'));
+  return (
+    <>
+      <PortfolioList
+        source={source}
+        render={(each) =>
+          each.status === 'draft' ? (
+            <DraftCard
+              draft={each}
+              nameOf={nameOf}
+              onPublish={() => setChosen(each)}
+              onDelete={() => setDoomed(each)}
+            />
+          ) : (
+            <RecordCard record={each} />
+          )
+        }
+      >
+        <Prompt
+          picture="pie-chart"
+          title={t('drafts.empty.title')}
+          body={t(isGuest ? 'drafts.empty.guestBody' : 'drafts.empty.body')}
+        >
+          <RunBacktestButton />
+          {isGuest ? <GuestSignInButton /> : <DiscoverButton />}
+        </Prompt>
+      </PortfolioList>
+      {doomed && <DeleteDraftSheet draft={doomed} onClose={() => setDoomed(null)} />}
+      {chosen && <PublishSheet draft={chosen} nameOf={nameOf} onClose={() => setChosen(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePublicPortfolios } from '@/hooks/portfolios/usePortfolios';
+import { Awaited } from '@/components/frame/Awaited';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { MoreButton } from './PortfolioList';
+import { RecordCard } from './RecordCard';
+
+/** Closed ones are listed too, so that nobody shows only their winners. */
+export function OwnerPortfolios({ uid }: { uid: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const source = usePublicPortfolios(uid);
+  const { data: list, freshness } = source;
+  if (source.isLoading || list?.docs.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('portfolios.public')}>
+        {list && freshness.asOf !== null && (
+          <Text kind="fine" tone="faint">
+            {t('frame.asOf', { time: freshness.asOf })}
+          </Text>
+        )}
+      </SectionTitle>
+      {list ? (
+        list.docs.map((record) => <RecordCard key={record.id} record={record} />)
+      ) : (
+        <Awaited source={source} bones={[]} />
+      )}
+      {list?.hasMore && <MoreButton list={list} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { size, space, textStyles } from '@/constants/scales';
+import { usePalette } from '@/hooks/common/usePalette';
+import { Field, type FieldProps } from './Field';
+import { InputBox } from './InputBox';
+import { SheetTextInput } from './SheetTextInput';
+
+interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  isWrong?: boolean;
+  inSheet?: boolean;
+  /** With `multiline`: starts as one line, and grows to a few. */
+  isLow?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function Input({ label, isWrong, inSheet, isLow, before, after, ...props }: InputProps): ReactElement {
+  const { main, faint, accent, theme } = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const Control = inSheet ? SheetTextInput : TextInput;
+  return (
+    <InputBox isFocused={isFocused} isWrong={isWrong}>
+      {before}
+      <Control
+        aria-label={label}
+        autoCorrect={false}
+        keyboardAppearance={theme}
+        placeholderTextColor={faint}
+        selectionColor={accent}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.control, props.multiline && (isLow ? styles.lowLines : styles.lines), { color: main }]}
+        {...props}
+      />
+      {after}
+    </InputBox>
+  );
+}
+
+export function TextField({ hint, error, ...props }: FieldProps & InputProps): ReactElement {
+  return (
+    <Field label={props.label} hint={hint} error={error}>
+      <Input isWrong={error !== undefined} {...props} />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box shows the focus in place of the browser's outline.
+  control: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    padding: 0,
+    fontSize: textStyles.row.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lowLines: { maxHeight: size.shortInput, paddingVertical: space.m },
+  lines: { minHeight: size.lowChart, paddingVertical: space.m, textAlignVertical: 'top' },
+});

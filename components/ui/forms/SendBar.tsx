@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { IconButton } from '../IconButton';
+import { Input } from './Input';
+import { Hindrance, type HindranceProps } from './SubmitButton';
+
+interface SendBarProps extends HindranceProps {
+  label: string;
+  sendLabel: string;
+  text: string;
+  isSending: boolean;
+  onChange: (text: string) => void;
+  onSend: () => void;
+}
+
+/** The line at a thread's foot, for a few words and their button. */
+export function SendBar({
+  label,
+  sendLabel,
+  text,
+  isSending,
+  bar,
+  failure,
+  onChange,
+  onSend,
+}: SendBarProps): ReactElement {
+  return (
+    <>
+      <Hindrance bar={bar} failure={failure} />
+      <View style={styles.line}>
+        <View style={styles.input}>
+          <Input multiline isLow autoCorrect label={label} placeholder={label} value={text} onChangeText={onChange} />
+        </View>
+        <IconButton
+          look="filled"
+          icon="send"
+          label={sendLabel}
+          isDisabled={!!bar || isSending || text.trim() === ''}
+          onPress={onSend}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  input: { flex: 1 },
+});

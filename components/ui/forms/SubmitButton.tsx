@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+export interface HindranceProps {
+  /** Why nothing can be sent. */
+  bar?: string;
+  /** Why the last try failed. */
+  failure?: string;
+}
+
+export function Hindrance({ bar, failure }: HindranceProps): ReactElement | null {
+  if (bar) return <Notice tone="warning" text={bar} />;
+  return failure ? <Notice tone="danger" text={failure} /> : null;
+}
+
+export function SubmitButton({
+  bar,
+  failure,
+  ...button
+}: HindranceProps & ComponentProps<typeof Button>): ReactElement {
+  return (
+    <>
+      <Hindrance bar={bar} failure={failure} />
+      <Button {...button} isDisabled={button.isDisabled || !!bar} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { deleteAccount } from '@/stores/user/closing';
+import { useSession } from '@/stores/user/session';
+import { useAction } from '@/components/frame/useAction';
+import { ExportLedgerButton } from '@/components/ledger/ExportLedgerButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { TextField } from '@/components/ui/forms/Input';
+import { ItemLine } from '@/components/ui/ItemLine';
+import { Prompt } from '@/components/ui/Prompt';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { Text } from '@/components/ui/Text';
+import { GuestSignInButton } from './GuestSignInButton';
+
+const FATES = [
+  { fate: 'removed', emblem: { icon: 'trash-2', tone: 'danger' } },
+  { fate: 'kept', emblem: { icon: 'message-circle', tone: 'information' } },
+  { fate: 'released', emblem: { icon: 'shopping-bag', tone: 'paid' } },
+] as const;
+
+export function AccountDeletion(): ReactElement {
+  const { t } = useTranslation();
+  const email = useSession((session) => session.account?.email);
+  const isOnline = useIsOnline();
+  const [password, setPassword] = useState('');
+  const [isDone, setIsDone] = useState(false);
+  const deletion = useAction(({ uid }) => deleteAccount(uid, password), {
+    isInForm: true,
+    onDone: () => setIsDone(true),
+  });
+  if (isDone) {
+    return (
+      <Prompt picture="check-circle" title={t('closing.done.title')} body={t('closing.done.body')}>
+        <Button label={t('deadEnd.goHome')} onPress={() => router.dismissTo('/')} />
+      </Prompt>
+    );
+  }
+  return (
+    <>
+      <Text tone="supporting">{t('closing.warning')}</Text>
+      <Card>
+        {FATES.map(({ fate, emblem }) => (
+          <ItemLine key={fate} emblem={emblem} title={t(`closing.${fate}.title`)} detail={t(`closing.${fate}.body`)} />
+        ))}
+      </Card>
+      <GuestSignInButton look="filled" />
+      {email !== undefined && (
+        <>
+          <ExportLedgerButton />
+          <TextField
+            secureTextEntry
+            label={t('login.password')}
+            hint={t('closing.passwordHint', { email })}
+            value={password}
+            onChangeText={setPassword}
+            autoComplete="current-password"
+            autoCapitalize="none"
+          />
+          <SubmitButton
+            look="danger"
+            label={t('closing.action')}
+            bar={isOnline ? undefined : t('writing.offline')}
+            failure={deletion.failure}
+            isDisabled={password === ''}
+            isBusy={deletion.isBusy}
+            onPress={deletion.run}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Prompt } from '@/components/ui/Prompt';
+import { GuestSignInButton } from './GuestSignInButton';
+
+export function GuestCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Prompt picture="user" title={t('account.guest.title')} body={t('account.guest.body')}>
+      <GuestSignInButton look="filled" />
+    </Prompt>
+  );
+}

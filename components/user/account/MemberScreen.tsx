@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { User } from '@/core/user/user';
+import { useMe } from '@/hooks/user/useMe';
+import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useSession, type Account } from '@/stores/user/session';
+import { Awaited } from '@/components/frame/Awaited';
+import { Page, Screen } from '@/components/frame/Screen';
+import { GuestCard } from './GuestCard';
+
+interface MemberScreenProps {
+  header: ReactNode;
+  children: (account: Account, me: User<number>) => ReactElement;
+}
+
+/** Stands in for a screen until someone is signed in and their document is at hand. */
+export function MemberScreen({ header, children }: MemberScreenProps): ReactElement {
+  const account = useSession((session) => session.account);
+  const me = useUndatedData(useMe());
+  if (account && me.data) return children(account, me.data);
+  return (
+    <Screen header={header}>
+      <Page>{account ? <Awaited source={me} bones={['card', 'control', 'card']} /> : <GuestCard />}</Page>
+    </Screen>
+  );
+}

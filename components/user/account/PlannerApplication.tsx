@@ -1,0 +1,75 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATEMENT_MAX_LENGTH, STATEMENT_MIN_LENGTH, type Application } from '@/core/community/moderation';
+import { communityPaths } from '@/core/community/paths';
+import type { Role } from '@/core/user/user';
+import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
+import { usePrivateDoc } from '@/hooks/common/usePrivateDoc';
+import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { applyAsPlanner } from '@/stores/community/people';
+import { Awaited } from '@/components/frame/Awaited';
+import { LeaveSheet } from '@/components/frame/LeaveSheet';
+import { Page, Screen } from '@/components/frame/Screen';
+import { useAction } from '@/components/frame/useAction';
+import { TextField } from '@/components/ui/forms/Input';
+import { Notice } from '@/components/ui/Notice';
+import { Prompt } from '@/components/ui/Prompt';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { Text } from '@/components/ui/Text';
+
+export function PlannerApplication({ header, held }: { header: ReactNode; held: Role }): ReactElement {
+  const { t } = useTranslation();
+  const source = useUndatedData(usePrivateDoc<Application<number>>(communityPaths.application));
+  const [typed, setTyped] = useState<string | null>(null);
+  const statement = typed ?? source.data?.statement ?? '';
+  const guard = useLeaveGuard(!!typed);
+  const bar = useWriteBar();
+  const apply = useAction((account) => applyAsPlanner(account, statement.trim()), {
+    isInForm: true,
+    onDone: () => setTyped(null),
+  });
+
+  const settled = held !== 'investor' ? held : source.data?.state === 'pending' && 'pending';
+  if (settled || source.data === undefined) {
+    return (
+      <Screen header={header}>
+        <Page>
+          {settled ? (
+            <Prompt picture="award" title={t(`me.planner.${settled}.title`)} body={t(`me.planner.${settled}.body`)} />
+          ) : (
+            <Awaited source={source} bones={['row', 'card']} />
+          )}
+        </Page>
+      </Screen>
+    );
+  }
+  const footer = (
+    <SubmitButton
+      label={t('me.planner.send')}
+      bar={bar?.text}
+      failure={apply.failure}
+      isDisabled={statement.trim().length < STATEMENT_MIN_LENGTH}
+      isBusy={apply.isBusy}
+      onPress={apply.run}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Page>
+        {source.data && <Notice tone="warning" text={t('me.planner.declined', { reason: source.data.reason })} />}
+        <Text tone="supporting">{t('me.planner.about')}</Text>
+        <TextField
+          multiline
+          autoCorrect
+          label={t('me.planner.statement')}
+          hint={t('me.planner.hint')}
+          value={statement}
+          onChangeText={setTyped}
+          maxLength={STATEMENT_MAX_LENGTH}
+        />
+      </Page>
+      <LeaveSheet guard={guard} />
+    </Screen>
+  );
+}

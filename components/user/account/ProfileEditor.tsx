@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { BIO_MAX_LENGTH, DISPLAY_NAME_MAX_LENGTH, type User } from '@/core/user/user';
+import { useProfileForm } from '@/hooks/user/useProfileForm';
+import type { Account } from '@/stores/user/session';
+import { Avatar } from '@/components/community/people/Avatar';
+import { goBack } from '@/components/frame/Headers';
+import { LeaveSheet } from '@/components/frame/LeaveSheet';
+import { Page, Screen } from '@/components/frame/Screen';
+import { ErrorText } from '@/components/ui/forms/Field';
+import { TextField } from '@/components/ui/forms/Input';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { toast } from '@/components/ui/Toasts';
+
+export function ProfileEditor({
+  header,
+  account,
+  me,
+}: {
+  header: ReactNode;
+  account: Account;
+  me: User<number>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { profile, change, ...form } = useProfileForm(account, me, () => {
+    toast(t('me.profileSaved'));
+    goBack('/me');
+  });
+  return (
+    <Screen
+      header={header}
+      footer={
+        <SubmitButton
+          label={t('common.save')}
+          bar={form.bar}
+          failure={form.failure}
+          isBusy={form.isBusy}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Page>
+        <View style={styles.portrait}>
+          <Avatar person={{ ...profile, id: me.id }} size="portrait" />
+          <PillRow>
+            <Pill icon="image" label={t('me.choosePhoto')} onPress={form.pickAvatar} />
+            {profile.avatarUrl !== null && (
+              <Pill icon="x" label={t('me.removePhoto')} onPress={() => change({ avatarUrl: null })} />
+            )}
+          </PillRow>
+          <ErrorText>{form.photoError}</ErrorText>
+        </View>
+        <TextField
+          label={t('login.name')}
+          hint={t('login.nameHint')}
+          error={form.nameError}
+          value={profile.displayName}
+          onChangeText={(displayName) => change({ displayName })}
+          maxLength={DISPLAY_NAME_MAX_LENGTH}
+        />
+        <TextField
+          multiline
+          autoCorrect
+          label={t('me.bio')}
+          hint={`${profile.bio.length} / ${BIO_MAX_LENGTH}`}
+          value={profile.bio}
+          onChangeText={(bio) => change({ bio })}
+          maxLength={BIO_MAX_LENGTH}
+        />
+      </Page>
+      <LeaveSheet guard={form.guard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', gap: space.m },
+});

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckRow } from '@/components/ui/forms/CheckRow';
+import { ErrorText } from '@/components/ui/forms/Field';
+import { Pill, PillRow } from '@/components/ui/Pill';
+
+interface TermsConsentProps {
+  isGiven: boolean;
+  error: string | undefined;
+  onChange: (isGiven: boolean) => void;
+}
+
+export function TermsConsent({ isGiven, error, onChange }: TermsConsentProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <CheckRow label={t('about.accept')} isChecked={isGiven} onChange={onChange} />
+      <ErrorText>{error}</ErrorText>
+      <PillRow>
+        {(['terms', 'privacy'] as const).map((policy) => (
+          <Pill key={policy} label={t(`about.${policy}.title`)} onPress={() => router.push(`/about/${policy}`)} />
+        ))}
+      </PillRow>
+    </>
+  );
+}

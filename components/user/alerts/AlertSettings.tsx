@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ALERT_SWITCHES,
+  MOST_INDEX_LEVELS,
+  unpackLevel,
+  type AlertSwitch,
+  type IndexLevel,
+} from '@/core/user/alerts/wishes';
+import type { IndexValuation } from '@/core/market/gauges/valuation';
+import { changeWish, type AlertsView } from '@/hooks/user/useAlertWishes';
+import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { levelNowText } from '@/locales/text/alerts';
+import { Blocks } from '@/components/frame/Screen';
+import { useAction } from '@/components/frame/useAction';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CheckRow } from '@/components/ui/forms/CheckRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { ItemLine } from '@/components/ui/ItemLine';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Hindrance } from '@/components/ui/forms/SubmitButton';
+import { Text } from '@/components/ui/Text';
+import { IndexLevelSheet } from './IndexLevelSheet';
+
+function WishRow({ wish, isOn }: { wish: AlertSwitch; isOn: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const change = useAction(changeWish);
+  const [asked, setAsked] = useState(isOn);
+  function ask(wanted: boolean): void {
+    if (change.isBusy) return;
+    setAsked(wanted);
+    change.run({ wish, isOn: wanted });
+  }
+  return <CheckRow label={t(`alerts.wish.${wish}`)} isChecked={change.isBusy ? asked : isOn} onChange={ask} />;
+}
+
+function LevelCard({ level, valuations }: { level: IndexLevel; valuations: IndexValuation[] }): ReactElement {
+  const { t } = useTranslation();
+  const change = useAction(changeWish);
+  const name = valuations.find(({ indexCode }) => indexCode === level.indexCode)?.name ?? level.indexCode;
+  const crossing = t('alerts.crosses', {
+    figure: t(`valuation.figure.${level.measure}Pct`),
+    percentile: level.percentile,
+  });
+  return (
+    <Card>
+      <ItemLine
+        emblem={{ icon: 'layers', tone: 'paid' }}
+        title={name}
+        detail={`${crossing}\n${levelNowText(t, level, valuations)}`}
+      >
+        <IconButton
+          look="plain"
+          icon="trash-2"
+          label={t('common.remove', { name: `${name}, ${crossing}` })}
+          isDisabled={change.isBusy}
+          onPress={() => change.run({ wish: level, isOn: false })}
+        />
+      </ItemLine>
+    </Card>
+  );
+}
+
+export function AlertSettings({ view: { wishes, valuations } }: { view: AlertsView }): ReactElement {
+  const { t } = useTranslation();
+  const [isAdding, setIsAdding] = useState(false);
+  const { indexLevels = [] } = wishes;
+  const isFull = indexLevels.length >= MOST_INDEX_LEVELS;
+  return (
+    <>
+      <Text tone="supporting">{t('alerts.about')}</Text>
+      <Hindrance bar={useWriteBar()?.text} />
+      <SectionTitle title={t('alerts.tellMe')} />
+      <Card>
+        <Blocks>
+          {ALERT_SWITCHES.map((wish) => (
+            <WishRow key={wish} wish={wish} isOn={!!wishes[wish]} />
+          ))}
+        </Blocks>
+        <Text kind="note" tone="faint">
+          {t('alerts.myFunds')}
+        </Text>
+      </Card>
+      <SectionTitle title={t('alerts.levels')} />
+      {indexLevels.map((packed) => (
+        <LevelCard key={packed} level={unpackLevel(packed)} valuations={valuations} />
+      ))}
+      <Text tone="supporting">
+        {t(isFull ? 'alerts.full' : valuations.length === 0 ? 'frame.noData.body' : 'alerts.levelsAbout')}
+      </Text>
+      {!isFull && valuations.length > 0 && (
+        <Button look="outlined" icon="plus" label={t('alerts.addLevel')} onPress={() => setIsAdding(true)} />
+      )}
+      {isAdding && <IndexLevelSheet valuations={valuations} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '@/constants/scales';
+import { MOST_ON_BADGE, useUnreadCount } from '@/hooks/user/useInbox';
+import { usePalette } from '@/hooks/common/usePalette';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+
+export function Bell(): ReactElement {
+  const { t } = useTranslation();
+  const { brand } = usePalette();
+  const count = useUnreadCount();
+  const unread = count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : String(count);
+  return (
+    <View>
+      <IconButton
+        icon="bell"
+        label={count > 0 ? t('inbox.bell', { unread }) : t('inbox.title')}
+        onPress={() => router.push('/inbox')}
+      />
+      {count > 0 && (
+        <View aria-hidden style={[styles.badge, { backgroundColor: brand }]}>
+          <Text kind="tag" tone="onBrand" align="center" allowFontScaling={false}>
+            {unread}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: -space.hair,
+    right: -space.xs,
+    minWidth: space.l,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.hair,
+    borderRadius: radius.round,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NOTICE_SWITCHES, useNoticeSwitches } from '@/stores/user/noticeSwitches';
+import { Card } from '@/components/ui/Card';
+import { ItemLine } from '@/components/ui/ItemLine';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { NOTICE_EMBLEMS } from './emblems';
+import { SwitchFace } from './SwitchFace';
+
+export function NoticeSwitches(): ReactElement {
+  const { t } = useTranslation();
+  const switches = useNoticeSwitches();
+  return (
+    <>
+      <Card>
+        {NOTICE_SWITCHES.map((name) => (
+          <Touchable
+            key={name}
+            role="switch"
+            aria-checked={switches[name]}
+            aria-label={t(`noticeSettings.${name}.title`)}
+            onPress={() => void useNoticeSwitches.setState({ [name]: !switches[name] })}
+          >
+            <ItemLine
+              emblem={NOTICE_EMBLEMS[name]}
+              title={t(`noticeSettings.${name}.title`)}
+              detail={t(`noticeSettings.${name}.body`)}
+            >
+              <View aria-hidden style={styles.face}>
+                <SwitchFace isOn={switches[name]} />
+              </View>
+            </ItemLine>
+          </Touchable>
+        ))}
+      </Card>
+      <Text kind="note" tone="faint">
+        {t('noticeSettings.scope')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The whole row is the control.
+  face: { pointerEvents: 'none' },
+});

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { watchNotificationTaps } from '@/lib/user/notifications';
+import { setBackgroundCheck } from '@/lib/user/notifications/background';
+import { watchInbox } from '@/stores/user/inbox';
+import { useSession } from '@/stores/user/session';
+
+/** A listener needs the full Firestore client, which must not compete with the first screen. */
+const LISTEN_AFTER_MS = 3000;
+
+/** Keeps the bell current, raises notifications, and opens the one that is tapped. */
+export function NoticeWatch(): null {
+  const uid = useSession((session) => session.account?.uid);
+  const [hasSettled, setHasSettled] = useState(false);
+
+  useEffect(() => {
+    let watching: Promise<() => void> | undefined;
+    const timers = [
+      setTimeout(() => void (watching = watchNotificationTaps((href) => router.push(href)))),
+      setTimeout(() => setHasSettled(true), LISTEN_AFTER_MS),
+    ];
+    return () => {
+      timers.forEach(clearTimeout);
+      void watching?.then((stop) => stop());
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!hasSettled) return undefined;
+    // Where the system refuses background work, notices wait until the app is opened.
+    setBackgroundCheck(uid !== undefined).catch(() => undefined);
+    return uid === undefined ? undefined : watchInbox(uid);
+  }, [hasSettled, uid]);
+
+  return null;
+}

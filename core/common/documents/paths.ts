@@ -1,0 +1,42 @@
+import { CATALOGUE_SHARDS } from '../../funds/catalogue/catalogue';
+
+/** Hong Kong: the region nearest to the app's users. */
+export const FUNCTIONS_REGION = 'asia-east2';
+
+/** Fund codes are six digits, and their last two spread evenly. */
+export function estimateShardOf(fundCode: string): string {
+  return fundCode.slice(-2);
+}
+
+/** The feed's own ids and codes may hold a slash, as BRK/B does. */
+export function docIdOf(feedId: string): string {
+  return encodeURIComponent(feedId);
+}
+
+/** Every Firestore path that the app and the server share. */
+export const paths = {
+  status: 'market/status',
+  calendar: 'market/calendar',
+  benchmark: 'market/benchmark',
+  quotes: 'market/quotes',
+  fearGreed: 'market/fearGreed',
+  stockBond: 'market/stockBond',
+  valuations: 'market/valuations',
+  managers: 'market/managers',
+  stocks: 'market/stocks',
+  institutions: 'market/institutions',
+  news: 'news',
+  catalogueShards: Array.from({ length: CATALOGUE_SHARDS }, (_, shard) => `catalogue/${shard}`),
+  estimateShard: (shard: string): string => `estimates/${shard}`,
+  fund: (code: string): string => `funds/${code}`,
+  navHistory: (code: string): string => `navHistory/${code}`,
+  navRecent: (code: string): string => `navRecent/${code}`,
+  index: (code: string): string => `indices/${docIdOf(code)}`,
+  manager: (id: string): string => `managers/${docIdOf(id)}`,
+  stockHolders: (code: string, page: number): string => `stockHolders/${docIdOf(code)}~${page}`,
+  institution: (id: string): string => `institutions/${docIdOf(id)}`,
+  newsItem: (id: string): string => `news/${docIdOf(id)}`,
+  user: (uid: string): string => `users/${uid}`,
+  portfolios: (uid: string): string => `users/${uid}/portfolios`,
+  watchlist: (uid: string): string => `users/${uid}/lists/watchlist`,
+} as const;

@@ -1,0 +1,51 @@
+import { E2, roundScaled } from '../../common/money';
+import { keysOf, recordOf } from '../../common/collections/records';
+import { readTypedNumber, type NumberProblem } from '../../common/typedNumber';
+import { LIMITS, limitsOn, type FundFilter, type Limit, type ScreenFigure } from './screener';
+
+/** The filter form, as typed. */
+export type FilterEntry = Omit<FundFilter, 'limits'> & Record<Limit, string>;
+
+export type LimitProblems = Partial<Record<Limit, NumberProblem | 'minAboveMax' | 'overHundred'>>;
+
+export const SIGNED_FIGURES: readonly ScreenFigure[] = ['return1y', 'return3y', 'sharpe'];
+
+const PERCENT_FIGURES: readonly ScreenFigure[] = ['return1y', 'return3y', 'maxDrawdown'];
+const MINUS = /^\s*[-−－]/;
+
+/** How many of the form's units make one of the catalogue's. Size is typed in billions, or in Chinese in yi. */
+function typedPerOne(limit: Limit, sizeUnitsPerBn: number): number {
+  const { figure } = LIMITS[limit];
+  if (figure === 'sizeBn') return sizeUnitsPerBn;
+  return PERCENT_FIGURES.includes(figure) ? E2 : 1;
+}
+
+export function entryOfFilter({ limits, ...rest }: FundFilter, sizeUnitsPerBn: number): FilterEntry {
+  const textOf = (limit: Limit): string => {
+    const value = limits[limit];
+    return value === undefined ? '' : String(roundScaled(value * typedPerOne(limit, sizeUnitsPerBn), E2) / E2);
+  };
+  return { ...rest, ...recordOf(keysOf(LIMITS), textOf) };
+}
+
+/** The filter has the limits that could be read. */
+export function readFilterEntry(
+  entry: FilterEntry,
+  sizeUnitsPerBn: number,
+): { filter: FundFilter; problems: LimitProblems } {
+  const limits: FundFilter['limits'] = {};
+  const problems: LimitProblems = {};
+  for (const limit of keysOf(LIMITS).filter((each) => entry[each].trim() !== '')) {
+    const { figure } = LIMITS[limit];
+    const isNegative = SIGNED_FIGURES.includes(figure) && MINUS.test(entry[limit]);
+    const unit = PERCENT_FIGURES.includes(figure) ? 'percent' : 'plain';
+    const { scaled, problem } = readTypedNumber(isNegative ? entry[limit].replace(MINUS, '') : entry[limit], 2, unit);
+    if (problem) problems[limit] = problem;
+    else if ((figure === 'score' || figure === 'maxDrawdown') && scaled > 100 * E2) problems[limit] = 'overHundred';
+    else limits[limit] = (isNegative ? -scaled : scaled) / (E2 * typedPerOne(limit, sizeUnitsPerBn));
+
+    const [min] = limitsOn(figure);
+    if ((limits[min] ?? -Infinity) > (limits[limit] ?? Infinity)) problems[min] = 'minAboveMax';
+  }
+  return { filter: { type: entry.type, riskPeriod: entry.riskPeriod, limits }, problems };
+}

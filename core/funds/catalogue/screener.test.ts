@@ -1,0 +1,134 @@
+import { array, assert, boolean, constantFrom, integer, option, property, record } from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { calendar } from '@/test/support/market';
+import { packCatalogue, unpackCatalogue } from './catalogue';
+import { entryOfFilter, readFilterEntry } from './filterEntry';
+import { rankFunds } from './rankings';
+import { LIMITS, NO_FILTER, SCREEN_FIGURES, screenFunds, tightestCondition } from './screener';
+
+const coded = (funds) => funds.map((fund, place) => ({ code: String(100_000 + place), type: 'equity', ...fund }));
+const catalogueOf = (funds) => unpackCatalogue(packCatalogue(coded(funds)).map((packed) => ({ packed })));
+
+test('the screener agrees with a naive filter and sort, missing values included', () => {
+  const value = integer({ min: -6, max: 6 }).map((step) => step / 4 + (step % 2) * 1e-6);
+  const columns = [
+    'score',
+    'return1y',
+    'return3y',
+    'maxDrawdown1y',
+    'maxDrawdown3y',
+    'sharpe1y',
+    'sharpe3y',
+    'sizeBn',
+    'tenureYears',
+  ];
+  const funds = array(
+    record({
+      type: constantFrom('equity', 'bond'),
+      ...Object.fromEntries(columns.map((column) => [column, option(value)])),
+    }),
+    { maxLength: 60, size: 'max' },
+  );
+  const limits = array(record({ name: constantFrom(...Object.keys(LIMITS)), value }), { maxLength: 3 }).map((all) =>
+    Object.fromEntries(all.map((each) => [each.name, each.value])),
+  );
+  const filters = record({ type: constantFrom('all', 'equity'), riskPeriod: constantFrom('1y', '3y'), limits });
+
+  const agrees = (all, filter, order) => {
+    const figureOf = (fund, name) => (name in fund ? fund[name] : fund[name + filter.riskPeriod]);
+    const passes = (fund, [name, bound]) => {
+      const own = figureOf(fund, name === 'maxDrawdown' ? name : name[3].toLowerCase() + name.slice(4));
+      return own !== null && (name.startsWith('min') ? own >= bound : own <= bound);
+    };
+    const placeOf = (fund) =>
+      figureOf(fund, order.figure) === null ? 99 : figureOf(fund, order.figure) * (order.isDescending ? -1 : 1);
+    const naive = coded(all)
+      .filter(
+        (fund) =>
+          ['all', fund.type].includes(filter.type) &&
+          Object.entries(filter.limits).every((limit) => passes(fund, limit)),
+      )
+      .sort((a, b) => placeOf(a) - placeOf(b));
+
+    const catalogue = catalogueOf(all);
+    expect(screenFunds(catalogue, filter, order).map((row) => catalogue.code[row])).toEqual(
+      naive.map((fund) => fund.code),
+    );
+  };
+  assert(
+    property(funds, filters, record({ figure: constantFrom(...SCREEN_FIGURES), isDescending: boolean() }), agrees),
+    { seed: 7, numRuns: 300 },
+  );
+});
+
+test('with no match, the filter to loosen is the one that frees most funds, if any one does', () => {
+  const catalogue = catalogueOf([
+    { score: 90, sizeBn: 1 },
+    { score: 10, sizeBn: 9 },
+    { score: 20, sizeBn: 9 },
+  ]);
+  expect(tightestCondition(catalogue, { ...NO_FILTER, limits: { minSizeBn: 5, minScore: 80 } })).toEqual({
+    condition: 'minScore',
+    count: 2,
+  });
+  expect(tightestCondition(catalogue, { ...NO_FILTER, limits: { minSizeBn: 50, minScore: 99 } })).toBeNull();
+});
+
+describe('the filter form', () => {
+  const read = (typed, sizeUnits = 1) =>
+    readFilterEntry({ ...entryOfFilter(NO_FILTER, sizeUnits), ...typed }, sizeUnits);
+
+  test('reads percentages, losses and sizes in yi, and opens them again as typed', () => {
+    const typed = { maxDrawdown: '20', minReturn1y: '-7.5', minSizeBn: '15' };
+    const { filter, problems } = read(typed, 10);
+    expect([filter.limits, problems]).toEqual([{ maxDrawdown: 0.2, minReturn1y: -0.075, minSizeBn: 1.5 }, {}]);
+    expect(entryOfFilter(filter, 10)).toMatchObject(typed);
+  });
+
+  test('takes a minimum equal to its maximum, but not above it', () => {
+    expect(read({ minSizeBn: '5', maxSizeBn: '5' }).problems).toEqual({});
+    expect(read({ minSizeBn: '5.01', maxSizeBn: '5' }).problems).toEqual({ minSizeBn: 'minAboveMax' });
+  });
+
+  test('names text in a number field, a negative drawdown and a score over 100', () => {
+    expect(read({ minSharpe: 'high', maxDrawdown: '-20', minScore: '101' }).problems).toEqual({
+      minSharpe: 'notANumber',
+      maxDrawdown: 'negative',
+      minScore: 'overHundred',
+    });
+  });
+});
+
+describe('a ranking', () => {
+  const ranking = (funds) =>
+    rankFunds(
+      catalogueOf(funds.map((fund) => ({ navDate: '2024-03-15', ...fund }))),
+      'equity',
+      '1y',
+      calendar,
+      '2024-03-15',
+    );
+
+  test('leaves out other types, young funds and silent ones, and equal returns share a rank', () => {
+    const funds = [
+      { return1y: 0.1 },
+      { return1y: 0.9, navDate: '2024-03-01' },
+      { return1y: 0.5, navDate: '2024-03-04' },
+      { return1y: null },
+      { return1y: 0.8, type: 'bond' },
+      { return1y: 0.5 },
+    ];
+    expect(ranking(funds)).toEqual([
+      { row: 2, rank: 1 },
+      { row: 5, rank: 1 },
+      { row: 0, rank: 3 },
+    ]);
+  });
+
+  test('stops at 100', () => {
+    expect(ranking(Array.from({ length: 150 }, (_, place) => ({ return1y: place / 100 }))).at(-1)).toEqual({
+      row: 50,
+      rank: 100,
+    });
+  });
+});

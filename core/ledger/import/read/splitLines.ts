@@ -1,0 +1,34 @@
+import { FIGURE_FIELDS } from '../cells/columns';
+import type { Layout } from './layout';
+import type { Line } from './sheet';
+
+const THOUSANDS = /^-?[1-9]\d{0,2},\d{3}(\.\d+)?$/;
+
+/** The lines of a comma-separated file in which an unquoted "1,200" or "12,5" has pushed cells out of their columns. */
+export function linesSplitByCommas({ body, mapping, width }: Layout): Line[] {
+  const figurePlaces = FIGURE_FIELDS.flatMap((field) => mapping[field] ?? []);
+  const suspectPlaces = figurePlaces.filter((place) => place + 1 !== mapping.fundCode && place + 1 !== mapping.date);
+  /** Where a whole number is followed by what could be the rest of it. */
+  const seamsOf = (cells: readonly string[]): number[] =>
+    suspectPlaces.filter((place) => /^-?\d+$/.test(cells[place]) && /^\d/.test(cells[place + 1]));
+  const isThousands = (cells: readonly string[], place: number): boolean =>
+    cells[place]?.length <= 4 && THOUSANDS.test(`${cells[place]},${cells[place + 1]}`);
+  const couldBeSplit = (cells: readonly string[]): boolean =>
+    seamsOf(cells).some(
+      (place) => isThousands(cells, place) || !figurePlaces.some((each) => cells[each]?.includes('.')),
+    );
+  const overflows = (cells: readonly string[]): boolean => cells.length > width && cells.slice(width).some(Boolean);
+
+  // Some programs end every row but the header with a separator.
+  const isPadded = body.some(({ cells }) => cells.length === width + 1 && !overflows(cells) && !couldBeSplit(cells));
+  return body.filter(({ cells }) => {
+    if (overflows(cells)) return true;
+    if (cells.length > width + Number(isPadded)) return couldBeSplit(cells);
+    // A row may leave out its last empty cells, so its length proves nothing.
+    return suspectPlaces.some(
+      (place) =>
+        isThousands(cells, place) &&
+        (cells[place + 1].startsWith('0') || (place !== mapping.fee && !figurePlaces.includes(place + 1))),
+    );
+  });
+}

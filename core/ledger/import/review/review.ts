@@ -1,0 +1,143 @@
+import { groupBy } from '../../../common/collections/groupBy';
+import type { FundMarket } from '../../../market/dealing';
+import { shortHash } from '../../../common/documents/shortHash';
+import { accountFirstNamed, accountNamed, MOST_ACCOUNTS, newAccount, type LedgerAccount } from '../../model/account';
+import { isExport } from '../exportCsv';
+import { orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
+import { doublesOf } from './doubles';
+import { doubtOf, type Doubt } from './doubts';
+import { notInLedger } from './known';
+import { refusedSells } from './oversells';
+import { pricedFromFile } from './pricing';
+import type { Reading } from '../read/reading';
+import type { FileTrade, RefusedRow, RowProblem } from '../read/rows';
+import type { Line } from '../read/sheet';
+
+export const VERDICTS = ['new', 'known', 'refused'] as const;
+
+export type Verdict = (typeof VERDICTS)[number];
+
+export type ReviewedRow =
+  | { verdict: 'new' | 'known'; line: Line; trade: LedgerTrade; doubt: Doubt | null }
+  | ({ verdict: 'refused' } & RefusedRow);
+
+/** The ledger that a file is to join. */
+export interface Destination {
+  trades: readonly LedgerTrade[];
+  accounts: readonly LedgerAccount[];
+  markets: ReadonlyMap<string, FundMarket>;
+  /** For the rows that name none. */
+  accountId: string;
+  nowMs: number;
+  /** The user says that the rows which look counted already are trades of their own. */
+  takesDoubles?: boolean;
+}
+
+export interface Review {
+  /** In the file's order. */
+  rows: ReviewedRow[];
+  /** What importing adds. */
+  trades: LedgerTrade[];
+  accounts: LedgerAccount[];
+  /** The rows that look counted already, whether they are taken or not. */
+  doubleCount: number;
+}
+
+/** By date, time and content, so that the order of a file's rows changes nothing. */
+function inOwnOrder(rows: readonly FileTrade[]): { row: FileTrade; content: string }[] {
+  return rows
+    .map((row) => {
+      const { date, fundCode, afterCutoff, amount, units, nav, fee } = row.terms;
+      const content = `${date} ${fundCode} ${tradeKind(row.terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee}`;
+      return { row, content, day: orderDay(row.terms), text: `${content} ${row.accountName}` };
+    })
+    .sort((a, b) => a.day - b.day || a.row.seconds - b.row.seconds || (a.text < b.text ? -1 : Number(a.text > b.text)));
+}
+
+/** Finds each name's account, adding those that the ledger lacks to the list. Null once the list is full. */
+function accountFinder(accounts: LedgerAccount[], { accountId, nowMs }: Destination): (name: string) => string | null {
+  const ids = new Map<string, string | null>([['', accountId]]);
+  return (name) => {
+    if (!ids.has(name)) {
+      const found = accountNamed(accounts, name) ?? accountFirstNamed(accounts, name);
+      const made = !found && accounts.length < MOST_ACCOUNTS ? newAccount(name, accounts, nowMs) : undefined;
+      if (made) accounts.push(made);
+      ids.set(name, (found ?? made)?.id ?? null);
+    }
+    return ids.get(name) ?? null;
+  };
+}
+
+/** An id comes from its row's content and how many alike came before, so two devices that import one file agree. */
+function idMaker(): (content: string) => string {
+  const counts = new Map<string, number>();
+  return (content) => {
+    const count = counts.get(content) ?? 0;
+    counts.set(content, count + 1);
+    return `${shortHash(content)}_${count}`;
+  };
+}
+
+/** Marks each row as new, already in the ledger, or refused. */
+export function reviewOf(reading: Pick<Reading, 'layout' | 'trades' | 'refused'>, destination: Destination): Review {
+  const { markets, nowMs } = destination;
+  const accounts = [...destination.accounts];
+  const [accountIdOf, idOf] = [accountFinder(accounts, destination), idMaker()];
+  const rows = reading.refused.map((row): ReviewedRow => ({ ...row, verdict: 'refused' }));
+  const refuse = (line: Line, problem: RowProblem): void => void rows.push({ verdict: 'refused', line, problem });
+
+  const lines = new Map<LedgerTrade, Line>();
+  for (const { row, content } of inOwnOrder(reading.trades)) {
+    const market = markets.get(row.terms.fundCode);
+    const terms = market && pricedFromFile(row.terms, market);
+    const accountId = accountIdOf(row.accountName);
+    if (!terms) refuse(row.line, { of: 'fund', code: row.terms.fundCode });
+    else if (typeof terms === 'string') refuse(row.line, { of: 'row', fault: terms });
+    else if (accountId === null) refuse(row.line, { of: 'row', fault: 'tooManyAccounts' });
+    else {
+      const id = idOf(`${content} ${accountId}`);
+      lines.set({ id, accountId, createdAt: nowMs + lines.size, importedAt: nowMs, ...terms }, row.line);
+    }
+  }
+
+  const unmatched = notInLedger([...lines.keys()], destination.trades, markets);
+  const added = new Set(unmatched.rows);
+  function withdraw(trade: LedgerTrade, problem: RowProblem): void {
+    const line = lines.get(trade);
+    if (line) refuse(line, problem);
+    lines.delete(trade);
+    added.delete(trade);
+  }
+  const [newByFund, heldByFund, freeByFund] = [unmatched.rows, destination.trades, unmatched.free].map((all) =>
+    groupBy(all, (trade) => trade.fundCode),
+  );
+  const isOurs = !!reading.layout && isExport(reading.layout);
+  let doubleCount = 0;
+  for (const [code, market] of markets) {
+    const [own = [], held = [], free = []] = [newByFund, heldByFund, freeByFund].map((byFund) => byFund.get(code));
+    const doubles = doublesOf({ rows: own, free }, held, market, isOurs);
+    doubleCount += doubles.size;
+    if (!destination.takesDoubles) doubles.forEach((double, trade) => withdraw(trade, { of: 'double', ...double }));
+    const left = own.filter((trade) => added.has(trade));
+    for (const [sell, broken] of refusedSells(left, held, market))
+      withdraw(sell, { of: 'sell', line: broken, isOwn: broken.trade === sell });
+  }
+
+  // A trade that was imported and then edited into another row of this file keeps its id.
+  const takenIds = new Set(destination.trades.map(({ id }) => id));
+  for (const trade of added) while (takenIds.has(trade.id)) trade.id = idOf(trade.id);
+
+  lines.forEach((line, trade) => {
+    const isNew = added.has(trade);
+    const doubt = isNew ? doubtOf(trade, markets.get(trade.fundCode)) : null;
+    rows.push({ verdict: isNew ? 'new' : 'known', line, trade, doubt });
+  });
+  const trades = [...added];
+  const usedIds = new Set(trades.map((trade) => trade.accountId));
+  return {
+    rows: rows.sort((a, b) => a.line.number - b.line.number),
+    trades,
+    doubleCount,
+    accounts: accounts.slice(destination.accounts.length).filter(({ id }) => usedIds.has(id)),
+  };
+}

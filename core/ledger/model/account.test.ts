@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { marketOf } from '@/test/support/market';
+import { buy, holdingIn, opening, sell } from '@/test/support/trades';
+import { shownAccounts } from './account';
+import { dividendTrade } from '../accounting/dividends';
+import { kept, removed } from '../sync/merge';
+import { sellableE2At, sellBrokenBy } from '../accounting/oversell';
+import { entryOf, readEntry } from './tradeEntry';
+
+const market = marketOf([
+  ['2024-03-01', 1],
+  ['2024-03-04', 2],
+  ['2024-03-05', 2, { dividend: 0.1 }],
+]);
+const cheap = buy('2024-03-01', { units: 100, nav: 1 });
+const dear = buy('2024-03-04', { units: 300, nav: 2, accountId: 'bank' });
+
+test("a sell takes its own account's cost and units", () => {
+  const sold = sell('2024-03-04', { units: 50, nav: 2 });
+  expect(holdingIn(market, [cheap, dear, sold])).toMatchObject({
+    unitsE2: 35_000,
+    costFen: 65_000,
+    realisedFen: 5000,
+    move: { changeFen: 3500 },
+  });
+  expect(sellableE2At(sold, [cheap, dear], market)).toBe(10_000);
+  expect(sellBrokenBy([kept({ ...cheap, accountId: 'bank' })], [cheap, dear, sold], market).trade).toBe(sold);
+});
+
+test('each account is owed its own dividend, and records it by itself', () => {
+  const owed = holdingIn(market, [cheap, dear]).unrecordedDividends;
+  expect(owed).toMatchObject([
+    { accountId: 'default', amountFen: 1000 },
+    { accountId: 'bank', amountFen: 3000 },
+  ]);
+  const [first, second] = owed.map((each) => dividendTrade('000001', each, false, []));
+  expect(first.id).not.toBe(second.id);
+  expect(holdingIn(market, [cheap, dear, second]).unrecordedDividends).toEqual([owed[0]]);
+});
+
+test('an account that one device removed while another traded in it stays', () => {
+  const stored = ['bank', 'broker'].map((id) => removed({ id, name: id.toUpperCase(), createdAt: 1 }));
+  expect(shownAccounts(stored, new Set(['bank'])).map(({ name }) => name)).toEqual(['', 'BANK']);
+});
+
+test("an opening balance on a Saturday takes part in Monday's split, and in a money fund earns at once", () => {
+  const balance = opening('2024-03-02', { units: 10_000, amount: 9000 });
+  const monday = (more, fund) =>
+    marketOf(
+      [
+        ['2024-03-01', 1],
+        ['2024-03-04', 1, more],
+      ],
+      fund,
+    );
+  expect(holdingIn(monday({ split: 2 }), [balance])).toMatchObject({ unitsE2: 2_000_000, costFen: 900_000 });
+  expect(holdingIn(monday({ income: 1.5 }, { type: 'money' }), [balance]).unitsE2).toBe(1_000_150);
+});
+
+test('an opening balance comes out of its form as it went in, even from before the first NAV', () => {
+  const balance = opening('2020-03-02', { units: 100, amount: 90 });
+  expect(balance).toMatchObject(readEntry(entryOf(balance, market), market, '2024-03-05').terms);
+});

@@ -1,0 +1,41 @@
+import { epochDay, isIsoDate, type IsoDate } from '../../common/dates';
+import { predatesHistory, type FundMarket } from '../../market/dealing';
+import { decimalText } from '../../common/typedNumber';
+import type { RegularPlan } from './plan';
+import { readNumber, type EntryProblem } from '../model/tradeEntry';
+
+export const LATEST_PLAN_START = '2099-12-31';
+
+/** The plan form, as typed. */
+export interface PlanEntry extends Pick<RegularPlan, 'fundCode' | 'accountId' | 'every' | 'from'> {
+  amount: string;
+  fee: string;
+  isPaused: boolean;
+}
+
+export type PlanProblems = Partial<Record<'amount' | 'fee' | 'from', EntryProblem>>;
+
+export function blankPlanEntry(accountId: string, today: IsoDate): PlanEntry {
+  return { fundCode: '', accountId, every: 'monthly', from: today, amount: '', fee: '', isPaused: false };
+}
+
+export function planEntryOf({ fundCode, accountId, every, from, amount, fee, pausedOn }: RegularPlan): PlanEntry {
+  const typed = { amount: decimalText(amount, 2), fee: fee ? decimalText(fee, 2) : '' };
+  return { fundCode, accountId, every, from, ...typed, isPaused: pausedOn !== null };
+}
+
+/** The figures are null while anything is wrong. */
+export function readPlanEntry(
+  entry: PlanEntry,
+  market: FundMarket | undefined,
+): { figures: Pick<RegularPlan, 'amount' | 'fee'> | null; problems: PlanProblems } {
+  const [amount, fee] = [readNumber('amount', entry.amount) ?? 0, readNumber('fee', entry.fee) ?? 0];
+  const problems: PlanProblems = {};
+  if (!isIsoDate(entry.from) || entry.from > LATEST_PLAN_START) problems.from = 'notADate';
+  else if (market && predatesHistory(market, epochDay(entry.from))) problems.from = 'beforeHistory';
+  if (typeof amount === 'string') problems.amount = amount;
+  if (typeof fee === 'string') problems.fee = fee;
+  if (typeof amount === 'string' || typeof fee === 'string') return { figures: null, problems };
+  if (fee >= amount) problems.fee = 'feeTakesAll';
+  return { figures: problems.from || problems.fee ? null : { amount, fee }, problems };
+}

@@ -1,0 +1,147 @@
+import { keysOf } from '../../common/collections/records';
+
+export const MOST_PER_FLUSH = 200;
+
+/** Enough for each of a person's devices to learn that it lost, however long it stayed offline. */
+const MOST_OVERWRITTEN_IDS = 10;
+
+/** A trade, an account or a plan. */
+export interface Identified {
+  id: string;
+  /** Milliseconds. */
+  createdAt: number;
+}
+
+/** An item as one edit left it. A delete keeps the item as a tombstone. */
+export interface Version<Item> {
+  item: Item;
+  deleted: boolean;
+}
+
+export interface InCloud<Item> extends Version<Item> {
+  editId: string;
+  /** On the server's clock. */
+  editedAtMs: number;
+  /** Edits that were replaced by a device that had not seen them. */
+  overwritten: string[];
+}
+
+/** An edit that waits in the outbox. */
+export interface Unsent {
+  /** On the device's clock, which may be wrong. */
+  editedAtMs: number;
+  /** The edits that this one knowingly replaces. More than one when an earlier flush may or may not have landed. */
+  replaces: string[];
+}
+
+export interface OnDevice<Item> extends Version<Item> {
+  editId: string;
+  madeHere: boolean;
+  unsent: Unsent | null;
+  /** This device's version that another device's later edit overwrote, until the user has dealt with the notice. */
+  lost: Version<Item> | null;
+}
+
+/** A reading of the server's clock, taken just before a flush. */
+export interface ServerClock {
+  nowMs: number;
+  /** Server time minus device time. */
+  offsetMs: number;
+}
+
+export function edited<Item>(
+  before: OnDevice<Item> | undefined,
+  { item, deleted }: Version<Item>,
+  editId: string,
+  nowMs: number,
+): OnDevice<Item> {
+  const replaces = before ? [...(before.unsent?.replaces ?? []), before.editId] : [];
+  return { item, deleted, editId, madeHere: true, unsent: { editedAtMs: nowMs, replaces }, lost: null };
+}
+
+/** What the cloud should hold once it has met a device's edit: its own version, unchanged, if the edit loses. */
+export function lastWrite<Item>(
+  mine: OnDevice<Item> & { unsent: Unsent },
+  theirs: InCloud<Item> | undefined,
+  clock: ServerClock,
+): InCloud<Item> {
+  const { item, deleted, editId, unsent } = mine;
+  const editedAtMs = Math.min(unsent.editedAtMs + clock.offsetMs, clock.nowMs);
+  if (!theirs) return { item, deleted, editId, editedAtMs, overwritten: [] };
+  // A flush that landed but was never acknowledged comes again.
+  if (theirs.editId === editId || theirs.overwritten.includes(editId)) return theirs;
+  // An edit made in sight of the cloud's version is later than it, whatever the clocks say.
+  if (unsent.replaces.includes(theirs.editId)) {
+    return {
+      item,
+      deleted,
+      editId,
+      editedAtMs: Math.max(editedAtMs, theirs.editedAtMs),
+      overwritten: theirs.overwritten,
+    };
+  }
+  if (editedAtMs <= theirs.editedAtMs) return theirs;
+  const overwritten = [...theirs.overwritten, theirs.editId].slice(-MOST_OVERWRITTEN_IDS);
+  return { item, deleted, editId, editedAtMs, overwritten };
+}
+
+/** Two devices that import one file, or name one account, differ only in these, and neither has lost anything. */
+const ENTRY_TIMES = ['createdAt', 'importedAt'];
+
+function isSameVersion<Item extends Identified>(a: Version<Item>, b: Version<Item>): boolean {
+  if (a.deleted || b.deleted) return a.deleted === b.deleted;
+  const fields = keysOf<keyof Item & string>({ ...a.item, ...b.item });
+  return fields.every((field) => ENTRY_TIMES.includes(field) || a.item[field] === b.item[field]);
+}
+
+function adopted<Item extends Identified>(
+  mine: OnDevice<Item> | undefined,
+  theirs: InCloud<Item>,
+  mineLost: boolean,
+): OnDevice<Item> {
+  const { item, deleted, editId } = theirs;
+  const lost = mine && mineLost ? { item: mine.item, deleted: mine.deleted } : (mine?.lost ?? null);
+  return {
+    item,
+    deleted,
+    editId,
+    madeHere: false,
+    unsent: null,
+    lost: lost && !isSameVersion(lost, theirs) ? lost : null,
+  };
+}
+
+/** The device's item once a flush of the edit `sentEditId` has left `theirs` in the cloud. */
+export function afterFlush<Item extends Identified>(
+  mine: OnDevice<Item>,
+  sentEditId: string,
+  theirs: InCloud<Item>,
+): OnDevice<Item> {
+  // The user edited it again while the flush was under way, so the next flush decides.
+  if (mine.editId !== sentEditId) return mine;
+  return theirs.editId === sentEditId ? { ...mine, unsent: null } : adopted(mine, theirs, true);
+}
+
+export function afterPull<Item extends Identified>(
+  mine: OnDevice<Item> | undefined,
+  theirs: InCloud<Item>,
+): OnDevice<Item> {
+  if (mine && (mine.unsent || mine.editId === theirs.editId)) return mine;
+  return adopted(mine, theirs, mine !== undefined && mine.madeHere && theirs.overwritten.includes(mine.editId));
+}
+
+export function isUnsent<Item>(mine: OnDevice<Item>): mine is OnDevice<Item> & { unsent: Unsent } {
+  return mine.unsent !== null;
+}
+
+export function liveItems<Item>(versions: readonly Version<Item>[]): Item[] {
+  return versions.filter((version) => !version.deleted).map((version) => version.item);
+}
+
+export function kept<Item>(item: Item): Version<Item> {
+  return { item, deleted: false };
+}
+
+export function removed<Item>(item: Item): Version<Item> {
+  return { item, deleted: true };
+}

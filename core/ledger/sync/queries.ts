@@ -1,0 +1,16 @@
+import type { QueryShape } from '../../common/documents/queryShape';
+import type { BookName } from './stored';
+
+function changedSince(book: BookName): QueryShape<'rev'> {
+  return { collection: book, where: { rev: '>' }, order: { rev: 'asc' } };
+}
+
+export const ledgerQueries = {
+  trades: changedSince('trades'),
+  accounts: changedSince('accounts'),
+  plans: changedSince('plans'),
+  tradesInFund: { collection: 'trades', where: { fundCode: '==' } },
+  alertWishes: { collection: 'alertWishes', isGroup: true },
+} satisfies Record<string, QueryShape>;
+
+export const ledgerUnindexed = { alertMarks: ['*'] };

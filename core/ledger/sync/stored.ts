@@ -1,0 +1,128 @@
+import { fingerprintOf } from '../../common/documents/fingerprint';
+import type { Identified, InCloud, OnDevice, Version } from './merge';
+
+export type BookName = 'trades' | 'accounts' | 'plans';
+
+/** One of the collections that make up a ledger, with how a version of its items is packed on the device. */
+export interface Book<Item> {
+  name: BookName;
+  pack(version: Version<Item>): unknown;
+  unpack(packed: unknown): Version<Item>;
+  /** True when a device has no use for the item's tombstone once the cloud has it. */
+  leavesNoTrace?(item: Item): boolean;
+  /** For the fields that an older document may lack. */
+  defaults?: Partial<Item>;
+}
+
+export const bookPaths = {
+  items: (uid: string, book: BookName): string => `users/${uid}/${book}`,
+  counter: (uid: string, book: BookName): string => `users/${uid}/counters/${book}`,
+};
+
+interface EditFields<Instant> {
+  userId: string;
+  createdAt: Instant;
+  deleted: boolean;
+  editId: string;
+  editedAt: Instant;
+  overwritten: string[];
+  /** Its place in the order of the user's writes to its book, which pulls page by. */
+  rev: number;
+}
+
+/** `users/{userId}/{book}/{id}`. `Instant` is the SDK's Timestamp. */
+export type ItemDoc<Item, Instant> = Omit<Item, 'createdAt'> & EditFields<Instant>;
+
+export function toItemDoc<Item extends Identified, Instant>(
+  { item, deleted, editId, editedAtMs, overwritten }: InCloud<Item>,
+  place: { userId: string; rev: number },
+  instant: (atMs: number) => Instant,
+): ItemDoc<Item, Instant> {
+  // Firestore refuses an undefined field.
+  const fields = Object.fromEntries(Object.entries(item).filter(([, value]) => value !== undefined)) as Item;
+  const times = { createdAt: instant(item.createdAt), editedAt: instant(editedAtMs) };
+  return { ...fields, ...place, ...times, deleted, editId, overwritten };
+}
+
+export function fromItemDoc<Item>(book: Book<Item>, doc: EditFields<{ toMillis(): number }>): InCloud<Item> {
+  const { userId, rev, createdAt, editedAt, deleted, editId, overwritten, ...fields } = doc;
+  const item = { ...book.defaults, ...fields, createdAt: Math.round(createdAt.toMillis()) } as Item;
+  return { item, deleted, editId, editedAtMs: Math.round(editedAt.toMillis()), overwritten };
+}
+
+export type Flag = 0 | 1;
+
+type DeviceTuple = [
+  version: unknown,
+  editId: string,
+  madeHere: Flag,
+  unsent: [editedAtMs: number, replaces: string[]] | null,
+  lost: unknown,
+];
+
+export function flag(value: boolean | undefined): Flag {
+  return value ? 1 : 0;
+}
+
+/** A row carries its own outbox entry and notice, so that one write stores an edit whole or not at all. */
+export function packChunk<Item>(book: Book<Item>, rows: readonly OnDevice<Item>[]): string {
+  const tuples = rows.map((row): DeviceTuple => {
+    const { editId, madeHere, unsent, lost } = row;
+    return [
+      book.pack(row),
+      editId,
+      flag(madeHere),
+      unsent && [unsent.editedAtMs, unsent.replaces],
+      lost && book.pack(lost),
+    ];
+  });
+  const json = JSON.stringify(tuples);
+  return `${fingerprintOf(json).checksum}${json}`;
+}
+
+function rowsIn<Item>(book: Book<Item>, json: string): OnDevice<Item>[] {
+  return (JSON.parse(json) as DeviceTuple[]).map(([version, editId, madeHere, unsent, lost]) => {
+    const { item, deleted } = book.unpack(version);
+    return {
+      item,
+      deleted,
+      editId,
+      madeHere: madeHere === 1,
+      unsent: unsent && { editedAtMs: unsent[0], replaces: unsent[1] },
+      lost: lost === null ? null : book.unpack(lost),
+    };
+  });
+}
+
+/** The rows that hold something which the cloud cannot give back. */
+export function irreplaceable<Item>(rows: readonly OnDevice<Item>[]): OnDevice<Item>[] {
+  return rows.filter((row) => row.unsent ?? row.lost);
+}
+
+export interface Chunk<Item> {
+  /** Of a damaged chunk, only the irreplaceable ones. */
+  rows: OnDevice<Item>[];
+  isDamaged: boolean;
+}
+
+/** The first two stored formats have no checksum before their rows. */
+export function unpackChunk<Item>(book: Book<Item>, text: string): Chunk<Item> {
+  const [checksum] = /^-?\d+/.exec(text) ?? [''];
+  const json = text.slice(checksum.length);
+  const isDamaged = checksum !== '' && Number(checksum) !== fingerprintOf(json).checksum;
+  try {
+    const rows = rowsIn(book, json);
+    return { rows: isDamaged ? irreplaceable(rows) : rows, isDamaged };
+  } catch {
+    return { rows: [], isDamaged: true };
+  }
+}
+
+export const LEDGER_CHUNKS = 16;
+
+/** A trade stays in one chunk for life, so an edit rewrites a sixteenth of the ledger. */
+export function chunkOf(id: string): number {
+  let total = 0;
+  for (let place = 0; place < id.length; place++) total += id.charCodeAt(place);
+  return total % LEDGER_CHUNKS;
+}

@@ -1,0 +1,42 @@
+import { curveOf, freshValueOn, type Curve } from '../growth';
+import { roundScaled } from '../../common/money';
+import { keysOf, mapValues } from '../../common/collections/records';
+import { sum } from '../../common/math/sum';
+import { PART_MEASURES, type GaugeInputs } from './fearGreedParts';
+import { rollingPercentiles } from './percentiles';
+
+export type FearGreedPart = keyof typeof PART_MEASURES;
+
+export const FEAR_GREED_PARTS = keysOf(PART_MEASURES);
+
+/** `market/fearGreed` holds it with its readings packed. */
+export interface FearGreed<Series = Curve> {
+  /** Whole numbers from 0 to 100. */
+  fearGreed: Series;
+  /** The percentiles behind the latest reading. A part that was left out of it is null. */
+  parts: Record<FearGreedPart, number | null>;
+}
+
+/** The highest reading in each band. */
+export const BAND_TOPS = { extremeFear: 24, fear: 44, neutral: 55, greed: 75, extremeGreed: 100 };
+
+export type Band = keyof typeof BAND_TOPS;
+
+const FEWEST_PARTS = 3;
+const FEWEST_VALUES_IN_WINDOW = 250;
+
+export function bandOf(reading: number): Band {
+  return keysOf(BAND_TOPS).find((band) => reading <= BAND_TOPS[band]) ?? 'extremeGreed';
+}
+
+export function fearGreedOf(inputs: GaugeInputs): FearGreed {
+  const percentiles = mapValues(PART_MEASURES, (measure) =>
+    rollingPercentiles(measure(inputs), FEWEST_VALUES_IN_WINDOW),
+  );
+  const partsOn = (day: number): FearGreed['parts'] => mapValues(percentiles, (curve) => freshValueOn(curve, day));
+  const fearGreed = curveOf(inputs.benchmark.close.days, (day) => {
+    const present = Object.values(partsOn(day)).filter((part) => part !== null);
+    return present.length < FEWEST_PARTS ? null : roundScaled(sum(present, Number) / present.length, 1);
+  });
+  return { fearGreed, parts: partsOn(fearGreed.days[fearGreed.days.length - 1]) };
+}

@@ -1,0 +1,48 @@
+import { mulDiv, type Fen } from '../common/money';
+import { sum } from '../common/math/sum';
+
+export const MOST_FUNDS_IN_MIX = 10;
+export const WHOLE_BP = 10_000;
+
+/** Lets three thirds be typed as 33.33 each. */
+const TOTAL_TOLERANCE_BP = 1;
+
+export interface PortfolioPosition {
+  fundCode: string;
+  /** Whole basis points. */
+  weight: number;
+}
+
+export type Mix = readonly PortfolioPosition[];
+
+export type MixProblem =
+  | { kind: 'fundCount' }
+  | { kind: 'repeatedFund'; fundCode: string }
+  | { kind: 'weightNotPositive'; fundCode: string }
+  | { kind: 'weightTotal'; totalBp: number };
+
+export function totalWeightBp(mix: Mix): number {
+  return sum(mix, (position) => position.weight);
+}
+
+export function mixProblem(mix: Mix): MixProblem | null {
+  if (mix.length === 0 || mix.length > MOST_FUNDS_IN_MIX) return { kind: 'fundCount' };
+  const codes = mix.map((position) => position.fundCode);
+  const repeated = codes.find((code, index) => codes.indexOf(code) < index);
+  if (repeated !== undefined) return { kind: 'repeatedFund', fundCode: repeated };
+  const weightless = mix.find(({ weight }) => !Number.isInteger(weight) || weight <= 0);
+  if (weightless) return { kind: 'weightNotPositive', fundCode: weightless.fundCode };
+  const totalBp = totalWeightBp(mix);
+  return Math.abs(totalBp - WHOLE_BP) > TOTAL_TOLERANCE_BP ? { kind: 'weightTotal', totalBp } : null;
+}
+
+/** Equal weights that total exactly 100%: the first funds take the odd basis points. */
+export function equalWeightsBp(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => Math.floor(WHOLE_BP / count) + (index < WHOLE_BP % count ? 1 : 0));
+}
+
+/** Each fund's share of a sum. The running total is what is rounded, so the shares add up to the fen. */
+export function sharesFen(mix: Mix, sumFen: Fen): Fen[] {
+  const firstFen = (count: number): Fen => mulDiv(sumFen, totalWeightBp(mix.slice(0, count)), totalWeightBp(mix));
+  return mix.map((_, place) => firstFen(place + 1) - firstFen(place));
+}

@@ -1,0 +1,77 @@
+import { paths } from '../common/documents/paths';
+import type { BacktestRequest, BacktestSettings } from './backtest/backtest';
+import type { Mix } from './mix';
+
+export const PORTFOLIO_NAME_MAX_LENGTH = 40;
+
+/** A card can cost three reads: the follow, the record and its owner. */
+export const PORTFOLIO_PAGE_SIZE = 8;
+
+/** Basis points by fund code. */
+export type Target = Record<string, number>;
+
+/** `users/{ownerId}/portfolios/{id}`. `Instant` is the reading SDK's Timestamp, or milliseconds on the device. */
+export interface Portfolio<Instant> {
+  id: string;
+  ownerId: string;
+  name: string;
+  status: 'draft' | 'live' | 'closed';
+  isPublic: boolean;
+  createdAt: Instant;
+  baseValue: 1;
+  /** How many entries its rebalance log has: 0 for a draft. */
+  seq: number;
+  /** Empty once it is closed. */
+  target: Target;
+  /** The backtest that it was saved from. */
+  backtest: BacktestSettings;
+}
+
+export type PortfolioRef = Pick<Portfolio<never>, 'ownerId' | 'id'>;
+
+/** Clients choose ids, so only the owner's and the portfolio's together name one. */
+export function portfolioKey({ ownerId, id }: PortfolioRef): string {
+  return `${ownerId}~${id}`;
+}
+
+/** Null for text that is no key, as a mistyped link may be. */
+export function refOfKey(key: string): PortfolioRef | null {
+  const parts = /^([\w-]{1,128})~([\w-]{1,64})$/.exec(key);
+  return parts && { ownerId: parts[1], id: parts[2] };
+}
+
+export function portfolioPath({ ownerId, id }: PortfolioRef): string {
+  return `${paths.portfolios(ownerId)}/${id}`;
+}
+
+export function targetOf(mix: Mix): Target {
+  return Object.fromEntries(mix.map(({ fundCode, weight }) => [fundCode, weight]));
+}
+
+export function isSameTarget(a: Target, b: Target): boolean {
+  return Object.keys({ ...a, ...b }).every((code) => a[code] === b[code]);
+}
+
+export function draftOf<Instant>(
+  naming: Pick<Portfolio<Instant>, 'id' | 'ownerId' | 'name'>,
+  { mix, from, to, rebalance }: BacktestRequest,
+  createdAt: Instant,
+): Portfolio<Instant> {
+  return {
+    ...naming,
+    status: 'draft',
+    isPublic: false,
+    createdAt,
+    baseValue: 1,
+    seq: 0,
+    target: targetOf(mix),
+    backtest: { from, to, rebalance },
+  };
+}
+
+/** Heaviest first, since a map keeps no order. */
+export function mixOf(target: Target): Mix {
+  return Object.keys(target)
+    .map((fundCode) => ({ fundCode, weight: target[fundCode] }))
+    .sort((a, b) => b.weight - a.weight || Number(a.fundCode) - Number(b.fundCode));
+}

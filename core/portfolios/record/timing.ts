@@ -1,0 +1,73 @@
+import { isoDate, shanghaiDay, type EpochDay } from '../../common/dates';
+import { tradingDayOnOrAfter, type Calendar } from '../../market/calendar';
+import type { Curve } from '../../market/growth';
+import { isSilent } from '../../market/status';
+import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
+import type { Mix } from '../mix';
+
+/** A log entry, as the mix that it moves to. It moves from that of the entry before it. */
+export interface Move {
+  atMs: number;
+  mix: Mix;
+}
+
+export interface LogMarket {
+  calendar: Calendar;
+  /** The latest trading day on which any fund has a NAV. */
+  marketDay: EpochDay;
+  /** Each known fund's growth, with a point for each of its NAVs. */
+  growths: ReadonlyMap<string, Curve>;
+}
+
+export interface Timing {
+  /** The day on which each entry took effect. Those past its end are pending. */
+  effectiveDays: EpochDay[];
+  /** The last day whose value no NAV that is still to come can change. */
+  settledDay: EpochDay;
+}
+
+/**
+ * Whether a fund has no NAV for a day, and is worth waiting for. Before its first NAV it is cash. A silence is judged
+ * by its own length, so that a fund which starts or comes back later moves no entry of the past.
+ */
+function holdsUp(code: string, day: EpochDay, { calendar, marketDay, growths }: LogMarket): boolean {
+  const days = growths.get(code)?.days ?? [];
+  const row = indexAtOrBefore(days, day);
+  if (row < 0 || days[row] === day) return false;
+  const silenceEnd = Math.min(marketDay, (days[row + 1] ?? Infinity) - 1);
+  return !isSilent(isoDate(days[row]), calendar, isoDate(silenceEnd));
+}
+
+function firstPricedDay(involved: Mix, earliest: EpochDay, market: LogMarket): EpochDay | null {
+  const { calendar, marketDay } = market;
+  for (let index = indexAtOrAfter(calendar, earliest); calendar[index] <= marketDay; index++) {
+    const day = calendar[index];
+    if (!involved.some(({ fundCode }) => holdsUp(fundCode, day, market))) return day;
+  }
+  return null;
+}
+
+function lastReportedDay(held: Mix, market: LogMarket): EpochDay {
+  const late = held.filter(({ fundCode }) => holdsUp(fundCode, market.marketDay, market));
+  return Math.min(
+    market.marketDay,
+    ...late.map(({ fundCode }) => market.growths.get(fundCode)?.days.at(-1) ?? Infinity),
+  );
+}
+
+export function timingOf(moves: readonly Move[], market: LogMarket): Timing {
+  const effectiveDays: EpochDay[] = [];
+  let pendingFrom = Infinity;
+  let held: Mix = [];
+  for (const { atMs, mix } of moves) {
+    const earliest = Math.max(shanghaiDay(atMs) + 1, effectiveDays.at(-1) ?? -Infinity);
+    const day = firstPricedDay(held.concat(mix), earliest, market);
+    if (day === null) {
+      pendingFrom = tradingDayOnOrAfter(market.calendar, earliest) ?? Infinity;
+      break;
+    }
+    effectiveDays.push(day);
+    held = mix;
+  }
+  return { effectiveDays, settledDay: Math.min(pendingFrom, lastReportedDay(held, market)) };
+}

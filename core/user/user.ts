@@ -1,0 +1,44 @@
+import type { Call } from '../common/documents/call';
+
+export type Role = 'investor' | 'planner' | 'moderator';
+
+export const DISPLAY_NAME_MAX_LENGTH = 30;
+export const BIO_MAX_LENGTH = 160;
+export const MOST_BLOCKED_USERS = 500;
+
+/** `users/{id}`, which anyone may read, so it holds no e-mail. `Instant` is the reading SDK's Timestamp. */
+export interface User<Instant> {
+  id: string;
+  displayName: string;
+  role: Role;
+  avatarUrl: string | null;
+  createdAt: Instant;
+  bannedUntil: Instant | null;
+  deleted: boolean;
+  /** These are absent until they are first set. */
+  bio?: string;
+  followerCount?: number;
+  postCount?: number;
+  /** A deleted account whose data is not all gone yet. */
+  isErasing?: boolean;
+}
+
+/** The idempotent callable that creates the caller's user document and sets their role claim. */
+export const ENSURE_USER = 'ensureUser';
+
+export interface EnsureUserRequest {
+  /** Used only when the document is new. Without it the server picks a neutral name. */
+  displayName: string | null;
+}
+
+export type EnsureUserReply = Pick<User<never>, 'displayName' | 'role'>;
+
+/** A ban ends by itself. */
+export function isBanned(bannedUntilMs: number | null, nowMs: number): bannedUntilMs is number {
+  return bannedUntilMs !== null && bannedUntilMs > nowMs;
+}
+
+/** Stands in for the author of whatever outlasts their account. */
+export const DELETED_USER_ID = 'deleted-user';
+
+export const DELETE_ACCOUNT: Call<null> = { name: 'community-deleteAccount' };

@@ -1,0 +1,18 @@
+import { BLOCKS } from '@/stores/community/people';
+import { useOwnList } from '../common/useOwnList';
+import type { Paged } from '../common/usePaged';
+import { allOf, type Loaded } from '../common/useResources';
+
+export function useBlockedIds(): string[] {
+  return useOwnList(BLOCKS).data ?? [];
+}
+
+/** A list without what blocked users wrote. It waits for the block list, so that nothing of theirs flashes by. */
+export function useUnblocked<Doc extends { authorId: string }>(
+  list: Loaded<Paged<Doc> | undefined>,
+): Loaded<Paged<Doc> | undefined> {
+  const blocks = useOwnList(BLOCKS);
+  const [blockedIds, paged] = [blocks.data, list.data];
+  const docs = blockedIds && paged?.docs.filter(({ authorId }) => !blockedIds.includes(authorId));
+  return { ...allOf(list, blocks), data: paged && docs && { ...paged, docs } };
+}

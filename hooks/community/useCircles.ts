@@ -1,0 +1,67 @@
+import { newFundCircle, type Circle, type Topic } from '@/core/community/circle';
+import { circleResource, popularCirclesResource, topicsResource } from '@/lib/community/circles';
+import { MEMBERSHIPS } from '@/stores/community/circles';
+import { useFundSearch } from '../funds/useFundSearch';
+import { useOwnList } from '../common/useOwnList';
+import { allOf, useResource, useResources, type Loaded } from '../common/useResources';
+import { useUndatedData, type ScreenData } from '../common/useScreenData';
+import { useSearched, type Listing } from '../common/useSearched';
+
+/** The directory has no counts, so a circle known only from there has none. */
+export type ListedCircle = Topic & Partial<Circle>;
+
+export interface CircleLists {
+  joined: Circle[];
+  joinedCount: number;
+  others: ListedCircle[];
+}
+
+const NO_TOPICS: Topic[] = [];
+const TOPIC_LISTING: Listing<Topic> = { textsOf: ({ name, about }) => [name, about], weightOf: () => 0 };
+const FUND_MATCHES_SHOWN = 50;
+
+export function useTopics(): Loaded<Topic[] | undefined> {
+  const { data, ...state } = useResource(topicsResource);
+  return { ...state, data: data === null ? NO_TOPICS : data };
+}
+
+/** Each joined circle is a read, so only the latest few are loaded until the user asks for all. */
+export function useCircleLists(mostJoined: number): ScreenData<CircleLists> {
+  const ids = useOwnList(MEMBERSHIPS);
+  const joined = useResources(ids.data?.slice(0, mostJoined).map(circleResource) ?? []);
+  const popular = useResource(popularCirclesResource);
+  const topics = useTopics();
+
+  const isListed = (id: string): boolean => !!popular.data?.some((circle) => circle.id === id);
+  const all = popular.data && [...popular.data, ...(topics.data ?? []).filter(({ id }) => !isListed(id))];
+  const data = all &&
+    ids.data && {
+      joined: joined.data.flatMap((circle) => circle ?? []),
+      joinedCount: ids.data.length,
+      others: all.filter(({ id, isClosed }) => !isClosed && !ids.data?.includes(id)),
+    };
+  return useUndatedData({ ...allOf(ids, joined, popular, topics), data });
+}
+
+/** Topics first, and then the circle of every fund that matches. */
+export function useCircleSearch(text: string): ScreenData<ListedCircle[]> {
+  const [directory, funds] = [useTopics(), useFundSearch(text)];
+  const topics = useSearched(directory.data, TOPIC_LISTING, text);
+  const matches = funds.data;
+  const ofFunds = (matches?.rows.slice(0, FUND_MATCHES_SHOWN).map(matches.fundAt) ?? []).map((fund): Topic => {
+    const { memberCount, postCount, ...uncounted } = newFundCircle(fund);
+    return uncounted;
+  });
+  const data = topics ? [...topics.filter(({ isClosed }) => !isClosed), ...ofFunds] : undefined;
+  return useUndatedData({ ...allOf(directory, funds), data: data?.length === 0 && funds.isLoading ? undefined : data });
+}
+
+/** Offline, a circle that was only ever seen in the list is still known. */
+export function useCircle(id: string): ScreenData<Circle | null> {
+  const circle = useResource(circleResource(id));
+  const popular = useResource(circle.hasFailed ? popularCirclesResource : null).data;
+  return useUndatedData({
+    ...circle,
+    data: circle.data === undefined ? popular?.find((each) => each.id === id) : circle.data,
+  });
+}

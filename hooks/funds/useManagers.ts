@@ -1,0 +1,41 @@
+import type { Benchmark } from '@/core/market/benchmark';
+import type { Calendar } from '@/core/market/calendar';
+import type { Manager, ManagerSummary } from '@/core/funds/managers/manager';
+import { managerResource, managersResource } from '@/lib/funds/research';
+import { benchmarkResource, calendarResource } from '@/lib/market/resources';
+import { allOf, useResource, useResources } from '../common/useResources';
+import { useScreenData, type ScreenData, type Subject } from '../common/useScreenData';
+import { useSearched, type Listing } from '../common/useSearched';
+
+export interface Managers {
+  managers: Manager[];
+  calendar: Calendar;
+  benchmark: Benchmark | null;
+}
+
+const LISTING: Listing<ManagerSummary> = {
+  textsOf: ({ name, company }) => [name, company],
+  weightOf: ({ score }) => score,
+};
+
+function subjectOf(managers: readonly ManagerSummary[] | null | undefined): Subject {
+  return { sets: ['nav', 'tenures', 'research'], dailyDate: managers?.at(0)?.marketDate };
+}
+
+export function useManagerSearch(text: string): ScreenData<ManagerSummary[] | null> {
+  const { data: all, ...state } = useResource(managersResource);
+  return useScreenData({ ...state, data: useSearched(all, LISTING, text) }, subjectOf(all));
+}
+
+/** Its data is null when the server does not know one of them. */
+export function useManagers(ids: readonly string[]): ScreenData<Managers | null> {
+  const docs = useResources(ids.map(managerResource));
+  const { data: calendar, ...calendarState } = useResource(calendarResource);
+  const benchmark = useResource(benchmarkResource).data ?? null;
+  const managers = docs.data.flatMap((manager) => manager ?? []);
+  const known = managers.length < ids.length ? null : calendar && { managers, calendar, benchmark };
+  return useScreenData(
+    { ...allOf(docs, calendarState), data: docs.data.includes(undefined) ? undefined : known },
+    subjectOf(managers),
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo, useState } from 'react';
+import { latestDate } from '@/core/common/dates';
+import { HOLDERS_PER_PAGE, type Holder, type StockSummary } from '@/core/funds/stocks/stocks';
+import { holdersResource, stocksResource } from '@/lib/funds/research';
+import { useResource, useResources } from '../common/useResources';
+import { useScreenData, type ScreenData, type Subject } from '../common/useScreenData';
+import { useSearched, type Listing } from '../common/useSearched';
+
+export type StockOrder = 'holderCount' | 'fundCount' | 'totalWeightPct';
+
+export interface StockHolders {
+  stock: StockSummary;
+  holders: Holder[];
+  loadMore: () => void;
+}
+
+const REPORTS: Subject = { sets: ['holdings', 'research'], dailyDate: null };
+
+export function useStockSearch(text: string, order: StockOrder): ScreenData<StockSummary[] | null> {
+  const { data: all, ...state } = useResource(stocksResource);
+  const listing = useMemo(
+    (): Listing<StockSummary> => ({ textsOf: ({ code, name }) => [code, name], weightOf: (stock) => stock[order] }),
+    [order],
+  );
+  const asOf = useMemo(() => latestDate(all?.map((stock) => stock.reportDate) ?? []), [all]);
+  return useScreenData({ ...state, data: useSearched(all, listing, text) }, { ...REPORTS, asOf });
+}
+
+/** Its data is null when no fund holds the stock. */
+export function useStockHolders(code: string): ScreenData<StockHolders | null> {
+  const [pageCount, setPageCount] = useState(1);
+  const { data: pages, ...state } = useResources(
+    Array.from({ length: pageCount }, (_, page) => holdersResource(code, page)),
+  );
+  const holders = useMemo(() => pages.flatMap((page) => page?.holders ?? []), [pages]);
+  const [first] = pages;
+  const hasMore = holders.length === pageCount * HOLDERS_PER_PAGE && holders.length < (first?.stock.holderCount ?? 0);
+  const data = first && {
+    stock: first.stock,
+    holders,
+    loadMore: (): void => setPageCount(pageCount + Number(hasMore)),
+  };
+  return useScreenData({ ...state, data }, { ...REPORTS, asOf: first?.stock.reportDate });
+}

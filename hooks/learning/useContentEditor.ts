@@ -1,0 +1,116 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EDIT_CONTENT, EDIT_REFUSALS, isSound, type Edit, type Problems } from '@/core/learning/edits';
+import { callServer } from '@/lib/common/firebase/calls';
+import { refusalReasonOf } from '@/lib/common/failures';
+import { refreshShownData } from '@/lib/common/queries';
+import { actAs, useSession } from '@/stores/user/session';
+import { changeUnsent, discardUnsent, unsentKey, useUnsent } from '@/stores/community/unsent';
+import { newId } from '@/lib/common/ids';
+import { useWriteFailure } from '../common/useWriteFailure';
+
+export interface ContentEdit {
+  send: (edit: Edit) => void;
+  isBusy: boolean;
+  failure: string | undefined;
+  /** The last save was refused because someone else had saved first. */
+  hasClashed: boolean;
+}
+
+export function useContentEdit(onDone?: (edit: Edit) => void): ContentEdit {
+  const { t } = useTranslation();
+  const account = useSession((session) => session.account);
+  const explain = useWriteFailure();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async (edit: Edit) => account && actAs(account, () => callServer(EDIT_CONTENT, edit)),
+    async onSuccess(_, edit) {
+      onDone?.(edit);
+      await refreshShownData();
+    },
+  });
+  const reason = EDIT_REFUSALS.find((each) => each === refusalReasonOf(error));
+  const failure = reason ? t(`editor.refusal.${reason}`) : error && explain(error);
+  return { send: mutate, isBusy: isPending, failure: failure ?? undefined, hasClashed: reason === 'changedMeanwhile' };
+}
+
+interface Draft<Entry> {
+  id: string;
+  seenRevision: number | null;
+  entry: Entry;
+}
+
+export interface EditorPlan<Entry, Fields> {
+  /** The collection that it is saved in. */
+  folder: string;
+  stored: { id: string; revision: number } | null;
+  initial: Entry;
+  fieldsOf: (entry: Entry) => Fields;
+  problemsOf: (fields: Fields) => Problems<Fields>;
+  editOf: (save: { id: string; seenRevision: number | null; fields: Fields }) => Edit;
+}
+
+export interface ContentForm<Entry, Fields> {
+  id: string;
+  entry: Entry;
+  fields: Fields;
+  isDirty: boolean;
+  /** It opened with what was typed earlier and never saved. */
+  isResumed: boolean;
+  isSaving: boolean;
+  failure: string | undefined;
+  errorOf: (field: keyof Fields) => string | undefined;
+  change: (typed: Partial<Entry>) => void;
+  save: () => void;
+  discard: () => void;
+}
+
+/** A staff form. What is typed is stored on the device until it is saved or discarded. */
+export function useContentForm<Entry, Fields>(
+  plan: EditorPlan<Entry, Fields>,
+  onSaved: (id: string) => void,
+): ContentForm<Entry, Fields> {
+  const { t } = useTranslation();
+  const uid = useSession((session) => session.account?.uid ?? '');
+  const key = unsentKey(uid, `editor/${plan.folder}/${plan.stored?.id ?? ''}`);
+  const [{ initial, kept }] = useState(() => ({ initial: plan.initial, kept: useUnsent.getState()[key]?.text }));
+  const [draft, setDraft] = useState((): Draft<Entry> =>
+    kept
+      ? (JSON.parse(kept) as Draft<Entry>)
+      : { id: plan.stored?.id ?? newId(), seenRevision: plan.stored?.revision ?? 0, entry: initial },
+  );
+  const [hasTried, setHasTried] = useState(false);
+  const saving = useContentEdit((edit) => onSaved(edit.id));
+
+  const { id, entry } = draft;
+  const fields = plan.fieldsOf(entry);
+  const problems = plan.problemsOf(fields);
+  return {
+    id,
+    entry,
+    fields,
+    isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
+    isResumed: kept !== undefined,
+    isSaving: saving.isBusy,
+    failure: hasTried && !isSound(problems) ? t('problem.checkFields') : saving.failure,
+    errorOf(field) {
+      const problem = problems[field];
+      return problem && (hasTried || problem.kind === 'tooLong')
+        ? t(`editor.problem.${problem.kind}`, { most: 0, ...problem })
+        : undefined;
+    },
+    change(typed) {
+      // What is typed during a save would be thrown away with the draft.
+      if (saving.isBusy) return;
+      const changed = { ...draft, entry: { ...entry, ...typed } };
+      setDraft(changed);
+      changeUnsent(key, () => ({ text: JSON.stringify(changed) }));
+    },
+    save() {
+      setHasTried(true);
+      if (isSound(problems))
+        saving.send(plan.editOf({ id, fields, seenRevision: saving.hasClashed ? null : draft.seenRevision }));
+    },
+    discard: () => void discardUnsent(key),
+  };
+}

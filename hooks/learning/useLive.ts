@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { learningQueries } from '@/core/learning/queries';
+import { COMMENTS_SHOWN, sessionPath, type LiveComment, type LiveSession } from '@/core/learning/session';
+import { ask } from '@/core/common/documents/queryShape';
+import { watchList } from '@/lib/common/live';
+import { fetchPage } from '@/lib/common/firebase/pages';
+import { BLOCKS } from '@/stores/community/people';
+import { useIsOnline } from '../common/useIsOnline';
+import { useOwnList } from '../common/useOwnList';
+import { usePaged, type Paged } from '../common/usePaged';
+import { useRefetchOnReturn } from '../common/useRefetchOnReturn';
+import { useUndatedData, type ScreenData } from '../common/useScreenData';
+
+export const LIVE_SHELVES = {
+  schedule: ask(learningQueries.schedule, { isPublished: true, state: 'live' }),
+  interviews: ask(learningQueries.recordings, { isPublished: true, state: 'ended', kind: 'interview' }),
+  replays: ask(learningQueries.recordings, { isPublished: true, state: 'ended', kind: 'session' }),
+};
+
+export type LiveShelf = keyof typeof LIVE_SHELVES;
+
+export function useSessions(shelf: LiveShelf): ScreenData<Paged<LiveSession<number>>> {
+  const queryKey = ['sessions', shelf];
+  useRefetchOnReturn(queryKey);
+  return useUndatedData(usePaged(queryKey, (after) => fetchPage<LiveSession<number>>(LIVE_SHELVES[shelf], after)));
+}
+
+export interface LiveComments {
+  /** Newest first. Undefined until the first answer. */
+  comments: LiveComment<number>[] | undefined;
+  isReconnecting: boolean;
+}
+
+export function useLiveComments(sessionId: string): LiveComments {
+  const [comments, setComments] = useState<LiveComment<number>[]>();
+  const [isLost, setIsLost] = useState(false);
+  const isOnline = useIsOnline();
+  const blocks = useOwnList(BLOCKS);
+
+  useEffect(() => {
+    const asked = ask(learningQueries.lastComments, { status: 'visible' }, sessionPath(sessionId));
+    return watchList<LiveComment<number>>(asked, COMMENTS_SHOWN, {
+      onValue(latest) {
+        setComments(latest);
+        setIsLost(false);
+      },
+      onLost: () => setIsLost(true),
+    });
+  }, [sessionId]);
+
+  return {
+    comments: blocks.isLoading ? undefined : comments?.filter(({ userId }) => !blocks.data?.includes(userId)),
+    isReconnecting: isLost || !isOnline,
+  };
+}

@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { dailyResultsOf, type DailyResults } from '@/core/ledger/reports/dailyResults';
+import { lookThroughOf, type LookThrough } from '@/core/ledger/reports/lookThrough';
+import { profitCalendarOf, type ProfitCalendar } from '@/core/ledger/reports/profitCalendar';
+import { realReturnOf, type RealReturn } from '@/core/ledger/reports/realReturn';
+import { benchmarkResource, fundResource } from '@/lib/market/resources';
+import { useAccountScope } from './useAccountScope';
+import { useLedger, type LedgerView } from './useLedger';
+import { allOf, useResource, useResources, type LoadState } from '../common/useResources';
+import { useScreenData, type ScreenData } from '../common/useScreenData';
+
+/** Findings on the ledger, or on the account that the screen is narrowed to. Null when there is nothing to study. */
+export type Analysis<Findings> = ScreenData<{ ledger: LedgerView; findings: Findings | null }>;
+
+function useScopedLedger(): ScreenData<LedgerView> {
+  return useLedger({ accountId: useAccountScope().accountId });
+}
+
+/** Dated by the NAVs alone, since no estimate enters these figures. */
+function useAnalysis<Findings>(
+  ledger: LedgerView | undefined,
+  findings: Findings | null,
+  state: LoadState,
+): Analysis<Findings> {
+  const { isLoading, hasFailed } = state;
+  return useScreenData(
+    { isLoading, hasFailed, data: ledger && !isLoading ? { ledger, findings } : undefined },
+    { funds: ledger?.holdings.filter(({ unitsE2 }) => unitsE2 > 0).map(({ fund }) => fund) },
+  );
+}
+
+function useDailyResults({ trades, markets }: Partial<LedgerView> = {}): DailyResults | null {
+  return useMemo(() => (trades && markets ? dailyResultsOf(trades, markets) : null), [trades, markets]);
+}
+
+export function useRealReturn(): Analysis<RealReturn> {
+  const source = useScopedLedger();
+  const benchmark = useResource(benchmarkResource);
+  const results = useDailyResults(source.data);
+  const findings = useMemo(() => results && realReturnOf(results, benchmark.data ?? null), [results, benchmark.data]);
+  return useAnalysis(source.data, findings, allOf(source, benchmark));
+}
+
+export function useProfitCalendar(): Analysis<ProfitCalendar> {
+  const source = useScopedLedger();
+  const results = useDailyResults(source.data);
+  const calendar = useMemo(() => results && profitCalendarOf(results), [results]);
+  return useAnalysis(source.data, calendar?.day.size ? calendar : null, source);
+}
+
+export interface LookThroughView extends LookThrough {
+  /** Funds whose reports could not be loaded, which is not the same as having none. */
+  unreadCodes: string[];
+}
+
+export function useLookThrough(): Analysis<LookThroughView> {
+  const source = useScopedLedger();
+  const holdings = source.data?.holdings;
+  const held = useMemo(() => holdings?.filter(({ marketValueFen }) => marketValueFen) ?? [], [holdings]);
+  const reports = useResources(held.map(({ fund }) => fundResource(fund.code)));
+  const findings = useMemo(() => {
+    const found = lookThroughOf(
+      held.map(({ fund: { code, name, type }, marketValueFen }, place) => ({
+        code,
+        name,
+        type,
+        valueFen: marketValueFen ?? 0,
+        stocks: reports.data[place]?.topHoldings ?? [],
+      })),
+    );
+    return (
+      found && { ...found, unreadCodes: held.flatMap(({ fund }, place) => (reports.data[place] ? [] : fund.code)) }
+    );
+  }, [held, reports.data]);
+  return useAnalysis(source.data, findings, allOf(source, reports));
+}

@@ -1,0 +1,82 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { MINUTE_MS } from '@/core/common/dates';
+import { shownAccounts, type LedgerAccount } from '@/core/ledger/model/account';
+import type { BookItems } from '@/core/ledger/sync/books';
+import { isUnsent, liveItems, type OnDevice, type Version } from '@/core/ledger/sync/merge';
+import type { RegularPlan } from '@/core/ledger/plans/plan';
+import type { BookName } from '@/core/ledger/sync/stored';
+import type { LedgerTrade } from '@/core/ledger/model/trade';
+import { sum } from '@/core/common/math/sum';
+import { loadAndSync, useLedgerStore } from '@/stores/ledger/ledger';
+import { userQueryKey, useSession } from '@/stores/user/session';
+import type { Loaded } from '../common/useResources';
+
+export type Overwrite<Names extends BookName = BookName> = {
+  [Name in Names]: { book: Name; mine: Version<BookItems[Name]>; theirs: Version<BookItems[Name]> };
+}[Names];
+
+export interface Trades {
+  trades: LedgerTrade[];
+  /** With the deleted ones. */
+  tradeVersions: readonly Version<LedgerTrade>[];
+  /** Never empty: the default account comes first. */
+  accounts: LedgerAccount[];
+  plans: RegularPlan[];
+  unsentCount: number;
+  overwrites: Overwrite[];
+  /** This device has had the whole ledger from the cloud at least once. */
+  hasPulled: boolean;
+}
+
+type Books = { [Name in BookName]: readonly OnDevice<BookItems[Name]>[] };
+
+const SYNC_EVERY_MS = MINUTE_MS;
+const RETRY_UNSENT_MS = 10_000;
+const NONE: never[] = [];
+
+function overwritesIn<Name extends BookName>(books: Books, book: Name): Overwrite<Name>[] {
+  return books[book].flatMap((theirs) => (theirs.lost ? [{ book, mine: theirs.lost, theirs }] : NONE));
+}
+
+function tradesOf(books: Books, hasPulled: boolean): Trades {
+  const [trades, plans] = [liveItems(books.trades), liveItems(books.plans)];
+  return {
+    trades,
+    tradeVersions: books.trades,
+    accounts: shownAccounts(books.accounts, new Set([...trades, ...plans].map((each) => each.accountId))),
+    plans: plans.sort((a, b) => a.createdAt - b.createdAt),
+    unsentCount: sum(Object.values<readonly OnDevice<unknown>[]>(books), (book) => book.filter(isUnsent).length),
+    overwrites: [...overwritesIn(books, 'trades'), ...overwritesIn(books, 'accounts'), ...overwritesIn(books, 'plans')],
+    hasPulled,
+  };
+}
+
+/** The user's trades, accounts and plans, kept in sync for as long as anything shows them. A guest has none. */
+export function useTrades(): Loaded<Trades | undefined> {
+  const account = useSession((session) => session.account);
+  const stored = useLedgerStore((state) => (state.stored?.uid === account?.uid ? state.stored : null));
+  const [isRead, hasPulled] = [!account || !!stored, (stored?.trades.pulledRev ?? null) !== null];
+  const trades = stored?.trades.versions ?? NONE;
+  const accounts = stored?.accounts.versions ?? NONE;
+  const plans = stored?.plans.versions ?? NONE;
+  const data = useMemo(
+    () => (isRead ? tradesOf({ trades, accounts, plans }, hasPulled) : undefined),
+    [isRead, trades, accounts, plans, hasPulled],
+  );
+
+  const sync = useQuery({
+    queryKey: userQueryKey(account?.uid, 'ledger'),
+    queryFn: account ? () => loadAndSync(account).then(() => true) : skipToken,
+    staleTime: RETRY_UNSENT_MS,
+    refetchInterval: data?.unsentCount ? RETRY_UNSENT_MS : SYNC_EVERY_MS,
+  });
+
+  // A new device must not call a ledger empty, or show half of it, before it has asked the cloud.
+  const isFirstSync = account !== null && !hasPulled && !sync.isFetched && !data?.trades.length;
+  return {
+    data: isFirstSync ? undefined : data,
+    isLoading: isFirstSync,
+    hasFailed: sync.errorUpdatedAt > sync.dataUpdatedAt,
+  };
+}

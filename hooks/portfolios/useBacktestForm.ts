@@ -1,0 +1,48 @@
+import { useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { isIsoDate } from '@/core/common/dates';
+import type { BacktestProblem, BacktestRequest } from '@/core/portfolios/backtest/backtest';
+import { weightProblem, type BacktestEntry, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
+import { useBacktest, type BacktestRun } from './useBacktest';
+import type { ScreenData } from '../common/useScreenData';
+
+export interface BacktestForm extends BacktestRun {
+  entry: BacktestEntry;
+  /** What blocks the run, once the user has tried it. */
+  problem: BacktestProblem | undefined;
+  weightError: (weight: WeightEntry) => string | undefined;
+  dateError: (end: 'from' | 'to') => string | undefined;
+  change: (typed: Partial<BacktestEntry>) => void;
+  submit: () => void;
+}
+
+export function useBacktestForm(
+  initial: BacktestEntry,
+  onRun: (request: BacktestRequest) => void,
+): ScreenData<BacktestForm> & { data: BacktestForm } {
+  const { t } = useTranslation();
+  const formik = useFormik({ initialValues: initial, onSubmit: () => Promise.resolve().then(runIfPossible) });
+  const source = useBacktest(formik.values);
+  const run = source.data;
+  const hasTried = formik.submitCount > 0;
+
+  function runIfPossible(): void {
+    if (run.request && run.outcome?.backtest) onRun(run.request);
+  }
+
+  const data: BacktestForm = {
+    ...run,
+    entry: formik.values,
+    problem: hasTried ? run.outcome?.problem : undefined,
+    weightError(weight) {
+      if (!source.isLoading && run.missingCodes.includes(weight.fundCode))
+        return t('problem.fundNotAtHand', { code: weight.fundCode });
+      const problem = weightProblem(weight);
+      return hasTried && problem ? t(`problem.${problem}`, { decimals: 2 }) : undefined;
+    },
+    dateError: (end) => (hasTried && !isIsoDate(run.range[end]) ? t('problem.notADate') : undefined),
+    change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
+    submit: () => void formik.submitForm(),
+  };
+  return { ...source, data };
+}

@@ -1,0 +1,70 @@
+import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { mixOfEntry, weightEntriesOf, weightProblem, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
+import { mixProblem } from '@/core/portfolios/mix';
+import { mixOf, portfolioKey, targetOf, type Portfolio, type Target } from '@/core/portfolios/portfolio';
+import { backtestProblemText } from '@/locales/text/problems';
+import { useFundNames } from '../funds/useFundNames';
+import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
+
+interface MixEntry {
+  weights: WeightEntry[];
+  /** A draft's name, or a rebalance's note. */
+  text: string;
+}
+
+export interface MixForm extends MixEntry {
+  hasTried: boolean;
+  /** What is wrong with the mix, once the user has tried it. */
+  problem: string | undefined;
+  guard: LeaveGuard;
+  nameOf: (fundCode: string) => string;
+  errorOf: (weight: WeightEntry) => string | undefined;
+  change: (typed: Partial<MixEntry>) => void;
+  submit: () => void;
+}
+
+// A browser's back button closes a form with no chance to ask, so what was typed waits here for its return.
+const unfinished = new Map<string, MixEntry>();
+
+export function useMixForm(
+  portfolio: Portfolio<number>,
+  text: string,
+  onValid: (target: Target, text: string) => void,
+): MixForm {
+  const { t } = useTranslation();
+  const blank = { weights: weightEntriesOf(mixOf(portfolio.target)), text };
+  const formKey = JSON.stringify([portfolioKey(portfolio), portfolio.seq, blank]);
+  const [initialValues] = useState(unfinished.get(formKey) ?? blank);
+  const formik = useFormik({
+    initialValues,
+    onSubmit(typed) {
+      const mix = mixOfEntry(typed.weights);
+      if (!mixProblem(mix)) onValid(targetOf(mix), typed.text.trim());
+    },
+  });
+  const { values } = formik;
+  useEffect(() => void unfinished.set(formKey, values), [formKey, values]);
+
+  const guard = useLeaveGuard(JSON.stringify(values) !== JSON.stringify(blank));
+  const forgetting = (next: () => void) => (): void => {
+    unfinished.delete(formKey);
+    next();
+  };
+  const hasTried = formik.submitCount > 0;
+  const problem = hasTried ? mixProblem(mixOfEntry(values.weights)) : null;
+  return {
+    ...values,
+    hasTried,
+    problem: problem ? backtestProblemText(t, problem) : undefined,
+    guard: { ...guard, leave: forgetting(guard.leave), release: forgetting(guard.release) },
+    nameOf: useFundNames(true),
+    errorOf(weight) {
+      const wrong = hasTried && weightProblem(weight);
+      return wrong ? t(`problem.${wrong}`, { decimals: 2 }) : undefined;
+    },
+    change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
+    submit: () => void formik.submitForm(),
+  };
+}

@@ -1,6 +1,0 @@
-import { PALETTES, type Palette } from '@/constants/palettes';
-import { gainColourOf, useSettings } from '@/stores/settings';
-
-export function usePalette(): Palette {
-  return useSettings((settings) => PALETTES[settings.theme][gainColourOf(settings)]);
-}

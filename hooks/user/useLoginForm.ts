@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { cleanEmail, loginProblems, type LoginEntry, type LoginProblems } from '@/core/user/loginEntry';
+import { sendPasswordReset, signIn } from '@/lib/user/auth';
+import { failureOf } from '@/lib/common/failures';
+import { signUp } from '@/stores/user/session';
+import { languageOf, useSettings } from '@/stores/user/settings';
+
+export interface LoginForm {
+  entry: LoginEntry;
+  errorOf: (field: keyof LoginProblems) => string | undefined;
+  /** Why the server refused, or that it was not reached. */
+  failure: string | undefined;
+  isResetSent: boolean;
+  isBusy: boolean;
+  change: (typed: Partial<LoginEntry>) => void;
+  switchTo: (purpose: LoginEntry['purpose']) => void;
+  submit: () => void;
+}
+
+const BLANK: LoginEntry = { purpose: 'signIn', name: '', email: '', password: '', acceptsTerms: false };
+
+function send({ purpose, name, email, password }: LoginEntry): Promise<void> {
+  const login = { email: cleanEmail(email), password };
+  if (purpose === 'reset') return sendPasswordReset(login.email, languageOf(useSettings.getState()));
+  return purpose === 'signUp' ? signUp(login, name.trim()) : signIn(login);
+}
+
+export function useLoginForm(): LoginForm {
+  const { t } = useTranslation();
+  // The mutation holds the password, so it is not kept once the form has gone.
+  const request = useMutation({ mutationFn: send, gcTime: 0 });
+  const formik = useFormik({
+    initialValues: BLANK,
+    validate: loginProblems,
+    onSubmit: (entry) => request.mutate(entry),
+  });
+  const entry = formik.values;
+  return {
+    entry,
+    errorOf(field) {
+      const problem = loginProblems(entry)[field];
+      return problem && formik.submitCount > 0 ? t(`problem.${problem}`) : undefined;
+    },
+    failure: request.isError ? t(`failure.${failureOf(request.error)}`) : undefined,
+    isResetSent: request.isSuccess && entry.purpose === 'reset',
+    isBusy: request.isPending,
+    change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
+    switchTo(purpose) {
+      request.reset();
+      formik.resetForm({ values: { ...entry, purpose } });
+    },
+    submit: () => void (request.isPending || formik.submitForm()),
+  };
+}

@@ -1,0 +1,22 @@
+import { arrayRemove, arrayUnion, deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { firebase } from './firebase';
+import { overNetwork } from '../network';
+
+/** A field's value that the server replaces with its own time. */
+export function serverNow(): object {
+  return serverTimestamp();
+}
+
+/** Sets these fields, and creates the document if it is missing. */
+export function writeFields(path: string, fields: object): Promise<void> {
+  return overNetwork(() => setDoc(doc(firebase().db, path), fields, { merge: true }));
+}
+
+export function removeDoc(path: string): Promise<void> {
+  return overNetwork(() => deleteDoc(doc(firebase().db, path)));
+}
+
+/** Changes only this one item of a list, so that two devices cannot undo each other. */
+export function writeListed(path: string, field: string, item: string, isListed: boolean): Promise<void> {
+  return writeFields(path, { [field]: isListed ? arrayUnion(item) : arrayRemove(item) });
+}

@@ -1,0 +1,20 @@
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { MINUTE_MS } from '@/core/common/dates';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // A query runs offline too, because it starts by reading the device's copy.
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      retry: (failureCount) => onlineManager.isOnline() && failureCount < 1,
+      staleTime: 5 * MINUTE_MS,
+      structuralSharing: false,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export function refreshShownData(): Promise<void> {
+  return queryClient.invalidateQueries({ type: 'active' });
+}

@@ -1,0 +1,53 @@
+import type { ToldNews } from '@/core/user/notices/notice';
+import { userStorage } from '@/lib/common/device/deviceStorage';
+import { notifier } from './notifier';
+
+export interface LocalNotification extends ToldNews {
+  /** Another of the same id takes its place. */
+  id: string;
+}
+
+export interface Reminder extends LocalNotification {
+  atMs: number;
+}
+
+/** The device's own notifications. There is no push service. */
+export interface Notifier {
+  isAllowed: () => Promise<boolean>;
+  ask: () => Promise<boolean>;
+  /** A null time is now. */
+  raise: (notification: LocalNotification, atMs: number | null) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
+  /** Resolves to how to stop. */
+  watchTaps: (open: (href: string) => void) => Promise<() => void>;
+}
+
+export type Permission = 'allowed' | 'refused' | 'unasked';
+
+// Android answers "denied" both before the question and after a refusal, so the app remembers that it asked.
+const ASKED_KEY = 'askedForNotifications';
+
+export async function notificationPermission(): Promise<Permission> {
+  if (await notifier.isAllowed()) return 'allowed';
+  const [asked] = await userStorage.get([ASKED_KEY]);
+  return asked ? 'refused' : 'unasked';
+}
+
+/** Whether notifications are allowed. The user is asked only the first time. */
+export async function askForNotifications(): Promise<boolean> {
+  const permission = await notificationPermission();
+  if (permission !== 'unasked') return permission === 'allowed';
+  await userStorage.set([[ASKED_KEY, 'true']]);
+  return notifier.ask();
+}
+
+export async function showNotification(notification: LocalNotification): Promise<void> {
+  if (await notifier.isAllowed()) await notifier.raise(notification, null);
+}
+
+/** Does nothing without permission, or for a time that has passed. */
+export async function scheduleReminder({ atMs, ...notification }: Reminder): Promise<void> {
+  if (atMs > Date.now() && (await notifier.isAllowed())) await notifier.raise(notification, atMs);
+}
+
+export const { cancel: cancelReminder, watchTaps: watchNotificationTaps } = notifier;

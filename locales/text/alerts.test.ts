@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+import {
+  alertsOf,
+  dividendSighting,
+  fearGreedSighting,
+  indexSighting,
+  managerSighting,
+} from '@/core/user/alerts/sightings';
+import { epochDay } from '@/core/common/dates';
+import { fundOf } from '@/test/support/market';
+import { tellAlert } from './alerts';
+import { createTranslator } from '../translator';
+
+const { t } = createTranslator('en');
+const TODAY = epochDay('2024-03-05');
+
+/** What each look in turn tells the user. A null is a run in which they had not asked. */
+function told(sightings) {
+  let marks = {};
+  return sightings.map((sighting) => {
+    const found = alertsOf(sighting ? [sighting] : [], JSON.parse(JSON.stringify(marks)));
+    ({ marks } = found);
+    return found.news.map((news) => Object.values(tellAlert(t, news)).join(' | ')).join();
+  });
+}
+
+test('fear-greed is told as it enters an extreme, and not while it stays there', () => {
+  expect(
+    told([10, 25, 24, 3, 76, 75].map((reading) => fearGreedSighting({ days: [TODAY], values: [reading] }))),
+  ).toEqual([
+    '',
+    '',
+    'Fear-Greed: Extreme fear | It stood at 24 on 2024-03-05. | /fear-greed',
+    '',
+    expect.stringContaining('Extreme greed'),
+    '',
+  ]);
+});
+
+test('an index is told as it crosses the chosen percentile, either way', () => {
+  const level = { indexCode: '000300', measure: 'pb', percentile: 20 };
+  const at = (pbPct) => indexSighting(level, [{ indexCode: '000300', name: '样本300', date: '2024-03-05', pbPct }]);
+  expect(told([30, 19.96, 5, 20, null].map(at))).toEqual([
+    '',
+    '样本300: PB percentile fell below 20% | It stood at 19.96% on 2024-03-05. | /valuation/000300',
+    '',
+    expect.stringContaining('reached 20%'),
+    '',
+  ]);
+});
+
+test('a change of manager names who came and went, and one from before the user asked is not news', () => {
+  const runBy = (...names) =>
+    managerSighting({ code: '000001', name: 'Growth', managers: names.map((name) => ({ id: name, name })) });
+  expect(told([runBy('An', 'Bo'), runBy('Bo', 'An'), runBy('Bo', 'Cai'), null, runBy('Du')])).toEqual([
+    '',
+    '',
+    'Growth has changed manager | Joined: Cai. Left: An. | /fund/000001',
+    '',
+    '',
+  ]);
+});
+
+test('a new dividend is told once, and neither a split nor a backfilled old one is', () => {
+  const rows = [
+    ['2023-01-03', 1],
+    ['2023-06-01', 1, { dividend: 0.1 }],
+    ['2024-03-01', 1, { split: 2 }],
+    ['2024-03-04', 1, { dividend: 0.035 }],
+  ];
+  expect(told([1, 2, 3, 4, 4].map((count) => dividendSighting(fundOf(rows.slice(0, count)), TODAY)))).toEqual([
+    '',
+    '',
+    '',
+    expect.stringContaining('¥0.035 a unit, with an ex-date of 2024-03-04.'),
+    '',
+  ]);
+});

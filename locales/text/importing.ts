@@ -1,0 +1,116 @@
+import type { TFunction } from 'i18next';
+import { formatNav, formatUnits } from '@/core/common/format';
+import { MIXED_READINGS } from '@/core/ledger/import/read/conventions';
+import type { Doubt } from '@/core/ledger/import/review/doubts';
+import { unusedPlaces, type Layout } from '@/core/ledger/import/read/layout';
+import { scaledSizeOf } from '@/core/ledger/import/cells/numberCells';
+import type { Answers, Question, Reading } from '@/core/ledger/import/read/reading';
+import type { RowProblem } from '@/core/ledger/import/read/rows';
+import type { FileRefusal } from '@/core/ledger/import/read/sheet';
+import { oversellText } from './problems';
+
+const QUOTED_LETTERS = 40;
+
+function clipped(text: string): string {
+  return text.length > QUOTED_LETTERS ? `${text.slice(0, QUOTED_LETTERS)}…` : text;
+}
+
+export function fileRefusalText(t: TFunction, { problem, line }: FileRefusal): string {
+  return t(`fileProblem.${problem}`, { line });
+}
+
+export function rowProblemText(t: TFunction, problem: RowProblem): string {
+  switch (problem.of) {
+    case 'cell':
+      return t(`cellProblem.${problem.fault}`, {
+        field: t(`importField.${problem.field}`),
+        text: clipped(problem.text),
+      });
+    case 'row':
+      return t(`rowProblem.${problem.fault}`);
+    case 'double':
+      return t(`rowProblem.double.${problem.about}`, { date: problem.date });
+    case 'fund':
+      return t('rowProblem.unknownFund', { code: problem.code });
+    case 'sell':
+      return oversellText(t, problem.line, problem.isOwn ? problem.line.trade.id : '');
+  }
+}
+
+export function doubtText(t: TFunction, doubt: Doubt): string {
+  if (doubt.about === 'fee') return t('importing.doubt.fee');
+  if (doubt.about === 'nav') return t('importing.doubt.nav', { nav: formatNav(doubt.navE4) });
+  return t('importing.doubt.units', { units: formatUnits(doubt.unitsE2) });
+}
+
+export function columnTitle(t: TFunction, { columns }: Layout, place: number): string {
+  return clipped(columns[place].title) || t('importing.columnNumber', { number: place + 1 });
+}
+
+/** A column's title with one of its values, which tells two of one title apart. */
+export function columnText(t: TFunction, layout: Layout, place: number): string {
+  return [columnTitle(t, layout, place), clipped(layout.columns[place].sample)].filter(Boolean).join(' · ');
+}
+
+/** What of a file was passed over, so that nothing is in silence. Empty when nothing was. */
+export function passedOverText(t: TFunction, { layout, question, skippedLines }: Reading): string {
+  const titles =
+    layout && !question
+      ? unusedPlaces(layout).flatMap((place) => (layout.sumPlaces.includes(place) ? [] : columnTitle(t, layout, place)))
+      : [];
+  return [
+    titles.length > 0 && t('importing.unusedColumns', { titles: titles.join(', ') }),
+    skippedLines.length > 0 && t('importing.skippedLines', { lines: clipped(skippedLines.join(', ')) }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export interface AskedQuestion {
+  text: string;
+  options: { label: string; answer: Answers }[];
+}
+
+export function askedQuestion(t: TFunction, question: Question, layout: Layout | null): AskedQuestion {
+  if (question.about === 'sheet')
+    return {
+      text: t('importQuestion.sheet'),
+      options: question.names.map((sheet) => ({ label: sheet, answer: { sheet } })),
+    };
+  if (question.about === 'mixed')
+    return {
+      text: t('importQuestion.mixed', {
+        column: clipped(question.column),
+        line: question.line,
+        text: clipped(question.text),
+      }),
+      options: MIXED_READINGS.map((mixed) => ({ label: t(`importQuestion.counts.${mixed}`), answer: { mixed } })),
+    };
+  if (question.about === 'dateOrder' || question.about === 'decimalMark') {
+    const options =
+      question.about === 'dateOrder'
+        ? question.orders.map((dateOrder) => ({ label: t(`importQuestion.order.${dateOrder}`), answer: { dateOrder } }))
+        : (['.', ','] as const).map((decimalMark) => ({
+            label: formatUnits(scaledSizeOf(question.cell, decimalMark, 2)),
+            answer: { decimalMark },
+          }));
+    return {
+      text: t(`importQuestion.${question.about}`, { line: question.line, text: clipped(question.text) }),
+      options,
+    };
+  }
+
+  const { about, field, places } = question;
+  const titles = places.map((place) => (layout ? columnText(t, layout, place) : ''));
+  const options: AskedQuestion['options'] = places.map((place, index) => ({
+    label: about === 'unknownUnit' ? t('importQuestion.takeAsIs') : titles[index],
+    answer: { columns: { [field]: place } },
+  }));
+  if (about === 'unknownUnit')
+    options.push({ label: t('importQuestion.leaveOut'), answer: { columns: { [field]: null } } });
+  if (about === 'missingColumn' && field === 'type')
+    for (const kind of ['buy', 'opening'] as const)
+      options.push({ label: t(`importQuestion.allAre.${kind}`), answer: { kind } });
+  const key = options.length === 0 ? 'noColumn' : about;
+  return { text: t(`importQuestion.${key}`, { field: t(`importField.${field}`), column: titles[0] }), options };
+}

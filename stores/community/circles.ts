@@ -1,0 +1,29 @@
+import type { Circle } from '@/core/community/circle';
+import { communityPaths } from '@/core/community/paths';
+import { circleResource, popularCirclesResource } from '@/lib/community/circles';
+import { Fetched, type Resource } from '@/lib/market/resource';
+import { queryClient } from '@/lib/common/queries';
+import { setListed, type OwnList } from '../common/ownLists';
+import type { Account } from '../user/session';
+
+export const MEMBERSHIPS: OwnList = { pathOf: communityPaths.memberships, field: 'circleIds' };
+
+function show<Value>({ queryKey }: Resource<Value>, change: (value: Value) => Value): void {
+  queryClient.setQueryData<Fetched<Value>>(
+    queryKey,
+    (held) => held && new Fetched([change(held.value)], change(held.value)),
+  );
+}
+
+/** The server counts a moment later, so the user's own part is added to what is on screen. */
+export function showCircleCount(id: string, field: 'memberCount' | 'postCount', change: 1 | -1): void {
+  const counted = (circle: Circle): Circle =>
+    circle.id === id ? { ...circle, [field]: Math.max(0, circle[field] + change) } : circle;
+  show(circleResource(id), (circle) => circle && counted(circle));
+  show(popularCirclesResource, (circles) => circles.map(counted));
+}
+
+export async function setJoined(account: Account, circleId: string, isJoined: boolean): Promise<void> {
+  await setListed(MEMBERSHIPS, account, circleId, isJoined);
+  showCircleCount(circleId, 'memberCount', isJoined ? 1 : -1);
+}

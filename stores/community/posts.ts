@@ -1,0 +1,129 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import { DELETE_POST } from '@/core/community/moderation';
+import { communityPaths } from '@/core/community/paths';
+import { newPostDocs, VISIBLE, type Like, type Post, type Reply } from '@/core/community/post';
+import type { QuotaKind } from '@/core/community/quota';
+import { callServer } from '@/lib/common/firebase/calls';
+import { circleResource } from '@/lib/community/circles';
+import { photoShelf } from '@/lib/community/photoShelf';
+import type { SeenPost } from '@/lib/community/posts';
+import { fetchDoc } from '@/lib/common/firebase/firebase';
+import { newId } from '@/lib/common/ids';
+import { newQueue } from '@/lib/common/inTurn';
+import type { Page } from '@/lib/common/firebase/pages';
+import { queryClient } from '@/lib/common/queries';
+import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
+import { showCircleCount } from './circles';
+import { actAs, userQueryKey, type Account } from '../user/session';
+import { changeUnsent, discardUnsent, unsentKey, useUnsent, type Unsent } from './unsent';
+import { NotSent, sendWriting } from './writing';
+
+const likeInTurn = newQueue();
+const likesUnderWay = new Map<string, { count: number; isStored: boolean }>();
+
+/** The server's counts follow a moment later, so the user's own doing is shown without asking for them. */
+function showChange(uid: string, id: string, change: (post: SeenPost) => SeenPost | []): void {
+  queryClient.setQueriesData<InfiniteData<Page<SeenPost>>>(
+    { queryKey: userQueryKey(uid, 'posts') },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({
+          ...page,
+          docs: page.docs.flatMap((post) => (post.id === id ? change(post) : post)),
+        })),
+      },
+  );
+}
+
+/** Whether the server holds what these documents say, whoever's try brought it there. */
+async function areStored(docs: Record<string, object>): Promise<boolean> {
+  const contentOf = (doc: unknown): string => JSON.stringify(doc, ['text', 'tags', 'imageUrls', 'jpeg']);
+  for (const [path, doc] of Object.entries(docs)) if (contentOf(await fetchDoc(path)) !== contentOf(doc)) return false;
+  return true;
+}
+
+/** The draft goes only once the server has exactly what it says. Otherwise it stays, as a new one. */
+export async function sendDraft(
+  account: Account,
+  place: string,
+  kind: QuotaKind,
+  docs: Record<string, object>,
+): Promise<void> {
+  const key = unsentKey(account.uid, place);
+  const draft = useUnsent.getState()[key];
+  const [{ text, tags = [] }] = Object.values(docs) as { text: string; tags?: string[] }[];
+  const isSent = (await sendWriting(account, { kind, docs, texts: [text, ...tags] })) || (await areStored(docs));
+  void queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, kind) });
+
+  if (isSent && useUnsent.getState()[key] === draft) return discardUnsent(key);
+  changeUnsent(key, () => ({ id: newId() }));
+  if (!isSent) throw new NotSent('sentEarlier');
+}
+
+export async function sendPost(
+  account: Account,
+  circleId: string,
+  { id, text, tags, photoIds }: Unsent,
+): Promise<void> {
+  const photos = await Promise.all(photoIds.map((photoId) => photoShelf.get(photoId)));
+  if (!photos.every((photo) => photo !== undefined)) throw new NotSent('photoLost');
+  // Asked for afresh, since it may have been renamed or closed while the post was being written.
+  const circle = (await queryClient.fetchQuery({ ...circleResource(circleId), staleTime: 0 })).value;
+  if (!circle || circle.isClosed) throw new NotSent('circleClosed');
+  const words = { id, circleId, circleName: circle.name, authorId: account.uid, text: text.trim(), tags };
+  await sendDraft(account, communityPaths.circle(circle.id), 'posts', newPostDocs(words, photos, serverNow()));
+  showCircleCount(circle.id, 'postCount', 1);
+}
+
+export async function sendReply(account: Account, postId: string, { id, text }: Unsent): Promise<void> {
+  const reply: Reply<object> = {
+    id,
+    postId,
+    authorId: account.uid,
+    text: text.trim(),
+    ...VISIBLE,
+    createdAt: serverNow(),
+  };
+  await sendDraft(account, communityPaths.post(postId), 'replies', { [communityPaths.reply(postId, id)]: reply });
+  showChange(account.uid, postId, (post) => ({ ...post, replyCount: post.replyCount + 1 }));
+}
+
+export async function deletePost(account: Account, { id, circleId, status }: Post<number>): Promise<void> {
+  await actAs(account, () => callServer(DELETE_POST, { postId: id }));
+  showChange(account.uid, id, () => []);
+  if (status === 'visible') showCircleCount(circleId, 'postCount', -1);
+}
+
+export async function deleteReply(account: Account, { postId, id }: Reply<number>): Promise<void> {
+  await actAs(account, () => removeDoc(communityPaths.reply(postId, id)));
+  showChange(account.uid, postId, (post) => ({ ...post, replyCount: Math.max(0, post.replyCount - 1) }));
+  await queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, 'replies') });
+}
+
+/** Shows at once, and is taken back if the server does not get it. */
+export async function setLiked(account: Account, postId: string, isLiked: boolean): Promise<void> {
+  const show = (isOn: boolean): void =>
+    showChange(account.uid, postId, (post) => ({
+      ...post,
+      isLiked: isOn,
+      likeCount: post.likeCount + Number(isOn) - Number(post.isLiked),
+    }));
+  const path = communityPaths.like(account.uid, postId);
+  const write = (): Promise<void> =>
+    isLiked ? writeFields(path, { postId, at: serverNow() } satisfies Like<object>) : removeDoc(path);
+  const taps = likesUnderWay.get(path) ?? { count: 0, isStored: !isLiked };
+  likesUnderWay.set(path, taps);
+  taps.count += 1;
+  show(isLiked);
+  try {
+    await likeInTurn(() => actAs(account, write));
+    taps.isStored = isLiked;
+  } finally {
+    taps.count -= 1;
+    if (taps.count === 0) {
+      likesUnderWay.delete(path);
+      show(taps.isStored);
+    }
+  }
+}

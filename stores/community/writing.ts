@@ -1,0 +1,36 @@
+import { communityPaths } from '@/core/community/paths';
+import { quotaPath, type QuotaKind } from '@/core/community/quota';
+import { blockedWordIn, type BlockedWords } from '@/core/community/words';
+import { writeWithinQuota } from '@/lib/community/quota';
+import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
+import { queryClient } from '@/lib/common/queries';
+import { actAs, userQueryKey, type Account } from '../user/session';
+
+/** The app's own reason for not sending something, which it has words for. */
+export class NotSent extends Error {
+  constructor(
+    readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'circleClosed' | 'followsMost' | 'blocksMost',
+    readonly word = '',
+  ) {
+    super(reason);
+  }
+}
+
+/** The rules would refuse it too, but could not say for which word. */
+export async function requireClean(texts: readonly string[]): Promise<void> {
+  const blocked = texts.length > 0 ? await fetchDoc<BlockedWords>(communityPaths.blockedWords) : null;
+  const word = blockedWordIn(texts.join('\n'), blocked?.words ?? []);
+  if (word !== undefined) throw new NotSent('blockedWord', word);
+}
+
+/** False means that it was there already, from an earlier try whose answer was lost. */
+export function sendWriting(
+  account: Account,
+  { kind, docs, texts }: { kind: QuotaKind; docs: Record<string, object>; texts: readonly string[] },
+): Promise<boolean> {
+  const { uid } = account;
+  return actAs(account, async () => {
+    await requireClean(texts);
+    return writeWithinQuota(firebase().db, { uid, kind, docs });
+  }).finally(() => void queryClient.invalidateQueries({ queryKey: userQueryKey(uid, quotaPath(uid, kind)) }));
+}

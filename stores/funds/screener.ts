@@ -1,0 +1,16 @@
+import { NO_FILTER, type FundFilter, type FundOrder } from '@/core/funds/catalogue/screener';
+import { storedOnDevice } from '../common/storedOnDevice';
+
+export interface Screening {
+  filter: FundFilter;
+  order: FundOrder;
+}
+
+export const useScreenerStore = storedOnDevice<Screening>('screener', {
+  filter: NO_FILTER,
+  order: { figure: 'score', isDescending: true },
+});
+
+export function setFilter(filter: FundFilter): void {
+  useScreenerStore.setState({ filter });
+}

@@ -1,0 +1,75 @@
+import {
+  ISSUE_ACCOUNT_TOKEN,
+  VERIFY_RECEIPT,
+  type Purchase,
+  type PurchaseState,
+  type Receipt,
+} from '@/core/learning/purchase';
+import { learningQueries } from '@/core/learning/queries';
+import { paths } from '@/core/common/documents/paths';
+import { ask } from '@/core/common/documents/queryShape';
+import { callServer } from '@/lib/common/firebase/calls';
+import { userStorage } from '@/lib/common/device/deviceStorage';
+import { refusalReasonOf } from '@/lib/common/failures';
+import type { Billing } from '@/lib/learning/billing';
+import { deliverAll, deliverReceipt, type Courier } from '@/lib/learning/receipts';
+import { fetchPage, type Cursor } from '@/lib/common/firebase/pages';
+import { refreshShownData } from '@/lib/common/queries';
+import { surroundings } from '@/lib/surroundings';
+import { actAs, type Account } from '../user/session';
+
+/** Why a payment has not opened its course. */
+export type Snag = 'unconfirmed' | 'unverified' | 'anotherAccount';
+
+export type BuyOutcome = PurchaseState | Snag | 'cancelled';
+
+export interface Restored {
+  courseCount: number;
+  snag: Snag | undefined;
+}
+
+function courierOf(account: Account): Courier {
+  return {
+    uid: account.uid,
+    storage: userStorage,
+    verify: (receipt) => actAs(account, () => callServer(VERIFY_RECEIPT, receipt)),
+    finish: async (receipt) => surroundings.billing?.finish(receipt),
+  };
+}
+
+function snagOf(error: unknown): Snag {
+  const reason = refusalReasonOf(error);
+  return reason === 'anotherAccount' ? reason : reason ? 'unverified' : 'unconfirmed';
+}
+
+export async function buyCourse(account: Account, billing: Billing, productId: string): Promise<BuyOutcome> {
+  const accountToken = await actAs(account, () => callServer(ISSUE_ACCOUNT_TOKEN, null));
+  const deliver = (receipt: Receipt): Promise<BuyOutcome> => deliverReceipt(courierOf(account), receipt).catch(snagOf);
+
+  // Nobody is asked to pay for what the store says that they have already paid for.
+  const owned = (await billing.owned()).find((receipt) => receipt.productId === productId);
+  const earlier = owned && (await deliver(owned));
+  if (earlier && earlier !== 'refunded') return earlier;
+
+  const checkout = await billing.buy(productId, accountToken);
+  if (checkout.outcome === 'cancelled') return 'cancelled';
+  return checkout.receipt ? deliver(checkout.receipt) : 'pending';
+}
+
+/** Sends these receipts, and any that the server has not confirmed yet. */
+export async function sendReceipts(account: Account, receipts?: Receipt[]): Promise<Snag[]> {
+  return (await deliverAll(courierOf(account), receipts)).map(snagOf);
+}
+
+async function fetchOwnedCourseIds(uid: string, after: Cursor = null): Promise<string[]> {
+  const { docs, next } = await fetchPage<Purchase<number>>(ask(learningQueries.purchases, {}, paths.user(uid)), after);
+  const ids = docs.flatMap(({ state, courseId }) => (state === 'active' ? courseId : []));
+  return next ? [...ids, ...(await fetchOwnedCourseIds(uid, next))] : ids;
+}
+
+export async function restorePurchases(account: Account): Promise<Restored> {
+  const snags = await sendReceipts(account, await surroundings.billing?.owned());
+  const courseIds = await actAs(account, () => fetchOwnedCourseIds(account.uid));
+  void refreshShownData();
+  return { courseCount: new Set(courseIds).size, snag: snags.at(0) };
+}

@@ -1,0 +1,39 @@
+import type { TFunction } from 'i18next';
+import { reminderAtMs, sessionPath } from '@/core/learning/session';
+import { clockEntryOf } from '@/core/learning/sessionEntry';
+import { askForNotifications, cancelReminder, scheduleReminder } from '@/lib/user/notifications';
+import { useNoticeSwitches } from '../user/noticeSwitches';
+import { useViewing, type FollowedSession } from './viewing';
+
+function followedExcept(id: string): FollowedSession[] {
+  return useViewing.getState().followed.filter((session) => session.id !== id);
+}
+
+export function noteFollowed({ id, title, startAt }: FollowedSession): void {
+  useViewing.setState({ followed: [...followedExcept(id), { id, title, startAt }] });
+}
+
+/** Sets the session's reminder anew, or cancels it if none is wanted or the session's time has passed. */
+export function remindOf(t: TFunction, { id, title, startAt }: FollowedSession, isWanted: boolean): Promise<void> {
+  const atMs = isWanted ? reminderAtMs(startAt, Date.now()) : null;
+  if (atMs === null) return cancelReminder(sessionPath(id));
+  const body = t('live.reminder', { time: clockEntryOf(startAt).time });
+  return scheduleReminder({ id: sessionPath(id), title, body, href: `/live/${id}`, atMs });
+}
+
+/** The follow does not wait for the permission's question, which may never be answered. */
+export async function followSession(
+  t: TFunction,
+  session: FollowedSession,
+): Promise<'set' | 'notAllowed' | 'switchedOff'> {
+  noteFollowed(session);
+  if (!(await askForNotifications())) return 'notAllowed';
+  const isOn = useNoticeSwitches.getState().sessionReminder;
+  await remindOf(t, session, isOn && useViewing.getState().followed.some(({ id }) => id === session.id));
+  return isOn ? 'set' : 'switchedOff';
+}
+
+export function unfollowSession(id: string): Promise<void> {
+  useViewing.setState({ followed: followedExcept(id) });
+  return cancelReminder(sessionPath(id));
+}

@@ -1,0 +1,113 @@
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { BOOKS, type BookItems } from '@/core/ledger/sync/books';
+import { edited, liveItems, type Version } from '@/core/ledger/sync/merge';
+import type { BookName } from '@/core/ledger/sync/stored';
+import { fundCodesOf } from '@/core/ledger/model/trade';
+import { keysOf } from '@/core/common/collections/records';
+import { userStorage } from '@/lib/common/device/deviceStorage';
+import { firebase } from '@/lib/common/firebase/firebase';
+import { newId } from '@/lib/common/ids';
+import { newQueue } from '@/lib/common/inTurn';
+import { openCloud } from '@/lib/ledger/cloud';
+import { openShelf, type Shelf, type StoredBook, type Update } from '@/lib/ledger/shelf';
+import { syncBook } from '@/lib/ledger/sync';
+import { ledgerResources } from '@/lib/market/resources';
+import { queryClient } from '@/lib/common/queries';
+import { actAs, userQueryKey, useSession, type Account } from '../user/session';
+
+export type StoredLedger = { [Name in BookName]: StoredBook<BookItems[Name]> };
+
+type Shelves = { [Name in BookName]: Shelf<BookItems[Name]> };
+
+interface LedgerState {
+  /** A mirror of the device's storage. It names its user, so that nobody is shown another's for a single frame. */
+  stored: (StoredLedger & { uid: string }) | null;
+}
+
+export const useLedgerStore = create<LedgerState>(() => ({ stored: null }));
+
+const shelvesByUser = new Map<string, Shelves>();
+const syncInTurn = newQueue();
+
+function shelvesOf(uid: string): Shelves {
+  const shelves = shelvesByUser.get(uid) ?? {
+    accounts: openShelf(userStorage, uid, BOOKS.accounts),
+    trades: openShelf(userStorage, uid, BOOKS.trades),
+    plans: openShelf(userStorage, uid, BOOKS.plans),
+  };
+  shelvesByUser.set(uid, shelves);
+  return shelves;
+}
+
+/** Read from storage, so that a change is checked against what another browser tab has saved too. */
+export async function storedLedger(uid: string): Promise<StoredLedger> {
+  const { accounts, trades, plans } = shelvesOf(uid);
+  return { accounts: await accounts.read(), plans: await plans.read(), trades: await trades.read() };
+}
+
+async function mirror(uid: string): Promise<void> {
+  const stored = await storedLedger(uid);
+  const shown = useLedgerStore.getState().stored;
+  // Most syncs bring nothing, and should redraw nothing.
+  const isShown = shown?.uid === uid && keysOf(BOOKS).every((name) => shallow(shown[name], stored[name]));
+  if (!isShown && useSession.getState().account?.uid === uid) useLedgerStore.setState({ stored: { ...stored, uid } });
+}
+
+/** Reads the user's ledger and its prices from the device, without asking the server. */
+export async function restoreLedger(): Promise<void> {
+  const { account } = useSession.getState();
+  if (account) await mirror(account.uid);
+  const codes = fundCodesOf(liveItems(useLedgerStore.getState().stored?.trades.versions ?? []));
+  await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
+}
+
+function syncOne<Name extends BookName>(uid: string, name: Name): Promise<void> {
+  const host = { nowMs: Date.now, onFlushed: () => mirror(uid) };
+  return syncInTurn(() => syncBook(shelvesOf(uid)[name], openCloud(firebase().db, uid, BOOKS[name]), host));
+}
+
+/** Shows what the device has, then exchanges changes with the cloud. A book that fails holds up no other. */
+export async function loadAndSync(account: Account): Promise<void> {
+  const { uid } = account;
+  await mirror(uid);
+  await actAs(account, async () => {
+    const syncs = keysOf(BOOKS).map((name) => syncOne(uid, name));
+    await Promise.allSettled(syncs);
+    await mirror(uid);
+    await Promise.all(syncs);
+  });
+}
+
+function update<Name extends BookName>(uid: string, name: Name, updates: Update<BookItems[Name]>[]): Promise<void> {
+  return shelvesOf(uid)
+    [name].update(updates)
+    .finally(() => mirror(uid));
+}
+
+/** Resolves once the edits are safe on the device. The cloud gets them when it can. */
+export async function storeVersions<Name extends BookName>(
+  uid: string,
+  name: Name,
+  versions: readonly Version<BookItems[Name]>[],
+): Promise<void> {
+  const [editId, nowMs] = [newId(), Date.now()];
+  await update(
+    uid,
+    name,
+    versions.map((version) => ({ id: version.item.id, apply: (before) => edited(before, version, editId, nowMs) })),
+  );
+  void queryClient.invalidateQueries({ queryKey: userQueryKey(uid, 'ledger') });
+}
+
+export async function dismissOverwrite(name: BookName, id: string): Promise<void> {
+  const { account } = useSession.getState();
+  if (account) await update(account.uid, name, [{ id, apply: (mine) => mine && { ...mine, lost: null } }]);
+}
+
+/** Removes the user's whole ledger from the device. It waits for any sync under way, which would write some back. */
+export async function forgetLedger(uid: string): Promise<void> {
+  await syncInTurn(() => Promise.all(Object.values(shelvesOf(uid)).map((shelf) => shelf.clear())));
+  shelvesByUser.delete(uid);
+  if (useLedgerStore.getState().stored?.uid === uid) useLedgerStore.setState({ stored: null });
+}

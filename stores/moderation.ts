@@ -1,9 +1,0 @@
-import { MODERATE, type Order } from '@/core/community/moderation';
-import { callServer } from '@/lib/calls';
-import { queryClient } from '@/lib/queries';
-import { actAs, type Account } from './session';
-
-/** An order can change anything that is on screen, and a refusal means that the screen was out of date. */
-export async function giveOrder(account: Account, order: Order): Promise<void> {
-  await actAs(account, () => callServer(MODERATE, order)).finally(() => void queryClient.invalidateQueries());
-}

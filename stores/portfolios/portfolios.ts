@@ -1,0 +1,54 @@
+import { followPath, type Follow } from '@/core/user/follow';
+import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
+import { appendEntry, type NewEntry, type SeenPortfolio } from '@/lib/portfolios/log';
+import { queryClient } from '@/lib/common/queries';
+import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
+import { actAs, userQueryKey, type Account } from '../user/session';
+import { requireClean } from '../community/writing';
+import type { PortfolioRecord } from '@/core/portfolios/record/record';
+
+/** What a portfolio shows depends on who is looking, so all of it is kept under the viewer. */
+export function portfoliosQueryKey(viewerId: string | undefined, ...part: string[]): string[] {
+  return [...userQueryKey(viewerId, 'portfolios'), ...part];
+}
+
+export function refreshPortfolios(viewerId: string, ...part: string[]): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: portfoliosQueryKey(viewerId, ...part) });
+}
+
+/** A change that fails may still have landed, or have met another device's, so the screens look again either way. */
+export async function changePortfolios(account: Account, change: () => Promise<void>): Promise<void> {
+  await actAs(account, change).catch((error: unknown) => {
+    void refreshPortfolios(account.uid);
+    throw error;
+  });
+  await refreshPortfolios(account.uid);
+}
+
+export function addEntry(account: Account, seen: SeenPortfolio, entry: NewEntry): Promise<void> {
+  return changePortfolios(account, async () => {
+    const text = seen.status === 'draft' ? seen.name : entry.note;
+    if (entry.isPublic && text !== null) await requireClean([text]);
+    await appendEntry(firebase().db, seen, entry);
+  });
+}
+
+export async function setFollowingPortfolio(account: Account, key: string, isFollowing: boolean): Promise<void> {
+  const { uid } = account;
+  const path = followPath(uid, 'portfolio', key);
+  const follow: Follow<object> = { userId: uid, targetType: 'portfolio', targetId: key, createdAt: serverNow() };
+  await actAs(account, async () => {
+    // A follow from another device keeps its earlier date.
+    if (!!(await fetchDoc(path)) === isFollowing) return;
+    await (isFollowing ? writeFields(path, follow) : removeDoc(path));
+    // The server counts a moment later.
+    queryClient.setQueryData<PortfolioRecord | null>(
+      portfoliosQueryKey(uid, 'record', key),
+      (record) => record && { ...record, followerCount: Math.max(0, record.followerCount + (isFollowing ? 1 : -1)) },
+    );
+  });
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: userQueryKey(uid, path) }),
+    refreshPortfolios(uid, 'list'),
+  ]);
+}

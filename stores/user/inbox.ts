@@ -1,0 +1,52 @@
+import { AppState } from 'react-native';
+import type { Notice } from '@/core/user/notices/notice';
+import { unreadOf } from '@/core/user/notices/queries';
+import { markRead } from '@/lib/user/inbox';
+import { watchList } from '@/lib/common/live';
+import { fetchPage, type Cursor, type Page } from '@/lib/common/firebase/pages';
+import { queryClient } from '@/lib/common/queries';
+import { announceNews, passOver } from './announcements';
+import { refreshPortfolios } from '../portfolios/portfolios';
+import { userQueryKey } from './session';
+
+/** The subject under which the list and its count are kept. */
+export const INBOX = 'inbox';
+
+function refreshInbox(uid: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: userQueryKey(uid, INBOX) });
+}
+
+/** Listens to the newest unread notice alone, which costs one read however many there are. Returns how to stop. */
+export function watchInbox(uid: string): () => void {
+  let newestMs: number | undefined;
+  return watchList<Notice<number>>(unreadOf(uid), 1, {
+    onValue(notices) {
+      const [beforeMs, newest] = [newestMs, notices.at(0)];
+      newestMs = newest?.at ?? 0;
+      if (newestMs === (beforeMs ?? 0)) return;
+      void refreshInbox(uid);
+      // Nobody is looking at the bell of an app that the system has started in the background.
+      const hasArrived = beforeMs === undefined ? AppState.currentState === 'background' : newestMs > beforeMs;
+      if (hasArrived && newest?.news.kind === 'rebalance') void refreshPortfolios(uid);
+      // A notification that fails leaves the notice on the bell.
+      void Promise.allSettled([hasArrived ? announceNews(uid) : Promise.resolve(), passOver(uid, notices)]);
+    },
+    onLost: () => undefined,
+  });
+}
+
+export async function readNotice(uid: string, id: string): Promise<void> {
+  await markRead(uid, [id]);
+  await refreshInbox(uid);
+}
+
+export async function readAllNotices(uid: string): Promise<void> {
+  let after: Cursor = null;
+  do {
+    const { docs, next }: Page<Notice<number>> = await fetchPage<Notice<number>>(unreadOf(uid), after);
+    const ids = docs.map(({ id }) => id);
+    await markRead(uid, ids);
+    after = next;
+  } while (after);
+  await refreshInbox(uid);
+}

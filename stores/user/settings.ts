@@ -1,0 +1,30 @@
+import type { GainColour, Theme } from '@/constants/palettes';
+import { deviceLanguage } from '@/lib/common/device/deviceLanguage';
+import type { Language } from '@/locales/translator';
+import { storedOnDevice } from '../common/storedOnDevice';
+
+/** Null means that the user has not chosen, and gets what is usual for them. */
+export interface Settings {
+  theme: Theme;
+  language: Language | null;
+  gainColour: GainColour | null;
+  hidesAmounts: boolean;
+}
+
+export const useSettings = storedOnDevice<Settings>('settings', {
+  theme: 'dark',
+  language: null,
+  gainColour: null,
+  hidesAmounts: false,
+});
+
+const DEVICE_LANGUAGE = deviceLanguage();
+
+export function languageOf({ language }: Settings): Language {
+  return language ?? DEVICE_LANGUAGE;
+}
+
+/** In China a rise is red. */
+export function gainColourOf(settings: Settings): GainColour {
+  return settings.gainColour ?? (languageOf(settings) === 'zh' ? 'red' : 'green');
+}
