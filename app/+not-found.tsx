@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { ErrorScreen } from '@/components/shell/ErrorScreen';
 
 export default function UnknownRoute(): ReactElement {
-  return <DeadEnd cause="notFound" onWayOut={() => router.replace('/')} />;
+  return <ErrorScreen cause="notFound" onWayOut={() => router.replace('/')} />;
 }

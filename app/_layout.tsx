@@ -2,8 +2,8 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { AppShell } from '@/components/shell/AppShell';
-import { Backstage } from '@/components/shell/Backstage';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
+import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { useLaunch } from '@/hooks/common/useLaunch';
 
@@ -12,7 +12,7 @@ void preventAutoHideAsync();
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <AppShell>
-      <DeadEnd cause="crashed" onWayOut={() => void retry()} />
+      <ErrorScreen cause="crashed" onWayOut={() => void retry()} />
     </AppShell>
   );
 }
@@ -23,11 +23,11 @@ export default function AppLayout(): ReactElement | null {
   return (
     <AppShell>
       {missingSettings.length > 0 ? (
-        <DeadEnd cause="unconfigured" detail={missingSettings.join(', ')} />
+        <ErrorScreen cause="unconfigured" detail={missingSettings.join(', ')} />
       ) : (
         <ScreenStack />
       )}
-      {isUnderWay && <Backstage />}
+      {isUnderWay && <BackgroundTasks />}
     </AppShell>
   );
 }

@@ -10,7 +10,7 @@ export default function FearGreedRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<BackHeader title={t('tools.fearGreed.title')} parent="/tools" />}>
-      <DataFrame source={useFearGreed()} bones={['chart', 'line', 'chart']}>
+      <DataFrame source={useFearGreed()} skeleton={['chart', 'line', 'chart']}>
         {(sentiment) => <FearGreedReport {...sentiment} />}
       </DataFrame>
     </Screen>

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import type { Purchase } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { usePrivateList } from '@/hooks/common/usePaged';
 
 export default function PurchasesRoute(): ReactElement {
@@ -23,7 +23,7 @@ export default function PurchasesRoute(): ReactElement {
     >
       <PagedList
         list={usePrivateList<Purchase<number>>('purchases', (uid) =>
-          ask(learningQueries.purchases, {}, paths.user(uid)),
+          bindQuery(learningQueries.purchases, {}, paths.user(uid)),
         )}
         keyOf={({ id }) => id}
         render={(purchase) => <PurchaseCard purchase={purchase} />}

@@ -10,7 +10,7 @@ export default function StockBondRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<BackHeader title={t('tools.stockBond.title')} parent="/tools" />}>
-      <DataFrame source={useStockBond()} bones={['line', 'figure', 'card', 'chart']}>
+      <DataFrame source={useStockBond()} skeleton={['line', 'figure', 'card', 'chart']}>
         {(curves) => <StockBondReport curves={curves} />}
       </DataFrame>
     </Screen>

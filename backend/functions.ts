@@ -9,14 +9,14 @@ import { alertFunctions } from './user/alerts/functions';
 import { communityFunctions } from './community/functions';
 import { ensureUser } from './user/ensureUser';
 import type { Feed } from './market/feed/feed';
-import { describeProblem } from './market/import/report';
+import { describeFeedError } from './market/import/importLog';
 import { runJob } from './market/jobs/job';
 import type { JobName } from './market/jobs/plan';
 import { learningFunctions } from './learning/functions';
 import type { Stores } from './learning/stores/verifier';
 import { portfolioFunctions } from './portfolios/functions';
 import type { Server } from './common/server';
-import { onTimetable, USUAL_OPTIONS, type FunctionGroup } from './common/triggers';
+import { onShanghaiSchedule, USUAL_OPTIONS, type FunctionGroup } from './common/triggers';
 
 /** All that differs from one deployment of the functions to another. */
 export interface Surroundings {
@@ -33,10 +33,10 @@ function scheduled(job: JobName, schedule: string, { app, feed, feedSecrets }: S
     if (!result) return info(`The ${job} import is already running.`);
     const { problems, ...totals } = result;
     // Failing the run is what lets the operator's alerts see it.
-    if (totals.counts.failed > 0) throw new Error(describeProblem(problems[0]));
+    if (totals.counts.failed > 0) throw new Error(describeFeedError(problems[0]));
     return info(`The ${job} import ran.`, totals);
   };
-  return onTimetable(schedule, run, { secrets: feedSecrets, memory: '2GiB' });
+  return onShanghaiSchedule(schedule, run, { secrets: feedSecrets, memory: '2GiB' });
 }
 
 export function createFunctions(surroundings: Surroundings): FunctionGroup {

@@ -1,20 +1,20 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { serverPaths } from '@/backend/common/documents';
 import { httpFeed } from '@/backend/market/feed/httpFeed';
-import { describeProblem } from '@/backend/market/import/report';
+import { describeFeedError } from '@/backend/market/import/importLog';
 import { runJob, type JobResult } from '@/backend/market/jobs/job';
 import { JOBS } from '@/backend/market/jobs/plan';
 import { keysOf } from '@/core/common/collections/records';
 import { serveFolder } from './serveFolder';
 
-const PROBLEMS_SHOWN = 5;
+const ERRORS_SHOWN = 5;
 
-function tellProblems({ problems, counts }: JobResult, say: (line: string) => void): void {
+function tellErrors({ problems, counts }: JobResult, say: (line: string) => void): void {
   if (problems.length === 0) return;
   say(
     `  ${counts.failed} files failed. Rows: ${counts.skipped} skipped, ${counts.held} held back, ${counts.loaded} loaded with a remark.`,
   );
-  for (const problem of problems.slice(0, PROBLEMS_SHOWN)) say(`    ${describeProblem(problem)}`);
+  for (const problem of problems.slice(0, ERRORS_SHOWN)) say(`    ${describeFeedError(problem)}`);
 }
 
 /** Stands in for the scheduler: runs every job to its end on a feed folder, over HTTP as in production. */
@@ -33,7 +33,7 @@ export async function runAllJobs(db: Firestore, feedFolder: string, say: (line: 
           onProgress: ({ set, filesDone, fileCount }) =>
             say(`  ${set}: ${filesDone} of ${fileCount} changed files read`),
         });
-        if (result) tellProblems(result, say);
+        if (result) tellErrors(result, say);
       } while (result?.filesLeft);
     }
   } finally {

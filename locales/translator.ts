@@ -2,7 +2,7 @@ import { createInstance, type i18n } from 'i18next';
 import { en } from './en';
 import { zh } from './zh';
 
-export type Words = typeof en;
+export type Translations = typeof en;
 
 /** Each in its own language, so that it can be found from the other. */
 export const LANGUAGE_NAMES = { en: 'English', zh: '简体中文' } as const;
@@ -11,7 +11,7 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Words };
+    resources: { translation: Translations };
   }
 }
 

@@ -4,7 +4,7 @@ import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
 import { FundResults } from '@/components/funds/FundResults';
-import { Today } from '@/components/market/home/Today';
+import { HomeContent } from '@/components/market/home/HomeContent';
 import { Bell } from '@/components/user/notices/Bell';
 import { useSession } from '@/stores/user/session';
 
@@ -21,5 +21,5 @@ export default function HomeRoute(): ReactElement {
       <SearchInput subject="funds" value={text} onChange={setText} />
     </>
   );
-  return <Screen header={header}>{text.trim() === '' ? <Today /> : <FundResults text={text} />}</Screen>;
+  return <Screen header={header}>{text.trim() === '' ? <HomeContent /> : <FundResults text={text} />}</Screen>;
 }

@@ -18,7 +18,7 @@ export default function ToolsRoute(): ReactElement {
       <DataFrame source={{ ...source, data: { ledger: source.data } }} tags={<SyncTag ledger={source.data} />}>
         {({ ledger }) => (
           <>
-            {source.isLoading && <Skeleton bones={['line', 'figure', 'line']} />}
+            {source.isLoading && <Skeleton skeleton={['line', 'figure', 'line']} />}
             {ledger && ledger.trades.length > 0 && <LedgerHeadline canHide ledger={ledger} />}
             <ToolTiles />
           </>

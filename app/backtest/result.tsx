@@ -29,7 +29,7 @@ export default function BacktestResultRoute(): ReactElement {
   );
   return (
     <Screen header={header} footer={request && <SaveDraftButton request={request} />}>
-      <DataFrame source={source} bones={['line', 'figure', 'chart', 'card']}>
+      <DataFrame source={source} skeleton={['line', 'figure', 'chart', 'card']}>
         {(result) => <BacktestReport result={result} />}
       </DataFrame>
     </Screen>

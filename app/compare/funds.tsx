@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CompareScreen } from '@/components/funds/compare/CompareScreen';
-import { FundFindings } from '@/components/funds/compare/FundFindings';
+import { FundComparisonTable } from '@/components/funds/compare/FundComparisonTable';
 import { useFundComparison } from '@/hooks/funds/useFundComparison';
 import { useTrays } from '@/stores/funds/trays';
 
@@ -8,7 +8,7 @@ export default function CompareFundsRoute(): ReactElement {
   const source = useFundComparison(useTrays((trays) => trays.funds).map(({ id }) => id));
   return (
     <CompareScreen kind="funds" source={source} detailOf={(code) => code}>
-      {(comparison) => <FundFindings {...comparison} />}
+      {(comparison) => <FundComparisonTable {...comparison} />}
     </CompareScreen>
   );
 }

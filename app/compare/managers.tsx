@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CompareScreen } from '@/components/funds/compare/CompareScreen';
-import { ManagerFindings } from '@/components/funds/compare/ManagerFindings';
+import { ManagerComparisonTable } from '@/components/funds/compare/ManagerComparisonTable';
 import { useManagers } from '@/hooks/funds/useManagers';
 import { useTrays } from '@/stores/funds/trays';
 
@@ -10,7 +10,7 @@ export default function CompareManagersRoute(): ReactElement {
     source.data?.managers.find((manager) => manager.id === id)?.company;
   return (
     <CompareScreen kind="managers" source={source} detailOf={companyOf}>
-      {(managers) => <ManagerFindings {...managers} />}
+      {(managers) => <ManagerComparisonTable {...managers} />}
     </CompareScreen>
   );
 }

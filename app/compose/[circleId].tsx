@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GuestCard } from '@/components/user/account/GuestCard';
-import { Gone } from '@/components/community/posts/Gone';
+import { DeletedContent } from '@/components/community/posts/DeletedContent';
 import { PostComposer } from '@/components/community/posts/PostComposer';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
@@ -17,7 +17,7 @@ export default function ComposeRoute(): ReactElement {
   if (account && source.data) return <PostComposer account={account} circle={source.data} />;
   return (
     <Screen header={<BackHeader title={t('composer.title')} parent="/circles" />}>
-      <DataFrame hasNoFigures source={source} bones={['line', 'card']} absent={<Gone what="circle" />}>
+      <DataFrame hasNoFigures source={source} skeleton={['line', 'card']} absent={<DeletedContent what="circle" />}>
         {() => <GuestCard />}
       </DataFrame>
     </Screen>

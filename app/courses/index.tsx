@@ -32,7 +32,7 @@ export default function CoursesRoute(): ReactElement {
     <Screen header={<BackHeader title={t('courses.title')} parent="/circles" />}>
       <DataFrame
         source={source}
-        bones={['chart', 'chart']}
+        skeleton={['chart', 'chart']}
         rows={{ of: ({ docs }) => docs, keyOf: ({ course }) => course.id, render, onEnd: source.data?.loadMore }}
       >
         {({ docs }) => docs.length === 0 && empty}

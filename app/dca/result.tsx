@@ -23,7 +23,7 @@ export default function DcaResultRoute(): ReactElement {
     <Screen header={header}>
       <DataFrame
         source={{ ...source, data: isWaiting ? undefined : source.data }}
-        bones={['line', 'figure', 'card', 'chart']}
+        skeleton={['line', 'figure', 'card', 'chart']}
       >
         {(view) => <DcaReport view={view} />}
       </DataFrame>

@@ -25,7 +25,7 @@ export default function FundRoute(): ReactElement {
       header={<BackHeader title={t('fund.title')} parent="/funds" />}
       footer={source.data && <FundActions code={code} />}
     >
-      <DataFrame source={source} bones={['line', 'figure', 'line', 'chart', 'control', 'row']} absent={absent}>
+      <DataFrame source={source} skeleton={['line', 'figure', 'line', 'chart', 'control', 'row']} absent={absent}>
         {(detail) => <FundOverview detail={detail} />}
       </DataFrame>
       <CompareTray kind="funds" />

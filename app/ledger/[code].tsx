@@ -34,7 +34,7 @@ export default function HoldingRoute(): ReactElement {
     >
       <DataFrame
         source={source}
-        bones={['line', 'figure', 'line', 'chart', 'row']}
+        skeleton={['line', 'figure', 'line', 'chart', 'row']}
         tags={<SyncTag ledger={source.data} />}
         rows={{
           of: ({ holdings }) => holdings.flatMap(({ lines }) => lines).reverse(),

@@ -21,7 +21,7 @@ export default function AccountsRoute(): ReactElement {
     >
       <DataFrame
         source={source}
-        bones={['line', 'figure', 'line', 'card', 'card']}
+        skeleton={['line', 'figure', 'line', 'card', 'card']}
         tags={<SyncTag ledger={source.data?.combined} />}
       >
         {({ combined, subtotals }) => (

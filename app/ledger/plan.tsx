@@ -15,7 +15,7 @@ export default function PlanRoute(): ReactElement {
   return (
     <LedgerScreen title={t('plans.title')} parent="/ledger/plans">
       <Page>
-        <Skeleton bones={['line', 'control', 'line', 'control']} />
+        <Skeleton skeleton={['line', 'control', 'line', 'control']} />
       </Page>
     </LedgerScreen>
   );

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SessionRoom } from '@/components/learning/live/SessionRoom';
+import { SessionDetail } from '@/components/learning/live/SessionDetail';
 
 export default function SessionRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <SessionRoom key={id} id={id} />;
+  return <SessionDetail key={id} id={id} />;
 }

@@ -2,20 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { SessionShelf } from '@/components/learning/live/SessionShelf';
+import { SessionList } from '@/components/learning/live/SessionList';
 import { Choice } from '@/components/ui/forms/Choice';
 import { keysOf } from '@/core/common/collections/records';
-import { LIVE_SHELVES, type LiveShelf } from '@/hooks/learning/useLive';
+import { SESSION_GROUPS, type SessionGroup } from '@/hooks/learning/useLive';
 
 export default function LiveRoute(): ReactElement {
   const { t } = useTranslation();
-  const [shelf, setShelf] = useState<LiveShelf>('schedule');
+  const [shelf, setShelf] = useState<SessionGroup>('schedule');
   const header = (
     <>
       <BackHeader title={t('live.title')} parent="/circles" />
       <Choice
         label={t('live.title')}
-        options={keysOf(LIVE_SHELVES)}
+        options={keysOf(SESSION_GROUPS)}
         labelOf={(each) => t(`live.shelf.${each}`)}
         value={shelf}
         onChange={setShelf}
@@ -24,7 +24,7 @@ export default function LiveRoute(): ReactElement {
   );
   return (
     <Screen header={header}>
-      <SessionShelf key={shelf} shelf={shelf} />
+      <SessionList key={shelf} shelf={shelf} />
     </Screen>
   );
 }

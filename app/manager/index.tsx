@@ -7,7 +7,7 @@ import { Screen } from '@/components/frame/Screen';
 import { NoMatches, SearchInput } from '@/components/frame/Search';
 import { openManager } from '@/components/links';
 import { managerRows } from '@/components/funds/managers/ManagerRow';
-import { LIST_BONES } from '@/components/ui/Skeleton';
+import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { useManagerSearch } from '@/hooks/funds/useManagers';
 
 export default function ManagersRoute(): ReactElement {
@@ -23,7 +23,7 @@ export default function ManagersRoute(): ReactElement {
     <Screen header={header}>
       <DataFrame
         source={useManagerSearch(text)}
-        bones={LIST_BONES}
+        skeleton={LIST_SKELETON}
         rows={{ ...managerRows(({ id }) => openManager(id)), query: text }}
       >
         {(managers) => managers.length === 0 && <NoMatches subject="managers" />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { EditorRows } from '@/components/learning/EditorRows';
-import { DESK_ICONS } from '@/components/community/moderation/StaffScreen';
+import { STAFF_ICONS } from '@/components/community/moderation/StaffScreen';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { keysOf } from '@/core/common/collections/records';
 
@@ -14,10 +14,10 @@ export default function ModerationRoute(): ReactElement {
     <Screen header={<BackHeader title={t('staff.title')} parent="/me" />}>
       <Page>
         <Menu>
-          {keysOf(DESK_ICONS).map((desk) => (
+          {keysOf(STAFF_ICONS).map((desk) => (
             <MenuRow
               key={desk}
-              icon={DESK_ICONS[desk]}
+              icon={STAFF_ICONS[desk]}
               label={t(`staff.${desk}.title`)}
               detail={t(`staff.${desk}.body`)}
               onPress={() => router.push(`/moderation/${desk}`)}

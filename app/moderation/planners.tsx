@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Applications, ApprovedPlanners } from '@/components/community/moderation/Planners';
-import { ReasonSheet, type UnreasonedOrder } from '@/components/community/moderation/ReasonSheet';
+import { ReasonSheet, type CommandWithoutReason } from '@/components/community/moderation/ReasonSheet';
 import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 import { Choice } from '@/components/ui/forms/Choice';
 
@@ -10,7 +10,7 @@ const LISTS = ['applications', 'approved'] as const;
 export default function PlannersRoute(): ReactElement {
   const { t } = useTranslation();
   const [list, setList] = useState<(typeof LISTS)[number]>('applications');
-  const [asked, setAsked] = useState<UnreasonedOrder | null>(null);
+  const [asked, setAsked] = useState<CommandWithoutReason | null>(null);
   const switcher = (
     <Choice
       label={t('staff.planners.title')}

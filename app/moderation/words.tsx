@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Words } from '@/components/community/moderation/Words';
+import { BlockedWordList } from '@/components/community/moderation/BlockedWordList';
 import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function WordsRoute(): ReactElement {
   return (
     <StaffScreen desk="words">
-      <Words />
+      <BlockedWordList />
     </StaffScreen>
   );
 }

@@ -12,7 +12,7 @@ export default function NewsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen header={<BackHeader title={t('news.title')} parent="/" />}>
-      <DataFrame source={useNewsItem(id)} bones={['figure', 'line', 'chart']}>
+      <DataFrame source={useNewsItem(id)} skeleton={['figure', 'line', 'chart']}>
         {(item) => <Article item={item} />}
       </DataFrame>
     </Screen>

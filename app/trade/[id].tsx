@@ -17,7 +17,7 @@ export default function EditTradeRoute(): ReactElement {
     return <TradeEditor initial={source.data.entry} existing={source.data.trade} />;
   return (
     <Screen header={<BackHeader title={t('trade.editTitle')} parent="/ledger" />}>
-      <DataFrame source={source} bones={['control', 'line', 'control', 'line', 'control']}>
+      <DataFrame source={source} skeleton={['control', 'line', 'control', 'line', 'control']}>
         {() => (
           <Prompt picture="book-open" title={t('trade.gone.title')} body={t('trade.gone.body')}>
             <Button label={t('trade.gone.action')} onPress={() => router.dismissTo('/ledger')} />

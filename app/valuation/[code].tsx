@@ -12,7 +12,7 @@ export default function IndexRoute(): ReactElement {
   const { code, view } = useLocalSearchParams<{ code: string; view?: string }>();
   return (
     <Screen header={<BackHeader title={t('valuation.indexTitle')} parent="/valuation" />}>
-      <DataFrame source={useIndexHistory(code)} bones={['line', 'control', 'figure', 'chart']}>
+      <DataFrame source={useIndexHistory(code)} skeleton={['line', 'control', 'figure', 'chart']}>
         {(index) => <IndexReport index={index} opensAt={view} />}
       </DataFrame>
     </Screen>

@@ -34,7 +34,7 @@ test('a field that is queried in both scopes keeps both indexes', () => {
 });
 
 test('every shape that core declares is among those that are indexed', () => {
-  const exported = Object.values(import.meta.glob('../../core/*/queries.ts', { eager: true })).flatMap(Object.values);
+  const exported = Object.values(import.meta.glob('../../core/**/queries.ts', { eager: true })).flatMap(Object.values);
   const shapes = exported.flatMap(Object.values).filter((each) => each.collection);
   expect(new Set(QUERY_SHAPES)).toEqual(new Set(shapes));
 });

@@ -1,9 +1,9 @@
 import type { Firestore, Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
-import type { Ask } from '@/core/common/documents/queryShape';
+import type { BoundQuery } from '@/core/common/documents/queryShape';
 
 const BATCH_SIZE = 400;
 
-export function queryOf(db: Firestore, { shape, filters, path }: Ask): Query {
+export function queryOf(db: Firestore, { shape, filters, path }: BoundQuery): Query {
   const all: Query = shape.isGroup ? db.collectionGroup(shape.collection) : db.collection(path);
   const matching = filters.reduce((query, filter) => query.where(...filter), all);
   return Object.entries(shape.order ?? {}).reduce((query, order) => query.orderBy(...order), matching);

@@ -9,7 +9,7 @@ export const USUAL_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 } as c
 /** Functions that deploy together, each named `group-function`. */
 export type FunctionGroup = Record<string, object>;
 
-export interface Write<Doc> {
+export interface DocumentChange<Doc> {
   path: string;
   params: Record<string, string>;
   before: Doc | undefined;
@@ -17,7 +17,7 @@ export interface Write<Doc> {
 }
 
 /** An event is retried until it succeeds, and may repeat or come late, so a handler must be safe to run again. */
-export function onWrite<Doc>(document: string, handle: (write: Write<Doc>) => Promise<unknown>): object {
+export function onWrite<Doc>(document: string, handle: (write: DocumentChange<Doc>) => Promise<unknown>): object {
   return onDocumentWritten({ ...USUAL_OPTIONS, document, retry: true, timeoutSeconds: 540 }, (event) =>
     handle({
       path: event.document,
@@ -29,7 +29,7 @@ export function onWrite<Doc>(document: string, handle: (write: Write<Doc>) => Pr
 }
 
 /** `schedule` is a cron line on Shanghai's clock. */
-export function onTimetable(
+export function onShanghaiSchedule(
   schedule: string,
   run: () => Promise<void>,
   options: Partial<ScheduleOptions> = {},

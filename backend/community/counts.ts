@@ -5,7 +5,7 @@ import { hotAtMs, type Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import type { Fund } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import type { User } from '@/core/user/user';
 import { queryOf } from '../common/queries';
 import { recount } from '../common/recount';
@@ -30,26 +30,30 @@ async function recountOnCircle(circleId: string, field: 'memberCount' | 'postCou
 }
 
 export function countLikes(db: Firestore, postId: string): Promise<void> {
-  return recountOnPost(postId, 'likeCount', queryOf(db, ask(communityQueries.likesOf, { postId })));
+  return recountOnPost(postId, 'likeCount', queryOf(db, bindQuery(communityQueries.likesOf, { postId })));
 }
 
 export function countReplies(db: Firestore, postId: string): Promise<void> {
-  const replies = ask(communityQueries.replies, { status }, communityPaths.post(postId));
+  const replies = bindQuery(communityQueries.replies, { status }, communityPaths.post(postId));
   return recountOnPost(postId, 'replyCount', queryOf(db, replies));
 }
 
 export function countMembers(db: Firestore, circleId: string): Promise<void> {
-  return recountOnCircle(circleId, 'memberCount', queryOf(db, ask(communityQueries.members, { circleIds: circleId })));
+  return recountOnCircle(
+    circleId,
+    'memberCount',
+    queryOf(db, bindQuery(communityQueries.members, { circleIds: circleId })),
+  );
 }
 
 export async function countPosts(db: Firestore, post: Pick<Post<never>, 'circleId' | 'authorId'>): Promise<void> {
   const { circleId, authorId } = post;
-  await recountOnCircle(circleId, 'postCount', queryOf(db, ask(communityQueries.newest, { circleId, status })));
-  const theirs = queryOf(db, ask(communityQueries.postsOf, { authorId: [authorId], status }));
+  await recountOnCircle(circleId, 'postCount', queryOf(db, bindQuery(communityQueries.newest, { circleId, status })));
+  const theirs = queryOf(db, bindQuery(communityQueries.postsOf, { authorId: [authorId], status }));
   await recount<User<never>>(paths.user(authorId), 'postCount', theirs);
 }
 
 export function countFollowers(db: Firestore, uid: string): Promise<void> {
-  const followers = queryOf(db, ask(communityQueries.followers, { targetType: 'user', targetId: uid }));
+  const followers = queryOf(db, bindQuery(communityQueries.followers, { targetType: 'user', targetId: uid }));
   return recount<User<never>>(paths.user(uid), 'followerCount', followers);
 }

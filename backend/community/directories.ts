@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { fundCodeOfCircle, MOST_TOPICS, newCircle, type Topic, type Topics } from '@/core/community/circle';
-import type { OrderAbout } from '@/core/community/moderation';
+import { fundCodeOfCircle, MAX_TOPICS, newCircle, type Topic, type Topics } from '@/core/community/circle';
+import type { CommandOf } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { blockedWordsOf, isTooLong, type BlockedWords } from '@/core/community/words';
 import { refusal } from '../common/calls';
@@ -12,7 +12,7 @@ export function saveCircle(db: Firestore, moderatorId: string, circle: Topic): P
     const [stored, directory] = await transaction.getAll(...refs);
     if (fundCodeOfCircle(circle.id) === null) {
       const others = (directory.data() as Topics | undefined)?.topics.filter(({ id }) => id !== circle.id) ?? [];
-      if (others.length >= MOST_TOPICS) throw refusal('tooManyTopics', `There are at most ${MOST_TOPICS} topics.`);
+      if (others.length >= MAX_TOPICS) throw refusal('tooManyTopics', `There are at most ${MAX_TOPICS} topics.`);
       if (others.some(({ name }) => name === circle.name)) throw refusal('nameTaken', 'Another circle has that name.');
       transaction.set(directory.ref, { topics: [circle, ...others] } satisfies Topics);
     }
@@ -21,7 +21,7 @@ export function saveCircle(db: Firestore, moderatorId: string, circle: Topic): P
   });
 }
 
-export function changeWords(db: Firestore, moderatorId: string, { action, word }: OrderAbout<'word'>): Promise<void> {
+export function changeWords(db: Firestore, moderatorId: string, { action, word }: CommandOf<'word'>): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const stored = await transaction.get(db.doc(communityPaths.blockedWords));
     const others = (stored.data() as BlockedWords | undefined)?.words.filter((each) => each !== word) ?? [];

@@ -3,7 +3,7 @@ import { communityPaths } from '@/core/community/paths';
 import { communityQueries as queries } from '@/core/community/queries';
 import { quotaPath } from '@/core/community/quota';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { changeEach, deleteEach, queryOf } from '../common/queries';
 
@@ -14,16 +14,18 @@ function updateEach(query: Query, fields: Record<string, unknown>): Promise<void
 /** Takes a user out of everything that is not under their own document. The triggers mend the counts. */
 export async function eraseFromCommunity(db: Firestore, uid: string): Promise<void> {
   const targetPath = paths.user(uid);
-  await updateEach(queryOf(db, ask(queries.allPostsOf, { authorId: uid })), { authorId: DELETED_USER_ID });
-  await deleteEach(queryOf(db, ask(queries.repliesOf, { authorId: uid })));
-  await deleteEach(queryOf(db, ask(queries.followers, { targetType: 'user', targetId: uid })));
-  await updateEach(queryOf(db, ask(queries.blockers, { userIds: uid })), { userIds: FieldValue.arrayRemove(uid) });
+  await updateEach(queryOf(db, bindQuery(queries.allPostsOf, { authorId: uid })), { authorId: DELETED_USER_ID });
+  await deleteEach(queryOf(db, bindQuery(queries.repliesOf, { authorId: uid })));
+  await deleteEach(queryOf(db, bindQuery(queries.followers, { targetType: 'user', targetId: uid })));
+  await updateEach(queryOf(db, bindQuery(queries.blockers, { userIds: uid })), {
+    userIds: FieldValue.arrayRemove(uid),
+  });
   // A reporter's quota names the last report that it paid for.
-  await changeEach(queryOf(db, ask(queries.reportsOn, { targetPath })), (batch, report) =>
+  await changeEach(queryOf(db, bindQuery(queries.reportsOn, { targetPath })), (batch, report) =>
     batch.delete(report.ref).update(db.doc(quotaPath(report.get('reporterId') as string, 'reports')), { lastPath: '' }),
   );
   for (const path of [communityPaths.review(targetPath), communityPaths.application(uid), communityPaths.ban(uid)])
     await db.doc(path).delete();
-  await updateEach(queryOf(db, ask(queries.loggedBy, { moderatorId: uid })), { moderatorId: DELETED_USER_ID });
-  await updateEach(queryOf(db, ask(queries.loggedAbout, { subjectId: uid })), { subjectId: DELETED_USER_ID });
+  await updateEach(queryOf(db, bindQuery(queries.loggedBy, { moderatorId: uid })), { moderatorId: DELETED_USER_ID });
+  await updateEach(queryOf(db, bindQuery(queries.loggedAbout, { subjectId: uid })), { subjectId: DELETED_USER_ID });
 }

@@ -9,10 +9,10 @@ import { syncClaims } from '../user/claims';
 import { deleteAccount, resumeDeletions } from '../user/deletion';
 import { guardedCall } from '../common/calls';
 import type { Server } from '../common/server';
-import { onTimetable, onWrite, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
+import { onShanghaiSchedule, onWrite, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
 import { countFollowers, countLikes, countMembers, countPosts, countReplies } from './counts';
-import { carryOut, id, orderSchema } from './orders';
-import { tellOfReply } from './outcomes';
+import { runModerationCommand, id, commandSchema } from './commands';
+import { notifyOfReply } from './outcomes';
 import { deletePost } from './posts';
 import { countReports, dropReports } from './reviews';
 
@@ -21,8 +21,8 @@ const LONG_RUNNING = { timeoutSeconds: 540 };
 export function communityFunctions(server: Server): FunctionGroup {
   const { db } = server;
   return {
-    moderate: guardedCall(server, { access: 'moderator', schema: orderSchema }, (order, caller) =>
-      carryOut(server, caller.id, order),
+    moderate: guardedCall(server, { access: 'moderator', schema: commandSchema }, (order, caller) =>
+      runModerationCommand(server, caller.id, order),
     ),
     deletePost: guardedCall(
       server,
@@ -30,7 +30,7 @@ export function communityFunctions(server: Server): FunctionGroup {
       ({ postId }, caller) => deletePost(db, caller.id, postId),
     ),
     deleteAccount: onCall({ ...USUAL_OPTIONS, ...LONG_RUNNING }, ({ auth }) => deleteAccount(server, auth)),
-    resumeDeletions: onTimetable('*/15 * * * *', () => resumeDeletions(server)),
+    resumeDeletions: onShanghaiSchedule('*/15 * * * *', () => resumeDeletions(server)),
 
     onUser: onWrite<User<Timestamp>>('users/{uid}', async ({ params, before, after }) => {
       const isSame = before?.role === after?.role && before?.bannedUntil?.toMillis() === after?.bannedUntil?.toMillis();
@@ -43,7 +43,7 @@ export function communityFunctions(server: Server): FunctionGroup {
     }),
     onReply: onWrite<Hideable>('posts/{postId}/replies/{id}', async ({ path, params, after }) => {
       await countReplies(db, params.postId);
-      await tellOfReply(db, params.postId, params.id);
+      await notifyOfReply(db, params.postId, params.id);
       if (!after) await dropReports(db, path);
     }),
     onComment: onWrite<Hideable>('liveSessions/{sessionId}/comments/{id}', async ({ path, after }) => {

@@ -1,12 +1,13 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { MODERATION_LOG, type LogEntry } from '@/core/community/log';
+import { MODERATION_LOG, type ModerationLogEntry } from '@/core/community/log';
 
-type Logged = Pick<LogEntry<never>, 'action' | 'moderatorId'> & Partial<Pick<LogEntry<never>, 'subjectId' | 'detail'>>;
+type Logged = Pick<ModerationLogEntry<never>, 'action' | 'moderatorId'> &
+  Partial<Pick<ModerationLogEntry<never>, 'subjectId' | 'detail'>>;
 
 /** In the action's own transaction, so that nothing is done unlogged. */
 export function logAction(db: Firestore, transaction: Transaction, logged: Logged): void {
   const ref = db.collection(MODERATION_LOG).doc();
-  const entry: LogEntry<FieldValue> = {
+  const entry: ModerationLogEntry<FieldValue> = {
     id: ref.id,
     subjectId: null,
     detail: '',

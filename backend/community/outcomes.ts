@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Outcome } from '@/core/community/notices';
+import type { ModerationOutcome } from '@/core/community/notices';
 import { communityPaths } from '@/core/community/paths';
 import type { Post, Reply } from '@/core/community/post';
 import { noticePath } from '@/core/user/notices/notice';
@@ -10,10 +10,10 @@ import { deliver } from '../user/notices/deliver';
 const EXCERPT_LENGTH = 80;
 
 /** A trigger, which may repeat, gives the notice a fixed id. */
-export function tellOutcome(
+export function notifyOfOutcome(
   db: Firestore,
   uids: string[],
-  told: { outcome: Outcome; reason?: string; postId?: string | null },
+  told: { outcome: ModerationOutcome; reason?: string; postId?: string | null },
   id: string = randomUUID(),
 ): Promise<void> {
   return deliver(db, uids, { id, fromId: null, news: { kind: 'moderation', reason: '', postId: null, ...told } });
@@ -24,7 +24,7 @@ export function replyNoticeId(postId: string, replyId: string): string {
 }
 
 /** Tells a post's author of a reply, and takes its words back once the reply is hidden or deleted. */
-export async function tellOfReply(db: Firestore, postId: string, replyId: string): Promise<void> {
+export async function notifyOfReply(db: Firestore, postId: string, replyId: string): Promise<void> {
   const post = await readDoc<Post<unknown>>(db, communityPaths.post(postId));
   if (!post) return;
   const visibleReply = async (): Promise<Reply<unknown> | undefined> => {

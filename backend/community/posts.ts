@@ -1,12 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { MOST_PINNED } from '@/core/community/circle';
-import type { OrderAbout } from '@/core/community/moderation';
+import { MAX_PINNED } from '@/core/community/circle';
+import type { CommandOf } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import type { Hideable, Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import { noticePath } from '@/core/user/notices/notice';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { refusal } from '../common/calls';
 import { readDoc } from '../common/documents';
 import { changeEach, deleteEach, queryOf } from '../common/queries';
@@ -21,7 +21,7 @@ export async function deletePost(db: Firestore, uid: string, postId: string): Pr
   if (post.authorId !== uid) throw new HttpsError('permission-denied', 'Only its author can delete a post.');
 
   await ref.update({ status: 'hidden', hiddenReason: post.hiddenReason ?? '' } satisfies Hideable);
-  await deleteEach(queryOf(db, ask(communityQueries.likesOf, { postId })));
+  await deleteEach(queryOf(db, bindQuery(communityQueries.likesOf, { postId })));
   await deleteEach(ref.collection('images').select());
   await changeEach(ref.collection('replies'), (batch, reply) =>
     batch.delete(reply.ref).delete(db.doc(noticePath(uid, replyNoticeId(postId, reply.id)))),
@@ -29,15 +29,15 @@ export async function deletePost(db: Firestore, uid: string, postId: string): Pr
   await ref.delete();
 }
 
-export function setPinned(db: Firestore, moderatorId: string, { action, postId }: OrderAbout<'postId'>): Promise<void> {
+export function setPinned(db: Firestore, moderatorId: string, { action, postId }: CommandOf<'postId'>): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const ref = db.doc(communityPaths.post(postId));
     const post = (await transaction.get(ref)).data() as Post<unknown> | undefined;
     if (post?.status !== 'visible') throw refusal('gone', 'That post is hidden or deleted.');
-    const pinnedFirst = queryOf(db, ask(communityQueries.newest, post)).limit(MOST_PINNED);
+    const pinnedFirst = queryOf(db, bindQuery(communityQueries.newest, post)).limit(MAX_PINNED);
     const others = (await transaction.get(pinnedFirst)).docs.filter((each) => each.get('pinned') && each.id !== postId);
-    if (action === 'pin' && others.length >= MOST_PINNED)
-      throw refusal('tooManyPins', `A circle has at most ${MOST_PINNED} pinned posts.`);
+    if (action === 'pin' && others.length >= MAX_PINNED)
+      throw refusal('tooManyPins', `A circle has at most ${MAX_PINNED} pinned posts.`);
     transaction.update(ref, { pinned: action === 'pin' });
     logAction(db, transaction, { action, moderatorId, subjectId: post.authorId, detail: post.circleName });
   });

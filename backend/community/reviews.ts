@@ -1,14 +1,14 @@
 import { Timestamp, type DocumentSnapshot, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { communityPaths, idAt } from '@/core/community/paths';
 import { VISIBLE, type Hideable } from '@/core/community/post';
-import type { OrderAbout } from '@/core/community/moderation';
+import type { CommandOf } from '@/core/community/moderation';
 import { communityQueries } from '@/core/community/queries';
 import { authorIdOf, postIdAt, REPORTS_TO_HIDE, type Report, type Review } from '@/core/community/report';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { refusal } from '../common/calls';
 import { deleteEach, queryOf } from '../common/queries';
 import { logAction } from './log';
-import { tellOutcome } from './outcomes';
+import { notifyOfOutcome } from './outcomes';
 
 /** A post, a reply, a comment or a user. */
 type Reported = Parameters<typeof authorIdOf>[0] & Partial<Hideable> & { deleted?: boolean; pinned?: boolean };
@@ -24,7 +24,9 @@ const COMPLAINTS_SHOWN = 10;
 
 async function dossierOf(db: Firestore, transaction: Transaction, targetPath: string): Promise<Dossier> {
   const [stored, review] = await transaction.getAll(db.doc(targetPath), db.doc(communityPaths.review(targetPath)));
-  const open = await transaction.get(queryOf(db, ask(communityQueries.reportsInState, { targetPath, state: 'open' })));
+  const open = await transaction.get(
+    queryOf(db, bindQuery(communityQueries.reportsInState, { targetPath, state: 'open' })),
+  );
   const target = stored.data() as Reported | undefined;
   return {
     target: target?.deleted ? undefined : target,
@@ -60,17 +62,22 @@ export async function countReports(db: Firestore, targetPath: string): Promise<v
     return isHidden ? { authorId: authorIdOf(target), noticeId: `hidden-${idAt(targetPath)}-${at.toMillis()}` } : null;
   });
   if (hidden)
-    await tellOutcome(db, [hidden.authorId], { outcome: 'autoHidden', postId: postIdAt(targetPath) }, hidden.noticeId);
+    await notifyOfOutcome(
+      db,
+      [hidden.authorId],
+      { outcome: 'autoHidden', postId: postIdAt(targetPath) },
+      hidden.noticeId,
+    );
 }
 
 /** For something that was deleted. */
 export async function dropReports(db: Firestore, targetPath: string): Promise<void> {
-  await deleteEach(queryOf(db, ask(communityQueries.reportsOn, { targetPath })));
+  await deleteEach(queryOf(db, bindQuery(communityQueries.reportsOn, { targetPath })));
   await countReports(db, targetPath);
 }
 
 /** Any verdict resolves the open reports, so it takes three new people to hide a thing again. */
-export async function giveVerdict(db: Firestore, moderatorId: string, order: OrderAbout<'targetPath'>): Promise<void> {
+export async function resolveReview(db: Firestore, moderatorId: string, order: CommandOf<'targetPath'>): Promise<void> {
   const { action, targetPath } = order;
   const reason = order.action === 'hide' ? order.reason : '';
   const { target, open } = await db.runTransaction(async (transaction) => {
@@ -91,10 +98,10 @@ export async function giveVerdict(db: Firestore, moderatorId: string, order: Ord
 
   const [author, reporters] = [[authorIdOf(target)], open.map(({ reporterId }) => reporterId)];
   if (action === 'hide' || target.status === 'hidden')
-    await tellOutcome(db, author, {
+    await notifyOfOutcome(db, author, {
       outcome: action === 'hide' ? 'hidden' : 'restored',
       reason,
       postId: postIdAt(targetPath),
     });
-  await tellOutcome(db, reporters, { outcome: action === 'hide' ? 'reportUpheld' : 'reportDismissed' });
+  await notifyOfOutcome(db, reporters, { outcome: action === 'hide' ? 'reportUpheld' : 'reportDismissed' });
 }

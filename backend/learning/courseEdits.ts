@@ -1,20 +1,20 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { coursePath, lessonPath, MOST_LESSONS, outlineOf, type Course, type Lesson } from '@/core/learning/course';
+import { coursePath, lessonPath, MAX_LESSONS, outlineOf, type Course, type Lesson } from '@/core/learning/course';
 import type { EditOf } from '@/core/learning/edits';
 import { learningQueries } from '@/core/learning/queries';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { editRefusal, existing, nextRevision } from './editing';
-import { docIn, docsIn, firstIn, type Work } from './reading';
+import { docIn, docsIn, firstIn, type TransactionContext } from './reading';
 
 type StoredCourse = Course<Timestamp>;
 
-async function requireUnsold(work: Work, productId: string | null | undefined): Promise<void> {
-  if (productId && (await firstIn(work, ask(learningQueries.transactionsOf, { 'sale.productId': productId }))))
+async function requireUnsold(work: TransactionContext, productId: string | null | undefined): Promise<void> {
+  if (productId && (await firstIn(work, bindQuery(learningQueries.transactionsOf, { 'sale.productId': productId }))))
     throw editRefusal('sold', 'A course that has been bought keeps its product id, and cannot be deleted.');
 }
 
 export async function saveCourse(
-  work: Work,
+  work: TransactionContext,
   { id, fields, seenRevision }: EditOf<'saveCourse'>,
 ): Promise<StoredCourse> {
   const stored = await docIn<StoredCourse>(work, coursePath(id));
@@ -22,7 +22,7 @@ export async function saveCourse(
   const productId = fields.isPaid ? fields.productId : (stored?.productId ?? null);
   if (productId && productId !== stored?.productId) {
     await requireUnsold(work, stored?.productId);
-    if (await firstIn(work, ask(learningQueries.coursesSelling, { productId })))
+    if (await firstIn(work, bindQuery(learningQueries.coursesSelling, { productId })))
       throw editRefusal('productTaken', 'Another course has this product id.');
   }
   const course = {
@@ -38,12 +38,12 @@ export async function saveCourse(
   return course;
 }
 
-async function lessonsOf(work: Work, courseId: string): Promise<Lesson[]> {
+async function lessonsOf(work: TransactionContext, courseId: string): Promise<Lesson[]> {
   existing(await docIn(work, coursePath(courseId)));
-  return docsIn(work, ask(learningQueries.lessons, {}, coursePath(courseId)));
+  return docsIn(work, bindQuery(learningQueries.lessons, {}, coursePath(courseId)));
 }
 
-export async function deleteCourse(work: Work, id: string): Promise<StoredCourse | undefined> {
+export async function deleteCourse(work: TransactionContext, id: string): Promise<StoredCourse | undefined> {
   const stored = await docIn<StoredCourse>(work, coursePath(id));
   if (!stored) return undefined;
   await requireUnsold(work, stored.productId);
@@ -53,29 +53,41 @@ export async function deleteCourse(work: Work, id: string): Promise<StoredCourse
 }
 
 /** Writes the changed lessons, and the course's outline of them and the rest. */
-function writeLessons({ db, transaction }: Work, courseId: string, changed: Lesson[], rest: Lesson[]): void {
+function writeLessons(
+  { db, transaction }: TransactionContext,
+  courseId: string,
+  changed: Lesson[],
+  rest: Lesson[],
+): void {
   for (const lesson of changed) transaction.set(db.doc(lessonPath(courseId, lesson.id)), lesson);
   transaction.update(db.doc(coursePath(courseId)), { lessons: outlineOf([...changed, ...rest]) });
 }
 
-async function lessonAmongRest(work: Work, courseId: string, id: string): Promise<[Lesson | undefined, Lesson[]]> {
+async function lessonAmongRest(
+  work: TransactionContext,
+  courseId: string,
+  id: string,
+): Promise<[Lesson | undefined, Lesson[]]> {
   const lessons = await lessonsOf(work, courseId);
   return [lessons.find((each) => each.id === id), lessons.filter((each) => each.id !== id)];
 }
 
 export async function saveLesson(
-  work: Work,
+  work: TransactionContext,
   { id, courseId, fields, seenRevision }: EditOf<'saveLesson'>,
 ): Promise<Lesson> {
   const [stored, rest] = await lessonAmongRest(work, courseId, id);
-  if (rest.length >= MOST_LESSONS) throw editRefusal('tooManyLessons', `A course has at most ${MOST_LESSONS} lessons.`);
+  if (rest.length >= MAX_LESSONS) throw editRefusal('tooManyLessons', `A course has at most ${MAX_LESSONS} lessons.`);
   const place = stored?.place ?? (rest.at(-1)?.place ?? -1) + 1;
   const lesson = { ...fields, id, courseId, place, revision: nextRevision(stored, seenRevision) };
   writeLessons(work, courseId, [lesson], rest);
   return lesson;
 }
 
-export async function moveLesson(work: Work, { id, courseId, toIndex }: EditOf<'moveLesson'>): Promise<Lesson> {
+export async function moveLesson(
+  work: TransactionContext,
+  { id, courseId, toIndex }: EditOf<'moveLesson'>,
+): Promise<Lesson> {
   const [stored, rest] = await lessonAmongRest(work, courseId, id);
   const moved = existing(stored);
   const reordered = rest.toSpliced(toIndex, 0, moved).map((lesson, place) => ({ ...lesson, place }));
@@ -83,7 +95,10 @@ export async function moveLesson(work: Work, { id, courseId, toIndex }: EditOf<'
   return moved;
 }
 
-export async function deleteLesson(work: Work, { id, courseId }: EditOf<'deleteLesson'>): Promise<Lesson | undefined> {
+export async function deleteLesson(
+  work: TransactionContext,
+  { id, courseId }: EditOf<'deleteLesson'>,
+): Promise<Lesson | undefined> {
   const [stored, rest] = await lessonAmongRest(work, courseId, id);
   work.transaction.delete(work.db.doc(lessonPath(courseId, id)));
   writeLessons(work, courseId, [], rest);

@@ -3,11 +3,11 @@ import type { Edit } from '@/core/learning/edits';
 import { sessionPath } from '@/core/learning/session';
 import { logAction } from '../community/log';
 import { deleteCourse, deleteLesson, moveLesson, saveCourse, saveLesson } from './courseEdits';
-import type { Work } from './reading';
+import type { TransactionContext } from './reading';
 import { deleteSession, putSessionIn, saveSession } from './sessionEdits';
 
 /** Gives what was changed, or nothing if it was already gone. */
-function apply(work: Work, edit: Edit): Promise<{ title: string } | undefined> {
+function apply(work: TransactionContext, edit: Edit): Promise<{ title: string } | undefined> {
   switch (edit.action) {
     case 'saveSession':
       return saveSession(work, edit);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { courseProblems, isSound, lessonProblems, sessionProblems, type Edit } from '@/core/learning/edits';
+import { courseErrors, isValid, lessonErrors, sessionErrors, type Edit } from '@/core/learning/edits';
 import { SESSION_KINDS } from '@/core/learning/session';
 
 const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
@@ -19,15 +19,15 @@ const session = z
     streamUrl: line,
     replayUrl: optionalLine,
   })
-  .refine((fields) => isSound(sessionProblems(fields)));
+  .refine((fields) => isValid(sessionErrors(fields)));
 
 const course = z
   .object({ ...shared, teacher: line, summary: line, isPaid: z.boolean(), productId: optionalLine })
-  .refine((fields) => isSound(courseProblems(fields)));
+  .refine((fields) => isValid(courseErrors(fields)));
 
 const lesson = z
   .object({ ...shared, bodyMd: z.string(), videoUrl: optionalLine, free: z.boolean() })
-  .refine((fields) => isSound(lessonProblems(fields)));
+  .refine((fields) => isValid(lessonErrors(fields)));
 
 export const editSchema: z.ZodType<Edit> = z.discriminatedUnion('action', [
   z.object({ action: z.enum(['startSession', 'endSession', 'deleteSession', 'deleteCourse']), id }),

@@ -4,10 +4,10 @@ import { isProductId } from '@/core/learning/edits';
 import type { Receipt } from '@/core/learning/purchase';
 import { guardedCall } from '../common/calls';
 import type { Server } from '../common/server';
-import { onTimetable, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
+import { onShanghaiSchedule, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
 import { editContent } from './editContent';
 import { editSchema } from './editSchema';
-import { hearStore, redeem, sweepStores } from './purchases';
+import { handleStoreNotification, redeem, sweepStores } from './purchases';
 import { accountTokenOf } from './storeRecords';
 import type { Stores } from './stores/verifier';
 
@@ -30,9 +30,9 @@ export function learningFunctions(server: Server, stores: Stores): FunctionGroup
     // Each store posts to the path of its own name.
     storeNotifications: onRequest(USUAL_OPTIONS, async (request, response) => {
       const notification = { body: request.body as unknown, authorization: request.headers.authorization };
-      response.sendStatus(await hearStore(db, stores, request.path.replace(/.*\//, ''), notification));
+      response.sendStatus(await handleStoreNotification(db, stores, request.path.replace(/.*\//, ''), notification));
     }),
-    sweepStores: onTimetable('30 4 * * *', () => sweepStores(db, stores)),
+    sweepStores: onShanghaiSchedule('30 4 * * *', () => sweepStores(db, stores)),
     editContent: guardedCall(server, { access: 'moderator', schema: editSchema }, (edit, { id }) =>
       editContent(db, edit, id),
     ),

@@ -3,14 +3,14 @@ import { warn } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { PurchaseState, Receipt } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { readDoc } from '../common/documents';
 import { messageOf } from '../common/errors';
 import { queryOf } from '../common/queries';
 import { receiptRefusal, settle } from './settle';
 import { transactionPath, type StoreTransaction } from './storeRecords';
 import {
-  Unverified,
+  UnverifiedError,
   type StoreNotification,
   type StoreReport,
   type Stores,
@@ -23,7 +23,7 @@ const DOGGEDLY = { concurrency: 4, stopOnError: false };
 /** Null if the store does not vouch for it. */
 function reportOn(verifier: StoreVerifier, receipt: Receipt): Promise<StoreReport | null> {
   return verifier.verify(receipt).catch((error: unknown) => {
-    if (!(error instanceof Unverified)) throw error;
+    if (!(error instanceof UnverifiedError)) throw error;
     warn(`A receipt from ${receipt.store} was refused. ${messageOf(error)}`);
     return null;
   });
@@ -39,7 +39,7 @@ export async function redeem(db: Firestore, stores: Stores, receipt: Receipt, ui
 }
 
 /** Gives the HTTP status to answer with. The stores send again whatever is not answered with 200. */
-export async function hearStore(
+export async function handleStoreNotification(
   db: Firestore,
   stores: Stores,
   store: string,
@@ -54,7 +54,7 @@ export async function hearStore(
     return 200;
   } catch (error) {
     warn(`A notification from ${store} was not taken. ${messageOf(error)}`);
-    return error instanceof Unverified ? 401 : 503;
+    return error instanceof UnverifiedError ? 401 : 503;
   }
 }
 
@@ -68,7 +68,7 @@ async function sweepOpen(db: Firestore, store: string, verifier: StoreVerifier):
     // One that the store has forgotten would fail every sweep from now on.
     return report ? settle(db, store, report) : db.doc(transactionPath(store, storeTxId)).update({ isOpen: false });
   };
-  const { docs } = await queryOf(db, ask(learningQueries.openTransactions, { store, isOpen: true })).get();
+  const { docs } = await queryOf(db, bindQuery(learningQueries.openTransactions, { store, isOpen: true })).get();
   await pMap(docs, (open) => askAgain(open.data() as StoreTransaction), DOGGEDLY);
 }
 

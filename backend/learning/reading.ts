@@ -1,21 +1,24 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import type { Ask } from '@/core/common/documents/queryShape';
+import type { BoundQuery } from '@/core/common/documents/queryShape';
 import { queryOf } from '../common/queries';
 
 /** A transaction, with the database that its paths and queries belong to. */
-export interface Work {
+export interface TransactionContext {
   db: Firestore;
   transaction: Transaction;
 }
 
-export async function docIn<Doc>({ db, transaction }: Work, path: string): Promise<Doc | undefined> {
+export async function docIn<Doc>({ db, transaction }: TransactionContext, path: string): Promise<Doc | undefined> {
   return (await transaction.get(db.doc(path))).data() as Doc | undefined;
 }
 
-export async function docsIn<Doc>({ db, transaction }: Work, asked: Ask): Promise<Doc[]> {
+export async function docsIn<Doc>({ db, transaction }: TransactionContext, asked: BoundQuery): Promise<Doc[]> {
   return (await transaction.get(queryOf(db, asked))).docs.map((found) => found.data() as Doc);
 }
 
-export async function firstIn<Doc>({ db, transaction }: Work, asked: Ask): Promise<Doc | undefined> {
+export async function firstIn<Doc>(
+  { db, transaction }: TransactionContext,
+  asked: BoundQuery,
+): Promise<Doc | undefined> {
   return (await transaction.get(queryOf(db, asked).limit(1))).docs.at(0)?.data() as Doc | undefined;
 }

@@ -11,11 +11,11 @@ import {
   type ReceiptRefusal,
 } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
-import { combined, stateOf } from '@/core/learning/standing';
+import { combined, stateOf } from '@/core/learning/paymentStatus';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { refusal } from '../common/calls';
-import { docIn, docsIn, firstIn, type Work } from './reading';
+import { docIn, docsIn, firstIn, type TransactionContext } from './reading';
 import {
   isOpenAccount,
   storeAccountPath,
@@ -29,7 +29,7 @@ export const receiptRefusal: (reason: ReceiptRefusal, message: string) => HttpsE
 
 /** Its present owner, else the account that the store says bought it, else whoever claims it. Closed accounts give way. */
 async function ownerOf(
-  work: Work,
+  work: TransactionContext,
   { accountToken }: Sale,
   holder?: string | null,
   claimant?: string,
@@ -41,24 +41,29 @@ async function ownerOf(
   return null;
 }
 
-async function writePurchase(work: Work, purchase: Purchase<Timestamp>): Promise<void> {
+async function writePurchase(work: TransactionContext, purchase: Purchase<Timestamp>): Promise<void> {
   const { id, userId, productId } = purchase;
   const all = await docsIn<Purchase<Timestamp>>(
     work,
-    ask(learningQueries.purchasesOf, { productId }, paths.user(userId)),
+    bindQuery(learningQueries.purchasesOf, { productId }, paths.user(userId)),
   );
   const state = bestStateOf([purchase, ...all.filter((each) => each.id !== id)].map((each) => each.state));
   work.transaction.set(work.db.doc(purchasePath(userId, id)), purchase);
   work.transaction.set(work.db.doc(entitlementPath(userId, productId)), { productId, state } satisfies Entitlement);
 }
 
-async function record(work: Work, store: string, report: StoreReport, claimant?: string): Promise<StoreTransaction> {
+async function record(
+  work: TransactionContext,
+  store: string,
+  report: StoreReport,
+  claimant?: string,
+): Promise<StoreTransaction> {
   const { storeTxId } = report;
   const ref = work.db.doc(transactionPath(store, storeTxId));
   const known = await docIn<StoreTransaction>(work, ref.path);
   const sale =
     report.sale && report.sale.orderedAtMs > (known?.sale?.orderedAtMs ?? -1) ? report.sale : (known?.sale ?? null);
-  const course = sale && (await firstIn<Course<Timestamp>>(work, ask(learningQueries.coursesSelling, sale)));
+  const course = sale && (await firstIn<Course<Timestamp>>(work, bindQuery(learningQueries.coursesSelling, sale)));
   // Apple may reuse a refunded transaction's id when the same Apple ID buys again, for any of its accounts here.
   const isResold = !!sale?.accountToken && !!known?.sale && sale.accountToken !== known.sale.accountToken;
   const userId = sale && course ? await ownerOf(work, sale, isResold ? null : known?.userId, claimant) : null;

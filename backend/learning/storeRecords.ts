@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { learningQueries } from '@/core/learning/queries';
-import type { Standing } from '@/core/learning/standing';
+import type { PaymentStatus } from '@/core/learning/paymentStatus';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import type { Caller } from '../common/calls';
 import { sha256 } from '../common/hashes';
-import { docIn, firstIn, type Work } from './reading';
+import { docIn, firstIn, type TransactionContext } from './reading';
 import type { Sale } from './stores/verifier';
 
 /** The server's own memory of a transaction. It outlives its owner's account, and so does a refund. */
-export interface StoreTransaction extends Standing {
+export interface StoreTransaction extends PaymentStatus {
   store: string;
   storeTxId: string;
   sale: Sale | null;
@@ -35,7 +35,7 @@ export function storeAccountPath(token: string): string {
 }
 
 /** Read in the transaction, so that nothing is written for an account whose deletion has begun. */
-export async function isOpenAccount(work: Work, uid: string): Promise<boolean> {
+export async function isOpenAccount(work: TransactionContext, uid: string): Promise<boolean> {
   return (await docIn<Caller>(work, paths.user(uid)))?.deleted === false;
 }
 
@@ -43,7 +43,7 @@ export function accountTokenOf(db: Firestore, userId: string): Promise<string> {
   return db.runTransaction(async (transaction) => {
     const work = { db, transaction };
     if (!(await isOpenAccount(work, userId))) throw new HttpsError('permission-denied', 'This account is closed.');
-    const issued = await firstIn<StoreAccount>(work, ask(learningQueries.storeAccountsOf, { userId }));
+    const issued = await firstIn<StoreAccount>(work, bindQuery(learningQueries.storeAccountsOf, { userId }));
     if (issued) return issued.token;
     const token = randomUUID();
     transaction.create(db.doc(storeAccountPath(token)), { token, userId } satisfies StoreAccount);

@@ -2,7 +2,7 @@ import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import { readDoc } from '../common/documents';
-import { tellFollowers } from './followers';
+import { notifyFollowers } from './followers';
 import { openMarket } from './market';
 import { refreshRecord } from './records';
 
@@ -11,5 +11,5 @@ export async function takeEntry(db: Firestore, ownerId: string, entry: Rebalance
   const portfolio = await readDoc<Portfolio<unknown>>(db, portfolioPath({ ownerId, id: entry.portfolioId }));
   if (!portfolio) return;
   await refreshRecord(db, portfolio, await openMarket(db));
-  await tellFollowers(db, portfolio, entry);
+  await notifyFollowers(db, portfolio, entry);
 }

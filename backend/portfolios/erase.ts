@@ -2,14 +2,14 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { noticeQueries } from '@/core/user/notices/queries';
 import { paths } from '@/core/common/documents/paths';
 import { portfolioQueries } from '@/core/portfolios/queries';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { deleteEach, queryOf } from '../common/queries';
 import { followsOf } from './followers';
 
 /** Runs before everything under the user's own document is deleted, and may be run again. */
 export async function erasePortfolios(db: Firestore, uid: string): Promise<void> {
-  await deleteEach(queryOf(db, ask(portfolioQueries.recordsOf, { ownerId: uid })));
+  await deleteEach(queryOf(db, bindQuery(portfolioQueries.recordsOf, { ownerId: uid })));
   for (const { id } of await db.collection(paths.portfolios(uid)).listDocuments())
     await deleteEach(followsOf(db, { ownerId: uid, id }));
-  await deleteEach(queryOf(db, ask(noticeQueries.sentBy, { fromId: uid })));
+  await deleteEach(queryOf(db, bindQuery(noticeQueries.sentBy, { fromId: uid })));
 }

@@ -5,13 +5,16 @@ import { portfolioKey, refOfKey, type Portfolio, type PortfolioRef } from '@/cor
 import { portfolioQueries } from '@/core/portfolios/queries';
 import { kindOf, type Rebalance } from '@/core/portfolios/rebalance';
 import { recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { deliver } from '../user/notices/deliver';
 import { queryOf } from '../common/queries';
 import { recount } from '../common/recount';
 
 export function followsOf(db: Firestore, portfolio: PortfolioRef): Query {
-  return queryOf(db, ask(portfolioQueries.followsOf, { targetType: 'portfolio', targetId: portfolioKey(portfolio) }));
+  return queryOf(
+    db,
+    bindQuery(portfolioQueries.followsOf, { targetType: 'portfolio', targetId: portfolioKey(portfolio) }),
+  );
 }
 
 export async function recountFollowers(db: Firestore, follow: Follow<unknown> | undefined): Promise<void> {
@@ -25,7 +28,7 @@ export function noticeIdOf(portfolio: PortfolioRef, { at }: Rebalance<Timestamp>
 }
 
 /** Tells those who followed when the entry was made. */
-export async function tellFollowers(
+export async function notifyFollowers(
   db: Firestore,
   portfolio: Portfolio<unknown>,
   entry: Rebalance<Timestamp>,

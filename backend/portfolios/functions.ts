@@ -2,7 +2,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { Follow } from '@/core/user/follow';
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import type { Server } from '../common/server';
-import { onTimetable, onWrite, type FunctionGroup } from '../common/triggers';
+import { onShanghaiSchedule, onWrite, type FunctionGroup } from '../common/triggers';
 import { takeEntry } from './entries';
 import { recountFollowers } from './followers';
 import { refreshRecords } from './records';
@@ -18,6 +18,6 @@ export function portfolioFunctions(server: Server): FunctionGroup {
       recountFollowers(db, after ?? before),
     ),
     // Twenty minutes after each import of NAVs starts.
-    refreshRecords: onTimetable('20 0,7,19-23 * * *', () => refreshRecords(server), { memory: '2GiB' }),
+    refreshRecords: onShanghaiSchedule('20 0,7,19-23 * * *', () => refreshRecords(server), { memory: '2GiB' }),
   };
 }

@@ -5,8 +5,8 @@ import { paths } from '@/core/common/documents/paths';
 import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import { portfolioQueries } from '@/core/portfolios/queries';
 import type { Rebalance } from '@/core/portfolios/rebalance';
-import { recordPath, resultsOf, standingAfter, type PortfolioRecord } from '@/core/portfolios/record/record';
-import { ask } from '@/core/common/documents/queryShape';
+import { recordPath, resultsOf, stateAfter, type PortfolioRecord } from '@/core/portfolios/record/record';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { readDoc } from '../common/documents';
 import { withLease } from '../market/jobs/lease';
 import { isOpenAccount } from '../user/notices/deliver';
@@ -26,7 +26,7 @@ function isBehind(stored: PortfolioRecord | undefined, seq: number, navsAtMs: nu
 }
 
 async function readLog(db: Firestore, portfolio: Portfolio<unknown>): Promise<Rebalance<number>[]> {
-  const { docs } = await queryOf(db, ask(portfolioQueries.log, {}, portfolioPath(portfolio))).get();
+  const { docs } = await queryOf(db, bindQuery(portfolioQueries.log, {}, portfolioPath(portfolio))).get();
   const entries = docs.map((doc) => doc.data() as Rebalance<Timestamp>);
   return entries.map((entry) => ({ ...entry, at: entry.at.toMillis() })).reverse();
 }
@@ -41,7 +41,7 @@ async function derive(
   const growths = new Map(funds.map(({ code, growth }) => [code, growth]));
   return {
     ...{ id, ownerId, name, isPublic, marketDate, navsAtMs },
-    ...standingAfter(log[log.length - 1]),
+    ...stateAfter(log[log.length - 1]),
     ...resultsOf(log, { calendar, growths, marketDay: marketDate === null ? 0 : epochDay(marketDate) }),
     publishedAtMs: log[0].at,
     fundNames: Object.fromEntries(funds.map((each) => [each.code, each.name])),
@@ -69,7 +69,7 @@ export async function refreshRecord(db: Firestore, portfolio: Portfolio<unknown>
 
 /** Each record is its own checkpoint, so a run that is cut off is finished by the next. One that fails stops no other. */
 export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
-  const published = queryOf(db, ask(portfolioQueries.published, { status: ['live', 'closed'] }));
+  const published = queryOf(db, bindQuery(portfolioQueries.published, { status: ['live', 'closed'] }));
   const failures: unknown[] = [];
   await withLease(db, RECORDS_JOB, clock(), async () => {
     for await (const docs of batchesOf(published)) {

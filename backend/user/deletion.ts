@@ -5,7 +5,7 @@ import pMap from 'p-map';
 import { communityQueries } from '@/core/community/queries';
 import { MINUTE_MS } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import type { User } from '@/core/user/user';
 import { refusal } from '../common/calls';
 import { eraseFromCommunity } from '../community/erase';
@@ -56,6 +56,6 @@ export async function deleteAccount(server: Server, caller: CallableRequest['aut
 }
 
 export async function resumeDeletions(server: Server): Promise<void> {
-  const { docs } = await queryOf(server.db, ask(communityQueries.halfErased, { isErasing: true })).get();
+  const { docs } = await queryOf(server.db, bindQuery(communityQueries.halfErased, { isErasing: true })).get();
   await pMap(docs, ({ id }) => erase(server, id), { concurrency: 1, stopOnError: false });
 }

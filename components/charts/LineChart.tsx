@@ -9,13 +9,13 @@ import { nearest } from '@/core/common/collections/sorted';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Text } from '../ui/Text';
 import { Legend } from './Legend';
-import { MEASURES, type MeasureName } from './measures';
+import { CHART_UNITS, type ChartUnitName } from './units';
 import { plotOf, type ChartBand, type ChartEvents, type ChartLine } from './plot';
 import { PlotArea } from './PlotArea';
 
 interface LineChartProps {
   title: string;
-  measure: MeasureName;
+  measure: ChartUnitName;
   /** The first sets the dates. It is the subject, and is shaded, unless all `areEquals`. */
   lines: readonly ChartLine[];
   areEquals?: boolean;
@@ -41,7 +41,7 @@ export function LineChart({
   const { t } = useTranslation();
   const { panel } = usePalette();
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * (space.gutter + space.m);
-  const plot = useMemo(() => plotOf(lines, MEASURES[measure], width, height), [lines, measure, width, height]);
+  const plot = useMemo(() => plotOf(lines, CHART_UNITS[measure], width, height), [lines, measure, width, height]);
 
   const [touchedX, setTouchedX] = useState<number | null>(null);
   const gesture = useMemo(() => {
@@ -60,7 +60,7 @@ export function LineChart({
   const [from, to] = [days[0], lastDay].map(isoDate);
   const day = touchedX === null ? lastDay : nearest(days, plot.x.invert(touchedX));
   const textOn = (line: ChartLine, on: EpochDay): string =>
-    MEASURES[line.measure ?? measure].format(readOn(line.curve, on));
+    CHART_UNITS[line.measure ?? measure].format(readOn(line.curve, on));
   const ends = lines.map((line) => `${line.label} ${textOn(line, lastDay)}`).join(', ');
   const mark = touchedX === null ? null : { day, values: lines.map(({ curve }) => readOn(curve, day)) };
 

@@ -4,14 +4,14 @@ import type { Tone } from '@/constants/palettes';
 import type { EpochDay } from '@/core/common/dates';
 import { outlineOf } from '@/core/funds/charts';
 import type { Curve } from '@/core/market/growth';
-import { MEASURES, type Measure, type MeasureName } from './measures';
+import { CHART_UNITS, type ChartUnit, type ChartUnitName } from './units';
 
 export interface ChartLine {
   label: string;
   curve: Curve;
   tone: Tone;
   /** A line of another measure than the chart's has a scale of its own, and no axis. */
-  measure?: MeasureName;
+  measure?: ChartUnitName;
 }
 
 /** A stretch of the axis to tint. An end that is left out is the chart's edge. */
@@ -51,7 +51,7 @@ const EDGE = 8;
 const TICK_LETTER_WIDTH = 7;
 const POINTS_PER_COLUMN = 2;
 
-function scaleFor(points: readonly Point[], { leastSpan, reaches = [], hangs }: Measure, height: number): Scale {
+function scaleFor(points: readonly Point[], { leastSpan, reaches = [], hangs }: ChartUnit, height: number): Scale {
   const values = [...points.map(([, value]) => value), ...reaches];
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const slack = Math.max(0, leastSpan - (highest - lowest));
@@ -65,7 +65,7 @@ function withoutTrailingZeros(text: string): string {
   return text.replace(/\.\d+/, (decimals) => decimals.replace(/\.?0+$/, ''));
 }
 
-export function plotOf(lines: readonly ChartLine[], measure: Measure, fullWidth: number, height: number): Plot {
+export function plotOf(lines: readonly ChartLine[], measure: ChartUnit, fullWidth: number, height: number): Plot {
   const points = lines.map(({ curve }) =>
     outlineOf(curve.values, fullWidth / POINTS_PER_COLUMN).map((index): Point => [
       curve.days[index],
@@ -74,7 +74,7 @@ export function plotOf(lines: readonly ChartLine[], measure: Measure, fullWidth:
   );
   const shared = scaleFor(points.filter((_, place) => !lines[place].measure).flat(), measure, height);
   const ys = lines.map((each, place) =>
-    each.measure ? scaleFor(points[place], MEASURES[each.measure], height) : shared,
+    each.measure ? scaleFor(points[place], CHART_UNITS[each.measure], height) : shared,
   );
   const ticks = shared
     .ticks(TICK_COUNT)

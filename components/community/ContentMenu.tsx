@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Target } from '@/core/community/report';
+import type { ReportTarget } from '@/core/community/report';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { useBlockedIds } from '@/hooks/community/useBlocks';
 import { setBlocked } from '@/stores/community/people';
@@ -16,7 +16,7 @@ import { toast } from '../ui/Toasts';
 import { ReportSheet } from './ReportSheet';
 
 interface ContentMenuProps {
-  target: Target;
+  target: ReportTarget;
   isHidden?: boolean;
   /** Offered to its author. */
   onDelete?: (account: Account) => Promise<unknown>;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NOTE_MAX_LENGTH, REPORT_REASONS, type ReportReason, type Target } from '@/core/community/report';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { NOTE_MAX_LENGTH, REPORT_REASONS, type ReportReason, type ReportTarget } from '@/core/community/report';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { sendReport } from '@/stores/community/people';
 import { useAction } from '../frame/useAction';
 import { Sheet } from '../onDemand';
@@ -10,11 +10,11 @@ import { TextField } from '../ui/forms/Input';
 import { SubmitButton } from '../ui/forms/SubmitButton';
 import { toast } from '../ui/Toasts';
 
-export function ReportSheet({ target, onClose }: { target: Target; onClose: () => void }): ReactElement {
+export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [reason, setReason] = useState<ReportReason>('spam');
   const [note, setNote] = useState('');
-  const bar = useWriteBar('reports');
+  const bar = useWriteRestriction('reports');
   const report = useAction((account) => sendReport(account, target.path, { reason, note: note.trim() }), {
     isInForm: true,
     onDone(isNew) {

@@ -6,13 +6,13 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import type { Bone } from '../ui/Skeleton';
+import type { SkeletonShape } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { Awaited } from './Awaited';
+import { DataPlaceholder } from './DataPlaceholder';
 import { FreshnessTags } from './FreshnessTags';
 import { NoDataYet } from './NoDataYet';
 import { Blocks, Page, usePageProps } from './Screen';
-import { WhileOnTop } from './WhileOnTop';
+import { WhileOnTop } from './WhileFocused';
 
 export interface Rows<Data, Row> {
   of: (data: Data) => readonly Row[];
@@ -26,7 +26,7 @@ export interface Rows<Data, Row> {
 interface DataFrameProps<Data, Row> {
   source: ScreenData<Data | null>;
   /** The shape to show while there is no data. */
-  bones?: readonly Bone[];
+  skeleton?: readonly SkeletonShape[];
   /** What to show when the server has no such data. */
   absent?: ReactNode;
   /** More tags beside the as-of time. */
@@ -43,7 +43,7 @@ const KEEP_TOP = { disabled: true };
 /** The body of every data screen: its as-of time, its loading and failed states, pull to refresh and the disclaimer. */
 export function DataFrame<Data, Row>({
   source,
-  bones = [],
+  skeleton = [],
   absent = <NoDataYet />,
   tags,
   hasNoFigures,
@@ -66,7 +66,13 @@ export function DataFrame<Data, Row>({
       <FreshnessTags freshness={source.freshness} isRefreshing={pull.isPending} onRefresh={() => pull.mutate()}>
         {tags}
       </FreshnessTags>
-      {data === undefined ? <Awaited source={source} bones={bones} /> : data === null ? absent : children(data)}
+      {data === undefined ? (
+        <DataPlaceholder source={source} skeleton={skeleton} />
+      ) : data === null ? (
+        absent
+      ) : (
+        children(data)
+      )}
     </>
   );
   const disclaimer = hasNoFigures ? null : (

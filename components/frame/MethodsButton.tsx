@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Words } from '@/locales/translator';
+import type { Translations } from '@/locales/translator';
 import { Button } from '../ui/Button';
 import { Sheet } from '../onDemand';
 import { Text } from '../ui/Text';
 
 /** Opens the formulas behind a screen's figures. */
-export function MethodsButton({ topics }: { topics: readonly (keyof Words['methods'])[] }): ReactElement {
+export function MethodsButton({ topics }: { topics: readonly (keyof Translations['methods'])[] }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -3,7 +3,7 @@ import type { Paged } from '@/hooks/common/usePaged';
 import type { Loaded } from '@/hooks/common/useResources';
 import { useUndatedData } from '@/hooks/common/useScreenData';
 import { Prompt } from '../ui/Prompt';
-import { LIST_BONES } from '../ui/Skeleton';
+import { LIST_SKELETON } from '../ui/Skeleton';
 import { DataFrame } from './DataFrame';
 
 interface PagedListProps<Doc> {
@@ -23,7 +23,7 @@ export function PagedList<Doc>({ list, keyOf, render, empty, children }: PagedLi
     <DataFrame
       hasNoFigures
       source={useUndatedData({ ...list, data: docs })}
-      bones={LIST_BONES}
+      skeleton={LIST_SKELETON}
       rows={{ of: (rows) => rows, keyOf, render, onEnd: loadMore }}
     >
       {(rows) => (

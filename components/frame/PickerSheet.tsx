@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { Sheet } from '../ui/Sheet';
-import { LIST_BONES } from '../ui/Skeleton';
-import { Awaited } from './Awaited';
+import { LIST_SKELETON } from '../ui/Skeleton';
+import { DataPlaceholder } from './DataPlaceholder';
 import type { Rows } from './DataFrame';
 import { NoDataYet } from './NoDataYet';
 import { NoMatches, SearchInput } from './Search';
@@ -30,7 +30,7 @@ export function PickerSheet<Data, Row>({
   return (
     <Sheet isTall title={t(`${search.subject}.choose`)} onClose={onClose}>
       <SearchInput inSheet {...search} />
-      {data === undefined && <Awaited source={source} bones={LIST_BONES} />}
+      {data === undefined && <DataPlaceholder source={source} skeleton={LIST_SKELETON} />}
       {data === null && <NoDataYet />}
       {data && (
         <BottomSheetFlatList<Row>

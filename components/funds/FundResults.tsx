@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFundSearch, type FundMatches } from '@/hooks/funds/useFundSearch';
 import { DataFrame, type Rows } from '../frame/DataFrame';
 import { NoMatches } from '../frame/Search';
-import { LIST_BONES } from '../ui/Skeleton';
+import { LIST_SKELETON } from '../ui/Skeleton';
 import { Tag } from '../ui/Tag';
 import { FundRow, type NamedFund } from './FundRow';
 
@@ -21,7 +21,7 @@ export function FundResults({ text }: { text: string }): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={LIST_BONES}
+      skeleton={LIST_SKELETON}
       tags={source.data && <Tag label={t('funds.count', { count: source.data.rows.length })} />}
       rows={{ ...matchRows(source.freshness.asOf), query: text }}
     >

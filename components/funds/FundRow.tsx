@@ -8,7 +8,7 @@ import { EndFigure, FactStrip } from '../ui/Facts';
 import { percentChange, type Fact } from '../ui/figures';
 import { ItemLine } from '../ui/ItemLine';
 import { Text } from '../ui/Text';
-import { FUND_EMBLEMS } from './emblems';
+import { FUND_ICONS } from './icons';
 
 export type NamedFund = Pick<FundProfile, 'code' | 'name' | 'type'>;
 
@@ -23,11 +23,11 @@ interface FundCardProps {
 
 export function FundCard({ fund, rank, end, onPick, children }: FundCardProps): ReactElement {
   const { t } = useTranslation();
-  const { icon, tone } = FUND_EMBLEMS[fund.type];
+  const { icon, tone } = FUND_ICONS[fund.type];
   return (
     <Card onPress={() => (onPick ? onPick(fund) : openFund(fund.code))}>
       <ItemLine
-        emblem={{ icon: rank ?? icon, tone }}
+        tileIcon={{ icon: rank ?? icon, tone }}
         title={fund.name}
         detail={`${fund.code} · ${t(`fundType.${fund.type}`)}`}
       >

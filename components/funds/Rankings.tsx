@@ -6,7 +6,7 @@ import { DataFrame } from '../frame/DataFrame';
 import { Choice } from '../ui/forms/Choice';
 import { percentChange } from '../ui/figures';
 import { Prompt } from '../ui/Prompt';
-import { LIST_BONES } from '../ui/Skeleton';
+import { LIST_SKELETON } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { FundRow } from './FundRow';
 import { TypeChoice } from './TypeChoice';
@@ -19,7 +19,7 @@ export function Rankings(): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={LIST_BONES}
+      skeleton={LIST_SKELETON}
       rows={{
         of: (ranked) => ranked,
         keyOf: ({ fund }) => fund.code,

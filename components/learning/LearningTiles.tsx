@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
 import { Card } from '../ui/Card';
-import { IconTile, type Emblem } from '../ui/IconTile';
+import { IconTile, type TileIcon } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 
 const EMBLEMS = {
   live: { icon: 'radio', tone: 'accent' },
   courses: { icon: 'book-open', tone: 'paid' },
-} satisfies Record<string, Emblem>;
+} satisfies Record<string, TileIcon>;
 
 export function LearningTiles(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatUnits, formatYuan } from '@/core/common/format';
 import type { Holding } from '@/core/ledger/accounting/holdings';
-import { FUND_EMBLEMS } from '../funds/emblems';
+import { FUND_ICONS } from '../funds/icons';
 import { Card } from '../ui/Card';
 import { FactStrip } from '../ui/Facts';
 import { yuanChange } from '../ui/figures';
@@ -18,7 +18,7 @@ export function HoldingCard({ holding, account }: { holding: Holding; account: s
   const detail = `${fund.code} · ${isSoldOut ? t('ledger.soldOut') : t('ledger.unitCount', { units: formatUnits(unitsE2) })}`;
   return (
     <Card onPress={() => openHolding(fund.code, account)}>
-      <ItemLine emblem={FUND_EMBLEMS[fund.type]} title={fund.name} detail={detail}>
+      <ItemLine tileIcon={FUND_ICONS[fund.type]} title={fund.name} detail={detail}>
         <Text kind="row">{formatYuan(holding.marketValueFen)}</Text>
       </ItemLine>
       <FactStrip

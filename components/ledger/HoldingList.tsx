@@ -24,7 +24,7 @@ export function HoldingList({ scope }: { scope: AccountScope }): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={['line', 'figure', 'line', 'card', 'card', 'card']}
+      skeleton={['line', 'figure', 'line', 'card', 'card', 'card']}
       tags={<SyncTag ledger={source.data} />}
       rows={{
         of: (ledger) => ledger.holdings,

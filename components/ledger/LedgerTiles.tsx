@@ -6,17 +6,17 @@ import { TileGrid } from '../ui/TileGrid';
 import { shareLedger } from './shareLedger';
 
 const FOR_TRADES = [
-  { title: 'realReturn.short', path: '/ledger/return', emblem: { icon: 'trending-up', tone: 'accent' } },
-  { title: 'profitCalendar.short', path: '/ledger/calendar', emblem: { icon: 'calendar', tone: 'warning' } },
-  { title: 'lookThrough.title', path: '/ledger/look-through', emblem: { icon: 'pie-chart', tone: 'paid' } },
-  { title: 'exporting.short', path: null, emblem: { icon: 'upload', tone: 'information' } },
+  { title: 'realReturn.short', path: '/ledger/return', tileIcon: { icon: 'trending-up', tone: 'accent' } },
+  { title: 'profitCalendar.short', path: '/ledger/calendar', tileIcon: { icon: 'calendar', tone: 'warning' } },
+  { title: 'lookThrough.title', path: '/ledger/look-through', tileIcon: { icon: 'pie-chart', tone: 'paid' } },
+  { title: 'exporting.short', path: null, tileIcon: { icon: 'upload', tone: 'information' } },
 ] as const;
 
 const FOR_ANYONE = [
-  { title: 'plans.short', path: '/ledger/plans', emblem: { icon: 'repeat', tone: 'paid' } },
-  { title: 'accounts.title', path: '/ledger/accounts', emblem: { icon: 'briefcase', tone: 'information' } },
-  { title: 'alerts.short', path: '/alerts', emblem: { icon: 'bell', tone: 'warning' } },
-  { title: 'importing.short', path: '/ledger/import', emblem: { icon: 'download', tone: 'accent' } },
+  { title: 'plans.short', path: '/ledger/plans', tileIcon: { icon: 'repeat', tone: 'paid' } },
+  { title: 'accounts.title', path: '/ledger/accounts', tileIcon: { icon: 'briefcase', tone: 'information' } },
+  { title: 'alerts.short', path: '/alerts', tileIcon: { icon: 'bell', tone: 'warning' } },
+  { title: 'importing.short', path: '/ledger/import', tileIcon: { icon: 'download', tone: 'accent' } },
 ] as const;
 
 /** `account` is the one that the ledger is narrowed to, which the screens that it opens keep. */
@@ -24,9 +24,9 @@ export function LedgerTiles({ account }: { account: string | undefined }): React
   const { t } = useTranslation();
   const ledger = useTrades().data;
   if (!ledger) return null;
-  const tiles = [...(ledger.trades.length > 0 ? FOR_TRADES : []), ...FOR_ANYONE].map(({ title, path, emblem }) => ({
+  const tiles = [...(ledger.trades.length > 0 ? FOR_TRADES : []), ...FOR_ANYONE].map(({ title, path, tileIcon }) => ({
     label: t(title),
-    emblem,
+    tileIcon,
     onPress: () => (path ? router.push({ pathname: path, params: { account } }) : void shareLedger(t, ledger)),
   }));
   return <TileGrid tiles={tiles} />;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LedgerAccount } from '@/core/ledger/model/account';
-import { useBookWrite } from '@/hooks/ledger/useBookWrite';
+import { useCollectionWrite } from '@/hooks/ledger/useCollectionWrite';
 import { useTradeCommit } from '@/hooks/ledger/useTradeCommit';
 import type { Overwrite, Trades } from '@/hooks/ledger/useTrades';
 import { planText, tradeText, withAccount } from '@/locales/text/trades';
@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 /** An undo on one device can overwrite a whole import on another. The rest come up as these are dealt with. */
-const MOST_SHOWN = 3;
+const MAX_SHOWN = 3;
 
 function sideText(t: TFunction, overwrite: Overwrite, side: 'mine' | 'theirs', accounts: LedgerAccount[]): string {
   if (overwrite[side].deleted) return t('sync.deleted');
@@ -26,7 +26,7 @@ function sideText(t: TFunction, overwrite: Overwrite, side: 'mine' | 'theirs', a
 
 function OverwriteNotice({ overwrite, accounts }: { overwrite: Overwrite; accounts: LedgerAccount[] }): ReactElement {
   const { t } = useTranslation();
-  const [commit, write] = [useTradeCommit(), useBookWrite()];
+  const [commit, write] = [useTradeCommit(), useCollectionWrite()];
   const restore = useMutation({
     mutationFn: () =>
       overwrite.book === 'trades' ? commit([overwrite.mine]) : write(overwrite.book, [overwrite.mine]),
@@ -42,7 +42,7 @@ function OverwriteNotice({ overwrite, accounts }: { overwrite: Overwrite; accoun
           <Text kind="label">{sideText(t, overwrite, side, accounts)}</Text>
         </View>
       ))}
-      <ErrorText>{dismiss.isError ? t('problem.storageFull') : restore.data?.text}</ErrorText>
+      <ErrorText>{dismiss.isError ? t('error.storageFull') : restore.data?.text}</ErrorText>
       <ButtonRow>
         <Button look="outlined" label={t('sync.keepTheirs')} onPress={() => dismiss.mutate()} />
         <Button label={t('sync.restoreMine')} isBusy={restore.isPending} onPress={() => restore.mutate()} />
@@ -53,6 +53,6 @@ function OverwriteNotice({ overwrite, accounts }: { overwrite: Overwrite; accoun
 
 export function OverwriteNotices({ ledger: { overwrites, accounts } }: { ledger: Trades }): ReactElement[] {
   return overwrites
-    .slice(0, MOST_SHOWN)
+    .slice(0, MAX_SHOWN)
     .map((overwrite) => <OverwriteNotice key={overwrite.mine.item.id} overwrite={overwrite} accounts={accounts} />);
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { Tag } from '../ui/Tag';
 
 type SyncState = Pick<LedgerView, 'trades' | 'overwrites' | 'unsentCount' | 'syncHasFailed'>;
 
 function WaitingTag({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
-  const isBanned = useWriteBar()?.cause === 'banned';
+  const isBanned = useWriteRestriction()?.cause === 'banned';
   return <Tag tone="warning" icon="upload-cloud" label={t(isBanned ? 'sync.banned' : 'sync.waiting', { count })} />;
 }
 

@@ -8,11 +8,11 @@ import { Sheet } from '../onDemand';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/forms/Field';
 import { IconButton } from '../ui/IconButton';
-import { ReportCard, type Report } from './ReportCard';
+import { ShareCard, type ShareContent } from './ShareCard';
 
 const WAY = Platform.OS === 'web' ? 'download' : 'share';
 
-function ShareSheet({ report, onClose }: { report: Report; onClose: () => void }): ReactElement {
+function ShareSheet({ report, onClose }: { report: ShareContent; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const card = useRef<View>(null);
   const name = ['ringwood', report.kind, report.asOf].filter(Boolean).join('-');
@@ -26,14 +26,14 @@ function ShareSheet({ report, onClose }: { report: Report; onClose: () => void }
   return (
     <Sheet isTall title={t('shareImage.title')} footer={footer} onClose={onClose}>
       <View tabIndex={0}>
-        <ReportCard ref={card} report={report} />
+        <ShareCard ref={card} report={report} />
       </View>
     </Sheet>
   );
 }
 
 /** Shows the picture first, so that nothing leaves that the user has not seen. */
-export function ShareButton(report: Report): ReactElement {
+export function ShareButton(report: ShareContent): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -5,19 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
 import { Card } from '../ui/Card';
-import { IconTile, type Emblem } from '../ui/IconTile';
+import { IconTile, type TileIcon } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 
 const TOOLS = {
-  ledger: { href: '/ledger', emblem: { icon: 'book-open', tone: 'accent' } },
-  trade: { href: '/trade/new', emblem: { icon: 'plus-circle', tone: 'warning' } },
-  backtest: { href: '/backtest', emblem: { icon: 'activity', tone: 'information' } },
-  portfolios: { href: '/portfolios', emblem: { icon: 'pie-chart', tone: 'paid' } },
-  dca: { href: '/dca', emblem: { icon: 'repeat', tone: 'accent' } },
-  fearGreed: { href: '/fear-greed', emblem: { icon: 'thermometer', tone: 'warning' } },
-  stockBond: { href: '/stock-bond', emblem: { icon: 'shuffle', tone: 'information' } },
-  valuation: { href: '/valuation', emblem: { icon: 'layers', tone: 'paid' } },
-} satisfies Record<string, { href: Href; emblem: Emblem }>;
+  ledger: { href: '/ledger', tileIcon: { icon: 'book-open', tone: 'accent' } },
+  trade: { href: '/trade/new', tileIcon: { icon: 'plus-circle', tone: 'warning' } },
+  backtest: { href: '/backtest', tileIcon: { icon: 'activity', tone: 'information' } },
+  portfolios: { href: '/portfolios', tileIcon: { icon: 'pie-chart', tone: 'paid' } },
+  dca: { href: '/dca', tileIcon: { icon: 'repeat', tone: 'accent' } },
+  fearGreed: { href: '/fear-greed', tileIcon: { icon: 'thermometer', tone: 'warning' } },
+  stockBond: { href: '/stock-bond', tileIcon: { icon: 'shuffle', tone: 'information' } },
+  valuation: { href: '/valuation', tileIcon: { icon: 'layers', tone: 'paid' } },
+} satisfies Record<string, { href: Href; tileIcon: TileIcon }>;
 
 export function ToolTiles(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function ToolTiles(): ReactElement {
     <View style={styles.grid}>
       {keysOf(TOOLS).map((tool) => (
         <Card key={tool} onPress={() => router.push(TOOLS[tool].href)} style={styles.tile}>
-          <IconTile {...TOOLS[tool].emblem} />
+          <IconTile {...TOOLS[tool].tileIcon} />
           <View style={styles.words}>
             <Text kind="row">{t(`tools.${tool}.title`)}</Text>
             <Text kind="note" tone="supporting">

@@ -6,13 +6,13 @@ import { usePalette } from '@/hooks/common/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface Emblem {
+export interface TileIcon {
   /** An icon, or a place in a ranking. */
   icon: IconName | number;
   tone: Tone;
 }
 
-export function IconTile({ icon, tone }: Emblem): ReactElement {
+export function IconTile({ icon, tone }: TileIcon): ReactElement {
   return (
     <View style={[styles.tile, { backgroundColor: usePalette().tints[tone] }]}>
       {typeof icon === 'number' ? (

@@ -1,21 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { IconTile, type Emblem } from './IconTile';
+import { IconTile, type TileIcon } from './IconTile';
 import { Text } from './Text';
 
 interface ItemLineProps {
-  emblem: Emblem;
+  tileIcon: TileIcon;
   title: string;
   detail: string;
   /** Shown at the line's end. */
   children?: ReactNode;
 }
 
-export function ItemLine({ emblem, title, detail, children }: ItemLineProps): ReactElement {
+export function ItemLine({ tileIcon, title, detail, children }: ItemLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      <IconTile {...emblem} />
+      <IconTile {...tileIcon} />
       <View style={styles.words}>
         <Text kind="row">{title}</Text>
         <Text kind="note" tone="supporting">

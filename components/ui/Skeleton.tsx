@@ -5,12 +5,12 @@ import { motion, radius, size, space, textStyles } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { useMotion } from '@/stores/common/motion';
 
-export type Bone = 'line' | 'figure' | 'control' | 'row' | 'card' | 'chart';
+export type SkeletonShape = 'line' | 'figure' | 'control' | 'row' | 'card' | 'chart';
 
-export const LIST_BONES: readonly Bone[] = ['row', 'row', 'row', 'row', 'row'];
+export const LIST_SKELETON: readonly SkeletonShape[] = ['row', 'row', 'row', 'row', 'row'];
 
 /** The shape of a screen that is still loading. */
-export function Skeleton({ bones }: { bones: readonly Bone[] }): ReactElement {
+export function Skeleton({ skeleton }: { skeleton: readonly SkeletonShape[] }): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = usePalette().hairline;
   const isStill = useMotion((state) => state.isReduced);
@@ -26,8 +26,8 @@ export function Skeleton({ bones }: { bones: readonly Bone[] }): ReactElement {
 
   return (
     <Animated.View accessible role="progressbar" aria-label={t('frame.loading')} style={[styles.stack, { opacity }]}>
-      {bones.map((bone, place) => (
-        <View key={place} style={[styles[bone], { backgroundColor }]} />
+      {skeleton.map((shape, place) => (
+        <View key={place} style={[styles[shape], { backgroundColor }]} />
       ))}
     </Animated.View>
   );

@@ -17,10 +17,10 @@ const LARGEST_SCALED_SIZE = 34;
 
 export function Text({ kind = 'body', tone = 'main', align, style, ...props }: TextProps): ReactElement {
   const color = usePalette()[tone];
-  const mostScale = Math.min(2, Math.max(1, LARGEST_SCALED_SIZE / textStyles[kind].fontSize));
+  const maxScale = Math.min(2, Math.max(1, LARGEST_SCALED_SIZE / textStyles[kind].fontSize));
   return (
     <NativeText
-      maxFontSizeMultiplier={mostScale}
+      maxFontSizeMultiplier={maxScale}
       style={[styles.figures, styles[kind], { color, textAlign: align }, style]}
       {...props}
     />

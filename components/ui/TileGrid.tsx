@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import { Card } from './Card';
-import { IconTile, type Emblem } from './IconTile';
+import { IconTile, type TileIcon } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface Tile {
   label: string;
-  emblem: Emblem;
+  tileIcon: TileIcon;
   onPress: () => void;
 }
 
@@ -16,9 +16,9 @@ export interface Tile {
 export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
   return (
     <Card style={styles.grid}>
-      {tiles.map(({ label, emblem, onPress }) => (
+      {tiles.map(({ label, tileIcon, onPress }) => (
         <Touchable key={label} onPress={onPress} style={styles.tile}>
-          <IconTile {...emblem} />
+          <IconTile {...tileIcon} />
           <Text kind="fine" align="center" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>

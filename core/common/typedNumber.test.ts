@@ -35,12 +35,12 @@ test.each([
   ['1,0000', 'ambiguousComma'],
   ['1000,000', 'ambiguousComma'],
   ['9'.repeat(30), 'tooLarge'],
-])('"%s" is refused as %s', (typed, problem) => {
-  expect(readTypedNumber(typed, 2)).toEqual({ problem });
+])('"%s" is refused as %s', (typed, error) => {
+  expect(readTypedNumber(typed, 2)).toEqual({ error });
 });
 
 test('a NAV of "1,234" could be read two ways, so it is asked about', () => {
-  expect(readTypedNumber('1,234', 4)).toEqual({ problem: 'ambiguousComma' });
+  expect(readTypedNumber('1,234', 4)).toEqual({ error: 'ambiguousComma' });
   expect(readTypedNumber('1,2345', 4)).toEqual({ scaled: 12_345 });
   expect(readTypedNumber('0,987', 4)).toEqual({ scaled: 9870 });
 });

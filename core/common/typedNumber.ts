@@ -1,7 +1,7 @@
-export type NumberProblem =
+export type NumberError =
   'required' | 'notANumber' | 'percentForYuan' | 'negative' | 'ambiguousComma' | 'tooManyDecimals' | 'tooLarge';
 
-export type TypedNumber = { scaled: number; problem?: undefined } | { scaled?: undefined; problem: NumberProblem };
+export type TypedNumber = { scaled: number; error?: undefined } | { scaled?: undefined; error: NumberError };
 
 /** What may stand around a number of each kind. A fee typed as "0.15%" is not ¥0.15. */
 const SIGNS = { yuan: /^\s*[¥+]|元\s*$/g, units: /^\s*\+|份\s*$/g, percent: /^\s*\+|%\s*$/g, plain: /^\s*\+/g };
@@ -18,20 +18,20 @@ function hasAmbiguousComma(text: string, decimals: number): boolean {
 
 /** Reads a number as people type or paste it into a whole count of 10^-decimals, without passing through a float. */
 export function readTypedNumber(typed: string, decimals: number, unit: keyof typeof SIGNS = 'yuan'): TypedNumber {
-  if (typed.trim() === '') return { problem: 'required' };
+  if (typed.trim() === '') return { error: 'required' };
   // A Chinese keyboard gives full-width digits and the ideographic full stop.
   const text = typed.normalize('NFKC').replace('。', '.').replace(SIGNS[unit], '').trim();
-  if (/^[-−][\d.]/.test(text)) return { problem: 'negative' };
-  if (unit === 'yuan' && /\d\s*%$/.test(text)) return { problem: 'percentForYuan' };
-  if (hasAmbiguousComma(text, decimals)) return { problem: 'ambiguousComma' };
+  if (/^[-−][\d.]/.test(text)) return { error: 'negative' };
+  if (unit === 'yuan' && /\d\s*%$/.test(text)) return { error: 'percentForYuan' };
+  if (hasAmbiguousComma(text, decimals)) return { error: 'ambiguousComma' };
 
   const parts = DECIMAL.exec(THOUSANDS.test(text) ? text.replace(/[, ]/g, '') : text);
-  if (!parts) return { problem: 'notANumber' };
+  if (!parts) return { error: 'notANumber' };
 
   const fraction = (parts[2] ?? '').replace(/0+$/, '');
-  if (fraction.length > decimals) return { problem: 'tooManyDecimals' };
+  if (fraction.length > decimals) return { error: 'tooManyDecimals' };
   const scaled = Number(parts[1] + fraction.padEnd(decimals, '0'));
-  return Number.isSafeInteger(scaled) ? { scaled } : { problem: 'tooLarge' };
+  return Number.isSafeInteger(scaled) ? { scaled } : { error: 'tooLarge' };
 }
 
 /** The inverse, for filling a field: 123450 with 2 decimals is "1234.50". */

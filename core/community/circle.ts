@@ -2,9 +2,9 @@ import type { Fund } from '../funds/fund';
 
 export const CIRCLE_NAME_MAX_LENGTH = 60;
 export const CIRCLE_ABOUT_MAX_LENGTH = 120;
-export const MOST_TOPICS = 200;
-export const MOST_JOINED = 100;
-export const MOST_PINNED = 3;
+export const MAX_TOPICS = 200;
+export const MAX_JOINED = 100;
+export const MAX_PINNED = 3;
 
 export interface Circle {
   id: string;

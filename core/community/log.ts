@@ -28,7 +28,7 @@ export type StaffAction =
 export const MODERATION_LOG = 'moderationLog';
 
 /** People appear only in the two id fields, which their account's deletion clears. */
-export interface LogEntry<Instant> {
+export interface ModerationLogEntry<Instant> {
   id: string;
   action: StaffAction;
   /** Null for the server and the operator. */

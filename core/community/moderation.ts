@@ -26,7 +26,7 @@ export interface Application<Instant> {
   createdAt: Instant;
 }
 
-export type Order =
+export type ModerationCommand =
   | { action: 'hide'; targetPath: string; reason: string }
   | { action: 'restore' | 'dismiss'; targetPath: string }
   | { action: 'pin' | 'unpin'; postId: string }
@@ -36,7 +36,7 @@ export type Order =
   | { action: 'saveCircle'; circle: Topic }
   | { action: 'blockWord' | 'allowWord'; word: string };
 
-export type OrderAbout<Field extends string> = Extract<Order, Record<Field, unknown>>;
+export type CommandOf<Field extends string> = Extract<ModerationCommand, Record<Field, unknown>>;
 
 /** The reasons for which the community's callables refuse. */
 export const REFUSALS = [
@@ -51,7 +51,7 @@ export const REFUSALS = [
   'signInAgain',
 ] as const;
 
-export const MODERATE: Call<Order> = { name: 'community-moderate' };
+export const MODERATE: Call<ModerationCommand> = { name: 'community-moderate' };
 
 /** A callable, because other people's replies and likes go with the post. */
 export const DELETE_POST: Call<{ postId: string }> = { name: 'community-deletePost' };

@@ -1,4 +1,4 @@
-export type Outcome =
+export type ModerationOutcome =
   | 'hidden'
   | 'autoHidden'
   | 'restored'
@@ -10,6 +10,6 @@ export type Outcome =
   | 'reportUpheld'
   | 'reportDismissed';
 
-export type CommunityNews =
+export type CommunityPayload =
   | { kind: 'reply'; postId: string; replyId: string; excerpt: string }
-  | { kind: 'moderation'; outcome: Outcome; reason: string; postId: string | null };
+  | { kind: 'moderation'; outcome: ModerationOutcome; reason: string; postId: string | null };

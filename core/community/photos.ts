@@ -1,28 +1,28 @@
-export const MOST_PHOTOS = 9;
+export const MAX_PHOTOS = 9;
 export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
 
-export interface Extent {
+export interface ImageSize {
   width: number;
   height: number;
 }
 
 /** What a picture is re-encoded to fit. The rules hold the same sizes. */
-export interface Fit {
-  mostPixels: number;
-  mostBytes: number;
+export interface ImageLimits {
+  maxPixels: number;
+  maxBytes: number;
   isSquare: boolean;
 }
 
 // By area, so that a long screenshot stays wide enough to read.
-export const FULL_FIT: Fit = { mostPixels: 1600 * 1200, mostBytes: 300_000, isSquare: false };
-export const THUMBNAIL_FIT: Fit = { mostPixels: 320 * 320, mostBytes: 12_000, isSquare: true };
+export const FULL_IMAGE_LIMITS: ImageLimits = { maxPixels: 1600 * 1200, maxBytes: 300_000, isSquare: false };
+export const THUMBNAIL_LIMITS: ImageLimits = { maxPixels: 320 * 320, maxBytes: 12_000, isSquare: true };
 
-export function extentWithin({ width, height }: Extent, mostPixels: number): Extent {
-  const scale = Math.min(1, Math.sqrt(mostPixels / (width * height)));
+export function sizeWithin({ width, height }: ImageSize, maxPixels: number): ImageSize {
+  const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
   return { width: Math.max(1, Math.floor(width * scale)), height: Math.max(1, Math.floor(height * scale)) };
 }
 
-export function middleSquareOf({ width, height }: Extent): Extent & { originX: number; originY: number } {
+export function middleSquareOf({ width, height }: ImageSize): ImageSize & { originX: number; originY: number } {
   const side = Math.min(width, height);
   return { originX: (width - side) >> 1, originY: (height - side) >> 1, width: side, height: side };
 }

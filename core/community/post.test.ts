@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../common/dates';
-import { extentWithin, FULL_FIT } from './photos';
+import { sizeWithin, FULL_IMAGE_LIMITS } from './photos';
 import { hotAtMs, likeCountWith } from './post';
 import { freeAtMs } from './quota';
 import { packTag, unpackTag } from './tags';
@@ -23,8 +23,8 @@ test('the next post is allowed an hour after the tenth before it', () => {
 });
 
 test('a long screenshot stays wide enough to read, and a small picture is not enlarged', () => {
-  expect(extentWithin({ width: 1080, height: 7000 }, FULL_FIT.mostPixels)).toEqual({ width: 544, height: 3527 });
-  expect(extentWithin({ width: 30, height: 20 }, FULL_FIT.mostPixels)).toEqual({ width: 30, height: 20 });
+  expect(sizeWithin({ width: 1080, height: 7000 }, FULL_IMAGE_LIMITS.maxPixels)).toEqual({ width: 544, height: 3527 });
+  expect(sizeWithin({ width: 30, height: 20 }, FULL_IMAGE_LIMITS.maxPixels)).toEqual({ width: 30, height: 20 });
 });
 
 test("a tag keeps any manager's id, and a malformed one does not throw", () => {

@@ -3,7 +3,7 @@ import { communityPaths } from './paths';
 
 export const POST_MAX_LENGTH = 2000;
 export const REPLY_MAX_LENGTH = 500;
-export const MOST_TAGS = 5;
+export const MAX_TAGS = 5;
 
 /** What staff can hide. Hidden with no reason, it awaits their review. */
 export interface Hideable {
@@ -73,10 +73,14 @@ export function likeCountWith(post: Post<number>, mine: Like<number> | undefined
   return post.likeCount + (mine && mine.at > (post.countedAt?.likeCount ?? 0) ? 1 : 0);
 }
 
-export type PostWords = Pick<Post<never>, 'id' | 'circleId' | 'circleName' | 'authorId' | 'text' | 'tags'>;
+export type PostContent = Pick<Post<never>, 'id' | 'circleId' | 'circleName' | 'authorId' | 'text' | 'tags'>;
 
 /** A new post and its images, by path, the post first. */
-export function newPostDocs<Instant>(words: PostWords, photos: readonly Photo[], now: Instant): Record<string, object> {
+export function newPostDocs<Instant>(
+  words: PostContent,
+  photos: readonly Photo[],
+  now: Instant,
+): Record<string, object> {
   const images = photos.map(({ full }, place): [string, ImageDoc] => [
     communityPaths.image(words.id, place),
     { jpeg: full },

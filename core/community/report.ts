@@ -16,7 +16,7 @@ const TARGET_PATTERNS = {
 export type TargetKind = keyof typeof TARGET_PATTERNS;
 
 /** Something that can be reported. A user is their own author. */
-export interface Target {
+export interface ReportTarget {
   kind: TargetKind;
   path: string;
   authorId: string;
@@ -35,13 +35,13 @@ export function authorIdOf(target: { id: string; authorId?: string; userId?: str
   return target.authorId ?? target.userId ?? target.id;
 }
 
-export interface Complaint {
+export interface ReportDetails {
   reason: ReportReason;
   note: string;
 }
 
 /** Its id is its target's path, so a user reports a thing once. */
-export interface Report<Instant> extends Complaint {
+export interface Report<Instant> extends ReportDetails {
   id: string;
   targetPath: string;
   postId: string | null;
@@ -53,7 +53,7 @@ export interface Report<Instant> extends Complaint {
 export function newReport<Instant>(
   reporterId: string,
   targetPath: string,
-  complaint: Complaint,
+  complaint: ReportDetails,
   createdAt: Instant,
 ): Report<Instant> {
   const id = idAt(communityPaths.report(reporterId, targetPath));
@@ -66,6 +66,6 @@ export interface Review<Instant> {
   state: 'open' | 'hidden';
   openCount: number;
   /** The first few. */
-  complaints: Complaint[];
+  complaints: ReportDetails[];
   at: Instant;
 }

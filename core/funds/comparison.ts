@@ -4,10 +4,10 @@ import { chartDays } from './charts';
 import { valuesOn, type Curve } from '../market/growth';
 import { correlation, returnsBetween } from '../common/math/statistics';
 
-export const MOST_COMPARED = 4;
+export const MAX_COMPARED = 4;
 
 /** Fewer daily returns than a month's make a correlation mostly chance. */
-const FEWEST_RETURNS = 15;
+const MIN_RETURNS = 15;
 
 /** The last months that all the curves cover, or all that they share when that is null or less. */
 export function commonDays(curves: readonly Curve[], calendar: Calendar, months: number | null): EpochDay[] {
@@ -25,7 +25,7 @@ export function pairCorrelations(
   return returns.flatMap((own, first) =>
     returns.slice(first + 1).map((other, after) => ({
       pair: [first, first + 1 + after] as [number, number],
-      value: own.length < FEWEST_RETURNS ? null : correlation(own, other),
+      value: own.length < MIN_RETURNS ? null : correlation(own, other),
     })),
   );
 }

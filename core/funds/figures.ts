@@ -4,7 +4,7 @@ import type { Calendar } from '../market/calendar';
 import type { FundFigures } from './fund';
 import { lastDateOf, valueOn, valuesOn, type Curve } from '../market/growth';
 import type { NavSeries } from '../market/navSeries';
-import { FEWEST_DAILY_VALUES, performanceOf, type Performance } from '../market/risk';
+import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../market/risk';
 
 /** The day that a period ending on the curve's last day starts from, or null when the curve is younger. */
 export function periodStart(curve: Pick<Curve, 'days'>, months: number): EpochDay | null {
@@ -32,7 +32,7 @@ export function periodPerformance(curve: Curve, calendar: Calendar, months: numb
   const start = periodStart(curve, months);
   if (start === null) return null;
   const days = periodDays(calendar, start, curve.days[curve.days.length - 1]);
-  return days.length < FEWEST_DAILY_VALUES ? null : performanceOf(valuesOn(curve, days));
+  return days.length < MIN_DAILY_VALUES ? null : performanceOf(valuesOn(curve, days));
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../common/dates';
 import type { NavE4 } from '../common/money';
-import type { Standing } from './scores/standings';
-import type { Holding } from './stocks/stocks';
+import type { PeerRanking } from './scores/peerRankings';
+import type { StockHolding } from './stocks/stocks';
 
 export const FUND_TYPES = ['equity', 'bond', 'hybrid', 'index', 'money', 'qdii'] as const;
 
@@ -49,11 +49,11 @@ export interface FundFigures {
 }
 
 /** `funds/{code}` */
-export interface Fund extends FundProfile, FundFigures, Standing {
+export interface Fund extends FundProfile, FundFigures, PeerRanking {
   managerIds: string[];
   /** Those who run it now. */
   managers: { id: string; name: string; from: IsoDate | null }[];
   /** The longest career among them. */
   tenureYears: number | null;
-  topHoldings: Holding[];
+  topHoldings: StockHolding[];
 }

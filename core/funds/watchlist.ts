@@ -1,1 +1,1 @@
-export const MOST_WATCHED = 100;
+export const MAX_WATCHED = 100;

@@ -35,7 +35,7 @@ export interface Course<Instant> {
   revision: number;
 }
 
-export const MOST_LESSONS = 60;
+export const MAX_LESSONS = 60;
 
 const WORDS_A_MINUTE = 200;
 const HANZI_A_MINUTE = 350;

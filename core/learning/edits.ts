@@ -39,28 +39,28 @@ export type EditRefusal = (typeof EDIT_REFUSALS)[number];
 
 export const EDIT_CONTENT: Call<Edit> = { name: 'learning-editContent' };
 
-export type FieldProblem =
+export type FieldError =
   { kind: 'required' | 'notHttps' | 'notAProductId' | 'notATime' } | { kind: 'tooLong'; most: number };
 
-export type Problems<Fields> = Partial<Record<keyof Fields, FieldProblem>>;
+export type FieldErrors<Fields> = Partial<Record<keyof Fields, FieldError>>;
 
-const MOST_LETTERS = { title: 80, person: 60, summary: 600, body: 20_000, url: 2000 };
+const MAX_LETTERS = { title: 80, person: 60, summary: 600, body: 20_000, url: 2000 };
 
 export function isHttpsUrl(text: string): boolean {
   return /^https:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i.test(text);
 }
 
-function lengthProblem(text: string, most: number): FieldProblem | undefined {
+function lengthError(text: string, most: number): FieldError | undefined {
   return text.length > most ? { kind: 'tooLong', most } : undefined;
 }
 
-function textProblem(text: string, most: number): FieldProblem | undefined {
-  return text.trim() === '' ? { kind: 'required' } : lengthProblem(text, most);
+function textError(text: string, most: number): FieldError | undefined {
+  return text.trim() === '' ? { kind: 'required' } : lengthError(text, most);
 }
 
-function urlProblem(url: string | null): FieldProblem | undefined {
+function urlError(url: string | null): FieldError | undefined {
   if (!url) return undefined;
-  return isHttpsUrl(url) ? lengthProblem(url, MOST_LETTERS.url) : { kind: 'notHttps' };
+  return isHttpsUrl(url) ? lengthError(url, MAX_LETTERS.url) : { kind: 'notHttps' };
 }
 
 /** What both stores accept. */
@@ -68,35 +68,35 @@ export function isProductId(text: string): boolean {
   return /^[a-z0-9][a-z0-9._]{0,99}$/.test(text);
 }
 
-export function sessionProblems(fields: SessionFields): Problems<SessionFields> {
+export function sessionErrors(fields: SessionFields): FieldErrors<SessionFields> {
   return {
-    title: textProblem(fields.title, MOST_LETTERS.title),
-    guest: textProblem(fields.guest, MOST_LETTERS.person),
-    summary: lengthProblem(fields.summary, MOST_LETTERS.summary),
+    title: textError(fields.title, MAX_LETTERS.title),
+    guest: textError(fields.guest, MAX_LETTERS.person),
+    summary: lengthError(fields.summary, MAX_LETTERS.summary),
     startAt:
       fields.startAt > Date.UTC(2000, 0) && fields.startAt < Date.UTC(2100, 0) ? undefined : { kind: 'notATime' },
-    streamUrl: urlProblem(fields.streamUrl),
-    replayUrl: urlProblem(fields.replayUrl),
+    streamUrl: urlError(fields.streamUrl),
+    replayUrl: urlError(fields.replayUrl),
   };
 }
 
-export function courseProblems(fields: CourseFields): Problems<CourseFields> {
+export function courseErrors(fields: CourseFields): FieldErrors<CourseFields> {
   return {
-    title: textProblem(fields.title, MOST_LETTERS.title),
-    teacher: textProblem(fields.teacher, MOST_LETTERS.person),
-    summary: textProblem(fields.summary, MOST_LETTERS.summary),
+    title: textError(fields.title, MAX_LETTERS.title),
+    teacher: textError(fields.teacher, MAX_LETTERS.person),
+    summary: textError(fields.summary, MAX_LETTERS.summary),
     productId: fields.isPaid && !isProductId(fields.productId ?? '') ? { kind: 'notAProductId' } : undefined,
   };
 }
 
-export function lessonProblems(fields: LessonFields): Problems<LessonFields> {
+export function lessonErrors(fields: LessonFields): FieldErrors<LessonFields> {
   return {
-    title: textProblem(fields.title, MOST_LETTERS.title),
-    bodyMd: textProblem(fields.bodyMd, MOST_LETTERS.body),
-    videoUrl: urlProblem(fields.videoUrl),
+    title: textError(fields.title, MAX_LETTERS.title),
+    bodyMd: textError(fields.bodyMd, MAX_LETTERS.body),
+    videoUrl: urlError(fields.videoUrl),
   };
 }
 
-export function isSound(problems: object): boolean {
-  return !Object.values(problems).some(Boolean);
+export function isValid(errors: object): boolean {
+  return !Object.values(errors).some(Boolean);
 }

@@ -89,10 +89,10 @@ export function curveOf(days: readonly EpochDay[], valueAt: (day: EpochDay, row:
   return curve;
 }
 
-/** The value of that very day, or failing that one from at most `mostAgeDays` before. */
-export function freshValueOn(curve: Curve, day: EpochDay, mostAgeDays = 0): number | null {
+/** The value of that very day, or failing that one from at most `maxAgeDays` before. */
+export function freshValueOn(curve: Curve, day: EpochDay, maxAgeDays = 0): number | null {
   const row = indexAtOrBefore(curve.days, day);
-  return row >= 0 && day - curve.days[row] <= mostAgeDays ? curve.values[row] : null;
+  return row >= 0 && day - curve.days[row] <= maxAgeDays ? curve.values[row] : null;
 }
 
 export function lastDateOf({ days }: Pick<Curve, 'days'>): IsoDate | null {

@@ -14,7 +14,7 @@ export interface Performance {
 }
 
 /** A sample deviation needs two returns. */
-export const FEWEST_DAILY_VALUES = 3;
+export const MIN_DAILY_VALUES = 3;
 
 function annualise(growthRatio: number, returnCount: number): number {
   return growthRatio ** (TRADING_DAYS_PER_YEAR / returnCount) - 1;
@@ -29,7 +29,7 @@ function sharpeRatio(annualisedReturn: number, volatility: number): number | nul
   return volatility < FLAT_VOLATILITY ? null : (annualisedReturn - RISK_FREE_RATE) / volatility;
 }
 
-/** The five figures of `FEWEST_DAILY_VALUES` or more values on successive trading days, in one pass. */
+/** The five figures of `MIN_DAILY_VALUES` or more values on successive trading days, in one pass. */
 export function performanceOf(daily: Float64Array): Performance {
   const returnCount = daily.length - 1;
   // Measured from the first day's ratio, a steady earner's returns do not cancel into noise.

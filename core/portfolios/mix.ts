@@ -1,7 +1,7 @@
 import { mulDiv, type Fen } from '../common/money';
 import { sum } from '../common/math/sum';
 
-export const MOST_FUNDS_IN_MIX = 10;
+export const MAX_FUNDS_IN_MIX = 10;
 export const WHOLE_BP = 10_000;
 
 /** Lets three thirds be typed as 33.33 each. */
@@ -15,7 +15,7 @@ export interface PortfolioPosition {
 
 export type Mix = readonly PortfolioPosition[];
 
-export type MixProblem =
+export type MixError =
   | { kind: 'fundCount' }
   | { kind: 'repeatedFund'; fundCode: string }
   | { kind: 'weightNotPositive'; fundCode: string }
@@ -25,8 +25,8 @@ export function totalWeightBp(mix: Mix): number {
   return sum(mix, (position) => position.weight);
 }
 
-export function mixProblem(mix: Mix): MixProblem | null {
-  if (mix.length === 0 || mix.length > MOST_FUNDS_IN_MIX) return { kind: 'fundCount' };
+export function mixError(mix: Mix): MixError | null {
+  if (mix.length === 0 || mix.length > MAX_FUNDS_IN_MIX) return { kind: 'fundCount' };
   const codes = mix.map((position) => position.fundCode);
   const repeated = codes.find((code, index) => codes.indexOf(code) < index);
   if (repeated !== undefined) return { kind: 'repeatedFund', fundCode: repeated };

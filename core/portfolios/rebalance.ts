@@ -3,7 +3,7 @@ import { mixOf, portfolioPath, type Portfolio, type PortfolioRef, type Target } 
 export const NOTE_MAX_LENGTH = 280;
 
 /** Keeps a record within one document. A full log still takes the entry that closes it. */
-export const MOST_LOG_ENTRIES = 1000;
+export const MAX_LOG_ENTRIES = 1000;
 
 /** `users/{ownerId}/portfolios/{portfolioId}/rebalances/{seq}`. Publishing has an empty `before`, closing an empty `after`. */
 export interface Rebalance<Instant> {

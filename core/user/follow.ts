@@ -12,4 +12,4 @@ export function followPath(uid: string, targetType: FollowTarget, targetId: stri
   return `users/${uid}/follows/${targetType}~${targetId}`;
 }
 
-export const MOST_PEOPLE_FOLLOWED = 150;
+export const MAX_PEOPLE_FOLLOWED = 150;

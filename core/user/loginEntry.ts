@@ -11,7 +11,7 @@ export interface LoginEntry {
   acceptsTerms: boolean;
 }
 
-export interface LoginProblems {
+export interface LoginErrors {
   name?: 'nameLength';
   email?: 'notAnEmail';
   password?: 'noPassword' | 'shortPassword';
@@ -23,13 +23,13 @@ export function cleanEmail(typed: string): string {
   return typed.normalize('NFKC').trim();
 }
 
-export function loginProblems({ purpose, name, email, password, acceptsTerms }: LoginEntry): LoginProblems {
-  const problems: LoginProblems = {};
+export function loginErrors({ purpose, name, email, password, acceptsTerms }: LoginEntry): LoginErrors {
+  const errors: LoginErrors = {};
   const nameLength = name.trim().length;
-  if (!/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(cleanEmail(email))) problems.email = 'notAnEmail';
-  if (purpose === 'signIn' && password === '') problems.password = 'noPassword';
-  if (purpose === 'signUp' && password.length < SHORTEST_PASSWORD) problems.password = 'shortPassword';
-  if (purpose === 'signUp' && (nameLength === 0 || nameLength > DISPLAY_NAME_MAX_LENGTH)) problems.name = 'nameLength';
-  if (purpose === 'signUp' && !acceptsTerms) problems.acceptsTerms = 'termsNotAccepted';
-  return problems;
+  if (!/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(cleanEmail(email))) errors.email = 'notAnEmail';
+  if (purpose === 'signIn' && password === '') errors.password = 'noPassword';
+  if (purpose === 'signUp' && password.length < SHORTEST_PASSWORD) errors.password = 'shortPassword';
+  if (purpose === 'signUp' && (nameLength === 0 || nameLength > DISPLAY_NAME_MAX_LENGTH)) errors.name = 'nameLength';
+  if (purpose === 'signUp' && !acceptsTerms) errors.acceptsTerms = 'termsNotAccepted';
+  return errors;
 }

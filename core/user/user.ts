@@ -4,7 +4,7 @@ export type Role = 'investor' | 'planner' | 'moderator';
 
 export const DISPLAY_NAME_MAX_LENGTH = 30;
 export const BIO_MAX_LENGTH = 160;
-export const MOST_BLOCKED_USERS = 500;
+export const MAX_BLOCKED_USERS = 500;
 
 /** `users/{id}`, which anyone may read, so it holds no e-mail. `Instant` is the reading SDK's Timestamp. */
 export interface User<Instant> {

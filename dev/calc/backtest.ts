@@ -4,7 +4,7 @@ import type { Performance } from '@/core/market/risk';
 import { REBALANCE_RULES, runBacktest, testableFund } from '@/core/portfolios/backtest/backtest';
 import type { PortfolioPosition } from '@/core/portfolios/mix';
 import { readTypedNumber } from '@/core/common/typedNumber';
-import { backtestProblemText } from '@/locales/text/problems';
+import { backtestErrorText } from '@/locales/text/errors';
 import { loadFunds } from './funds';
 import { dateOf, oneOf, t, TEXT } from './options';
 
@@ -39,6 +39,6 @@ export async function backtest(args: string[]): Promise<Performance> {
     request,
     markets.map(({ fund, calendar }) => testableFund(fund, calendar)),
   );
-  if (outcome.problem) throw new Error(backtestProblemText(t, outcome.problem));
+  if (outcome.error) throw new Error(backtestErrorText(t, outcome.error));
   return outcome.backtest.performance;
 }

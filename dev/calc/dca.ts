@@ -3,7 +3,7 @@ import { FREQUENCIES, runDca } from '@/core/portfolios/dca/dca';
 import { readNumber } from '@/core/ledger/model/tradeEntry';
 import { isFundCode } from '@/core/funds/fund';
 import { E2 } from '@/core/common/money';
-import { dcaProblemText } from '@/locales/text/problems';
+import { dcaErrorText } from '@/locales/text/errors';
 import { loadFunds } from './funds';
 import { dateOf, oneOf, t, TEXT } from './options';
 
@@ -17,7 +17,7 @@ export async function dca(args: string[]): Promise<object> {
   });
   if (positionals.length !== 1 || !isFundCode(positionals[0])) throw new Error('dca takes one six-digit fund code.');
   const amountFen = readNumber('amount', values.amount ?? '') ?? 'required';
-  if (typeof amountFen === 'string') throw new Error(`--amount: ${t(`problem.${amountFen}`, { decimals: 2 })}`);
+  if (typeof amountFen === 'string') throw new Error(`--amount: ${t(`error.${amountFen}`, { decimals: 2 })}`);
   const plan = {
     amountFen,
     every: oneOf('--every', FREQUENCIES, values.every),
@@ -26,8 +26,8 @@ export async function dca(args: string[]): Promise<object> {
   };
 
   const [market] = await loadFunds(values.feed, positionals);
-  const { dca: result, problem } = runDca(plan, market);
-  if (problem) throw new Error(dcaProblemText(t, problem));
+  const { dca: result, error } = runDca(plan, market);
+  if (error) throw new Error(dcaErrorText(t, error));
   return {
     buys: result.buyDays.length,
     invested: result.investedFen / E2,

@@ -10,7 +10,7 @@ import {
   type Manifest,
 } from '@/backend/market/feed/feed';
 import type { FeedTable } from '@/backend/market/feed/tables';
-import { describeProblem, Report } from '@/backend/market/import/report';
+import { describeFeedError, ImportLog } from '@/backend/market/import/importLog';
 import { upserted, type Sources } from '@/backend/market/import/sources';
 import { shanghaiDate, type IsoDate } from '@/core/common/dates';
 import { SAMPLE_FEED, typedPath } from '../folders';
@@ -18,7 +18,7 @@ import { SAMPLE_FEED, typedPath } from '../folders';
 export interface FeedFolder {
   manifest: Manifest;
   today: IsoDate;
-  report: Report;
+  report: ImportLog;
   eachFile: (tables: readonly string[], take: (file: FeedFile) => void) => Promise<void>;
   sources: Sources;
 }
@@ -36,7 +36,7 @@ export async function withFeed<Result>(
       throw new Error(`Cannot read ${what}`, { cause });
     };
   const manifest = await readManifest(feed).catch(refusing(`the manifest in ${folder}`));
-  const [today, report] = [shanghaiDate(Date.now()), new Report()];
+  const [today, report] = [shanghaiDate(Date.now()), new ImportLog()];
 
   const eachFile: FeedFolder['eachFile'] = async (tables, take) => {
     for (const entry of filesOf(manifest, tables))
@@ -53,6 +53,6 @@ export async function withFeed<Result>(
   }
 
   const result = await work({ manifest, today, report, eachFile, sources });
-  for (const problem of report.problems()) if (problem.outcome !== 'loaded') console.error(describeProblem(problem));
+  for (const problem of report.problems()) if (problem.outcome !== 'loaded') console.error(describeFeedError(problem));
   return result;
 }

@@ -6,12 +6,12 @@ import { ledgerOf } from '@/core/ledger/accounting/holdings';
 import { FIELDS } from '@/core/ledger/import/cells/columns';
 import { MIXED_READINGS } from '@/core/ledger/import/read/conventions';
 import { DATE_ORDERS } from '@/core/ledger/import/cells/dateCells';
-import { readSheets, type Answers, type Reading } from '@/core/ledger/import/read/reading';
+import { readSheets, type Answers, type ParsedFile } from '@/core/ledger/import/read/reading';
 import { reviewOf } from '@/core/ledger/import/review/review';
-import { FileRefusal } from '@/core/ledger/import/read/sheet';
+import { FileError } from '@/core/ledger/import/read/sheet';
 import { E2 } from '@/core/common/money';
 import { sheetsOf } from '@/lib/ledger/readFile';
-import { askedQuestion, doubtText, fileRefusalText, passedOverText, rowProblemText } from '@/locales/text/importing';
+import { askedQuestion, doubtText, fileRefusalText, passedOverText, rowErrorText } from '@/locales/text/importing';
 import { typedPath } from '../folders';
 import { findFunds } from './funds';
 import { oneOf, t, TEXT } from './options';
@@ -42,7 +42,7 @@ function optionFor({ sheet, columns = {}, kind, dateOrder, decimalMark, mixed }:
     .join();
 }
 
-async function readTrades(file: string, answers: Answers): Promise<Reading> {
+async function readTrades(file: string, answers: Answers): Promise<ParsedFile> {
   try {
     const sheets = await sheetsOf({ name: file, size: (await stat(file)).size, bytes: () => readFile(file) });
     const reading = readSheets(sheets, answers, shanghaiDate(Date.now()));
@@ -50,7 +50,7 @@ async function readTrades(file: string, answers: Answers): Promise<Reading> {
     const { text, options } = askedQuestion(t, reading.question, reading.layout);
     throw new Error([text, ...options.map(({ label, answer }) => `  ${optionFor(answer)}  (${label})`)].join('\n'));
   } catch (error) {
-    throw error instanceof FileRefusal ? new Error(fileRefusalText(t, error)) : error;
+    throw error instanceof FileError ? new Error(fileRefusalText(t, error)) : error;
   }
 }
 
@@ -85,7 +85,7 @@ export async function ledger(args: string[]): Promise<object> {
       ]),
     ),
     refused: rows.flatMap((row) =>
-      row.verdict === 'refused' ? { row: row.line.number, reason: rowProblemText(t, row.problem) } : [],
+      row.verdict === 'refused' ? { row: row.line.number, reason: rowErrorText(t, row.error) } : [],
     ),
   };
 }

@@ -1,5 +1,5 @@
 import type { Topic } from '@/core/community/circle';
-import type { Complaint } from '@/core/community/report';
+import type { ReportDetails } from '@/core/community/report';
 import type { TEST_LOGINS } from '../logins';
 
 /** Invented people with no sign-in. Each key is their id. */
@@ -39,7 +39,7 @@ export interface SamplePost {
   isPinned?: boolean;
   likedBy?: Someone[];
   replies?: [Someone, string][];
-  reports?: [Someone, Complaint][];
+  reports?: [Someone, ReportDetails][];
 }
 
 export const POSTS: SamplePost[] = [

@@ -1,7 +1,7 @@
 import { getAuth } from 'firebase/auth';
 import type { Receipt } from '@/core/learning/purchase';
 import type { Billing } from '@/lib/learning/billing';
-import { askShopper } from './askShopper';
+import { confirmSandboxPurchase } from './confirmSandboxPurchase';
 import { SANDBOX, type SandboxOrder } from './sandboxOrders';
 
 const PRICE = '¥68.00';
@@ -25,7 +25,7 @@ export function sandboxBilling(storeUrl: string): Billing {
     priceOf: () => Promise.resolve(PRICE),
     async buy(productId, accountToken) {
       const terms = `${productId} for ${PRICE}. No money is taken. Approve or refund orders at ${storeUrl}`;
-      const state = await askShopper('Sandbox store', terms, ANSWERS);
+      const state = await confirmSandboxPurchase('Sandbox store', terms, ANSWERS);
       if (!state) return { outcome: 'cancelled' };
       const receipt = receiptOf(await tellStore('order', { productId, accountToken, state }));
       return { outcome: state === 'paid' ? 'bought' : 'pending', receipt };

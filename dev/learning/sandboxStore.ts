@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { z } from 'zod';
-import { hearStore } from '@/backend/learning/purchases';
+import { handleStoreNotification } from '@/backend/learning/purchases';
 import {
   orUnverified,
-  Unverified,
+  UnverifiedError,
   type StoreReport,
   type Stores,
   type StoreVerifier,
 } from '@/backend/learning/stores/verifier';
 import { USUAL_OPTIONS } from '@/backend/common/triggers';
-import { FINAL_REFUND } from '@/core/learning/standing';
+import { FINAL_REFUND } from '@/core/learning/paymentStatus';
 import { ordersPage } from './ordersPage';
 import { SANDBOX, SANDBOX_ORDERS, type SandboxOrder } from './sandboxOrders';
 
@@ -23,7 +23,7 @@ export function sandboxStores(db: Firestore): Stores {
   async function reportOf(sent: unknown): Promise<StoreReport> {
     const { id } = await orUnverified(() => named.parse(sent));
     const order = (await db.collection(SANDBOX_ORDERS).doc(id).get()).data() as SandboxOrder | undefined;
-    if (!order) throw new Unverified('The sandbox store has no such order.');
+    if (!order) throw new UnverifiedError('The sandbox store has no such order.');
     return {
       storeTxId: id,
       paidAtMs: order.state === 'pending' ? null : order.atMs,
@@ -66,7 +66,7 @@ export function sandboxStoreFront(db: Firestore): HttpsFunction {
       case 'POST /': {
         const change = named.extend({ state }).parse(body);
         await orders.doc(change.id).update(change);
-        await hearStore(db, sandboxStores(db), SANDBOX, { body, authorization: undefined });
+        await handleStoreNotification(db, sandboxStores(db), SANDBOX, { body, authorization: undefined });
       }
     }
     return void response.send(ordersPage(await all()));

@@ -1,12 +1,12 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { openMarket } from '@/backend/user/alerts/market';
 import { readDoc } from '@/backend/common/documents';
-import { alertPaths, type AlertWishes } from '@/core/user/alerts/wishes';
+import { alertPaths, type AlertSubscriptions } from '@/core/user/alerts/subscriptions';
 import { isoDate, shanghaiDay } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID, newAccount } from '@/core/ledger/model/account';
-import type { Identified } from '@/core/ledger/sync/merge';
+import type { SyncedItem } from '@/core/ledger/sync/merge';
 import type { RegularPlan } from '@/core/ledger/plans/plan';
-import { bookPaths, toItemDoc, type BookName } from '@/core/ledger/sync/stored';
+import { collectionPaths, toItemDoc, type CollectionName } from '@/core/ledger/sync/stored';
 import { fundCodesOf, type LedgerTrade } from '@/core/ledger/model/trade';
 import { FUND_TYPES } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
@@ -32,15 +32,15 @@ function samplePlan({ fundCode, accountId }: LedgerTrade): RegularPlan {
 
 export async function seedLedger({ db, auth }: Seeding): Promise<void> {
   const uid = await uidOf(auth, TEST_LOGINS.investor);
-  if (await readDoc(db, bookPaths.counter(uid, 'trades'))) return;
+  if (await readDoc(db, collectionPaths.counter(uid, 'trades'))) return;
   const batch = db.batch();
-  function lay<Item extends Identified>(book: BookName, items: readonly Item[]): void {
+  function lay<Item extends SyncedItem>(book: CollectionName, items: readonly Item[]): void {
     items.forEach((item, index) => {
       const edit = { item, deleted: false, editId: item.id, editedAtMs: item.createdAt, overwritten: [] };
       const doc = toItemDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
-      batch.set(db.collection(bookPaths.items(uid, book)).doc(item.id), doc);
+      batch.set(db.collection(collectionPaths.items(uid, book)).doc(item.id), doc);
     });
-    batch.set(db.doc(bookPaths.counter(uid, book)), { rev: items.length, at: Timestamp.now() });
+    batch.set(db.doc(collectionPaths.counter(uid, book)), { rev: items.length, at: Timestamp.now() });
   }
 
   const bank = newAccount('柏川银行', [], 0);
@@ -53,5 +53,7 @@ export async function seedLedger({ db, auth }: Seeding): Promise<void> {
   lay('trades', trades);
   lay('plans', trades.slice(0, 1).map(samplePlan));
   batch.set(db.doc(paths.watchlist(uid)), { codes: codes.slice(0, 2) });
-  await batch.set(db.doc(alertPaths.wishes(uid)), { managers: true, dividends: true } satisfies AlertWishes).commit();
+  await batch
+    .set(db.doc(alertPaths.subscriptions(uid)), { managers: true, dividends: true } satisfies AlertSubscriptions)
+    .commit();
 }

@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { readDoc } from '@/backend/common/documents';
-import { noticeIdOf, tellFollowers } from '@/backend/portfolios/followers';
+import { noticeIdOf, notifyFollowers } from '@/backend/portfolios/followers';
 import { epochDay, HOUR_MS, plusMonths, shanghaiDate, shanghaiMidnightMs, type IsoDate } from '@/core/common/dates';
 import type { FundSummary } from '@/core/funds/catalogue/catalogue';
 import { E2 } from '@/core/common/money';
@@ -60,7 +60,7 @@ async function seedPortfolio(
   for (const [path, doc] of [...Object.entries(docs), ...follows]) batch.set(db.doc(path), doc);
   await batch.commit();
   const latest = log[log.length - 1];
-  await tellFollowers(db, portfolio, latest);
+  await notifyFollowers(db, portfolio, latest);
   for (const uid of followerIds) await db.doc(noticePath(uid, noticeIdOf(naming, latest))).update({ at: latest.at });
 }
 

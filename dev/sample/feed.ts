@@ -21,7 +21,7 @@ export interface SampleMarket {
 }
 
 export const USUAL_FUND_COUNT = 300;
-export const MOST_SAMPLE_FUNDS = 20_000;
+export const MAX_SAMPLE_FUNDS = 20_000;
 
 const FUNDS_PER_HISTORY_FILE = 25;
 

@@ -2,13 +2,13 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { watchDeviceState } from '@/lib/common/device/deviceState';
 import { missingSettings } from '@/lib/common/firebase/firebase';
 import { holdUntilDrawn } from '@/lib/common/device/firstFrame';
-import { forgetIfDeleted } from '@/stores/user/closing';
+import { forgetIfDeleted } from '@/stores/user/accountDeletion';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { useScreenerStore } from '@/stores/funds/screener';
 import { followSignIns, useSession } from '@/stores/user/session';
 import { useSettings } from '@/stores/user/settings';
 import { useTrays } from '@/stores/funds/trays';
-import { useUnsent } from '@/stores/community/unsent';
+import { usePostDrafts } from '@/stores/community/postDrafts';
 import { restoreHome } from '../market/useHome';
 
 export interface Launch {
@@ -21,7 +21,7 @@ export interface Launch {
 
 async function restoreFromDevice(): Promise<void> {
   await Promise.all(
-    [useSettings, useSession, useScreenerStore, useTrays, useNoticeSwitches, useUnsent].map(async (store) =>
+    [useSettings, useSession, useScreenerStore, useTrays, useNoticeSwitches, usePostDrafts].map(async (store) =>
       store.persist.rehydrate(),
     ),
   );

@@ -1,6 +1,6 @@
 import { skipToken, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Ask } from '@/core/common/documents/queryShape';
+import type { BoundQuery } from '@/core/common/documents/queryShape';
 import { fetchPage, type Cursor, type Page } from '@/lib/common/firebase/pages';
 import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
 import type { Loaded } from './useResources';
@@ -31,7 +31,10 @@ export function usePaged<Doc>(
 }
 
 /** A list that only some may read. A guest's is empty. */
-export function usePrivateList<Doc>(subject: string, askOf: (uid: string) => Ask): Loaded<Paged<Doc> | undefined> {
+export function usePrivateList<Doc>(
+  subject: string,
+  askOf: (uid: string) => BoundQuery,
+): Loaded<Paged<Doc> | undefined> {
   const account = useSession((session) => session.account);
   return usePaged(userQueryKey(account?.uid, subject), async (after) => {
     if (!account) return { docs: [], next: null };

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { REFUSALS } from '@/core/community/moderation';
 import { failureOf, refusalReasonOf } from '@/lib/common/failures';
-import { NotSent } from '@/stores/community/writing';
+import { NotSentError } from '@/stores/community/writing';
 
 /** Puts into words why something that the user sent was not taken. */
 export function useWriteFailure(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {
-    if (error instanceof NotSent) return t(`writing.${error.reason}`, { word: error.word });
+    if (error instanceof NotSentError) return t(`writing.${error.reason}`, { word: error.word });
     const reason = REFUSALS.find((each) => each === refusalReasonOf(error));
     return reason ? t(`writing.refusal.${reason}`) : t(`failure.${failureOf(error)}`);
   };

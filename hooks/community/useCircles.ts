@@ -26,9 +26,9 @@ export function useTopics(): Loaded<Topic[] | undefined> {
 }
 
 /** Each joined circle is a read, so only the latest few are loaded until the user asks for all. */
-export function useCircleLists(mostJoined: number): ScreenData<CircleLists> {
+export function useCircleLists(maxJoined: number): ScreenData<CircleLists> {
   const ids = useOwnList(MEMBERSHIPS);
-  const joined = useResources(ids.data?.slice(0, mostJoined).map(circleResource) ?? []);
+  const joined = useResources(ids.data?.slice(0, maxJoined).map(circleResource) ?? []);
   const popular = useResource(popularCirclesResource);
   const topics = useTopics();
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { communityQueries } from '@/core/community/queries';
 import type { Follow } from '@/core/user/follow';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchFollowedIds } from '@/stores/community/people';
 import { userQueryKey, useSession } from '@/stores/user/session';
 import { usePrivateList, type Paged } from '../common/usePaged';
@@ -19,7 +19,7 @@ export function useFollowedIds(): Loaded<string[] | undefined> {
 
 export function useFollowerIds(): Loaded<Paged<string> | undefined> {
   const { data, ...state } = usePrivateList<Follow<number>>('followers', (uid) =>
-    ask(communityQueries.followers, { targetType: 'user', targetId: uid }),
+    bindQuery(communityQueries.followers, { targetType: 'user', targetId: uid }),
   );
   return { ...state, data: data && { ...data, docs: data.docs.map(({ userId }) => userId) } };
 }

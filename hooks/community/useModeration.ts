@@ -1,4 +1,4 @@
-import type { LogEntry } from '@/core/community/log';
+import type { ModerationLogEntry } from '@/core/community/log';
 import type { Application, Ban } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { communityQueries } from '@/core/community/queries';
@@ -7,7 +7,7 @@ import type { BlockedWords } from '@/core/community/words';
 import type { ImportReport } from '@/core/market/feed/importReport';
 import { marketQueries } from '@/core/market/queries';
 import { healthOf, type DataSet, type DataSetStatus, type SetHealth } from '@/core/market/status';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { keysOf } from '@/core/common/collections/records';
 import type { User } from '@/core/user/user';
 import { calendarResource, statusResource } from '@/lib/market/resources';
@@ -20,23 +20,23 @@ import { useScreenData, type ScreenData } from '../common/useScreenData';
 type List<Doc> = Loaded<Paged<Doc> | undefined>;
 
 export function useReviews(state: Review<never>['state']): List<Review<number>> {
-  return usePrivateList(`reviews/${state}`, () => ask(communityQueries.reviews, { state }));
+  return usePrivateList(`reviews/${state}`, () => bindQuery(communityQueries.reviews, { state }));
 }
 
 export function useBans(): List<Ban<number>> {
-  return usePrivateList('bans', () => ask(communityQueries.bans, { until: new Date() }));
+  return usePrivateList('bans', () => bindQuery(communityQueries.bans, { until: new Date() }));
 }
 
 export function useApplications(): List<Application<number>> {
-  return usePrivateList('applications', () => ask(communityQueries.applications, { state: 'pending' }));
+  return usePrivateList('applications', () => bindQuery(communityQueries.applications, { state: 'pending' }));
 }
 
 export function usePlanners(): List<User<number>> {
-  return usePrivateList('planners', () => ask(communityQueries.inRole, { role: 'planner' }));
+  return usePrivateList('planners', () => bindQuery(communityQueries.inRole, { role: 'planner' }));
 }
 
-export function useModerationLog(): List<LogEntry<number>> {
-  return usePrivateList('log', () => ask(communityQueries.log, {}));
+export function useModerationLog(): List<ModerationLogEntry<number>> {
+  return usePrivateList('log', () => bindQuery(communityQueries.log, {}));
 }
 
 export function useBlockedWords(): Loaded<string[] | undefined> {
@@ -50,7 +50,7 @@ export function useFeedHealth(): ScreenData<{ sets: SetReport[]; reports: Paged<
   const status = useResource(statusResource);
   const calendar = useResource(calendarResource);
   const nowMs = useNow();
-  const list = usePrivateList<ImportReport>('importReports', () => ask(marketQueries.importReports, {}));
+  const list = usePrivateList<ImportReport>('importReports', () => bindQuery(marketQueries.importReports, {}));
   const known = status.data?.sets ?? {};
   const sets = keysOf(known).flatMap((set) =>
     known[set] ? { ...known[set], set, health: healthOf(known[set], calendar.data ?? [], nowMs) } : [],

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { communityPaths } from '@/core/community/paths';
 import type { Reply } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchOnePost, fetchPostsBy, withLikesOf, type PostPage, type SeenPost } from '@/lib/community/posts';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { fetchPage, type Cursor } from '@/lib/common/firebase/pages';
@@ -32,7 +32,7 @@ function usePostPages(name: string[], fetch: ((after: Cursor) => Promise<PostPag
 }
 
 export function useCircleFeed(circleId: string, order: FeedOrder): Feed {
-  const asked = ask(communityQueries[order], { circleId, status: 'visible' });
+  const asked = bindQuery(communityQueries[order], { circleId, status: 'visible' });
   return useUndatedData(useUnblocked(usePostPages([order, circleId], (after) => fetchPage(asked, after))));
 }
 
@@ -49,7 +49,7 @@ export function useFollowingFeed(): Feed {
 export function usePostsOf(authorId: string): Feed {
   const isMine = useSession((session) => session.account?.uid === authorId);
   const fetch = (after: Cursor): Promise<PostPage> =>
-    isMine ? fetchPage(ask(communityQueries.allPostsOf, { authorId }), after) : fetchPostsBy([authorId], after);
+    isMine ? fetchPage(bindQuery(communityQueries.allPostsOf, { authorId }), after) : fetchPostsBy([authorId], after);
   return useUndatedData(useUnblocked(usePostPages(['by', authorId], fetch)));
 }
 
@@ -61,7 +61,7 @@ export function usePost(id: string): ScreenData<SeenPost | null> {
 
 export function useReplies(postId: string | undefined): ScreenData<Paged<Reply<number>>> {
   const uid = useSession((session) => session.account?.uid);
-  const asked = postId && ask(communityQueries.replies, { status: 'visible' }, communityPaths.post(postId));
+  const asked = postId && bindQuery(communityQueries.replies, { status: 'visible' }, communityPaths.post(postId));
   const replies = usePaged<Reply<number>>(
     [...userQueryKey(uid, 'replies'), postId],
     asked ? (after) => fetchPage(asked, after) : null,

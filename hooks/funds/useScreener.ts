@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { screenFunds } from '@/core/funds/catalogue/screener';
-import { useScreenerStore, type Screening } from '@/stores/funds/screener';
+import { useScreenerStore, type ScreenerState } from '@/stores/funds/screener';
 import { useCatalogue } from './useCatalogue';
 import type { ScreenData } from '../common/useScreenData';
 
-export interface Screened extends Screening {
+export interface ScreenerResult extends ScreenerState {
   catalogue: Catalogue;
   rows: number[];
 }
 
-export function useScreener(): ScreenData<Screened | null> {
+export function useScreener(): ScreenData<ScreenerResult | null> {
   const { data: catalogue, ...screen } = useCatalogue();
   const { filter, order } = useScreenerStore();
   const data = useMemo(

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Fund } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
-import { MOST_WATCHED } from '@/core/funds/watchlist';
+import { MAX_WATCHED } from '@/core/funds/watchlist';
 import { failureOf } from '@/lib/common/failures';
 import { fundResource } from '@/lib/market/resources';
 import { useSession } from '@/stores/user/session';
@@ -31,7 +31,7 @@ export async function restoreWatchlist(most: number): Promise<void> {
 }
 
 /** The funds last added, up to so many. Each is one read, so the catalogue is not needed. */
-export function useWatchlist(most = MOST_WATCHED): ScreenData<Watched> {
+export function useWatchlist(most = MAX_WATCHED): ScreenData<Watched> {
   const codes = useOwnList(WATCHLIST);
   const docs = useResources(codes.data?.slice(0, most).map(fundResource) ?? []);
   const funds = docs.data.flatMap((fund) => fund ?? []);
@@ -54,6 +54,6 @@ export function useWatchSwitch(code: string, onRefused: (reason: string) => void
   });
   const isWatched = change.isPending ? change.variables : codes.includes(code);
   const toggle = (): void =>
-    !isWatched && codes.length >= MOST_WATCHED ? onRefused(t('watchlist.full')) : change.mutate(!isWatched);
+    !isWatched && codes.length >= MAX_WATCHED ? onRefused(t('watchlist.full')) : change.mutate(!isWatched);
   return { isWatched, toggle: account ? toggle : undefined };
 }

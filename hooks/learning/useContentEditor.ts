@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EDIT_CONTENT, EDIT_REFUSALS, isSound, type Edit, type Problems } from '@/core/learning/edits';
+import { EDIT_CONTENT, EDIT_REFUSALS, isValid, type Edit, type FieldErrors } from '@/core/learning/edits';
 import { callServer } from '@/lib/common/firebase/calls';
 import { refusalReasonOf } from '@/lib/common/failures';
 import { refreshShownData } from '@/lib/common/queries';
 import { actAs, useSession } from '@/stores/user/session';
-import { changeUnsent, discardUnsent, unsentKey, useUnsent } from '@/stores/community/unsent';
+import { changePostDraft, discardPostDraft, postDraftKey, usePostDrafts } from '@/stores/community/postDrafts';
 import { newId } from '@/lib/common/ids';
 import { useWriteFailure } from '../common/useWriteFailure';
 
@@ -46,7 +46,7 @@ export interface EditorPlan<Entry, Fields> {
   stored: { id: string; revision: number } | null;
   initial: Entry;
   fieldsOf: (entry: Entry) => Fields;
-  problemsOf: (fields: Fields) => Problems<Fields>;
+  errorsOf: (fields: Fields) => FieldErrors<Fields>;
   editOf: (save: { id: string; seenRevision: number | null; fields: Fields }) => Edit;
 }
 
@@ -72,8 +72,8 @@ export function useContentForm<Entry, Fields>(
 ): ContentForm<Entry, Fields> {
   const { t } = useTranslation();
   const uid = useSession((session) => session.account?.uid ?? '');
-  const key = unsentKey(uid, `editor/${plan.folder}/${plan.stored?.id ?? ''}`);
-  const [{ initial, kept }] = useState(() => ({ initial: plan.initial, kept: useUnsent.getState()[key]?.text }));
+  const key = postDraftKey(uid, `editor/${plan.folder}/${plan.stored?.id ?? ''}`);
+  const [{ initial, kept }] = useState(() => ({ initial: plan.initial, kept: usePostDrafts.getState()[key]?.text }));
   const [draft, setDraft] = useState((): Draft<Entry> =>
     kept
       ? (JSON.parse(kept) as Draft<Entry>)
@@ -84,7 +84,7 @@ export function useContentForm<Entry, Fields>(
 
   const { id, entry } = draft;
   const fields = plan.fieldsOf(entry);
-  const problems = plan.problemsOf(fields);
+  const errors = plan.errorsOf(fields);
   return {
     id,
     entry,
@@ -92,11 +92,11 @@ export function useContentForm<Entry, Fields>(
     isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
     isResumed: kept !== undefined,
     isSaving: saving.isBusy,
-    failure: hasTried && !isSound(problems) ? t('problem.checkFields') : saving.failure,
+    failure: hasTried && !isValid(errors) ? t('error.checkFields') : saving.failure,
     errorOf(field) {
-      const problem = problems[field];
-      return problem && (hasTried || problem.kind === 'tooLong')
-        ? t(`editor.problem.${problem.kind}`, { most: 0, ...problem })
+      const error = errors[field];
+      return error && (hasTried || error.kind === 'tooLong')
+        ? t(`editor.error.${error.kind}`, { most: 0, ...error })
         : undefined;
     },
     change(typed) {
@@ -104,13 +104,13 @@ export function useContentForm<Entry, Fields>(
       if (saving.isBusy) return;
       const changed = { ...draft, entry: { ...entry, ...typed } };
       setDraft(changed);
-      changeUnsent(key, () => ({ text: JSON.stringify(changed) }));
+      changePostDraft(key, () => ({ text: JSON.stringify(changed) }));
     },
     save() {
       setHasTried(true);
-      if (isSound(problems))
+      if (isValid(errors))
         saving.send(plan.editOf({ id, fields, seenRevision: saving.hasClashed ? null : draft.seenRevision }));
     },
-    discard: () => void discardUnsent(key),
+    discard: () => void discardPostDraft(key),
   };
 }

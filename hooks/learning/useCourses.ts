@@ -3,7 +3,7 @@ import { coursePath, progressPath, type Course } from '@/core/learning/course';
 import { entitlementPath, type Entitlement, type PurchaseState } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchPage, type Cursor, type Page } from '@/lib/common/firebase/pages';
 import { surroundings } from '@/lib/surroundings';
 import type { OwnList } from '@/stores/common/ownLists';
@@ -31,13 +31,14 @@ export function useDoneIds(): string[] {
 
 async function fetchEntitlements(account: Account, productId: string[]): Promise<Entitlement[]> {
   await confirmAccount(account);
-  return (await fetchPage<Entitlement>(ask(learningQueries.entitlementsTo, { productId }, paths.user(account.uid))))
-    .docs;
+  return (
+    await fetchPage<Entitlement>(bindQuery(learningQueries.entitlementsTo, { productId }, paths.user(account.uid)))
+  ).docs;
 }
 
 async function fetchCatalogue(account: Account | null, after: Cursor): Promise<Page<MyCourse>> {
   const { docs, next } = await fetchPage<Course<number>>(
-    ask(learningQueries.catalogue, { isPublished: true }),
+    bindQuery(learningQueries.catalogue, { isPublished: true }),
     after,
     COURSES_A_PAGE,
   );

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { learningQueries } from '@/core/learning/queries';
 import { COMMENTS_SHOWN, sessionPath, type LiveComment, type LiveSession } from '@/core/learning/session';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { watchList } from '@/lib/common/live';
 import { fetchPage } from '@/lib/common/firebase/pages';
 import { BLOCKS } from '@/stores/community/people';
@@ -11,18 +11,18 @@ import { usePaged, type Paged } from '../common/usePaged';
 import { useRefetchOnReturn } from '../common/useRefetchOnReturn';
 import { useUndatedData, type ScreenData } from '../common/useScreenData';
 
-export const LIVE_SHELVES = {
-  schedule: ask(learningQueries.schedule, { isPublished: true, state: 'live' }),
-  interviews: ask(learningQueries.recordings, { isPublished: true, state: 'ended', kind: 'interview' }),
-  replays: ask(learningQueries.recordings, { isPublished: true, state: 'ended', kind: 'session' }),
+export const SESSION_GROUPS = {
+  schedule: bindQuery(learningQueries.schedule, { isPublished: true, state: 'live' }),
+  interviews: bindQuery(learningQueries.recordings, { isPublished: true, state: 'ended', kind: 'interview' }),
+  replays: bindQuery(learningQueries.recordings, { isPublished: true, state: 'ended', kind: 'session' }),
 };
 
-export type LiveShelf = keyof typeof LIVE_SHELVES;
+export type SessionGroup = keyof typeof SESSION_GROUPS;
 
-export function useSessions(shelf: LiveShelf): ScreenData<Paged<LiveSession<number>>> {
+export function useSessions(shelf: SessionGroup): ScreenData<Paged<LiveSession<number>>> {
   const queryKey = ['sessions', shelf];
   useRefetchOnReturn(queryKey);
-  return useUndatedData(usePaged(queryKey, (after) => fetchPage<LiveSession<number>>(LIVE_SHELVES[shelf], after)));
+  return useUndatedData(usePaged(queryKey, (after) => fetchPage<LiveSession<number>>(SESSION_GROUPS[shelf], after)));
 }
 
 export interface LiveComments {
@@ -38,7 +38,7 @@ export function useLiveComments(sessionId: string): LiveComments {
   const blocks = useOwnList(BLOCKS);
 
   useEffect(() => {
-    const asked = ask(learningQueries.lastComments, { status: 'visible' }, sessionPath(sessionId));
+    const asked = bindQuery(learningQueries.lastComments, { status: 'visible' }, sessionPath(sessionId));
     return watchList<LiveComment<number>>(asked, COMMENTS_SHOWN, {
       onValue(latest) {
         setComments(latest);

@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { shanghaiDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '@/core/ledger/model/account';
-import { accountHolding } from '@/core/ledger/import/review/known';
-import { readSheets, UNREAD, type Answers, type Reading } from '@/core/ledger/import/read/reading';
-import { reviewOf, type Review } from '@/core/ledger/import/review/review';
-import { FileRefusal, type Sheet } from '@/core/ledger/import/read/sheet';
+import { accountHolding } from '@/core/ledger/import/review/alreadyImported';
+import { readSheets, EMPTY_FILE, type Answers, type ParsedFile } from '@/core/ledger/import/read/reading';
+import { reviewOf, type ImportReview } from '@/core/ledger/import/review/review';
+import { FileError, type Sheet } from '@/core/ledger/import/read/sheet';
 import { kept } from '@/core/ledger/sync/merge';
 import { useAccountScope } from './useAccountScope';
-import { useBookWrite } from './useBookWrite';
+import { useCollectionWrite } from './useCollectionWrite';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 import { useTradeCommit } from './useTradeCommit';
@@ -21,9 +21,9 @@ export interface OpenedFile {
 }
 
 export interface ImportView {
-  reading: Reading;
+  reading: ParsedFile;
   /** Why the whole file cannot be imported. */
-  refusal: FileRefusal | null;
+  refusal: FileError | null;
   answers: Answers;
   answer: (more: Answers) => void;
   accountId: string;
@@ -37,7 +37,7 @@ export interface ImportView {
   pricing: { done: number; total: number } | null;
   lacksPrices: boolean;
   /** Null until every question is answered and every price is here. */
-  review: Review | null;
+  review: ImportReview | null;
   isSaving: boolean;
   failure: string | undefined;
   save: () => void;
@@ -47,7 +47,7 @@ function tryReading({ sheets, atMs }: OpenedFile, answers: Answers): Pick<Import
   try {
     return { reading: readSheets(sheets, answers, shanghaiDate(atMs)), refusal: null };
   } catch (error) {
-    if (error instanceof FileRefusal) return { reading: UNREAD, refusal: error };
+    if (error instanceof FileError) return { reading: EMPTY_FILE, refusal: error };
     throw error;
   }
 }
@@ -67,9 +67,9 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
   const likelyAccountId = useMemo(() => accountHolding(reading.trades, trades ?? []), [reading, trades]);
   const accountId = chosenAccountId ?? likelyAccountId ?? scope.accountId ?? DEFAULT_ACCOUNT_ID;
 
-  const [commit, write] = [useTradeCommit(), useBookWrite()];
+  const [commit, write] = [useTradeCommit(), useCollectionWrite()];
   const saving = useMutation({
-    mutationFn: async (review: Review) =>
+    mutationFn: async (review: ImportReview) =>
       (await write('accounts', review.accounts.map(kept))) ?? commit(review.trades.map(kept)),
     onSuccess: (refused) => refused ?? onSaved(),
   });

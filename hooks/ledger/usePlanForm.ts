@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
 import { kept, removed } from '@/core/ledger/sync/merge';
-import { closedByEdit, MOST_PLANS, type RegularPlan } from '@/core/ledger/plans/plan';
+import { closedByEdit, MAX_PLANS, type RegularPlan } from '@/core/ledger/plans/plan';
 import {
   blankPlanEntry,
   planEntryOf,
   readPlanEntry,
   type PlanEntry,
-  type PlanProblems,
+  type PlanErrors,
 } from '@/core/ledger/plans/planEntry';
 import type { FundSeries } from '@/core/market/navSeries';
 import { newId } from '@/lib/common/ids';
 import { useAccountScope } from './useAccountScope';
-import { useBookWrite } from './useBookWrite';
+import { useCollectionWrite } from './useCollectionWrite';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useNow } from '../common/useNow';
 import { useTradeCommit, type Refusal } from './useTradeCommit';
@@ -25,7 +25,7 @@ export interface PlanForm {
   entry: PlanEntry;
   fund: FundSeries | undefined;
   fundError: string | undefined;
-  errorOf: (field: keyof PlanProblems) => string | undefined;
+  errorOf: (field: keyof PlanErrors) => string | undefined;
   refusal: string | undefined;
   isDirty: boolean;
   isBusy: boolean;
@@ -38,7 +38,7 @@ export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined): 
   const { t } = useTranslation();
   const today = shanghaiDate(useNow());
   const { accountId = DEFAULT_ACCOUNT_ID } = useAccountScope();
-  const [commit, write] = [useTradeCommit(), useBookWrite()];
+  const [commit, write] = [useTradeCommit(), useCollectionWrite()];
   const [identity] = useState(() => ({ id: existing?.id ?? newId(), createdAt: existing?.createdAt ?? Date.now() }));
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const formik = useFormik({
@@ -52,22 +52,22 @@ export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined): 
   const { values: entry, submitCount } = formik;
   const markets = useFundMarkets([entry.fundCode]);
   const market = markets.data.get(entry.fundCode);
-  const { figures, problems } = readPlanEntry(entry, market);
+  const { figures, errors } = readPlanEntry(entry, market);
 
   async function save(): Promise<Refusal | null> {
-    if (!figures || !market) return { text: t('problem.checkFields') };
-    if (!existing && ledger.plans.length >= MOST_PLANS) return { text: t('plans.tooMany') };
+    if (!figures || !market) return { text: t('error.checkFields') };
+    if (!existing && ledger.plans.length >= MAX_PLANS) return { text: t('plans.tooMany') };
     const { isPaused, ...fields } = entry;
     const plan = { ...fields, ...figures, ...identity, pausedOn: isPaused ? (existing?.pausedOn ?? today) : null };
     const closed = closedByEdit(plan, ledger, market.calendar, today);
     return (await commit(closed.map(removed))) ?? write('plans', [kept(plan)]);
   }
 
-  function errorOf(field: keyof PlanProblems): string | undefined {
-    const problem = submitCount > 0 ? problems[field] : undefined;
-    return problem === 'beforeHistory' ? t('plans.beforeHistory') : problem && t(`problem.${problem}`, { decimals: 2 });
+  function errorOf(field: keyof PlanErrors): string | undefined {
+    const error = submitCount > 0 ? errors[field] : undefined;
+    return error === 'beforeHistory' ? t('plans.beforeHistory') : error && t(`error.${error}`, { decimals: 2 });
   }
-  const noFund = entry.fundCode ? t('problem.fundNotAtHand', { code: entry.fundCode }) : t('problem.noFund');
+  const noFund = entry.fundCode ? t('error.fundNotAtHand', { code: entry.fundCode }) : t('error.noFund');
   return {
     entry,
     fund: market?.fund,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { liveItems, type Version } from '@/core/ledger/sync/merge';
 import { sellBrokenBy } from '@/core/ledger/accounting/oversell';
-import { fundCodesOf, MOST_TRADES, type LedgerTrade } from '@/core/ledger/model/trade';
+import { fundCodesOf, MAX_TRADES, type LedgerTrade } from '@/core/ledger/model/trade';
 import { marketAtHand } from '@/lib/market/resources';
-import { oversellText } from '@/locales/text/problems';
+import { oversellText } from '@/locales/text/errors';
 import { storedLedger, storeVersions } from '@/stores/ledger/ledger';
 import { useSession } from '@/stores/user/session';
 
@@ -24,12 +24,12 @@ export function useTradeCommit(): (changes: readonly Version<LedgerTrade>[]) => 
     const changedIds = new Set(changes.map(({ item }) => item.id));
     const [before, after] = [trades.filter(({ id }) => changedIds.has(id)), liveItems(changes)];
     const growth = after.length - before.length;
-    if (growth > 0 && trades.length + growth > MOST_TRADES) return { text: t('problem.tooManyTrades') };
+    if (growth > 0 && trades.length + growth > MAX_TRADES) return { text: t('error.tooManyTrades') };
 
     // Moving a trade to another fund changes the history of both.
     for (const code of fundCodesOf([...before, ...after])) {
       const market = await marketAtHand(code);
-      if (!market) return { text: t('problem.fundNotAtHand', { code }) };
+      if (!market) return { text: t('error.fundNotAtHand', { code }) };
       const broken = sellBrokenBy(changes, trades, market);
       if (!broken) continue;
       const isOwnOversell = changedIds.has(broken.trade.id);
@@ -39,5 +39,5 @@ export function useTradeCommit(): (changes: readonly Version<LedgerTrade>[]) => 
     return null;
   }
 
-  return (changes) => commit(changes).catch(() => ({ text: t('problem.storageFull') }));
+  return (changes) => commit(changes).catch(() => ({ text: t('error.storageFull') }));
 }

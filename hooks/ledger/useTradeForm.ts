@@ -17,14 +17,14 @@ import type { FundSeries } from '@/core/market/navSeries';
 import type { UnitsE2 } from '@/core/common/money';
 import { newId } from '@/lib/common/ids';
 import { useSession } from '@/stores/user/session';
-import { keepUnfinished, resumed } from '@/stores/ledger/unfinishedTrade';
+import { saveTradeDraft, withTradeDraft } from '@/stores/ledger/tradeDraft';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useNow } from '../common/useNow';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 import { useTradeCommit, type Refusal } from './useTradeCommit';
 import { useTrades } from './useTrades';
 
-export interface TradeForm extends Omit<ReadEntry, 'problems'> {
+export interface TradeForm extends Omit<ReadEntry, 'errors'> {
   entry: TradeEntry;
   fund: FundSeries | undefined;
   today: IsoDate;
@@ -68,11 +68,11 @@ export function useTradeForm({
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [countsBoth, setCountsBoth] = useState(false);
 
-  const formik = useFormik({ initialValues: existing ? initial : resumed(initial), onSubmit: () => save() });
+  const formik = useFormik({ initialValues: existing ? initial : withTradeDraft(initial), onSubmit: () => save() });
   const entry = formik.values;
   const markets = useFundMarkets([entry.fundCode]);
   const market = markets.data.get(entry.fundCode);
-  const { terms, problems, dealing } = readEntry(entry, market, today);
+  const { terms, errors, dealing } = readEntry(entry, market, today);
   const trade = terms && { ...terms, ...identity, accountId: entry.accountId, importedAt: existing?.importedAt };
   const overlap = trade && trades ? overlapOf(trade, trades) : undefined;
   const isSavable = trade !== null && (countsBoth || !overlap);
@@ -86,7 +86,7 @@ export function useTradeForm({
   }
 
   const { type, accountId, date, afterCutoff } = entry;
-  const canSell = type === 'sell' && !isGuest && !problems.date;
+  const canSell = type === 'sell' && !isGuest && !errors.date;
   const sellableE2 = useMemo(
     () =>
       canSell && market && trades ? sellableE2At({ ...identity, accountId, date, afterCutoff }, trades, market) : null,
@@ -95,15 +95,14 @@ export function useTradeForm({
 
   function errorOf(field: EntryField): string | undefined {
     if (field === 'fundCode' && entry.fundCode && !market && !markets.isLoading)
-      return t('problem.fundNotAtHand', { code: entry.fundCode });
-    if (refusal?.isOwnOversell && field === fieldsOf(entry)[0]) return t('problem.moreThanHeld');
-    const problem = problems[field];
+      return t('error.fundNotAtHand', { code: entry.fundCode });
+    if (refusal?.isOwnOversell && field === fieldsOf(entry)[0]) return t('error.moreThanHeld');
+    const error = errors[field];
     // A field that is merely unfinished is not scolded before the first try to save.
-    const isUnfinished =
-      problem === 'required' || problem === 'zero' || problem === 'tooSmall' || problem === 'notADate';
-    if (!problem || (isUnfinished && formik.submitCount === 0)) return undefined;
-    if (field === 'fundCode') return t('problem.noFund');
-    return t(`problem.${problem}`, { decimals: field === 'date' ? 0 : NUMBER_FIELDS[field].decimals });
+    const isUnfinished = error === 'required' || error === 'zero' || error === 'tooSmall' || error === 'notADate';
+    if (!error || (isUnfinished && formik.submitCount === 0)) return undefined;
+    if (field === 'fundCode') return t('error.noFund');
+    return t(`error.${error}`, { decimals: field === 'date' ? 0 : NUMBER_FIELDS[field].decimals });
   }
 
   const data: TradeForm = {
@@ -118,12 +117,12 @@ export function useTradeForm({
     setCountsBoth,
     errorOf,
     refusal:
-      formik.submitCount > 0 && !isSavable ? t(terms ? 'trade.overlapRefused' : 'problem.checkFields') : refusal?.text,
+      formik.submitCount > 0 && !isSavable ? t(terms ? 'trade.overlapRefused' : 'error.checkFields') : refusal?.text,
     isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
     isSaving: formik.isSubmitting,
     change(typed) {
       setRefusal(null);
-      if (!existing) keepUnfinished(initial, { ...entry, ...typed });
+      if (!existing) saveTradeDraft(initial, { ...entry, ...typed });
       void formik.setValues((before) => ({ ...before, ...typed }), false);
     },
     submit: () => void formik.submitForm(),

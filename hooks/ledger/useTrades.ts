@@ -2,18 +2,18 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { MINUTE_MS } from '@/core/common/dates';
 import { shownAccounts, type LedgerAccount } from '@/core/ledger/model/account';
-import type { BookItems } from '@/core/ledger/sync/books';
-import { isUnsent, liveItems, type OnDevice, type Version } from '@/core/ledger/sync/merge';
+import type { CollectionItems } from '@/core/ledger/sync/collections';
+import { isUnsynced, liveItems, type LocalVersion, type Version } from '@/core/ledger/sync/merge';
 import type { RegularPlan } from '@/core/ledger/plans/plan';
-import type { BookName } from '@/core/ledger/sync/stored';
+import type { CollectionName } from '@/core/ledger/sync/stored';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
 import { sum } from '@/core/common/math/sum';
 import { loadAndSync, useLedgerStore } from '@/stores/ledger/ledger';
 import { userQueryKey, useSession } from '@/stores/user/session';
 import type { Loaded } from '../common/useResources';
 
-export type Overwrite<Names extends BookName = BookName> = {
-  [Name in Names]: { book: Name; mine: Version<BookItems[Name]>; theirs: Version<BookItems[Name]> };
+export type Overwrite<Names extends CollectionName = CollectionName> = {
+  [Name in Names]: { book: Name; mine: Version<CollectionItems[Name]>; theirs: Version<CollectionItems[Name]> };
 }[Names];
 
 export interface Trades {
@@ -29,13 +29,13 @@ export interface Trades {
   hasPulled: boolean;
 }
 
-type Books = { [Name in BookName]: readonly OnDevice<BookItems[Name]>[] };
+type Books = { [Name in CollectionName]: readonly LocalVersion<CollectionItems[Name]>[] };
 
 const SYNC_EVERY_MS = MINUTE_MS;
 const RETRY_UNSENT_MS = 10_000;
 const NONE: never[] = [];
 
-function overwritesIn<Name extends BookName>(books: Books, book: Name): Overwrite<Name>[] {
+function overwritesIn<Name extends CollectionName>(books: Books, book: Name): Overwrite<Name>[] {
   return books[book].flatMap((theirs) => (theirs.lost ? [{ book, mine: theirs.lost, theirs }] : NONE));
 }
 
@@ -46,7 +46,7 @@ function tradesOf(books: Books, hasPulled: boolean): Trades {
     tradeVersions: books.trades,
     accounts: shownAccounts(books.accounts, new Set([...trades, ...plans].map((each) => each.accountId))),
     plans: plans.sort((a, b) => a.createdAt - b.createdAt),
-    unsentCount: sum(Object.values<readonly OnDevice<unknown>[]>(books), (book) => book.filter(isUnsent).length),
+    unsentCount: sum(Object.values<readonly LocalVersion<unknown>[]>(books), (book) => book.filter(isUnsynced).length),
     overwrites: [...overwritesIn(books, 'trades'), ...overwritesIn(books, 'accounts'), ...overwritesIn(books, 'plans')],
     hasPulled,
   };

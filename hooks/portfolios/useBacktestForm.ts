@@ -1,15 +1,15 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { isIsoDate } from '@/core/common/dates';
-import type { BacktestProblem, BacktestRequest } from '@/core/portfolios/backtest/backtest';
-import { weightProblem, type BacktestEntry, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
+import type { BacktestError, BacktestRequest } from '@/core/portfolios/backtest/backtest';
+import { weightError, type BacktestEntry, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
 import { useBacktest, type BacktestRun } from './useBacktest';
 import type { ScreenData } from '../common/useScreenData';
 
 export interface BacktestForm extends BacktestRun {
   entry: BacktestEntry;
   /** What blocks the run, once the user has tried it. */
-  problem: BacktestProblem | undefined;
+  error: BacktestError | undefined;
   weightError: (weight: WeightEntry) => string | undefined;
   dateError: (end: 'from' | 'to') => string | undefined;
   change: (typed: Partial<BacktestEntry>) => void;
@@ -33,14 +33,14 @@ export function useBacktestForm(
   const data: BacktestForm = {
     ...run,
     entry: formik.values,
-    problem: hasTried ? run.outcome?.problem : undefined,
+    error: hasTried ? run.outcome?.error : undefined,
     weightError(weight) {
       if (!source.isLoading && run.missingCodes.includes(weight.fundCode))
-        return t('problem.fundNotAtHand', { code: weight.fundCode });
-      const problem = weightProblem(weight);
-      return hasTried && problem ? t(`problem.${problem}`, { decimals: 2 }) : undefined;
+        return t('error.fundNotAtHand', { code: weight.fundCode });
+      const error = weightError(weight);
+      return hasTried && error ? t(`error.${error}`, { decimals: 2 }) : undefined;
     },
-    dateError: (end) => (hasTried && !isIsoDate(run.range[end]) ? t('problem.notADate') : undefined),
+    dateError: (end) => (hasTried && !isIsoDate(run.range[end]) ? t('error.notADate') : undefined),
     change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
     submit: () => void formik.submitForm(),
   };

@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { mixOfEntry, weightEntriesOf, weightProblem, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
-import { mixProblem } from '@/core/portfolios/mix';
+import { mixOfEntry, weightEntriesOf, weightError, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
+import { mixError } from '@/core/portfolios/mix';
 import { mixOf, portfolioKey, targetOf, type Portfolio, type Target } from '@/core/portfolios/portfolio';
-import { backtestProblemText } from '@/locales/text/problems';
+import { backtestErrorText } from '@/locales/text/errors';
 import { useFundNames } from '../funds/useFundNames';
 import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
 
@@ -17,7 +17,7 @@ interface MixEntry {
 export interface MixForm extends MixEntry {
   hasTried: boolean;
   /** What is wrong with the mix, once the user has tried it. */
-  problem: string | undefined;
+  error: string | undefined;
   guard: LeaveGuard;
   nameOf: (fundCode: string) => string;
   errorOf: (weight: WeightEntry) => string | undefined;
@@ -41,7 +41,7 @@ export function useMixForm(
     initialValues,
     onSubmit(typed) {
       const mix = mixOfEntry(typed.weights);
-      if (!mixProblem(mix)) onValid(targetOf(mix), typed.text.trim());
+      if (!mixError(mix)) onValid(targetOf(mix), typed.text.trim());
     },
   });
   const { values } = formik;
@@ -53,16 +53,16 @@ export function useMixForm(
     next();
   };
   const hasTried = formik.submitCount > 0;
-  const problem = hasTried ? mixProblem(mixOfEntry(values.weights)) : null;
+  const error = hasTried ? mixError(mixOfEntry(values.weights)) : null;
   return {
     ...values,
     hasTried,
-    problem: problem ? backtestProblemText(t, problem) : undefined,
+    error: error ? backtestErrorText(t, error) : undefined,
     guard: { ...guard, leave: forgetting(guard.leave), release: forgetting(guard.release) },
     nameOf: useFundNames(true),
     errorOf(weight) {
-      const wrong = hasTried && weightProblem(weight);
-      return wrong ? t(`problem.${wrong}`, { decimals: 2 }) : undefined;
+      const wrong = hasTried && weightError(weight);
+      return wrong ? t(`error.${wrong}`, { decimals: 2 }) : undefined;
     },
     change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
     submit: () => void formik.submitForm(),

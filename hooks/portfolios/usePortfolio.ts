@@ -7,7 +7,7 @@ import type { Curve } from '@/core/market/growth';
 import { unpackCurve } from '@/core/market/packedCurve';
 import { portfolioPath, refOfKey, type Portfolio } from '@/core/portfolios/portfolio';
 import type { Rebalance } from '@/core/portfolios/rebalance';
-import { standingAfter, type PortfolioRecord } from '@/core/portfolios/record/record';
+import { stateAfter, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { benchmarkResource } from '@/lib/market/resources';
 import { fetchLog, fetchRecord } from '@/lib/portfolios/reads';
@@ -62,7 +62,7 @@ export function usePortfolio(key: string): ScreenData<PortfolioView | null> {
   const view: PortfolioView | undefined =
     record && curve && log.data
       ? {
-          record: latest && isBehind(record) ? { ...record, ...standingAfter(latest) } : record,
+          record: latest && isBehind(record) ? { ...record, ...stateAfter(latest) } : record,
           curve,
           benchmark,
           log: log.data,

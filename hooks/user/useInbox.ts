@@ -2,27 +2,25 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Notice } from '@/core/user/notices/notice';
 import { noticeQueries } from '@/core/user/notices/queries';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { countUnread } from '@/lib/user/inbox';
 import { INBOX } from '@/stores/user/inbox';
 import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
 import { usePrivateList, type Paged } from '../common/usePaged';
 import type { Loaded } from '../common/useResources';
 
-export const MOST_ON_BADGE = 9;
+export const MAX_ON_BADGE = 9;
 
 /** Counts to one past what the badge can show. */
 export function useUnreadCount(): number {
   const account = useSession((session) => session.account);
   const { data } = useQuery({
     queryKey: [...userQueryKey(account?.uid, INBOX), 'unread'],
-    queryFn: account
-      ? () => confirmAccount(account).then(() => countUnread(account.uid, MOST_ON_BADGE + 1))
-      : skipToken,
+    queryFn: account ? () => confirmAccount(account).then(() => countUnread(account.uid, MAX_ON_BADGE + 1)) : skipToken,
   });
   return data ?? 0;
 }
 
 export function useInbox(): Loaded<Paged<Notice<number>> | undefined> {
-  return usePrivateList<Notice<number>>(INBOX, (uid) => ask(noticeQueries.all, {}, paths.user(uid)));
+  return usePrivateList<Notice<number>>(INBOX, (uid) => bindQuery(noticeQueries.all, {}, paths.user(uid)));
 }

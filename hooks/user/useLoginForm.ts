@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { cleanEmail, loginProblems, type LoginEntry, type LoginProblems } from '@/core/user/loginEntry';
+import { cleanEmail, loginErrors, type LoginEntry, type LoginErrors } from '@/core/user/loginEntry';
 import { sendPasswordReset, signIn } from '@/lib/user/auth';
 import { failureOf } from '@/lib/common/failures';
 import { signUp } from '@/stores/user/session';
@@ -9,7 +9,7 @@ import { languageOf, useSettings } from '@/stores/user/settings';
 
 export interface LoginForm {
   entry: LoginEntry;
-  errorOf: (field: keyof LoginProblems) => string | undefined;
+  errorOf: (field: keyof LoginErrors) => string | undefined;
   /** Why the server refused, or that it was not reached. */
   failure: string | undefined;
   isResetSent: boolean;
@@ -33,15 +33,15 @@ export function useLoginForm(): LoginForm {
   const request = useMutation({ mutationFn: send, gcTime: 0 });
   const formik = useFormik({
     initialValues: BLANK,
-    validate: loginProblems,
+    validate: loginErrors,
     onSubmit: (entry) => request.mutate(entry),
   });
   const entry = formik.values;
   return {
     entry,
     errorOf(field) {
-      const problem = loginProblems(entry)[field];
-      return problem && formik.submitCount > 0 ? t(`problem.${problem}`) : undefined;
+      const error = loginErrors(entry)[field];
+      return error && formik.submitCount > 0 ? t(`error.${error}`) : undefined;
     },
     failure: request.isError ? t(`failure.${failureOf(request.error)}`) : undefined,
     isResetSent: request.isSuccess && entry.purpose === 'reset',

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { MINUTE_MS } from '@/core/common/dates';
 import type { User } from '@/core/user/user';
-import { leaveDeletedAccount } from '@/stores/user/closing';
+import { leaveDeletedAccount } from '@/stores/user/accountDeletion';
 import { profileQuery, userQueryKey, useSession } from '@/stores/user/session';
 import { loadedOf, type Loaded } from '../common/useResources';
 

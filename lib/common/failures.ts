@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import type { RefusalDetails } from '@/core/common/documents/call';
-import { Unreachable } from './network';
+import { UnreachableError } from './network';
 
 /** Why a request failed, in the terms that a user is told. */
 export type Failure =
@@ -38,7 +38,7 @@ export function refusalReasonOf(error: unknown): string | undefined {
 }
 
 export function failureOf(error: unknown): Failure {
-  if (error instanceof Unreachable) return 'unreachable';
+  if (error instanceof UnreachableError) return 'unreachable';
   if (refusalReasonOf(error) !== undefined) return 'refused';
   return (error instanceof FirebaseError && FAILURES[error.code]) || 'unknown';
 }

@@ -4,7 +4,7 @@ import { communityQueries } from '@/core/community/queries';
 import { MINUTE_MS } from '@/core/common/dates';
 import type { Fund } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchDoc } from '../common/firebase/firebase';
 import { RANK } from '../market/cache';
 import { oneDoc } from '../market/oneDoc';
@@ -21,7 +21,7 @@ export const popularCirclesResource = defineResource<Circle[], [Circle[]]>({
   rank: RANK.essential,
   freshMs: FRESH_MS,
   async fetch() {
-    const popular = ask(communityQueries.popularCircles, { isClosed: false });
+    const popular = bindQuery(communityQueries.popularCircles, { isClosed: false });
     return [(await fetchPage<Circle>(popular, null, POPULAR_SHOWN)).docs];
   },
   decode: ([circles]) => circles,

@@ -2,17 +2,17 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker';
 import {
   bytesOfBase64,
-  extentWithin,
-  FULL_FIT,
+  sizeWithin,
+  FULL_IMAGE_LIMITS,
   middleSquareOf,
   PHOTO_MAX_BYTES,
-  THUMBNAIL_FIT,
-  type Fit,
+  THUMBNAIL_LIMITS,
+  type ImageLimits,
 } from '@/core/community/photos';
 import type { Photo } from '@/core/community/post';
 
 export interface LeftOut {
-  problem: 'tooLarge' | 'unreadable' | 'tooMany';
+  error: 'tooLarge' | 'unreadable' | 'tooMany';
   name: string;
 }
 
@@ -24,21 +24,24 @@ export interface Picked {
 const QUALITIES = [0.8, 0.6];
 
 /** Only pixels are encoded again, so the place and the camera that a photo names are dropped. */
-async function encodedToFit(image: ImageRef, fit: Fit): Promise<string> {
+async function encodedToFit(image: ImageRef, fit: ImageLimits): Promise<string> {
   const whole = ImageManipulator.manipulate(image);
   const area = fit.isSquare ? middleSquareOf(image) : null;
-  const extent = extentWithin(area ?? image, fit.mostPixels);
+  const extent = sizeWithin(area ?? image, fit.maxPixels);
   const resized = await (area ? whole.crop(area) : whole).resize(extent).renderAsync();
   for (const compress of QUALITIES) {
     const { base64 = '' } = await resized.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
-    if (bytesOfBase64(base64) <= fit.mostBytes) return base64;
+    if (bytesOfBase64(base64) <= fit.maxBytes) return base64;
   }
-  return encodedToFit(resized, { ...fit, mostPixels: (extent.width * extent.height) / 2 });
+  return encodedToFit(resized, { ...fit, maxPixels: (extent.width * extent.height) / 2 });
 }
 
 async function photoOf({ uri }: ImagePickerAsset): Promise<Photo> {
   const image = await ImageManipulator.manipulate(uri).renderAsync();
-  const photo = { full: await encodedToFit(image, FULL_FIT), thumbnail: await encodedToFit(image, THUMBNAIL_FIT) };
+  const photo = {
+    full: await encodedToFit(image, FULL_IMAGE_LIMITS),
+    thumbnail: await encodedToFit(image, THUMBNAIL_LIMITS),
+  };
   image.release();
   return photo;
 }
@@ -53,8 +56,8 @@ export async function pickPhotos(most: number): Promise<Picked> {
   const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: most > 1, selectionLimit: most });
   const picked: Picked = { photos: [], leftOut: [] };
   for (const [place, asset] of (assets ?? []).entries()) {
-    const leaveOut = (problem: LeftOut['problem']): unknown =>
-      picked.leftOut.push({ problem, name: asset.fileName ?? `#${place + 1}` });
+    const leaveOut = (error: LeftOut['error']): unknown =>
+      picked.leftOut.push({ error, name: asset.fileName ?? `#${place + 1}` });
     // A browser's picker has no limit.
     if (picked.photos.length === most) leaveOut('tooMany');
     else if ((asset.fileSize ?? 0) > PHOTO_MAX_BYTES) leaveOut('tooLarge');

@@ -3,7 +3,7 @@ import { communityPaths, ID_PATTERN } from '@/core/community/paths';
 import { likeCountWith, type Like, type Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import { paths } from '@/core/common/documents/paths';
-import { ask, PAGE_SIZE } from '@/core/common/documents/queryShape';
+import { bindQuery, PAGE_SIZE } from '@/core/common/documents/queryShape';
 import { failureOf } from '../common/failures';
 import { fetchDoc } from '../common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
@@ -31,7 +31,7 @@ export async function fetchOnePost(id: string): Promise<PostPage> {
 export async function fetchPostsBy(authorIds: readonly string[], after: Cursor): Promise<PostPage> {
   const pages = await Promise.all(
     chunksOf(authorIds, AUTHORS_PER_QUERY).map((authorId) =>
-      fetchPage<Post<number>>(ask(communityQueries.postsOf, { authorId, status: 'visible' }), after),
+      fetchPage<Post<number>>(bindQuery(communityQueries.postsOf, { authorId, status: 'visible' }), after),
     ),
   );
   const newest = pages
@@ -45,7 +45,7 @@ export async function withLikesOf(uid: string | undefined, { docs, next }: PostP
   const postId = docs.map(({ id }) => id);
   const likes =
     uid && postId.length > 0
-      ? (await fetchPage<Like<number>>(ask(communityQueries.likesAmong, { postId }, paths.user(uid)))).docs
+      ? (await fetchPage<Like<number>>(bindQuery(communityQueries.likesAmong, { postId }, paths.user(uid)))).docs
       : [];
   const seen = docs.map((post) => {
     const mine = likes.find((like) => like.postId === post.id);

@@ -3,7 +3,7 @@ import { nextSlotOf, quotaPath, UNUSED_QUOTA, type Quota, type QuotaKind } from 
 import { failureOf } from '../common/failures';
 import { overNetwork } from '../common/network';
 
-export interface RationedWrite {
+export interface QuotaWrite {
   uid: string;
   kind: QuotaKind;
   /** By path. The first is the one that the quota pays for, and the rest go in the same commit. */
@@ -17,7 +17,7 @@ const UPLOAD_PATIENCE_MS = 120_000;
  * Creates documents and spends one step of the user's quota. Doing it again adds nothing, and answers false, so a
  * retry is safe. A full quota is refused by the rules.
  */
-export async function writeWithinQuota(db: Firestore, write: RationedWrite): Promise<boolean> {
+export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promise<boolean> {
   const [path] = Object.keys(write.docs);
   const quotaRef = doc(db, quotaPath(write.uid, write.kind));
   let countSeen: number | undefined;

@@ -1,9 +1,9 @@
 import type { PurchaseState, Receipt } from '@/core/learning/purchase';
 import { refusalReasonOf } from '../common/failures';
-import { newQueue } from '../common/inTurn';
+import { newQueue } from '../common/taskQueue';
 import type { KeyValue } from '../common/device/keyValue';
 
-export interface Courier {
+export interface ReceiptUploader {
   uid: string;
   storage: KeyValue;
   verify: (receipt: Receipt) => Promise<PurchaseState>;
@@ -16,12 +16,12 @@ export function receiptsKeyOf(uid: string): string {
   return `receipts/v1/${uid}`;
 }
 
-async function keptReceipts({ uid, storage }: Courier): Promise<Receipt[]> {
+async function keptReceipts({ uid, storage }: ReceiptUploader): Promise<Receipt[]> {
   const [stored] = await storage.get([receiptsKeyOf(uid)]);
   return JSON.parse(stored ?? '[]') as Receipt[];
 }
 
-function setKept(courier: Courier, receipt: Receipt, isKept: boolean): Promise<void> {
+function setKept(courier: ReceiptUploader, receipt: Receipt, isKept: boolean): Promise<void> {
   return inTurn(async () => {
     const others = (await keptReceipts(courier)).filter(({ proof }) => proof !== receipt.proof);
     const [key, kept] = [receiptsKeyOf(courier.uid), isKept ? [...others, receipt] : others];
@@ -30,7 +30,7 @@ function setKept(courier: Courier, receipt: Receipt, isKept: boolean): Promise<v
 }
 
 /** The receipt stays on the device until the server has a settled purchase for it, this user's or another's. */
-export async function deliverReceipt(courier: Courier, receipt: Receipt): Promise<PurchaseState> {
+export async function uploadReceipt(courier: ReceiptUploader, receipt: Receipt): Promise<PurchaseState> {
   // A full device must not stand between a buyer and the server.
   await setKept(courier, receipt, true).catch(() => undefined);
   const state = await courier.verify(receipt).catch(async (error: unknown) => {
@@ -44,9 +44,12 @@ export async function deliverReceipt(courier: Courier, receipt: Receipt): Promis
 }
 
 /** Sends these receipts and the kept ones, each once, and gives the errors of those that failed. */
-export async function deliverAll(courier: Courier, owned: readonly Receipt[] = []): Promise<unknown[]> {
+export async function uploadPendingReceipts(
+  courier: ReceiptUploader,
+  owned: readonly Receipt[] = [],
+): Promise<unknown[]> {
   const receipts = new Map([...owned, ...(await keptReceipts(courier))].map((receipt) => [receipt.proof, receipt]));
   const errors: unknown[] = [];
-  for (const receipt of receipts.values()) await deliverReceipt(courier, receipt).catch((error) => errors.push(error));
+  for (const receipt of receipts.values()) await uploadReceipt(courier, receipt).catch((error) => errors.push(error));
   return errors;
 }

@@ -1,4 +1,4 @@
-import { FileRefusal, MOST_FILE_BYTES, type Sheet } from '@/core/ledger/import/read/sheet';
+import { FileError, MAX_FILE_BYTES, type Sheet } from '@/core/ledger/import/read/sheet';
 
 /** A file that the user chose. Its size is known before it is read, so one that is too large never is. */
 export interface ChosenFile {
@@ -11,7 +11,7 @@ export interface ChosenFile {
 const WORKBOOK_STARTS = ['80,75,3,4', '208,207,17,224'];
 
 function requireSmall(byteCount: number): void {
-  if (byteCount > MOST_FILE_BYTES) throw new FileRefusal('tooLarge');
+  if (byteCount > MAX_FILE_BYTES) throw new FileError('tooLarge');
 }
 
 /** A file's sheets, known by its content since names mislead, or those of pasted cells. The readers load on demand. */
@@ -25,6 +25,6 @@ export async function sheetsOf(source: ChosenFile | string): Promise<Sheet[]> {
   const content = WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join()) ? bytes : textOf(bytes);
   if (typeof content !== 'string' || /^\s*</.test(content))
     return (await import('./readWorkbook')).sheetsOfWorkbook(content);
-  if (/^%PDF|[\u0001-\u0008]/.test(content.slice(0, 1000))) throw new FileRefusal('unreadable');
+  if (/^%PDF|[\u0001-\u0008]/.test(content.slice(0, 1000))) throw new FileError('unreadable');
   return [sheetOfText(content)];
 }

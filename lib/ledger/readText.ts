@@ -2,7 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 import { parse, type ParseResult } from 'papaparse';
 import { HEADER_WITHIN_LINES, headerScore, looksLikeTrade } from '@/core/ledger/import/read/layout';
-import { FileRefusal, lineOf, MOST_LINES, type Line, type Sheet } from '@/core/ledger/import/read/sheet';
+import { FileError, lineOf, MAX_LINES, type Line, type Sheet } from '@/core/ledger/import/read/sheet';
 import { sum } from '@/core/common/math/sum';
 
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'GB18030'];
@@ -19,13 +19,13 @@ export function textOf(bytes: Uint8Array): string {
   return new TextDecoder(likely?.name).decode(bytes);
 }
 
-function parsed(text: string, delimiter: string, mostRows: number): ParseResult<string[]> {
+function parsed(text: string, delimiter: string, maxRows: number): ParseResult<string[]> {
   // The parser takes a quote after a space for part of the cell.
   const quotedCell = new RegExp(`(^|[${delimiter}]) *("(?:[^"]|"")*")`, 'gm');
   return parse<string[]>(text.includes(' "') ? text.replace(quotedCell, '$1$2') : text, {
     delimiter,
     newline: '\n',
-    preview: mostRows,
+    preview: maxRows,
   });
 }
 
@@ -46,9 +46,9 @@ function delimiterOf(text: string): string {
 export function sheetOfText(typed: string): Sheet {
   const text = typed.replace(/\r\n?/g, '\n');
   const delimiter = delimiterOf(text);
-  const { data, errors, meta } = parsed(text, delimiter, MOST_LINES);
+  const { data, errors, meta } = parsed(text, delimiter, MAX_LINES);
   // A spreadsheet can save thousands of lines of bare separators below its last row.
-  if (meta.truncated && /\d/.test(text.slice(meta.cursor))) throw new FileRefusal('tooManyRows');
+  if (meta.truncated && /\d/.test(text.slice(meta.cursor))) throw new FileError('tooManyRows');
 
   const lines: Line[] = [];
   const hasQuotes = text.includes('"');
@@ -56,7 +56,7 @@ export function sheetOfText(typed: string): Sheet {
   data.forEach((cells, place) => {
     const breakCount = hasQuotes ? sum(cells, (cell) => (cell.includes('\n') ? cell.split('\n').length - 1 : 0)) : 0;
     // A stray quote swallows the lines after it.
-    if (breakCount > 0 && errors.some((error) => error.row === place)) throw new FileRefusal('brokenQuote', number);
+    if (breakCount > 0 && errors.some((error) => error.row === place)) throw new FileError('brokenQuote', number);
     const line = lineOf(number, cells);
     if (line) lines.push(line);
     number += 1 + breakCount;

@@ -1,5 +1,5 @@
 import { read, SSF, utils, type CellObject, type WorkBook } from '@e965/xlsx';
-import { FileRefusal, lineOf, MOST_LINES, type Sheet } from '@/core/ledger/import/read/sheet';
+import { FileError, lineOf, MAX_LINES, type Sheet } from '@/core/ledger/import/read/sheet';
 
 const formats = SSF as {
   is_date(format: unknown): boolean;
@@ -29,10 +29,10 @@ function workbookOf(content: Uint8Array | string): WorkBook {
       cellText: false,
       cellHTML: false,
       sheetStubs: true,
-      sheetRows: MOST_LINES,
+      sheetRows: MAX_LINES,
     });
   } catch {
-    throw new FileRefusal('unreadable');
+    throw new FileError('unreadable');
   }
 }
 
@@ -49,8 +49,8 @@ export function sheetsOfWorkbook(content: Uint8Array | string): Sheet[] {
           Array.from(row, (cell) => cellText(cell, date1904)),
         ) ?? [],
     );
-    if (workbook.Sheets[name]['!fullref'] && (lines.at(-1)?.number ?? 0) > MOST_LINES / 2)
-      throw new FileRefusal('tooManyRows');
+    if (workbook.Sheets[name]['!fullref'] && (lines.at(-1)?.number ?? 0) > MAX_LINES / 2)
+      throw new FileError('tooManyRows');
     return { name, lines, isCommaSeparated: false };
   });
 }

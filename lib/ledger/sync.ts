@@ -1,7 +1,7 @@
 import { chunksOf } from '@/core/common/collections/chunks';
-import { afterFlush, afterPull, isUnsent, lastWrite, MOST_PER_FLUSH, type Identified } from '@/core/ledger/sync/merge';
-import type { Cloud } from './cloud';
-import type { Shelf } from './shelf';
+import { afterFlush, afterPull, isUnsynced, lastWrite, MAX_PER_FLUSH, type SyncedItem } from '@/core/ledger/sync/merge';
+import type { RemoteStore } from './remoteStore';
+import type { LocalStore } from './localStore';
 
 export interface SyncHost {
   nowMs(): number;
@@ -9,17 +9,17 @@ export interface SyncHost {
   onFlushed?(): Promise<void>;
 }
 
-async function flushOutbox<Item extends Identified>(
-  shelf: Shelf<Item>,
-  cloud: Cloud<Item>,
+async function flushOutbox<Item extends SyncedItem>(
+  shelf: LocalStore<Item>,
+  cloud: RemoteStore<Item>,
   host: SyncHost,
 ): Promise<void> {
-  const outbox = (await shelf.read()).versions.filter(isUnsent);
+  const outbox = (await shelf.read()).versions.filter(isUnsynced);
   if (outbox.length === 0) return;
   const nowMs = await cloud.serverNowMs();
   const clock = { nowMs, offsetMs: nowMs - host.nowMs() };
 
-  for (const sent of chunksOf(outbox, MOST_PER_FLUSH)) {
+  for (const sent of chunksOf(outbox, MAX_PER_FLUSH)) {
     const { versions, revBefore, revAfter } = await cloud.flush(
       sent.map((mine) => ({ id: mine.item.id, decide: (theirs) => lastWrite(mine, theirs, clock) })),
     );
@@ -36,7 +36,7 @@ async function flushOutbox<Item extends Identified>(
 }
 
 /** The items are stored before the rev, so a pull that is cut off repeats a page and skips none. */
-async function pullNews<Item extends Identified>(shelf: Shelf<Item>, cloud: Cloud<Item>): Promise<void> {
+async function pullNews<Item extends SyncedItem>(shelf: LocalStore<Item>, cloud: RemoteStore<Item>): Promise<void> {
   const { pulledRev } = await shelf.read();
   const { versions, lastRev, hasMore } = await cloud.pull(pulledRev ?? 0);
   await shelf.update(versions.map((theirs) => ({ id: theirs.item.id, apply: (mine) => afterPull(mine, theirs) })));
@@ -45,9 +45,9 @@ async function pullNews<Item extends Identified>(shelf: Shelf<Item>, cloud: Clou
 }
 
 /** Safe to cut off at any point, and to edit during. Two must not run at once on one shelf. */
-export async function syncBook<Item extends Identified>(
-  shelf: Shelf<Item>,
-  cloud: Cloud<Item>,
+export async function syncCollection<Item extends SyncedItem>(
+  shelf: LocalStore<Item>,
+  cloud: RemoteStore<Item>,
   host: SyncHost,
 ): Promise<void> {
   try {

@@ -1,6 +1,6 @@
 import { fingerprintOf } from '@/core/common/documents/fingerprint';
 import { sum } from '@/core/common/math/sum';
-import { newQueue } from '../common/inTurn';
+import { newQueue } from '../common/taskQueue';
 import type { KeyValue } from '../common/device/keyValue';
 
 /** What gives way first has the lowest rank. */
@@ -29,7 +29,7 @@ interface Entry {
   checksum?: number;
 }
 
-const MOST_BYTES = 4_000_000;
+const MAX_BYTES = 4_000_000;
 const INDEX_KEY = 'market/v1/index';
 
 /** A row for each document, since Android cannot read a row over 2 MB. */
@@ -42,7 +42,7 @@ function nextToGo(entries: readonly Entry[], upToRank: Rank): Entry | undefined 
   return entries.filter((entry) => entry.docCount > 0 && entry.rank <= upToRank).sort((a, b) => a.rank - b.rank)[0];
 }
 
-export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): MarketCache {
+export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): MarketCache {
   const inTurn = newQueue();
   const writeIndex = (entries: readonly Entry[]): Promise<void> => storage.set([[INDEX_KEY, JSON.stringify(entries)]]);
   const readIndex = (): Promise<Entry[]> =>
@@ -90,7 +90,7 @@ export function openMarketCache(storage: KeyValue, mostBytes = MOST_BYTES): Mark
     };
     const store = async (entries: Entry[]): Promise<void> => {
       const index = [...entries.filter((each) => each.name !== name), entry];
-      if (sum(index, (each) => each.bytes) > mostBytes) throw new RangeError('The market cache is full.');
+      if (sum(index, (each) => each.bytes) > maxBytes) throw new RangeError('The market cache is full.');
       await storage.set([
         [INDEX_KEY, JSON.stringify(index)],
         ...keysOf(entry).map((key, place) => [key, texts[place]] as const),

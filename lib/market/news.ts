@@ -2,7 +2,7 @@ import { HOUR_MS } from '@/core/common/dates';
 import { NEWS_PAGE_SIZE, type NewsItem } from '@/core/market/news';
 import { marketQueries } from '@/core/market/queries';
 import { docIdOf, paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchPage } from '../common/firebase/pages';
 import { RANK } from './cache';
 import { oneDoc, PRICES_FRESH_MS } from './oneDoc';
@@ -10,7 +10,7 @@ import { defineResource, type Resource } from './resource';
 
 export async function fetchNews(after?: NewsItem): Promise<NewsItem[]> {
   const cursor = after ? [after.publishedAt, docIdOf(after.id)] : null;
-  return (await fetchPage<NewsItem>(ask(marketQueries.news, {}), cursor, NEWS_PAGE_SIZE)).docs;
+  return (await fetchPage<NewsItem>(bindQuery(marketQueries.news, {}), cursor, NEWS_PAGE_SIZE)).docs;
 }
 
 export const latestNewsResource = defineResource<NewsItem[], [NewsItem[]]>({

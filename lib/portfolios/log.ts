@@ -10,7 +10,7 @@ export type SeenPortfolio = Omit<Portfolio<never>, 'createdAt' | 'baseValue' | '
 export type NewEntry = Pick<Rebalance<never>, 'after' | 'note'> & Pick<SeenPortfolio, 'isPublic'>;
 
 /** Another device has changed the portfolio, or deleted the draft. */
-export class Outdated extends Error {
+export class OutdatedError extends Error {
   constructor(readonly current: SeenPortfolio | undefined) {
     super('The portfolio has changed.');
   }
@@ -28,7 +28,7 @@ export function appendEntry(db: Firestore, seen: SeenPortfolio, { isPublic, ...c
       const isDone = logged && isSameTarget(logged.after, entry.after) && logged.note === entry.note;
       if (isDone && current?.isPublic === isPublic) return;
       if (current?.seq !== seen.seq || current.name !== seen.name || !isSameTarget(current.target, seen.target))
-        throw new Outdated(current);
+        throw new OutdatedError(current);
       transaction.set(entryRef, entry);
       transaction.update(portfolioRef, { status: statusAfter(entry), isPublic, seq: entry.seq, target: entry.after });
     });

@@ -10,7 +10,7 @@ import {
 import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import { awaitedRecord, recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { failureOf } from '../common/failures';
 import { fetchDoc } from '../common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
@@ -36,7 +36,7 @@ export async function fetchRecord(ref: PortfolioRef): Promise<PortfolioRecord | 
 }
 
 export function fetchLog(ref: PortfolioRef, after: Cursor): Promise<Page<Rebalance<number>>> {
-  return fetchPage(ask(portfolioQueries.log, {}, portfolioPath(ref)), after, LOG_PAGE_SIZE);
+  return fetchPage(bindQuery(portfolioQueries.log, {}, portfolioPath(ref)), after, LOG_PAGE_SIZE);
 }
 
 async function withRecord(portfolio: Portfolio<number>): Promise<OwnPortfolio> {
@@ -46,22 +46,26 @@ async function withRecord(portfolio: Portfolio<number>): Promise<OwnPortfolio> {
 }
 
 export async function fetchOwnPortfolios(uid: string, after: Cursor): Promise<Page<OwnPortfolio>> {
-  const asked = ask(portfolioQueries.mine, {}, paths.user(uid));
+  const asked = bindQuery(portfolioQueries.mine, {}, paths.user(uid));
   const { docs, next } = await fetchPage<Portfolio<number>>(asked, after, PORTFOLIO_PAGE_SIZE);
   return { docs: await Promise.all(docs.map(withRecord)), next };
 }
 
 export async function fetchFollowed(uid: string, after: Cursor): Promise<Page<PortfolioRecord>> {
-  const asked = ask(portfolioQueries.followed, { targetType: 'portfolio' }, paths.user(uid));
+  const asked = bindQuery(portfolioQueries.followed, { targetType: 'portfolio' }, paths.user(uid));
   const { docs, next } = await fetchPage<Follow<number>>(asked, after, PORTFOLIO_PAGE_SIZE);
   const records = await Promise.all(docs.flatMap(({ targetId }) => refOfKey(targetId) ?? []).map(fetchRecord));
   return { docs: records.filter((record) => record !== null), next };
 }
 
 export function fetchDiscovered(order: DiscoverOrder, after: Cursor): Promise<Page<PortfolioRecord>> {
-  return fetchPage(ask(discoverQueries[order], { isPublic: true, status: 'live' }), after, PORTFOLIO_PAGE_SIZE);
+  return fetchPage(bindQuery(discoverQueries[order], { isPublic: true, status: 'live' }), after, PORTFOLIO_PAGE_SIZE);
 }
 
 export function fetchPublicRecords(ownerId: string, after: Cursor): Promise<Page<PortfolioRecord>> {
-  return fetchPage(ask(portfolioQueries.publicRecordsOf, { ownerId, isPublic: true }), after, PORTFOLIO_PAGE_SIZE);
+  return fetchPage(
+    bindQuery(portfolioQueries.publicRecordsOf, { ownerId, isPublic: true }),
+    after,
+    PORTFOLIO_PAGE_SIZE,
+  );
 }

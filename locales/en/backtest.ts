@@ -25,7 +25,7 @@ export const backtest = {
     cannotRun: 'This backtest cannot run',
     saveDraft: 'Save as draft portfolio',
   },
-  backtestProblem: {
+  backtestError: {
     fundCount: 'A mix takes one to ten funds.',
     repeatedFund: 'Fund {{code}} is already in the mix.',
     weightNotPositive: 'Fund {{code}} needs a weight above zero.',

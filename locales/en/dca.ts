@@ -32,7 +32,7 @@ export const dca = {
       lead: 'DCA less lump sum',
     },
   },
-  dcaProblem: {
+  dcaError: {
     noHistory: 'This fund has no NAV history yet. Choose another.',
     endNotAfterStart: 'The end date must be after the start date.',
     noBuys: 'No trading day with a NAV falls in this range. Choose a later end date.',

@@ -15,7 +15,7 @@ import { moderation } from './moderation';
 import { notices } from './notices';
 import { portfolioMethods } from './portfolioMethods';
 import { portfolios } from './portfolios';
-import { problems } from './problems';
+import { errors } from './errors';
 import { research } from './research';
 import { transfer } from './transfer';
 
@@ -36,6 +36,6 @@ export const en = {
   ...community,
   ...moderation,
   ...me,
-  ...problems,
+  ...errors,
   methods: { ...methods, ...ledgerMethods, ...portfolioMethods },
 };

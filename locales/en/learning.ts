@@ -154,7 +154,7 @@ export const learning = {
       productId: 'The same in the App Store and Google Play, where its price is set.',
       bodyMd: 'Markdown. HTML shows as plain text, and only https links open.',
     },
-    problem: {
+    error: {
       required: 'Fill this in.',
       tooLong: 'Use at most {{most}} characters.',
       notHttps: 'Enter an address that starts with https://.',

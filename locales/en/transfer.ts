@@ -92,7 +92,7 @@ export const transfer = {
     order: { dmy: 'Day, month, year', mdy: 'Month, day, year', ymd: 'Year, month, day' },
     decimalMark: 'The number “{{text}}” on line {{line}} has a decimal mark or a thousands separator. Which is meant?',
   },
-  fileProblem: {
+  fileError: {
     tooLarge: 'An imported file can be at most 5 MB. Split it, or remove the columns that are not needed.',
     tooManyRows: 'This file has more than 10,000 rows, and a ledger holds at most 10,000 trades.',
     tooManyFunds:
@@ -104,7 +104,7 @@ export const transfer = {
     secondTable: 'A second table with other columns starts on line {{line}}. Import each table by itself.',
     notOpened: 'The file could not be opened. Check your connection, and choose it again.',
   },
-  cellProblem: {
+  cellError: {
     missing: '{{field}} is empty.',
     unreadable: '{{field}} “{{text}}” cannot be read.',
     foreign: '{{field}} “{{text}}” is not in yuan. If it is, remove the currency sign.',
@@ -116,7 +116,7 @@ export const transfer = {
     void: '{{field}} “{{text}}” says that the order did not go through.',
     tooLong: '{{field}} “{{text}}” is longer than 30 characters.',
   },
-  rowProblem: {
+  rowError: {
     extraCells: 'A comma inside a value has split it into two cells. Put the value in quotes, or remove the comma.',
     noFigure: 'It has neither an amount nor units.',
     openingNeedsBoth: 'An opening balance needs its units, and its total cost as the amount.',

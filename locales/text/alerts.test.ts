@@ -1,32 +1,32 @@
 import { expect, test } from 'vitest';
 import {
   alertsOf,
-  dividendSighting,
-  fearGreedSighting,
-  indexSighting,
-  managerSighting,
-} from '@/core/user/alerts/sightings';
+  dividendCondition,
+  fearGreedCondition,
+  indexCondition,
+  managerCondition,
+} from '@/core/user/alerts/conditions';
 import { epochDay } from '@/core/common/dates';
 import { fundOf } from '@/test/support/market';
-import { tellAlert } from './alerts';
+import { alertText } from './alerts';
 import { createTranslator } from '../translator';
 
 const { t } = createTranslator('en');
 const TODAY = epochDay('2024-03-05');
 
 /** What each look in turn tells the user. A null is a run in which they had not asked. */
-function told(sightings) {
+function told(conditions) {
   let marks = {};
-  return sightings.map((sighting) => {
-    const found = alertsOf(sighting ? [sighting] : [], JSON.parse(JSON.stringify(marks)));
+  return conditions.map((condition) => {
+    const found = alertsOf(condition ? [condition] : [], JSON.parse(JSON.stringify(marks)));
     ({ marks } = found);
-    return found.news.map((news) => Object.values(tellAlert(t, news)).join(' | ')).join();
+    return found.news.map((news) => Object.values(alertText(t, news)).join(' | ')).join();
   });
 }
 
 test('fear-greed is told as it enters an extreme, and not while it stays there', () => {
   expect(
-    told([10, 25, 24, 3, 76, 75].map((reading) => fearGreedSighting({ days: [TODAY], values: [reading] }))),
+    told([10, 25, 24, 3, 76, 75].map((reading) => fearGreedCondition({ days: [TODAY], values: [reading] }))),
   ).toEqual([
     '',
     '',
@@ -39,7 +39,7 @@ test('fear-greed is told as it enters an extreme, and not while it stays there',
 
 test('an index is told as it crosses the chosen percentile, either way', () => {
   const level = { indexCode: '000300', measure: 'pb', percentile: 20 };
-  const at = (pbPct) => indexSighting(level, [{ indexCode: '000300', name: '样本300', date: '2024-03-05', pbPct }]);
+  const at = (pbPct) => indexCondition(level, [{ indexCode: '000300', name: '样本300', date: '2024-03-05', pbPct }]);
   expect(told([30, 19.96, 5, 20, null].map(at))).toEqual([
     '',
     '样本300: PB percentile fell below 20% | It stood at 19.96% on 2024-03-05. | /valuation/000300',
@@ -51,7 +51,7 @@ test('an index is told as it crosses the chosen percentile, either way', () => {
 
 test('a change of manager names who came and went, and one from before the user asked is not news', () => {
   const runBy = (...names) =>
-    managerSighting({ code: '000001', name: 'Growth', managers: names.map((name) => ({ id: name, name })) });
+    managerCondition({ code: '000001', name: 'Growth', managers: names.map((name) => ({ id: name, name })) });
   expect(told([runBy('An', 'Bo'), runBy('Bo', 'An'), runBy('Bo', 'Cai'), null, runBy('Du')])).toEqual([
     '',
     '',
@@ -68,7 +68,7 @@ test('a new dividend is told once, and neither a split nor a backfilled old one 
     ['2024-03-01', 1, { split: 2 }],
     ['2024-03-04', 1, { dividend: 0.035 }],
   ];
-  expect(told([1, 2, 3, 4, 4].map((count) => dividendSighting(fundOf(rows.slice(0, count)), TODAY)))).toEqual([
+  expect(told([1, 2, 3, 4, 4].map((count) => dividendCondition(fundOf(rows.slice(0, count)), TODAY)))).toEqual([
     '',
     '',
     '',

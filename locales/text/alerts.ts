@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
-import type { AlertNews } from '@/core/user/alerts/alert';
-import { isAtOrAbove } from '@/core/user/alerts/sightings';
-import type { IndexLevel } from '@/core/user/alerts/wishes';
+import type { AlertPayload } from '@/core/user/alerts/alert';
+import { isAtOrAbove } from '@/core/user/alerts/conditions';
+import type { IndexLevel } from '@/core/user/alerts/subscriptions';
 import { formatPercentile, formatPoints } from '@/core/common/format';
 import { bandOf } from '@/core/market/gauges/fearGreed';
 import type { IndexValuation } from '@/core/market/gauges/valuation';
-import type { ToldNews } from '@/core/user/notices/notice';
+import type { NoticeText } from '@/core/user/notices/notice';
 import { decimalText } from '@/core/common/typedNumber';
 
-export function tellAlert(t: TFunction, news: AlertNews): ToldNews {
+export function alertText(t: TFunction, news: AlertPayload): NoticeText {
   switch (news.about) {
     case 'manager':
       return {

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import { formatNav, formatUnits } from '@/core/common/format';
 import { MIXED_READINGS } from '@/core/ledger/import/read/conventions';
-import type { Doubt } from '@/core/ledger/import/review/doubts';
+import type { Warning } from '@/core/ledger/import/review/warnings';
 import { unusedPlaces, type Layout } from '@/core/ledger/import/read/layout';
 import { scaledSizeOf } from '@/core/ledger/import/cells/numberCells';
-import type { Answers, Question, Reading } from '@/core/ledger/import/read/reading';
-import type { RowProblem } from '@/core/ledger/import/read/rows';
-import type { FileRefusal } from '@/core/ledger/import/read/sheet';
-import { oversellText } from './problems';
+import type { Answers, Question, ParsedFile } from '@/core/ledger/import/read/reading';
+import type { RowError } from '@/core/ledger/import/read/rows';
+import type { FileError } from '@/core/ledger/import/read/sheet';
+import { oversellText } from './errors';
 
 const QUOTED_LETTERS = 40;
 
@@ -15,29 +15,29 @@ function clipped(text: string): string {
   return text.length > QUOTED_LETTERS ? `${text.slice(0, QUOTED_LETTERS)}…` : text;
 }
 
-export function fileRefusalText(t: TFunction, { problem, line }: FileRefusal): string {
-  return t(`fileProblem.${problem}`, { line });
+export function fileRefusalText(t: TFunction, { error, line }: FileError): string {
+  return t(`fileError.${error}`, { line });
 }
 
-export function rowProblemText(t: TFunction, problem: RowProblem): string {
-  switch (problem.of) {
+export function rowErrorText(t: TFunction, error: RowError): string {
+  switch (error.of) {
     case 'cell':
-      return t(`cellProblem.${problem.fault}`, {
-        field: t(`importField.${problem.field}`),
-        text: clipped(problem.text),
+      return t(`cellError.${error.fault}`, {
+        field: t(`importField.${error.field}`),
+        text: clipped(error.text),
       });
     case 'row':
-      return t(`rowProblem.${problem.fault}`);
+      return t(`rowError.${error.fault}`);
     case 'double':
-      return t(`rowProblem.double.${problem.about}`, { date: problem.date });
+      return t(`rowError.double.${error.about}`, { date: error.date });
     case 'fund':
-      return t('rowProblem.unknownFund', { code: problem.code });
+      return t('rowError.unknownFund', { code: error.code });
     case 'sell':
-      return oversellText(t, problem.line, problem.isOwn ? problem.line.trade.id : '');
+      return oversellText(t, error.line, error.isOwn ? error.line.trade.id : '');
   }
 }
 
-export function doubtText(t: TFunction, doubt: Doubt): string {
+export function doubtText(t: TFunction, doubt: Warning): string {
   if (doubt.about === 'fee') return t('importing.doubt.fee');
   if (doubt.about === 'nav') return t('importing.doubt.nav', { nav: formatNav(doubt.navE4) });
   return t('importing.doubt.units', { units: formatUnits(doubt.unitsE2) });
@@ -53,7 +53,7 @@ export function columnText(t: TFunction, layout: Layout, place: number): string 
 }
 
 /** What of a file was passed over, so that nothing is in silence. Empty when nothing was. */
-export function passedOverText(t: TFunction, { layout, question, skippedLines }: Reading): string {
+export function passedOverText(t: TFunction, { layout, question, skippedLines }: ParsedFile): string {
   const titles =
     layout && !question
       ? unusedPlaces(layout).flatMap((place) => (layout.sumPlaces.includes(place) ? [] : columnTitle(t, layout, place)))

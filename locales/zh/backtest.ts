@@ -27,7 +27,7 @@ export const backtest: typeof english = {
     cannotRun: '无法回测',
     saveDraft: '保存为组合草稿',
   },
-  backtestProblem: {
+  backtestError: {
     fundCount: '请选择一到十只基金。',
     repeatedFund: '基金 {{code}} 已在组合中。',
     weightNotPositive: '基金 {{code}} 的权重须大于零。',

@@ -33,7 +33,7 @@ export const dca: typeof english = {
       lead: '定投与之相差',
     },
   },
-  dcaProblem: {
+  dcaError: {
     noHistory: '这只基金还没有净值记录，请换一只。',
     endNotAfterStart: '结束日期必须晚于开始日期。',
     noBuys: '这段时间内没有可以买入的交易日，请把结束日期往后调。',

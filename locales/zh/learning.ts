@@ -142,7 +142,7 @@ export const learning: typeof english = {
       productId: '须与 App Store 和 Google Play 中的一致，价格在商店后台设置。',
       bodyMd: '支持 Markdown。HTML 按纯文本显示，只有 https 链接可以打开。',
     },
-    problem: {
+    error: {
       required: '请填写此项。',
       tooLong: '最多 {{most}} 个字符。',
       notHttps: '请输入以 https:// 开头的地址。',

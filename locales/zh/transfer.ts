@@ -93,7 +93,7 @@ export const transfer: typeof english = {
     order: { dmy: '日、月、年', mdy: '月、日、年', ymd: '年、月、日' },
     decimalMark: '第 {{line}} 行的“{{text}}”里，分隔符可能是小数点，也可能是千位符。应该是哪个数？',
   },
-  fileProblem: {
+  fileError: {
     tooLarge: '导入的文件最大 5 MB。请拆分文件，或删去不需要的列。',
     tooManyRows: '文件超过 10,000 行，而一个账本最多 10,000 笔交易。',
     tooManyFunds: '一次最多导入 1,000 只基金，这个文件超出了上限。请核对基金代码一列。',
@@ -103,7 +103,7 @@ export const transfer: typeof english = {
     secondTable: '从第 {{line}} 行起是另一张列不同的表格，请分开导入。',
     notOpened: '无法打开文件。请检查网络后重新选择。',
   },
-  cellProblem: {
+  cellError: {
     missing: '{{field}}为空。',
     unreadable: '无法识别{{field}}“{{text}}”。',
     foreign: '{{field}}“{{text}}”不是人民币。如果确为人民币，请去掉货币符号。',
@@ -115,7 +115,7 @@ export const transfer: typeof english = {
     void: '{{field}}为“{{text}}”，这笔交易没有成交。',
     tooLong: '{{field}}“{{text}}”超过 30 个字。',
   },
-  rowProblem: {
+  rowError: {
     extraCells: '数值中的逗号把它拆成了两格。请加上引号，或去掉逗号。',
     noFigure: '金额和份额都没有填写。',
     openingNeedsBoth: '期初持仓需要填写份额，并在金额一栏填写总成本。',

@@ -1,9 +1,9 @@
-import { MODERATE, type Order } from '@/core/community/moderation';
+import { MODERATE, type ModerationCommand } from '@/core/community/moderation';
 import { callServer } from '@/lib/common/firebase/calls';
 import { queryClient } from '@/lib/common/queries';
 import { actAs, type Account } from '../user/session';
 
 /** An order can change anything that is on screen, and a refusal means that the screen was out of date. */
-export async function giveOrder(account: Account, order: Order): Promise<void> {
+export async function sendModerationCommand(account: Account, order: ModerationCommand): Promise<void> {
   await actAs(account, () => callServer(MODERATE, order)).finally(() => void queryClient.invalidateQueries());
 }

@@ -1,28 +1,28 @@
 import type { Application } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { communityQueries } from '@/core/community/queries';
-import { newReport, type Complaint } from '@/core/community/report';
-import { followPath, MOST_PEOPLE_FOLLOWED, type Follow } from '@/core/user/follow';
+import { newReport, type ReportDetails } from '@/core/community/report';
+import { followPath, MAX_PEOPLE_FOLLOWED, type Follow } from '@/core/user/follow';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
-import { MOST_BLOCKED_USERS, type User } from '@/core/user/user';
+import { bindQuery } from '@/core/common/documents/queryShape';
+import { MAX_BLOCKED_USERS, type User } from '@/core/user/user';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { fetchPage } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
 import { ownListResource, setListed, type OwnList } from '../common/ownLists';
 import { actAs, confirmAccount, userQueryKey, type Account } from '../user/session';
-import { NotSent, requireClean, sendWriting } from './writing';
+import { NotSentError, requireClean, sendWriting } from './writing';
 
 export const BLOCKS: OwnList = { pathOf: communityPaths.blocks, field: 'userIds' };
 
-export type Profile = Required<Pick<User<never>, 'displayName' | 'bio' | 'avatarUrl'>>;
+export type ProfileFields = Required<Pick<User<never>, 'displayName' | 'bio' | 'avatarUrl'>>;
 
 export function personQueryKey(uid: string): string[] {
   return ['person', uid];
 }
 
-export async function saveProfile(account: Account, { displayName, bio, avatarUrl }: Profile): Promise<void> {
+export async function saveProfile(account: Account, { displayName, bio, avatarUrl }: ProfileFields): Promise<void> {
   await actAs(account, async () => {
     await requireClean([displayName, bio]);
     await writeFields(paths.user(account.uid), { displayName: displayName.trim(), bio: bio.trim(), avatarUrl });
@@ -33,8 +33,8 @@ export async function saveProfile(account: Account, { displayName, bio, avatarUr
 
 export async function fetchFollowedIds(account: Account): Promise<string[]> {
   await confirmAccount(account);
-  const asked = ask(communityQueries.followed, { targetType: 'user' }, paths.user(account.uid));
-  return (await fetchPage<Follow<number>>(asked, null, MOST_PEOPLE_FOLLOWED)).docs.map(({ targetId }) => targetId);
+  const asked = bindQuery(communityQueries.followed, { targetType: 'user' }, paths.user(account.uid));
+  return (await fetchPage<Follow<number>>(asked, null, MAX_PEOPLE_FOLLOWED)).docs.map(({ targetId }) => targetId);
 }
 
 export async function setFollowingPerson(account: Account, targetId: string, isFollowing: boolean): Promise<void> {
@@ -43,8 +43,8 @@ export async function setFollowingPerson(account: Account, targetId: string, isF
   await actAs(account, async () => {
     // The user's other device may have done it already.
     if (!!(await fetchDoc(path)) === isFollowing) return;
-    if (isFollowing && (await fetchFollowedIds(account)).length >= MOST_PEOPLE_FOLLOWED)
-      throw new NotSent('followsMost');
+    if (isFollowing && (await fetchFollowedIds(account)).length >= MAX_PEOPLE_FOLLOWED)
+      throw new NotSentError('followsMost');
     await (isFollowing ? writeFields(path, follow) : removeDoc(path));
     queryClient.setQueryData<User<number> | null>(
       personQueryKey(targetId),
@@ -58,12 +58,12 @@ export async function setFollowingPerson(account: Account, targetId: string, isF
 
 export async function setBlocked(account: Account, uid: string, isBlocked: boolean): Promise<void> {
   const blocked = await queryClient.fetchQuery(ownListResource(BLOCKS, account));
-  if (isBlocked && blocked.value.length >= MOST_BLOCKED_USERS) throw new NotSent('blocksMost');
+  if (isBlocked && blocked.value.length >= MAX_BLOCKED_USERS) throw new NotSentError('blocksMost');
   await setListed(BLOCKS, account, uid, isBlocked);
 }
 
 /** False if this user had reported it before. */
-export function sendReport(account: Account, targetPath: string, complaint: Complaint): Promise<boolean> {
+export function sendReport(account: Account, targetPath: string, complaint: ReportDetails): Promise<boolean> {
   const report = newReport(account.uid, targetPath, complaint, serverNow());
   return sendWriting(account, {
     kind: 'reports',

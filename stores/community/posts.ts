@@ -5,18 +5,18 @@ import { newPostDocs, VISIBLE, type Like, type Post, type Reply } from '@/core/c
 import type { QuotaKind } from '@/core/community/quota';
 import { callServer } from '@/lib/common/firebase/calls';
 import { circleResource } from '@/lib/community/circles';
-import { photoShelf } from '@/lib/community/photoShelf';
+import { photoStore } from '@/lib/community/photoStore';
 import type { SeenPost } from '@/lib/community/posts';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { newId } from '@/lib/common/ids';
-import { newQueue } from '@/lib/common/inTurn';
+import { newQueue } from '@/lib/common/taskQueue';
 import type { Page } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
 import { showCircleCount } from './circles';
 import { actAs, userQueryKey, type Account } from '../user/session';
-import { changeUnsent, discardUnsent, unsentKey, useUnsent, type Unsent } from './unsent';
-import { NotSent, sendWriting } from './writing';
+import { changePostDraft, discardPostDraft, postDraftKey, usePostDrafts, type PostDraft } from './postDrafts';
+import { NotSentError, sendWriting } from './writing';
 
 const likeInTurn = newQueue();
 const likesUnderWay = new Map<string, { count: number; isStored: boolean }>();
@@ -50,33 +50,33 @@ export async function sendDraft(
   kind: QuotaKind,
   docs: Record<string, object>,
 ): Promise<void> {
-  const key = unsentKey(account.uid, place);
-  const draft = useUnsent.getState()[key];
+  const key = postDraftKey(account.uid, place);
+  const draft = usePostDrafts.getState()[key];
   const [{ text, tags = [] }] = Object.values(docs) as { text: string; tags?: string[] }[];
   const isSent = (await sendWriting(account, { kind, docs, texts: [text, ...tags] })) || (await areStored(docs));
   void queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, kind) });
 
-  if (isSent && useUnsent.getState()[key] === draft) return discardUnsent(key);
-  changeUnsent(key, () => ({ id: newId() }));
-  if (!isSent) throw new NotSent('sentEarlier');
+  if (isSent && usePostDrafts.getState()[key] === draft) return discardPostDraft(key);
+  changePostDraft(key, () => ({ id: newId() }));
+  if (!isSent) throw new NotSentError('sentEarlier');
 }
 
 export async function sendPost(
   account: Account,
   circleId: string,
-  { id, text, tags, photoIds }: Unsent,
+  { id, text, tags, photoIds }: PostDraft,
 ): Promise<void> {
-  const photos = await Promise.all(photoIds.map((photoId) => photoShelf.get(photoId)));
-  if (!photos.every((photo) => photo !== undefined)) throw new NotSent('photoLost');
+  const photos = await Promise.all(photoIds.map((photoId) => photoStore.get(photoId)));
+  if (!photos.every((photo) => photo !== undefined)) throw new NotSentError('photoLost');
   // Asked for afresh, since it may have been renamed or closed while the post was being written.
   const circle = (await queryClient.fetchQuery({ ...circleResource(circleId), staleTime: 0 })).value;
-  if (!circle || circle.isClosed) throw new NotSent('circleClosed');
+  if (!circle || circle.isClosed) throw new NotSentError('circleClosed');
   const words = { id, circleId, circleName: circle.name, authorId: account.uid, text: text.trim(), tags };
   await sendDraft(account, communityPaths.circle(circle.id), 'posts', newPostDocs(words, photos, serverNow()));
   showCircleCount(circle.id, 'postCount', 1);
 }
 
-export async function sendReply(account: Account, postId: string, { id, text }: Unsent): Promise<void> {
+export async function sendReply(account: Account, postId: string, { id, text }: PostDraft): Promise<void> {
   const reply: Reply<object> = {
     id,
     postId,

@@ -7,7 +7,7 @@ import { queryClient } from '@/lib/common/queries';
 import { actAs, userQueryKey, type Account } from '../user/session';
 
 /** The app's own reason for not sending something, which it has words for. */
-export class NotSent extends Error {
+export class NotSentError extends Error {
   constructor(
     readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'circleClosed' | 'followsMost' | 'blocksMost',
     readonly word = '',
@@ -20,7 +20,7 @@ export class NotSent extends Error {
 export async function requireClean(texts: readonly string[]): Promise<void> {
   const blocked = texts.length > 0 ? await fetchDoc<BlockedWords>(communityPaths.blockedWords) : null;
   const word = blockedWordIn(texts.join('\n'), blocked?.words ?? []);
-  if (word !== undefined) throw new NotSent('blockedWord', word);
+  if (word !== undefined) throw new NotSentError('blockedWord', word);
 }
 
 /** False means that it was there already, from an earlier try whose answer was lost. */

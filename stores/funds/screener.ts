@@ -1,12 +1,12 @@
 import { NO_FILTER, type FundFilter, type FundOrder } from '@/core/funds/catalogue/screener';
 import { storedOnDevice } from '../common/storedOnDevice';
 
-export interface Screening {
+export interface ScreenerState {
   filter: FundFilter;
   order: FundOrder;
 }
 
-export const useScreenerStore = storedOnDevice<Screening>('screener', {
+export const useScreenerStore = storedOnDevice<ScreenerState>('screener', {
   filter: NO_FILTER,
   order: { figure: 'score', isDescending: true },
 });

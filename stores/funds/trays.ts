@@ -1,4 +1,4 @@
-import { MOST_COMPARED } from '@/core/funds/comparison';
+import { MAX_COMPARED } from '@/core/funds/comparison';
 import { storedOnDevice } from '../common/storedOnDevice';
 
 export type TrayKind = 'funds' | 'managers';
@@ -15,7 +15,7 @@ export const useTrays = storedOnDevice<Record<TrayKind, TrayItem[]>>('trays', { 
 export function addToTray(kind: TrayKind, { id, name }: TrayItem): boolean {
   const items = useTrays.getState()[kind];
   if (items.some((item) => item.id === id)) return true;
-  if (items.length >= MOST_COMPARED) return false;
+  if (items.length >= MAX_COMPARED) return false;
   useTrays.setState({ [kind]: [...items, { id, name }] });
   return true;
 }

@@ -2,9 +2,9 @@ import { commentPath, sessionPath, type LiveComment } from '@/core/learning/sess
 import { serverNow } from '@/lib/common/firebase/writes';
 import { sendDraft } from '../community/posts';
 import { useSession, type Account } from '../user/session';
-import type { Unsent } from '../community/unsent';
+import type { PostDraft } from '../community/postDrafts';
 
-export async function sendComment(account: Account, sessionId: string, draft: Unsent): Promise<void> {
+export async function sendComment(account: Account, sessionId: string, draft: PostDraft): Promise<void> {
   const comment: LiveComment<object> = {
     id: draft.id,
     sessionId,

@@ -7,28 +7,28 @@ import {
 } from '@/core/learning/purchase';
 import { learningQueries } from '@/core/learning/queries';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { callServer } from '@/lib/common/firebase/calls';
 import { userStorage } from '@/lib/common/device/deviceStorage';
 import { refusalReasonOf } from '@/lib/common/failures';
 import type { Billing } from '@/lib/learning/billing';
-import { deliverAll, deliverReceipt, type Courier } from '@/lib/learning/receipts';
+import { uploadPendingReceipts, uploadReceipt, type ReceiptUploader } from '@/lib/learning/receipts';
 import { fetchPage, type Cursor } from '@/lib/common/firebase/pages';
 import { refreshShownData } from '@/lib/common/queries';
 import { surroundings } from '@/lib/surroundings';
 import { actAs, type Account } from '../user/session';
 
 /** Why a payment has not opened its course. */
-export type Snag = 'unconfirmed' | 'unverified' | 'anotherAccount';
+export type PurchaseError = 'unconfirmed' | 'unverified' | 'anotherAccount';
 
-export type BuyOutcome = PurchaseState | Snag | 'cancelled';
+export type BuyOutcome = PurchaseState | PurchaseError | 'cancelled';
 
 export interface Restored {
   courseCount: number;
-  snag: Snag | undefined;
+  snag: PurchaseError | undefined;
 }
 
-function courierOf(account: Account): Courier {
+function courierOf(account: Account): ReceiptUploader {
   return {
     uid: account.uid,
     storage: userStorage,
@@ -37,14 +37,15 @@ function courierOf(account: Account): Courier {
   };
 }
 
-function snagOf(error: unknown): Snag {
+function purchaseErrorOf(error: unknown): PurchaseError {
   const reason = refusalReasonOf(error);
   return reason === 'anotherAccount' ? reason : reason ? 'unverified' : 'unconfirmed';
 }
 
 export async function buyCourse(account: Account, billing: Billing, productId: string): Promise<BuyOutcome> {
   const accountToken = await actAs(account, () => callServer(ISSUE_ACCOUNT_TOKEN, null));
-  const deliver = (receipt: Receipt): Promise<BuyOutcome> => deliverReceipt(courierOf(account), receipt).catch(snagOf);
+  const deliver = (receipt: Receipt): Promise<BuyOutcome> =>
+    uploadReceipt(courierOf(account), receipt).catch(purchaseErrorOf);
 
   // Nobody is asked to pay for what the store says that they have already paid for.
   const owned = (await billing.owned()).find((receipt) => receipt.productId === productId);
@@ -57,12 +58,15 @@ export async function buyCourse(account: Account, billing: Billing, productId: s
 }
 
 /** Sends these receipts, and any that the server has not confirmed yet. */
-export async function sendReceipts(account: Account, receipts?: Receipt[]): Promise<Snag[]> {
-  return (await deliverAll(courierOf(account), receipts)).map(snagOf);
+export async function sendReceipts(account: Account, receipts?: Receipt[]): Promise<PurchaseError[]> {
+  return (await uploadPendingReceipts(courierOf(account), receipts)).map(purchaseErrorOf);
 }
 
 async function fetchOwnedCourseIds(uid: string, after: Cursor = null): Promise<string[]> {
-  const { docs, next } = await fetchPage<Purchase<number>>(ask(learningQueries.purchases, {}, paths.user(uid)), after);
+  const { docs, next } = await fetchPage<Purchase<number>>(
+    bindQuery(learningQueries.purchases, {}, paths.user(uid)),
+    after,
+  );
   const ids = docs.flatMap(({ state, courseId }) => (state === 'active' ? courseId : []));
   return next ? [...ids, ...(await fetchOwnedCourseIds(uid, next))] : ids;
 }

@@ -16,7 +16,7 @@ interface Viewing {
   places: VideoPlace[];
 }
 
-const MOST_PLACES = 100;
+const MAX_PLACES = 100;
 
 /** This near the end counts as watched, and the video starts over. */
 const CLOSING_SECONDS = 5;
@@ -32,6 +32,6 @@ export function keepPlace(place: VideoPlace): void {
   const viewing = useViewing.getState();
   const atSeconds = place.atSeconds < place.lengthSeconds - CLOSING_SECONDS ? Math.floor(place.atSeconds) : 0;
   if (atSeconds === (placeIn(viewing, place.path)?.atSeconds ?? 0)) return;
-  const others = viewing.places.filter(({ path }) => path !== place.path).slice(0, MOST_PLACES - 1);
+  const others = viewing.places.filter(({ path }) => path !== place.path).slice(0, MAX_PLACES - 1);
   useViewing.setState({ places: atSeconds > 0 ? [{ ...place, atSeconds }, ...others] : others });
 }

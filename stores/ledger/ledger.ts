@@ -1,24 +1,24 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { BOOKS, type BookItems } from '@/core/ledger/sync/books';
+import { COLLECTIONS, type CollectionItems } from '@/core/ledger/sync/collections';
 import { edited, liveItems, type Version } from '@/core/ledger/sync/merge';
-import type { BookName } from '@/core/ledger/sync/stored';
+import type { CollectionName } from '@/core/ledger/sync/stored';
 import { fundCodesOf } from '@/core/ledger/model/trade';
 import { keysOf } from '@/core/common/collections/records';
 import { userStorage } from '@/lib/common/device/deviceStorage';
 import { firebase } from '@/lib/common/firebase/firebase';
 import { newId } from '@/lib/common/ids';
-import { newQueue } from '@/lib/common/inTurn';
-import { openCloud } from '@/lib/ledger/cloud';
-import { openShelf, type Shelf, type StoredBook, type Update } from '@/lib/ledger/shelf';
-import { syncBook } from '@/lib/ledger/sync';
+import { newQueue } from '@/lib/common/taskQueue';
+import { openRemoteStore } from '@/lib/ledger/remoteStore';
+import { openLocalStore, type LocalStore, type StoredCollection, type LocalUpdate } from '@/lib/ledger/localStore';
+import { syncCollection } from '@/lib/ledger/sync';
 import { ledgerResources } from '@/lib/market/resources';
 import { queryClient } from '@/lib/common/queries';
 import { actAs, userQueryKey, useSession, type Account } from '../user/session';
 
-export type StoredLedger = { [Name in BookName]: StoredBook<BookItems[Name]> };
+export type StoredLedger = { [Name in CollectionName]: StoredCollection<CollectionItems[Name]> };
 
-type Shelves = { [Name in BookName]: Shelf<BookItems[Name]> };
+type Shelves = { [Name in CollectionName]: LocalStore<CollectionItems[Name]> };
 
 interface LedgerState {
   /** A mirror of the device's storage. It names its user, so that nobody is shown another's for a single frame. */
@@ -32,9 +32,9 @@ const syncInTurn = newQueue();
 
 function shelvesOf(uid: string): Shelves {
   const shelves = shelvesByUser.get(uid) ?? {
-    accounts: openShelf(userStorage, uid, BOOKS.accounts),
-    trades: openShelf(userStorage, uid, BOOKS.trades),
-    plans: openShelf(userStorage, uid, BOOKS.plans),
+    accounts: openLocalStore(userStorage, uid, COLLECTIONS.accounts),
+    trades: openLocalStore(userStorage, uid, COLLECTIONS.trades),
+    plans: openLocalStore(userStorage, uid, COLLECTIONS.plans),
   };
   shelvesByUser.set(uid, shelves);
   return shelves;
@@ -50,7 +50,7 @@ async function mirror(uid: string): Promise<void> {
   const stored = await storedLedger(uid);
   const shown = useLedgerStore.getState().stored;
   // Most syncs bring nothing, and should redraw nothing.
-  const isShown = shown?.uid === uid && keysOf(BOOKS).every((name) => shallow(shown[name], stored[name]));
+  const isShown = shown?.uid === uid && keysOf(COLLECTIONS).every((name) => shallow(shown[name], stored[name]));
   if (!isShown && useSession.getState().account?.uid === uid) useLedgerStore.setState({ stored: { ...stored, uid } });
 }
 
@@ -62,9 +62,11 @@ export async function restoreLedger(): Promise<void> {
   await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
 }
 
-function syncOne<Name extends BookName>(uid: string, name: Name): Promise<void> {
+function syncOne<Name extends CollectionName>(uid: string, name: Name): Promise<void> {
   const host = { nowMs: Date.now, onFlushed: () => mirror(uid) };
-  return syncInTurn(() => syncBook(shelvesOf(uid)[name], openCloud(firebase().db, uid, BOOKS[name]), host));
+  return syncInTurn(() =>
+    syncCollection(shelvesOf(uid)[name], openRemoteStore(firebase().db, uid, COLLECTIONS[name]), host),
+  );
 }
 
 /** Shows what the device has, then exchanges changes with the cloud. A book that fails holds up no other. */
@@ -72,24 +74,28 @@ export async function loadAndSync(account: Account): Promise<void> {
   const { uid } = account;
   await mirror(uid);
   await actAs(account, async () => {
-    const syncs = keysOf(BOOKS).map((name) => syncOne(uid, name));
+    const syncs = keysOf(COLLECTIONS).map((name) => syncOne(uid, name));
     await Promise.allSettled(syncs);
     await mirror(uid);
     await Promise.all(syncs);
   });
 }
 
-function update<Name extends BookName>(uid: string, name: Name, updates: Update<BookItems[Name]>[]): Promise<void> {
+function update<Name extends CollectionName>(
+  uid: string,
+  name: Name,
+  updates: LocalUpdate<CollectionItems[Name]>[],
+): Promise<void> {
   return shelvesOf(uid)
     [name].update(updates)
     .finally(() => mirror(uid));
 }
 
 /** Resolves once the edits are safe on the device. The cloud gets them when it can. */
-export async function storeVersions<Name extends BookName>(
+export async function storeVersions<Name extends CollectionName>(
   uid: string,
   name: Name,
-  versions: readonly Version<BookItems[Name]>[],
+  versions: readonly Version<CollectionItems[Name]>[],
 ): Promise<void> {
   const [editId, nowMs] = [newId(), Date.now()];
   await update(
@@ -100,7 +106,7 @@ export async function storeVersions<Name extends BookName>(
   void queryClient.invalidateQueries({ queryKey: userQueryKey(uid, 'ledger') });
 }
 
-export async function dismissOverwrite(name: BookName, id: string): Promise<void> {
+export async function dismissOverwrite(name: CollectionName, id: string): Promise<void> {
   const { account } = useSession.getState();
   if (account) await update(account.uid, name, [{ id, apply: (mine) => mine && { ...mine, lost: null } }]);
 }

@@ -1,17 +1,17 @@
 import type { Notice } from '@/core/user/notices/notice';
 import { unreadOf } from '@/core/user/notices/queries';
 import { userStorage } from '@/lib/common/device/deviceStorage';
-import { newQueue } from '@/lib/common/inTurn';
+import { newQueue } from '@/lib/common/taskQueue';
 import { notificationPermission, showNotification } from '@/lib/user/notifications';
 import { fetchPage } from '@/lib/common/firebase/pages';
-import { tellNews } from '@/locales/text/news';
+import { noticeText } from '@/locales/text/notices';
 import { createTranslator } from '@/locales/translator';
 import { useNoticeSwitches } from './noticeSwitches';
 import { confirmAccount, useSession } from './session';
 import { languageOf, useSettings } from './settings';
 
 /** After a long absence, the rest wait in the inbox. */
-const MOST_AT_ONCE = 5;
+const MAX_AT_ONCE = 5;
 
 const inTurn = newQueue();
 
@@ -29,19 +29,19 @@ function withMark(uid: string, advance: (markMs: number) => Promise<number[]>): 
 }
 
 /** What is waiting when the app opens shows on the bell, and needs no notification as well. */
-export function passOver(uid: string, notices: readonly Notice<number>[]): Promise<void> {
+export function markAnnounced(uid: string, notices: readonly Notice<number>[]): Promise<void> {
   return withMark(uid, () => Promise.resolve(notices.map(({ at }) => at)));
 }
 
 /** Raises a notification for each unread notice that is new to this device, if its switch is on. */
-export function announceNews(uid: string): Promise<void> {
+export function announceNotices(uid: string): Promise<void> {
   return withMark(uid, async (markMs) => {
     if ((await notificationPermission()) !== 'allowed') return [];
     const fresh = (await fetchPage<Notice<number>>(unreadOf(uid))).docs.filter(({ at }) => at > markMs);
     const wanted = fresh.filter(({ news }) => useNoticeSwitches.getState()[news.kind]);
     const { t } = createTranslator(languageOf(useSettings.getState()));
-    for (const { id, news } of wanted.slice(0, MOST_AT_ONCE).reverse())
-      await showNotification({ id, ...tellNews(t, news) });
+    for (const { id, news } of wanted.slice(0, MAX_AT_ONCE).reverse())
+      await showNotification({ id, ...noticeText(t, news) });
     return fresh.map(({ at }) => at);
   });
 }
@@ -50,5 +50,5 @@ export async function checkInboxInBackground(): Promise<void> {
   for (const { persist } of [useSession, useSettings, useNoticeSwitches])
     if (!persist.hasHydrated()) await persist.rehydrate();
   const { account } = useSession.getState();
-  if (account) await confirmAccount(account).then(() => announceNews(account.uid));
+  if (account) await confirmAccount(account).then(() => announceNotices(account.uid));
 }

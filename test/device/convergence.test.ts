@@ -14,7 +14,7 @@ import {
 } from 'fast-check';
 import { expect, test } from 'vitest';
 import { deviceOn } from '../support/device';
-import { memoryCloud } from '../support/memoryCloud';
+import { memoryRemoteStore } from '../support/memoryRemoteStore';
 import { memoryStorage } from '../support/memoryStorage';
 import { buy } from '../support/trades';
 
@@ -36,7 +36,7 @@ const skew = integer({ min: -YEAR_MS, max: YEAR_MS });
 
 function worldWith(skews) {
   let trueMs = 2 * YEAR_MS;
-  const cloud = memoryCloud(() => trueMs);
+  const cloud = memoryRemoteStore(() => trueMs);
   const edits = [];
   const running = [null, null];
 

@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import { expect, test, vi } from 'vitest';
-import { deliverAll, deliverReceipt } from '@/lib/learning/receipts';
+import { uploadPendingReceipts, uploadReceipt } from '@/lib/learning/receipts';
 import { memoryStorage } from '../support/memoryStorage';
 
 const receipt = (proof) => ({ store: 'apple', productId: 'course.one', proof });
@@ -16,13 +16,13 @@ const newCourier = (fields) => ({
 
 async function sentAtLaunch({ storage }, uid = 'ann') {
   const courier = newCourier({ storage, uid });
-  await deliverAll(courier);
+  await uploadPendingReceipts(courier);
   return courier.verify.mock.calls.map(([{ proof }]) => proof);
 }
 
 test('a confirmed receipt is finished with the store, and forgotten', async () => {
   const courier = newCourier();
-  expect(await deliverReceipt(courier, receipt('a'))).toBe('active');
+  expect(await uploadReceipt(courier, receipt('a'))).toBe('active');
   expect(courier.finish).toHaveBeenCalledWith(receipt('a'));
   expect(await sentAtLaunch(courier)).toEqual([]);
 });
@@ -33,7 +33,7 @@ test.each([
   ['pending', async () => 'pending'],
 ])('receipts that are %s stay unfinished, and are sent again for their own user until confirmed', async (_, verify) => {
   const courier = newCourier({ verify });
-  await Promise.allSettled(['a', 'b', 'a'].map((proof) => deliverReceipt(courier, receipt(proof))));
+  await Promise.allSettled(['a', 'b', 'a'].map((proof) => uploadReceipt(courier, receipt(proof))));
   expect(courier.finish).not.toHaveBeenCalled();
   expect([await sentAtLaunch(courier, 'bo'), await sentAtLaunch(courier), await sentAtLaunch(courier)]).toEqual([
     [],
@@ -45,14 +45,14 @@ test.each([
 test("another account's receipt is dropped, and does not hold up the rest", async () => {
   const courier = newCourier();
   courier.verify.mockRejectedValueOnce(refused('anotherAccount'));
-  expect(await deliverAll(courier, [receipt('a'), receipt('b')])).toHaveLength(1);
+  expect(await uploadPendingReceipts(courier, [receipt('a'), receipt('b')])).toHaveLength(1);
   expect(courier.finish.mock.calls).toEqual([[receipt('b')]]);
   expect(await sentAtLaunch(courier)).toEqual([]);
 });
 
 test('a purchase goes through on a full device, and when the store cannot be told', async () => {
   const fail = () => Promise.reject(new Error('no'));
-  expect(await deliverReceipt(newCourier({ storage: { ...memoryStorage(), set: fail } }), receipt('a'))).toBe('active');
+  expect(await uploadReceipt(newCourier({ storage: { ...memoryStorage(), set: fail } }), receipt('a'))).toBe('active');
   const untold = newCourier({ finish: fail });
-  expect([await deliverReceipt(untold, receipt('a')), await sentAtLaunch(untold)]).toEqual(['active', ['a']]);
+  expect([await uploadReceipt(untold, receipt('a')), await sentAtLaunch(untold)]).toEqual(['active', ['a']]);
 });

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { chunkOf } from '@/core/ledger/sync/stored';
 import { deviceOn } from '../support/device';
-import { memoryCloud } from '../support/memoryCloud';
+import { memoryRemoteStore } from '../support/memoryRemoteStore';
 import { memoryStorage } from '../support/memoryStorage';
 import { testSyncStories } from '../support/syncStories';
 import { buy } from '../support/trades';
 
-const newCloud = () => memoryCloud(Date.now).connect();
+const newCloud = () => memoryRemoteStore(Date.now).connect();
 const trade = (id) => buy('2024-03-01', { amount: 100, nav: 1, id });
 
 testSyncStories(newCloud);
@@ -62,7 +62,7 @@ test.each([
   ['a changed digit', (text) => text.replace(',10000,', ',70000,')],
   ['a cut', (text) => text.slice(0, -9)],
 ])('a trade that only this device has outlasts %s in its chunk', async (_, damaged) => {
-  const [storage, cloud, only] = [memoryStorage(), memoryCloud(Date.now), trade('a')];
+  const [storage, cloud, only] = [memoryStorage(), memoryRemoteStore(Date.now), trade('a')];
   const device = deviceOn(cloud.connect(), { storage });
   await device.save(only);
   const key = `ledger/v1/user/${chunkOf('a')}`;

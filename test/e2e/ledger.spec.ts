@@ -1,7 +1,7 @@
 import { groupBy } from '@/core/common/collections/groupBy';
-import { BOOKS } from '@/core/ledger/sync/books';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { chunkOf, packChunk } from '@/core/ledger/sync/stored';
-import { MOST_TRADES } from '@/core/ledger/model/trade';
+import { MAX_TRADES } from '@/core/ledger/model/trade';
 import { buy } from '../support/trades';
 import { daysAgo, expect, FUNDS, test } from './phone';
 
@@ -124,13 +124,13 @@ test('a save that the device has no room for says so and keeps the form', async 
 });
 
 test('a ledger takes its 10,000th trade, and refuses the next by name', async ({ phone }) => {
-  const stored = Array.from({ length: MOST_TRADES - 1 }, (_, place) => {
+  const stored = Array.from({ length: MAX_TRADES - 1 }, (_, place) => {
     const trade = buy(daysAgo(30 + (place % 3000)), { amount: 1, nav: 1, fundCode: FUNDS.flat.code });
     return { item: trade, deleted: false, editId: trade.id, madeHere: false, unsent: null, lost: null };
   });
   const chunks = [...groupBy(stored, ({ item }) => chunkOf(item.id))].map(([chunk, own]) => [
     chunk,
-    packChunk(BOOKS.trades, own),
+    packChunk(COLLECTIONS.trades, own),
   ]);
   await phone.page.evaluate((rows) => {
     const revKey = Object.keys(localStorage).find((key) => /v1\/[^/]+\/pulledRev$/.test(key));

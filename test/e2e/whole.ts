@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './phone';
 
 /** Text that runs off the screen, other than in a row that scrolls sideways, and controls too small for a thumb. */
-function layoutFaults() {
+function layoutErrors() {
   const shown = (selector) => [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility());
   const box = (node) => node.getBoundingClientRect();
   const scrollsSideways = (node) =>
@@ -39,6 +39,6 @@ export async function expectWhole(page, name) {
       name,
     )
     .toEqual([]);
-  for (const faults of [layoutFaults, strayStrings]) expect.soft(await page.evaluate(faults), name).toEqual([]);
+  for (const faults of [layoutErrors, strayStrings]) expect.soft(await page.evaluate(faults), name).toEqual([]);
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(/{{|undefined|NaN|^[a-z]\w+(\.\w+)+$/m);
 }

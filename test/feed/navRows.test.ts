@@ -2,7 +2,7 @@ import { array, assert, boolean, integer, property, record } from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { fundDocuments } from '@/backend/market/import/fundDocuments';
 import { FundRows } from '@/backend/market/import/fundRows';
-import { Report } from '@/backend/market/import/report';
+import { ImportLog } from '@/backend/market/import/importLog';
 import { isoDate } from '@/core/common/dates';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { csv, NAV_HEADER, smallFeed } from '../support/feeds';
@@ -13,7 +13,7 @@ function afterRuns(...files) {
   let stored;
   let outcome;
   for (const file of files) {
-    const report = new Report();
+    const report = new ImportLog();
     const rows = new FundRows('2024-12-31', report);
     rows.take({ path: 'funds.csv', text: smallFeed['funds.csv'] });
     rows.take(typeof file === 'string' ? { path: 'nav.csv', text: file } : file);

@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 import { tableOf } from '@/backend/market/feed/feed';
 import { fundDocuments } from '@/backend/market/import/fundDocuments';
 import { FUND_TABLES, FundRows } from '@/backend/market/import/fundRows';
-import { Report } from '@/backend/market/import/report';
+import { ImportLog } from '@/backend/market/import/importLog';
 import { isoDate } from '@/core/common/dates';
 import { FUND_TYPES, isFundCode } from '@/core/funds/fund';
 import { unpackFundSeries } from '@/core/market/navSeries';
-import { MOST_SAMPLE_FUNDS, sampleFiles } from '@/dev/sample/feed';
+import { MAX_SAMPLE_FUNDS, sampleFiles } from '@/dev/sample/feed';
 import { sampleFund } from '@/dev/sample/funds';
 
 const marketAt = (time, fundCount) => [...sampleFiles({ nowMs: Date.parse(`${time}+08:00`), fundCount })];
@@ -20,7 +20,7 @@ test('the sample fills every table of the feed', () => {
 });
 
 test('it imports without a remark, ten years long, with all six types and every awkward kind of fund', () => {
-  const report = new Report();
+  const report = new ImportLog();
   const rows = new FundRows('2026-06-10', report);
   for (const file of files.filter((each) => FUND_TABLES.includes(tableOf(each)))) rows.take(file);
   const funds = [...rows.profiles.keys()].map((code) => {
@@ -50,5 +50,5 @@ test('a later, larger market keeps every past row of an earlier one', () => {
 });
 
 test('the largest market still has six-digit codes', () => {
-  expect(isFundCode(sampleFund(MOST_SAMPLE_FUNDS - 1).code)).toBe(true);
+  expect(isFundCode(sampleFund(MAX_SAMPLE_FUNDS - 1).code)).toBe(true);
 });

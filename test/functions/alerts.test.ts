@@ -3,8 +3,8 @@ import { doc, setDoc } from 'firebase/firestore/lite';
 import { expect, test } from 'vitest';
 import { sendAlerts } from '@/backend/user/alerts/send';
 import { newUser } from '@/backend/user/ensureUser';
-import { alertPaths } from '@/core/user/alerts/wishes';
-import { bookPaths, toItemDoc } from '@/core/ledger/sync/stored';
+import { alertPaths } from '@/core/user/alerts/subscriptions';
+import { collectionPaths, toItemDoc } from '@/core/ledger/sync/stored';
 import { packCurve } from '@/core/market/packedCurve';
 import { paths } from '@/core/common/documents/paths';
 import { SMALL_FEED_NOW_MS, smallFeed } from '../support/feeds';
@@ -17,22 +17,22 @@ const bought = buy('2024-01-02', { units: 100, nav: 1.5 });
 
 // The fund split in two between the buy and the sells.
 const PEOPLE = {
-  holder: { wishes: ABOUT_FUNDS, trades: [bought, sell('2024-03-04', { units: 100, nav: 1 })] },
-  soldOut: { wishes: ABOUT_FUNDS, trades: [bought, sell('2024-03-04', { units: 200, nav: 1 })] },
-  watcher: { wishes: { dividends: true, managers: false }, codes: ['000001'] },
-  timer: { wishes: { fearGreed: true, indexLevels: ['pe:20:000300', 'pb:20:000300', 'pe:20:gone'] } },
+  holder: { subscriptions: ABOUT_FUNDS, trades: [bought, sell('2024-03-04', { units: 100, nav: 1 })] },
+  soldOut: { subscriptions: ABOUT_FUNDS, trades: [bought, sell('2024-03-04', { units: 200, nav: 1 })] },
+  watcher: { subscriptions: { dividends: true, managers: false }, codes: ['000001'] },
+  timer: { subscriptions: { fearGreed: true, indexLevels: ['pe:20:000300', 'pb:20:000300', 'pe:20:gone'] } },
   silent: { trades: [bought], codes: ['000001'] },
-  closed: { wishes: ABOUT_FUNDS, codes: ['000001'] },
+  closed: { subscriptions: ABOUT_FUNDS, codes: ['000001'] },
 };
 
-async function settle(db, uid, { wishes, trades = [], codes = [] }) {
+async function settle(db, uid, { subscriptions, trades = [], codes = [] }) {
   await db.doc(paths.user(uid)).set(newUser(uid, uid));
   await db.doc(paths.watchlist(uid)).set({ codes });
-  if (wishes) await db.doc(alertPaths.wishes(uid)).set(wishes);
+  if (subscriptions) await db.doc(alertPaths.subscriptions(uid)).set(subscriptions);
   for (const [place, item] of trades.entries()) {
     const edit = { item, deleted: false, editId: 'edit', editedAtMs: 0, overwritten: [] };
     await db
-      .doc(`${bookPaths.items(uid, 'trades')}/${item.id}`)
+      .doc(`${collectionPaths.items(uid, 'trades')}/${item.id}`)
       .set(toItemDoc(edit, { userId: uid, rev: place + 1 }, Timestamp.fromMillis));
   }
 }
@@ -73,7 +73,7 @@ test("a day's news reaches, once, exactly those who asked and whom it concerns",
 
 test('asking for an alert marks at once how things stand', async () => {
   const { db, uid } = await member();
-  await setDoc(doc(db, alertPaths.wishes(uid)), ABOUT_FUNDS);
+  await setDoc(doc(db, alertPaths.subscriptions(uid)), ABOUT_FUNDS);
   const marks = serverOf().db.doc(alertPaths.marks(uid));
   await expect.poll(async () => (await marks.get()).exists, { timeout: 45_000 }).toBe(true);
 });

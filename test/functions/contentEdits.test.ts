@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { editContent } from '@/backend/learning/editContent';
 import { editSchema } from '@/backend/learning/editSchema';
-import { MOST_LESSONS } from '@/core/learning/course';
+import { MAX_LESSONS } from '@/core/learning/course';
 import { commentOf, COURSE_FIELDS, LESSON_FIELDS, SESSION_FIELDS } from '../support/learning';
 import { serverOf } from './world';
 
@@ -98,7 +98,7 @@ test('a full course takes no new lesson, while its own can still be edited', asy
   const { edit, db } = desk();
   await edit(course('c'));
   const batch = db.batch();
-  for (let place = 0; place < MOST_LESSONS; place++)
+  for (let place = 0; place < MAX_LESSONS; place++)
     batch.set(db.doc(`courses/c/lessons/l${place}`), { ...LESSON_FIELDS, id: `l${place}`, place });
   await batch.commit();
   expect([await edit(lesson('new')), await edit(lesson('l0'))]).toEqual(['tooManyLessons', null]);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { countFollowers, countLikes, countMembers, countPosts, countReplies } from '@/backend/community/counts';
-import { tellOfReply } from '@/backend/community/outcomes';
+import { notifyOfReply } from '@/backend/community/outcomes';
 import { deletePost } from '@/backend/community/posts';
 import { recount } from '@/backend/common/recount';
 import { HOUR_MS } from '@/core/common/dates';
@@ -57,18 +57,18 @@ test('an author hears once of a reply, not of their own or a blocked one, and no
   await put({ 'users/ann/lists/blocks': { userIds: ['cy'] } });
   for (const uid of ['ann', 'bo', 'bo', 'cy']) {
     await put({ [`posts/p/replies/${uid}`]: replyOf('p', uid, uid, new Date()) });
-    await tellOfReply(db, 'p', uid);
+    await notifyOfReply(db, 'p', uid);
   }
   expect(await all('users/ann/inbox')).toMatchObject([{ fromId: 'bo', news: { excerpt: 'Reply bo' } }]);
   await order({ action: 'hide', targetPath: 'posts/p/replies/bo', reason: 'Rude' });
-  await tellOfReply(db, 'p', 'bo');
+  await notifyOfReply(db, 'p', 'bo');
   expect(await all('users/ann/inbox')).toEqual([]);
 });
 
 test('deleting a post takes its images, replies, likes and notices with it', async () => {
   const { db, put } = await quietTown();
   await put({ 'users/bo/likes/p': like, 'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()) });
-  await tellOfReply(db, 'p', 'r');
+  await notifyOfReply(db, 'p', 'r');
   await deletePost(db, 'ann', 'p');
   expect(Object.keys(await everythingIn(db)).filter((path) => !/^(users|circles)\/[^/]+$/.test(path))).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 import { deleteAccount, resumeDeletions } from '@/backend/user/deletion';
 import { countFollowers, countPosts } from '@/backend/community/counts';
-import { tellOfReply, tellOutcome } from '@/backend/community/outcomes';
+import { notifyOfReply, notifyOfOutcome } from '@/backend/community/outcomes';
 import { countReports } from '@/backend/community/reviews';
 import { newUser } from '@/backend/user/ensureUser';
 import { DELETED_USER_ID } from '@/core/user/user';
@@ -29,7 +29,7 @@ async function busyUser(town) {
     [`users/bo/follows/user~${uid}`]: { userId: 'bo', targetType: 'user', targetId: uid },
     'users/bo/lists/blocks': { userIds: ['cy', uid] },
   });
-  await tellOfReply(town.db, 'anns', 'r');
+  await notifyOfReply(town.db, 'anns', 'r');
   await town.report(`users/${uid}`, 'bo');
   await town.report('posts/anns', uid);
   await town.order({ action: 'ban', userId: uid, length: 'day', reason: 'Spam' });
@@ -53,7 +53,7 @@ test('a deletion that is cut off is resumed, and leaves the uid only in its tomb
   await countReports(db, `users/${uid}`);
   await countFollowers(db, uid);
   await countPosts(db, { circleId: CIRCLE.id, authorId: uid });
-  await tellOutcome(db, [uid], { outcome: 'reportUpheld' });
+  await notifyOfOutcome(db, [uid], { outcome: 'reportUpheld' });
 
   expect([await mentions(uid), await mentions(NAME), await hasSignIn()]).toEqual([[`users/${uid}`], [], false]);
   expect(await everythingIn(db)).toMatchObject({

@@ -14,8 +14,8 @@ import { paths } from '@/core/common/documents/paths';
 import { portfolioPath } from '@/core/portfolios/portfolio';
 import { discoverQueries } from '@/core/portfolios/queries';
 import { recordPath } from '@/core/portfolios/record/record';
-import { ask } from '@/core/common/documents/queryShape';
-import { appendEntry, Outdated } from '@/lib/portfolios/log';
+import { bindQuery } from '@/core/common/documents/queryShape';
+import { appendEntry, OutdatedError } from '@/lib/portfolios/log';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
@@ -53,7 +53,7 @@ test('a released draft is published and rebalanced, its follower is told, and th
   const publishing = { after: draft.target, note: null, isPublic: true };
   await appendEntry(owner.db, draft, publishing);
   await appendEntry(owner.db, draft, publishing);
-  await expect(appendEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(Outdated);
+  await expect(appendEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(OutdatedError);
   const [path, follow] = followOf(follower.uid, draft, serverTimestamp());
   await setDoc(doc(follower.db, path), follow);
 
@@ -63,7 +63,7 @@ test('a released draft is published and rebalanced, its follower is told, and th
       appendEntry(owner.db, live, { after: SIXTY_FORTY, note, isPublic: true }),
     ),
   );
-  expect(race.flatMap(({ reason }) => reason ?? [])).toEqual([expect.any(Outdated)]);
+  expect(race.flatMap(({ reason }) => reason ?? [])).toEqual([expect.any(OutdatedError)]);
   expect(await countIn(db, `${portfolioPath(draft)}/rebalances`)).toBe(2);
   await record().toMatchObject({ seq: 2, target: SIXTY_FORTY, cumulativeReturn: null, followerCount: 1 });
   await expect.poll(() => inboxSize(db, follower.uid), PATIENCE).toBe(1);
@@ -121,7 +121,7 @@ test('owners who chose one id have a record each, and Discover puts a missing fi
 
   const found = {};
   for (const [order, shape] of Object.entries(discoverQueries)) {
-    const { docs } = await queryOf(db, ask(shape, { isPublic: true, status: 'live' })).get();
+    const { docs } = await queryOf(db, bindQuery(shape, { isPublic: true, status: 'live' })).get();
     found[order] = docs.map((record) => record.get('ownerId')).join();
   }
   expect(found).toEqual({ return: 'old,new', drawdown: 'old,new', age: 'old,new', followers: 'new,old' });

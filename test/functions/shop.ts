@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newUser } from '@/backend/user/ensureUser';
-import { hearStore, redeem, sweepStores } from '@/backend/learning/purchases';
+import { handleStoreNotification, redeem, sweepStores } from '@/backend/learning/purchases';
 import { accountTokenOf } from '@/backend/learning/storeRecords';
 import { entitlementPath } from '@/core/learning/purchase';
 import { SANDBOX, SANDBOX_ORDERS } from '@/dev/learning/sandboxOrders';
@@ -23,7 +23,7 @@ export async function newShop(store, verifier) {
       redeem(db, stores, { store, productId: 'course.one', proof, ...fields }, uid).catch(
         (error) => error.details?.reason ?? Promise.reject(error),
       ),
-    hear: (notification) => hearStore(db, stores, store, notification),
+    hear: (notification) => handleStoreNotification(db, stores, store, notification),
     sweep: () => sweepStores(db, stores),
     access: async (uid) => (await db.doc(entitlementPath(uid, 'course.one')).get()).get('state'),
     purchases: async (uid) => (await db.collection(`users/${uid}/purchases`).get()).docs.map((each) => each.data()),

@@ -7,10 +7,10 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 import { expect, test } from 'vitest';
 import { readDoc } from '@/backend/common/documents';
 import { runJob } from '@/backend/market/jobs/job';
-import { BOOKS } from '@/core/ledger/sync/books';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { paths } from '@/core/common/documents/paths';
-import { openCloud } from '@/lib/ledger/cloud';
+import { openRemoteStore } from '@/lib/ledger/remoteStore';
 import { deviceOn } from '../support/device';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
@@ -34,7 +34,7 @@ test("a version 1 ledger in the cloud opens whole on a new device, can be edited
   const { auth, db } = guestClient();
   await signInWithEmailAndPassword(auth, login.email, login.password);
 
-  const device = deviceOn(openCloud(db, 'lin', BOOKS.trades));
+  const device = deviceOn(openRemoteStore(db, 'lin', COLLECTIONS.trades));
   await device.sync();
   const trades = await device.trades();
   expect(trades.map(({ id, date, amount, units, nav, fee }) => [id, date, amount, units, nav, fee])).toEqual([
@@ -49,7 +49,7 @@ test("a version 1 ledger in the cloud opens whole on a new device, can be edited
 
   const rows = Object.entries(storedOnDevice('v1')).map(([key, text]) => [key.replace(/^(.+?\/){2}/, ''), text]);
   const storage = memoryStorage({ rows: Object.fromEntries(rows) });
-  const old = deviceOn(openCloud(db, 'lin', BOOKS.trades), { storage, uid: 'lin' });
+  const old = deviceOn(openRemoteStore(db, 'lin', COLLECTIONS.trades), { storage, uid: 'lin' });
   await old.sync();
   await device.sync();
   expect(await device.trades()).toEqual(await old.trades());

@@ -1,17 +1,17 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
-import { BOOKS } from '@/core/ledger/sync/books';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { paths } from '@/core/common/documents/paths';
-import { openCloud } from '@/lib/ledger/cloud';
+import { openRemoteStore } from '@/lib/ledger/remoteStore';
 import { deviceOn } from '../support/device';
 import { testSyncStories } from '../support/syncStories';
 import { buy, opening, planOf } from '../support/trades';
 import { serverApp, signedUpClient } from './world';
 
-async function newCloud(book = BOOKS.trades) {
+async function newCloud(book = COLLECTIONS.trades) {
   const { db, user, ensureUser } = await signedUpClient();
   await ensureUser({ displayName: 'Lin' });
-  return { ...openCloud(db, user.uid, book), uid: user.uid };
+  return { ...openRemoteStore(db, user.uid, book), uid: user.uid };
 }
 
 testSyncStories(newCloud);
@@ -21,7 +21,7 @@ test.each([
   ['plans', planOf({ pausedOn: '2024-05-01' })],
   ['trades', opening('2024-03-01', { amount: 100, units: 80, accountId: 'bank', importedAt: 1_709_606_101_000 })],
 ])('every field of one of the %s reaches a second device', async (name, item) => {
-  const book = BOOKS[name];
+  const book = COLLECTIONS[name];
   const cloud = await newCloud(book);
   const [phone, tablet] = [deviceOn(cloud, { book }), deviceOn(cloud, { book })];
   await phone.save(item);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { carryOut, orderSchema } from '@/backend/community/orders';
+import { runModerationCommand, commandSchema } from '@/backend/community/commands';
 import { countReports } from '@/backend/community/reviews';
 import { readDoc } from '@/backend/common/documents';
 import { newUser } from '@/backend/user/ensureUser';
@@ -26,7 +26,7 @@ export async function quietTown() {
     put,
     all,
     read: (path) => readDoc(db, path),
-    order: async (order) => carryOut(server, 'mod', orderSchema.parse(order)),
+    order: async (order) => runModerationCommand(server, 'mod', commandSchema.parse(order)),
     outcomesFor: async (uid) => (await all(`users/${uid}/inbox`)).map(({ news }) => news.outcome).sort(),
     async report(targetPath, ...reporters) {
       for (const uid of reporters) {

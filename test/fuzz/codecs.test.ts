@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { packSource, unpackSource } from '@/core/market/feed/navSource';
-import { BOOKS } from '@/core/ledger/sync/books';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { packChunk, unpackChunk } from '@/core/ledger/sync/stored';
 import { packCalendar, unpackCalendar } from '@/core/market/calendar';
 import { packCatalogue, summaryAt, unpackCatalogue } from '@/core/funds/catalogue/catalogue';
@@ -100,9 +100,9 @@ test('a stored trade with any one character changed is never shown', () => {
   const damage = fc.property(fc.integer({ min: 1, max: 1e6 }), oneLetterChanged, (amount, damaged) => {
     const item = buy('2024-03-01', { amount, nav: 1 });
     const rows = [{ item, deleted: false, editId: 'a', madeHere: true, unsent: null, lost: null }];
-    const stored = packChunk(BOOKS.trades, rows);
-    expect(unpackChunk(BOOKS.trades, stored)).toEqual({ rows, isDamaged: false });
-    expect(unpackChunk(BOOKS.trades, damaged(stored))).toEqual({ rows: [], isDamaged: true });
+    const stored = packChunk(COLLECTIONS.trades, rows);
+    expect(unpackChunk(COLLECTIONS.trades, stored)).toEqual({ rows, isDamaged: false });
+    expect(unpackChunk(COLLECTIONS.trades, damaged(stored))).toEqual({ rows: [], isDamaged: true });
   });
   fc.assert(damage, SEEDED);
 });

@@ -27,8 +27,8 @@ test('a typed number is refused by name, or has exactly the digits that were typ
       .replace(/\D/g, '')
       .replace(/^0+|0+$/g, '');
   holds(numberLike, (typed) => {
-    const { scaled, problem } = readTypedNumber(typed, 2);
-    if (!problem) expect(significant(String(scaled))).toBe(significant(typed));
+    const { scaled, error } = readTypedNumber(typed, 2);
+    if (!error) expect(significant(String(scaled))).toBe(significant(typed));
   });
 });
 

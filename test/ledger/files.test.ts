@@ -223,13 +223,13 @@ test.each([
   ['unreadable', '%PDF-1.7\n1 0 obj'],
   ['brokenQuote', CLEAN.replace('支付宝', '"支付宝')],
   ['secondTable', textOf([HEADER, ROWS[0], HEADER.with(3, 'units').with(4, 'amount'), ROWS[1]])],
-])('a whole file is refused as %s', async (problem, content) => {
-  await expect(read(content)).rejects.toMatchObject({ problem });
+])('a whole file is refused as %s', async (error, content) => {
+  await expect(read(content)).rejects.toMatchObject({ error });
 });
 
 test('a file of 10,000 rows is taken, and one over 5 MB is refused without being read', async () => {
   expect(new Set((await read(textOf(manyRows(10_000)))).trades.map(({ id }) => id)).size).toBe(10_000);
   await expect(sheetsOf({ size: 5 * 1024 * 1024 + 1, bytes: expect.unreachable })).rejects.toMatchObject({
-    problem: 'tooLarge',
+    error: 'tooLarge',
   });
 });

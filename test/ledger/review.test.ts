@@ -3,13 +3,13 @@ import { expect, test } from 'vitest';
 import { newAccount } from '@/core/ledger/model/account';
 import { ledgerCsv } from '@/core/ledger/import/exportCsv';
 import { pastImports } from '@/core/ledger/import/history';
-import { accountHolding } from '@/core/ledger/import/review/known';
+import { accountHolding } from '@/core/ledger/import/review/alreadyImported';
 import { removed } from '@/core/ledger/sync/merge';
 import { sellBrokenBy } from '@/core/ledger/accounting/oversell';
 import { deviceOn } from '../support/device';
 import { imported } from '../support/importing';
 import { marketOf } from '../support/market';
-import { memoryCloud } from '../support/memoryCloud';
+import { memoryRemoteStore } from '../support/memoryRemoteStore';
 import { buy, holdingIn, sell } from '../support/trades';
 
 const market = marketOf([
@@ -58,7 +58,7 @@ test("a confirmation dated after the user's own trade is that trade if its NAV p
   const into = { trades: [buy('2024-03-01', { amount: 900, nav: 0.9 })] };
   expect((await read(['2024-03-04,1,buy,900,1000'], { into })).verdicts).toEqual(['known']);
   expect((await read(['2024-03-04,1,buy,900'], { into })).rows).toMatchObject([
-    { verdict: 'refused', problem: { about: 'twin', date: '2024-03-01' } },
+    { verdict: 'refused', error: { about: 'twin', date: '2024-03-01' } },
   ]);
   expect((await read(['2024-03-08,1,buy,900'], { into })).rows).toMatchObject([{ verdict: 'new', doubt: null }]);
   const onSaturday = { trades: [buy('2024-03-02', { amount: 900, nav: 1 })] };
@@ -85,7 +85,7 @@ test('a file still adds nothing after its account has been renamed', async () =>
 test('an undone import takes no room on any device once it has synced, and can be made again', async () => {
   let clockMs = 0;
   const nowMs = () => (clockMs += 1000);
-  const cloud = memoryCloud(() => clockMs).connect();
+  const cloud = memoryRemoteStore(() => clockMs).connect();
   const [phone, tablet] = [deviceOn(cloud, { nowMs }), deviceOn(cloud, { nowMs })];
   const [trade] = (await read([BUY])).trades;
   const counts = [];
@@ -137,7 +137,7 @@ test('the rows of a 21st account are refused by name', async () => {
 });
 
 test('two devices that import one file offline end with one copy of it, and no notices', async () => {
-  const cloud = memoryCloud(Date.now).connect();
+  const cloud = memoryRemoteStore(Date.now).connect();
   const devices = [deviceOn(cloud), deviceOn(cloud)];
   for (const [nowMs, device] of devices.entries())
     await device.save(...(await read([BUY, BUY, `${BUY},,,Bank`], { nowMs })).trades);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
 import { ledgerCsv } from '@/core/ledger/import/exportCsv';
-import { accountHolding } from '@/core/ledger/import/review/known';
+import { accountHolding } from '@/core/ledger/import/review/alreadyImported';
 import { overlapOf } from '@/core/ledger/model/trade';
 import { imported } from '../support/importing';
 import { marketOf } from '../support/market';
@@ -68,7 +68,7 @@ test.each([
   ['afterHistory', [OPENING], [typed]],
 ])('a row that would double a holding is held back as %s until it is asked for: %j', async (about, rows, trades) => {
   const held = await read('金额,份额,账户', rows, { into: { trades } });
-  expect([held.rows[0].problem.about, holdingIn(market, held.ledger.trades).unitsE2]).toEqual([about, 100_000]);
+  expect([held.rows[0].error.about, holdingIn(market, held.ledger.trades).unitsE2]).toEqual([about, 100_000]);
   const taken = await read('金额,份额,账户', rows, { into: { trades, takesDoubles: true } });
   expect([taken.doubleCount, taken.trades.length]).toEqual([1, rows.length]);
 });

@@ -1,17 +1,17 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { doc, setDoc } from 'firebase/firestore';
 import { test } from 'vitest';
-import { alertPaths, MOST_INDEX_LEVELS } from '@/core/user/alerts/wishes';
+import { alertPaths, MAX_INDEX_LEVELS } from '@/core/user/alerts/subscriptions';
 import { rulesWorld } from './world';
 
 const { as } = rulesWorld('alerts');
-const wish = (wishes) => setDoc(doc(as('owner'), alertPaths.wishes('owner')), wishes);
+const wish = (subscriptions) => setDoc(doc(as('owner'), alertPaths.subscriptions('owner')), subscriptions);
 const levels = (count) => Array.from({ length: count }, (_, place) => `divYield:${99 - place}:H30269`);
 
 test('an owner asks for any of the alerts, and up to ten index levels', async () => {
   await assertSucceeds(wish({ fearGreed: true }));
   await assertSucceeds(wish({ indexLevels: [] }));
-  await assertSucceeds(wish({ managers: true, dividends: false, indexLevels: levels(MOST_INDEX_LEVELS) }));
+  await assertSucceeds(wish({ managers: true, dividends: false, indexLevels: levels(MAX_INDEX_LEVELS) }));
 });
 
 test.each([
@@ -20,10 +20,10 @@ test.each([
   { dividends: 1 },
   { fearGreed: null },
   { indexLevels: 'pe:20:000300' },
-  { indexLevels: levels(MOST_INDEX_LEVELS + 1) },
+  { indexLevels: levels(MAX_INDEX_LEVELS + 1) },
   ...['', 'pe:0:000300', 'pe:100:000300', 'close:20:000300', 'pe:20:', 'pe:20:1|pe:20:2', 20].map((level) => ({
     indexLevels: [level],
   })),
-])('an owner cannot ask for %j', async (wishes) => {
-  await assertFails(wish(wishes));
+])('an owner cannot ask for %j', async (subscriptions) => {
+  await assertFails(wish(subscriptions));
 });

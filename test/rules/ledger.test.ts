@@ -14,36 +14,36 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { beforeEach, test } from 'vitest';
-import { BOOKS } from '@/core/ledger/sync/books';
-import { MOST_PER_FLUSH } from '@/core/ledger/sync/merge';
-import { bookPaths } from '@/core/ledger/sync/stored';
-import { MOST_NAV_E4, MOST_TRADE_FEN, MOST_TRADE_UNITS_E2 } from '@/core/ledger/model/trade';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
+import { MAX_PER_FLUSH } from '@/core/ledger/sync/merge';
+import { collectionPaths } from '@/core/ledger/sync/stored';
+import { MAX_NAV_E4, MAX_TRADE_FEN, MAX_TRADE_UNITS_E2 } from '@/core/ledger/model/trade';
 import { itemDoc } from './table/ledger';
 import { rulesWorld, STRANGERS } from './world';
 
 const { as, seedAll } = rulesWorld('ledger');
 
-const BOOK_NAMES = Object.keys(BOOKS);
+const BOOK_NAMES = Object.keys(COLLECTIONS);
 
 function flush(who, uid, { book = 'trades', id = 'new', fields = {}, without } = {}) {
   const db = as(who);
   const { [without]: _, ...item } = { ...itemDoc(book, uid, id, 2), ...fields };
   return writeBatch(db)
-    .set(doc(db, bookPaths.items(uid, book), id), item)
-    .set(doc(db, bookPaths.counter(uid, book)), { rev: 2, at: serverTimestamp() })
+    .set(doc(db, collectionPaths.items(uid, book), id), item)
+    .set(doc(db, collectionPaths.counter(uid, book)), { rev: 2, at: serverTimestamp() })
     .commit();
 }
 
-const readsOf = (who, uid, size = MOST_PER_FLUSH) => [
-  getDocs(query(collection(as(who), bookPaths.items(uid, 'trades')), limit(size))),
-  getDoc(doc(as(who), bookPaths.items(uid, 'trades'), 'old')),
-  getDoc(doc(as(who), bookPaths.counter(uid, 'trades'))),
+const readsOf = (who, uid, size = MAX_PER_FLUSH) => [
+  getDocs(query(collection(as(who), collectionPaths.items(uid, 'trades')), limit(size))),
+  getDoc(doc(as(who), collectionPaths.items(uid, 'trades'), 'old')),
+  getDoc(doc(as(who), collectionPaths.counter(uid, 'trades'))),
 ];
 
 beforeEach(async () => {
   const bookOf = (uid, book) => [
-    [bookPaths.counter(uid, book), { rev: 1, at: Timestamp.now() }],
-    [`${bookPaths.items(uid, book)}/old`, itemDoc(book, uid, 'old', 1)],
+    [collectionPaths.counter(uid, book), { rev: 1, at: Timestamp.now() }],
+    [`${collectionPaths.items(uid, book)}/old`, itemDoc(book, uid, 'old', 1)],
   ];
   const users = ['owner', 'banned', 'pardoned', 'deleted'];
   await seedAll(Object.fromEntries(users.flatMap((uid) => BOOK_NAMES.flatMap((book) => bookOf(uid, book)))));
@@ -51,8 +51,8 @@ beforeEach(async () => {
 
 test('an owner reads their ledger, a page at a time', async () => {
   await assertSucceeds(Promise.all(readsOf('owner', 'owner')));
-  await assertFails(Promise.all(readsOf('owner', 'owner', MOST_PER_FLUSH + 1)));
-  await assertFails(getDocs(collection(as('owner'), bookPaths.items('owner', 'trades'))));
+  await assertFails(Promise.all(readsOf('owner', 'owner', MAX_PER_FLUSH + 1)));
+  await assertFails(getDocs(collection(as('owner'), collectionPaths.items('owner', 'trades'))));
 });
 
 test.each(STRANGERS)("%s neither reads nor writes another's ledger", async (who) => {
@@ -73,7 +73,7 @@ test.each([
   { units: null, nav: null },
   { type: 'sell', amount: null, nav: null },
   { type: 'dividend', units: 0, nav: null },
-  { amount: MOST_TRADE_FEN, units: MOST_TRADE_UNITS_E2, nav: MOST_NAV_E4 },
+  { amount: MAX_TRADE_FEN, units: MAX_TRADE_UNITS_E2, nav: MAX_NAV_E4 },
   { overwritten: ['one', 'two'] },
   { accountId: 'bank', isOpening: true, importedAt: 1_709_606_101_000 },
 ])('an owner stores a trade with %j', async (fields) => {
@@ -90,10 +90,10 @@ test.each([
   { afterCutoff: 'no' },
   { amount: 100.5 },
   { amount: -1 },
-  { amount: MOST_TRADE_FEN + 1 },
+  { amount: MAX_TRADE_FEN + 1 },
   { amount: null, units: null },
   { units: 0 },
-  { units: MOST_TRADE_UNITS_E2 + 1 },
+  { units: MAX_TRADE_UNITS_E2 + 1 },
   { nav: 0 },
   { fee: -1 },
   { deleted: 1 },
@@ -143,24 +143,26 @@ test("an account's name may be 30 Chinese characters", async () => {
 });
 
 test.each(BOOK_NAMES)('one of the %s becomes a tombstone, and is never removed', async (book) => {
-  await assertFails(deleteDoc(doc(as('owner'), bookPaths.items('owner', book), 'old')));
+  await assertFails(deleteDoc(doc(as('owner'), collectionPaths.items('owner', book), 'old')));
   await assertSucceeds(flush('owner', 'owner', { book, id: 'old', fields: { deleted: true } }));
 });
 
 test('a trade is not written without the counter', async () => {
   await assertFails(
-    setDoc(doc(as('owner'), bookPaths.items('owner', 'trades'), 'new'), itemDoc('trades', 'owner', 'new', 2)),
+    setDoc(doc(as('owner'), collectionPaths.items('owner', 'trades'), 'new'), itemDoc('trades', 'owner', 'new', 2)),
   );
 });
 
 test("a counter only advances, by at most one flush, at the server's time, and only by its owner", async () => {
   const count = (who, uid, rev, at = serverTimestamp()) =>
-    setDoc(doc(as(who), bookPaths.counter(uid, 'trades')), { rev, at });
-  for (const rev of [0, 2 + MOST_PER_FLUSH]) await assertFails(count('owner', 'owner', rev));
+    setDoc(doc(as(who), collectionPaths.counter(uid, 'trades')), { rev, at });
+  for (const rev of [0, 2 + MAX_PER_FLUSH]) await assertFails(count('owner', 'owner', rev));
   await assertFails(count('owner', 'owner', 2, Timestamp.now()));
-  await assertFails(deleteDoc(doc(as('owner'), bookPaths.counter('owner', 'trades'))));
-  await assertSucceeds(count('owner', 'owner', 1 + MOST_PER_FLUSH));
+  await assertFails(deleteDoc(doc(as('owner'), collectionPaths.counter('owner', 'trades'))));
+  await assertSucceeds(count('owner', 'owner', 1 + MAX_PER_FLUSH));
   await assertFails(count('owner', 'other', 0));
   await assertSucceeds(count('other', 'other', 0));
-  await assertFails(setDoc(doc(as('owner'), bookPaths.counter('owner', 'posts')), { rev: 0, at: serverTimestamp() }));
+  await assertFails(
+    setDoc(doc(as('owner'), collectionPaths.counter('owner', 'posts')), { rev: 0, at: serverTimestamp() }),
+  );
 });

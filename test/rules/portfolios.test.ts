@@ -4,7 +4,7 @@ import { test } from 'vitest';
 import { noticePath } from '@/core/user/notices/notice';
 import { equalWeightsBp } from '@/core/portfolios/mix';
 import { portfolioPath } from '@/core/portfolios/portfolio';
-import { MOST_LOG_ENTRIES, nextEntry, NOTE_MAX_LENGTH, rebalancePath, statusAfter } from '@/core/portfolios/rebalance';
+import { MAX_LOG_ENTRIES, nextEntry, NOTE_MAX_LENGTH, rebalancePath, statusAfter } from '@/core/portfolios/rebalance';
 import { awaitedRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { rulesWorld, STRANGERS } from './world';
@@ -117,10 +117,10 @@ test.each(STRANGERS)("%s reads no part of another's private portfolio", async (w
 });
 
 test('a full log takes only the entry that closes it', async () => {
-  const live = await given([SIXTY_FORTY], { seq: MOST_LOG_ENTRIES - 2 });
+  const live = await given([SIXTY_FORTY], { seq: MAX_LOG_ENTRIES - 2 });
   await assertSucceeds(commit(live, SIXTY_FORTY));
-  await assertFails(commit({ ...live, seq: MOST_LOG_ENTRIES }, ALL_IN));
-  await assertSucceeds(commit({ ...live, seq: MOST_LOG_ENTRIES }, {}));
+  await assertFails(commit({ ...live, seq: MAX_LOG_ENTRIES }, ALL_IN));
+  await assertSucceeds(commit({ ...live, seq: MAX_LOG_ENTRIES }, {}));
 });
 
 test('blocked words stay out of public names and notes', async () => {

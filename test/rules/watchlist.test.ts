@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { arrayRemove, arrayUnion, doc, getDoc, setDoc } from 'firebase/firestore';
 import { test } from 'vitest';
 import { paths } from '@/core/common/documents/paths';
-import { MOST_WATCHED } from '@/core/funds/watchlist';
+import { MAX_WATCHED } from '@/core/funds/watchlist';
 import { rulesWorld, STRANGERS } from './world';
 
 const { as } = rulesWorld('watchlist');
@@ -12,7 +12,7 @@ const codes = (count) => Array.from({ length: count }, (_, place) => String(100_
 test('an owner adds to, empties, fills and reads their watchlist', async () => {
   await assertSucceeds(setDoc(list('owner'), { codes: arrayUnion('000001') }, { merge: true }));
   await assertSucceeds(setDoc(list('owner'), { codes: arrayRemove('000001') }, { merge: true }));
-  await assertSucceeds(setDoc(list('owner'), { codes: codes(MOST_WATCHED) }));
+  await assertSucceeds(setDoc(list('owner'), { codes: codes(MAX_WATCHED) }));
   await assertSucceeds(getDoc(list('owner')));
 });
 
@@ -27,7 +27,7 @@ test.each(['banned', 'deleted'])('a %s user cannot change theirs', async (who) =
 });
 
 test.each([
-  ['too many funds', { codes: codes(MOST_WATCHED + 1) }],
+  ['too many funds', { codes: codes(MAX_WATCHED + 1) }],
   ['text that is no code', { codes: ['gold'] }],
   ['two codes as one', { codes: ['000001,000002'] }],
   ['no list', { codes: '000001' }],

@@ -4,7 +4,7 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 import { fetchProfile } from '@/lib/user/auth';
 import { writeWithinQuota } from '@/lib/community/quota';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
-import { openCloud } from '@/lib/ledger/cloud';
+import { openRemoteStore } from '@/lib/ledger/remoteStore';
 import { watchDoc, watchList } from '@/lib/common/live';
 import { overNetwork } from '@/lib/common/network';
 import { fetchPage } from '@/lib/common/firebase/pages';
@@ -15,9 +15,9 @@ import { useScreenerStore } from '@/stores/funds/screener';
 import { useSession } from '@/stores/user/session';
 import { useSettings } from '@/stores/user/settings';
 import { useTrays } from '@/stores/funds/trays';
-import { useUnsent } from '@/stores/community/unsent';
+import { usePostDrafts } from '@/stores/community/postDrafts';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
-import { memoryCloud } from '../support/memoryCloud';
+import { memoryRemoteStore } from '../support/memoryRemoteStore';
 import { matchesIn } from '../support/memoryQueries';
 
 const PATIENCE = { timeout: 10_000 };
@@ -35,7 +35,7 @@ export async function launch(
     useScreenerStore,
     useTrays,
     useNoticeSwitches,
-    useUnsent,
+    usePostDrafts,
   ])
     await store.setState(store.getInitialState(), true);
   await AsyncStorage.clear();
@@ -58,7 +58,9 @@ export async function launch(
   writeWithinQuota.mockReset().mockImplementation((_, write) => answer(!!Object.assign(docs, write.docs)));
   fetchProfile.mockImplementation(() => answer(docs['users/lin']));
   const clouds = {};
-  openCloud.mockImplementation((db, uid, book) => (clouds[book?.name] ??= memoryCloud(Date.now).connect(answer)));
+  openRemoteStore.mockImplementation(
+    (db, uid, book) => (clouds[book?.name] ??= memoryRemoteStore(Date.now).connect(answer)),
+  );
   renderRouter('./app', { initialUrl: route });
 }
 

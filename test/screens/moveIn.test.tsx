@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { openCloud } from '@/lib/ledger/cloud';
+import { openRemoteStore } from '@/lib/ledger/remoteStore';
 import { shareFile } from '@/lib/common/device/share';
 import { forgetLedger } from '@/stores/ledger/ledger';
 import { storedInFirestore } from '../support/fixtures';
@@ -116,7 +116,7 @@ test('a banned user is told why their change waits, and can still export', async
   await launch('/ledger', { docs: { 'users/lin': banned } });
   await findText('Export');
   const refuse = () => Promise.reject(new Error('refused'));
-  openCloud.mockReturnValue({ serverNowMs: refuse, pull: async (lastRev) => ({ versions: [], lastRev }) });
+  openRemoteStore.mockReturnValue({ serverNowMs: refuse, pull: async (lastRev) => ({ versions: [], lastRev }) });
   await press('Restore mine');
   expect(await findText(/will sync when your ban ends$/)).toBeOnTheScreen();
   fireEvent.press(await findText('Export'));

@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { epochDay } from '@/core/common/dates';
-import { awaitedRecord, recordPath, resultsOf, standingAfter } from '@/core/portfolios/record/record';
+import { awaitedRecord, recordPath, resultsOf, stateAfter } from '@/core/portfolios/record/record';
 import { askForNotifications } from '@/lib/user/notifications';
 import { editDraft } from '@/lib/portfolios/drafts';
-import { appendEntry, Outdated } from '@/lib/portfolios/log';
+import { appendEntry, OutdatedError } from '@/lib/portfolios/log';
 import { shareImageOf } from '@/lib/common/device/shareImage';
 import { writeFields } from '@/lib/common/firebase/writes';
 import { calendar } from '../support/market';
@@ -35,7 +35,7 @@ function liveDocs(ownerId, steps = STEPS, { id = 'live', name = 'Steady', derive
   const { portfolio, log, docs } = published(draftBy(ownerId, 0, { id, name }), steps);
   const seen = log.slice(0, derivedCount);
   if (seen.length === 0) return docs;
-  const record = { ...awaitedRecord(portfolio), ...standingAfter(seen.at(-1)), ...resultsOf(seen, MARKET) };
+  const record = { ...awaitedRecord(portfolio), ...stateAfter(seen.at(-1)), ...resultsOf(seen, MARKET) };
   const fundNames = { '000001': '松岳成长股票', '000002': '柏川现金宝货币' };
   return {
     ...docs,
@@ -157,7 +157,9 @@ test('a rebalance must total 100%, and is shown again if another device got ther
   await press('Review rebalance');
   expect(await findLabel('松岳成长股票: Before 60.00%, After 70.00%')).toBeOnTheScreen();
 
-  appendEntry.mockRejectedValueOnce(new Outdated({ ...docs['users/lin/portfolios/live'], seq: 3, target: ALL_IN }));
+  appendEntry.mockRejectedValueOnce(
+    new OutdatedError({ ...docs['users/lin/portfolios/live'], seq: 3, target: ALL_IN }),
+  );
   await press('Record rebalance');
   expect(await findText(/has changed since you opened it/)).toBeOnTheScreen();
   expect(await findLabel('松岳成长股票: Before 100.00%, After 70.00%')).toBeOnTheScreen();

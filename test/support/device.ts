@@ -1,7 +1,7 @@
-import { BOOKS } from '@/core/ledger/sync/books';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { edited, liveItems } from '@/core/ledger/sync/merge';
-import { openShelf } from '@/lib/ledger/shelf';
-import { syncBook } from '@/lib/ledger/sync';
+import { openLocalStore } from '@/lib/ledger/localStore';
+import { syncCollection } from '@/lib/ledger/sync';
 import { memoryStorage } from './memoryStorage';
 
 let editCount = 0;
@@ -9,9 +9,9 @@ let editCount = 0;
 /** A phone's ledger, on the app's own storage and sync code. */
 export function deviceOn(
   cloud,
-  { nowMs = Date.now, storage = memoryStorage(), uid = 'user', book = BOOKS.trades } = {},
+  { nowMs = Date.now, storage = memoryStorage(), uid = 'user', book = COLLECTIONS.trades } = {},
 ) {
-  let shelf = openShelf(storage, uid, book);
+  let shelf = openLocalStore(storage, uid, book);
   const stored = async () => (await shelf.read()).versions.toSorted((a, b) => a.item.id.localeCompare(b.item.id));
   const store = (trades, deleted) =>
     shelf.update(
@@ -26,7 +26,7 @@ export function deviceOn(
     notices: async () => (await stored()).flatMap((each) => each.lost ?? []),
     save: (...trades) => store(trades, false),
     remove: (trade) => store([trade], true),
-    sync: () => syncBook(shelf, cloud, { nowMs }),
-    restart: () => (shelf = openShelf(storage, uid, book)),
+    sync: () => syncCollection(shelf, cloud, { nowMs }),
+    restart: () => (shelf = openLocalStore(storage, uid, book)),
   };
 }

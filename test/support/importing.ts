@@ -2,7 +2,7 @@ import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/model/account';
 import { readSheets } from '@/core/ledger/import/read/reading';
 import { reviewOf } from '@/core/ledger/import/review/review';
 import { sheetsOf } from '@/lib/ledger/readFile';
-import { rowProblemText } from '@/locales/text/importing';
+import { rowErrorText } from '@/locales/text/importing';
 import { createTranslator } from '@/locales/translator';
 import { byCode } from './trades';
 
@@ -20,9 +20,7 @@ export async function imported(content, markets, { answers = {}, into = {}, nowM
     reading,
     question: reading.question,
     verdicts: review.rows.map((row) => row.verdict),
-    reasons: review.rows.flatMap(({ line, problem }) =>
-      problem ? `${line.number}: ${rowProblemText(t, problem)}` : [],
-    ),
+    reasons: review.rows.flatMap(({ line, error }) => (error ? `${line.number}: ${rowErrorText(t, error)}` : [])),
     ledger: {
       trades: [...before.trades, ...review.trades],
       accounts: [...before.accounts, ...review.accounts],

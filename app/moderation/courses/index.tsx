@@ -5,11 +5,11 @@ import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { PagedList } from '@/components/frame/PagedList';
 import { CourseCard } from '@/components/learning/courses/CourseCard';
-import { NEW } from '@/components/learning/editors/Edited';
+import { NEW } from '@/components/learning/editors/EditorLoader';
 import { Button } from '@/components/ui/Button';
 import type { Course } from '@/core/learning/course';
 import { learningQueries } from '@/core/learning/queries';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { usePrivateList } from '@/hooks/common/usePaged';
 
 function open(place: string): void {
@@ -22,7 +22,7 @@ export default function CourseDeskRoute(): ReactElement {
   return (
     <Screen header={<BackHeader title={t('courses.title')} parent="/moderation" />} footer={add}>
       <PagedList
-        list={usePrivateList<Course<number>>('allCourses', () => ask(learningQueries.allCourses, {}))}
+        list={usePrivateList<Course<number>>('allCourses', () => bindQuery(learningQueries.allCourses, {}))}
         keyOf={({ id }) => id}
         render={(course) => <CourseCard course={course} purchase={null} onPress={() => open(course.id)} />}
         empty={{ picture: 'book-open', title: t('courses.empty.title'), body: t('editor.draftAdvice') }}

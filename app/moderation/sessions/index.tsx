@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { NEW } from '@/components/learning/editors/Edited';
-import { SessionDesk } from '@/components/learning/editors/SessionDesk';
+import { NEW } from '@/components/learning/editors/EditorLoader';
+import { SessionEditorList } from '@/components/learning/editors/SessionEditorList';
 import { Button } from '@/components/ui/Button';
 
 export default function SessionDeskRoute(): ReactElement {
@@ -14,7 +14,7 @@ export default function SessionDeskRoute(): ReactElement {
   );
   return (
     <Screen header={<BackHeader title={t('live.title')} parent="/moderation" />} footer={add}>
-      <SessionDesk />
+      <SessionEditorList />
     </Screen>
   );
 }

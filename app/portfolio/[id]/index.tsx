@@ -30,7 +30,7 @@ export default function PortfolioRoute(): ReactElement {
     <Screen header={header} footer={view && hasAction(view) && <PortfolioAction view={view} />}>
       <DataFrame
         source={source}
-        bones={['card', 'figure', 'chart']}
+        skeleton={['card', 'figure', 'chart']}
         absent={absent}
         rows={{
           of: ({ log }) => log.docs,

@@ -1,7 +1,7 @@
 import type { GoogleAuth } from 'google-auth-library';
 import { z } from 'zod';
-import { FINAL_REFUND } from '@/core/learning/standing';
-import { Unverified, type StoreReport } from './verifier';
+import { FINAL_REFUND } from '@/core/learning/paymentStatus';
+import { UnverifiedError, type StoreReport } from './verifier';
 
 export interface PlayApiSettings {
   packageName: string;
@@ -9,7 +9,7 @@ export interface PlayApiSettings {
   credentials: Pick<GoogleAuth, 'getRequestHeaders'>;
 }
 
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 const [BOUGHT, CANCELLED, PENDING] = [0, 1, 2];
 
 /** How Google answers a token that is made up, expired, or for another app or product. */
@@ -37,7 +37,7 @@ async function askPlay(
   return fetch(`${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`, {
     method,
     headers: await credentials.getRequestHeaders(),
-    signal: AbortSignal.timeout(PATIENCE_MS),
+    signal: AbortSignal.timeout(TIMEOUT_MS),
   });
 }
 
@@ -48,10 +48,11 @@ function succeeded(response: Response): Response {
 
 export async function fetchPurchase(settings: PlayApiSettings, productId: string, token: string): Promise<StoreReport> {
   // The token goes into an address, and is also the transaction's id, so it must have only one spelling.
-  if (!/^\w[\w.-]*$/.test(token)) throw new Unverified('This is not a purchase token.');
+  if (!/^\w[\w.-]*$/.test(token)) throw new UnverifiedError('This is not a purchase token.');
   const path = `products/${encodeURIComponent(productId)}/tokens/${token}`;
   const response = await askPlay(settings, path);
-  if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) throw new Unverified('Google Play knows no such purchase.');
+  if (UNKNOWN_TOKEN_STATUSES.includes(response.status))
+    throw new UnverifiedError('Google Play knows no such purchase.');
 
   const purchase = purchaseSchema.parse(await succeeded(response).json());
   const isBought = purchase.purchaseState === BOUGHT;

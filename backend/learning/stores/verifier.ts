@@ -1,5 +1,5 @@
 import type { Receipt, StoreEnvironment } from '@/core/learning/purchase';
-import type { Standing } from '@/core/learning/standing';
+import type { PaymentStatus } from '@/core/learning/paymentStatus';
 
 export interface Sale {
   productId: string;
@@ -10,7 +10,7 @@ export interface Sale {
 }
 
 /** What a store vouches for about one of its transactions. */
-export interface StoreReport extends Standing {
+export interface StoreReport extends PaymentStatus {
   storeTxId: string;
   /** Null when the store names the transaction and no more. */
   sale: Sale | null;
@@ -24,7 +24,7 @@ export interface StoreNotification {
 }
 
 /** Proof that does not hold up. Any other error means that the store could not be asked. */
-export class Unverified extends Error {}
+export class UnverifiedError extends Error {}
 
 export interface StoreVerifier {
   verify(receipt: Omit<Receipt, 'store'>): Promise<StoreReport>;
@@ -45,6 +45,6 @@ export async function orUnverified<Result>(check: () => Result | Promise<Result>
   try {
     return await check();
   } catch (cause) {
-    throw new Unverified('The proof does not hold', { cause });
+    throw new UnverifiedError('The proof does not hold', { cause });
   }
 }

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { chunksOf } from '@/core/common/collections/chunks';
-import { openHashBook } from '../../common/hashBook';
+import { openHashStore } from '../../common/hashStore';
 import { versionOf } from '../../common/hashes';
 import type { Derived } from './derivation';
 
@@ -11,7 +11,7 @@ const PARALLEL_COMMITS = 20;
 
 /** Writes the documents that differ from the last run's, and deletes those that it no longer has. */
 export async function publish(db: Firestore, name: string, docs: Derived['docs']): Promise<void> {
-  const book = await openHashBook(db, name);
+  const book = await openHashStore(db, name);
   const hashes = new Map(docs.map(([path, doc]) => [path, versionOf(JSON.stringify(doc))]));
   const changed = docs.filter(([path]) => hashes.get(path) !== book.hashes.get(path));
   const gone = [...book.hashes.keys()].filter((path) => !hashes.has(path)).map((path) => [path, null] as const);

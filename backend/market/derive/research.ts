@@ -10,14 +10,14 @@ import { paths } from '@/core/common/documents/paths';
 import type { Manager, ManagerSummary } from '@/core/funds/managers/manager';
 import { careerCurve, newCareer } from '@/core/funds/managers/managerCurve';
 import { researchOf } from '@/core/funds/scores/research';
-import type { MarketFacts } from '@/core/funds/scores/standings';
+import type { MarketFacts } from '@/core/funds/scores/peerRankings';
 import { HOLDERS_PER_PAGE, stocksOf, type FundReport } from '@/core/funds/stocks/stocks';
 import { readDoc } from '../../common/documents';
 import { holdingsTable, managersTable, tenuresTable } from '../feed/tables';
 import { versionOf } from '../../common/hashes';
 import type { ImportContext } from '../import/importer';
 import type { Derivation, Derived } from './derivation';
-import { studyMarket } from './study';
+import { marketMetricsOf } from './marketMetrics';
 
 type Doc = Derived['docs'][number];
 
@@ -59,7 +59,7 @@ export const researchDerivation: Derivation = {
   async derive(sources, context) {
     const facts = await readFacts(context);
     const tenures = await sources(tenuresTable);
-    const { funds: studied, careers } = await studyMarket(context.db, tenures, facts);
+    const { funds: studied, careers } = await marketMetricsOf(context.db, tenures, facts);
     const holdingsByFund = groupBy(await sources(holdingsTable), (holding) => holding.fundCode);
     const { funds, managers } = researchOf(
       studied,

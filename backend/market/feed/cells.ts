@@ -17,10 +17,10 @@ export function dateUpTo(today: IsoDate): Cell<IsoDate> {
   return date.refine((text) => text <= today, 'is in the future');
 }
 
-export function oneLine(mostLetters: number): Cell<string> {
+export function oneLine(maxLetters: number): Cell<string> {
   return z
     .string()
-    .max(mostLetters, `is over ${mostLetters} characters`)
+    .max(maxLetters, `is over ${maxLetters} characters`)
     .transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 }
 

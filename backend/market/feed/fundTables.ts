@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { epochDay, isIsoDate, type IsoDate } from '@/core/common/dates';
-import type { Delivery } from '@/core/market/feed/navSource';
+import type { NavFileRows } from '@/core/market/feed/navSource';
 import { FUND_TYPES, isFundCode, type FundProfile } from '@/core/funds/fund';
 import { E2, E4, E8, E9, roundScaled } from '@/core/common/money';
 import * as cell from './cells';
@@ -50,11 +50,11 @@ function carriedEvent({ cells }: BadRow): boolean {
 }
 
 /** A NAV file's rows, by fund code. */
-export function readDeliveries(file: FeedFile, today: IsoDate): Read<Map<string, Delivery>> {
+export function readNavRows(file: FeedFile, today: IsoDate): Read<Map<string, NavFileRows>> {
   const { columns, rows, badRows } = readTable(file, z.object({ ...navColumns, date: cell.dateUpTo(today) }));
   const impliesDividends = columns.includes('accNav') && !columns.includes('dividend');
-  const deliveries = new Map<string, Delivery>();
-  const deliveryOf = (code: string): Delivery => {
+  const deliveries = new Map<string, NavFileRows>();
+  const deliveryOf = (code: string): NavFileRows => {
     const delivery = deliveries.get(code) ?? { file: file.path, rows: [], lostEventDays: [] };
     deliveries.set(code, delivery);
     return delivery;

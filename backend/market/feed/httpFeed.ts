@@ -1,10 +1,10 @@
 import type { Feed } from './feed';
 
-const MOST_FILE_BYTES = 20 * 1024 * 1024;
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 function refuseIfOverLimit(byteCount: number): void {
-  if (byteCount > MOST_FILE_BYTES) throw new Error('it is over the limit of 20 MB for a feed file');
+  if (byteCount > MAX_FILE_BYTES) throw new Error('it is over the limit of 20 MB for a feed file');
 }
 
 async function bodyOf(response: Response): Promise<Uint8Array> {

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ManifestEntry } from '../feed/feed';
-import { openHashBook } from '../../common/hashBook';
+import { openHashStore } from '../../common/hashStore';
 
 export interface Checkpoint {
   unread: ManifestEntry[];
@@ -14,7 +14,7 @@ export async function openCheckpoint(
   listed: readonly ManifestEntry[],
   setting = '',
 ): Promise<Checkpoint> {
-  const book = await openHashBook(db, name);
+  const book = await openHashStore(db, name);
   const listedPaths = new Set(listed.map((entry) => entry.path));
   for (const path of book.hashes.keys()) if (!listedPaths.has(path)) book.hashes.delete(path);
   return {

@@ -1,12 +1,12 @@
 import { isoDate, type IsoDate } from '@/core/common/dates';
-import { EMPTY_SOURCE, packSource, unpackSource, withDelivery, type NavSource } from '@/core/market/feed/navSource';
-import { vet } from '@/core/market/feed/vet';
+import { EMPTY_SOURCE, packSource, unpackSource, withFileRows, type NavSource } from '@/core/market/feed/navSource';
+import { validateNavs } from '@/core/market/feed/validateNavs';
 import { isTradingDay, type Calendar } from '@/core/market/calendar';
 import type { FundProfile } from '@/core/funds/fund';
 import { packSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import { versionOf } from '../../common/hashes';
 import type { FundRows } from './fundRows';
-import type { Report } from './report';
+import type { ImportLog } from './importLog';
 
 /** `fundSources/{code}`: the feed's own rows, kept so that a correction can be merged and judged among them. */
 export interface FundSourceDoc {
@@ -28,9 +28,9 @@ export interface FundDocuments {
   published: PublishedFund | null;
 }
 
-function publish(profile: FundProfile, source: NavSource, calendar: Calendar, report: Report): PublishedFund {
+function publish(profile: FundProfile, source: NavSource, calendar: Calendar, report: ImportLog): PublishedFund {
   const { code, name, type } = profile;
-  const { series, stoppedBefore, findings } = vet(source, type, calendar);
+  const { series, stoppedBefore, findings } = validateNavs(source, type, calendar);
   findings.forEach((finding) => report.add(finding));
   const packed = packSeries(series);
   const historyHash = versionOf(packed.history);
@@ -55,12 +55,12 @@ export function fundDocuments(
   stored: FundSourceDoc | undefined,
   rows: FundRows,
   calendar: Calendar,
-  report: Report,
+  report: ImportLog,
 ): FundDocuments {
   const profile = rows.profiles.get(code) ?? stored?.profile ?? null;
   const deliveries = rows.deliveries.get(code) ?? [];
   const source = deliveries.reduce(
-    (merged, delivery) => withDelivery(merged, delivery, calendar),
+    (merged, delivery) => withFileRows(merged, delivery, calendar),
     stored ? unpackSource(stored.packed) : EMPTY_SOURCE,
   );
   const origin = deliveries[0]?.rows[0]?.origin;

@@ -1,10 +1,10 @@
 import type { EpochDay, IsoDate } from '@/core/common/dates';
-import type { Delivery } from '@/core/market/feed/navSource';
+import type { NavFileRows } from '@/core/market/feed/navSource';
 import type { FundProfile } from '@/core/funds/fund';
 import { sum } from '@/core/common/math/sum';
 import { tableOf, type FeedFile } from '../feed/feed';
-import { readCalendar, readDeliveries, readProfiles, type Read } from '../feed/fundTables';
-import type { Report } from './report';
+import { readCalendar, readNavRows, readProfiles, type Read } from '../feed/fundTables';
+import type { ImportLog } from './importLog';
 
 export const FUND_TABLES = ['calendar', 'funds', 'nav'] as const;
 
@@ -12,11 +12,11 @@ export const FUND_TABLES = ['calendar', 'funds', 'nav'] as const;
 export class FundRows {
   readonly tradingDays: EpochDay[] = [];
   readonly profiles = new Map<string, FundProfile>();
-  readonly deliveries = new Map<string, Delivery[]>();
+  readonly deliveries = new Map<string, NavFileRows[]>();
 
   constructor(
     private readonly today: IsoDate,
-    private readonly report: Report,
+    private readonly report: ImportLog,
   ) {}
 
   take(file: FeedFile): number {
@@ -32,7 +32,7 @@ export class FundRows {
         return profiles.length;
       }
       case 'nav': {
-        const byFund = [...this.good(readDeliveries(file, this.today))];
+        const byFund = [...this.good(readNavRows(file, this.today))];
         for (const [code, delivery] of byFund)
           this.deliveries.set(code, [...(this.deliveries.get(code) ?? []), delivery]);
         return sum(byFund, ([, delivery]) => delivery.rows.length);

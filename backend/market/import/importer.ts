@@ -2,13 +2,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { IsoDate } from '@/core/common/dates';
 import type { DataSet } from '@/core/market/status';
 import type { FeedFile, Manifest } from '../feed/feed';
-import type { Report } from './report';
+import type { ImportLog } from './importLog';
 
 export interface ImportContext {
   db: Firestore;
   manifest: Manifest;
   today: IsoDate;
-  report: Report;
+  report: ImportLog;
 }
 
 export interface Written {

@@ -8,7 +8,7 @@ import * as cell from '../feed/cells';
 import { readTable } from '../feed/csv';
 import type { Importer } from './importer';
 
-const MOST_BODY_LETTERS = 20_000;
+const MAX_BODY_LETTERS = 20_000;
 const ITEMS_PER_COMMIT = 100;
 
 export const newsImporter: Importer = {
@@ -19,7 +19,7 @@ export const newsImporter: Importer = {
     const newsRow = z.object({
       id: cell.id,
       title: cell.oneLine(200),
-      body: z.string().max(MOST_BODY_LETTERS, `is over ${MOST_BODY_LETTERS} characters`),
+      body: z.string().max(MAX_BODY_LETTERS, `is over ${MAX_BODY_LETTERS} characters`),
       source: cell.name,
       publishedAt: cell.instantUpTo(today).transform((atMs) => new Date(atMs).toISOString()),
     });

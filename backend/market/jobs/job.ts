@@ -1,20 +1,20 @@
 import { shanghaiDate } from '@/core/common/dates';
-import type { Problem } from '@/core/market/feed/importReport';
+import type { FeedError } from '@/core/market/feed/importReport';
 import type { Derivation } from '../derive/derivation';
 import { publish } from '../derive/publish';
 import { serverPaths } from '../../common/documents';
 import { MANIFEST_PATH, readManifest } from '../feed/feed';
 import type { ImportContext } from '../import/importer';
-import { Report } from '../import/report';
+import { ImportLog } from '../import/importLog';
 import { storedSources } from '../import/sources';
 import { JOB_TIMEOUT_SECONDS, withLease } from './lease';
 import { JOBS, type JobName } from './plan';
-import { runImporter, type JobInputs, type Tally } from './runImporter';
+import { runImporter, type JobInputs, type ImportCounts } from './runImporter';
 import { updateStatus } from './status';
 
-export interface JobResult extends Tally {
-  counts: Report['counts'];
-  problems: Problem[];
+export interface JobResult extends ImportCounts {
+  counts: ImportLog['counts'];
+  problems: FeedError[];
 }
 
 /** Leaves half of the platform's limit for the last batch and for what is derived from it. */
@@ -31,7 +31,7 @@ async function runIfStale(derivation: Derivation, context: ImportContext, { db, 
 }
 
 /** A step that fails is reported and marks its own set, and the others still run. */
-async function runSteps(job: JobName, inputs: JobInputs, report: Report): Promise<Tally> {
+async function runSteps(job: JobName, inputs: JobInputs, report: ImportLog): Promise<ImportCounts> {
   const { db, feed, clock } = inputs;
   const startMs = clock();
   const total = { filesRead: 0, filesLeft: 0 };
@@ -59,7 +59,7 @@ async function runSteps(job: JobName, inputs: JobInputs, report: Report): Promis
 export function runJob(job: JobName, inputs: JobInputs): Promise<JobResult | null> {
   const atMs = inputs.clock();
   return withLease(inputs.db, job, atMs, async () => {
-    const report = new Report();
+    const report = new ImportLog();
     const tally = await runSteps(job, inputs, report);
     const result = { ...tally, counts: report.counts, problems: report.problems() };
     if (result.problems.length > 0) await inputs.db.collection(serverPaths.reports).add({ job, atMs, ...result });

@@ -14,7 +14,7 @@ export interface JobInputs {
   onProgress?: (progress: { set: string; filesDone: number; fileCount: number }) => void;
 }
 
-export interface Tally {
+export interface ImportCounts {
   filesRead: number;
   /** Files that the run had no time for. The next run starts with them. */
   filesLeft: number;
@@ -28,7 +28,7 @@ export async function runImporter(
   context: ImportContext,
   inputs: JobInputs,
   deadlineMs: number,
-): Promise<Tally> {
+): Promise<ImportCounts> {
   const { db, manifest, report } = context;
   const checkpoint = await openCheckpoint(
     db,

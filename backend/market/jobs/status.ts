@@ -4,13 +4,13 @@ import { latestDate } from '@/core/common/dates';
 import type { DataSet, DataSetStatus, MarketStatus } from '@/core/market/status';
 import { paths } from '@/core/common/documents/paths';
 
-export type StatusNews = Partial<DataSetStatus & Pick<MarketStatus, 'label' | 'catalogueHashes'>>;
+export type StatusUpdate = Partial<DataSetStatus & Pick<MarketStatus, 'label' | 'catalogueHashes'>>;
 
 const NO_STATUS: MarketStatus = { label: null, catalogueHashes: [], sets: {} };
 const NO_DATA: DataSetStatus = { latestDate: null, lastGoodAtMs: null, failed: false };
 
 /** A transaction, since the two jobs share the document. A correction of an old row never moves a set's date back. */
-export async function updateStatus(db: Firestore, set: DataSet, news: StatusNews): Promise<void> {
+export async function updateStatus(db: Firestore, set: DataSet, news: StatusUpdate): Promise<void> {
   const ref = db.doc(paths.status);
   await db.runTransaction(async (transaction) => {
     const before = ((await transaction.get(ref)).data() as MarketStatus | undefined) ?? NO_STATUS;

@@ -1,13 +1,13 @@
-import { alertPaths } from '@/core/user/alerts/wishes';
+import { alertPaths } from '@/core/user/alerts/subscriptions';
 import type { Server } from '../../common/server';
-import { onTimetable, onWrite, type FunctionGroup } from '../../common/triggers';
+import { onShanghaiSchedule, onWrite, type FunctionGroup } from '../../common/triggers';
 import { alertUser, sendAlerts } from './send';
 
 export function alertFunctions(server: Server): FunctionGroup {
   return {
     // After the morning's import and two of the evening's, each of which has at most half an hour.
-    send: onTimetable('40 7,20,22 * * *', () => sendAlerts(server), { memory: '2GiB' }),
+    send: onShanghaiSchedule('40 7,20,22 * * *', () => sendAlerts(server), { memory: '2GiB' }),
     // Marks how things stand as the user asks, so that this very evening's change is news.
-    start: onWrite(alertPaths.wishes('{uid}'), ({ params }) => alertUser(server, params.uid)),
+    start: onWrite(alertPaths.subscriptions('{uid}'), ({ params }) => alertUser(server, params.uid)),
   };
 }

@@ -1,21 +1,21 @@
-import type { AlertNews } from '@/core/user/alerts/alert';
+import type { AlertPayload } from '@/core/user/alerts/alert';
 import {
   alertId,
   alertsOf,
-  dividendSighting,
-  fearGreedSighting,
-  indexSighting,
-  managerSighting,
-  type Marks,
-  type Sighting,
-} from '@/core/user/alerts/sightings';
-import { alertPaths, unpackLevel, type AlertWishes } from '@/core/user/alerts/wishes';
+  dividendCondition,
+  fearGreedCondition,
+  indexCondition,
+  managerCondition,
+  type ConditionStates,
+  type AlertCondition,
+} from '@/core/user/alerts/conditions';
+import { alertPaths, unpackLevel, type AlertSubscriptions } from '@/core/user/alerts/subscriptions';
 import { chunksOf } from '@/core/common/collections/chunks';
 import { epochDay, isoDate, shanghaiDay, type EpochDay } from '@/core/common/dates';
 import { ledgerQueries } from '@/core/ledger/sync/queries';
 import { lastOrderDayBefore } from '@/core/market/dealing';
 import { paths } from '@/core/common/documents/paths';
-import { ask } from '@/core/common/documents/queryShape';
+import { bindQuery } from '@/core/common/documents/queryShape';
 import { readDoc } from '../../common/documents';
 import { deliver } from '../notices/deliver';
 import { batchesOf, queryOf } from '../../common/queries';
@@ -26,48 +26,51 @@ import { openMarket, type MarketReader } from './market';
 /** `users/{uid}/alertMarks/mine` holds it as JSON: what the last run saw for this user. */
 interface Memory {
   traded: Traded;
-  marks: Marks;
+  marks: ConditionStates;
 }
 
 const NO_MEMORY: Memory = { traded: { codes: [], rev: 0 }, marks: {} };
 const USERS_AT_ONCE = 20;
 
-async function sightingsFor(
-  wishes: AlertWishes,
+async function conditionsFor(
+  subscriptions: AlertSubscriptions,
   codes: readonly string[],
   market: MarketReader,
   today: EpochDay,
-): Promise<Sighting[]> {
-  const sightings = await Promise.all<Sighting | null | undefined>([
-    ...(wishes.managers ? codes : []).map((code) => market.fund(code).then((fund) => fund && managerSighting(fund))),
-    ...(wishes.dividends ? codes : []).map((code) =>
-      market.fundMarket(code).then((found) => found && dividendSighting(found.fund, today)),
+): Promise<AlertCondition[]> {
+  const conditions = await Promise.all<AlertCondition | null | undefined>([
+    ...(subscriptions.managers ? codes : []).map((code) =>
+      market.fund(code).then((fund) => fund && managerCondition(fund)),
     ),
-    wishes.fearGreed
-      ? market.fearGreed().then((readings) => readings && fearGreedSighting(readings))
+    ...(subscriptions.dividends ? codes : []).map((code) =>
+      market.fundMarket(code).then((found) => found && dividendCondition(found.fund, today)),
+    ),
+    subscriptions.fearGreed
+      ? market.fearGreed().then((readings) => readings && fearGreedCondition(readings))
       : Promise.resolve(null),
-    ...(wishes.indexLevels ?? []).map(async (level) =>
-      indexSighting(unpackLevel(level), (await market.valuations()) ?? []),
+    ...(subscriptions.indexLevels ?? []).map(async (level) =>
+      indexCondition(unpackLevel(level), (await market.valuations()) ?? []),
     ),
   ]);
-  return sightings.filter((sighting) => !!sighting);
+  return conditions.filter((condition) => !!condition);
 }
 
 /** Tells one user what has happened since the last look. The marks move last, so a run that is cut off loses nothing. */
 export async function alertUser({ db, clock }: Server, uid: string, market = openMarket(db)): Promise<void> {
-  const [wishes, watchlist, stored] = await Promise.all([
-    readDoc<AlertWishes>(db, alertPaths.wishes(uid)),
+  const [subscriptions, watchlist, stored] = await Promise.all([
+    readDoc<AlertSubscriptions>(db, alertPaths.subscriptions(uid)),
     readDoc<{ codes: string[] }>(db, paths.watchlist(uid)),
     readDoc<{ packed: string }>(db, alertPaths.marks(uid)),
   ]);
-  if (!wishes) return;
+  if (!subscriptions) return;
   const before = { ...NO_MEMORY, ...(JSON.parse(stored?.packed ?? '{}') as Partial<Memory>) };
   const [today, watched] = [shanghaiDay(clock()), watchlist?.codes ?? []];
-  const traded = wishes.managers || wishes.dividends ? await tradedSince(db, uid, before.traded) : before.traded;
+  const traded =
+    subscriptions.managers || subscriptions.dividends ? await tradedSince(db, uid, before.traded) : before.traded;
   const codes = [...new Set([...watched, ...traded.codes])];
-  const { news, marks } = alertsOf(await sightingsFor(wishes, codes, market, today), before.marks);
+  const { news, marks } = alertsOf(await conditionsFor(subscriptions, codes, market, today), before.marks);
 
-  async function concernsUser(item: AlertNews): Promise<boolean> {
+  async function concernsUser(item: AlertPayload): Promise<boolean> {
     if (!('fundCode' in item) || watched.includes(item.fundCode)) return true;
     const fund = await market.fundMarket(item.fundCode);
     if (!fund) return false;
@@ -90,7 +93,7 @@ export async function alertUser({ db, clock }: Server, uid: string, market = ope
 export async function sendAlerts(server: Server): Promise<void> {
   const market = openMarket(server.db);
   const failures: unknown[] = [];
-  for await (const docs of batchesOf(queryOf(server.db, ask(ledgerQueries.alertWishes, {})))) {
+  for await (const docs of batchesOf(queryOf(server.db, bindQuery(ledgerQueries.alertWishes, {})))) {
     const uids = docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []);
     for (const some of chunksOf(uids, USERS_AT_ONCE))
       await Promise.all(

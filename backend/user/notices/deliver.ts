@@ -4,7 +4,7 @@ import { chunksOf } from '@/core/common/collections/chunks';
 import { noticePath, type Notice } from '@/core/user/notices/notice';
 import { paths } from '@/core/common/documents/paths';
 
-export type Delivery = Pick<Notice<never>, 'id' | 'news' | 'fromId'>;
+export type NewNotice = Pick<Notice<never>, 'id' | 'news' | 'fromId'>;
 
 const INBOXES_PER_COMMIT = 200;
 const PARALLEL_COMMITS = 4;
@@ -14,7 +14,7 @@ export function isOpenAccount(user: DocumentSnapshot): boolean {
 }
 
 /** A transaction, so that an account which closes meanwhile is either seen closed or has the notice erased. */
-function deliverTogether(db: Firestore, uids: readonly string[], delivery: Delivery): Promise<void> {
+function deliverTogether(db: Firestore, uids: readonly string[], delivery: NewNotice): Promise<void> {
   const notice: Notice<FieldValue> = { ...delivery, isRead: false, at: FieldValue.serverTimestamp() };
   const wanted = [
     ...uids.map((uid) => noticePath(uid, delivery.id)),
@@ -32,7 +32,7 @@ function deliverTogether(db: Firestore, uids: readonly string[], delivery: Deliv
 }
 
 /** Puts a notice in these users' inboxes, once each however often it is called. A closed account gets and sends none. */
-export async function deliver(db: Firestore, uids: readonly string[], delivery: Delivery): Promise<void> {
+export async function deliver(db: Firestore, uids: readonly string[], delivery: NewNotice): Promise<void> {
   const groups = chunksOf([...new Set(uids)], INBOXES_PER_COMMIT);
   await pMap(groups, (group) => deliverTogether(db, group, delivery), { concurrency: PARALLEL_COMMITS });
 }

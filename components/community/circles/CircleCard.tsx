@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_JOINED, type Circle } from '@/core/community/circle';
+import { MAX_JOINED, type Circle } from '@/core/community/circle';
 import { useOwnList } from '@/hooks/common/useOwnList';
 import { MEMBERSHIPS, setJoined } from '@/stores/community/circles';
 import { useSession } from '@/stores/user/session';
@@ -12,7 +12,7 @@ import { ItemLine } from '@/components/ui/ItemLine';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
-import { circleDetail, circleEmblem } from './CircleRow';
+import { circleDetail, circleIcon } from './CircleRow';
 
 export function CircleCard({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation();
@@ -23,12 +23,12 @@ export function CircleCard({ circle }: { circle: Circle }): ReactElement {
   const isJoined = joinedIds.includes(id);
   const membership = useAction((account) => setJoined(account, id, !isJoined));
   const toggle = (): void => {
-    if (!isJoined && joinedIds.length >= MOST_JOINED) toast(t('circle.joinedMost'), 'error');
+    if (!isJoined && joinedIds.length >= MAX_JOINED) toast(t('circle.joinedMost'), 'error');
     else if (!membership.isBusy) membership.run();
   };
   return (
     <Card>
-      <ItemLine emblem={circleEmblem(circle)} title={name} detail={circleDetail(t, circle)} />
+      <ItemLine tileIcon={circleIcon(circle)} title={name} detail={circleDetail(t, circle)} />
       {about !== '' && <Text tone="supporting">{about}</Text>}
       <PillRow>
         {isJoined ? (

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
 import { FEED_ORDERS, useCircleFeed, type FeedOrder } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Choice } from '@/components/ui/forms/Choice';
 import { Prompt } from '@/components/ui/Prompt';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { CircleCard } from './CircleCard';
 import { FeedState, postRows } from '../posts/FeedState';
-import { Gone } from '../posts/Gone';
+import { DeletedContent } from '../posts/DeletedContent';
 
 export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circle | null> }): ReactElement {
   const { t } = useTranslation();
@@ -20,8 +20,8 @@ export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circ
   return (
     <DataFrame
       source={source}
-      bones={['card', 'control', 'card']}
-      absent={<Gone what="circle" />}
+      skeleton={['card', 'control', 'card']}
+      absent={<DeletedContent what="circle" />}
       rows={postRows(feed, true)}
     >
       {(circle) => (
@@ -46,7 +46,7 @@ export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circ
 
 export function NewPostButton({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteBar('posts');
+  const bar = useWriteRestriction('posts');
   // A guest goes on, and is asked to sign in there.
   const reason = circle.isClosed ? t('writing.circleClosed') : bar?.cause === 'guest' ? undefined : bar?.text;
   return (

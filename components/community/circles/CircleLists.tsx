@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { MOST_JOINED } from '@/core/community/circle';
+import { MAX_JOINED } from '@/core/community/circle';
 import { useCircleLists, useCircleSearch } from '@/hooks/community/useCircles';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { PagedList } from '@/components/frame/PagedList';
@@ -10,18 +10,18 @@ import { BrowseFundsButton } from '@/components/funds/BrowseFundsButton';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { LIST_BONES } from '@/components/ui/Skeleton';
+import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { CircleRow } from './CircleRow';
 
 const JOINED_AT_FIRST = 8;
 
 export function CircleLists({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const [mostJoined, setMostJoined] = useState(JOINED_AT_FIRST);
+  const [maxJoined, setMostJoined] = useState(JOINED_AT_FIRST);
   return (
     <DataFrame
-      source={useCircleLists(mostJoined)}
-      bones={LIST_BONES}
+      source={useCircleLists(maxJoined)}
+      skeleton={LIST_SKELETON}
       rows={{ of: ({ others }) => others, keyOf: ({ id }) => id, render: (circle) => <CircleRow circle={circle} /> }}
     >
       {({ joined, joinedCount, others }) => (
@@ -30,11 +30,11 @@ export function CircleLists({ children }: { children: ReactNode }): ReactElement
           {joined.length > 0 && (
             <>
               <SectionTitle title={t('circle.mine')}>
-                {joinedCount > mostJoined && (
+                {joinedCount > maxJoined && (
                   <Button
                     look="plain"
                     label={t('circle.allMine', { count: joinedCount })}
-                    onPress={() => setMostJoined(MOST_JOINED)}
+                    onPress={() => setMostJoined(MAX_JOINED)}
                   />
                 )}
               </SectionTitle>

@@ -5,11 +5,11 @@ import type { ListedCircle } from '@/hooks/community/useCircles';
 import { openCircle } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import type { Emblem } from '@/components/ui/IconTile';
+import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag } from '@/components/ui/Tag';
 
-export function circleEmblem({ fundCode }: ListedCircle): Emblem {
+export function circleIcon({ fundCode }: ListedCircle): TileIcon {
   return fundCode ? { icon: 'trending-up', tone: 'information' } : { icon: 'hash', tone: 'accent' };
 }
 
@@ -25,7 +25,7 @@ export function CircleRow({ circle, onPress }: { circle: ListedCircle; onPress?:
   const { t } = useTranslation();
   return (
     <Card onPress={onPress ?? (() => openCircle(circle.id))}>
-      <ItemLine emblem={circleEmblem(circle)} title={circle.name} detail={circleDetail(t, circle)}>
+      <ItemLine tileIcon={circleIcon(circle)} title={circle.name} detail={circleDetail(t, circle)}>
         {circle.isClosed ? <Tag label={t('circle.closed')} /> : <Icon name="chevron-right" tone="faint" />}
       </ItemLine>
     </Card>

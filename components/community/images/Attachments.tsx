@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { MOST_PHOTOS } from '@/core/community/photos';
-import { MOST_TAGS } from '@/core/community/post';
+import { MAX_PHOTOS } from '@/core/community/photos';
+import { MAX_TAGS } from '@/core/community/post';
 import { packTag, type Tag } from '@/core/community/tags';
 import { useDraftThumbnail, type PhotoAttacher } from '@/hooks/community/useComposer';
-import { changeUnsent, detachPhoto, type Unsent } from '@/stores/community/unsent';
+import { changePostDraft, detachPhoto, type PostDraft } from '@/stores/community/postDrafts';
 import { FundPicker, ManagerPicker } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -17,7 +17,7 @@ import { Thumbnail, ThumbnailGrid } from './Thumbnails';
 
 interface AttachmentsProps {
   draftKey: string;
-  draft: Unsent;
+  draft: PostDraft;
   attacher: PhotoAttacher;
 }
 
@@ -29,18 +29,18 @@ function DraftPhoto({ id, place, onRemove }: { id: string; place: number; onRemo
 export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: AttachmentsProps): ReactElement {
   const { t } = useTranslation();
   const [picking, setPicking] = useState<Tag['kind'] | null>(null);
-  const setTags = (changed: string[]): void => changeUnsent(draftKey, () => ({ tags: [...new Set(changed)] }));
+  const setTags = (changed: string[]): void => changePostDraft(draftKey, () => ({ tags: [...new Set(changed)] }));
   const addTag = (tag: Tag): void => setTags([...tags, packTag(tag)]);
   const pickTag = (kind: Tag['kind']): void =>
-    tags.length < MOST_TAGS ? setPicking(kind) : toast(t('composer.mostTags'), 'error');
+    tags.length < MAX_TAGS ? setPicking(kind) : toast(t('composer.maxTags'), 'error');
   return (
     <>
       <PillRow>
         <Pill
           icon="image"
-          label={t('composer.photos', { count: photoIds.length, most: MOST_PHOTOS })}
+          label={t('composer.photos', { count: photoIds.length, most: MAX_PHOTOS })}
           spoken={t('composer.addPhotos')}
-          onPress={() => (photoIds.length < MOST_PHOTOS ? attacher.pick() : toast(t('composer.mostPhotos'), 'error'))}
+          onPress={() => (photoIds.length < MAX_PHOTOS ? attacher.pick() : toast(t('composer.maxPhotos'), 'error'))}
         />
         <Pill icon="trending-up" label={t('composer.tagFund')} onPress={() => pickTag('fund')} />
         <Pill icon="user" label={t('composer.tagManager')} onPress={() => pickTag('manager')} />
@@ -50,7 +50,7 @@ export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: A
           <Button look="outlined" label={t('photo.openSettings')} onPress={() => void Linking.openSettings()} />
         </Notice>
       )}
-      {attacher.problems.length > 0 && <Notice tone="warning" text={attacher.problems.join('\n')} />}
+      {attacher.errors.length > 0 && <Notice tone="warning" text={attacher.errors.join('\n')} />}
       <PostTags tags={tags} onRemove={(tag) => setTags(tags.filter((each) => each !== tag))} />
       {photoIds.length > 0 && (
         <ThumbnailGrid>
@@ -59,7 +59,7 @@ export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: A
           ))}
         </ThumbnailGrid>
       )}
-      {attacher.isBusy && <Skeleton bones={['row']} />}
+      {attacher.isBusy && <Skeleton skeleton={['row']} />}
       {picking === 'fund' && (
         <FundPicker
           onPick={({ code, name }) => addTag({ kind: 'fund', id: code, name })}

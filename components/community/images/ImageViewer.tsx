@@ -8,7 +8,7 @@ import { jpegUri } from '@/core/community/photos';
 import type { ImageDoc } from '@/core/community/post';
 import { usePalette } from '@/hooks/common/usePalette';
 import { useImageDoc } from '@/hooks/community/usePosts';
-import { Awaited } from '@/components/frame/Awaited';
+import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ZoomableImage } from './ZoomableImage';
@@ -41,7 +41,7 @@ export function ImageViewer({ paths, place, onMove, onClose }: ImageViewerProps)
           <ZoomableImage key={place} uri={jpegUri(source.data.jpeg)} label={title} onSwipe={turn} />
         ) : (
           <View style={styles.waiting}>
-            <Awaited source={source} bones={['chart']} />
+            <DataPlaceholder source={source} skeleton={['chart']} />
           </View>
         )}
         {paths.length > 1 && (

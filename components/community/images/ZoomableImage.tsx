@@ -11,14 +11,14 @@ interface ZoomableImageProps {
   onSwipe: (by: number) => void;
 }
 
-const MOST_ZOOM = 8;
+const MAX_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 2.5;
 
 export function ZoomableImage({ uri, label, onSwipe }: ZoomableImageProps): ReactElement {
   const frame = useSharedValue({ width: 0, height: 0 });
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
   const show = (zoom: number, byX = 0, byY = 0): void => {
-    const scale = clamp(zoom, 1, MOST_ZOOM);
+    const scale = clamp(zoom, 1, MAX_ZOOM);
     const within = (offset: number, extent: number): number =>
       clamp(offset, (extent * (1 - scale)) / 2, (extent * (scale - 1)) / 2);
     view.set({

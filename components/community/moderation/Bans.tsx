@@ -9,11 +9,11 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useOrder } from './useOrder';
+import { useModerationCommand } from './useModerationCommand';
 
 export function Bans(): ReactElement {
   const { t } = useTranslation();
-  const order = useOrder();
+  const order = useModerationCommand();
   const nowMs = useNow();
   return (
     <PagedList

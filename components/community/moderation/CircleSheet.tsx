@@ -5,13 +5,13 @@ import { Sheet } from '@/components/onDemand';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { useOrder } from './useOrder';
+import { useModerationCommand } from './useModerationCommand';
 
 export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [{ id, name, about, isClosed }, setTopic] = useState(circle);
   const change = (typed: Partial<Topic>): void => setTopic((before) => ({ ...before, ...typed }));
-  const { run, isBusy, failure } = useOrder(onClose);
+  const { run, isBusy, failure } = useModerationCommand(onClose);
   return (
     <Sheet title={t(circle.name ? 'staff.circles.edit' : 'staff.circles.add')} onClose={onClose}>
       {fundCodeOfCircle(id) === null && (

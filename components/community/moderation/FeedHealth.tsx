@@ -16,14 +16,14 @@ import { Text } from '@/components/ui/Text';
 
 const TONES = { failed: 'danger', skipped: 'warning', held: 'warning', loaded: 'supporting' } as const;
 const HEALTH_TONES = { failing: 'danger', delayed: 'warning', working: 'good' } as const;
-const PROBLEMS_AT_FIRST = 3;
-const PROBLEMS_A_TAP = 30;
+const ERRORS_AT_FIRST = 3;
+const ERRORS_A_TAP = 30;
 
 const keyOf = ({ job, atMs }: ImportReport): string => `${job}-${atMs}`;
 
 function ReportCard({ report: { job, atMs, counts, problems } }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(PROBLEMS_AT_FIRST);
+  const [shown, setShown] = useState(ERRORS_AT_FIRST);
   return (
     <Card>
       <Text kind="row">{`${t(`staff.feed.job.${job}`)} · ${shanghaiDateTime(atMs)}`}</Text>
@@ -47,7 +47,7 @@ function ReportCard({ report: { job, atMs, counts, problems } }: { report: Impor
         </View>
       ))}
       {problems.length > shown && (
-        <Button look="plain" label={t('staff.feed.more')} onPress={() => setShown(shown + PROBLEMS_A_TAP)} />
+        <Button look="plain" label={t('staff.feed.more')} onPress={() => setShown(shown + ERRORS_A_TAP)} />
       )}
     </Card>
   );
@@ -60,7 +60,7 @@ export function FeedHealth(): ReactElement {
     <DataFrame
       hasNoFigures
       source={source}
-      bones={['chart', 'card']}
+      skeleton={['chart', 'card']}
       rows={{
         of: ({ reports }) => reports.docs,
         keyOf,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LogEntry } from '@/core/community/log';
+import type { ModerationLogEntry } from '@/core/community/log';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { useModerationLog } from '@/hooks/community/useModeration';
 import { usePerson } from '@/hooks/community/usePerson';
@@ -11,7 +11,11 @@ import { Card } from '@/components/ui/Card';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Text } from '@/components/ui/Text';
 
-function Entry({ entry: { action, moderatorId, subjectId, detail, at } }: { entry: LogEntry<number> }): ReactElement {
+function Entry({
+  entry: { action, moderatorId, subjectId, detail, at },
+}: {
+  entry: ModerationLogEntry<number>;
+}): ReactElement {
   const { t } = useTranslation();
   const moderator = usePerson(moderatorId ?? DELETED_USER_ID).data;
   const by =
@@ -19,7 +23,7 @@ function Entry({ entry: { action, moderatorId, subjectId, detail, at } }: { entr
   return (
     <Card>
       <ItemLine
-        emblem={{ icon: moderatorId === null ? 'cpu' : 'shield', tone: 'information' }}
+        tileIcon={{ icon: moderatorId === null ? 'cpu' : 'shield', tone: 'information' }}
         title={t(`staff.done.${action}`)}
         detail={[by, localDateTime(at)].filter(Boolean).join(' · ')}
       />

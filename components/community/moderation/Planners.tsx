@@ -6,17 +6,17 @@ import { PagedList } from '@/components/frame/PagedList';
 import { Card } from '@/components/ui/Card';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import type { UnreasonedOrder } from './ReasonSheet';
-import { useOrder } from './useOrder';
+import type { CommandWithoutReason } from './ReasonSheet';
+import { useModerationCommand } from './useModerationCommand';
 
 interface PlannersProps {
   /** For an order that needs a reason. */
-  onAsk: (order: UnreasonedOrder) => void;
+  onAsk: (order: CommandWithoutReason) => void;
 }
 
 export function Applications({ onAsk }: PlannersProps): ReactElement {
   const { t } = useTranslation();
-  const order = useOrder();
+  const order = useModerationCommand();
   return (
     <PagedList
       list={useApplications()}

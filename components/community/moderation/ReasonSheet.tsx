@@ -1,18 +1,18 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderAbout } from '@/core/community/moderation';
+import type { CommandOf } from '@/core/community/moderation';
 import { NOTE_MAX_LENGTH } from '@/core/community/report';
 import { Sheet } from '@/components/onDemand';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { useOrder } from './useOrder';
+import { useModerationCommand } from './useModerationCommand';
 
 type Unreasoned<Each> = Each extends unknown ? Omit<Each, 'reason'> : never;
 
-export type UnreasonedOrder = Unreasoned<OrderAbout<'reason'>>;
+export type CommandWithoutReason = Unreasoned<CommandOf<'reason'>>;
 
 interface ReasonSheetProps {
-  order: UnreasonedOrder;
+  order: CommandWithoutReason;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -21,7 +21,7 @@ interface ReasonSheetProps {
 export function ReasonSheet({ order, onClose, children }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
-  const { run, isBusy, failure } = useOrder(onClose);
+  const { run, isBusy, failure } = useModerationCommand(onClose);
   const title = t(`staff.action.${order.action}`);
   return (
     <Sheet title={title} onClose={onClose}>

@@ -14,7 +14,7 @@ import { Pill, PillRow } from '@/components/ui/Pill';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useOrder } from './useOrder';
+import { useModerationCommand } from './useModerationCommand';
 
 /** A post, a reply, a comment or a user. */
 type Reported = Partial<Post<number>> & { id: string; userId?: string; bio?: string };
@@ -32,9 +32,9 @@ export function ReviewCard({
 }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { data: target, isLoading } = usePrivateDoc<Reported>(() => targetPath);
-  const order = useOrder();
+  const order = useModerationCommand();
   if (!target)
-    return isLoading ? <Skeleton bones={['card']} /> : <Notice tone="warning" text={t('staff.queue.unread')} />;
+    return isLoading ? <Skeleton skeleton={['card']} /> : <Notice tone="warning" text={t('staff.queue.unread')} />;
 
   const [kind, authorId, postId] = [kindAt(targetPath) ?? 'post', authorIdOf(target), postIdAt(targetPath)];
   const { id, text = target.bio, imageUrls = [], tags = [], status, hiddenReason } = target;

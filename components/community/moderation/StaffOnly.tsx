@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberScreen } from '@/components/user/account/MemberScreen';
 import { BackHeader } from '@/components/frame/Headers';
-import { DeadEnd } from '@/components/shell/DeadEnd';
+import { ErrorScreen } from '@/components/shell/ErrorScreen';
 
 /** A courtesy only. The rules and the functions are what keep others out. */
 export function StaffOnly({ children }: { children: ReactElement }): ReactElement {
@@ -11,7 +11,7 @@ export function StaffOnly({ children }: { children: ReactElement }): ReactElemen
   return (
     <MemberScreen header={<BackHeader title={t('staff.title')} parent="/me" />}>
       {(_, me) =>
-        me.role === 'moderator' ? children : <DeadEnd cause="staffOnly" onWayOut={() => router.dismissTo('/')} />
+        me.role === 'moderator' ? children : <ErrorScreen cause="staffOnly" onWayOut={() => router.dismissTo('/')} />
       }
     </MemberScreen>
   );

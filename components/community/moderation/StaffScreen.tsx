@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 
-export const DESK_ICONS = {
+export const STAFF_ICONS = {
   queue: 'flag',
   bans: 'user-x',
   planners: 'award',
@@ -14,7 +14,7 @@ export const DESK_ICONS = {
 } as const;
 
 interface StaffScreenProps {
-  desk: keyof typeof DESK_ICONS;
+  desk: keyof typeof STAFF_ICONS;
   /** Stays under the title. */
   switcher?: ReactNode;
   footer?: ReactNode;

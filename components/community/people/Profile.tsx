@@ -8,9 +8,9 @@ import { usePostsOf } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { ContentMenu } from '../ContentMenu';
 import { FeedState, postRows } from '../posts/FeedState';
-import { Gone } from '../posts/Gone';
+import { DeletedContent } from '../posts/DeletedContent';
 import { DataFrame } from '@/components/frame/DataFrame';
-import { useOrder } from '../moderation/useOrder';
+import { useModerationCommand } from '../moderation/useModerationCommand';
 import { OwnerPortfolios } from '@/components/portfolios/lists/OwnerPortfolios';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -30,8 +30,8 @@ export function Profile({ uid, isMe, source }: ProfileProps): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={['chart', 'card']}
-      absent={<Gone what="person" />}
+      skeleton={['chart', 'card']}
+      absent={<DeletedContent what="person" />}
       rows={isBlocked ? undefined : postRows(feed)}
     >
       {(person) => (
@@ -54,7 +54,7 @@ export function Profile({ uid, isMe, source }: ProfileProps): ReactElement {
 
 export function PersonMenu({ person: { id, bannedUntil } }: { person: User<number> }): ReactElement {
   const { t } = useTranslation();
-  const order = useOrder();
+  const order = useModerationCommand();
   const unban = (): void => order.run({ action: 'unban', userId: id });
   return (
     <ContentMenu

@@ -4,7 +4,7 @@ import type { Paged } from '@/hooks/common/usePaged';
 import type { Feed } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import type { SeenPost } from '@/lib/community/posts';
-import { Awaited } from '@/components/frame/Awaited';
+import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import type { Rows } from '@/components/frame/DataFrame';
 import { Button } from '@/components/ui/Button';
 import { PostCard } from './PostCard';
@@ -21,7 +21,7 @@ export function postRows({ data }: Feed, isInCircle = false): Rows<unknown, Seen
 /** What stands above a list of writings while it has no rows. `children` say that there are none. */
 export function FeedState({ feed, children }: { feed: ScreenData<Paged<unknown>>; children: ReactElement }): ReactNode {
   const { t } = useTranslation();
-  if (!feed.data) return <Awaited source={feed} bones={['card', 'card']} />;
+  if (!feed.data) return <DataPlaceholder source={feed} skeleton={['card', 'card']} />;
   if (feed.data.docs.length > 0) return null;
   // Whole pages can be by people whom the reader has blocked.
   return feed.data.hasMore ? (

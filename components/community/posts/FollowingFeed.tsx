@@ -10,7 +10,7 @@ export function FollowingFeed(): ReactElement {
   const { t } = useTranslation();
   const feed = useFollowingFeed();
   return (
-    <DataFrame source={feed} bones={['card', 'card', 'card']} rows={postRows(feed)}>
+    <DataFrame source={feed} skeleton={['card', 'card', 'card']} rows={postRows(feed)}>
       {() => (
         <FeedState feed={feed}>
           <Prompt picture="users" title={t('person.quietFeed.title')} body={t('person.quietFeed.body')}>

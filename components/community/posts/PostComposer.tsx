@@ -6,7 +6,7 @@ import { formatWhole } from '@/core/common/format';
 import { useComposer, usePhotoAttacher } from '@/hooks/community/useComposer';
 import { sendPost } from '@/stores/community/posts';
 import type { Account } from '@/stores/user/session';
-import { discardUnsent, unsentKey } from '@/stores/community/unsent';
+import { discardPostDraft, postDraftKey } from '@/stores/community/postDrafts';
 import { BackHeader, goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -21,12 +21,12 @@ import { Attachments } from '../images/Attachments';
 export function PostComposer({ account, circle }: { account: Account; circle: Circle }): ReactElement {
   const { t } = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const [key, parent] = [unsentKey(account.uid, communityPaths.circle(circle.id)), `/circle/${circle.id}`];
+  const [key, parent] = [postDraftKey(account.uid, communityPaths.circle(circle.id)), `/circle/${circle.id}`];
   const leaveSaying = (words: string): void => {
     toast(words);
     goBack(parent);
   };
-  const { draft, length, mostLength, isEmpty, bar, failure, isSending, write, send } = useComposer(
+  const { draft, length, maxLength, isEmpty, bar, failure, isSending, write, send } = useComposer(
     key,
     'posts',
     (written) => sendPost(account, circle.id, written),
@@ -66,10 +66,10 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
           value={draft.text}
           onChangeText={write}
           readOnly={isSending}
-          isWrong={length > mostLength}
+          isWrong={length > maxLength}
         />
-        <Text kind="fine" tone={length > mostLength ? 'danger' : 'faint'} align="right">
-          {formatWhole(length)} / {formatWhole(mostLength)}
+        <Text kind="fine" tone={length > maxLength ? 'danger' : 'faint'} align="right">
+          {formatWhole(length)} / {formatWhole(maxLength)}
         </Text>
         <Attachments draftKey={key} draft={draft} attacher={attacher} />
         <Text kind="note" tone="faint">
@@ -81,7 +81,7 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
           title={t('composer.discard.title')}
           body={t('composer.discard.body')}
           confirmLabel={t('composer.discard.action')}
-          onConfirm={() => void discardUnsent(key).then(() => leaveSaying(t('composer.discard.done')))}
+          onConfirm={() => void discardPostDraft(key).then(() => leaveSaying(t('composer.discard.done')))}
           onClose={() => setIsDiscarding(false)}
         />
       )}

@@ -4,12 +4,12 @@ import { communityPaths } from '@/core/community/paths';
 import type { Post } from '@/core/community/post';
 import { deletePost } from '@/stores/community/posts';
 import { goBack } from '@/components/frame/Headers';
-import { useOrder } from '../moderation/useOrder';
+import { useModerationCommand } from '../moderation/useModerationCommand';
 import { ContentMenu } from '../ContentMenu';
 
 export function PostMenu({ post, isWhole }: { post: Post<number>; isWhole?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const order = useOrder();
+  const order = useModerationCommand();
   const [targetPath, isHidden] = [communityPaths.post(post.id), post.status === 'hidden'];
   const action = post.pinned ? 'unpin' : 'pin';
   return (

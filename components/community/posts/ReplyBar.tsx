@@ -4,12 +4,12 @@ import { communityPaths } from '@/core/community/paths';
 import { useComposer } from '@/hooks/community/useComposer';
 import { sendReply } from '@/stores/community/posts';
 import type { Account } from '@/stores/user/session';
-import { unsentKey } from '@/stores/community/unsent';
+import { postDraftKey } from '@/stores/community/postDrafts';
 import { SendBar } from '@/components/ui/forms/SendBar';
 
 export function ReplyBar({ account, postId }: { account: Account; postId: string }): ReactElement {
   const { t } = useTranslation();
-  const key = unsentKey(account.uid, communityPaths.post(postId));
+  const key = postDraftKey(account.uid, communityPaths.post(postId));
   const { draft, bar, failure, isSending, write, send } = useComposer(key, 'replies', (written) =>
     sendReply(account, postId, written),
   );

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { Byline } from '../people/Byline';
 import { ContentMenu } from '../ContentMenu';
 import { FeedState } from './FeedState';
-import { Gone } from './Gone';
+import { DeletedContent } from './DeletedContent';
 import { PostCard } from './PostCard';
 
 function ReplyCard({ reply }: { reply: Reply<number> }): ReactElement {
@@ -40,8 +40,8 @@ export function Thread({ source }: { source: ScreenData<SeenPost | null> }): Rea
   return (
     <DataFrame
       source={source}
-      bones={['chart', 'row', 'row']}
-      absent={<Gone what="post" />}
+      skeleton={['chart', 'row', 'row']}
+      absent={<DeletedContent what="post" />}
       rows={{ of: () => docs, keyOf: ({ id }) => id, render: (reply) => <ReplyCard reply={reply} />, onEnd: loadMore }}
     >
       {(post) => (

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { useTrays, type TrayItem, type TrayKind } from '@/stores/funds/trays';
-import { Awaited } from '@/components/frame/Awaited';
+import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { FundPicker, ManagerPicker } from '@/components/onDemand';
 import { pickForComparing } from './ComparePill';
-import { Lineup } from './Lineup';
+import { ComparedList } from './ComparedList';
 
 interface CompareScreenProps<Data> {
   kind: TrayKind;
@@ -29,9 +29,13 @@ export function CompareScreen<Data>({ kind, source, detailOf, children }: Compar
       <DataFrame source={{ ...source, data: { compared: source.data } }}>
         {({ compared }) => (
           <>
-            <Lineup kind={kind} detailOf={detailOf} onAdd={() => setIsPicking(true)} />
+            <ComparedList kind={kind} detailOf={detailOf} onAdd={() => setIsPicking(true)} />
             {count >= 2 &&
-              (compared ? children(compared) : <Awaited source={source} bones={['chart', 'control', 'card']} />)}
+              (compared ? (
+                children(compared)
+              ) : (
+                <DataPlaceholder source={source} skeleton={['chart', 'control', 'card']} />
+              ))}
           </>
         )}
       </DataFrame>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { formatPoints } from '@/core/common/format';
-import type { Holding } from '@/core/funds/stocks/stocks';
+import type { StockHolding } from '@/core/funds/stocks/stocks';
 import { openStock } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -11,7 +11,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
-export function FundHoldings({ holdings }: { holdings: readonly Holding[] }): ReactElement {
+export function FundHoldings({ holdings }: { holdings: readonly StockHolding[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <>

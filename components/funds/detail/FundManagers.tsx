@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Fund } from '@/core/funds/fund';
 import { openManager } from '@/components/links';
-import { MANAGER_EMBLEM } from '../managers/ManagerRow';
+import { MANAGER_ICON } from '../managers/ManagerRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ItemLine } from '@/components/ui/ItemLine';
@@ -22,7 +22,7 @@ export function FundManagers({ fund: { managers } }: { fund: Fund }): ReactEleme
       {managers.map(({ id, name, from }) => (
         <Card key={`${id} ${from}`} onPress={() => openManager(id)}>
           <ItemLine
-            emblem={MANAGER_EMBLEM}
+            tileIcon={MANAGER_ICON}
             title={name}
             detail={from === null ? t('manager.undated') : t('manager.since', { from })}
           >

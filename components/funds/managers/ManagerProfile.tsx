@@ -15,7 +15,7 @@ import { ItemLine } from '@/components/ui/ItemLine';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { ManagerChart } from './ManagerChart';
-import { MANAGER_EMBLEM } from './ManagerRow';
+import { MANAGER_ICON } from './ManagerRow';
 
 function TenureCard({ fund }: { fund: ManagedFund }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ function Overview(data: Managers): ReactElement {
   return (
     <>
       <Card>
-        <ItemLine emblem={MANAGER_EMBLEM} title={name} detail={company ?? MISSING}>
+        <ItemLine tileIcon={MANAGER_ICON} title={name} detail={company ?? MISSING}>
           <ComparePill kind="managers" item={manager} />
         </ItemLine>
         <FactStrip kind="section" facts={facts} />
@@ -67,7 +67,7 @@ export function ManagerProfile({ id }: { id: string }): ReactElement {
   return (
     <DataFrame
       source={useManagers([id])}
-      bones={['card', 'line', 'chart']}
+      skeleton={['card', 'line', 'chart']}
       rows={{
         of: ({ managers }) => managers[0].funds,
         keyOf: ({ code, from }) => `${code} ${from}`,

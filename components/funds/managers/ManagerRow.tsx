@@ -6,10 +6,10 @@ import { yearsText } from '@/locales/text/figures';
 import type { Rows } from '@/components/frame/DataFrame';
 import { Card } from '@/components/ui/Card';
 import { EndFigure } from '@/components/ui/Facts';
-import type { Emblem } from '@/components/ui/IconTile';
+import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 
-export const MANAGER_EMBLEM: Emblem = { icon: 'user', tone: 'paid' };
+export const MANAGER_ICON: TileIcon = { icon: 'user', tone: 'paid' };
 
 /** The company, the years and the funds tell two managers of one name apart. */
 function ManagerRow({ manager, onPress }: { manager: ManagerSummary; onPress: () => void }): ReactElement {
@@ -18,7 +18,7 @@ function ManagerRow({ manager, onPress }: { manager: ManagerSummary; onPress: ()
   const details = [company, tenureYears !== null && yearsText(t, tenureYears), t('funds.count', { count: fundCount })];
   return (
     <Card onPress={onPress}>
-      <ItemLine emblem={MANAGER_EMBLEM} title={name} detail={details.filter(Boolean).join(' · ')}>
+      <ItemLine tileIcon={MANAGER_ICON} title={name} detail={details.filter(Boolean).join(' · ')}>
         <EndFigure label={t('score.title')} text={formatWhole(score)} />
       </ItemLine>
     </Card>

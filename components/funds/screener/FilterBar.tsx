@@ -2,18 +2,22 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import { conditionsOf, PRESETS, without } from '@/core/funds/catalogue/screener';
-import type { Screened } from '@/hooks/funds/useScreener';
+import type { ScreenerResult } from '@/hooks/funds/useScreener';
 import { setFilter } from '@/stores/funds/screener';
 import { Button } from '@/components/ui/Button';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Sideways } from '@/components/ui/Sideways';
+import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { FilterSheet } from './FilterSheet';
 import { conditionText, figureLabel } from './screenFacts';
 import { SortSheet } from './SortSheet';
 
 /** The match count and the order, over the conditions in force or, with none, some presets to start from. */
-export function FilterBar({ screened: { catalogue, filter, order, rows } }: { screened: Screened }): ReactElement {
+export function FilterBar({
+  screened: { catalogue, filter, order, rows },
+}: {
+  screened: ScreenerResult;
+}): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
   const conditions = conditionsOf(filter);
@@ -29,12 +33,12 @@ export function FilterBar({ screened: { catalogue, filter, order, rows } }: { sc
         />
       </SectionTitle>
       {conditions.length === 0 ? (
-        <Sideways>
+        <HorizontalScroll>
           {opener}
           {keysOf(PRESETS).map((preset) => (
             <Pill key={preset} label={t(`screener.preset.${preset}`)} onPress={() => setFilter(PRESETS[preset])} />
           ))}
-        </Sideways>
+        </HorizontalScroll>
       ) : (
         <PillRow>
           {opener}

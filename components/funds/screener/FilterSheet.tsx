@@ -44,22 +44,22 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
   const sizeUnits = sizeUnitsPerBn(i18n.language);
   const { values, handleChange, setValues, submitForm } = useFormik({
     initialValues: entryOfFilter(initial, sizeUnits),
-    validate: (entry) => readFilterEntry(entry, sizeUnits).problems,
+    validate: (entry) => readFilterEntry(entry, sizeUnits).errors,
     onSubmit(entry) {
       setFilter(readFilterEntry(entry, sizeUnits).filter);
       onClose();
     },
   });
-  const { filter, problems } = readFilterEntry(values, sizeUnits);
-  const isReadable = Object.keys(problems).length === 0;
+  const { filter, errors } = readFilterEntry(values, sizeUnits);
+  const isReadable = Object.keys(errors).length === 0;
 
   function limitField(figure: ScreenFigure): ReactElement {
     const label = figureLabel(t, figure, values.riskPeriod);
-    const problem = limitsOn(figure)
-      .flatMap((limit) => problems[limit] ?? [])
+    const error = limitsOn(figure)
+      .flatMap((limit) => errors[limit] ?? [])
       .at(0);
     return (
-      <Field key={figure} label={label} error={problem && t(`problem.${problem}`, { decimals: 2 })}>
+      <Field key={figure} label={label} error={error && t(`error.${error}`, { decimals: 2 })}>
         <View style={styles.pair}>
           {limitsOn(figure).map((limit) => (
             <View key={limit} style={styles.half}>
@@ -69,7 +69,7 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
                 placeholder={t(`screener.${LIMITS[limit].side}`)}
                 value={values[limit]}
                 onChangeText={handleChange(limit)}
-                isWrong={limit in problems}
+                isWrong={limit in errors}
                 keyboardType={SIGNED_FIGURES.includes(figure) ? SIGNED_KEYPAD : 'decimal-pad'}
                 after={
                   figure !== 'sharpe' && (

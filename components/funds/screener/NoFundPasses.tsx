@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_FILTER, tightestCondition, without } from '@/core/funds/catalogue/screener';
-import type { Screened } from '@/hooks/funds/useScreener';
+import type { ScreenerResult } from '@/hooks/funds/useScreener';
 import { setFilter } from '@/stores/funds/screener';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { conditionText } from './screenFacts';
 
-export function NoFundPasses({ screened: { catalogue, filter } }: { screened: Screened }): ReactElement {
+export function NoFundPasses({ screened: { catalogue, filter } }: { screened: ScreenerResult }): ReactElement {
   const { t } = useTranslation();
   const tightest = tightestCondition(catalogue, filter);
   const advice =

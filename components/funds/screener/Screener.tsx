@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { summaryAt } from '@/core/funds/catalogue/catalogue';
 import { keysOf } from '@/core/common/collections/records';
 import { LIMITS, type ScreenFigure } from '@/core/funds/catalogue/screener';
-import { useScreener, type Screened } from '@/hooks/funds/useScreener';
+import { useScreener, type ScreenerResult } from '@/hooks/funds/useScreener';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { FundRow } from '../FundRow';
 import { FilterBar } from './FilterBar';
@@ -14,7 +14,7 @@ import { screenFact } from './screenFacts';
 const USUAL_FIGURES: ScreenFigure[] = ['return1y', 'return3y', 'maxDrawdown', 'score'];
 
 /** The figure sorted by, then all those filtered on, then the usual ones until there are four. */
-function shownFigures({ filter, order }: Screened): ScreenFigure[] {
+function shownFigures({ filter, order }: ScreenerResult): ScreenFigure[] {
   const chosen = new Set([order.figure, ...keysOf(filter.limits).map((limit) => LIMITS[limit].figure)]);
   return [...new Set([...chosen, ...USUAL_FIGURES])].slice(0, Math.max(chosen.size, USUAL_FIGURES.length));
 }
@@ -23,7 +23,7 @@ export function Screener(): ReactElement {
   const { t } = useTranslation();
   const source = useScreener();
 
-  function render(row: number, screened: Screened): ReactElement {
+  function render(row: number, screened: ScreenerResult): ReactElement {
     const fund = summaryAt(screened.catalogue, row);
     const [figure, ...more] = shownFigures(screened).map((each) =>
       screenFact(t, fund, each, screened.filter.riskPeriod),
@@ -34,7 +34,7 @@ export function Screener(): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={['row', 'line', 'control', 'card', 'card']}
+      skeleton={['row', 'line', 'control', 'card', 'card']}
       rows={{ of: ({ rows }) => rows, keyOf: String, render }}
     >
       {(screened) => (

@@ -14,16 +14,16 @@ import { openStock } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
 import { FactStrip } from '@/components/ui/Facts';
-import type { Emblem } from '@/components/ui/IconTile';
+import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
-import { LIST_BONES } from '@/components/ui/Skeleton';
+import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 
 const VIEWS = ['all', ...SHARE_CHANGES] as const;
 
-const EMBLEMS: Record<ShareChange | 'same', Emblem> = {
+const EMBLEMS: Record<ShareChange | 'same', TileIcon> = {
   new: { icon: 'plus', tone: 'information' },
   raised: { icon: 'arrow-up', tone: 'gain' },
   cut: { icon: 'arrow-down', tone: 'loss' },
@@ -35,11 +35,11 @@ function SharesCard({ holding }: { holding: InstitutionHolding }): ReactElement 
   const { t } = useTranslation();
   const { stockCode, stockName, shares, changeShares } = holding;
   const change = shareChangeOf(holding);
-  const emblem = EMBLEMS[change ?? 'same'];
+  const tileIcon = EMBLEMS[change ?? 'same'];
   return (
     <Card onPress={() => openStock(stockCode)}>
-      <ItemLine emblem={emblem} title={stockName} detail={stockCode}>
-        {change && <Tag tone={emblem.tone} label={t(`institutions.change.${change}`)} />}
+      <ItemLine tileIcon={tileIcon} title={stockName} detail={stockCode}>
+        {change && <Tag tone={tileIcon.tone} label={t(`institutions.change.${change}`)} />}
       </ItemLine>
       <FactStrip
         facts={[
@@ -47,7 +47,7 @@ function SharesCard({ holding }: { holding: InstitutionHolding }): ReactElement 
           changeShares !== null && {
             label: t('institutions.sinceLast'),
             text: formatWholeChange(changeShares),
-            tone: emblem.tone,
+            tone: tileIcon.tone,
           },
         ]}
       />
@@ -69,7 +69,7 @@ export function InstitutionHoldings({ id }: { id: string }): ReactElement {
   return (
     <DataFrame
       source={useInstitution(id)}
-      bones={LIST_BONES}
+      skeleton={LIST_SKELETON}
       rows={{
         of: (institution) => within(institution, view),
         keyOf: ({ stockCode }) => stockCode,

@@ -8,7 +8,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { Card } from '@/components/ui/Card';
 import { EndFigure } from '@/components/ui/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
-import { LIST_BONES } from '@/components/ui/Skeleton';
+import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 
 export function InstitutionList(): ReactElement {
@@ -16,7 +16,7 @@ export function InstitutionList(): ReactElement {
   const render = ({ id, name, reportDate, stockCount }: InstitutionSummary): ReactElement => (
     <Card onPress={() => router.push({ pathname: '/institution/[id]', params: { id } })}>
       <ItemLine
-        emblem={{ icon: 'briefcase', tone: 'information' }}
+        tileIcon={{ icon: 'briefcase', tone: 'information' }}
         title={name}
         detail={reportDate ? t('stocks.reported', { date: reportDate }) : t('institutions.noReport')}
       >
@@ -25,7 +25,11 @@ export function InstitutionList(): ReactElement {
     </Card>
   );
   return (
-    <DataFrame source={useInstitutions()} bones={LIST_BONES} rows={{ of: (all) => all, keyOf: ({ id }) => id, render }}>
+    <DataFrame
+      source={useInstitutions()}
+      skeleton={LIST_SKELETON}
+      rows={{ of: (all) => all, keyOf: ({ id }) => id, render }}
+    >
       {() => (
         <Text kind="note" tone="faint">
           {t('institutions.note')}

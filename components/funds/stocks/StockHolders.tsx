@@ -7,7 +7,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { FundCard } from '../FundRow';
 import { EndFigure } from '@/components/ui/Facts';
 import { Prompt } from '@/components/ui/Prompt';
-import { LIST_BONES } from '@/components/ui/Skeleton';
+import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
 
 export function StockHolders({ code }: { code: string }): ReactElement {
@@ -19,7 +19,7 @@ export function StockHolders({ code }: { code: string }): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={LIST_BONES}
+      skeleton={LIST_SKELETON}
       absent={<Prompt picture="crosshair" title={t('stocks.unheld.title')} body={t('stocks.unheld.body')} />}
       rows={{ of: ({ holders }) => holders, keyOf: (holder) => holder.code, render, onEnd: source.data?.loadMore }}
     >

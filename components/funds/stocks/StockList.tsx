@@ -9,7 +9,7 @@ import { openStock } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { EndFigure } from '@/components/ui/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
-import { LIST_BONES } from '@/components/ui/Skeleton';
+import { LIST_SKELETON } from '@/components/ui/Skeleton';
 
 interface StockListProps {
   order: StockOrder;
@@ -24,7 +24,7 @@ export function StockList({ order, text, children }: StockListProps): ReactEleme
   const render = (stock: StockSummary, _: unknown, place: number): ReactElement => (
     <Card onPress={() => openStock(stock.code)}>
       <ItemLine
-        emblem={{ icon: text === undefined ? place + 1 : 'crosshair', tone: 'information' }}
+        tileIcon={{ icon: text === undefined ? place + 1 : 'crosshair', tone: 'information' }}
         title={stock.name}
         detail={`${stock.code} · ${stock.reportDate}`}
       >
@@ -35,7 +35,7 @@ export function StockList({ order, text, children }: StockListProps): ReactEleme
   return (
     <DataFrame
       source={useStockSearch(text ?? '', order)}
-      bones={LIST_BONES}
+      skeleton={LIST_SKELETON}
       rows={{ of: (stocks) => stocks, keyOf: ({ code }) => code, render, query: text }}
     >
       {(stocks) => (stocks.length === 0 ? <NoMatches subject="stocks" /> : children)}

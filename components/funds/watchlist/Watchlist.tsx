@@ -5,7 +5,7 @@ import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BrowseFundsButton } from '../BrowseFundsButton';
 import { Prompt } from '@/components/ui/Prompt';
-import { LIST_BONES } from '@/components/ui/Skeleton';
+import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { WatchedRow } from './WatchedRow';
 
 export function Watchlist(): ReactElement {
@@ -13,7 +13,7 @@ export function Watchlist(): ReactElement {
   return (
     <DataFrame
       source={useWatchlist()}
-      bones={LIST_BONES}
+      skeleton={LIST_SKELETON}
       rows={{ of: ({ funds }) => funds, keyOf: ({ code }) => code, render: (fund) => <WatchedRow fund={fund} /> }}
     >
       {({ funds }) =>

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { BuyButton } from '../purchases/BuyButton';
-import { Withdrawn } from '../Withdrawn';
+import { ContentUnavailable } from '../ContentUnavailable';
 import { CourseCard } from './CourseCard';
 import { LessonRow } from './LessonRow';
 
@@ -37,8 +37,8 @@ export function CourseDetail({ id }: { id: string }): ReactElement {
     <Screen header={<BackHeader title={t('courses.course')} parent="/courses" />} footer={footer}>
       <DataFrame
         source={source}
-        bones={['chart', 'row', 'row', 'row']}
-        absent={<Withdrawn from="courses" />}
+        skeleton={['chart', 'row', 'row', 'row']}
+        absent={<ContentUnavailable from="courses" />}
         rows={{
           of: () => lessons,
           keyOf: (lesson) => lesson.id,

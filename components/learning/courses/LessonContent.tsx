@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import type { Lesson } from '@/core/learning/course';
 import { useUndatedData } from '@/hooks/common/useScreenData';
 import { useShownDoc } from '@/hooks/common/useWatchedDoc';
-import { Awaited } from '../../frame/Awaited';
+import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { Markdown, Player } from '../media';
-import { Withdrawn } from '../Withdrawn';
+import { ContentUnavailable } from '../ContentUnavailable';
 
 export function LessonBody({
   lesson,
@@ -24,6 +24,6 @@ export function LessonBody({
 /** Rendered only while the lesson is unlocked, so that its text leaves memory when it locks. */
 export function LessonContent({ path }: { path: string }): ReactElement {
   const source = useUndatedData(useShownDoc<Lesson>(path));
-  if (source.data === undefined) return <Awaited source={source} bones={['card', 'line', 'chart']} />;
-  return source.data ? <LessonBody lesson={source.data} path={path} /> : <Withdrawn from="courses" />;
+  if (source.data === undefined) return <DataPlaceholder source={source} skeleton={['card', 'line', 'chart']} />;
+  return source.data ? <LessonBody lesson={source.data} path={path} /> : <ContentUnavailable from="courses" />;
 }

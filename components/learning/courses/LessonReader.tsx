@@ -9,7 +9,7 @@ import { Prompt } from '../../ui/Prompt';
 import { SubjectTitle } from '../../ui/SubjectTitle';
 import { BuyButton } from '../purchases/BuyButton';
 import { RestoreButton } from '../purchases/RestoreButton';
-import { Withdrawn } from '../Withdrawn';
+import { ContentUnavailable } from '../ContentUnavailable';
 import { LessonActions } from './LessonActions';
 import { LessonContent } from './LessonContent';
 
@@ -27,7 +27,11 @@ export function LessonReader({ courseId, lessonId }: { courseId: string; lessonI
       header={<BackHeader title={title} parent={`/courses/${courseId}`} />}
       footer={isOpen && <LessonActions courseId={courseId} lessonId={lessonId} nextId={lessons.at(place + 1)?.id} />}
     >
-      <DataFrame source={{ ...source, data }} bones={['figure', 'line', 'chart']} absent={<Withdrawn from="courses" />}>
+      <DataFrame
+        source={{ ...source, data }}
+        skeleton={['figure', 'line', 'chart']}
+        absent={<ContentUnavailable from="courses" />}
+      >
         {({ course, purchase, lesson }) => (
           <>
             <SubjectTitle title={lesson.title} detail={course.title} />

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { isLocked, type LessonOutline } from '@/core/learning/course';
 import { useDoneIds, type MyCourse } from '@/hooks/learning/useCourses';
 import { Card } from '../../ui/Card';
-import type { Emblem } from '../../ui/IconTile';
+import type { TileIcon } from '../../ui/IconTile';
 import { ItemLine } from '../../ui/ItemLine';
 
 export function LessonRow({ course, purchase, lesson }: MyCourse & { lesson: LessonOutline }): ReactElement {
   const { t } = useTranslation();
   const isDone = useDoneIds().includes(lesson.id);
   const state = isLocked(course, lesson, purchase) ? 'locked' : isDone ? 'done' : 'open';
-  const emblems: Record<typeof state, Emblem> = {
+  const emblems: Record<typeof state, TileIcon> = {
     locked: { icon: 'lock', tone: 'paid' },
     done: { icon: 'check', tone: 'accent' },
     open: { icon: course.lessons.indexOf(lesson) + 1, tone: 'supporting' },
@@ -24,7 +24,7 @@ export function LessonRow({ course, purchase, lesson }: MyCourse & { lesson: Les
   ];
   return (
     <Card onPress={() => router.push(`/courses/${course.id}/${lesson.id}`)}>
-      <ItemLine emblem={emblems[state]} title={lesson.title} detail={details.filter(Boolean).join(' · ')} />
+      <ItemLine tileIcon={emblems[state]} title={lesson.title} detail={details.filter(Boolean).join(' · ')} />
     </Card>
   );
 }

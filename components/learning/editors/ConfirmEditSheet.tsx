@@ -5,10 +5,10 @@ import { useContentEdit } from '@/hooks/learning/useContentEditor';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { toast } from '../../ui/Toasts';
 
-export type GraveEdit = Exclude<Edit, { action: `save${string}` | 'moveLesson' }>;
+export type ConfirmedEdit = Exclude<Edit, { action: `save${string}` | 'moveLesson' }>;
 
 interface ConfirmEditSheetProps {
-  edit: GraveEdit;
+  edit: ConfirmedEdit;
   onDone?: () => void;
   onClose: () => void;
 }

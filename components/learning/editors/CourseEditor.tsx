@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Course } from '@/core/learning/course';
-import { courseProblems, type CourseFields } from '@/core/learning/edits';
+import { courseErrors, type CourseFields } from '@/core/learning/edits';
 import { ChoiceField } from '@/components/ui/forms/Choice';
 import { Text } from '../../ui/Text';
 import { CourseCard } from '../courses/CourseCard';
@@ -22,7 +22,7 @@ export function CourseEditor({ stored }: { stored: Course<number> | null }): Rea
         stored,
         initial: { ...(stored ?? BLANK), productId: stored?.productId ?? '' },
         fieldsOf: (entry) => ({ ...entry, productId: entry.productId.trim() || null }),
-        problemsOf: courseProblems,
+        errorsOf: courseErrors,
         editOf: (save) => ({ action: 'saveCourse', ...save }),
       }}
       deletion={stored && { action: 'deleteCourse', id: stored.id }}

@@ -12,14 +12,14 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { toast } from '../../ui/Toasts';
-import { ConfirmEditSheet, type GraveEdit } from './ConfirmEditSheet';
+import { ConfirmEditSheet, type ConfirmedEdit } from './ConfirmEditSheet';
 
 interface EditorScreenProps<Entry, Fields> {
   title: string;
   parent: Href;
   plan: EditorPlan<Entry, Fields>;
   /** Null for something new. */
-  deletion: GraveEdit | null;
+  deletion: ConfirmedEdit | null;
   /** Where a save leads, if not back. */
   nextOf?: (id: string) => Href;
   preview: (form: ContentForm<Entry, Fields>) => ReactNode;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { coursePath, type Lesson } from '@/core/learning/course';
-import { isHttpsUrl, lessonProblems, type LessonFields } from '@/core/learning/edits';
+import { isHttpsUrl, lessonErrors, type LessonFields } from '@/core/learning/edits';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { Text } from '../../ui/Text';
 import { LessonBody } from '../courses/LessonContent';
@@ -21,7 +21,7 @@ export function LessonEditor({ courseId, stored }: { courseId: string; stored: L
         stored,
         initial: { ...(stored ?? BLANK), videoUrl: stored?.videoUrl ?? '' },
         fieldsOf: (entry) => ({ ...entry, videoUrl: entry.videoUrl.trim() || null }),
-        problemsOf: lessonProblems,
+        errorsOf: lessonErrors,
         editOf: (save) => ({ action: 'saveLesson', courseId, ...save }),
       }}
       deletion={stored && { action: 'deleteLesson', courseId, id: stored.id }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAY_MS, plusMonths } from '@/core/common/dates';
-import { isHttpsUrl, sessionProblems, type SessionFields } from '@/core/learning/edits';
+import { isHttpsUrl, sessionErrors, type SessionFields } from '@/core/learning/edits';
 import { SESSION_KINDS, stateOnSaving, type LiveSession } from '@/core/learning/session';
 import { clockEntryOf, sessionFieldsOf, type SessionEntry } from '@/core/learning/sessionEntry';
 import type { ContentForm } from '@/hooks/learning/useContentEditor';
@@ -20,13 +20,13 @@ type Form = ContentForm<SessionEntry, SessionFields>;
 
 const BLANK = { kind: 'session', title: '', guest: '', summary: '', streamUrl: '', isPublished: false } as const;
 const USUAL_TIME = '20:00';
-const MOST_MONTHS_AHEAD = 24;
+const MAX_MONTHS_AHEAD = 24;
 
 function Preview({ session }: { session: LiveSession<number> }): ReactElement {
   const { t } = useTranslation();
   // A stream can be tried here before its session starts.
   const url = (session.state === 'ended' ? session.replayUrl : session.streamUrl) ?? '';
-  if (Number.isNaN(session.startAt)) return <Notice tone="warning" text={t('editor.problem.notATime')} />;
+  if (Number.isNaN(session.startAt)) return <Notice tone="warning" text={t('editor.error.notATime')} />;
   return (
     <>
       {isHttpsUrl(url) && <Player url={url} />}
@@ -49,7 +49,7 @@ export function SessionEditor({ stored }: { stored: LiveSession<number> | null }
         stored,
         initial: { ...(stored ?? BLANK), ...start, replayUrl: stored?.replayUrl ?? '' },
         fieldsOf: sessionFieldsOf,
-        problemsOf: sessionProblems,
+        errorsOf: sessionErrors,
         editOf: (save) => ({ action: 'saveSession', ...save }),
       }}
       deletion={stored && { action: 'deleteSession', id: stored.id }}
@@ -72,7 +72,7 @@ export function SessionEditor({ stored }: { stored: LiveSession<number> | null }
           <DateField
             label={t('editor.field.date')}
             value={form.entry.date}
-            latest={plusMonths(tomorrow, MOST_MONTHS_AHEAD)}
+            latest={plusMonths(tomorrow, MAX_MONTHS_AHEAD)}
             onChange={(date) => form.change({ date })}
           />
           <TextField

@@ -5,14 +5,14 @@ import { sessionPath, type LiveSession } from '@/core/learning/session';
 import { useComposer } from '@/hooks/community/useComposer';
 import { sendComment } from '@/stores/learning/comments';
 import { useSession, type Account } from '@/stores/user/session';
-import { unsentKey } from '@/stores/community/unsent';
+import { postDraftKey } from '@/stores/community/postDrafts';
 import { Button } from '../../ui/Button';
 import { SendBar } from '@/components/ui/forms/SendBar';
 import { Text } from '../../ui/Text';
 
 function Composer({ account, sessionId }: { account: Account; sessionId: string }): ReactElement {
   const { t } = useTranslation();
-  const key = unsentKey(account.uid, sessionPath(sessionId));
+  const key = postDraftKey(account.uid, sessionPath(sessionId));
   const composer = useComposer(key, 'comments', (draft) => sendComment(account, sessionId, draft));
   return (
     <SendBar

@@ -41,7 +41,7 @@ export function CommentStream({ session }: { session: LiveSession<number> }): Re
               {t(session.state === 'ended' ? 'live.hadNoComments' : 'live.noComments')}
             </Text>
           ) : (
-            <Skeleton bones={['control', 'control', 'control']} />
+            <Skeleton skeleton={['control', 'control', 'control']} />
           )}
         </Page>
       )}

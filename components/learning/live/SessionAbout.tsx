@@ -30,9 +30,9 @@ export function SessionAbout({ session }: { session: LiveSession<number> }): Rea
           {title}
         </Text>
         <Card>
-          <ItemLine emblem={{ icon: 'user', tone: 'accent' }} title={guest} detail={t('live.guest')} />
+          <ItemLine tileIcon={{ icon: 'user', tone: 'accent' }} title={guest} detail={t('live.guest')} />
           <ItemLine
-            emblem={{ icon: 'clock', tone: 'information' }}
+            tileIcon={{ icon: 'clock', tone: 'information' }}
             title={startText(t, startAt, nowMs)}
             detail={t('live.yourTime')}
           />

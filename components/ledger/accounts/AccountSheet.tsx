@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import {
   ACCOUNT_NAME_MAX_LENGTH,
   accountNamed,
-  MOST_ACCOUNTS,
+  MAX_ACCOUNTS,
   newAccount,
   tidyName,
   type LedgerAccount,
 } from '@/core/ledger/model/account';
 import { kept, removed, type Version } from '@/core/ledger/sync/merge';
-import { useBookWrite } from '@/hooks/ledger/useBookWrite';
+import { useCollectionWrite } from '@/hooks/ledger/useCollectionWrite';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { Sheet } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
@@ -27,7 +27,7 @@ interface AccountSheetProps {
 export function AccountSheet({ existing, onSaved, onClose }: AccountSheetProps): ReactElement {
   const { t } = useTranslation();
   const others = useTrades().data?.accounts.filter(({ id }) => id !== existing?.account.id) ?? [];
-  const write = useBookWrite();
+  const write = useCollectionWrite();
   const change = useMutation({
     mutationFn: (version: Version<LedgerAccount>) => write('accounts', [version]),
     onSuccess(refusal, { item }) {
@@ -37,14 +37,14 @@ export function AccountSheet({ existing, onSaved, onClose }: AccountSheetProps):
     },
   });
 
-  function problemOf(name: string): { name?: string } {
-    if (name === '' || name.length > ACCOUNT_NAME_MAX_LENGTH) return { name: t('problem.nameLength') };
+  function errorOf(name: string): { name?: string } {
+    if (name === '' || name.length > ACCOUNT_NAME_MAX_LENGTH) return { name: t('error.nameLength') };
     if (accountNamed(others, name)) return { name: t('accounts.nameTaken') };
-    return !existing && others.length >= MOST_ACCOUNTS ? { name: t('accounts.tooMany') } : {};
+    return !existing && others.length >= MAX_ACCOUNTS ? { name: t('accounts.tooMany') } : {};
   }
   const formik = useFormik({
     initialValues: { name: existing?.account.name ?? '' },
-    validate: ({ name }) => problemOf(tidyName(name)),
+    validate: ({ name }) => errorOf(tidyName(name)),
     onSubmit(values) {
       const name = tidyName(values.name);
       return change.mutateAsync(kept(existing ? { ...existing.account, name } : newAccount(name, others, Date.now())));

@@ -23,7 +23,7 @@ export function AccountSubtotalCard({ subtotal, onEdit }: AccountSubtotalCardPro
   return (
     <Card>
       <ItemLine
-        emblem={{ icon: 'briefcase', tone: 'information' }}
+        tileIcon={{ icon: 'briefcase', tone: 'information' }}
         title={name}
         detail={t('accounts.tradeCount', { count: tradeCount })}
       >

@@ -8,13 +8,13 @@ import { tradeKind, type TradeKind } from '@/core/ledger/model/trade';
 import { E9 } from '@/core/common/money';
 import { withAccount } from '@/locales/text/trades';
 import { Card } from '@/components/ui/Card';
-import type { Emblem } from '@/components/ui/IconTile';
+import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { openTrade } from '@/components/links';
 
-const EMBLEMS: Record<TradeKind | 'split', Emblem> = {
+const EMBLEMS: Record<TradeKind | 'split', TileIcon> = {
   buy: { icon: 'arrow-down-left', tone: 'accent' },
   sell: { icon: 'arrow-up-right', tone: 'information' },
   cashDividend: { icon: 'gift', tone: 'warning' },
@@ -35,7 +35,7 @@ function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: Row
   return (
     <Card onPress={() => openTrade(trade.id)}>
       <ItemLine
-        emblem={EMBLEMS[kind]}
+        tileIcon={EMBLEMS[kind]}
         title={t(`tradeKind.${kind}`)}
         detail={withAccount(t, trade.date, trade, accounts, '\n')}
       >
@@ -71,7 +71,7 @@ function SplitRow({ line, accounts }: RowProps<SplitLine>): ReactElement {
   const detail = withAccount(t, `${isoDate(day)} · ×${splitE9 / E9}`, line, accounts, '\n');
   return (
     <Card>
-      <ItemLine emblem={EMBLEMS.split} title={t('tradeKind.split')} detail={detail}>
+      <ItemLine tileIcon={EMBLEMS.split} title={t('tradeKind.split')} detail={detail}>
         <Text kind="row">{formatUnits(afterE2)}</Text>
         <Text kind="note" tone="supporting" align="right">
           {t('trade.splitFrom', { units: formatUnits(beforeE2) })}

@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
 import { groupBy } from '@/core/common/collections/groupBy';
-import { VERDICTS, type ReviewedRow, type Verdict } from '@/core/ledger/import/review/review';
-import { MOST_TRADES } from '@/core/ledger/model/trade';
+import { ROW_STATUSES, type ReviewedRow, type RowStatus } from '@/core/ledger/import/review/review';
+import { MAX_TRADES } from '@/core/ledger/model/trade';
 import { useImport, type ImportView, type OpenedFile } from '@/hooks/ledger/useImport';
 import { fileRefusalText } from '@/locales/text/importing';
 import { DataFrame } from '../../frame/DataFrame';
@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { LedgerScreen } from '../LedgerScreen';
 import { ImportSettings } from './ImportSettings';
 import { Progress } from './Progress';
-import { ReviewedRowCard, VERDICT_LOOKS } from './ReviewedRowCard';
+import { ReviewedRowCard, ROW_STATUS_STYLES } from './ReviewedRowCard';
 
 interface ImportPreviewProps {
   file: OpenedFile;
@@ -25,7 +25,7 @@ interface ImportPreviewProps {
   onStartOver: () => void;
 }
 
-type Filter = Verdict | 'doubted' | 'all';
+type Filter = RowStatus | 'doubted' | 'all';
 
 function rowsByFilter(rows: ReviewedRow[] = []): Map<Filter, ReviewedRow[]> {
   const doubted = rows.filter((row) => row.verdict === 'new' && row.doubt);
@@ -46,7 +46,7 @@ function ImportButton({ view, count }: { view: ImportView; count: number }): Rea
   const sizes = { held: formatWhole(view.heldCount), added: formatWhole(count) };
   return (
     <SubmitButton
-      bar={view.heldCount + count > MOST_TRADES ? t('importing.overLimit', sizes) : undefined}
+      bar={view.heldCount + count > MAX_TRADES ? t('importing.overLimit', sizes) : undefined}
       failure={view.failure}
       label={view.isSaving ? t('importing.step.saving') : t('importing.confirm', { count })}
       isBusy={view.isSaving}
@@ -93,10 +93,10 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
               <Card>
                 <FactStrip
                   kind="feature"
-                  facts={VERDICTS.map((verdict) => ({
+                  facts={ROW_STATUSES.map((verdict) => ({
                     label: t(`importing.verdict.${verdict}`),
                     text: formatWhole(countOf(verdict)),
-                    tone: groups.has(verdict) ? VERDICT_LOOKS[verdict].tone : 'faint',
+                    tone: groups.has(verdict) ? ROW_STATUS_STYLES[verdict].tone : 'faint',
                   }))}
                 />
               </Card>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FileRefusal } from '@/core/ledger/import/read/sheet';
+import { FileError } from '@/core/ledger/import/read/sheet';
 import type { OpenedFile } from '@/hooks/ledger/useImport';
 import { clipboardText, pickFile } from '@/lib/ledger/pickFile';
 import { sheetsOf, type ChosenFile } from '@/lib/ledger/readFile';
@@ -35,7 +35,7 @@ export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): R
   const choose = (): void =>
     void pickFile().then(
       (file) => file && opening.mutate(file),
-      () => toast(t('fileProblem.notOpened'), 'error'),
+      () => toast(t('fileError.notOpened'), 'error'),
     );
   const paste = (): void =>
     void clipboardText().then((text) => (text ? opening.mutate(text) : toast(t('importing.clipboardEmpty'), 'error')));
@@ -54,7 +54,7 @@ export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): R
       {error && (
         <Notice
           tone="danger"
-          text={error instanceof FileRefusal ? fileRefusalText(t, error) : t('fileProblem.notOpened')}
+          text={error instanceof FileError ? fileRefusalText(t, error) : t('fileError.notOpened')}
         />
       )}
       {from === 'file' ? (

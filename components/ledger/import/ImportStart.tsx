@@ -52,7 +52,7 @@ export function ImportStart({
       <DataFrame
         hasNoFigures
         source={source}
-        bones={['control', 'chart']}
+        skeleton={['control', 'chart']}
         tags={<SyncTag ledger={data && { ...data, syncHasFailed: hasFailed }} />}
       >
         {({ unsentCount }) => (
@@ -63,7 +63,7 @@ export function ImportStart({
             {earlier.map((past) => (
               <Card key={past.atMs}>
                 <ItemLine
-                  emblem={{ icon: 'download', tone: 'accent' }}
+                  tileIcon={{ icon: 'download', tone: 'accent' }}
                   title={t('accounts.tradeCount', { count: past.trades.length })}
                   detail={localDateTime(past.atMs)}
                 >

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import type { ReviewedRow } from '@/core/ledger/import/review/review';
 import type { ImportView } from '@/hooks/ledger/useImport';
-import { doubtText, rowProblemText } from '@/locales/text/importing';
+import { doubtText, rowErrorText } from '@/locales/text/importing';
 import { tradeText, withAccount } from '@/locales/text/trades';
 import { Card } from '../../ui/Card';
 import { Tag, TagRow } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 
-export const VERDICT_LOOKS = {
+export const ROW_STATUS_STYLES = {
   new: { icon: 'plus-circle', tone: 'accent' },
   known: { icon: 'check', tone: 'supporting' },
   refused: { icon: 'alert-circle', tone: 'danger' },
@@ -21,14 +21,14 @@ export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportV
   return (
     <Card style={styles.card}>
       <TagRow>
-        <Tag {...VERDICT_LOOKS[row.verdict]} label={t(`importing.verdict.${row.verdict}`)} />
+        <Tag {...ROW_STATUS_STYLES[row.verdict]} label={t(`importing.verdict.${row.verdict}`)} />
         <Text kind="fine" tone="faint">
           {t('importing.line', { number: row.line.number })}
         </Text>
         {row.verdict === 'new' && row.doubt && <Tag tone="warning" label={doubtText(t, row.doubt)} />}
       </TagRow>
       <Text kind="label">
-        {row.verdict === 'refused' ? rowProblemText(t, row.problem) : view.fundName(row.trade.fundCode)}
+        {row.verdict === 'refused' ? rowErrorText(t, row.error) : view.fundName(row.trade.fundCode)}
       </Text>
       <Text kind="note" tone="supporting" numberOfLines={row.verdict === 'refused' ? 3 : undefined}>
         {row.verdict === 'refused'

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PastImport } from '@/core/ledger/import/history';
 import { removed } from '@/core/ledger/sync/merge';
-import { useBookWrite } from '@/hooks/ledger/useBookWrite';
+import { useCollectionWrite } from '@/hooks/ledger/useCollectionWrite';
 import { useTradeCommit } from '@/hooks/ledger/useTradeCommit';
 import { localDateTime } from '@/locales/text/times';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
@@ -13,7 +13,7 @@ import { toast } from '../../ui/Toasts';
 export function UndoImportButton({ past: { atMs, trades, accounts } }: { past: PastImport }): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const [commit, write] = [useTradeCommit(), useBookWrite()];
+  const [commit, write] = [useTradeCommit(), useCollectionWrite()];
   const undo = useMutation({
     mutationFn: async () => (await commit(trades.map(removed))) ?? write('accounts', accounts.map(removed)),
     onSuccess: (refusal) => refusal ?? toast(t('importing.undone')),

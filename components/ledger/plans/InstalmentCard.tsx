@@ -46,7 +46,7 @@ export function InstalmentCard({ draft, view }: { draft: Instalment; view: Plans
   return (
     <Card>
       <ItemLine
-        emblem={{ icon: 'clock', tone: 'warning' }}
+        tileIcon={{ icon: 'clock', tone: 'warning' }}
         title={view.fundName(trade.fundCode)}
         detail={withAccount(t, trade.date, trade, view.accounts)}
       >

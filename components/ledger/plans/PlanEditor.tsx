@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removed } from '@/core/ledger/sync/merge';
 import type { RegularPlan } from '@/core/ledger/plans/plan';
-import { useBookWrite } from '@/hooks/ledger/useBookWrite';
+import { useCollectionWrite } from '@/hooks/ledger/useCollectionWrite';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { usePlanForm } from '@/hooks/ledger/usePlanForm';
 import type { Trades } from '@/hooks/ledger/useTrades';
@@ -24,7 +24,7 @@ export function PlanEditor({ ledger, planId }: { ledger: Trades; planId: string 
   const form = usePlanForm(ledger, existing);
   const guard = useLeaveGuard(form.isDirty);
   const [isDeleting, setIsDeleting] = useState(false);
-  const write = useBookWrite();
+  const write = useCollectionWrite();
   const removal = useMutation({
     mutationFn: (plan: RegularPlan) => write('plans', [removed(plan)]),
     onSuccess: (refusal) => refusal ?? finish(t('plans.deleted')),

@@ -22,7 +22,7 @@ function PlanCard({ plan, view }: { plan: RegularPlan; view: PlansView }): React
   return (
     <Card onPress={() => router.push({ pathname: '/ledger/plan', params: { id: plan.id } })}>
       <ItemLine
-        emblem={plan.pausedOn ? { icon: 'pause', tone: 'supporting' } : { icon: 'repeat', tone: 'paid' }}
+        tileIcon={plan.pausedOn ? { icon: 'pause', tone: 'supporting' } : { icon: 'repeat', tone: 'paid' }}
         title={view.fundName(plan.fundCode)}
         detail={withAccount(t, t(`dca.every.${plan.every}`), plan, view.accounts)}
       >
@@ -45,7 +45,7 @@ export function PlanList(): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={['line', 'card', 'card']}
+      skeleton={['line', 'card', 'card']}
       tags={<SyncTag ledger={source.data} />}
       rows={{
         of: (view) => view.drafts,

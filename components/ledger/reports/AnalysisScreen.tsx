@@ -27,7 +27,7 @@ export function AnalysisScreen<Findings>({ title, source, children }: AnalysisSc
     );
   return (
     <LedgerScreen title={title}>
-      <DataFrame source={source} bones={['line', 'figure', 'line', 'chart', 'card']}>
+      <DataFrame source={source} skeleton={['line', 'figure', 'line', 'chart', 'card']}>
         {({ ledger, findings }) => (
           <>
             <AccountScopeChoice scope={scope} />

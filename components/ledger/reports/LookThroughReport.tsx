@@ -30,7 +30,7 @@ function Stocks({ found: { stocks, coverage } }: { found: LookThrough }): ReactE
       {stocks.slice(0, count).map(({ code, name, fundCount, reportDates, share, valueFen }, place) => (
         <Touchable key={code} onPress={() => openStock(code)}>
           <ItemLine
-            emblem={{ icon: place + 1, tone: 'supporting' }}
+            tileIcon={{ icon: place + 1, tone: 'supporting' }}
             title={name}
             detail={[t('lookThrough.through', { count: fundCount }), ...reportDates].join(' · ')}
           >

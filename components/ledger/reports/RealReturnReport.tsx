@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
 import { formatYuan } from '@/core/common/format';
-import { FEWEST_IRR_DAYS, type Outcome, type RealReturn } from '@/core/ledger/reports/realReturn';
+import { MIN_IRR_DAYS, type InvestmentResult, type RealReturn } from '@/core/ledger/reports/realReturn';
 import { lastValueOf } from '@/core/market/growth';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { ReturnChart } from '@/components/charts/ReturnChart';
@@ -16,7 +16,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { UnrecordedNotice } from './UnrecordedNotice';
 
-function irrFigure(t: TFunction, { irr }: Outcome): Figure {
+function irrFigure(t: TFunction, { irr }: InvestmentResult): Figure {
   return irr === null ? { text: t('figure.notApplicable') } : percentChange(irr);
 }
 
@@ -64,7 +64,7 @@ export function RealReturnReport({ real, ledger }: { real: RealReturn; ledger: L
         {timeWeighted.days.length > 0 && (
           <HeadlineNote label={t('realReturn.timeWeighted')} {...percentChange(lastValueOf(timeWeighted) - 1)} />
         )}
-        {real.to - real.from < FEWEST_IRR_DAYS && (
+        {real.to - real.from < MIN_IRR_DAYS && (
           <Text kind="note" tone="information">
             {t('realReturn.tooSoon')}
           </Text>

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatUnits } from '@/core/common/format';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
-import { doubtedUnitsE2, type TradeEntry } from '@/core/ledger/model/tradeEntry';
+import { expectedUnitsE2, type TradeEntry } from '@/core/ledger/model/tradeEntry';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { useTradeForm } from '@/hooks/ledger/useTradeForm';
-import { dropUnfinished } from '@/stores/ledger/unfinishedTrade';
+import { discardTradeDraft } from '@/stores/ledger/tradeDraft';
 import { askToSignIn } from '@/components/user/account/askToSignIn';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
@@ -30,17 +30,17 @@ export function TradeEditor({ initial, existing }: { initial: TradeEntry; existi
   });
   const form = source.data;
   const guard = useLeaveGuard(form.isDirty);
-  const doubtedE2 = form.terms && doubtedUnitsE2(form.terms);
+  const doubtedE2 = form.terms && expectedUnitsE2(form.terms);
 
   function finish(news: string, { fundCode }: LedgerTrade): void {
-    dropUnfinished();
+    discardTradeDraft();
     guard.release();
     toast(news);
     router.dismissTo(`/ledger/${fundCode}`);
   }
 
   function discard(): void {
-    dropUnfinished();
+    discardTradeDraft();
     guard.leave();
   }
 

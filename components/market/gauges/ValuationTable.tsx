@@ -12,7 +12,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import { Sideways } from '@/components/ui/Sideways';
+import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { Text } from '@/components/ui/Text';
 import { LEVEL_TONES, LevelTag } from './LevelTag';
 
@@ -70,7 +70,7 @@ export function ValuationTable(): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={['control', 'card', 'card', 'card']}
+      skeleton={['control', 'card', 'card', 'card']}
       rows={{
         of: (valuations) => sortedBy(valuations, (valuation) => valuation[figure], isDescending),
         keyOf: ({ indexCode }) => indexCode,
@@ -79,7 +79,7 @@ export function ValuationTable(): ReactElement {
     >
       {() => (
         <View>
-          <Sideways>
+          <HorizontalScroll>
             {SORT_ORDER.map((each) => {
               const label = t(`valuation.figure.${each}`);
               const isOn = each === figure;
@@ -94,7 +94,7 @@ export function ValuationTable(): ReactElement {
                 />
               );
             })}
-          </Sideways>
+          </HorizontalScroll>
           <MethodsButton topics={['valuation', 'percentile']} />
         </View>
       )}

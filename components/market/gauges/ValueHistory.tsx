@@ -8,7 +8,7 @@ import { lastMonthsOf } from '@/core/funds/charts';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import { lastDateOf, lastValueOf, type Curve } from '@/core/market/growth';
 import { valueAtPercentile } from '@/core/common/math/percentile';
-import { MEASURES } from '@/components/charts/measures';
+import { CHART_UNITS } from '@/components/charts/units';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartBand, ChartLine } from '@/components/charts/plot';
 import { LineChart } from '@/components/onDemand';
@@ -32,7 +32,7 @@ const MEASURE_OF = { ratio: 'number', yield: 'points' } as const;
 /** The lowest and the highest fifth of the last ten years. */
 function outerFifths(t: TFunction, values: Curve, kind: ValueHistoryProps['kind']): ChartBand[] {
   const window = latestWindow(values);
-  const { format } = MEASURES[MEASURE_OF[kind]];
+  const { format } = CHART_UNITS[MEASURE_OF[kind]];
   const [low, high] = [20, 80].map((percentile) => valueAtPercentile(window, percentile));
   const [lowLevel, highLevel] = [0, 100].map((percentile) => valueLevelOf(percentile, kind));
   return [
@@ -68,7 +68,7 @@ export function ValueHistory({ label, kind, values, percentiles, children }: Val
     <>
       <Headline
         label={`${label} · ${lastDateOf(values)}`}
-        text={MEASURES[MEASURE_OF[kind]].format(lastValueOf(values))}
+        text={CHART_UNITS[MEASURE_OF[kind]].format(lastValueOf(values))}
       >
         <HeadlineNote
           label={t(since ? 'valuation.percentile' : 'valuation.tenYearPercentile')}

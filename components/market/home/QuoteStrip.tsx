@@ -7,15 +7,15 @@ import type { Quote } from '@/core/market/quote';
 import { E2 } from '@/core/common/money';
 import { Card } from '@/components/ui/Card';
 import { percentChange } from '@/components/ui/figures';
-import { Sideways } from '@/components/ui/Sideways';
+import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { Text } from '@/components/ui/Text';
 
-const MOST_QUOTES = 12;
+const MAX_QUOTES = 12;
 
 export function QuoteStrip({ quotes }: { quotes: readonly Quote[] }): ReactElement {
   return (
-    <Sideways>
-      {quotes.slice(0, MOST_QUOTES).map(({ code, name, price, changePct }) => {
+    <HorizontalScroll>
+      {quotes.slice(0, MAX_QUOTES).map(({ code, name, price, changePct }) => {
         const { text, tone } = percentChange(changePct / E2);
         return (
           <Card
@@ -33,7 +33,7 @@ export function QuoteStrip({ quotes }: { quotes: readonly Quote[] }): ReactEleme
           </Card>
         );
       })}
-    </Sideways>
+    </HorizontalScroll>
   );
 }
 

@@ -9,7 +9,7 @@ export function NewsList(): ReactElement {
   return (
     <DataFrame
       source={source}
-      bones={['card', 'card', 'card']}
+      skeleton={['card', 'card', 'card']}
       rows={{
         of: ({ items }) => items,
         keyOf: ({ id }) => id,

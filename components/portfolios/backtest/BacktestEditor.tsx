@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { REBALANCE_RULES } from '@/core/portfolios/backtest/backtest';
 import { linkOf, type BacktestEntry } from '@/core/portfolios/backtest/backtestEntry';
 import { useBacktestForm } from '@/hooks/portfolios/useBacktestForm';
-import { backtestProblemText } from '@/locales/text/problems';
+import { backtestErrorText } from '@/locales/text/errors';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -19,14 +19,14 @@ export function BacktestEditor({ initial }: { initial: BacktestEntry }): ReactEl
   const source = useBacktestForm(initial, (request) =>
     router.push({ pathname: '/backtest/result', params: linkOf(request) }),
   );
-  const { entry, range, common, today, problem, nameOf, weightError, dateError, change, submit } = source.data;
+  const { entry, range, common, today, error, nameOf, weightError, dateError, change, submit } = source.data;
 
   const footer = (
     <>
-      {problem && (
-        <Notice tone="danger" text={backtestProblemText(t, problem)}>
-          {problem.kind === 'outsideHistory' && (
-            <Button look="outlined" label={t('backtest.useCommonDates')} onPress={() => change(problem.common)} />
+      {error && (
+        <Notice tone="danger" text={backtestErrorText(t, error)}>
+          {error.kind === 'outsideHistory' && (
+            <Button look="outlined" label={t('backtest.useCommonDates')} onPress={() => change(error.common)} />
           )}
         </Notice>
       )}

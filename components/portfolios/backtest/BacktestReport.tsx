@@ -4,7 +4,7 @@ import { size } from '@/constants/scales';
 import { drawdownsOver } from '@/core/funds/charts';
 import type { Backtest, BacktestRequest } from '@/core/portfolios/backtest/backtest';
 import type { BacktestResult } from '@/hooks/portfolios/useBacktestResult';
-import { backtestProblemText } from '@/locales/text/problems';
+import { backtestErrorText } from '@/locales/text/errors';
 import { LineChart } from '@/components/onDemand';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import type { ChartLine } from '@/components/charts/plot';
@@ -63,12 +63,12 @@ export function BacktestReport({
   const { t } = useTranslation();
   if (request && outcome?.backtest)
     return <Findings request={request} backtest={outcome.backtest} benchmark={benchmark} nameOf={nameOf} />;
-  const unrunnable = request ? t('problem.fundNotAtHand', { code: missingCodes.join(', ') }) : t('problem.notADate');
+  const unrunnable = request ? t('error.fundNotAtHand', { code: missingCodes.join(', ') }) : t('error.notADate');
   return (
     <Prompt
       picture="sliders"
       title={t('backtest.cannotRun')}
-      body={outcome?.problem ? backtestProblemText(t, outcome.problem) : unrunnable}
+      body={outcome?.error ? backtestErrorText(t, outcome.error) : unrunnable}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SLICE_COLOURS } from '@/constants/palettes';
 import { formatPercent } from '@/core/common/format';
 import { evenly, mixOfEntry, withFund, withoutFund, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
-import { mixProblem, MOST_FUNDS_IN_MIX, totalWeightBp, WHOLE_BP } from '@/core/portfolios/mix';
+import { mixError, MAX_FUNDS_IN_MIX, totalWeightBp, WHOLE_BP } from '@/core/portfolios/mix';
 import { MixBar } from '@/components/charts/MixBar';
 import { FundPicker } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
@@ -27,7 +27,7 @@ export function MixEditor({ weights, nameOf, errorOf, onChange }: MixEditorProps
   const mix = mixOfEntry(weights);
 
   function add({ code }: { code: string }): void {
-    if (weights.some((weight) => weight.fundCode === code)) toast(t('backtestProblem.repeatedFund', { code }), 'error');
+    if (weights.some((weight) => weight.fundCode === code)) toast(t('backtestError.repeatedFund', { code }), 'error');
     else onChange(withFund(weights, code));
   }
 
@@ -60,13 +60,13 @@ export function MixEditor({ weights, nameOf, errorOf, onChange }: MixEditorProps
                 {
                   label: t('backtest.total'),
                   text: formatPercent(totalWeightBp(mix) / WHOLE_BP),
-                  tone: mixProblem(mix) ? 'warning' : 'accent',
+                  tone: mixError(mix) ? 'warning' : 'accent',
                 },
               ]}
             />
           </>
         )}
-        {weights.length < MOST_FUNDS_IN_MIX ? (
+        {weights.length < MAX_FUNDS_IN_MIX ? (
           <Button look="outlined" icon="plus" label={t('backtest.addFund')} onPress={() => setIsPicking(true)} />
         ) : (
           <Text kind="note" tone="faint">

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FREQUENCIES } from '@/core/portfolios/dca/dca';
 import type { DcaEntry } from '@/core/portfolios/dca/dcaEntry';
 import { useDca } from '@/hooks/portfolios/useDca';
-import { dcaProblemText } from '@/locales/text/problems';
+import { dcaErrorText } from '@/locales/text/errors';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -25,27 +25,27 @@ export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
     onSubmit: () => showResult(),
   });
   const source = useDca(values);
-  const { fund, history, range, problems, result, today } = source.data;
+  const { fund, history, range, errors, result, today } = source.data;
 
   function showResult(): void {
     if (result?.dca) router.push({ pathname: '/dca/result', params: { ...values, ...range } });
   }
-  function errorOf(field: keyof typeof problems): string | undefined {
-    return problems[field] && submitCount > 0 ? t(`problem.${problems[field]}`, { decimals: 2 }) : undefined;
+  function errorOf(field: keyof typeof errors): string | undefined {
+    return errors[field] && submitCount > 0 ? t(`error.${errors[field]}`, { decimals: 2 }) : undefined;
   }
   function fundError(): string | undefined {
-    if (values.fund === '') return submitCount > 0 ? t('problem.noFund') : undefined;
-    return fund || source.isLoading ? undefined : t('problem.fundNotAtHand', { code: values.fund });
+    if (values.fund === '') return submitCount > 0 ? t('error.noFund') : undefined;
+    return fund || source.isLoading ? undefined : t('error.fundNotAtHand', { code: values.fund });
   }
 
-  const problem = submitCount > 0 ? result?.problem : undefined;
+  const error = submitCount > 0 ? result?.error : undefined;
   const footer = (
     <>
       {result?.dca && <FactStrip facts={dcaFacts(t, result.dca)} />}
-      {problem && (
-        <Notice tone="danger" text={dcaProblemText(t, problem)}>
-          {problem.kind === 'startsBeforeHistory' && (
-            <Button look="outlined" label={t('dca.startThen')} onPress={() => handleChange('from')(problem.date)} />
+      {error && (
+        <Notice tone="danger" text={dcaErrorText(t, error)}>
+          {error.kind === 'startsBeforeHistory' && (
+            <Button look="outlined" label={t('dca.startThen')} onPress={() => handleChange('from')(error.date)} />
           )}
         </Notice>
       )}

@@ -6,7 +6,7 @@ import type { Dca, DcaPlan } from '@/core/portfolios/dca/dca';
 import { formatWhole, formatYuan } from '@/core/common/format';
 import { lastDateOf } from '@/core/market/growth';
 import type { DcaView } from '@/hooks/portfolios/useDca';
-import { dcaProblemText } from '@/locales/text/problems';
+import { dcaErrorText } from '@/locales/text/errors';
 import type { ChartLine } from '@/components/charts/plot';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { FundTitle } from '@/components/funds/FundTitle';
@@ -52,7 +52,7 @@ export function DcaReport({ view: { fund, history, result } }: { view: DcaView }
       <Prompt
         picture="sliders"
         title={t('dca.cannotRun')}
-        body={result?.problem ? dcaProblemText(t, result.problem) : t('dca.badLink')}
+        body={result?.error ? dcaErrorText(t, result.error) : t('dca.badLink')}
       />
     );
   }

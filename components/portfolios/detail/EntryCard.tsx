@@ -7,13 +7,13 @@ import { kindOf, type EntryKind, type Rebalance } from '@/core/portfolios/rebala
 import { usePalette } from '@/hooks/common/usePalette';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { Card } from '@/components/ui/Card';
-import type { Emblem } from '@/components/ui/IconTile';
+import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { ChangeTable } from '../ChangeTable';
 
-const EMBLEMS: Record<EntryKind, Emblem> = {
+const EMBLEMS: Record<EntryKind, TileIcon> = {
   published: { icon: 'flag', tone: 'accent' },
   rebalanced: { icon: 'refresh-cw', tone: 'paid' },
   closed: { icon: 'archive', tone: 'supporting' },
@@ -26,7 +26,7 @@ export function EntryCard({ entry, view }: { entry: Rebalance<number>; view: Por
   const effectiveDay = view.record.effectiveDays.at(entry.seq - 1);
   return (
     <Card>
-      <ItemLine emblem={EMBLEMS[kind]} title={t(`portfolio.entry.${kind}`)} detail={shanghaiDateTime(entry.at)} />
+      <ItemLine tileIcon={EMBLEMS[kind]} title={t(`portfolio.entry.${kind}`)} detail={shanghaiDateTime(entry.at)} />
       {entry.note !== null && (
         <View style={[styles.note, { backgroundColor: page }]}>
           <Text>{entry.note}</Text>

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { portfolioKey } from '@/core/portfolios/portfolio';
-import { MOST_LOG_ENTRIES } from '@/core/portfolios/rebalance';
+import { MAX_LOG_ENTRIES } from '@/core/portfolios/rebalance';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { askForNotifications } from '@/lib/user/notifications';
 import { setFollowingPortfolio } from '@/stores/portfolios/portfolios';
 import { useAction } from '@/components/frame/useAction';
@@ -19,7 +19,7 @@ export function hasAction({ record, follow }: PortfolioView): boolean {
 
 export function PortfolioAction({ view: { record, isMine, follow } }: { view: PortfolioView }): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteBar();
+  const bar = useWriteRestriction();
   const following = useAction(async (account, isFollowing: boolean) => {
     await setFollowingPortfolio(account, portfolioKey(record), isFollowing);
     // The follow stands whatever the answer, and however long it takes.
@@ -31,7 +31,7 @@ export function PortfolioAction({ view: { record, isMine, follow } }: { view: Po
       <SubmitButton
         icon="refresh-cw"
         label={t('rebalance.title')}
-        bar={record.seq >= MOST_LOG_ENTRIES ? t('rebalance.logFull') : bar?.text}
+        bar={record.seq >= MAX_LOG_ENTRIES ? t('rebalance.logFull') : bar?.text}
         onPress={() => router.push(portfolioHref(record, '/rebalance'))}
       />
     );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent, formatYuan } from '@/core/common/format';
-import { MOST_TRADE_FEN } from '@/core/ledger/model/trade';
+import { MAX_TRADE_FEN } from '@/core/ledger/model/trade';
 import { sharesFen, WHOLE_BP, type Mix } from '@/core/portfolios/mix';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import { Sheet } from '@/components/onDemand';
@@ -19,8 +19,8 @@ export function SharesButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: str
   const [isOpen, setIsOpen] = useState(false);
   const [typed, setTyped] = useState(USUAL_SUM);
   const { scaled: sumFen = 0, ...read } = readTypedNumber(typed, 2);
-  const problem = read.problem ?? ((sumFen === 0 && 'zero') || (sumFen > MOST_TRADE_FEN && 'overTradeLimit'));
-  const shares = problem ? [] : sharesFen(mix, sumFen);
+  const error = read.error ?? ((sumFen === 0 && 'zero') || (sumFen > MAX_TRADE_FEN && 'overTradeLimit'));
+  const shares = error ? [] : sharesFen(mix, sumFen);
   return (
     <>
       <Pill icon="divide-circle" label={t('copyMix.title')} onPress={() => setIsOpen(true)} />
@@ -32,7 +32,7 @@ export function SharesButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: str
             inputMode="decimal"
             label={t('copyMix.sum')}
             before={<Text tone="supporting">¥</Text>}
-            error={problem ? t(`problem.${problem}`, { decimals: 2 }) : undefined}
+            error={error ? t(`error.${error}`, { decimals: 2 }) : undefined}
             value={typed}
             onChangeText={setTyped}
           />

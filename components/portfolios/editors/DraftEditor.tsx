@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Portfolio } from '@/core/portfolios/portfolio';
 import { useMixForm } from '@/hooks/portfolios/useMixForm';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { editDraft } from '@/lib/portfolios/drafts';
 import { changePortfolios } from '@/stores/portfolios/portfolios';
 import { goBack } from '@/components/frame/Headers';
@@ -15,7 +15,7 @@ import { MixFields, type EditorProps } from './MixScreen';
 
 export function DraftEditor({ portfolio, header }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteBar();
+  const bar = useWriteRestriction();
   const saving = useAction(
     (account, edit: Pick<Portfolio<never>, 'name' | 'target'>) =>
       changePortfolios(account, () => editDraft(portfolio, edit)),
@@ -34,7 +34,7 @@ export function DraftEditor({ portfolio, header }: EditorProps): ReactElement {
     <SubmitButton
       label={t('drafts.save')}
       bar={bar?.text}
-      failure={nameError ? t('problem.checkFields') : (form.problem ?? saving.failure)}
+      failure={nameError ? t('error.checkFields') : (form.error ?? saving.failure)}
       isBusy={saving.isBusy}
       onPress={form.submit}
     />

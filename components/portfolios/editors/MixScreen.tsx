@@ -35,7 +35,7 @@ export function MixScreen({ portfolioKey, status, header, Editor }: MixScreenPro
   );
   return (
     <Screen header={header}>
-      <DataFrame hasNoFigures source={source} bones={['line', 'card', 'card']} absent={refusal}>
+      <DataFrame hasNoFigures source={source} skeleton={['line', 'card', 'card']} absent={refusal}>
         {() => refusal}
       </DataFrame>
     </Screen>

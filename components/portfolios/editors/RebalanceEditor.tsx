@@ -32,7 +32,7 @@ export function RebalanceEditor({ portfolio, header }: EditorProps): ReactElemen
   });
 
   const footer = (
-    <SubmitButton label={t('rebalance.review')} bar={button.bar} failure={form.problem} onPress={form.submit} />
+    <SubmitButton label={t('rebalance.review')} bar={button.bar} failure={form.error} onPress={form.submit} />
   );
   return (
     <Screen header={header} footer={footer}>

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
-import { Outdated, type NewEntry, type SeenPortfolio } from '@/lib/portfolios/log';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
+import { OutdatedError, type NewEntry, type SeenPortfolio } from '@/lib/portfolios/log';
 import { addEntry } from '@/stores/portfolios/portfolios';
 import { useAction } from '@/components/frame/useAction';
-import type { HindranceProps } from '@/components/ui/forms/SubmitButton';
+import type { SubmitErrorProps } from '@/components/ui/forms/SubmitButton';
 
 export interface LogEntryAction {
   seen: SeenPortfolio;
   run: (entry: NewEntry) => void;
-  button: HindranceProps & { isBusy: boolean };
+  button: SubmitErrorProps & { isBusy: boolean };
 }
 
 /** An entry is permanent, so it is made only against the portfolio that the user has been shown. */
@@ -20,12 +20,12 @@ export function useLogEntry(opened: SeenPortfolio, onDone: () => void): LogEntry
   const { run, isBusy, failure } = useAction(
     (account, entry: NewEntry) =>
       addEntry(account, seen, entry).catch((error: unknown) => {
-        setIsOutdated(error instanceof Outdated);
-        if (error instanceof Outdated && error.current?.status === seen.status) setSeen(error.current);
+        setIsOutdated(error instanceof OutdatedError);
+        if (error instanceof OutdatedError && error.current?.status === seen.status) setSeen(error.current);
         throw error;
       }),
     { isInForm: true, onDone },
   );
-  const bar = useWriteBar()?.text;
+  const bar = useWriteRestriction()?.text;
   return { seen, run, button: { isBusy, bar, failure: failure && isOutdated ? t('portfolio.outdated') : failure } };
 }

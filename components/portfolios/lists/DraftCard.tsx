@@ -24,7 +24,7 @@ export function DraftCard({ draft, nameOf, onPublish, onDelete }: DraftCardProps
   const mix = mixOf(target);
   return (
     <Card>
-      <ItemLine emblem={{ icon: 'bookmark', tone: 'paid' }} title={name} detail={t('portfolio.status.draft')}>
+      <ItemLine tileIcon={{ icon: 'bookmark', tone: 'paid' }} title={name} detail={t('portfolio.status.draft')}>
         <IconButton look="plain" icon="trash-2" label={t('drafts.delete', { name })} onPress={onDelete} />
       </ItemLine>
       <MixBar mix={mix} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePublicPortfolios } from '@/hooks/portfolios/usePortfolios';
-import { Awaited } from '@/components/frame/Awaited';
+import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { MoreButton } from './PortfolioList';
@@ -25,7 +25,7 @@ export function OwnerPortfolios({ uid }: { uid: string }): ReactElement | null {
       {list ? (
         list.docs.map((record) => <RecordCard key={record.id} record={record} />)
       ) : (
-        <Awaited source={source} bones={[]} />
+        <DataPlaceholder source={source} skeleton={[]} />
       )}
       {list?.hasMore && <MoreButton list={list} />}
     </>

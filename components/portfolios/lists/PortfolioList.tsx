@@ -27,7 +27,7 @@ export function PortfolioList<Doc extends PortfolioRef>({
   return (
     <DataFrame
       source={source}
-      bones={['card', 'card', 'card']}
+      skeleton={['card', 'card', 'card']}
       rows={{ of: ({ docs }) => docs, keyOf: portfolioKey, render, onEnd: source.data?.loadMore }}
     >
       {(list) => list.docs.length === 0 && (list.hasMore ? <MoreButton list={list} /> : children)}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Field } from './Field';
-import { Sideways } from '../Sideways';
+import { HorizontalScroll } from '../HorizontalScroll';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -18,7 +18,7 @@ interface ChoiceProps<Option extends string> {
 }
 
 /** With more options than this, a long label needs the room that a short one leaves. */
-const MOST_EQUAL_SHARES = 3;
+const MAX_EQUAL_SHARES = 3;
 
 export function Choice<Option extends string>({
   label,
@@ -45,7 +45,7 @@ export function Choice<Option extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={isSwitch && [styles.share, options.length > MOST_EQUAL_SHARES && styles.byLength]}
+          style={isSwitch && [styles.share, options.length > MAX_EQUAL_SHARES && styles.byLength]}
         >
           <View
             style={[
@@ -61,7 +61,7 @@ export function Choice<Option extends string>({
       ))}
     </View>
   );
-  return look === 'chips' ? <Sideways>{group}</Sideways> : group;
+  return look === 'chips' ? <HorizontalScroll>{group}</HorizontalScroll> : group;
 }
 
 /** A choice with its label shown over it. */

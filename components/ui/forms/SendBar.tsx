@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { IconButton } from '../IconButton';
 import { Input } from './Input';
-import { Hindrance, type HindranceProps } from './SubmitButton';
+import { SubmitError, type SubmitErrorProps } from './SubmitButton';
 
-interface SendBarProps extends HindranceProps {
+interface SendBarProps extends SubmitErrorProps {
   label: string;
   sendLabel: string;
   text: string;
@@ -27,7 +27,7 @@ export function SendBar({
 }: SendBarProps): ReactElement {
   return (
     <>
-      <Hindrance bar={bar} failure={failure} />
+      <SubmitError bar={bar} failure={failure} />
       <View style={styles.line}>
         <View style={styles.input}>
           <Input multiline isLow autoCorrect label={label} placeholder={label} value={text} onChangeText={onChange} />

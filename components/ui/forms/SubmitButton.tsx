@@ -2,14 +2,14 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
-export interface HindranceProps {
+export interface SubmitErrorProps {
   /** Why nothing can be sent. */
   bar?: string;
   /** Why the last try failed. */
   failure?: string;
 }
 
-export function Hindrance({ bar, failure }: HindranceProps): ReactElement | null {
+export function SubmitError({ bar, failure }: SubmitErrorProps): ReactElement | null {
   if (bar) return <Notice tone="warning" text={bar} />;
   return failure ? <Notice tone="danger" text={failure} /> : null;
 }
@@ -18,10 +18,10 @@ export function SubmitButton({
   bar,
   failure,
   ...button
-}: HindranceProps & ComponentProps<typeof Button>): ReactElement {
+}: SubmitErrorProps & ComponentProps<typeof Button>): ReactElement {
   return (
     <>
-      <Hindrance bar={bar} failure={failure} />
+      <SubmitError bar={bar} failure={failure} />
       <Button {...button} isDisabled={button.isDisabled || !!bar} />
     </>
   );

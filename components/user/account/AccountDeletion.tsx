@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
-import { deleteAccount } from '@/stores/user/closing';
+import { deleteAccount } from '@/stores/user/accountDeletion';
 import { useSession } from '@/stores/user/session';
 import { useAction } from '@/components/frame/useAction';
 import { ExportLedgerButton } from '@/components/ledger/ExportLedgerButton';
@@ -16,9 +16,9 @@ import { Text } from '@/components/ui/Text';
 import { GuestSignInButton } from './GuestSignInButton';
 
 const FATES = [
-  { fate: 'removed', emblem: { icon: 'trash-2', tone: 'danger' } },
-  { fate: 'kept', emblem: { icon: 'message-circle', tone: 'information' } },
-  { fate: 'released', emblem: { icon: 'shopping-bag', tone: 'paid' } },
+  { fate: 'removed', tileIcon: { icon: 'trash-2', tone: 'danger' } },
+  { fate: 'kept', tileIcon: { icon: 'message-circle', tone: 'information' } },
+  { fate: 'released', tileIcon: { icon: 'shopping-bag', tone: 'paid' } },
 ] as const;
 
 export function AccountDeletion(): ReactElement {
@@ -42,8 +42,13 @@ export function AccountDeletion(): ReactElement {
     <>
       <Text tone="supporting">{t('closing.warning')}</Text>
       <Card>
-        {FATES.map(({ fate, emblem }) => (
-          <ItemLine key={fate} emblem={emblem} title={t(`closing.${fate}.title`)} detail={t(`closing.${fate}.body`)} />
+        {FATES.map(({ fate, tileIcon }) => (
+          <ItemLine
+            key={fate}
+            tileIcon={tileIcon}
+            title={t(`closing.${fate}.title`)}
+            detail={t(`closing.${fate}.body`)}
+          />
         ))}
       </Card>
       <GuestSignInButton look="filled" />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import type { Account } from '@/stores/user/session';
 import { AlertsRow } from '../alerts/AlertsRow';
 import { PurchaseRows } from '@/components/learning/PurchaseRows';
@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 
 export function MemberMenus({ account: { uid, role } }: { account: Account }): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteBar();
+  const bar = useWriteRestriction();
   return (
     <>
       {bar?.cause === 'banned' && <Notice tone="warning" text={bar.text} />}

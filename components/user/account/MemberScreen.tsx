@@ -3,7 +3,7 @@ import type { User } from '@/core/user/user';
 import { useMe } from '@/hooks/user/useMe';
 import { useUndatedData } from '@/hooks/common/useScreenData';
 import { useSession, type Account } from '@/stores/user/session';
-import { Awaited } from '@/components/frame/Awaited';
+import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { Page, Screen } from '@/components/frame/Screen';
 import { GuestCard } from './GuestCard';
 
@@ -19,7 +19,7 @@ export function MemberScreen({ header, children }: MemberScreenProps): ReactElem
   if (account && me.data) return children(account, me.data);
   return (
     <Screen header={header}>
-      <Page>{account ? <Awaited source={me} bones={['card', 'control', 'card']} /> : <GuestCard />}</Page>
+      <Page>{account ? <DataPlaceholder source={me} skeleton={['card', 'control', 'card']} /> : <GuestCard />}</Page>
     </Screen>
   );
 }

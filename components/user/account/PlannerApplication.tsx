@@ -6,9 +6,9 @@ import type { Role } from '@/core/user/user';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { usePrivateDoc } from '@/hooks/common/usePrivateDoc';
 import { useUndatedData } from '@/hooks/common/useScreenData';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { applyAsPlanner } from '@/stores/community/people';
-import { Awaited } from '@/components/frame/Awaited';
+import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { Page, Screen } from '@/components/frame/Screen';
 import { useAction } from '@/components/frame/useAction';
@@ -24,7 +24,7 @@ export function PlannerApplication({ header, held }: { header: ReactNode; held: 
   const [typed, setTyped] = useState<string | null>(null);
   const statement = typed ?? source.data?.statement ?? '';
   const guard = useLeaveGuard(!!typed);
-  const bar = useWriteBar();
+  const bar = useWriteRestriction();
   const apply = useAction((account) => applyAsPlanner(account, statement.trim()), {
     isInForm: true,
     onDone: () => setTyped(null),
@@ -38,7 +38,7 @@ export function PlannerApplication({ header, held }: { header: ReactNode; held: 
           {settled ? (
             <Prompt picture="award" title={t(`me.planner.${settled}.title`)} body={t(`me.planner.${settled}.body`)} />
           ) : (
-            <Awaited source={source} bones={['row', 'card']} />
+            <DataPlaceholder source={source} skeleton={['row', 'card']} />
           )}
         </Page>
       </Screen>

@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ALERT_SWITCHES,
-  MOST_INDEX_LEVELS,
+  MAX_INDEX_LEVELS,
   unpackLevel,
   type AlertSwitch,
   type IndexLevel,
-} from '@/core/user/alerts/wishes';
+} from '@/core/user/alerts/subscriptions';
 import type { IndexValuation } from '@/core/market/gauges/valuation';
-import { changeWish, type AlertsView } from '@/hooks/user/useAlertWishes';
-import { useWriteBar } from '@/hooks/community/useWriteBar';
+import { changeSubscription, type AlertsView } from '@/hooks/user/useAlertSubscriptions';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { levelNowText } from '@/locales/text/alerts';
 import { Blocks } from '@/components/frame/Screen';
 import { useAction } from '@/components/frame/useAction';
@@ -19,13 +19,13 @@ import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Hindrance } from '@/components/ui/forms/SubmitButton';
+import { SubmitError } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { IndexLevelSheet } from './IndexLevelSheet';
 
 function WishRow({ wish, isOn }: { wish: AlertSwitch; isOn: boolean }): ReactElement {
   const { t } = useTranslation();
-  const change = useAction(changeWish);
+  const change = useAction(changeSubscription);
   const [asked, setAsked] = useState(isOn);
   function ask(wanted: boolean): void {
     if (change.isBusy) return;
@@ -37,7 +37,7 @@ function WishRow({ wish, isOn }: { wish: AlertSwitch; isOn: boolean }): ReactEle
 
 function LevelCard({ level, valuations }: { level: IndexLevel; valuations: IndexValuation[] }): ReactElement {
   const { t } = useTranslation();
-  const change = useAction(changeWish);
+  const change = useAction(changeSubscription);
   const name = valuations.find(({ indexCode }) => indexCode === level.indexCode)?.name ?? level.indexCode;
   const crossing = t('alerts.crosses', {
     figure: t(`valuation.figure.${level.measure}Pct`),
@@ -46,7 +46,7 @@ function LevelCard({ level, valuations }: { level: IndexLevel; valuations: Index
   return (
     <Card>
       <ItemLine
-        emblem={{ icon: 'layers', tone: 'paid' }}
+        tileIcon={{ icon: 'layers', tone: 'paid' }}
         title={name}
         detail={`${crossing}\n${levelNowText(t, level, valuations)}`}
       >
@@ -62,20 +62,20 @@ function LevelCard({ level, valuations }: { level: IndexLevel; valuations: Index
   );
 }
 
-export function AlertSettings({ view: { wishes, valuations } }: { view: AlertsView }): ReactElement {
+export function AlertSettings({ view: { subscriptions, valuations } }: { view: AlertsView }): ReactElement {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
-  const { indexLevels = [] } = wishes;
-  const isFull = indexLevels.length >= MOST_INDEX_LEVELS;
+  const { indexLevels = [] } = subscriptions;
+  const isFull = indexLevels.length >= MAX_INDEX_LEVELS;
   return (
     <>
       <Text tone="supporting">{t('alerts.about')}</Text>
-      <Hindrance bar={useWriteBar()?.text} />
+      <SubmitError bar={useWriteRestriction()?.text} />
       <SectionTitle title={t('alerts.tellMe')} />
       <Card>
         <Blocks>
           {ALERT_SWITCHES.map((wish) => (
-            <WishRow key={wish} wish={wish} isOn={!!wishes[wish]} />
+            <WishRow key={wish} wish={wish} isOn={!!subscriptions[wish]} />
           ))}
         </Blocks>
         <Text kind="note" tone="faint">

@@ -1,9 +1,9 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readPercentile, type IndexLevel } from '@/core/user/alerts/wishes';
+import { readPercentile, type IndexLevel } from '@/core/user/alerts/subscriptions';
 import { VALUATION_MEASURES, type IndexValuation } from '@/core/market/gauges/valuation';
-import { changeWish } from '@/hooks/user/useAlertWishes';
+import { changeSubscription } from '@/hooks/user/useAlertSubscriptions';
 import { levelNowText } from '@/locales/text/alerts';
 import { useAction } from '@/components/frame/useAction';
 import { Sheet } from '@/components/onDemand';
@@ -19,7 +19,7 @@ interface IndexLevelSheetProps {
 
 export function IndexLevelSheet({ valuations, onClose }: IndexLevelSheetProps): ReactElement {
   const { t } = useTranslation();
-  const add = useAction(changeWish, { onDone: onClose, isInForm: true });
+  const add = useAction(changeSubscription, { onDone: onClose, isInForm: true });
   const { values, submitCount, handleChange, submitForm } = useFormik<
     Omit<IndexLevel, 'percentile'> & { typed: string }
   >({

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Notice } from '@/core/user/notices/notice';
 import { useNow } from '@/hooks/common/useNow';
-import { tellNews } from '@/locales/text/news';
+import { noticeText } from '@/locales/text/notices';
 import { agoText } from '@/locales/text/times';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { NOTICE_EMBLEMS } from './emblems';
+import { NOTICE_ICONS } from './icons';
 
 interface NoticeCardProps {
   notice: Notice<number>;
@@ -21,14 +21,14 @@ interface NoticeCardProps {
 export function NoticeCard({ notice: { news, isRead, at }, onRead }: NoticeCardProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const { title, body, href } = tellNews(t, news);
+  const { title, body, href } = noticeText(t, news);
   function open(): void {
     if (!isRead) onRead();
     router.push(href);
   }
   return (
     <Card onPress={open} style={styles.card}>
-      <IconTile {...NOTICE_EMBLEMS[news.kind]} {...(isRead && { tone: 'supporting' })} />
+      <IconTile {...NOTICE_ICONS[news.kind]} {...(isRead && { tone: 'supporting' })} />
       <View style={styles.words}>
         <Text kind="row">{title}</Text>
         <Text tone="supporting">{body}</Text>

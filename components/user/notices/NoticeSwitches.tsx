@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { NOTICE_EMBLEMS } from './emblems';
+import { NOTICE_ICONS } from './icons';
 import { SwitchFace } from './SwitchFace';
 
 export function NoticeSwitches(): ReactElement {
@@ -24,7 +24,7 @@ export function NoticeSwitches(): ReactElement {
             onPress={() => void useNoticeSwitches.setState({ [name]: !switches[name] })}
           >
             <ItemLine
-              emblem={NOTICE_EMBLEMS[name]}
+              tileIcon={NOTICE_ICONS[name]}
               title={t(`noticeSettings.${name}.title`)}
               detail={t(`noticeSettings.${name}.body`)}
             >

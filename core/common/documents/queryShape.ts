@@ -1,4 +1,4 @@
-export type Comparison = '==' | 'in' | 'array-contains' | '<' | '<=' | '>' | '>=';
+export type QueryOperator = '==' | 'in' | 'array-contains' | '<' | '<=' | '>' | '>=';
 
 /** The document's id, as a field to order by. */
 export const DOC_ID = '__name__';
@@ -8,24 +8,24 @@ export interface QueryShape<Field extends string = string> {
   collection: string;
   /** Across every collection of that name, whatever its parent. */
   isGroup?: boolean;
-  where?: Record<Field, Comparison>;
+  where?: Record<Field, QueryOperator>;
   order?: Record<string, 'asc' | 'desc'>;
 }
 
-export interface Ask {
+export interface BoundQuery {
   shape: QueryShape;
-  filters: [field: string, comparison: Comparison, value: unknown][];
+  filters: [field: string, comparison: QueryOperator, value: unknown][];
   /** The collection's whole path. A group query ignores it. */
   path: string;
 }
 
 /** `parent` is the document that holds the collection. */
-export function ask<Field extends string = never>(
+export function bindQuery<Field extends string = never>(
   shape: QueryShape<Field>,
   values: Record<NoInfer<Field>, unknown>,
   parent?: string,
-): Ask {
-  const comparisons = Object.entries(shape.where ?? {}) as [Field, Comparison][];
+): BoundQuery {
+  const comparisons = Object.entries(shape.where ?? {}) as [Field, QueryOperator][];
   return {
     shape,
     filters: comparisons.map(([field, comparison]) => [field, comparison, values[field]]),

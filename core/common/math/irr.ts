@@ -7,7 +7,7 @@ export interface CashFlow {
 }
 
 const DAYS_PER_YEAR = 365;
-const MOST_STEPS = 50;
+const MAX_STEPS = 50;
 
 /** Newton's method squares its error at each step, so after a step this small the rest is below 1e-12. */
 const LAST_STEP = 1e-7;
@@ -19,7 +19,7 @@ const LAST_STEP = 1e-7;
 export function irrOf(flows: readonly CashFlow[]): number | null {
   const lastDay = flows.at(-1)?.day ?? 0;
   let logRate = 0;
-  for (let steps = 0; steps < MOST_STEPS; steps++) {
+  for (let steps = 0; steps < MAX_STEPS; steps++) {
     let [received, paid, receivedYears, paidYears] = [0, 0, 0, 0];
     for (let place = 0; place < flows.length; place++) {
       const years = (lastDay - flows[place].day) / DAYS_PER_YEAR;

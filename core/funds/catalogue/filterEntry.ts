@@ -1,12 +1,12 @@
 import { E2, roundScaled } from '../../common/money';
 import { keysOf, recordOf } from '../../common/collections/records';
-import { readTypedNumber, type NumberProblem } from '../../common/typedNumber';
+import { readTypedNumber, type NumberError } from '../../common/typedNumber';
 import { LIMITS, limitsOn, type FundFilter, type Limit, type ScreenFigure } from './screener';
 
 /** The filter form, as typed. */
 export type FilterEntry = Omit<FundFilter, 'limits'> & Record<Limit, string>;
 
-export type LimitProblems = Partial<Record<Limit, NumberProblem | 'minAboveMax' | 'overHundred'>>;
+export type LimitErrors = Partial<Record<Limit, NumberError | 'minAboveMax' | 'overHundred'>>;
 
 export const SIGNED_FIGURES: readonly ScreenFigure[] = ['return1y', 'return3y', 'sharpe'];
 
@@ -32,20 +32,20 @@ export function entryOfFilter({ limits, ...rest }: FundFilter, sizeUnitsPerBn: n
 export function readFilterEntry(
   entry: FilterEntry,
   sizeUnitsPerBn: number,
-): { filter: FundFilter; problems: LimitProblems } {
+): { filter: FundFilter; errors: LimitErrors } {
   const limits: FundFilter['limits'] = {};
-  const problems: LimitProblems = {};
+  const errors: LimitErrors = {};
   for (const limit of keysOf(LIMITS).filter((each) => entry[each].trim() !== '')) {
     const { figure } = LIMITS[limit];
     const isNegative = SIGNED_FIGURES.includes(figure) && MINUS.test(entry[limit]);
     const unit = PERCENT_FIGURES.includes(figure) ? 'percent' : 'plain';
-    const { scaled, problem } = readTypedNumber(isNegative ? entry[limit].replace(MINUS, '') : entry[limit], 2, unit);
-    if (problem) problems[limit] = problem;
-    else if ((figure === 'score' || figure === 'maxDrawdown') && scaled > 100 * E2) problems[limit] = 'overHundred';
+    const { scaled, error } = readTypedNumber(isNegative ? entry[limit].replace(MINUS, '') : entry[limit], 2, unit);
+    if (error) errors[limit] = error;
+    else if ((figure === 'score' || figure === 'maxDrawdown') && scaled > 100 * E2) errors[limit] = 'overHundred';
     else limits[limit] = (isNegative ? -scaled : scaled) / (E2 * typedPerOne(limit, sizeUnitsPerBn));
 
     const [min] = limitsOn(figure);
-    if ((limits[min] ?? -Infinity) > (limits[limit] ?? Infinity)) problems[min] = 'minAboveMax';
+    if ((limits[min] ?? -Infinity) > (limits[limit] ?? Infinity)) errors[min] = 'minAboveMax';
   }
-  return { filter: { type: entry.type, riskPeriod: entry.riskPeriod, limits }, problems };
+  return { filter: { type: entry.type, riskPeriod: entry.riskPeriod, limits }, errors };
 }

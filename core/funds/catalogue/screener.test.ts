@@ -80,18 +80,18 @@ describe('the filter form', () => {
 
   test('reads percentages, losses and sizes in yi, and opens them again as typed', () => {
     const typed = { maxDrawdown: '20', minReturn1y: '-7.5', minSizeBn: '15' };
-    const { filter, problems } = read(typed, 10);
-    expect([filter.limits, problems]).toEqual([{ maxDrawdown: 0.2, minReturn1y: -0.075, minSizeBn: 1.5 }, {}]);
+    const { filter, errors } = read(typed, 10);
+    expect([filter.limits, errors]).toEqual([{ maxDrawdown: 0.2, minReturn1y: -0.075, minSizeBn: 1.5 }, {}]);
     expect(entryOfFilter(filter, 10)).toMatchObject(typed);
   });
 
   test('takes a minimum equal to its maximum, but not above it', () => {
-    expect(read({ minSizeBn: '5', maxSizeBn: '5' }).problems).toEqual({});
-    expect(read({ minSizeBn: '5.01', maxSizeBn: '5' }).problems).toEqual({ minSizeBn: 'minAboveMax' });
+    expect(read({ minSizeBn: '5', maxSizeBn: '5' }).errors).toEqual({});
+    expect(read({ minSizeBn: '5.01', maxSizeBn: '5' }).errors).toEqual({ minSizeBn: 'minAboveMax' });
   });
 
   test('names text in a number field, a negative drawdown and a score over 100', () => {
-    expect(read({ minSharpe: 'high', maxDrawdown: '-20', minScore: '101' }).problems).toEqual({
+    expect(read({ minSharpe: 'high', maxDrawdown: '-20', minScore: '101' }).errors).toEqual({
       minSharpe: 'notANumber',
       maxDrawdown: 'negative',
       minScore: 'overHundred',

@@ -6,7 +6,7 @@ import { weightedMean } from '../../common/math/sum';
 import type { Tenure } from './managerCurve';
 import type { ScoreParts } from '../scores/measures';
 import { SCORE_PARTS, scoreOf } from '../scores/scores';
-import { LONGEST_WINDOW_FIRST, type PercentilesByWindow, type StudiedFund } from '../scores/standings';
+import { LONGEST_WINDOW_FIRST, type PercentilesByWindow, type FundMetrics } from '../scores/peerRankings';
 
 /** What the feed's `managers` table says. Names repeat, so the id is the person. */
 export interface ManagerProfile {
@@ -36,7 +36,7 @@ export interface Manager<Series = Curve> extends ManagerSummary {
 }
 
 /** A tenure with its fund. */
-export type Post = Tenure & { fund: StudiedFund };
+export type FundTenure = Tenure & { fund: FundMetrics };
 
 const DAYS_PER_YEAR = 365.25;
 
@@ -45,14 +45,17 @@ export function isCurrent({ from, to }: Tenure, marketDate: IsoDate): boolean {
 }
 
 /** The fund's percentiles in its longest window that lies wholly inside the tenure. */
-function ownParts({ from, fund }: Post, percentiles: PercentilesByWindow): ScoreParts | undefined {
+function ownParts({ from, fund }: FundTenure, percentiles: PercentilesByWindow): ScoreParts | undefined {
   const inside = LONGEST_WINDOW_FIRST.filter(
     (period) => from !== null && (fund.windows[period].start ?? -Infinity) >= epochDay(from),
   );
   return inside.flatMap((period) => percentiles[period].get(fund.facts.code) ?? [])[0];
 }
 
-function scoringOf(current: readonly Post[], percentiles: PercentilesByWindow): Pick<Manager, 'score' | 'subScores'> {
+function scoringOf(
+  current: readonly FundTenure[],
+  percentiles: PercentilesByWindow,
+): Pick<Manager, 'score' | 'subScores'> {
   const rated = current.flatMap((post) => {
     const parts = ownParts(post, percentiles);
     return parts ? [{ parts, sizeBn: post.fund.facts.sizeBn ?? 0 }] : [];
@@ -70,7 +73,11 @@ function scoringOf(current: readonly Post[], percentiles: PercentilesByWindow): 
 }
 
 /** Years since the career began, or failing that the first dated tenure, cut to a tenth. */
-function tenureYearsOf({ careerStart }: ManagerProfile, posts: readonly Post[], marketDate: IsoDate): number | null {
+function tenureYearsOf(
+  { careerStart }: ManagerProfile,
+  posts: readonly FundTenure[],
+  marketDate: IsoDate,
+): number | null {
   const start =
     careerStart ??
     posts
@@ -83,7 +90,7 @@ function tenureYearsOf({ careerStart }: ManagerProfile, posts: readonly Post[], 
 
 export function managerOf(
   profile: ManagerProfile,
-  posts: readonly Post[],
+  posts: readonly FundTenure[],
   percentiles: PercentilesByWindow,
   marketDate: IsoDate,
 ): Omit<Manager, 'curve'> {

@@ -6,7 +6,7 @@ import { addTenure, careerCurve, newCareer } from '../managers/managerCurve';
 import { treynorMazuy } from './measures';
 import { researchOf } from './research';
 import { scoreOf } from './scores';
-import { studyFund } from './standings';
+import { fundMetricsOf } from './peerRankings';
 
 const marketDate = '2024-06-28';
 const days = calendar.filter((day) => day >= epochDay('2021-01-04') && day <= epochDay(marketDate));
@@ -25,7 +25,7 @@ function fund(code, weekly, { type = 'equity', from = '', to = marketDate, sizeB
   const series = seriesOf(
     days.map((day, row) => [isoDate(day), prices[row]]).filter(([date]) => date >= from && date <= to),
   );
-  return studyFund({ code, name: code, type, sizeBn }, series, growthCurve(type, series), facts);
+  return fundMetricsOf({ code, name: code, type, sizeBn }, series, growthCurve(type, series), facts);
 }
 
 const plain = (type, count) =>

@@ -3,18 +3,18 @@ import { groupBy } from '../../common/collections/groupBy';
 import type { Fund } from '../fund';
 import { isCurrent, managerOf, type Manager, type ManagerProfile } from '../managers/manager';
 import type { Tenure } from '../managers/managerCurve';
-import { percentilesOf, standingsOf, type StudiedFund } from './standings';
-import { topHoldingsOf, type Holding } from '../stocks/stocks';
+import { percentilesOf, peerRankingsOf, type FundMetrics } from './peerRankings';
+import { topHoldingsOf, type StockHolding } from '../stocks/stocks';
 
 interface People {
   managers: readonly ManagerProfile[];
   tenures: readonly Tenure[];
-  holdingsByFund: ReadonlyMap<string, readonly Holding[]>;
+  holdingsByFund: ReadonlyMap<string, readonly StockHolding[]>;
 }
 
 /** Scores and ranks a whole market, and joins each fund to its managers and its largest holdings. */
 export function researchOf(
-  studied: readonly StudiedFund[],
+  studied: readonly FundMetrics[],
   feed: People,
   marketDate: IsoDate,
 ): { funds: Fund[]; managers: Omit<Manager, 'curve'>[] } {
@@ -36,7 +36,7 @@ export function researchOf(
     (post) => post.fundCode,
   );
 
-  const funds = standingsOf(studied, percentiles).map((fund): Fund => {
+  const funds = peerRankingsOf(studied, percentiles).map((fund): Fund => {
     const team = (currentByFund.get(fund.code) ?? []).flatMap(({ managerId, from }) => {
       const manager = managers.get(managerId);
       return manager ? [{ manager, from }] : [];

@@ -9,7 +9,7 @@ const PART_WEIGHTS = { return: 40, risk: 15, stability: 15, selection: 15, timin
 
 export const SCORE_PARTS = keysOf(PART_WEIGHTS);
 
-const FEWEST_PEERS = 5;
+const MIN_PEERS = 5;
 
 /** Selection and timing are skills of funds whose managers pick stocks. */
 export const STOCK_PICKING_TYPES: readonly FundType[] = ['equity', 'hybrid'];
@@ -31,14 +31,14 @@ interface Measured {
 
 /** Each fund's measures as percentiles within its type, by code. Funds of a type with too few are absent. */
 export function percentilesByType(funds: readonly Measured[]): Map<string, ScoreParts> {
-  const types = [...groupBy(funds, (fund) => fund.type).values()].filter((peers) => peers.length >= FEWEST_PEERS);
+  const types = [...groupBy(funds, (fund) => fund.type).values()].filter((peers) => peers.length >= MIN_PEERS);
   return new Map(
     types.flatMap((peers) => {
       const ascending = recordOf(SCORE_PARTS, (part) =>
         Float64Array.from(peers.flatMap(({ measures }) => measures[part] ?? [])).sort(),
       );
       const percentileOf = (value: number | null, among: Float64Array): number | null =>
-        value === null || among.length < FEWEST_PEERS ? null : percentileAmong(among, value);
+        value === null || among.length < MIN_PEERS ? null : percentileAmong(among, value);
       return peers.map(
         ({ code, measures }) =>
           [code, recordOf(SCORE_PARTS, (part) => percentileOf(measures[part], ascending[part]))] as const,

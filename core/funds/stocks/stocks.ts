@@ -5,7 +5,7 @@ import { E2, roundScaled } from '../../common/money';
 import { sum } from '../../common/math/sum';
 
 /** A stock in a fund's report. */
-export interface Holding {
+export interface StockHolding {
   fundCode: string;
   reportDate: IsoDate;
   stockCode: string;
@@ -27,7 +27,7 @@ export interface StockSummary {
 }
 
 /** A row of `stockHolders/{code}~{page}`, which also has the stock's summary. */
-export type Holder = Pick<FundProfile, 'code' | 'name' | 'type'> & Pick<Holding, 'weightPct' | 'reportDate'>;
+export type Holder = Pick<FundProfile, 'code' | 'name' | 'type'> & Pick<StockHolding, 'weightPct' | 'reportDate'>;
 
 export const HOLDERS_PER_PAGE = 500;
 const TOP_HOLDINGS = 10;
@@ -35,14 +35,14 @@ const TOP_HOLDINGS = 10;
 /** A fund with the stocks of its latest report. */
 export interface FundReport {
   fund: FundProfile;
-  holdings: readonly Holding[];
+  holdings: readonly StockHolding[];
 }
 
 function byWeight(a: { weightPct: number }, b: { weightPct: number }): number {
   return b.weightPct - a.weightPct;
 }
 
-export function topHoldingsOf(holdings: readonly Holding[]): Holding[] {
+export function topHoldingsOf(holdings: readonly StockHolding[]): StockHolding[] {
   return [...holdings].sort(byWeight).slice(0, TOP_HOLDINGS);
 }
 
@@ -91,7 +91,7 @@ export function stocksOf(reports: readonly FundReport[]): { stock: StockSummary;
 
 /** The stocks that two or more of the lists hold, most widely held first, with each list's weight or null. */
 export function sharedHoldings(
-  lists: readonly (readonly Holding[])[],
+  lists: readonly (readonly StockHolding[])[],
 ): { stockCode: string; stockName: string; weightsPct: (number | null)[] }[] {
   return [...groupBy(lists.flat(), (holding) => holding.stockCode).values()]
     .filter((held) => held.length > 1)

@@ -1,14 +1,14 @@
 import { shortHash } from '../../common/documents/shortHash';
-import type { Identified, Version } from '../sync/merge';
+import type { SyncedItem, Version } from '../sync/merge';
 
 /** Every ledger has this account, and a trade stored without one belongs to it. */
 export const DEFAULT_ACCOUNT_ID = 'default';
 
-export const MOST_ACCOUNTS = 20;
+export const MAX_ACCOUNTS = 20;
 export const ACCOUNT_NAME_MAX_LENGTH = 30;
 
 /** A platform on which the user holds funds. */
-export interface LedgerAccount extends Identified {
+export interface LedgerAccount extends SyncedItem {
   /** Empty for the default account until the user names it. */
   name: string;
 }

@@ -7,10 +7,10 @@ export const TRADE_TYPES = ['buy', 'sell', 'dividend'] as const;
 
 export type TradeType = (typeof TRADE_TYPES)[number];
 
-export const MOST_TRADES = 10_000;
-export const MOST_TRADE_FEN = 1e12;
-export const MOST_TRADE_UNITS_E2 = 1e14;
-export const MOST_NAV_E4 = 1e9;
+export const MAX_TRADES = 10_000;
+export const MAX_TRADE_FEN = 1e12;
+export const MAX_TRADE_UNITS_E2 = 1e14;
+export const MAX_NAV_E4 = 1e9;
 export const EARLIEST_TRADE_DATE = '1990-01-01';
 
 /** A platform confirms a trade up to this many trading days after it. */

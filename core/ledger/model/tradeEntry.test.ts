@@ -56,8 +56,8 @@ describeInBothZones('the trade form', () => {
     [{ amount: '1', date: '2024-03-06' }, { date: 'inFuture' }],
     [{ amount: '1', date: '2024-02-30' }, { date: 'notADate' }],
     [{ amount: '1', date: '2024-02-28' }, { nav: 'beforeHistory' }],
-  ])('refuses %j', (typed, problems) => {
-    expect(read(typed)).toMatchObject({ terms: null, problems });
+  ])('refuses %j', (typed, errors) => {
+    expect(read(typed)).toMatchObject({ terms: null, errors });
   });
 
   test('an edit of the amount or the date carries through to the units and the NAV', () => {

@@ -1,13 +1,13 @@
 import { isIsoDate, type IsoDate } from '../../common/dates';
 import { dealingFor, predatesHistory, type Dealing, type FundMarket } from '../../market/dealing';
-import { decimalText, readTypedNumber, type NumberProblem } from '../../common/typedNumber';
+import { decimalText, readTypedNumber, type NumberError } from '../../common/typedNumber';
 import { DEFAULT_ACCOUNT_ID } from './account';
 import {
   EARLIEST_TRADE_DATE,
   figuresAt,
-  MOST_NAV_E4,
-  MOST_TRADE_FEN,
-  MOST_TRADE_UNITS_E2,
+  MAX_NAV_E4,
+  MAX_TRADE_FEN,
+  MAX_TRADE_UNITS_E2,
   orderDay,
   pricedAt,
   TRADE_TYPES,
@@ -39,25 +39,25 @@ export interface TradeEntry {
 
 export type EntryField = 'fundCode' | 'date' | NumberField;
 
-export type EntryProblem =
-  NumberProblem | 'zero' | 'notADate' | 'inFuture' | 'beforeHistory' | 'feeTakesAll' | 'tooSmall' | 'overTradeLimit';
+export type EntryError =
+  NumberError | 'zero' | 'notADate' | 'inFuture' | 'beforeHistory' | 'feeTakesAll' | 'tooSmall' | 'overTradeLimit';
 
-export type EntryProblems = Partial<Record<EntryField, EntryProblem>>;
+export type EntryErrors = Partial<Record<EntryField, EntryError>>;
 
 export interface ReadEntry {
   /** Null while anything is wrong. */
   terms: TradeTerms | null;
-  problems: EntryProblems;
+  errors: EntryErrors;
   /** The published NAV that the entry's date is dealt at. */
   dealing: Dealing | null;
 }
 
 export const NUMBER_FIELDS = {
-  amount: { unit: 'yuan', decimals: 2, most: MOST_TRADE_FEN, optional: false },
-  units: { unit: 'units', decimals: 2, most: MOST_TRADE_UNITS_E2, optional: false },
-  confirmedUnits: { unit: 'units', decimals: 2, most: MOST_TRADE_UNITS_E2, optional: true },
-  nav: { unit: 'yuan', decimals: 4, most: MOST_NAV_E4, optional: true },
-  fee: { unit: 'yuan', decimals: 2, most: MOST_TRADE_FEN, optional: true },
+  amount: { unit: 'yuan', decimals: 2, most: MAX_TRADE_FEN, optional: false },
+  units: { unit: 'units', decimals: 2, most: MAX_TRADE_UNITS_E2, optional: false },
+  confirmedUnits: { unit: 'units', decimals: 2, most: MAX_TRADE_UNITS_E2, optional: true },
+  nav: { unit: 'yuan', decimals: 4, most: MAX_NAV_E4, optional: true },
+  fee: { unit: 'yuan', decimals: 2, most: MAX_TRADE_FEN, optional: true },
 } as const;
 
 export type NumberField = keyof typeof NUMBER_FIELDS;
@@ -92,27 +92,27 @@ export function blankEntry(
   return { fundCode, accountId, type, date: today, by: usualBasis(type), ...untyped };
 }
 
-function dateProblem(date: string, today: IsoDate): EntryProblem | undefined {
+function dateError(date: string, today: IsoDate): EntryError | undefined {
   if (!isIsoDate(date) || date < EARLIEST_TRADE_DATE) return 'notADate';
   return date > today ? 'inFuture' : undefined;
 }
 
-export function readNumber(field: NumberField, text: string): number | null | EntryProblem {
+export function readNumber(field: NumberField, text: string): number | null | EntryError {
   const { unit, decimals, most, optional } = NUMBER_FIELDS[field];
-  const { scaled, problem } = readTypedNumber(text, decimals, unit);
-  if (problem === 'required' && optional) return null;
-  if (problem === 'tooLarge' || (scaled ?? 0) > most) return most === MOST_TRADE_FEN ? 'overTradeLimit' : 'tooLarge';
-  return problem ?? (scaled === 0 && field !== 'fee' ? 'zero' : scaled);
+  const { scaled, error } = readTypedNumber(text, decimals, unit);
+  if (error === 'required' && optional) return null;
+  if (error === 'tooLarge' || (scaled ?? 0) > most) return most === MAX_TRADE_FEN ? 'overTradeLimit' : 'tooLarge';
+  return error ?? (scaled === 0 && field !== 'fee' ? 'zero' : scaled);
 }
 
 /** What is wrong with the figures together, derived ones included. */
-export function figureFault(
+export function figureError(
   { type, amount, units, fee }: TradeTerms,
   isCash: boolean,
 ): 'feeTakesAll' | 'tooSmall' | 'overTradeLimit' | null {
   if (amount !== null && fee > 0 && amount <= (type === 'buy' ? fee : 0)) return 'feeTakesAll';
   if (amount === 0 || (units === 0 && !isCash)) return 'tooSmall';
-  return (amount ?? 0) > MOST_TRADE_FEN || (units ?? 0) > MOST_TRADE_UNITS_E2 ? 'overTradeLimit' : null;
+  return (amount ?? 0) > MAX_TRADE_FEN || (units ?? 0) > MAX_TRADE_UNITS_E2 ? 'overTradeLimit' : null;
 }
 
 export function readEntry(entry: TradeEntry, market: FundMarket | undefined, today: IsoDate): ReadEntry {
@@ -122,18 +122,18 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
   const fields = fieldsOf(entry);
   const isCash = type === 'dividend' && !entry.reinvested;
 
-  const problems: EntryProblems = { fundCode: fundCode ? undefined : 'required', date: dateProblem(date, today) };
+  const errors: EntryErrors = { fundCode: fundCode ? undefined : 'required', date: dateError(date, today) };
   const typed: Partial<Record<NumberField, number | null>> = {};
   for (const field of fields) {
     const result = readNumber(field, entry[field] ?? '');
-    if (typeof result === 'string') problems[field] = result;
+    if (typeof result === 'string') errors[field] = result;
     else typed[field] = result;
   }
 
-  const canDeal = market !== undefined && !problems.date && fields.includes('nav');
+  const canDeal = market !== undefined && !errors.date && fields.includes('nav');
   const dealing = canDeal ? dealingFor(market, day) : null;
-  if (canDeal && typed.nav === null && predatesHistory(market, day)) problems.nav = 'beforeHistory';
-  if (!market || Object.values(problems).some(Boolean)) return { terms: null, problems, dealing };
+  if (canDeal && typed.nav === null && predatesHistory(market, day)) errors.nav = 'beforeHistory';
+  if (!market || Object.values(errors).some(Boolean)) return { terms: null, errors, dealing };
 
   const units = isCash ? 0 : (typed.units ?? typed.confirmedUnits ?? null);
   const given: TradeTerms = {
@@ -147,9 +147,9 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
     fee: typed.fee ?? 0,
   };
   const terms = pricedAt(given, typed.nav ?? dealing?.navE4 ?? null);
-  const fault = figureFault(terms, isCash);
-  if (!fault) return { terms, problems: {}, dealing };
-  return { terms: null, problems: { [fault === 'feeTakesAll' ? 'fee' : fields[0]]: fault }, dealing };
+  const fault = figureError(terms, isCash);
+  if (!fault) return { terms, errors: {}, dealing };
+  return { terms: null, errors: { [fault === 'feeTakesAll' ? 'fee' : fields[0]]: fault }, dealing };
 }
 
 function unitsFromAmountE2(terms: TradeTerms): number | null {
@@ -160,7 +160,7 @@ function unitsFromAmountE2(terms: TradeTerms): number | null {
 const DOUBTFUL_SHARE = 0.05;
 
 /** The units that the amount would give, when the confirmed ones are far from them. */
-export function doubtedUnitsE2(terms: TradeTerms): number | null {
+export function expectedUnitsE2(terms: TradeTerms): number | null {
   const derivedE2 = unitsFromAmountE2(terms);
   const isFar = derivedE2 !== null && Math.abs((terms.units ?? 0) - derivedE2) > DOUBTFUL_SHARE * derivedE2;
   return isFar && basisOf(terms) === null ? derivedE2 : null;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { deviceOn } from '@/test/support/device';
 import { marketOf, weekdays } from '@/test/support/market';
-import { memoryCloud } from '@/test/support/memoryCloud';
+import { memoryRemoteStore } from '@/test/support/memoryRemoteStore';
 import { buy, planOf } from '@/test/support/trades';
 import { describeInBothZones } from '@/test/support/zones';
 import { kept, removed } from '../sync/merge';
@@ -83,7 +83,7 @@ test("a deleted plan's instalments stand for its successor's, and a running plan
 });
 
 test('two devices that confirm the same instalments offline record each once', async () => {
-  const cloud = memoryCloud(Date.now).connect();
+  const cloud = memoryRemoteStore(Date.now).connect();
   const devices = [deviceOn(cloud), deviceOn(cloud)];
   for (const device of devices)
     await device.save(...draftsOf([weekly], [], calendar, '2024-10-08').map(({ trade }) => trade));
@@ -101,9 +101,9 @@ test.each([
   [{ fee: '1000' }, null, { fee: 'feeTakesAll' }],
   [{ from: '2024-02-30' }, null, { from: 'notADate' }],
   [{ from: '2023-06-01' }, null, { from: 'beforeHistory' }],
-])('the plan form reads %j', (typed, figures, problems) => {
+])('the plan form reads %j', (typed, figures, errors) => {
   expect(readPlanEntry({ ...planEntryOf(planOf()), ...typed }, marketOf([['2024-01-02', 1]]))).toEqual({
     figures,
-    problems,
+    errors,
   });
 });

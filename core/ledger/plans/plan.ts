@@ -4,13 +4,13 @@ import { groupBy } from '../../common/collections/groupBy';
 import { tradingDayOnOrAfter, type Calendar } from '../../market/calendar';
 import type { Fen } from '../../common/money';
 import { mayShareAccount } from '../model/account';
-import { liveItems, type Identified, type Version } from '../sync/merge';
+import { liveItems, type SyncedItem, type Version } from '../sync/merge';
 import { CONFIRMED_WITHIN_DAYS, dealingPlace, type LedgerTrade } from '../model/trade';
 
-export const MOST_PLANS = 50;
+export const MAX_PLANS = 50;
 
 /** A standing order on the user's platform. Its instalments are worked out from it, and stored only once decided. */
-export interface RegularPlan extends Identified {
+export interface RegularPlan extends SyncedItem {
   fundCode: string;
   accountId: string;
   /** Each instalment's, fee included. */

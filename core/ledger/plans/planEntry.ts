@@ -2,7 +2,7 @@ import { epochDay, isIsoDate, type IsoDate } from '../../common/dates';
 import { predatesHistory, type FundMarket } from '../../market/dealing';
 import { decimalText } from '../../common/typedNumber';
 import type { RegularPlan } from './plan';
-import { readNumber, type EntryProblem } from '../model/tradeEntry';
+import { readNumber, type EntryError } from '../model/tradeEntry';
 
 export const LATEST_PLAN_START = '2099-12-31';
 
@@ -13,7 +13,7 @@ export interface PlanEntry extends Pick<RegularPlan, 'fundCode' | 'accountId' | 
   isPaused: boolean;
 }
 
-export type PlanProblems = Partial<Record<'amount' | 'fee' | 'from', EntryProblem>>;
+export type PlanErrors = Partial<Record<'amount' | 'fee' | 'from', EntryError>>;
 
 export function blankPlanEntry(accountId: string, today: IsoDate): PlanEntry {
   return { fundCode: '', accountId, every: 'monthly', from: today, amount: '', fee: '', isPaused: false };
@@ -28,14 +28,14 @@ export function planEntryOf({ fundCode, accountId, every, from, amount, fee, pau
 export function readPlanEntry(
   entry: PlanEntry,
   market: FundMarket | undefined,
-): { figures: Pick<RegularPlan, 'amount' | 'fee'> | null; problems: PlanProblems } {
+): { figures: Pick<RegularPlan, 'amount' | 'fee'> | null; errors: PlanErrors } {
   const [amount, fee] = [readNumber('amount', entry.amount) ?? 0, readNumber('fee', entry.fee) ?? 0];
-  const problems: PlanProblems = {};
-  if (!isIsoDate(entry.from) || entry.from > LATEST_PLAN_START) problems.from = 'notADate';
-  else if (market && predatesHistory(market, epochDay(entry.from))) problems.from = 'beforeHistory';
-  if (typeof amount === 'string') problems.amount = amount;
-  if (typeof fee === 'string') problems.fee = fee;
-  if (typeof amount === 'string' || typeof fee === 'string') return { figures: null, problems };
-  if (fee >= amount) problems.fee = 'feeTakesAll';
-  return { figures: problems.from || problems.fee ? null : { amount, fee }, problems };
+  const errors: PlanErrors = {};
+  if (!isIsoDate(entry.from) || entry.from > LATEST_PLAN_START) errors.from = 'notADate';
+  else if (market && predatesHistory(market, epochDay(entry.from))) errors.from = 'beforeHistory';
+  if (typeof amount === 'string') errors.amount = amount;
+  if (typeof fee === 'string') errors.fee = fee;
+  if (typeof amount === 'string' || typeof fee === 'string') return { figures: null, errors };
+  if (fee >= amount) errors.fee = 'feeTakesAll';
+  return { figures: errors.from || errors.fee ? null : { amount, fee }, errors };
 }

@@ -2,13 +2,13 @@ import type { IsoDate } from '../../common/dates';
 import { groupBy } from '../../common/collections/groupBy';
 import type { FundProfile, FundType } from '../../funds/fund';
 import { E2, type Fen } from '../../common/money';
-import { latestReports, sharedHoldings, type Holding } from '../../funds/stocks/stocks';
+import { latestReports, sharedHoldings, type StockHolding } from '../../funds/stocks/stocks';
 import { sum } from '../../common/math/sum';
 
 /** A fund that the user holds, with the top ten of its latest report. */
 export interface HeldFund extends Pick<FundProfile, 'code' | 'name' | 'type'> {
   valueFen: Fen;
-  stocks: readonly Holding[];
+  stocks: readonly StockHolding[];
 }
 
 /** An amount, and the fraction that it is of all that the user holds. */
@@ -41,7 +41,7 @@ export interface LookThrough {
   overlaps: Overlap[];
 }
 
-const MOST_OVERLAPS = 5;
+const MAX_OVERLAPS = 5;
 
 export function reportedWeightPct({ stocks }: HeldFund): number {
   return sum(stocks, (stock) => stock.weightPct);
@@ -82,6 +82,6 @@ export function lookThroughOf(funds: HeldFund[]): LookThrough | null {
       .flatMap((fund, place) => reporting.slice(place + 1).map((other) => overlapOf(fund, other)))
       .filter((overlap) => overlap.weightPct > 0)
       .sort((a, b) => b.weightPct - a.weightPct)
-      .slice(0, MOST_OVERLAPS),
+      .slice(0, MAX_OVERLAPS),
   };
 }

@@ -8,9 +8,9 @@ import { sum } from '../../common/math/sum';
 import type { DailyResults } from './dailyResults';
 
 /** A yearly rate from a few days says nothing: 1% in a day is 3,678% a year. */
-export const FEWEST_IRR_DAYS = 30;
+export const MIN_IRR_DAYS = 30;
 
-export interface Outcome {
+export interface InvestmentResult {
   valueFen: Fen;
   /** The value, plus all that was received, less all that was paid. */
   gainFen: Fen;
@@ -22,11 +22,11 @@ export interface RealReturn {
   to: EpochDay;
   paidFen: Fen;
   receivedFen: Fen;
-  mine: Outcome;
+  mine: InvestmentResult;
   /** What 1 has become, from the eve of the first day. Empty while nothing has been valued. */
   timeWeighted: Curve;
   /** The same cash flows in the benchmark. Null when it does not reach back to the first. */
-  against: { benchmark: Benchmark; outcome: Outcome } | null;
+  against: { benchmark: Benchmark; outcome: InvestmentResult } | null;
 }
 
 /**
@@ -59,8 +59,8 @@ function timeWeightedCurve(results: DailyResults): Curve {
   return curve;
 }
 
-function outcomeOf(flows: readonly CashFlow[], valueFen: Fen, day: EpochDay): Outcome {
-  const irr = day - flows[0].day < FEWEST_IRR_DAYS ? null : irrOf([...flows, { day, amount: valueFen }]);
+function outcomeOf(flows: readonly CashFlow[], valueFen: Fen, day: EpochDay): InvestmentResult {
+  const irr = day - flows[0].day < MIN_IRR_DAYS ? null : irrOf([...flows, { day, amount: valueFen }]);
   return { valueFen, gainFen: valueFen + sum(flows, (flow) => flow.amount), irr };
 }
 

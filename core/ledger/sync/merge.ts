@@ -1,12 +1,12 @@
 import { keysOf } from '../../common/collections/records';
 
-export const MOST_PER_FLUSH = 200;
+export const MAX_PER_FLUSH = 200;
 
 /** Enough for each of a person's devices to learn that it lost, however long it stayed offline. */
-const MOST_OVERWRITTEN_IDS = 10;
+const MAX_OVERWRITTEN_IDS = 10;
 
 /** A trade, an account or a plan. */
-export interface Identified {
+export interface SyncedItem {
   id: string;
   /** Milliseconds. */
   createdAt: number;
@@ -18,7 +18,7 @@ export interface Version<Item> {
   deleted: boolean;
 }
 
-export interface InCloud<Item> extends Version<Item> {
+export interface RemoteVersion<Item> extends Version<Item> {
   editId: string;
   /** On the server's clock. */
   editedAtMs: number;
@@ -27,17 +27,17 @@ export interface InCloud<Item> extends Version<Item> {
 }
 
 /** An edit that waits in the outbox. */
-export interface Unsent {
+export interface PendingEdit {
   /** On the device's clock, which may be wrong. */
   editedAtMs: number;
   /** The edits that this one knowingly replaces. More than one when an earlier flush may or may not have landed. */
   replaces: string[];
 }
 
-export interface OnDevice<Item> extends Version<Item> {
+export interface LocalVersion<Item> extends Version<Item> {
   editId: string;
   madeHere: boolean;
-  unsent: Unsent | null;
+  unsent: PendingEdit | null;
   /** This device's version that another device's later edit overwrote, until the user has dealt with the notice. */
   lost: Version<Item> | null;
 }
@@ -50,21 +50,21 @@ export interface ServerClock {
 }
 
 export function edited<Item>(
-  before: OnDevice<Item> | undefined,
+  before: LocalVersion<Item> | undefined,
   { item, deleted }: Version<Item>,
   editId: string,
   nowMs: number,
-): OnDevice<Item> {
+): LocalVersion<Item> {
   const replaces = before ? [...(before.unsent?.replaces ?? []), before.editId] : [];
   return { item, deleted, editId, madeHere: true, unsent: { editedAtMs: nowMs, replaces }, lost: null };
 }
 
 /** What the cloud should hold once it has met a device's edit: its own version, unchanged, if the edit loses. */
 export function lastWrite<Item>(
-  mine: OnDevice<Item> & { unsent: Unsent },
-  theirs: InCloud<Item> | undefined,
+  mine: LocalVersion<Item> & { unsent: PendingEdit },
+  theirs: RemoteVersion<Item> | undefined,
   clock: ServerClock,
-): InCloud<Item> {
+): RemoteVersion<Item> {
   const { item, deleted, editId, unsent } = mine;
   const editedAtMs = Math.min(unsent.editedAtMs + clock.offsetMs, clock.nowMs);
   if (!theirs) return { item, deleted, editId, editedAtMs, overwritten: [] };
@@ -81,24 +81,24 @@ export function lastWrite<Item>(
     };
   }
   if (editedAtMs <= theirs.editedAtMs) return theirs;
-  const overwritten = [...theirs.overwritten, theirs.editId].slice(-MOST_OVERWRITTEN_IDS);
+  const overwritten = [...theirs.overwritten, theirs.editId].slice(-MAX_OVERWRITTEN_IDS);
   return { item, deleted, editId, editedAtMs, overwritten };
 }
 
 /** Two devices that import one file, or name one account, differ only in these, and neither has lost anything. */
 const ENTRY_TIMES = ['createdAt', 'importedAt'];
 
-function isSameVersion<Item extends Identified>(a: Version<Item>, b: Version<Item>): boolean {
+function isSameVersion<Item extends SyncedItem>(a: Version<Item>, b: Version<Item>): boolean {
   if (a.deleted || b.deleted) return a.deleted === b.deleted;
   const fields = keysOf<keyof Item & string>({ ...a.item, ...b.item });
   return fields.every((field) => ENTRY_TIMES.includes(field) || a.item[field] === b.item[field]);
 }
 
-function adopted<Item extends Identified>(
-  mine: OnDevice<Item> | undefined,
-  theirs: InCloud<Item>,
+function adopted<Item extends SyncedItem>(
+  mine: LocalVersion<Item> | undefined,
+  theirs: RemoteVersion<Item>,
   mineLost: boolean,
-): OnDevice<Item> {
+): LocalVersion<Item> {
   const { item, deleted, editId } = theirs;
   const lost = mine && mineLost ? { item: mine.item, deleted: mine.deleted } : (mine?.lost ?? null);
   return {
@@ -112,25 +112,25 @@ function adopted<Item extends Identified>(
 }
 
 /** The device's item once a flush of the edit `sentEditId` has left `theirs` in the cloud. */
-export function afterFlush<Item extends Identified>(
-  mine: OnDevice<Item>,
+export function afterFlush<Item extends SyncedItem>(
+  mine: LocalVersion<Item>,
   sentEditId: string,
-  theirs: InCloud<Item>,
-): OnDevice<Item> {
+  theirs: RemoteVersion<Item>,
+): LocalVersion<Item> {
   // The user edited it again while the flush was under way, so the next flush decides.
   if (mine.editId !== sentEditId) return mine;
   return theirs.editId === sentEditId ? { ...mine, unsent: null } : adopted(mine, theirs, true);
 }
 
-export function afterPull<Item extends Identified>(
-  mine: OnDevice<Item> | undefined,
-  theirs: InCloud<Item>,
-): OnDevice<Item> {
+export function afterPull<Item extends SyncedItem>(
+  mine: LocalVersion<Item> | undefined,
+  theirs: RemoteVersion<Item>,
+): LocalVersion<Item> {
   if (mine && (mine.unsent || mine.editId === theirs.editId)) return mine;
   return adopted(mine, theirs, mine !== undefined && mine.madeHere && theirs.overwritten.includes(mine.editId));
 }
 
-export function isUnsent<Item>(mine: OnDevice<Item>): mine is OnDevice<Item> & { unsent: Unsent } {
+export function isUnsynced<Item>(mine: LocalVersion<Item>): mine is LocalVersion<Item> & { unsent: PendingEdit } {
   return mine.unsent !== null;
 }
 

@@ -1,7 +1,7 @@
 import type { QueryShape } from '../../common/documents/queryShape';
-import type { BookName } from './stored';
+import type { CollectionName } from './stored';
 
-function changedSince(book: BookName): QueryShape<'rev'> {
+function changedSince(book: CollectionName): QueryShape<'rev'> {
   return { collection: book, where: { rev: '>' }, order: { rev: 'asc' } };
 }
 

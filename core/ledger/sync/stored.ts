@@ -1,11 +1,11 @@
 import { fingerprintOf } from '../../common/documents/fingerprint';
-import type { Identified, InCloud, OnDevice, Version } from './merge';
+import type { SyncedItem, RemoteVersion, LocalVersion, Version } from './merge';
 
-export type BookName = 'trades' | 'accounts' | 'plans';
+export type CollectionName = 'trades' | 'accounts' | 'plans';
 
 /** One of the collections that make up a ledger, with how a version of its items is packed on the device. */
-export interface Book<Item> {
-  name: BookName;
+export interface SyncedCollection<Item> {
+  name: CollectionName;
   pack(version: Version<Item>): unknown;
   unpack(packed: unknown): Version<Item>;
   /** True when a device has no use for the item's tombstone once the cloud has it. */
@@ -14,9 +14,9 @@ export interface Book<Item> {
   defaults?: Partial<Item>;
 }
 
-export const bookPaths = {
-  items: (uid: string, book: BookName): string => `users/${uid}/${book}`,
-  counter: (uid: string, book: BookName): string => `users/${uid}/counters/${book}`,
+export const collectionPaths = {
+  items: (uid: string, book: CollectionName): string => `users/${uid}/${book}`,
+  counter: (uid: string, book: CollectionName): string => `users/${uid}/counters/${book}`,
 };
 
 interface EditFields<Instant> {
@@ -33,8 +33,8 @@ interface EditFields<Instant> {
 /** `users/{userId}/{book}/{id}`. `Instant` is the SDK's Timestamp. */
 export type ItemDoc<Item, Instant> = Omit<Item, 'createdAt'> & EditFields<Instant>;
 
-export function toItemDoc<Item extends Identified, Instant>(
-  { item, deleted, editId, editedAtMs, overwritten }: InCloud<Item>,
+export function toItemDoc<Item extends SyncedItem, Instant>(
+  { item, deleted, editId, editedAtMs, overwritten }: RemoteVersion<Item>,
   place: { userId: string; rev: number },
   instant: (atMs: number) => Instant,
 ): ItemDoc<Item, Instant> {
@@ -44,7 +44,10 @@ export function toItemDoc<Item extends Identified, Instant>(
   return { ...fields, ...place, ...times, deleted, editId, overwritten };
 }
 
-export function fromItemDoc<Item>(book: Book<Item>, doc: EditFields<{ toMillis(): number }>): InCloud<Item> {
+export function fromItemDoc<Item>(
+  book: SyncedCollection<Item>,
+  doc: EditFields<{ toMillis(): number }>,
+): RemoteVersion<Item> {
   const { userId, rev, createdAt, editedAt, deleted, editId, overwritten, ...fields } = doc;
   const item = { ...book.defaults, ...fields, createdAt: Math.round(createdAt.toMillis()) } as Item;
   return { item, deleted, editId, editedAtMs: Math.round(editedAt.toMillis()), overwritten };
@@ -65,7 +68,7 @@ export function flag(value: boolean | undefined): Flag {
 }
 
 /** A row carries its own outbox entry and notice, so that one write stores an edit whole or not at all. */
-export function packChunk<Item>(book: Book<Item>, rows: readonly OnDevice<Item>[]): string {
+export function packChunk<Item>(book: SyncedCollection<Item>, rows: readonly LocalVersion<Item>[]): string {
   const tuples = rows.map((row): DeviceTuple => {
     const { editId, madeHere, unsent, lost } = row;
     return [
@@ -80,7 +83,7 @@ export function packChunk<Item>(book: Book<Item>, rows: readonly OnDevice<Item>[
   return `${fingerprintOf(json).checksum}${json}`;
 }
 
-function rowsIn<Item>(book: Book<Item>, json: string): OnDevice<Item>[] {
+function rowsIn<Item>(book: SyncedCollection<Item>, json: string): LocalVersion<Item>[] {
   return (JSON.parse(json) as DeviceTuple[]).map(([version, editId, madeHere, unsent, lost]) => {
     const { item, deleted } = book.unpack(version);
     return {
@@ -95,18 +98,18 @@ function rowsIn<Item>(book: Book<Item>, json: string): OnDevice<Item>[] {
 }
 
 /** The rows that hold something which the cloud cannot give back. */
-export function irreplaceable<Item>(rows: readonly OnDevice<Item>[]): OnDevice<Item>[] {
+export function irreplaceable<Item>(rows: readonly LocalVersion<Item>[]): LocalVersion<Item>[] {
   return rows.filter((row) => row.unsent ?? row.lost);
 }
 
 export interface Chunk<Item> {
   /** Of a damaged chunk, only the irreplaceable ones. */
-  rows: OnDevice<Item>[];
+  rows: LocalVersion<Item>[];
   isDamaged: boolean;
 }
 
 /** The first two stored formats have no checksum before their rows. */
-export function unpackChunk<Item>(book: Book<Item>, text: string): Chunk<Item> {
+export function unpackChunk<Item>(book: SyncedCollection<Item>, text: string): Chunk<Item> {
   const [checksum] = /^-?\d+/.exec(text) ?? [''];
   const json = text.slice(checksum.length);
   const isDamaged = checksum !== '' && Number(checksum) !== fingerprintOf(json).checksum;

@@ -3,7 +3,7 @@ export const IMPORT_OUTCOMES = ['failed', 'skipped', 'held', 'loaded'] as const;
 
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
-export interface Problem {
+export interface FeedError {
   file: string;
   line: number | null;
   outcome: ImportOutcome;
@@ -15,5 +15,5 @@ export interface ImportReport {
   job: 'nightly' | 'intraday' | 'news';
   atMs: number;
   counts: Record<ImportOutcome, number>;
-  problems: Problem[];
+  problems: FeedError[];
 }

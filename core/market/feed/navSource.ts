@@ -17,7 +17,7 @@ export interface NavSource {
 }
 
 /** One file's rows for one fund, in the file's order. */
-export interface Delivery {
+export interface NavFileRows {
   file: string;
   rows: NavRow[];
   /** The days of its bad dividend and split rows, null where that is what was wrong. */
@@ -40,7 +40,7 @@ function firstGap(rows: readonly NavRow[], delivered: readonly NavRow[], calenda
   return calendar.find((day) => day >= from && !filled.has(day)) ?? afterLast;
 }
 
-export function withDelivery(source: NavSource, delivery: Delivery, calendar: Calendar): NavSource {
+export function withFileRows(source: NavSource, delivery: NavFileRows, calendar: Calendar): NavSource {
   const rows = upserted(source.rows, delivery.rows);
   const isLifted = ({ day, undatedIn }: Stop): boolean =>
     undatedIn === null ? delivery.rows.some((row) => row.day === day) : undatedIn === delivery.file;

@@ -22,21 +22,19 @@ export const BAND_TOPS = { extremeFear: 24, fear: 44, neutral: 55, greed: 75, ex
 
 export type Band = keyof typeof BAND_TOPS;
 
-const FEWEST_PARTS = 3;
-const FEWEST_VALUES_IN_WINDOW = 250;
+const MIN_PARTS = 3;
+const MIN_VALUES_IN_WINDOW = 250;
 
 export function bandOf(reading: number): Band {
   return keysOf(BAND_TOPS).find((band) => reading <= BAND_TOPS[band]) ?? 'extremeGreed';
 }
 
 export function fearGreedOf(inputs: GaugeInputs): FearGreed {
-  const percentiles = mapValues(PART_MEASURES, (measure) =>
-    rollingPercentiles(measure(inputs), FEWEST_VALUES_IN_WINDOW),
-  );
+  const percentiles = mapValues(PART_MEASURES, (measure) => rollingPercentiles(measure(inputs), MIN_VALUES_IN_WINDOW));
   const partsOn = (day: number): FearGreed['parts'] => mapValues(percentiles, (curve) => freshValueOn(curve, day));
   const fearGreed = curveOf(inputs.benchmark.close.days, (day) => {
     const present = Object.values(partsOn(day)).filter((part) => part !== null);
-    return present.length < FEWEST_PARTS ? null : roundScaled(sum(present, Number) / present.length, 1);
+    return present.length < MIN_PARTS ? null : roundScaled(sum(present, Number) / present.length, 1);
   });
   return { fearGreed, parts: partsOn(fearGreed.days[fearGreed.days.length - 1]) };
 }

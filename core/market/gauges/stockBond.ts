@@ -6,10 +6,10 @@ import { positiveOnly, type IndexCurves } from './valuation';
 /** Yields and the spread are in points. `market/stockBond` holds the curves packed. */
 export type StockBond<Series = Curve> = Record<'equityYield' | 'bond10y' | 'spread' | 'spreadPct', Series>;
 
-const MOST_YIELD_AGE_DAYS = 7;
+const MAX_YIELD_AGE_DAYS = 7;
 
 export function bondYieldOn(bondYields: Curve, day: EpochDay): number | null {
-  return freshValueOn(bondYields, day, MOST_YIELD_AGE_DAYS);
+  return freshValueOn(bondYields, day, MAX_YIELD_AGE_DAYS);
 }
 
 /** The Fed model: what the benchmark's earnings yield over the ten-year government bond. */

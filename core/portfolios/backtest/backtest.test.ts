@@ -4,7 +4,7 @@ import { calendar, fundOf, weekdays } from '@/test/support/market';
 import { describeInBothZones } from '@/test/support/zones';
 import { isoDate } from '../../common/dates';
 import { runBacktest, testableFund } from './backtest';
-import { equalWeightsBp, mixProblem } from '../mix';
+import { equalWeightsBp, mixError } from '../mix';
 
 const mixOf = (weights) => weights.map((weight, index) => ({ fundCode: `00000${index}`, weight }));
 const flat = [
@@ -66,8 +66,8 @@ describeInBothZones('a backtest', () => {
 
   test('takes 30 calendar days, and refuses 29 or a range that runs backwards', () => {
     expect(run([flat], [10_000], '2023-03-01', '2023-03-31').backtest).toBeDefined();
-    expect(run([flat], [10_000], '2023-03-01', '2023-03-30').problem).toEqual({ kind: 'rangeTooShort' });
-    expect(run([flat], [10_000], '2023-06-01', '2023-03-01').problem).toEqual({ kind: 'rangeTooShort' });
+    expect(run([flat], [10_000], '2023-03-01', '2023-03-30').error).toEqual({ kind: 'rangeTooShort' });
+    expect(run([flat], [10_000], '2023-06-01', '2023-03-01').error).toEqual({ kind: 'rangeTooShort' });
   });
 
   test('names the common dates when the range is outside them', () => {
@@ -75,9 +75,9 @@ describeInBothZones('a backtest', () => {
       ['2023-05-04', 1],
       ['2025-06-03', 1],
     ];
-    const problem = { kind: 'outsideHistory', common: { from: '2023-05-04', to: '2024-12-31' } };
-    expect(run([young, flat], [5000, 5000], '2023-05-03', '2024-12-31').problem).toEqual(problem);
-    expect(run([young, flat], [5000, 5000], '2023-05-04', '2025-01-01').problem).toEqual(problem);
+    const error = { kind: 'outsideHistory', common: { from: '2023-05-04', to: '2024-12-31' } };
+    expect(run([young, flat], [5000, 5000], '2023-05-03', '2024-12-31').error).toEqual(error);
+    expect(run([young, flat], [5000, 5000], '2023-05-04', '2025-01-01').error).toEqual(error);
     expect(run([young, flat], [5000, 5000], '2023-05-04', '2024-12-31').backtest).toBeDefined();
   });
 
@@ -86,8 +86,8 @@ describeInBothZones('a backtest', () => {
       ['2019-01-02', 1],
       ['2020-01-02', 1],
     ];
-    expect(run([old, flat], [5000, 5000], '2022-01-04', '2023-01-04').problem).toEqual({ kind: 'noCommonHistory' });
-    expect(run([flat, []], [5000, 5000], '2022-01-04', '2023-01-04').problem).toEqual({
+    expect(run([old, flat], [5000, 5000], '2022-01-04', '2023-01-04').error).toEqual({ kind: 'noCommonHistory' });
+    expect(run([flat, []], [5000, 5000], '2022-01-04', '2023-01-04').error).toEqual({
       kind: 'noHistory',
       fundCode: '000001',
     });
@@ -123,17 +123,14 @@ describeInBothZones('a backtest', () => {
 });
 
 test('weights may total 9,999 to 10,001 basis points', () => {
-  expect([9999, 10_001].map((total) => mixProblem(mixOf([5000, total - 5000])))).toEqual([null, null]);
-  expect(mixProblem(mixOf([5000, 4998]))).toEqual({ kind: 'weightTotal', totalBp: 9998 });
-  expect(mixProblem(mixOf([5000, 5002]))).toEqual({ kind: 'weightTotal', totalBp: 10_002 });
+  expect([9999, 10_001].map((total) => mixError(mixOf([5000, total - 5000])))).toEqual([null, null]);
+  expect(mixError(mixOf([5000, 4998]))).toEqual({ kind: 'weightTotal', totalBp: 9998 });
+  expect(mixError(mixOf([5000, 5002]))).toEqual({ kind: 'weightTotal', totalBp: 10_002 });
 });
 
 test('a mix has one to ten funds, each once and with a weight', () => {
-  expect(mixProblem(mixOf(equalWeightsBp(10)))).toBeNull();
-  expect([mixProblem([]), mixProblem(mixOf(equalWeightsBp(11)))]).toEqual([
-    { kind: 'fundCount' },
-    { kind: 'fundCount' },
-  ]);
-  expect(mixProblem([...mixOf([5000]), ...mixOf([5000])])).toEqual({ kind: 'repeatedFund', fundCode: '000000' });
-  expect(mixProblem(mixOf([10_000, 0]))).toEqual({ kind: 'weightNotPositive', fundCode: '000001' });
+  expect(mixError(mixOf(equalWeightsBp(10)))).toBeNull();
+  expect([mixError([]), mixError(mixOf(equalWeightsBp(11)))]).toEqual([{ kind: 'fundCount' }, { kind: 'fundCount' }]);
+  expect(mixError([...mixOf([5000]), ...mixOf([5000])])).toEqual({ kind: 'repeatedFund', fundCode: '000000' });
+  expect(mixError(mixOf([10_000, 0]))).toEqual({ kind: 'weightNotPositive', fundCode: '000001' });
 });

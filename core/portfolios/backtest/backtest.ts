@@ -2,10 +2,10 @@ import { epochDay, isoDate, periodStartsBetween, type EpochDay, type IsoDate } f
 import type { Calendar } from '../../market/calendar';
 import { growthCurve, onTradingDays, type TradingCurve } from '../../market/growth';
 import type { FundSeries } from '../../market/navSeries';
-import { FEWEST_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
+import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
 import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
 import { holdMix } from '../holdMix';
-import { mixProblem, type Mix, type MixProblem } from '../mix';
+import { mixError, type Mix, type MixError } from '../mix';
 
 export const REBALANCE_RULES = ['none', 'quarterly', 'yearly'] as const;
 
@@ -33,8 +33,8 @@ export interface TestableFund {
   growth: TradingCurve;
 }
 
-export type BacktestProblem =
-  | MixProblem
+export type BacktestError =
+  | MixError
   | { kind: 'noHistory'; fundCode: string }
   | { kind: 'noCommonHistory' }
   | { kind: 'rangeTooShort' }
@@ -47,7 +47,7 @@ export interface Backtest {
 }
 
 export type BacktestOutcome =
-  { backtest: Backtest; problem?: undefined } | { backtest?: undefined; problem: BacktestProblem };
+  { backtest: Backtest; error?: undefined } | { backtest?: undefined; error: BacktestError };
 
 export function testableFund({ type, series }: Pick<FundSeries, 'type' | 'series'>, calendar: Calendar): TestableFund {
   const growth = onTradingDays(growthCurve(type, series), calendar);
@@ -73,7 +73,7 @@ export function commonHistory(funds: readonly TestableFund[]): DateRange | null 
   return isLongEnough(common) ? common : null;
 }
 
-function rangeProblem(request: BacktestRequest, funds: readonly TestableFund[]): BacktestProblem | null {
+function rangeError(request: BacktestRequest, funds: readonly TestableFund[]): BacktestError | null {
   const unpriced = request.mix.find((_, index) => funds[index].history === null);
   if (unpriced) return { kind: 'noHistory', fundCode: unpriced.fundCode };
   const common = commonHistory(funds);
@@ -103,15 +103,15 @@ function mixValues(request: BacktestRequest, funds: readonly TestableFund[], day
 
 /** `funds` are the mix's own, in its order. */
 export function runBacktest(request: BacktestRequest, funds: readonly TestableFund[]): BacktestOutcome {
-  const problem = mixProblem(request.mix) ?? rangeProblem(request, funds);
-  if (problem) return { problem };
+  const error = mixError(request.mix) ?? rangeError(request, funds);
+  if (error) return { error };
 
   const tradingDays = funds[0].growth.days;
   const days = tradingDays.slice(
     indexAtOrAfter(tradingDays, epochDay(request.from)),
     indexAtOrBefore(tradingDays, epochDay(request.to)) + 1,
   );
-  if (days.length < FEWEST_DAILY_VALUES) return { problem: { kind: 'rangeTooShort' } };
+  if (days.length < MIN_DAILY_VALUES) return { error: { kind: 'rangeTooShort' } };
 
   const values = mixValues(request, funds, days);
   return { backtest: { performance: performanceOf(values), curve: { days, values } } };

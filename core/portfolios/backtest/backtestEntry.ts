@@ -1,9 +1,9 @@
 import { isIsoDate, latestDate, plusMonths, type IsoDate } from '../../common/dates';
 import { isFundCode } from '../../funds/fund';
 import { E2 } from '../../common/money';
-import { readTypedNumber, type NumberProblem } from '../../common/typedNumber';
+import { readTypedNumber, type NumberError } from '../../common/typedNumber';
 import { REBALANCE_RULES, type BacktestRequest, type DateRange, type RebalanceRule } from './backtest';
-import { equalWeightsBp, MOST_FUNDS_IN_MIX, totalWeightBp, WHOLE_BP, type Mix } from '../mix';
+import { equalWeightsBp, MAX_FUNDS_IN_MIX, totalWeightBp, WHOLE_BP, type Mix } from '../mix';
 
 export interface WeightEntry {
   fundCode: string;
@@ -42,16 +42,16 @@ export function entryOfLink({ mix = '', from, to, rebalance }: BacktestLink): Ba
     .filter(([code]) => isFundCode(code));
   const percents = new Map(pairs.map(([code, percent = '']) => [code, percent]));
   return {
-    weights: [...percents].slice(0, MOST_FUNDS_IN_MIX).map(([fundCode, percent]) => ({ fundCode, percent })),
+    weights: [...percents].slice(0, MAX_FUNDS_IN_MIX).map(([fundCode, percent]) => ({ fundCode, percent })),
     from: from ?? null,
     to: to ?? null,
     rebalance: REBALANCE_RULES.find((rule) => rule === rebalance) ?? 'none',
   };
 }
 
-export function weightProblem({ percent }: WeightEntry): NumberProblem | 'zero' | undefined {
-  const { scaled, problem } = readTypedNumber(percent, 2, 'percent');
-  return scaled === 0 ? 'zero' : problem;
+export function weightError({ percent }: WeightEntry): NumberError | 'zero' | undefined {
+  const { scaled, error } = readTypedNumber(percent, 2, 'percent');
+  return scaled === 0 ? 'zero' : error;
 }
 
 /** A weight that cannot be read counts as none, which no backtest accepts. */

@@ -53,8 +53,8 @@ describeInBothZones('a DCA plan', () => {
   });
 
   test("may start on the fund's first NAV, and is refused a day earlier, naming that date", () => {
-    expect(run('weekly', '2022-12-01', '2023-03-01').problem).toBeUndefined();
-    expect(run('weekly', '2022-11-30', '2023-03-01').problem).toEqual({
+    expect(run('weekly', '2022-12-01', '2023-03-01').error).toBeUndefined();
+    expect(run('weekly', '2022-11-30', '2023-03-01').error).toEqual({
       kind: 'startsBeforeHistory',
       date: '2022-12-01',
     });
@@ -62,12 +62,12 @@ describeInBothZones('a DCA plan', () => {
 
   test('stops at the last NAV, and is refused if it starts after that, runs backwards or never buys', () => {
     expect(buysOf('monthly', '2024-11-01', '2025-06-01')).toEqual(['11-01', '12-02']);
-    expect(run('weekly', '2025-01-02', '2025-03-01').problem).toEqual({
+    expect(run('weekly', '2025-01-02', '2025-03-01').error).toEqual({
       kind: 'startsAfterHistory',
       date: '2024-12-31',
     });
-    expect(run('weekly', '2024-03-01', '2024-03-01').problem).toEqual({ kind: 'endNotAfterStart' });
-    expect(run('weekly', '2024-10-01', '2024-10-06').problem).toEqual({ kind: 'noBuys' });
+    expect(run('weekly', '2024-03-01', '2024-03-01').error).toEqual({ kind: 'endNotAfterStart' });
+    expect(run('weekly', '2024-10-01', '2024-10-06').error).toEqual({ kind: 'noBuys' });
   });
 });
 

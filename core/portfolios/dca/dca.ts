@@ -15,7 +15,7 @@ export interface DcaPlan extends DateRange {
   every: Frequency;
 }
 
-export type DcaProblem =
+export type DcaError =
   | { kind: 'noHistory' | 'endNotAfterStart' | 'noBuys' }
   | { kind: 'startsBeforeHistory' | 'startsAfterHistory'; date: IsoDate };
 
@@ -31,7 +31,7 @@ export interface Dca {
   curves: { value: Curve; invested: Curve };
 }
 
-export type DcaOutcome = { dca: Dca; problem?: undefined } | { dca?: undefined; problem: DcaProblem };
+export type DcaOutcome = { dca: Dca; error?: undefined } | { dca?: undefined; error: DcaError };
 
 /** Counted from the start each time, so that a short month does not drag later instalments off the 31st. */
 export function plannedDay({ from, every }: Pick<DcaPlan, 'from' | 'every'>, instalment: number): EpochDay {
@@ -50,7 +50,7 @@ function buyDaysOf(plan: DcaPlan, market: FundMarket): EpochDay[] {
   return days;
 }
 
-function problemOf({ from, to }: DcaPlan, { fund: { series }, calendar }: FundMarket): DcaProblem | null {
+function errorOf({ from, to }: DcaPlan, { fund: { series }, calendar }: FundMarket): DcaError | null {
   if (series.days.length === 0) return { kind: 'noHistory' };
   const [first, last] = [Math.max(series.days[0], calendar[0]), series.days[series.days.length - 1]].map(isoDate);
   if (from < first) return { kind: 'startsBeforeHistory', date: first };
@@ -86,8 +86,8 @@ function simulate({ amountFen, to }: DcaPlan, buyDays: EpochDay[], market: FundM
 }
 
 export function runDca(plan: DcaPlan, market: FundMarket): DcaOutcome {
-  const problem = problemOf(plan, market);
-  if (problem) return { problem };
+  const error = errorOf(plan, market);
+  if (error) return { error };
   const buyDays = buyDaysOf(plan, market);
-  return buyDays.length === 0 ? { problem: { kind: 'noBuys' } } : { dca: simulate(plan, buyDays, market) };
+  return buyDays.length === 0 ? { error: { kind: 'noBuys' } } : { dca: simulate(plan, buyDays, market) };
 }

@@ -1,5 +1,5 @@
 import { isIsoDate, isoDate, type IsoDate } from '../../common/dates';
-import { readNumber, type EntryProblem } from '../../ledger/model/tradeEntry';
+import { readNumber, type EntryError } from '../../ledger/model/tradeEntry';
 import type { FundMarket } from '../../market/dealing';
 import { isFundCode } from '../../funds/fund';
 import type { DateRange } from '../backtest/backtest';
@@ -20,7 +20,7 @@ export type DcaLink = Partial<Record<keyof DcaEntry, string>>;
 export interface DcaRun {
   history: DateRange | null;
   range: DateRange;
-  problems: Partial<Record<'amount' | 'from' | 'to', EntryProblem>>;
+  errors: Partial<Record<'amount' | 'from' | 'to', EntryError>>;
   /** Null while a field cannot be read, or the fund is not at hand. */
   result: (DcaOutcome & { plan: DcaPlan }) | null;
 }
@@ -41,13 +41,13 @@ export function runDcaEntry(entry: DcaEntry, market: FundMarket | undefined, tod
   const range = rangeOfEntry(entry, history, today);
   const amountFen = readNumber('amount', entry.amount) ?? 'required';
   const [from, to] = [range.from, range.to].map((date) => (isIsoDate(date) ? undefined : 'notADate'));
-  if (typeof amountFen === 'string') return { history, range, problems: { amount: amountFen, from, to }, result: null };
+  if (typeof amountFen === 'string') return { history, range, errors: { amount: amountFen, from, to }, result: null };
 
   const plan = { ...range, amountFen, every: entry.every };
   return {
     history,
     range,
-    problems: { from, to },
+    errors: { from, to },
     result: market && !from && !to ? { plan, ...runDca(plan, market) } : null,
   };
 }

@@ -2,7 +2,7 @@ import { shanghaiDay, type IsoDate } from '../../common/dates';
 import { returnSince } from '../../funds/figures';
 import { lastDateOf, lastValueOf, type Curve, type TradingCurve } from '../../market/growth';
 import { packCurve, type PackedCurve } from '../../market/packedCurve';
-import { FEWEST_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
+import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
 import { indexAtOrAfter } from '../../common/collections/sorted';
 import { SHORTEST_BACKTEST_DAYS } from '../backtest/backtest';
 import { portfolioKey, type Portfolio, type PortfolioRef, type Target } from '../portfolio';
@@ -25,7 +25,7 @@ export interface Results extends Omit<Replay, 'curve'> {
 }
 
 /** What the latest entry says. */
-export interface Standing {
+export interface PortfolioState {
   seq: number;
   status: 'live' | 'closed';
   /** For a closed portfolio, the last that it had. */
@@ -34,7 +34,7 @@ export interface Standing {
 
 /** `portfolioRecords/{ownerId}~{id}`, which only the server writes. */
 export interface PortfolioRecord
-  extends Pick<Portfolio<never>, 'id' | 'ownerId' | 'name' | 'isPublic'>, Standing, Results {
+  extends Pick<Portfolio<never>, 'id' | 'ownerId' | 'name' | 'isPublic'>, PortfolioState, Results {
   /** The first entry's time, and never the draft's. Null only in a record that the server has yet to write. */
   publishedAtMs: number | null;
   /** Of every known fund in the log. */
@@ -50,7 +50,7 @@ export function recordPath(portfolio: PortfolioRef): string {
 }
 
 function isMeasurable({ days }: TradingCurve): boolean {
-  return days.length >= FEWEST_DAILY_VALUES && days[days.length - 1] - days[0] >= SHORTEST_BACKTEST_DAYS;
+  return days.length >= MIN_DAILY_VALUES && days[days.length - 1] - days[0] >= SHORTEST_BACKTEST_DAYS;
 }
 
 export function resultsOf(log: readonly LogEntry[], market: LogMarket): Results {
@@ -66,7 +66,7 @@ export function resultsOf(log: readonly LogEntry[], market: LogMarket): Results 
   };
 }
 
-export function standingAfter(entry: Rebalance<unknown>): Standing {
+export function stateAfter(entry: Rebalance<unknown>): PortfolioState {
   const status = statusAfter(entry);
   return { seq: entry.seq, status, target: status === 'closed' ? entry.before : entry.after };
 }

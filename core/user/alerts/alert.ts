@@ -1,12 +1,12 @@
 import type { IsoDate } from '../../common/dates';
-import type { IndexLevel } from './wishes';
+import type { IndexLevel } from './subscriptions';
 
 interface AboutFund {
   fundCode: string;
   fundName: string;
 }
 
-export type AlertNews = { kind: 'alert' } & (
+export type AlertPayload = { kind: 'alert' } & (
   | (AboutFund & { about: 'manager'; joined: string[]; left: string[] })
   | (AboutFund & { about: 'dividend'; date: IsoDate; dividendE8: number })
   | { about: 'fearGreed'; date: IsoDate; reading: number }

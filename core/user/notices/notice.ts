@@ -1,7 +1,7 @@
-import type { AlertNews } from '../alerts/alert';
-import type { CommunityNews } from '../../community/notices';
+import type { AlertPayload } from '../alerts/alert';
+import type { CommunityPayload } from '../../community/notices';
 
-export interface RebalanceNews {
+export interface RebalancePayload {
   kind: 'rebalance';
   portfolioKey: string;
   name: string;
@@ -9,12 +9,12 @@ export interface RebalanceNews {
   note: string | null;
 }
 
-export type News = RebalanceNews | CommunityNews | AlertNews;
+export type NoticePayload = RebalancePayload | CommunityPayload | AlertPayload;
 
 /** `users/{uid}/inbox/{id}` */
 export interface Notice<Instant> {
   id: string;
-  news: News;
+  news: NoticePayload;
   /** The user whose doing it tells of. Deleting their account deletes it. */
   fromId: string | null;
   isRead: boolean;
@@ -22,7 +22,7 @@ export interface Notice<Instant> {
 }
 
 /** A notice in the reader's language, with the route that it opens. */
-export interface ToldNews {
+export interface NoticeText {
   title: string;
   body: string;
   href: string;

@@ -1,5 +1,5 @@
 import { paths } from '../../common/documents/paths';
-import { ask, type Ask, type QueryShape } from '../../common/documents/queryShape';
+import { bindQuery, type BoundQuery, type QueryShape } from '../../common/documents/queryShape';
 
 export const noticeQueries = {
   all: { collection: 'inbox', order: { at: 'desc' } },
@@ -9,6 +9,6 @@ export const noticeQueries = {
 
 export const noticeUnindexed = { inbox: ['*'] };
 
-export function unreadOf(uid: string): Ask {
-  return ask(noticeQueries.unread, { isRead: false }, paths.user(uid));
+export function unreadOf(uid: string): BoundQuery {
+  return bindQuery(noticeQueries.unread, { isRead: false }, paths.user(uid));
 }

@@ -1,5 +1,5 @@
 import { getDocs, limit, query, startAfter } from 'firebase/firestore/lite';
-import { PAGE_SIZE, type Ask } from '@/core/common/documents/queryShape';
+import { PAGE_SIZE, type BoundQuery } from '@/core/common/documents/queryShape';
 import { firebase } from './firebase';
 import { withMillis } from './instants';
 import { overNetwork } from '../network';
@@ -15,7 +15,7 @@ export interface Page<Doc> {
 }
 
 export async function fetchPage<Doc>(
-  asked: Ask,
+  asked: BoundQuery,
   after: Cursor = null,
   size = PAGE_SIZE,
 ): Promise<Page<Doc> & { cursors: Cursor[] }> {

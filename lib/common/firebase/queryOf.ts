@@ -7,9 +7,9 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore/lite';
-import type { Ask } from '@/core/common/documents/queryShape';
+import type { BoundQuery } from '@/core/common/documents/queryShape';
 
-export function queryOf(db: Firestore, { shape, filters, path }: Ask): Query {
+export function queryOf(db: Firestore, { shape, filters, path }: BoundQuery): Query {
   return query(
     shape.isGroup ? collectionGroup(db, shape.collection) : collection(db, path),
     ...filters.map((filter) => where(...filter)),

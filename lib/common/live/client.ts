@@ -12,7 +12,7 @@ import {
   setLogLevel,
   where,
 } from 'firebase/firestore';
-import type { Ask } from '@/core/common/documents/queryShape';
+import type { BoundQuery } from '@/core/common/documents/queryShape';
 import { firebase } from '../firebase/firebase';
 import { withMillis } from '../firebase/instants';
 import { surroundings } from '@/lib/surroundings';
@@ -41,7 +41,7 @@ export function listenToDoc<Doc>(path: string, { onValue, onError }: Listener<Do
 }
 
 export function listenToList<Doc>(
-  { shape, filters, path }: Ask,
+  { shape, filters, path }: BoundQuery,
   size: number,
   { onValue, onError }: Listener<Doc[]>,
 ): () => void {

@@ -1,4 +1,4 @@
-import type { Ask } from '@/core/common/documents/queryShape';
+import type { BoundQuery } from '@/core/common/documents/queryShape';
 import type * as Client from './client';
 
 export interface Watcher<Value> {
@@ -52,6 +52,6 @@ export function watchDoc<Doc>(path: string, watcher: Watcher<Doc | null>): () =>
 }
 
 /** Returns how to stop. */
-export function watchList<Doc>(asked: Ask, size: number, watcher: Watcher<Doc[]>): () => void {
+export function watchList<Doc>(asked: BoundQuery, size: number, watcher: Watcher<Doc[]>): () => void {
   return watch((client, listener) => client.listenToList<Doc>(asked, size, listener), watcher);
 }

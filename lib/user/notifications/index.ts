@@ -1,8 +1,8 @@
-import type { ToldNews } from '@/core/user/notices/notice';
+import type { NoticeText } from '@/core/user/notices/notice';
 import { userStorage } from '@/lib/common/device/deviceStorage';
 import { notifier } from './notifier';
 
-export interface LocalNotification extends ToldNews {
+export interface LocalNotification extends NoticeText {
   /** Another of the same id takes its place. */
   id: string;
 }

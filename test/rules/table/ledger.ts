@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase/firestore';
-import { alertPaths } from '@/core/user/alerts/wishes';
-import { MOST_PER_FLUSH } from '@/core/ledger/sync/merge';
-import { bookPaths, toItemDoc } from '@/core/ledger/sync/stored';
+import { alertPaths } from '@/core/user/alerts/subscriptions';
+import { MAX_PER_FLUSH } from '@/core/ledger/sync/merge';
+import { collectionPaths, toItemDoc } from '@/core/ledger/sync/stored';
 import { buy, planOf } from '../../support/trades';
 import { OWNER, READING_OWNERS } from '../access';
 
@@ -22,18 +22,23 @@ const OWNED = { get: READING_OWNERS, create: OWNER };
 const BOOK_ROWS = Object.keys(ITEMS).flatMap((book) => [
   {
     ...OWNED,
-    path: (uid) => `${bookPaths.items(uid, book)}/one`,
+    path: (uid) => `${collectionPaths.items(uid, book)}/one`,
     doc: (uid, now) => itemDoc(book, uid, 'one', 1, now),
-    given: (uid, now) => ({ [bookPaths.counter(uid, book)]: { rev: 0, at: now } }),
-    beside: (uid, now) => ({ [bookPaths.counter(uid, book)]: { rev: 1, at: now } }),
+    given: (uid, now) => ({ [collectionPaths.counter(uid, book)]: { rev: 0, at: now } }),
+    beside: (uid, now) => ({ [collectionPaths.counter(uid, book)]: { rev: 1, at: now } }),
     list: READING_OWNERS,
-    pageSize: MOST_PER_FLUSH,
+    pageSize: MAX_PER_FLUSH,
   },
-  { ...OWNED, path: (uid) => bookPaths.counter(uid, book), doc: (_, now) => ({ rev: 0, at: now }), update: OWNER },
+  {
+    ...OWNED,
+    path: (uid) => collectionPaths.counter(uid, book),
+    doc: (_, now) => ({ rev: 0, at: now }),
+    update: OWNER,
+  },
 ]);
 
 export default [
   ...BOOK_ROWS,
-  { ...OWNED, path: alertPaths.wishes, doc: () => ({ dividends: true, indexLevels: ['pe:20:000300'] }), update: OWNER },
+  { ...OWNED, path: alertPaths.subscriptions, doc: () => ({ dividends: true, indexLevels: ['pe:20:000300'] }), update: OWNER },
   { path: alertPaths.marks, doc: () => ({ packed: '{}' }) },
 ];

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LessonDesk } from '@/components/learning/editors/LessonDesk';
+import { LessonEditorList } from '@/components/learning/editors/LessonEditorList';
 
 export default function LessonDeskRoute(): ReactElement {
-  return <LessonDesk courseId={useLocalSearchParams<{ id: string }>().id} />;
+  return <LessonEditorList courseId={useLocalSearchParams<{ id: string }>().id} />;
 }

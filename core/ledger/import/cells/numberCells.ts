@@ -65,7 +65,7 @@ export function numberCellOf(cell: string): NumberCell | null {
 }
 
 /** The one separator of "1,200" or "1.200", which could mark decimals or thousands. */
-export function doubtfulMarkOf({ digits, mark }: NumberCell): DecimalMark | null {
+export function ambiguousMarkOf({ digits, mark }: NumberCell): DecimalMark | null {
   return mark === null && EITHER_WAY.test(digits) ? (digits.at(-4) as DecimalMark) : null;
 }
 

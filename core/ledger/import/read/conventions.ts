@@ -1,7 +1,7 @@
 import { FIGURE_FIELDS, type FigureField } from '../cells/columns';
 import { isReadManyWays, possibleOrders, type DateOrder } from '../cells/dateCells';
 import type { Layout, Mapping } from './layout';
-import { doubtfulMarkOf, type DecimalMark, type Measure, type NumberCell } from '../cells/numberCells';
+import { ambiguousMarkOf, type DecimalMark, type Measure, type NumberCell } from '../cells/numberCells';
 import type { ParsedLine } from './parsedLines';
 
 export const SIZE_FIELDS = ['amount', 'units'] as const;
@@ -46,7 +46,7 @@ function provenMarks(lines: readonly ParsedLine[]): Set<DecimalMark> {
   const marks = new Set<DecimalMark>();
   for (const field of FIGURE_FIELDS) {
     for (const cell of new Set(lines.map((parsed) => parsed[field]))) {
-      const mark = cell && (cell.mark ?? (field === 'nav' ? doubtfulMarkOf(cell) : null));
+      const mark = cell && (cell.mark ?? (field === 'nav' ? ambiguousMarkOf(cell) : null));
       if (mark && !hasStrayComma(cell, field)) marks.add(mark);
     }
   }
@@ -95,7 +95,7 @@ export function conventionsOf(
   const proven = provenMarks(lines);
   const markOf: Conventions['markOf'] = (cell, field) => {
     if (cell.mark) return hasStrayComma(cell, field) && !proven.has(',') ? null : cell.mark;
-    const separator = doubtfulMarkOf(cell);
+    const separator = ambiguousMarkOf(cell);
     if (!separator || field === 'nav') return separator ?? '.';
     return answers.decimalMark ?? markForDoubtful(separator, proven);
   };

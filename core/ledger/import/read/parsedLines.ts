@@ -4,7 +4,7 @@ import { FIGURE_FIELDS, type Field, type FigureField } from '../cells/columns';
 import { dateCellOf, type DateCell } from '../cells/dateCells';
 import { headerScore, type Layout } from './layout';
 import { numberCellOf, type NumberCell } from '../cells/numberCells';
-import { FileRefusal, keyword, type Line } from './sheet';
+import { FileError, keyword, type Line } from './sheet';
 import { linesSplitByCommas } from './splitLines';
 import { fundCodeOf, isTotalLabel, kindCellOf, type RowKind } from '../cells/wordCells';
 
@@ -45,7 +45,7 @@ function isRemark(parsed: ParsedLine, layout: Layout): boolean {
   if (date && fundCode) return false;
   if (headerScore(line.cells) >= 3) {
     const isSame = line.cells.every((cell, place) => keyword(cell) === keyword(layout.columns[place].title));
-    if (!isSame) throw new FileRefusal('secondTable', line.number);
+    if (!isSame) throw new FileError('secondTable', line.number);
     return true;
   }
   if (line.cells.some(kindCellOf)) return false;

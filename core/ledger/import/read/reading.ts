@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../../common/dates';
-import { fundCodesOf, MOST_TRADES } from '../../model/trade';
+import { fundCodesOf, MAX_TRADES } from '../../model/trade';
 import { conventionsOf, type ConventionAnswers, type ConventionQuestion } from './conventions';
 import {
   HEADER_WITHIN_LINES,
@@ -11,7 +11,7 @@ import {
 } from './layout';
 import { parseLines } from './parsedLines';
 import { readRow, type FileTrade, type RefusedRow } from './rows';
-import { FileRefusal, MOST_FILE_FUNDS, type Sheet } from './sheet';
+import { FileError, MAX_FILE_FUNDS, type Sheet } from './sheet';
 
 /** What the user has said of a file, where it could not speak for itself. */
 export interface Answers extends ConventionAnswers {
@@ -24,7 +24,7 @@ export interface Answers extends ConventionAnswers {
 export type Question = { about: 'sheet'; names: string[] } | ColumnQuestion | ConventionQuestion;
 
 /** While there is a question, there are no rows. */
-export interface Reading {
+export interface ParsedFile {
   layout: Layout | null;
   question: Question | null;
   trades: FileTrade[];
@@ -34,7 +34,7 @@ export interface Reading {
   skippedLines: number[];
 }
 
-export const UNREAD: Reading = {
+export const EMPTY_FILE: ParsedFile = {
   layout: null,
   question: null,
   trades: [],
@@ -48,28 +48,28 @@ function mayHoldTrades({ lines }: Sheet): boolean {
 }
 
 /** Reads a file's trades as it gives them, or finds what must be asked first. Throws a `FileRefusal`. */
-export function readSheets(sheets: readonly Sheet[], answers: Answers, today: IsoDate): Reading {
-  const asking = (question: Question, layout: Layout | null): Reading => ({ ...UNREAD, layout, question });
+export function readSheets(sheets: readonly Sheet[], answers: Answers, today: IsoDate): ParsedFile {
+  const asking = (question: Question, layout: Layout | null): ParsedFile => ({ ...EMPTY_FILE, layout, question });
   const likely = sheets.length === 1 ? sheets : sheets.filter(mayHoldTrades);
-  if (likely.length === 0) throw new FileRefusal('noRows');
+  if (likely.length === 0) throw new FileError('noRows');
   const sheet = likely.length === 1 ? likely[0] : likely.find(({ name }) => name === answers.sheet);
   if (!sheet) return asking({ about: 'sheet', names: likely.map(({ name }) => name) }, null);
 
   const layout = layoutOf(sheet, answers.columns, answers.kind !== undefined);
-  if (layout.body.length > MOST_TRADES + HEADER_WITHIN_LINES) throw new FileRefusal('tooManyRows');
-  if (layout.body.length === 0 || layout.columns.length < 3) throw new FileRefusal('noRows');
+  if (layout.body.length > MAX_TRADES + HEADER_WITHIN_LINES) throw new FileError('tooManyRows');
+  if (layout.body.length === 0 || layout.columns.length < 3) throw new FileError('noRows');
   if (layout.question) return asking(layout.question, layout);
 
   const lines = parseLines(layout, sheet.isCommaSeparated, answers.kind);
-  if (lines.length === 0 || lines.length > MOST_TRADES) throw new FileRefusal(lines.length ? 'tooManyRows' : 'noRows');
+  if (lines.length === 0 || lines.length > MAX_TRADES) throw new FileError(lines.length ? 'tooManyRows' : 'noRows');
   const conventions = conventionsOf(lines, layout, answers);
   if ('about' in conventions) return asking(conventions, layout);
 
   const rows = lines.map((parsed) => readRow(parsed, layout, conventions, today));
   const trades = rows.filter((row) => 'terms' in row);
   const fundCodes = fundCodesOf(trades.map(({ terms }) => terms));
-  if (fundCodes.length > MOST_FILE_FUNDS) throw new FileRefusal('tooManyFunds');
+  if (fundCodes.length > MAX_FILE_FUNDS) throw new FileError('tooManyFunds');
   const taken = new Set(lines.map(({ line }) => line));
   const skippedLines = layout.body.filter((line) => !taken.has(line)).map((line) => line.number);
-  return { layout, question: null, trades, fundCodes, skippedLines, refused: rows.filter((row) => 'problem' in row) };
+  return { layout, question: null, trades, fundCodes, skippedLines, refused: rows.filter((row) => 'error' in row) };
 }

@@ -4,16 +4,16 @@ import type { TradeLine } from '../../accounting/replay';
 import { EARLIEST_TRADE_DATE, type TradeTerms } from '../../model/trade';
 import type { Field } from '../cells/columns';
 import type { Conventions } from './conventions';
-import type { Double } from '../review/doubles';
-import { figuresOf, type FigureFault, type Figures } from '../review/figures';
+import type { Duplicate } from '../review/duplicates';
+import { figuresOf, type FigureError, type Figures } from '../review/figures';
 import type { Layout } from './layout';
 import type { ParsedLine } from './parsedLines';
 import type { Line } from './sheet';
 import { isVoidStatus, type RowKind } from '../cells/wordCells';
 
-export type CellFault = FigureFault | 'missing' | 'foreign' | 'inFuture' | 'void' | 'tooLong';
+export type CellErrorReason = FigureError | 'missing' | 'foreign' | 'inFuture' | 'void' | 'tooLong';
 
-export type RowFault =
+export type RowErrorReason =
   | 'extraCells'
   | 'noFigure'
   | 'openingNeedsBoth'
@@ -25,16 +25,16 @@ export type RowFault =
   | 'farFromNav'
   | 'tooManyAccounts';
 
-export type RowProblem =
-  | { of: 'cell'; fault: CellFault; field: Field; text: string }
-  | { of: 'row'; fault: RowFault }
-  | ({ of: 'double' } & Double)
+export type RowError =
+  | { of: 'cell'; fault: CellErrorReason; field: Field; text: string }
+  | { of: 'row'; fault: RowErrorReason }
+  | ({ of: 'double' } & Duplicate)
   | { of: 'fund'; code: string }
   | { of: 'sell'; line: TradeLine; isOwn: boolean };
 
 export interface RefusedRow {
   line: Line;
-  problem: RowProblem;
+  error: RowError;
 }
 
 /** A trade as the file gives it, with nothing derived yet. */
@@ -55,7 +55,7 @@ function termsOf(
   kind: RowKind,
   order: Pick<TradeTerms, 'fundCode' | 'date' | 'afterCutoff'>,
   figures: Figures,
-): TradeTerms | RowFault {
+): TradeTerms | RowErrorReason {
   const { amount, units, nav, fee } = figures;
   if (kind === 'opening' && !(amount && units)) return 'openingNeedsBoth';
   if (!amount && !units) return 'noFigure';
@@ -83,12 +83,12 @@ export function readRow(
 ): FileTrade | RefusedRow {
   const { line, fundCode, type } = parsed;
   const textOf = (field: Field): string => line.cells[layout.mapping[field] ?? -1] ?? '';
-  const refuse = (field: Field, fault: CellFault = textOf(field) ? 'unreadable' : 'missing'): RefusedRow => ({
+  const refuse = (field: Field, fault: CellErrorReason = textOf(field) ? 'unreadable' : 'missing'): RefusedRow => ({
     line,
-    problem: { of: 'cell', fault, field, text: textOf(field) },
+    error: { of: 'cell', fault, field, text: textOf(field) },
   });
 
-  if (parsed.hasExtraCells) return { line, problem: { of: 'row', fault: 'extraCells' } };
+  if (parsed.hasExtraCells) return { line, error: { of: 'row', fault: 'extraCells' } };
   if (layout.mapping.status !== null && isVoidStatus(textOf('status'))) return refuse('status', 'void');
   const date = parsed.date?.readings[conventions.dateOrder];
   if (!parsed.date || !date || date < EARLIEST_TRADE_DATE) return refuse('date');
@@ -107,6 +107,6 @@ export function readRow(
   const afterCutoff = type.afterCutoff || (conventions.timesAreOrders && seconds >= CUTOFF_SECONDS);
   const terms = termsOf(type.kind, { fundCode, date, afterCutoff }, figures);
   return typeof terms === 'string'
-    ? { line, problem: { of: 'row', fault: terms } }
+    ? { line, error: { of: 'row', fault: terms } }
     : { line, terms, accountName, seconds };
 }

@@ -1,12 +1,12 @@
-import { MOST_TRADES } from '../../model/trade';
+import { MAX_TRADES } from '../../model/trade';
 
-export const MOST_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
 /** Each fund's prices are downloaded, so a wrong column taken for the codes must not name thousands. */
-export const MOST_FILE_FUNDS = 1000;
+export const MAX_FILE_FUNDS = 1000;
 
 /** A full ledger, with room for an empty line after each trade and for titles. Reading stops there. */
-export const MOST_LINES = 2 * MOST_TRADES + 200;
+export const MAX_LINES = 2 * MAX_TRADES + 200;
 
 export interface Line {
   /** In the file, from 1. */
@@ -22,16 +22,16 @@ export interface Sheet {
   isCommaSeparated: boolean;
 }
 
-export type FileProblem =
+export type FileErrorReason =
   'tooLarge' | 'tooManyRows' | 'tooManyFunds' | 'noRows' | 'unreadable' | 'brokenQuote' | 'secondTable';
 
 /** Why a whole file cannot be read. */
-export class FileRefusal extends Error {
+export class FileError extends Error {
   constructor(
-    readonly problem: FileProblem,
+    readonly error: FileErrorReason,
     readonly line?: number,
   ) {
-    super(problem);
+    super(error);
   }
 }
 

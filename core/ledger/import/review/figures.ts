@@ -6,7 +6,7 @@ import type { Layout } from '../read/layout';
 import { numberCellOf, scaledSizeOf } from '../cells/numberCells';
 import type { ParsedLine } from '../read/parsedLines';
 
-export type FigureFault = 'unreadable' | 'negative' | 'tooLarge' | 'overTradeLimit' | 'wrongMeasure';
+export type FigureError = 'unreadable' | 'negative' | 'tooLarge' | 'overTradeLimit' | 'wrongMeasure';
 
 /** A platform writes 0 for a figure that it does not have. */
 export type Figures = Record<Exclude<FigureField, 'sellFee'>, number>;
@@ -19,7 +19,7 @@ function figureOf(
   field: FigureField,
   layout: Layout,
   conventions: Conventions,
-): number | FigureFault {
+): number | FigureError {
   const cell = parsed[field];
   if (cell === undefined) return 0;
   const mark = cell && conventions.markOf(cell, field);
@@ -49,8 +49,8 @@ function withCashMoved(figures: Figures, parsed: ParsedLine, layout: Layout, con
     const mark = cell && conventions.markOf(cell, 'amount');
     if (!cell || !mark || exponent === null) continue;
     const gapFen = sign * (scaledSizeOf(cell, mark, NUMBER_FIELDS.amount.decimals + exponent) - amount);
-    const mostFen = fee + (sum === 'cash' ? OTHER_CHARGES_SHARE * amount : 0);
-    if (gapFen > 0 && gapFen >= fee && gapFen <= mostFen) return charged(gapFen);
+    const maxFen = fee + (sum === 'cash' ? OTHER_CHARGES_SHARE * amount : 0);
+    if (gapFen > 0 && gapFen >= fee && gapFen <= maxFen) return charged(gapFen);
   }
   const isTurnover = layout.columns[layout.mapping.amount ?? -1]?.sum === 'turnover';
   return isTurnover && leavesOutFee(figures) ? charged(fee) : figures;
@@ -61,7 +61,7 @@ export function figuresOf(
   parsed: ParsedLine,
   layout: Layout,
   conventions: Conventions,
-): Figures | { field: FigureField; fault: FigureFault } {
+): Figures | { field: FigureField; fault: FigureError } {
   const read = { amount: 0, units: 0, nav: 0, fee: 0, sellFee: 0 };
   for (const field of FIGURE_FIELDS) {
     const figure = figureOf(parsed, field, layout, conventions);

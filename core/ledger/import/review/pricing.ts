@@ -1,8 +1,8 @@
 import { dealingFor, predatesHistory, type FundMarket } from '../../../market/dealing';
 import { E4, mulDiv, type NavE4 } from '../../../common/money';
-import { figuresAt, MOST_NAV_E4, orderDay, pricedAt, type TradeTerms } from '../../model/trade';
-import { figureFault } from '../../model/tradeEntry';
-import type { RowFault } from '../read/rows';
+import { figuresAt, MAX_NAV_E4, orderDay, pricedAt, type TradeTerms } from '../../model/trade';
+import { figureError } from '../../model/tradeEntry';
+import type { RowErrorReason } from '../read/rows';
 
 /** No rounding, fee or wrong day explains a price this many times off. Cells in the wrong columns do. */
 const ABSURD_RATIO = 5;
@@ -14,14 +14,14 @@ function navBehind(terms: TradeTerms, amountFen: number, unitsE2: number, publis
     figuresAt({ ...terms, amount: null }, publishedE4)?.amountFen === amountFen;
   if (isExplained && publishedE4) return publishedE4;
   const impliedE4 = mulDiv(amountFen + (terms.type === 'sell' ? terms.fee : -terms.fee), E4, unitsE2);
-  return Math.min(Math.max(impliedE4, 1), MOST_NAV_E4);
+  return Math.min(Math.max(impliedE4, 1), MAX_NAV_E4);
 }
 
 /** Derives what the file left out. Its own amount, units and NAV always stand. */
-export function pricedFromFile(terms: TradeTerms, market: FundMarket): TradeTerms | RowFault {
+export function pricedFromFile(terms: TradeTerms, market: FundMarket): TradeTerms | RowErrorReason {
   const { amount, units, nav } = terms;
   const isCash = units === 0;
-  if (isCash || terms.isOpening || (amount && units && nav)) return figureFault(terms, isCash) ?? terms;
+  if (isCash || terms.isOpening || (amount && units && nav)) return figureError(terms, isCash) ?? terms;
 
   const day = orderDay(terms);
   const publishedE4 = dealingFor(market, day)?.navE4 ?? null;
@@ -29,5 +29,5 @@ export function pricedFromFile(terms: TradeTerms, market: FundMarket): TradeTerm
   if (navE4 === null && predatesHistory(market, day)) return 'beforeHistory';
   const priced = pricedAt(terms, navE4);
   const ratio = navE4 && publishedE4 ? Math.max(navE4 / publishedE4, publishedE4 / navE4) : 1;
-  return figureFault(priced, false) ?? (ratio > ABSURD_RATIO ? 'farFromNav' : priced);
+  return figureError(priced, false) ?? (ratio > ABSURD_RATIO ? 'farFromNav' : priced);
 }

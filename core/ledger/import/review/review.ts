@@ -1,24 +1,24 @@
 import { groupBy } from '../../../common/collections/groupBy';
 import type { FundMarket } from '../../../market/dealing';
 import { shortHash } from '../../../common/documents/shortHash';
-import { accountFirstNamed, accountNamed, MOST_ACCOUNTS, newAccount, type LedgerAccount } from '../../model/account';
+import { accountFirstNamed, accountNamed, MAX_ACCOUNTS, newAccount, type LedgerAccount } from '../../model/account';
 import { isExport } from '../exportCsv';
 import { orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
-import { doublesOf } from './doubles';
-import { doubtOf, type Doubt } from './doubts';
-import { notInLedger } from './known';
+import { duplicatesOf } from './duplicates';
+import { warningOf, type Warning } from './warnings';
+import { withoutAlreadyImported } from './alreadyImported';
 import { refusedSells } from './oversells';
 import { pricedFromFile } from './pricing';
-import type { Reading } from '../read/reading';
-import type { FileTrade, RefusedRow, RowProblem } from '../read/rows';
+import type { ParsedFile } from '../read/reading';
+import type { FileTrade, RefusedRow, RowError } from '../read/rows';
 import type { Line } from '../read/sheet';
 
-export const VERDICTS = ['new', 'known', 'refused'] as const;
+export const ROW_STATUSES = ['new', 'known', 'refused'] as const;
 
-export type Verdict = (typeof VERDICTS)[number];
+export type RowStatus = (typeof ROW_STATUSES)[number];
 
 export type ReviewedRow =
-  | { verdict: 'new' | 'known'; line: Line; trade: LedgerTrade; doubt: Doubt | null }
+  | { verdict: 'new' | 'known'; line: Line; trade: LedgerTrade; doubt: Warning | null }
   | ({ verdict: 'refused' } & RefusedRow);
 
 /** The ledger that a file is to join. */
@@ -33,7 +33,7 @@ export interface Destination {
   takesDoubles?: boolean;
 }
 
-export interface Review {
+export interface ImportReview {
   /** In the file's order. */
   rows: ReviewedRow[];
   /** What importing adds. */
@@ -60,7 +60,7 @@ function accountFinder(accounts: LedgerAccount[], { accountId, nowMs }: Destinat
   return (name) => {
     if (!ids.has(name)) {
       const found = accountNamed(accounts, name) ?? accountFirstNamed(accounts, name);
-      const made = !found && accounts.length < MOST_ACCOUNTS ? newAccount(name, accounts, nowMs) : undefined;
+      const made = !found && accounts.length < MAX_ACCOUNTS ? newAccount(name, accounts, nowMs) : undefined;
       if (made) accounts.push(made);
       ids.set(name, (found ?? made)?.id ?? null);
     }
@@ -79,12 +79,15 @@ function idMaker(): (content: string) => string {
 }
 
 /** Marks each row as new, already in the ledger, or refused. */
-export function reviewOf(reading: Pick<Reading, 'layout' | 'trades' | 'refused'>, destination: Destination): Review {
+export function reviewOf(
+  reading: Pick<ParsedFile, 'layout' | 'trades' | 'refused'>,
+  destination: Destination,
+): ImportReview {
   const { markets, nowMs } = destination;
   const accounts = [...destination.accounts];
   const [accountIdOf, idOf] = [accountFinder(accounts, destination), idMaker()];
   const rows = reading.refused.map((row): ReviewedRow => ({ ...row, verdict: 'refused' }));
-  const refuse = (line: Line, problem: RowProblem): void => void rows.push({ verdict: 'refused', line, problem });
+  const refuse = (line: Line, error: RowError): void => void rows.push({ verdict: 'refused', line, error });
 
   const lines = new Map<LedgerTrade, Line>();
   for (const { row, content } of inOwnOrder(reading.trades)) {
@@ -100,11 +103,11 @@ export function reviewOf(reading: Pick<Reading, 'layout' | 'trades' | 'refused'>
     }
   }
 
-  const unmatched = notInLedger([...lines.keys()], destination.trades, markets);
+  const unmatched = withoutAlreadyImported([...lines.keys()], destination.trades, markets);
   const added = new Set(unmatched.rows);
-  function withdraw(trade: LedgerTrade, problem: RowProblem): void {
+  function withdraw(trade: LedgerTrade, error: RowError): void {
     const line = lines.get(trade);
-    if (line) refuse(line, problem);
+    if (line) refuse(line, error);
     lines.delete(trade);
     added.delete(trade);
   }
@@ -115,7 +118,7 @@ export function reviewOf(reading: Pick<Reading, 'layout' | 'trades' | 'refused'>
   let doubleCount = 0;
   for (const [code, market] of markets) {
     const [own = [], held = [], free = []] = [newByFund, heldByFund, freeByFund].map((byFund) => byFund.get(code));
-    const doubles = doublesOf({ rows: own, free }, held, market, isOurs);
+    const doubles = duplicatesOf({ rows: own, free }, held, market, isOurs);
     doubleCount += doubles.size;
     if (!destination.takesDoubles) doubles.forEach((double, trade) => withdraw(trade, { of: 'double', ...double }));
     const left = own.filter((trade) => added.has(trade));
@@ -129,7 +132,7 @@ export function reviewOf(reading: Pick<Reading, 'layout' | 'trades' | 'refused'>
 
   lines.forEach((line, trade) => {
     const isNew = added.has(trade);
-    const doubt = isNew ? doubtOf(trade, markets.get(trade.fundCode)) : null;
+    const doubt = isNew ? warningOf(trade, markets.get(trade.fundCode)) : null;
     rows.push({ verdict: isNew ? 'new' : 'known', line, trade, doubt });
   });
   const trades = [...added];

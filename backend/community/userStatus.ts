@@ -1,0 +1,73 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { BAN_DAYS, type Ban, type CommandOf } from '@/core/community/moderation';
+import { communityPaths } from '@/core/community/paths';
+import { communityQueries } from '@/core/community/queries';
+import { DAY_MS } from '@/core/common/dates';
+import { paths } from '@/core/common/documents/paths';
+import { bindQuery } from '@/core/common/documents/queryShape';
+import type { User } from '@/core/user/user';
+import { refusal } from '../common/calls';
+import { queryOf } from '../common/queries';
+import type { Server } from '../common/server';
+import { logAction } from './log';
+import { notifyOfOutcome } from './outcomes';
+
+const OUTCOMES = {
+  ban: 'banned',
+  unban: 'unbanned',
+  approvePlanner: 'plannerApproved',
+  declinePlanner: 'plannerDeclined',
+  revokePlanner: 'plannerRevoked',
+} as const;
+
+/** A moderator's decision about a person. Staff themselves are the operator's to change. */
+export async function changeUserStatus(
+  { db, clock }: Server,
+  moderatorId: string,
+  order: CommandOf<'userId'>,
+): Promise<void> {
+  const { action, userId } = order;
+  const reason = 'reason' in order ? order.reason : '';
+  const [userRef, banRef, applicationRef] = [paths.user, communityPaths.ban, communityPaths.application].map((pathOf) =>
+    db.doc(pathOf(userId)),
+  );
+  const openReports = queryOf(
+    db,
+    bindQuery(communityQueries.reportsInState, { targetPath: userRef.path, state: 'open' }),
+  );
+
+  const upheld = await db.runTransaction(async (transaction) => {
+    const [stored, application] = await transaction.getAll(userRef, applicationRef);
+    const reports = action === 'ban' ? (await transaction.get(openReports)).docs : [];
+    const user = stored.data() as User<Timestamp> | undefined;
+    if (!user || user.deleted) throw refusal('gone', 'That account is closed.');
+    if (user.role === 'moderator') throw refusal('staffAccount', 'Moderators are changed only by the operator.');
+    if ((action === 'approvePlanner' || action === 'declinePlanner') && application.get('state') !== 'pending')
+      throw refusal('gone', 'That application has been decided.');
+
+    switch (order.action) {
+      case 'ban': {
+        const until = Timestamp.fromMillis(clock() + BAN_DAYS[order.length] * DAY_MS);
+        transaction.update(userRef, { bannedUntil: until });
+        transaction.set(banRef, { userId, reason, until } satisfies Ban<Timestamp>);
+        break;
+      }
+      case 'unban':
+        transaction.update(userRef, { bannedUntil: null }).delete(banRef);
+        break;
+      case 'approvePlanner':
+        transaction.update(userRef, { role: 'planner' }).delete(applicationRef);
+        break;
+      case 'declinePlanner':
+        transaction.update(applicationRef, { state: 'declined', reason });
+        break;
+      case 'revokePlanner':
+        transaction.update(userRef, { role: 'investor' });
+    }
+    for (const { ref } of reports) transaction.update(ref, { state: 'resolved' });
+    logAction(db, transaction, { action, moderatorId, subjectId: userId, detail: reason });
+    return reports.map((report) => report.get('reporterId') as string);
+  });
+  await notifyOfOutcome(db, [userId], { outcome: OUTCOMES[action], reason });
+  await notifyOfOutcome(db, upheld, { outcome: 'reportUpheld' });
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WORD_MAX_LENGTH } from '@/core/community/words';
+import { useBlockedWords } from '@/hooks/community/useModeration';
+import { useUndatedData } from '@/hooks/common/useScreenData';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { TextField } from '@/components/ui/forms/Input';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { useModerationCommand } from './useModerationCommand';
+
+export function BlockedWordList(): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [adding, removing] = [useModerationCommand(() => setTyped('')), useModerationCommand()];
+  const isBlank = typed.trim() === '';
+  const add = (): void => void (isBlank || adding.run({ action: 'blockWord', word: typed }));
+  return (
+    <DataFrame hasNoFigures source={useUndatedData(useBlockedWords())} skeleton={['control', 'control', 'card']}>
+      {(words) => (
+        <>
+          <TextField
+            label={t('staff.words.word')}
+            hint={t('staff.words.hint')}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={add}
+            maxLength={WORD_MAX_LENGTH}
+            autoCapitalize="none"
+          />
+          <SubmitButton
+            icon="plus"
+            label={t('common.add')}
+            failure={adding.failure}
+            isDisabled={isBlank}
+            isBusy={adding.isBusy}
+            onPress={add}
+          />
+          <SectionTitle title={t('staff.words.count', { count: words.length })} />
+          <PillRow>
+            {words.map((word) => (
+              <Pill
+                key={word}
+                icon="x"
+                label={word}
+                spoken={t('common.remove', { name: word })}
+                onPress={() => removing.run({ action: 'allowWord', word })}
+              />
+            ))}
+          </PillRow>
+        </>
+      )}
+    </DataFrame>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenData } from '@/hooks/common/useScreenData';
+import { Button } from '../ui/Button';
+import { Prompt } from '../ui/Prompt';
+import { Skeleton, type SkeletonShape } from '../ui/Skeleton';
+
+/** Stands in for data that is not here: its shape while it loads, and otherwise the reason and a retry. */
+export function DataPlaceholder({
+  source,
+  skeleton,
+}: {
+  source: ScreenData<unknown>;
+  skeleton: readonly SkeletonShape[];
+}): ReactElement {
+  const { t } = useTranslation();
+  if (source.isLoading) return <Skeleton skeleton={skeleton} />;
+  const cause = source.freshness.state === 'offline' ? 'noConnection' : 'noAnswer';
+  return (
+    <Prompt
+      picture={cause === 'noConnection' ? 'wifi-off' : 'cloud-off'}
+      title={t(`frame.${cause}.title`)}
+      body={t(`frame.${cause}.body`)}
+    >
+      <Button look="outlined" icon="refresh-cw" label={t('common.tryAgain')} onPress={() => void source.refresh()} />
+    </Prompt>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { learningQueries } from '@/core/learning/queries';
+import type { LiveSession } from '@/core/learning/session';
+import { bindQuery } from '@/core/common/documents/queryShape';
+import { usePrivateList } from '@/hooks/common/usePaged';
+import { PagedList } from '@/components/frame/PagedList';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { SessionCard } from '../live/SessionCard';
+import { ConfirmEditSheet, type ConfirmedEdit } from './ConfirmEditSheet';
+
+export function SessionEditorList(): ReactElement {
+  const { t } = useTranslation();
+  const list = usePrivateList<LiveSession<number>>('allSessions', () => bindQuery(learningQueries.allSessions, {}));
+  const [asked, setAsked] = useState<ConfirmedEdit | null>(null);
+
+  function render(session: LiveSession<number>): ReactElement {
+    const { id, title, state, replayUrl } = session;
+    const action = state === 'live' ? 'endSession' : 'startSession';
+    const named = (label: string): { label: string; spoken: string } => ({ label, spoken: `${label}: ${title}` });
+    return (
+      <SessionCard session={session}>
+        <PillRow>
+          <Pill icon="edit-2" {...named(t('editor.edit'))} onPress={() => router.push(`/moderation/sessions/${id}`)} />
+          {!(state === 'ended' && replayUrl) && (
+            <Pill
+              isOn
+              icon={state === 'live' ? 'square' : 'radio'}
+              {...named(t(`editor.${action}.action`))}
+              onPress={() => setAsked({ action, id })}
+            />
+          )}
+        </PillRow>
+      </SessionCard>
+    );
+  }
+
+  return (
+    <>
+      <PagedList
+        list={list}
+        keyOf={({ id }) => id}
+        render={render}
+        empty={{ picture: 'radio', title: t('editor.sessions.none'), body: t('editor.draftAdvice') }}
+      />
+      {asked && <ConfirmEditSheet edit={asked} onClose={() => setAsked(null)} />}
+    </>
+  );
+}

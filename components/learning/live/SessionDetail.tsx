@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
+import { playableUrlOf, sessionPath, type LiveSession } from '@/core/learning/session';
+import { useNow } from '@/hooks/common/useNow';
+import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useWatchedDoc } from '@/hooks/common/useWatchedDoc';
+import { DataFrame } from '@/components/frame/DataFrame';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { Choice } from '@/components/ui/forms/Choice';
+import { Player } from '../media';
+import { ContentUnavailable } from '../ContentUnavailable';
+import { CommentBar } from './CommentBar';
+import { CommentStream } from './CommentStream';
+import { FollowSessionButton } from './FollowSessionButton';
+import { SessionAbout } from './SessionAbout';
+
+const PANES = ['about', 'comments'] as const;
+
+export function SessionDetail({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const source = useUndatedData(useWatchedDoc<LiveSession<number>>(sessionPath(id)));
+  const nowMs = useNow();
+  const [chosen, setChosen] = useState<(typeof PANES)[number]>();
+
+  const session = source.data;
+  // Going live opens the comments, and they stay open when it ends.
+  if (!chosen && session?.state === 'live') setChosen('comments');
+  const pane = chosen ?? 'about';
+  const isTalking = !!session && pane === 'comments';
+  const isAhead = session?.state === 'scheduled' && session.startAt > nowMs;
+  const url = session && playableUrlOf(session);
+  return (
+    <Screen
+      header={<BackHeader title={isTalking ? session.title : t('live.title')} parent="/live" />}
+      footer={isTalking ? <CommentBar session={session} /> : isAhead && <FollowSessionButton session={session} />}
+    >
+      <View style={styles.room}>
+        {session && (
+          <View style={styles.stage}>
+            {!!url &&
+              (session.state === 'live' ? <Player isLive url={url} /> : <Player url={url} path={sessionPath(id)} />)}
+            <Choice
+              label={session.title}
+              options={PANES}
+              labelOf={(each) => t(`live.${each}`)}
+              value={pane}
+              onChange={setChosen}
+            />
+          </View>
+        )}
+        {isTalking ? (
+          <CommentStream session={session} />
+        ) : (
+          <DataFrame
+            source={source}
+            skeleton={['card', 'control', 'figure', 'card']}
+            absent={<ContentUnavailable from="live" />}
+          >
+            {(found) => <SessionAbout session={found} />}
+          </DataFrame>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With the keyboard open on a small phone, the player gives way to the composer.
+  room: { flex: 1, overflow: 'hidden' },
+  stage: { gap: space.m, paddingHorizontal: space.gutter, paddingBottom: space.m },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useExitIfDeleted } from '@/hooks/user/useMe';
+import { useTrades } from '@/hooks/ledger/useTrades';
+import { LearningWatch } from '../learning/LearningWatch';
+import { NoticeWatch } from '../user/notices/NoticeWatch';
+import { Preload } from '../onDemand';
+import { Toasts } from '../ui/Toasts';
+
+/** What goes on whichever screen is open, such as the ledger's sync. */
+export function BackgroundTasks(): ReactElement {
+  useTrades();
+  useExitIfDeleted();
+  return (
+    <>
+      <NoticeWatch />
+      <LearningWatch />
+      <Preload />
+      <Toasts />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '../model/account';
+import type { Version } from './merge';
+import type { RegularPlan } from '../plans/plan';
+import { flag, type SyncedCollection, type CollectionName, type Flag } from './stored';
+import type { LedgerTrade, TradeType } from '../model/trade';
+
+export interface CollectionItems {
+  accounts: LedgerAccount;
+  trades: LedgerTrade;
+  plans: RegularPlan;
+}
+
+/** The first stored format ends at `deleted`. */
+type TradeTuple = [
+  id: string,
+  fundCode: string,
+  type: TradeType,
+  date: string,
+  afterCutoff: Flag,
+  amount: number | null,
+  units: number | null,
+  nav: number | null,
+  fee: number,
+  createdAt: number,
+  deleted: Flag,
+  accountId?: string,
+  isOpening?: Flag,
+  importedAt?: number,
+];
+
+const trades: SyncedCollection<LedgerTrade> = {
+  name: 'trades',
+  pack({ item, deleted }): TradeTuple {
+    const { id, fundCode, type, date, afterCutoff, amount, units, nav, fee, createdAt } = item;
+    const first = [id, fundCode, type, date, flag(afterCutoff), amount, units, nav, fee, createdAt] as const;
+    return [...first, flag(deleted), item.accountId, flag(item.isOpening), item.importedAt ?? 0];
+  },
+  unpack(packed) {
+    const tuple = packed as TradeTuple;
+    const [id, fundCode, type, date, afterCutoff, amount, units, nav, fee, createdAt, deleted] = tuple;
+    const item = {
+      id,
+      fundCode,
+      type,
+      date,
+      afterCutoff: afterCutoff === 1,
+      amount,
+      units,
+      nav,
+      fee,
+      createdAt,
+      accountId: tuple[11] ?? DEFAULT_ACCOUNT_ID,
+      isOpening: tuple[12] === 1 || undefined,
+      importedAt: tuple[13] || undefined,
+    };
+    return { item, deleted: deleted === 1 };
+  },
+  // Or a few large imports, each undone, would fill the device.
+  leavesNoTrace: (trade) => trade.importedAt !== undefined,
+  defaults: { accountId: DEFAULT_ACCOUNT_ID },
+};
+
+/** A book of a few items is stored as they are. */
+function smallBook<Item>(name: CollectionName): SyncedCollection<Item> {
+  return { name, pack: ({ item, deleted }) => ({ item, deleted }), unpack: (packed) => packed as Version<Item> };
+}
+
+/** In the order that they sync, so that a plan never drafts an instalment whose trade is still on its way. */
+export const COLLECTIONS: { [Name in CollectionName]: SyncedCollection<CollectionItems[Name]> } = {
+  accounts: smallBook('accounts'),
+  trades,
+  plans: smallBook('plans'),
+};

@@ -1,0 +1,54 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { Ban } from '@/core/community/moderation';
+import { communityPaths } from '@/core/community/paths';
+import { freeAtMs, quotaPath, WINDOW_MINUTES, type Quota, type QuotaKind } from '@/core/community/quota';
+import { MINUTE_MS } from '@/core/common/dates';
+import { isBanned } from '@/core/user/user';
+import { fetchClockOffsetMs } from '@/lib/user/auth';
+import { banText } from '@/locales/text/times';
+import { userQueryKey, useSession } from '@/stores/user/session';
+import { useIsOnline } from '../common/useIsOnline';
+import { useMe } from '../user/useMe';
+import { useNow } from '../common/useNow';
+import { usePrivateDoc } from '../common/usePrivateDoc';
+
+export interface WriteRestriction {
+  cause: 'guest' | 'offline' | 'banned' | 'overLimit';
+  text: string;
+}
+
+const RECHECK_MS = 5000;
+
+/** Why the user cannot write just now, or null if they can. */
+export function useWriteRestriction(kind?: QuotaKind): WriteRestriction | null {
+  const { t } = useTranslation();
+  const account = useSession((session) => session.account);
+  const isOnline = useIsOnline();
+  const bannedUntilMs = useMe().data?.bannedUntil ?? null;
+  const ban = usePrivateDoc<Ban<number>>(bannedUntilMs === null ? null : communityPaths.ban).data;
+  const quota = usePrivateDoc<Quota<number>>(kind ? (uid) => quotaPath(uid, kind) : null).data;
+  const freeMs = quota && kind ? freeAtMs(quota, kind) : null;
+
+  // Both times are the server's, and the device's clock may be wrong.
+  const isTimed = bannedUntilMs !== null || freeMs !== null;
+  const offset = useQuery({
+    queryKey: userQueryKey(account?.uid, 'clock'),
+    queryFn: fetchClockOffsetMs,
+    enabled: isTimed,
+  });
+  const nowMs = useNow(isTimed ? RECHECK_MS : MINUTE_MS) + (offset.data ?? 0);
+
+  if (!isOnline) return { cause: 'offline', text: t('writing.offline') };
+  if (!account) return { cause: 'guest', text: t('writing.guest') };
+  if (isBanned(bannedUntilMs, nowMs)) {
+    const reason = ban ? t('writing.reason', { reason: ban.reason }) : '';
+    return {
+      cause: 'banned',
+      text: `${t('writing.banned', { ban: banText(t, bannedUntilMs, nowMs) })} ${reason}`.trim(),
+    };
+  }
+  if (!kind || freeMs === null || freeMs <= nowMs) return null;
+  const count = Math.min(WINDOW_MINUTES[kind], Math.ceil((freeMs - nowMs) / MINUTE_MS));
+  return { cause: 'overLimit', text: `${t(`writing.limit.${kind}`)} ${t('writing.retryIn', { count })}` };
+}

@@ -1,0 +1,43 @@
+import {
+  alertPaths,
+  packLevel,
+  type AlertSwitch,
+  type AlertSubscriptions,
+  type IndexLevel,
+} from '@/core/user/alerts/subscriptions';
+import type { IndexValuation } from '@/core/market/gauges/valuation';
+import { valuationsResource } from '@/lib/market/gauges';
+import { queryClient } from '@/lib/common/queries';
+import { writeFields, writeListed } from '@/lib/common/firebase/writes';
+import { actAs, userQueryKey, type Account } from '@/stores/user/session';
+import { usePrivateDoc } from '../common/usePrivateDoc';
+import { allOf, useResource } from '../common/useResources';
+import { useScreenData, type ScreenData } from '../common/useScreenData';
+
+export interface AlertsView {
+  subscriptions: AlertSubscriptions;
+  valuations: IndexValuation[];
+}
+
+export interface SubscriptionChange {
+  wish: AlertSwitch | IndexLevel;
+  isOn: boolean;
+}
+
+export function useAlertSubscriptions(): ScreenData<AlertsView> {
+  const subscriptions = usePrivateDoc<AlertSubscriptions>(alertPaths.subscriptions);
+  const valuations = useResource(valuationsResource);
+  const isHere = subscriptions.data !== undefined && !valuations.isLoading;
+  const data = isHere ? { subscriptions: subscriptions.data ?? {}, valuations: valuations.data ?? [] } : undefined;
+  return useScreenData({ ...allOf(subscriptions, valuations), data }, { sets: ['indices', 'gauges'] });
+}
+
+export async function changeSubscription(account: Account, { wish, isOn }: SubscriptionChange): Promise<void> {
+  const path = alertPaths.subscriptions(account.uid);
+  await actAs(account, () =>
+    typeof wish === 'string'
+      ? writeFields(path, { [wish]: isOn })
+      : writeListed(path, 'indexLevels', packLevel(wish), isOn),
+  );
+  await queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, path) });
+}

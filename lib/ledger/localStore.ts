@@ -1,0 +1,115 @@
+import { groupBy } from '@/core/common/collections/groupBy';
+import type { SyncedItem, LocalVersion } from '@/core/ledger/sync/merge';
+import {
+  chunkOf,
+  irreplaceable,
+  LEDGER_CHUNKS,
+  packChunk,
+  unpackChunk,
+  type SyncedCollection,
+} from '@/core/ledger/sync/stored';
+import { newQueue } from '../common/taskQueue';
+import type { KeyValue } from '../common/device/keyValue';
+
+export interface StoredCollection<Item> {
+  versions: LocalVersion<Item>[];
+  /** The last rev pulled from the cloud. Null until a first sync has finished. */
+  pulledRev: number | null;
+}
+
+export interface LocalUpdate<Item> {
+  id: string;
+  apply(before: LocalVersion<Item> | undefined): LocalVersion<Item> | undefined;
+}
+
+/** A book on the device. Storage is the only copy that counts, so two browser tabs cannot undo each other. */
+export interface LocalStore<Item> {
+  read(): Promise<StoredCollection<Item>>;
+  update(updates: readonly LocalUpdate<Item>[]): Promise<void>;
+  setPulledRev(rev: number): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export function openLocalStore<Item extends SyncedItem>(
+  storage: KeyValue,
+  uid: string,
+  book: SyncedCollection<Item>,
+): LocalStore<Item> {
+  const [folder, chunkCount] = book.name === 'trades' ? [uid, LEDGER_CHUNKS] : [`${uid}/${book.name}`, 1];
+  const chunks = Array.from({ length: chunkCount }, (_, chunk) => chunk);
+  const inTurn = newQueue();
+  const keyOf = (part: number | string): string => `ledger/v1/${folder}/${part}`;
+  const revKey = keyOf('pulledRev');
+  const spareKeyOf = (chunk: number): string => keyOf(`spare/${chunk}`);
+  const damagedKeyOf = (chunk: number): string => keyOf(`damaged/${chunk}`);
+  const decoded = new Map<number, { text: string | null; versions: LocalVersion<Item>[] }>();
+  let whole: { parts: LocalVersion<Item>[][]; versions: LocalVersion<Item>[] } | undefined;
+
+  /** A second copy of what only this device has. A full device goes without it, since an old copy would undo edits. */
+  async function keepSpare(chunk: number, rows: readonly LocalVersion<Item>[]): Promise<void> {
+    const [key, spared] = [spareKeyOf(chunk), irreplaceable(rows)];
+    if (spared.length > 0) await storage.set([[key, packChunk(book, spared)]]).catch(() => storage.remove([key]));
+    else await storage.remove([key]);
+  }
+
+  /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole book again. */
+  async function mend(chunk: number, text: string, salvaged: LocalVersion<Item>[]): Promise<LocalVersion<Item>[]> {
+    const [spareText] = await storage.get([spareKeyOf(chunk)]);
+    const spare = unpackChunk(book, spareText ?? '');
+    const rows = spare.isDamaged ? salvaged : spare.rows;
+    await storage.set([[damagedKeyOf(chunk), text]]);
+    await storage.remove([revKey]);
+    await storage.set([[keyOf(chunk), packChunk(book, rows)]]);
+    return rows;
+  }
+
+  async function readChunk(chunk: number): Promise<LocalVersion<Item>[]> {
+    const [text] = await storage.get([keyOf(chunk)]);
+    const known = decoded.get(chunk);
+    if (known?.text === text) return known.versions;
+    const { rows, isDamaged } = unpackChunk(book, text ?? '[]');
+    if (isDamaged) return mend(chunk, text ?? '', rows);
+    decoded.set(chunk, { text, versions: rows });
+    return rows;
+  }
+
+  async function read(): Promise<StoredCollection<Item>> {
+    const parts = await Promise.all(chunks.map(readChunk));
+    // The same array for the same trades spares the screens a replay.
+    if (!whole?.parts.every((part, chunk) => part === parts[chunk])) whole = { parts, versions: parts.flat() };
+    const [rev] = await storage.get([revKey]);
+    return { versions: whole.versions, pulledRev: /^\d+$/.test(rev ?? '') ? Number(rev) : null };
+  }
+
+  function isNeeded({ item, deleted, unsent, lost }: LocalVersion<Item>): boolean {
+    return !deleted || unsent !== null || lost !== null || !book.leavesNoTrace?.(item);
+  }
+
+  async function updatedChunk([chunk, updates]: [number, LocalUpdate<Item>[]]): Promise<
+    [number, LocalVersion<Item>[]]
+  > {
+    const byId = new Map((await readChunk(chunk)).map((each) => [each.item.id, each]));
+    for (const update of updates) {
+      const after = update.apply(byId.get(update.id));
+      if (after) byId.set(update.id, after);
+    }
+    return [chunk, [...byId.values()].filter(isNeeded)];
+  }
+
+  async function update(updates: readonly LocalUpdate<Item>[]): Promise<void> {
+    if (updates.length === 0) return;
+    const updated = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id) % chunkCount)].map(updatedChunk));
+    const packed = updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(book, rows)] as const);
+    // On a full device the spares give way to a save.
+    await storage.set(packed).catch(() => storage.remove(chunks.map(spareKeyOf)).then(() => storage.set(packed)));
+    for (const [chunk, rows] of updated) await keepSpare(chunk, rows);
+  }
+
+  return {
+    read: () => inTurn(read),
+    update: (updates) => inTurn(() => update(updates)),
+    setPulledRev: (rev) => inTurn(() => storage.set([[revKey, String(rev)]])),
+    clear: () =>
+      inTurn(() => storage.remove([revKey, ...[keyOf, spareKeyOf, damagedKeyOf].flatMap((key) => chunks.map(key))])),
+  };
+}

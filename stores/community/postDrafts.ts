@@ -1,0 +1,48 @@
+import type { Photo } from '@/core/community/post';
+import { photoStore } from '@/lib/community/photoStore';
+import { newId } from '@/lib/common/ids';
+import { storedOnDevice } from '../common/storedOnDevice';
+
+/** A post or a reply that is being written. It keeps its id until it is sent, so that a retry cannot double it. */
+export interface PostDraft {
+  id: string;
+  text: string;
+  tags: string[];
+  photoIds: string[];
+}
+
+export const EMPTY_DRAFT: PostDraft = { id: '', text: '', tags: [], photoIds: [] };
+
+export const usePostDrafts = storedOnDevice<Partial<Record<string, PostDraft>>>('unsent', {});
+
+/** `place` is the path of the circle or the post that it is for. */
+export function postDraftKey(uid: string, place: string): string {
+  return `${uid}/${place}`;
+}
+
+export function changePostDraft(key: string, change: (before: PostDraft) => Partial<PostDraft>): void {
+  const before = usePostDrafts.getState()[key] ?? { ...EMPTY_DRAFT, id: newId() };
+  usePostDrafts.setState({ [key]: { ...before, ...change(before) } });
+}
+
+export async function attachPhoto(key: string, photo: Photo): Promise<void> {
+  const id = newId();
+  await photoStore.put(id, photo);
+  changePostDraft(key, ({ photoIds }) => ({ photoIds: [...photoIds, id] }));
+}
+
+export async function detachPhoto(key: string, id: string): Promise<void> {
+  changePostDraft(key, ({ photoIds }) => ({ photoIds: photoIds.filter((each) => each !== id) }));
+  await photoStore.remove(id);
+}
+
+export async function discardPostDraft(key: string): Promise<void> {
+  const { [key]: discarded, ...kept } = usePostDrafts.getState();
+  usePostDrafts.setState(kept, true);
+  for (const id of discarded?.photoIds ?? []) await photoStore.remove(id);
+}
+
+export async function discardAllPostDrafts(uid: string): Promise<void> {
+  for (const key of Object.keys(usePostDrafts.getState()))
+    if (key.startsWith(postDraftKey(uid, ''))) await discardPostDraft(key);
+}
