@@ -2,6 +2,7 @@ import type { IsoDate } from '../common/dates';
 import type { NavE4 } from '../common/money';
 import type { PeerRanking } from './scores/peerRankings';
 import type { StockHolding } from './stocks/stocks';
+import type { StatedTerms } from './terms';
 
 export const FUND_TYPES = ['equity', 'bond', 'hybrid', 'index', 'money', 'qdii'] as const;
 
@@ -20,7 +21,7 @@ export function isFundCode(text: string): boolean {
 }
 
 /** What the feed's `funds` table says of a fund. */
-export interface FundProfile {
+export interface FundProfile extends StatedTerms {
   code: string;
   name: string;
   type: FundType;
@@ -29,6 +30,15 @@ export interface FundProfile {
   company: string | null;
   initials: string | null;
   family: string | null;
+  /** Its peer group, in the vendor's words. */
+  category: string | null;
+  /** The name of the index that it tracks, and that index's code if the feed has it. */
+  tracks: string | null;
+  indexCode: string | null;
+  /** Already in the NAV. */
+  yearlyFeePct: number | null;
+  /** Separated by `;`. */
+  formerNames: string | null;
 }
 
 /** Returns, drawdowns and volatilities are fractions. A figure is null when the fund is too young for it. */

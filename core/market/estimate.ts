@@ -6,6 +6,8 @@ export interface Estimate {
   date: IsoDate;
   navE4: NavE4;
   atMs: number;
+  /** The day's return in percent. It wins over the NAV, which falls on an ex-date without any loss. */
+  changePct: number | null;
 }
 
 export type EstimatesByCode = Partial<Record<string, Estimate>>;
@@ -15,16 +17,18 @@ export interface EstimateShardDoc {
   packed: string;
 }
 
-type PackedEstimate = [code: string, date: IsoDate, navE4: NavE4, atMs: number];
+type PackedEstimate = [code: string, date: IsoDate, navE4: NavE4, atMs: number, changePct?: number | null];
 
 export function packEstimates(estimates: EstimatesByCode): EstimateShardDoc {
   const rows = Object.entries(estimates).flatMap(([code, estimate]): PackedEstimate[] =>
-    estimate ? [[code, estimate.date, estimate.navE4, estimate.atMs]] : [],
+    estimate ? [[code, estimate.date, estimate.navE4, estimate.atMs, estimate.changePct]] : [],
   );
   return { packed: JSON.stringify(rows.sort()) };
 }
 
 export function unpackEstimates(doc: EstimateShardDoc): EstimatesByCode {
   const rows = JSON.parse(doc.packed) as PackedEstimate[];
-  return Object.fromEntries(rows.map(([code, date, navE4, atMs]) => [code, { date, navE4, atMs }]));
+  return Object.fromEntries(
+    rows.map(([code, date, navE4, atMs, changePct = null]) => [code, { date, navE4, atMs, changePct }]),
+  );
 }

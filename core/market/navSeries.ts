@@ -3,6 +3,7 @@ import { fromDeltas, toDeltas } from '../common/documents/deltas';
 import type { NavE4 } from '../common/money';
 import { indexAtOrAfter } from '../common/collections/sorted';
 import type { FundType } from '../funds/fund';
+import { termsOf, type FundTerms, type StatedTerms } from '../funds/terms';
 
 /** A dividend, a split or both, on the day of one of the series' rows. */
 export interface NavEvent {
@@ -31,7 +32,7 @@ export interface NavHistoryDoc {
 }
 
 /** `navRecent/{code}`: the rows that follow the history whose hash it names. */
-export interface NavRecentDoc {
+export interface NavRecentDoc extends Partial<StatedTerms> {
   code: string;
   name: string;
   type: FundType;
@@ -43,6 +44,7 @@ export interface NavRecentDoc {
 
 /** A fund with its whole series: what charts, backtests and the ledger work from. */
 export interface FundSeries extends Pick<NavRecentDoc, 'code' | 'name' | 'type' | 'stoppedBefore'> {
+  terms: FundTerms;
   series: NavSeries;
 }
 
@@ -106,6 +108,7 @@ export function unpackFundSeries(history: NavHistoryDoc, recent: NavRecentDoc): 
     name: recent.name,
     type: recent.type,
     stoppedBefore: recent.stoppedBefore,
+    terms: termsOf(recent),
     series: {
       days: older.days.concat(newer.days),
       navE4: older.navE4.concat(newer.navE4),

@@ -14,6 +14,7 @@ import { sampleNews } from './news';
 import { latestSession } from './session';
 import { fundHoldings, institutionHoldings, INSTITUTIONS, stockQuotes } from './stocks';
 import { tableFile, type Row } from './table';
+import { sampleTerms } from './terms';
 
 export interface SampleMarket {
   nowMs: number;
@@ -44,8 +45,10 @@ function* navAndEstimateFiles(funds: SampleFund[], factors: Factors, timeline: T
       const { rows, latestE4 } = navPath(fund, factors, timeline);
       latestRows.push(...rows.filter((row) => row.day >= firstDailyDay));
       if (latestE4) {
-        const nav = decimalText(Math.round(latestE4[0] + (latestE4[1] - latestE4[0]) * progress * ESTIMATED_SHARE), 4);
-        estimates.push({ fundCode: fund.code, date: timeline.dates[timeline.openedTurn], nav, at });
+        const changeE4 = Math.round((latestE4[1] - latestE4[0]) * progress * ESTIMATED_SHARE);
+        const nav = decimalText(latestE4[0] + changeE4, 4);
+        const changePct = ((changeE4 / latestE4[0]) * 100).toFixed(2);
+        estimates.push({ fundCode: fund.code, date: timeline.dates[timeline.openedTurn], nav, at, changePct });
       }
       return rows.filter((row) => row.day < firstDailyDay);
     });
@@ -56,7 +59,8 @@ function* navAndEstimateFiles(funds: SampleFund[], factors: Factors, timeline: T
   yield tableFile('estimates', estimates);
 }
 
-function profileRow({ code, name, type, firstTurn, sizeBn, company, family }: SampleFund, { dates }: Timeline): Row {
+function profileRow(fund: SampleFund, { dates }: Timeline): Row {
+  const { code, name, type, firstTurn, sizeBn, company, family } = fund;
   return {
     code,
     name: name.text,
@@ -66,6 +70,7 @@ function profileRow({ code, name, type, firstTurn, sizeBn, company, family }: Sa
     company,
     initials: name.initials,
     family,
+    ...sampleTerms(fund),
   };
 }
 

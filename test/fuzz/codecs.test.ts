@@ -67,7 +67,7 @@ test.each(
     ],
     "a fund's source": [sourceRows.map((rows) => ({ rows, stops: [] })), (source) => unpackSource(packSource(source))],
     'a shard of estimates': [
-      fc.dictionary(code, fc.record({ date: text, navE4: scaled, atMs: scaled })),
+      fc.dictionary(code, fc.record({ date: text, navE4: scaled, atMs: scaled, changePct: fc.option(fc.integer()) })),
       (estimates) => unpackEstimates(packEstimates(estimates)),
     ],
     'a list': [fc.array(fc.record({ name: text, weight: figure })), (rows) => unpackRows(packRows(rows))],

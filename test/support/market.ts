@@ -1,4 +1,5 @@
 import { epochDay } from '@/core/common/dates';
+import { termsOf } from '@/core/funds/terms';
 
 export function weekdays(from, to, holidays = []) {
   const closed = new Set(holidays.map(epochDay));
@@ -30,15 +31,20 @@ export function seriesOf(rows) {
   };
 }
 
-export function fundOf(rows, { code = '000001', type = 'equity', name = '松岳成长股票' } = {}) {
-  return { code, name, type, stoppedBefore: null, series: seriesOf(rows) };
+export function fundOf(rows, { code = '000001', type = 'equity', name = '松岳成长股票', ...stated } = {}) {
+  return { code, name, type, stoppedBefore: null, terms: termsOf(stated), series: seriesOf(rows) };
 }
 
-/** `estimate` is `[date, nav]`. */
+/** `estimate` is `[date, nav, changePct]`. */
 export function marketOf(rows, { estimate, ...fund } = {}) {
   return {
     fund: fundOf(rows, fund),
     calendar,
-    estimate: estimate && { date: estimate[0], navE4: scaled(estimate[1], 1e4), atMs: 0 },
+    estimate: estimate && {
+      date: estimate[0],
+      navE4: scaled(estimate[1], 1e4),
+      atMs: 0,
+      changePct: estimate[2] ?? null,
+    },
   };
 }

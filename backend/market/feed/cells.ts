@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { HOUR_MS, shanghaiDate, type IsoDate } from '@/core/common/dates';
 import { isFundCode } from '@/core/funds/fund';
+import { rateE8Of, sellScheduleOf } from '@/core/funds/terms';
 import { E4 } from '@/core/common/money';
 
 type Cell<Value> = z.ZodType<Value, string>;
@@ -30,6 +31,27 @@ export function decimal(least: number, most: number): Cell<number> {
 }
 
 export const nav = decimal(1 / E4, 100_000);
+
+const MAX_FEE_PCT = 10;
+
+export const feePct = decimal(0, MAX_FEE_PCT);
+
+export const days = z
+  .string()
+  .regex(/^\d{1,5}$/, 'is not a whole number of days')
+  .transform(Number);
+
+export const currency = z.string().regex(/^[A-Z]{3}$/, 'is not a currency code such as CNY or USD');
+
+function isSellSchedule(text: string): boolean {
+  if (!/^0:\d+(\.\d+)?(;\d+:\d+(\.\d+)?){0,19}$/.test(text)) return false;
+  return sellScheduleOf(text).every(
+    ({ fromDays, rateE8 }, place, steps) =>
+      rateE8 <= rateE8Of(MAX_FEE_PCT) && (place === 0 || fromDays > steps[place - 1].fromDays),
+  );
+}
+
+export const sellSchedule = z.string().refine(isSellSchedule, 'is not a schedule such as 0:1.5;7:0.5;30:0');
 
 /** An id or a code of the operator's own. Firestore keeps the refused ones for itself. */
 export const id = oneLine(100).refine((text) => !/^(\.*|__.*__)$/.test(text), 'cannot be used as an id');

@@ -3,6 +3,7 @@ import { epochDay, isIsoDate, type IsoDate } from '@/core/common/dates';
 import type { NavFileRows } from '@/core/market/feed/navSource';
 import { FUND_TYPES, isFundCode, type FundProfile } from '@/core/funds/fund';
 import { E2, E4, E8, E9, roundScaled } from '@/core/common/money';
+import { BUY_STATUSES } from '@/core/funds/terms';
 import * as cell from './cells';
 import { readTable, type BadRow } from './csv';
 import type { FeedFile } from './feed';
@@ -23,7 +24,19 @@ const fundRow = z.object({
   company: cell.orNull(cell.name),
   initials: cell.orNull(cell.name),
   family: cell.orNull(cell.id),
+  category: cell.orNull(cell.name),
+  tracks: cell.orNull(cell.name),
+  indexCode: cell.orNull(cell.securityCode),
+  buyFeePct: cell.orNull(cell.feePct),
+  sellFeePct: cell.orNull(cell.sellSchedule),
+  yearlyFeePct: cell.orNull(cell.feePct),
+  lockDays: cell.orNull(cell.days),
+  buyStatus: cell.orNull(z.enum(BUY_STATUSES, `is not one of ${BUY_STATUSES.join(', ')}`)),
+  currency: cell.orNull(cell.currency),
+  formerNames: cell.orNull(cell.oneLine(500)),
 });
+
+export const FUND_COLUMNS = Object.keys(fundRow.shape);
 
 const navColumns = {
   fundCode: cell.fundCode,

@@ -12,15 +12,15 @@ export async function openCheckpoint(
   db: Firestore,
   name: string,
   listed: readonly ManifestEntry[],
-  setting = '',
+  settingOf: (entry: ManifestEntry) => string,
 ): Promise<Checkpoint> {
   const book = await openHashStore(db, name);
   const listedPaths = new Set(listed.map((entry) => entry.path));
   for (const path of book.hashes.keys()) if (!listedPaths.has(path)) book.hashes.delete(path);
   return {
-    unread: listed.filter((entry) => book.hashes.get(entry.path) !== entry.sha256 + setting),
+    unread: listed.filter((entry) => book.hashes.get(entry.path) !== entry.sha256 + settingOf(entry)),
     markRead(entries) {
-      for (const entry of entries) book.hashes.set(entry.path, entry.sha256 + setting);
+      for (const entry of entries) book.hashes.set(entry.path, entry.sha256 + settingOf(entry));
       return book.save();
     },
   };

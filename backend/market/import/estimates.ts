@@ -12,6 +12,7 @@ import type { Importer } from './importer';
 export const estimatesImporter: Importer = {
   set: 'estimates',
   tables: ['estimates'],
+  dependsOn: () => 'changePct',
 
   newBatch({ db, today, report }) {
     const estimateRow = z.object({
@@ -19,6 +20,7 @@ export const estimatesImporter: Importer = {
       date: cell.dateUpTo(today),
       nav: cell.nav,
       at: cell.instantUpTo(today),
+      changePct: cell.orNull(cell.decimal(-100, 100)),
     });
     const estimates = new Map<string, Estimate>();
 
@@ -27,7 +29,12 @@ export const estimatesImporter: Importer = {
         const { rows, badRows } = readTable(file, estimateRow);
         report.skip(badRows);
         for (const { row } of rows)
-          estimates.set(row.fundCode, { date: row.date, navE4: roundScaled(row.nav, E4), atMs: row.at });
+          estimates.set(row.fundCode, {
+            date: row.date,
+            navE4: roundScaled(row.nav, E4),
+            atMs: row.at,
+            changePct: row.changePct,
+          });
         return rows.length;
       },
 

@@ -29,7 +29,8 @@ export interface FundDocuments {
 }
 
 function publish(profile: FundProfile, source: NavSource, calendar: Calendar, report: ImportLog): PublishedFund {
-  const { code, name, type } = profile;
+  const { code, name, type, buyFeePct, sellFeePct, lockDays, buyStatus, currency } = profile;
+  const stated = Object.entries({ buyFeePct, sellFeePct, lockDays, buyStatus, currency });
   const { series, stoppedBefore, findings } = validateNavs(source, type, calendar);
   findings.forEach((finding) => report.add(finding));
   const packed = packSeries(series);
@@ -41,6 +42,7 @@ function publish(profile: FundProfile, source: NavSource, calendar: Calendar, re
       code,
       name,
       type,
+      ...Object.fromEntries(stated.filter(([, term]) => term !== null && term !== undefined)),
       historyHash,
       stoppedBefore: stoppedBefore === null ? null : isoDate(stoppedBefore),
       packed: packed.recent,

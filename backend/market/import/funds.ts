@@ -6,6 +6,7 @@ import { epochDay, latestDate } from '@/core/common/dates';
 import { isTradingDay, packCalendar, unpackCalendar, withTradingDays, type CalendarDoc } from '@/core/market/calendar';
 import { paths } from '@/core/common/documents/paths';
 import { readDoc, readDocs, serverPaths } from '../../common/documents';
+import { FUND_COLUMNS } from '../feed/fundTables';
 import { fundDocuments, type FundDocuments, type FundSourceDoc } from './fundDocuments';
 import { FUND_TABLES, FundRows } from './fundRows';
 import type { ImportContext, Importer, Written } from './importer';
@@ -63,6 +64,7 @@ async function write(rows: FundRows, { db, today, report }: ImportContext): Prom
 export const fundsImporter: Importer = {
   set: 'nav',
   tables: FUND_TABLES,
+  dependsOn: (_, table) => (table === 'funds' ? FUND_COLUMNS.join() : ''),
   newBatch(context) {
     const rows = new FundRows(context.today, context.report);
     return { take: (file) => rows.take(file), write: () => write(rows, context) };

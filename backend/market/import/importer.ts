@@ -28,7 +28,7 @@ export interface Importer {
   set: DataSet;
   /** In the order that they are read. */
   tables: readonly string[];
-  /** What, besides a file's content, decides what it yields. When this changes, every file is read again. */
-  dependsOn?(manifest: Manifest): string;
+  /** What else decides a file's result, such as the columns read. When this changes, the table's files are read again. */
+  dependsOn?(manifest: Manifest, table: string): string;
   newBatch(context: ImportContext): Batch;
 }

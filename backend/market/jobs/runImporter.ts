@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { pMapIterable } from 'p-map';
 import { serverPaths } from '../../common/documents';
-import { filesOf, readListedFile, type Feed, type ManifestEntry } from '../feed/feed';
+import { filesOf, readListedFile, tableOf, type Feed, type ManifestEntry } from '../feed/feed';
 import { openCheckpoint } from '../import/checkpoint';
 import type { ImportContext, Importer } from '../import/importer';
 import { setsDerivedFrom } from './plan';
@@ -34,7 +34,7 @@ export async function runImporter(
     db,
     importer.set,
     filesOf(manifest, importer.tables),
-    importer.dependsOn?.(manifest),
+    (entry) => importer.dependsOn?.(manifest, tableOf(entry)) ?? '',
   );
   const fileCount = checkpoint.unread.length;
   const tally = { filesRead: 0, filesLeft: fileCount };
