@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_ARGS } from './dev/chromium';
-import { LOOPBACK } from './dev/ports';
+import { CHROMIUM_ARGS } from './dev/common/chromium';
+import { LOOPBACK } from './dev/emulators/ports';
 
 // `npm run test:e2e` starts the emulators and the app, and says where they are.
 export default defineConfig({

@@ -19,7 +19,10 @@ export default defineConfig({
           exclude: ['**/node_modules/**', '.local/**', ...ON_EMULATORS.map((name) => `test/${name}/**`)],
         },
       },
-      ...ON_EMULATORS.map((name) => ({ extends: true as const, test: { name, include: [`test/${name}/*.test.ts`] } })),
+      ...ON_EMULATORS.map((name) => ({
+        extends: true as const,
+        test: { name, include: [`test/${name}/**/*.test.ts`] },
+      })),
     ],
   },
 });

@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { exportProductionApp } from './appBuilds';
+import { exportProductionApp } from './app/builds';
 import { runCommand } from '@/backend/commands/run';
-import { ROOT } from './folders';
-import { TEST_LOGINS } from './logins';
-import { run } from './processes';
+import { ROOT } from './common/folders';
+import { TEST_LOGINS } from './user/logins';
+import { run } from './common/processes';
 
 interface Bundle {
   folder: string;

@@ -1,11 +1,11 @@
 import type { Server } from '@/backend/common/server';
 import { seedCommunity } from './community/seed';
-import { withoutTriggers, type EmulatorPlan, type Emulators } from './emulators';
+import { withoutTriggers, type EmulatorPlan, type Emulators } from './emulators/emulators';
 import { seedLearning } from './learning/seed';
 import { seedLedger } from './ledger/seed';
-import type { Defer } from './lifetime';
+import type { Defer } from './common/cleanUp';
 import { seedPortfolios } from './portfolios/seed';
-import { seedLogins } from './seedLogins';
+import { seedLogins } from './user/seed';
 
 export interface Seeding extends Server {
   plan: EmulatorPlan;

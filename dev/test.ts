@@ -1,11 +1,11 @@
 import path from 'node:path';
-import { serveLocalWebBuild } from './appBuilds';
-import { findOrInstallChromium } from './chromium';
+import { serveLocalWebBuild } from './app/builds';
+import { findOrInstallChromium } from './common/chromium';
 import { runCommand } from '@/backend/commands/run';
-import { startThrowawayEmulators, type Emulators } from './emulators';
-import { runAllJobs } from './jobs';
-import { withCleanUp, type Defer } from './lifetime';
-import { run, tool } from './processes';
+import { startThrowawayEmulators, type Emulators } from './emulators/emulators';
+import { runAllJobs } from './market/jobs';
+import { withCleanUp, type Defer } from './common/cleanUp';
+import { run, tool } from './common/processes';
 import { writeSampleFeed } from './sample/feed';
 import { seedSamples } from './seed';
 

@@ -13,7 +13,7 @@ import type { FeedTable } from '@/backend/market/feed/tables';
 import { describeFeedError, ImportLog } from '@/backend/market/import/importLog';
 import { upserted, type Sources } from '@/backend/market/import/sources';
 import { shanghaiDate, type IsoDate } from '@/core/common/dates';
-import { SAMPLE_FEED, typedPath } from '../folders';
+import { SAMPLE_FEED, typedPath } from '../common/folders';
 
 export interface FeedFolder {
   manifest: Manifest;

@@ -12,7 +12,7 @@ import { FileError } from '@/core/ledger/import/read/sheet';
 import { E2 } from '@/core/common/money';
 import { sheetsOf } from '@/lib/ledger/readFile';
 import { askedQuestion, doubtText, fileRefusalText, passedOverText, rowErrorText } from '@/locales/text/importing';
-import { typedPath } from '../folders';
+import { typedPath } from '../common/folders';
 import { findFunds } from './funds';
 import { oneOf, t, TEXT } from './options';
 

@@ -1,6 +1,6 @@
 import type { Topic } from '@/core/community/circle';
 import type { ReportDetails } from '@/core/community/report';
-import type { TEST_LOGINS } from '../logins';
+import type { TEST_LOGINS } from '../user/logins';
 
 /** Invented people with no sign-in. Each key is their id. */
 export const NEIGHBOURS = {

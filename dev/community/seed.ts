@@ -15,9 +15,9 @@ import { followPath, type Follow } from '@/core/user/follow';
 import type { Fund } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
 import { keysOf } from '@/core/common/collections/records';
-import { TEST_LOGINS } from '../logins';
+import { TEST_LOGINS } from '../user/logins';
 import type { Seeding } from '../seed';
-import { uidOf } from '../seedLogins';
+import { uidOf } from '../user/seed';
 import { BLOCKED_WORDS, NEIGHBOURS, PLANNER_BIOS, POSTS, TOPICS, type SamplePost, type Someone } from './content';
 import { samplePhoto } from './pictures';
 

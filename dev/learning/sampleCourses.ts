@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Lesson } from '@/core/learning/course';
 import type { CourseFields } from '@/core/learning/edits';
-import { ROOT } from '../folders';
+import { ROOT } from '../common/folders';
 import { SAMPLE_VIDEO_URL } from './sampleVideo';
 
 /** In the catalogue's order. Each has a folder of lessons. */

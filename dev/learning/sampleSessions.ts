@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, shanghaiDay, shanghaiMidnightMs } from '@/core/common/dates';
 import type { LiveSession } from '@/core/learning/session';
-import { TEST_LOGINS, type TestLogin } from '../logins';
+import { TEST_LOGINS, type TestLogin } from '../user/logins';
 import { SAMPLE_VIDEO_URL } from './sampleVideo';
 
 type Sample = Pick<LiveSession<never>, 'id' | 'kind' | 'title' | 'guest' | 'summary'> & { daysAhead: number };

@@ -5,10 +5,10 @@ import type { Server } from '@/backend/common/server';
 import { DAY_MS, MINUTE_MS } from '@/core/common/dates';
 import { coursePath, lessonPath, outlineOf, type Course } from '@/core/learning/course';
 import { commentPath, sessionPath, type LiveComment, type LiveSession } from '@/core/learning/session';
-import { ROOT } from '../folders';
+import { ROOT } from '../common/folders';
 import type { Seeding } from '../seed';
-import { uidOf } from '../seedLogins';
-import { serveFolder } from '../serveFolder';
+import { uidOf } from '../user/seed';
+import { serveFolder } from '../common/serveFolder';
 import { SAMPLE_COURSES, sampleLessonsOf } from './sampleCourses';
 import { ON_AIR_ID, SAMPLE_COMMENTS, sampleSessions } from './sampleSessions';
 

@@ -10,11 +10,11 @@ import { collectionPaths, toItemDoc, type CollectionName } from '@/core/ledger/s
 import { fundCodesOf, type LedgerTrade } from '@/core/ledger/model/trade';
 import { FUND_TYPES } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
-import { catalogueIn } from '../catalogue';
-import { TEST_LOGINS } from '../logins';
+import { catalogueIn } from '../funds/catalogue';
+import { TEST_LOGINS } from '../user/logins';
 import { sampleTrades } from '../sample/trades';
 import type { Seeding } from '../seed';
-import { uidOf } from '../seedLogins';
+import { uidOf } from '../user/seed';
 
 /** Trades in one fund of each type that has three years behind it, from whichever feed is loaded. */
 async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {

@@ -1,5 +1,5 @@
 import type { FundType } from '@/core/funds/fund';
-import { TEST_LOGINS, type TestLogin } from '../logins';
+import { TEST_LOGINS, type TestLogin } from '../user/logins';
 
 /** No weights close the portfolio. */
 export type SampleStep = [monthsAgo: number, percents: Partial<Record<FundType, number>>, note?: string];

@@ -3,7 +3,7 @@ import { chunksOf } from '@/core/common/collections/chunks';
 import { epochDay, isoDate } from '@/core/common/dates';
 import { groupBy } from '@/core/common/collections/groupBy';
 import { decimalText } from '@/core/common/typedNumber';
-import { writeFeed } from '../feedFolder';
+import { writeFeed } from '../market/feedFolder';
 import { timelineAt, type Timeline } from './calendar';
 import { factorsOver, type Factors } from './factors';
 import { sampleFund, type SampleFund } from './funds';

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { runCommand } from '@/backend/commands/run';
-import { typedPath } from '../folders';
+import { typedPath } from '../common/folders';
 import { MAX_SAMPLE_FUNDS, USUAL_FUND_COUNT, writeSampleFeed } from './feed';
 
 runCommand(() => {

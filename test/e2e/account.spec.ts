@@ -1,5 +1,5 @@
-import { LOOPBACK } from '@/dev/ports';
-import { daysAgo, expect, FUNDS, ports, test } from './phone';
+import { LOOPBACK } from '@/dev/emulators/ports';
+import { daysAgo, expect, FUNDS, ports, test } from './support/phone';
 
 test('a guest who saves a trade is asked to sign in, and keeps the form', async ({ phone, tablet }) => {
   const login = await tablet.signUp();

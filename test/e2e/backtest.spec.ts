@@ -1,4 +1,4 @@
-import { daysAgo, expect, FUNDS, test } from './phone';
+import { daysAgo, expect, FUNDS, test } from './support/phone';
 
 const weightOf = (fund) => `Weight of ${fund.name}`;
 

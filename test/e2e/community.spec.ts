@@ -1,8 +1,8 @@
 import { chartPicture } from '@/dev/community/pictures';
-import { TEST_LOGINS } from '@/dev/logins';
-import { daysAgo, expect, FUNDS, test } from './phone';
-import { db, newLogin, ownCircle } from './server';
-import { expectWhole } from './whole';
+import { TEST_LOGINS } from '@/dev/user/logins';
+import { daysAgo, expect, FUNDS, test } from './support/phone';
+import { db, newLogin, ownCircle } from './support/server';
+import { checkScreen } from './support/checkScreen';
 
 /** A list may reuse its rows in any order, so the first post is the one that is highest on screen. */
 const topPost = ({ button }) =>
@@ -17,7 +17,7 @@ test("a fund's circle is opened from the fund, joined, listed first, found and l
   await phone.tap('Join');
   await phone.sees(`${FUNDS.longName.code} · 1 member · 0 posts`);
   await expect.poll(async () => (await db.doc(`circles/fund-${FUNDS.longName.code}`).get()).get('memberCount')).toBe(1);
-  await expectWhole(phone.page, 'fund-circle');
+  await checkScreen(phone.page, 'fund-circle');
 
   await phone.page.goto('/circles');
   await expect(phone.button(/ members? · /).first()).toContainText(FUNDS.longName.name);
@@ -67,11 +67,11 @@ test('following fills the Following feed, and blocking empties it until it is un
   await phone.page.goto('/circles');
   await phone.choose('Following');
   await phone.sees('债基不是存款');
-  await expectWhole(phone.page, 'following');
+  await checkScreen(phone.page, 'following');
 
   await phone.tap('Post options');
   await expect(phone.button('Block user')).toBeInViewport({ ratio: 1 });
-  await expectWhole(phone.page, 'options');
+  await checkScreen(phone.page, 'options');
   await phone.tap('Block user');
   await phone.sees('They are not told.');
   await phone.confirm('Block user');
@@ -123,14 +123,14 @@ test('an investor edits their profile and is approved as a planner, then pinned,
   await tablet.tap('Ban user');
   await tablet.choose('Permanently');
   await tablet.fill({ Reason: 'A mistake' });
-  await expectWhole(tablet.page, 'ban');
+  await checkScreen(tablet.page, 'ban');
   await tablet.confirm('Ban user');
   await tablet.sees('User banned');
   await tablet.page.goto(`/circle/${circle.id}`);
   await expect.poll(() => topPost(tablet)).toBe('Post 2');
   await tablet.page.goto('/moderation/bans');
   await tablet.sees('Xu Lan');
-  await expectWhole(tablet.page, 'bans');
+  await checkScreen(tablet.page, 'bans');
   await tablet.text('A mistake').locator('..').getByRole('button', { name: 'Unban' }).click();
   await tablet.sees('Ban lifted');
   await tablet.page.goto('/moderation/log');
@@ -145,7 +145,7 @@ test('a moderator opens a circle, and blocks a word', async ({ phone }) => {
   await phone.page.goto('/moderation/circles');
   await phone.tap('New circle');
   await phone.fill({ Name: 'Pensions', 'What it is for': 'Saving for later life' });
-  await expectWhole(phone.page, 'new-circle');
+  await checkScreen(phone.page, 'new-circle');
   await phone.tap('Save');
   await expect(phone.button(/^Pensions/)).toBeVisible();
   await phone.page.goto('/moderation/words');

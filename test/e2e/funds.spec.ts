@@ -1,4 +1,4 @@
-import { expect, FUNDS, test } from './phone';
+import { expect, FUNDS, test } from './support/phone';
 
 test('a guest finds a fund by code, name or initials, and reads its figures', async ({ phone }) => {
   const { code, name, initials } = FUNDS.longName;

@@ -1,8 +1,8 @@
 import { packCurve, unpackCurve } from '@/core/market/packedCurve';
 import { paths } from '@/core/common/documents/paths';
-import { TEST_LOGINS } from '@/dev/logins';
-import { expect, FUNDS, test } from './phone';
-import { db } from './server';
+import { TEST_LOGINS } from '@/dev/user/logins';
+import { expect, FUNDS, test } from './support/phone';
+import { db } from './support/server';
 
 test('check 8: a seeded reading of 80 shows "extreme greed"', async ({ phone }) => {
   const doc = db.doc(paths.fearGreed);

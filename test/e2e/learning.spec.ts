@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import { SAMPLE_VIDEO_URL } from '@/dev/learning/sampleVideo';
-import { TEST_LOGINS } from '@/dev/logins';
-import { LOOPBACK } from '@/dev/ports';
+import { TEST_LOGINS } from '@/dev/user/logins';
+import { LOOPBACK } from '@/dev/emulators/ports';
 import { SESSION_FIELDS } from '../support/learning';
-import { expect, ports, test } from './phone';
-import { db } from './server';
-import { expectWhole } from './whole';
+import { expect, ports, test } from './support/phone';
+import { db } from './support/server';
+import { checkScreen } from './support/checkScreen';
 
 const PAID_LESSON = '/courses/building-a-mix/2-overlap';
 const PAID_WORDS = 'Owning more funds spreads your risk';
@@ -55,7 +55,7 @@ test('a paid lesson is locked, bought, restored after a reinstall, and locked ag
   await checkOut(phone, 'Cancel');
   await phone.sees('You have not been charged');
   await expect(phone.text('Your app store takes the payment')).toBeInViewport({ ratio: 1 });
-  await expectWhole(phone.page, 'purchase sheet');
+  await checkScreen(phone.page, 'purchase sheet');
   await checkOut(phone, 'Pay');
   await phone.sees(PAID_WORDS);
   await phone.tap('Mark as done');
@@ -70,7 +70,7 @@ test('a paid lesson is locked, bought, restored after a reinstall, and locked ag
   await reinstalled.sees('You own 1 course');
   await reinstalled.tap('Purchases');
   await reinstalled.sees('Purchased');
-  await expectWhole(reinstalled.page, 'purchases');
+  await checkScreen(reinstalled.page, 'purchases');
   await reinstalled.tap(/Build a mix you can hold/);
   await reinstalled.sees('1 of 3 done');
   await reinstalled.tap(/Five funds, one bet/);
@@ -142,7 +142,7 @@ test("two viewers see each other's comments, and one who loses the connection ca
   await tablet.sees('Reconnecting');
   await expect(tablet.button('Send comment')).toBeDisabled();
   await comment(phone, 'You missed this');
-  await expectWhole(tablet.page, 'reconnecting');
+  await checkScreen(tablet.page, 'reconnecting');
   await expect(tablet.text('You missed this')).toHaveCount(0);
   await tablet.context.setOffline(false);
   await tablet.sees('You missed this');
@@ -173,7 +173,7 @@ test('a replay that failed to load is tried again, and remembers its place', asy
   await phone.choose('Replays');
   await phone.tap(/A yearly check-up/);
   await phone.sees('The video could not be played');
-  await expectWhole(page, 'player failed');
+  await checkScreen(page, 'player failed');
   await page.unrouteAll();
   await phone.tap('Try again');
   await expect.poll(seconds).toBe(0);
@@ -242,7 +242,7 @@ test('staff publish a session and a course, and lose no typing on the way', asyn
   await staff.sees('your unsaved changes');
   await staff.choose('Preview');
   await staff.sees(/^Tomorrow 09:30 GMT−[78]$/);
-  await expectWhole(staff.page, 'session preview');
+  await checkScreen(staff.page, 'session preview');
   await staff.choose('Edit');
   await publish();
 

@@ -3,7 +3,7 @@ import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { chunkOf, packChunk } from '@/core/ledger/sync/stored';
 import { MAX_TRADES } from '@/core/ledger/model/trade';
 import { buy } from '../support/trades';
-import { daysAgo, expect, FUNDS, test } from './phone';
+import { daysAgo, expect, FUNDS, test } from './support/phone';
 
 const hundredUnits = { Date: daysAgo(60), 'Amount (¥)': '100' };
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { utils, write } from '@e965/xlsx';
-import { daysAgo, expect, FUNDS, test } from './phone';
-import { expectWhole } from './whole';
+import { daysAgo, expect, FUNDS, test } from './support/phone';
+import { checkScreen } from './support/checkScreen';
 
 const { flat, equity } = FUNDS;
 
@@ -88,36 +88,36 @@ test('pasted cells are asked about, mapped and refused row by row, and a file pa
     `05/06/2024\t${flat.code}\tgift\t1\t`,
   ];
   await phone.fill({ Cells: cells.join('\n') });
-  await expectWhole(phone.page, 'paste');
+  await checkScreen(phone.page, 'paste');
   await phone.tap('Check rows');
   await phone.tap('Paid · 1,200');
   await phone.sees('“03/04/2024” on line 2');
-  await expectWhole(phone.page, 'question');
+  await checkScreen(phone.page, 'question');
   await phone.tap('Month, day, year');
   await phone.sees('Columns not used: Cut.');
   await phone.tap('Columns');
   await phone.tap('Fee: None');
-  await expectWhole(phone.page, 'columns');
+  await checkScreen(phone.page, 'columns');
   await phone.choose('Cut');
   await phone.tap('Done');
   await phone.seesFacts('New: 1', 'Refused: 2');
   await phone.choose('Refused');
   await phone.sees('only 1,000.00 units were held');
   await phone.sees('Type “gift” cannot be read.');
-  await expectWhole(phone.page, 'preview');
+  await checkScreen(phone.page, 'preview');
   await phone.tap('Import 1 trade');
   await isSynced(phone);
-  await expectWhole(phone.page, 'done');
+  await checkScreen(phone.page, 'done');
   await phone.tap('Open ledger');
   await phone.seesFacts('Cost: ¥1,200.00', 'Market value: ¥1,000.00');
 
   await phone.page.goto('/ledger/import');
   await chooseFile(phone, 'Second.csv', `date,code,type,金额/份额,account\n2024-03-04,${flat.code},buy,1200,Alipay`);
   await phone.sees('could hold yuan or units');
-  await expectWhole(phone.page, 'mixed');
+  await checkScreen(phone.page, 'mixed');
   await phone.tap('All yuan');
   await phone.seesFacts('New: 0', 'Refused: 1');
-  await expectWhole(phone.page, 'double');
+  await checkScreen(phone.page, 'double');
   await phone.page.getByRole('checkbox', { name: /^Also import/ }).click();
   await phone.seesFacts('New: 1');
 });
@@ -133,7 +133,7 @@ test('an opening balance and a plan in a new account, with one instalment confir
   await phone.tap('Add account');
   await phone.fill({ Platform: 'Bank' });
   await phone.button('Save account').hover();
-  await expectWhole(phone.page, 'account');
+  await checkScreen(phone.page, 'account');
   await phone.tap('Save account');
   await phone.tap('Holdings in Bank');
   await phone.tap('Add first trade');
@@ -174,12 +174,12 @@ test('an opening balance and a plan in a new account, with one instalment confir
   await phone.tap('Add an index alert');
   await phone.fill({ 'Percentile to cross (1–99)': '20' });
   await phone.button('Save alert').hover();
-  await expectWhole(phone.page, 'level');
+  await checkScreen(phone.page, 'level');
   await phone.tap('Save alert');
   await phone.sees('PE percentile crosses 20%');
   await tablet.settleAt('/alerts');
   await expect(tablet.page.getByRole('checkbox', { checked: true })).toHaveAccessibleName('My fund pays a dividend');
-  await expectWhole(tablet.page, 'alerts');
+  await checkScreen(tablet.page, 'alerts');
   await tablet.tap(/^Remove .* crosses 20%/);
   await expect(tablet.text('crosses 20%')).toHaveCount(0);
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { TEST_LOGINS } from '@/dev/logins';
+import { TEST_LOGINS } from '@/dev/user/logins';
 import { en } from '@/locales/en';
 import { zh } from '@/locales/zh';
-import { expect, FUNDS, test } from './phone';
-import { expectWhole } from './whole';
+import { expect, FUNDS, test } from './support/phone';
+import { checkScreen } from './support/checkScreen';
 
 const RESULT = `/backtest/result?mix=${FUNDS.equity.code}:60,${FUNDS.paying.code}:40`;
 const weightOf = (fund) => `Weight of ${fund.name}`;
@@ -83,7 +83,7 @@ test('check 4: a draft goes live and is rebalanced for good, and a follower is t
   await phone.seesFacts(...changes);
   await phone.sees('Pending the next NAV');
   await expect(phone.button(/edit|delete|remove/i)).toHaveCount(0);
-  await expectWhole(phone.page, 'pending');
+  await checkScreen(phone.page, 'pending');
 
   await tablet.tap('Inbox, 1 unread');
   await expect
@@ -115,7 +115,7 @@ for (const [width, words, language, theme, login] of [
     const sheet = async (name, inside = async () => {}) => {
       const close = page.getByRole('dialog').getByRole('button', { name: words.common.close, exact: true });
       await close.click({ trial: true });
-      await expectWhole(page, name);
+      await checkScreen(page, name);
       await inside();
       await close.click();
     };
@@ -135,41 +135,41 @@ for (const [width, words, language, theme, login] of [
     await phone.choose(theme);
     await phone.choose(language);
     await phone.tap(words.noticeSettings.title);
-    await expectWhole(page, 'switches');
+    await checkScreen(page, 'switches');
     await phone.settleAt('/inbox');
-    await expectWhole(page, 'inbox');
+    await checkScreen(page, 'inbox');
 
     await page.goto(`/dca/result?fund=${FUNDS.longName.code}`);
     await image('dca');
     await saveDraft(phone, '长期持有的六四组合 Long-term sixty-forty', words);
     await phone.sees(FUNDS.paying.name);
-    await expectWhole(page, 'mine');
+    await checkScreen(page, 'mine');
     await phone.tap(words.drafts.open);
     await image('backtest');
     await phone.tap(words.common.back);
     await phone.tap(words.drafts.edit);
-    await expectWhole(page, 'edit');
+    await checkScreen(page, 'edit');
     await phone.tap(words.common.back);
     await phone.tap(words.publish.title);
     await phone.choose(words.publish.private.title);
-    await expectWhole(page, 'publish');
+    await checkScreen(page, 'publish');
     await phone.tap(words.publish.private.action);
     await phone.tap(words.closePortfolio.action);
     await sheet('close');
     const privateUrl = page.url();
     await phone.tap(words.rebalance.title);
-    await expectWhole(page, 'rebalance');
+    await checkScreen(page, 'rebalance');
     await phone.tap(words.rebalance.review);
     await sheet('review');
 
     await phone.settleAt('/portfolios?list=followed');
-    await expectWhole(page, 'followed');
+    await checkScreen(page, 'followed');
     await phone.choose(words.portfolios.list.discover);
-    await expectWhole(page, 'discover');
+    await checkScreen(page, 'discover');
     await phone.tap(/^Four Seasons/);
     await page.setViewportSize({ width, height: 2000 });
     await phone.sees(words.portfolio.marks_other.replace('{{count}}', '11'));
-    await expectWhole(page, 'detail');
+    await checkScreen(page, 'detail');
     await page.setViewportSize({ width, height: width * 2 });
     await image('portfolio');
     await phone.tap(words.copyMix.title);

@@ -1,10 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 import { chartPicture } from '@/dev/community/pictures';
-import { TEST_LOGINS } from '@/dev/logins';
-import { expect, FUNDS, test } from './phone';
-import { db, newLogin, ownCircle } from './server';
-import { expectWhole } from './whole';
+import { TEST_LOGINS } from '@/dev/user/logins';
+import { expect, FUNDS, test } from './support/phone';
+import { db, newLogin, ownCircle } from './support/server';
+import { checkScreen } from './support/checkScreen';
 
 const file = (name, buffer) => ({ name, buffer, mimeType: name.endsWith('.png') ? 'image/png' : 'image/jpeg' });
 
@@ -39,11 +39,11 @@ test('acceptance 10: a post with two images that three people report is hidden, 
   await expect(phone.button('Remove photo 2')).toBeVisible();
   await phone.tap('Tag a fund');
   await phone.pickFund(FUNDS.longName);
-  await expectWhole(phone.page, 'composer');
+  await checkScreen(phone.page, 'composer');
   await phone.button('Post').dblclick();
   await phone.tap('Image 2 of 2');
   await expect(phone.page.getByRole('img', { name: 'Image 2 of 2' })).toBeAttached();
-  await expectWhole(phone.page, 'viewer');
+  await checkScreen(phone.page, 'viewer');
 
   const [post, ...twins] = await circle.posts();
   const stored = Buffer.from((await db.doc(post.imageUrls[0]).get()).get('jpeg'), 'base64');
@@ -58,7 +58,7 @@ test('acceptance 10: a post with two images that three people report is hidden, 
     await reader.tap('Post options');
     await reader.tap('Report');
     await reader.choose('Scam');
-    if (name === 'First') await expectWhole(reader.page, 'report');
+    if (name === 'First') await checkScreen(reader.page, 'report');
     await reader.tap('Send report');
     await reader.sees('Reported.');
     await reader.context.close();
@@ -75,7 +75,7 @@ test('acceptance 10: a post with two images that three people report is hidden, 
   await staff.tap('Moderation');
   await staff.tap(/^Report queue/);
   for (const text of [words, '3 reports']) await staff.sees(text);
-  await expectWhole(staff.page, 'queue');
+  await checkScreen(staff.page, 'queue');
   await staff.tap('Keep hidden');
   await staff.fill({ Reason: 'It touts funds.' });
   await staff.confirm('Hide');
@@ -84,7 +84,7 @@ test('acceptance 10: a post with two images that three people report is hidden, 
   await phone.page.goto('/me');
   await phone.tap('My profile and posts');
   await phone.sees('This post is hidden from other people. Reason: It touts funds.');
-  await expectWhole(phone.page, 'hidden');
+  await checkScreen(phone.page, 'hidden');
 });
 
 test('a draft outlasts bad photos, a refusal, a lost connection and a restart, and is posted once', async ({
@@ -114,7 +114,7 @@ test('a draft outlasts bad photos, a refusal, a lost connection and a restart, a
   await context.setOffline(true);
   await phone.sees('You are offline.');
   await expect(phone.button('Post')).toBeDisabled();
-  await expectWhole(page, 'offline');
+  await checkScreen(page, 'offline');
   await context.setOffline(false);
 
   await phone.loseAnswerTo('No promises');
@@ -152,7 +152,7 @@ test('over the limit or banned, the button is disabled and says why, even on a w
   await phone.sees(/Banned until .*Reason: Flooding/);
   await expect(phone.button('Send reply')).toBeDisabled();
   await expect(phone.field('Write a reply')).toHaveValue('One more thing');
-  await expectWhole(phone.page, 'banned');
+  await checkScreen(phone.page, 'banned');
 });
 
 test('acceptance 12: in airplane mode the post button is disabled', async ({ phone }) => {

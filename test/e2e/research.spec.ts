@@ -1,4 +1,4 @@
-import { expect, FUNDS, test } from './phone';
+import { expect, FUNDS, test } from './support/phone';
 
 const textsOf = (locator) => locator.evaluateAll((nodes) => nodes.map((node) => node.innerText));
 

@@ -1,4 +1,4 @@
-import { daysAgo, expect, FUNDS, test } from './phone';
+import { daysAgo, expect, FUNDS, test } from './support/phone';
 
 const holding = `/ledger/${FUNDS.flat.code}`;
 const buyOf = (yuan) => ({ Date: daysAgo(60), 'Amount (¥)': yuan });

@@ -9,8 +9,8 @@ import { packCurve } from '@/core/market/packedCurve';
 import { paths } from '@/core/common/documents/paths';
 import { SMALL_FEED_NOW_MS, smallFeed } from '../support/feeds';
 import { buy, sell } from '../support/trades';
-import { importedMarket } from './market';
-import { member, serverOf } from './world';
+import { importedMarket } from './support/market';
+import { member, serverOf } from './support/clients';
 
 const ABOUT_FUNDS = { managers: true, dividends: true };
 const bought = buy('2024-01-02', { units: 100, nav: 1.5 });

@@ -6,22 +6,22 @@ import { appleVerifier } from '@/backend/learning/stores/apple';
 import { configuredStores } from '@/backend/learning/stores/configured';
 import { BOUGHT_AT_MS, BUNDLE_ID, encoded, newAppStore } from '../support/appStore';
 import { commentOf } from '../support/learning';
-import { newShop } from './shop';
+import { newPurchaseServer } from './support/purchases';
 
 const apple = await newAppStore();
 const day = (count) => BOUGHT_AT_MS + count * 86_400_000;
 
-async function opened() {
-  const shop = await newShop('apple', appleVerifier(apple.settings));
-  const stamp = { appAccountToken: shop.annToken.toUpperCase() };
-  const tell = async (type, onDay, fields) =>
-    shop.hear(await apple.notification(type, day(onDay), { ...stamp, ...fields }));
-  const refund = (onDay, type = 'REFUND') => tell(type, onDay, { revocationDate: day(onDay) });
-  return { ...shop, stamp, tell, refund, receipt: await apple.transaction(stamp) };
+async function appleServer() {
+  const server = await newPurchaseServer('apple', appleVerifier(apple.settings));
+  const stamp = { appAccountToken: server.annToken.toUpperCase() };
+  const notifyOf = async (type, onDay, fields) =>
+    server.notify(await apple.notification(type, day(onDay), { ...stamp, ...fields }));
+  const refund = (onDay, type = 'REFUND') => notifyOf(type, onDay, { revocationDate: day(onDay) });
+  return { ...server, stamp, notifyOf, refund, receipt: await apple.transaction(stamp) };
 }
 
 test('a signed transaction makes one purchase and its entitlement, however often it is sent', async () => {
-  const { send, receipt, access, purchases, db, annToken } = await opened();
+  const { send, receipt, access, purchases, db, annToken } = await appleServer();
   expect([await send('ann', receipt), await send('ann', receipt)]).toEqual(['active', 'active']);
   expect(await purchases('ann')).toMatchObject([
     {
@@ -38,7 +38,7 @@ test('a signed transaction makes one purchase and its entitlement, however often
 });
 
 test("App Review's purchase unlocks the course, and is recorded as a test", async () => {
-  const { send, purchases } = await opened();
+  const { send, purchases } = await appleServer();
   expect(await send('ann', await apple.transaction({ environment: 'Sandbox' }))).toBe('active');
   expect(await purchases('ann')).toMatchObject([{ environment: 'test' }]);
 });
@@ -71,7 +71,7 @@ test.each([
   ['a short chain', () => apple.transaction({}, { x5c: apple.x5c.slice(0, 1) })],
   ['no JWS in it', () => 'hello'],
 ])('a receipt with %s is refused', async (_, proofOf) => {
-  const { send, purchases } = await opened();
+  const { send, purchases } = await appleServer();
   expect(await send('ann', await proofOf())).toBe('badReceipt');
   expect(await purchases('ann')).toEqual([]);
 });
@@ -80,13 +80,13 @@ test.each(['1.2.840.113635.100.6.2.1', '1.2.840.113635.100.6.11.1', '2.5.29.19']
   'a chain under the right root is refused without extension %s',
   async (without) => {
     const developer = await newAppStore({ without });
-    const { send } = await newShop('apple', appleVerifier(developer.settings));
+    const { send } = await newPurchaseServer('apple', appleVerifier(developer.settings));
     expect(await send('ann', await developer.transaction())).toBe('badReceipt');
   },
 );
 
 test('a product that no course is sold as, and a store that is not set up, are refused', async () => {
-  const { send, receipt } = await opened();
+  const { send, receipt } = await appleServer();
   const coins = { productId: 'coins' };
   expect(await send('ann', await apple.transaction(coins), coins)).toBe('unknownProduct');
   expect(await send('ann', receipt, { store: 'sandbox' })).toBe('storeNotSetUp');
@@ -99,7 +99,7 @@ test('a deployment has only the stores that its operator set up', () => {
 });
 
 test("another user's receipt is refused, before and after its buyer sends it", async () => {
-  const { send, receipt, access } = await opened();
+  const { send, receipt, access } = await appleServer();
   expect([await send('bo', receipt), await send('ann', receipt), await send('bo', receipt)]).toEqual([
     'anotherAccount',
     'active',
@@ -111,14 +111,14 @@ test("another user's receipt is refused, before and after its buyer sends it", a
 });
 
 test('a purchase that names no account goes to one of two users who claim it at once', async () => {
-  const [{ send }, receipt] = [await opened(), await apple.transaction()];
+  const [{ send }, receipt] = [await appleServer(), await apple.transaction()];
   // The emulator may fail the loser of a lock outright, and the app then sends its kept receipt again.
   const claim = (uid) => send(uid, receipt).catch(() => send(uid, receipt));
   expect((await Promise.all(['ann', 'bo'].map(claim))).sort()).toEqual(['active', 'anotherAccount']);
 });
 
 test.each(['REFUND', 'REVOKE'])('%s locks the course, and the replayed receipt does not open it', async (type) => {
-  const { send, receipt, refund, access, purchases } = await opened();
+  const { send, receipt, refund, access, purchases } = await appleServer();
   await send('ann', receipt);
   expect([await refund(1, type), await refund(1, type)]).toEqual([200, 200]);
   expect([await access('ann'), await send('ann', receipt), await access('ann')]).toEqual(Array(3).fill('refunded'));
@@ -126,26 +126,26 @@ test.each(['REFUND', 'REVOKE'])('%s locks the course, and the replayed receipt d
 });
 
 test('a refund that arrives before the receipt still holds, even against a receipt signed later', async () => {
-  const { send, refund, stamp } = await opened();
+  const { send, refund, stamp } = await appleServer();
   await refund(1);
   expect(await send('ann', await apple.transaction({ ...stamp, signedDate: day(2) }))).toBe('refunded');
 });
 
 test('of notifications out of order, the newest wins', async () => {
-  const { send, receipt, refund, tell, access } = await opened();
+  const { send, receipt, refund, notifyOf, access } = await appleServer();
   await send('ann', receipt);
-  await tell('REFUND_REVERSED', 2);
+  await notifyOf('REFUND_REVERSED', 2);
   await refund(1);
   expect(await access('ann')).toBe('active');
   await refund(3);
-  await tell('REFUND_REVERSED', 2);
+  await notifyOf('REFUND_REVERSED', 2);
   expect(await access('ann')).toBe('refunded');
 });
 
 test.each(['1000', '1001'])(
   'buying again as transaction %s opens the course, though the refund is repeated',
   async (originalTransactionId) => {
-    const { send, refund, access, stamp } = await opened();
+    const { send, refund, access, stamp } = await appleServer();
     await refund(1);
     await send(
       'ann',
@@ -157,23 +157,23 @@ test.each(['1000', '1001'])(
 );
 
 test("a forged notification, another app's and one of no interest change nothing", async () => {
-  const { send, receipt, hear, tell, access } = await opened();
+  const { send, receipt, notify, notifyOf, access } = await appleServer();
   await send('ann', receipt);
-  expect(await hear(await (await newAppStore()).notification('REFUND', day(1)))).toBe(401);
-  expect(await tell('REFUND', 1, { bundleId: 'app.other' })).toBe(401);
-  expect(await hear({ body: {} })).toBe(401);
-  expect(await tell('REFUND_DECLINED', 1)).toBe(200);
+  expect(await notify(await (await newAppStore()).notification('REFUND', day(1)))).toBe(401);
+  expect(await notifyOf('REFUND', 1, { bundleId: 'app.other' })).toBe(401);
+  expect(await notify({ body: {} })).toBe(401);
+  expect(await notifyOf('REFUND_DECLINED', 1)).toBe(200);
   expect(await access('ann')).toBe('active');
 });
 
 test("the store's notice of a charge opens the course, though the phone never sent the receipt", async () => {
-  const { tell, access } = await opened();
-  await tell('ONE_TIME_CHARGE', 0);
+  const { notifyOf, access } = await appleServer();
+  await notifyOf('ONE_TIME_CHARGE', 0);
   expect(await access('ann')).toBe('active');
 });
 
 test('deleting an account removes its comments and releases its purchases, while a refund is remembered', async () => {
-  const { db, send, receipt, refund, stamp, purchases } = await opened();
+  const { db, send, receipt, refund, stamp, purchases } = await appleServer();
   const second = await apple.transaction({ ...stamp, originalTransactionId: '2', productId: 'course.two' });
   await send('ann', second, { productId: 'course.two' });
   await refund(1);
@@ -200,7 +200,7 @@ test('deleting an account removes its comments and releases its purchases, while
 test.each([true, false])(
   'another account that pays for a refunded transaction gets it (refund heard first: %s)',
   async (isFirst) => {
-    const { send, receipt, refund, access, db } = await opened();
+    const { send, receipt, refund, access, db } = await appleServer();
     await send('ann', receipt);
     if (isFirst) await refund(1);
     const again = { appAccountToken: await accountTokenOf(db, 'bo'), purchaseDate: day(2), signedDate: day(2) };

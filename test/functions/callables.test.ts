@@ -1,9 +1,9 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { paths } from '@/core/common/documents/paths';
-import * as deployed from '@/dev/functionsEntry';
-import { EVERYONE } from '../rules/access';
-import { guestClient, member, serverOf } from './world';
+import * as deployed from '@/dev/emulators/functionsEntry';
+import { EVERYONE } from '../rules/support/access';
+import { guestClient, member, serverOf } from './support/clients';
 
 /** A row has a `call`, who is `allowed`, and `request(server, uid)`, which makes a valid request about that user's things. */
 const ROWS = Object.values(import.meta.glob('./callables/*.ts', { eager: true, import: 'default' })).flat();

@@ -4,7 +4,7 @@ import { editContent } from '@/backend/learning/editContent';
 import { editSchema } from '@/backend/learning/editSchema';
 import { MAX_LESSONS } from '@/core/learning/course';
 import { commentOf, COURSE_FIELDS, LESSON_FIELDS, SESSION_FIELDS } from '../support/learning';
-import { serverOf } from './world';
+import { serverOf } from './support/clients';
 
 const saving =
   (action, usual) =>

@@ -5,12 +5,12 @@ import { deletePost } from '@/backend/community/posts';
 import { recount } from '@/backend/common/recount';
 import { HOUR_MS } from '@/core/common/dates';
 import { CIRCLE, postDocs, replyOf } from '../support/community';
-import { everythingIn, quietTown } from './town';
+import { everythingIn, newCommunity } from './support/community';
 
 const like = { postId: 'p', at: new Date() };
 
 test('an event that is delivered twice counts once, and what is hidden does not count', async () => {
-  const { db, put, read } = await quietTown();
+  const { db, put, read } = await newCommunity();
   await put({
     'users/bo/likes/p': like,
     'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()),
@@ -34,7 +34,7 @@ test('an event that is delivered twice counts once, and what is hidden does not 
 });
 
 test('an older count that is written last does not replace a newer one', async () => {
-  const { db, put, read } = await quietTown();
+  const { db, put, read } = await newCommunity();
   const older = await db.collectionGroup('likes').count().get();
   await put({ 'users/bo/likes/p': like });
   await countLikes(db, 'p');
@@ -43,7 +43,7 @@ test('an older count that is written last does not replace a newer one', async (
 });
 
 test("a fund's circle is stored at its first member", async () => {
-  const { db, put, read } = await quietTown();
+  const { db, put, read } = await newCommunity();
   await put({
     'funds/000001': { code: '000001', name: '松岳成长' },
     'users/bo/lists/memberships': { circleIds: ['fund-000001'] },
@@ -53,20 +53,20 @@ test("a fund's circle is stored at its first member", async () => {
 });
 
 test('an author hears once of a reply, not of their own or a blocked one, and not once it is hidden', async () => {
-  const { db, put, all, order } = await quietTown();
+  const { db, put, all, moderate } = await newCommunity();
   await put({ 'users/ann/lists/blocks': { userIds: ['cy'] } });
   for (const uid of ['ann', 'bo', 'bo', 'cy']) {
     await put({ [`posts/p/replies/${uid}`]: replyOf('p', uid, uid, new Date()) });
     await notifyOfReply(db, 'p', uid);
   }
   expect(await all('users/ann/inbox')).toMatchObject([{ fromId: 'bo', news: { excerpt: 'Reply bo' } }]);
-  await order({ action: 'hide', targetPath: 'posts/p/replies/bo', reason: 'Rude' });
+  await moderate({ action: 'hide', targetPath: 'posts/p/replies/bo', reason: 'Rude' });
   await notifyOfReply(db, 'p', 'bo');
   expect(await all('users/ann/inbox')).toEqual([]);
 });
 
 test('deleting a post takes its images, replies, likes and notices with it', async () => {
-  const { db, put } = await quietTown();
+  const { db, put } = await newCommunity();
   await put({ 'users/bo/likes/p': like, 'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()) });
   await notifyOfReply(db, 'p', 'r');
   await deletePost(db, 'ann', 'p');

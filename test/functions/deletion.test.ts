@@ -7,20 +7,20 @@ import { notifyOfReply, notifyOfOutcome } from '@/backend/community/outcomes';
 import { countReports } from '@/backend/community/reviews';
 import { newUser } from '@/backend/user/ensureUser';
 import { DELETED_USER_ID } from '@/core/user/user';
-import { ROWS } from '../rules/rows';
+import { ROWS } from '../rules/support/rows';
 import { CIRCLE, PHOTO, postDocs, replyOf } from '../support/community';
-import { everythingIn, quietTown } from './town';
+import { everythingIn, newCommunity } from './support/community';
 
 const NAME = 'Departing Person';
 
 const signedIn = (uid, minutesAgo) => ({ uid, token: { auth_time: Date.now() / 1000 - minutesAgo * 60 } });
 
 /** Someone with a document in every collection of the access table, and whom others follow, block and report. */
-async function busyUser(town) {
-  const { uid } = await town.auth.createUser({ email: `${randomUUID()}@example.com` });
+async function busyUser(community) {
+  const { uid } = await community.auth.createUser({ email: `${randomUUID()}@example.com` });
   const now = Timestamp.now();
-  for (const row of ROWS) await town.put({ ...row.given(uid, now), [row.path(uid)]: row.doc(uid, now) });
-  await town.put({
+  for (const row of ROWS) await community.put({ ...row.given(uid, now), [row.path(uid)]: row.doc(uid, now) });
+  await community.put({
     [`users/${uid}`]: { ...newUser(uid, NAME), bio: NAME },
     ...postDocs('theirs', uid, now, { photos: [PHOTO] }),
     ...postDocs('anns', 'ann', now),
@@ -29,27 +29,27 @@ async function busyUser(town) {
     [`users/bo/follows/user~${uid}`]: { userId: 'bo', targetType: 'user', targetId: uid },
     'users/bo/lists/blocks': { userIds: ['cy', uid] },
   });
-  await notifyOfReply(town.db, 'anns', 'r');
-  await town.report(`users/${uid}`, 'bo');
-  await town.report('posts/anns', uid);
-  await town.order({ action: 'ban', userId: uid, length: 'day', reason: 'Spam' });
+  await notifyOfReply(community.db, 'anns', 'r');
+  await community.report(`users/${uid}`, 'bo');
+  await community.report('posts/anns', uid);
+  await community.moderate({ action: 'ban', userId: uid, length: 'day', reason: 'Spam' });
   return uid;
 }
 
 test('a deletion that is cut off is resumed, and leaves the uid only in its tombstone', async () => {
-  const town = await quietTown();
-  const { db, auth } = town;
-  const uid = await busyUser(town);
+  const community = await newCommunity();
+  const { db, auth } = community;
+  const uid = await busyUser(community);
   const mentions = async (text) =>
     Object.entries(await everythingIn(db)).flatMap((entry) => (JSON.stringify(entry).includes(text) ? entry[0] : []));
   const hasSignIn = async () => (await auth.getUsers([{ uid }])).users.length === 1;
 
   vi.spyOn(db, 'recursiveDelete').mockRejectedValueOnce(new Error('Cut off'));
-  await expect(deleteAccount(town, signedIn(uid, 0))).rejects.toThrow('Cut off');
-  expect([await town.read(`users/${uid}`), await hasSignIn()]).toMatchObject([{ deleted: true }, true]);
+  await expect(deleteAccount(community, signedIn(uid, 0))).rejects.toThrow('Cut off');
+  expect([await community.read(`users/${uid}`), await hasSignIn()]).toMatchObject([{ deleted: true }, true]);
   expect((await mentions(uid)).length).toBeGreaterThan(5);
 
-  await resumeDeletions(town);
+  await resumeDeletions(community);
   await countReports(db, `users/${uid}`);
   await countFollowers(db, uid);
   await countPosts(db, { circleId: CIRCLE.id, authorId: uid });
@@ -66,9 +66,11 @@ test('a deletion that is cut off is resumed, and leaves the uid only in its tomb
 });
 
 test('a deletion needs the password to have been entered just now', async () => {
-  const town = await quietTown();
-  await expect(deleteAccount(town, signedIn('ann', 6))).rejects.toMatchObject({ details: { reason: 'signInAgain' } });
-  expect(await town.read('users/ann')).toMatchObject({ deleted: false });
-  await deleteAccount(town, signedIn('ann', 4));
-  expect(await town.read('users/ann')).toMatchObject({ deleted: true });
+  const community = await newCommunity();
+  await expect(deleteAccount(community, signedIn('ann', 6))).rejects.toMatchObject({
+    details: { reason: 'signInAgain' },
+  });
+  expect(await community.read('users/ann')).toMatchObject({ deleted: false });
+  await deleteAccount(community, signedIn('ann', 4));
+  expect(await community.read('users/ann')).toMatchObject({ deleted: true });
 });

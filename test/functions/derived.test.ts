@@ -8,7 +8,7 @@ import { paths } from '@/core/common/documents/paths';
 import { csv, smallFeed } from '../support/feeds';
 import { feedServing } from '../support/feedServer';
 import { publishFeed } from '../support/scratch';
-import { importedMarket, newMarket } from './market';
+import { importedMarket, newMarket } from './support/market';
 
 const HOLDINGS = 'fundCode,reportDate,stockCode,stockName,weightPct';
 const tuesdayClose = { 'index_days/2024-03-05.csv': csv('indexCode,date,close,pe', '000300,2024-03-05,4300,20') };

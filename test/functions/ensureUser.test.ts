@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { paths } from '@/core/common/documents/paths';
-import { guestClient, serverApp, signedUpClient } from './world';
+import { guestClient, serverApp, signedUpClient } from './support/clients';
 
 const userDoc = (user) => getFirestore(serverApp()).doc(paths.user(user.uid));
 const claimedRole = async (user) => (await user.getIdTokenResult(true)).claims.role;

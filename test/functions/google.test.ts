@@ -1,20 +1,20 @@
 import { expect, test } from 'vitest';
 import { googleVerifier } from '@/backend/learning/stores/google';
 import { newGooglePlay, newKeys } from '../support/googlePlay';
-import { newShop } from './shop';
+import { newPurchaseServer } from './support/purchases';
 
 const CHANGED = { oneTimeProductNotification: { purchaseToken: 'token', sku: 'course.one' } };
 const VOIDED = { voidedPurchaseNotification: { purchaseToken: 'token' } };
 
-async function sold(fields, settings) {
+async function serverWithOrder(fields, settings) {
   const play = await newGooglePlay();
-  const shop = await newShop('google', googleVerifier({ ...play.settings, ...settings }));
-  play.sell('token', { obfuscatedExternalAccountId: shop.annToken, ...fields });
-  return { ...shop, play, order: play.purchases.token };
+  const server = await newPurchaseServer('google', googleVerifier({ ...play.settings, ...settings }));
+  play.sell('token', { obfuscatedExternalAccountId: server.annToken, ...fields });
+  return { ...server, play, order: play.purchases.token };
 }
 
 test('a purchase that Google confirms is granted, and then acknowledged', async () => {
-  const { send, access, order } = await sold();
+  const { send, access, order } = await serverWithOrder();
   expect([await send('ann', 'token'), await access('ann'), order.acknowledgementState]).toEqual([
     'active',
     'active',
@@ -23,7 +23,7 @@ test('a purchase that Google confirms is granted, and then acknowledged', async 
 });
 
 test("a made-up token, a wrong product and another user's receipt are refused, and not acknowledged", async () => {
-  const { send, order, purchases } = await sold();
+  const { send, order, purchases } = await serverWithOrder();
   for (const token of ['invented', '../tokens/token', 'token?', '..'])
     expect(await send('ann', token)).toBe('badReceipt');
   expect(await send('ann', 'token', { productId: 'course.two' })).toBe('badReceipt');
@@ -32,49 +32,49 @@ test("a made-up token, a wrong product and another user's receipt are refused, a
 });
 
 test("another app's purchase is refused", async () => {
-  const { send } = await sold({}, { packageName: 'app.other' });
+  const { send } = await serverWithOrder({}, { packageName: 'app.other' });
   expect(await send('ann', 'token')).toBe('badReceipt');
 });
 
 test('a pending payment opens nothing until Google says that it came through', async () => {
-  const { send, hear, play, order, access } = await sold({ purchaseState: 2 });
+  const { send, notify, play, order, access } = await serverWithOrder({ purchaseState: 2 });
   expect([await send('ann', 'token'), await access('ann'), order.acknowledgementState]).toEqual([
     'pending',
     'pending',
     0,
   ]);
   order.purchaseState = 0;
-  await hear(play.push(CHANGED));
+  await notify(play.push(CHANGED));
   expect([await access('ann'), order.acknowledgementState]).toEqual(['active', 1]);
 });
 
 test("an outage at Google is a failure to try again, and not the receipt's fault", async () => {
-  const { send, hear, play } = await sold();
+  const { send, notify, play } = await serverWithOrder();
   play.failing = /purchases/;
   await expect(send('ann', 'token')).rejects.toThrow('Google Play answered 503');
-  expect(await hear(play.push(VOIDED))).toBe(503);
+  expect(await notify(play.push(VOIDED))).toBe(503);
 });
 
 test('a refund notification counts only once the API agrees, and then nothing lifts it', async () => {
-  const { send, hear, play, access } = await sold();
+  const { send, notify, play, access } = await serverWithOrder();
   await send('ann', 'token');
-  expect([await hear(play.push(VOIDED)), await access('ann')]).toEqual([200, 'active']);
+  expect([await notify(play.push(VOIDED)), await access('ann')]).toEqual([200, 'active']);
   play.voided.push('token');
   for (const hint of [VOIDED, CHANGED, VOIDED])
-    expect([await hear(play.push(hint)), await access('ann')]).toEqual([200, 'refunded']);
+    expect([await notify(play.push(hint)), await access('ann')]).toEqual([200, 'refunded']);
   expect(await send('ann', 'token')).toBe('refunded');
 });
 
 test('a refund that the voided list does not show yet is found in the purchase itself', async () => {
-  const { send, hear, play, order, access } = await sold();
+  const { send, notify, play, order, access } = await serverWithOrder();
   await send('ann', 'token');
   order.purchaseState = 1;
-  await hear(play.push(VOIDED));
+  await notify(play.push(VOIDED));
   expect(await access('ann')).toBe('refunded');
 });
 
 test('a notification needs a current token that Google signed for our account and app', async () => {
-  const { send, hear, play, access } = await sold();
+  const { send, notify, play, access } = await serverWithOrder();
   await send('ann', 'token');
   play.voided.push('token');
   const wrongClaims = [
@@ -89,12 +89,12 @@ test('a notification needs a current token that Google signed for our account an
     play.push(VOIDED, {}, newKeys()),
     { ...play.push(VOIDED), authorization: undefined },
   ];
-  expect(await Promise.all(pushes.map(hear))).toEqual(pushes.map(() => 401));
+  expect(await Promise.all(pushes.map(notify))).toEqual(pushes.map(() => 401));
   expect(await access('ann')).toBe('active');
 });
 
 test('the sweep reads every page of refunds, and remembers one whose receipt has not come yet', async () => {
-  const { send, sweep, play, access } = await sold();
+  const { send, sweep, play, access } = await serverWithOrder();
   await send('ann', 'token');
   play.sell('late');
   play.voided.push('stranger', 'late', 'token');
@@ -103,7 +103,7 @@ test('the sweep reads every page of refunds, and remembers one whose receipt has
 });
 
 test('the sweep finishes a pending payment and a failed acknowledgement, even if the refunds cannot be listed', async () => {
-  const { send, sweep, play, order, access } = await sold();
+  const { send, sweep, play, order, access } = await serverWithOrder();
   play.sell('slow', { purchaseState: 2 });
   await send('bo', 'slow');
   play.purchases.slow.purchaseState = 0;
@@ -120,7 +120,7 @@ test('the sweep finishes a pending payment and a failed acknowledgement, even if
 });
 
 test('the sweep gives up on a pending payment that Google has forgotten', async () => {
-  const { send, sweep, play } = await sold();
+  const { send, sweep, play } = await serverWithOrder();
   play.sell('slow', { purchaseState: 2 });
   await send('bo', 'slow');
   delete play.purchases.slow;

@@ -7,7 +7,7 @@ import { unpackEstimates } from '@/core/market/estimate';
 import { unpackCurve } from '@/core/market/packedCurve';
 import { paths } from '@/core/common/documents/paths';
 import { calendarCsv, csv, SMALL_FEED_NOW_MS } from '../support/feeds';
-import { importedMarket, newMarket } from './market';
+import { importedMarket, newMarket } from './support/market';
 
 const MINUTE_MS = 60_000;
 const tuesday = { 'nav/2024-03-05.csv': csv('fundCode,date,nav', '000001,2024-03-05,1.1') };

@@ -3,12 +3,12 @@ import { countReports, dropReports } from '@/backend/community/reviews';
 import { blockedWordsOf } from '@/core/community/words';
 import { DAY_MS } from '@/core/common/dates';
 import { CIRCLE, postDocs } from '../support/community';
-import { quietTown } from './town';
+import { newCommunity } from './support/community';
 
 const refusedFor = (reason) => ({ details: { reason } });
 
 test('the third open report hides a post, once, however often the events come', async () => {
-  const { db, report, read, all, outcomesFor } = await quietTown();
+  const { db, report, read, all, outcomesFor } = await newCommunity();
   await report('posts/p', 'bo', 'cy', 'cy');
   expect(await read('posts/p')).toMatchObject({ status: 'visible' });
   await report('posts/p', 'di');
@@ -21,9 +21,9 @@ test('the third open report hides a post, once, however often the events come', 
 });
 
 test('after a restore it takes three new people to hide it again', async () => {
-  const { db, report, order, read, all, outcomesFor } = await quietTown();
+  const { db, report, moderate, read, all, outcomesFor } = await newCommunity();
   await report('posts/p', 'bo', 'cy', 'di');
-  await order({ action: 'restore', targetPath: 'posts/p' });
+  await moderate({ action: 'restore', targetPath: 'posts/p' });
   await countReports(db, 'posts/p');
   expect(await all('reviews')).toEqual([]);
   await report('posts/p', 'ed', 'flo');
@@ -34,7 +34,7 @@ test('after a restore it takes three new people to hide it again', async () => {
 });
 
 test('a post stays in the queue while hidden, even if its reporters leave, and goes when it is deleted', async () => {
-  const { db, report, all } = await quietTown();
+  const { db, report, all } = await newCommunity();
   await report('posts/p', 'bo', 'cy', 'di');
   await dropReports(db, 'posts/p');
   expect(await all('reviews')).toMatchObject([{ state: 'open', openCount: 0 }]);
@@ -44,77 +44,77 @@ test('a post stays in the queue while hidden, even if its reporters leave, and g
 });
 
 test("hiding needs a reason, takes the pin, and is not undone by a colleague's stale dismissal", async () => {
-  const { order, report, read, all, outcomesFor } = await quietTown();
-  await order({ action: 'pin', postId: 'p' });
+  const { moderate, report, read, all, outcomesFor } = await newCommunity();
+  await moderate({ action: 'pin', postId: 'p' });
   await report('posts/p', 'bo');
-  await expect(order({ action: 'hide', targetPath: 'posts/p', reason: ' ' })).rejects.toThrow();
-  await expect(order({ action: 'hide', targetPath: 'funds/000001', reason: 'Any' })).rejects.toThrow();
-  await order({ action: 'hide', targetPath: 'posts/p', reason: 'Advertising' });
-  await expect(order({ action: 'dismiss', targetPath: 'posts/p' })).rejects.toMatchObject(refusedFor('gone'));
+  await expect(moderate({ action: 'hide', targetPath: 'posts/p', reason: ' ' })).rejects.toThrow();
+  await expect(moderate({ action: 'hide', targetPath: 'funds/000001', reason: 'Any' })).rejects.toThrow();
+  await moderate({ action: 'hide', targetPath: 'posts/p', reason: 'Advertising' });
+  await expect(moderate({ action: 'dismiss', targetPath: 'posts/p' })).rejects.toMatchObject(refusedFor('gone'));
   expect(await read('posts/p')).toMatchObject({ status: 'hidden', hiddenReason: 'Advertising', pinned: false });
   expect(await all('reviews')).toMatchObject([{ state: 'hidden' }]);
   expect(await outcomesFor('bo')).toEqual(['reportUpheld']);
 });
 
 test('reports never ban a user by themselves, and a ban settles them', async () => {
-  const { db, order, report, read, all } = await quietTown();
+  const { db, moderate, report, read, all } = await newCommunity();
   await report('users/ann', 'bo', 'cy', 'di');
   expect(await read('users/ann')).toMatchObject({ bannedUntil: null });
-  await order({ action: 'ban', userId: 'ann', length: 'week', reason: 'Scams' });
+  await moderate({ action: 'ban', userId: 'ann', length: 'week', reason: 'Scams' });
   await countReports(db, 'users/ann');
 
   const user = await read('users/ann');
   expect((user.bannedUntil.toMillis() - Date.now()) / DAY_MS).toBeCloseTo(7);
   expect(JSON.stringify(user)).not.toContain('Scams');
   expect([await all('bans'), await all('reviews')]).toMatchObject([[{ reason: 'Scams' }], []]);
-  await order({ action: 'unban', userId: 'ann' });
+  await moderate({ action: 'unban', userId: 'ann' });
   expect([await read('users/ann'), await all('bans')]).toMatchObject([{ bannedUntil: null }, []]);
-  await expect(order({ action: 'ban', userId: 'mod', length: 'day', reason: 'No' })).rejects.toMatchObject(
+  await expect(moderate({ action: 'ban', userId: 'mod', length: 'day', reason: 'No' })).rejects.toMatchObject(
     refusedFor('staffAccount'),
   );
 });
 
 test('a circle has three pins at most', async () => {
-  const { put, order } = await quietTown();
+  const { put, moderate } = await newCommunity();
   for (const postId of ['a', 'b', 'c'])
-    await put(postDocs(postId, 'bo', new Date())).then(() => order({ action: 'pin', postId }));
-  await expect(order({ action: 'pin', postId: 'p' })).rejects.toMatchObject(refusedFor('tooManyPins'));
-  await order({ action: 'unpin', postId: 'a' });
-  await order({ action: 'pin', postId: 'p' });
+    await put(postDocs(postId, 'bo', new Date())).then(() => moderate({ action: 'pin', postId }));
+  await expect(moderate({ action: 'pin', postId: 'p' })).rejects.toMatchObject(refusedFor('tooManyPins'));
+  await moderate({ action: 'unpin', postId: 'a' });
+  await moderate({ action: 'pin', postId: 'p' });
 });
 
 test('only an applicant becomes a planner, and every decision is logged and told', async () => {
-  const { put, order, read, all, outcomesFor } = await quietTown();
-  await expect(order({ action: 'approvePlanner', userId: 'ann' })).rejects.toMatchObject(refusedFor('gone'));
+  const { put, moderate, read, all, outcomesFor } = await newCommunity();
+  await expect(moderate({ action: 'approvePlanner', userId: 'ann' })).rejects.toMatchObject(refusedFor('gone'));
   await put({ 'applications/ann': { state: 'pending' }, 'applications/bo': { state: 'pending' } });
-  await order({ action: 'approvePlanner', userId: 'ann' });
-  await order({ action: 'declinePlanner', userId: 'bo', reason: 'No licence' });
+  await moderate({ action: 'approvePlanner', userId: 'ann' });
+  await moderate({ action: 'declinePlanner', userId: 'bo', reason: 'No licence' });
   expect([await read('users/ann'), await all('applications')]).toMatchObject([
     { role: 'planner' },
     [{ state: 'declined' }],
   ]);
-  await order({ action: 'revokePlanner', userId: 'ann', reason: 'Lapsed' });
+  await moderate({ action: 'revokePlanner', userId: 'ann', reason: 'Lapsed' });
   expect(await read('users/ann')).toMatchObject({ role: 'investor' });
   expect(await outcomesFor('ann')).toEqual(['plannerApproved', 'plannerRevoked']);
   expect((await all('moderationLog')).map(({ moderatorId }) => moderatorId)).toEqual(['mod', 'mod', 'mod']);
 });
 
 test('renaming a circle keeps its counts, and two cannot share a name', async () => {
-  const { put, order, read } = await quietTown();
+  const { put, moderate, read } = await newCommunity();
   await put({ [`circles/${CIRCLE.id}`]: { ...CIRCLE, memberCount: 7 } });
-  await order({ action: 'saveCircle', circle: { ...CIRCLE, name: ' Indices ' } });
+  await moderate({ action: 'saveCircle', circle: { ...CIRCLE, name: ' Indices ' } });
   expect(await read(`circles/${CIRCLE.id}`)).toMatchObject({ name: 'Indices', memberCount: 7 });
   expect(await read('directories/topics')).toMatchObject({ topics: [{ name: 'Indices' }] });
   await expect(
-    order({ action: 'saveCircle', circle: { ...CIRCLE, id: 'twin', name: 'Indices' } }),
+    moderate({ action: 'saveCircle', circle: { ...CIRCLE, id: 'twin', name: 'Indices' } }),
   ).rejects.toMatchObject(refusedFor('nameTaken'));
 });
 
 test('the word list is never empty or too long for the rules, either of which would refuse every post', async () => {
-  const { put, order, read } = await quietTown();
-  await order({ action: 'blockWord', word: ' WeChat ' });
-  await order({ action: 'allowWord', word: 'wechat' });
+  const { put, moderate, read } = await newCommunity();
+  await moderate({ action: 'blockWord', word: ' WeChat ' });
+  await moderate({ action: 'allowWord', word: 'wechat' });
   expect(await read('directories/blockedWords')).toBeUndefined();
   await put({ 'directories/blockedWords': blockedWordsOf(Array(314).fill('稳赚不赔')) });
-  await expect(order({ action: 'blockWord', word: '保本保息' })).rejects.toMatchObject(refusedFor('tooManyWords'));
+  await expect(moderate({ action: 'blockWord', word: '保本保息' })).rejects.toMatchObject(refusedFor('tooManyWords'));
 });

@@ -19,8 +19,8 @@ import { appendEntry, OutdatedError } from '@/lib/portfolios/log';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
-import { importedMarket } from './market';
-import { member, serverOf } from './world';
+import { importedMarket } from './support/market';
+import { member, serverOf } from './support/clients';
 
 const at = (time) => Timestamp.fromMillis(Date.parse(`2024-${time.replace(' ', 'T')}+08:00`));
 const LONG_AGO = Timestamp.fromMillis(0);

@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { MODERATE } from '@/core/community/moderation';
 import { writeWithinQuota } from '@/lib/community/quota';
 import { CIRCLE, postDocs } from '../support/community';
-import { member, serverOf } from './world';
+import { member, serverOf } from './support/clients';
 
 const PATIENCE = { timeout: 40_000, interval: 300 };
 

@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { entitlementPath, VERIFY_RECEIPT } from '@/core/learning/purchase';
 import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import { SANDBOX, SANDBOX_ORDERS } from '@/dev/learning/sandboxOrders';
-import { portsFrom } from '@/dev/portPlan';
-import { LOOPBACK } from '@/dev/ports';
-import { sandboxReceipt } from './shop';
-import { member, serverOf } from './world';
+import { portsFrom } from '@/dev/emulators/portPlan';
+import { LOOPBACK } from '@/dev/emulators/ports';
+import { sandboxReceipt } from './support/purchases';
+import { member, serverOf } from './support/clients';
 
 const ports = portsFrom(Number(process.env.RINGWOOD_APP_PORT));
 const FUNCTIONS = `http://${LOOPBACK}:${ports.functions}/${process.env.GCLOUD_PROJECT}/${FUNCTIONS_REGION}`;

@@ -16,8 +16,8 @@ import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { memoryStorage } from '../support/memoryStorage';
 import { publishFeed, scratchFolder } from '../support/scratch';
-import { catalogueIn } from './market';
-import { guestClient, serverApp } from './world';
+import { catalogueIn } from './support/market';
+import { guestClient, serverApp } from './support/clients';
 
 async function restore(app, isWanted) {
   const db = getFirestore(app);

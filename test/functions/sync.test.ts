@@ -6,7 +6,7 @@ import { openRemoteStore } from '@/lib/ledger/remoteStore';
 import { deviceOn } from '../support/device';
 import { testSyncStories } from '../support/syncStories';
 import { buy, opening, planOf } from '../support/trades';
-import { serverApp, signedUpClient } from './world';
+import { serverApp, signedUpClient } from './support/clients';
 
 async function newCloud(book = COLLECTIONS.trades) {
   const { db, user, ensureUser } = await signedUpClient();

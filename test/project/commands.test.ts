@@ -4,7 +4,7 @@ import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { freePorts } from '@/dev/ports';
+import { freePorts } from '@/dev/emulators/ports';
 import { smallFeed } from '../support/feeds';
 import { publishFeed, scratchFolder } from '../support/scratch';
 

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { expect, test } from 'vitest';
-import { LOCAL_ONLY_ENV } from '@/dev/processes';
+import { LOCAL_ONLY_ENV } from '@/dev/common/processes';
 
 test('the phone projects ask only for what the app uses', () => {
   const printed = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {

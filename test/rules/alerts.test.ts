@@ -2,9 +2,9 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { doc, setDoc } from 'firebase/firestore';
 import { test } from 'vitest';
 import { alertPaths, MAX_INDEX_LEVELS } from '@/core/user/alerts/subscriptions';
-import { rulesWorld } from './world';
+import { rulesDatabase } from './support/database';
 
-const { as } = rulesWorld('alerts');
+const { as } = rulesDatabase('alerts');
 const wish = (subscriptions) => setDoc(doc(as('owner'), alertPaths.subscriptions('owner')), subscriptions);
 const levels = (count) => Array.from({ length: count }, (_, place) => `divYield:${99 - place}:H30269`);
 

@@ -15,9 +15,9 @@ import { beforeEach, test } from 'vitest';
 import { quotaPath, WRITES_PER_WINDOW } from '@/core/community/quota';
 import { COMMENT_MAX_LENGTH } from '@/core/learning/session';
 import { commentOf, SESSION_FIELDS } from '../support/learning';
-import { rulesWorld } from './world';
+import { rulesDatabase } from './support/database';
 
-const { as, seed } = rulesWorld('comments');
+const { as, seed } = rulesDatabase('comments');
 const hold = (fields) => seed('liveSessions/s1', { ...SESSION_FIELDS, state: 'live', ...fields });
 beforeEach(() => hold());
 

@@ -16,9 +16,9 @@ import { test } from 'vitest';
 import { progressPath } from '@/core/learning/course';
 import { entitlementPath } from '@/core/learning/purchase';
 import { COURSE_FIELDS, LESSON_FIELDS } from '../support/learning';
-import { rulesWorld } from './world';
+import { rulesDatabase } from './support/database';
 
-const { as, seedAll } = rulesWorld('courses');
+const { as, seedAll } = rulesDatabase('courses');
 const LESSON = 'courses/c/lessons/l';
 const lay = ({ course, lesson, state, productId = 'course.one' }) =>
   seedAll({

@@ -18,9 +18,9 @@ import { paths } from '@/core/common/documents/paths';
 import { equalWeightsBp } from '@/core/portfolios/mix';
 import { draftOf, PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolios/portfolio';
 import { PAGE_SIZE } from '@/core/common/documents/queryShape';
-import { rulesWorld, STRANGERS } from './world';
+import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed } = rulesWorld('drafts');
+const { as, seed } = rulesDatabase('drafts');
 
 const request = {
   mix: [{ fundCode: '000001', weight: 10_000 }],

@@ -19,9 +19,9 @@ import { MAX_PER_FLUSH } from '@/core/ledger/sync/merge';
 import { collectionPaths } from '@/core/ledger/sync/stored';
 import { MAX_NAV_E4, MAX_TRADE_FEN, MAX_TRADE_UNITS_E2 } from '@/core/ledger/model/trade';
 import { itemDoc } from './table/ledger';
-import { rulesWorld, STRANGERS } from './world';
+import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seedAll } = rulesWorld('ledger');
+const { as, seedAll } = rulesDatabase('ledger');
 
 const BOOK_NAMES = Object.keys(COLLECTIONS);
 

@@ -7,9 +7,9 @@ import { portfolioPath } from '@/core/portfolios/portfolio';
 import { MAX_LOG_ENTRIES, nextEntry, NOTE_MAX_LENGTH, rebalancePath, statusAfter } from '@/core/portfolios/rebalance';
 import { awaitedRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
-import { rulesWorld, STRANGERS } from './world';
+import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed, seedAll } = rulesWorld('portfolios');
+const { as, seed, seedAll } = rulesDatabase('portfolios');
 
 const EARLIER = Timestamp.fromMillis(Date.now() - 86_400_000);
 const tenFunds = (first) => Object.fromEntries(equalWeightsBp(10).map((weight, place) => [first + place, weight]));

@@ -4,14 +4,16 @@ import { expect, test } from 'vitest';
 import { packTag } from '@/core/community/tags';
 import { blockedWordIn, blockedWordsOf, isTooLong } from '@/core/community/words';
 import { CIRCLE, PHOTO, postDocs, replyOf } from '../support/community';
-import { minutesAgo, NOW, writingWorld } from './writing';
+import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { as, seed, commit, spend } = writingWorld('posts');
+const { as, seed, commit, commitWithQuota } = postingDatabase('posts');
 
 let serial = 0;
-const post = (fields) => spend('posts', postDocs(`p${++serial}`, 'owner', NOW, fields));
+const post = (fields) => commitWithQuota('posts', postDocs(`p${++serial}`, 'owner', NOW, fields));
 const reply = (postId, fields) =>
-  spend('replies', { [`posts/${postId}/replies/r${++serial}`]: replyOf(postId, `r${serial}`, 'owner', NOW, fields) });
+  commitWithQuota('replies', {
+    [`posts/${postId}/replies/r${++serial}`]: replyOf(postId, `r${serial}`, 'owner', NOW, fields),
+  });
 const jpeg = (length) => '/9j/'.padEnd(length, 'A');
 
 test('a post at every limit at once is taken', async () => {
@@ -64,7 +66,10 @@ test('a closed circle takes no posts or members, but can be left', async () => {
 
 test('a post carries no image that it does not list', () =>
   assertFails(
-    spend('posts', { ...postDocs('p', 'owner', NOW, { photos: [PHOTO] }), 'posts/p/images/1': { jpeg: PHOTO.full } }),
+    commitWithQuota('posts', {
+      ...postDocs('p', 'owner', NOW, { photos: [PHOTO] }),
+      'posts/p/images/1': { jpeg: PHOTO.full },
+    }),
   ));
 
 test('a list of posts must leave out the hidden ones of others', async () => {

@@ -2,9 +2,9 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { test } from 'vitest';
 import { quotaPath, WINDOW_MINUTES } from '@/core/community/quota';
 import { postDocs } from '../support/community';
-import { minutesAgo, NOW, writingWorld } from './writing';
+import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { seed, commit, spend } = writingWorld('quotas');
+const { seed, commit, commitWithQuota } = postingDatabase('quotas');
 
 /** A ring that is full, whose next slot was used so long ago and the others just now. */
 async function fullRing(kind, oldestMinutes) {
@@ -37,14 +37,14 @@ test('a full quota cannot be reset, skipped ahead or back-dated', async () => {
 
 test('each post needs a step of its own, of the right quota', async () => {
   await assertFails(commit(postDocs('p', 'owner', NOW)));
-  await assertFails(spend('replies', postDocs('p', 'owner', NOW)));
-  await assertFails(spend('unlimited', postDocs('p', 'owner', NOW)));
-  await assertFails(spend('posts', { ...postDocs('p', 'owner', NOW), ...postDocs('q', 'owner', NOW) }));
-  await assertSucceeds(spend('posts', postDocs('p', 'owner', NOW)));
+  await assertFails(commitWithQuota('replies', postDocs('p', 'owner', NOW)));
+  await assertFails(commitWithQuota('unlimited', postDocs('p', 'owner', NOW)));
+  await assertFails(commitWithQuota('posts', { ...postDocs('p', 'owner', NOW), ...postDocs('q', 'owner', NOW) }));
+  await assertSucceeds(commitWithQuota('posts', postDocs('p', 'owner', NOW)));
 });
 
 test('deleting a post refunds nothing', async () => {
-  await spend('posts', postDocs('p', 'owner', NOW));
+  await commitWithQuota('posts', postDocs('p', 'owner', NOW));
   await seed('posts/p', null);
   await assertFails(commit(postDocs('p', 'owner', NOW)));
 });

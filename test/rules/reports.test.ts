@@ -2,13 +2,13 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { test } from 'vitest';
 import { newReport } from '@/core/community/report';
 import { postOf, replyOf } from '../support/community';
-import { minutesAgo, NOW, writingWorld } from './writing';
+import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { seed, seedAll, spend } = writingWorld('reports');
+const { seed, seedAll, commitWithQuota } = postingDatabase('reports');
 
 function report(targetPath, fields) {
   const sent = { ...newReport('owner', targetPath, { reason: 'spam', note: '' }, NOW), ...fields };
-  return spend('reports', { [`users/owner/reports/${sent.id}`]: sent });
+  return commitWithQuota('reports', { [`users/owner/reports/${sent.id}`]: sent });
 }
 
 test('a post, a reply, a comment and a user can each be reported once', async () => {

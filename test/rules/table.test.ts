@@ -16,11 +16,11 @@ import { expect, test } from 'vitest';
 import { QUERY_SHAPES, UNINDEXED } from '@/backend/access/declared';
 import { assembleRules } from '@/backend/access/rules';
 import { PAGE_SIZE } from '@/core/common/documents/queryShape';
-import { EVERYONE } from './access';
-import { ROWS } from './rows';
-import { rulesWorld } from './world';
+import { EVERYONE } from './support/access';
+import { ROWS } from './support/rows';
+import { rulesDatabase } from './support/database';
 
-const { as, seedAll } = rulesWorld('table');
+const { as, seedAll } = rulesDatabase('table');
 
 const EARLIER = Timestamp.fromMillis(Date.now() - 60_000);
 

@@ -16,9 +16,9 @@ import {
 import { test } from 'vitest';
 import { jpegUri } from '@/core/community/photos';
 import { blockedWordsOf } from '@/core/community/words';
-import { rulesWorld, STRANGERS } from './world';
+import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed } = rulesWorld('users');
+const { as, seed } = rulesDatabase('users');
 const avatar = (length) => jpegUri('/9j/'.padEnd(length, 'A'));
 const change = (who, uid, fields) => updateDoc(doc(as(who), 'users', uid), fields);
 

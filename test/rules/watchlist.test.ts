@@ -3,9 +3,9 @@ import { arrayRemove, arrayUnion, doc, getDoc, setDoc } from 'firebase/firestore
 import { test } from 'vitest';
 import { paths } from '@/core/common/documents/paths';
 import { MAX_WATCHED } from '@/core/funds/watchlist';
-import { rulesWorld, STRANGERS } from './world';
+import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as } = rulesWorld('watchlist');
+const { as } = rulesDatabase('watchlist');
 const list = (who, uid = who) => doc(as(who), paths.watchlist(uid));
 const codes = (count) => Array.from({ length: count }, (_, place) => String(100_000 + place));
 

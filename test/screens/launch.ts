@@ -20,7 +20,7 @@ import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { memoryRemoteStore } from '../support/memoryRemoteStore';
 import { matchesIn } from '../support/memoryQueries';
 
-const PATIENCE = { timeout: 10_000 };
+const FIND_OPTIONS = { timeout: 10_000 };
 
 /** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. `docs` and `device` join the fixture's. */
 export async function launch(
@@ -57,23 +57,23 @@ export async function launch(
   watchList.mockImplementation((asked, size, watcher) => watch(matchesIn(docs, asked).slice(0, size), watcher));
   writeWithinQuota.mockReset().mockImplementation((_, write) => answer(!!Object.assign(docs, write.docs)));
   fetchProfile.mockImplementation(() => answer(docs['users/lin']));
-  const clouds = {};
+  const remoteStores = {};
   openRemoteStore.mockImplementation(
-    (db, uid, book) => (clouds[book?.name] ??= memoryRemoteStore(Date.now).connect(answer)),
+    (db, uid, collection) => (remoteStores[collection?.name] ??= memoryRemoteStore(Date.now).connect(answer)),
   );
   renderRouter('./app', { initialUrl: route });
 }
 
-function straysIn(node) {
+function stringsOutsideText(node) {
   if (typeof node === 'string') return [node];
-  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(straysIn);
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(stringsOutsideText);
 }
 
 /** A phone refuses a string outside a Text, which the web and the test renderer both let by. */
-function firstOnSoundScreen([first]) {
-  expect([screen.toJSON()].flat().flatMap(straysIn)).toEqual([]);
+function firstOnValidScreen([first]) {
+  expect([screen.toJSON()].flat().flatMap(stringsOutsideText)).toEqual([]);
   return first;
 }
 
-export const findText = (words) => screen.findAllByText(words, {}, PATIENCE).then(firstOnSoundScreen);
-export const findLabel = (label) => screen.findAllByLabelText(label, {}, PATIENCE).then(firstOnSoundScreen);
+export const findText = (words) => screen.findAllByText(words, {}, FIND_OPTIONS).then(firstOnValidScreen);
+export const findLabel = (label) => screen.findAllByLabelText(label, {}, FIND_OPTIONS).then(firstOnValidScreen);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { OAuth2Client } from 'google-auth-library';
 import { onTestFinished } from 'vitest';
-import { LOOPBACK } from '@/dev/ports';
+import { LOOPBACK } from '@/dev/emulators/ports';
 import { encoded } from './appStore';
 
 const PACKAGE_NAME = 'app.ringwood';

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
-import { writeFeed } from '@/dev/feedFolder';
+import { writeFeed } from '@/dev/market/feedFolder';
 
 export function scratchFolder() {
   const folder = mkdtempSync(path.join(tmpdir(), 'ringwood-test-'));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DELETE_POST, MODERATE } from '@/core/community/moderation';
 import { DELETE_ACCOUNT, ENSURE_USER } from '@/core/user/user';
-import { MODERATORS, OWNER, SIGNED_IN } from '../../rules/access';
+import { MODERATORS, OWNER, SIGNED_IN } from '../../rules/support/access';
 import { postOf } from '../../support/community';
 
 export default [

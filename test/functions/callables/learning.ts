@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { EDIT_CONTENT } from '@/core/learning/edits';
 import { ISSUE_ACCOUNT_TOKEN, VERIFY_RECEIPT } from '@/core/learning/purchase';
-import { MODERATORS, SIGNED_IN } from '../../rules/access';
+import { MODERATORS, SIGNED_IN } from '../../rules/support/access';
 import { SESSION_FIELDS } from '../../support/learning';
-import { sandboxReceipt } from '../shop';
+import { sandboxReceipt } from '../support/purchases';
 
 export default [
   { call: ISSUE_ACCOUNT_TOKEN, allowed: SIGNED_IN, request: () => null },

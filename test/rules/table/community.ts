@@ -5,7 +5,7 @@ import { blockedWordsOf } from '@/core/community/words';
 import { followPath } from '@/core/user/follow';
 import { paths } from '@/core/common/documents/paths';
 import { CIRCLE, PHOTO, postOf, replyOf } from '../../support/community';
-import { EVERYONE, firstQuotaStep, MODERATORS, OWNER, READING_OWNERS, SIGNED_IN } from '../access';
+import { EVERYONE, firstQuotaStep, MODERATORS, OWNER, READING_OWNERS, SIGNED_IN } from '../support/access';
 
 const OWNERS_AND_STAFF = [...READING_OWNERS, ...MODERATORS];
 const HIDDEN = { status: 'hidden' };

@@ -3,7 +3,7 @@ import { coursePath, lessonPath, progressPath } from '@/core/learning/course';
 import { entitlementPath, purchasePath } from '@/core/learning/purchase';
 import { commentPath, COMMENTS_SHOWN, sessionPath } from '@/core/learning/session';
 import { commentOf, COURSE_FIELDS, LESSON_FIELDS, SESSION_FIELDS } from '../../support/learning';
-import { EVERYONE, firstQuotaStep, MODERATORS, OWNER, READING_OWNERS } from '../access';
+import { EVERYONE, firstQuotaStep, MODERATORS, OWNER, READING_OWNERS } from '../support/access';
 
 const ON_AIR = { ...SESSION_FIELDS, state: 'live' };
 const COMMENT = commentPath({ sessionId: 's1', id: 'c1' });

@@ -3,7 +3,7 @@ import { alertPaths } from '@/core/user/alerts/subscriptions';
 import { MAX_PER_FLUSH } from '@/core/ledger/sync/merge';
 import { collectionPaths, toItemDoc } from '@/core/ledger/sync/stored';
 import { buy, planOf } from '../../support/trades';
-import { OWNER, READING_OWNERS } from '../access';
+import { OWNER, READING_OWNERS } from '../support/access';
 
 const ITEMS = {
   trades: buy('2024-03-01', { amount: 100, nav: 1 }),
@@ -39,6 +39,11 @@ const BOOK_ROWS = Object.keys(ITEMS).flatMap((book) => [
 
 export default [
   ...BOOK_ROWS,
-  { ...OWNED, path: alertPaths.subscriptions, doc: () => ({ dividends: true, indexLevels: ['pe:20:000300'] }), update: OWNER },
+  {
+    ...OWNED,
+    path: alertPaths.subscriptions,
+    doc: () => ({ dividends: true, indexLevels: ['pe:20:000300'] }),
+    update: OWNER,
+  },
   { path: alertPaths.marks, doc: () => ({ packed: '{}' }) },
 ];

@@ -1,7 +1,7 @@
 import { serverPaths } from '@/backend/common/documents';
 import { NEWS_PAGE_SIZE } from '@/core/market/news';
 import { paths } from '@/core/common/documents/paths';
-import { EVERYONE, MODERATORS, OWNER, READING_OWNERS } from '../access';
+import { EVERYONE, MODERATORS, OWNER, READING_OWNERS } from '../support/access';
 
 export default [
   ...[

@@ -3,7 +3,7 @@ import { portfolioPath } from '@/core/portfolios/portfolio';
 import { rebalancePath } from '@/core/portfolios/rebalance';
 import { awaitedRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../../support/portfolios';
-import { EVERYONE, OWNER, READING_OWNERS } from '../access';
+import { EVERYONE, OWNER, READING_OWNERS } from '../support/access';
 
 const FOLLOWED = { ownerId: 'pardoned', id: 'mix' };
 

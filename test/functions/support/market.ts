@@ -8,10 +8,10 @@ import { summaryAt, unpackCatalogue } from '@/core/funds/catalogue/catalogue';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { unpackRows } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
-import { serveFolder } from '@/dev/serveFolder';
-import { SMALL_FEED_NOW_MS, smallFeed } from '../support/feeds';
-import { publishFeed, scratchFolder } from '../support/scratch';
-import { serverApp } from './world';
+import { serveFolder } from '@/dev/common/serveFolder';
+import { SMALL_FEED_NOW_MS, smallFeed } from '../../support/feeds';
+import { publishFeed, scratchFolder } from '../../support/scratch';
+import { serverApp } from './clients';
 
 export async function catalogueIn(db) {
   const catalogue = unpackCatalogue(await readDocs(db, paths.catalogueShards));

@@ -1,10 +1,10 @@
-import { TEST_LOGINS } from '@/dev/logins';
+import { TEST_LOGINS } from '@/dev/user/logins';
 import { en } from '@/locales/en';
 import { zh } from '@/locales/zh';
-import { expect, test } from './phone';
-import { everyAddress } from './routes';
-import { db } from './server';
-import { expectWhole } from './whole';
+import { expect, test } from './support/phone';
+import { everyAddress } from './support/routes';
+import { db } from './support/server';
+import { checkScreen } from './support/checkScreen';
 
 const BUT_STAFF_DESKS = /^(?!\/moderation\/)/;
 
@@ -31,7 +31,7 @@ for (const [who, width, words, theme, wanted] of [
 
     for (const { name, address } of (await everyAddress()).filter((route) => wanted.test(route.address))) {
       await phone.settleAt(address);
-      await expectWhole(page, name);
+      await checkScreen(page, name);
       await expect(page.getByText(words.deadEnd.crashed.title)).toHaveCount(0);
 
       // A screen that was opened by its link has nothing behind it, and must still lead somewhere.

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
-import { LOOPBACK } from './ports';
+import { LOOPBACK } from '../emulators/ports';
 
 export interface Served {
   url: string;

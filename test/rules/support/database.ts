@@ -17,7 +17,7 @@ const USERS = {
 };
 
 /** A database of its own under the real rules, reset to the users above before each test. */
-export function rulesWorld(name) {
+export function rulesDatabase(name) {
   let environment;
   const clients = {};
   const projectId = `demo-rules-${name}`;

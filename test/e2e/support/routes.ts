@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
-import { TEST_LOGINS } from '@/dev/logins';
-import { uidOf } from '@/dev/seedLogins';
+import { TEST_LOGINS } from '@/dev/user/logins';
+import { uidOf } from '@/dev/user/seed';
 import { auth, db } from './server';
 
 /** Read from the app's own folder, so that a new screen cannot be left out. */

@@ -1,11 +1,11 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import type { EmulatorPlan } from './emulators';
-import { ROOT } from './folders';
-import type { Defer } from './lifetime';
-import { LOOPBACK } from './ports';
-import { run, startService, tool, type Env, type Service } from './processes';
-import { serveFolder } from './serveFolder';
+import type { EmulatorPlan } from '../emulators/emulators';
+import { ROOT } from '../common/folders';
+import type { Defer } from '../common/cleanUp';
+import { LOOPBACK } from '../emulators/ports';
+import { run, startService, tool, type Env, type Service } from '../common/processes';
+import { serveFolder } from '../common/serveFolder';
 
 /** Left to itself, Metro compiles on one of two cores. */
 const ON_EVERY_CORE = ['--max-workers', String(availableParallelism())];
@@ -13,7 +13,7 @@ const ON_EVERY_CORE = ['--max-workers', String(availableParallelism())];
 /** Makes Metro swap the app's surroundings for the local ones. */
 function localAppEnv(projectId: string): Env {
   return {
-    RINGWOOD_SURROUNDINGS: path.join(ROOT, 'dev', 'appSurroundings.ts'),
+    RINGWOOD_SURROUNDINGS: path.join(ROOT, 'dev', 'app', 'surroundings.ts'),
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId,
   };
 }

@@ -5,7 +5,7 @@ import { describeFeedError } from '@/backend/market/import/importLog';
 import { runJob, type JobResult } from '@/backend/market/jobs/job';
 import { JOBS } from '@/backend/market/jobs/plan';
 import { keysOf } from '@/core/common/collections/records';
-import { serveFolder } from './serveFolder';
+import { serveFolder } from '../common/serveFolder';
 
 const ERRORS_SHOWN = 5;
 

@@ -10,8 +10,8 @@ import { onTestFinished } from 'vitest';
 import { newUser } from '@/backend/user/ensureUser';
 import { FUNCTIONS_REGION, paths } from '@/core/common/documents/paths';
 import { ENSURE_USER } from '@/core/user/user';
-import { portsFrom } from '@/dev/portPlan';
-import { LOOPBACK } from '@/dev/ports';
+import { portsFrom } from '@/dev/emulators/portPlan';
+import { LOOPBACK } from '@/dev/emulators/ports';
 
 if (!process.env.FIRESTORE_EMULATOR_HOST)
   throw new Error('Run these tests with "npm run test:functions", which starts the emulators.');

@@ -9,11 +9,11 @@ import { getFirestore } from 'firebase-admin/firestore';
 import which from 'which';
 import { assembleRules } from '@/backend/access/rules';
 import type { Server } from '@/backend/common/server';
-import { localPath, ROOT } from './folders';
-import type { Defer } from './lifetime';
+import { localPath, ROOT } from '../common/folders';
+import type { Defer } from '../common/cleanUp';
 import type { Ports } from './portPlan';
 import { freePorts, LOOPBACK } from './ports';
-import { LOCAL_ONLY_ENV, run, startService, type Command, type Env } from './processes';
+import { LOCAL_ONLY_ENV, run, startService, type Command, type Env } from '../common/processes';
 
 export interface EmulatorPlan {
   /** Where the run keeps its configuration, its logs and, with `keepsData`, its data. */
@@ -82,7 +82,7 @@ async function writeProject({ folder, host, ports }: EmulatorPlan): Promise<void
     usage: false,
   });
   await build({
-    entryPoints: [path.join(ROOT, 'dev', 'functionsEntry.ts')],
+    entryPoints: [path.join(ROOT, 'dev', 'emulators', 'functionsEntry.ts')],
     outfile: path.join(folder, 'functions', 'dist', 'index.js'),
     bundle: true,
     platform: 'node',

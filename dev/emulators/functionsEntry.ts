@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { httpFeed } from '@/backend/market/feed/httpFeed';
 import { createFunctions } from '@/backend/functions';
-import { sandboxStoreFront, sandboxStores } from './learning/sandboxStore';
+import { sandboxStoreFront, sandboxStores } from '../learning/sandboxStore';
 
 const app = initializeApp();
 

@@ -6,11 +6,11 @@ import { newUser } from '@/backend/user/ensureUser';
 import { communityPaths } from '@/core/community/paths';
 import { quotaPath } from '@/core/community/quota';
 import { newReport } from '@/core/community/report';
-import { CIRCLE, PHOTO, postDocs } from '../support/community';
-import { serverOf } from './world';
+import { CIRCLE, PHOTO, postDocs } from '../../support/community';
+import { serverOf } from './clients';
 
 /** A database of its own, where no trigger fires, so that a test delivers each event itself. Ann wrote the post `p`. */
-export async function quietTown() {
+export async function newCommunity() {
   const server = serverOf(`demo-${randomUUID()}`);
   const { db } = server;
   const put = (docs) => Promise.all(Object.entries(docs).map(([path, doc]) => db.doc(path).set(doc)));
@@ -26,7 +26,7 @@ export async function quietTown() {
     put,
     all,
     read: (path) => readDoc(db, path),
-    order: async (order) => runModerationCommand(server, 'mod', commandSchema.parse(order)),
+    moderate: async (command) => runModerationCommand(server, 'mod', commandSchema.parse(command)),
     outcomesFor: async (uid) => (await all(`users/${uid}/inbox`)).map(({ news }) => news.outcome).sort(),
     async report(targetPath, ...reporters) {
       for (const uid of reporters) {

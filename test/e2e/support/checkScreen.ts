@@ -22,7 +22,7 @@ function strayStrings() {
 }
 
 /** Saves a picture of the screen, and fails on a serious axe finding, cut text, a small target or a missing word. */
-export async function expectWhole(page, name) {
+export async function checkScreen(page, name) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /^(Loading|加载中)$/ })).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);

@@ -7,6 +7,6 @@
  * - `where(uid)` and `pageSize`: the filters and the longest page of its list;
  * - `get`, `list`, `group`, `create`, `update` and `remove`: who may. Everyone else is denied.
  */
-export const ROWS = Object.values(import.meta.glob('./table/*.ts', { eager: true, import: 'default' }))
+export const ROWS = Object.values(import.meta.glob('../table/*.ts', { eager: true, import: 'default' }))
   .flat()
   .map((row) => ({ doc: () => ({ packed: '' }), given: () => ({}), beside: () => ({}), where: () => [], ...row }));

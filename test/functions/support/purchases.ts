@@ -4,12 +4,12 @@ import { handleStoreNotification, redeem, sweepStores } from '@/backend/learning
 import { accountTokenOf } from '@/backend/learning/storeRecords';
 import { entitlementPath } from '@/core/learning/purchase';
 import { SANDBOX, SANDBOX_ORDERS } from '@/dev/learning/sandboxOrders';
-import { COURSE_FIELDS } from '../support/learning';
-import { serverOf } from './world';
+import { COURSE_FIELDS } from '../../support/learning';
+import { serverOf } from './clients';
 
 /** An empty database with two users and two paid courses, and the server's side of one store. */
-export async function newShop(store, verifier) {
-  const { db } = serverOf(`demo-shop-${randomUUID().slice(0, 8)}`);
+export async function newPurchaseServer(store, verifier) {
+  const { db } = serverOf(`demo-purchases-${randomUUID().slice(0, 8)}`);
   const stores = new Map([[store, verifier]]);
   await Promise.all([
     ...['ann', 'bo'].map((uid) => db.doc(`users/${uid}`).set(newUser(uid, uid))),
@@ -23,7 +23,7 @@ export async function newShop(store, verifier) {
       redeem(db, stores, { store, productId: 'course.one', proof, ...fields }, uid).catch(
         (error) => error.details?.reason ?? Promise.reject(error),
       ),
-    hear: (notification) => handleStoreNotification(db, stores, store, notification),
+    notify: (notification) => handleStoreNotification(db, stores, store, notification),
     sweep: () => sweepStores(db, stores),
     access: async (uid) => (await db.doc(entitlementPath(uid, 'course.one')).get()).get('state'),
     purchases: async (uid) => (await db.collection(`users/${uid}/purchases`).get()).docs.map((each) => each.data()),

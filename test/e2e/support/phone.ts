@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
-import { portsFrom } from '@/dev/portPlan';
-import { LOOPBACK } from '@/dev/ports';
+import { portsFrom } from '@/dev/emulators/portPlan';
+import { LOOPBACK } from '@/dev/emulators/ports';
 import { sampleFund } from '@/dev/sample/funds';
 
 export { expect };

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/core/common/dates';
-import { TEST_LOGINS } from '@/dev/logins';
-import { daysAgo, expect, FUNDS, test } from './phone';
-import { db, newLogin, ownCircle } from './server';
+import { TEST_LOGINS } from '@/dev/user/logins';
+import { daysAgo, expect, FUNDS, test } from './support/phone';
+import { db, newLogin, ownCircle } from './support/server';
 
 const buyOf = (yuan) => ({ Date: daysAgo(400), 'Amount (¥)': yuan });
 

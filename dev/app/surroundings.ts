@@ -5,9 +5,9 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import type { Surroundings } from '@/lib/common/firebase/firebase';
-import { localVideoUrl } from './learning/sampleVideo';
-import { sandboxBilling } from './learning/sandboxBilling';
-import { portsFrom } from './portPlan';
+import { localVideoUrl } from '../learning/sampleVideo';
+import { sandboxBilling } from '../learning/sandboxBilling';
+import { portsFrom } from '../emulators/portPlan';
 
 // The emulators run on whichever machine served the app.
 const { hostname, port } = new URL(Platform.OS === 'web' ? location.origin : `http://${Constants.expoConfig?.hostUri}`);

@@ -3,7 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { newUser } from '@/backend/user/ensureUser';
-import { CIRCLE, postDocs } from '../support/community';
+import { CIRCLE, postDocs } from '../../support/community';
 
 const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, randomUUID());
 
