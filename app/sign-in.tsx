@@ -5,6 +5,7 @@ import { LoginPanel } from '@/components/user/account/LoginPanel';
 import { BackHeader, goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { useSession } from '@/stores/user/session';
+import { resumeAfterSignIn } from '@/stores/user/signInFirst';
 
 export default function SignInRoute(): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export default function SignInRoute(): ReactElement {
   useEffect(() => {
     if (isSignedIn) goBack('/');
   }, [isSignedIn]);
+  useEffect(() => () => resumeAfterSignIn(), []);
   return (
     <Screen header={<BackHeader title={t('common.appName')} parent="/" />}>
       <Page>

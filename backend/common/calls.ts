@@ -1,7 +1,7 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 import { z } from 'zod';
-import type { RefusalDetails } from '@/core/common/documents/call';
+import type { CallErrorDetails } from '@/core/common/documents/call';
 import { paths } from '@/core/common/documents/paths';
 import { isBanned, type User } from '@/core/user/user';
 import { readDoc } from './documents';
@@ -15,7 +15,7 @@ export type Access = 'reader' | 'writer' | 'moderator';
 
 /** A refusal that the app explains in the user's language. */
 export function refusal(reason: string, message: string): HttpsError {
-  return new HttpsError('failed-precondition', message, { reason } satisfies RefusalDetails);
+  return new HttpsError('failed-precondition', message, { reason } satisfies CallErrorDetails);
 }
 
 /** A token lives for an hour, so bans, deletions and roles are read from the user's document. */

@@ -12,7 +12,7 @@ import { ReasonSheet } from './moderation/ReasonSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../ui/Menu';
-import { toast } from '../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { ReportSheet } from './ReportSheet';
 
 interface ContentMenuProps {

@@ -8,7 +8,7 @@ import { Sheet } from '../onDemand';
 import { ChoiceField } from '../ui/forms/Choice';
 import { TextField } from '../ui/forms/Input';
 import { SubmitButton } from '../ui/forms/SubmitButton';
-import { toast } from '../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useWriteFailure } from '@/hooks/common/useWriteFailure';
 import { useSession, type Account } from '@/stores/user/session';
-import { toast } from '../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export interface Action<Input> {
   run: (input: Input) => void;

@@ -3,7 +3,7 @@ import { shanghaiDate } from '@/core/common/dates';
 import { ledgerCsv } from '@/core/ledger/import/exportCsv';
 import type { Trades } from '@/hooks/ledger/useTrades';
 import { shareFile } from '@/lib/common/device/share';
-import { toast } from '../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 /** It needs nothing but the device, so it works offline and through a ban. With no trades, the file is a template. */
 export function shareLedger(

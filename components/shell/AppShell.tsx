@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/common/usePalette';
 import { queryClient } from '@/lib/common/queries';
 import { createTranslator } from '@/locales/translator';
 import { languageOf, useSettings } from '@/stores/user/settings';
+import { TapShield } from '../ui/TapShield';
 
 /** What every screen stands in: its language, its theme, the query cache, and a phone-width column. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
@@ -35,6 +36,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
           <View style={styles.column}>{children}</View>
+          <TapShield />
         </ThemeProvider>
       </I18nextProvider>
     </QueryClientProvider>

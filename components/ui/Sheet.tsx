@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { IconButton } from './IconButton';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -95,6 +96,7 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Shee
           )}
         </BottomSheet>
       </GestureHandlerRootView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-export function toast(text: string, type: 'success' | 'error' = 'success'): void {
-  Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 6000 : 2500 });
-  AccessibilityInfo.announceForAccessibility(text);
-}
 
 function Bubble({ type, text1 }: ToastConfigParams<unknown>): ReactElement {
   const { panel, good, danger } = usePalette();

@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { motion, size } from '@/constants/scales';
 import { pressFeedback } from '@/lib/common/device/haptics';
 import { useMotion } from '@/stores/common/motion';
+import { recordTap } from '@/stores/common/tapShield';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -15,7 +23,8 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
   return (
     <Pressable
       role={role}
-      onPress={() => {
+      onPress={(event?: GestureResponderEvent) => {
+        recordTap(event?.nativeEvent);
         pressFeedback();
         onPress();
       }}

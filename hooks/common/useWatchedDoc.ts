@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { failureOf } from '@/lib/common/failures';
+import { errorKindOf } from '@/lib/common/errors';
 import { fetchPublished } from '@/lib/learning/published';
 import { watchDoc } from '@/lib/common/live';
 import { queryClient } from '@/lib/common/queries';
@@ -34,7 +34,7 @@ export function useWatchedDoc<Doc>(path: string | null): Loaded<Doc | null | und
     // A read that is still on its way may be older than this.
     const show = (doc: Doc | null): void =>
       void queryClient.cancelQueries({ queryKey }).then(() => queryClient.setQueryData(queryKey, doc));
-    return watchDoc<Doc>(path, { onValue: show, onLost: (error) => failureOf(error) === 'refused' && show(null) });
+    return watchDoc<Doc>(path, { onValue: show, onLost: (error) => errorKindOf(error) === 'denied' && show(null) });
   }, [uid, path]);
   return useShownDoc<Doc>(path);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { REFUSALS } from '@/core/community/moderation';
-import { failureOf, refusalReasonOf } from '@/lib/common/failures';
+import { errorKindOf, serverReasonOf } from '@/lib/common/errors';
 import { NotSentError } from '@/stores/community/writing';
 
 /** Puts into words why something that the user sent was not taken. */
@@ -8,7 +8,7 @@ export function useWriteFailure(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {
     if (error instanceof NotSentError) return t(`writing.${error.reason}`, { word: error.word });
-    const reason = REFUSALS.find((each) => each === refusalReasonOf(error));
-    return reason ? t(`writing.refusal.${reason}`) : t(`failure.${failureOf(error)}`);
+    const reason = REFUSALS.find((each) => each === serverReasonOf(error));
+    return reason ? t(`writing.refusal.${reason}`) : t(`errorKind.${errorKindOf(error)}`);
   };
 }

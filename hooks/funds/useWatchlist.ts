@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Fund } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
 import { MAX_WATCHED } from '@/core/funds/watchlist';
-import { failureOf } from '@/lib/common/failures';
+import { errorKindOf } from '@/lib/common/errors';
 import { fundResource } from '@/lib/market/resources';
 import { useSession } from '@/stores/user/session';
 import { ownListResource, setListed, type OwnList } from '@/stores/common/ownLists';
@@ -48,7 +48,7 @@ export function useWatchSwitch(code: string, onRefused: (reason: string) => void
   const codes = useOwnList(WATCHLIST).data ?? [];
   const change = useMutation({
     mutationFn: async (isWatched: boolean) => account && setListed(WATCHLIST, account, code, isWatched),
-    onError: (error) => onRefused(t(`failure.${failureOf(error)}`)),
+    onError: (error) => onRefused(t(`errorKind.${errorKindOf(error)}`)),
     // Taps reach the server in the order made.
     scope: { id: 'watchlist' },
   });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EDIT_CONTENT, EDIT_REFUSALS, isValid, type Edit, type FieldErrors } from '@/core/learning/edits';
 import { callServer } from '@/lib/common/firebase/calls';
-import { refusalReasonOf } from '@/lib/common/failures';
+import { serverReasonOf } from '@/lib/common/errors';
 import { refreshShownData } from '@/lib/common/queries';
 import { actAs, useSession } from '@/stores/user/session';
 import { changePostDraft, discardPostDraft, postDraftKey, usePostDrafts } from '@/stores/community/postDrafts';
@@ -29,7 +29,7 @@ export function useContentEdit(onDone?: (edit: Edit) => void): ContentEdit {
       await refreshShownData();
     },
   });
-  const reason = EDIT_REFUSALS.find((each) => each === refusalReasonOf(error));
+  const reason = EDIT_REFUSALS.find((each) => each === serverReasonOf(error));
   const failure = reason ? t(`editor.refusal.${reason}`) : error && explain(error);
   return { send: mutate, isBusy: isPending, failure: failure ?? undefined, hasClashed: reason === 'changedMeanwhile' };
 }

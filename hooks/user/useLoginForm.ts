@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { cleanEmail, loginErrors, type LoginEntry, type LoginErrors } from '@/core/user/loginEntry';
 import { sendPasswordReset, signIn } from '@/lib/user/auth';
-import { failureOf } from '@/lib/common/failures';
+import { errorKindOf } from '@/lib/common/errors';
 import { signUp } from '@/stores/user/session';
 import { languageOf, useSettings } from '@/stores/user/settings';
 
@@ -43,7 +43,7 @@ export function useLoginForm(): LoginForm {
       const error = loginErrors(entry)[field];
       return error && formik.submitCount > 0 ? t(`error.${error}`) : undefined;
     },
-    failure: request.isError ? t(`failure.${failureOf(request.error)}`) : undefined,
+    failure: request.isError ? t(`errorKind.${errorKindOf(request.error)}`) : undefined,
     isResetSent: request.isSuccess && entry.purpose === 'reset',
     isBusy: request.isPending,
     change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),

@@ -4,7 +4,7 @@ import { likeCountWith, type Like, type Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery, PAGE_SIZE } from '@/core/common/documents/queryShape';
-import { failureOf } from '../common/failures';
+import { errorKindOf } from '../common/errors';
 import { fetchDoc } from '../common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
@@ -22,7 +22,7 @@ export async function fetchOnePost(id: string): Promise<PostPage> {
   const post =
     ID_PATTERN.test(id) &&
     (await fetchDoc<Post<number>>(communityPaths.post(id)).catch((error: unknown) => {
-      if (failureOf(error) !== 'refused') throw error;
+      if (errorKindOf(error) !== 'denied') throw error;
     }));
   return { docs: post ? [post] : [], next: null };
 }

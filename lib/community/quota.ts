@@ -1,6 +1,6 @@
 import { doc, getDoc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
 import { nextSlotOf, quotaPath, UNUSED_QUOTA, type Quota, type QuotaKind } from '@/core/community/quota';
-import { failureOf } from '../common/failures';
+import { errorKindOf } from '../common/errors';
 import { overNetwork } from '../common/network';
 
 export interface QuotaWrite {
@@ -36,7 +36,7 @@ export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promis
   try {
     return await overNetwork(commit, UPLOAD_PATIENCE_MS);
   } catch (error) {
-    if (countSeen === undefined || failureOf(error) === 'unreachable') throw error;
+    if (countSeen === undefined || errorKindOf(error) === 'unreachable') throw error;
     // A race lost to the user's other device is refused just as a full quota is. Only the count tells them apart.
     const countNow = ((await overNetwork(() => getDoc(quotaRef))).get('count') as number | undefined) ?? 0;
     if (countNow === countSeen) throw error;

@@ -1,5 +1,5 @@
 import type { PurchaseState, Receipt } from '@/core/learning/purchase';
-import { refusalReasonOf } from '../common/failures';
+import { serverReasonOf } from '../common/errors';
 import { newQueue } from '../common/taskQueue';
 import type { KeyValue } from '../common/device/keyValue';
 
@@ -34,7 +34,7 @@ export async function uploadReceipt(courier: ReceiptUploader, receipt: Receipt):
   // A full device must not stand between a buyer and the server.
   await setKept(courier, receipt, true).catch(() => undefined);
   const state = await courier.verify(receipt).catch(async (error: unknown) => {
-    if (refusalReasonOf(error) === 'anotherAccount') await setKept(courier, receipt, false);
+    if (serverReasonOf(error) === 'anotherAccount') await setKept(courier, receipt, false);
     throw error;
   });
   // The purchase stands even if this fails, and the receipt is then simply sent again.

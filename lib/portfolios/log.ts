@@ -1,7 +1,7 @@
 import { doc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
 import { isSameTarget, portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
-import { failureOf } from '../common/failures';
+import { errorKindOf } from '../common/errors';
 import { overNetwork } from '../common/network';
 
 /** A portfolio as its owner last saw it. */
@@ -35,7 +35,7 @@ export function appendEntry(db: Firestore, seen: SeenPortfolio, { isPublic, ...c
   // A race lost to another device is refused just as a ban is. Looking again tells them apart.
   return overNetwork(() =>
     commit().catch((error: unknown) => {
-      if (failureOf(error) !== 'refused') throw error;
+      if (errorKindOf(error) !== 'denied') throw error;
       return commit();
     }),
   );

@@ -11,7 +11,7 @@ import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/po
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import { awaitedRecord, recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { failureOf } from '../common/failures';
+import { errorKindOf } from '../common/errors';
 import { fetchDoc } from '../common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
@@ -23,7 +23,7 @@ const LOG_PAGE_SIZE = 10;
 /** To a stranger, a private portfolio and a missing one are refused alike. */
 function fetchIfVisible<Doc>(path: string): Promise<Doc | null> {
   return fetchDoc<Doc>(path).catch((error: unknown) => {
-    if (failureOf(error) !== 'refused') throw error;
+    if (errorKindOf(error) !== 'denied') throw error;
     return null;
   });
 }

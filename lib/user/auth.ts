@@ -12,7 +12,7 @@ import { paths } from '@/core/common/documents/paths';
 import { ENSURE_USER, type EnsureUserRequest, type User } from '@/core/user/user';
 import type { Language } from '@/locales/translator';
 import { callServer } from '../common/firebase/calls';
-import { failureOf } from '../common/failures';
+import { errorKindOf } from '../common/errors';
 import { fetchDoc, firebase } from '../common/firebase/firebase';
 import { overNetwork } from '../common/network';
 
@@ -44,7 +44,7 @@ export async function sendPasswordReset(email: string, language: Language): Prom
   const { auth } = firebase();
   auth.languageCode = language === 'zh' ? 'zh-CN' : language;
   await overNetwork(() => sendPasswordResetEmail(auth, email)).catch((error: unknown) => {
-    if (failureOf(error) !== 'wrongLogin') throw error;
+    if (errorKindOf(error) !== 'wrongLogin') throw error;
   });
 }
 

@@ -32,7 +32,7 @@ export const account = {
       title: 'You are browsing as a guest',
       body: 'Sign in to keep a ledger, publish portfolios and post in circles.',
     },
-    signInToSave: 'Saving needs an account. What you entered will be there when you come back.',
+    signInToSave: 'This needs an account. Once you are signed in, you carry on where you left off.',
     signOut: 'Sign out',
     unsynced: {
       title: 'Sign out before syncing?',

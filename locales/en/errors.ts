@@ -30,15 +30,17 @@ export const errors = {
     overHundred: 'This can be at most 100.',
     moreThanHeld: 'This is more than you held on that date.',
   },
-  failure: {
+  errorKind: {
     unreachable: 'Ringwood cannot be reached. Check your connection and try again.',
-    refused: 'Your account may not do this at present.',
+    denied: 'Your account may not do this at present.',
     wrongLogin: 'The e-mail or the password is wrong.',
     badEmail: 'That is not a valid e-mail address.',
     emailTaken: 'That e-mail already has an account. Sign in instead.',
     weakPassword: 'That password is too easy to guess. Choose a longer one.',
     tooManyTries: 'Too many tries. Wait a few minutes and try again.',
     accountClosed: 'This account has been closed.',
+    storageFull: 'This could not be saved on the device. Free some space and try again.',
+    storageFailed: 'The device’s storage did not take this. Restart the app and try again.',
     unknown: 'That did not work. Try again in a moment.',
   },
 };

@@ -21,7 +21,7 @@ export const account: typeof english = {
   },
   account: {
     guest: { title: '你正在以游客身份浏览', body: '登录后可以记账、发布组合、参与圈子讨论。' },
-    signInToSave: '保存需要先登录，已填写的内容会为你保留。',
+    signInToSave: '此操作需要登录，登录后会为你继续，已填写的内容不会丢失。',
     signOut: '退出登录',
     unsynced: {
       title: '还未同步，确定退出？',

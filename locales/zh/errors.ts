@@ -32,15 +32,17 @@ export const errors: typeof english = {
     overHundred: '最大为 100。',
     moreThanHeld: '超过了当日持有的份额。',
   },
-  failure: {
+  errorKind: {
     unreachable: '无法连接服务器，请检查网络后重试。',
-    refused: '你的账号目前不能进行此操作。',
+    denied: '你的账号目前不能进行此操作。',
     wrongLogin: '邮箱或密码不正确。',
     badEmail: '邮箱地址无效。',
     emailTaken: '该邮箱已注册，请直接登录。',
     weakPassword: '密码太简单，请换一个更长的。',
     tooManyTries: '尝试次数过多，请几分钟后再试。',
     accountClosed: '该账号已停用。',
+    storageFull: '设备存储空间不足，未能保存。请清理后重试。',
+    storageFailed: '无法写入设备存储，请重启应用后重试。',
     unknown: '操作没有成功，请稍后再试。',
   },
 };

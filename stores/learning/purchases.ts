@@ -10,7 +10,7 @@ import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { callServer } from '@/lib/common/firebase/calls';
 import { userStorage } from '@/lib/common/device/deviceStorage';
-import { refusalReasonOf } from '@/lib/common/failures';
+import { serverReasonOf } from '@/lib/common/errors';
 import type { Billing } from '@/lib/learning/billing';
 import { uploadPendingReceipts, uploadReceipt, type ReceiptUploader } from '@/lib/learning/receipts';
 import { fetchPage, type Cursor } from '@/lib/common/firebase/pages';
@@ -38,7 +38,7 @@ function courierOf(account: Account): ReceiptUploader {
 }
 
 function purchaseErrorOf(error: unknown): PurchaseError {
-  const reason = refusalReasonOf(error);
+  const reason = serverReasonOf(error);
   return reason === 'anotherAccount' ? reason : reason ? 'unverified' : 'unconfirmed';
 }
 

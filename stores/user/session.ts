@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/core/common/dates';
 import type { Role, User } from '@/core/user/user';
 import { createLogin, fetchProfile, watchIdentity, type Identity, type Login } from '@/lib/user/auth';
-import { failureOf } from '@/lib/common/failures';
+import { errorKindOf } from '@/lib/common/errors';
 import { queryClient } from '@/lib/common/queries';
 import { storedOnDevice } from '../common/storedOnDevice';
 
@@ -73,7 +73,8 @@ export async function confirmAccount(account: Account): Promise<void> {
 export async function actAs<Result>(account: Account, write: () => Promise<Result>): Promise<Result> {
   await confirmAccount(account);
   return write().catch(async (error: unknown) => {
-    if (failureOf(error) !== 'unreachable') await queryClient.prefetchQuery({ ...profileQuery(account), staleTime: 0 });
+    if (errorKindOf(error) !== 'unreachable')
+      await queryClient.prefetchQuery({ ...profileQuery(account), staleTime: 0 });
     throw error;
   });
 }

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { circleDetail, circleIcon } from './CircleRow';
 
 export function CircleCard({ circle }: { circle: Circle }): ReactElement {

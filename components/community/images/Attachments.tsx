@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { PostTags } from '../posts/PostTags';
 import { Thumbnail, ThumbnailGrid } from './Thumbnails';
 

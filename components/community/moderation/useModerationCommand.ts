@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ModerationCommand } from '@/core/community/moderation';
 import { sendModerationCommand } from '@/stores/community/moderation';
 import { useAction, type Action } from '@/components/frame/useAction';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 /** A form passes what to do once the order is carried out, and shows a failure itself. */
 export function useModerationCommand(onDone?: () => void): Action<ModerationCommand> {

@@ -15,7 +15,7 @@ import { Input } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { Attachments } from '../images/Attachments';
 
 export function PostComposer({ account, circle }: { account: Account; circle: Circle }): ReactElement {

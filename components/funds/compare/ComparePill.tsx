@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addToTray, removeFromTray, useTrays, type TrayItem, type TrayKind } from '@/stores/funds/trays';
 import { Pill } from '@/components/ui/Pill';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function pickForComparing(t: TFunction, kind: TrayKind, item: TrayItem): void {
   if (!addToTray(kind, item)) toast(t('compare.full'), 'error');

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Prompt } from '@/components/ui/Prompt';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { COMPARED_TONES, letterAt } from './tones';
 

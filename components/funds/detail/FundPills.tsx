@@ -7,7 +7,7 @@ import { askToSignIn } from '@/components/user/account/askToSignIn';
 import { ComparePill } from '../compare/ComparePill';
 import { openCircle } from '@/components/links';
 import { Pill, PillRow } from '@/components/ui/Pill';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import type { NamedFund } from '../FundRow';
 
 export function FundPills({ fund: { code, name } }: { fund: NamedFund }): ReactElement {

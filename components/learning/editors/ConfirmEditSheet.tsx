@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Edit } from '@/core/learning/edits';
 import { useContentEdit } from '@/hooks/learning/useContentEditor';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export type ConfirmedEdit = Exclude<Edit, { action: `save${string}` | 'moveLesson' }>;
 

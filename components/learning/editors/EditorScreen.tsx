@@ -11,7 +11,7 @@ import { Choice } from '@/components/ui/forms/Choice';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { ConfirmEditSheet, type ConfirmedEdit } from './ConfirmEditSheet';
 
 interface EditorScreenProps<Entry, Fields> {

@@ -5,7 +5,7 @@ import { followSession, unfollowSession } from '@/stores/learning/reminders';
 import { useViewing, type FollowedSession } from '@/stores/learning/viewing';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function FollowSessionButton({ session }: { session: FollowedSession }): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function FollowSessionButton({ session }: { session: FollowedSession }): 
   const following = useMutation({
     mutationFn: () => followSession(t, session),
     onSuccess: (outcome) => outcome === 'set' && toast(t('live.followed.set')),
-    onError: () => toast(t('failure.unknown'), 'error'),
+    onError: () => toast(t('errorKind.unknown'), 'error'),
   });
   if (!isFollowed) return <Button icon="bell" label={t('live.follow')} onPress={() => following.mutate()} />;
   return (

@@ -9,7 +9,7 @@ import { useSession } from '@/stores/user/session';
 import { useAction } from '../../frame/useAction';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { PurchaseSheet } from './PurchaseSheet';
 
 /** The way to buy a paid course, or why there is none. Keyed by the purchase, it forgets its last try when that changes. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { restorePurchases } from '@/stores/learning/purchases';
 import { useAction, type Action } from '../../frame/useAction';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function useRestore(): Action<void> {
   const { t } = useTranslation();

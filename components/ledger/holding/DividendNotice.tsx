@@ -11,7 +11,7 @@ import { accountName } from '@/locales/text/trades';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 /** Asks about the oldest only, since reinvesting it changes what the later ones paid. */
 export function DividendNotice({

@@ -11,7 +11,7 @@ import { Choice } from '@/components/ui/forms/Choice';
 import { TextField } from '@/components/ui/forms/Input';
 import { Notice } from '../../ui/Notice';
 import { Prompt } from '../../ui/Prompt';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { Progress } from './Progress';
 
 export interface ImportSourceProps {

@@ -8,7 +8,7 @@ import { useTradeCommit } from '@/hooks/ledger/useTradeCommit';
 import { localDateTime } from '@/locales/text/times';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Pill } from '../../ui/Pill';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function UndoImportButton({ past: { atMs, trades, accounts } }: { past: PastImport }): ReactElement {
   const { t } = useTranslation();

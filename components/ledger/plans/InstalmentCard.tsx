@@ -13,7 +13,7 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ItemLine } from '../../ui/ItemLine';
 import { Tag, TagRow } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function ConfirmDraftsButton({
   drafts,

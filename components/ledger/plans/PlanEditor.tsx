@@ -13,7 +13,7 @@ import { Page } from '../../frame/Screen';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { IconButton } from '../../ui/IconButton';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { toast } from '../../ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { LedgerScreen } from '../LedgerScreen';
 import { PlanFields } from './PlanFields';
 

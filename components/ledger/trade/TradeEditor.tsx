@@ -15,7 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorText } from '@/components/ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { DeleteTradeButton } from './DeleteTradeButton';
 import { TradeFields } from './TradeFields';
 import { TradeSummary } from './TradeSummary';

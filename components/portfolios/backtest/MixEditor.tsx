@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { WeightRow } from './WeightRow';
 
 interface MixEditorProps {

@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
-import { failureOf } from '@/lib/common/failures';
+import { errorKindOf } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
 import { saveDraft } from '@/lib/portfolios/drafts';
 import { changePortfolios } from '@/stores/portfolios/portfolios';
@@ -11,7 +11,7 @@ import type { Account } from '@/stores/user/session';
 import { Button } from '@/components/ui/Button';
 import { DraftNameField } from '../editors/Fields';
 import { Sheet } from '@/components/onDemand';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 interface SaveDraftSheetProps {
   account: Account;
@@ -32,7 +32,7 @@ export function SaveDraftSheet({ account, request, onClose }: SaveDraftSheetProp
         toast(t('drafts.saved'));
         router.dismissTo('/portfolios?list=mine');
       } catch (error) {
-        setErrors({ name: t(`failure.${failureOf(error)}`) });
+        setErrors({ name: t(`errorKind.${errorKindOf(error)}`) });
       }
     },
   });

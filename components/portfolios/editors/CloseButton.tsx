@@ -5,7 +5,7 @@ import { Sheet } from '@/components/onDemand';
 import { Pill } from '@/components/ui/Pill';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { NoteField } from './Fields';
 import { useLogEntry } from './useLogEntry';
 

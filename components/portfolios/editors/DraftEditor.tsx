@@ -9,7 +9,7 @@ import { goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { useAction } from '@/components/frame/useAction';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { DraftNameField } from './Fields';
 import { MixFields, type EditorProps } from './MixScreen';
 

@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 import { ChangeTable } from '../ChangeTable';
 import { NoteField } from './Fields';
 import { portfolioHref } from '../links';

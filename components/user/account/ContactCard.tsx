@@ -6,7 +6,7 @@ import { surroundings } from '@/lib/surroundings';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function ContactCard(): ReactElement {
   const { t } = useTranslation();

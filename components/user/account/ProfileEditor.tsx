@@ -13,7 +13,7 @@ import { ErrorText } from '@/components/ui/forms/Field';
 import { TextField } from '@/components/ui/forms/Input';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function ProfileEditor({
   header,

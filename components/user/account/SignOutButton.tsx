@@ -5,7 +5,7 @@ import { useTrades } from '@/hooks/ledger/useTrades';
 import { endSignIn } from '@/lib/user/auth';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { toast } from '@/components/ui/Toasts';
+import { toast } from '@/lib/common/toast';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function SignOutButton(): ReactElement {
   const [isWarning, setIsWarning] = useState(false);
   const { mutate: signOut, isPending } = useMutation({
     mutationFn: endSignIn,
-    onError: () => toast(t('failure.unknown'), 'error'),
+    onError: () => toast(t('errorKind.unknown'), 'error'),
   });
   return (
     <>

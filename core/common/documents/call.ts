@@ -6,6 +6,6 @@ export interface Call<Request, Reply = null> {
 }
 
 /** Sent with a refusal that the app has its own words for. */
-export interface RefusalDetails {
+export interface CallErrorDetails {
   reason: string;
 }

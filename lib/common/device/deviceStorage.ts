@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { StateStorage } from 'zustand/middleware';
+import { writeToDevice } from '../errors';
 import type { KeyValue } from './keyValue';
 import { openMarketCache } from '@/lib/market/cache';
 import { surroundings } from '@/lib/surroundings';
@@ -16,7 +17,10 @@ const storage: KeyValue = {
 export const marketCache = openMarketCache(storage);
 
 /** For what the user made. When the device is full, cached market data gives way to it. */
-export const userStorage: KeyValue = { ...storage, set: (rows) => marketCache.makingRoomFor(() => storage.set(rows)) };
+export const userStorage: KeyValue = {
+  ...storage,
+  set: (rows) => writeToDevice(() => marketCache.makingRoomFor(() => storage.set(rows))),
+};
 
 export const storeStorage: StateStorage = {
   getItem: async (key) => (await userStorage.get([key]))[0],
