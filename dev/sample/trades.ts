@@ -1,6 +1,6 @@
 import { epochDay, isoDate, plusMonths, shanghaiMidnightMs, type IsoDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
-import { dividendTrade, matchDividends } from '@/core/ledger/accounting/dividends';
+import { dividendTrade, unrecordedDividends } from '@/core/ledger/accounting/dividends';
 import { replay } from '@/core/ledger/accounting/replay';
 import { pricedAt, type LedgerTrade, type TradeTerms } from '@/core/ledger/model/trade';
 import { dealingFor, type FundMarket } from '@/core/market/dealing';
@@ -41,7 +41,7 @@ export function sampleTrades(market: FundMarket, place: number): LedgerTrade[] {
       order(date, { type: 'sell', amount: null, units: mulDiv(replay(trades, market).unitsE2, 1, 3), fee: 0 });
     }
   }
-  const { unrecorded } = matchDividends({ trades, position: replay(trades, market) }, market);
+  const unrecorded = unrecordedDividends(replay(trades, market));
   for (const owed of unrecorded.slice(0, -1)) trades.push(dividendTrade(fundCode, owed, false, trades));
   return trades;
 }

@@ -29,8 +29,8 @@ function useAnalysis<Findings>(
   );
 }
 
-function useDailyResults({ trades, markets }: Partial<LedgerView> = {}): DailyResults | null {
-  return useMemo(() => (trades && markets ? dailyResultsOf(trades, markets) : null), [trades, markets]);
+function useDailyResults({ positions }: Partial<LedgerView> = {}): DailyResults | null {
+  return useMemo(() => (positions ? dailyResultsOf(positions) : null), [positions]);
 }
 
 export function useRealReturn(): Analysis<RealReturn> {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { DcaError } from '@/core/portfolios/dca/dca';
 import { formatPercent, formatUnits } from '@/core/common/format';
-import type { TradeLine } from '@/core/ledger/accounting/replay';
+import type { TradePosting } from '@/core/ledger/accounting/posting';
 import type { BacktestError } from '@/core/portfolios/backtest/backtest';
 import { WHOLE_BP } from '@/core/portfolios/mix';
 import { tradeSizeText } from './trades';
@@ -18,7 +18,7 @@ export function backtestErrorText(t: TFunction, error: BacktestError): string {
 }
 
 /** Names the sell that a change to the trade `changedId` would push past the units held. */
-export function oversellText(t: TFunction, { trade, sellableE2 }: TradeLine, changedId: string): string {
+export function oversellText(t: TFunction, { trade, sellableE2 }: TradePosting, changedId: string): string {
   const facts = { size: tradeSizeText(t, trade), date: trade.date, held: formatUnits(sellableE2) };
   return t(trade.id === changedId ? 'error.oversell' : 'error.breaksSell', facts);
 }

@@ -22,7 +22,7 @@ import { dealingFor } from '@/core/market/dealing';
 import { sum } from '@/core/common/math/sum';
 import { imported } from '../support/importing';
 import { marketOf, weekdays } from '../support/market';
-import { buy, byCode, dividend, ledgerIn, opening, sell } from '../support/trades';
+import { buy, dividend, ledgerIn, opening, sell } from '../support/trades';
 
 const RUNS = { seed: 8, numRuns: 200 };
 const FIRST_DAY = epochDay('2024-03-18');
@@ -153,7 +153,7 @@ test('holding, realised and dividend P/L add up to the total, and so do the acco
     const { total } = ledgerIn(markets, trades);
     const SIGNS = { buy: -1, opening: -1, sell: 1, cashDividend: 1, reinvestedDividend: 0 };
     const cashFen = sum(linesOf(trades), ({ trade, figures }) => SIGNS[tradeKind(trade)] * (figures?.amountFen ?? 0));
-    const calendar = profitCalendarOf(dailyResultsOf(trades, byCode(markets)));
+    const calendar = profitCalendarOf(dailyResultsOf(ledgerIn(markets, trades).positions));
     const totals = [
       total.profitFen,
       total.holdingProfitFen + total.realisedFen + total.cashDividendsFen,
@@ -174,7 +174,7 @@ test('holding, realised and dividend P/L add up to the total, and so do the acco
 
 test("with every trade inside its fund's NAVs and no opening balance, the days alone add up to the total", () => {
   const isAllDated = (trades) => {
-    const { day } = profitCalendarOf(dailyResultsOf(trades, byCode(markets)));
+    const { day } = profitCalendarOf(dailyResultsOf(ledgerIn(markets, trades).positions));
     expect(sum([...day.values()], Number)).toBe(ledgerIn(markets, trades).total.profitFen);
   };
   assert(property(ledgers(['buy', 'sell', 'cash', 'reinvested'], [0, 4, 5, 7, 13, 16, 24]), isAllDated), RUNS);

@@ -3,7 +3,8 @@ import type { EpochDay } from '@/core/common/dates';
 import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { liveItems } from '@/core/ledger/sync/merge';
 import { ledgerQueries } from '@/core/ledger/sync/queries';
-import { replayAccounts, totalAfter } from '@/core/ledger/accounting/replay';
+import { unitsAtCloseE2 } from '@/core/ledger/accounting/position';
+import { replayAccounts } from '@/core/ledger/accounting/replay';
 import { fromItemDoc, type ItemDoc } from '@/core/ledger/sync/stored';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
 import type { FundMarket } from '@/core/market/dealing';
@@ -40,5 +41,5 @@ export async function heldAfter(db: Firestore, uid: string, market: FundMarket, 
   const asked = bindQuery(ledgerQueries.tradesInFund, { fundCode: market.fund.code }, paths.user(uid));
   const { docs } = await queryOf(db, asked).get();
   const trades = liveItems(docs.map((doc) => fromItemDoc(COLLECTIONS.trades, doc.data() as TradeDoc)));
-  return replayAccounts(trades, market).some(({ position }) => totalAfter(position, 'unitsE2', day) > 0);
+  return replayAccounts(trades, market).some((position) => unitsAtCloseE2(position, day) > 0);
 }

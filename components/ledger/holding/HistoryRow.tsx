@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
 import { formatNav, formatUnits, formatYuan } from '@/core/common/format';
 import type { LedgerAccount } from '@/core/ledger/model/account';
-import type { HistoryLine, SplitLine, TradeLine } from '@/core/ledger/accounting/replay';
+import { isTradePosting, type Posting, type TradePosting } from '@/core/ledger/accounting/posting';
 import { tradeKind, type TradeKind } from '@/core/ledger/model/trade';
-import { E9 } from '@/core/common/money';
 import { withAccount } from '@/locales/text/trades';
 import { Card } from '@/components/ui/Card';
 import type { TileIcon } from '@/components/ui/IconTile';
@@ -28,7 +27,7 @@ interface RowProps<Line> {
   accounts: readonly LedgerAccount[];
 }
 
-function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: RowProps<TradeLine>): ReactElement {
+function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: RowProps<TradePosting>): ReactElement {
   const { t } = useTranslation();
   const kind = tradeKind(trade);
   const unitsE2 = figures?.unitsE2 ?? trade.units;
@@ -65,10 +64,10 @@ function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: Row
   );
 }
 
-function SplitRow({ line, accounts }: RowProps<SplitLine>): ReactElement {
+function SplitRow({ line, accounts }: RowProps<Posting>): ReactElement {
   const { t } = useTranslation();
-  const { day, splitE9, beforeE2, afterE2 } = line;
-  const detail = withAccount(t, `${isoDate(day)} · ×${splitE9 / E9}`, line, accounts, '\n');
+  const [beforeE2, afterE2] = [line.sellableE2, line.sellableE2 + line.unitsE2];
+  const detail = withAccount(t, isoDate(line.day), line, accounts, '\n');
   return (
     <Card>
       <ItemLine tileIcon={EMBLEMS.split} title={t('tradeKind.split')} detail={detail}>
@@ -81,12 +80,12 @@ function SplitRow({ line, accounts }: RowProps<SplitLine>): ReactElement {
   );
 }
 
-export function historyKey(line: HistoryLine): string {
-  return line.kind === 'trade' ? line.trade.id : `${line.accountId} ${line.day}`;
+export function historyKey(line: Posting): string {
+  return isTradePosting(line) ? line.trade.id : `${line.accountId} ${line.day}`;
 }
 
-export function HistoryRow({ line, accounts }: RowProps<HistoryLine>): ReactElement {
-  return line.kind === 'trade' ? (
+export function HistoryRow({ line, accounts }: RowProps<Posting>): ReactElement {
+  return isTradePosting(line) ? (
     <TradeRow line={line} accounts={accounts} />
   ) : (
     <SplitRow line={line} accounts={accounts} />

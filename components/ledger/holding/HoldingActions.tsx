@@ -13,8 +13,8 @@ interface HoldingActionsProps {
 
 export function HoldingActions({ code, holding, accountId }: HoldingActionsProps): ReactElement {
   const { t } = useTranslation();
-  const latest = holding?.lines.findLast((line) => line.kind === 'trade');
-  const place = { fund: code, account: accountId ?? latest?.trade.accountId };
+  const latest = holding?.lines.findLast((line) => line.trade);
+  const place = { fund: code, account: accountId ?? latest?.accountId };
   return (
     <ButtonRow>
       {!!holding?.unitsE2 && (

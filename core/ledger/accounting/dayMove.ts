@@ -3,12 +3,11 @@ import { tradingDayOnOrBefore } from '../../market/calendar';
 import { lastOrderDayBefore, type FundMarket } from '../../market/dealing';
 import type { Estimate } from '../../market/estimate';
 import type { NavSeries } from '../../market/navSeries';
-import { worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
+import { E8, E9, mulDiv, worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
 import { indexAtOrBefore } from '../../common/collections/sorted';
 import { sum } from '../../common/math/sum';
-import { throughEvent } from './dividends';
-import { totalAfter, type Position } from './replay';
-import type { LedgerTrade } from '../model/trade';
+import { postingsAfter, unitsAtCloseE2, type Position } from './position';
+import { isDividend } from './posting';
 
 /** One fund's market, with the operator's estimate if it has one. */
 export interface LiveFundMarket extends FundMarket {
@@ -31,9 +30,8 @@ function gainFen(heldE2: UnitsE2, series: NavSeries, since: EpochDay, day: Epoch
   let unitsE2 = heldE2;
   let payoutFen = 0;
   for (const event of series.events.filter((each) => each.day > since && each.day <= day)) {
-    const after = throughEvent(unitsE2, event);
-    unitsE2 = after.unitsE2;
-    payoutFen += after.payoutFen;
+    unitsE2 = mulDiv(unitsE2, event.splitE9, E9);
+    payoutFen += mulDiv(unitsE2, event.dividendE8, E8);
   }
   const openE4 = series.navE4[indexAtOrBefore(series.days, since)];
   return worthFen(unitsE2, closeE4) + payoutFen - worthFen(heldE2, openE4);
@@ -43,12 +41,7 @@ function gainFen(heldE2: UnitsE2, series: NavSeries, since: EpochDay, day: Epoch
  * What a trading day made or lost, or null when that cannot be known yet. The feed tells of a dividend only with
  * the official NAV, so an estimate counts the dividends that the user has recorded for that day.
  */
-export function dayMove(
-  position: Position,
-  unannouncedDividends: readonly LedgerTrade[],
-  market: LiveFundMarket,
-  day: EpochDay,
-): DayMove | null {
+export function dayMove(position: Position, market: LiveFundMarket, day: EpochDay): DayMove | null {
   const { fund, calendar, estimate } = market;
   const { series } = fund;
   const since = lastOrderDayBefore(market, day);
@@ -56,16 +49,18 @@ export function dayMove(
 
   const row = indexAtOrBefore(series.days, day);
   const isOfficial = series.days[row] === day;
+  const ofDay = postingsAfter(position, since).filter((posting) => posting.day <= day);
   if (fund.type === 'money') {
-    const earnedE2 = totalAfter(position, 'incomeE2', day) - totalAfter(position, 'incomeE2', since);
+    const earnedE2 = sum(ofDay, ({ kind, unitsE2 }) => (kind === 'income' ? unitsE2 : 0));
     return isOfficial ? { changeFen: worthFen(earnedE2, series.navE4[row]), estimated: false } : null;
   }
 
-  const heldE2 = totalAfter(position, 'unitsE2', since);
+  const heldE2 = unitsAtCloseE2(position, since);
   if (isOfficial) return { changeFen: gainFen(heldE2, series, since, day, series.navE4[row]), estimated: false };
 
   // Without the NAV of the trading day before, an estimate would pass off two days' move as one.
   if (!estimate || epochDay(estimate.date) !== day || since !== tradingDayOnOrBefore(calendar, day - 1)) return null;
-  const payoutFen = sum(unannouncedDividends, (trade) => (trade.date === estimate.date ? (trade.amount ?? 0) : 0));
+  const recorded = ofDay.filter((posting) => isDividend(posting) && !posting.payout && posting.day === day);
+  const payoutFen = sum(recorded, ({ trade }) => trade?.amount ?? 0);
   return { changeFen: gainFen(heldE2, series, since, day, estimate.navE4) + payoutFen, estimated: true };
 }

@@ -1,14 +1,25 @@
 import { epochDay, isoDate, shanghaiMidnightMs, type EpochDay } from '../../common/dates';
-import { lastOrderDayBefore, type FundMarket } from '../../market/dealing';
-import type { NavEvent } from '../../market/navSeries';
-import { E8, E9, mulDiv, worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
-import { indexAtOrBefore } from '../../common/collections/sorted';
+import type { Fen, NavE4 } from '../../common/money';
 import { DEFAULT_ACCOUNT_ID } from '../model/account';
-import { totalAfter, tradeLines, type Replayed } from './replay';
 import { pricedAt, type LedgerTrade, type TradeTerms } from '../model/trade';
+import type { Position } from './position';
+import type { Payout } from './posting';
 
 /** People record a dividend on its ex-date, on the day it was paid, or on the day they noticed it. */
-const MATCH_WITHIN_DAYS = 10;
+export const MATCH_WITHIN_DAYS = 10;
+
+/** Gives each of the feed's dividends its record, closest first, so that one record never covers two. */
+export function matchByDate(payouts: readonly Payout[], trades: readonly LedgerTrade[]): void {
+  if (payouts.length === 0) return;
+  const records = new Set(trades.filter((trade) => trade.type === 'dividend'));
+  const pairs = [...records].flatMap((record) => {
+    const day = epochDay(record.date);
+    const near = payouts.filter(({ exDay }) => Math.abs(exDay - day) <= MATCH_WITHIN_DAYS);
+    return near.map((payout) => ({ record, payout, gapDays: Math.abs(payout.exDay - day) }));
+  });
+  pairs.sort((a, b) => a.gapDays - b.gapDays || (a.record.id < b.record.id ? -1 : Number(a.record.id > b.record.id)));
+  for (const { record, payout } of pairs) if (!payout.record && records.delete(record)) payout.record = record;
+}
 
 export interface OwedDividend {
   accountId: string;
@@ -17,92 +28,10 @@ export interface OwedDividend {
   navE4: NavE4;
 }
 
-export interface DividendMatch {
-  /** In the feed, and not in the ledger. */
-  unrecorded: OwedDividend[];
-  /** In the ledger, and not (or not yet) in the feed. */
-  unannounced: LedgerTrade[];
-  /** In both, each with its ex-date. */
-  exDays: Map<LedgerTrade, EpochDay>;
-}
-
-/** What the units held before an event become, and what they are paid. */
-export function throughEvent(heldE2: UnitsE2, event: NavEvent): { unitsE2: UnitsE2; payoutFen: Fen } {
-  const unitsE2 = mulDiv(heldE2, event.splitE9, E9);
-  return { unitsE2, payoutFen: mulDiv(unitsE2, event.dividendE8, E8) };
-}
-
-function owedDividends({ trades, position }: Replayed, market: FundMarket): OwedDividend[] {
-  const { days, navE4, events } = market.fund.series;
-  return events
-    .map((event) => ({
-      accountId: trades[0].accountId,
-      day: event.day,
-      amountFen: throughEvent(totalAfter(position, 'unitsE2', lastOrderDayBefore(market, event.day)), event).payoutFen,
-      navE4: navE4[indexAtOrBefore(days, event.day)],
-    }))
-    .filter((owed) => owed.amountFen > 0);
-}
-
-/** Pairs the feed's dividends with the recorded ones, closest first, so that one record never covers two. */
-export function matchDividends(replayed: Replayed, market: FundMarket): DividendMatch {
-  const owed = owedDividends(replayed, market);
-  const recorded = replayed.trades.filter((trade) => trade.type === 'dividend');
-  const pairs = recorded.flatMap((trade) => {
-    const day = epochDay(trade.date);
-    const near = owed.filter((dividend) => Math.abs(dividend.day - day) <= MATCH_WITHIN_DAYS);
-    return near.map((dividend) => ({ trade, dividend, gapDays: Math.abs(dividend.day - day) }));
-  });
-
-  const unrecorded = new Set(owed);
-  const unannounced = new Set(recorded);
-  const exDays = new Map<LedgerTrade, EpochDay>();
-  for (const { trade, dividend } of pairs.sort((a, b) => a.gapDays - b.gapDays)) {
-    if (!unrecorded.has(dividend) || !unannounced.delete(trade)) continue;
-    unrecorded.delete(dividend);
-    exDays.set(trade, dividend.day);
-  }
-  return { unrecorded: [...unrecorded], unannounced: [...unannounced], exDays };
-}
-
-/** A payout above this share of a holding's value was most likely earned by units that have been sold since. */
-const LIKELY_YIELD = 0.25;
-
-/** A late record is known for a dividend of the feed by an amount this near. */
-const LIKE_AMOUNT_SHARE = 0.05;
-
-/**
- * The day on which each recorded dividend was earned: its ex-date, however late it was recorded. One that the feed
- * lacks stays on its own day, unless too little was held by then: it then goes back to the sell of what earned it.
- */
-export function earningDays(replayed: Replayed, market: FundMarket): Map<LedgerTrade, EpochDay> {
-  const { exDays, unrecorded, unannounced } = matchDividends(replayed, market);
-  if (unannounced.length === 0) return exDays;
-  const { position } = replayed;
-  const { days, navE4 } = market.fund.series;
-  const heldFenBefore = (day: EpochDay): Fen => {
-    const eve = lastOrderDayBefore(market, day);
-    return worthFen(totalAfter(position, 'unitsE2', eve), navE4[indexAtOrBefore(days, eve)] ?? 0);
-  };
-  // Latest first, without those that a later one of a larger holding outdoes.
-  let sells: { day: EpochDay; heldFen: Fen }[] = [];
-  for (const { trade, day, figures, state, replacedE2 } of tradeLines(position)) {
-    if (state !== 'settled' || !figures || trade.type === 'buy' || exDays.has(trade)) continue;
-    const heldFen = heldFenBefore(day);
-    const choices = [{ day, heldFen }, ...sells.filter((sell) => sell.heldFen > heldFen)];
-    if (trade.type === 'sell') {
-      sells = choices;
-      continue;
-    }
-    const amountFen = figures.amountFen - replacedE2;
-    const owed = unrecorded
-      .filter((each) => each.day < day && Math.abs(each.amountFen - amountFen) <= LIKE_AMOUNT_SHARE * amountFen)
-      .at(-1);
-    if (owed) unrecorded.splice(unrecorded.indexOf(owed), 1);
-    const earner = choices.find((each) => each.heldFen * LIKELY_YIELD >= amountFen) ?? choices[choices.length - 1];
-    exDays.set(trade, (owed ?? earner).day);
-  }
-  return exDays;
+export function unrecordedDividends({ accountId, payouts }: Position): OwedDividend[] {
+  return payouts
+    .filter(({ earnedFen, record }) => earnedFen > 0 && !record)
+    .map(({ exDay, earnedFen, navE4 }) => ({ accountId, day: exDay, amountFen: earnedFen, navE4 }));
 }
 
 /** The same on every device, so that two which both record a dividend make one trade. */

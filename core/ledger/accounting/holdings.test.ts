@@ -13,7 +13,7 @@ const navAt = (nav, fund) =>
     ],
     fund,
   );
-const statesOf = (holding) => holding.lines.map((line) => line.state ?? line.kind);
+const statesOf = (holding) => holding.lines.map((line) => (line.trade ? line.state : line.kind));
 
 describeInBothZones('a holding', () => {
   test('10,000 with a fee of 15 at 1.5 is 6,656.67 units that cost 10,000', () => {
@@ -188,7 +188,7 @@ test('P/L is value less net cost, whatever the trades and the order they are lis
 
   const addsUp = ([trades, shuffled]) => {
     const holding = holdingIn(market, trades);
-    const counted = holding.lines.filter((line) => line.state === 'settled').map((line) => line.trade);
+    const counted = holding.lines.filter((line) => line.trade && line.state === 'settled').map((line) => line.trade);
     const paidFen = ({ type, units, amount }) =>
       type === 'buy' ? amount : type === 'sell' || units === 0 ? -amount : 0;
     expect(holding.profitFen).toBe(counted.reduce((left, trade) => left - paidFen(trade), holding.marketValueFen));

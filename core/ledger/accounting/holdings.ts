@@ -6,8 +6,10 @@ import type { FundSeries } from '../../market/navSeries';
 import { E4, mulDiv, worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
 import { sum } from '../../common/math/sum';
 import { dayMove, latestQuotedDay, type DayMove, type LiveFundMarket } from './dayMove';
-import { matchDividends, type OwedDividend } from './dividends';
-import { replayAccounts, totalAfter, type HistoryLine, type Replayed, type TradeLine } from './replay';
+import { unrecordedDividends, type OwedDividend } from './dividends';
+import { unitsAtCloseE2, type Position } from './position';
+import type { Posting } from './posting';
+import { replayAccounts } from './replay';
 import type { LedgerTrade } from '../model/trade';
 
 /** P/L and its three parts. What needs a NAV is null without one. */
@@ -36,7 +38,7 @@ export interface Holding extends Valuation {
   pendingCount: number;
   oversoldCount: number;
   /** Of all its accounts, oldest first. */
-  lines: HistoryLine[];
+  lines: Posting[];
 }
 
 export interface LedgerDay {
@@ -54,13 +56,14 @@ export interface Ledger {
   unknownFundCodes: string[];
   /** Over the funds that can be valued. */
   total: Valuation;
+  positions: Position[];
   unvaluedCount: number;
   day: LedgerDay | null;
 }
 
 interface ReplayedFund {
   market: LiveFundMarket;
-  accounts: Replayed[];
+  accounts: Position[];
 }
 
 function valuation(
@@ -97,7 +100,7 @@ function totalOf(parts: readonly Valuation[]): Valuation {
 function isHeldOn(day: EpochDay, { accounts, market }: ReplayedFund): boolean {
   const wasDealt = (market.fund.series.days.at(-1) ?? -Infinity) >= day;
   const eve = wasDealt ? lastOrderDayBefore(market, day) : day - 1;
-  return accounts.some(({ position }) => position.unitsE2 > 0 || totalAfter(position, 'unitsE2', eve) > 0);
+  return accounts.some((position) => position.unitsE2 > 0 || unitsAtCloseE2(position, eve) > 0);
 }
 
 /** Whether a day's move is known depends on the fund alone, so its accounts all have one or all have none. */
@@ -107,19 +110,22 @@ function combinedMove(moves: readonly (DayMove | null)[]): DayMove | null {
 
 /** Each account is valued by itself, so that the accounts' subtotals add up to the combined view. */
 function holdingOf(replayed: ReplayedFund, day: EpochDay | null): Holding {
-  const { market, accounts } = replayed;
-  const positions = accounts.map(({ position }) => position);
+  const { market, accounts: positions } = replayed;
   const navE4 = market.fund.series.navE4.at(-1) ?? null;
-  const total = totalOf(positions.map((position) => valuation(marketValueFen(position.unitsE2, navE4), position)));
+  const total = totalOf(
+    positions.map((position) =>
+      valuation(marketValueFen(position.unitsE2, navE4), {
+        ...position,
+        realisedFen: position.cashFen + position.costFen - position.cashDividendsFen,
+      }),
+    ),
+  );
   const unitsE2 = sum(positions, (position) => position.unitsE2);
-  const matches = accounts.map((account) => matchDividends(account, market));
   const isInDay = day !== null && isHeldOn(day, replayed);
-  const move = isInDay
-    ? combinedMove(positions.map((position, place) => dayMove(position, matches[place].unannounced, market, day)))
-    : null;
-  const lines = new Array<HistoryLine>().concat(...positions.map((position) => position.lines));
+  const move = isInDay ? combinedMove(positions.map((position) => dayMove(position, market, day))) : null;
+  const lines = positions.flatMap(({ postings }) => postings.filter(({ kind }) => kind !== 'income'));
   if (positions.length > 1) lines.sort((a, b) => a.day - b.day);
-  const unsettled = lines.filter((line): line is TradeLine => line.kind === 'trade' && line.state !== 'settled');
+  const unsettled = lines.filter((line) => line.state !== 'settled');
   const pendingCount = unsettled.filter((line) => line.state === 'pending').length;
   return {
     ...total,
@@ -131,7 +137,7 @@ function holdingOf(replayed: ReplayedFund, day: EpochDay | null): Holding {
     incomeE2: sum(positions, (position) => position.incomeE2),
     move,
     leftOutOfDay: isInDay && move === null,
-    unrecordedDividends: matches.flatMap((match) => match.unrecorded).sort((a, b) => a.day - b.day),
+    unrecordedDividends: positions.flatMap(unrecordedDividends).sort((a, b) => a.day - b.day),
     pendingCount,
     oversoldCount: unsettled.length - pendingCount,
     lines,
@@ -178,6 +184,9 @@ export function ledgerOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<st
     holdings,
     unknownFundCodes: byFund.map(([code]) => code).filter((code) => !markets.has(code)),
     total: totalOf(valued),
+    positions: funds.flatMap(({ market, accounts }) =>
+      valued.some(({ fund }) => fund === market.fund) ? accounts : [],
+    ),
     unvaluedCount: byFund.length - valued.length,
     day: day === null ? null : dayTotal(holdings, day),
   };

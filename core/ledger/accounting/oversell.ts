@@ -1,12 +1,13 @@
 import type { FundMarket } from '../../market/dealing';
 import type { UnitsE2 } from '../../common/money';
 import { kept, liveItems, type Version } from '../sync/merge';
-import { replayAccounts, tradeLines, type TradeLine } from './replay';
+import { isTradePosting, type TradePosting } from './posting';
+import { replayAccounts } from './replay';
 import type { LedgerTrade } from '../model/trade';
 
-function linesOf(trades: readonly LedgerTrade[], market: FundMarket): TradeLine[] {
+function linesOf(trades: readonly LedgerTrade[], market: FundMarket): TradePosting[] {
   const own = trades.filter((trade) => trade.fundCode === market.fund.code);
-  return replayAccounts(own, market).flatMap(({ position }) => tradeLines(position));
+  return replayAccounts(own, market).flatMap(({ postings }) => postings.filter(isTradePosting));
 }
 
 function withChanges(trades: readonly LedgerTrade[], changes: readonly Version<LedgerTrade>[]): LedgerTrade[] {
@@ -14,7 +15,7 @@ function withChanges(trades: readonly LedgerTrade[], changes: readonly Version<L
   return trades.filter((other) => !changed.has(other.id)).concat(liveItems(changes));
 }
 
-export function oversoldLines(trades: readonly LedgerTrade[], market: FundMarket): TradeLine[] {
+export function oversoldLines(trades: readonly LedgerTrade[], market: FundMarket): TradePosting[] {
   return linesOf(trades, market).filter((line) => line.state === 'oversold');
 }
 
@@ -26,7 +27,7 @@ export function sellBrokenBy(
   changes: readonly Version<LedgerTrade>[],
   trades: readonly LedgerTrade[],
   market: FundMarket,
-): TradeLine | null {
+): TradePosting | null {
   const broken = oversoldLines(withChanges(trades, changes), market);
   if (broken.length === 0) return null;
   const excused = new Set(oversoldLines(trades, market).map((line) => line.trade.id));

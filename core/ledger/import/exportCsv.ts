@@ -4,7 +4,7 @@ import { decimalText } from '../../common/typedNumber';
 import type { LedgerAccount } from '../model/account';
 import type { Layout } from './read/layout';
 import { AFTER_CUTOFF } from './cells/wordCells';
-import { inReplayOrder } from '../accounting/steps';
+import { inReplayOrder } from '../accounting/events';
 import { orderDay, type LedgerTrade } from '../model/trade';
 
 const HEADER = 'date,fundCode,type,amount,units,nav,fee,account';

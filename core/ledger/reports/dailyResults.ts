@@ -1,21 +1,19 @@
+import { recordOf } from '../../common/collections/records';
+import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
 import type { EpochDay } from '../../common/dates';
 import type { CashFlow } from '../../common/math/irr';
-import { groupBy } from '../../common/collections/groupBy';
-import type { Calendar } from '../../market/calendar';
-import { predatesHistory, type FundMarket } from '../../market/dealing';
 import { worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
-import { recordOf } from '../../common/collections/records';
-import { indexAtOrAfter } from '../../common/collections/sorted';
-import { earningDays } from '../accounting/dividends';
-import { replayAccounts, tradeLines, type Replayed } from '../accounting/replay';
-import { tradeKind, type LedgerTrade, type TradeKind } from '../model/trade';
+import type { Calendar } from '../../market/calendar';
+import { predatesHistory } from '../../market/dealing';
+import type { Position } from '../accounting/position';
+import { isDividend, type Posting } from '../accounting/posting';
 
 /**
  * In fen, for each day of the calendar. `buying` and `selling` are the parts of `profit` that the day's own trades made,
  * which are mostly their fees. `sold` is the value of the units sold.
- * `lingering` is money-fund value that was sold, but still earned over the days off before.
+ * `soldButEarning` is money-fund value that was sold, but still earned over the days off before.
  */
-const MEASURES = ['profit', 'buying', 'selling', 'paid', 'sold', 'valueChange', 'lingering'] as const;
+const MEASURES = ['profit', 'buying', 'selling', 'paid', 'sold', 'valueChange', 'soldButEarning'] as const;
 
 export interface DailyResults extends Record<(typeof MEASURES)[number], Float64Array> {
   calendar: Calendar;
@@ -30,103 +28,111 @@ export interface DailyResults extends Record<(typeof MEASURES)[number], Float64A
   valueDay: EpochDay;
 }
 
-/** A settled trade, or with `early` a dividend's change of units moving to its ex-date. */
-interface Entry {
-  kind: TradeKind | 'early';
-  /** It counts from the first NAV on or after this day. */
-  day: EpochDay;
-  /** The day that its cash moved, if that is not the day of that NAV. */
-  cashDay?: EpochDay;
-  amountFen: Fen;
+/** What some postings add up to at one NAV. */
+interface DayTotals extends Record<'cashFen' | 'buyingFen' | 'sellingFen' | 'paidFen' | 'soldFen', Fen> {
   unitsE2: UnitsE2;
 }
 
-/** A dividend counts on its ex-date, when the NAV falls by it, whichever day the user recorded it on. */
-function entriesOf(replayed: Replayed, market: FundMarket): Entry[] {
-  const exDays = earningDays(replayed, market);
-  return tradeLines(replayed.position)
-    .flatMap(({ trade, day, state, figures, replacedE2 }): Entry[] => {
-      if (state !== 'settled' || !figures) return [];
-      const { amountFen, unitsE2 } = figures;
-      const [kind, exDay = day] = [tradeKind(trade), exDays.get(trade)];
-      const early = (addedE2: UnitsE2): Entry[] => [
-        { kind: 'early', day: exDay, amountFen: 0, unitsE2: addedE2 },
-        { kind: 'early', day, amountFen: 0, unitsE2: -addedE2 },
-      ];
-      if (kind === 'reinvestedDividend') return early(unitsE2 - replacedE2);
-      const hasOwnDay = kind === 'cashDividend' || (kind !== 'opening' && predatesHistory(market, day));
-      const entry = { kind, day: exDay, cashDay: hasOwnDay ? day : undefined, amountFen, unitsE2 };
-      return replacedE2 > 0 ? [entry, ...early(-replacedE2)] : [entry];
-    })
-    .sort((a, b) => a.day - b.day);
+const NO_POSTINGS: DayTotals = { unitsE2: 0, cashFen: 0, buyingFen: 0, sellingFen: 0, paidFen: 0, soldFen: 0 };
+
+/** A payout above this share of a holding's value was most likely earned by units that have been sold since. */
+const MAX_LIKELY_YIELD = 0.25;
+
+/**
+ * A dividend counts on its ex-date, when the NAV falls by it, whichever day it was recorded on. One that the feed lacks
+ * goes back to the latest posting before which enough was held to earn it.
+ */
+function earningDay({ postings, market }: Position, place: number): EpochDay {
+  const posting = postings[place];
+  if (posting.payout || !isDividend(posting)) return posting.payout?.exDay ?? posting.day;
+  const { days, navE4 } = market.fund.series;
+  const eveNavE4 = (day: EpochDay): NavE4 => navE4[indexAtOrBefore(days, day - 1)] ?? 0;
+  const gainFen = posting.cashFen + worthFen(posting.unitsE2, eveNavE4(posting.day));
+  for (let earlier = place; earlier >= 0; earlier--) {
+    const { day, sellableE2 } = postings[earlier];
+    const opensItsDay = postings[earlier - 1]?.day !== day;
+    if (opensItsDay && worthFen(sellableE2, eveNavE4(day)) * MAX_LIKELY_YIELD >= gainFen) return day;
+  }
+  return posting.day;
 }
 
-function addPosition(results: DailyResults, replayed: Replayed, market: FundMarket): void {
-  const { calendar } = results;
-  const { days, navE4: navs } = market.fund.series;
-  const { past, unitsE2: heldE2 } = replayed.position;
-  const entries = entriesOf(replayed, market);
-  if (entries.length === 0) return;
-  let [next, earlyE2, valueFen] = [0, 0, 0];
-  let [cashFen, buyingFen, sellingFen, paidFen, soldFen] = [0, 0, 0, 0, 0];
-
-  /** Takes the entries up to a day, at a NAV. Past the last NAV, cash moves on the entry's own day. */
-  function settleUpTo(day: EpochDay, navE4: NavE4): void {
-    cashFen = buyingFen = sellingFen = paidFen = soldFen = 0;
-    for (; next < entries.length && entries[next].day <= day; next++) {
-      const { kind, amountFen, unitsE2, cashDay = day === Infinity ? entries[next].day : day } = entries[next];
-      if (kind === 'early') {
-        earlyE2 += unitsE2;
-        continue;
-      }
-      const worth = navE4 ? worthFen(unitsE2, navE4) : amountFen;
-      const amount = kind === 'opening' ? -worth : kind === 'buy' ? -amountFen : amountFen;
-      results.flows.push({ day: cashDay, amount });
-      cashFen += amount;
-      paidFen += Math.max(0, -amount);
-      if (kind === 'opening') results.undatedFen += worth - amountFen;
-      if (kind === 'buy') buyingFen += worth - amountFen;
-      if (kind === 'sell') [sellingFen, soldFen] = [sellingFen + amountFen - worth, soldFen + worth];
+function addUp(results: DailyResults, postings: readonly Posting[], navE4: NavE4 | undefined): DayTotals {
+  const totals = { ...NO_POSTINGS };
+  for (const posting of postings) {
+    const { kind, day, unitsE2 } = posting;
+    totals.unitsE2 += unitsE2;
+    if (posting.cashFen === 0) continue;
+    const valueFen = navE4 ? worthFen(unitsE2, navE4) : -posting.cashFen;
+    const cashFen = kind === 'opening' ? -valueFen : posting.cashFen;
+    results.undatedFen += posting.cashFen - cashFen;
+    results.flows.push({ day, amount: cashFen });
+    totals.cashFen += cashFen;
+    if (unitsE2 > 0) {
+      totals.paidFen -= cashFen;
+      totals.buyingFen += valueFen + cashFen;
+    } else if (!isDividend(posting)) {
+      totals.soldFen -= valueFen;
+      totals.sellingFen += valueFen + cashFen;
     }
   }
+  return totals;
+}
 
-  let isCatchingUp = predatesHistory(market, entries[0].day);
-  let [place, step] = [0, -1];
-  for (let row = indexAtOrAfter(days, entries[0].day); row < days.length; row++) {
+function addPosition(results: DailyResults, position: Position): void {
+  const { calendar } = results;
+  const { market } = position;
+  const { days, navE4 } = market.fund.series;
+  const queue = position.postings
+    .map((posting, place) => ({ posting, day: earningDay(position, place) }))
+    .filter(({ posting }) => posting.unitsE2 !== 0 || posting.cashFen !== 0)
+    .sort((a, b) => a.day - b.day);
+  if (queue.length === 0) return;
+  let [next, heldE2, valueFen, place] = [0, 0, 0, 0];
+
+  function takeUpTo(day: EpochDay, closeE4: NavE4 | undefined): DayTotals {
+    const first = next;
+    while (next < queue.length && queue[next].day <= day) next++;
+    if (next === first) return NO_POSTINGS;
+    const postings = queue.slice(first, next).map(({ posting }) => posting);
+    return addUp(results, postings, closeE4);
+  }
+
+  let isBeforeHistory = predatesHistory(market, queue[0].day);
+  let totals = NO_POSTINGS;
+  for (let row = indexAtOrAfter(days, queue[0].day); row < days.length; row++) {
     const day = days[row];
     while (calendar[place] < day) place++;
     if (calendar[place] !== day) continue;
-    while (past.days[step + 1] <= day) step++;
-    if (market.fund.type === 'money' && calendar[place - 1] < day - 1) results.lingering[place] += soldFen;
+    if (market.fund.type === 'money' && calendar[place - 1] < day - 1) results.soldButEarning[place] += totals.soldFen;
 
-    const nextBefore = next;
-    settleUpTo(day, navs[row]);
-    const changeFen = worthFen((past.unitsE2[step] ?? 0) + earlyE2, navs[row]) - valueFen;
-    if (valueFen === 0 && changeFen === 0 && next === nextBefore) continue;
+    totals = takeUpTo(day, navE4[row]);
+    heldE2 += totals.unitsE2;
+    const changeFen = worthFen(heldE2, navE4[row]) - valueFen;
+    if (valueFen === 0 && changeFen === 0 && totals === NO_POSTINGS) continue;
     valueFen += changeFen;
     results.isValued[place] = 1;
     results.valueChange[place] += changeFen;
-    if (isCatchingUp) results.undatedFen += changeFen + cashFen;
+    if (isBeforeHistory) results.undatedFen += changeFen + totals.cashFen;
     else {
-      results.profit[place] += changeFen + cashFen;
-      results.buying[place] += buyingFen;
-      results.selling[place] += sellingFen;
-      results.sold[place] += soldFen;
-      results.paid[place] += paidFen;
+      results.profit[place] += changeFen + totals.cashFen;
+      results.buying[place] += totals.buyingFen;
+      results.selling[place] += totals.sellingFen;
+      results.sold[place] += totals.soldFen;
+      results.paid[place] += totals.paidFen;
     }
-    isCatchingUp = false;
+    isBeforeHistory = false;
   }
 
-  const latestE4 = navs.at(-1) ?? 0;
-  settleUpTo(Infinity, latestE4);
-  results.undatedFen += worthFen(heldE2, latestE4) - valueFen + cashFen;
-  results.valueFen += worthFen(heldE2, latestE4);
-  if (heldE2 > 0) results.valueDay = Math.max(results.valueDay, days[days.length - 1]);
+  const { cashFen } = takeUpTo(Infinity, navE4.at(-1));
+  const latestFen = worthFen(position.unitsE2, navE4.at(-1) ?? 0);
+  results.undatedFen += latestFen - valueFen + cashFen;
+  results.valueFen += latestFen;
+  if (position.unitsE2 > 0) results.valueDay = Math.max(results.valueDay, days[days.length - 1]);
 }
 
-/** A ledger's P/L, day by day. Like its total, it leaves out a fund that cannot be valued. */
-export function dailyResultsOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<string, FundMarket>): DailyResults {
-  const calendar = [...markets.values()].at(0)?.calendar ?? [];
+/** The positions' P/L, day by day. */
+export function dailyResultsOf(positions: readonly Position[]): DailyResults {
+  const calendar = positions.at(0)?.market.calendar ?? [];
   const results: DailyResults = {
     ...recordOf(MEASURES, () => new Float64Array(calendar.length)),
     calendar,
@@ -136,13 +142,7 @@ export function dailyResultsOf(trades: readonly LedgerTrade[], markets: Readonly
     valueFen: 0,
     valueDay: 0,
   };
-  for (const [code, own] of groupBy(trades, (trade) => trade.fundCode)) {
-    const market = markets.get(code);
-    if (!market) continue;
-    const accounts = replayAccounts(own, market);
-    if (market.fund.series.days.length > 0 || accounts.every(({ position }) => position.unitsE2 === 0))
-      for (const account of accounts) addPosition(results, account, market);
-  }
+  for (const position of positions) addPosition(results, position);
   results.flows.sort((a, b) => a.day - b.day);
   return results;
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
-import { buy, byCode, dividend, opening, sell } from '@/test/support/trades';
+import { buy, dividend, ledgerIn, opening, sell } from '@/test/support/trades';
 import { epochDay } from '../../common/dates';
 import { dailyResultsOf } from './dailyResults';
 import { profitCalendarOf, weeksOf } from './profitCalendar';
@@ -12,7 +12,7 @@ const benchmarkOf = (rows) => ({
 });
 
 function studied(markets, trades, benchmark = null) {
-  const results = dailyResultsOf(trades, byCode([markets].flat()));
+  const results = dailyResultsOf(ledgerIn([markets].flat(), trades).positions);
   const [real, calendar] = [realReturnOf(results, benchmark), profitCalendarOf(results)];
   return { ...real, ...calendar, twr: real?.timeWeighted.values.at(-1) - 1, days: Object.fromEntries(calendar.day) };
 }
@@ -124,7 +124,7 @@ test('a fund with no NAV on a day stays at its last value, and a pending trade c
     { '2024-03-01': 0, '2024-03-04': 1000, '2024-03-05': -2000 },
     expect.closeTo(-0.05, 12),
   ]);
-  expect(realReturnOf(dailyResultsOf([pending], byCode([home])), null)).toBeNull();
+  expect(realReturnOf(dailyResultsOf(ledgerIn([home], [pending]).positions), null)).toBeNull();
 });
 
 test('a month that starts on a Saturday has no empty first week', () => {

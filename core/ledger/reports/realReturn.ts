@@ -35,7 +35,7 @@ export interface RealReturn {
  * out a small holding's return, and a switch would count its money twice.
  */
 function timeWeightedCurve(results: DailyResults): Curve {
-  const { calendar, isValued, profit, buying, selling, paid, sold, valueChange, lingering } = results;
+  const { calendar, isValued, profit, buying, selling, paid, sold, valueChange, soldButEarning } = results;
   const curve = { days: [] as EpochDay[], values: [] as number[] };
   let [heldFen, growth] = [0, 1];
   const extend = (day: EpochDay): void => {
@@ -46,7 +46,7 @@ function timeWeightedCurve(results: DailyResults): Curve {
     if (!isValued[place]) return;
     if (curve.days.length === 0) extend(day - 1);
     const marketFen = profit[place] - buying[place] - selling[place];
-    const earningFen = heldFen + lingering[place];
+    const earningFen = heldFen + soldButEarning[place];
     // Units can be sold on the day that they are bought.
     const beforeSellsFen = Math.max(heldFen + marketFen, sold[place]);
     const withBuysFen = beforeSellsFen - sold[place] + paid[place];

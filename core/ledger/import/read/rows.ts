@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../../common/dates';
 import { ACCOUNT_NAME_MAX_LENGTH } from '../../model/account';
-import type { TradeLine } from '../../accounting/replay';
+import type { TradePosting } from '../../accounting/posting';
 import { EARLIEST_TRADE_DATE, type TradeTerms } from '../../model/trade';
 import type { Field } from '../cells/columns';
 import type { Conventions } from './conventions';
@@ -30,7 +30,7 @@ export type RowError =
   | { of: 'row'; fault: RowErrorReason }
   | ({ of: 'double' } & Duplicate)
   | { of: 'fund'; code: string }
-  | { of: 'sell'; line: TradeLine; isOwn: boolean };
+  | { of: 'sell'; line: TradePosting; isOwn: boolean };
 
 export interface RefusedRow {
   line: Line;

@@ -2,7 +2,7 @@ import type { IsoDate } from '../../../common/dates';
 import { groupBy } from '../../../common/collections/groupBy';
 import { dealingFor, type FundMarket } from '../../../market/dealing';
 import { mayShareAccount } from '../../model/account';
-import { inReplayOrder } from '../../accounting/steps';
+import { inReplayOrder } from '../../accounting/events';
 import { CONFIRMED_WITHIN_DAYS, dealingPlace, orderDay, standsFor, type LedgerTrade } from '../../model/trade';
 import type { Unmatched } from './alreadyImported';
 

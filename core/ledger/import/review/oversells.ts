@@ -1,6 +1,6 @@
 import type { FundMarket } from '../../../market/dealing';
 import { oversoldLines } from '../../accounting/oversell';
-import type { TradeLine } from '../../accounting/replay';
+import type { TradePosting } from '../../accounting/posting';
 import { orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
 
 /** The largest count up to `most` that fits, where none is taken to. Each try is a replay, so it halves the range. */
@@ -23,19 +23,19 @@ export function refusedSells(
   added: readonly LedgerTrade[],
   ledger: readonly LedgerTrade[],
   market: FundMarket,
-): Map<LedgerTrade, TradeLine> {
-  const refused = new Map<LedgerTrade, TradeLine>();
+): Map<LedgerTrade, TradePosting> {
+  const refused = new Map<LedgerTrade, TradePosting>();
   const takesUnits = (trade: LedgerTrade): boolean =>
     trade.type === 'sell' || (market.fund.type === 'money' && tradeKind(trade) === 'cashDividend');
   if (!added.some(takesUnits)) return refused;
   const excused = new Set(oversoldLines(ledger, market).map(({ trade }) => trade));
   const accepted = new Set(added);
-  function refuse(sell: LedgerTrade, line: TradeLine): void {
+  function refuse(sell: LedgerTrade, line: TradePosting): void {
     accepted.delete(sell);
     refused.set(sell, line);
   }
 
-  function makeRoomFor(line: TradeLine): LedgerTrade[] {
+  function makeRoomFor(line: TradePosting): LedgerTrade[] {
     const isRival = (trade: LedgerTrade): boolean =>
       takesUnits(trade) && trade.accountId === line.trade.accountId && orderDay(trade) <= line.day;
     const rivals = [...accepted].filter(isRival);

@@ -1,0 +1,103 @@
+import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
+import { epochDay, type EpochDay } from '../../common/dates';
+import { E9, type NavE4 } from '../../common/money';
+import { tradingDayOnOrBefore } from '../../market/calendar';
+import { dealingFor, type FundMarket } from '../../market/dealing';
+import { orderDay, tradeKind, type LedgerTrade, type TradeKind } from '../model/trade';
+import type { Payout } from './posting';
+
+/** `order` is the day, then the place within the day, as one number that sorts. */
+interface Timed {
+  day: EpochDay;
+  order: number;
+}
+
+export type TradeEvent = Timed & { kind: TradeKind; trade: LedgerTrade; publishedE4: NavE4 | null };
+export type SplitEvent = Timed & { kind: 'split'; splitE9: number };
+export type PayoutEvent = Timed & { kind: 'payout'; payout: Payout };
+export type IncomeEvent = Timed & { kind: 'income'; row: number };
+
+/** Anything that changes a holding: the user's trades, and the feed's splits, dividends and money-fund income. */
+export type LedgerEvent = TradeEvent | SplitEvent | PayoutEvent | IncomeEvent;
+
+const PLACE_IN_DAY: Record<LedgerEvent['kind'], number> = {
+  split: 1,
+  payout: 2,
+  income: 2,
+  cashDividend: 3,
+  reinvestedDividend: 3,
+  opening: 4,
+  buy: 4,
+  sell: 6,
+};
+
+const PLACES = 8;
+const DAYS = 100_000;
+
+/** The feed's events open a day. Its trades follow by order date, so that Saturday's come before Monday's own. */
+function orderOf(day: EpochDay, place: number, orderedDay = 0): number {
+  return (day * DAYS + orderedDay) * PLACES + place;
+}
+
+function tradeEvent(trade: LedgerTrade, market: FundMarket): TradeEvent {
+  const kind = tradeKind(trade);
+  if (kind === 'opening') {
+    // Units held on a Saturday were held at Friday's close, so they take part in Monday's events.
+    const day = tradingDayOnOrBefore(market.calendar, epochDay(trade.date)) ?? epochDay(trade.date);
+    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], day), trade, publishedE4: null };
+  }
+  const ordered = orderDay(trade);
+  const dealing = dealingFor(market, ordered);
+  const day = dealing?.day ?? ordered;
+  return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], ordered), trade, publishedE4: dealing?.navE4 ?? null };
+}
+
+/** A money fund pays through its daily income instead. */
+export function payoutsOf({ fund }: FundMarket): Payout[] {
+  const { days, navE4, events } = fund.series;
+  return events
+    .filter(({ dividendE8 }) => dividendE8 > 0 && fund.type !== 'money')
+    .map(({ day, dividendE8 }) => ({
+      exDay: day,
+      dividendE8,
+      navE4: navE4[indexAtOrBefore(days, day)],
+      earnedFen: 0,
+      record: null,
+    }));
+}
+
+function feedEvents({ fund }: FundMarket, payouts: readonly Payout[], since: EpochDay): LedgerEvent[] {
+  const { days } = fund.series;
+  const events: LedgerEvent[] = [];
+  for (const { day, splitE9 } of fund.series.events)
+    if (splitE9 !== E9) events.push({ kind: 'split', day, order: orderOf(day, PLACE_IN_DAY.split), splitE9 });
+  for (const payout of payouts)
+    events.push({ kind: 'payout', day: payout.exDay, order: orderOf(payout.exDay, PLACE_IN_DAY.payout), payout });
+  for (let row = indexAtOrAfter(days, since); fund.type === 'money' && row < days.length; row++)
+    events.push({ kind: 'income', day: days[row], order: orderOf(days[row], PLACE_IN_DAY.income), row });
+  return events;
+}
+
+type OrderedTrade = Pick<TradeEvent, 'order' | 'trade'>;
+
+function byOrderThenEntry(a: OrderedTrade, b: OrderedTrade): number {
+  return a.order - b.order || a.trade.createdAt - b.trade.createdAt || (a.trade.id < b.trade.id ? -1 : 1);
+}
+
+export function inReplayOrder(trades: readonly LedgerTrade[]): LedgerTrade[] {
+  return trades
+    .map((trade) => ({ trade, order: orderOf(orderDay(trade), PLACE_IN_DAY[tradeKind(trade)]) }))
+    .sort(byOrderThenEntry)
+    .map(({ trade }) => trade);
+}
+
+/** By date, then by place in the day, then by time of entry, then by id. */
+export function eventsOf(
+  trades: readonly LedgerTrade[],
+  market: FundMarket,
+  payouts: readonly Payout[],
+): LedgerEvent[] {
+  const own: LedgerEvent[] = trades.map((trade) => tradeEvent(trade, market)).sort(byOrderThenEntry);
+  const fromFeed = feedEvents(market, payouts, own[0].day);
+  return fromFeed.length === 0 ? own : own.concat(fromFeed).sort((a, b) => a.order - b.order);
+}
