@@ -25,6 +25,16 @@ const zones = [
   zone([...PHONE, 'core', 'backend'], TOOLING, 'What ships imports nothing from dev/, test/ or bench/.'),
 ];
 
+// A promise must be awaited, voided or caught (no-floating-promises). So forbidding the last two outside effects and
+// the write hooks, and async handlers too, leaves a tap no other way to start a write. Refreshing is not a write.
+const INSIDE_HOOK = 'CallExpression[callee.name=/^use(Write|AsyncAction|Effect|LayoutEffect)$/] *';
+const WRITES_OUTSIDE_HOOK = [
+  'ImportSpecifier[imported.name="useMutation"]',
+  'Property[key.name=/^on[A-Z]/] > :function[async=true]',
+  `:function UnaryExpression[operator="void"] > CallExpression[callee.type="Identifier"][callee.name!=/^(refresh|retry|submitForm|setValues)/]:not(${INSIDE_HOOK})`,
+  `:matches(ExpressionStatement, UnaryExpression) > CallExpression[callee.property.name=/^(then|catch|finally)$/]:not(${INSIDE_HOOK})`,
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '.expo', '.local', 'test-results', 'expo-env.d.ts']),
   expo,
@@ -52,6 +62,19 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { patterns: [{ regex: '^@?firebase', message: 'Only lib talks to Firebase.' }] },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'components/**', 'hooks/**'],
+    ignores: ['hooks/common/useAsyncAction.ts', '**/ledger/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...WRITES_OUTSIDE_HOOK.map((selector) => ({
+          selector,
+          message: 'Start a write with useWrite, or with useAsyncAction if it needs no account.',
+        })),
       ],
     },
   },

@@ -7,9 +7,5 @@ import { BackHeader } from '@/components/frame/Headers';
 export default function EditProfileRoute(): ReactElement {
   const { t } = useTranslation();
   const header = <BackHeader title={t('me.editProfile')} parent="/me" />;
-  return (
-    <MemberScreen header={header}>
-      {(account, me) => <ProfileEditor header={header} account={account} me={me} />}
-    </MemberScreen>
-  );
+  return <MemberScreen header={header}>{(_, me) => <ProfileEditor header={header} me={me} />}</MemberScreen>;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NOTE_MAX_LENGTH, REPORT_REASONS, type ReportReason, type ReportTarget } from '@/core/community/report';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { sendReport } from '@/stores/community/people';
-import { useAction } from '../frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Sheet } from '../onDemand';
 import { ChoiceField } from '../ui/forms/Choice';
 import { TextField } from '../ui/forms/Input';
@@ -14,9 +14,9 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
   const { t } = useTranslation();
   const [reason, setReason] = useState<ReportReason>('spam');
   const [note, setNote] = useState('');
-  const bar = useWriteRestriction('reports');
-  const report = useAction((account) => sendReport(account, target.path, { reason, note: note.trim() }), {
-    isInForm: true,
+  const restriction = useWriteRestriction('reports');
+  const report = useWrite((account) => sendReport(account, target.path, { reason, note: note.trim() }), {
+    showsError: true,
     onDone(isNew) {
       onClose();
       toast(t(isNew ? 'report.sent' : 'report.sentBefore'));
@@ -42,8 +42,8 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
       />
       <SubmitButton
         label={t('report.send')}
-        bar={bar?.text}
-        failure={report.failure}
+        restriction={restriction?.text}
+        error={report.errorText}
         isBusy={report.isBusy}
         onPress={report.run}
       />

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import type { SkeletonShape } from '../ui/Skeleton';
@@ -53,17 +53,17 @@ export function DataFrame<Data, Row>({
   const { t } = useTranslation();
   const { accent } = usePalette();
   const pageProps = usePageProps();
-  const pull = useMutation({ mutationFn: source.refresh });
+  const refresh = useAsyncAction(source.refresh);
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => list.current?.scrollToTop(), [rows?.query]);
   const { data } = source;
 
   const refreshControl = (
-    <RefreshControl refreshing={pull.isPending} onRefresh={() => pull.mutate()} tintColor={accent} colors={[accent]} />
+    <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.run} tintColor={accent} colors={[accent]} />
   );
   const top = (
     <>
-      <FreshnessTags freshness={source.freshness} isRefreshing={pull.isPending} onRefresh={() => pull.mutate()}>
+      <FreshnessTags freshness={source.freshness} isRefreshing={refresh.isBusy} onRefresh={refresh.run}>
         {tags}
       </FreshnessTags>
       {data === undefined ? (

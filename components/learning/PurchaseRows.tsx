@@ -14,7 +14,7 @@ export function PurchaseRows(): ReactElement {
         icon="rotate-ccw"
         label={t('purchases.restore')}
         detail={restore.isBusy ? t('purchases.restoring') : undefined}
-        onPress={() => restore.isBusy || restore.run()}
+        onPress={restore.run}
       />
     </>
   );

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { shareImageOf } from '@/lib/common/device/shareImage';
 import { Sheet } from '../onDemand';
 import { Button } from '../ui/Button';
@@ -16,11 +16,11 @@ function ShareSheet({ report, onClose }: { report: ShareContent; onClose: () => 
   const { t } = useTranslation();
   const card = useRef<View>(null);
   const name = ['ringwood', report.kind, report.asOf].filter(Boolean).join('-');
-  const sharing = useMutation({ mutationFn: () => shareImageOf(card, name) });
+  const sharing = useAsyncAction(() => shareImageOf(card, name), { showsError: true });
   const footer = (
     <View style={styles.footer}>
-      {sharing.isError && <ErrorText>{t('shareImage.failed')}</ErrorText>}
-      <Button icon={WAY} label={t(`shareImage.${WAY}`)} isBusy={sharing.isPending} onPress={() => sharing.mutate()} />
+      {sharing.error && <ErrorText>{t('shareImage.failed')}</ErrorText>}
+      <Button icon={WAY} label={t(`shareImage.${WAY}`)} isBusy={sharing.isBusy} onPress={sharing.run} />
     </View>
   );
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useExitIfDeleted } from '@/hooks/user/useMe';
 import { useTrades } from '@/hooks/ledger/useTrades';
+import { ResumedContentSheet } from '../community/ContentSheet';
 import { LearningWatch } from '../learning/LearningWatch';
 import { NoticeWatch } from '../user/notices/NoticeWatch';
 import { Preload } from '../onDemand';
@@ -15,6 +16,7 @@ export function BackgroundTasks(): ReactElement {
       <NoticeWatch />
       <LearningWatch />
       <Preload />
+      <ResumedContentSheet />
       <Toasts />
     </>
   );

@@ -1,5 +1,5 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/lib/common/queries';
 import { toast } from '@/lib/common/toast';
@@ -35,22 +35,29 @@ export interface ActionOptions<Input, Result> {
 }
 
 /**
- * Slow work that a tap starts and that needs no account, such as signing in or picking a file. It runs once for a
+ * Work that a tap starts and that needs no account, such as signing in or picking a file. It runs once for a
  * double tap, and never fails silently. To change a user's data, take `useWrite`, which adds signing in.
  */
 export function useAsyncAction<Input = void, Result = unknown>(
-  action: (input: Input) => Promise<Result>,
+  action: (input: Input) => Result | Promise<Result>,
   { onDone, onDoneIfMounted, showsError, canOverlap, key }: ActionOptions<Input, Result> = {},
 ): AsyncAction<Input, Result> {
   const { t } = useTranslation();
   const ownKey = useId();
   const mutationKey = [key ?? ownKey];
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
   const { mutate, isPending, variables, data, error, reset } = useMutation({
     mutationKey,
-    mutationFn: (input: Input) => action(input),
+    mutationFn: async (input: Input) => await action(input),
     onSuccess: (result, input) => onDone?.(result, input),
     onError(thrown) {
-      if (!showsError) toast(errorText(t, thrown), 'error');
+      // A form that was closed meanwhile cannot show its error.
+      if (!showsError || !isMounted.current) toast(errorText(t, thrown), 'error');
     },
     // An input may be a password, so it is not kept once its form has gone.
     gcTime: 0,

@@ -1,11 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { MAX_PHOTOS } from '@/core/community/photos';
 import { lengthOf, POST_MAX_LENGTH, REPLY_MAX_LENGTH } from '@/core/community/post';
 import { COMMENT_MAX_LENGTH } from '@/core/learning/session';
 import { photoStore } from '@/lib/community/photoStore';
 import { mayReadPhotos, pickPhotos } from '@/lib/community/photos';
-import { queryClient } from '@/lib/common/queries';
+import { StorageError } from '@/lib/common/errors';
 import {
   attachPhoto,
   changePostDraft,
@@ -13,8 +13,9 @@ import {
   usePostDrafts,
   type PostDraft,
 } from '@/stores/community/postDrafts';
+import type { Account } from '@/stores/user/session';
+import { useWrite } from '../common/useWrite';
 import { useWriteRestriction } from './useWriteRestriction';
-import { useWriteFailure } from '../common/useWriteFailure';
 
 export interface Composer {
   draft: PostDraft;
@@ -22,9 +23,9 @@ export interface Composer {
   maxLength: number;
   isEmpty: boolean;
   /** Why it cannot be sent. */
-  bar: string | undefined;
+  restriction: string | undefined;
   /** Why the last try failed. */
-  failure: string | undefined;
+  error: string | undefined;
   isSending: boolean;
   write: (text: string) => void;
   send: () => void;
@@ -43,50 +44,48 @@ const MAX_LENGTHS = { posts: POST_MAX_LENGTH, replies: REPLY_MAX_LENGTH, comment
 export function useComposer(
   key: string,
   kind: keyof typeof MAX_LENGTHS,
-  deliver: (draft: PostDraft) => Promise<void>,
+  send: (account: Account, draft: PostDraft) => Promise<void>,
   onSent?: () => void,
 ): Composer {
   const { t } = useTranslation();
   const draft = usePostDrafts((drafts) => drafts[key]) ?? EMPTY_DRAFT;
-  const writeBar = useWriteRestriction(kind);
-  const explain = useWriteFailure();
-  const mutationKey = ['send', key];
-  const sending = useMutation({ mutationKey, mutationFn: deliver });
+  const writeRestriction = useWriteRestriction(kind);
+  const sending = useWrite(send, { key, showsError: true, onDoneIfMounted: onSent });
 
   const [length, maxLength] = [lengthOf(draft.text.trim()), MAX_LENGTHS[kind]];
-  const bar = writeBar?.text ?? (length > maxLength ? t('composer.tooLong', { count: length - maxLength }) : undefined);
+  const restriction =
+    writeRestriction?.text ?? (length > maxLength ? t('composer.tooLong', { count: length - maxLength }) : undefined);
   return {
     draft,
     length,
     maxLength,
     isEmpty: length === 0 && draft.photoIds.length === 0,
-    bar,
-    failure: sending.isError && bar === undefined ? explain(sending.error) : undefined,
-    isSending: sending.isPending,
+    restriction,
+    error: sending.errorText,
+    isSending: sending.isBusy,
     write: (text) => changePostDraft(key, () => ({ text })),
-    send() {
-      // A second tap can come before the render that disables the button.
-      if (queryClient.isMutating({ mutationKey }) === 0) sending.mutate(draft, { onSuccess: onSent });
-    },
+    send: () => sending.run(draft),
   };
 }
 
 export function usePhotoAttacher(key: string, attachedCount: number): PhotoAttacher {
   const { t } = useTranslation();
-  const picking = useMutation({
-    async mutationFn() {
+  const picking = useWrite(
+    async () => {
       if (!(await mayReadPhotos())) return null;
       const { photos, leftOut } = await pickPhotos(MAX_PHOTOS - attachedCount);
       for (const photo of photos) await attachPhoto(key, photo);
       return leftOut;
     },
-  });
-  const leftOut = picking.data?.map(({ error, name }) => t(`photo.${error}`, { name }));
+    { showsError: true },
+  );
+  const pickError = picking.error instanceof StorageError ? picking.errorText : picking.error && t('photo.failed');
+  const leftOut = picking.result?.map(({ error, name }) => t(`photo.${error}`, { name }));
   return {
-    isBusy: picking.isPending,
-    isDenied: picking.data === null,
-    errors: picking.isError ? [t('photo.failed')] : (leftOut ?? []),
-    pick: () => void (picking.isPending || picking.mutate()),
+    isBusy: picking.isBusy,
+    isDenied: picking.result === null,
+    errors: pickError ? [pickError] : (leftOut ?? []),
+    pick: picking.run,
   };
 }
 

@@ -1,15 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { Fund } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
 import { MAX_WATCHED } from '@/core/funds/watchlist';
-import { errorKindOf } from '@/lib/common/errors';
 import { fundResource } from '@/lib/market/resources';
 import { useSession } from '@/stores/user/session';
 import { ownListResource, setListed, type OwnList } from '@/stores/common/ownLists';
 import { useOwnList } from '../common/useOwnList';
 import { allOf, useResources } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
+import { useWrite } from '../common/useWrite';
 
 export interface Watched {
   funds: Fund[];
@@ -18,11 +16,14 @@ export interface Watched {
 
 export interface WatchSwitch {
   isWatched: boolean;
-  /** Undefined for a guest. */
-  toggle: (() => void) | undefined;
+  toggle: () => void;
 }
 
-const WATCHLIST: OwnList = { pathOf: paths.watchlist, field: 'codes' };
+const WATCHLIST: OwnList = {
+  pathOf: paths.watchlist,
+  field: 'codes',
+  limit: { maxIds: MAX_WATCHED, textOf: (t) => t('watchlist.full') },
+};
 
 export async function restoreWatchlist(most: number): Promise<void> {
   const { account } = useSession.getState();
@@ -42,18 +43,11 @@ export function useWatchlist(most = MAX_WATCHED): ScreenData<Watched> {
   );
 }
 
-export function useWatchSwitch(code: string, onRefused: (reason: string) => void): WatchSwitch {
-  const { t } = useTranslation();
-  const account = useSession((session) => session.account);
+export function useWatchSwitch(code: string): WatchSwitch {
   const codes = useOwnList(WATCHLIST).data ?? [];
-  const change = useMutation({
-    mutationFn: async (isWatched: boolean) => account && setListed(WATCHLIST, account, code, isWatched),
-    onError: (error) => onRefused(t(`errorKind.${errorKindOf(error)}`)),
-    // Taps reach the server in the order made.
-    scope: { id: 'watchlist' },
+  const change = useWrite((account, watches: boolean) => setListed(WATCHLIST, account, code, watches), {
+    canOverlap: true,
   });
-  const isWatched = change.isPending ? change.variables : codes.includes(code);
-  const toggle = (): void =>
-    !isWatched && codes.length >= MAX_WATCHED ? onRefused(t('watchlist.full')) : change.mutate(!isWatched);
-  return { isWatched, toggle: account ? toggle : undefined };
+  const isWatched = change.pendingInput ?? codes.includes(code);
+  return { isWatched, toggle: () => change.run(!isWatched) };
 }

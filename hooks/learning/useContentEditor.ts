@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EDIT_CONTENT, EDIT_REFUSALS, isValid, type Edit, type FieldErrors } from '@/core/learning/edits';
@@ -8,30 +7,34 @@ import { refreshShownData } from '@/lib/common/queries';
 import { actAs, useSession } from '@/stores/user/session';
 import { changePostDraft, discardPostDraft, postDraftKey, usePostDrafts } from '@/stores/community/postDrafts';
 import { newId } from '@/lib/common/ids';
-import { useWriteFailure } from '../common/useWriteFailure';
+import { useWrite } from '../common/useWrite';
 
 export interface ContentEdit {
   send: (edit: Edit) => void;
   isBusy: boolean;
-  failure: string | undefined;
-  /** The last save was refused because someone else had saved first. */
+  errorText: string | undefined;
+  /** The last save was rejected because someone else had saved first. */
   hasClashed: boolean;
 }
 
 export function useContentEdit(onDone?: (edit: Edit) => void): ContentEdit {
   const { t } = useTranslation();
-  const account = useSession((session) => session.account);
-  const explain = useWriteFailure();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: async (edit: Edit) => account && actAs(account, () => callServer(EDIT_CONTENT, edit)),
-    async onSuccess(_, edit) {
+  const { run, isBusy, error, errorText } = useWrite(
+    async (account, edit: Edit) => {
+      await actAs(account, () => callServer(EDIT_CONTENT, edit));
       onDone?.(edit);
+      // A list stays busy until it shows the new order.
       await refreshShownData();
     },
-  });
+    { showsError: true },
+  );
   const reason = EDIT_REFUSALS.find((each) => each === serverReasonOf(error));
-  const failure = reason ? t(`editor.refusal.${reason}`) : error && explain(error);
-  return { send: mutate, isBusy: isPending, failure: failure ?? undefined, hasClashed: reason === 'changedMeanwhile' };
+  return {
+    send: run,
+    isBusy,
+    errorText: reason ? t(`editor.refusal.${reason}`) : errorText,
+    hasClashed: reason === 'changedMeanwhile',
+  };
 }
 
 interface Draft<Entry> {
@@ -58,7 +61,7 @@ export interface ContentForm<Entry, Fields> {
   /** It opened with what was typed earlier and never saved. */
   isResumed: boolean;
   isSaving: boolean;
-  failure: string | undefined;
+  error: string | undefined;
   errorOf: (field: keyof Fields) => string | undefined;
   change: (typed: Partial<Entry>) => void;
   save: () => void;
@@ -81,6 +84,7 @@ export function useContentForm<Entry, Fields>(
   );
   const [hasTried, setHasTried] = useState(false);
   const saving = useContentEdit((edit) => onSaved(edit.id));
+  const discard = useWrite(() => discardPostDraft(key));
 
   const { id, entry } = draft;
   const fields = plan.fieldsOf(entry);
@@ -92,7 +96,7 @@ export function useContentForm<Entry, Fields>(
     isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
     isResumed: kept !== undefined,
     isSaving: saving.isBusy,
-    failure: hasTried && !isValid(errors) ? t('error.checkFields') : saving.failure,
+    error: hasTried && !isValid(errors) ? t('error.checkFields') : saving.errorText,
     errorOf(field) {
       const error = errors[field];
       return error && (hasTried || error.kind === 'tooLong')
@@ -111,6 +115,6 @@ export function useContentForm<Entry, Fields>(
       if (isValid(errors))
         saving.send(plan.editOf({ id, fields, seenRevision: saving.hasClashed ? null : draft.seenRevision }));
     },
-    discard: () => void discardPostDraft(key),
+    discard: discard.run,
   };
 }

@@ -1,17 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { cleanEmail, loginErrors, type LoginEntry, type LoginErrors } from '@/core/user/loginEntry';
 import { sendPasswordReset, signIn } from '@/lib/user/auth';
-import { errorKindOf } from '@/lib/common/errors';
 import { signUp } from '@/stores/user/session';
 import { languageOf, useSettings } from '@/stores/user/settings';
+import { useAsyncAction } from '../common/useAsyncAction';
 
 export interface LoginForm {
   entry: LoginEntry;
   errorOf: (field: keyof LoginErrors) => string | undefined;
   /** Why the server refused, or that it was not reached. */
-  failure: string | undefined;
+  error: string | undefined;
   isResetSent: boolean;
   isBusy: boolean;
   change: (typed: Partial<LoginEntry>) => void;
@@ -29,12 +28,11 @@ function send({ purpose, name, email, password }: LoginEntry): Promise<void> {
 
 export function useLoginForm(): LoginForm {
   const { t } = useTranslation();
-  // The mutation holds the password, so it is not kept once the form has gone.
-  const request = useMutation({ mutationFn: send, gcTime: 0 });
+  const request = useAsyncAction((entry: LoginEntry) => send(entry).then(() => entry.purpose), { showsError: true });
   const formik = useFormik({
     initialValues: BLANK,
     validate: loginErrors,
-    onSubmit: (entry) => request.mutate(entry),
+    onSubmit: (entry) => request.run(entry),
   });
   const entry = formik.values;
   return {
@@ -43,14 +41,14 @@ export function useLoginForm(): LoginForm {
       const error = loginErrors(entry)[field];
       return error && formik.submitCount > 0 ? t(`error.${error}`) : undefined;
     },
-    failure: request.isError ? t(`errorKind.${errorKindOf(request.error)}`) : undefined,
-    isResetSent: request.isSuccess && entry.purpose === 'reset',
-    isBusy: request.isPending,
+    error: request.errorText,
+    isResetSent: request.result === 'reset',
+    isBusy: request.isBusy,
     change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
     switchTo(purpose) {
       request.reset();
       formik.resetForm({ values: { ...entry, purpose } });
     },
-    submit: () => void (request.isPending || formik.submitForm()),
+    submit: () => void formik.submitForm(),
   };
 }

@@ -1,21 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { jpegUri } from '@/core/community/photos';
 import type { User } from '@/core/user/user';
 import { pickPhotos } from '@/lib/community/photos';
 import { saveProfile, type ProfileFields } from '@/stores/community/people';
-import type { Account } from '@/stores/user/session';
+import { useAsyncAction } from '../common/useAsyncAction';
 import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
 import { useWriteRestriction } from '../community/useWriteRestriction';
-import { useWriteFailure } from '../common/useWriteFailure';
+import { useWrite } from '../common/useWrite';
 
 export interface ProfileForm {
   profile: ProfileFields;
   nameError: string | undefined;
   photoError: string | undefined;
-  bar: string | undefined;
-  failure: string | undefined;
+  restriction: string | undefined;
+  error: string | undefined;
   isBusy: boolean;
   guard: LeaveGuard;
   change: (typed: Partial<ProfileFields>) => void;
@@ -23,35 +22,31 @@ export interface ProfileForm {
   submit: () => void;
 }
 
-export function useProfileForm(account: Account, me: User<number>, onSaved: () => void): ProfileForm {
+export function useProfileForm(me: User<number>, onSaved: () => void): ProfileForm {
   const { t } = useTranslation();
-  const explain = useWriteFailure();
   const formik = useFormik<ProfileFields>({
     initialValues: { displayName: me.displayName, bio: me.bio ?? '', avatarUrl: me.avatarUrl },
     validate: ({ displayName }) => (displayName.trim() === '' ? { displayName: t('error.nameLength') } : {}),
-    onSubmit: (profile) => saving.mutate(profile, { onSuccess: onSaved }),
+    onSubmit: (profile) => saving.run(profile),
   });
   const guard = useLeaveGuard(formik.dirty);
-  const saving = useMutation({
-    mutationFn: (profile: ProfileFields) => saveProfile(account, profile),
-    onSuccess: guard.release,
-  });
+  const saving = useWrite(saveProfile, { showsError: true, onDone: guard.release, onDoneIfMounted: onSaved });
   const change = (typed: Partial<ProfileFields>): void => void formik.setValues((before) => ({ ...before, ...typed }));
-  const picking = useMutation({
-    mutationFn: () => pickPhotos(1),
-    onSuccess: ({ photos: [photo] }) => photo && change({ avatarUrl: jpegUri(photo.thumbnail) }),
+  const picking = useAsyncAction(() => pickPhotos(1), {
+    showsError: true,
+    onDone: ({ photos: [photo] }) => photo && change({ avatarUrl: jpegUri(photo.thumbnail) }),
   });
-  const leftOut = picking.data?.leftOut.at(0);
+  const leftOut = picking.result?.leftOut.at(0);
   return {
     profile: formik.values,
     nameError: formik.errors.displayName,
-    photoError: picking.isError ? t('photo.failed') : leftOut && t(`photo.${leftOut.error}`, { name: leftOut.name }),
-    bar: useWriteRestriction()?.text,
-    failure: saving.isError ? explain(saving.error) : undefined,
-    isBusy: saving.isPending || picking.isPending,
+    photoError: picking.error ? t('photo.failed') : leftOut && t(`photo.${leftOut.error}`, { name: leftOut.name }),
+    restriction: useWriteRestriction()?.text,
+    error: saving.errorText,
+    isBusy: saving.isBusy || picking.isBusy,
     guard,
     change,
-    pickAvatar: () => picking.mutate(),
+    pickAvatar: picking.run,
     submit: () => void formik.submitForm(),
   };
 }

@@ -1,7 +1,7 @@
 import { doc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
 import { isSameTarget, portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
-import { errorKindOf } from '../common/errors';
+import { errorKindOf, WriteError } from '../common/errors';
 import { overNetwork } from '../common/network';
 
 /** A portfolio as its owner last saw it. */
@@ -10,9 +10,9 @@ export type SeenPortfolio = Omit<Portfolio<never>, 'createdAt' | 'baseValue' | '
 export type NewEntry = Pick<Rebalance<never>, 'after' | 'note'> & Pick<SeenPortfolio, 'isPublic'>;
 
 /** Another device has changed the portfolio, or deleted the draft. */
-export class OutdatedError extends Error {
+export class OutdatedError extends WriteError {
   constructor(readonly current: SeenPortfolio | undefined) {
-    super('The portfolio has changed.');
+    super((t) => t('portfolio.outdated'));
   }
 }
 

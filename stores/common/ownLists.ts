@@ -1,4 +1,6 @@
 import { MINUTE_MS } from '@/core/common/dates';
+import { WriteError } from '@/lib/common/errors';
+import { newQueue } from '@/lib/common/taskQueue';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { RANK } from '@/lib/market/cache';
 import { defineResource, type Resource } from '@/lib/market/resource';
@@ -10,7 +12,12 @@ import { actAs, confirmAccount, type Account } from '../user/session';
 export interface OwnList {
   pathOf: (uid: string) => string;
   field: string;
+  /** How many ids it can hold, and what the user is told when it is full. */
+  limit?: { maxIds: number; textOf: WriteError['textOf'] };
 }
+
+// Quick taps on a switch must reach the server in the order made.
+const enqueue = newQueue();
 
 /** Latest first. The cloud has the list, and the device a copy to show offline. */
 export function ownListResource({ pathOf, field }: OwnList, account: Account): Resource<string[]> {
@@ -24,7 +31,15 @@ export function ownListResource({ pathOf, field }: OwnList, account: Account): R
   });
 }
 
-export async function setListed(list: OwnList, account: Account, id: string, isListed: boolean): Promise<void> {
-  await actAs(account, () => writeListed(list.pathOf(account.uid), list.field, id, isListed));
-  await queryClient.invalidateQueries({ queryKey: ownListResource(list, account).queryKey });
+/** Adds or removes an id, and says whether that changed the list. It may not have, for someone who was a guest. */
+export function setListed(list: OwnList, account: Account, id: string, isListed: boolean): Promise<boolean> {
+  const resource = ownListResource(list, account);
+  return enqueue(async () => {
+    const ids = (await queryClient.fetchQuery(resource)).value;
+    const isChange = ids.includes(id) !== isListed;
+    if (isListed && isChange && list.limit && ids.length >= list.limit.maxIds) throw new WriteError(list.limit.textOf);
+    await actAs(account, () => writeListed(list.pathOf(account.uid), list.field, id, isListed));
+    await queryClient.invalidateQueries({ queryKey: resource.queryKey });
+    return isChange;
+  });
 }

@@ -1,4 +1,4 @@
-import type { Circle } from '@/core/community/circle';
+import { MAX_JOINED, type Circle } from '@/core/community/circle';
 import { communityPaths } from '@/core/community/paths';
 import { circleResource, popularCirclesResource } from '@/lib/community/circles';
 import { Fetched, type Resource } from '@/lib/market/resource';
@@ -6,7 +6,11 @@ import { queryClient } from '@/lib/common/queries';
 import { setListed, type OwnList } from '../common/ownLists';
 import type { Account } from '../user/session';
 
-export const MEMBERSHIPS: OwnList = { pathOf: communityPaths.memberships, field: 'circleIds' };
+export const MEMBERSHIPS: OwnList = {
+  pathOf: communityPaths.memberships,
+  field: 'circleIds',
+  limit: { maxIds: MAX_JOINED, textOf: (t) => t('circle.joinedMost') },
+};
 
 function show<Value>({ queryKey }: Resource<Value>, change: (value: Value) => Value): void {
   queryClient.setQueryData<Fetched<Value>>(
@@ -24,6 +28,6 @@ export function showCircleCount(id: string, field: 'memberCount' | 'postCount', 
 }
 
 export async function setJoined(account: Account, circleId: string, isJoined: boolean): Promise<void> {
-  await setListed(MEMBERSHIPS, account, circleId, isJoined);
-  showCircleCount(circleId, 'memberCount', isJoined ? 1 : -1);
+  const hasChanged = await setListed(MEMBERSHIPS, account, circleId, isJoined);
+  if (hasChanged) showCircleCount(circleId, 'memberCount', isJoined ? 1 : -1);
 }

@@ -10,11 +10,15 @@ import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { fetchPage } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
-import { ownListResource, setListed, type OwnList } from '../common/ownLists';
+import { setListed, type OwnList } from '../common/ownLists';
 import { actAs, confirmAccount, userQueryKey, type Account } from '../user/session';
 import { NotSentError, requireClean, sendWriting } from './writing';
 
-export const BLOCKS: OwnList = { pathOf: communityPaths.blocks, field: 'userIds' };
+export const BLOCKS: OwnList = {
+  pathOf: communityPaths.blocks,
+  field: 'userIds',
+  limit: { maxIds: MAX_BLOCKED_USERS, textOf: (t) => t('writing.blocksMost') },
+};
 
 export type ProfileFields = Required<Pick<User<never>, 'displayName' | 'bio' | 'avatarUrl'>>;
 
@@ -57,8 +61,6 @@ export async function setFollowingPerson(account: Account, targetId: string, isF
 }
 
 export async function setBlocked(account: Account, uid: string, isBlocked: boolean): Promise<void> {
-  const blocked = await queryClient.fetchQuery(ownListResource(BLOCKS, account));
-  if (isBlocked && blocked.value.length >= MAX_BLOCKED_USERS) throw new NotSentError('blocksMost');
   await setListed(BLOCKS, account, uid, isBlocked);
 }
 

@@ -1,5 +1,6 @@
 import type { Photo } from '@/core/community/post';
 import { photoStore } from '@/lib/community/photoStore';
+import { writeToDevice } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
 import { storedOnDevice } from '../common/storedOnDevice';
 
@@ -27,7 +28,7 @@ export function changePostDraft(key: string, change: (before: PostDraft) => Part
 
 export async function attachPhoto(key: string, photo: Photo): Promise<void> {
   const id = newId();
-  await photoStore.put(id, photo);
+  await writeToDevice(() => photoStore.put(id, photo));
   changePostDraft(key, ({ photoIds }) => ({ photoIds: [...photoIds, id] }));
 }
 

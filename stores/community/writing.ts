@@ -1,18 +1,19 @@
 import { communityPaths } from '@/core/community/paths';
 import { quotaPath, type QuotaKind } from '@/core/community/quota';
 import { blockedWordIn, type BlockedWords } from '@/core/community/words';
+import { WriteError } from '@/lib/common/errors';
 import { writeWithinQuota } from '@/lib/community/quota';
 import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
 import { queryClient } from '@/lib/common/queries';
 import { actAs, userQueryKey, type Account } from '../user/session';
 
-/** The app's own reason for not sending something, which it has words for. */
-export class NotSentError extends Error {
+/** The app did not send something that the user wrote or asked for. */
+export class NotSentError extends WriteError {
   constructor(
-    readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'circleClosed' | 'followsMost' | 'blocksMost',
-    readonly word = '',
+    readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'circleClosed' | 'followsMost',
+    word = '',
   ) {
-    super(reason);
+    super((t) => t(`writing.${reason}`, { word }));
   }
 }
 

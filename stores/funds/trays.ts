@@ -1,4 +1,5 @@
 import { MAX_COMPARED } from '@/core/funds/comparison';
+import { WriteError } from '@/lib/common/errors';
 import { storedOnDevice } from '../common/storedOnDevice';
 
 export type TrayKind = 'funds' | 'managers';
@@ -11,13 +12,11 @@ export interface TrayItem {
 /** What is picked for comparing. */
 export const useTrays = storedOnDevice<Record<TrayKind, TrayItem[]>>('trays', { funds: [], managers: [] });
 
-/** False when the tray is full. */
-export function addToTray(kind: TrayKind, { id, name }: TrayItem): boolean {
+export function addToTray(kind: TrayKind, { id, name }: TrayItem): void {
   const items = useTrays.getState()[kind];
-  if (items.some((item) => item.id === id)) return true;
-  if (items.length >= MAX_COMPARED) return false;
+  if (items.some((item) => item.id === id)) return;
+  if (items.length >= MAX_COMPARED) throw new WriteError((t) => t('compare.full'));
   useTrays.setState({ [kind]: [...items, { id, name }] });
-  return true;
 }
 
 export function removeFromTray(kind: TrayKind, id: string): void {

@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_JOINED, type Circle } from '@/core/community/circle';
+import type { Circle } from '@/core/community/circle';
 import { useOwnList } from '@/hooks/common/useOwnList';
 import { MEMBERSHIPS, setJoined } from '@/stores/community/circles';
 import { useSession } from '@/stores/user/session';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { openFund } from '@/components/links';
 import { CircleSheet } from '../moderation/CircleSheet';
 import { Card } from '@/components/ui/Card';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/lib/common/toast';
 import { circleDetail, circleIcon } from './CircleRow';
 
 export function CircleCard({ circle }: { circle: Circle }): ReactElement {
@@ -19,13 +18,9 @@ export function CircleCard({ circle }: { circle: Circle }): ReactElement {
   const { id, name, about, fundCode, isClosed } = circle;
   const isStaff = useSession((session) => session.account?.role === 'moderator');
   const [isEditing, setIsEditing] = useState(false);
-  const joinedIds = useOwnList(MEMBERSHIPS).data ?? [];
-  const isJoined = joinedIds.includes(id);
-  const membership = useAction((account) => setJoined(account, id, !isJoined));
-  const toggle = (): void => {
-    if (!isJoined && joinedIds.length >= MAX_JOINED) toast(t('circle.joinedMost'), 'error');
-    else if (!membership.isBusy) membership.run();
-  };
+  const isJoined = !!useOwnList(MEMBERSHIPS).data?.includes(id);
+  const membership = useWrite((account, joins: boolean) => setJoined(account, id, joins));
+  const toggle = (): void => membership.run(!isJoined);
   return (
     <Card>
       <ItemLine tileIcon={circleIcon(circle)} title={name} detail={circleDetail(t, circle)} />

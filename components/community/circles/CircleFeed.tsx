@@ -46,14 +46,18 @@ export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circ
 
 export function NewPostButton({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteRestriction('posts');
+  const restriction = useWriteRestriction('posts');
   // A guest goes on, and is asked to sign in there.
-  const reason = circle.isClosed ? t('writing.circleClosed') : bar?.cause === 'guest' ? undefined : bar?.text;
+  const reason = circle.isClosed
+    ? t('writing.circleClosed')
+    : restriction?.cause === 'guest'
+      ? undefined
+      : restriction?.text;
   return (
     <SubmitButton
       icon="edit-3"
       label={t('composer.title')}
-      bar={reason}
+      restriction={reason}
       onPress={() => router.push(`/compose/${circle.id}`)}
     />
   );

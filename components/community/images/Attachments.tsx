@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { MAX_PHOTOS } from '@/core/community/photos';
 import { MAX_TAGS } from '@/core/community/post';
 import { packTag, type Tag } from '@/core/community/tags';
+import { useWrite } from '@/hooks/common/useWrite';
 import { useDraftThumbnail, type PhotoAttacher } from '@/hooks/community/useComposer';
 import { changePostDraft, detachPhoto, type PostDraft } from '@/stores/community/postDrafts';
 import { FundPicker, ManagerPicker } from '@/components/onDemand';
@@ -29,6 +30,7 @@ function DraftPhoto({ id, place, onRemove }: { id: string; place: number; onRemo
 export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: AttachmentsProps): ReactElement {
   const { t } = useTranslation();
   const [picking, setPicking] = useState<Tag['kind'] | null>(null);
+  const detach = useWrite((_, id: string) => detachPhoto(draftKey, id), { canOverlap: true });
   const setTags = (changed: string[]): void => changePostDraft(draftKey, () => ({ tags: [...new Set(changed)] }));
   const addTag = (tag: Tag): void => setTags([...tags, packTag(tag)]);
   const pickTag = (kind: Tag['kind']): void =>
@@ -55,7 +57,7 @@ export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: A
       {photoIds.length > 0 && (
         <ThumbnailGrid>
           {photoIds.map((id, place) => (
-            <DraftPhoto key={id} id={id} place={place + 1} onRemove={() => void detachPhoto(draftKey, id)} />
+            <DraftPhoto key={id} id={id} place={place + 1} onRemove={() => detach.run(id)} />
           ))}
         </ThumbnailGrid>
       )}

@@ -32,7 +32,7 @@ export function BlockedWordList(): ReactElement {
           <SubmitButton
             icon="plus"
             label={t('common.add')}
-            failure={adding.failure}
+            error={adding.errorText}
             isDisabled={isBlank}
             isBusy={adding.isBusy}
             onPress={add}

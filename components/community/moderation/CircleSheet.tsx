@@ -11,7 +11,7 @@ export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () =>
   const { t } = useTranslation();
   const [{ id, name, about, isClosed }, setTopic] = useState(circle);
   const change = (typed: Partial<Topic>): void => setTopic((before) => ({ ...before, ...typed }));
-  const { run, isBusy, failure } = useModerationCommand(onClose);
+  const { run, isBusy, errorText } = useModerationCommand(onClose);
   return (
     <Sheet title={t(circle.name ? 'staff.circles.edit' : 'staff.circles.add')} onClose={onClose}>
       {fundCodeOfCircle(id) === null && (
@@ -33,7 +33,7 @@ export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () =>
       <CheckRow label={t('staff.circles.close')} isChecked={isClosed} onChange={(isOn) => change({ isClosed: isOn })} />
       <SubmitButton
         label={t('common.save')}
-        failure={failure}
+        error={errorText}
         isDisabled={name.trim() === ''}
         isBusy={isBusy}
         onPress={() => run({ action: 'saveCircle', circle: { id, name, about, isClosed } })}

@@ -21,7 +21,7 @@ interface ReasonSheetProps {
 export function ReasonSheet({ order, onClose, children }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
-  const { run, isBusy, failure } = useModerationCommand(onClose);
+  const { run, isBusy, errorText } = useModerationCommand(onClose);
   const title = t(`staff.action.${order.action}`);
   return (
     <Sheet title={title} onClose={onClose}>
@@ -37,7 +37,7 @@ export function ReasonSheet({ order, onClose, children }: ReasonSheetProps): Rea
       <SubmitButton
         look="danger"
         label={title}
-        failure={failure}
+        error={errorText}
         isDisabled={reason.trim() === ''}
         isBusy={isBusy}
         onPress={() => run({ ...order, reason })}

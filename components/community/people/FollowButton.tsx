@@ -3,20 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { followPath } from '@/core/user/follow';
 import { usePrivateDoc } from '@/hooks/common/usePrivateDoc';
 import { setFollowingPerson } from '@/stores/community/people';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '@/components/ui/Button';
 
 export function FollowButton({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation();
   const { data: follow, isLoading } = usePrivateDoc((mine) => followPath(mine, 'user', uid));
-  const change = useAction((account) => setFollowingPerson(account, uid, !follow));
+  const change = useWrite(async (account, isFollowing: boolean) => {
+    // A guest may sign in as the very person whom they asked to follow.
+    if (account.uid !== uid) await setFollowingPerson(account, uid, isFollowing);
+  });
   return (
     <Button
       look={follow ? 'outlined' : 'filled'}
       icon={follow ? 'user-check' : 'user-plus'}
       label={t(follow ? 'person.unfollow' : 'person.follow')}
       isBusy={change.isBusy || isLoading}
-      onPress={change.run}
+      onPress={() => change.run(!follow)}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Byline } from './Byline';
 import { BackHeader } from '@/components/frame/Headers';
 import { PagedList } from '@/components/frame/PagedList';
 import { Screen } from '@/components/frame/Screen';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 
@@ -21,7 +21,7 @@ interface PeopleScreenProps {
 
 export function PeopleScreen({ kind, uids, removal }: PeopleScreenProps): ReactElement {
   const { t } = useTranslation();
-  const remove = useAction(async (account, uid: string) => removal?.act(account, uid));
+  const remove = useWrite(async (account, uid: string) => removal?.act(account, uid), { canOverlap: true });
   return (
     <Screen header={<BackHeader title={t(`person.${kind}.title`)} parent="/me" />}>
       <PagedList

@@ -5,7 +5,7 @@ import { space } from '@/constants/scales';
 import { formatWhole } from '@/core/common/format';
 import type { SeenPost } from '@/lib/community/posts';
 import { setLiked } from '@/stores/community/posts';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { openPost } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { Tag, TagRow } from '@/components/ui/Tag';
@@ -31,7 +31,10 @@ const BLANK_LINES = /\n\s*\n/g;
 
 export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactElement {
   const { t } = useTranslation();
-  const like = useAction((account) => setLiked(account, post.id, !post.isLiked));
+  const like = useWrite(
+    (account, { id, isLiked }: Pick<SeenPost, 'id' | 'isLiked'>) => setLiked(account, id, isLiked),
+    { canOverlap: true },
+  );
   const open = (): void => openPost(post.id);
   return (
     <Card style={styles.card}>
@@ -63,7 +66,7 @@ export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactEle
             label={formatWhole(post.likeCount)}
             spoken={`${t(post.isLiked ? 'post.unlike' : 'post.like')}, ${t('post.likes', { count: post.likeCount })}`}
             isOn={post.isLiked}
-            onPress={like.run}
+            onPress={() => like.run({ id: post.id, isLiked: !post.isLiked })}
           />
         )}
         {!isWhole && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
 import { communityPaths } from '@/core/community/paths';
 import { formatWhole } from '@/core/common/format';
+import { useWrite } from '@/hooks/common/useWrite';
 import { useComposer, usePhotoAttacher } from '@/hooks/community/useComposer';
 import { sendPost } from '@/stores/community/posts';
 import type { Account } from '@/stores/user/session';
@@ -26,13 +27,16 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
     toast(words);
     goBack(parent);
   };
-  const { draft, length, maxLength, isEmpty, bar, failure, isSending, write, send } = useComposer(
+  const { draft, length, maxLength, isEmpty, restriction, error, isSending, write, send } = useComposer(
     key,
     'posts',
-    (written) => sendPost(account, circle.id, written),
+    (author, written) => sendPost(author, circle.id, written),
     () => leaveSaying(t('composer.posted')),
   );
   const attacher = usePhotoAttacher(key, draft.photoIds.length);
+  const discard = useWrite(() => discardPostDraft(key), {
+    onDoneIfMounted: () => leaveSaying(t('composer.discard.done')),
+  });
 
   const header = (
     <BackHeader title={t('composer.title')} parent={parent}>
@@ -45,8 +49,8 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
     <SubmitButton
       icon="send"
       label={t('composer.post')}
-      bar={circle.isClosed ? t('writing.circleClosed') : bar}
-      failure={failure}
+      restriction={circle.isClosed ? t('writing.circleClosed') : restriction}
+      error={error}
       isDisabled={isEmpty || attacher.isBusy}
       isBusy={isSending}
       onPress={send}
@@ -81,7 +85,8 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
           title={t('composer.discard.title')}
           body={t('composer.discard.body')}
           confirmLabel={t('composer.discard.action')}
-          onConfirm={() => void discardPostDraft(key).then(() => leaveSaying(t('composer.discard.done')))}
+          isBusy={discard.isBusy}
+          onConfirm={discard.run}
           onClose={() => setIsDiscarding(false)}
         />
       )}

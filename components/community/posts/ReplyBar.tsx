@@ -10,16 +10,16 @@ import { SendBar } from '@/components/ui/forms/SendBar';
 export function ReplyBar({ account, postId }: { account: Account; postId: string }): ReactElement {
   const { t } = useTranslation();
   const key = postDraftKey(account.uid, communityPaths.post(postId));
-  const { draft, bar, failure, isSending, write, send } = useComposer(key, 'replies', (written) =>
-    sendReply(account, postId, written),
+  const { draft, restriction, error, isSending, write, send } = useComposer(key, 'replies', (author, written) =>
+    sendReply(author, postId, written),
   );
   return (
     <SendBar
       label={t('reply.write')}
       sendLabel={t('reply.send')}
       text={draft.text}
-      bar={bar}
-      failure={failure}
+      restriction={restriction}
+      error={error}
       isSending={isSending}
       onChange={write}
       onSend={send}

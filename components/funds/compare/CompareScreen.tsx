@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import { useTrays, type TrayItem, type TrayKind } from '@/stores/funds/trays';
+import { useTrays, type TrayKind } from '@/stores/funds/trays';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { FundPicker, ManagerPicker } from '@/components/onDemand';
-import { pickForComparing } from './ComparePill';
+import { useTrayWrites } from '@/hooks/funds/useTrayWrites';
 import { ComparedList } from './ComparedList';
 
 interface CompareScreenProps<Data> {
@@ -22,7 +22,7 @@ export function CompareScreen<Data>({ kind, source, detailOf, children }: Compar
   const { t } = useTranslation();
   const count = useTrays((trays) => trays[kind].length);
   const [isPicking, setIsPicking] = useState(false);
-  const pick = (item: TrayItem): void => pickForComparing(t, kind, item);
+  const pick = useTrayWrites(kind).add;
   const close = (): void => setIsPicking(false);
   return (
     <Screen header={<BackHeader title={t(`compare.${kind}.title`)} parent="/funds" />}>

@@ -5,7 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
-import { removeFromTray, useTrays, type TrayKind } from '@/stores/funds/trays';
+import { useTrayWrites } from '@/hooks/funds/useTrayWrites';
+import { useTrays, type TrayKind } from '@/stores/funds/trays';
 import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 
@@ -13,6 +14,7 @@ import { Pill } from '@/components/ui/Pill';
 export function CompareTray({ kind, isLowest = false }: { kind: TrayKind; isLowest?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const items = useTrays((trays) => trays[kind]);
+  const tray = useTrayWrites(kind);
   const { hairline } = usePalette();
   const { bottom } = useSafeAreaInsets();
   if (items.length === 0) return null;
@@ -20,13 +22,7 @@ export function CompareTray({ kind, isLowest = false }: { kind: TrayKind; isLowe
     <View style={[styles.tray, { borderColor: hairline, marginBottom: isLowest ? bottom : 0 }]}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.items}>
         {items.map(({ id, name }) => (
-          <Pill
-            key={id}
-            icon="x"
-            label={name}
-            spoken={t('common.remove', { name })}
-            onPress={() => removeFromTray(kind, id)}
-          />
+          <Pill key={id} icon="x" label={name} spoken={t('common.remove', { name })} onPress={() => tray.remove(id)} />
         ))}
       </ScrollView>
       <Button

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { MAX_COMPARED } from '@/core/funds/comparison';
-import { removeFromTray, useTrays, type TrayKind } from '@/stores/funds/trays';
+import { useTrayWrites } from '@/hooks/funds/useTrayWrites';
+import { useTrays, type TrayKind } from '@/stores/funds/trays';
 import { openFund, openManager } from '@/components/links';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -26,6 +27,7 @@ interface ComparedListProps {
 export function ComparedList({ kind, detailOf, onAdd }: ComparedListProps): ReactElement {
   const { t } = useTranslation();
   const items = useTrays((trays) => trays[kind]);
+  const tray = useTrayWrites(kind);
   const open = kind === 'funds' ? openFund : openManager;
   const addButton = (
     <Button
@@ -52,12 +54,7 @@ export function ComparedList({ kind, detailOf, onAdd }: ComparedListProps): Reac
               {detailOf(id)}
             </Text>
           </Touchable>
-          <IconButton
-            look="plain"
-            icon="x"
-            label={t('common.remove', { name })}
-            onPress={() => removeFromTray(kind, id)}
-          />
+          <IconButton look="plain" icon="x" label={t('common.remove', { name })} onPress={() => tray.remove(id)} />
         </View>
       ))}
       {items.length < 2 && <Text tone="supporting">{t(`compare.${kind}.needTwo`)}</Text>}

@@ -3,23 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fundCircleId } from '@/core/community/circle';
 import { useWatchSwitch } from '@/hooks/funds/useWatchlist';
-import { askToSignIn } from '@/components/user/account/askToSignIn';
 import { ComparePill } from '../compare/ComparePill';
 import { openCircle } from '@/components/links';
 import { Pill, PillRow } from '@/components/ui/Pill';
-import { toast } from '@/lib/common/toast';
 import type { NamedFund } from '../FundRow';
 
 export function FundPills({ fund: { code, name } }: { fund: NamedFund }): ReactElement {
   const { t } = useTranslation();
-  const { isWatched, toggle } = useWatchSwitch(code, (reason) => toast(reason, 'error'));
+  const { isWatched, toggle } = useWatchSwitch(code);
   return (
     <PillRow>
       <Pill
         icon="star"
         label={t(isWatched ? 'watchlist.watching' : 'watchlist.watch')}
         isOn={isWatched}
-        onPress={toggle ?? askToSignIn}
+        onPress={toggle}
       />
       <ComparePill kind="funds" item={{ id: code, name }} />
       <Pill

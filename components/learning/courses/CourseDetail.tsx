@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { BuyButton } from '../purchases/BuyButton';
+import { usePurchaseSheet } from '../purchases/usePurchaseSheet';
 import { ContentUnavailable } from '../ContentUnavailable';
 import { CourseCard } from './CourseCard';
 import { LessonRow } from './LessonRow';
@@ -18,12 +19,13 @@ export function CourseDetail({ id }: { id: string }): ReactElement {
   const source = useCourse(id);
   const doneIds = useDoneIds();
   const mine = source.data;
+  const purchaseSheet = usePurchaseSheet(mine?.purchase);
   const lessons = mine?.course.lessons ?? [];
   const next = lessons.find((lesson) => !doneIds.includes(lesson.id));
 
   const footer =
     mine?.course.isPaid && mine.purchase !== 'active' && lessons.length > 0 ? (
-      <BuyButton key={mine.purchase} {...mine} />
+      <BuyButton key={mine.purchase} {...mine} sheet={purchaseSheet} />
     ) : (
       next && (
         <Button

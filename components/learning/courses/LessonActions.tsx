@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DONE_LESSONS, useDoneIds } from '@/hooks/learning/useCourses';
 import { setListed } from '@/stores/common/ownLists';
-import { useAction } from '../../frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Button, ButtonRow } from '../../ui/Button';
 
 interface LessonActionsProps {
@@ -15,7 +15,7 @@ interface LessonActionsProps {
 export function LessonActions({ courseId, lessonId, nextId }: LessonActionsProps): ReactElement {
   const { t } = useTranslation();
   const isDone = useDoneIds().includes(lessonId);
-  const marking = useAction((account) => setListed(DONE_LESSONS, account, lessonId, !isDone));
+  const marking = useWrite((account, isFinished: boolean) => setListed(DONE_LESSONS, account, lessonId, isFinished));
   const moveOn = (): void =>
     nextId ? router.replace(`/courses/${courseId}/${nextId}`) : router.dismissTo(`/courses/${courseId}`);
   return (
@@ -25,7 +25,7 @@ export function LessonActions({ courseId, lessonId, nextId }: LessonActionsProps
         icon={isDone ? 'check-circle' : undefined}
         label={t(isDone ? 'courses.done' : 'courses.markDone')}
         isBusy={marking.isBusy}
-        onPress={marking.run}
+        onPress={() => marking.run(!isDone)}
       />
       <Button
         look={isDone ? 'filled' : 'outlined'}

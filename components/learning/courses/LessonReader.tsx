@@ -9,6 +9,7 @@ import { Prompt } from '../../ui/Prompt';
 import { SubjectTitle } from '../../ui/SubjectTitle';
 import { BuyButton } from '../purchases/BuyButton';
 import { RestoreButton } from '../purchases/RestoreButton';
+import { usePurchaseSheet } from '../purchases/usePurchaseSheet';
 import { ContentUnavailable } from '../ContentUnavailable';
 import { LessonActions } from './LessonActions';
 import { LessonContent } from './LessonContent';
@@ -16,6 +17,7 @@ import { LessonContent } from './LessonContent';
 export function LessonReader({ courseId, lessonId }: { courseId: string; lessonId: string }): ReactElement {
   const { t } = useTranslation();
   const source = useCourse(courseId);
+  const purchaseSheet = usePurchaseSheet(source.data?.purchase);
   const lessons = source.data?.course.lessons ?? [];
   const place = lessons.findIndex(({ id }) => id === lessonId);
   const data = source.data && (place < 0 ? null : { ...source.data, lesson: lessons[place] });
@@ -43,7 +45,7 @@ export function LessonReader({ courseId, lessonId }: { courseId: string; lessonI
                 title={t('courses.lockedTitle')}
                 body={t(purchase === 'refunded' ? 'courses.refundedBody' : 'courses.lockedBody')}
               >
-                <BuyButton key={purchase} course={course} purchase={purchase} />
+                <BuyButton key={purchase} course={course} purchase={purchase} sheet={purchaseSheet} />
                 <RestoreButton look="plain" />
               </Prompt>
             )}

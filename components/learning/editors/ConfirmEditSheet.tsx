@@ -16,7 +16,7 @@ interface ConfirmEditSheetProps {
 export function ConfirmEditSheet({ edit, onDone, onClose }: ConfirmEditSheetProps): ReactElement {
   const { t } = useTranslation();
   const words = `editor.${edit.action}` as const;
-  const { send, isBusy, failure } = useContentEdit(() => {
+  const { send, isBusy, errorText } = useContentEdit(() => {
     onClose();
     toast(t(`${words}.done`));
     onDone?.();
@@ -26,7 +26,7 @@ export function ConfirmEditSheet({ edit, onDone, onClose }: ConfirmEditSheetProp
       title={t(`${words}.title`)}
       body={t(`${words}.body`)}
       confirmLabel={t(`${words}.action`)}
-      error={failure}
+      error={errorText}
       isBusy={isBusy}
       onConfirm={() => send(edit)}
       onClose={onClose}

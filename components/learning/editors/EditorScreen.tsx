@@ -74,7 +74,7 @@ export function EditorScreen<Entry extends { isPublished: boolean }, Fields>({
   const footer = (
     <SubmitButton
       label={t(isPublished ? 'editor.publish' : 'editor.saveDraft')}
-      failure={form.failure}
+      error={form.error}
       isBusy={form.isSaving}
       onPress={save}
     />

@@ -70,8 +70,8 @@ export function LessonEditorList({ courseId }: { courseId: string }): ReactEleme
     <SubmitButton
       icon="plus"
       label={t('editor.lessons.add')}
-      bar={course === null ? t('editor.refusal.gone') : undefined}
-      failure={moving.failure}
+      restriction={course === null ? t('editor.refusal.gone') : undefined}
+      error={moving.errorText}
       onPress={() => router.push(`${route}/lessons/${NEW}`)}
     />
   );

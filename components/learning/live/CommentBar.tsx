@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 function Composer({ account, sessionId }: { account: Account; sessionId: string }): ReactElement {
   const { t } = useTranslation();
   const key = postDraftKey(account.uid, sessionPath(sessionId));
-  const composer = useComposer(key, 'comments', (draft) => sendComment(account, sessionId, draft));
+  const composer = useComposer(key, 'comments', (author, draft) => sendComment(author, sessionId, draft));
   return (
     <SendBar
       {...composer}

@@ -7,7 +7,7 @@ import { useLiveComments } from '@/hooks/learning/useLive';
 import { useNow } from '@/hooks/common/useNow';
 import { removeDoc } from '@/lib/common/firebase/writes';
 import { actAs } from '@/stores/user/session';
-import { ContentSteps } from '../../community/ContentMenu';
+import { ContentSheet } from '../../community/ContentSheet';
 import { Page } from '../../frame/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { Tag } from '../../ui/Tag';
@@ -46,7 +46,7 @@ export function CommentStream({ session }: { session: LiveSession<number> }): Re
         </Page>
       )}
       {picked && (
-        <ContentSteps
+        <ContentSheet
           target={{ kind: 'comment', path: commentPath(picked), authorId: picked.userId }}
           onDelete={(account) => actAs(account, () => removeDoc(commentPath(picked)))}
           onClose={() => setPicked(null)}

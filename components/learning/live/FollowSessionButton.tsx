@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { followSession, unfollowSession } from '@/stores/learning/reminders';
 import { useViewing, type FollowedSession } from '@/stores/learning/viewing';
 import { Button } from '../../ui/Button';
@@ -10,23 +10,18 @@ import { toast } from '@/lib/common/toast';
 export function FollowSessionButton({ session }: { session: FollowedSession }): ReactElement {
   const { t } = useTranslation();
   const isFollowed = useViewing(({ followed }) => followed.some(({ id }) => id === session.id));
-  const following = useMutation({
-    mutationFn: () => followSession(t, session),
-    onSuccess: (outcome) => outcome === 'set' && toast(t('live.followed.set')),
-    onError: () => toast(t('errorKind.unknown'), 'error'),
-  });
-  if (!isFollowed) return <Button icon="bell" label={t('live.follow')} onPress={() => following.mutate()} />;
+  // A follow waits for the system's permission prompt, which may never be answered, so an unfollow can overlap it.
+  const following = useAsyncAction(
+    async (follows: boolean) => (follows ? followSession(t, session) : unfollowSession(session.id).then(() => null)),
+    { canOverlap: true, onDone: (outcome) => outcome === 'set' && toast(t('live.followed.set')) },
+  );
+  if (!isFollowed) return <Button icon="bell" label={t('live.follow')} onPress={() => following.run(true)} />;
   return (
     <>
-      {following.data && following.data !== 'set' && (
-        <Notice tone="warning" text={t(`live.followed.${following.data}`)} />
+      {following.result && following.result !== 'set' && (
+        <Notice tone="warning" text={t(`live.followed.${following.result}`)} />
       )}
-      <Button
-        look="outlined"
-        icon="bell-off"
-        label={t('live.unfollow')}
-        onPress={() => void unfollowSession(session.id)}
-      />
+      <Button look="outlined" icon="bell-off" label={t('live.unfollow')} onPress={() => following.run(false)} />
     </>
   );
 }

@@ -50,7 +50,7 @@ function Playback({ url, path, isLive, onRetry }: PlayerProps & { onRetry: () =>
   const isLoading = status === 'loading' || (status === 'idle' && !oldStatus);
   if (status === 'error') {
     return (
-      <View style={[styles.stage, styles.failure, { backgroundColor: card }]}>
+      <View style={[styles.stage, styles.error, { backgroundColor: card }]}>
         <Icon name="video-off" tone="supporting" size="large" />
         <Text role="alert" kind="note" tone="supporting" align="center">
           {t('player.failed')}
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   framed: { borderWidth: size.border },
-  failure: { gap: space.xs, paddingHorizontal: space.gutter },
+  error: { gap: space.xs, paddingHorizontal: space.gutter },
   video: { position: 'absolute', width: '100%', height: '100%' },
   spinner: { pointerEvents: 'none' },
 });

@@ -1,40 +1,32 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrice, type MyCourse } from '@/hooks/learning/useCourses';
 import { refreshShownData } from '@/lib/common/queries';
 import { surroundings } from '@/lib/surroundings';
 import { buyCourse } from '@/stores/learning/purchases';
-import { useSession } from '@/stores/user/session';
-import { useAction } from '../../frame/useAction';
+import { signInFirst } from '@/stores/user/signInFirst';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { toast } from '@/lib/common/toast';
 import { PurchaseSheet } from './PurchaseSheet';
+import type { PurchaseSheetState } from './usePurchaseSheet';
 
-/** The way to buy a paid course, or why there is none. Keyed by the purchase, it forgets its last try when that changes. */
-export function BuyButton({ course, purchase }: MyCourse): ReactElement {
+/** Buys a paid course, or says why it cannot. Key it by the purchase, so that it forgets its last try when that changes. */
+export function BuyButton({ course, purchase, sheet }: MyCourse & { sheet: PurchaseSheetState }): ReactElement {
   const { t } = useTranslation();
   const { billing } = surroundings;
   const productId = course.productId ?? '';
-  const isGuest = useSession((session) => session.account === null);
   const price = usePrice(productId);
-  const [isOpen, setIsOpen] = useState(false);
-  const [news, setNews] = useState<string>();
-  const buying = useAction(async (account) => billing && buyCourse(account, billing, productId), {
-    isInForm: true,
+  const buying = useWrite(async (account) => billing && buyCourse(account, billing, productId), {
+    showsError: true,
     onDone(outcome) {
-      if (outcome !== 'active') return setNews(outcome && t(`purchases.outcome.${outcome}`));
+      if (outcome !== 'active') return;
       toast(t('purchases.outcome.active'));
-      setIsOpen(false);
-      return void refreshShownData();
+      sheet.close();
+      void refreshShownData();
     },
   });
-
-  function buy(): void {
-    setNews(undefined);
-    buying.run();
-  }
 
   if (purchase === 'pending') return <Notice tone="information" text={t('purchases.outcome.pending')} />;
   if (!billing) return <Notice tone="information" text={t('purchases.unavailable')} />;
@@ -56,17 +48,17 @@ export function BuyButton({ course, purchase }: MyCourse): ReactElement {
       <Button
         icon="unlock"
         label={t('purchases.unlockFor', { price: price.data })}
-        onPress={() => (isGuest ? router.push('/sign-in') : setIsOpen(true))}
+        onPress={() => signInFirst(sheet.open)}
       />
-      {isOpen && (
+      {sheet.isOpen && (
         <PurchaseSheet
           course={course}
           price={price.data}
-          news={news}
-          failure={buying.failure}
+          outcome={buying.result && t(`purchases.outcome.${buying.result}`)}
+          error={buying.errorText}
           isBusy={buying.isBusy}
-          onBuy={buy}
-          onClose={() => setIsOpen(false)}
+          onBuy={buying.run}
+          onClose={sheet.close}
         />
       )}
     </>

@@ -15,8 +15,8 @@ interface PurchaseSheetProps {
   course: Course<number>;
   price: string;
   /** How the last try ended, if the course did not open. */
-  news: string | undefined;
-  failure: string | undefined;
+  outcome: string | undefined;
+  error: string | undefined;
   isBusy: boolean;
   onBuy: () => void;
   onClose: () => void;
@@ -25,14 +25,14 @@ interface PurchaseSheetProps {
 export function PurchaseSheet({
   course,
   price,
-  news,
-  failure,
+  outcome,
+  error,
   isBusy,
   onBuy,
   onClose,
 }: PurchaseSheetProps): ReactElement {
   const { t } = useTranslation();
-  const bar = useIsOnline() ? undefined : t('purchases.offline');
+  const restriction = useIsOnline() ? undefined : t('purchases.offline');
   const benefits = [
     ['book-open', t('purchases.allLessons', { count: course.lessons.length })],
     ['credit-card', t('purchases.once')],
@@ -48,11 +48,11 @@ export function PurchaseSheet({
           <Icon name="check" tone="good" />
         </View>
       ))}
-      {news && <Notice tone="information" text={news} />}
+      {outcome && <Notice tone="information" text={outcome} />}
       <SubmitButton
         label={t('purchases.buyFor', { price })}
-        bar={bar}
-        failure={failure}
+        restriction={restriction}
+        error={error}
         isBusy={isBusy}
         onPress={onBuy}
       />

@@ -46,8 +46,8 @@ function ImportButton({ view, count }: { view: ImportView; count: number }): Rea
   const sizes = { held: formatWhole(view.heldCount), added: formatWhole(count) };
   return (
     <SubmitButton
-      bar={view.heldCount + count > MAX_TRADES ? t('importing.overLimit', sizes) : undefined}
-      failure={view.failure}
+      restriction={view.heldCount + count > MAX_TRADES ? t('importing.overLimit', sizes) : undefined}
+      error={view.failure}
       label={view.isSaving ? t('importing.step.saving') : t('importing.confirm', { count })}
       isBusy={view.isSaving}
       onPress={view.save}

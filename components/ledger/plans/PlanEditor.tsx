@@ -42,7 +42,7 @@ export function PlanEditor({ ledger, planId }: { ledger: Trades; planId: string 
       title={t(existing ? 'plans.edit' : 'plans.add')}
       parent="/ledger/plans"
       action={existing && <IconButton icon="trash-2" label={t('plans.delete')} onPress={() => setIsDeleting(true)} />}
-      footer={<SubmitButton failure={form.refusal} label={t('plans.save')} isBusy={form.isBusy} onPress={save} />}
+      footer={<SubmitButton error={form.refusal} label={t('plans.save')} isBusy={form.isBusy} onPress={save} />}
     >
       <Page>
         <PlanFields form={form} isNew={!existing} />

@@ -3,38 +3,38 @@ import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
-import { errorKindOf } from '@/lib/common/errors';
+import { useWrite } from '@/hooks/common/useWrite';
 import { newId } from '@/lib/common/ids';
 import { saveDraft } from '@/lib/portfolios/drafts';
 import { changePortfolios } from '@/stores/portfolios/portfolios';
-import type { Account } from '@/stores/user/session';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { DraftNameField } from '../editors/Fields';
 import { Sheet } from '@/components/onDemand';
 import { toast } from '@/lib/common/toast';
 
 interface SaveDraftSheetProps {
-  account: Account;
   request: BacktestRequest;
   onClose: () => void;
 }
 
-export function SaveDraftSheet({ account, request, onClose }: SaveDraftSheetProps): ReactElement {
+export function SaveDraftSheet({ request, onClose }: SaveDraftSheetProps): ReactElement {
   const { t } = useTranslation();
   const [id] = useState(newId);
+  const saving = useWrite(
+    (account, name: string) => changePortfolios(account, () => saveDraft({ id, ownerId: account.uid, name }, request)),
+    {
+      showsError: true,
+      onDone: () => toast(t('drafts.saved')),
+      onDoneIfMounted() {
+        onClose();
+        router.dismissTo('/portfolios?list=mine');
+      },
+    },
+  );
   const formik = useFormik({
     initialValues: { name: '' },
     validate: ({ name }) => (name.trim() === '' ? { name: t('drafts.nameMissing') } : {}),
-    async onSubmit({ name }, { setErrors }) {
-      try {
-        await changePortfolios(account, () => saveDraft({ id, ownerId: account.uid, name: name.trim() }, request));
-        onClose();
-        toast(t('drafts.saved'));
-        router.dismissTo('/portfolios?list=mine');
-      } catch (error) {
-        setErrors({ name: t(`errorKind.${errorKindOf(error)}`) });
-      }
-    },
+    onSubmit: ({ name }) => saving.run(name.trim()),
   });
   const save = (): void => void formik.submitForm();
   return (
@@ -46,7 +46,7 @@ export function SaveDraftSheet({ account, request, onClose }: SaveDraftSheetProp
         onChangeText={formik.handleChange('name')}
         onSubmitEditing={save}
       />
-      <Button label={t('drafts.save')} isBusy={formik.isSubmitting} onPress={save} />
+      <SubmitButton label={t('drafts.save')} error={saving.errorText} isBusy={saving.isBusy} onPress={save} />
     </Sheet>
   );
 }

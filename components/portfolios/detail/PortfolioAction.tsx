@@ -7,7 +7,7 @@ import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { askForNotifications } from '@/lib/user/notifications';
 import { setFollowingPortfolio } from '@/stores/portfolios/portfolios';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '@/components/ui/Button';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { portfolioHref } from '../links';
@@ -19,8 +19,10 @@ export function hasAction({ record, follow }: PortfolioView): boolean {
 
 export function PortfolioAction({ view: { record, isMine, follow } }: { view: PortfolioView }): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteRestriction();
-  const following = useAction(async (account, isFollowing: boolean) => {
+  const restriction = useWriteRestriction();
+  const following = useWrite(async (account, isFollowing: boolean) => {
+    // A guest may sign in as the portfolio's owner.
+    if (account.uid === record.ownerId) return;
     await setFollowingPortfolio(account, portfolioKey(record), isFollowing);
     // The follow stands whatever the answer, and however long it takes.
     if (isFollowing) askForNotifications().catch(() => undefined);
@@ -31,19 +33,19 @@ export function PortfolioAction({ view: { record, isMine, follow } }: { view: Po
       <SubmitButton
         icon="refresh-cw"
         label={t('rebalance.title')}
-        bar={record.seq >= MAX_LOG_ENTRIES ? t('rebalance.logFull') : bar?.text}
+        restriction={record.seq >= MAX_LOG_ENTRIES ? t('rebalance.logFull') : restriction?.text}
         onPress={() => router.push(portfolioHref(record, '/rebalance'))}
       />
     );
   }
-  if (bar?.cause === 'guest')
+  if (restriction?.cause === 'guest')
     return <Button icon="log-in" label={t('portfolio.signInToFollow')} onPress={() => following.run(true)} />;
   return (
     <SubmitButton
       look={follow.data ? 'outlined' : 'filled'}
       icon={follow.data ? 'bell-off' : 'bell'}
       label={t(follow.data ? 'portfolio.unfollow' : 'portfolio.follow')}
-      bar={bar?.text}
+      restriction={restriction?.text}
       isBusy={following.isBusy || follow.isLoading}
       onPress={() => following.run(!follow.data)}
     />

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import { removeDoc } from '@/lib/common/firebase/writes';
 import { changePortfolios } from '@/stores/portfolios/portfolios';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 export function DeleteDraftSheet({ draft, onClose }: { draft: Portfolio<number>; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const removal = useAction((account) => changePortfolios(account, () => removeDoc(portfolioPath(draft))), {
-    isInForm: true,
+  const removal = useWrite((account) => changePortfolios(account, () => removeDoc(portfolioPath(draft))), {
+    showsError: true,
     onDone: onClose,
   });
   return (
@@ -17,7 +17,7 @@ export function DeleteDraftSheet({ draft, onClose }: { draft: Portfolio<number>;
       title={t('drafts.deleteQuestion')}
       body={t('drafts.deleteBody', { name: draft.name })}
       confirmLabel={t('common.delete')}
-      error={removal.failure}
+      error={removal.errorText}
       isBusy={removal.isBusy}
       onConfirm={removal.run}
       onClose={onClose}

@@ -7,7 +7,7 @@ import { editDraft } from '@/lib/portfolios/drafts';
 import { changePortfolios } from '@/stores/portfolios/portfolios';
 import { goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { toast } from '@/lib/common/toast';
 import { DraftNameField } from './Fields';
@@ -15,11 +15,11 @@ import { MixFields, type EditorProps } from './MixScreen';
 
 export function DraftEditor({ portfolio, header }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteRestriction();
-  const saving = useAction(
+  const restriction = useWriteRestriction();
+  const saving = useWrite(
     (account, edit: Pick<Portfolio<never>, 'name' | 'target'>) =>
       changePortfolios(account, () => editDraft(portfolio, edit)),
-    { isInForm: true, onDone: finish },
+    { showsError: true, onDone: finish, onDoneIfMounted: () => goBack('/portfolios') },
   );
   const form = useMixForm(portfolio, portfolio.name, (target, name) => name !== '' && saving.run({ name, target }));
   const nameError = form.hasTried && form.text.trim() === '' ? t('drafts.nameMissing') : undefined;
@@ -27,14 +27,13 @@ export function DraftEditor({ portfolio, header }: EditorProps): ReactElement {
   function finish(): void {
     form.guard.release();
     toast(t('drafts.saved'));
-    goBack('/portfolios');
   }
 
   const footer = (
     <SubmitButton
       label={t('drafts.save')}
-      bar={bar?.text}
-      failure={nameError ? t('error.checkFields') : (form.error ?? saving.failure)}
+      restriction={restriction?.text}
+      error={nameError ? t('error.checkFields') : (form.error ?? saving.errorText)}
       isBusy={saving.isBusy}
       onPress={form.submit}
     />

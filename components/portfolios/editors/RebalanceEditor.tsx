@@ -32,7 +32,12 @@ export function RebalanceEditor({ portfolio, header }: EditorProps): ReactElemen
   });
 
   const footer = (
-    <SubmitButton label={t('rebalance.review')} bar={button.bar} failure={form.error} onPress={form.submit} />
+    <SubmitButton
+      label={t('rebalance.review')}
+      restriction={button.restriction}
+      error={form.error}
+      onPress={form.submit}
+    />
   );
   return (
     <Screen header={header} footer={footer}>

@@ -20,14 +20,14 @@ export function SendBar({
   sendLabel,
   text,
   isSending,
-  bar,
-  failure,
+  restriction,
+  error,
   onChange,
   onSend,
 }: SendBarProps): ReactElement {
   return (
     <>
-      <SubmitError bar={bar} failure={failure} />
+      <SubmitError restriction={restriction} error={error} />
       <View style={styles.line}>
         <View style={styles.input}>
           <Input multiline isLow autoCorrect label={label} placeholder={label} value={text} onChangeText={onChange} />
@@ -36,7 +36,7 @@ export function SendBar({
           look="filled"
           icon="send"
           label={sendLabel}
-          isDisabled={!!bar || isSending || text.trim() === ''}
+          isDisabled={!!restriction || isSending || text.trim() === ''}
           onPress={onSend}
         />
       </View>

@@ -4,25 +4,25 @@ import { Notice } from '../Notice';
 
 export interface SubmitErrorProps {
   /** Why nothing can be sent. */
-  bar?: string;
+  restriction?: string;
   /** Why the last try failed. */
-  failure?: string;
+  error?: string;
 }
 
-export function SubmitError({ bar, failure }: SubmitErrorProps): ReactElement | null {
-  if (bar) return <Notice tone="warning" text={bar} />;
-  return failure ? <Notice tone="danger" text={failure} /> : null;
+export function SubmitError({ restriction, error }: SubmitErrorProps): ReactElement | null {
+  if (restriction) return <Notice tone="warning" text={restriction} />;
+  return error ? <Notice tone="danger" text={error} /> : null;
 }
 
 export function SubmitButton({
-  bar,
-  failure,
+  restriction,
+  error,
   ...button
 }: SubmitErrorProps & ComponentProps<typeof Button>): ReactElement {
   return (
     <>
-      <SubmitError bar={bar} failure={failure} />
-      <Button {...button} isDisabled={button.isDisabled || !!bar} />
+      <SubmitError restriction={restriction} error={error} />
+      <Button {...button} isDisabled={button.isDisabled || !!restriction} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { deleteAccount } from '@/stores/user/accountDeletion';
 import { useSession } from '@/stores/user/session';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { ExportLedgerButton } from '@/components/ledger/ExportLedgerButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -27,8 +27,8 @@ export function AccountDeletion(): ReactElement {
   const isOnline = useIsOnline();
   const [password, setPassword] = useState('');
   const [isDone, setIsDone] = useState(false);
-  const deletion = useAction(({ uid }) => deleteAccount(uid, password), {
-    isInForm: true,
+  const deletion = useWrite(({ uid }) => deleteAccount(uid, password), {
+    showsError: true,
     onDone: () => setIsDone(true),
   });
   if (isDone) {
@@ -67,8 +67,8 @@ export function AccountDeletion(): ReactElement {
           <SubmitButton
             look="danger"
             label={t('closing.action')}
-            bar={isOnline ? undefined : t('writing.offline')}
-            failure={deletion.failure}
+            restriction={isOnline ? undefined : t('writing.offline')}
+            error={deletion.errorText}
             isDisabled={password === ''}
             isBusy={deletion.isBusy}
             onPress={deletion.run}

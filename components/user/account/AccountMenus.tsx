@@ -12,10 +12,10 @@ import { Notice } from '@/components/ui/Notice';
 
 export function MemberMenus({ account: { uid, role } }: { account: Account }): ReactElement {
   const { t } = useTranslation();
-  const bar = useWriteRestriction();
+  const restriction = useWriteRestriction();
   return (
     <>
-      {bar?.cause === 'banned' && <Notice tone="warning" text={bar.text} />}
+      {restriction?.cause === 'banned' && <Notice tone="warning" text={restriction.text} />}
       <Menu>
         {role === 'moderator' && (
           <MenuRow icon="shield" label={t('staff.title')} onPress={() => router.push('/moderation')} />

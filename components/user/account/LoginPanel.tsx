@@ -13,7 +13,7 @@ import { TermsConsent } from './TermsConsent';
 
 export function LoginPanel({ isForSaving }: { isForSaving: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { entry, errorOf, failure, isResetSent, isBusy, change, switchTo, submit } = useLoginForm();
+  const { entry, errorOf, error, isResetSent, isBusy, change, switchTo, submit } = useLoginForm();
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   const { purpose } = entry;
   return (
@@ -75,7 +75,7 @@ export function LoginPanel({ isForSaving }: { isForSaving: boolean }): ReactElem
           onChange={(acceptsTerms) => change({ acceptsTerms })}
         />
       )}
-      {failure !== undefined && <Notice tone="danger" text={failure} />}
+      {error !== undefined && <Notice tone="danger" text={error} />}
       {isResetSent && <Notice tone="good" text={t('login.resetSent')} />}
       <Button label={t(`login.${purpose}.action`)} isBusy={isBusy} onPress={submit} />
       <View>

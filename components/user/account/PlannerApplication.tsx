@@ -11,7 +11,7 @@ import { applyAsPlanner } from '@/stores/community/people';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { Page, Screen } from '@/components/frame/Screen';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { TextField } from '@/components/ui/forms/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
@@ -24,9 +24,9 @@ export function PlannerApplication({ header, held }: { header: ReactNode; held: 
   const [typed, setTyped] = useState<string | null>(null);
   const statement = typed ?? source.data?.statement ?? '';
   const guard = useLeaveGuard(!!typed);
-  const bar = useWriteRestriction();
-  const apply = useAction((account) => applyAsPlanner(account, statement.trim()), {
-    isInForm: true,
+  const restriction = useWriteRestriction();
+  const apply = useWrite((account) => applyAsPlanner(account, statement.trim()), {
+    showsError: true,
     onDone: () => setTyped(null),
   });
 
@@ -47,8 +47,8 @@ export function PlannerApplication({ header, held }: { header: ReactNode; held: 
   const footer = (
     <SubmitButton
       label={t('me.planner.send')}
-      bar={bar?.text}
-      failure={apply.failure}
+      restriction={restriction?.text}
+      error={apply.errorText}
       isDisabled={statement.trim().length < STATEMENT_MIN_LENGTH}
       isBusy={apply.isBusy}
       onPress={apply.run}

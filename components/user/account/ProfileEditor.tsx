@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { BIO_MAX_LENGTH, DISPLAY_NAME_MAX_LENGTH, type User } from '@/core/user/user';
 import { useProfileForm } from '@/hooks/user/useProfileForm';
-import type { Account } from '@/stores/user/session';
 import { Avatar } from '@/components/community/people/Avatar';
 import { goBack } from '@/components/frame/Headers';
 import { LeaveSheet } from '@/components/frame/LeaveSheet';
@@ -15,17 +14,9 @@ import { Pill, PillRow } from '@/components/ui/Pill';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { toast } from '@/lib/common/toast';
 
-export function ProfileEditor({
-  header,
-  account,
-  me,
-}: {
-  header: ReactNode;
-  account: Account;
-  me: User<number>;
-}): ReactElement {
+export function ProfileEditor({ header, me }: { header: ReactNode; me: User<number> }): ReactElement {
   const { t } = useTranslation();
-  const { profile, change, ...form } = useProfileForm(account, me, () => {
+  const { profile, change, ...form } = useProfileForm(me, () => {
     toast(t('me.profileSaved'));
     goBack('/me');
   });
@@ -35,8 +26,8 @@ export function ProfileEditor({
       footer={
         <SubmitButton
           label={t('common.save')}
-          bar={form.bar}
-          failure={form.failure}
+          restriction={form.restriction}
+          error={form.error}
           isBusy={form.isBusy}
           onPress={form.submit}
         />

@@ -1,27 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { endSignIn } from '@/lib/user/auth';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { toast } from '@/lib/common/toast';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const unsentCount = useTrades().data?.unsentCount ?? 0;
   const [isWarning, setIsWarning] = useState(false);
-  const { mutate: signOut, isPending } = useMutation({
-    mutationFn: endSignIn,
-    onError: () => toast(t('errorKind.unknown'), 'error'),
-  });
+  const { run: signOut, isBusy } = useAsyncAction(endSignIn);
   return (
     <>
       <Button
         look="danger"
         icon="log-out"
         label={t('account.signOut')}
-        isBusy={isPending}
+        isBusy={isBusy}
         onPress={() => (unsentCount > 0 ? setIsWarning(true) : signOut())}
       />
       {isWarning && (

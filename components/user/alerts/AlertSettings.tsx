@@ -12,7 +12,7 @@ import { changeSubscription, type AlertsView } from '@/hooks/user/useAlertSubscr
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { levelNowText } from '@/locales/text/alerts';
 import { Blocks } from '@/components/frame/Screen';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
@@ -25,19 +25,19 @@ import { IndexLevelSheet } from './IndexLevelSheet';
 
 function WishRow({ wish, isOn }: { wish: AlertSwitch; isOn: boolean }): ReactElement {
   const { t } = useTranslation();
-  const change = useAction(changeSubscription);
-  const [asked, setAsked] = useState(isOn);
-  function ask(wanted: boolean): void {
-    if (change.isBusy) return;
-    setAsked(wanted);
-    change.run({ wish, isOn: wanted });
-  }
-  return <CheckRow label={t(`alerts.wish.${wish}`)} isChecked={change.isBusy ? asked : isOn} onChange={ask} />;
+  const change = useWrite(changeSubscription);
+  return (
+    <CheckRow
+      label={t(`alerts.wish.${wish}`)}
+      isChecked={change.pendingInput?.isOn ?? isOn}
+      onChange={(isChecked) => change.run({ wish, isOn: isChecked })}
+    />
+  );
 }
 
 function LevelCard({ level, valuations }: { level: IndexLevel; valuations: IndexValuation[] }): ReactElement {
   const { t } = useTranslation();
-  const change = useAction(changeSubscription);
+  const change = useWrite(changeSubscription);
   const name = valuations.find(({ indexCode }) => indexCode === level.indexCode)?.name ?? level.indexCode;
   const crossing = t('alerts.crosses', {
     figure: t(`valuation.figure.${level.measure}Pct`),
@@ -70,7 +70,7 @@ export function AlertSettings({ view: { subscriptions, valuations } }: { view: A
   return (
     <>
       <Text tone="supporting">{t('alerts.about')}</Text>
-      <SubmitError bar={useWriteRestriction()?.text} />
+      <SubmitError restriction={useWriteRestriction()?.text} />
       <SectionTitle title={t('alerts.tellMe')} />
       <Card>
         <Blocks>

@@ -5,7 +5,7 @@ import { readPercentile, type IndexLevel } from '@/core/user/alerts/subscription
 import { VALUATION_MEASURES, type IndexValuation } from '@/core/market/gauges/valuation';
 import { changeSubscription } from '@/hooks/user/useAlertSubscriptions';
 import { levelNowText } from '@/locales/text/alerts';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { Sheet } from '@/components/onDemand';
 import { ChoiceField } from '@/components/ui/forms/Choice';
 import { TextField } from '@/components/ui/forms/Input';
@@ -19,7 +19,7 @@ interface IndexLevelSheetProps {
 
 export function IndexLevelSheet({ valuations, onClose }: IndexLevelSheetProps): ReactElement {
   const { t } = useTranslation();
-  const add = useAction(changeSubscription, { onDone: onClose, isInForm: true });
+  const add = useWrite(changeSubscription, { onDone: onClose, showsError: true });
   const { values, submitCount, handleChange, submitForm } = useFormik<
     Omit<IndexLevel, 'percentile'> & { typed: string }
   >({
@@ -58,7 +58,7 @@ export function IndexLevelSheet({ valuations, onClose }: IndexLevelSheetProps): 
         inputMode="numeric"
       />
       <SubmitButton
-        failure={add.failure}
+        error={add.errorText}
         label={t('alerts.save')}
         isBusy={add.isBusy}
         onPress={() => void submitForm()}

@@ -8,7 +8,7 @@ import { GuestSignInButton } from '../account/GuestSignInButton';
 import { BackHeader } from '@/components/frame/Headers';
 import { PagedList } from '@/components/frame/PagedList';
 import { Screen } from '@/components/frame/Screen';
-import { useAction } from '@/components/frame/useAction';
+import { useWrite } from '@/hooks/common/useWrite';
 import { DiscoverButton } from '@/components/portfolios/lists/PortfolioList';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,8 +20,8 @@ export function Inbox(): ReactElement {
   const list = useInbox();
   const hasUnread = useUnreadCount() > 0;
   // A notice that could not be marked stays unread, which says enough.
-  const readOne = useAction(({ uid }, id: string) => readNotice(uid, id), { isInForm: true });
-  const readAll = useAction(({ uid }) => readAllNotices(uid));
+  const readOne = useWrite(({ uid }, id: string) => readNotice(uid, id), { showsError: true, canOverlap: true });
+  const readAll = useWrite(({ uid }) => readAllNotices(uid));
 
   const header = (
     <BackHeader title={t('inbox.title')} parent="/">

@@ -1,7 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
+import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { askForNotifications, notificationPermission } from '@/lib/user/notifications';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -14,12 +15,12 @@ export function PermissionNotice(): ReactElement | null {
     queryFn: notificationPermission,
     staleTime: 0,
   });
-  const asking = useMutation({ mutationFn: askForNotifications, onSettled: () => refetch() });
+  const request = useAsyncAction(() => askForNotifications().then(() => refetch()));
 
   if (data === 'unasked') {
     return (
       <Notice tone="information" text={t('noticeSettings.unasked')}>
-        <Button label={t('noticeSettings.allow')} isBusy={asking.isPending} onPress={() => asking.mutate()} />
+        <Button label={t('noticeSettings.allow')} isBusy={request.isBusy} onPress={request.run} />
       </Notice>
     );
   }

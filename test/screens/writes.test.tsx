@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { FirebaseError } from 'firebase/app';
+import { userStorage } from '@/lib/common/device/deviceStorage';
+import { removeDoc, writeFields, writeListed } from '@/lib/common/firebase/writes';
+import { createTranslator } from '@/locales/translator';
+import { errorText } from '@/stores/common/errorText';
+import { DOUBLE_TAP_MS, useTapShield } from '@/stores/common/tapShield';
+import { useSession } from '@/stores/user/session';
+import { CIRCLE, postDocs } from '../support/community';
+import { storedInFirestore } from '../support/fixtures';
+import { findLabel, findText, launch } from './launch';
+
+jest.mock('@/lib/common/firebase/writes', () => ({
+  serverNow: Date.now,
+  writeFields: jest.fn(),
+  writeListed: jest.fn(),
+  removeDoc: jest.fn(),
+}));
+
+const AT = Date.UTC(2024, 2, 5);
+const docs = {
+  'users/bo': { id: 'bo', displayName: 'Bo', role: 'planner', bannedUntil: null, createdAt: AT },
+  [`circles/${CIRCLE.id}`]: CIRCLE,
+  ...postDocs('p', 'bo', AT),
+};
+
+async function press(name, event = undefined) {
+  const [button] = await screen.findAllByRole('button', { name, disabled: false }, { timeout: 10_000 });
+  await act(async () => fireEvent.press(button, event));
+}
+
+async function signIn() {
+  await findText('Forgot your password?');
+  const account = { uid: 'lin', email: 'lin@example.com', displayName: null, role: null };
+  await act(async () => useSession.setState({ account }));
+}
+
+beforeEach(() => [writeFields, writeListed, removeDoc].forEach((write) => write.mockReset().mockResolvedValue()));
+
+test.each([
+  ['Watch', '/fund/000001', writeListed, 'users/lin/lists/watchlist'],
+  ['Join', `/circle/${CIRCLE.id}`, writeListed, 'users/lin/lists/memberships'],
+  ['Follow', '/user/bo', writeFields, 'users/lin/follows/user~bo'],
+  [/^Like/, '/post/p', writeFields, 'users/lin/likes/p'],
+])("a guest's %s goes ahead once they have signed in", async (button, route, write, path) => {
+  await launch(route, { docs, isGuest: true });
+  await press(button);
+  expect(write).not.toHaveBeenCalled();
+  await signIn();
+  await waitFor(() => expect(write.mock.calls.map(([written]) => written)).toEqual([path]));
+  expect(screen).toHavePathname(route);
+});
+
+test("a guest's Report opens its form once they have signed in", async () => {
+  await launch('/post/p', { docs, isGuest: true });
+  await press('Post options');
+  await press('Report');
+  await signIn();
+  expect(await findLabel('Send report')).toBeOnTheScreen();
+});
+
+test('a guest who backs out of signing in has not asked for the write at a later sign-in', async () => {
+  await launch('/user/bo', { docs, isGuest: true });
+  await press('Follow');
+  await findText(/This needs an account/);
+  await press('Back');
+  await act(async () => router.push('/sign-in'));
+  await signIn();
+  await screen.findByRole('button', { name: 'Follow', disabled: false }, { timeout: 10_000 });
+  expect(writeFields).not.toHaveBeenCalled();
+});
+
+test("while a row's write is under way, that row is ignored and another row is not", async () => {
+  const answers = [];
+  removeDoc.mockImplementation(() => new Promise((answer) => answers.push(answer)));
+  const follows = ['bo', 'mei'].map((id) => [`users/lin/follows/user~${id}`, { targetType: 'user', targetId: id }]);
+  await launch('/account/following', { docs: { ...docs, ...Object.fromEntries(follows) } });
+  await findLabel('Unfollow');
+  const [first, second] = screen.getAllByLabelText('Unfollow');
+  for (const button of [first, first, second]) await act(async () => fireEvent.press(button));
+  expect(removeDoc.mock.calls.flat().sort()).toEqual(follows.map(([path]) => path));
+  await act(async () => answers.forEach((answer) => answer()));
+});
+
+test('a tap that writes shields its point for the length of a double tap, and other taps do not', async () => {
+  const point = { pageX: 80, pageY: 300 };
+  await launch(`/circle/${CIRCLE.id}`, { docs });
+  await press(/^Like/, { nativeEvent: point });
+  expect(useTapShield.getState().point).toEqual(point);
+  await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_MS));
+  await press('Post options', { nativeEvent: point });
+  expect(useTapShield.getState().point).toBeNull();
+});
+
+test('a write that the rules deny to a banned user names the ban', async () => {
+  writeFields.mockRejectedValue(new FirebaseError('permission-denied', 'Denied.'));
+  const banned = { ...storedInFirestore('v1')['users/lin'], bannedUntil: Date.UTC(2100, 0) };
+  await launch('/user/bo', { docs: { ...docs, 'users/lin': banned } });
+  await press('Follow');
+  expect(await findText(/You can read, but not write/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['QuotaExceededError: The quota has been exceeded.', /Free some space/],
+  ['database or disk is full (code 13 SQLITE_FULL)', /Free some space/],
+  ['Failed to write value. Error Domain=NSCocoaErrorDomain Code=640', /Free some space/],
+  ['database is locked (code 5 SQLITE_BUSY)', /Restart the app/],
+])('storage that says "%s" is explained by its cause, and no other error is blamed on it', async (message, text) => {
+  const { t } = createTranslator('en');
+  await AsyncStorage.clear();
+  AsyncStorage.multiSet.mockRejectedValueOnce([new Error(message)]).mockRejectedValueOnce([new Error(message)]);
+  expect(await userStorage.set([['key', 'value']]).catch((error) => errorText(t, error))).toMatch(text);
+  expect(errorText(t, new TypeError(message))).toBe('That did not work. Try again in a moment.');
+});
