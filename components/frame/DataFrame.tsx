@@ -12,7 +12,7 @@ import { DataPlaceholder } from './DataPlaceholder';
 import { FreshnessTags } from './FreshnessTags';
 import { NoDataYet } from './NoDataYet';
 import { Blocks, Page, usePageProps } from './Screen';
-import { WhileOnTop } from './WhileFocused';
+import { WhileFocused } from './WhileFocused';
 
 export interface Rows<Data, Row> {
   of: (data: Data) => readonly Row[];
@@ -90,7 +90,7 @@ export function DataFrame<Data, Row>({
     );
   }
   return (
-    <WhileOnTop>
+    <WhileFocused>
       <FlashList
         {...pageProps}
         ref={list}
@@ -109,7 +109,7 @@ export function DataFrame<Data, Row>({
         }
         ListFooterComponent={disclaimer}
       />
-    </WhileOnTop>
+    </WhileFocused>
   );
 }
 

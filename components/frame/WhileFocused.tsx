@@ -1,1 +1,1 @@
-export { Fragment as WhileOnTop } from 'react';
+export { Fragment as WhileFocused } from 'react';
