@@ -3,7 +3,7 @@ import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 
 import { z } from 'zod';
 import type { CallErrorDetails } from '@/core/common/documents/call';
 import { paths } from '@/core/common/documents/paths';
-import { isBanned, type User } from '@/core/user/user';
+import { isBanned, isOpenAccount, type User } from '@/core/user/user';
 import { readDoc } from './documents';
 import type { Server } from './server';
 import { USUAL_OPTIONS } from './triggers';
@@ -22,7 +22,7 @@ export function refusal(reason: string, message: string): HttpsError {
 async function admitted({ db, clock }: Server, access: Access, uid: string | undefined): Promise<Caller> {
   if (!uid) throw new HttpsError('unauthenticated', 'Sign in first.');
   const user = await readDoc<Caller>(db, paths.user(uid));
-  if (!user || user.deleted) throw new HttpsError('permission-denied', 'This account is closed.');
+  if (!isOpenAccount(user)) throw new HttpsError('permission-denied', 'This account is closed.');
   if (access !== 'reader' && isBanned(user.bannedUntil?.toMillis() ?? null, clock()))
     throw new HttpsError('permission-denied', 'This account is banned.', { reason: 'banned' });
   if (access === 'moderator' && user.role !== 'moderator')

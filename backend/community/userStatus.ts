@@ -5,7 +5,7 @@ import { communityQueries } from '@/core/community/queries';
 import { DAY_MS } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import type { User } from '@/core/user/user';
+import { isOpenAccount, type User } from '@/core/user/user';
 import { refusal } from '../common/calls';
 import { queryOf } from '../common/queries';
 import type { Server } from '../common/server';
@@ -40,7 +40,7 @@ export async function changeUserStatus(
     const [stored, application] = await transaction.getAll(userRef, applicationRef);
     const reports = action === 'ban' ? (await transaction.get(openReports)).docs : [];
     const user = stored.data() as User<Timestamp> | undefined;
-    if (!user || user.deleted) throw refusal('gone', 'That account is closed.');
+    if (!isOpenAccount(user)) throw refusal('gone', 'That account is closed.');
     if (user.role === 'moderator') throw refusal('staffAccount', 'Moderators are changed only by the operator.');
     if ((action === 'approvePlanner' || action === 'declinePlanner') && application.get('state') !== 'pending')
       throw refusal('gone', 'That application has been decided.');

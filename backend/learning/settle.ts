@@ -14,15 +14,10 @@ import { learningQueries } from '@/core/learning/queries';
 import { combined, stateOf } from '@/core/learning/paymentStatus';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
+import { isOpenAccount } from '@/core/user/user';
 import { refusal } from '../common/calls';
 import { docIn, docsIn, firstIn, type TransactionContext } from './reading';
-import {
-  isOpenAccount,
-  storeAccountPath,
-  transactionPath,
-  type StoreAccount,
-  type StoreTransaction,
-} from './storeRecords';
+import { readUser, storeAccountPath, transactionPath, type StoreAccount, type StoreTransaction } from './storeRecords';
 import type { Sale, StoreReport } from './stores/verifier';
 
 export const receiptRefusal: (reason: ReceiptRefusal, message: string) => HttpsError = refusal;
@@ -37,7 +32,7 @@ async function ownerOf(
   const buyer = accountToken ? await docIn<StoreAccount>(work, storeAccountPath(accountToken)) : { userId: null };
   // A token that this server never issued belongs to an account somewhere else.
   if (!buyer) return null;
-  for (const uid of [holder, buyer.userId, claimant]) if (uid && (await isOpenAccount(work, uid))) return uid;
+  for (const uid of [holder, buyer.userId, claimant]) if (uid && isOpenAccount(await readUser(work, uid))) return uid;
   return null;
 }
 
@@ -88,7 +83,7 @@ async function record(
     };
     const former = known?.userId !== userId && known?.userId;
     const lost =
-      former && (await isOpenAccount(work, former))
+      former && isOpenAccount(await readUser(work, former))
         ? [{ ...purchase, userId: former, state: 'refunded' as const }]
         : [];
     await Promise.all([purchase, ...lost].map((each) => writePurchase(work, each)));

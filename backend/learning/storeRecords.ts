@@ -5,6 +5,7 @@ import { learningQueries } from '@/core/learning/queries';
 import type { PaymentStatus } from '@/core/learning/paymentStatus';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
+import { isOpenAccount } from '@/core/user/user';
 import type { Caller } from '../common/calls';
 import { sha256 } from '../common/hashes';
 import { docIn, firstIn, type TransactionContext } from './reading';
@@ -35,14 +36,15 @@ export function storeAccountPath(token: string): string {
 }
 
 /** Read in the transaction, so that nothing is written for an account whose deletion has begun. */
-export async function isOpenAccount(work: TransactionContext, uid: string): Promise<boolean> {
-  return (await docIn<Caller>(work, paths.user(uid)))?.deleted === false;
+export function readUser(work: TransactionContext, uid: string): Promise<Caller | undefined> {
+  return docIn<Caller>(work, paths.user(uid));
 }
 
 export function accountTokenOf(db: Firestore, userId: string): Promise<string> {
   return db.runTransaction(async (transaction) => {
     const work = { db, transaction };
-    if (!(await isOpenAccount(work, userId))) throw new HttpsError('permission-denied', 'This account is closed.');
+    if (!isOpenAccount(await readUser(work, userId)))
+      throw new HttpsError('permission-denied', 'This account is closed.');
     const issued = await firstIn<StoreAccount>(work, bindQuery(learningQueries.storeAccountsOf, { userId }));
     if (issued) return issued.token;
     const token = randomUUID();

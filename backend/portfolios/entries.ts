@@ -3,7 +3,7 @@ import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import { readDoc } from '../common/documents';
 import { notifyFollowers } from './followers';
-import { openMarket } from './market';
+import { openMarket } from '../common/storedMarket';
 import { refreshRecord } from './records';
 
 /** All that follows from a new log entry. The record comes first, so that a notice opens on it. */

@@ -7,13 +7,13 @@ import { portfolioQueries } from '@/core/portfolios/queries';
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import { recordPath, resultsOf, stateAfter, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
+import { isOpenAccount } from '@/core/user/user';
 import { readDoc } from '../common/documents';
 import { withLease } from '../market/jobs/lease';
-import { isOpenAccount } from '../user/notices/deliver';
 import { batchesOf, queryOf } from '../common/queries';
 import type { Server } from '../common/server';
 import { followsOf } from './followers';
-import { openMarket, type StoredMarket } from './market';
+import { openMarket, type StoredMarket } from '../common/storedMarket';
 
 type Derived = Omit<PortfolioRecord, 'followerCount'>;
 
@@ -34,10 +34,10 @@ async function readLog(db: Firestore, portfolio: Portfolio<unknown>): Promise<Re
 async function derive(
   { id, ownerId, name, isPublic }: Portfolio<unknown>,
   log: readonly Rebalance<number>[],
-  { calendar, marketDate, navsAtMs, fund }: StoredMarket,
+  { calendar, marketDate, navsAtMs, fundGrowth }: StoredMarket,
 ): Promise<Derived> {
   const codes = new Set(log.flatMap(({ after }) => Object.keys(after)));
-  const funds = (await pMap(codes, fund, { concurrency: PARALLEL_READS })).filter((each) => each !== null);
+  const funds = (await pMap(codes, fundGrowth, { concurrency: PARALLEL_READS })).filter((each) => each !== null);
   const growths = new Map(funds.map(({ code, growth }) => [code, growth]));
   return {
     ...{ id, ownerId, name, isPublic, marketDate, navsAtMs },
@@ -52,8 +52,8 @@ async function derive(
 function store(db: Firestore, record: Derived): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const [stored, owner] = await transaction.getAll(db.doc(recordPath(record)), db.doc(paths.user(record.ownerId)));
-    if (!isOpenAccount(owner) || !isBehind(stored.data() as PortfolioRecord | undefined, record.seq, record.navsAtMs))
-      return;
+    if (!isOpenAccount(owner.data())) return;
+    if (!isBehind(stored.data() as PortfolioRecord | undefined, record.seq, record.navsAtMs)) return;
     if (stored.exists) return void transaction.update(stored.ref, record);
     const followers = await transaction.get(followsOf(db, record).count());
     transaction.create(stored.ref, { ...record, followerCount: followers.data().count });

@@ -1,5 +1,6 @@
 import { communityPaths } from '@/core/community/paths';
 import { paths } from '@/core/common/documents/paths';
+import { isOpenAccount } from '@/core/user/user';
 import { logAction } from '../community/log';
 import type { Server } from '../common/server';
 import { syncClaims } from './claims';
@@ -17,7 +18,7 @@ export async function setModerator(
   const { uid } = account;
   await db.runTransaction(async (transaction) => {
     const user = await transaction.get(db.doc(paths.user(uid)));
-    if (user.get('deleted') !== false) throw noAccount;
+    if (!isOpenAccount(user.data())) throw noAccount;
     if (!isModerator && user.get('role') !== 'moderator') throw new Error(`${email} is not a moderator.`);
     transaction.update(user.ref, { role: isModerator ? 'moderator' : 'investor', bannedUntil: null });
     for (const pathOf of [communityPaths.ban, communityPaths.application]) transaction.delete(db.doc(pathOf(uid)));

@@ -33,6 +33,11 @@ export interface EnsureUserRequest {
 
 export type EnsureUserReply = Pick<User<never>, 'displayName' | 'role'>;
 
+/** The user's document exists, and the deletion of their account has not begun. */
+export function isOpenAccount<Doc extends { deleted?: unknown }>(user: Doc | null | undefined): user is Doc {
+  return user?.deleted === false;
+}
+
 /** A ban ends by itself. */
 export function isBanned(bannedUntilMs: number | null, nowMs: number): bannedUntilMs is number {
   return bannedUntilMs !== null && bannedUntilMs > nowMs;

@@ -1,5 +1,5 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { openMarket } from '@/backend/user/alerts/market';
+import { openMarket } from '@/backend/common/storedMarket';
 import { readDoc } from '@/backend/common/documents';
 import { alertPaths, type AlertSubscriptions } from '@/core/user/alerts/subscriptions';
 import { isoDate, shanghaiDay } from '@/core/common/dates';
@@ -20,7 +20,8 @@ import { uidOf } from '../user/seed';
 async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
   const funds = await catalogueIn(db);
   const picked = FUND_TYPES.flatMap((type) => funds.find((fund) => fund.type === type && fund.return3y) ?? []);
-  const markets = await Promise.all(picked.map((fund) => openMarket(db).fundMarket(fund.code)));
+  const { fundMarket } = await openMarket(db);
+  const markets = await Promise.all(picked.map((fund) => fundMarket(fund.code)));
   return markets.filter((market) => market !== undefined).flatMap(sampleTrades);
 }
 

@@ -6,7 +6,7 @@ import { readDoc } from '@/backend/common/documents';
 import { deliver } from '@/backend/user/notices/deliver';
 import { takeEntry } from '@/backend/portfolios/entries';
 import { erasePortfolios } from '@/backend/portfolios/erase';
-import { openMarket } from '@/backend/portfolios/market';
+import { openMarket } from '@/backend/common/storedMarket';
 import { refreshRecord, refreshRecords } from '@/backend/portfolios/records';
 import { queryOf } from '@/backend/common/queries';
 import { DAY_MS, isoDate } from '@/core/common/dates';

@@ -1,5 +1,6 @@
 import { alertPaths } from '@/core/user/alerts/subscriptions';
 import type { Server } from '../../common/server';
+import { openMarket } from '../../common/storedMarket';
 import { onShanghaiSchedule, onWrite, type FunctionGroup } from '../../common/triggers';
 import { alertUser, sendAlerts } from './send';
 
@@ -8,6 +9,8 @@ export function alertFunctions(server: Server): FunctionGroup {
     // After the morning's import and two of the evening's, each of which has at most half an hour.
     send: onShanghaiSchedule('40 7,20,22 * * *', () => sendAlerts(server), { memory: '2GiB' }),
     // Marks how things stand as the user asks, so that this very evening's change is news.
-    start: onWrite(alertPaths.subscriptions('{uid}'), ({ params }) => alertUser(server, params.uid)),
+    start: onWrite(alertPaths.subscriptions('{uid}'), async ({ params }) =>
+      alertUser(server, params.uid, await openMarket(server.db)),
+    ),
   };
 }

@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import type { AlertPayload } from '@/core/user/alerts/alert';
 import {
   alertId,
@@ -10,7 +11,7 @@ import {
   type AlertCondition,
 } from '@/core/user/alerts/conditions';
 import { alertPaths, unpackLevel, type AlertSubscriptions } from '@/core/user/alerts/subscriptions';
-import { chunksOf } from '@/core/common/collections/chunks';
+import { isOpenAccount } from '@/core/user/user';
 import { epochDay, isoDate, shanghaiDay, type EpochDay } from '@/core/common/dates';
 import { ledgerQueries } from '@/core/ledger/sync/queries';
 import { lastOrderDayBefore } from '@/core/market/dealing';
@@ -21,7 +22,7 @@ import { deliver } from '../notices/deliver';
 import { batchesOf, queryOf } from '../../common/queries';
 import type { Server } from '../../common/server';
 import { heldAfter, tradedSince, type Traded } from './holdings';
-import { openMarket, type MarketReader } from './market';
+import { openMarket, type StoredMarket } from '../../common/storedMarket';
 
 /** `users/{uid}/alertMarks/mine` holds it as JSON: what the last run saw for this user. */
 interface Memory {
@@ -35,7 +36,7 @@ const USERS_AT_ONCE = 20;
 async function conditionsFor(
   subscriptions: AlertSubscriptions,
   codes: readonly string[],
-  market: MarketReader,
+  market: StoredMarket,
   today: EpochDay,
 ): Promise<AlertCondition[]> {
   const conditions = await Promise.all<AlertCondition | null | undefined>([
@@ -56,7 +57,7 @@ async function conditionsFor(
 }
 
 /** Tells one user what has happened since the last look. The marks move last, so a run that is cut off loses nothing. */
-export async function alertUser({ db, clock }: Server, uid: string, market = openMarket(db)): Promise<void> {
+export async function alertUser({ db, clock }: Server, uid: string, market: StoredMarket): Promise<void> {
   const [subscriptions, watchlist, stored] = await Promise.all([
     readDoc<AlertSubscriptions>(db, alertPaths.subscriptions(uid)),
     readDoc<{ codes: string[] }>(db, paths.watchlist(uid)),
@@ -85,20 +86,19 @@ export async function alertUser({ db, clock }: Server, uid: string, market = ope
   // A run that is late must leave nothing behind a deleted account.
   await db.runTransaction(async (transaction) => {
     const user = await transaction.get(db.doc(paths.user(uid)));
-    if (user.get('deleted') === false) transaction.set(db.doc(alertPaths.marks(uid)), { packed });
+    if (isOpenAccount(user.data())) transaction.set(db.doc(alertPaths.marks(uid)), { packed });
   });
 }
 
 /** Looks at the market for everyone who has asked. One user's failure holds up no other, and then fails the run. */
 export async function sendAlerts(server: Server): Promise<void> {
-  const market = openMarket(server.db);
+  const market = await openMarket(server.db);
   const failures: unknown[] = [];
   for await (const docs of batchesOf(queryOf(server.db, bindQuery(ledgerQueries.alertWishes, {})))) {
     const uids = docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []);
-    for (const some of chunksOf(uids, USERS_AT_ONCE))
-      await Promise.all(
-        some.map((uid) => alertUser(server, uid, market).catch((error: unknown) => failures.push(error))),
-      );
+    await pMap(uids, (uid) => alertUser(server, uid, market).catch((error: unknown) => failures.push(error)), {
+      concurrency: USERS_AT_ONCE,
+    });
   }
   if (failures.length > 0) throw new Error(`Alerts failed for ${failures.length} users`, { cause: failures[0] });
 }

@@ -1,17 +1,14 @@
-import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { chunksOf } from '@/core/common/collections/chunks';
 import { noticePath, type Notice } from '@/core/user/notices/notice';
 import { paths } from '@/core/common/documents/paths';
+import { isOpenAccount } from '@/core/user/user';
 
 export type NewNotice = Pick<Notice<never>, 'id' | 'news' | 'fromId'>;
 
 const INBOXES_PER_COMMIT = 200;
 const PARALLEL_COMMITS = 4;
-
-export function isOpenAccount(user: DocumentSnapshot): boolean {
-  return user.get('deleted') === false;
-}
 
 /** A transaction, so that an account which closes meanwhile is either seen closed or has the notice erased. */
 function deliverTogether(db: Firestore, uids: readonly string[], delivery: NewNotice): Promise<void> {
@@ -24,9 +21,9 @@ function deliverTogether(db: Firestore, uids: readonly string[], delivery: NewNo
   return db.runTransaction(async (transaction) => {
     const found = await transaction.getAll(...wanted.map((path) => db.doc(path)), { fieldMask: ['deleted'] });
     const [held, readers, senders = []] = chunksOf(found, uids.length);
-    if (!senders.every(isOpenAccount)) return;
+    if (!senders.every((sender) => isOpenAccount(sender.data()))) return;
     held.forEach(({ exists, ref }, place) => {
-      if (!exists && isOpenAccount(readers[place])) transaction.create(ref, notice);
+      if (!exists && isOpenAccount(readers[place].data())) transaction.create(ref, notice);
     });
   });
 }
