@@ -3,5 +3,5 @@ import type { ReactElement } from 'react';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
 
 export default function UnknownRoute(): ReactElement {
-  return <ErrorScreen cause="notFound" onWayOut={() => router.replace('/')} />;
+  return <ErrorScreen cause="notFound" onAction={() => router.replace('/')} />;
 }

@@ -12,13 +12,13 @@ void preventAutoHideAsync();
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <AppShell>
-      <ErrorScreen cause="crashed" onWayOut={() => void retry()} />
+      <ErrorScreen cause="crashed" onAction={() => void retry()} />
     </AppShell>
   );
 }
 
 export default function AppLayout(): ReactElement | null {
-  const { isReady, isUnderWay, missingSettings } = useLaunch();
+  const { isReady, hasStarted, missingSettings } = useLaunch();
   if (!isReady) return null;
   return (
     <AppShell>
@@ -27,7 +27,7 @@ export default function AppLayout(): ReactElement | null {
       ) : (
         <ScreenStack />
       )}
-      {isUnderWay && <BackgroundTasks />}
+      {hasStarted && <BackgroundTasks />}
     </AppShell>
   );
 }

@@ -18,7 +18,7 @@ export default function SignInRoute(): ReactElement {
   return (
     <Screen header={<BackHeader title={t('common.appName')} parent="/" />}>
       <Page>
-        <LoginPanel isForSaving={reason === 'save'} />
+        <LoginPanel isForAction={reason === 'save'} />
       </Page>
     </Screen>
   );

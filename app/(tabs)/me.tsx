@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountCard } from '@/components/user/account/AccountCard';
-import { AboutMenu, MemberMenus } from '@/components/user/account/AccountMenus';
+import { AboutMenu, SignedInMenus } from '@/components/user/account/AccountMenus';
 import { GuestCard } from '@/components/user/account/GuestCard';
 import { Preferences } from '@/components/user/account/Preferences';
 import { SignOutButton } from '@/components/user/account/SignOutButton';
@@ -16,7 +16,7 @@ export default function MeRoute(): ReactElement {
     <Screen header={<TabHeader title={t('tabs.me')} />}>
       <Page>
         {account ? <AccountCard account={account} /> : <GuestCard />}
-        {account && <MemberMenus account={account} />}
+        {account && <SignedInMenus account={account} />}
         <Preferences />
         <AboutMenu isSignedIn={!!account} />
         {account && <SignOutButton />}

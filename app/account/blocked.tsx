@@ -10,7 +10,7 @@ export default function BlockedRoute(): ReactElement {
     <PeopleScreen
       kind="blocked"
       uids={useOwnList(BLOCKS)}
-      removal={{ label: t('content.unblock.action'), act: (account, uid) => setBlocked(account, uid, false) }}
+      removal={{ label: t('content.unblock.action'), write: (account, uid) => setBlocked(account, uid, false) }}
     />
   );
 }

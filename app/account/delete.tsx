@@ -7,7 +7,7 @@ import { Page, Screen } from '@/components/frame/Screen';
 export default function DeleteAccountRoute(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header={<BackHeader title={t('closing.title')} parent="/me" />}>
+    <Screen header={<BackHeader title={t('accountDeletion.title')} parent="/me" />}>
       <Page>
         <AccountDeletion />
       </Page>

@@ -10,7 +10,7 @@ export default function FollowingRoute(): ReactElement {
     <PeopleScreen
       kind="following"
       uids={useFollowedIds()}
-      removal={{ label: t('person.unfollow'), act: (account, uid) => setFollowingPerson(account, uid, false) }}
+      removal={{ label: t('person.unfollow'), write: (account, uid) => setFollowingPerson(account, uid, false) }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberScreen } from '@/components/user/account/MemberScreen';
+import { SignedInOnly } from '@/components/user/account/SignedInOnly';
 import { PlannerApplication } from '@/components/user/account/PlannerApplication';
 import { BackHeader } from '@/components/frame/Headers';
 
@@ -8,6 +8,8 @@ export default function PlannerRoute(): ReactElement {
   const { t } = useTranslation();
   const header = <BackHeader title={t('me.planner.title')} parent="/me" />;
   return (
-    <MemberScreen header={header}>{(_, me) => <PlannerApplication header={header} held={me.role} />}</MemberScreen>
+    <SignedInOnly header={header}>
+      {(_, me) => <PlannerApplication header={header} currentRole={me.role} />}
+    </SignedInOnly>
   );
 }

@@ -9,22 +9,22 @@ import { SESSION_GROUPS, type SessionGroup } from '@/hooks/learning/useLive';
 
 export default function LiveRoute(): ReactElement {
   const { t } = useTranslation();
-  const [shelf, setShelf] = useState<SessionGroup>('schedule');
+  const [group, setGroup] = useState<SessionGroup>('schedule');
   const header = (
     <>
       <BackHeader title={t('live.title')} parent="/circles" />
       <Choice
         label={t('live.title')}
         options={keysOf(SESSION_GROUPS)}
-        labelOf={(each) => t(`live.shelf.${each}`)}
-        value={shelf}
-        onChange={setShelf}
+        labelOf={(each) => t(`live.group.${each}`)}
+        value={group}
+        onChange={setGroup}
       />
     </>
   );
   return (
     <Screen header={header}>
-      <SessionList key={shelf} shelf={shelf} />
+      <SessionList key={group} group={group} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function BansRoute(): ReactElement {
   return (
-    <StaffScreen desk="bans">
+    <StaffScreen section="bans">
       <Bans />
     </StaffScreen>
   );

@@ -14,7 +14,7 @@ export default function CirclesRoute(): ReactElement {
   const [edited, setEdited] = useState<Topic | null>(null);
   const add = (): void => setEdited({ id: newId(), name: '', about: '', isClosed: false });
   return (
-    <StaffScreen desk="circles" footer={<Button icon="plus" label={t('staff.circles.add')} onPress={add} />}>
+    <StaffScreen section="circles" footer={<Button icon="plus" label={t('staff.circles.add')} onPress={add} />}>
       <PagedList
         list={useTopics()}
         keyOf={({ id }) => id}

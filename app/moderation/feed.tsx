@@ -4,7 +4,7 @@ import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function FeedHealthRoute(): ReactElement {
   return (
-    <StaffScreen desk="feed">
+    <StaffScreen section="feed">
       <FeedHealth />
     </StaffScreen>
   );

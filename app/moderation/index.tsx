@@ -14,13 +14,13 @@ export default function ModerationRoute(): ReactElement {
     <Screen header={<BackHeader title={t('staff.title')} parent="/me" />}>
       <Page>
         <Menu>
-          {keysOf(STAFF_ICONS).map((desk) => (
+          {keysOf(STAFF_ICONS).map((section) => (
             <MenuRow
-              key={desk}
-              icon={STAFF_ICONS[desk]}
-              label={t(`staff.${desk}.title`)}
-              detail={t(`staff.${desk}.body`)}
-              onPress={() => router.push(`/moderation/${desk}`)}
+              key={section}
+              icon={STAFF_ICONS[section]}
+              label={t(`staff.${section}.title`)}
+              detail={t(`staff.${section}.body`)}
+              onPress={() => router.push(`/moderation/${section}`)}
             />
           ))}
         </Menu>

@@ -4,7 +4,7 @@ import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function LogRoute(): ReactElement {
   return (
-    <StaffScreen desk="log">
+    <StaffScreen section="log">
       <Log />
     </StaffScreen>
   );

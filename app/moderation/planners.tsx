@@ -10,7 +10,7 @@ const LISTS = ['applications', 'approved'] as const;
 export default function PlannersRoute(): ReactElement {
   const { t } = useTranslation();
   const [list, setList] = useState<(typeof LISTS)[number]>('applications');
-  const [asked, setAsked] = useState<CommandWithoutReason | null>(null);
+  const [command, setCommand] = useState<CommandWithoutReason | null>(null);
   const switcher = (
     <Choice
       label={t('staff.planners.title')}
@@ -21,9 +21,13 @@ export default function PlannersRoute(): ReactElement {
     />
   );
   return (
-    <StaffScreen desk="planners" switcher={switcher}>
-      {list === 'applications' ? <Applications onAsk={setAsked} /> : <ApprovedPlanners onAsk={setAsked} />}
-      {asked && <ReasonSheet order={asked} onClose={() => setAsked(null)} />}
+    <StaffScreen section="planners" switcher={switcher}>
+      {list === 'applications' ? (
+        <Applications onNeedsReason={setCommand} />
+      ) : (
+        <ApprovedPlanners onNeedsReason={setCommand} />
+      )}
+      {command && <ReasonSheet command={command} onClose={() => setCommand(null)} />}
     </StaffScreen>
   );
 }

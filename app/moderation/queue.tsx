@@ -19,7 +19,7 @@ export default function QueueRoute(): ReactElement {
     />
   );
   return (
-    <StaffScreen desk="queue" switcher={switcher}>
+    <StaffScreen section="queue" switcher={switcher}>
       <Queue key={state} state={state} />
     </StaffScreen>
   );

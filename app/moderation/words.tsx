@@ -4,7 +4,7 @@ import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 
 export default function WordsRoute(): ReactElement {
   return (
-    <StaffScreen desk="words">
+    <StaffScreen section="words">
       <BlockedWordList />
     </StaffScreen>
   );

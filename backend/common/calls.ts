@@ -14,12 +14,12 @@ export type Caller = User<Timestamp>;
 export type Access = 'reader' | 'writer' | 'moderator';
 
 /** A refusal that the app explains in the user's language. */
-export function refusal(reason: string, message: string): HttpsError {
+export function callError(reason: string, message: string): HttpsError {
   return new HttpsError('failed-precondition', message, { reason } satisfies CallErrorDetails);
 }
 
 /** A token lives for an hour, so bans, deletions and roles are read from the user's document. */
-async function admitted({ db, clock }: Server, access: Access, uid: string | undefined): Promise<Caller> {
+async function requireAccess({ db, clock }: Server, access: Access, uid: string | undefined): Promise<Caller> {
   if (!uid) throw new HttpsError('unauthenticated', 'Sign in first.');
   const user = await readDoc<Caller>(db, paths.user(uid));
   if (!isOpenAccount(user)) throw new HttpsError('permission-denied', 'This account is closed.');
@@ -37,7 +37,7 @@ export function guardedCall<Request, Reply>(
   handle: (request: Request, caller: Caller) => Promise<Reply>,
 ): CallableFunction<unknown, Promise<Reply>> {
   return onCall<unknown, Promise<Reply>>({ ...USUAL_OPTIONS, ...options }, async ({ auth, data }) => {
-    const caller = await admitted(server, access, auth?.uid);
+    const caller = await requireAccess(server, access, auth?.uid);
     const parsed = schema.safeParse(data);
     if (!parsed.success) throw new HttpsError('invalid-argument', z.prettifyError(parsed.error));
     return handle(parsed.data, caller);

@@ -8,7 +8,7 @@ export async function recount<Doc>(
   path: string,
   field: keyof Doc & string,
   query: Query,
-  follows?: (counted: Doc) => Partial<Doc>,
+  derivedFieldsOf?: (counted: Doc) => Partial<Doc>,
 ): Promise<void> {
   const found = await query.count().get();
   const ref = query.firestore.doc(path);
@@ -19,7 +19,7 @@ export async function recount<Doc>(
     const count = { [field]: found.data().count };
     transaction.update(ref, {
       ...count,
-      ...follows?.({ ...stored.data(), ...count } as Doc),
+      ...derivedFieldsOf?.({ ...stored.data(), ...count } as Doc),
       [`countedAt.${field}`]: found.readTime,
     });
   });

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { CIRCLE_ABOUT_MAX_LENGTH, CIRCLE_NAME_MAX_LENGTH } from '@/core/community/circle';
+import { MAX_CIRCLE_ABOUT_LENGTH, MAX_CIRCLE_NAME_LENGTH } from '@/core/community/circle';
 import { BAN_DAYS, type ModerationCommand } from '@/core/community/moderation';
 import { ID_PATTERN } from '@/core/community/paths';
-import { kindAt, NOTE_MAX_LENGTH } from '@/core/community/report';
-import { WORD_MAX_LENGTH } from '@/core/community/words';
+import { kindAt, MAX_REPORT_NOTE_LENGTH } from '@/core/community/report';
+import { MAX_WORD_LENGTH } from '@/core/community/words';
 import { keysOf } from '@/core/common/collections/records';
 import type { Server } from '../common/server';
 import { changeWords, saveCircle } from './directories';
@@ -13,8 +13,8 @@ import { changeUserStatus } from './userStatus';
 
 export const id = z.string().regex(ID_PATTERN);
 
-const text = (maxLetters: number): z.ZodString => z.string().trim().max(maxLetters);
-const reason = text(NOTE_MAX_LENGTH).min(1);
+const text = (maxLength: number): z.ZodString => z.string().trim().max(maxLength);
+const reason = text(MAX_REPORT_NOTE_LENGTH).min(1);
 const targetPath = text(200).refine(kindAt);
 
 export const commandSchema: z.ZodType<ModerationCommand> = z.discriminatedUnion('action', [
@@ -28,18 +28,18 @@ export const commandSchema: z.ZodType<ModerationCommand> = z.discriminatedUnion(
     action: z.literal('saveCircle'),
     circle: z.object({
       id,
-      name: text(CIRCLE_NAME_MAX_LENGTH).min(1),
-      about: text(CIRCLE_ABOUT_MAX_LENGTH),
+      name: text(MAX_CIRCLE_NAME_LENGTH).min(1),
+      about: text(MAX_CIRCLE_ABOUT_LENGTH),
       isClosed: z.boolean(),
     }),
   }),
-  z.object({ action: z.enum(['blockWord', 'allowWord']), word: text(WORD_MAX_LENGTH).min(1).toLowerCase() }),
+  z.object({ action: z.enum(['blockWord', 'allowWord']), word: text(MAX_WORD_LENGTH).min(1).toLowerCase() }),
 ]);
 
-export function runModerationCommand(server: Server, moderatorId: string, order: ModerationCommand): Promise<void> {
-  if ('targetPath' in order) return resolveReview(server.db, moderatorId, order);
-  if ('postId' in order) return setPinned(server.db, moderatorId, order);
-  if ('userId' in order) return changeUserStatus(server, moderatorId, order);
-  if ('circle' in order) return saveCircle(server.db, moderatorId, order.circle);
-  return changeWords(server.db, moderatorId, order);
+export function runModerationCommand(server: Server, moderatorId: string, command: ModerationCommand): Promise<void> {
+  if ('targetPath' in command) return resolveReview(server.db, moderatorId, command);
+  if ('postId' in command) return setPinned(server.db, moderatorId, command);
+  if ('userId' in command) return changeUserStatus(server, moderatorId, command);
+  if ('circle' in command) return saveCircle(server.db, moderatorId, command.circle);
+  return changeWords(server.db, moderatorId, command);
 }

@@ -49,8 +49,8 @@ export function countMembers(db: Firestore, circleId: string): Promise<void> {
 export async function countPosts(db: Firestore, post: Pick<Post<never>, 'circleId' | 'authorId'>): Promise<void> {
   const { circleId, authorId } = post;
   await recountOnCircle(circleId, 'postCount', queryOf(db, bindQuery(communityQueries.newest, { circleId, status })));
-  const theirs = queryOf(db, bindQuery(communityQueries.postsOf, { authorId: [authorId], status }));
-  await recount<User<never>>(paths.user(authorId), 'postCount', theirs);
+  const authorPosts = queryOf(db, bindQuery(communityQueries.postsOf, { authorId: [authorId], status }));
+  await recount<User<never>>(paths.user(authorId), 'postCount', authorPosts);
 }
 
 export function countFollowers(db: Firestore, uid: string): Promise<void> {

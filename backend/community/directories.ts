@@ -3,7 +3,7 @@ import { fundCodeOfCircle, MAX_TOPICS, newCircle, type Topic, type Topics } from
 import type { CommandOf } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { blockedWordsOf, isTooLong, type BlockedWords } from '@/core/community/words';
-import { refusal } from '../common/calls';
+import { callError } from '../common/calls';
 import { logAction } from './log';
 
 export function saveCircle(db: Firestore, moderatorId: string, circle: Topic): Promise<void> {
@@ -12,8 +12,9 @@ export function saveCircle(db: Firestore, moderatorId: string, circle: Topic): P
     const [stored, directory] = await transaction.getAll(...refs);
     if (fundCodeOfCircle(circle.id) === null) {
       const others = (directory.data() as Topics | undefined)?.topics.filter(({ id }) => id !== circle.id) ?? [];
-      if (others.length >= MAX_TOPICS) throw refusal('tooManyTopics', `There are at most ${MAX_TOPICS} topics.`);
-      if (others.some(({ name }) => name === circle.name)) throw refusal('nameTaken', 'Another circle has that name.');
+      if (others.length >= MAX_TOPICS) throw callError('tooManyTopics', `There are at most ${MAX_TOPICS} topics.`);
+      if (others.some(({ name }) => name === circle.name))
+        throw callError('nameTaken', 'Another circle has that name.');
       transaction.set(directory.ref, { topics: [circle, ...others] } satisfies Topics);
     }
     transaction.set(stored.ref, { ...newCircle(circle), ...stored.data(), ...circle });
@@ -27,7 +28,7 @@ export function changeWords(db: Firestore, moderatorId: string, { action, word }
     const others = (stored.data() as BlockedWords | undefined)?.words.filter((each) => each !== word) ?? [];
     const words = action === 'blockWord' ? [word, ...others] : others;
     const blocked = blockedWordsOf(words);
-    if (isTooLong(blocked)) throw refusal('tooManyWords', 'The list of words is full.');
+    if (isTooLong(blocked)) throw callError('tooManyWords', 'The list of words is full.');
     if (words.length > 0) transaction.set(stored.ref, blocked);
     else transaction.delete(stored.ref);
     logAction(db, transaction, { action, moderatorId, detail: word });

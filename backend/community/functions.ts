@@ -12,7 +12,7 @@ import type { Server } from '../common/server';
 import { onShanghaiSchedule, onWrite, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
 import { countFollowers, countLikes, countMembers, countPosts, countReplies } from './counts';
 import { runModerationCommand, id, commandSchema } from './commands';
-import { notifyOfReply } from './outcomes';
+import { notifyOfReply } from './notify';
 import { deletePost } from './posts';
 import { countReports, dropReports } from './reviews';
 
@@ -21,8 +21,8 @@ const LONG_RUNNING = { timeoutSeconds: 540 };
 export function communityFunctions(server: Server): FunctionGroup {
   const { db } = server;
   return {
-    moderate: guardedCall(server, { access: 'moderator', schema: commandSchema }, (order, caller) =>
-      runModerationCommand(server, caller.id, order),
+    moderate: guardedCall(server, { access: 'moderator', schema: commandSchema }, (command, caller) =>
+      runModerationCommand(server, caller.id, command),
     ),
     deletePost: guardedCall(
       server,

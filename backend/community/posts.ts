@@ -1,17 +1,17 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { MAX_PINNED } from '@/core/community/circle';
+import { MAX_PINNED_POSTS } from '@/core/community/circle';
 import type { CommandOf } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import type { Hideable, Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import { noticePath } from '@/core/user/notices/notice';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { refusal } from '../common/calls';
+import { callError } from '../common/calls';
 import { readDoc } from '../common/documents';
 import { changeEach, deleteEach, queryOf } from '../common/queries';
 import { logAction } from './log';
-import { replyNoticeId } from './outcomes';
+import { replyNoticeId } from './notify';
 
 /** The post goes last, so that a deletion that is cut off can be repeated, and nobody can take its id and its images. */
 export async function deletePost(db: Firestore, uid: string, postId: string): Promise<void> {
@@ -33,11 +33,11 @@ export function setPinned(db: Firestore, moderatorId: string, { action, postId }
   return db.runTransaction(async (transaction) => {
     const ref = db.doc(communityPaths.post(postId));
     const post = (await transaction.get(ref)).data() as Post<unknown> | undefined;
-    if (post?.status !== 'visible') throw refusal('gone', 'That post is hidden or deleted.');
-    const pinnedFirst = queryOf(db, bindQuery(communityQueries.newest, post)).limit(MAX_PINNED);
+    if (post?.status !== 'visible') throw callError('gone', 'That post is hidden or deleted.');
+    const pinnedFirst = queryOf(db, bindQuery(communityQueries.newest, post)).limit(MAX_PINNED_POSTS);
     const others = (await transaction.get(pinnedFirst)).docs.filter((each) => each.get('pinned') && each.id !== postId);
-    if (action === 'pin' && others.length >= MAX_PINNED)
-      throw refusal('tooManyPins', `A circle has at most ${MAX_PINNED} pinned posts.`);
+    if (action === 'pin' && others.length >= MAX_PINNED_POSTS)
+      throw callError('tooManyPins', `A circle has at most ${MAX_PINNED_POSTS} pinned posts.`);
     transaction.update(ref, { pinned: action === 'pin' });
     logAction(db, transaction, { action, moderatorId, subjectId: post.authorId, detail: post.circleName });
   });

@@ -5,24 +5,24 @@ import type { CommandOf } from '@/core/community/moderation';
 import { communityQueries } from '@/core/community/queries';
 import { authorIdOf, postIdAt, REPORTS_TO_HIDE, type Report, type Review } from '@/core/community/report';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { refusal } from '../common/calls';
+import { callError } from '../common/calls';
 import { deleteEach, queryOf } from '../common/queries';
 import { logAction } from './log';
-import { notifyOfOutcome } from './outcomes';
+import { notifyOfOutcome } from './notify';
 
 /** A post, a reply, a comment or a user. */
 type Reported = Parameters<typeof authorIdOf>[0] & Partial<Hideable> & { deleted?: boolean; pinned?: boolean };
 
-interface Dossier {
+interface ReviewState {
   /** Undefined once it has been deleted. */
   target: Reported | undefined;
   review: DocumentSnapshot;
   open: Report<Timestamp>[];
 }
 
-const COMPLAINTS_SHOWN = 10;
+const MAX_REPORTS_SHOWN = 10;
 
-async function dossierOf(db: Firestore, transaction: Transaction, targetPath: string): Promise<Dossier> {
+async function readReviewState(db: Firestore, transaction: Transaction, targetPath: string): Promise<ReviewState> {
   const [stored, review] = await transaction.getAll(db.doc(targetPath), db.doc(communityPaths.review(targetPath)));
   const open = await transaction.get(
     queryOf(db, bindQuery(communityQueries.reportsInState, { targetPath, state: 'open' })),
@@ -36,14 +36,14 @@ async function dossierOf(db: Firestore, transaction: Transaction, targetPath: st
 }
 
 /** A hidden post gives up its pin, which would otherwise come back past the circle's limit. */
-function hiding(target: Reported, hiddenReason: string | null): Partial<Reported> {
+function hiddenFields(target: Reported, hiddenReason: string | null): Partial<Reported> {
   return { status: 'hidden', hiddenReason, ...(target.pinned && { pinned: false }) };
 }
 
 /** Brings the queue's entry into line with the open reports, and hides what has enough of them. */
 export async function countReports(db: Firestore, targetPath: string): Promise<void> {
   const hidden = await db.runTransaction(async (transaction) => {
-    const { target, review, open } = await dossierOf(db, transaction, targetPath);
+    const { target, review, open } = await readReviewState(db, transaction, targetPath);
     if (target?.status === 'hidden' && target.hiddenReason !== null) return null;
     const isHiding = target?.status === 'visible' && open.length >= REPORTS_TO_HIDE;
     const isHidden = isHiding || target?.status === 'hidden';
@@ -52,11 +52,11 @@ export async function countReports(db: Firestore, targetPath: string): Promise<v
       return null;
     }
     if (isHiding) {
-      transaction.update(db.doc(targetPath), hiding(target, null));
+      transaction.update(db.doc(targetPath), hiddenFields(target, null));
       logAction(db, transaction, { action: 'autoHide', moderatorId: null, subjectId: authorIdOf(target) });
     }
     const at = (review.get('at') as Timestamp | undefined) ?? Timestamp.now();
-    const complaints = open.slice(0, COMPLAINTS_SHOWN).map(({ reason, note }) => ({ reason, note }));
+    const complaints = open.slice(0, MAX_REPORTS_SHOWN).map(({ reason, note }) => ({ reason, note }));
     const entry: Review<Timestamp> = { targetPath, state: 'open', openCount: open.length, complaints, at };
     transaction.set(review.ref, entry);
     return isHidden ? { authorId: authorIdOf(target), noticeId: `hidden-${idAt(targetPath)}-${at.toMillis()}` } : null;
@@ -77,17 +77,21 @@ export async function dropReports(db: Firestore, targetPath: string): Promise<vo
 }
 
 /** Any verdict resolves the open reports, so it takes three new people to hide a thing again. */
-export async function resolveReview(db: Firestore, moderatorId: string, order: CommandOf<'targetPath'>): Promise<void> {
-  const { action, targetPath } = order;
-  const reason = order.action === 'hide' ? order.reason : '';
+export async function resolveReview(
+  db: Firestore,
+  moderatorId: string,
+  command: CommandOf<'targetPath'>,
+): Promise<void> {
+  const { action, targetPath } = command;
+  const reason = command.action === 'hide' ? command.reason : '';
   const { target, open } = await db.runTransaction(async (transaction) => {
-    const { target, review, open } = await dossierOf(db, transaction, targetPath);
-    if (!target || (action === 'hide' && !target.status)) throw refusal('gone', 'There is no such writing.');
-    if (action === 'dismiss' && target.status === 'hidden') throw refusal('gone', 'It has been hidden meanwhile.');
+    const { target, review, open } = await readReviewState(db, transaction, targetPath);
+    if (!target || (action === 'hide' && !target.status)) throw callError('gone', 'There is no such writing.');
+    if (action === 'dismiss' && target.status === 'hidden') throw callError('gone', 'It has been hidden meanwhile.');
     for (const { reporterId } of open)
       transaction.update(db.doc(communityPaths.report(reporterId, targetPath)), { state: 'resolved' });
     if (target.status)
-      transaction.update(db.doc(targetPath), action === 'hide' ? hiding(target, reason) : { ...VISIBLE });
+      transaction.update(db.doc(targetPath), action === 'hide' ? hiddenFields(target, reason) : { ...VISIBLE });
 
     const entry: Review<Timestamp> = { targetPath, state: 'hidden', openCount: 0, complaints: [], at: Timestamp.now() };
     if (action === 'hide') transaction.set(review.ref, entry);

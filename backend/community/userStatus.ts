@@ -6,11 +6,11 @@ import { DAY_MS } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { isOpenAccount, type User } from '@/core/user/user';
-import { refusal } from '../common/calls';
+import { callError } from '../common/calls';
 import { queryOf } from '../common/queries';
 import type { Server } from '../common/server';
 import { logAction } from './log';
-import { notifyOfOutcome } from './outcomes';
+import { notifyOfOutcome } from './notify';
 
 const OUTCOMES = {
   ban: 'banned',
@@ -24,10 +24,10 @@ const OUTCOMES = {
 export async function changeUserStatus(
   { db, clock }: Server,
   moderatorId: string,
-  order: CommandOf<'userId'>,
+  command: CommandOf<'userId'>,
 ): Promise<void> {
-  const { action, userId } = order;
-  const reason = 'reason' in order ? order.reason : '';
+  const { action, userId } = command;
+  const reason = 'reason' in command ? command.reason : '';
   const [userRef, banRef, applicationRef] = [paths.user, communityPaths.ban, communityPaths.application].map((pathOf) =>
     db.doc(pathOf(userId)),
   );
@@ -36,18 +36,18 @@ export async function changeUserStatus(
     bindQuery(communityQueries.reportsInState, { targetPath: userRef.path, state: 'open' }),
   );
 
-  const upheld = await db.runTransaction(async (transaction) => {
+  const reporterIds = await db.runTransaction(async (transaction) => {
     const [stored, application] = await transaction.getAll(userRef, applicationRef);
     const reports = action === 'ban' ? (await transaction.get(openReports)).docs : [];
     const user = stored.data() as User<Timestamp> | undefined;
-    if (!isOpenAccount(user)) throw refusal('gone', 'That account is closed.');
-    if (user.role === 'moderator') throw refusal('staffAccount', 'Moderators are changed only by the operator.');
+    if (!isOpenAccount(user)) throw callError('gone', 'That account is closed.');
+    if (user.role === 'moderator') throw callError('staffAccount', 'Moderators are changed only by the operator.');
     if ((action === 'approvePlanner' || action === 'declinePlanner') && application.get('state') !== 'pending')
-      throw refusal('gone', 'That application has been decided.');
+      throw callError('gone', 'That application has been decided.');
 
-    switch (order.action) {
+    switch (command.action) {
       case 'ban': {
-        const until = Timestamp.fromMillis(clock() + BAN_DAYS[order.length] * DAY_MS);
+        const until = Timestamp.fromMillis(clock() + BAN_DAYS[command.length] * DAY_MS);
         transaction.update(userRef, { bannedUntil: until });
         transaction.set(banRef, { userId, reason, until } satisfies Ban<Timestamp>);
         break;
@@ -69,5 +69,5 @@ export async function changeUserStatus(
     return reports.map((report) => report.get('reporterId') as string);
   });
   await notifyOfOutcome(db, [userId], { outcome: OUTCOMES[action], reason });
-  await notifyOfOutcome(db, upheld, { outcome: 'reportUpheld' });
+  await notifyOfOutcome(db, reporterIds, { outcome: 'reportUpheld' });
 }

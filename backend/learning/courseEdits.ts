@@ -3,27 +3,30 @@ import { coursePath, lessonPath, MAX_LESSONS, outlineOf, type Course, type Lesso
 import type { EditOf } from '@/core/learning/edits';
 import { learningQueries } from '@/core/learning/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { editRefusal, existing, nextRevision } from './editing';
-import { docIn, docsIn, firstIn, type TransactionContext } from './reading';
+import { editError, requireExisting, nextRevision } from './editChecks';
+import { getDoc, getDocs, getFirstDoc, type TransactionContext } from './transactionReads';
 
 type StoredCourse = Course<Timestamp>;
 
-async function requireUnsold(work: TransactionContext, productId: string | null | undefined): Promise<void> {
-  if (productId && (await firstIn(work, bindQuery(learningQueries.transactionsOf, { 'sale.productId': productId }))))
-    throw editRefusal('sold', 'A course that has been bought keeps its product id, and cannot be deleted.');
+async function requireUnsold(context: TransactionContext, productId: string | null | undefined): Promise<void> {
+  if (
+    productId &&
+    (await getFirstDoc(context, bindQuery(learningQueries.transactionsOf, { 'sale.productId': productId })))
+  )
+    throw editError('sold', 'A course that has been bought keeps its product id, and cannot be deleted.');
 }
 
 export async function saveCourse(
-  work: TransactionContext,
+  context: TransactionContext,
   { id, fields, seenRevision }: EditOf<'saveCourse'>,
 ): Promise<StoredCourse> {
-  const stored = await docIn<StoredCourse>(work, coursePath(id));
+  const stored = await getDoc<StoredCourse>(context, coursePath(id));
   // A course that is made free remembers its product, so that its buyers still own it if it is sold again.
   const productId = fields.isPaid ? fields.productId : (stored?.productId ?? null);
   if (productId && productId !== stored?.productId) {
-    await requireUnsold(work, stored?.productId);
-    if (await firstIn(work, bindQuery(learningQueries.coursesSelling, { productId })))
-      throw editRefusal('productTaken', 'Another course has this product id.');
+    await requireUnsold(context, stored?.productId);
+    if (await getFirstDoc(context, bindQuery(learningQueries.coursesSelling, { productId })))
+      throw editError('productTaken', 'Another course has this product id.');
   }
   const course = {
     id,
@@ -34,21 +37,21 @@ export async function saveCourse(
     productId,
     revision: nextRevision(stored, seenRevision),
   };
-  work.transaction.set(work.db.doc(coursePath(id)), course);
+  context.transaction.set(context.db.doc(coursePath(id)), course);
   return course;
 }
 
-async function lessonsOf(work: TransactionContext, courseId: string): Promise<Lesson[]> {
-  existing(await docIn(work, coursePath(courseId)));
-  return docsIn(work, bindQuery(learningQueries.lessons, {}, coursePath(courseId)));
+async function lessonsOf(context: TransactionContext, courseId: string): Promise<Lesson[]> {
+  requireExisting(await getDoc(context, coursePath(courseId)));
+  return getDocs(context, bindQuery(learningQueries.lessons, {}, coursePath(courseId)));
 }
 
-export async function deleteCourse(work: TransactionContext, id: string): Promise<StoredCourse | undefined> {
-  const stored = await docIn<StoredCourse>(work, coursePath(id));
+export async function deleteCourse(context: TransactionContext, id: string): Promise<StoredCourse | undefined> {
+  const stored = await getDoc<StoredCourse>(context, coursePath(id));
   if (!stored) return undefined;
-  await requireUnsold(work, stored.productId);
-  const lessonPaths = (await lessonsOf(work, id)).map((lesson) => lessonPath(id, lesson.id));
-  for (const path of [...lessonPaths, coursePath(id)]) work.transaction.delete(work.db.doc(path));
+  await requireUnsold(context, stored.productId);
+  const lessonPaths = (await lessonsOf(context, id)).map((lesson) => lessonPath(id, lesson.id));
+  for (const path of [...lessonPaths, coursePath(id)]) context.transaction.delete(context.db.doc(path));
   return stored;
 }
 
@@ -63,44 +66,44 @@ function writeLessons(
   transaction.update(db.doc(coursePath(courseId)), { lessons: outlineOf([...changed, ...rest]) });
 }
 
-async function lessonAmongRest(
-  work: TransactionContext,
+async function findLessonAndOthers(
+  context: TransactionContext,
   courseId: string,
   id: string,
 ): Promise<[Lesson | undefined, Lesson[]]> {
-  const lessons = await lessonsOf(work, courseId);
+  const lessons = await lessonsOf(context, courseId);
   return [lessons.find((each) => each.id === id), lessons.filter((each) => each.id !== id)];
 }
 
 export async function saveLesson(
-  work: TransactionContext,
+  context: TransactionContext,
   { id, courseId, fields, seenRevision }: EditOf<'saveLesson'>,
 ): Promise<Lesson> {
-  const [stored, rest] = await lessonAmongRest(work, courseId, id);
-  if (rest.length >= MAX_LESSONS) throw editRefusal('tooManyLessons', `A course has at most ${MAX_LESSONS} lessons.`);
+  const [stored, rest] = await findLessonAndOthers(context, courseId, id);
+  if (rest.length >= MAX_LESSONS) throw editError('tooManyLessons', `A course has at most ${MAX_LESSONS} lessons.`);
   const place = stored?.place ?? (rest.at(-1)?.place ?? -1) + 1;
   const lesson = { ...fields, id, courseId, place, revision: nextRevision(stored, seenRevision) };
-  writeLessons(work, courseId, [lesson], rest);
+  writeLessons(context, courseId, [lesson], rest);
   return lesson;
 }
 
 export async function moveLesson(
-  work: TransactionContext,
+  context: TransactionContext,
   { id, courseId, toIndex }: EditOf<'moveLesson'>,
 ): Promise<Lesson> {
-  const [stored, rest] = await lessonAmongRest(work, courseId, id);
-  const moved = existing(stored);
+  const [stored, rest] = await findLessonAndOthers(context, courseId, id);
+  const moved = requireExisting(stored);
   const reordered = rest.toSpliced(toIndex, 0, moved).map((lesson, place) => ({ ...lesson, place }));
-  writeLessons(work, courseId, reordered, []);
+  writeLessons(context, courseId, reordered, []);
   return moved;
 }
 
 export async function deleteLesson(
-  work: TransactionContext,
+  context: TransactionContext,
   { id, courseId }: EditOf<'deleteLesson'>,
 ): Promise<Lesson | undefined> {
-  const [stored, rest] = await lessonAmongRest(work, courseId, id);
-  work.transaction.delete(work.db.doc(lessonPath(courseId, id)));
-  writeLessons(work, courseId, [], rest);
+  const [stored, rest] = await findLessonAndOthers(context, courseId, id);
+  context.transaction.delete(context.db.doc(lessonPath(courseId, id)));
+  writeLessons(context, courseId, [], rest);
   return stored;
 }

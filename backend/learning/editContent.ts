@@ -3,30 +3,30 @@ import type { Edit } from '@/core/learning/edits';
 import { sessionPath } from '@/core/learning/session';
 import { logAction } from '../community/log';
 import { deleteCourse, deleteLesson, moveLesson, saveCourse, saveLesson } from './courseEdits';
-import type { TransactionContext } from './reading';
-import { deleteSession, putSessionIn, saveSession } from './sessionEdits';
+import type { TransactionContext } from './transactionReads';
+import { deleteSession, setSessionState, saveSession } from './sessionEdits';
 
 /** Gives what was changed, or nothing if it was already gone. */
-function apply(work: TransactionContext, edit: Edit): Promise<{ title: string } | undefined> {
+function apply(context: TransactionContext, edit: Edit): Promise<{ title: string } | undefined> {
   switch (edit.action) {
     case 'saveSession':
-      return saveSession(work, edit);
+      return saveSession(context, edit);
     case 'startSession':
-      return putSessionIn(work, edit.id, 'live');
+      return setSessionState(context, edit.id, 'live');
     case 'endSession':
-      return putSessionIn(work, edit.id, 'ended');
+      return setSessionState(context, edit.id, 'ended');
     case 'deleteSession':
-      return deleteSession(work, edit.id);
+      return deleteSession(context, edit.id);
     case 'saveCourse':
-      return saveCourse(work, edit);
+      return saveCourse(context, edit);
     case 'deleteCourse':
-      return deleteCourse(work, edit.id);
+      return deleteCourse(context, edit.id);
     case 'saveLesson':
-      return saveLesson(work, edit);
+      return saveLesson(context, edit);
     case 'moveLesson':
-      return moveLesson(work, edit);
+      return moveLesson(context, edit);
     case 'deleteLesson':
-      return deleteLesson(work, edit);
+      return deleteLesson(context, edit);
   }
 }
 

@@ -7,7 +7,7 @@ import type { Server } from '../common/server';
 import { onShanghaiSchedule, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
 import { editContent } from './editContent';
 import { editSchema } from './editSchema';
-import { handleStoreNotification, redeem, sweepStores } from './purchases';
+import { handleStoreNotification, redeemReceipt, sweepStores } from './purchases';
 import { accountTokenOf } from './storeRecords';
 import type { Stores } from './stores/verifier';
 
@@ -25,7 +25,7 @@ export function learningFunctions(server: Server, stores: Stores): FunctionGroup
       accountTokenOf(db, id),
     ),
     verifyReceipt: guardedCall(server, { access: 'reader', schema: receiptSchema }, (receipt, { id }) =>
-      redeem(db, stores, receipt, id),
+      redeemReceipt(db, stores, receipt, id),
     ),
     // Each store posts to the path of its own name.
     storeNotifications: onRequest(USUAL_OPTIONS, async (request, response) => {

@@ -7,21 +7,21 @@ import { bindQuery } from '@/core/common/documents/queryShape';
 import { readDoc } from '../common/documents';
 import { messageOf } from '../common/errors';
 import { queryOf } from '../common/queries';
-import { receiptRefusal, settle } from './settle';
+import { receiptError, recordPayment } from './recordPayment';
 import { transactionPath, type StoreTransaction } from './storeRecords';
 import {
   UnverifiedError,
   type StoreNotification,
-  type StoreReport,
+  type VerifiedPayment,
   type Stores,
   type StoreVerifier,
 } from './stores/verifier';
 
 // One failure must not keep the rest from being done. The run still fails at its end.
-const DOGGEDLY = { concurrency: 4, stopOnError: false };
+const CONTINUE_ON_ERROR = { concurrency: 4, stopOnError: false };
 
 /** Null if the store does not vouch for it. */
-function reportOn(verifier: StoreVerifier, receipt: Receipt): Promise<StoreReport | null> {
+function verifyOrNull(verifier: StoreVerifier, receipt: Receipt): Promise<VerifiedPayment | null> {
   return verifier.verify(receipt).catch((error: unknown) => {
     if (!(error instanceof UnverifiedError)) throw error;
     warn(`A receipt from ${receipt.store} was refused. ${messageOf(error)}`);
@@ -29,13 +29,18 @@ function reportOn(verifier: StoreVerifier, receipt: Receipt): Promise<StoreRepor
   });
 }
 
-export async function redeem(db: Firestore, stores: Stores, receipt: Receipt, uid: string): Promise<PurchaseState> {
+export async function redeemReceipt(
+  db: Firestore,
+  stores: Stores,
+  receipt: Receipt,
+  uid: string,
+): Promise<PurchaseState> {
   const verifier = stores.get(receipt.store);
-  if (!verifier) throw receiptRefusal('storeNotSetUp', 'This server cannot verify receipts from that store.');
-  const report = await reportOn(verifier, receipt);
-  if (report?.sale?.productId !== receipt.productId)
-    throw receiptRefusal('badReceipt', 'The store does not vouch for this receipt.');
-  return settle(db, receipt.store, report, uid);
+  if (!verifier) throw receiptError('storeNotSetUp', 'This server cannot verify receipts from that store.');
+  const payment = await verifyOrNull(verifier, receipt);
+  if (payment?.sale?.productId !== receipt.productId)
+    throw receiptError('badReceipt', 'The store does not vouch for this receipt.');
+  return recordPayment(db, receipt.store, payment, uid);
 }
 
 /** Gives the HTTP status to answer with. The stores send again whatever is not answered with 200. */
@@ -50,7 +55,8 @@ export async function handleStoreNotification(
   const productOf = async (storeTxId: string): Promise<string | undefined> =>
     (await readDoc<StoreTransaction>(db, transactionPath(store, storeTxId)))?.sale?.productId;
   try {
-    for (const report of await verifier.hear(notification, productOf)) await settle(db, store, report);
+    for (const payment of await verifier.verifyNotification(notification, productOf))
+      await recordPayment(db, store, payment);
     return 200;
   } catch (error) {
     warn(`A notification from ${store} was not taken. ${messageOf(error)}`);
@@ -59,17 +65,23 @@ export async function handleStoreNotification(
 }
 
 async function sweepRefunds(db: Firestore, store: string, verifier: StoreVerifier): Promise<void> {
-  await pMap((await verifier.recentRefunds?.()) ?? [], (report) => settle(db, store, report), DOGGEDLY);
+  await pMap(
+    (await verifier.recentRefunds?.()) ?? [],
+    (payment) => recordPayment(db, store, payment),
+    CONTINUE_ON_ERROR,
+  );
 }
 
 async function sweepOpen(db: Firestore, store: string, verifier: StoreVerifier): Promise<void> {
-  const askAgain = async ({ sale, storeTxId }: StoreTransaction): Promise<unknown> => {
-    const report = sale && (await reportOn(verifier, { store, productId: sale.productId, proof: storeTxId }));
+  const recheck = async ({ sale, storeTxId }: StoreTransaction): Promise<unknown> => {
+    const payment = sale && (await verifyOrNull(verifier, { store, productId: sale.productId, proof: storeTxId }));
     // One that the store has forgotten would fail every sweep from now on.
-    return report ? settle(db, store, report) : db.doc(transactionPath(store, storeTxId)).update({ isOpen: false });
+    return payment
+      ? recordPayment(db, store, payment)
+      : db.doc(transactionPath(store, storeTxId)).update({ isOpen: false });
   };
   const { docs } = await queryOf(db, bindQuery(learningQueries.openTransactions, { store, isOpen: true })).get();
-  await pMap(docs, (open) => askAgain(open.data() as StoreTransaction), DOGGEDLY);
+  await pMap(docs, (open) => recheck(open.data() as StoreTransaction), CONTINUE_ON_ERROR);
 }
 
 /** Catches what notifications missed: refunds, payments that came through, and acknowledgements that failed. */
@@ -77,5 +89,5 @@ export async function sweepStores(db: Firestore, stores: Stores): Promise<void> 
   const sweeps = [...stores]
     .filter(([, verifier]) => 'recentRefunds' in verifier)
     .flatMap((store) => [sweepRefunds, sweepOpen].map((sweep) => () => sweep(db, ...store)));
-  await pMap(sweeps, (sweep) => sweep(), { ...DOGGEDLY, concurrency: 1 });
+  await pMap(sweeps, (sweep) => sweep(), { ...CONTINUE_ON_ERROR, concurrency: 1 });
 }

@@ -1,24 +1,24 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { EditOf } from '@/core/learning/edits';
 import { sessionPath, stateOnSaving, type LiveSession } from '@/core/learning/session';
-import { editRefusal, existing, nextRevision } from './editing';
-import { docIn, type TransactionContext } from './reading';
+import { editError, requireExisting, nextRevision } from './editChecks';
+import { getDoc, type TransactionContext } from './transactionReads';
 
 type Session = LiveSession<Timestamp>;
 
 function write({ db, transaction }: TransactionContext, session: Session): Session {
   if (session.state === 'live' && !(session.isPublished && session.streamUrl))
-    throw editRefusal('notReady', 'A session on air must be published and have a stream address.');
+    throw editError('notReady', 'A session on air must be published and have a stream address.');
   transaction.set(db.doc(sessionPath(session.id)), session);
   return session;
 }
 
 export async function saveSession(
-  work: TransactionContext,
+  context: TransactionContext,
   { id, fields, seenRevision }: EditOf<'saveSession'>,
 ): Promise<Session> {
-  const stored = await docIn<Session>(work, sessionPath(id));
-  return write(work, {
+  const stored = await getDoc<Session>(context, sessionPath(id));
+  return write(context, {
     ...fields,
     id,
     startAt: Timestamp.fromMillis(fields.startAt),
@@ -27,12 +27,16 @@ export async function saveSession(
   });
 }
 
-export async function putSessionIn(work: TransactionContext, id: string, state: 'live' | 'ended'): Promise<Session> {
-  return write(work, { ...existing(await docIn<Session>(work, sessionPath(id))), state });
+export async function setSessionState(
+  context: TransactionContext,
+  id: string,
+  state: 'live' | 'ended',
+): Promise<Session> {
+  return write(context, { ...requireExisting(await getDoc<Session>(context, sessionPath(id))), state });
 }
 
-export async function deleteSession(work: TransactionContext, id: string): Promise<Session | undefined> {
-  const stored = await docIn<Session>(work, sessionPath(id));
-  work.transaction.delete(work.db.doc(sessionPath(id)));
+export async function deleteSession(context: TransactionContext, id: string): Promise<Session | undefined> {
+  const stored = await getDoc<Session>(context, sessionPath(id));
+  context.transaction.delete(context.db.doc(sessionPath(id)));
   return stored;
 }

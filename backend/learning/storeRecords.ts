@@ -8,7 +8,7 @@ import { bindQuery } from '@/core/common/documents/queryShape';
 import { isOpenAccount } from '@/core/user/user';
 import type { Caller } from '../common/calls';
 import { sha256 } from '../common/hashes';
-import { docIn, firstIn, type TransactionContext } from './reading';
+import { getDoc, getFirstDoc, type TransactionContext } from './transactionReads';
 import type { Sale } from './stores/verifier';
 
 /** The server's own memory of a transaction. It outlives its owner's account, and so does a refund. */
@@ -36,16 +36,16 @@ export function storeAccountPath(token: string): string {
 }
 
 /** Read in the transaction, so that nothing is written for an account whose deletion has begun. */
-export function readUser(work: TransactionContext, uid: string): Promise<Caller | undefined> {
-  return docIn<Caller>(work, paths.user(uid));
+export function readUser(context: TransactionContext, uid: string): Promise<Caller | undefined> {
+  return getDoc<Caller>(context, paths.user(uid));
 }
 
 export function accountTokenOf(db: Firestore, userId: string): Promise<string> {
   return db.runTransaction(async (transaction) => {
-    const work = { db, transaction };
-    if (!isOpenAccount(await readUser(work, userId)))
+    const context = { db, transaction };
+    if (!isOpenAccount(await readUser(context, userId)))
       throw new HttpsError('permission-denied', 'This account is closed.');
-    const issued = await firstIn<StoreAccount>(work, bindQuery(learningQueries.storeAccountsOf, { userId }));
+    const issued = await getFirstDoc<StoreAccount>(context, bindQuery(learningQueries.storeAccountsOf, { userId }));
     if (issued) return issued.token;
     const token = randomUUID();
     transaction.create(db.doc(storeAccountPath(token)), { token, userId } satisfies StoreAccount);

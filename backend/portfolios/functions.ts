@@ -3,7 +3,7 @@ import type { Follow } from '@/core/user/follow';
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import type { Server } from '../common/server';
 import { onShanghaiSchedule, onWrite, type FunctionGroup } from '../common/triggers';
-import { takeEntry } from './entries';
+import { handleLogEntry } from './logEntries';
 import { recountFollowers } from './followers';
 import { refreshRecords } from './records';
 
@@ -12,7 +12,7 @@ export function portfolioFunctions(server: Server): FunctionGroup {
   return {
     onEntry: onWrite<Rebalance<Timestamp>>(
       'users/{uid}/portfolios/{id}/rebalances/{seq}',
-      async ({ params, after }) => after && takeEntry(db, params.uid, after),
+      async ({ params, after }) => after && handleLogEntry(db, params.uid, after),
     ),
     onFollow: onWrite<Follow<Timestamp>>('users/{uid}/follows/{id}', ({ before, after }) =>
       recountFollowers(db, after ?? before),

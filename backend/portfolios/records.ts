@@ -15,13 +15,13 @@ import type { Server } from '../common/server';
 import { followsOf } from './followers';
 import { openMarket, type StoredMarket } from '../common/storedMarket';
 
-type Derived = Omit<PortfolioRecord, 'followerCount'>;
+type ComputedRecord = Omit<PortfolioRecord, 'followerCount'>;
 
 export const RECORDS_JOB = 'portfolioRecords';
 
 const PARALLEL_READS = 20;
 
-function isBehind(stored: PortfolioRecord | undefined, seq: number, navsAtMs: number): boolean {
+function isOutdated(stored: PortfolioRecord | undefined, seq: number, navsAtMs: number): boolean {
   return !stored || stored.seq < seq || (stored.seq === seq && stored.navsAtMs < navsAtMs);
 }
 
@@ -31,11 +31,11 @@ async function readLog(db: Firestore, portfolio: Portfolio<unknown>): Promise<Re
   return entries.map((entry) => ({ ...entry, at: entry.at.toMillis() })).reverse();
 }
 
-async function derive(
+async function computeRecord(
   { id, ownerId, name, isPublic }: Portfolio<unknown>,
   log: readonly Rebalance<number>[],
   { calendar, marketDate, navsAtMs, fundGrowth }: StoredMarket,
-): Promise<Derived> {
+): Promise<ComputedRecord> {
   const codes = new Set(log.flatMap(({ after }) => Object.keys(after)));
   const funds = (await pMap(codes, fundGrowth, { concurrency: PARALLEL_READS })).filter((each) => each !== null);
   const growths = new Map(funds.map(({ code, growth }) => [code, growth]));
@@ -49,11 +49,11 @@ async function derive(
 }
 
 /** Of two runs at once, the one that saw more stands. A deleted owner's record is never brought back. */
-function store(db: Firestore, record: Derived): Promise<void> {
+function saveRecord(db: Firestore, record: ComputedRecord): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const [stored, owner] = await transaction.getAll(db.doc(recordPath(record)), db.doc(paths.user(record.ownerId)));
     if (!isOpenAccount(owner.data())) return;
-    if (!isBehind(stored.data() as PortfolioRecord | undefined, record.seq, record.navsAtMs)) return;
+    if (!isOutdated(stored.data() as PortfolioRecord | undefined, record.seq, record.navsAtMs)) return;
     if (stored.exists) return void transaction.update(stored.ref, record);
     const followers = await transaction.get(followsOf(db, record).count());
     transaction.create(stored.ref, { ...record, followerCount: followers.data().count });
@@ -62,25 +62,25 @@ function store(db: Firestore, record: Derived): Promise<void> {
 
 /** Works a published portfolio's record out afresh, if its log or the NAVs have moved on. */
 export async function refreshRecord(db: Firestore, portfolio: Portfolio<unknown>, market: StoredMarket): Promise<void> {
-  if (!isBehind(await readDoc<PortfolioRecord>(db, recordPath(portfolio)), portfolio.seq, market.navsAtMs)) return;
+  if (!isOutdated(await readDoc<PortfolioRecord>(db, recordPath(portfolio)), portfolio.seq, market.navsAtMs)) return;
   const log = await readLog(db, portfolio);
-  if (log.length > 0) await store(db, await derive(portfolio, log, market));
+  if (log.length > 0) await saveRecord(db, await computeRecord(portfolio, log, market));
 }
 
 /** Each record is its own checkpoint, so a run that is cut off is finished by the next. One that fails stops no other. */
 export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
   const published = queryOf(db, bindQuery(portfolioQueries.published, { status: ['live', 'closed'] }));
-  const failures: unknown[] = [];
+  const errors: unknown[] = [];
   await withLease(db, RECORDS_JOB, clock(), async () => {
     for await (const docs of batchesOf(published)) {
       // Opened for each batch, to bound the funds that are held in memory.
       const market = await openMarket(db);
       await pMap(
         docs.map((doc) => doc.data() as Portfolio<unknown>),
-        (portfolio) => refreshRecord(db, portfolio, market).catch((error: unknown) => failures.push(error)),
+        (portfolio) => refreshRecord(db, portfolio, market).catch((error: unknown) => errors.push(error)),
         { concurrency: PARALLEL_READS },
       );
     }
   });
-  if (failures.length > 0) throw new AggregateError(failures, `${failures.length} records could not be refreshed.`);
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} records could not be refreshed.`);
 }

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import type { User } from '@/core/user/user';
-import { refusal } from '../common/calls';
+import { callError } from '../common/calls';
 import { eraseFromCommunity } from '../community/erase';
 import { readDoc } from '../common/documents';
 import { eraseLearning } from '../learning/erase';
@@ -50,12 +50,12 @@ export async function deleteAccount(server: Server, caller: CallableRequest['aut
   const path = paths.user(caller.uid);
   const isStarted = (await readDoc<User<Timestamp>>(server.db, path))?.deleted;
   if (!isStarted && server.clock() - caller.token.auth_time * 1000 > RECENT_SIGN_IN_MS)
-    throw refusal('signInAgain', 'Enter your password again first.');
+    throw callError('signInAgain', 'Enter your password again first.');
   await server.db.doc(path).set(tombstoneOf(caller.uid, true));
   await erase(server, caller.uid);
 }
 
 export async function resumeDeletions(server: Server): Promise<void> {
-  const { docs } = await queryOf(server.db, bindQuery(communityQueries.halfErased, { isErasing: true })).get();
+  const { docs } = await queryOf(server.db, bindQuery(communityQueries.unfinishedDeletions, { isErasing: true })).get();
   await pMap(docs, ({ id }) => erase(server, id), { concurrency: 1, stopOnError: false });
 }

@@ -5,12 +5,12 @@ import { z } from 'zod';
 import { communityPaths } from '@/core/community/paths';
 import { blockedWordIn, type BlockedWords } from '@/core/community/words';
 import { paths } from '@/core/common/documents/paths';
-import { DISPLAY_NAME_MAX_LENGTH, type EnsureUserReply, type EnsureUserRequest, type User } from '@/core/user/user';
+import { MAX_DISPLAY_NAME_LENGTH, type EnsureUserReply, type EnsureUserRequest, type User } from '@/core/user/user';
 import { syncClaims } from './claims';
 import { readDoc } from '../common/documents';
 
 const requestSchema: z.ZodType<EnsureUserRequest> = z.object({
-  displayName: z.string().trim().min(1).max(DISPLAY_NAME_MAX_LENGTH).nullable(),
+  displayName: z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH).nullable(),
 });
 
 export function newUser(uid: string, displayName: string | null): User<Timestamp> {
@@ -34,7 +34,7 @@ export async function ensureUser(
 ): Promise<EnsureUserReply> {
   if (!request.auth) throw new HttpsError('unauthenticated', 'Sign in first.');
   const { data } = requestSchema.safeParse(request.data);
-  if (!data) throw new HttpsError('invalid-argument', `A name has 1 to ${DISPLAY_NAME_MAX_LENGTH} characters.`);
+  if (!data) throw new HttpsError('invalid-argument', `A name has 1 to ${MAX_DISPLAY_NAME_LENGTH} characters.`);
 
   // A token outlives its account by up to an hour.
   const { uid } = request.auth;

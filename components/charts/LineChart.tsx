@@ -25,7 +25,7 @@ interface LineChartProps {
 }
 
 /** A line that has ended has no value, rather than its last one. */
-function readOn(curve: Curve, day: EpochDay): number | null {
+function valueUntilEnd(curve: Curve, day: EpochDay): number | null {
   return day > curve.days[curve.days.length - 1] ? null : valueOn(curve, day);
 }
 
@@ -60,9 +60,9 @@ export function LineChart({
   const [from, to] = [days[0], lastDay].map(isoDate);
   const day = touchedX === null ? lastDay : nearest(days, plot.x.invert(touchedX));
   const textOn = (line: ChartLine, on: EpochDay): string =>
-    CHART_UNITS[line.measure ?? measure].format(readOn(line.curve, on));
+    CHART_UNITS[line.measure ?? measure].format(valueUntilEnd(line.curve, on));
   const ends = lines.map((line) => `${line.label} ${textOn(line, lastDay)}`).join(', ');
-  const mark = touchedX === null ? null : { day, values: lines.map(({ curve }) => readOn(curve, day)) };
+  const mark = touchedX === null ? null : { day, values: lines.map(({ curve }) => valueUntilEnd(curve, day)) };
 
   return (
     <View

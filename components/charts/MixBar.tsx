@@ -12,8 +12,8 @@ import { Dot } from './Dot';
 export function MixBar({ mix }: { mix: Mix }): ReactElement {
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: usePalette().hairline }]}>
-      {mix.map(({ fundCode, weight }, place) => (
-        <View key={fundCode} style={{ flexGrow: weight, backgroundColor: SLICE_COLOURS[place] }} />
+      {mix.map(({ fundCode, weight }, index) => (
+        <View key={fundCode} style={{ flexGrow: weight, backgroundColor: SLICE_COLOURS[index] }} />
       ))}
       <View style={{ flexGrow: Math.max(0, WHOLE_BP - totalWeightBp(mix)) }} />
     </View>
@@ -23,9 +23,9 @@ export function MixBar({ mix }: { mix: Mix }): ReactElement {
 export function MixLegend({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: string) => string }): ReactElement {
   return (
     <View style={styles.legend}>
-      {mix.map(({ fundCode, weight }, place) => (
+      {mix.map(({ fundCode, weight }, index) => (
         <View key={fundCode} style={styles.line}>
-          <Dot colour={SLICE_COLOURS[place]} />
+          <Dot colour={SLICE_COLOURS[index]} />
           <Text style={styles.name}>{nameOf(fundCode)}</Text>
           <Text kind="label" tone="supporting">
             {formatPercent(weight / WHOLE_BP)}

@@ -19,7 +19,7 @@ interface PlotAreaProps {
 const SHADE_OPACITY = 0.3;
 
 export function PlotArea({ lines, bands, events, plot, areEquals, mark }: PlotAreaProps): ReactElement {
-  const { width, height, hangs, x, ys, ticks, paths, shade } = plot;
+  const { width, height, growsDown, x, ys, ticks, paths, shade } = plot;
   const palette = usePalette();
   const shadeId = useId();
   const colours = lines.map((line) => palette.strokes[line.tone]);
@@ -30,7 +30,7 @@ export function PlotArea({ lines, bands, events, plot, areEquals, mark }: PlotAr
   return (
     <Svg width={width} height={height}>
       <Defs>
-        <LinearGradient id={shadeId} x1={0} x2={0} y1={hangs ? 1 : 0} y2={hangs ? 0 : 1}>
+        <LinearGradient id={shadeId} x1={0} x2={0} y1={growsDown ? 1 : 0} y2={growsDown ? 0 : 1}>
           <Stop offset={0} stopColor={colours[0]} stopOpacity={SHADE_OPACITY} />
           <Stop offset={1} stopColor={colours[0]} stopOpacity={0} />
         </LinearGradient>
@@ -43,20 +43,20 @@ export function PlotArea({ lines, bands, events, plot, areEquals, mark }: PlotAr
       ))}
       {!areEquals && bands.length === 0 && <Path d={shade} fill={`url(#${shadeId})`} />}
       {paths
-        .map((path, place) => (
+        .map((path, index) => (
           <Path
-            key={place}
+            key={index}
             d={path}
             fill="none"
-            stroke={colours[place]}
-            strokeWidth={place === 0 && !areEquals ? 2 : 1.5}
+            stroke={colours[index]}
+            strokeWidth={index === 0 && !areEquals ? 2 : 1.5}
             strokeLinejoin="round"
           />
         ))
         .reverse()}
       {events?.days.map((day) => point(day, day, y(valueOn(lines[0].curve, day) ?? 0), palette.strokes[events.tone]))}
       {mark && <Line x1={x(mark.day)} x2={x(mark.day)} y1={0} y2={height} stroke={palette.supporting} />}
-      {mark?.values.map((value, place) => value !== null && point(place, mark.day, ys[place](value), colours[place]))}
+      {mark?.values.map((value, index) => value !== null && point(index, mark.day, ys[index](value), colours[index]))}
     </Svg>
   );
 }

@@ -36,7 +36,7 @@ export interface Plot {
   axisWidth: number;
   width: number;
   height: number;
-  hangs: boolean;
+  growsDown: boolean;
   x: Scale;
   /** For each line. The first has the axis. */
   ys: Scale[];
@@ -51,11 +51,15 @@ const EDGE = 8;
 const TICK_LETTER_WIDTH = 7;
 const POINTS_PER_COLUMN = 2;
 
-function scaleFor(points: readonly Point[], { leastSpan, reaches = [], hangs }: ChartUnit, height: number): Scale {
-  const values = [...points.map(([, value]) => value), ...reaches];
+function scaleFor(
+  points: readonly Point[],
+  { minSpan, alwaysIncludes = [], growsDown }: ChartUnit,
+  height: number,
+): Scale {
+  const values = [...points.map(([, value]) => value), ...alwaysIncludes];
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const slack = Math.max(0, leastSpan - (highest - lowest));
-  const domain = hangs ? [highest + slack, lowest] : [lowest - slack / 2, highest + slack / 2];
+  const slack = Math.max(0, minSpan - (highest - lowest));
+  const domain = growsDown ? [highest + slack, lowest] : [lowest - slack / 2, highest + slack / 2];
   return scaleLinear(domain, [height - EDGE, EDGE])
     .nice(TICK_COUNT)
     .clamp(true);
@@ -72,9 +76,9 @@ export function plotOf(lines: readonly ChartLine[], measure: ChartUnit, fullWidt
       curve.values[index],
     ]),
   );
-  const shared = scaleFor(points.filter((_, place) => !lines[place].measure).flat(), measure, height);
-  const ys = lines.map((each, place) =>
-    each.measure ? scaleFor(points[place], CHART_UNITS[each.measure], height) : shared,
+  const shared = scaleFor(points.filter((_, index) => !lines[index].measure).flat(), measure, height);
+  const ys = lines.map((each, index) =>
+    each.measure ? scaleFor(points[index], CHART_UNITS[each.measure], height) : shared,
   );
   const ticks = shared
     .ticks(TICK_COUNT)
@@ -84,17 +88,17 @@ export function plotOf(lines: readonly ChartLine[], measure: ChartUnit, fullWidt
   const width = fullWidth - axisWidth;
   const { days } = lines[0].curve;
   const x = scaleLinear([days[0], days[days.length - 1]], [0, width - EDGE]).clamp(true);
-  const placed = points.map((each, place) => each.map(([day, value]): Point => [x(day), ys[place](value)]));
-  const { hangs = false } = measure;
+  const placed = points.map((each, index) => each.map(([day, value]): Point => [x(day), ys[index](value)]));
+  const { growsDown = false } = measure;
   const shade =
     area()
-      .y0(hangs ? EDGE : height - EDGE)
+      .y0(growsDown ? EDGE : height - EDGE)
       .digits(1)(placed[0]) ?? '';
   return {
     axisWidth,
     width,
     height,
-    hangs,
+    growsDown,
     x,
     ys,
     ticks,

@@ -12,22 +12,22 @@ import {
 export interface ChartUnit {
   format: (value: number | null) => string;
   /** The least that the axis spans, so that a flat line gets ticks that differ. */
-  leastSpan: number;
+  minSpan: number;
   /** Values that the axis always reaches. */
-  reaches?: number[];
+  alwaysIncludes?: number[];
   /** Values grow downwards from zero, as a drawdown's do. */
-  hangs?: boolean;
+  growsDown?: boolean;
 }
 
 const BY_NAME = {
-  return: { format: formatPercentChange, leastSpan: 0.001 },
-  drawdown: { format: formatPercent, leastSpan: 0.001, hangs: true },
-  navE4: { format: formatNav, leastSpan: 10 },
-  fen: { format: (fen) => formatYuan(fen && Math.round(fen)), leastSpan: 10, reaches: [0] },
-  points: { format: formatPoints, leastSpan: 0.1 },
-  number: { format: formatTwoDecimals, leastSpan: 0.1 },
-  percentile: { format: formatPercentile, leastSpan: 0, reaches: [0, 100] },
-  reading: { format: formatWhole, leastSpan: 0, reaches: [0, 100] },
+  return: { format: formatPercentChange, minSpan: 0.001 },
+  drawdown: { format: formatPercent, minSpan: 0.001, growsDown: true },
+  navE4: { format: formatNav, minSpan: 10 },
+  fen: { format: (fen) => formatYuan(fen && Math.round(fen)), minSpan: 10, alwaysIncludes: [0] },
+  points: { format: formatPoints, minSpan: 0.1 },
+  number: { format: formatTwoDecimals, minSpan: 0.1 },
+  percentile: { format: formatPercentile, minSpan: 0, alwaysIncludes: [0, 100] },
+  reading: { format: formatWhole, minSpan: 0, alwaysIncludes: [0, 100] },
 } satisfies Record<string, ChartUnit>;
 
 export type ChartUnitName = keyof typeof BY_NAME;

@@ -63,7 +63,7 @@ export function ContentSheet({
 
   if (step === 'report') return <ReportSheet target={target} onClose={onClose} />;
   if (step === 'ban') return <BanSheet userId={authorId} onClose={onClose} />;
-  if (step === 'hide') return <ReasonSheet order={{ action: 'hide', targetPath }} onClose={onClose} />;
+  if (step === 'hide') return <ReasonSheet command={{ action: 'hide', targetPath }} onClose={onClose} />;
   if (step !== 'menu') {
     return (
       <ConfirmSheet

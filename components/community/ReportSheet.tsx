@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NOTE_MAX_LENGTH, REPORT_REASONS, type ReportReason, type ReportTarget } from '@/core/community/report';
+import { MAX_REPORT_NOTE_LENGTH, REPORT_REASONS, type ReportReason, type ReportTarget } from '@/core/community/report';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { sendReport } from '@/stores/community/people';
 import { useWrite } from '@/hooks/common/useWrite';
@@ -38,7 +38,7 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
         hint={t('report.anonymous')}
         value={note}
         onChangeText={setNote}
-        maxLength={NOTE_MAX_LENGTH}
+        maxLength={MAX_REPORT_NOTE_LENGTH}
       />
       <SubmitButton
         label={t('report.send')}

@@ -17,7 +17,7 @@ import { WhileFocused } from './WhileFocused';
 export interface Rows<Data, Row> {
   of: (data: Data) => readonly Row[];
   keyOf: (row: Row) => string;
-  render: (row: Row, data: Data, place: number) => ReactElement;
+  render: (row: Row, data: Data, index: number) => ReactElement;
   onEnd?: () => void;
   /** What the rows answer. When it changes, the list goes back to its top. */
   query?: string;

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { Activity, memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-const Held = memo(
-  function Held({ children }: { children: ReactNode; isHeld: boolean }) {
+const Frozen = memo(
+  function Frozen({ children }: { children: ReactNode; isFrozen: boolean }) {
     return children;
   },
-  (_, { isHeld }) => isHeld,
+  (_, { isFrozen }) => isFrozen,
 );
 
 /** In a browser a covered screen has no size, so its list would draw, and fetch, all of its rows to fill it. */
@@ -20,7 +20,7 @@ export function WhileFocused({ children }: { children: ReactNode }): ReactElemen
   }, [isCovered]);
   return (
     <Activity mode={isCovered ? 'hidden' : 'visible'}>
-      <Held isHeld={wasCovered}>{children}</Held>
+      <Frozen isFrozen={wasCovered}>{children}</Frozen>
     </Activity>
   );
 }

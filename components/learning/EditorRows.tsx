@@ -8,13 +8,13 @@ const ICONS = { sessions: 'radio', courses: 'book-open' } as const;
 
 export function EditorRows(): ReactElement[] {
   const { t } = useTranslation();
-  return keysOf(ICONS).map((desk) => (
+  return keysOf(ICONS).map((section) => (
     <MenuRow
-      key={desk}
-      icon={ICONS[desk]}
-      label={t(`editor.${desk}.title`)}
-      detail={t(`editor.${desk}.body`)}
-      onPress={() => router.push(`/moderation/${desk}`)}
+      key={section}
+      icon={ICONS[section]}
+      label={t(`editor.${section}.title`)}
+      detail={t(`editor.${section}.body`)}
+      onPress={() => router.push(`/moderation/${section}`)}
     />
   ));
 }

@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { IconTile, type TileIcon } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 
-const EMBLEMS = {
+const ICONS = {
   live: { icon: 'radio', tone: 'accent' },
   courses: { icon: 'book-open', tone: 'paid' },
 } satisfies Record<string, TileIcon>;
@@ -17,11 +17,11 @@ export function LearningTiles(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.pair}>
-      {keysOf(EMBLEMS).map((place) => (
-        <Card key={place} onPress={() => router.push(`/${place}`)} style={styles.tile}>
-          <IconTile {...EMBLEMS[place]} />
+      {keysOf(ICONS).map((section) => (
+        <Card key={section} onPress={() => router.push(`/${section}`)} style={styles.tile}>
+          <IconTile {...ICONS[section]} />
           <Text kind="label" maxFontSizeMultiplier={1.4} style={styles.name}>
-            {t(`${place}.title`)}
+            {t(`${section}.title`)}
           </Text>
         </Card>
       ))}

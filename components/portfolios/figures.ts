@@ -10,7 +10,7 @@ export function returnFact(t: TFunction, { cumulativeReturn }: PortfolioRecord):
   return { label: t('portfolio.sinceLive'), ...percentChange(cumulativeReturn) };
 }
 
-export function lifeText(t: TFunction, { publishedAtMs, isFrozen, effectiveDays }: PortfolioRecord): string {
+export function activePeriodText(t: TFunction, { publishedAtMs, isFrozen, effectiveDays }: PortfolioRecord): string {
   if (publishedAtMs === null) return t('portfolio.justPublished');
   const from = shanghaiDate(publishedAtMs);
   return isFrozen

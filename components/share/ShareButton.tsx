@@ -10,36 +10,41 @@ import { ErrorText } from '../ui/forms/Field';
 import { IconButton } from '../ui/IconButton';
 import { ShareCard, type ShareContent } from './ShareCard';
 
-const WAY = Platform.OS === 'web' ? 'download' : 'share';
+const SHARE_ACTION = Platform.OS === 'web' ? 'download' : 'share';
 
-function ShareSheet({ report, onClose }: { report: ShareContent; onClose: () => void }): ReactElement {
+function ShareSheet({ content, onClose }: { content: ShareContent; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const card = useRef<View>(null);
-  const name = ['ringwood', report.kind, report.asOf].filter(Boolean).join('-');
+  const name = ['ringwood', content.kind, content.asOf].filter(Boolean).join('-');
   const sharing = useAsyncAction(() => shareImageOf(card, name), { showsError: true });
   const footer = (
     <View style={styles.footer}>
       {sharing.error && <ErrorText>{t('shareImage.failed')}</ErrorText>}
-      <Button icon={WAY} label={t(`shareImage.${WAY}`)} isBusy={sharing.isBusy} onPress={sharing.run} />
+      <Button
+        icon={SHARE_ACTION}
+        label={t(`shareImage.${SHARE_ACTION}`)}
+        isBusy={sharing.isBusy}
+        onPress={sharing.run}
+      />
     </View>
   );
   return (
     <Sheet isTall title={t('shareImage.title')} footer={footer} onClose={onClose}>
       <View tabIndex={0}>
-        <ShareCard ref={card} report={report} />
+        <ShareCard ref={card} content={content} />
       </View>
     </Sheet>
   );
 }
 
 /** Shows the picture first, so that nothing leaves that the user has not seen. */
-export function ShareButton(report: ShareContent): ReactElement {
+export function ShareButton(content: ShareContent): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton icon="share-2" label={t('shareImage.title')} onPress={() => setIsOpen(true)} />
-      {isOpen && <ShareSheet report={report} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ShareSheet content={content} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

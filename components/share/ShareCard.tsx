@@ -29,10 +29,10 @@ export interface ShareContent {
 }
 
 /** A result as a picture that stands alone: what it is, its date and the disclaimer go wherever it does. */
-export function ShareCard({ report, ref }: { report: ShareContent; ref: Ref<View> }): ReactElement {
+export function ShareCard({ content, ref }: { content: ShareContent; ref: Ref<View> }): ReactElement {
   const { t } = useTranslation();
   const { panel, brand, onBrand } = usePalette();
-  const { kind, title, detail, headline, facts, measure, lines, asOf, feedLabel, children } = report;
+  const { kind, title, detail, headline, facts, measure, lines, asOf, feedLabel, children } = content;
   return (
     <View ref={ref} collapsable={false} style={{ backgroundColor: panel }}>
       <View style={[styles.band, { backgroundColor: brand }]}>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useExitIfDeleted } from '@/hooks/user/useMe';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { ResumedContentSheet } from '../community/ContentSheet';
-import { LearningWatch } from '../learning/LearningWatch';
-import { NoticeWatch } from '../user/notices/NoticeWatch';
+import { LearningTasks } from '../learning/LearningTasks';
+import { NoticeListener } from '../user/notices/NoticeListener';
 import { Preload } from '../onDemand';
 import { Toasts } from '../ui/Toasts';
 
@@ -13,8 +13,8 @@ export function BackgroundTasks(): ReactElement {
   useExitIfDeleted();
   return (
     <>
-      <NoticeWatch />
-      <LearningWatch />
+      <NoticeListener />
+      <LearningTasks />
       <Preload />
       <ResumedContentSheet />
       <Toasts />

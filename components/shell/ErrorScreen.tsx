@@ -8,7 +8,7 @@ import { Prompt } from '../ui/Prompt';
 interface ErrorScreenProps {
   cause: keyof typeof PICTURES;
   detail?: string;
-  onWayOut?: () => void;
+  onAction?: () => void;
 }
 
 const PICTURES = {
@@ -19,18 +19,18 @@ const PICTURES = {
 } as const;
 
 /** A whole screen for when the app cannot show what was asked for. */
-export function ErrorScreen({ cause, detail = '', onWayOut }: ErrorScreenProps): ReactElement {
+export function ErrorScreen({ cause, detail = '', onAction }: ErrorScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<TabHeader title={t('common.appName')} />}>
       <Page>
         <Prompt
           picture={PICTURES[cause]}
-          title={t(`deadEnd.${cause}.title`)}
-          body={t(`deadEnd.${cause}.body`, { detail })}
+          title={t(`errorScreen.${cause}.title`)}
+          body={t(`errorScreen.${cause}.body`, { detail })}
         >
-          {onWayOut && (
-            <Button label={t(cause === 'crashed' ? 'common.tryAgain' : 'deadEnd.goHome')} onPress={onWayOut} />
+          {onAction && (
+            <Button label={t(cause === 'crashed' ? 'common.tryAgain' : 'errorScreen.goHome')} onPress={onAction} />
           )}
         </Prompt>
       </Page>

@@ -3,6 +3,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useMotion } from '@/stores/common/motion';
 
 export function ScreenStack(props: Pick<ComponentProps<typeof Stack>, 'screenLayout'>): ReactElement {
-  const isStill = useMotion((state) => state.isReduced);
-  return <Stack {...props} screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }} />;
+  const reducesMotion = useMotion((state) => state.isReduced);
+  return <Stack {...props} screenOptions={{ headerShown: false, animation: reducesMotion ? 'none' : 'default' }} />;
 }

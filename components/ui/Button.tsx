@@ -29,7 +29,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const tone = TEXT_TONES[look];
-  const skin = {
+  const lookStyle = {
     filled: [styles.block, { backgroundColor: palette.brand }],
     outlined: [styles.block, styles.outlined, { borderColor: palette.accent }],
     danger: [styles.block, { backgroundColor: tint(palette.danger) }],
@@ -41,7 +41,7 @@ export function Button({
       disabled={isBusy || isDisabled}
       aria-busy={isBusy}
       aria-label={label}
-      style={[styles.button, skin]}
+      style={[styles.button, lookStyle]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon name={icon} tone={tone} />}
       <Text kind={look === 'plain' ? 'label' : 'row'} tone={tone} align="center" style={styles.label}>

@@ -11,13 +11,13 @@ interface CardProps {
 }
 
 export function Card({ children, onPress, style }: CardProps): ReactElement {
-  const skin = [styles.card, { backgroundColor: usePalette().card }, style];
+  const lookStyle = [styles.card, { backgroundColor: usePalette().card }, style];
   return onPress ? (
-    <Touchable onPress={onPress} style={skin}>
+    <Touchable onPress={onPress} style={lookStyle}>
       {children}
     </Touchable>
   ) : (
-    <View style={skin}>{children}</View>
+    <View style={lookStyle}>{children}</View>
   );
 }
 

@@ -11,7 +11,7 @@ interface FactsProps {
 }
 
 /** A screen reader takes a label and its figure as one stop. */
-function spoken({ label, text, note }: Fact): { accessible: true; role: 'group'; 'aria-label': string } {
+function accessibilityProps({ label, text, note }: Fact): { accessible: true; role: 'group'; 'aria-label': string } {
   return { accessible: true, role: 'group', 'aria-label': `${label}: ${text}${note ? `, ${note}` : ''}` };
 }
 
@@ -22,8 +22,12 @@ export function FactList({ facts }: FactsProps): ReactElement {
     <View style={styles.list}>
       {facts
         .filter((fact) => fact !== false)
-        .map((fact, place) => (
-          <View key={fact.label} {...spoken(fact)} style={[styles.line, place > 0 && styles.ruled, { borderColor }]}>
+        .map((fact, index) => (
+          <View
+            key={fact.label}
+            {...accessibilityProps(fact)}
+            style={[styles.line, index > 0 && styles.ruled, { borderColor }]}
+          >
             <View style={styles.label}>
               <Text tone="supporting">{fact.label}</Text>
               {fact.note !== undefined && (
@@ -46,11 +50,11 @@ export function FactStrip({ facts, kind = 'label' }: FactsProps & { kind?: TextK
   const shown = facts.filter((fact) => fact !== false);
   return (
     <View style={styles.strip}>
-      {shown.map((fact, place) => (
+      {shown.map((fact, index) => (
         <View
           key={fact.label}
-          {...spoken(fact)}
-          style={[styles.cell, place > 0 && place === shown.length - 1 && styles.lastCell]}
+          {...accessibilityProps(fact)}
+          style={[styles.cell, index > 0 && index === shown.length - 1 && styles.lastCell]}
         >
           <Text kind="fine" tone="supporting">
             {fact.label}
@@ -67,7 +71,7 @@ export function FactStrip({ facts, kind = 'label' }: FactsProps & { kind?: TextK
 /** The figure at the end of a list's line, with its label under it. */
 export function EndFigure(fact: Fact): ReactElement {
   return (
-    <View {...spoken(fact)} style={styles.cell}>
+    <View {...accessibilityProps(fact)} style={styles.cell}>
       <Text kind="row" tone={fact.tone} align="right">
         {fact.text}
       </Text>

@@ -29,10 +29,18 @@ const TALL = ['94%'];
 const TIMING = { duration: motion.usualMs };
 
 // The library's own parts announce themselves in English, and as sliders. The close button serves screen readers.
-const SILENT = { accessible: false, accessibilityRole: 'none', accessibilityLabel: '' } as const;
+const HIDDEN_FROM_SCREEN_READERS = { accessible: false, accessibilityRole: 'none', accessibilityLabel: '' } as const;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} {...SILENT} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...HIDDEN_FROM_SCREEN_READERS}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -61,7 +69,7 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Shee
       {/* It takes the first focus, or a browser would scroll after a control that is still sliding in. */}
       <GestureHandlerRootView tabIndex={-1} style={styles.column}>
         <BottomSheet
-          {...SILENT}
+          {...HIDDEN_FROM_SCREEN_READERS}
           snapPoints={isTall ? TALL : undefined}
           enableDynamicSizing={!isTall}
           enablePanDownToClose

@@ -13,21 +13,21 @@ export const LIST_SKELETON: readonly SkeletonShape[] = ['row', 'row', 'row', 'ro
 export function Skeleton({ skeleton }: { skeleton: readonly SkeletonShape[] }): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = usePalette().hairline;
-  const isStill = useMotion((state) => state.isReduced);
+  const reducesMotion = useMotion((state) => state.isReduced);
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
     const fadeTo = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: 2 * motion.slowMs, useNativeDriver: Platform.OS !== 'web' });
     const pulse = Animated.loop(Animated.sequence([fadeTo(motion.disabledOpacity), fadeTo(1)]));
-    if (!isStill) pulse.start();
+    if (!reducesMotion) pulse.start();
     return () => pulse.stop();
-  }, [opacity, isStill]);
+  }, [opacity, reducesMotion]);
 
   return (
     <Animated.View accessible role="progressbar" aria-label={t('frame.loading')} style={[styles.stack, { opacity }]}>
-      {skeleton.map((shape, place) => (
-        <View key={place} style={[styles[shape], { backgroundColor }]} />
+      {skeleton.map((shape, index) => (
+        <View key={index} style={[styles[shape], { backgroundColor }]} />
       ))}
     </Animated.View>
   );

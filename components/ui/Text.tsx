@@ -13,11 +13,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** With the system's larger text, small type doubles while type that is already large grows less. */
-const LARGEST_SCALED_SIZE = 34;
+const MAX_SCALED_FONT_SIZE = 34;
 
 export function Text({ kind = 'body', tone = 'main', align, style, ...props }: TextProps): ReactElement {
   const color = usePalette()[tone];
-  const maxScale = Math.min(2, Math.max(1, LARGEST_SCALED_SIZE / textStyles[kind].fontSize));
+  const maxScale = Math.min(2, Math.max(1, MAX_SCALED_FONT_SIZE / textStyles[kind].fontSize));
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

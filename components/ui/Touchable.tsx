@@ -19,7 +19,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: a thumb-sized target that shows and feels its press. */
 export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps): ReactElement {
-  const isStill = useMotion((state) => state.isReduced);
+  const reducesMotion = useMotion((state) => state.isReduced);
   return (
     <Pressable
       role={role}
@@ -32,7 +32,7 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
         styles.target,
         style,
         pressed && styles.pressed,
-        pressed && !isStill && styles.shrunk,
+        pressed && !reducesMotion && styles.shrunk,
         props.disabled && styles.disabled,
       ]}
       {...props}

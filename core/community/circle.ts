@@ -1,10 +1,10 @@
 import type { Fund } from '../funds/fund';
 
-export const CIRCLE_NAME_MAX_LENGTH = 60;
-export const CIRCLE_ABOUT_MAX_LENGTH = 120;
+export const MAX_CIRCLE_NAME_LENGTH = 60;
+export const MAX_CIRCLE_ABOUT_LENGTH = 120;
 export const MAX_TOPICS = 200;
-export const MAX_JOINED = 100;
-export const MAX_PINNED = 3;
+export const MAX_JOINED_CIRCLES = 100;
+export const MAX_PINNED_POSTS = 3;
 
 export interface Circle {
   id: string;

@@ -6,8 +6,8 @@ export const BAN_DAYS = { day: 1, week: 7, month: 30, permanent: 36_500 } as con
 
 export type BanLength = keyof typeof BAN_DAYS;
 
-export const STATEMENT_MIN_LENGTH = 20;
-export const STATEMENT_MAX_LENGTH = 500;
+export const MIN_STATEMENT_LENGTH = 20;
+export const MAX_STATEMENT_LENGTH = 500;
 
 /** `bans/{userId}`. The reason is kept out of the user's document, which anyone reads. */
 export interface Ban<Instant> {
@@ -39,7 +39,7 @@ export type ModerationCommand =
 export type CommandOf<Field extends string> = Extract<ModerationCommand, Record<Field, unknown>>;
 
 /** The reasons for which the community's callables refuse. */
-export const REFUSALS = [
+export const COMMUNITY_ERROR_REASONS = [
   'banned',
   'notModerator',
   'gone',

@@ -8,7 +8,7 @@ export const communityPaths = {
   topics: 'directories/topics',
   blockedWords: 'directories/blockedWords',
   post: (id: string): string => `posts/${id}`,
-  image: (postId: string, place: number): string => `posts/${postId}/images/${place}`,
+  image: (postId: string, index: number): string => `posts/${postId}/images/${index}`,
   thumbnails: (postId: string): string => `posts/${postId}/images/thumbnails`,
   reply: (postId: string, id: string): string => `posts/${postId}/replies/${id}`,
   like: (uid: string, postId: string): string => `users/${uid}/likes/${postId}`,

@@ -1,5 +1,5 @@
 export const MAX_PHOTOS = 9;
-export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 
 export interface ImageSize {
   width: number;

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '../common/dates';
 import { communityPaths } from './paths';
 
-export const POST_MAX_LENGTH = 2000;
-export const REPLY_MAX_LENGTH = 500;
+export const MAX_POST_LENGTH = 2000;
+export const MAX_REPLY_LENGTH = 500;
 export const MAX_TAGS = 5;
 
 /** What staff can hide. Hidden with no reason, it awaits their review. */
@@ -77,16 +77,16 @@ export type PostContent = Pick<Post<never>, 'id' | 'circleId' | 'circleName' | '
 
 /** A new post and its images, by path, the post first. */
 export function newPostDocs<Instant>(
-  words: PostContent,
+  content: PostContent,
   photos: readonly Photo[],
   now: Instant,
 ): Record<string, object> {
-  const images = photos.map(({ full }, place): [string, ImageDoc] => [
-    communityPaths.image(words.id, place),
+  const images = photos.map(({ full }, index): [string, ImageDoc] => [
+    communityPaths.image(content.id, index),
     { jpeg: full },
   ]);
   const post: Post<Instant> = {
-    ...words,
+    ...content,
     ...VISIBLE,
     imageUrls: images.map(([path]) => path),
     likeCount: 0,
@@ -97,9 +97,9 @@ export function newPostDocs<Instant>(
   };
   const thumbnails: ThumbnailsDoc = { jpegs: photos.map(({ thumbnail }) => thumbnail) };
   return {
-    [communityPaths.post(words.id)]: post,
+    [communityPaths.post(content.id)]: post,
     ...Object.fromEntries(images),
-    ...(photos.length > 0 && { [communityPaths.thumbnails(words.id)]: thumbnails }),
+    ...(photos.length > 0 && { [communityPaths.thumbnails(content.id)]: thumbnails }),
   };
 }
 

@@ -24,7 +24,7 @@ export const communityQueries = {
   applications: { collection: 'applications', where: { state: '==' }, order: { createdAt: 'asc' } },
   bans: { collection: 'bans', where: { until: '>' }, order: { until: 'asc' } },
   inRole: { collection: 'users', where: { role: '==' } },
-  halfErased: { collection: 'users', where: { isErasing: '==' } },
+  unfinishedDeletions: { collection: 'users', where: { isErasing: '==' } },
   log: { collection: MODERATION_LOG, order: { at: 'desc' } },
   loggedBy: { collection: MODERATION_LOG, where: { moderatorId: '==' } },
   loggedAbout: { collection: MODERATION_LOG, where: { subjectId: '==' } },

@@ -2,7 +2,7 @@ import { communityPaths, idAt } from './paths';
 
 export const REPORT_REASONS = ['spam', 'scam', 'abuse', 'misleading', 'other'] as const;
 export const REPORTS_TO_HIDE = 3;
-export const NOTE_MAX_LENGTH = 200;
+export const MAX_REPORT_NOTE_LENGTH = 200;
 
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
@@ -53,11 +53,11 @@ export interface Report<Instant> extends ReportDetails {
 export function newReport<Instant>(
   reporterId: string,
   targetPath: string,
-  complaint: ReportDetails,
+  details: ReportDetails,
   createdAt: Instant,
 ): Report<Instant> {
   const id = idAt(communityPaths.report(reporterId, targetPath));
-  return { id, targetPath, postId: postIdAt(targetPath), reporterId, ...complaint, state: 'open', createdAt };
+  return { id, targetPath, postId: postIdAt(targetPath), reporterId, ...details, state: 'open', createdAt };
 }
 
 /** `reviews/{target}`: an entry in the moderators' queue, or in their list of what is hidden. It names no reporter. */

@@ -4,11 +4,11 @@ export interface Tag {
   name: string;
 }
 
-const NAME_MAX_LENGTH = 60;
+const MAX_TAG_NAME_LENGTH = 60;
 
 /** A tag carries its name, so that showing it costs no read. */
 export function packTag({ kind, id, name }: Tag): string {
-  return `${kind}/${encodeURIComponent(id)}/${name.replace(/\s/g, ' ').slice(0, NAME_MAX_LENGTH)}`;
+  return `${kind}/${encodeURIComponent(id)}/${name.replace(/\s/g, ' ').slice(0, MAX_TAG_NAME_LENGTH)}`;
 }
 
 export function unpackTag(packed: string): Tag {

@@ -1,7 +1,7 @@
 /** The rules cannot match a longer one, and would then refuse everything. It is about 300 words. */
-const PATTERN_MAX_BYTES = 4096;
+const MAX_PATTERN_BYTES = 4096;
 
-export const WORD_MAX_LENGTH = 30;
+export const MAX_WORD_LENGTH = 30;
 
 /** `directories/blockedWords`, which is absent while there are none. */
 export interface BlockedWords {
@@ -21,7 +21,7 @@ export function blockedWordsOf(words: string[]): BlockedWords {
 }
 
 export function isTooLong({ pattern }: BlockedWords): boolean {
-  return new TextEncoder().encode(pattern).length > PATTERN_MAX_BYTES;
+  return new TextEncoder().encode(pattern).length > MAX_PATTERN_BYTES;
 }
 
 export function blockedWordIn(text: string, words: readonly string[]): string | undefined {

@@ -37,8 +37,8 @@ export interface Course<Instant> {
 
 export const MAX_LESSONS = 60;
 
-const WORDS_A_MINUTE = 200;
-const HANZI_A_MINUTE = 350;
+const WORDS_PER_MINUTE = 200;
+const HANZI_PER_MINUTE = 350;
 
 export function coursePath(id: string): string {
   return `courses/${id}`;
@@ -55,7 +55,7 @@ export function progressPath(uid: string): string {
 
 function readingMinutesOf(text: string): number {
   const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
-  return Math.max(1, Math.ceil(count(/\w+/g) / WORDS_A_MINUTE + count(/[\u4e00-\u9fff]/g) / HANZI_A_MINUTE));
+  return Math.max(1, Math.ceil(count(/\w+/g) / WORDS_PER_MINUTE + count(/[\u4e00-\u9fff]/g) / HANZI_PER_MINUTE));
 }
 
 export function outlineOf(lessons: readonly Lesson[]): LessonOutline[] {

@@ -26,7 +26,7 @@ export type Edit = { id: string } & (
 
 export type EditOf<Action extends Edit['action']> = Extract<Edit, { action: Action }>;
 
-export const EDIT_REFUSALS = [
+export const EDIT_ERROR_REASONS = [
   'gone',
   'changedMeanwhile',
   'notReady',
@@ -35,32 +35,32 @@ export const EDIT_REFUSALS = [
   'tooManyLessons',
 ] as const;
 
-export type EditRefusal = (typeof EDIT_REFUSALS)[number];
+export type EditErrorReason = (typeof EDIT_ERROR_REASONS)[number];
 
 export const EDIT_CONTENT: Call<Edit> = { name: 'learning-editContent' };
 
 export type FieldError =
-  { kind: 'required' | 'notHttps' | 'notAProductId' | 'notATime' } | { kind: 'tooLong'; most: number };
+  { kind: 'required' | 'notHttps' | 'notAProductId' | 'notATime' } | { kind: 'tooLong'; maxLength: number };
 
 export type FieldErrors<Fields> = Partial<Record<keyof Fields, FieldError>>;
 
-const MAX_LETTERS = { title: 80, person: 60, summary: 600, body: 20_000, url: 2000 };
+const MAX_LENGTHS = { title: 80, person: 60, summary: 600, body: 20_000, url: 2000 };
 
 export function isHttpsUrl(text: string): boolean {
   return /^https:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i.test(text);
 }
 
-function lengthError(text: string, most: number): FieldError | undefined {
-  return text.length > most ? { kind: 'tooLong', most } : undefined;
+function lengthError(text: string, maxLength: number): FieldError | undefined {
+  return text.length > maxLength ? { kind: 'tooLong', maxLength } : undefined;
 }
 
-function textError(text: string, most: number): FieldError | undefined {
-  return text.trim() === '' ? { kind: 'required' } : lengthError(text, most);
+function textError(text: string, maxLength: number): FieldError | undefined {
+  return text.trim() === '' ? { kind: 'required' } : lengthError(text, maxLength);
 }
 
 function urlError(url: string | null): FieldError | undefined {
   if (!url) return undefined;
-  return isHttpsUrl(url) ? lengthError(url, MAX_LETTERS.url) : { kind: 'notHttps' };
+  return isHttpsUrl(url) ? lengthError(url, MAX_LENGTHS.url) : { kind: 'notHttps' };
 }
 
 /** What both stores accept. */
@@ -70,9 +70,9 @@ export function isProductId(text: string): boolean {
 
 export function sessionErrors(fields: SessionFields): FieldErrors<SessionFields> {
   return {
-    title: textError(fields.title, MAX_LETTERS.title),
-    guest: textError(fields.guest, MAX_LETTERS.person),
-    summary: lengthError(fields.summary, MAX_LETTERS.summary),
+    title: textError(fields.title, MAX_LENGTHS.title),
+    guest: textError(fields.guest, MAX_LENGTHS.person),
+    summary: lengthError(fields.summary, MAX_LENGTHS.summary),
     startAt:
       fields.startAt > Date.UTC(2000, 0) && fields.startAt < Date.UTC(2100, 0) ? undefined : { kind: 'notATime' },
     streamUrl: urlError(fields.streamUrl),
@@ -82,17 +82,17 @@ export function sessionErrors(fields: SessionFields): FieldErrors<SessionFields>
 
 export function courseErrors(fields: CourseFields): FieldErrors<CourseFields> {
   return {
-    title: textError(fields.title, MAX_LETTERS.title),
-    teacher: textError(fields.teacher, MAX_LETTERS.person),
-    summary: textError(fields.summary, MAX_LETTERS.summary),
+    title: textError(fields.title, MAX_LENGTHS.title),
+    teacher: textError(fields.teacher, MAX_LENGTHS.person),
+    summary: textError(fields.summary, MAX_LENGTHS.summary),
     productId: fields.isPaid && !isProductId(fields.productId ?? '') ? { kind: 'notAProductId' } : undefined,
   };
 }
 
 export function lessonErrors(fields: LessonFields): FieldErrors<LessonFields> {
   return {
-    title: textError(fields.title, MAX_LETTERS.title),
-    bodyMd: textError(fields.bodyMd, MAX_LETTERS.body),
+    title: textError(fields.title, MAX_LENGTHS.title),
+    bodyMd: textError(fields.bodyMd, MAX_LENGTHS.body),
     videoUrl: urlError(fields.videoUrl),
   };
 }

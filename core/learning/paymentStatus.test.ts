@@ -1,7 +1,7 @@
 import { assert, property, shuffledSubarray } from 'fast-check';
 import { expect, test } from 'vitest';
 import { bestStateOf } from './purchase';
-import { combined, FINAL_REFUND, stateOf, type PaymentStatus } from './paymentStatus';
+import { mergePaymentStatus, FINAL_REFUND, purchaseStateOf, type PaymentStatus } from './paymentStatus';
 
 const pending: PaymentStatus = { paidAtMs: null, ruling: null };
 const paid = (paidAtMs: number): PaymentStatus => ({ paidAtMs, ruling: null });
@@ -20,8 +20,8 @@ test.each([
 ])('%s ends the same however its news is repeated and ordered', (_, news, state) => {
   const twice = [...news, ...news];
   assert(
-    property(shuffledSubarray(twice, { minLength: twice.length }), (heard) => {
-      expect(stateOf(heard.reduce(combined))).toBe(state);
+    property(shuffledSubarray(twice, { minLength: twice.length }), (statuses) => {
+      expect(purchaseStateOf(statuses.reduce(mergePaymentStatus))).toBe(state);
     }),
     { seed: 7, numRuns: 50 },
   );

@@ -20,18 +20,18 @@ export const FINAL_REFUND: RefundDecision = {
   revokedAtMs: Number.MAX_SAFE_INTEGER,
 };
 
-function laterRuling(a: RefundDecision | null, b: RefundDecision | null): RefundDecision | null {
+function laterDecision(a: RefundDecision | null, b: RefundDecision | null): RefundDecision | null {
   if (!a || !b) return a ?? b;
   return (a.signedAtMs - b.signedAtMs || (a.revokedAtMs ?? 0) - (b.revokedAtMs ?? 0)) > 0 ? a : b;
 }
 
 /** Receipts and notifications repeat and arrive in any order, and every order gives the same result. */
-export function combined(a: PaymentStatus, b: PaymentStatus): PaymentStatus {
-  return { paidAtMs: Math.max(a.paidAtMs ?? 0, b.paidAtMs ?? 0) || null, ruling: laterRuling(a.ruling, b.ruling) };
+export function mergePaymentStatus(a: PaymentStatus, b: PaymentStatus): PaymentStatus {
+  return { paidAtMs: Math.max(a.paidAtMs ?? 0, b.paidAtMs ?? 0) || null, ruling: laterDecision(a.ruling, b.ruling) };
 }
 
 /** Only the store's own reversal, or a payment made after the refund, lifts it. */
-export function stateOf({ paidAtMs, ruling }: PaymentStatus): PurchaseState {
+export function purchaseStateOf({ paidAtMs, ruling }: PaymentStatus): PurchaseState {
   if (ruling?.revokedAtMs && ruling.revokedAtMs >= (paidAtMs ?? 0)) return 'refunded';
   return paidAtMs === null ? 'pending' : 'active';
 }

@@ -34,7 +34,7 @@ export interface Entitlement {
   state: PurchaseState;
 }
 
-export type ReceiptRefusal = 'badReceipt' | 'anotherAccount' | 'unknownProduct' | 'storeNotSetUp';
+export type ReceiptErrorReason = 'badReceipt' | 'anotherAccount' | 'unknownProduct' | 'storeNotSetUp';
 
 /** Gives the UUID that the stores stamp on this user's purchases. */
 export const ISSUE_ACCOUNT_TOKEN: Call<null, string> = { name: 'learning-issueAccountToken' };

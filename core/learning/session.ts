@@ -35,7 +35,7 @@ export interface LiveComment<Instant> {
 }
 
 export const COMMENTS_SHOWN = 50;
-export const COMMENT_MAX_LENGTH = 300;
+export const MAX_COMMENT_LENGTH = 300;
 export const REMINDER_LEAD_MINUTES = 10;
 
 export function sessionPath(id: string): string {

@@ -1,19 +1,19 @@
 import { totalWeightBp, type Mix } from './mix';
 
-/** Adds a holding's worth on each day after `start`, when `stake` bought it, up to `end`. */
-function addHolding(worth: Float64Array, growth: Float64Array, start: number, end: number, stake: number): void {
-  const units = stake / growth[start];
-  for (let index = end; index > start; index--) worth[index] += units * growth[index];
+/** Adds a holding's value on each day after `start`, when `invested` bought it, up to `end`. */
+function addHolding(values: Float64Array, growth: Float64Array, start: number, end: number, invested: number): void {
+  const units = invested / growth[start];
+  for (let index = end; index > start; index--) values[index] += units * growth[index];
 }
 
-/** Buys the mix with all of `worth[start]`, and fills in its worth up to `end`. `growths` are its funds', on the same days. */
+/** Buys the mix with all of `values[start]`, and fills in its value up to `end`. `growths` are its funds', on the same days. */
 export function holdMix(
-  worth: Float64Array,
+  values: Float64Array,
   mix: Mix,
   growths: readonly Float64Array[],
   start: number,
   end: number,
 ): void {
   const totalBp = totalWeightBp(mix);
-  mix.forEach(({ weight }, fund) => addHolding(worth, growths[fund], start, end, (worth[start] * weight) / totalBp));
+  mix.forEach(({ weight }, fund) => addHolding(values, growths[fund], start, end, (values[start] * weight) / totalBp));
 }

@@ -42,7 +42,7 @@ export function equalWeightsBp(count: number): number[] {
 }
 
 /** Each fund's share of a sum. The running total is what is rounded, so the shares add up to the fen. */
-export function sharesFen(mix: Mix, sumFen: Fen): Fen[] {
+export function splitAmountFen(mix: Mix, sumFen: Fen): Fen[] {
   const firstFen = (count: number): Fen => mulDiv(sumFen, totalWeightBp(mix.slice(0, count)), totalWeightBp(mix));
-  return mix.map((_, place) => firstFen(place + 1) - firstFen(place));
+  return mix.map((_, index) => firstFen(index + 1) - firstFen(index));
 }

@@ -2,7 +2,7 @@ import { paths } from '../common/documents/paths';
 import type { BacktestRequest, BacktestSettings } from './backtest/backtest';
 import type { Mix } from './mix';
 
-export const PORTFOLIO_NAME_MAX_LENGTH = 40;
+export const MAX_PORTFOLIO_NAME_LENGTH = 40;
 
 /** A card can cost three reads: the follow, the record and its owner. */
 export const PORTFOLIO_PAGE_SIZE = 8;
@@ -53,12 +53,12 @@ export function isSameTarget(a: Target, b: Target): boolean {
 }
 
 export function draftOf<Instant>(
-  naming: Pick<Portfolio<Instant>, 'id' | 'ownerId' | 'name'>,
+  identity: Pick<Portfolio<Instant>, 'id' | 'ownerId' | 'name'>,
   { mix, from, to, rebalance }: BacktestRequest,
   createdAt: Instant,
 ): Portfolio<Instant> {
   return {
-    ...naming,
+    ...identity,
     status: 'draft',
     isPublic: false,
     createdAt,

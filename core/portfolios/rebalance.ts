@@ -1,6 +1,6 @@
 import { mixOf, portfolioPath, type Portfolio, type PortfolioRef, type Target } from './portfolio';
 
-export const NOTE_MAX_LENGTH = 280;
+export const MAX_REBALANCE_NOTE_LENGTH = 280;
 
 /** Keeps a record within one document. A full log still takes the entry that closes it. */
 export const MAX_LOG_ENTRIES = 1000;
@@ -19,7 +19,7 @@ export interface Rebalance<Instant> {
 
 export type Change = Pick<Rebalance<never>, 'before' | 'after'>;
 
-export type EntryKind = 'published' | 'rebalanced' | 'closed';
+export type LogEntryKind = 'published' | 'rebalanced' | 'closed';
 
 export interface WeightChange {
   fundCode: string;
@@ -31,7 +31,7 @@ export function rebalancePath(portfolio: PortfolioRef, seq: number): string {
   return `${portfolioPath(portfolio)}/rebalances/${seq}`;
 }
 
-export function kindOf({ before, after }: Change): EntryKind {
+export function kindOf({ before, after }: Change): LogEntryKind {
   if (Object.keys(after).length === 0) return 'closed';
   return Object.keys(before).length === 0 ? 'published' : 'rebalanced';
 }
@@ -40,7 +40,7 @@ export function statusAfter(change: Change): 'live' | 'closed' {
   return kindOf(change) === 'closed' ? 'closed' : 'live';
 }
 
-export function nextEntry<Instant>(
+export function nextLogEntry<Instant>(
   { id, seq, target }: Pick<Portfolio<never>, 'id' | 'seq' | 'target'>,
   { after, note }: Pick<Rebalance<never>, 'after' | 'note'>,
   at: Instant,

@@ -1,6 +1,6 @@
-import { DISPLAY_NAME_MAX_LENGTH } from './user';
+import { MAX_DISPLAY_NAME_LENGTH } from './user';
 
-const SHORTEST_PASSWORD = 8;
+const MIN_PASSWORD_LENGTH = 8;
 
 /** The sign-in form, as typed. */
 export interface LoginEntry {
@@ -28,8 +28,8 @@ export function loginErrors({ purpose, name, email, password, acceptsTerms }: Lo
   const nameLength = name.trim().length;
   if (!/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(cleanEmail(email))) errors.email = 'notAnEmail';
   if (purpose === 'signIn' && password === '') errors.password = 'noPassword';
-  if (purpose === 'signUp' && password.length < SHORTEST_PASSWORD) errors.password = 'shortPassword';
-  if (purpose === 'signUp' && (nameLength === 0 || nameLength > DISPLAY_NAME_MAX_LENGTH)) errors.name = 'nameLength';
+  if (purpose === 'signUp' && password.length < MIN_PASSWORD_LENGTH) errors.password = 'shortPassword';
+  if (purpose === 'signUp' && (nameLength === 0 || nameLength > MAX_DISPLAY_NAME_LENGTH)) errors.name = 'nameLength';
   if (purpose === 'signUp' && !acceptsTerms) errors.acceptsTerms = 'termsNotAccepted';
   return errors;
 }

@@ -2,8 +2,8 @@ import type { Call } from '../common/documents/call';
 
 export type Role = 'investor' | 'planner' | 'moderator';
 
-export const DISPLAY_NAME_MAX_LENGTH = 30;
-export const BIO_MAX_LENGTH = 160;
+export const MAX_DISPLAY_NAME_LENGTH = 30;
+export const MAX_BIO_LENGTH = 160;
 export const MAX_BLOCKED_USERS = 500;
 
 /** `users/{id}`, which anyone may read, so it holds no e-mail. `Instant` is the reading SDK's Timestamp. */

@@ -6,7 +6,7 @@ import { handleStoreNotification } from '@/backend/learning/purchases';
 import {
   orUnverified,
   UnverifiedError,
-  type StoreReport,
+  type VerifiedPayment,
   type Stores,
   type StoreVerifier,
 } from '@/backend/learning/stores/verifier';
@@ -20,7 +20,7 @@ const state = z.enum(['pending', 'paid', 'refunded']);
 const ordered = z.object({ shopper: z.string(), productId: z.string(), accountToken: z.string(), state });
 
 export function sandboxStores(db: Firestore): Stores {
-  async function reportOf(sent: unknown): Promise<StoreReport> {
+  async function paymentOf(sent: unknown): Promise<VerifiedPayment> {
     const { id } = await orUnverified(() => named.parse(sent));
     const order = (await db.collection(SANDBOX_ORDERS).doc(id).get()).data() as SandboxOrder | undefined;
     if (!order) throw new UnverifiedError('The sandbox store has no such order.');
@@ -37,8 +37,8 @@ export function sandboxStores(db: Firestore): Stores {
     };
   }
   const verifier: StoreVerifier = {
-    verify: ({ proof }) => reportOf({ id: proof }),
-    hear: async ({ body }) => [await reportOf(body)],
+    verify: ({ proof }) => paymentOf({ id: proof }),
+    verifyNotification: async ({ body }) => [await paymentOf(body)],
   };
   return new Map([[SANDBOX, verifier]]);
 }

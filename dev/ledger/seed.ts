@@ -22,7 +22,7 @@ async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
   const picked = FUND_TYPES.flatMap((type) => funds.find((fund) => fund.type === type && fund.return3y) ?? []);
   const { fundMarket } = await openMarket(db);
   const markets = await Promise.all(picked.map((fund) => fundMarket(fund.code)));
-  return markets.filter((market) => market !== undefined).flatMap(sampleTrades);
+  return markets.filter((market) => market !== null).flatMap(sampleTrades);
 }
 
 /** It began three weeks ago, so that an instalment waits to be confirmed. */

@@ -6,7 +6,7 @@ import {
   type PortfolioRef,
   type Target,
 } from '@/core/portfolios/portfolio';
-import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
+import { nextLogEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
 
 export type Step<Instant> = [at: Instant, after: Target, note?: string | null];
 
@@ -25,7 +25,7 @@ export function published<Instant>(
 ): Published<Instant> {
   let portfolio = draft;
   const log = steps.map(([at, after, note = null]) => {
-    const entry = nextEntry(portfolio, { after, note }, at);
+    const entry = nextLogEntry(portfolio, { after, note }, at);
     portfolio = { ...portfolio, isPublic, status: statusAfter(entry), seq: entry.seq, target: after };
     return entry;
   });

@@ -5,7 +5,7 @@ import { holdUntilDrawn } from '@/lib/common/device/firstFrame';
 import { forgetIfDeleted } from '@/stores/user/accountDeletion';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { useScreenerStore } from '@/stores/funds/screener';
-import { followSignIns, useSession } from '@/stores/user/session';
+import { syncSessionWithAuth, useSession } from '@/stores/user/session';
 import { useSettings } from '@/stores/user/settings';
 import { useTrays } from '@/stores/funds/trays';
 import { usePostDrafts } from '@/stores/community/postDrafts';
@@ -15,7 +15,7 @@ export interface Launch {
   /** What the device stores has been read. Nothing waits for the network. */
   isReady: boolean;
   /** The first screen is drawn, so the rest of the app may start. */
-  isUnderWay: boolean;
+  hasStarted: boolean;
   missingSettings: string[];
 }
 
@@ -43,8 +43,8 @@ export function useLaunch(): Launch {
     if (isReady) void holdUntilDrawn().then(() => setIsDrawn(true));
   }, [isReady]);
 
-  const isUnderWay = isDrawn && missing.length === 0;
-  useEffect(() => (isUnderWay ? followSignIns((uid) => void forgetIfDeleted(uid)) : undefined), [isUnderWay]);
+  const hasStarted = isDrawn && missing.length === 0;
+  useEffect(() => (hasStarted ? syncSessionWithAuth((uid) => void forgetIfDeleted(uid)) : undefined), [hasStarted]);
 
-  return { isReady, isUnderWay, missingSettings: missing };
+  return { isReady, hasStarted, missingSettings: missing };
 }

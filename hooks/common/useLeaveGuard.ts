@@ -12,21 +12,21 @@ export interface LeaveGuard {
 }
 
 /** Holds a screen open while it has unsaved typing, whether the user taps back, swipes or presses the system button. */
-export function useLeaveGuard(hasUnsavedTyping: boolean): LeaveGuard {
+export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const isReleased = useRef(false);
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedTyping, ({ data }) =>
-    isReleased.current ? navigation.dispatch(data.action) : setHeld(data.action),
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    isReleased.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
   );
 
   return {
-    isAsking: held !== null,
-    stay: () => setHeld(null),
+    isAsking: blockedAction !== null,
+    stay: () => setBlockedAction(null),
     leave() {
-      setHeld(null);
-      if (held) navigation.dispatch(held);
+      setBlockedAction(null);
+      if (blockedAction) navigation.dispatch(blockedAction);
     },
     release() {
       isReleased.current = true;

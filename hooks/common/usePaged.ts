@@ -33,12 +33,12 @@ export function usePaged<Doc>(
 /** A list that only some may read. A guest's is empty. */
 export function usePrivateList<Doc>(
   subject: string,
-  askOf: (uid: string) => BoundQuery,
+  queryOf: (uid: string) => BoundQuery,
 ): Loaded<Paged<Doc> | undefined> {
   const account = useSession((session) => session.account);
   return usePaged(userQueryKey(account?.uid, subject), async (after) => {
     if (!account) return { docs: [], next: null };
     await confirmAccount(account);
-    return fetchPage<Doc>(askOf(account.uid), after);
+    return fetchPage<Doc>(queryOf(account.uid), after);
   });
 }

@@ -8,7 +8,7 @@ import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session'
 import { loadedOf, type Loaded } from './useResources';
 
 /** A document as this user or guest may see it now, or null. It is dropped from memory when no screen shows it. */
-export function useShownDoc<Doc>(path: string | null): Loaded<Doc | null | undefined> {
+export function usePublishedDoc<Doc>(path: string | null): Loaded<Doc | null | undefined> {
   const account = useSession((session) => session.account);
   return loadedOf(
     useQuery({
@@ -36,5 +36,5 @@ export function useWatchedDoc<Doc>(path: string | null): Loaded<Doc | null | und
       void queryClient.cancelQueries({ queryKey }).then(() => queryClient.setQueryData(queryKey, doc));
     return watchDoc<Doc>(path, { onValue: show, onLost: (error) => errorKindOf(error) === 'denied' && show(null) });
   }, [uid, path]);
-  return useShownDoc<Doc>(path);
+  return usePublishedDoc<Doc>(path);
 }

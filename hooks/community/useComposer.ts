@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { MAX_PHOTOS } from '@/core/community/photos';
-import { lengthOf, POST_MAX_LENGTH, REPLY_MAX_LENGTH } from '@/core/community/post';
-import { COMMENT_MAX_LENGTH } from '@/core/learning/session';
+import { lengthOf, MAX_POST_LENGTH, MAX_REPLY_LENGTH } from '@/core/community/post';
+import { MAX_COMMENT_LENGTH } from '@/core/learning/session';
 import { photoStore } from '@/lib/community/photoStore';
-import { mayReadPhotos, pickPhotos } from '@/lib/community/photos';
+import { requestPhotoPermission, pickPhotos } from '@/lib/community/photos';
 import { StorageError } from '@/lib/common/errors';
 import {
   attachPhoto,
@@ -38,7 +38,7 @@ export interface PhotoAttacher {
   pick: () => void;
 }
 
-const MAX_LENGTHS = { posts: POST_MAX_LENGTH, replies: REPLY_MAX_LENGTH, comments: COMMENT_MAX_LENGTH };
+const MAX_LENGTHS = { posts: MAX_POST_LENGTH, replies: MAX_REPLY_LENGTH, comments: MAX_COMMENT_LENGTH };
 
 /** A post, a reply or a comment in the making. It is stored on the device as it is typed. */
 export function useComposer(
@@ -72,19 +72,19 @@ export function usePhotoAttacher(key: string, attachedCount: number): PhotoAttac
   const { t } = useTranslation();
   const picking = useWrite(
     async () => {
-      if (!(await mayReadPhotos())) return null;
-      const { photos, leftOut } = await pickPhotos(MAX_PHOTOS - attachedCount);
+      if (!(await requestPhotoPermission())) return null;
+      const { photos, skipped } = await pickPhotos(MAX_PHOTOS - attachedCount);
       for (const photo of photos) await attachPhoto(key, photo);
-      return leftOut;
+      return skipped;
     },
     { showsError: true },
   );
   const pickError = picking.error instanceof StorageError ? picking.errorText : picking.error && t('photo.failed');
-  const leftOut = picking.result?.map(({ error, name }) => t(`photo.${error}`, { name }));
+  const skipped = picking.result?.map(({ error, name }) => t(`photo.${error}`, { name }));
   return {
     isBusy: picking.isBusy,
     isDenied: picking.result === null,
-    errors: pickError ? [pickError] : (leftOut ?? []),
+    errors: pickError ? [pickError] : (skipped ?? []),
     pick: picking.run,
   };
 }

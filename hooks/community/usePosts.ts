@@ -3,7 +3,7 @@ import { communityPaths } from '@/core/community/paths';
 import type { Reply } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { fetchOnePost, fetchPostsBy, withLikesOf, type PostPage, type SeenPost } from '@/lib/community/posts';
+import { fetchOnePost, fetchPostsBy, withLikesOf, type PostPage, type PostWithLike } from '@/lib/community/posts';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { fetchPage, type Cursor } from '@/lib/common/firebase/pages';
 import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
@@ -17,7 +17,7 @@ export const FEED_ORDERS = ['newest', 'hot'] as const;
 
 export type FeedOrder = (typeof FEED_ORDERS)[number];
 
-export type Feed = ScreenData<Paged<SeenPost>>;
+export type Feed = ScreenData<Paged<PostWithLike>>;
 
 function usePostPages(name: string[], fetch: ((after: Cursor) => Promise<PostPage>) | null): Loaded<Feed['data']> {
   const account = useSession((session) => session.account);
@@ -32,8 +32,8 @@ function usePostPages(name: string[], fetch: ((after: Cursor) => Promise<PostPag
 }
 
 export function useCircleFeed(circleId: string, order: FeedOrder): Feed {
-  const asked = bindQuery(communityQueries[order], { circleId, status: 'visible' });
-  return useUndatedData(useUnblocked(usePostPages([order, circleId], (after) => fetchPage(asked, after))));
+  const boundQuery = bindQuery(communityQueries[order], { circleId, status: 'visible' });
+  return useUndatedData(useUnblocked(usePostPages([order, circleId], (after) => fetchPage(boundQuery, after))));
 }
 
 export function useFollowingFeed(): Feed {
@@ -54,17 +54,17 @@ export function usePostsOf(authorId: string): Feed {
 }
 
 /** Null if it is deleted, hidden from this reader, or by someone whom they have blocked. */
-export function usePost(id: string): ScreenData<SeenPost | null> {
+export function usePost(id: string): ScreenData<PostWithLike | null> {
   const { data, ...state } = useUnblocked(usePostPages(['one', id], () => fetchOnePost(id)));
   return useUndatedData({ ...state, data: data && (data.docs.at(0) ?? null) });
 }
 
 export function useReplies(postId: string | undefined): ScreenData<Paged<Reply<number>>> {
   const uid = useSession((session) => session.account?.uid);
-  const asked = postId && bindQuery(communityQueries.replies, { status: 'visible' }, communityPaths.post(postId));
+  const boundQuery = postId && bindQuery(communityQueries.replies, { status: 'visible' }, communityPaths.post(postId));
   const replies = usePaged<Reply<number>>(
     [...userQueryKey(uid, 'replies'), postId],
-    asked ? (after) => fetchPage(asked, after) : null,
+    boundQuery ? (after) => fetchPage(boundQuery, after) : null,
   );
   return useUndatedData(useUnblocked(replies));
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EDIT_CONTENT, EDIT_REFUSALS, isValid, type Edit, type FieldErrors } from '@/core/learning/edits';
+import { EDIT_CONTENT, EDIT_ERROR_REASONS, isValid, type Edit, type FieldErrors } from '@/core/learning/edits';
 import { callServer } from '@/lib/common/firebase/calls';
 import { serverReasonOf } from '@/lib/common/errors';
 import { refreshShownData } from '@/lib/common/queries';
@@ -14,7 +14,7 @@ export interface ContentEdit {
   isBusy: boolean;
   errorText: string | undefined;
   /** The last save was rejected because someone else had saved first. */
-  hasClashed: boolean;
+  hasConflict: boolean;
 }
 
 export function useContentEdit(onDone?: (edit: Edit) => void): ContentEdit {
@@ -28,12 +28,12 @@ export function useContentEdit(onDone?: (edit: Edit) => void): ContentEdit {
     },
     { showsError: true },
   );
-  const reason = EDIT_REFUSALS.find((each) => each === serverReasonOf(error));
+  const reason = EDIT_ERROR_REASONS.find((each) => each === serverReasonOf(error));
   return {
     send: run,
     isBusy,
-    errorText: reason ? t(`editor.refusal.${reason}`) : errorText,
-    hasClashed: reason === 'changedMeanwhile',
+    errorText: reason ? t(`editor.serverError.${reason}`) : errorText,
+    hasConflict: reason === 'changedMeanwhile',
   };
 }
 
@@ -43,7 +43,7 @@ interface Draft<Entry> {
   entry: Entry;
 }
 
-export interface EditorPlan<Entry, Fields> {
+export interface EditorConfig<Entry, Fields> {
   /** The collection that it is saved in. */
   folder: string;
   stored: { id: string; revision: number } | null;
@@ -70,37 +70,40 @@ export interface ContentForm<Entry, Fields> {
 
 /** A staff form. What is typed is stored on the device until it is saved or discarded. */
 export function useContentForm<Entry, Fields>(
-  plan: EditorPlan<Entry, Fields>,
+  config: EditorConfig<Entry, Fields>,
   onSaved: (id: string) => void,
 ): ContentForm<Entry, Fields> {
   const { t } = useTranslation();
   const uid = useSession((session) => session.account?.uid ?? '');
-  const key = postDraftKey(uid, `editor/${plan.folder}/${plan.stored?.id ?? ''}`);
-  const [{ initial, kept }] = useState(() => ({ initial: plan.initial, kept: usePostDrafts.getState()[key]?.text }));
+  const key = postDraftKey(uid, `editor/${config.folder}/${config.stored?.id ?? ''}`);
+  const [{ initial, kept: savedDraft }] = useState(() => ({
+    initial: config.initial,
+    kept: usePostDrafts.getState()[key]?.text,
+  }));
   const [draft, setDraft] = useState((): Draft<Entry> =>
-    kept
-      ? (JSON.parse(kept) as Draft<Entry>)
-      : { id: plan.stored?.id ?? newId(), seenRevision: plan.stored?.revision ?? 0, entry: initial },
+    savedDraft
+      ? (JSON.parse(savedDraft) as Draft<Entry>)
+      : { id: config.stored?.id ?? newId(), seenRevision: config.stored?.revision ?? 0, entry: initial },
   );
   const [hasTried, setHasTried] = useState(false);
   const saving = useContentEdit((edit) => onSaved(edit.id));
   const discard = useWrite(() => discardPostDraft(key));
 
   const { id, entry } = draft;
-  const fields = plan.fieldsOf(entry);
-  const errors = plan.errorsOf(fields);
+  const fields = config.fieldsOf(entry);
+  const errors = config.errorsOf(fields);
   return {
     id,
     entry,
     fields,
     isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
-    isResumed: kept !== undefined,
+    isResumed: savedDraft !== undefined,
     isSaving: saving.isBusy,
     error: hasTried && !isValid(errors) ? t('error.checkFields') : saving.errorText,
     errorOf(field) {
       const error = errors[field];
       return error && (hasTried || error.kind === 'tooLong')
-        ? t(`editor.error.${error.kind}`, { most: 0, ...error })
+        ? t(`editor.error.${error.kind}`, { maxLength: 0, ...error })
         : undefined;
     },
     change(typed) {
@@ -113,7 +116,7 @@ export function useContentForm<Entry, Fields>(
     save() {
       setHasTried(true);
       if (isValid(errors))
-        saving.send(plan.editOf({ id, fields, seenRevision: saving.hasClashed ? null : draft.seenRevision }));
+        saving.send(config.editOf({ id, fields, seenRevision: saving.hasConflict ? null : draft.seenRevision }));
     },
     discard: discard.run,
   };

@@ -13,7 +13,7 @@ import { usePaged, type Paged } from '../common/usePaged';
 import { allOf, loadedOf, type Loaded } from '../common/useResources';
 import { useRefetchOnReturn } from '../common/useRefetchOnReturn';
 import { useUndatedData, type ScreenData } from '../common/useScreenData';
-import { useShownDoc, useWatchedDoc } from '../common/useWatchedDoc';
+import { usePublishedDoc, useWatchedDoc } from '../common/useWatchedDoc';
 
 export interface MyCourse {
   course: Course<number>;
@@ -23,7 +23,7 @@ export interface MyCourse {
 export const DONE_LESSONS: OwnList = { pathOf: progressPath, field: 'doneIds' };
 
 /** With an entitlement for each, a page still fits a screen's budget of reads. */
-const COURSES_A_PAGE = 10;
+const COURSE_PAGE_SIZE = 10;
 
 export function useDoneIds(): string[] {
   return useOwnList(DONE_LESSONS).data ?? [];
@@ -40,7 +40,7 @@ async function fetchCatalogue(account: Account | null, after: Cursor): Promise<P
   const { docs, next } = await fetchPage<Course<number>>(
     bindQuery(learningQueries.catalogue, { isPublished: true }),
     after,
-    COURSES_A_PAGE,
+    COURSE_PAGE_SIZE,
   );
   const productIds = docs.flatMap(({ productId }) => productId ?? []);
   const entitlements = account && productIds.length > 0 ? await fetchEntitlements(account, productIds) : [];
@@ -59,7 +59,7 @@ export function useCourseCatalogue(): ScreenData<Paged<MyCourse>> {
 /** A listener follows the purchase, so a refund locks an open lesson at once. */
 export function useCourse(id: string): ScreenData<MyCourse | null> {
   const uid = useSession((session) => session.account?.uid);
-  const found = useShownDoc<Course<number>>(coursePath(id));
+  const found = usePublishedDoc<Course<number>>(coursePath(id));
   const course = found.data;
   const path = uid && course?.isPaid && course.productId ? entitlementPath(uid, course.productId) : null;
   const entitlement = useWatchedDoc<Entitlement>(path);

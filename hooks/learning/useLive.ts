@@ -19,10 +19,10 @@ export const SESSION_GROUPS = {
 
 export type SessionGroup = keyof typeof SESSION_GROUPS;
 
-export function useSessions(shelf: SessionGroup): ScreenData<Paged<LiveSession<number>>> {
-  const queryKey = ['sessions', shelf];
+export function useSessions(group: SessionGroup): ScreenData<Paged<LiveSession<number>>> {
+  const queryKey = ['sessions', group];
   useRefetchOnReturn(queryKey);
-  return useUndatedData(usePaged(queryKey, (after) => fetchPage<LiveSession<number>>(SESSION_GROUPS[shelf], after)));
+  return useUndatedData(usePaged(queryKey, (after) => fetchPage<LiveSession<number>>(SESSION_GROUPS[group], after)));
 }
 
 export interface LiveComments {
@@ -38,8 +38,8 @@ export function useLiveComments(sessionId: string): LiveComments {
   const blocks = useOwnList(BLOCKS);
 
   useEffect(() => {
-    const asked = bindQuery(learningQueries.lastComments, { status: 'visible' }, sessionPath(sessionId));
-    return watchList<LiveComment<number>>(asked, COMMENTS_SHOWN, {
+    const boundQuery = bindQuery(learningQueries.lastComments, { status: 'visible' }, sessionPath(sessionId));
+    return watchList<LiveComment<number>>(boundQuery, COMMENTS_SHOWN, {
       onValue(latest) {
         setComments(latest);
         setIsLost(false);

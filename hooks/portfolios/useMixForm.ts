@@ -26,7 +26,7 @@ export interface MixForm extends MixEntry {
 }
 
 // A browser's back button closes a form with no chance to ask, so what was typed waits here for its return.
-const unfinished = new Map<string, MixEntry>();
+const unsavedEntries = new Map<string, MixEntry>();
 
 export function useMixForm(
   portfolio: Portfolio<number>,
@@ -36,7 +36,7 @@ export function useMixForm(
   const { t } = useTranslation();
   const blank = { weights: weightEntriesOf(mixOf(portfolio.target)), text };
   const formKey = JSON.stringify([portfolioKey(portfolio), portfolio.seq, blank]);
-  const [initialValues] = useState(unfinished.get(formKey) ?? blank);
+  const [initialValues] = useState(unsavedEntries.get(formKey) ?? blank);
   const formik = useFormik({
     initialValues,
     onSubmit(typed) {
@@ -45,11 +45,11 @@ export function useMixForm(
     },
   });
   const { values } = formik;
-  useEffect(() => void unfinished.set(formKey, values), [formKey, values]);
+  useEffect(() => void unsavedEntries.set(formKey, values), [formKey, values]);
 
   const guard = useLeaveGuard(JSON.stringify(values) !== JSON.stringify(blank));
-  const forgetting = (next: () => void) => (): void => {
-    unfinished.delete(formKey);
+  const discardThen = (next: () => void) => (): void => {
+    unsavedEntries.delete(formKey);
     next();
   };
   const hasTried = formik.submitCount > 0;
@@ -58,11 +58,11 @@ export function useMixForm(
     ...values,
     hasTried,
     error: error ? backtestErrorText(t, error) : undefined,
-    guard: { ...guard, leave: forgetting(guard.leave), release: forgetting(guard.release) },
+    guard: { ...guard, leave: discardThen(guard.leave), release: discardThen(guard.release) },
     nameOf: useFundNames(true),
     errorOf(weight) {
-      const wrong = hasTried && weightError(weight);
-      return wrong ? t(`error.${wrong}`, { decimals: 2 }) : undefined;
+      const kind = hasTried && weightError(weight);
+      return kind ? t(`error.${kind}`, { decimals: 2 }) : undefined;
     },
     change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
     submit: () => void formik.submitForm(),

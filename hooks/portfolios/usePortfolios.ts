@@ -3,7 +3,7 @@ import type { DiscoverOrder } from '@/core/portfolios/queries';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
 import type { Cursor, Page } from '@/lib/common/firebase/pages';
 import {
-  fetchDiscovered,
+  fetchDiscoverPage,
   fetchFollowed,
   fetchOwnPortfolios,
   fetchPublicRecords,
@@ -48,7 +48,7 @@ export function usePublicPortfolios(ownerId: string): RecordList {
 }
 
 export function useDiscover(order: DiscoverOrder): RecordList {
-  const { data, ...list } = useList(['discover', order], (_, after) => fetchDiscovered(order, after));
+  const { data, ...list } = useList(['discover', order], (_, after) => fetchDiscoverPage(order, after));
   const blockedIds = useBlockedIds();
   return { ...list, data: data && { ...data, docs: data.docs.filter(({ ownerId }) => !blockedIds.includes(ownerId)) } };
 }

@@ -20,7 +20,7 @@ export interface AlertsView {
 }
 
 export interface SubscriptionChange {
-  wish: AlertSwitch | IndexLevel;
+  subscription: AlertSwitch | IndexLevel;
   isOn: boolean;
 }
 
@@ -32,12 +32,12 @@ export function useAlertSubscriptions(): ScreenData<AlertsView> {
   return useScreenData({ ...allOf(subscriptions, valuations), data }, { sets: ['indices', 'gauges'] });
 }
 
-export async function changeSubscription(account: Account, { wish, isOn }: SubscriptionChange): Promise<void> {
+export async function changeSubscription(account: Account, { subscription, isOn }: SubscriptionChange): Promise<void> {
   const path = alertPaths.subscriptions(account.uid);
   await actAs(account, () =>
-    typeof wish === 'string'
-      ? writeFields(path, { [wish]: isOn })
-      : writeListed(path, 'indexLevels', packLevel(wish), isOn),
+    typeof subscription === 'string'
+      ? writeFields(path, { [subscription]: isOn })
+      : writeListed(path, 'indexLevels', packLevel(subscription), isOn),
   );
   await queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, path) });
 }

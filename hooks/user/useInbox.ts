@@ -9,14 +9,16 @@ import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session'
 import { usePrivateList, type Paged } from '../common/usePaged';
 import type { Loaded } from '../common/useResources';
 
-export const MAX_ON_BADGE = 9;
+export const MAX_BADGE_COUNT = 9;
 
 /** Counts to one past what the badge can show. */
 export function useUnreadCount(): number {
   const account = useSession((session) => session.account);
   const { data } = useQuery({
     queryKey: [...userQueryKey(account?.uid, INBOX), 'unread'],
-    queryFn: account ? () => confirmAccount(account).then(() => countUnread(account.uid, MAX_ON_BADGE + 1)) : skipToken,
+    queryFn: account
+      ? () => confirmAccount(account).then(() => countUnread(account.uid, MAX_BADGE_COUNT + 1))
+      : skipToken,
   });
   return data ?? 0;
 }

@@ -36,11 +36,11 @@ export function useProfileForm(me: User<number>, onSaved: () => void): ProfileFo
     showsError: true,
     onDone: ({ photos: [photo] }) => photo && change({ avatarUrl: jpegUri(photo.thumbnail) }),
   });
-  const leftOut = picking.result?.leftOut.at(0);
+  const skipped = picking.result?.skipped.at(0);
   return {
     profile: formik.values,
     nameError: formik.errors.displayName,
-    photoError: picking.error ? t('photo.failed') : leftOut && t(`photo.${leftOut.error}`, { name: leftOut.name }),
+    photoError: picking.error ? t('photo.failed') : skipped && t(`photo.${skipped.error}`, { name: skipped.name }),
     restriction: useWriteRestriction()?.text,
     error: saving.errorText,
     isBusy: saving.isBusy || picking.isBusy,

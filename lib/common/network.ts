@@ -7,11 +7,11 @@ export class UnreachableError extends Error {}
 const TIMEOUT_MS = 30_000;
 
 /** Fails at once when the device is offline, and gives up on a connection that never answers. */
-export function overNetwork<Result>(request: () => Promise<Result>, patienceMs = TIMEOUT_MS): Promise<Result> {
+export function overNetwork<Result>(request: () => Promise<Result>, timeoutMs = TIMEOUT_MS): Promise<Result> {
   if (!onlineManager.isOnline()) return Promise.reject(new UnreachableError('The device is offline.'));
   return new Promise((resolve, reject) => {
     const answer = firstFrame().then(request);
-    const timer = setTimeout(() => reject(new UnreachableError('The server did not answer.')), patienceMs);
+    const timer = setTimeout(() => reject(new UnreachableError('The server did not answer.')), timeoutMs);
     void answer.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

@@ -10,7 +10,7 @@ import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
 export type PostPage = Page<Post<number>>;
 
-export interface SeenPost extends Post<number> {
+export interface PostWithLike extends Post<number> {
   isLiked: boolean;
 }
 
@@ -35,13 +35,13 @@ export async function fetchPostsBy(authorIds: readonly string[], after: Cursor):
     ),
   );
   const newest = pages
-    .flatMap(({ docs, cursors }) => docs.map((post, place) => ({ post, cursor: cursors[place] })))
+    .flatMap(({ docs, cursors }) => docs.map((post, index) => ({ post, cursor: cursors[index] })))
     .sort((a, b) => b.post.createdAt - a.post.createdAt || (a.post.id < b.post.id ? 1 : -1))
     .slice(0, PAGE_SIZE);
   return { docs: newest.map(({ post }) => post), next: newest[PAGE_SIZE - 1]?.cursor ?? null };
 }
 
-export async function withLikesOf(uid: string | undefined, { docs, next }: PostPage): Promise<Page<SeenPost>> {
+export async function withLikesOf(uid: string | undefined, { docs, next }: PostPage): Promise<Page<PostWithLike>> {
   const postId = docs.map(({ id }) => id);
   const likes =
     uid && postId.length > 0

@@ -11,7 +11,7 @@ export interface QuotaWrite {
 }
 
 /** Longer than usual, since a post with nine photos is 4 MB. */
-const UPLOAD_PATIENCE_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 /**
  * Creates documents and spends one step of the user's quota. Doing it again adds nothing, and answers false, so a
@@ -34,7 +34,7 @@ export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promis
     });
 
   try {
-    return await overNetwork(commit, UPLOAD_PATIENCE_MS);
+    return await overNetwork(commit, UPLOAD_TIMEOUT_MS);
   } catch (error) {
     if (countSeen === undefined || errorKindOf(error) === 'unreachable') throw error;
     // A race lost to the user's other device is refused just as a full quota is. Only the count tells them apart.

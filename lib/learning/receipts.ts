@@ -10,46 +10,48 @@ export interface ReceiptUploader {
   finish: (receipt: Receipt) => Promise<void>;
 }
 
-const inTurn = newQueue();
+const enqueue = newQueue();
 
 export function receiptsKeyOf(uid: string): string {
   return `receipts/v1/${uid}`;
 }
 
-async function keptReceipts({ uid, storage }: ReceiptUploader): Promise<Receipt[]> {
+async function pendingReceipts({ uid, storage }: ReceiptUploader): Promise<Receipt[]> {
   const [stored] = await storage.get([receiptsKeyOf(uid)]);
   return JSON.parse(stored ?? '[]') as Receipt[];
 }
 
-function setKept(courier: ReceiptUploader, receipt: Receipt, isKept: boolean): Promise<void> {
-  return inTurn(async () => {
-    const others = (await keptReceipts(courier)).filter(({ proof }) => proof !== receipt.proof);
-    const [key, kept] = [receiptsKeyOf(courier.uid), isKept ? [...others, receipt] : others];
-    await (kept.length > 0 ? courier.storage.set([[key, JSON.stringify(kept)]]) : courier.storage.remove([key]));
+function setPending(uploader: ReceiptUploader, receipt: Receipt, isPending: boolean): Promise<void> {
+  return enqueue(async () => {
+    const others = (await pendingReceipts(uploader)).filter(({ proof }) => proof !== receipt.proof);
+    const [key, pending] = [receiptsKeyOf(uploader.uid), isPending ? [...others, receipt] : others];
+    await (pending.length > 0
+      ? uploader.storage.set([[key, JSON.stringify(pending)]])
+      : uploader.storage.remove([key]));
   });
 }
 
 /** The receipt stays on the device until the server has a settled purchase for it, this user's or another's. */
-export async function uploadReceipt(courier: ReceiptUploader, receipt: Receipt): Promise<PurchaseState> {
+export async function uploadReceipt(uploader: ReceiptUploader, receipt: Receipt): Promise<PurchaseState> {
   // A full device must not stand between a buyer and the server.
-  await setKept(courier, receipt, true).catch(() => undefined);
-  const state = await courier.verify(receipt).catch(async (error: unknown) => {
-    if (serverReasonOf(error) === 'anotherAccount') await setKept(courier, receipt, false);
+  await setPending(uploader, receipt, true).catch(() => undefined);
+  const state = await uploader.verify(receipt).catch(async (error: unknown) => {
+    if (serverReasonOf(error) === 'anotherAccount') await setPending(uploader, receipt, false);
     throw error;
   });
   // The purchase stands even if this fails, and the receipt is then simply sent again.
   if (state !== 'pending')
-    await Promise.allSettled([courier.finish(receipt).then(() => setKept(courier, receipt, false))]);
+    await Promise.allSettled([uploader.finish(receipt).then(() => setPending(uploader, receipt, false))]);
   return state;
 }
 
 /** Sends these receipts and the kept ones, each once, and gives the errors of those that failed. */
 export async function uploadPendingReceipts(
-  courier: ReceiptUploader,
+  uploader: ReceiptUploader,
   owned: readonly Receipt[] = [],
 ): Promise<unknown[]> {
-  const receipts = new Map([...owned, ...(await keptReceipts(courier))].map((receipt) => [receipt.proof, receipt]));
+  const receipts = new Map([...owned, ...(await pendingReceipts(uploader))].map((receipt) => [receipt.proof, receipt]));
   const errors: unknown[] = [];
-  for (const receipt of receipts.values()) await uploadReceipt(courier, receipt).catch((error) => errors.push(error));
+  for (const receipt of receipts.values()) await uploadReceipt(uploader, receipt).catch((error) => errors.push(error));
   return errors;
 }

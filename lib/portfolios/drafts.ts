@@ -6,10 +6,10 @@ import { overNetwork } from '../common/network';
 
 /** Saving one id twice leaves one draft, so a retry is safe. */
 export function saveDraft(
-  naming: Pick<Portfolio<never>, 'id' | 'ownerId' | 'name'>,
+  identity: Pick<Portfolio<never>, 'id' | 'ownerId' | 'name'>,
   request: BacktestRequest,
 ): Promise<void> {
-  const draft: Portfolio<FieldValue> = draftOf(naming, request, serverTimestamp());
+  const draft: Portfolio<FieldValue> = draftOf(identity, request, serverTimestamp());
   return overNetwork(() => setDoc(doc(firebase().db, portfolioPath(draft)), draft));
 }
 

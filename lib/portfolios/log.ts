@@ -1,29 +1,33 @@
 import { doc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
 import { isSameTarget, portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
-import { nextEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
+import { nextLogEntry, rebalancePath, statusAfter, type Rebalance } from '@/core/portfolios/rebalance';
 import { errorKindOf, WriteError } from '../common/errors';
 import { overNetwork } from '../common/network';
 
 /** A portfolio as its owner last saw it. */
-export type SeenPortfolio = Omit<Portfolio<never>, 'createdAt' | 'baseValue' | 'backtest'>;
+export type PortfolioSnapshot = Omit<Portfolio<never>, 'createdAt' | 'baseValue' | 'backtest'>;
 
-export type NewEntry = Pick<Rebalance<never>, 'after' | 'note'> & Pick<SeenPortfolio, 'isPublic'>;
+export type NewLogEntry = Pick<Rebalance<never>, 'after' | 'note'> & Pick<PortfolioSnapshot, 'isPublic'>;
 
 /** Another device has changed the portfolio, or deleted the draft. */
 export class OutdatedError extends WriteError {
-  constructor(readonly current: SeenPortfolio | undefined) {
+  constructor(readonly current: PortfolioSnapshot | undefined) {
     super((t) => t('portfolio.outdated'));
   }
 }
 
 /** Publishes, rebalances or closes. Doing it again adds nothing, so a retry after a lost answer is safe. */
-export function appendEntry(db: Firestore, seen: SeenPortfolio, { isPublic, ...change }: NewEntry): Promise<void> {
-  const entry = nextEntry(seen, change, serverTimestamp());
+export function appendLogEntry(
+  db: Firestore,
+  seen: PortfolioSnapshot,
+  { isPublic, ...change }: NewLogEntry,
+): Promise<void> {
+  const entry = nextLogEntry(seen, change, serverTimestamp());
   const [portfolioRef, entryRef] = [portfolioPath(seen), rebalancePath(seen, entry.seq)].map((path) => doc(db, path));
   const commit = (): Promise<void> =>
     runTransaction(db, async (transaction) => {
       const [stored, taken] = await Promise.all([transaction.get(portfolioRef), transaction.get(entryRef)]);
-      const current = stored.data() as SeenPortfolio | undefined;
+      const current = stored.data() as PortfolioSnapshot | undefined;
       const logged = taken.data() as Rebalance<unknown> | undefined;
       const isDone = logged && isSameTarget(logged.after, entry.after) && logged.note === entry.note;
       if (isDone && current?.isPublic === isPublic) return;

@@ -9,7 +9,7 @@ import {
 } from '@/core/portfolios/portfolio';
 import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
 import type { Rebalance } from '@/core/portfolios/rebalance';
-import { awaitedRecord, recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
+import { placeholderRecord, recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { errorKindOf } from '../common/errors';
 import { fetchDoc } from '../common/firebase/firebase';
@@ -32,7 +32,7 @@ export async function fetchRecord(ref: PortfolioRef): Promise<PortfolioRecord | 
   const record = await fetchIfVisible<PortfolioRecord>(recordPath(ref));
   if (record) return record;
   const portfolio = await fetchIfVisible<Portfolio<number>>(portfolioPath(ref));
-  return portfolio && portfolio.status !== 'draft' ? awaitedRecord(portfolio) : null;
+  return portfolio && portfolio.status !== 'draft' ? placeholderRecord(portfolio) : null;
 }
 
 export function fetchLog(ref: PortfolioRef, after: Cursor): Promise<Page<Rebalance<number>>> {
@@ -42,23 +42,23 @@ export function fetchLog(ref: PortfolioRef, after: Cursor): Promise<Page<Rebalan
 async function withRecord(portfolio: Portfolio<number>): Promise<OwnPortfolio> {
   const { status } = portfolio;
   if (status === 'draft') return { ...portfolio, status };
-  return { ...((await fetchDoc<PortfolioRecord>(recordPath(portfolio))) ?? awaitedRecord(portfolio)), status };
+  return { ...((await fetchDoc<PortfolioRecord>(recordPath(portfolio))) ?? placeholderRecord(portfolio)), status };
 }
 
 export async function fetchOwnPortfolios(uid: string, after: Cursor): Promise<Page<OwnPortfolio>> {
-  const asked = bindQuery(portfolioQueries.mine, {}, paths.user(uid));
-  const { docs, next } = await fetchPage<Portfolio<number>>(asked, after, PORTFOLIO_PAGE_SIZE);
+  const boundQuery = bindQuery(portfolioQueries.mine, {}, paths.user(uid));
+  const { docs, next } = await fetchPage<Portfolio<number>>(boundQuery, after, PORTFOLIO_PAGE_SIZE);
   return { docs: await Promise.all(docs.map(withRecord)), next };
 }
 
 export async function fetchFollowed(uid: string, after: Cursor): Promise<Page<PortfolioRecord>> {
-  const asked = bindQuery(portfolioQueries.followed, { targetType: 'portfolio' }, paths.user(uid));
-  const { docs, next } = await fetchPage<Follow<number>>(asked, after, PORTFOLIO_PAGE_SIZE);
+  const boundQuery = bindQuery(portfolioQueries.followed, { targetType: 'portfolio' }, paths.user(uid));
+  const { docs, next } = await fetchPage<Follow<number>>(boundQuery, after, PORTFOLIO_PAGE_SIZE);
   const records = await Promise.all(docs.flatMap(({ targetId }) => refOfKey(targetId) ?? []).map(fetchRecord));
   return { docs: records.filter((record) => record !== null), next };
 }
 
-export function fetchDiscovered(order: DiscoverOrder, after: Cursor): Promise<Page<PortfolioRecord>> {
+export function fetchDiscoverPage(order: DiscoverOrder, after: Cursor): Promise<Page<PortfolioRecord>> {
   return fetchPage(bindQuery(discoverQueries[order], { isPublic: true, status: 'live' }), after, PORTFOLIO_PAGE_SIZE);
 }
 

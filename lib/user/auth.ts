@@ -48,7 +48,7 @@ export async function sendPasswordReset(email: string, language: Language): Prom
   });
 }
 
-export function endSignIn(): Promise<void> {
+export function signOutUser(): Promise<void> {
   return signOut(firebase().auth);
 }
 

@@ -6,8 +6,8 @@ import { overNetwork } from '../common/network';
 import { queryOf } from '../common/firebase/queryOf';
 
 /** One read, whatever the count. */
-export async function countUnread(uid: string, most: number): Promise<number> {
-  const counted = await overNetwork(() => getCount(query(queryOf(firebase().db, unreadOf(uid)), limit(most))));
+export async function countUnread(uid: string, maxCount: number): Promise<number> {
+  const counted = await overNetwork(() => getCount(query(queryOf(firebase().db, unreadOf(uid)), limit(maxCount))));
   return counted.data().count;
 }
 

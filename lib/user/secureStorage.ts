@@ -2,7 +2,7 @@ import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 
 import { chunksOf } from '@/core/common/collections/chunks';
 
 /** Some iOS versions refuse a value over 2 KB, and a character takes up to four bytes. */
-const LETTERS_PER_PART = 500;
+const CHARACTERS_PER_PART = 500;
 
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
 
@@ -29,9 +29,9 @@ export const secureStorage = {
   async setItem(key: string, value: string): Promise<void> {
     const oldKeys = await partKeysOf(key);
     const side = oldKeys[0]?.endsWith('.a0') ? 'b' : 'a';
-    const parts = chunksOf([...value], LETTERS_PER_PART);
-    const newKeys = parts.map((_, place) => `${secureKey(key)}.${side}${place}`);
-    await Promise.all(parts.map((letters, place) => setItemAsync(newKeys[place], letters.join(''), OPTIONS)));
+    const parts = chunksOf([...value], CHARACTERS_PER_PART);
+    const newKeys = parts.map((_, index) => `${secureKey(key)}.${side}${index}`);
+    await Promise.all(parts.map((characters, index) => setItemAsync(newKeys[index], characters.join(''), OPTIONS)));
     await setItemAsync(secureKey(key), newKeys.join(' '), OPTIONS);
     await removeAll(oldKeys);
   },

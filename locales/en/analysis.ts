@@ -70,7 +70,7 @@ export const analysis = {
       body: 'Hear when your fund pays a dividend or changes manager, or an index turns cheap.',
     },
     tellMe: 'Tell me when',
-    wish: {
+    subscription: {
       managers: 'My fund changes manager',
       dividends: 'My fund pays a dividend',
       fearGreed: 'Fear-Greed turns extreme',
@@ -88,7 +88,7 @@ export const analysis = {
     save: 'Save alert',
     full: 'You can have at most 10 index alerts. Remove one to add another.',
   },
-  alertNews: {
+  alertText: {
     manager: '{{name}} has changed manager',
     joined: 'Joined: {{names}}.',
     left: 'Left: {{names}}.',

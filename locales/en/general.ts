@@ -42,7 +42,7 @@ export const general = {
     stockBond: { title: 'Stock-Bond', body: 'Which is better value now' },
     valuation: { title: 'Index valuation', body: 'PE, PB and dividend yield' },
   },
-  deadEnd: {
+  errorScreen: {
     goHome: 'Go to Home',
     notFound: { title: 'No such page', body: 'The link may be old or mistyped.' },
     staffOnly: { title: 'For moderators only', body: 'Your account cannot open this screen.' },

@@ -6,7 +6,7 @@ export const learning = {
   live: {
     title: 'Live and Interviews',
     browse: 'See the schedule',
-    shelf: { schedule: 'Schedule', interviews: 'Interviews', replays: 'Replays' },
+    group: { schedule: 'Schedule', interviews: 'Interviews', replays: 'Replays' },
     empty: {
       schedule: 'Nothing is scheduled',
       interviews: 'No interviews yet',
@@ -53,7 +53,7 @@ export const learning = {
     noLessons: 'Its first lesson has not been published yet.',
     lessonCount_one: '{{count}} lesson',
     lessonCount_other: '{{count}} lessons',
-    lessonOf: 'Lesson {{place}} of {{total}}',
+    lessonOf: 'Lesson {{number}} of {{total}}',
     readingMinutes: '{{minutes}} min read',
     video: 'Video',
     progress: '{{done}} of {{total}} done',
@@ -156,12 +156,12 @@ export const learning = {
     },
     error: {
       required: 'Fill this in.',
-      tooLong: 'Use at most {{most}} characters.',
+      tooLong: 'Use at most {{maxLength}} characters.',
       notHttps: 'Enter an address that starts with https://.',
       notAProductId: 'Use lower-case letters, digits, dots and underscores, such as course.bonds.',
       notATime: 'Choose a date, and enter a time such as 20:00.',
     },
-    refusal: {
+    serverError: {
       gone: 'Someone has deleted it.',
       changedMeanwhile: 'It has changed since you opened it. Save again to replace that version with yours.',
       notReady: 'A session on air must be published and have a stream address.',

@@ -18,7 +18,7 @@ export const me = {
       moderator: { title: 'You are a moderator', body: 'Staff cannot also be planners.' },
     },
   },
-  closing: {
+  accountDeletion: {
     title: 'Delete account',
     warning: 'Deleting your Ringwood account takes effect at once and cannot be undone.',
     removed: {

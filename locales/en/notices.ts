@@ -17,8 +17,8 @@ export const notices = {
     unasked:
       'Ringwood has not asked to send notifications yet. It asks when you first follow a portfolio or a live session.',
     allow: 'Allow notifications',
-    refused: 'Notifications are turned off for Ringwood in your phone’s settings.',
-    refusedInBrowser: 'This browser does not let Ringwood send notifications. You can allow them in its site settings.',
+    denied: 'Notifications are turned off for Ringwood in your phone’s settings.',
+    deniedInBrowser: 'This browser does not let Ringwood send notifications. You can allow them in its site settings.',
     openSettings: 'Open settings',
     rebalance: { title: 'Rebalances', body: 'Of portfolios you follow' },
     reply: { title: 'Replies', body: 'To what you post' },

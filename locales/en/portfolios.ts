@@ -37,7 +37,7 @@ export const portfolios = {
     now: 'Now',
     atClose: 'At close',
     risk: 'Return and risk',
-    tooYoung: 'These need a record of at least 30 days.',
+    tooShortForRisk: 'These need a record of at least 30 days.',
     log: 'Rebalance log',
     entries_one: '{{count}} entry, permanent',
     entries_other: '{{count}} entries, permanent',

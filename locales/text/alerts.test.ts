@@ -16,11 +16,11 @@ const TODAY = epochDay('2024-03-05');
 
 /** What each look in turn tells the user. A null is a run in which they had not asked. */
 function told(conditions) {
-  let marks = {};
+  let states = {};
   return conditions.map((condition) => {
-    const found = alertsOf(condition ? [condition] : [], JSON.parse(JSON.stringify(marks)));
-    ({ marks } = found);
-    return found.news.map((news) => Object.values(alertText(t, news)).join(' | ')).join();
+    const found = alertsOf(condition ? [condition] : [], JSON.parse(JSON.stringify(states)));
+    ({ states } = found);
+    return found.alerts.map((alert) => Object.values(alertText(t, alert)).join(' | ')).join();
   });
 }
 

@@ -8,39 +8,42 @@ import type { IndexValuation } from '@/core/market/gauges/valuation';
 import type { NoticeText } from '@/core/user/notices/notice';
 import { decimalText } from '@/core/common/typedNumber';
 
-export function alertText(t: TFunction, news: AlertPayload): NoticeText {
-  switch (news.about) {
+export function alertText(t: TFunction, alert: AlertPayload): NoticeText {
+  switch (alert.about) {
     case 'manager':
       return {
-        title: t('alertNews.manager', { name: news.fundName }),
+        title: t('alertText.manager', { name: alert.fundName }),
         body: (['joined', 'left'] as const)
           .flatMap((move) =>
-            news[move].length > 0 ? t(`alertNews.${move}`, { names: news[move].join(t('alertNews.and')) }) : [],
+            alert[move].length > 0 ? t(`alertText.${move}`, { names: alert[move].join(t('alertText.and')) }) : [],
           )
           .join(' '),
-        href: `/fund/${news.fundCode}`,
+        href: `/fund/${alert.fundCode}`,
       };
     case 'dividend':
       return {
-        title: t('alertNews.dividend', { name: news.fundName }),
-        body: t('alertNews.perUnit', { date: news.date, yuan: decimalText(news.dividendE8, 8).replace(/0{1,6}$/, '') }),
-        href: `/fund/${news.fundCode}`,
+        title: t('alertText.dividend', { name: alert.fundName }),
+        body: t('alertText.perUnit', {
+          date: alert.date,
+          yuan: decimalText(alert.dividendE8, 8).replace(/0{1,6}$/, ''),
+        }),
+        href: `/fund/${alert.fundCode}`,
       };
     case 'fearGreed':
       return {
-        title: t('alertNews.fearGreed', { band: t(`band.${bandOf(news.reading)}`) }),
-        body: t('alertNews.reading', { reading: news.reading, date: news.date }),
+        title: t('alertText.fearGreed', { band: t(`band.${bandOf(alert.reading)}`) }),
+        body: t('alertText.reading', { reading: alert.reading, date: alert.date }),
         href: '/fear-greed',
       };
     case 'index':
       return {
-        title: t(isAtOrAbove(news, news.reading) ? 'alertNews.rose' : 'alertNews.fell', {
-          name: news.indexName,
-          figure: t(`valuation.figure.${news.measure}Pct`),
-          percentile: news.percentile,
+        title: t(isAtOrAbove(alert, alert.reading) ? 'alertText.rose' : 'alertText.fell', {
+          name: alert.indexName,
+          figure: t(`valuation.figure.${alert.measure}Pct`),
+          percentile: alert.percentile,
         }),
-        body: t('alertNews.reading', { reading: formatPoints(news.reading), date: news.date }),
-        href: `/valuation/${encodeURIComponent(news.indexCode)}`,
+        body: t('alertText.reading', { reading: formatPoints(alert.reading), date: alert.date }),
+        href: `/valuation/${encodeURIComponent(alert.indexCode)}`,
       };
   }
 }

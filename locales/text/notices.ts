@@ -3,7 +3,7 @@ import type { NoticePayload, RebalancePayload, NoticeText } from '@/core/user/no
 import { alertText } from './alerts';
 import { communityNoticeText } from './communityNotices';
 
-function tellRebalance(t: TFunction, { portfolioKey, name, isClosing, note }: RebalancePayload): NoticeText {
+function rebalanceText(t: TFunction, { portfolioKey, name, isClosing, note }: RebalancePayload): NoticeText {
   const event = isClosing ? 'closed' : 'rebalanced';
   return {
     title: t(`inbox.${event}.title`, { name }),
@@ -12,7 +12,7 @@ function tellRebalance(t: TFunction, { portfolioKey, name, isClosing, note }: Re
   };
 }
 
-export function noticeText(t: TFunction, news: NoticePayload): NoticeText {
-  if (news.kind === 'rebalance') return tellRebalance(t, news);
-  return news.kind === 'alert' ? alertText(t, news) : communityNoticeText(t, news);
+export function noticeText(t: TFunction, payload: NoticePayload): NoticeText {
+  if (payload.kind === 'rebalance') return rebalanceText(t, payload);
+  return payload.kind === 'alert' ? alertText(t, payload) : communityNoticeText(t, payload);
 }

@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { TFunction } from 'i18next';
 import { DAY_MS, fromLocalDate, HOUR_MS, MINUTE_MS } from '@/core/common/dates';
 
-const LONGEST_TIMED_BAN_MS = 3650 * DAY_MS;
+const MAX_TIMED_BAN_MS = 3650 * DAY_MS;
 
 /** On the reader's own clock, unlike market times, which are Shanghai's. */
 export function localDateTime(atMs: number): string {
@@ -19,7 +19,7 @@ export function agoText(t: TFunction, atMs: number, nowMs: number): string {
 }
 
 export function banText(t: TFunction, untilMs: number, nowMs: number): string {
-  return untilMs - nowMs > LONGEST_TIMED_BAN_MS
-    ? t('person.bannedForGood')
+  return untilMs - nowMs > MAX_TIMED_BAN_MS
+    ? t('person.bannedPermanently')
     : t('person.bannedUntil', { time: localDateTime(untilMs) });
 }

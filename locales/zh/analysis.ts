@@ -69,7 +69,7 @@ export const analysis: typeof english = {
     about: '每天数据更新后，提醒会发到你的消息里。只会收到你开启的提醒。',
     guest: { title: '登录后接收提醒', body: '你的基金分红、更换基金经理，或指数变得便宜时，都可以提醒你。' },
     tellMe: '这些情况提醒我',
-    wish: { managers: '我的基金更换基金经理', dividends: '我的基金分红', fearGreed: '恐贪指数进入极端区间' },
+    subscription: { managers: '我的基金更换基金经理', dividends: '我的基金分红', fearGreed: '恐贪指数进入极端区间' },
     myFunds: '“我的基金”包括持有的和自选的基金。',
     levels: '指数估值',
     levelsAbout: '设定一个十年分位，指数向上或向下穿过它时提醒你。',
@@ -83,7 +83,7 @@ export const analysis: typeof english = {
     save: '保存提醒',
     full: '最多设置 10 条估值提醒，删除一条后可再添加。',
   },
-  alertNews: {
+  alertText: {
     manager: '{{name}}的基金经理有变动',
     joined: '新任：{{names}}。',
     left: '离任：{{names}}。',

@@ -38,7 +38,7 @@ export const general: typeof english = {
     stockBond: { title: '股债性价比', body: '现在哪个更划算' },
     valuation: { title: '指数估值', body: '市盈率、市净率与股息率' },
   },
-  deadEnd: {
+  errorScreen: {
     goHome: '回到首页',
     notFound: { title: '页面不存在', body: '链接可能已失效或输入有误。' },
     staffOnly: { title: '仅限管理员', body: '你的账号无法打开这个页面。' },

@@ -6,7 +6,7 @@ export const learning: typeof english = {
   live: {
     title: '直播与访谈',
     browse: '查看直播日程',
-    shelf: { schedule: '日程', interviews: '访谈', replays: '回放' },
+    group: { schedule: '日程', interviews: '访谈', replays: '回放' },
     empty: {
       schedule: '暂无直播安排',
       interviews: '暂无访谈',
@@ -50,7 +50,7 @@ export const learning: typeof english = {
     noLessons: '第一节课尚未发布。',
     lessonCount_one: '{{count}} 节课',
     lessonCount_other: '{{count}} 节课',
-    lessonOf: '第 {{place}} 节，共 {{total}} 节',
+    lessonOf: '第 {{number}} 节，共 {{total}} 节',
     readingMinutes: '阅读约 {{minutes}} 分钟',
     video: '含视频',
     progress: '已学 {{done}}/{{total}} 节',
@@ -144,12 +144,12 @@ export const learning: typeof english = {
     },
     error: {
       required: '请填写此项。',
-      tooLong: '最多 {{most}} 个字符。',
+      tooLong: '最多 {{maxLength}} 个字符。',
       notHttps: '请输入以 https:// 开头的地址。',
       notAProductId: '请使用小写字母、数字、点和下划线，例如 course.bonds。',
       notATime: '请选择日期并输入时间，例如 20:00。',
     },
-    refusal: {
+    serverError: {
       gone: '该内容已被删除。',
       changedMeanwhile: '在你打开之后，内容已被修改。再次保存将用你的版本覆盖。',
       notReady: '直播中的节目必须已发布，并填有直播地址。',

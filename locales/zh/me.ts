@@ -20,7 +20,7 @@ export const me: typeof english = {
       moderator: { title: '你是管理员', body: '管理员不能同时担任理财师。' },
     },
   },
-  closing: {
+  accountDeletion: {
     title: '注销账号',
     warning: '注销年轮账号会立即生效，且无法撤销。',
     removed: { title: '永久删除', body: '你的账本、组合、个人资料、关注、点赞、回复、评论和登录信息。' },

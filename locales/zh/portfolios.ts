@@ -39,7 +39,7 @@ export const portfolios: typeof english = {
     now: '当前',
     atClose: '关闭时',
     risk: '收益与风险',
-    tooYoung: '业绩满 30 天才计算这些指标。',
+    tooShortForRisk: '业绩满 30 天才计算这些指标。',
     log: '调仓记录',
     entries_one: '共 {{count}} 条，不可更改',
     entries_other: '共 {{count}} 条，不可更改',

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { REFUSALS } from '@/core/community/moderation';
+import { COMMUNITY_ERROR_REASONS } from '@/core/community/moderation';
 import { isBanned, type User } from '@/core/user/user';
 import { errorKindOf, serverReasonOf, WriteError } from '@/lib/common/errors';
 import { queryClient } from '@/lib/common/queries';
@@ -19,8 +19,8 @@ function deniedText(t: TFunction): string {
 /** Tells the user what caused an error. */
 export function errorText(t: TFunction, error: unknown): string {
   if (error instanceof WriteError) return error.textOf(t);
-  const reason = REFUSALS.find((each) => each === serverReasonOf(error));
-  if (reason) return t(`writing.refusal.${reason}`);
+  const reason = COMMUNITY_ERROR_REASONS.find((each) => each === serverReasonOf(error));
+  if (reason) return t(`writing.serverError.${reason}`);
   const kind = errorKindOf(error);
   return kind === 'denied' ? deniedText(t) : t(`errorKind.${kind}`);
 }

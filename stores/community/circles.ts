@@ -1,4 +1,4 @@
-import { MAX_JOINED, type Circle } from '@/core/community/circle';
+import { MAX_JOINED_CIRCLES, type Circle } from '@/core/community/circle';
 import { communityPaths } from '@/core/community/paths';
 import { circleResource, popularCirclesResource } from '@/lib/community/circles';
 import { Fetched, type Resource } from '@/lib/market/resource';
@@ -9,13 +9,13 @@ import type { Account } from '../user/session';
 export const MEMBERSHIPS: OwnList = {
   pathOf: communityPaths.memberships,
   field: 'circleIds',
-  limit: { maxIds: MAX_JOINED, textOf: (t) => t('circle.joinedMost') },
+  limit: { maxIds: MAX_JOINED_CIRCLES, textOf: (t) => t('circle.tooManyJoined') },
 };
 
 function show<Value>({ queryKey }: Resource<Value>, change: (value: Value) => Value): void {
   queryClient.setQueryData<Fetched<Value>>(
     queryKey,
-    (held) => held && new Fetched([change(held.value)], change(held.value)),
+    (cached) => cached && new Fetched([change(cached.value)], change(cached.value)),
   );
 }
 

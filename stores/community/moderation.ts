@@ -4,6 +4,6 @@ import { queryClient } from '@/lib/common/queries';
 import { actAs, type Account } from '../user/session';
 
 /** An order can change anything that is on screen, and a refusal means that the screen was out of date. */
-export async function sendModerationCommand(account: Account, order: ModerationCommand): Promise<void> {
-  await actAs(account, () => callServer(MODERATE, order)).finally(() => void queryClient.invalidateQueries());
+export async function sendModerationCommand(account: Account, command: ModerationCommand): Promise<void> {
+  await actAs(account, () => callServer(MODERATE, command)).finally(() => void queryClient.invalidateQueries());
 }

@@ -12,12 +12,12 @@ import { queryClient } from '@/lib/common/queries';
 import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
 import { setListed, type OwnList } from '../common/ownLists';
 import { actAs, confirmAccount, userQueryKey, type Account } from '../user/session';
-import { NotSentError, requireClean, sendWriting } from './writing';
+import { NotSentError, requireNoBlockedWord, sendContent } from './sendContent';
 
 export const BLOCKS: OwnList = {
   pathOf: communityPaths.blocks,
   field: 'userIds',
-  limit: { maxIds: MAX_BLOCKED_USERS, textOf: (t) => t('writing.blocksMost') },
+  limit: { maxIds: MAX_BLOCKED_USERS, textOf: (t) => t('writing.tooManyBlocked') },
 };
 
 export type ProfileFields = Required<Pick<User<never>, 'displayName' | 'bio' | 'avatarUrl'>>;
@@ -28,7 +28,7 @@ export function personQueryKey(uid: string): string[] {
 
 export async function saveProfile(account: Account, { displayName, bio, avatarUrl }: ProfileFields): Promise<void> {
   await actAs(account, async () => {
-    await requireClean([displayName, bio]);
+    await requireNoBlockedWord([displayName, bio]);
     await writeFields(paths.user(account.uid), { displayName: displayName.trim(), bio: bio.trim(), avatarUrl });
   });
   for (const queryKey of [userQueryKey(account.uid, 'profile'), personQueryKey(account.uid)])
@@ -37,8 +37,8 @@ export async function saveProfile(account: Account, { displayName, bio, avatarUr
 
 export async function fetchFollowedIds(account: Account): Promise<string[]> {
   await confirmAccount(account);
-  const asked = bindQuery(communityQueries.followed, { targetType: 'user' }, paths.user(account.uid));
-  return (await fetchPage<Follow<number>>(asked, null, MAX_PEOPLE_FOLLOWED)).docs.map(({ targetId }) => targetId);
+  const boundQuery = bindQuery(communityQueries.followed, { targetType: 'user' }, paths.user(account.uid));
+  return (await fetchPage<Follow<number>>(boundQuery, null, MAX_PEOPLE_FOLLOWED)).docs.map(({ targetId }) => targetId);
 }
 
 export async function setFollowingPerson(account: Account, targetId: string, isFollowing: boolean): Promise<void> {
@@ -48,7 +48,7 @@ export async function setFollowingPerson(account: Account, targetId: string, isF
     // The user's other device may have done it already.
     if (!!(await fetchDoc(path)) === isFollowing) return;
     if (isFollowing && (await fetchFollowedIds(account)).length >= MAX_PEOPLE_FOLLOWED)
-      throw new NotSentError('followsMost');
+      throw new NotSentError('tooManyFollowed');
     await (isFollowing ? writeFields(path, follow) : removeDoc(path));
     queryClient.setQueryData<User<number> | null>(
       personQueryKey(targetId),
@@ -65,9 +65,9 @@ export async function setBlocked(account: Account, uid: string, isBlocked: boole
 }
 
 /** False if this user had reported it before. */
-export function sendReport(account: Account, targetPath: string, complaint: ReportDetails): Promise<boolean> {
-  const report = newReport(account.uid, targetPath, complaint, serverNow());
-  return sendWriting(account, {
+export function sendReport(account: Account, targetPath: string, details: ReportDetails): Promise<boolean> {
+  const report = newReport(account.uid, targetPath, details, serverNow());
+  return sendContent(account, {
     kind: 'reports',
     docs: { [communityPaths.report(account.uid, targetPath)]: report },
     texts: [],

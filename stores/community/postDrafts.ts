@@ -17,8 +17,8 @@ export const EMPTY_DRAFT: PostDraft = { id: '', text: '', tags: [], photoIds: []
 export const usePostDrafts = storedOnDevice<Partial<Record<string, PostDraft>>>('unsent', {});
 
 /** `place` is the path of the circle or the post that it is for. */
-export function postDraftKey(uid: string, place: string): string {
-  return `${uid}/${place}`;
+export function postDraftKey(uid: string, parentPath: string): string {
+  return `${uid}/${parentPath}`;
 }
 
 export function changePostDraft(key: string, change: (before: PostDraft) => Partial<PostDraft>): void {

@@ -6,7 +6,7 @@ import type { QuotaKind } from '@/core/community/quota';
 import { callServer } from '@/lib/common/firebase/calls';
 import { circleResource } from '@/lib/community/circles';
 import { photoStore } from '@/lib/community/photoStore';
-import type { SeenPost } from '@/lib/community/posts';
+import type { PostWithLike } from '@/lib/community/posts';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { newId } from '@/lib/common/ids';
 import { newQueue } from '@/lib/common/taskQueue';
@@ -16,14 +16,14 @@ import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes'
 import { showCircleCount } from './circles';
 import { actAs, userQueryKey, type Account } from '../user/session';
 import { changePostDraft, discardPostDraft, postDraftKey, usePostDrafts, type PostDraft } from './postDrafts';
-import { NotSentError, sendWriting } from './writing';
+import { NotSentError, sendContent } from './sendContent';
 
-const likeInTurn = newQueue();
-const likesUnderWay = new Map<string, { count: number; isStored: boolean }>();
+const enqueueLike = newQueue();
+const pendingLikes = new Map<string, { count: number; isStored: boolean }>();
 
 /** The server's counts follow a moment later, so the user's own doing is shown without asking for them. */
-function showChange(uid: string, id: string, change: (post: SeenPost) => SeenPost | []): void {
-  queryClient.setQueriesData<InfiniteData<Page<SeenPost>>>(
+function updateCachedPost(uid: string, id: string, change: (post: PostWithLike) => PostWithLike | []): void {
+  queryClient.setQueriesData<InfiniteData<Page<PostWithLike>>>(
     { queryKey: userQueryKey(uid, 'posts') },
     (list) =>
       list && {
@@ -46,14 +46,14 @@ async function areStored(docs: Record<string, object>): Promise<boolean> {
 /** The draft goes only once the server has exactly what it says. Otherwise it stays, as a new one. */
 export async function sendDraft(
   account: Account,
-  place: string,
+  parentPath: string,
   kind: QuotaKind,
   docs: Record<string, object>,
 ): Promise<void> {
-  const key = postDraftKey(account.uid, place);
+  const key = postDraftKey(account.uid, parentPath);
   const draft = usePostDrafts.getState()[key];
   const [{ text, tags = [] }] = Object.values(docs) as { text: string; tags?: string[] }[];
-  const isSent = (await sendWriting(account, { kind, docs, texts: [text, ...tags] })) || (await areStored(docs));
+  const isSent = (await sendContent(account, { kind, docs, texts: [text, ...tags] })) || (await areStored(docs));
   void queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, kind) });
 
   if (isSent && usePostDrafts.getState()[key] === draft) return discardPostDraft(key);
@@ -71,8 +71,8 @@ export async function sendPost(
   // Asked for afresh, since it may have been renamed or closed while the post was being written.
   const circle = (await queryClient.fetchQuery({ ...circleResource(circleId), staleTime: 0 })).value;
   if (!circle || circle.isClosed) throw new NotSentError('circleClosed');
-  const words = { id, circleId, circleName: circle.name, authorId: account.uid, text: text.trim(), tags };
-  await sendDraft(account, communityPaths.circle(circle.id), 'posts', newPostDocs(words, photos, serverNow()));
+  const content = { id, circleId, circleName: circle.name, authorId: account.uid, text: text.trim(), tags };
+  await sendDraft(account, communityPaths.circle(circle.id), 'posts', newPostDocs(content, photos, serverNow()));
   showCircleCount(circle.id, 'postCount', 1);
 }
 
@@ -86,25 +86,25 @@ export async function sendReply(account: Account, postId: string, { id, text }: 
     createdAt: serverNow(),
   };
   await sendDraft(account, communityPaths.post(postId), 'replies', { [communityPaths.reply(postId, id)]: reply });
-  showChange(account.uid, postId, (post) => ({ ...post, replyCount: post.replyCount + 1 }));
+  updateCachedPost(account.uid, postId, (post) => ({ ...post, replyCount: post.replyCount + 1 }));
 }
 
 export async function deletePost(account: Account, { id, circleId, status }: Post<number>): Promise<void> {
   await actAs(account, () => callServer(DELETE_POST, { postId: id }));
-  showChange(account.uid, id, () => []);
+  updateCachedPost(account.uid, id, () => []);
   if (status === 'visible') showCircleCount(circleId, 'postCount', -1);
 }
 
 export async function deleteReply(account: Account, { postId, id }: Reply<number>): Promise<void> {
   await actAs(account, () => removeDoc(communityPaths.reply(postId, id)));
-  showChange(account.uid, postId, (post) => ({ ...post, replyCount: Math.max(0, post.replyCount - 1) }));
+  updateCachedPost(account.uid, postId, (post) => ({ ...post, replyCount: Math.max(0, post.replyCount - 1) }));
   await queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, 'replies') });
 }
 
 /** Shows at once, and is taken back if the server does not get it. */
 export async function setLiked(account: Account, postId: string, isLiked: boolean): Promise<void> {
   const show = (isOn: boolean): void =>
-    showChange(account.uid, postId, (post) => ({
+    updateCachedPost(account.uid, postId, (post) => ({
       ...post,
       isLiked: isOn,
       likeCount: post.likeCount + Number(isOn) - Number(post.isLiked),
@@ -112,17 +112,17 @@ export async function setLiked(account: Account, postId: string, isLiked: boolea
   const path = communityPaths.like(account.uid, postId);
   const write = (): Promise<void> =>
     isLiked ? writeFields(path, { postId, at: serverNow() } satisfies Like<object>) : removeDoc(path);
-  const taps = likesUnderWay.get(path) ?? { count: 0, isStored: !isLiked };
-  likesUnderWay.set(path, taps);
+  const taps = pendingLikes.get(path) ?? { count: 0, isStored: !isLiked };
+  pendingLikes.set(path, taps);
   taps.count += 1;
   show(isLiked);
   try {
-    await likeInTurn(() => actAs(account, write));
+    await enqueueLike(() => actAs(account, write));
     taps.isStored = isLiked;
   } finally {
     taps.count -= 1;
     if (taps.count === 0) {
-      likesUnderWay.delete(path);
+      pendingLikes.delete(path);
       show(taps.isStored);
     }
   }

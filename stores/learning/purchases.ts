@@ -25,10 +25,10 @@ export type BuyOutcome = PurchaseState | PurchaseError | 'cancelled';
 
 export interface Restored {
   courseCount: number;
-  snag: PurchaseError | undefined;
+  error: PurchaseError | undefined;
 }
 
-function courierOf(account: Account): ReceiptUploader {
+function uploaderOf(account: Account): ReceiptUploader {
   return {
     uid: account.uid,
     storage: userStorage,
@@ -44,22 +44,22 @@ function purchaseErrorOf(error: unknown): PurchaseError {
 
 export async function buyCourse(account: Account, billing: Billing, productId: string): Promise<BuyOutcome> {
   const accountToken = await actAs(account, () => callServer(ISSUE_ACCOUNT_TOKEN, null));
-  const deliver = (receipt: Receipt): Promise<BuyOutcome> =>
-    uploadReceipt(courierOf(account), receipt).catch(purchaseErrorOf);
+  const upload = (receipt: Receipt): Promise<BuyOutcome> =>
+    uploadReceipt(uploaderOf(account), receipt).catch(purchaseErrorOf);
 
   // Nobody is asked to pay for what the store says that they have already paid for.
   const owned = (await billing.owned()).find((receipt) => receipt.productId === productId);
-  const earlier = owned && (await deliver(owned));
+  const earlier = owned && (await upload(owned));
   if (earlier && earlier !== 'refunded') return earlier;
 
   const checkout = await billing.buy(productId, accountToken);
   if (checkout.outcome === 'cancelled') return 'cancelled';
-  return checkout.receipt ? deliver(checkout.receipt) : 'pending';
+  return checkout.receipt ? upload(checkout.receipt) : 'pending';
 }
 
 /** Sends these receipts, and any that the server has not confirmed yet. */
 export async function sendReceipts(account: Account, receipts?: Receipt[]): Promise<PurchaseError[]> {
-  return (await uploadPendingReceipts(courierOf(account), receipts)).map(purchaseErrorOf);
+  return (await uploadPendingReceipts(uploaderOf(account), receipts)).map(purchaseErrorOf);
 }
 
 async function fetchOwnedCourseIds(uid: string, after: Cursor = null): Promise<string[]> {
@@ -72,8 +72,8 @@ async function fetchOwnedCourseIds(uid: string, after: Cursor = null): Promise<s
 }
 
 export async function restorePurchases(account: Account): Promise<Restored> {
-  const snags = await sendReceipts(account, await surroundings.billing?.owned());
+  const errors = await sendReceipts(account, await surroundings.billing?.owned());
   const courseIds = await actAs(account, () => fetchOwnedCourseIds(account.uid));
   void refreshShownData();
-  return { courseCount: new Set(courseIds).size, snag: snags.at(0) };
+  return { courseCount: new Set(courseIds).size, error: errors.at(0) };
 }

@@ -9,12 +9,16 @@ function followedExcept(id: string): FollowedSession[] {
   return useViewing.getState().followed.filter((session) => session.id !== id);
 }
 
-export function noteFollowed({ id, title, startAt }: FollowedSession): void {
+export function saveFollowedSession({ id, title, startAt }: FollowedSession): void {
   useViewing.setState({ followed: [...followedExcept(id), { id, title, startAt }] });
 }
 
 /** Sets the session's reminder anew, or cancels it if none is wanted or the session's time has passed. */
-export function remindOf(t: TFunction, { id, title, startAt }: FollowedSession, isWanted: boolean): Promise<void> {
+export function updateReminder(
+  t: TFunction,
+  { id, title, startAt }: FollowedSession,
+  isWanted: boolean,
+): Promise<void> {
   const atMs = isWanted ? reminderAtMs(startAt, Date.now()) : null;
   if (atMs === null) return cancelReminder(sessionPath(id));
   const body = t('live.reminder', { time: clockEntryOf(startAt).time });
@@ -26,10 +30,10 @@ export async function followSession(
   t: TFunction,
   session: FollowedSession,
 ): Promise<'set' | 'notAllowed' | 'switchedOff'> {
-  noteFollowed(session);
+  saveFollowedSession(session);
   if (!(await askForNotifications())) return 'notAllowed';
   const isOn = useNoticeSwitches.getState().sessionReminder;
-  await remindOf(t, session, isOn && useViewing.getState().followed.some(({ id }) => id === session.id));
+  await updateReminder(t, session, isOn && useViewing.getState().followed.some(({ id }) => id === session.id));
   return isOn ? 'set' : 'switchedOff';
 }
 

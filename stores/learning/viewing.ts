@@ -3,7 +3,7 @@ import { storedOnDevice } from '../common/storedOnDevice';
 
 export type FollowedSession = Pick<LiveSession<number>, 'id' | 'title' | 'startAt'>;
 
-export interface VideoPlace {
+export interface PlaybackPosition {
   /** The path of the session or lesson. A paid video's address is never stored. */
   path: string;
   atSeconds: number;
@@ -13,25 +13,26 @@ export interface VideoPlace {
 interface Viewing {
   followed: FollowedSession[];
   /** Latest first. */
-  places: VideoPlace[];
+  places: PlaybackPosition[];
 }
 
-const MAX_PLACES = 100;
+const MAX_POSITIONS = 100;
 
 /** This near the end counts as watched, and the video starts over. */
-const CLOSING_SECONDS = 5;
+const END_MARGIN_SECONDS = 5;
 
 /** Kept for the device and not the account, as its reminders are, so a guest has it too. */
 export const useViewing = storedOnDevice<Viewing>('viewing', { followed: [], places: [] });
 
-export function placeIn({ places }: Viewing, path: string | undefined): VideoPlace | undefined {
-  return places.find((place) => place.path === path);
+export function playbackPositionOf({ places }: Viewing, path: string | undefined): PlaybackPosition | undefined {
+  return places.find((position) => position.path === path);
 }
 
-export function keepPlace(place: VideoPlace): void {
+export function savePlaybackPosition(position: PlaybackPosition): void {
   const viewing = useViewing.getState();
-  const atSeconds = place.atSeconds < place.lengthSeconds - CLOSING_SECONDS ? Math.floor(place.atSeconds) : 0;
-  if (atSeconds === (placeIn(viewing, place.path)?.atSeconds ?? 0)) return;
-  const others = viewing.places.filter(({ path }) => path !== place.path).slice(0, MAX_PLACES - 1);
-  useViewing.setState({ places: atSeconds > 0 ? [{ ...place, atSeconds }, ...others] : others });
+  const atSeconds =
+    position.atSeconds < position.lengthSeconds - END_MARGIN_SECONDS ? Math.floor(position.atSeconds) : 0;
+  if (atSeconds === (playbackPositionOf(viewing, position.path)?.atSeconds ?? 0)) return;
+  const others = viewing.places.filter(({ path }) => path !== position.path).slice(0, MAX_POSITIONS - 1);
+  useViewing.setState({ places: atSeconds > 0 ? [{ ...position, atSeconds }, ...others] : others });
 }

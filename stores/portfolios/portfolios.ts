@@ -1,10 +1,10 @@
 import { followPath, type Follow } from '@/core/user/follow';
 import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
-import { appendEntry, type NewEntry, type SeenPortfolio } from '@/lib/portfolios/log';
+import { appendLogEntry, type NewLogEntry, type PortfolioSnapshot } from '@/lib/portfolios/log';
 import { queryClient } from '@/lib/common/queries';
 import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
 import { actAs, userQueryKey, type Account } from '../user/session';
-import { requireClean } from '../community/writing';
+import { requireNoBlockedWord } from '../community/sendContent';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
 
 /** What a portfolio shows depends on who is looking, so all of it is kept under the viewer. */
@@ -25,11 +25,11 @@ export async function changePortfolios(account: Account, change: () => Promise<v
   await refreshPortfolios(account.uid);
 }
 
-export function addEntry(account: Account, seen: SeenPortfolio, entry: NewEntry): Promise<void> {
+export function addLogEntry(account: Account, seen: PortfolioSnapshot, entry: NewLogEntry): Promise<void> {
   return changePortfolios(account, async () => {
     const text = seen.status === 'draft' ? seen.name : entry.note;
-    if (entry.isPublic && text !== null) await requireClean([text]);
-    await appendEntry(firebase().db, seen, entry);
+    if (entry.isPublic && text !== null) await requireNoBlockedWord([text]);
+    await appendLogEntry(firebase().db, seen, entry);
   });
 }
 

@@ -1,39 +1,39 @@
 import { paths } from '@/core/common/documents/paths';
 import { DELETE_ACCOUNT, type User } from '@/core/user/user';
-import { confirmPassword, endSignIn } from '@/lib/user/auth';
+import { confirmPassword, signOutUser } from '@/lib/user/auth';
 import { callServer } from '@/lib/common/firebase/calls';
 import { marketCache, userStorage } from '@/lib/common/device/deviceStorage';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { receiptsKeyOf } from '@/lib/learning/receipts';
-import { announcedKeyOf } from './announcements';
+import { lastNotifiedKeyOf } from './notifications';
 import { forgetLedger } from '../ledger/ledger';
 import { discardAllPostDrafts } from '../community/postDrafts';
 
-async function forget(uid: string): Promise<void> {
+async function eraseFromDevice(uid: string): Promise<void> {
   await Promise.all([
     forgetLedger(uid),
     discardAllPostDrafts(uid),
     marketCache.forget(uid),
-    userStorage.remove([receiptsKeyOf(uid), announcedKeyOf(uid)]),
+    userStorage.remove([receiptsKeyOf(uid), lastNotifiedKeyOf(uid)]),
   ]);
 }
 
 export async function deleteAccount(uid: string, password: string): Promise<void> {
   await confirmPassword(password);
   await callServer(DELETE_ACCOUNT, null);
-  await endSignIn();
-  await forget(uid);
+  await signOutUser();
+  await eraseFromDevice(uid);
 }
 
 /** For an account that turns out to be deleted: on another device, or here by a request whose answer never came. */
 export async function leaveDeletedAccount({ isErasing }: User<number>): Promise<void> {
   // The server finishes by itself too, only later.
   if (isErasing) await callServer(DELETE_ACCOUNT, null).catch(() => undefined);
-  await endSignIn();
+  await signOutUser();
 }
 
 /** Firebase signs a deleted user out without saying why. Anyone else's unsent work must wait for them. */
 export async function forgetIfDeleted(uid: string): Promise<void> {
   const user = await fetchDoc<User<number>>(paths.user(uid)).catch(() => null);
-  if (user?.deleted) await forget(uid);
+  if (user?.deleted) await eraseFromDevice(uid);
 }

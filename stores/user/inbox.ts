@@ -5,7 +5,7 @@ import { markRead } from '@/lib/user/inbox';
 import { watchList } from '@/lib/common/live';
 import { fetchPage, type Cursor, type Page } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
-import { announceNotices, markAnnounced } from './announcements';
+import { notifyOfNewNotices, markNotified } from './notifications';
 import { refreshPortfolios } from '../portfolios/portfolios';
 import { userQueryKey } from './session';
 
@@ -29,7 +29,7 @@ export function watchInbox(uid: string): () => void {
       const hasArrived = beforeMs === undefined ? AppState.currentState === 'background' : newestMs > beforeMs;
       if (hasArrived && newest?.news.kind === 'rebalance') void refreshPortfolios(uid);
       // A notification that fails leaves the notice on the bell.
-      void Promise.allSettled([hasArrived ? announceNotices(uid) : Promise.resolve(), markAnnounced(uid, notices)]);
+      void Promise.allSettled([hasArrived ? notifyOfNewNotices(uid) : Promise.resolve(), markNotified(uid, notices)]);
     },
     onLost: () => undefined,
   });

@@ -35,15 +35,15 @@ export async function signUp(login: Login, displayName: string): Promise<void> {
 }
 
 /** Keeps the session in step with Firebase. Returns how to stop. */
-export function followSignIns(onLeft: (uid: string) => void): () => void {
+export function syncSessionWithAuth(onSignedOut: (uid: string) => void): () => void {
   return watchIdentity((identity) => {
-    const leaving = useSession.getState().account?.uid;
-    if (identity?.uid === leaving) return;
+    const previousUid = useSession.getState().account?.uid;
+    if (identity?.uid === previousUid) return;
     useSession.setState({ account: identity && { ...identity, displayName: nameBeingSignedUp, role: null } });
     nameBeingSignedUp = null;
-    if (!leaving) return;
-    queryClient.removeQueries({ queryKey: ['user', leaving] });
-    onLeft(leaving);
+    if (!previousUid) return;
+    queryClient.removeQueries({ queryKey: ['user', previousUid] });
+    onSignedOut(previousUid);
   });
 }
 
@@ -57,8 +57,9 @@ export function profileQuery({ uid, displayName }: Account): {
     async queryFn() {
       const user = await fetchProfile(uid, displayName);
       const { account } = useSession.getState();
-      const isNews = account?.uid === uid && (account.displayName !== user.displayName || account.role !== user.role);
-      if (isNews) useSession.setState({ account: { ...account, displayName: user.displayName, role: user.role } });
+      const hasChanged =
+        account?.uid === uid && (account.displayName !== user.displayName || account.role !== user.role);
+      if (hasChanged) useSession.setState({ account: { ...account, displayName: user.displayName, role: user.role } });
       return user;
     },
   };

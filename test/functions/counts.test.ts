@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { countFollowers, countLikes, countMembers, countPosts, countReplies } from '@/backend/community/counts';
-import { notifyOfReply } from '@/backend/community/outcomes';
+import { notifyOfReply } from '@/backend/community/notify';
 import { deletePost } from '@/backend/community/posts';
 import { recount } from '@/backend/common/recount';
 import { HOUR_MS } from '@/core/common/dates';

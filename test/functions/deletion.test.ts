@@ -3,7 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 import { deleteAccount, resumeDeletions } from '@/backend/user/deletion';
 import { countFollowers, countPosts } from '@/backend/community/counts';
-import { notifyOfReply, notifyOfOutcome } from '@/backend/community/outcomes';
+import { notifyOfReply, notifyOfOutcome } from '@/backend/community/notify';
 import { countReports } from '@/backend/community/reviews';
 import { newUser } from '@/backend/user/ensureUser';
 import { DELETED_USER_ID } from '@/core/user/user';

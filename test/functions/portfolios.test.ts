@@ -4,7 +4,7 @@ import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { expect, test } from 'vitest';
 import { readDoc } from '@/backend/common/documents';
 import { deliver } from '@/backend/user/notices/deliver';
-import { takeEntry } from '@/backend/portfolios/entries';
+import { handleLogEntry } from '@/backend/portfolios/logEntries';
 import { erasePortfolios } from '@/backend/portfolios/erase';
 import { openMarket } from '@/backend/common/storedMarket';
 import { refreshRecord, refreshRecords } from '@/backend/portfolios/records';
@@ -15,7 +15,7 @@ import { portfolioPath } from '@/core/portfolios/portfolio';
 import { discoverQueries } from '@/core/portfolios/queries';
 import { recordPath } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { appendEntry, OutdatedError } from '@/lib/portfolios/log';
+import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
@@ -51,16 +51,16 @@ test('a released draft is published and rebalanced, its follower is told, and th
   await db.doc(portfolioPath(draft)).set(draft);
 
   const publishing = { after: draft.target, note: null, isPublic: true };
-  await appendEntry(owner.db, draft, publishing);
-  await appendEntry(owner.db, draft, publishing);
-  await expect(appendEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(OutdatedError);
+  await appendLogEntry(owner.db, draft, publishing);
+  await appendLogEntry(owner.db, draft, publishing);
+  await expect(appendLogEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(OutdatedError);
   const [path, follow] = followOf(follower.uid, draft, serverTimestamp());
   await setDoc(doc(follower.db, path), follow);
 
   const live = { ...draft, status: 'live', seq: 1 };
   const race = await Promise.allSettled(
     ['From the phone', 'From the tablet'].map((note) =>
-      appendEntry(owner.db, live, { after: SIXTY_FORTY, note, isPublic: true }),
+      appendLogEntry(owner.db, live, { after: SIXTY_FORTY, note, isPublic: true }),
     ),
   );
   expect(race.flatMap(({ reason }) => reason ?? [])).toEqual([expect.any(OutdatedError)]);
@@ -79,7 +79,7 @@ test('the nightly job settles a pending entry, and a run that saw older NAVs doe
     followers: ['lin'],
   });
   const lastNight = await openMarket(db);
-  for (const entry of log.toReversed()) await takeEntry(db, 'zhou', entry);
+  for (const entry of log.toReversed()) await handleLogEntry(db, 'zhou', entry);
   const pending = await read(recordPath(portfolio));
   expect(pending).toMatchObject({
     publishedAtMs: OPENING[0].toMillis(),
@@ -132,7 +132,7 @@ test('a follower gets one notice for each portfolio and Shanghai day, however of
   const steps = [OPENING, ...['03-04 00:01', '03-04 23:59', '03-05 00:01'].map((time) => [at(time), SIXTY_FORTY])];
   for (const ownerId of ['zhou', 'shen']) {
     const { log } = await layLive(db, ownerId, steps, { followers: ['lin'] });
-    for (const entry of [...log, ...log]) await takeEntry(db, ownerId, entry);
+    for (const entry of [...log, ...log]) await handleLogEntry(db, ownerId, entry);
   }
   expect((await db.collection('users/lin/inbox').get()).docs.map(({ id }) => id)).toEqual([
     'rebalance~shen~mix~2024-03-04',
@@ -164,7 +164,7 @@ test('erasing an owner leaves nothing of theirs with others, and no late trigger
   await layLive(db, 'zhou', steps, { id: 'secret', isPublic: false });
   await layLive(db, 'shen', steps, { followers: ['lin'] });
   const runAll = async () => {
-    for (const ownerId of ['zhou', 'shen']) await takeEntry(db, ownerId, log[1]);
+    for (const ownerId of ['zhou', 'shen']) await handleLogEntry(db, ownerId, log[1]);
     await refreshRecords({ db, clock: Date.now });
     const groups = await Promise.all(
       ['portfolioRecords', 'follows', 'inbox'].map((name) => db.collectionGroup(name).get()),

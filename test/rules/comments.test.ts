@@ -13,7 +13,7 @@ import {
 } from 'firebase/firestore';
 import { beforeEach, test } from 'vitest';
 import { quotaPath, WRITES_PER_WINDOW } from '@/core/community/quota';
-import { COMMENT_MAX_LENGTH } from '@/core/learning/session';
+import { MAX_COMMENT_LENGTH } from '@/core/learning/session';
 import { commentOf, SESSION_FIELDS } from '../support/learning';
 import { rulesDatabase } from './support/database';
 
@@ -31,7 +31,7 @@ function send(fields, count = 1) {
 }
 
 test('comments are open before and during a session, and closed after it and on a draft', async () => {
-  await assertSucceeds(send({ text: '👍'.repeat(COMMENT_MAX_LENGTH) }));
+  await assertSucceeds(send({ text: '👍'.repeat(MAX_COMMENT_LENGTH) }));
   await hold({ state: 'scheduled' });
   await assertSucceeds(send({}, 2));
   for (const fields of [{ state: 'ended' }, { isPublished: false }])
@@ -45,7 +45,7 @@ test.each([
   ["another's uid", { userId: 'other', authorName: 'other' }],
   ["another's name", { authorName: 'moderator' }],
   ['no text', { text: '  ' }],
-  ['too much text', { text: 'x'.repeat(COMMENT_MAX_LENGTH + 1) }],
+  ['too much text', { text: 'x'.repeat(MAX_COMMENT_LENGTH + 1) }],
   ['a blocked word', { text: 'a sure thing' }],
   ['a time of its own', { at: Timestamp.fromMillis(Date.now() + 60_000) }],
   ['another session', { sessionId: 's2' }],

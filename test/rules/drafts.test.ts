@@ -16,7 +16,7 @@ import {
 import { test } from 'vitest';
 import { paths } from '@/core/common/documents/paths';
 import { equalWeightsBp } from '@/core/portfolios/mix';
-import { draftOf, PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolios/portfolio';
+import { draftOf, MAX_PORTFOLIO_NAME_LENGTH } from '@/core/portfolios/portfolio';
 import { PAGE_SIZE } from '@/core/common/documents/queryShape';
 import { rulesDatabase, STRANGERS } from './support/database';
 
@@ -65,7 +65,7 @@ test.each([
   { target: evenTarget(10) },
   { target: { '000001': 3333, '000002': 3333, '000003': 3333 } },
   { target: { '000001': 10_001 } },
-  { name: '年'.repeat(PORTFOLIO_NAME_MAX_LENGTH) },
+  { name: '年'.repeat(MAX_PORTFOLIO_NAME_LENGTH) },
 ])('a draft may have %j', async (fields) => {
   await assertSucceeds(setDoc(ref('owner'), { ...draft('owner'), ...fields }));
 });
@@ -81,7 +81,7 @@ test.each([
   { target: { gold: 10_000 } },
   { target: { '000001,000002': 10_000 } },
   { name: '' },
-  { name: 'a'.repeat(PORTFOLIO_NAME_MAX_LENGTH + 1) },
+  { name: 'a'.repeat(MAX_PORTFOLIO_NAME_LENGTH + 1) },
   { ownerId: 'other' },
   { id: 'another' },
   { status: 'live' },

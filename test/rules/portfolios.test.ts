@@ -4,8 +4,14 @@ import { test } from 'vitest';
 import { noticePath } from '@/core/user/notices/notice';
 import { equalWeightsBp } from '@/core/portfolios/mix';
 import { portfolioPath } from '@/core/portfolios/portfolio';
-import { MAX_LOG_ENTRIES, nextEntry, NOTE_MAX_LENGTH, rebalancePath, statusAfter } from '@/core/portfolios/rebalance';
-import { awaitedRecord, recordPath } from '@/core/portfolios/record/record';
+import {
+  MAX_LOG_ENTRIES,
+  nextLogEntry,
+  MAX_REBALANCE_NOTE_LENGTH,
+  rebalancePath,
+  statusAfter,
+} from '@/core/portfolios/rebalance';
+import { placeholderRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { rulesDatabase, STRANGERS } from './support/database';
 
@@ -23,7 +29,7 @@ async function given(targets, { isPublic = true, ownerId = 'owner', ...fields } 
 
 /** The honest commit for a change, but for the fields given. Null leaves that document out. */
 function commit(was, after, { entry = {}, change = {}, who = was.ownerId } = {}) {
-  const [db, honest] = [as(who), nextEntry(was, { after, note: null }, serverTimestamp())];
+  const [db, honest] = [as(who), nextLogEntry(was, { after, note: null }, serverTimestamp())];
   const batch = writeBatch(db);
   if (entry) batch.set(doc(db, rebalancePath(was, entry.seq ?? honest.seq)), { ...honest, ...entry });
   if (change)
@@ -39,7 +45,7 @@ function commit(was, after, { entry = {}, change = {}, who = was.ownerId } = {})
 test.each([true, false])('an owner publishes with isPublic %s, rebalances and closes', async (isPublic) => {
   const draft = await given([], { target: tenFunds(100_000) });
   await assertSucceeds(commit(draft, draft.target, { change: { isPublic } }));
-  const entry = { note: '调'.repeat(NOTE_MAX_LENGTH) };
+  const entry = { note: '调'.repeat(MAX_REBALANCE_NOTE_LENGTH) };
   await assertSucceeds(commit({ ...draft, seq: 1 }, tenFunds(200_000), { entry }));
   await assertSucceeds(commit({ ...draft, seq: 2, target: tenFunds(200_000) }, tenFunds(200_000)));
   await assertSucceeds(commit({ ...draft, seq: 3, target: tenFunds(200_000) }, {}));
@@ -64,7 +70,7 @@ test.each([
   ['closing while holding funds', ALL_IN, { change: { status: 'closed' } }],
   ['holding nothing while live', {}, { change: { status: 'live' } }],
   ['a return of its own', ALL_IN, { entry: { cumulativeReturn: 9 } }],
-  ['too long a note', ALL_IN, { entry: { note: 'a'.repeat(NOTE_MAX_LENGTH + 1) } }],
+  ['too long a note', ALL_IN, { entry: { note: 'a'.repeat(MAX_REBALANCE_NOTE_LENGTH + 1) } }],
   ...STRANGERS.map((who) => [`a rebalance by ${who}`, ALL_IN, { who }]),
 ])('%s is denied', async (_, after, cheat) => {
   await assertFails(commit(await given([SIXTY_FORTY]), after, cheat));
@@ -109,7 +115,7 @@ test('a closed portfolio is not reopened, closed again or deleted', async () => 
 test.each(STRANGERS)("%s reads no part of another's private portfolio", async (who) => {
   const live = await given([SIXTY_FORTY], { isPublic: false });
   await assertSucceeds(getDoc(doc(as('owner'), recordPath(live))));
-  await seed(recordPath(live), awaitedRecord(live));
+  await seed(recordPath(live), placeholderRecord(live));
   for (const path of [portfolioPath(live), rebalancePath(live, 1), recordPath(live)]) {
     await assertFails(getDoc(doc(as(who), path)));
     await assertSucceeds(getDoc(doc(as('owner'), path)));

@@ -11,7 +11,7 @@ import {
 } from '@/lib/user/notifications';
 import { setBackgroundCheck } from '@/lib/user/notifications/background';
 import { fetchPage } from '@/lib/common/firebase/pages';
-import { checkInboxInBackground } from '@/stores/user/announcements';
+import { checkInboxInBackground } from '@/stores/user/notifications';
 import { findLabel, findText, launch } from './launch';
 
 const rebalance = (name) => ({ kind: 'rebalance', portfolioKey: 'zhou~live', name, isClosing: false, note: null });
@@ -75,7 +75,7 @@ test('a new notice is announced once, if its switch is on, and its notification 
 });
 
 test('after a refusal, the switches lead to the phone’s settings', async () => {
-  notificationPermission.mockResolvedValue('refused');
+  notificationPermission.mockResolvedValue('denied');
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await launch('/notifications');
   fireEvent.press(await findLabel('Open settings'));

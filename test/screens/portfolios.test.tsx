@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { epochDay } from '@/core/common/dates';
-import { awaitedRecord, recordPath, resultsOf, stateAfter } from '@/core/portfolios/record/record';
+import { placeholderRecord, recordPath, resultsOf, stateAfter } from '@/core/portfolios/record/record';
 import { askForNotifications } from '@/lib/user/notifications';
 import { editDraft } from '@/lib/portfolios/drafts';
-import { appendEntry, OutdatedError } from '@/lib/portfolios/log';
+import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
 import { shareImageOf } from '@/lib/common/device/shareImage';
 import { writeFields } from '@/lib/common/firebase/writes';
 import { calendar } from '../support/market';
@@ -12,7 +12,7 @@ import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/po
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@/lib/portfolios/drafts');
-jest.mock('@/lib/portfolios/log', () => ({ ...jest.requireActual('@/lib/portfolios/log'), appendEntry: jest.fn() }));
+jest.mock('@/lib/portfolios/log', () => ({ ...jest.requireActual('@/lib/portfolios/log'), appendLogEntry: jest.fn() }));
 jest.mock('@/lib/common/device/shareImage', () => ({ shareImageOf: jest.fn() }));
 jest.mock('@/lib/common/firebase/writes', () => ({ serverNow: Date.now, writeFields: jest.fn() }));
 
@@ -35,7 +35,7 @@ function liveDocs(ownerId, steps = STEPS, { id = 'live', name = 'Steady', derive
   const { portfolio, log, docs } = published(draftBy(ownerId, 0, { id, name }), steps);
   const seen = log.slice(0, derivedCount);
   if (seen.length === 0) return docs;
-  const record = { ...awaitedRecord(portfolio), ...stateAfter(seen.at(-1)), ...resultsOf(seen, MARKET) };
+  const record = { ...placeholderRecord(portfolio), ...stateAfter(seen.at(-1)), ...resultsOf(seen, MARKET) };
   const fundNames = { '000001': '松岳成长股票', '000002': '柏川现金宝货币' };
   return {
     ...docs,
@@ -133,7 +133,7 @@ test('a released draft is published privately, after the warning', async () => {
   fireEvent.press(await findText('Private'));
   await press('Publish privately');
   await waitFor(() => expect(screen).toHavePathname('/portfolio/lin~mix'));
-  expect(appendEntry.mock.calls).toMatchObject([
+  expect(appendLogEntry.mock.calls).toMatchObject([
     [undefined, { id: 'mix', seq: 0 }, { after: ALL_IN, isPublic: false }],
   ]);
 });
@@ -157,7 +157,7 @@ test('a rebalance must total 100%, and is shown again if another device got ther
   await press('Review rebalance');
   expect(await findLabel('松岳成长股票: Before 60.00%, After 70.00%')).toBeOnTheScreen();
 
-  appendEntry.mockRejectedValueOnce(
+  appendLogEntry.mockRejectedValueOnce(
     new OutdatedError({ ...docs['users/lin/portfolios/live'], seq: 3, target: ALL_IN }),
   );
   await press('Record rebalance');
@@ -166,7 +166,7 @@ test('a rebalance must total 100%, and is shown again if another device got ther
   await press('Record rebalance');
   await waitFor(() => expect(screen).toHavePathname('/portfolio/lin~live'));
   const entry = { after: { '000001': 7000, '000002': 3000 }, note: 'More growth', isPublic: true };
-  expect(appendEntry.mock.lastCall).toMatchObject([undefined, { seq: 3 }, entry]);
+  expect(appendLogEntry.mock.lastCall).toMatchObject([undefined, { seq: 3 }, entry]);
 });
 
 test('a draft is renamed, but never to nothing', async () => {

@@ -12,8 +12,8 @@ import { learningQueries } from '@/core/learning/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { usePrivateList } from '@/hooks/common/usePaged';
 
-function open(place: string): void {
-  router.push(`/moderation/courses/${place}`);
+function open(index: string): void {
+  router.push(`/moderation/courses/${index}`);
 }
 
 export default function CourseDeskRoute(): ReactElement {

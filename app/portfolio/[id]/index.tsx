@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { EntryCard } from '@/components/portfolios/detail/EntryCard';
+import { LogEntryCard } from '@/components/portfolios/detail/LogEntryCard';
 import { hasAction, PortfolioAction } from '@/components/portfolios/detail/PortfolioAction';
 import { DiscoverButton } from '@/components/portfolios/lists/PortfolioList';
 import { PortfolioOverview } from '@/components/portfolios/detail/PortfolioOverview';
@@ -35,7 +35,7 @@ export default function PortfolioRoute(): ReactElement {
         rows={{
           of: ({ log }) => log.docs,
           keyOf: (entry) => entry.id,
-          render: (entry, shown) => <EntryCard entry={entry} view={shown} />,
+          render: (entry, shown) => <LogEntryCard entry={entry} view={shown} />,
           onEnd: view?.log.loadMore,
         }}
       >

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { signedPayloadOf } from './appleSignature';
-import { orUnverified, type StoreReport, type StoreVerifier } from './verifier';
+import { orUnverified, type VerifiedPayment, type StoreVerifier } from './verifier';
 
 export interface AppleSettings {
   bundleId: string;
@@ -28,7 +28,7 @@ const notificationSchema = z.object({
 });
 
 export function appleVerifier({ bundleId, rootCertificate }: AppleSettings): StoreVerifier {
-  async function reportOf(jws: string): Promise<StoreReport> {
+  async function paymentOf(jws: string): Promise<VerifiedPayment> {
     const signed = transactionSchema.parse(await signedPayloadOf(jws, rootCertificate));
     if (signed.bundleId !== bundleId) throw new Error(`The transaction is for the app ${signed.bundleId}.`);
     const isReal = signed.environment === 'Production';
@@ -46,26 +46,26 @@ export function appleVerifier({ bundleId, rootCertificate }: AppleSettings): Sto
     };
   }
 
-  async function reportsIn(body: unknown): Promise<StoreReport[]> {
+  async function paymentsIn(body: unknown): Promise<VerifiedPayment[]> {
     const payload = await signedPayloadOf(bodySchema.parse(body).signedPayload, rootCertificate);
     const { notificationType, signedDate: signedAtMs, data } = notificationSchema.parse(payload);
     if (!data?.signedTransactionInfo) return [];
-    const report = await reportOf(data.signedTransactionInfo);
+    const payment = await paymentOf(data.signedTransactionInfo);
     switch (notificationType) {
       case 'REFUND':
       case 'REVOKE':
-        return [{ ...report, ruling: { signedAtMs, revokedAtMs: report.ruling?.revokedAtMs ?? signedAtMs } }];
+        return [{ ...payment, ruling: { signedAtMs, revokedAtMs: payment.ruling?.revokedAtMs ?? signedAtMs } }];
       case 'REFUND_REVERSED':
-        return [{ ...report, ruling: { signedAtMs, revokedAtMs: null } }];
+        return [{ ...payment, ruling: { signedAtMs, revokedAtMs: null } }];
       case 'ONE_TIME_CHARGE':
-        return [report];
+        return [payment];
       default:
         return [];
     }
   }
 
   return {
-    verify: ({ proof }) => orUnverified(() => reportOf(proof)),
-    hear: ({ body }) => orUnverified(() => reportsIn(body)),
+    verify: ({ proof }) => orUnverified(() => paymentOf(proof)),
+    verifyNotification: ({ body }) => orUnverified(() => paymentsIn(body)),
   };
 }

@@ -4,8 +4,8 @@ import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import { z } from 'zod';
 
 // Apple's root also stands behind every developer's own certificates. These extensions mark the App Store's.
-const INTERMEDIATE_MARK = '1.2.840.113635.100.6.2.1';
-const LEAF_MARK = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
+const LEAF_OID = '1.2.840.113635.100.6.11.1';
 
 const headerSchema = z.object({ x5c: z.array(z.base64()).length(3) });
 const datedSchema = z.looseObject({ signedDate: z.int().positive() });
@@ -27,8 +27,8 @@ export async function signedPayloadOf(jws: string, rootCertificate: string): Pro
   }
   const isAppStore =
     intermediate.getExtension(BasicConstraintsExtension)?.ca &&
-    intermediate.getExtension(INTERMEDIATE_MARK) &&
-    leaf.getExtension(LEAF_MARK);
+    intermediate.getExtension(INTERMEDIATE_OID) &&
+    leaf.getExtension(LEAF_OID);
   if (!isAppStore) throw new Error("The certificates are not the App Store's.");
 
   await compactVerify(jws, createPublicKey(leaf.publicKey.toString('pem')), { algorithms: ['ES256'] });

@@ -12,7 +12,7 @@ export interface GoogleSettings extends PlayApiSettings {
 
 const pushSchema = z.object({ message: z.object({ data: z.string() }) });
 
-const hintSchema = z.object({
+const playNotificationSchema = z.object({
   packageName: z.string(),
   oneTimeProductNotification: z.object({ purchaseToken: z.string(), sku: z.string() }).optional(),
   voidedPurchaseNotification: z.object({ purchaseToken: z.string() }).optional(),
@@ -21,7 +21,10 @@ const hintSchema = z.object({
 export function googleVerifier(settings: GoogleSettings): StoreVerifier {
   const keys = createRemoteJWKSet(new URL(settings.keysUrl));
 
-  async function hintIn({ body, authorization = '' }: StoreNotification): Promise<z.infer<typeof hintSchema>> {
+  async function verifyPush({
+    body,
+    authorization = '',
+  }: StoreNotification): Promise<z.infer<typeof playNotificationSchema>> {
     const { payload } = await jwtVerify(authorization.replace(/^Bearer /, ''), keys, {
       algorithms: ['RS256'],
       issuer: ['https://accounts.google.com', 'accounts.google.com'],
@@ -30,7 +33,9 @@ export function googleVerifier(settings: GoogleSettings): StoreVerifier {
     });
     if (payload.email !== settings.pushAccount || payload.email_verified !== true)
       throw new Error('The push was signed for another account.');
-    return hintSchema.parse(JSON.parse(Buffer.from(pushSchema.parse(body).message.data, 'base64').toString()));
+    return playNotificationSchema.parse(
+      JSON.parse(Buffer.from(pushSchema.parse(body).message.data, 'base64').toString()),
+    );
   }
 
   return {
@@ -38,11 +43,11 @@ export function googleVerifier(settings: GoogleSettings): StoreVerifier {
     recentRefunds: () => fetchVoided(settings),
 
     // A notification is only a hint of what to ask the API.
-    async hear(notification, productOf) {
-      const hint = await orUnverified(() => hintIn(notification));
-      const { oneTimeProductNotification: changed, voidedPurchaseNotification: voided } = hint;
+    async verifyNotification(notification, productOf) {
+      const message = await orUnverified(() => verifyPush(notification));
+      const { oneTimeProductNotification: changed, voidedPurchaseNotification: voided } = message;
       const token = (changed ?? voided)?.purchaseToken;
-      if (hint.packageName !== settings.packageName || !token) return [];
+      if (message.packageName !== settings.packageName || !token) return [];
 
       const refunds = voided ? (await fetchVoided(settings)).filter(({ storeTxId }) => storeTxId === token) : [];
       if (refunds.length > 0) return refunds;

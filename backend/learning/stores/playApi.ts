@@ -1,7 +1,7 @@
 import type { GoogleAuth } from 'google-auth-library';
 import { z } from 'zod';
 import { FINAL_REFUND } from '@/core/learning/paymentStatus';
-import { UnverifiedError, type StoreReport } from './verifier';
+import { UnverifiedError, type VerifiedPayment } from './verifier';
 
 export interface PlayApiSettings {
   packageName: string;
@@ -29,7 +29,7 @@ const voidedSchema = z.object({
   tokenPagination: z.object({ nextPageToken: z.string().optional() }).optional(),
 });
 
-async function askPlay(
+async function callPlayApi(
   { apiUrl, packageName, credentials }: PlayApiSettings,
   path: string,
   method = 'GET',
@@ -41,22 +41,26 @@ async function askPlay(
   });
 }
 
-function succeeded(response: Response): Response {
+function requireOk(response: Response): Response {
   if (!response.ok) throw new Error(`Google Play answered ${response.status}.`);
   return response;
 }
 
-export async function fetchPurchase(settings: PlayApiSettings, productId: string, token: string): Promise<StoreReport> {
+export async function fetchPurchase(
+  settings: PlayApiSettings,
+  productId: string,
+  token: string,
+): Promise<VerifiedPayment> {
   // The token goes into an address, and is also the transaction's id, so it must have only one spelling.
   if (!/^\w[\w.-]*$/.test(token)) throw new UnverifiedError('This is not a purchase token.');
   const path = `products/${encodeURIComponent(productId)}/tokens/${token}`;
-  const response = await askPlay(settings, path);
+  const response = await callPlayApi(settings, path);
   if (UNKNOWN_TOKEN_STATUSES.includes(response.status))
     throw new UnverifiedError('Google Play knows no such purchase.');
 
-  const purchase = purchaseSchema.parse(await succeeded(response).json());
+  const purchase = purchaseSchema.parse(await requireOk(response).json());
   const isBought = purchase.purchaseState === BOUGHT;
-  const acknowledge = (): Promise<Response> => askPlay(settings, `${path}:acknowledge`, 'POST').then(succeeded);
+  const acknowledge = (): Promise<Response> => callPlayApi(settings, `${path}:acknowledge`, 'POST').then(requireOk);
   return {
     storeTxId: token,
     paidAtMs: isBought ? purchase.purchaseTimeMillis : null,
@@ -72,12 +76,12 @@ export async function fetchPurchase(settings: PlayApiSettings, productId: string
 }
 
 /** The last 30 days' refunds and chargebacks, which is as far as Google reaches. */
-export async function fetchVoided(settings: PlayApiSettings, pageToken?: string): Promise<StoreReport[]> {
-  const response = await askPlay(
+export async function fetchVoided(settings: PlayApiSettings, pageToken?: string): Promise<VerifiedPayment[]> {
+  const response = await callPlayApi(
     settings,
     `voidedpurchases${pageToken ? `?token=${encodeURIComponent(pageToken)}` : ''}`,
   );
-  const { voidedPurchases, tokenPagination } = voidedSchema.parse(await succeeded(response).json());
+  const { voidedPurchases, tokenPagination } = voidedSchema.parse(await requireOk(response).json());
   const next = tokenPagination?.nextPageToken;
   return [
     ...voidedPurchases.map(({ purchaseToken }) => ({

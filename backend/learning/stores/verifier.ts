@@ -10,7 +10,7 @@ export interface Sale {
 }
 
 /** What a store vouches for about one of its transactions. */
-export interface StoreReport extends PaymentStatus {
+export interface VerifiedPayment extends PaymentStatus {
   storeTxId: string;
   /** Null when the store names the transaction and no more. */
   sale: Sale | null;
@@ -27,14 +27,14 @@ export interface StoreNotification {
 export class UnverifiedError extends Error {}
 
 export interface StoreVerifier {
-  verify(receipt: Omit<Receipt, 'store'>): Promise<StoreReport>;
+  verify(receipt: Omit<Receipt, 'store'>): Promise<VerifiedPayment>;
   /** `productOf` tells what a transaction bought, if the server has seen it. */
-  hear(
+  verifyNotification(
     notification: StoreNotification,
     productOf: (storeTxId: string) => Promise<string | undefined>,
-  ): Promise<StoreReport[]>;
+  ): Promise<VerifiedPayment[]>;
   /** For a store that can be asked. Its transaction ids then serve as proofs. */
-  recentRefunds?(): Promise<StoreReport[]>;
+  recentRefunds?(): Promise<VerifiedPayment[]>;
 }
 
 /** By name. A store that is not set up is absent. */

@@ -13,7 +13,7 @@ import { bindQuery } from '@/core/common/documents/queryShape';
 import { batchesOf, queryOf } from '../../common/queries';
 
 /** Every fund that a user had traded by a rev of their ledger. */
-export interface Traded {
+export interface TradedFunds {
   codes: string[];
   rev: number;
 }
@@ -24,7 +24,7 @@ type TradeDoc = ItemDoc<LedgerTrade, Timestamp>;
 const MAX_TRADED_FUNDS = 500;
 
 /** Reads only the trades written since, so that a ledger of 10,000 costs one read on a quiet day. */
-export async function tradedSince(db: Firestore, uid: string, before: Traded): Promise<Traded> {
+export async function tradedSince(db: Firestore, uid: string, before: TradedFunds): Promise<TradedFunds> {
   const codes = new Set(before.codes);
   let { rev } = before;
   for await (const docs of batchesOf(queryOf(db, bindQuery(ledgerQueries.trades, { rev }, paths.user(uid))))) {
@@ -38,8 +38,8 @@ export async function tradedSince(db: Firestore, uid: string, before: Traded): P
 }
 
 export async function heldAfter(db: Firestore, uid: string, market: FundMarket, day: EpochDay): Promise<boolean> {
-  const asked = bindQuery(ledgerQueries.tradesInFund, { fundCode: market.fund.code }, paths.user(uid));
-  const { docs } = await queryOf(db, asked).get();
+  const boundQuery = bindQuery(ledgerQueries.tradesInFund, { fundCode: market.fund.code }, paths.user(uid));
+  const { docs } = await queryOf(db, boundQuery).get();
   const trades = liveItems(docs.map((doc) => fromItemDoc(COLLECTIONS.trades, doc.data() as TradeDoc)));
   return replayAccounts(trades, market).some((position) => unitsAtCloseE2(position, day) > 0);
 }

@@ -21,17 +21,17 @@ import { readDoc } from '../../common/documents';
 import { deliver } from '../notices/deliver';
 import { batchesOf, queryOf } from '../../common/queries';
 import type { Server } from '../../common/server';
-import { heldAfter, tradedSince, type Traded } from './holdings';
+import { heldAfter, tradedSince, type TradedFunds } from './holdings';
 import { openMarket, type StoredMarket } from '../../common/storedMarket';
 
 /** `users/{uid}/alertMarks/mine` holds it as JSON: what the last run saw for this user. */
-interface Memory {
-  traded: Traded;
+interface LastRun {
+  traded: TradedFunds;
   marks: ConditionStates;
 }
 
-const NO_MEMORY: Memory = { traded: { codes: [], rev: 0 }, marks: {} };
-const USERS_AT_ONCE = 20;
+const NO_LAST_RUN: LastRun = { traded: { codes: [], rev: 0 }, marks: {} };
+const PARALLEL_USERS = 20;
 
 async function conditionsFor(
   subscriptions: AlertSubscriptions,
@@ -64,24 +64,29 @@ export async function alertUser({ db, clock }: Server, uid: string, market: Stor
     readDoc<{ packed: string }>(db, alertPaths.marks(uid)),
   ]);
   if (!subscriptions) return;
-  const before = { ...NO_MEMORY, ...(JSON.parse(stored?.packed ?? '{}') as Partial<Memory>) };
+  const before = { ...NO_LAST_RUN, ...(JSON.parse(stored?.packed ?? '{}') as Partial<LastRun>) };
   const [today, watched] = [shanghaiDay(clock()), watchlist?.codes ?? []];
   const traded =
     subscriptions.managers || subscriptions.dividends ? await tradedSince(db, uid, before.traded) : before.traded;
   const codes = [...new Set([...watched, ...traded.codes])];
-  const { news, marks } = alertsOf(await conditionsFor(subscriptions, codes, market, today), before.marks);
+  const { alerts, states } = alertsOf(await conditionsFor(subscriptions, codes, market, today), before.marks);
 
-  async function concernsUser(item: AlertPayload): Promise<boolean> {
-    if (!('fundCode' in item) || watched.includes(item.fundCode)) return true;
-    const fund = await market.fundMarket(item.fundCode);
+  async function concernsUser(alert: AlertPayload): Promise<boolean> {
+    if (!('fundCode' in alert) || watched.includes(alert.fundCode)) return true;
+    const fund = await market.fundMarket(alert.fundCode);
     if (!fund) return false;
-    return heldAfter(db, uid, fund, item.about === 'dividend' ? lastOrderDayBefore(fund, epochDay(item.date)) : today);
+    return heldAfter(
+      db,
+      uid,
+      fund,
+      alert.about === 'dividend' ? lastOrderDayBefore(fund, epochDay(alert.date)) : today,
+    );
   }
-  for (const item of news)
-    if (await concernsUser(item))
-      await deliver(db, [uid], { id: alertId(item, isoDate(today)), news: item, fromId: null });
+  for (const alert of alerts)
+    if (await concernsUser(alert))
+      await deliver(db, [uid], { id: alertId(alert, isoDate(today)), news: alert, fromId: null });
 
-  const packed = JSON.stringify({ traded, marks } satisfies Memory);
+  const packed = JSON.stringify({ traded, marks: states } satisfies LastRun);
   if (packed === stored?.packed) return;
   // A run that is late must leave nothing behind a deleted account.
   await db.runTransaction(async (transaction) => {
@@ -93,12 +98,12 @@ export async function alertUser({ db, clock }: Server, uid: string, market: Stor
 /** Looks at the market for everyone who has asked. One user's failure holds up no other, and then fails the run. */
 export async function sendAlerts(server: Server): Promise<void> {
   const market = await openMarket(server.db);
-  const failures: unknown[] = [];
+  const errors: unknown[] = [];
   for await (const docs of batchesOf(queryOf(server.db, bindQuery(ledgerQueries.alertWishes, {})))) {
     const uids = docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []);
-    await pMap(uids, (uid) => alertUser(server, uid, market).catch((error: unknown) => failures.push(error)), {
-      concurrency: USERS_AT_ONCE,
+    await pMap(uids, (uid) => alertUser(server, uid, market).catch((error: unknown) => errors.push(error)), {
+      concurrency: PARALLEL_USERS,
     });
   }
-  if (failures.length > 0) throw new Error(`Alerts failed for ${failures.length} users`, { cause: failures[0] });
+  if (errors.length > 0) throw new Error(`Alerts failed for ${errors.length} users`, { cause: errors[0] });
 }

@@ -11,19 +11,19 @@ const INBOXES_PER_COMMIT = 200;
 const PARALLEL_COMMITS = 4;
 
 /** A transaction, so that an account which closes meanwhile is either seen closed or has the notice erased. */
-function deliverTogether(db: Firestore, uids: readonly string[], delivery: NewNotice): Promise<void> {
+function deliverBatch(db: Firestore, uids: readonly string[], delivery: NewNotice): Promise<void> {
   const notice: Notice<FieldValue> = { ...delivery, isRead: false, at: FieldValue.serverTimestamp() };
-  const wanted = [
+  const pathsToRead = [
     ...uids.map((uid) => noticePath(uid, delivery.id)),
     ...uids.map(paths.user),
     ...(delivery.fromId === null ? [] : [paths.user(delivery.fromId)]),
   ];
   return db.runTransaction(async (transaction) => {
-    const found = await transaction.getAll(...wanted.map((path) => db.doc(path)), { fieldMask: ['deleted'] });
-    const [held, readers, senders = []] = chunksOf(found, uids.length);
+    const snapshots = await transaction.getAll(...pathsToRead.map((path) => db.doc(path)), { fieldMask: ['deleted'] });
+    const [existingNotices, recipients, senders = []] = chunksOf(snapshots, uids.length);
     if (!senders.every((sender) => isOpenAccount(sender.data()))) return;
-    held.forEach(({ exists, ref }, place) => {
-      if (!exists && isOpenAccount(readers[place].data())) transaction.create(ref, notice);
+    existingNotices.forEach(({ exists, ref }, index) => {
+      if (!exists && isOpenAccount(recipients[index].data())) transaction.create(ref, notice);
     });
   });
 }
@@ -31,5 +31,5 @@ function deliverTogether(db: Firestore, uids: readonly string[], delivery: NewNo
 /** Puts a notice in these users' inboxes, once each however often it is called. A closed account gets and sends none. */
 export async function deliver(db: Firestore, uids: readonly string[], delivery: NewNotice): Promise<void> {
   const groups = chunksOf([...new Set(uids)], INBOXES_PER_COMMIT);
-  await pMap(groups, (group) => deliverTogether(db, group, delivery), { concurrency: PARALLEL_COMMITS });
+  await pMap(groups, (group) => deliverBatch(db, group, delivery), { concurrency: PARALLEL_COMMITS });
 }

@@ -10,7 +10,7 @@ import { Choice } from '@/components/ui/forms/Choice';
 import { Prompt } from '@/components/ui/Prompt';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { CircleCard } from './CircleCard';
-import { FeedState, postRows } from '../posts/FeedState';
+import { FeedPlaceholder, postRows } from '../posts/FeedState';
 import { DeletedContent } from '../posts/DeletedContent';
 
 export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circle | null> }): ReactElement {
@@ -35,9 +35,9 @@ export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circ
             value={order}
             onChange={setOrder}
           />
-          <FeedState feed={feed}>
-            <Prompt picture="edit-3" title={t('circle.quiet.title')} body={t('circle.quiet.body')} />
-          </FeedState>
+          <FeedPlaceholder feed={feed}>
+            <Prompt picture="edit-3" title={t('circle.empty.title')} body={t('circle.empty.body')} />
+          </FeedPlaceholder>
         </>
       )}
     </DataFrame>

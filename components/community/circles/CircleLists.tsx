@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { MAX_JOINED } from '@/core/community/circle';
+import { MAX_JOINED_CIRCLES } from '@/core/community/circle';
 import { useCircleLists, useCircleSearch } from '@/hooks/community/useCircles';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { PagedList } from '@/components/frame/PagedList';
@@ -13,11 +13,11 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { CircleRow } from './CircleRow';
 
-const JOINED_AT_FIRST = 8;
+const INITIAL_JOINED_COUNT = 8;
 
 export function CircleLists({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const [maxJoined, setMostJoined] = useState(JOINED_AT_FIRST);
+  const [maxJoined, setMaxJoined] = useState(INITIAL_JOINED_COUNT);
   return (
     <DataFrame
       source={useCircleLists(maxJoined)}
@@ -34,7 +34,7 @@ export function CircleLists({ children }: { children: ReactNode }): ReactElement
                   <Button
                     look="plain"
                     label={t('circle.allMine', { count: joinedCount })}
-                    onPress={() => setMostJoined(MAX_JOINED)}
+                    onPress={() => setMaxJoined(MAX_JOINED_CIRCLES)}
                   />
                 )}
               </SectionTitle>

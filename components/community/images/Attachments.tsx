@@ -22,9 +22,11 @@ interface AttachmentsProps {
   attacher: PhotoAttacher;
 }
 
-function DraftPhoto({ id, place, onRemove }: { id: string; place: number; onRemove: () => void }): ReactElement {
+function DraftPhoto({ id, number, onRemove }: { id: string; number: number; onRemove: () => void }): ReactElement {
   const { t } = useTranslation();
-  return <Thumbnail isRemovable jpeg={useDraftThumbnail(id)} label={t('photo.remove', { place })} onPress={onRemove} />;
+  return (
+    <Thumbnail isRemovable jpeg={useDraftThumbnail(id)} label={t('photo.remove', { number })} onPress={onRemove} />
+  );
 }
 
 export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: AttachmentsProps): ReactElement {
@@ -40,7 +42,7 @@ export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: A
       <PillRow>
         <Pill
           icon="image"
-          label={t('composer.photos', { count: photoIds.length, most: MAX_PHOTOS })}
+          label={t('composer.photos', { count: photoIds.length, max: MAX_PHOTOS })}
           spoken={t('composer.addPhotos')}
           onPress={() => (photoIds.length < MAX_PHOTOS ? attacher.pick() : toast(t('composer.maxPhotos'), 'error'))}
         />
@@ -56,8 +58,8 @@ export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: A
       <PostTags tags={tags} onRemove={(tag) => setTags(tags.filter((each) => each !== tag))} />
       {photoIds.length > 0 && (
         <ThumbnailGrid>
-          {photoIds.map((id, place) => (
-            <DraftPhoto key={id} id={id} place={place + 1} onRemove={() => detach.run(id)} />
+          {photoIds.map((id, index) => (
+            <DraftPhoto key={id} id={id} number={index + 1} onRemove={() => detach.run(id)} />
           ))}
         </ThumbnailGrid>
       )}

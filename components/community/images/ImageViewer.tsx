@@ -15,17 +15,17 @@ import { ZoomableImage } from './ZoomableImage';
 
 interface ImageViewerProps {
   paths: string[];
-  place: number;
-  onMove: (place: number) => void;
+  index: number;
+  onMove: (index: number) => void;
   onClose: () => void;
 }
 
-export function ImageViewer({ paths, place, onMove, onClose }: ImageViewerProps): ReactElement {
+export function ImageViewer({ paths, index, onMove, onClose }: ImageViewerProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const source = useImageDoc<ImageDoc>(paths[place]);
-  const title = t('photo.place', { place: place + 1, total: paths.length });
-  const turn = (by: number): void => onMove((place + by + paths.length) % paths.length);
+  const source = useImageDoc<ImageDoc>(paths[index]);
+  const title = t('photo.place', { number: index + 1, total: paths.length });
+  const step = (by: number): void => onMove((index + by + paths.length) % paths.length);
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView
@@ -38,7 +38,7 @@ export function ImageViewer({ paths, place, onMove, onClose }: ImageViewerProps)
           <IconButton icon="x" label={t('common.close')} onPress={onClose} />
         </View>
         {source.data ? (
-          <ZoomableImage key={place} uri={jpegUri(source.data.jpeg)} label={title} onSwipe={turn} />
+          <ZoomableImage key={index} uri={jpegUri(source.data.jpeg)} label={title} onSwipe={step} />
         ) : (
           <View style={styles.waiting}>
             <DataPlaceholder source={source} skeleton={['chart']} />
@@ -46,8 +46,8 @@ export function ImageViewer({ paths, place, onMove, onClose }: ImageViewerProps)
         )}
         {paths.length > 1 && (
           <View style={styles.bar}>
-            <IconButton icon="chevron-left" label={t('photo.previous')} onPress={() => turn(-1)} />
-            <IconButton icon="chevron-right" label={t('photo.next')} onPress={() => turn(1)} />
+            <IconButton icon="chevron-left" label={t('photo.previous')} onPress={() => step(-1)} />
+            <IconButton icon="chevron-right" label={t('photo.next')} onPress={() => step(1)} />
           </View>
         )}
       </GestureHandlerRootView>

@@ -12,16 +12,16 @@ export function PostImages({ post: { id, imageUrls } }: { post: Pick<Post<never>
   const [viewed, setViewed] = useState<number | null>(null);
   return (
     <ThumbnailGrid>
-      {imageUrls.map((path, place) => (
+      {imageUrls.map((path, index) => (
         <Thumbnail
           key={path}
-          jpeg={jpegs?.[place]}
-          label={t('photo.place', { place: place + 1, total: imageUrls.length })}
-          onPress={() => setViewed(place)}
+          jpeg={jpegs?.[index]}
+          label={t('photo.place', { number: index + 1, total: imageUrls.length })}
+          onPress={() => setViewed(index)}
         />
       ))}
       {viewed !== null && (
-        <ImageViewer paths={imageUrls} place={viewed} onMove={setViewed} onClose={() => setViewed(null)} />
+        <ImageViewer paths={imageUrls} index={viewed} onMove={setViewed} onClose={() => setViewed(null)} />
       )}
     </ThumbnailGrid>
   );

@@ -11,7 +11,7 @@ export function BanSheet({ userId, onClose }: { userId: string; onClose: () => v
   const { t } = useTranslation();
   const [length, setLength] = useState<BanLength>('week');
   return (
-    <ReasonSheet order={{ action: 'ban', userId, length }} onClose={onClose}>
+    <ReasonSheet command={{ action: 'ban', userId, length }} onClose={onClose}>
       <Text tone="supporting">{t('staff.bans.effect', { name: usePerson(userId).data?.displayName ?? '' })}</Text>
       <ChoiceField
         look="wrapped"

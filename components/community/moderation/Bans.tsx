@@ -13,7 +13,7 @@ import { useModerationCommand } from './useModerationCommand';
 
 export function Bans(): ReactElement {
   const { t } = useTranslation();
-  const order = useModerationCommand();
+  const moderation = useModerationCommand();
   const nowMs = useNow();
   return (
     <PagedList
@@ -22,7 +22,7 @@ export function Bans(): ReactElement {
       render={({ userId, until, reason }) => (
         <Card>
           <Byline uid={userId}>
-            <Pill label={t('staff.action.unban')} onPress={() => order.run({ action: 'unban', userId })} />
+            <Pill label={t('staff.action.unban')} onPress={() => moderation.run({ action: 'unban', userId })} />
           </Byline>
           <TagRow>
             <Tag tone="danger" label={banText(t, until, nowMs)} />

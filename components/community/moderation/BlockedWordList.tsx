@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WORD_MAX_LENGTH } from '@/core/community/words';
+import { MAX_WORD_LENGTH } from '@/core/community/words';
 import { useBlockedWords } from '@/hooks/community/useModeration';
 import { useUndatedData } from '@/hooks/common/useScreenData';
 import { DataFrame } from '@/components/frame/DataFrame';
@@ -26,7 +26,7 @@ export function BlockedWordList(): ReactElement {
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={add}
-            maxLength={WORD_MAX_LENGTH}
+            maxLength={MAX_WORD_LENGTH}
             autoCapitalize="none"
           />
           <SubmitButton

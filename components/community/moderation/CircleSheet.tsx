@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CIRCLE_ABOUT_MAX_LENGTH, CIRCLE_NAME_MAX_LENGTH, fundCodeOfCircle, type Topic } from '@/core/community/circle';
+import { MAX_CIRCLE_ABOUT_LENGTH, MAX_CIRCLE_NAME_LENGTH, fundCodeOfCircle, type Topic } from '@/core/community/circle';
 import { Sheet } from '@/components/onDemand';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { TextField } from '@/components/ui/forms/Input';
@@ -20,7 +20,7 @@ export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () =>
           label={t('staff.circles.name')}
           value={name}
           onChangeText={(typed) => change({ name: typed })}
-          maxLength={CIRCLE_NAME_MAX_LENGTH}
+          maxLength={MAX_CIRCLE_NAME_LENGTH}
         />
       )}
       <TextField
@@ -28,7 +28,7 @@ export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () =>
         label={t('staff.circles.about')}
         value={about}
         onChangeText={(typed) => change({ about: typed })}
-        maxLength={CIRCLE_ABOUT_MAX_LENGTH}
+        maxLength={MAX_CIRCLE_ABOUT_LENGTH}
       />
       <CheckRow label={t('staff.circles.close')} isChecked={isClosed} onChange={(isOn) => change({ isClosed: isOn })} />
       <SubmitButton

@@ -16,14 +16,14 @@ import { Text } from '@/components/ui/Text';
 
 const TONES = { failed: 'danger', skipped: 'warning', held: 'warning', loaded: 'supporting' } as const;
 const HEALTH_TONES = { failing: 'danger', delayed: 'warning', working: 'good' } as const;
-const ERRORS_AT_FIRST = 3;
-const ERRORS_A_TAP = 30;
+const INITIAL_ERROR_COUNT = 3;
+const ERRORS_PER_PAGE = 30;
 
 const keyOf = ({ job, atMs }: ImportReport): string => `${job}-${atMs}`;
 
 function ReportCard({ report: { job, atMs, counts, problems } }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(ERRORS_AT_FIRST);
+  const [shown, setShown] = useState(INITIAL_ERROR_COUNT);
   return (
     <Card>
       <Text kind="row">{`${t(`staff.feed.job.${job}`)} · ${shanghaiDateTime(atMs)}`}</Text>
@@ -36,8 +36,8 @@ function ReportCard({ report: { job, atMs, counts, problems } }: { report: Impor
           />
         ))}
       </TagRow>
-      {problems.slice(0, shown).map(({ file, line, outcome, reason }, place) => (
-        <View key={place}>
+      {problems.slice(0, shown).map(({ file, line, outcome, reason }, index) => (
+        <View key={index}>
           <Text kind="tag" tone={TONES[outcome]}>
             {line === null ? file : t('staff.feed.atLine', { file, line })}
           </Text>
@@ -47,7 +47,7 @@ function ReportCard({ report: { job, atMs, counts, problems } }: { report: Impor
         </View>
       ))}
       {problems.length > shown && (
-        <Button look="plain" label={t('staff.feed.more')} onPress={() => setShown(shown + ERRORS_A_TAP)} />
+        <Button look="plain" label={t('staff.feed.more')} onPress={() => setShown(shown + ERRORS_PER_PAGE)} />
       )}
     </Card>
   );

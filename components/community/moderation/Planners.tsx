@@ -11,12 +11,12 @@ import { useModerationCommand } from './useModerationCommand';
 
 interface PlannersProps {
   /** For an order that needs a reason. */
-  onAsk: (order: CommandWithoutReason) => void;
+  onNeedsReason: (command: CommandWithoutReason) => void;
 }
 
-export function Applications({ onAsk }: PlannersProps): ReactElement {
+export function Applications({ onNeedsReason }: PlannersProps): ReactElement {
   const { t } = useTranslation();
-  const order = useModerationCommand();
+  const moderation = useModerationCommand();
   return (
     <PagedList
       list={useApplications()}
@@ -30,12 +30,12 @@ export function Applications({ onAsk }: PlannersProps): ReactElement {
               isOn
               icon="check"
               label={t('staff.action.approvePlanner')}
-              onPress={() => order.run({ action: 'approvePlanner', userId })}
+              onPress={() => moderation.run({ action: 'approvePlanner', userId })}
             />
             <Pill
               icon="x"
               label={t('staff.action.declinePlanner')}
-              onPress={() => onAsk({ action: 'declinePlanner', userId })}
+              onPress={() => onNeedsReason({ action: 'declinePlanner', userId })}
             />
           </PillRow>
         </Card>
@@ -45,7 +45,7 @@ export function Applications({ onAsk }: PlannersProps): ReactElement {
   );
 }
 
-export function ApprovedPlanners({ onAsk }: PlannersProps): ReactElement {
+export function ApprovedPlanners({ onNeedsReason }: PlannersProps): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
@@ -56,7 +56,7 @@ export function ApprovedPlanners({ onAsk }: PlannersProps): ReactElement {
           <Byline uid={id}>
             <Pill
               label={t('staff.action.revokePlanner')}
-              onPress={() => onAsk({ action: 'revokePlanner', userId: id })}
+              onPress={() => onNeedsReason({ action: 'revokePlanner', userId: id })}
             />
           </Byline>
         </Card>

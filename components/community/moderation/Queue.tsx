@@ -22,7 +22,7 @@ export function Queue({ state }: Pick<Review<never>, 'state'>): ReactElement {
         empty={{ picture: 'check-circle', title: t(`staff.queue.none.${state}`), body: t('staff.queue.advice') }}
       />
       {hiding !== null && (
-        <ReasonSheet order={{ action: 'hide', targetPath: hiding }} onClose={() => setHiding(null)} />
+        <ReasonSheet command={{ action: 'hide', targetPath: hiding }} onClose={() => setHiding(null)} />
       )}
       {banning !== null && <BanSheet userId={banning} onClose={() => setBanning(null)} />}
     </>

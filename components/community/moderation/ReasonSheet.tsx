@@ -1,28 +1,28 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CommandOf } from '@/core/community/moderation';
-import { NOTE_MAX_LENGTH } from '@/core/community/report';
+import { MAX_REPORT_NOTE_LENGTH } from '@/core/community/report';
 import { Sheet } from '@/components/onDemand';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { useModerationCommand } from './useModerationCommand';
 
-type Unreasoned<Each> = Each extends unknown ? Omit<Each, 'reason'> : never;
+type WithoutReason<Each> = Each extends unknown ? Omit<Each, 'reason'> : never;
 
-export type CommandWithoutReason = Unreasoned<CommandOf<'reason'>>;
+export type CommandWithoutReason = WithoutReason<CommandOf<'reason'>>;
 
 interface ReasonSheetProps {
-  order: CommandWithoutReason;
+  command: CommandWithoutReason;
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** Asks a moderator why, and then gives the order. */
-export function ReasonSheet({ order, onClose, children }: ReasonSheetProps): ReactElement {
+export function ReasonSheet({ command, onClose, children }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
   const { run, isBusy, errorText } = useModerationCommand(onClose);
-  const title = t(`staff.action.${order.action}`);
+  const title = t(`staff.action.${command.action}`);
   return (
     <Sheet title={title} onClose={onClose}>
       {children}
@@ -32,7 +32,7 @@ export function ReasonSheet({ order, onClose, children }: ReasonSheetProps): Rea
         hint={t('staff.reasonHint')}
         value={reason}
         onChangeText={setReason}
-        maxLength={NOTE_MAX_LENGTH}
+        maxLength={MAX_REPORT_NOTE_LENGTH}
       />
       <SubmitButton
         look="danger"
@@ -40,7 +40,7 @@ export function ReasonSheet({ order, onClose, children }: ReasonSheetProps): Rea
         error={errorText}
         isDisabled={reason.trim() === ''}
         isBusy={isBusy}
-        onPress={() => run({ ...order, reason })}
+        onPress={() => run({ ...command, reason })}
       />
     </Sheet>
   );

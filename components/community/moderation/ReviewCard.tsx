@@ -32,14 +32,14 @@ export function ReviewCard({
 }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { data: target, isLoading } = usePrivateDoc<Reported>(() => targetPath);
-  const order = useModerationCommand();
+  const moderation = useModerationCommand();
   if (!target)
     return isLoading ? <Skeleton skeleton={['card']} /> : <Notice tone="warning" text={t('staff.queue.unread')} />;
 
   const [kind, authorId, postId] = [kindAt(targetPath) ?? 'post', authorIdOf(target), postIdAt(targetPath)];
   const { id, text = target.bio, imageUrls = [], tags = [], status, hiddenReason } = target;
-  const keeping = status === 'hidden' ? 'restore' : 'dismiss';
-  const grounds = complaints.map(({ reason, note }) =>
+  const keepAction = status === 'hidden' ? 'restore' : 'dismiss';
+  const reasons = complaints.map(({ reason, note }) =>
     [t(`report.reason.${reason}`), note].filter(Boolean).join(' · '),
   );
   return (
@@ -53,14 +53,14 @@ export function ReviewCard({
       {!!text && <Text selectable>{text}</Text>}
       {imageUrls.length > 0 && <PostImages key={id} post={{ id, imageUrls }} />}
       <PostTags tags={tags} />
-      {grounds.length > 0 && <Notice tone="warning" text={[...new Set(grounds)].join('\n')} />}
+      {reasons.length > 0 && <Notice tone="warning" text={[...new Set(reasons)].join('\n')} />}
       {!!hiddenReason && <Notice tone="information" text={t('writing.reason', { reason: hiddenReason })} />}
       <PillRow>
         <Pill
           isOn
           icon="check"
-          label={t(`staff.action.${keeping}`)}
-          onPress={() => order.run({ action: keeping, targetPath })}
+          label={t(`staff.action.${keepAction}`)}
+          onPress={() => moderation.run({ action: keepAction, targetPath })}
         />
         {kind !== 'user' && state === 'open' && (
           <Pill

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberScreen } from '@/components/user/account/MemberScreen';
+import { SignedInOnly } from '@/components/user/account/SignedInOnly';
 import { BackHeader } from '@/components/frame/Headers';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
 
@@ -9,10 +9,10 @@ import { ErrorScreen } from '@/components/shell/ErrorScreen';
 export function StaffOnly({ children }: { children: ReactElement }): ReactElement {
   const { t } = useTranslation();
   return (
-    <MemberScreen header={<BackHeader title={t('staff.title')} parent="/me" />}>
+    <SignedInOnly header={<BackHeader title={t('staff.title')} parent="/me" />}>
       {(_, me) =>
-        me.role === 'moderator' ? children : <ErrorScreen cause="staffOnly" onWayOut={() => router.dismissTo('/')} />
+        me.role === 'moderator' ? children : <ErrorScreen cause="staffOnly" onAction={() => router.dismissTo('/')} />
       }
-    </MemberScreen>
+    </SignedInOnly>
   );
 }

@@ -14,18 +14,18 @@ export const STAFF_ICONS = {
 } as const;
 
 interface StaffScreenProps {
-  desk: keyof typeof STAFF_ICONS;
+  section: keyof typeof STAFF_ICONS;
   /** Stays under the title. */
   switcher?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function StaffScreen({ desk, switcher, footer, children }: StaffScreenProps): ReactElement {
+export function StaffScreen({ section, switcher, footer, children }: StaffScreenProps): ReactElement {
   const { t } = useTranslation();
   const header = (
     <>
-      <BackHeader title={t(`staff.${desk}.title`)} parent="/moderation" />
+      <BackHeader title={t(`staff.${section}.title`)} parent="/moderation" />
       {switcher}
     </>
   );

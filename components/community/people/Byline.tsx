@@ -24,20 +24,20 @@ export function Byline({ uid, atMs, detail, children }: BylineProps): ReactEleme
   const { t } = useTranslation();
   const person = usePerson(uid).data;
   const nowMs = useNow();
-  const small = [atMs !== undefined && agoText(t, atMs, nowMs), detail].filter(Boolean).join(' · ');
-  const who = (
+  const subtitle = [atMs !== undefined && agoText(t, atMs, nowMs), detail].filter(Boolean).join(' · ');
+  const author = (
     <>
       <Avatar person={person} />
       <View style={styles.words}>
-        <View style={styles.naming}>
+        <View style={styles.nameLine}>
           <Text kind="label" tone={person ? 'main' : 'supporting'} numberOfLines={1} style={styles.name}>
             {person === null ? t('person.deleted') : (person?.displayName ?? '…')}
           </Text>
           {person && <RoleBadge of={person.role} />}
         </View>
-        {small !== '' && (
+        {subtitle !== '' && (
           <Text kind="fine" tone="faint" numberOfLines={2}>
-            {small}
+            {subtitle}
           </Text>
         )}
       </View>
@@ -46,11 +46,11 @@ export function Byline({ uid, atMs, detail, children }: BylineProps): ReactEleme
   return (
     <View style={styles.line}>
       {person ? (
-        <Touchable onPress={() => openPerson(uid)} style={styles.who}>
-          {who}
+        <Touchable onPress={() => openPerson(uid)} style={styles.author}>
+          {author}
         </Touchable>
       ) : (
-        <View style={styles.who}>{who}</View>
+        <View style={styles.author}>{author}</View>
       )}
       {children}
     </View>
@@ -59,8 +59,8 @@ export function Byline({ uid, atMs, detail, children }: BylineProps): ReactEleme
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s, flexShrink: 1 },
-  who: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.target },
+  author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.target },
   words: { flex: 1, gap: space.hair },
-  naming: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   name: { flexShrink: 1 },
 });

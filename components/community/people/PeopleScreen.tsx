@@ -16,12 +16,12 @@ interface PeopleScreenProps {
   kind: 'followers' | 'following' | 'blocked';
   uids: Loaded<Paged<string> | string[] | undefined>;
   /** Takes someone off the list. */
-  removal?: { label: string; act: (account: Account, uid: string) => Promise<void> };
+  removal?: { label: string; write: (account: Account, uid: string) => Promise<void> };
 }
 
 export function PeopleScreen({ kind, uids, removal }: PeopleScreenProps): ReactElement {
   const { t } = useTranslation();
-  const remove = useWrite(async (account, uid: string) => removal?.act(account, uid), { canOverlap: true });
+  const remove = useWrite(async (account, uid: string) => removal?.write(account, uid), { canOverlap: true });
   return (
     <Screen header={<BackHeader title={t(`person.${kind}.title`)} parent="/me" />}>
       <PagedList

@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/common/useNow';
 import { usePostsOf } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { ContentMenu } from '../ContentMenu';
-import { FeedState, postRows } from '../posts/FeedState';
+import { FeedPlaceholder, postRows } from '../posts/FeedState';
 import { DeletedContent } from '../posts/DeletedContent';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { useModerationCommand } from '../moderation/useModerationCommand';
@@ -42,9 +42,9 @@ export function Profile({ uid, isMe, source }: ProfileProps): ReactElement {
           {isBlocked ? (
             <Notice tone="information" text={t('person.isBlocked')} />
           ) : (
-            <FeedState feed={feed}>
+            <FeedPlaceholder feed={feed}>
               <Text tone="supporting">{t('person.noPosts')}</Text>
-            </FeedState>
+            </FeedPlaceholder>
           )}
         </>
       )}
@@ -54,8 +54,8 @@ export function Profile({ uid, isMe, source }: ProfileProps): ReactElement {
 
 export function PersonMenu({ person: { id, bannedUntil } }: { person: User<number> }): ReactElement {
   const { t } = useTranslation();
-  const order = useModerationCommand();
-  const unban = (): void => order.run({ action: 'unban', userId: id });
+  const moderation = useModerationCommand();
+  const unban = (): void => moderation.run({ action: 'unban', userId: id });
   return (
     <ContentMenu
       target={{ kind: 'user', path: paths.user(id), authorId: id }}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { Paged } from '@/hooks/common/usePaged';
 import type { Feed } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import type { SeenPost } from '@/lib/community/posts';
+import type { PostWithLike } from '@/lib/community/posts';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import type { Rows } from '@/components/frame/DataFrame';
 import { Button } from '@/components/ui/Button';
 import { PostCard } from './PostCard';
 
-export function postRows({ data }: Feed, isInCircle = false): Rows<unknown, SeenPost> {
+export function postRows({ data }: Feed, isInCircle = false): Rows<unknown, PostWithLike> {
   return {
     of: () => data?.docs ?? [],
     keyOf: ({ id }) => id,
@@ -19,7 +19,13 @@ export function postRows({ data }: Feed, isInCircle = false): Rows<unknown, Seen
 }
 
 /** What stands above a list of writings while it has no rows. `children` say that there are none. */
-export function FeedState({ feed, children }: { feed: ScreenData<Paged<unknown>>; children: ReactElement }): ReactNode {
+export function FeedPlaceholder({
+  feed,
+  children,
+}: {
+  feed: ScreenData<Paged<unknown>>;
+  children: ReactElement;
+}): ReactNode {
   const { t } = useTranslation();
   if (!feed.data) return <DataPlaceholder source={feed} skeleton={['card', 'card']} />;
   if (feed.data.docs.length > 0) return null;

@@ -4,7 +4,7 @@ import { useFollowingFeed } from '@/hooks/community/usePosts';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Prompt } from '@/components/ui/Prompt';
-import { FeedState, postRows } from './FeedState';
+import { FeedPlaceholder, postRows } from './FeedState';
 
 export function FollowingFeed(): ReactElement {
   const { t } = useTranslation();
@@ -12,11 +12,11 @@ export function FollowingFeed(): ReactElement {
   return (
     <DataFrame source={feed} skeleton={['card', 'card', 'card']} rows={postRows(feed)}>
       {() => (
-        <FeedState feed={feed}>
-          <Prompt picture="users" title={t('person.quietFeed.title')} body={t('person.quietFeed.body')}>
+        <FeedPlaceholder feed={feed}>
+          <Prompt picture="users" title={t('person.emptyFeed.title')} body={t('person.emptyFeed.body')}>
             <GuestSignInButton />
           </Prompt>
-        </FeedState>
+        </FeedPlaceholder>
       )}
     </DataFrame>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { formatWhole } from '@/core/common/format';
-import type { SeenPost } from '@/lib/community/posts';
+import type { PostWithLike } from '@/lib/community/posts';
 import { setLiked } from '@/stores/community/posts';
 import { useWrite } from '@/hooks/common/useWrite';
 import { openPost } from '@/components/links';
@@ -17,29 +17,29 @@ import { HiddenNotice } from './HiddenNotice';
 import { PostImages } from '../images/PostImages';
 import { PostMenu } from './PostMenu';
 import { PostTags } from './PostTags';
-import { QuietButton } from '../QuietButton';
+import { PostFooterButton } from './PostFooterButton';
 
 interface PostCardProps {
-  post: SeenPost;
+  post: PostWithLike;
   /** On its own screen it is shown whole. In a list it leads there. */
-  isWhole?: boolean;
+  isDetail?: boolean;
   isInCircle?: boolean;
 }
 
 const LINES_IN_LIST = 6;
 const BLANK_LINES = /\n\s*\n/g;
 
-export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactElement {
+export function PostCard({ post, isDetail, isInCircle }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const like = useWrite(
-    (account, { id, isLiked }: Pick<SeenPost, 'id' | 'isLiked'>) => setLiked(account, id, isLiked),
+    (account, { id, isLiked }: Pick<PostWithLike, 'id' | 'isLiked'>) => setLiked(account, id, isLiked),
     { canOverlap: true },
   );
   const open = (): void => openPost(post.id);
   return (
     <Card style={styles.card}>
       <Byline uid={post.authorId} atMs={post.createdAt}>
-        <PostMenu post={post} isWhole={isWhole} />
+        <PostMenu post={post} isDetail={isDetail} />
       </Byline>
       {post.pinned && isInCircle && (
         <TagRow>
@@ -48,7 +48,7 @@ export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactEle
       )}
       <HiddenNotice {...post} />
       {post.text !== '' &&
-        (isWhole ? (
+        (isDetail ? (
           <Text selectable kind="reading">
             {post.text}
           </Text>
@@ -61,7 +61,7 @@ export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactEle
       <PostTags tags={post.tags} />
       <View style={styles.foot}>
         {post.status === 'visible' && (
-          <QuietButton
+          <PostFooterButton
             icon="thumbs-up"
             label={formatWhole(post.likeCount)}
             spoken={`${t(post.isLiked ? 'post.unlike' : 'post.like')}, ${t('post.likes', { count: post.likeCount })}`}
@@ -69,8 +69,8 @@ export function PostCard({ post, isWhole, isInCircle }: PostCardProps): ReactEle
             onPress={() => like.run({ id: post.id, isLiked: !post.isLiked })}
           />
         )}
-        {!isWhole && (
-          <QuietButton
+        {!isDetail && (
+          <PostFooterButton
             icon="message-circle"
             label={formatWhole(post.replyCount)}
             spoken={t('reply.count', { count: post.replyCount })}

@@ -23,19 +23,19 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
   const { t } = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const [key, parent] = [postDraftKey(account.uid, communityPaths.circle(circle.id)), `/circle/${circle.id}`];
-  const leaveSaying = (words: string): void => {
-    toast(words);
+  const leaveWithToast = (text: string): void => {
+    toast(text);
     goBack(parent);
   };
   const { draft, length, maxLength, isEmpty, restriction, error, isSending, write, send } = useComposer(
     key,
     'posts',
-    (author, written) => sendPost(author, circle.id, written),
-    () => leaveSaying(t('composer.posted')),
+    (author, draftToSend) => sendPost(author, circle.id, draftToSend),
+    () => leaveWithToast(t('composer.posted')),
   );
   const attacher = usePhotoAttacher(key, draft.photoIds.length);
   const discard = useWrite(() => discardPostDraft(key), {
-    onDoneIfMounted: () => leaveSaying(t('composer.discard.done')),
+    onDoneIfMounted: () => leaveWithToast(t('composer.discard.done')),
   });
 
   const header = (

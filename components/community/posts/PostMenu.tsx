@@ -7,27 +7,27 @@ import { goBack } from '@/components/frame/Headers';
 import { useModerationCommand } from '../moderation/useModerationCommand';
 import { ContentMenu } from '../ContentMenu';
 
-export function PostMenu({ post, isWhole }: { post: Post<number>; isWhole?: boolean }): ReactElement {
+export function PostMenu({ post, isDetail }: { post: Post<number>; isDetail?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const order = useModerationCommand();
+  const moderation = useModerationCommand();
   const [targetPath, isHidden] = [communityPaths.post(post.id), post.status === 'hidden'];
   const action = post.pinned ? 'unpin' : 'pin';
   return (
     <ContentMenu
       target={{ kind: 'post', path: targetPath, authorId: post.authorId }}
       isHidden={isHidden}
-      onDelete={(account) => deletePost(account, post).then(() => isWhole && goBack('/circles'))}
+      onDelete={(account) => deletePost(account, post).then(() => isDetail && goBack('/circles'))}
       staffItems={[
         isHidden
           ? {
               icon: 'eye',
               label: t('staff.action.restore'),
-              onPress: () => order.run({ action: 'restore', targetPath }),
+              onPress: () => moderation.run({ action: 'restore', targetPath }),
             }
           : {
               icon: 'arrow-up',
               label: t(`staff.action.${action}`),
-              onPress: () => order.run({ action, postId: post.id }),
+              onPress: () => moderation.run({ action, postId: post.id }),
             },
       ]}
     />

@@ -10,8 +10,8 @@ import { SendBar } from '@/components/ui/forms/SendBar';
 export function ReplyBar({ account, postId }: { account: Account; postId: string }): ReactElement {
   const { t } = useTranslation();
   const key = postDraftKey(account.uid, communityPaths.post(postId));
-  const { draft, restriction, error, isSending, write, send } = useComposer(key, 'replies', (author, written) =>
-    sendReply(author, postId, written),
+  const { draft, restriction, error, isSending, write, send } = useComposer(key, 'replies', (author, draftToSend) =>
+    sendReply(author, postId, draftToSend),
   );
   return (
     <SendBar

@@ -6,7 +6,7 @@ import { communityPaths } from '@/core/community/paths';
 import type { Reply } from '@/core/community/post';
 import { useReplies } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import type { SeenPost } from '@/lib/community/posts';
+import type { PostWithLike } from '@/lib/community/posts';
 import { deleteReply } from '@/stores/community/posts';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +14,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { Byline } from '../people/Byline';
 import { ContentMenu } from '../ContentMenu';
-import { FeedState } from './FeedState';
+import { FeedPlaceholder } from './FeedState';
 import { DeletedContent } from './DeletedContent';
 import { PostCard } from './PostCard';
 
@@ -33,7 +33,7 @@ function ReplyCard({ reply }: { reply: Reply<number> }): ReactElement {
   );
 }
 
-export function Thread({ source }: { source: ScreenData<SeenPost | null> }): ReactElement {
+export function Thread({ source }: { source: ScreenData<PostWithLike | null> }): ReactElement {
   const { t } = useTranslation();
   const replies = useReplies(source.data?.id);
   const { docs = [], hasMore = true, loadMore } = replies.data ?? {};
@@ -46,11 +46,11 @@ export function Thread({ source }: { source: ScreenData<SeenPost | null> }): Rea
     >
       {(post) => (
         <>
-          <PostCard isWhole post={post} />
+          <PostCard isDetail post={post} />
           <SectionTitle title={t('reply.count', { count: hasMore ? post.replyCount : docs.length })} />
-          <FeedState feed={replies}>
+          <FeedPlaceholder feed={replies}>
             <Text tone="supporting">{t('reply.none')}</Text>
-          </FeedState>
+          </FeedPlaceholder>
         </>
       )}
     </DataFrame>

@@ -19,15 +19,15 @@ export function LessonReader({ courseId, lessonId }: { courseId: string; lessonI
   const source = useCourse(courseId);
   const purchaseSheet = usePurchaseSheet(source.data?.purchase);
   const lessons = source.data?.course.lessons ?? [];
-  const place = lessons.findIndex(({ id }) => id === lessonId);
-  const data = source.data && (place < 0 ? null : { ...source.data, lesson: lessons[place] });
+  const index = lessons.findIndex(({ id }) => id === lessonId);
+  const data = source.data && (index < 0 ? null : { ...source.data, lesson: lessons[index] });
   const isOpen = !!data && !isLocked(data.course, data.lesson, data.purchase);
 
-  const title = data ? t('courses.lessonOf', { place: place + 1, total: lessons.length }) : t('courses.course');
+  const title = data ? t('courses.lessonOf', { number: index + 1, total: lessons.length }) : t('courses.course');
   return (
     <Screen
       header={<BackHeader title={title} parent={`/courses/${courseId}`} />}
-      footer={isOpen && <LessonActions courseId={courseId} lessonId={lessonId} nextId={lessons.at(place + 1)?.id} />}
+      footer={isOpen && <LessonActions courseId={courseId} lessonId={lessonId} nextId={lessons.at(index + 1)?.id} />}
     >
       <DataFrame
         source={{ ...source, data }}

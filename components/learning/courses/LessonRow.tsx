@@ -11,7 +11,7 @@ export function LessonRow({ course, purchase, lesson }: MyCourse & { lesson: Les
   const { t } = useTranslation();
   const isDone = useDoneIds().includes(lesson.id);
   const state = isLocked(course, lesson, purchase) ? 'locked' : isDone ? 'done' : 'open';
-  const emblems: Record<typeof state, TileIcon> = {
+  const icons: Record<typeof state, TileIcon> = {
     locked: { icon: 'lock', tone: 'paid' },
     done: { icon: 'check', tone: 'accent' },
     open: { icon: course.lessons.indexOf(lesson) + 1, tone: 'supporting' },
@@ -24,7 +24,7 @@ export function LessonRow({ course, purchase, lesson }: MyCourse & { lesson: Les
   ];
   return (
     <Card onPress={() => router.push(`/courses/${course.id}/${lesson.id}`)}>
-      <ItemLine tileIcon={emblems[state]} title={lesson.title} detail={details.filter(Boolean).join(' · ')} />
+      <ItemLine tileIcon={icons[state]} title={lesson.title} detail={details.filter(Boolean).join(' · ')} />
     </Card>
   );
 }

@@ -15,17 +15,17 @@ interface ConfirmEditSheetProps {
 
 export function ConfirmEditSheet({ edit, onDone, onClose }: ConfirmEditSheetProps): ReactElement {
   const { t } = useTranslation();
-  const words = `editor.${edit.action}` as const;
+  const textKey = `editor.${edit.action}` as const;
   const { send, isBusy, errorText } = useContentEdit(() => {
     onClose();
-    toast(t(`${words}.done`));
+    toast(t(`${textKey}.done`));
     onDone?.();
   });
   return (
     <ConfirmSheet
-      title={t(`${words}.title`)}
-      body={t(`${words}.body`)}
-      confirmLabel={t(`${words}.action`)}
+      title={t(`${textKey}.title`)}
+      body={t(`${textKey}.body`)}
+      confirmLabel={t(`${textKey}.action`)}
       error={errorText}
       isBusy={isBusy}
       onConfirm={() => send(edit)}

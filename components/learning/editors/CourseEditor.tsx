@@ -17,7 +17,7 @@ export function CourseEditor({ stored }: { stored: Course<number> | null }): Rea
     <EditorScreen<CourseFields & { productId: string }, CourseFields>
       title={t(stored ? 'editor.courses.edit' : 'editor.courses.add')}
       parent="/moderation/courses"
-      plan={{
+      config={{
         folder: 'courses',
         stored,
         initial: { ...(stored ?? BLANK), productId: stored?.productId ?? '' },

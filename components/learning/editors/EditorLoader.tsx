@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUndatedData } from '@/hooks/common/useScreenData';
-import { useShownDoc } from '@/hooks/common/useWatchedDoc';
+import { usePublishedDoc } from '@/hooks/common/useWatchedDoc';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
@@ -22,14 +22,14 @@ export function EditorLoader<Doc>({ path, parent, children }: EditorLoaderProps<
   const { t } = useTranslation();
   const isNew = path.endsWith(`/${NEW}`);
   const [opened, setOpened] = useState<Doc | null>(null);
-  const source = useUndatedData(useShownDoc<Doc>(isNew || opened ? null : path));
+  const source = useUndatedData(usePublishedDoc<Doc>(isNew || opened ? null : path));
   if (source.data && !opened) setOpened(source.data);
   if (isNew || opened) return children(opened);
   return (
     <Screen header={<BackHeader title={t('editor.edit')} parent={parent} />}>
       <Page>
         {source.data === null ? (
-          <Prompt picture="trash-2" title={t('learning.withdrawn.title')} body={t('editor.refusal.gone')} />
+          <Prompt picture="trash-2" title={t('learning.withdrawn.title')} body={t('editor.serverError.gone')} />
         ) : (
           <DataPlaceholder source={source} skeleton={['control', 'control', 'card']} />
         )}

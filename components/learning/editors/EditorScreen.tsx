@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useContentForm, type ContentForm, type EditorPlan } from '@/hooks/learning/useContentEditor';
+import { useContentForm, type ContentForm, type EditorConfig } from '@/hooks/learning/useContentEditor';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { BackHeader, goBack } from '../../frame/Headers';
 import { LeaveSheet } from '../../frame/LeaveSheet';
@@ -17,7 +17,7 @@ import { ConfirmEditSheet, type ConfirmedEdit } from './ConfirmEditSheet';
 interface EditorScreenProps<Entry, Fields> {
   title: string;
   parent: Href;
-  plan: EditorPlan<Entry, Fields>;
+  config: EditorConfig<Entry, Fields>;
   /** Null for something new. */
   deletion: ConfirmedEdit | null;
   /** Where a save leads, if not back. */
@@ -31,7 +31,7 @@ const VIEWS = ['edit', 'preview'] as const;
 export function EditorScreen<Entry extends { isPublished: boolean }, Fields>({
   title,
   parent,
-  plan,
+  config,
   deletion,
   nextOf,
   preview,
@@ -40,7 +40,7 @@ export function EditorScreen<Entry extends { isPublished: boolean }, Fields>({
   const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('edit');
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useContentForm(plan, (id) => finish(id));
+  const form = useContentForm(config, (id) => finish(id));
   const guard = useLeaveGuard(form.isDirty);
 
   function finish(savedId?: string): void {

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { TextField } from '@/components/ui/forms/Input';
 
-const ADDRESS = { inputMode: 'url', autoCapitalize: 'none', placeholder: 'https://' } as const;
+const URL_INPUT = { inputMode: 'url', autoCapitalize: 'none', placeholder: 'https://' } as const;
 
-const KEYPADS = {
+const INPUT_PROPS = {
   title: {},
   guest: {},
   teacher: {},
   summary: { multiline: true },
   bodyMd: { multiline: true, rows: 14 },
   productId: { autoCapitalize: 'none' },
-  streamUrl: ADDRESS,
-  replayUrl: ADDRESS,
-  videoUrl: ADDRESS,
+  streamUrl: URL_INPUT,
+  replayUrl: URL_INPUT,
+  videoUrl: URL_INPUT,
 } satisfies Record<string, TextInputProps & { rows?: number }>;
 
 interface EntryFieldProps<Name extends string> {
@@ -27,16 +27,16 @@ interface EntryFieldProps<Name extends string> {
   hint?: string;
 }
 
-export function EntryField<Name extends keyof typeof KEYPADS>({
+export function EntryField<Name extends keyof typeof INPUT_PROPS>({
   form,
   name,
   hint,
 }: EntryFieldProps<Name>): ReactElement {
   const { t } = useTranslation();
-  const field: keyof typeof KEYPADS = name;
+  const field: keyof typeof INPUT_PROPS = name;
   return (
     <TextField
-      {...KEYPADS[field]}
+      {...INPUT_PROPS[field]}
       label={t(`editor.field.${field}`)}
       hint={hint}
       value={form.entry[name]}

@@ -16,7 +16,7 @@ export function LessonEditor({ courseId, stored }: { courseId: string; stored: L
     <EditorScreen<LessonFields & { videoUrl: string }, LessonFields>
       title={t(stored ? 'editor.lessons.edit' : 'editor.lessons.add')}
       parent={`/moderation/courses/${courseId}`}
-      plan={{
+      config={{
         folder: `${coursePath(courseId)}/lessons`,
         stored,
         initial: { ...(stored ?? BLANK), videoUrl: stored?.videoUrl ?? '' },

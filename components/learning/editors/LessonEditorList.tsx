@@ -8,7 +8,7 @@ import { learningQueries } from '@/core/learning/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { useContentEdit } from '@/hooks/learning/useContentEditor';
 import { usePrivateList } from '@/hooks/common/usePaged';
-import { useShownDoc } from '@/hooks/common/useWatchedDoc';
+import { usePublishedDoc } from '@/hooks/common/useWatchedDoc';
 import { BackHeader } from '@/components/frame/Headers';
 import { PagedList } from '@/components/frame/PagedList';
 import { Screen } from '@/components/frame/Screen';
@@ -31,7 +31,7 @@ const STEPS = [
 export function LessonEditorList({ courseId }: { courseId: string }): ReactElement {
   const { t } = useTranslation();
   const [path, route] = [coursePath(courseId), `/moderation/courses/${courseId}`];
-  const course = useShownDoc<Course<number>>(path).data;
+  const course = usePublishedDoc<Course<number>>(path).data;
   const list = usePrivateList<Lesson>(`${path}/lessons`, () => bindQuery(learningQueries.lessons, {}, path));
   const moving = useContentEdit();
   const { docs = [], hasMore } = { ...list.data };
@@ -70,7 +70,7 @@ export function LessonEditorList({ courseId }: { courseId: string }): ReactEleme
     <SubmitButton
       icon="plus"
       label={t('editor.lessons.add')}
-      restriction={course === null ? t('editor.refusal.gone') : undefined}
+      restriction={course === null ? t('editor.serverError.gone') : undefined}
       error={moving.errorText}
       onPress={() => router.push(`${route}/lessons/${NEW}`)}
     />

@@ -19,7 +19,7 @@ import { EntryField } from './EntryField';
 type Form = ContentForm<SessionEntry, SessionFields>;
 
 const BLANK = { kind: 'session', title: '', guest: '', summary: '', streamUrl: '', isPublished: false } as const;
-const USUAL_TIME = '20:00';
+const DEFAULT_TIME = '20:00';
 const MAX_MONTHS_AHEAD = 24;
 
 function Preview({ session }: { session: LiveSession<number> }): ReactElement {
@@ -39,12 +39,12 @@ export function SessionEditor({ stored }: { stored: LiveSession<number> | null }
   const { t } = useTranslation();
   const nowMs = useNow();
   const tomorrow = clockEntryOf(nowMs + DAY_MS).date;
-  const start = stored ? clockEntryOf(stored.startAt) : { date: tomorrow, time: USUAL_TIME };
+  const start = stored ? clockEntryOf(stored.startAt) : { date: tomorrow, time: DEFAULT_TIME };
   return (
     <EditorScreen
       title={t(stored ? 'editor.sessions.edit' : 'editor.sessions.add')}
       parent="/moderation/sessions"
-      plan={{
+      config={{
         folder: 'liveSessions',
         stored,
         initial: { ...(stored ?? BLANK), ...start, replayUrl: stored?.replayUrl ?? '' },

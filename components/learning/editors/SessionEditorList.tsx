@@ -13,22 +13,26 @@ import { ConfirmEditSheet, type ConfirmedEdit } from './ConfirmEditSheet';
 export function SessionEditorList(): ReactElement {
   const { t } = useTranslation();
   const list = usePrivateList<LiveSession<number>>('allSessions', () => bindQuery(learningQueries.allSessions, {}));
-  const [asked, setAsked] = useState<ConfirmedEdit | null>(null);
+  const [editToConfirm, setEditToConfirm] = useState<ConfirmedEdit | null>(null);
 
   function render(session: LiveSession<number>): ReactElement {
     const { id, title, state, replayUrl } = session;
     const action = state === 'live' ? 'endSession' : 'startSession';
-    const named = (label: string): { label: string; spoken: string } => ({ label, spoken: `${label}: ${title}` });
+    const labelsOf = (label: string): { label: string; spoken: string } => ({ label, spoken: `${label}: ${title}` });
     return (
       <SessionCard session={session}>
         <PillRow>
-          <Pill icon="edit-2" {...named(t('editor.edit'))} onPress={() => router.push(`/moderation/sessions/${id}`)} />
+          <Pill
+            icon="edit-2"
+            {...labelsOf(t('editor.edit'))}
+            onPress={() => router.push(`/moderation/sessions/${id}`)}
+          />
           {!(state === 'ended' && replayUrl) && (
             <Pill
               isOn
               icon={state === 'live' ? 'square' : 'radio'}
-              {...named(t(`editor.${action}.action`))}
-              onPress={() => setAsked({ action, id })}
+              {...labelsOf(t(`editor.${action}.action`))}
+              onPress={() => setEditToConfirm({ action, id })}
             />
           )}
         </PillRow>
@@ -44,7 +48,7 @@ export function SessionEditorList(): ReactElement {
         render={render}
         empty={{ picture: 'radio', title: t('editor.sessions.none'), body: t('editor.draftAdvice') }}
       />
-      {asked && <ConfirmEditSheet edit={asked} onClose={() => setAsked(null)} />}
+      {editToConfirm && <ConfirmEditSheet edit={editToConfirm} onClose={() => setEditToConfirm(null)} />}
     </>
   );
 }

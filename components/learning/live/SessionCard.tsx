@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
 import { useNow } from '@/hooks/common/useNow';
-import { sixtiethsText, startText } from '@/locales/text/sessionTimes';
-import { placeIn, useViewing } from '@/stores/learning/viewing';
+import { base60Text, startText } from '@/locales/text/sessionTimes';
+import { playbackPositionOf, useViewing } from '@/stores/learning/viewing';
 import { Tag } from '../../ui/Tag';
 import { MediaCard } from '../MediaCard';
 import { ProgressBar } from '../ProgressBar';
@@ -47,7 +47,7 @@ interface SessionCardProps {
 export function SessionCard({ session, isWide, onPress, children }: SessionCardProps): ReactElement {
   const { t } = useTranslation();
   const start = startText(t, session.startAt, useNow());
-  const place = useViewing((viewing) => placeIn(viewing, sessionPath(session.id)));
+  const position = useViewing((viewing) => playbackPositionOf(viewing, sessionPath(session.id)));
   return (
     <MediaCard
       cover={{ ...LOOKS[lookOf(session)], isWide }}
@@ -56,10 +56,10 @@ export function SessionCard({ session, isWide, onPress, children }: SessionCardP
       details={[session.guest, start]}
       onPress={onPress}
     >
-      {place && (
+      {position && (
         <ProgressBar
-          share={place.atSeconds / place.lengthSeconds}
-          label={t('player.resumesAt', { time: sixtiethsText(place.atSeconds) })}
+          share={position.atSeconds / position.lengthSeconds}
+          label={t('player.resumesAt', { time: base60Text(position.atSeconds) })}
         />
       )}
       {children}

@@ -29,17 +29,19 @@ export function SessionDetail({ id }: { id: string }): ReactElement {
   // Going live opens the comments, and they stay open when it ends.
   if (!chosen && session?.state === 'live') setChosen('comments');
   const pane = chosen ?? 'about';
-  const isTalking = !!session && pane === 'comments';
-  const isAhead = session?.state === 'scheduled' && session.startAt > nowMs;
+  const showsComments = !!session && pane === 'comments';
+  const isUpcoming = session?.state === 'scheduled' && session.startAt > nowMs;
   const url = session && playableUrlOf(session);
   return (
     <Screen
-      header={<BackHeader title={isTalking ? session.title : t('live.title')} parent="/live" />}
-      footer={isTalking ? <CommentBar session={session} /> : isAhead && <FollowSessionButton session={session} />}
+      header={<BackHeader title={showsComments ? session.title : t('live.title')} parent="/live" />}
+      footer={
+        showsComments ? <CommentBar session={session} /> : isUpcoming && <FollowSessionButton session={session} />
+      }
     >
-      <View style={styles.room}>
+      <View style={styles.body}>
         {session && (
-          <View style={styles.stage}>
+          <View style={styles.top}>
             {!!url &&
               (session.state === 'live' ? <Player isLive url={url} /> : <Player url={url} path={sessionPath(id)} />)}
             <Choice
@@ -51,7 +53,7 @@ export function SessionDetail({ id }: { id: string }): ReactElement {
             />
           </View>
         )}
-        {isTalking ? (
+        {showsComments ? (
           <CommentStream session={session} />
         ) : (
           <DataFrame
@@ -69,6 +71,6 @@ export function SessionDetail({ id }: { id: string }): ReactElement {
 
 const styles = StyleSheet.create({
   // With the keyboard open on a small phone, the player gives way to the composer.
-  room: { flex: 1, overflow: 'hidden' },
-  stage: { gap: space.m, paddingHorizontal: space.gutter, paddingBottom: space.m },
+  body: { flex: 1, overflow: 'hidden' },
+  top: { gap: space.m, paddingHorizontal: space.gutter, paddingBottom: space.m },
 });

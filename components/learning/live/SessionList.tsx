@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { SessionCard } from './SessionCard';
 
-export function SessionList({ shelf }: { shelf: SessionGroup }): ReactElement {
+export function SessionList({ group }: { group: SessionGroup }): ReactElement {
   const { t } = useTranslation();
-  const source = useSessions(shelf);
+  const source = useSessions(group);
   return (
     <DataFrame
       source={source}
@@ -29,7 +29,7 @@ export function SessionList({ shelf }: { shelf: SessionGroup }): ReactElement {
     >
       {({ docs }) =>
         docs.length === 0 && (
-          <Prompt picture="radio" title={t(`live.empty.${shelf}`)} body={t('live.empty.body')}>
+          <Prompt picture="radio" title={t(`live.empty.${group}`)} body={t('live.empty.body')}>
             <Button look="outlined" label={t('courses.browse')} onPress={() => router.push('/courses')} />
           </Prompt>
         )

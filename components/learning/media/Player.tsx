@@ -7,7 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { surroundings } from '@/lib/surroundings';
-import { keepPlace, placeIn, useViewing } from '@/stores/learning/viewing';
+import { savePlaybackPosition, playbackPositionOf, useViewing } from '@/stores/learning/viewing';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -20,17 +20,18 @@ interface PlayerProps {
   isLive?: boolean;
 }
 
-const KEEP_PLACE_EVERY_MS = 1000;
+const SAVE_POSITION_EVERY_MS = 1000;
 
-function useRememberedPlace(player: VideoPlayer, path: string | undefined, isReady: boolean): void {
+function useSavedPosition(player: VideoPlayer, path: string | undefined, isReady: boolean): void {
   const hasResumed = useRef(false);
   useEffect(() => {
     if (!path || !isReady) return undefined;
-    const place = placeIn(useViewing.getState(), path);
-    if (place && !hasResumed.current) player.seekBy(place.atSeconds - player.currentTime);
+    const position = playbackPositionOf(useViewing.getState(), path);
+    if (position && !hasResumed.current) player.seekBy(position.atSeconds - player.currentTime);
     hasResumed.current = true;
-    const keep = (): void => keepPlace({ path, atSeconds: player.currentTime, lengthSeconds: player.duration });
-    const timer = setInterval(keep, KEEP_PLACE_EVERY_MS);
+    const save = (): void =>
+      savePlaybackPosition({ path, atSeconds: player.currentTime, lengthSeconds: player.duration });
+    const timer = setInterval(save, SAVE_POSITION_EVERY_MS);
     return () => clearInterval(timer);
   }, [player, path, isReady]);
 }
@@ -41,7 +42,7 @@ function Playback({ url, path, isLive, onRetry }: PlayerProps & { onRetry: () =>
   const player = useVideoPlayer(surroundings.locateVideo?.(url) ?? url, (created) => isLive && created.play());
   const { status, oldStatus } = useEvent(player, 'statusChange', { status: player.status });
   const isFocused = useIsFocused();
-  useRememberedPlace(player, path, isFocused && status === 'readyToPlay');
+  useSavedPosition(player, path, isFocused && status === 'readyToPlay');
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [player, isFocused]);

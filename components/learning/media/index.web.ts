@@ -5,7 +5,7 @@ import { useUndatedData } from '@/hooks/common/useScreenData';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import type * as Parts from './parts';
 
-function awaited<Props extends object>(pick: (parts: typeof Parts) => ComponentType<Props>): ComponentType<Props> {
+function onDemand<Props extends object>(pick: (parts: typeof Parts) => ComponentType<Props>): ComponentType<Props> {
   return function Media(props) {
     const code = useQuery({ queryKey: ['mediaCode'], queryFn: () => import('./parts'), gcTime: Infinity });
     const source = useUndatedData(loadedOf(code));
@@ -15,5 +15,5 @@ function awaited<Props extends object>(pick: (parts: typeof Parts) => ComponentT
   };
 }
 
-export const Markdown = awaited((parts) => parts.Markdown);
-export const Player = awaited((parts) => parts.Player);
+export const Markdown = onDemand((parts) => parts.Markdown);
+export const Player = onDemand((parts) => parts.Player);

@@ -7,8 +7,8 @@ import { toast } from '@/lib/common/toast';
 export function useRestore(): AsyncAction<void> {
   const { t } = useTranslation();
   return useWrite(restorePurchases, {
-    onDone({ courseCount: count, snag }) {
-      if (snag) toast(t(`purchases.outcome.${snag}`), 'error');
+    onDone({ courseCount: count, error }) {
+      if (error) toast(t(`purchases.outcome.${error}`), 'error');
       else toast(count > 0 ? t('purchases.restored', { count }) : t('purchases.nothingToRestore'));
     },
   });

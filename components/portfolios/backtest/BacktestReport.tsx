@@ -19,12 +19,17 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { performanceFacts } from './performanceFacts';
 
-interface FindingsProps extends Pick<BacktestResult, 'benchmark' | 'nameOf'> {
+interface BacktestFiguresProps extends Pick<BacktestResult, 'benchmark' | 'nameOf'> {
   request: BacktestRequest;
   backtest: Backtest;
 }
 
-function Findings({ request, backtest: { curve, performance }, benchmark, nameOf }: FindingsProps): ReactElement {
+function BacktestFigures({
+  request,
+  backtest: { curve, performance },
+  benchmark,
+  nameOf,
+}: BacktestFiguresProps): ReactElement {
   const { t } = useTranslation();
   const returns = useMemo(() => returnLines(t('chart.thisMix'), curve, curve.days, benchmark), [t, curve, benchmark]);
   const drawdowns = useMemo(
@@ -62,13 +67,13 @@ export function BacktestReport({
 }): ReactElement {
   const { t } = useTranslation();
   if (request && outcome?.backtest)
-    return <Findings request={request} backtest={outcome.backtest} benchmark={benchmark} nameOf={nameOf} />;
-  const unrunnable = request ? t('error.fundNotAtHand', { code: missingCodes.join(', ') }) : t('error.notADate');
+    return <BacktestFigures request={request} backtest={outcome.backtest} benchmark={benchmark} nameOf={nameOf} />;
+  const inputError = request ? t('error.fundNotAtHand', { code: missingCodes.join(', ') }) : t('error.notADate');
   return (
     <Prompt
       picture="sliders"
       title={t('backtest.cannotRun')}
-      body={outcome?.error ? backtestErrorText(t, outcome.error) : unrunnable}
+      body={outcome?.error ? backtestErrorText(t, outcome.error) : inputError}
     />
   );
 }

@@ -39,12 +39,12 @@ export function MixEditor({ weights, nameOf, errorOf, onChange }: MixEditorProps
         )}
       </SectionTitle>
       <Card>
-        {weights.map((weight, place) => (
+        {weights.map((weight, index) => (
           <WeightRow
             key={weight.fundCode}
             weight={weight}
             name={nameOf(weight.fundCode)}
-            colour={SLICE_COLOURS[place]}
+            colour={SLICE_COLOURS[index]}
             error={errorOf(weight)}
             onChange={(percent) => onChange(weights.map((each) => (each === weight ? { ...each, percent } : each)))}
             onRemove={() => onChange(withoutFund(weights, weight.fundCode))}

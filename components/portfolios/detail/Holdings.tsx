@@ -12,7 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { PillRow } from '@/components/ui/Pill';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { CloseButton } from '../editors/CloseButton';
-import { SharesButton } from './SharesButton';
+import { SplitAmountButton } from './SplitAmountButton';
 import { WeightTable, type WeightLine } from '../WeightTable';
 
 export function Holdings({ view: { record, curve, isMine, nameOf } }: { view: PortfolioView }): ReactElement {
@@ -20,10 +20,10 @@ export function Holdings({ view: { record, curve, isMine, nameOf } }: { view: Po
   const { hairline } = usePalette();
   const mix = mixOf(record.target);
   const lines = weightChanges({ before: record.drifted, after: record.target }).map(
-    ({ fundCode, beforeBp, afterBp }, place): WeightLine => ({
+    ({ fundCode, beforeBp, afterBp }, index): WeightLine => ({
       fundCode,
       weightsBp: [afterBp, curve.days.length === 0 ? null : beforeBp],
-      mark: <Dot colour={afterBp > 0 ? SLICE_COLOURS[place] : hairline} />,
+      mark: <Dot colour={afterBp > 0 ? SLICE_COLOURS[index] : hairline} />,
     }),
   );
   return (
@@ -40,7 +40,7 @@ export function Holdings({ view: { record, curve, isMine, nameOf } }: { view: Po
       </Card>
       {record.status === 'live' && (
         <PillRow>
-          <SharesButton mix={mix} nameOf={nameOf} />
+          <SplitAmountButton mix={mix} nameOf={nameOf} />
           {isMine && <CloseButton record={record} />}
         </PillRow>
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/common/dates';
-import { pendingKindOf, returnSinceActing } from '@/core/portfolios/record/record';
+import { pendingKindOf, returnSinceNextNav } from '@/core/portfolios/record/record';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { performanceFacts } from '../backtest/performanceFacts';
 import { Byline } from '@/components/community/people/Byline';
@@ -14,7 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { lifeText, returnFact } from '../figures';
+import { activePeriodText, returnFact } from '../figures';
 import { Holdings } from './Holdings';
 import { RecordChart } from './RecordChart';
 import { StatusTags } from '../StatusTags';
@@ -22,7 +22,7 @@ import { StatusTags } from '../StatusTags';
 function SinceFollowed({ view: { curve, follow } }: { view: PortfolioView }): ReactElement | null {
   const { t } = useTranslation();
   if (!follow.data) return null;
-  const gain = returnSinceActing(curve, follow.data.createdAt);
+  const gain = returnSinceNextNav(curve, follow.data.createdAt);
   const note = t(gain === null ? 'portfolio.followedLately' : 'portfolio.followedOn', {
     date: shanghaiDate(follow.data.createdAt),
   });
@@ -50,7 +50,7 @@ export function PortfolioOverview({ view }: { view: PortfolioView }): ReactEleme
       </Card>
       <Headline {...returnFact(t, record)}>
         <Text kind="note" tone="supporting">
-          {lifeText(t, record)} · {t('portfolio.beforeFees')}
+          {activePeriodText(t, record)} · {t('portfolio.beforeFees')}
         </Text>
       </Headline>
       {pending && <Notice tone="information" text={t(`portfolio.pending.${pending}`)} />}
@@ -62,7 +62,7 @@ export function PortfolioOverview({ view }: { view: PortfolioView }): ReactEleme
         <FactList facts={performanceFacts(t, record.performance)} />
         {!record.performance && (
           <Text kind="note" tone="faint">
-            {t('portfolio.tooYoung')}
+            {t('portfolio.tooShortForRisk')}
           </Text>
         )}
       </Card>

@@ -8,7 +8,7 @@ import { performanceFacts } from '../backtest/performanceFacts';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Text } from '@/components/ui/Text';
-import { lifeText, recordLines, returnFact } from '../figures';
+import { activePeriodText, recordLines, returnFact } from '../figures';
 
 export function SharePortfolioButton({ view, freshness }: { view: PortfolioView; freshness: Freshness }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function SharePortfolioButton({ view, freshness }: { view: PortfolioView;
     <ShareButton
       kind="portfolio"
       title={record.name}
-      detail={[owner?.displayName, lifeText(t, record)].filter(Boolean).join(' · ')}
+      detail={[owner?.displayName, activePeriodText(t, record)].filter(Boolean).join(' · ')}
       headline={returnFact(t, record)}
       facts={performanceFacts(t, record.performance).slice(0, 3)}
       measure="return"

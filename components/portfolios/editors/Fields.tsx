@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PORTFOLIO_NAME_MAX_LENGTH } from '@/core/portfolios/portfolio';
-import { NOTE_MAX_LENGTH } from '@/core/portfolios/rebalance';
+import { MAX_PORTFOLIO_NAME_LENGTH } from '@/core/portfolios/portfolio';
+import { MAX_REBALANCE_NOTE_LENGTH } from '@/core/portfolios/rebalance';
 import { TextField } from '@/components/ui/forms/Input';
 
 type FieldProps = Omit<ComponentProps<typeof TextField>, 'label'> & { value: string };
@@ -13,7 +13,7 @@ export function DraftNameField(props: FieldProps): ReactElement {
       label={t('drafts.name')}
       placeholder={t('drafts.nameExample')}
       hint={t('drafts.private')}
-      maxLength={PORTFOLIO_NAME_MAX_LENGTH}
+      maxLength={MAX_PORTFOLIO_NAME_LENGTH}
       {...props}
     />
   );
@@ -27,8 +27,8 @@ export function NoteField(props: FieldProps): ReactElement {
       autoCorrect
       label={t('rebalance.note')}
       placeholder={t('rebalance.noteExample')}
-      hint={`${props.value.length} / ${NOTE_MAX_LENGTH}`}
-      maxLength={NOTE_MAX_LENGTH}
+      hint={`${props.value.length} / ${MAX_REBALANCE_NOTE_LENGTH}`}
+      maxLength={MAX_REBALANCE_NOTE_LENGTH}
       {...props}
     />
   );

@@ -28,15 +28,15 @@ export function MixScreen({ portfolioKey, status, header, Editor }: MixScreenPro
   const { t } = useTranslation();
   const source = useOwnPortfolio(portfolioKey);
   if (source.data?.status === status) return <Editor portfolio={source.data} header={header} />;
-  const refusal = (
+  const lockedPrompt = (
     <Prompt picture="lock" title={t('portfolio.locked.title')} body={t(`portfolio.locked.${status}`)}>
       <GuestSignInButton />
     </Prompt>
   );
   return (
     <Screen header={header}>
-      <DataFrame hasNoFigures source={source} skeleton={['line', 'card', 'card']} absent={refusal}>
-        {() => refusal}
+      <DataFrame hasNoFigures source={source} skeleton={['line', 'card', 'card']} absent={lockedPrompt}>
+        {() => lockedPrompt}
       </DataFrame>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSameTarget } from '@/core/portfolios/portfolio';
 import { useMixForm } from '@/hooks/portfolios/useMixForm';
-import type { NewEntry } from '@/lib/portfolios/log';
+import type { NewLogEntry } from '@/lib/portfolios/log';
 import { goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { Sheet } from '@/components/onDemand';
@@ -20,7 +20,7 @@ import { useLogEntry } from './useLogEntry';
 
 export function RebalanceEditor({ portfolio, header }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const [entry, setEntry] = useState<NewEntry | null>(null);
+  const [entry, setEntry] = useState<NewLogEntry | null>(null);
   const form = useMixForm(portfolio, '', (after, note) =>
     setEntry({ after, note: note || null, isPublic: portfolio.isPublic }),
   );

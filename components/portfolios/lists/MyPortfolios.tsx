@@ -16,9 +16,9 @@ export function MyPortfolios(): ReactElement {
   const { t } = useTranslation();
   const isGuest = useSession((session) => session.account === null);
   const source = useOwnPortfolios();
-  const [doomed, setDoomed] = useState<Portfolio<number> | null>(null);
-  const [chosen, setChosen] = useState<Portfolio<number> | null>(null);
-  const nameOf = useFundNames(!!chosen || !!source.data?.docs.some(({ status }) => status === 'draft'));
+  const [draftToDelete, setDraftToDelete] = useState<Portfolio<number> | null>(null);
+  const [draftToPublish, setDraftToPublish] = useState<Portfolio<number> | null>(null);
+  const nameOf = useFundNames(!!draftToPublish || !!source.data?.docs.some(({ status }) => status === 'draft'));
   return (
     <>
       <PortfolioList
@@ -28,8 +28,8 @@ export function MyPortfolios(): ReactElement {
             <DraftCard
               draft={each}
               nameOf={nameOf}
-              onPublish={() => setChosen(each)}
-              onDelete={() => setDoomed(each)}
+              onPublish={() => setDraftToPublish(each)}
+              onDelete={() => setDraftToDelete(each)}
             />
           ) : (
             <RecordCard record={each} />
@@ -45,8 +45,10 @@ export function MyPortfolios(): ReactElement {
           {isGuest ? <GuestSignInButton /> : <DiscoverButton />}
         </Prompt>
       </PortfolioList>
-      {doomed && <DeleteDraftSheet draft={doomed} onClose={() => setDoomed(null)} />}
-      {chosen && <PublishSheet draft={chosen} nameOf={nameOf} onClose={() => setChosen(null)} />}
+      {draftToDelete && <DeleteDraftSheet draft={draftToDelete} onClose={() => setDraftToDelete(null)} />}
+      {draftToPublish && (
+        <PublishSheet draft={draftToPublish} nameOf={nameOf} onClose={() => setDraftToPublish(null)} />
+      )}
     </>
   );
 }

@@ -13,7 +13,7 @@ import { FactStrip } from '@/components/ui/Facts';
 import { percentChange } from '@/components/ui/figures';
 import { TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { lifeText } from '../figures';
+import { activePeriodText } from '../figures';
 import { portfolioHref } from '../links';
 import { StatusTags } from '../StatusTags';
 
@@ -29,7 +29,7 @@ export function RecordCard({ record }: { record: PortfolioRecord }): ReactElemen
         <View style={styles.words}>
           <Text kind="row">{record.name}</Text>
           <Text kind="note" tone="supporting">
-            {[owner?.displayName, lifeText(t, record)].filter(Boolean).join(' · ')}
+            {[owner?.displayName, activePeriodText(t, record)].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <Sparkline curve={curve} tone={gain.tone} />

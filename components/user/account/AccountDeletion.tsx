@@ -15,10 +15,10 @@ import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { GuestSignInButton } from './GuestSignInButton';
 
-const FATES = [
-  { fate: 'removed', tileIcon: { icon: 'trash-2', tone: 'danger' } },
-  { fate: 'kept', tileIcon: { icon: 'message-circle', tone: 'information' } },
-  { fate: 'released', tileIcon: { icon: 'shopping-bag', tone: 'paid' } },
+const CONSEQUENCES = [
+  { consequence: 'removed', tileIcon: { icon: 'trash-2', tone: 'danger' } },
+  { consequence: 'kept', tileIcon: { icon: 'message-circle', tone: 'information' } },
+  { consequence: 'released', tileIcon: { icon: 'shopping-bag', tone: 'paid' } },
 ] as const;
 
 export function AccountDeletion(): ReactElement {
@@ -33,21 +33,21 @@ export function AccountDeletion(): ReactElement {
   });
   if (isDone) {
     return (
-      <Prompt picture="check-circle" title={t('closing.done.title')} body={t('closing.done.body')}>
-        <Button label={t('deadEnd.goHome')} onPress={() => router.dismissTo('/')} />
+      <Prompt picture="check-circle" title={t('accountDeletion.done.title')} body={t('accountDeletion.done.body')}>
+        <Button label={t('errorScreen.goHome')} onPress={() => router.dismissTo('/')} />
       </Prompt>
     );
   }
   return (
     <>
-      <Text tone="supporting">{t('closing.warning')}</Text>
+      <Text tone="supporting">{t('accountDeletion.warning')}</Text>
       <Card>
-        {FATES.map(({ fate, tileIcon }) => (
+        {CONSEQUENCES.map(({ consequence, tileIcon }) => (
           <ItemLine
-            key={fate}
+            key={consequence}
             tileIcon={tileIcon}
-            title={t(`closing.${fate}.title`)}
-            detail={t(`closing.${fate}.body`)}
+            title={t(`accountDeletion.${consequence}.title`)}
+            detail={t(`accountDeletion.${consequence}.body`)}
           />
         ))}
       </Card>
@@ -58,7 +58,7 @@ export function AccountDeletion(): ReactElement {
           <TextField
             secureTextEntry
             label={t('login.password')}
-            hint={t('closing.passwordHint', { email })}
+            hint={t('accountDeletion.passwordHint', { email })}
             value={password}
             onChangeText={setPassword}
             autoComplete="current-password"
@@ -66,7 +66,7 @@ export function AccountDeletion(): ReactElement {
           />
           <SubmitButton
             look="danger"
-            label={t('closing.action')}
+            label={t('accountDeletion.action')}
             restriction={isOnline ? undefined : t('writing.offline')}
             error={deletion.errorText}
             isDisabled={password === ''}

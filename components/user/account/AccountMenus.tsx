@@ -10,7 +10,7 @@ import { NoticeSettingsRow } from '../notices/NoticeSettingsRow';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 
-export function MemberMenus({ account: { uid, role } }: { account: Account }): ReactElement {
+export function SignedInMenus({ account: { uid, role } }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const restriction = useWriteRestriction();
   return (
@@ -44,7 +44,12 @@ export function AboutMenu({ isSignedIn }: { isSignedIn: boolean }): ReactElement
       <MenuRow icon="lock" label={t('about.privacy.title')} onPress={() => router.push('/about/privacy')} />
       <MenuRow icon="mail" label={t('about.contact.title')} onPress={() => router.push('/about/contact')} />
       {isSignedIn && (
-        <MenuRow isDangerous icon="trash-2" label={t('closing.title')} onPress={() => router.push('/account/delete')} />
+        <MenuRow
+          isDangerous
+          icon="trash-2"
+          label={t('accountDeletion.title')}
+          onPress={() => router.push('/account/delete')}
+        />
       )}
     </Menu>
   );

@@ -11,7 +11,7 @@ import { Rings } from '@/components/ui/Rings';
 import { Text } from '@/components/ui/Text';
 import { TermsConsent } from './TermsConsent';
 
-export function LoginPanel({ isForSaving }: { isForSaving: boolean }): ReactElement {
+export function LoginPanel({ isForAction }: { isForAction: boolean }): ReactElement {
   const { t } = useTranslation();
   const { entry, errorOf, error, isResetSent, isBusy, change, switchTo, submit } = useLoginForm();
   const [isPasswordShown, setIsPasswordShown] = useState(false);
@@ -24,7 +24,7 @@ export function LoginPanel({ isForSaving }: { isForSaving: boolean }): ReactElem
           {t(`login.${purpose}.title`)}
         </Text>
         <Text tone="supporting" align="center">
-          {isForSaving && purpose !== 'reset' ? t('account.signInToSave') : t(`login.${purpose}.body`)}
+          {isForAction && purpose !== 'reset' ? t('account.signInToSave') : t(`login.${purpose}.body`)}
         </Text>
       </View>
       {purpose === 'signUp' && (

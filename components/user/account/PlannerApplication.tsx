@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STATEMENT_MAX_LENGTH, STATEMENT_MIN_LENGTH, type Application } from '@/core/community/moderation';
+import { MAX_STATEMENT_LENGTH, MIN_STATEMENT_LENGTH, type Application } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import type { Role } from '@/core/user/user';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
@@ -18,7 +18,7 @@ import { Prompt } from '@/components/ui/Prompt';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
 
-export function PlannerApplication({ header, held }: { header: ReactNode; held: Role }): ReactElement {
+export function PlannerApplication({ header, currentRole }: { header: ReactNode; currentRole: Role }): ReactElement {
   const { t } = useTranslation();
   const source = useUndatedData(usePrivateDoc<Application<number>>(communityPaths.application));
   const [typed, setTyped] = useState<string | null>(null);
@@ -30,13 +30,13 @@ export function PlannerApplication({ header, held }: { header: ReactNode; held: 
     onDone: () => setTyped(null),
   });
 
-  const settled = held !== 'investor' ? held : source.data?.state === 'pending' && 'pending';
-  if (settled || source.data === undefined) {
+  const status = currentRole !== 'investor' ? currentRole : source.data?.state === 'pending' && 'pending';
+  if (status || source.data === undefined) {
     return (
       <Screen header={header}>
         <Page>
-          {settled ? (
-            <Prompt picture="award" title={t(`me.planner.${settled}.title`)} body={t(`me.planner.${settled}.body`)} />
+          {status ? (
+            <Prompt picture="award" title={t(`me.planner.${status}.title`)} body={t(`me.planner.${status}.body`)} />
           ) : (
             <DataPlaceholder source={source} skeleton={['row', 'card']} />
           )}
@@ -49,7 +49,7 @@ export function PlannerApplication({ header, held }: { header: ReactNode; held: 
       label={t('me.planner.send')}
       restriction={restriction?.text}
       error={apply.errorText}
-      isDisabled={statement.trim().length < STATEMENT_MIN_LENGTH}
+      isDisabled={statement.trim().length < MIN_STATEMENT_LENGTH}
       isBusy={apply.isBusy}
       onPress={apply.run}
     />
@@ -66,7 +66,7 @@ export function PlannerApplication({ header, held }: { header: ReactNode; held: 
           hint={t('me.planner.hint')}
           value={statement}
           onChangeText={setTyped}
-          maxLength={STATEMENT_MAX_LENGTH}
+          maxLength={MAX_STATEMENT_LENGTH}
         />
       </Page>
       <LeaveSheet guard={guard} />

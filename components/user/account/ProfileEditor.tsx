@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { BIO_MAX_LENGTH, DISPLAY_NAME_MAX_LENGTH, type User } from '@/core/user/user';
+import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH, type User } from '@/core/user/user';
 import { useProfileForm } from '@/hooks/user/useProfileForm';
 import { Avatar } from '@/components/community/people/Avatar';
 import { goBack } from '@/components/frame/Headers';
@@ -50,16 +50,16 @@ export function ProfileEditor({ header, me }: { header: ReactNode; me: User<numb
           error={form.nameError}
           value={profile.displayName}
           onChangeText={(displayName) => change({ displayName })}
-          maxLength={DISPLAY_NAME_MAX_LENGTH}
+          maxLength={MAX_DISPLAY_NAME_LENGTH}
         />
         <TextField
           multiline
           autoCorrect
           label={t('me.bio')}
-          hint={`${profile.bio.length} / ${BIO_MAX_LENGTH}`}
+          hint={`${profile.bio.length} / ${MAX_BIO_LENGTH}`}
           value={profile.bio}
           onChangeText={(bio) => change({ bio })}
-          maxLength={BIO_MAX_LENGTH}
+          maxLength={MAX_BIO_LENGTH}
         />
       </Page>
       <LeaveSheet guard={form.guard} />

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { useTrades } from '@/hooks/ledger/useTrades';
-import { endSignIn } from '@/lib/user/auth';
+import { signOutUser } from '@/lib/user/auth';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
@@ -10,7 +10,7 @@ export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const unsentCount = useTrades().data?.unsentCount ?? 0;
   const [isWarning, setIsWarning] = useState(false);
-  const { run: signOut, isBusy } = useAsyncAction(endSignIn);
+  const { run: signOut, isBusy } = useAsyncAction(signOutUser);
   return (
     <>
       <Button

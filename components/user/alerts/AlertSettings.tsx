@@ -23,14 +23,14 @@ import { SubmitError } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { IndexLevelSheet } from './IndexLevelSheet';
 
-function WishRow({ wish, isOn }: { wish: AlertSwitch; isOn: boolean }): ReactElement {
+function SubscriptionRow({ subscription, isOn }: { subscription: AlertSwitch; isOn: boolean }): ReactElement {
   const { t } = useTranslation();
   const change = useWrite(changeSubscription);
   return (
     <CheckRow
-      label={t(`alerts.wish.${wish}`)}
+      label={t(`alerts.subscription.${subscription}`)}
       isChecked={change.pendingInput?.isOn ?? isOn}
-      onChange={(isChecked) => change.run({ wish, isOn: isChecked })}
+      onChange={(isChecked) => change.run({ subscription, isOn: isChecked })}
     />
   );
 }
@@ -55,7 +55,7 @@ function LevelCard({ level, valuations }: { level: IndexLevel; valuations: Index
           icon="trash-2"
           label={t('common.remove', { name: `${name}, ${crossing}` })}
           isDisabled={change.isBusy}
-          onPress={() => change.run({ wish: level, isOn: false })}
+          onPress={() => change.run({ subscription: level, isOn: false })}
         />
       </ItemLine>
     </Card>
@@ -74,8 +74,8 @@ export function AlertSettings({ view: { subscriptions, valuations } }: { view: A
       <SectionTitle title={t('alerts.tellMe')} />
       <Card>
         <Blocks>
-          {ALERT_SWITCHES.map((wish) => (
-            <WishRow key={wish} wish={wish} isOn={!!subscriptions[wish]} />
+          {ALERT_SWITCHES.map((subscription) => (
+            <SubscriptionRow key={subscription} subscription={subscription} isOn={!!subscriptions[subscription]} />
           ))}
         </Blocks>
         <Text kind="note" tone="faint">

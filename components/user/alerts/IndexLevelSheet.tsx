@@ -26,7 +26,7 @@ export function IndexLevelSheet({ valuations, onClose }: IndexLevelSheetProps): 
     initialValues: { indexCode: valuations[0].indexCode, measure: 'pe', typed: '' },
     onSubmit({ typed, ...subject }) {
       const percentile = readPercentile(typed);
-      if (percentile !== null) add.run({ wish: { ...subject, percentile }, isOn: true });
+      if (percentile !== null) add.run({ subscription: { ...subject, percentile }, isOn: true });
     },
   });
   const names = new Map(valuations.map(({ indexCode, name }) => [indexCode, name]));

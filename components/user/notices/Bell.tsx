@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
-import { MAX_ON_BADGE, useUnreadCount } from '@/hooks/user/useInbox';
+import { MAX_BADGE_COUNT, useUnreadCount } from '@/hooks/user/useInbox';
 import { usePalette } from '@/hooks/common/usePalette';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,7 @@ export function Bell(): ReactElement {
   const { t } = useTranslation();
   const { brand } = usePalette();
   const count = useUnreadCount();
-  const unread = count > MAX_ON_BADGE ? `${MAX_ON_BADGE}+` : String(count);
+  const unread = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
   return (
     <View>
       <IconButton

@@ -18,17 +18,17 @@ interface NoticeCardProps {
   onRead: () => void;
 }
 
-export function NoticeCard({ notice: { news, isRead, at }, onRead }: NoticeCardProps): ReactElement {
+export function NoticeCard({ notice: { news: payload, isRead, at }, onRead }: NoticeCardProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const { title, body, href } = noticeText(t, news);
+  const { title, body, href } = noticeText(t, payload);
   function open(): void {
     if (!isRead) onRead();
     router.push(href);
   }
   return (
     <Card onPress={open} style={styles.card}>
-      <IconTile {...NOTICE_ICONS[news.kind]} {...(isRead && { tone: 'supporting' })} />
+      <IconTile {...NOTICE_ICONS[payload.kind]} {...(isRead && { tone: 'supporting' })} />
       <View style={styles.words}>
         <Text kind="row">{title}</Text>
         <Text tone="supporting">{body}</Text>

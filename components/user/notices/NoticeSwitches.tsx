@@ -7,7 +7,7 @@ import { ItemLine } from '@/components/ui/ItemLine';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { NOTICE_ICONS } from './icons';
-import { SwitchFace } from './SwitchFace';
+import { SwitchIndicator } from './SwitchIndicator';
 
 export function NoticeSwitches(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function NoticeSwitches(): ReactElement {
               detail={t(`noticeSettings.${name}.body`)}
             >
               <View aria-hidden style={styles.face}>
-                <SwitchFace isOn={switches[name]} />
+                <SwitchIndicator isOn={switches[name]} />
               </View>
             </ItemLine>
           </Touchable>

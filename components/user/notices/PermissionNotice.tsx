@@ -24,10 +24,10 @@ export function PermissionNotice(): ReactElement | null {
       </Notice>
     );
   }
-  if (data !== 'refused') return null;
-  if (Platform.OS === 'web') return <Notice tone="warning" text={t('noticeSettings.refusedInBrowser')} />;
+  if (data !== 'denied') return null;
+  if (Platform.OS === 'web') return <Notice tone="warning" text={t('noticeSettings.deniedInBrowser')} />;
   return (
-    <Notice tone="warning" text={t('noticeSettings.refused')}>
+    <Notice tone="warning" text={t('noticeSettings.denied')}>
       <Button look="outlined" label={t('noticeSettings.openSettings')} onPress={() => void Linking.openSettings()} />
     </Notice>
   );

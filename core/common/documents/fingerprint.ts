@@ -9,6 +9,6 @@ export function fingerprintOf(text: string): { bytes: number; checksum: number }
   const { buffer, length } = new TextEncoder().encode(text + PADDING);
   const words = new Int32Array(buffer, 0, length >> 2);
   let checksum = length;
-  for (let place = 0; place < words.length; place++) checksum = Math.imul(checksum ^ words[place], FNV_PRIME);
+  for (let index = 0; index < words.length; index++) checksum = Math.imul(checksum ^ words[index], FNV_PRIME);
   return { bytes: length - PADDING.length, checksum };
 }

@@ -8,7 +8,7 @@ export function unpackRows<Row>(packed: string): Row[] {
   const [fields, ...tuples] = JSON.parse(packed) as [string[], ...unknown[][]];
   return tuples.map((tuple) => {
     const row: Record<string, unknown> = {};
-    for (let place = 0; place < fields.length; place++) row[fields[place]] = tuple[place];
+    for (let index = 0; index < fields.length; index++) row[fields[index]] = tuple[index];
     return row as Row;
   });
 }

@@ -3,8 +3,8 @@ export function shortHash(text: string): string {
   const { imul } = Math;
   let low = 0x811c9dc5;
   let high = 0x9e3779b9;
-  for (let place = 0, end = text.length; place < end; place++) {
-    const code = text.charCodeAt(place);
+  for (let index = 0, end = text.length; index < end; index++) {
+    const code = text.charCodeAt(index);
     low = imul(low ^ code, 0x01000193);
     high = imul(high ^ code ^ (high >>> 15), 0x85ebca6b);
   }

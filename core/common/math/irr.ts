@@ -21,9 +21,9 @@ export function irrOf(flows: readonly CashFlow[]): number | null {
   let logRate = 0;
   for (let steps = 0; steps < MAX_STEPS; steps++) {
     let [received, paid, receivedYears, paidYears] = [0, 0, 0, 0];
-    for (let place = 0; place < flows.length; place++) {
-      const years = (lastDay - flows[place].day) / DAYS_PER_YEAR;
-      const grown = flows[place].amount * Math.exp(logRate * years);
+    for (let index = 0; index < flows.length; index++) {
+      const years = (lastDay - flows[index].day) / DAYS_PER_YEAR;
+      const grown = flows[index].amount * Math.exp(logRate * years);
       if (grown > 0) {
         received += grown;
         receivedYears += grown * years;

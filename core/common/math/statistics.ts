@@ -1,13 +1,13 @@
 export function mean(values: Float64Array): number {
   let total = 0;
-  for (let place = 0; place < values.length; place++) total += values[place];
+  for (let index = 0; index < values.length; index++) total += values[index];
   return total / values.length;
 }
 
 export function covariance(a: Float64Array, b: Float64Array): number {
   const [meanA, meanB] = [mean(a), mean(b)];
   let total = 0;
-  for (let place = 0; place < a.length; place++) total += (a[place] - meanA) * (b[place] - meanB);
+  for (let index = 0; index < a.length; index++) total += (a[index] - meanA) * (b[index] - meanB);
   return total / (a.length - 1);
 }
 

@@ -11,7 +11,7 @@ export const REBALANCE_RULES = ['none', 'quarterly', 'yearly'] as const;
 
 export type RebalanceRule = (typeof REBALANCE_RULES)[number];
 
-export const SHORTEST_BACKTEST_DAYS = 30;
+export const MIN_BACKTEST_DAYS = 30;
 
 export interface DateRange {
   from: IsoDate;
@@ -59,7 +59,7 @@ export function testableFund({ type, series }: Pick<FundSeries, 'type' | 'series
 }
 
 function isLongEnough({ from, to }: DateRange): boolean {
-  return epochDay(to) - epochDay(from) >= SHORTEST_BACKTEST_DAYS;
+  return epochDay(to) - epochDay(from) >= MIN_BACKTEST_DAYS;
 }
 
 /** The dates that all the funds' histories cover, or null when they share too few for a backtest. */
@@ -83,7 +83,7 @@ function rangeError(request: BacktestRequest, funds: readonly TestableFund[]): B
 }
 
 /** Where each stretch of drifting weights ends: every rebalance day, then the last day. */
-function stretchEnds(days: readonly EpochDay[], rule: RebalanceRule): number[] {
+function periodEnds(days: readonly EpochDay[], rule: RebalanceRule): number[] {
   const last = days.length - 1;
   const starts = rule === 'none' ? [] : periodStartsBetween(days[0], days[last], rule === 'yearly' ? 12 : 3);
   return [...starts.map((start) => indexAtOrAfter(days, start)), last];
@@ -94,7 +94,7 @@ function mixValues(request: BacktestRequest, funds: readonly TestableFund[], day
   const values = new Float64Array(days.length);
   values[0] = 1;
   let start = 0;
-  for (const end of stretchEnds(days, request.rebalance)) {
+  for (const end of periodEnds(days, request.rebalance)) {
     holdMix(values, request.mix, growths, start, end);
     start = end;
   }

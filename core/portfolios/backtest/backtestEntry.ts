@@ -21,7 +21,7 @@ export interface BacktestEntry {
 /** A backtest as a route's parameters, with its mix as "000001:60,000002:40". */
 export type BacktestLink = Partial<Record<'mix' | 'from' | 'to' | 'rebalance', string>>;
 
-const USUAL_MONTHS = 36;
+const DEFAULT_MONTHS = 36;
 
 function percentText(weightBp: number): string {
   return String(weightBp / E2);
@@ -92,7 +92,7 @@ export function rangeOfEntry(
   today: IsoDate,
 ): DateRange {
   const to = entry.to ?? common?.to ?? today;
-  const usualFrom = plusMonths(isIsoDate(to) ? to : today, -USUAL_MONTHS);
+  const usualFrom = plusMonths(isIsoDate(to) ? to : today, -DEFAULT_MONTHS);
   return { from: entry.from ?? latestDate([usualFrom, common?.from]) ?? usualFrom, to };
 }
 

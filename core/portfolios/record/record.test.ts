@@ -5,10 +5,10 @@ import { epochDay, HOUR_MS, isoDate, shanghaiMidnightMs } from '../../common/dat
 import { growthCurve } from '../../market/growth';
 import { unpackCurve } from '../../market/packedCurve';
 import { runBacktest, testableFund } from '../backtest/backtest';
-import { equalWeightsBp, sharesFen } from '../mix';
+import { equalWeightsBp, splitAmountFen } from '../mix';
 import { mixOf, refOfKey } from '../portfolio';
 import { weightChanges } from '../rebalance';
-import { resultsOf, returnSinceActing } from './record';
+import { resultsOf, returnSinceNextNav } from './record';
 
 const tradingDates = (from, to) => calendar.map(isoDate).filter((date) => date >= from && date <= to);
 const march = (day) => `2024-03-${String(day).padStart(2, '0')}`;
@@ -224,15 +224,15 @@ test('a value once shown never changes as NAVs and entries arrive, whatever days
 test('"since I followed" starts at the next trading day’s value', () => {
   const curve = { days: [4, 5, 6].map((day) => epochDay(march(day))), values: [1, 1.25, 1.5] };
   const eveningOf = (day) => shanghaiMidnightMs(epochDay(march(day))) + 21 * HOUR_MS;
-  expect(returnSinceActing(curve, eveningOf(4))).toBeCloseTo(0.2, 12);
-  expect(returnSinceActing(curve, eveningOf(1))).toBe(0.5);
-  expect(returnSinceActing(curve, eveningOf(6))).toBeNull();
+  expect(returnSinceNextNav(curve, eveningOf(4))).toBeCloseTo(0.2, 12);
+  expect(returnSinceNextNav(curve, eveningOf(1))).toBe(0.5);
+  expect(returnSinceNextNav(curve, eveningOf(6))).toBeNull();
 });
 
 test('a sum is shared out to the fen', () => {
-  expect(sharesFen(mixOf({ 1: 6000, 2: 4000 }), 1_000_000)).toEqual([600_000, 400_000]);
-  expect(sharesFen(mixOf({ 1: 3333, 2: 3333, 3: 3333 }), 10_000)).toEqual([3333, 3334, 3333]);
-  const shares = sharesFen(mixOf({ ...equalWeightsBp(7) }), 1e12 - 1);
+  expect(splitAmountFen(mixOf({ 1: 6000, 2: 4000 }), 1_000_000)).toEqual([600_000, 400_000]);
+  expect(splitAmountFen(mixOf({ 1: 3333, 2: 3333, 3: 3333 }), 10_000)).toEqual([3333, 3334, 3333]);
+  const shares = splitAmountFen(mixOf({ ...equalWeightsBp(7) }), 1e12 - 1);
   expect(shares.reduce((a, b) => a + b)).toBe(1e12 - 1);
 });
 

@@ -4,9 +4,9 @@ import { lastDateOf, lastValueOf, type Curve, type TradingCurve } from '../../ma
 import { packCurve, type PackedCurve } from '../../market/packedCurve';
 import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
 import { indexAtOrAfter } from '../../common/collections/sorted';
-import { SHORTEST_BACKTEST_DAYS } from '../backtest/backtest';
+import { MIN_BACKTEST_DAYS } from '../backtest/backtest';
 import { portfolioKey, type Portfolio, type PortfolioRef, type Target } from '../portfolio';
-import { statusAfter, type EntryKind, type Rebalance } from '../rebalance';
+import { statusAfter, type LogEntryKind, type Rebalance } from '../rebalance';
 import { replayLog, type LogEntry, type Replay } from './replayLog';
 import type { LogMarket } from './timing';
 
@@ -50,7 +50,7 @@ export function recordPath(portfolio: PortfolioRef): string {
 }
 
 function isMeasurable({ days }: TradingCurve): boolean {
-  return days.length >= MIN_DAILY_VALUES && days[days.length - 1] - days[0] >= SHORTEST_BACKTEST_DAYS;
+  return days.length >= MIN_DAILY_VALUES && days[days.length - 1] - days[0] >= MIN_BACKTEST_DAYS;
 }
 
 export function resultsOf(log: readonly LogEntry[], market: LogMarket): Results {
@@ -72,14 +72,21 @@ export function stateAfter(entry: Rebalance<unknown>): PortfolioState {
 }
 
 /** The weightiest of the changes that wait for a NAV. */
-export function pendingKindOf({ seq, status, effectiveDays }: PortfolioRecord): EntryKind | null {
+export function pendingKindOf({ seq, status, effectiveDays }: PortfolioRecord): LogEntryKind | null {
   if (effectiveDays.length === seq) return null;
   if (status === 'closed') return 'closed';
   return effectiveDays.length === 0 ? 'published' : 'rebalanced';
 }
 
 /** What stands for a published portfolio's record in the moments before the server writes it. */
-export function awaitedRecord({ id, ownerId, name, isPublic, status, target }: Portfolio<unknown>): PortfolioRecord {
+export function placeholderRecord({
+  id,
+  ownerId,
+  name,
+  isPublic,
+  status,
+  target,
+}: Portfolio<unknown>): PortfolioRecord {
   return {
     ...resultsOf([], { calendar: [], marketDay: 0, growths: new Map() }),
     id,
@@ -98,7 +105,7 @@ export function awaitedRecord({ id, ownerId, name, isPublic, status, target }: P
 }
 
 /** From the first NAV that someone who acted at that time could count on, as an entry is. Null until that is out. */
-export function returnSinceActing(curve: Curve, atMs: number): number | null {
+export function returnSinceNextNav(curve: Curve, atMs: number): number | null {
   const start = indexAtOrAfter(curve.days, shanghaiDay(atMs) + 1);
   return returnSince(curve, curve.days[start] ?? null);
 }

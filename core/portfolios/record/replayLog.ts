@@ -26,9 +26,9 @@ const CASH: Curve = { days: [], values: [] };
 interface Holding {
   fundCode: string;
   growth: Float64Array;
-  endWorth: number;
+  endValue: number;
   /** As much of that worth as has been in the fund since its last NAV. */
-  pricedWorth: number;
+  pricedValue: number;
 }
 
 /** Money added to a silent fund sits out its catching up, or an owner could buy a rise that had already happened. */
@@ -36,27 +36,27 @@ function hold(
   fundCode: string,
   curve: Curve,
   days: readonly EpochDay[],
-  stake: number,
+  invested: number,
   before: readonly Holding[],
 ): Holding {
   const growth = valuesOn(curve, days);
   const row = indexAtOrAfter(curve.days, days[0]);
   const silentDays = indexAtOrAfter(days, curve.days[row] ?? Infinity);
-  let kept = stake;
+  let kept = invested;
   // Growth starts at 1, so a fund is cash until its first NAV.
   if (row === 0) growth.fill(1, 0, silentDays);
   else if (silentDays > 0) {
-    kept = Math.min(stake, before.find((each) => each.fundCode === fundCode)?.pricedWorth ?? 0);
-    const scale = (kept + ((stake - kept) * growth[0]) / curve.values[row]) / stake;
+    kept = Math.min(invested, before.find((each) => each.fundCode === fundCode)?.pricedValue ?? 0);
+    const scale = (kept + ((invested - kept) * growth[0]) / curve.values[row]) / invested;
     for (let index = silentDays; index < growth.length; index++) growth[index] *= scale;
   }
-  const endWorth = (stake * growth[growth.length - 1]) / growth[0];
-  return { fundCode, growth, endWorth, pricedWorth: silentDays < days.length ? endWorth : kept };
+  const endValue = (invested * growth[growth.length - 1]) / growth[0];
+  return { fundCode, growth, endValue, pricedValue: silentDays < days.length ? endValue : kept };
 }
 
 function weightsOf(holdings: readonly Holding[]): Target {
-  const total = sum(holdings, ({ endWorth }) => endWorth);
-  return targetOf(holdings.map(({ fundCode, endWorth }) => ({ fundCode, weight: (WHOLE_BP * endWorth) / total })));
+  const total = sum(holdings, ({ endValue }) => endValue);
+  return targetOf(holdings.map(({ fundCode, endValue }) => ({ fundCode, weight: (WHOLE_BP * endValue) / total })));
 }
 
 /** A live portfolio's whole past, from nothing but its log and the NAVs. */
@@ -64,7 +64,7 @@ export function replayLog(log: readonly LogEntry[], market: LogMarket): Replay {
   const { calendar } = market;
   const moves = log.map(({ at, after }) => ({ atMs: at, mix: mixOf(after) }));
   const { effectiveDays, settledDay } = timingOf(moves, market);
-  const mixes = effectiveDays.map((_, place) => moves[place].mix).filter((mix) => mix.length > 0);
+  const mixes = effectiveDays.map((_, index) => moves[index].mix).filter((mix) => mix.length > 0);
   const isFrozen = mixes.length < effectiveDays.length;
 
   const first = indexAtOrAfter(calendar, effectiveDays[0] ?? Infinity);
@@ -73,14 +73,14 @@ export function replayLog(log: readonly LogEntry[], market: LogMarket): Replay {
   const values = new Float64Array(days.length).fill(1, 0, 1);
 
   let holdings: Holding[] = [];
-  mixes.forEach((mix, place) => {
-    const held = days.slice(bounds[place], bounds[place + 1] + 1);
-    const worthPerBp = values[bounds[place]] / totalWeightBp(mix);
+  mixes.forEach((mix, index) => {
+    const held = days.slice(bounds[index], bounds[index + 1] + 1);
+    const valuePerBp = values[bounds[index]] / totalWeightBp(mix);
     holdings = mix.map(({ fundCode, weight }) =>
-      hold(fundCode, market.growths.get(fundCode) ?? CASH, held, weight * worthPerBp, holdings),
+      hold(fundCode, market.growths.get(fundCode) ?? CASH, held, weight * valuePerBp, holdings),
     );
     const growths = holdings.map(({ growth }) => growth);
-    holdMix(values.subarray(bounds[place]), mix, growths, 0, held.length - 1);
+    holdMix(values.subarray(bounds[index]), mix, growths, 0, held.length - 1);
   });
   return { effectiveDays, curve: { days, values }, drifted: weightsOf(holdings), isFrozen };
 }

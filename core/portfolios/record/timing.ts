@@ -30,7 +30,7 @@ export interface Timing {
  * Whether a fund has no NAV for a day, and is worth waiting for. Before its first NAV it is cash. A silence is judged
  * by its own length, so that a fund which starts or comes back later moves no entry of the past.
  */
-function holdsUp(code: string, day: EpochDay, { calendar, marketDay, growths }: LogMarket): boolean {
+function isAwaitingNav(code: string, day: EpochDay, { calendar, marketDay, growths }: LogMarket): boolean {
   const days = growths.get(code)?.days ?? [];
   const row = indexAtOrBefore(days, day);
   if (row < 0 || days[row] === day) return false;
@@ -42,13 +42,13 @@ function firstPricedDay(involved: Mix, earliest: EpochDay, market: LogMarket): E
   const { calendar, marketDay } = market;
   for (let index = indexAtOrAfter(calendar, earliest); calendar[index] <= marketDay; index++) {
     const day = calendar[index];
-    if (!involved.some(({ fundCode }) => holdsUp(fundCode, day, market))) return day;
+    if (!involved.some(({ fundCode }) => isAwaitingNav(fundCode, day, market))) return day;
   }
   return null;
 }
 
 function lastReportedDay(held: Mix, market: LogMarket): EpochDay {
-  const late = held.filter(({ fundCode }) => holdsUp(fundCode, market.marketDay, market));
+  const late = held.filter(({ fundCode }) => isAwaitingNav(fundCode, market.marketDay, market));
   return Math.min(
     market.marketDay,
     ...late.map(({ fundCode }) => market.growths.get(fundCode)?.days.at(-1) ?? Infinity),

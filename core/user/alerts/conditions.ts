@@ -9,24 +9,24 @@ import type { AlertPayload } from './alert';
 import { packLevel, type IndexLevel } from './subscriptions';
 
 /** How something that a user asked about stands now. The first look at it only marks it: old news is no alert. */
-export interface AlertCondition<Mark = unknown> {
+export interface AlertCondition<State = unknown> {
   subject: string;
-  mark: Mark;
-  newsSince(before: Mark): AlertPayload[];
+  state: State;
+  alertsSince(before: State): AlertPayload[];
 }
 
 /** A backfill or a correction can bring a dividend of long ago. */
-const DIVIDEND_NEWS_DAYS = 30;
+const MAX_DIVIDEND_AGE_DAYS = 30;
 
 export function managerCondition({ code, name, managers }: Fund): AlertCondition<[id: string, name: string][]> {
-  const mark = managers.map((manager): [string, string] => [manager.id, manager.name]).sort();
-  const namesOnlyIn = (these: typeof mark, others: typeof mark): string[] =>
+  const state = managers.map((manager): [string, string] => [manager.id, manager.name]).sort();
+  const namesOnlyIn = (these: typeof state, others: typeof state): string[] =>
     these.filter(([id]) => !others.some(([other]) => other === id)).map(([, each]) => each);
   return {
     subject: `manager ${code}`,
-    mark,
-    newsSince(before) {
-      const [joined, left] = [namesOnlyIn(mark, before), namesOnlyIn(before, mark)];
+    state,
+    alertsSince(before) {
+      const [joined, left] = [namesOnlyIn(state, before), namesOnlyIn(before, state)];
       const hasChanged = joined.length + left.length > 0;
       return hasChanged ? [{ kind: 'alert', about: 'manager', fundCode: code, fundName: name, joined, left }] : [];
     },
@@ -38,10 +38,10 @@ export function dividendCondition({ code, name, series }: FundSeries, today: Epo
   const about = { kind: 'alert', about: 'dividend', fundCode: code, fundName: name } as const;
   return {
     subject: `dividend ${code}`,
-    mark: dividends.at(-1)?.day ?? 0,
-    newsSince: (before) =>
+    state: dividends.at(-1)?.day ?? 0,
+    alertsSince: (before) =>
       dividends
-        .filter(({ day }) => day > Math.max(before, today - DIVIDEND_NEWS_DAYS))
+        .filter(({ day }) => day > Math.max(before, today - MAX_DIVIDEND_AGE_DAYS))
         .map(({ day, dividendE8 }) => ({ ...about, date: isoDate(day), dividendE8 })),
   };
 }
@@ -50,12 +50,13 @@ export function fearGreedCondition(readings: Curve): AlertCondition<Band> | null
   const date = lastDateOf(readings);
   if (date === null) return null;
   const reading = lastValueOf(readings);
-  const mark = bandOf(reading);
-  const isExtreme = mark === 'extremeFear' || mark === 'extremeGreed';
+  const state = bandOf(reading);
+  const isExtreme = state === 'extremeFear' || state === 'extremeGreed';
   return {
     subject: 'fearGreed',
-    mark,
-    newsSince: (before) => (isExtreme && before !== mark ? [{ kind: 'alert', about: 'fearGreed', date, reading }] : []),
+    state,
+    alertsSince: (before) =>
+      isExtreme && before !== state ? [{ kind: 'alert', about: 'fearGreed', date, reading }] : [],
   };
 }
 
@@ -70,7 +71,7 @@ export function indexCondition(
   const valuation = valuations.find((each) => each.indexCode === level.indexCode);
   const reading = valuation?.[`${level.measure}Pct`] ?? null;
   if (!valuation?.date || reading === null) return null;
-  const news: AlertPayload = {
+  const alert: AlertPayload = {
     ...level,
     kind: 'alert',
     about: 'index',
@@ -78,8 +79,8 @@ export function indexCondition(
     indexName: valuation.name,
     reading,
   };
-  const mark = isAtOrAbove(level, reading);
-  return { subject: `index ${packLevel(level)}`, mark, newsSince: (before) => (before === mark ? [] : [news]) };
+  const state = isAtOrAbove(level, reading);
+  return { subject: `index ${packLevel(level)}`, state, alertsSince: (before) => (before === state ? [] : [alert]) };
 }
 
 export type ConditionStates = Partial<Record<string, unknown>>;
@@ -88,14 +89,14 @@ export type ConditionStates = Partial<Record<string, unknown>>;
 export function alertsOf(
   conditions: readonly AlertCondition[],
   before: ConditionStates,
-): { news: AlertPayload[]; marks: ConditionStates } {
+): { alerts: AlertPayload[]; states: ConditionStates } {
   return {
-    news: conditions.flatMap((each) => (each.subject in before ? each.newsSince(before[each.subject]) : [])),
-    marks: Object.fromEntries(conditions.map(({ subject, mark }) => [subject, mark])),
+    alerts: conditions.flatMap((each) => (each.subject in before ? each.alertsSince(before[each.subject]) : [])),
+    states: Object.fromEntries(conditions.map(({ subject, state }) => [subject, state])),
   };
 }
 
 /** The same for the same news, so that a run which is repeated tells it once. */
-export function alertId(news: AlertPayload, today: IsoDate): string {
-  return `alert-${'date' in news ? news.date : today}-${shortHash(JSON.stringify(news))}`;
+export function alertId(alert: AlertPayload, today: IsoDate): string {
+  return `alert-${'date' in alert ? alert.date : today}-${shortHash(JSON.stringify(alert))}`;
 }

@@ -1,5 +1,5 @@
 /** A hidden tab, or an app that the system has woken, draws no frame at all. */
-const LONGEST_WAIT_MS = 500;
+const MAX_WAIT_MS = 500;
 
 let drawing = Promise.resolve();
 
@@ -7,7 +7,7 @@ let drawing = Promise.resolve();
 export function holdUntilDrawn(): Promise<void> {
   drawing = new Promise((resolve) => {
     requestAnimationFrame(() => setTimeout(resolve));
-    setTimeout(resolve, LONGEST_WAIT_MS);
+    setTimeout(resolve, MAX_WAIT_MS);
   });
   return drawing;
 }

@@ -6,7 +6,7 @@ import { doc, getDoc, getFirestore, setLogLevel, type Firestore } from 'firebase
 import { getFunctions, type Functions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import { tokenPersistence } from '@/lib/user/tokenPersistence';
-import { withMillis } from './instants';
+import { withMillis } from './timestamps';
 import type { Billing } from '@/lib/learning/billing';
 import { overNetwork } from '../network';
 import { surroundings } from '@/lib/surroundings';

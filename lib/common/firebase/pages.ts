@@ -1,7 +1,7 @@
 import { getDocs, limit, query, startAfter } from 'firebase/firestore/lite';
 import { PAGE_SIZE, type BoundQuery } from '@/core/common/documents/queryShape';
 import { firebase } from './firebase';
-import { withMillis } from './instants';
+import { withMillis } from './timestamps';
 import { overNetwork } from '../network';
 import { queryOf } from './queryOf';
 
@@ -15,13 +15,13 @@ export interface Page<Doc> {
 }
 
 export async function fetchPage<Doc>(
-  asked: BoundQuery,
+  boundQuery: BoundQuery,
   after: Cursor = null,
   size = PAGE_SIZE,
 ): Promise<Page<Doc> & { cursors: Cursor[] }> {
   const { docs } = await overNetwork(() => {
     const bounds = [...(after ? [startAfter(...after)] : []), limit(size)];
-    return getDocs(query(queryOf(firebase().db, asked), ...bounds));
+    return getDocs(query(queryOf(firebase().db, boundQuery), ...bounds));
   });
   const cursors = docs.map((snapshot) => [snapshot]);
   return { docs: docs.map((snapshot) => withMillis<Doc>(snapshot.data())), cursors, next: cursors[size - 1] ?? null };

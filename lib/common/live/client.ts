@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore';
 import type { BoundQuery } from '@/core/common/documents/queryShape';
 import { firebase } from '../firebase/firebase';
-import { withMillis } from '../firebase/instants';
+import { withMillis } from '../firebase/timestamps';
 import { surroundings } from '@/lib/surroundings';
 
 export interface Listener<Value> {
@@ -45,14 +45,14 @@ export function listenToList<Doc>(
   size: number,
   { onValue, onError }: Listener<Doc[]>,
 ): () => void {
-  const asked = query(
+  const boundQuery = query(
     collection(db, path),
     ...filters.map((filter) => where(...filter)),
     ...Object.entries(shape.order ?? {}).map((order) => orderBy(...order)),
     limit(size),
   );
   return onSnapshot(
-    asked,
+    boundQuery,
     WITH_CONNECTION_NEWS,
     ({ docs, metadata }) =>
       onValue(

@@ -11,7 +11,7 @@ export interface Watcher<Value> {
 type Listen<Value> = (client: typeof Client, listener: Client.Listener<Value>) => () => void;
 
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
+const MAX_RETRY_MS = 30_000;
 
 /** Listeners need the full Firestore client, which is large, so it loads with the first of them. */
 function watch<Value>(listen: Listen<Value>, { onValue, onLost }: Watcher<Value>): () => void {
@@ -29,7 +29,7 @@ function watch<Value>(listen: Listen<Value>, { onValue, onLost }: Watcher<Value>
       onLost(error);
       const timer = setTimeout(start, retryMs);
       stop = () => clearTimeout(timer);
-      retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
+      retryMs = Math.min(2 * retryMs, MAX_RETRY_MS);
     },
   };
   function start(): void {
@@ -52,6 +52,6 @@ export function watchDoc<Doc>(path: string, watcher: Watcher<Doc | null>): () =>
 }
 
 /** Returns how to stop. */
-export function watchList<Doc>(asked: BoundQuery, size: number, watcher: Watcher<Doc[]>): () => void {
-  return watch((client, listener) => client.listenToList<Doc>(asked, size, listener), watcher);
+export function watchList<Doc>(boundQuery: BoundQuery, size: number, watcher: Watcher<Doc[]>): () => void {
+  return watch((client, listener) => client.listenToList<Doc>(boundQuery, size, listener), watcher);
 }

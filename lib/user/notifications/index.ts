@@ -14,23 +14,23 @@ export interface Reminder extends LocalNotification {
 /** The device's own notifications. There is no push service. */
 export interface Notifier {
   isAllowed: () => Promise<boolean>;
-  ask: () => Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
   /** A null time is now. */
-  raise: (notification: LocalNotification, atMs: number | null) => Promise<void>;
+  schedule: (notification: LocalNotification, atMs: number | null) => Promise<void>;
   cancel: (id: string) => Promise<void>;
   /** Resolves to how to stop. */
   watchTaps: (open: (href: string) => void) => Promise<() => void>;
 }
 
-export type Permission = 'allowed' | 'refused' | 'unasked';
+export type Permission = 'allowed' | 'denied' | 'unasked';
 
 // Android answers "denied" both before the question and after a refusal, so the app remembers that it asked.
 const ASKED_KEY = 'askedForNotifications';
 
 export async function notificationPermission(): Promise<Permission> {
   if (await notifier.isAllowed()) return 'allowed';
-  const [asked] = await userStorage.get([ASKED_KEY]);
-  return asked ? 'refused' : 'unasked';
+  const [wasAsked] = await userStorage.get([ASKED_KEY]);
+  return wasAsked ? 'denied' : 'unasked';
 }
 
 /** Whether notifications are allowed. The user is asked only the first time. */
@@ -38,16 +38,16 @@ export async function askForNotifications(): Promise<boolean> {
   const permission = await notificationPermission();
   if (permission !== 'unasked') return permission === 'allowed';
   await userStorage.set([[ASKED_KEY, 'true']]);
-  return notifier.ask();
+  return notifier.requestPermission();
 }
 
 export async function showNotification(notification: LocalNotification): Promise<void> {
-  if (await notifier.isAllowed()) await notifier.raise(notification, null);
+  if (await notifier.isAllowed()) await notifier.schedule(notification, null);
 }
 
 /** Does nothing without permission, or for a time that has passed. */
 export async function scheduleReminder({ atMs, ...notification }: Reminder): Promise<void> {
-  if (atMs > Date.now() && (await notifier.isAllowed())) await notifier.raise(notification, atMs);
+  if (atMs > Date.now() && (await notifier.isAllowed())) await notifier.schedule(notification, atMs);
 }
 
 export const { cancel: cancelReminder, watchTaps: watchNotificationTaps } = notifier;

@@ -1,21 +1,26 @@
 import type * as Notifications from 'expo-notifications';
 import type { Notifier } from '.';
 
-const SHOWN = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+const FOREGROUND_BEHAVIOUR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
 
-async function system(): Promise<typeof Notifications> {
+async function loadNotifications(): Promise<typeof Notifications> {
   const notifications = await import('expo-notifications');
-  notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(SHOWN) });
+  notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOUR) });
   return notifications;
 }
 
 export const notifier: Notifier = {
-  isAllowed: async () => (await (await system()).getPermissionsAsync()).granted,
-  ask: async () => (await (await system()).requestPermissionsAsync()).granted,
-  cancel: async (id) => (await system()).cancelScheduledNotificationAsync(id),
+  isAllowed: async () => (await (await loadNotifications()).getPermissionsAsync()).granted,
+  requestPermission: async () => (await (await loadNotifications()).requestPermissionsAsync()).granted,
+  cancel: async (id) => (await loadNotifications()).cancelScheduledNotificationAsync(id),
 
-  async raise({ id, title, body, href }, atMs) {
-    const { scheduleNotificationAsync, SchedulableTriggerInputTypes } = await system();
+  async schedule({ id, title, body, href }, atMs) {
+    const { scheduleNotificationAsync, SchedulableTriggerInputTypes } = await loadNotifications();
     await scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: { href } },
@@ -24,7 +29,7 @@ export const notifier: Notifier = {
   },
 
   async watchTaps(open) {
-    const notifications = await system();
+    const notifications = await loadNotifications();
     const onTap = (response: Notifications.NotificationResponse | null): void => {
       const href = response?.notification.request.content.data?.href;
       if (typeof href !== 'string') return;

@@ -1,6 +1,6 @@
 import type { LocalNotification, Notifier } from '.';
 
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
+const MAX_TIMER_MS = 2 ** 31 - 1;
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 const tapWatchers = new Set<(href: string) => void>();
@@ -24,12 +24,12 @@ function show({ id, title, body, href }: LocalNotification): void {
 /** A browser notifies only while the page is open. */
 export const notifier: Notifier = {
   isAllowed: () => Promise.resolve(hasNotifications() && Notification.permission === 'granted'),
-  ask: async () => hasNotifications() && (await Notification.requestPermission()) === 'granted',
+  requestPermission: async () => hasNotifications() && (await Notification.requestPermission()) === 'granted',
 
-  raise(notification, atMs) {
+  schedule(notification, atMs) {
     const waitMs = atMs === null ? 0 : atMs - Date.now();
     clearTimeout(timers.get(notification.id));
-    if (waitMs <= LONGEST_TIMER_MS) timers.set(notification.id, setTimeout(show, waitMs, notification));
+    if (waitMs <= MAX_TIMER_MS) timers.set(notification.id, setTimeout(show, waitMs, notification));
     return Promise.resolve();
   },
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newUser } from '@/backend/user/ensureUser';
-import { handleStoreNotification, redeem, sweepStores } from '@/backend/learning/purchases';
+import { handleStoreNotification, redeemReceipt, sweepStores } from '@/backend/learning/purchases';
 import { accountTokenOf } from '@/backend/learning/storeRecords';
 import { entitlementPath } from '@/core/learning/purchase';
 import { SANDBOX, SANDBOX_ORDERS } from '@/dev/learning/sandboxOrders';
@@ -20,7 +20,7 @@ export async function newPurchaseServer(store, verifier) {
     annToken: await accountTokenOf(db, 'ann'),
     /** The purchase's state, or the reason for refusing it. */
     send: (uid, proof, fields) =>
-      redeem(db, stores, { store, productId: 'course.one', proof, ...fields }, uid).catch(
+      redeemReceipt(db, stores, { store, productId: 'course.one', proof, ...fields }, uid).catch(
         (error) => error.details?.reason ?? Promise.reject(error),
       ),
     notify: (notification) => handleStoreNotification(db, stores, store, notification),

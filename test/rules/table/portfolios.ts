@@ -1,7 +1,7 @@
 import { noticePath } from '@/core/user/notices/notice';
 import { portfolioPath } from '@/core/portfolios/portfolio';
 import { rebalancePath } from '@/core/portfolios/rebalance';
-import { awaitedRecord, recordPath } from '@/core/portfolios/record/record';
+import { placeholderRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../../support/portfolios';
 import { EVERYONE, OWNER, READING_OWNERS } from '../support/access';
 
@@ -33,7 +33,7 @@ function rowsOfLive(id, isPublic) {
     {
       ...shared,
       path: (uid) => recordPath({ ownerId: uid, id }),
-      doc: (uid, now) => awaitedRecord(live(uid, now).portfolio),
+      doc: (uid, now) => placeholderRecord(live(uid, now).portfolio),
       where: () => [['isPublic', '==', isPublic]],
       list: isPublic ? EVERYONE : [],
     },

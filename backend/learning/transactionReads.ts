@@ -8,17 +8,17 @@ export interface TransactionContext {
   transaction: Transaction;
 }
 
-export async function docIn<Doc>({ db, transaction }: TransactionContext, path: string): Promise<Doc | undefined> {
+export async function getDoc<Doc>({ db, transaction }: TransactionContext, path: string): Promise<Doc | undefined> {
   return (await transaction.get(db.doc(path))).data() as Doc | undefined;
 }
 
-export async function docsIn<Doc>({ db, transaction }: TransactionContext, asked: BoundQuery): Promise<Doc[]> {
-  return (await transaction.get(queryOf(db, asked))).docs.map((found) => found.data() as Doc);
+export async function getDocs<Doc>({ db, transaction }: TransactionContext, boundQuery: BoundQuery): Promise<Doc[]> {
+  return (await transaction.get(queryOf(db, boundQuery))).docs.map((found) => found.data() as Doc);
 }
 
-export async function firstIn<Doc>(
+export async function getFirstDoc<Doc>(
   { db, transaction }: TransactionContext,
-  asked: BoundQuery,
+  boundQuery: BoundQuery,
 ): Promise<Doc | undefined> {
-  return (await transaction.get(queryOf(db, asked).limit(1))).docs.at(0)?.data() as Doc | undefined;
+  return (await transaction.get(queryOf(db, boundQuery).limit(1))).docs.at(0)?.data() as Doc | undefined;
 }

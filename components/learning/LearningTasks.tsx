@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useSession } from '@/stores/user/session';
 import { useViewing } from '@/stores/learning/viewing';
-import { ReminderWatch } from './live/ReminderWatch';
-import { ReceiptWatch } from './purchases/ReceiptWatch';
+import { ReminderSync } from './live/ReminderSync';
+import { ReceiptSync } from './purchases/ReceiptSync';
 
 /** The first screen has the device to itself for this long. */
 const START_AFTER_MS = 2000;
 
-export function LearningWatch(): ReactElement | null {
+export function LearningTasks(): ReactElement | null {
   const account = useSession((session) => session.account);
   const followed = useViewing((viewing) => viewing.followed);
   const [hasStarted, setHasStarted] = useState(false);
@@ -19,9 +19,9 @@ export function LearningWatch(): ReactElement | null {
 
   return hasStarted ? (
     <>
-      {account && <ReceiptWatch account={account} />}
+      {account && <ReceiptSync account={account} />}
       {followed.map((session) => (
-        <ReminderWatch key={session.id} followed={session} />
+        <ReminderSync key={session.id} followed={session} />
       ))}
     </>
   ) : null;

@@ -7,7 +7,7 @@ import { openMarket } from '../common/storedMarket';
 import { refreshRecord } from './records';
 
 /** All that follows from a new log entry. The record comes first, so that a notice opens on it. */
-export async function takeEntry(db: Firestore, ownerId: string, entry: Rebalance<Timestamp>): Promise<void> {
+export async function handleLogEntry(db: Firestore, ownerId: string, entry: Rebalance<Timestamp>): Promise<void> {
   const portfolio = await readDoc<Portfolio<unknown>>(db, portfolioPath({ ownerId, id: entry.portfolioId }));
   if (!portfolio) return;
   await refreshRecord(db, portfolio, await openMarket(db));

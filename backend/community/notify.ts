@@ -13,10 +13,10 @@ const EXCERPT_LENGTH = 80;
 export function notifyOfOutcome(
   db: Firestore,
   uids: string[],
-  told: { outcome: ModerationOutcome; reason?: string; postId?: string | null },
+  details: { outcome: ModerationOutcome; reason?: string; postId?: string | null },
   id: string = randomUUID(),
 ): Promise<void> {
-  return deliver(db, uids, { id, fromId: null, news: { kind: 'moderation', reason: '', postId: null, ...told } });
+  return deliver(db, uids, { id, fromId: null, news: { kind: 'moderation', reason: '', postId: null, ...details } });
 }
 
 export function replyNoticeId(postId: string, replyId: string): string {

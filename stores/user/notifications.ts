@@ -11,38 +11,38 @@ import { confirmAccount, useSession } from './session';
 import { languageOf, useSettings } from './settings';
 
 /** After a long absence, the rest wait in the inbox. */
-const MAX_AT_ONCE = 5;
+const MAX_NOTIFICATIONS_AT_ONCE = 5;
 
-const inTurn = newQueue();
+const enqueue = newQueue();
 
-export function announcedKeyOf(uid: string): string {
+export function lastNotifiedKeyOf(uid: string): string {
   return `announced/${uid}`;
 }
 
 /** Keeps the time of the newest notice that this device has told of. `advance` gives the times of any newer ones. */
-function withMark(uid: string, advance: (markMs: number) => Promise<number[]>): Promise<void> {
-  const key = announcedKeyOf(uid);
-  return inTurn(async () => {
-    const markMs = Number((await userStorage.get([key]))[0]);
-    await userStorage.set([[key, String(Math.max(markMs, ...(await advance(markMs))))]]);
+function updateLastNotified(uid: string, findNewerTimes: (lastNotifiedMs: number) => Promise<number[]>): Promise<void> {
+  const key = lastNotifiedKeyOf(uid);
+  return enqueue(async () => {
+    const lastNotifiedMs = Number((await userStorage.get([key]))[0]);
+    await userStorage.set([[key, String(Math.max(lastNotifiedMs, ...(await findNewerTimes(lastNotifiedMs))))]]);
   });
 }
 
 /** What is waiting when the app opens shows on the bell, and needs no notification as well. */
-export function markAnnounced(uid: string, notices: readonly Notice<number>[]): Promise<void> {
-  return withMark(uid, () => Promise.resolve(notices.map(({ at }) => at)));
+export function markNotified(uid: string, notices: readonly Notice<number>[]): Promise<void> {
+  return updateLastNotified(uid, () => Promise.resolve(notices.map(({ at }) => at)));
 }
 
 /** Raises a notification for each unread notice that is new to this device, if its switch is on. */
-export function announceNotices(uid: string): Promise<void> {
-  return withMark(uid, async (markMs) => {
+export function notifyOfNewNotices(uid: string): Promise<void> {
+  return updateLastNotified(uid, async (lastNotifiedMs) => {
     if ((await notificationPermission()) !== 'allowed') return [];
-    const fresh = (await fetchPage<Notice<number>>(unreadOf(uid))).docs.filter(({ at }) => at > markMs);
-    const wanted = fresh.filter(({ news }) => useNoticeSwitches.getState()[news.kind]);
+    const newNotices = (await fetchPage<Notice<number>>(unreadOf(uid))).docs.filter(({ at }) => at > lastNotifiedMs);
+    const enabled = newNotices.filter(({ news: payload }) => useNoticeSwitches.getState()[payload.kind]);
     const { t } = createTranslator(languageOf(useSettings.getState()));
-    for (const { id, news } of wanted.slice(0, MAX_AT_ONCE).reverse())
-      await showNotification({ id, ...noticeText(t, news) });
-    return fresh.map(({ at }) => at);
+    for (const { id, news: payload } of enabled.slice(0, MAX_NOTIFICATIONS_AT_ONCE).reverse())
+      await showNotification({ id, ...noticeText(t, payload) });
+    return newNotices.map(({ at }) => at);
   });
 }
 
@@ -50,5 +50,5 @@ export async function checkInboxInBackground(): Promise<void> {
   for (const { persist } of [useSession, useSettings, useNoticeSwitches])
     if (!persist.hasHydrated()) await persist.rehydrate();
   const { account } = useSession.getState();
-  if (account) await confirmAccount(account).then(() => announceNotices(account.uid));
+  if (account) await confirmAccount(account).then(() => notifyOfNewNotices(account.uid));
 }

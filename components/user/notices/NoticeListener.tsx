@@ -9,15 +9,15 @@ import { useSession } from '@/stores/user/session';
 const LISTEN_AFTER_MS = 3000;
 
 /** Keeps the bell current, raises notifications, and opens the one that is tapped. */
-export function NoticeWatch(): null {
+export function NoticeListener(): null {
   const uid = useSession((session) => session.account?.uid);
-  const [hasSettled, setHasSettled] = useState(false);
+  const [hasStarted, setHasStarted] = useState(false);
 
   useEffect(() => {
     let watching: Promise<() => void> | undefined;
     const timers = [
       setTimeout(() => void (watching = watchNotificationTaps((href) => router.push(href)))),
-      setTimeout(() => setHasSettled(true), LISTEN_AFTER_MS),
+      setTimeout(() => setHasStarted(true), LISTEN_AFTER_MS),
     ];
     return () => {
       timers.forEach(clearTimeout);
@@ -26,11 +26,11 @@ export function NoticeWatch(): null {
   }, []);
 
   useEffect(() => {
-    if (!hasSettled) return undefined;
+    if (!hasStarted) return undefined;
     // Where the system refuses background work, notices wait until the app is opened.
     setBackgroundCheck(uid !== undefined).catch(() => undefined);
     return uid === undefined ? undefined : watchInbox(uid);
-  }, [hasSettled, uid]);
+  }, [hasStarted, uid]);
 
   return null;
 }

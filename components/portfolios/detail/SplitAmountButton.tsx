@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent, formatYuan } from '@/core/common/format';
 import { MAX_TRADE_FEN } from '@/core/ledger/model/trade';
-import { sharesFen, WHOLE_BP, type Mix } from '@/core/portfolios/mix';
+import { splitAmountFen, WHOLE_BP, type Mix } from '@/core/portfolios/mix';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import { Sheet } from '@/components/onDemand';
 import { Card } from '@/components/ui/Card';
@@ -11,16 +11,16 @@ import { TextField } from '@/components/ui/forms/Input';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 
-const USUAL_SUM = '10000';
+const DEFAULT_AMOUNT = '10000';
 
 /** "What would this take?": the yuan for each fund, out of a sum that the user names. */
-export function SharesButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: string) => string }): ReactElement {
+export function SplitAmountButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: string) => string }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [typed, setTyped] = useState(USUAL_SUM);
-  const { scaled: sumFen = 0, ...read } = readTypedNumber(typed, 2);
-  const error = read.error ?? ((sumFen === 0 && 'zero') || (sumFen > MAX_TRADE_FEN && 'overTradeLimit'));
-  const shares = error ? [] : sharesFen(mix, sumFen);
+  const [typed, setTyped] = useState(DEFAULT_AMOUNT);
+  const { scaled: totalFen = 0, ...read } = readTypedNumber(typed, 2);
+  const error = read.error ?? ((totalFen === 0 && 'zero') || (totalFen > MAX_TRADE_FEN && 'overTradeLimit'));
+  const amountsFen = error ? [] : splitAmountFen(mix, totalFen);
   return (
     <>
       <Pill icon="divide-circle" label={t('copyMix.title')} onPress={() => setIsOpen(true)} />
@@ -38,10 +38,10 @@ export function SharesButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: str
           />
           <Card>
             <FactList
-              facts={mix.map(({ fundCode, weight }, place) => ({
+              facts={mix.map(({ fundCode, weight }, index) => ({
                 label: nameOf(fundCode),
                 note: `${fundCode} · ${formatPercent(weight / WHOLE_BP)}`,
-                text: formatYuan(shares.at(place) ?? null),
+                text: formatYuan(amountsFen.at(index) ?? null),
               }))}
             />
           </Card>

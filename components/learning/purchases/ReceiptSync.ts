@@ -5,7 +5,7 @@ import { sendReceipts } from '@/stores/learning/purchases';
 import { userQueryKey, type Account } from '@/stores/user/session';
 
 /** Sends kept receipts at launch and whenever the app or its connection comes back, and new ones as the store gives them. */
-export function ReceiptWatch({ account }: { account: Account }): null {
+export function ReceiptSync({ account }: { account: Account }): null {
   useQuery({ queryKey: userQueryKey(account.uid, 'receipts'), queryFn: () => sendReceipts(account), staleTime: 0 });
   useEffect(() => surroundings.billing?.watch((receipt) => void sendReceipts(account, [receipt])), [account]);
   return null;

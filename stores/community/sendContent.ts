@@ -10,7 +10,7 @@ import { actAs, userQueryKey, type Account } from '../user/session';
 /** The app did not send something that the user wrote or asked for. */
 export class NotSentError extends WriteError {
   constructor(
-    readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'circleClosed' | 'followsMost',
+    readonly reason: 'blockedWord' | 'sentEarlier' | 'photoLost' | 'circleClosed' | 'tooManyFollowed',
     word = '',
   ) {
     super((t) => t(`writing.${reason}`, { word }));
@@ -18,20 +18,20 @@ export class NotSentError extends WriteError {
 }
 
 /** The rules would refuse it too, but could not say for which word. */
-export async function requireClean(texts: readonly string[]): Promise<void> {
+export async function requireNoBlockedWord(texts: readonly string[]): Promise<void> {
   const blocked = texts.length > 0 ? await fetchDoc<BlockedWords>(communityPaths.blockedWords) : null;
   const word = blockedWordIn(texts.join('\n'), blocked?.words ?? []);
   if (word !== undefined) throw new NotSentError('blockedWord', word);
 }
 
 /** False means that it was there already, from an earlier try whose answer was lost. */
-export function sendWriting(
+export function sendContent(
   account: Account,
   { kind, docs, texts }: { kind: QuotaKind; docs: Record<string, object>; texts: readonly string[] },
 ): Promise<boolean> {
   const { uid } = account;
   return actAs(account, async () => {
-    await requireClean(texts);
+    await requireNoBlockedWord(texts);
     return writeWithinQuota(firebase().db, { uid, kind, docs });
   }).finally(() => void queryClient.invalidateQueries({ queryKey: userQueryKey(uid, quotaPath(uid, kind)) }));
 }

@@ -1,22 +1,22 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
-import { useShownDoc } from '@/hooks/common/useWatchedDoc';
+import { usePublishedDoc } from '@/hooks/common/useWatchedDoc';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
-import { noteFollowed, remindOf, unfollowSession } from '@/stores/learning/reminders';
+import { saveFollowedSession, updateReminder, unfollowSession } from '@/stores/learning/reminders';
 import type { FollowedSession } from '@/stores/learning/viewing';
 
 /** Keeps a reminder true when staff move or withdraw its session, or the user changes their switch or language. */
-export function ReminderWatch({ followed }: { followed: FollowedSession }): null {
+export function ReminderSync({ followed }: { followed: FollowedSession }): null {
   const { t } = useTranslation();
   const isWanted = useNoticeSwitches((switches) => switches.sessionReminder);
-  const session = useShownDoc<LiveSession<number>>(sessionPath(followed.id)).data;
+  const session = usePublishedDoc<LiveSession<number>>(sessionPath(followed.id)).data;
 
-  useEffect(() => void remindOf(t, followed, isWanted), [t, followed, isWanted]);
+  useEffect(() => void updateReminder(t, followed, isWanted), [t, followed, isWanted]);
   useEffect(() => {
     if (session === undefined) return;
     if (session?.state !== 'scheduled') void unfollowSession(followed.id);
-    else if (session.startAt !== followed.startAt || session.title !== followed.title) noteFollowed(session);
+    else if (session.startAt !== followed.startAt || session.title !== followed.title) saveFollowedSession(session);
   }, [session, followed]);
   return null;
 }

@@ -7,13 +7,13 @@ import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { Page, Screen } from '@/components/frame/Screen';
 import { GuestCard } from './GuestCard';
 
-interface MemberScreenProps {
+interface SignedInOnlyProps {
   header: ReactNode;
   children: (account: Account, me: User<number>) => ReactElement;
 }
 
 /** Stands in for a screen until someone is signed in and their document is at hand. */
-export function MemberScreen({ header, children }: MemberScreenProps): ReactElement {
+export function SignedInOnly({ header, children }: SignedInOnlyProps): ReactElement {
   const account = useSession((session) => session.account);
   const me = useUndatedData(useMe());
   if (account && me.data) return children(account, me.data);

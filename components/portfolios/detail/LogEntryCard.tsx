@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { isoDate, shanghaiDateTime } from '@/core/common/dates';
-import { kindOf, type EntryKind, type Rebalance } from '@/core/portfolios/rebalance';
+import { kindOf, type LogEntryKind, type Rebalance } from '@/core/portfolios/rebalance';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { Card } from '@/components/ui/Card';
@@ -13,20 +13,20 @@ import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { ChangeTable } from '../ChangeTable';
 
-const EMBLEMS: Record<EntryKind, TileIcon> = {
+const ICONS: Record<LogEntryKind, TileIcon> = {
   published: { icon: 'flag', tone: 'accent' },
   rebalanced: { icon: 'refresh-cw', tone: 'paid' },
   closed: { icon: 'archive', tone: 'supporting' },
 };
 
-export function EntryCard({ entry, view }: { entry: Rebalance<number>; view: PortfolioView }): ReactElement {
+export function LogEntryCard({ entry, view }: { entry: Rebalance<number>; view: PortfolioView }): ReactElement {
   const { t } = useTranslation();
   const { page } = usePalette();
   const kind = kindOf(entry);
   const effectiveDay = view.record.effectiveDays.at(entry.seq - 1);
   return (
     <Card>
-      <ItemLine tileIcon={EMBLEMS[kind]} title={t(`portfolio.entry.${kind}`)} detail={shanghaiDateTime(entry.at)} />
+      <ItemLine tileIcon={ICONS[kind]} title={t(`portfolio.entry.${kind}`)} detail={shanghaiDateTime(entry.at)} />
       {entry.note !== null && (
         <View style={[styles.note, { backgroundColor: page }]}>
           <Text>{entry.note}</Text>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
-import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
-interface QuietButtonProps {
+interface PostFooterButtonProps {
   icon: IconName;
   label: string;
   spoken?: string;
@@ -14,7 +14,7 @@ interface QuietButtonProps {
 }
 
 /** One of the counts or links at a post's foot. */
-export function QuietButton({ icon, label, spoken = label, isOn, onPress }: QuietButtonProps): ReactElement {
+export function PostFooterButton({ icon, label, spoken = label, isOn, onPress }: PostFooterButtonProps): ReactElement {
   const tone = isOn ? 'accent' : 'supporting';
   return (
     <Touchable aria-label={spoken} onPress={onPress} style={styles.button}>

@@ -4,7 +4,7 @@ import { radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 
 /** Drawn, since the web's own switch is an input, which cannot stand inside another control. */
-export function SwitchFace({ isOn }: { isOn: boolean }): ReactElement {
+export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const { brand, faint, card } = usePalette();
   return (
     <View style={[styles.track, isOn && styles.on, { backgroundColor: isOn ? brand : faint }]}>
