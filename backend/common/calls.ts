@@ -13,7 +13,7 @@ export type Caller = User<Timestamp>;
 /** A reader is anyone with an open account, banned or not. A writer is not banned. */
 export type Access = 'reader' | 'writer' | 'moderator';
 
-/** A refusal that the app explains in the user's language. */
+/** An error with a `reason`, which the app explains in the user's language. */
 export function callError(reason: string, message: string): HttpsError {
   return new HttpsError('failed-precondition', message, { reason } satisfies CallErrorDetails);
 }

@@ -1,8 +1,9 @@
 import type { Query, Timestamp } from 'firebase-admin/firestore';
 
 /**
- * Sets a document's count to what a query finds now. Of two counts made at once the later stands, whichever is written
- * last. A document that is gone, or is a deleted user's, is left alone. `follows` gives fields that depend on the count.
+ * Sets a count on a document to the number of results that a query has now. If two recounts race, the one that was read
+ * later wins. Missing documents and deleted users are skipped. `derivedFieldsOf` gives the fields that depend on the
+ * count.
  */
 export async function recount<Doc>(
   path: string,

@@ -11,7 +11,7 @@ function updateEach(query: Query, fields: Record<string, unknown>): Promise<void
   return changeEach(query, (batch, { ref }) => batch.update(ref, fields));
 }
 
-/** Takes a user out of everything that is not under their own document. The triggers mend the counts. */
+/** Removes a user from all documents outside `users/{uid}`. The triggers then correct the counts. */
 export async function eraseFromCommunity(db: Firestore, uid: string): Promise<void> {
   const targetPath = paths.user(uid);
   await updateEach(queryOf(db, bindQuery(queries.allPostsOf, { authorId: uid })), { authorId: DELETED_USER_ID });
@@ -20,7 +20,7 @@ export async function eraseFromCommunity(db: Firestore, uid: string): Promise<vo
   await updateEach(queryOf(db, bindQuery(queries.blockers, { userIds: uid })), {
     userIds: FieldValue.arrayRemove(uid),
   });
-  // A reporter's quota names the last report that it paid for.
+  // A reporter's quota document holds the path of their last report, which contains this user's id.
   await changeEach(queryOf(db, bindQuery(queries.reportsOn, { targetPath })), (batch, report) =>
     batch.delete(report.ref).update(db.doc(quotaPath(report.get('reporterId') as string, 'reports')), { lastPath: '' }),
   );

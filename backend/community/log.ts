@@ -4,7 +4,7 @@ import { MODERATION_LOG, type ModerationLogEntry } from '@/core/community/log';
 type NewLogFields = Pick<ModerationLogEntry<never>, 'action' | 'moderatorId'> &
   Partial<Pick<ModerationLogEntry<never>, 'subjectId' | 'detail'>>;
 
-/** In the action's own transaction, so that nothing is done unlogged. */
+/** Logs a staff action in that action's own transaction, so that none goes unlogged. */
 export function logAction(db: Firestore, transaction: Transaction, fields: NewLogFields): void {
   const ref = db.collection(MODERATION_LOG).doc();
   const entry: ModerationLogEntry<FieldValue> = {

@@ -9,7 +9,7 @@ import { deliver } from '../user/notices/deliver';
 
 const EXCERPT_LENGTH = 80;
 
-/** A trigger, which may repeat, gives the notice a fixed id. */
+/** Tells users of a moderation decision. A trigger may run twice, so it must pass a fixed `id`. */
 export function notifyOfOutcome(
   db: Firestore,
   uids: string[],
@@ -23,7 +23,7 @@ export function replyNoticeId(postId: string, replyId: string): string {
   return `reply~${postId}~${replyId}`;
 }
 
-/** Tells a post's author of a reply, and takes its words back once the reply is hidden or deleted. */
+/** Notifies a post's author of a reply, and deletes that notice once the reply is hidden or deleted. */
 export async function notifyOfReply(db: Firestore, postId: string, replyId: string): Promise<void> {
   const post = await readDoc<Post<unknown>>(db, communityPaths.post(postId));
   if (!post) return;
@@ -42,6 +42,6 @@ export async function notifyOfReply(db: Firestore, postId: string, replyId: stri
       news: { kind: 'reply', postId, replyId, excerpt },
     });
   }
-  // Asked again, since it may have gone while the notice was on its way.
+  // Read again, because the reply may have been removed while the notice was being written.
   if (!(await visibleReply())) await db.doc(noticePath(post.authorId, id)).delete();
 }

@@ -13,7 +13,7 @@ import { changeEach, deleteEach, queryOf } from '../common/queries';
 import { logAction } from './log';
 import { replyNoticeId } from './notify';
 
-/** The post goes last, so that a deletion that is cut off can be repeated, and nobody can take its id and its images. */
+/** Deletes the post itself last, so that an interrupted deletion can be repeated and nobody can reuse its id. */
 export async function deletePost(db: Firestore, uid: string, postId: string): Promise<void> {
   const ref = db.doc(communityPaths.post(postId));
   const post = await readDoc<Post<unknown>>(db, ref.path);

@@ -35,12 +35,12 @@ async function readReviewState(db: Firestore, transaction: Transaction, targetPa
   };
 }
 
-/** A hidden post gives up its pin, which would otherwise come back past the circle's limit. */
+/** Hiding unpins a post. Otherwise restoring it could take its circle over the limit of pinned posts. */
 function hiddenFields(target: Reported, hiddenReason: string | null): Partial<Reported> {
   return { status: 'hidden', hiddenReason, ...(target.pinned && { pinned: false }) };
 }
 
-/** Brings the queue's entry into line with the open reports, and hides what has enough of them. */
+/** Updates the moderation queue from the open reports, and hides content that has enough of them. */
 export async function countReports(db: Firestore, targetPath: string): Promise<void> {
   const hidden = await db.runTransaction(async (transaction) => {
     const { target, review, open } = await readReviewState(db, transaction, targetPath);
@@ -70,13 +70,13 @@ export async function countReports(db: Firestore, targetPath: string): Promise<v
     );
 }
 
-/** For something that was deleted. */
+/** Deletes the reports about content that has been deleted. */
 export async function dropReports(db: Firestore, targetPath: string): Promise<void> {
   await deleteEach(queryOf(db, bindQuery(communityQueries.reportsOn, { targetPath })));
   await countReports(db, targetPath);
 }
 
-/** Any verdict resolves the open reports, so it takes three new people to hide a thing again. */
+/** Any decision resolves the open reports, so it takes three new reporters to hide the content again. */
 export async function resolveReview(
   db: Firestore,
   moderatorId: string,

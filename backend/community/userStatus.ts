@@ -20,7 +20,7 @@ const OUTCOMES = {
   revokePlanner: 'plannerRevoked',
 } as const;
 
-/** A moderator's decision about a person. Staff themselves are the operator's to change. */
+/** Bans or unbans a user, or changes their planner role. Only the operator can change a moderator. */
 export async function changeUserStatus(
   { db, clock }: Server,
   moderatorId: string,

@@ -55,7 +55,7 @@ export async function deleteCourse(context: TransactionContext, id: string): Pro
   return stored;
 }
 
-/** Writes the changed lessons, and the course's outline of them and the rest. */
+/** Writes the changed lessons, and rebuilds the course's outline from all of its lessons. */
 function writeLessons(
   { db, transaction }: TransactionContext,
   courseId: string,

@@ -9,7 +9,7 @@ export function requireExisting<Doc>(stored: Doc | undefined): Doc {
   return stored;
 }
 
-/** Keeps one moderator from saving over another's work unawares. */
+/** Rejects the save if another moderator has saved since this one opened the editor. */
 export function nextRevision(stored: { revision: number } | undefined, seenRevision: number | null): number {
   const revision = stored?.revision ?? 0;
   if (seenRevision !== null && seenRevision !== revision)

@@ -6,7 +6,7 @@ import { deleteCourse, deleteLesson, moveLesson, saveCourse, saveLesson } from '
 import type { TransactionContext } from './transactionReads';
 import { deleteSession, setSessionState, saveSession } from './sessionEdits';
 
-/** Gives what was changed, or nothing if it was already gone. */
+/** Returns the changed document, or undefined if it was already deleted. */
 function apply(context: TransactionContext, edit: Edit): Promise<{ title: string } | undefined> {
   switch (edit.action) {
     case 'saveSession':

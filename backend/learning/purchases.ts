@@ -17,10 +17,10 @@ import {
   type StoreVerifier,
 } from './stores/verifier';
 
-// One failure must not keep the rest from being done. The run still fails at its end.
+// An error does not stop the other items. The run still fails at its end.
 const CONTINUE_ON_ERROR = { concurrency: 4, stopOnError: false };
 
-/** Null if the store does not vouch for it. */
+/** Null if the store says that the receipt is not valid. */
 function verifyOrNull(verifier: StoreVerifier, receipt: Receipt): Promise<VerifiedPayment | null> {
   return verifier.verify(receipt).catch((error: unknown) => {
     if (!(error instanceof UnverifiedError)) throw error;

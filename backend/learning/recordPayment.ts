@@ -22,7 +22,10 @@ import type { Sale, VerifiedPayment } from './stores/verifier';
 
 export const receiptError: (reason: ReceiptErrorReason, message: string) => HttpsError = callError;
 
-/** Its present owner, else the account that the store says bought it, else whoever claims it. Closed accounts give way. */
+/**
+ * The first of these with an open account: the purchase's present owner, the buyer that the store names, and the user
+ * who sent the receipt.
+ */
 async function ownerOf(
   context: TransactionContext,
   { accountToken }: Sale,
@@ -102,8 +105,8 @@ async function writePayment(
 }
 
 /**
- * Takes in a store's word on a transaction, and brings its owner's purchase and entitlement into line in one commit.
- * `claimant` is the user who sent the receipt, if one did.
+ * Records what a store has confirmed about a transaction, and updates its owner's purchase and entitlement in the same
+ * commit. `senderId` is the user who sent the receipt, if one did.
  */
 export async function recordPayment(
   db: Firestore,
@@ -114,7 +117,7 @@ export async function recordPayment(
   const recorded = await db.runTransaction((transaction) =>
     writePayment({ db, transaction }, store, payment, senderId),
   );
-  // What nobody received is left unacknowledged, so that the store gives the money back.
+  // A purchase that no account received is not acknowledged, so that the store refunds it.
   if (payment.acknowledge && recorded.isOpen && recorded.userId) {
     await payment.acknowledge();
     await db.doc(transactionPath(store, payment.storeTxId)).update({ isOpen: false });

@@ -11,14 +11,14 @@ import { sha256 } from '../common/hashes';
 import { getDoc, getFirstDoc, type TransactionContext } from './transactionReads';
 import type { Sale } from './stores/verifier';
 
-/** The server's own memory of a transaction. It outlives its owner's account, and so does a refund. */
+/** The server's record of a store transaction. It is kept, with any refund, after its owner's account is deleted. */
 export interface StoreTransaction extends PaymentStatus {
   store: string;
   storeTxId: string;
   sale: Sale | null;
   /** Null until someone claims it, and again once their account is deleted. */
   userId: string | null;
-  /** Its payment or our acknowledgement is outstanding, so the sweep asks about it. */
+  /** The payment or our acknowledgement is still outstanding, so the daily sweep checks it with the store. */
   isOpen: boolean;
 }
 

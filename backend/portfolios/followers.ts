@@ -27,7 +27,7 @@ export function noticeIdOf(portfolio: PortfolioRef, { at }: Rebalance<Timestamp>
   return `rebalance~${portfolioKey(portfolio)}~${shanghaiDate(at.toMillis())}`;
 }
 
-/** Tells those who followed when the entry was made. */
+/** Notifies the users who were following when the entry was made. */
 export async function notifyFollowers(
   db: Firestore,
   portfolio: Portfolio<unknown>,

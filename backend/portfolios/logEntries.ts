@@ -6,7 +6,7 @@ import { notifyFollowers } from './followers';
 import { openMarket } from '../common/storedMarket';
 import { refreshRecord } from './records';
 
-/** All that follows from a new log entry. The record comes first, so that a notice opens on it. */
+/** Updates the record and then notifies followers, so that their notice opens an up-to-date record. */
 export async function handleLogEntry(db: Firestore, ownerId: string, entry: Rebalance<Timestamp>): Promise<void> {
   const portfolio = await readDoc<Portfolio<unknown>>(db, portfolioPath({ ownerId, id: entry.portfolioId }));
   if (!portfolio) return;

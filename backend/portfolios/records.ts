@@ -48,7 +48,7 @@ async function computeRecord(
   };
 }
 
-/** Of two runs at once, the one that saw more stands. A deleted owner's record is never brought back. */
+/** If two runs race, the one with the newer log or NAVs wins. A deleted owner's record is never recreated. */
 function saveRecord(db: Firestore, record: ComputedRecord): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const [stored, owner] = await transaction.getAll(db.doc(recordPath(record)), db.doc(paths.user(record.ownerId)));
@@ -60,14 +60,14 @@ function saveRecord(db: Firestore, record: ComputedRecord): Promise<void> {
   });
 }
 
-/** Works a published portfolio's record out afresh, if its log or the NAVs have moved on. */
+/** Recomputes a published portfolio's record if its log or the NAVs have changed. */
 export async function refreshRecord(db: Firestore, portfolio: Portfolio<unknown>, market: StoredMarket): Promise<void> {
   if (!isOutdated(await readDoc<PortfolioRecord>(db, recordPath(portfolio)), portfolio.seq, market.navsAtMs)) return;
   const log = await readLog(db, portfolio);
   if (log.length > 0) await saveRecord(db, await computeRecord(portfolio, log, market));
 }
 
-/** Each record is its own checkpoint, so a run that is cut off is finished by the next. One that fails stops no other. */
+/** Up-to-date records are skipped, so the next run finishes an interrupted one. An error in one stops no other. */
 export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
   const published = queryOf(db, bindQuery(portfolioQueries.published, { status: ['live', 'closed'] }));
   const errors: unknown[] = [];

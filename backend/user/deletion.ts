@@ -17,7 +17,7 @@ import type { Server } from '../common/server';
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 
-/** All that is kept: it stops a token that outlives the account. */
+/** All that remains of a deleted user. The rules read it to reject a token that has not expired yet. */
 function tombstoneOf(id: string, isErasing: boolean): User<Timestamp> {
   const createdAt = Timestamp.fromMillis(0);
   return {
@@ -35,7 +35,7 @@ function tombstoneOf(id: string, isErasing: boolean): User<Timestamp> {
 /** Every step can be repeated, so a run that is cut off is simply run again. */
 async function erase({ db, auth }: Server, uid: string): Promise<void> {
   const user = db.doc(paths.user(uid));
-  // The community is last, since it clears the log of whatever was done to the others' documents.
+  // The community goes last, because it also removes the user's id from the moderation log.
   for (const eraseFrom of [erasePortfolios, eraseLearning, eraseFromCommunity]) await eraseFrom(db, uid);
   for (const collection of await user.listCollections()) await db.recursiveDelete(collection);
   await auth.deleteUser(uid).catch((error: FirebaseAuthError) => {

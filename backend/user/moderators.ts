@@ -5,7 +5,7 @@ import { logAction } from '../community/log';
 import type { Server } from '../common/server';
 import { syncClaims } from './claims';
 
-/** Only the operator makes or unmakes staff. */
+/** Grants or revokes the moderator role. Only the operator's command calls this. */
 export async function setModerator(
   server: Pick<Server, 'db' | 'auth'>,
   email: string,

@@ -10,7 +10,7 @@ export interface ChartLine {
   label: string;
   curve: Curve;
   tone: Tone;
-  /** A line of another measure than the chart's has a scale of its own, and no axis. */
+  /** A line whose unit differs from the chart's has a scale of its own, and no axis. */
   measure?: ChartUnitName;
 }
 

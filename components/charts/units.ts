@@ -11,7 +11,7 @@ import {
 
 export interface ChartUnit {
   format: (value: number | null) => string;
-  /** The least that the axis spans, so that a flat line gets ticks that differ. */
+  /** The axis's smallest range, so that a flat line still gets distinct ticks. */
   minSpan: number;
   /** Values that the axis always reaches. */
   alwaysIncludes?: number[];

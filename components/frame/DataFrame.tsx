@@ -19,7 +19,7 @@ export interface Rows<Data, Row> {
   keyOf: (row: Row) => string;
   render: (row: Row, data: Data, index: number) => ReactElement;
   onEnd?: () => void;
-  /** What the rows answer. When it changes, the list goes back to its top. */
+  /** The search or filter behind the rows. When it changes, the list scrolls to its top. */
   query?: string;
 }
 

@@ -5,7 +5,7 @@ import { Button } from '../ui/Button';
 import { Prompt } from '../ui/Prompt';
 import { Skeleton, type SkeletonShape } from '../ui/Skeleton';
 
-/** Stands in for data that is not here: its shape while it loads, and otherwise the reason and a retry. */
+/** A skeleton while the data loads, or else the reason why it did not load and a retry button. */
 export function DataPlaceholder({
   source,
   skeleton,

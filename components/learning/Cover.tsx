@@ -14,7 +14,7 @@ export interface CoverProps {
   isWide?: boolean;
 }
 
-/** Drawn, since there is nowhere to keep staff's pictures. */
+/** A cover that is drawn in code, since there is no storage for uploaded pictures. */
 export function Cover({ icon, tone, isWide }: CoverProps): ReactElement {
   const palette = usePalette();
   return (

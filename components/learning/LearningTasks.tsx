@@ -4,7 +4,7 @@ import { useViewing } from '@/stores/learning/viewing';
 import { ReminderSync } from './live/ReminderSync';
 import { ReceiptSync } from './purchases/ReceiptSync';
 
-/** The first screen has the device to itself for this long. */
+/** These tasks wait this long, so as not to slow the first screen. */
 const START_AFTER_MS = 2000;
 
 export function LearningTasks(): ReactElement | null {

@@ -37,7 +37,7 @@ function ShareSheet({ content, onClose }: { content: ShareContent; onClose: () =
   );
 }
 
-/** Shows the picture first, so that nothing leaves that the user has not seen. */
+/** Previews the picture, so that users see what they are about to share. */
 export function ShareButton(content: ShareContent): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

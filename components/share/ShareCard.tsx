@@ -28,7 +28,7 @@ export interface ShareContent {
   children?: ReactNode;
 }
 
-/** A result as a picture that stands alone: what it is, its date and the disclaimer go wherever it does. */
+/** A result as a picture for sharing. It always includes what it is, its date and the disclaimer. */
 export function ShareCard({ content, ref }: { content: ShareContent; ref: Ref<View> }): ReactElement {
   const { t } = useTranslation();
   const { panel, brand, onBrand } = usePalette();

@@ -13,7 +13,7 @@ import { createTranslator } from '@/locales/translator';
 import { languageOf, useSettings } from '@/stores/user/settings';
 import { TapShield } from '../ui/TapShield';
 
-/** What every screen stands in: its language, its theme, the query cache, and a phone-width column. */
+/** Gives every screen its language, its theme, the query cache and a phone-width column. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const { theme, page } = usePalette();
   const language = useSettings(languageOf);

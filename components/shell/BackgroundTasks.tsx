@@ -7,7 +7,7 @@ import { NoticeListener } from '../user/notices/NoticeListener';
 import { Preload } from '../onDemand';
 import { Toasts } from '../ui/Toasts';
 
-/** What goes on whichever screen is open, such as the ledger's sync. */
+/** Work that continues whichever screen is open, such as the ledger's sync. */
 export function BackgroundTasks(): ReactElement {
   useTrades();
   useExitIfDeleted();

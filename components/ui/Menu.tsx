@@ -12,7 +12,7 @@ export interface MenuItem {
   label: string;
   detail?: string;
   isDangerous?: boolean;
-  /** In a sheet: it leads to another, which takes this one's place. */
+  /** In a sheet, this item opens another sheet in its place, so the menu must not close itself. */
   keepsOpen?: boolean;
   onPress: () => void;
 }
@@ -46,7 +46,7 @@ interface MenuSheetProps {
   onClose: () => void;
 }
 
-/** What can be done to something. It closes as one is chosen. */
+/** A sheet of actions, which closes when one is chosen. */
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
   const choose = (item: MenuItem): void => {
     if (!item.keepsOpen) onClose();

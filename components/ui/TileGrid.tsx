@@ -12,7 +12,7 @@ export interface Tile {
   onPress: () => void;
 }
 
-/** Ways into other screens, four to a row on one card. */
+/** Shortcuts to other screens, four to a row on one card. */
 export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
   return (
     <Card style={styles.grid}>

@@ -31,7 +31,7 @@ export function unitsE2For(amountFen: Fen, navE4: NavE4): UnitsE2 {
   return mulDiv(amountFen, E4, navE4);
 }
 
-/** A float as a whole count of 1/scale. The nudge keeps a half that a float holds a hair short (1.005) a half. */
+/** Rounds value × scale to an integer. The tiny addition rounds 1.005 up, though its float is just below that. */
 export function roundScaled(value: number, scale: number): number {
   return Math.sign(value) * Math.round(Math.abs(value) * scale + 1e-9);
 }

@@ -3,7 +3,7 @@ export type NumberError =
 
 export type TypedNumber = { scaled: number; error?: undefined } | { scaled?: undefined; error: NumberError };
 
-/** What may stand around a number of each kind. A fee typed as "0.15%" is not ¥0.15. */
+/** The signs and units allowed around each kind of number. A fee typed as "0.15%" must not be read as ¥0.15. */
 const SIGNS = { yuan: /^\s*[¥+]|元\s*$/g, units: /^\s*\+|份\s*$/g, percent: /^\s*\+|%\s*$/g, plain: /^\s*\+/g };
 
 const THOUSANDS = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;

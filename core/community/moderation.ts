@@ -1,7 +1,7 @@
 import type { Call } from '../common/documents/call';
 import type { Topic } from './circle';
 
-/** A century stands for ever. */
+/** A permanent ban is stored as one of a hundred years. */
 export const BAN_DAYS = { day: 1, week: 7, month: 30, permanent: 36_500 } as const;
 
 export type BanLength = keyof typeof BAN_DAYS;
@@ -38,7 +38,7 @@ export type ModerationCommand =
 
 export type CommandOf<Field extends string> = Extract<ModerationCommand, Record<Field, unknown>>;
 
-/** The reasons for which the community's callables refuse. */
+/** The reasons that the community's Cloud Functions give for rejecting a call. */
 export const COMMUNITY_ERROR_REASONS = [
   'banned',
   'notModerator',

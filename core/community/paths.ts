@@ -1,4 +1,4 @@
-/** A document's path as the id of another that is about it. */
+/** Turns a path into a document id, as for the report on a post: `posts/p1` becomes `posts~p1`. */
 function keyOf(path: string): string {
   return path.replaceAll('/', '~');
 }

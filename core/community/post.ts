@@ -62,13 +62,16 @@ export interface ThumbnailsDoc {
 const HEAT_HALF_LIFE_MS = 12 * HOUR_MS;
 const LIKES_PER_REPLY = 2;
 
-/** Heat halves every half-life, so each doubling of it is worth that much youth, and the order never needs refreshing. */
+/**
+ * The sort key of the Hot feed. Each doubling of a post's likes and replies counts as much as being 12 hours newer, so
+ * the key need not be recomputed as time passes.
+ */
 export function hotAtMs(createdAtMs: number, counts: Pick<Post<never>, 'likeCount' | 'replyCount'>): number {
   const heat = 1 + counts.likeCount + LIKES_PER_REPLY * counts.replyCount;
   return createdAtMs + Math.round(HEAT_HALF_LIFE_MS * Math.log2(heat));
 }
 
-/** The server counts a moment after a like, and its giver should not see it missing meanwhile. */
+/** Adds the user's own like if the server has not counted it yet. */
 export function likeCountWith(post: Post<number>, mine: Like<number> | undefined): number {
   return post.likeCount + (mine && mine.at > (post.countedAt?.likeCount ?? 0) ? 1 : 0);
 }

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '../common/dates';
 
-/** Each kind of writing may be done this often in any window. The rules hold the same figures. */
+/** How many posts, replies, comments or reports one time window allows. The rules have the same figures. */
 export const WRITES_PER_WINDOW = 10;
 
 export const WINDOW_MINUTES = { posts: 60, replies: 5, comments: 1, reports: 10 } as const;
 
 export type QuotaKind = keyof typeof WINDOW_MINUTES;
 
-/** `users/{uid}/quotas/{kind}`: a ring of the last writes' times, keyed by slot. */
+/** `users/{uid}/quotas/{kind}`: the times of the last ten writes, as a ring buffer keyed by slot. */
 export interface Quota<Instant> {
   count: number;
   lastPath: string;

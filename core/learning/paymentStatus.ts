@@ -7,7 +7,7 @@ export interface RefundDecision {
   revokedAtMs: number | null;
 }
 
-/** What is known of one store transaction. */
+/** What is known of one store transaction. `ruling` is the store's latest decision on a refund. */
 export interface PaymentStatus {
   /** Null while the payment is awaited. */
   paidAtMs: number | null;
@@ -30,7 +30,7 @@ export function mergePaymentStatus(a: PaymentStatus, b: PaymentStatus): PaymentS
   return { paidAtMs: Math.max(a.paidAtMs ?? 0, b.paidAtMs ?? 0) || null, ruling: laterDecision(a.ruling, b.ruling) };
 }
 
-/** Only the store's own reversal, or a payment made after the refund, lifts it. */
+/** A refund holds until the store reverses it or the user pays again. */
 export function purchaseStateOf({ paidAtMs, ruling }: PaymentStatus): PurchaseState {
   if (ruling?.revokedAtMs && ruling.revokedAtMs >= (paidAtMs ?? 0)) return 'refunded';
   return paidAtMs === null ? 'pending' : 'active';

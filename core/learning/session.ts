@@ -55,7 +55,7 @@ export function reminderAtMs(startAtMs: number, nowMs: number): number | null {
   return [startAtMs - REMINDER_LEAD_MINUTES * MINUTE_MS, startAtMs].find((atMs) => atMs > nowMs) ?? null;
 }
 
-/** One with a replay and nothing to broadcast is a recording. Otherwise only starting and ending change the state. */
+/** A session with a replay and no stream is a recording, so it is saved as ended. Saving changes no other state. */
 export function stateOnSaving(
   { streamUrl, replayUrl }: Pick<LiveSession<never>, 'streamUrl' | 'replayUrl'>,
   state: SessionState = 'scheduled',

@@ -41,7 +41,7 @@ export function equalWeightsBp(count: number): number[] {
   return Array.from({ length: count }, (_, index) => Math.floor(WHOLE_BP / count) + (index < WHOLE_BP % count ? 1 : 0));
 }
 
-/** Each fund's share of a sum. The running total is what is rounded, so the shares add up to the fen. */
+/** Splits an amount by the mix's weights. Running totals are rounded, so the parts add up exactly. */
 export function splitAmountFen(mix: Mix, sumFen: Fen): Fen[] {
   const firstFen = (count: number): Fen => mulDiv(sumFen, totalWeightBp(mix.slice(0, count)), totalWeightBp(mix));
   return mix.map((_, index) => firstFen(index + 1) - firstFen(index));

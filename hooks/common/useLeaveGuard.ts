@@ -7,11 +7,11 @@ export interface LeaveGuard {
   isAsking: boolean;
   stay: () => void;
   leave: () => void;
-  /** Lets the next navigation through, once what was typed is safe. */
+  /** Lets the next navigation through without asking. Call it once the form is saved. */
   release: () => void;
 }
 
-/** Holds a screen open while it has unsaved typing, whether the user taps back, swipes or presses the system button. */
+/** Asks before leaving a screen with unsaved changes, whether by the back button, a swipe or the system's button. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const isReleased = useRef(false);

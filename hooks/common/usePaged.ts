@@ -13,7 +13,7 @@ export interface Paged<Doc> {
 
 const FRESH_MS = 10_000;
 
-/** A list from the server, a page at a time. With nothing to fetch, it stays without data. */
+/** A list from the server, a page at a time. While `fetch` is null, its data stays undefined. */
 export function usePaged<Doc>(
   queryKey: QueryKey,
   fetch: ((after: Cursor) => Promise<Page<Doc>>) | null,

@@ -8,7 +8,7 @@ export interface Listing<Item> {
   weightOf: (item: Item) => number | null;
 }
 
-/** The items that match, weightiest first among equally good matches. */
+/** The items that match the text. Among equally good matches, the highest weight comes first. */
 export function useSearched<Item>(
   items: Item[] | null | undefined,
   listing: Listing<Item>,

@@ -7,7 +7,7 @@ export function useBlockedIds(): string[] {
   return useOwnList(BLOCKS).data ?? [];
 }
 
-/** A list without what blocked users wrote. It waits for the block list, so that nothing of theirs flashes by. */
+/** Filters out what blocked users wrote. It waits for the block list, so that their posts never show briefly. */
 export function useUnblocked<Doc extends { authorId: string }>(
   list: Loaded<Paged<Doc> | undefined>,
 ): Loaded<Paged<Doc> | undefined> {

@@ -40,7 +40,7 @@ export interface PhotoAttacher {
 
 const MAX_LENGTHS = { posts: MAX_POST_LENGTH, replies: MAX_REPLY_LENGTH, comments: MAX_COMMENT_LENGTH };
 
-/** A post, a reply or a comment in the making. It is stored on the device as it is typed. */
+/** The state of a post, reply or comment that is being written. It is stored on the device as it is typed. */
 export function useComposer(
   key: string,
   kind: keyof typeof MAX_LENGTHS,

@@ -11,7 +11,7 @@ async function fetchPerson(uid: string): Promise<User<number> | null> {
   return user?.deleted ? null : user;
 }
 
-/** Null for a deleted user. A screen's subject is asked for anew, since their counts are shown. */
+/** Null for a deleted user. Pass `isSubject` on their profile screen, to read their counts afresh. */
 export function usePerson(uid: string, { isSubject = false } = {}): Loaded<User<number> | null | undefined> {
   return loadedOf(
     useQuery({

@@ -25,7 +25,7 @@ export interface MixForm extends MixEntry {
   submit: () => void;
 }
 
-// A browser's back button closes a form with no chance to ask, so what was typed waits here for its return.
+// A browser's back button closes a form without asking, so its input is kept here until it is reopened.
 const unsavedEntries = new Map<string, MixEntry>();
 
 export function useMixForm(

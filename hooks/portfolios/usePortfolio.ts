@@ -47,7 +47,7 @@ export function usePortfolio(key: string): ScreenData<PortfolioView | null> {
     queryKey: portfoliosQueryKey(account?.uid, 'record', key),
     queryFn: () => Promise.resolve(owner && confirmAccount(owner)).then(() => ref && fetchRecord(ref)),
     staleTime: 0,
-    // The server takes a moment over a new entry.
+    // Polls until the server has added the newest log entry to the record.
     refetchInterval: ({ state }) =>
       isBehind(state.data) && Math.min(MINUTE_MS, state.dataUpdateCount * RECHECK_STEP_MS),
   });
@@ -91,7 +91,7 @@ export function useOwnPortfolio(key: string): ScreenData<Portfolio<number> | nul
       await confirmAccount(account);
       return fetchDoc<Portfolio<number>>(portfolioPath(ref));
     },
-    // Read once, so that nothing takes the form away from under its typing.
+    // Read once, so that a refetch never resets the form while the user is typing.
     staleTime: 'static',
     gcTime: 0,
   });

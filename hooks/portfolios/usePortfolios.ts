@@ -19,7 +19,7 @@ export type RecordList = ScreenData<Paged<PortfolioRecord>>;
 
 type Fetch<Viewer, Doc> = (viewer: Viewer, after: Cursor) => Promise<Page<Doc>>;
 
-/** A list is as old as the oldest of its records that should still be moving. */
+/** A list's as-of date is the oldest among its live portfolios. */
 function useList<Doc extends OwnPortfolio>(name: string[], fetch: Fetch<Account | null, Doc>): ScreenData<Paged<Doc>> {
   const account = useSession((session) => session.account);
   const list = usePaged(portfoliosQueryKey(account?.uid, 'list', ...name), (after) => fetch(account, after));

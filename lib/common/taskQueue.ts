@@ -1,6 +1,6 @@
 export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
-/** A queue whose tasks run one at a time, so that a read, a change and a write are never interleaved. */
+/** A queue that runs one task at a time, so that two read-modify-write tasks never overlap. */
 export function newQueue(): TaskQueue {
   let last: Promise<unknown> = Promise.resolve();
   return (task) => {

@@ -23,7 +23,7 @@ export interface PickedPhotos {
 
 const QUALITIES = [0.8, 0.6];
 
-/** Only pixels are encoded again, so the place and the camera that a photo names are dropped. */
+/** Only the pixels are re-encoded, which drops the photo's location and camera data. */
 async function encodeWithinLimits(image: ImageRef, limits: ImageLimits): Promise<string> {
   const whole = ImageManipulator.manipulate(image);
   const area = limits.isSquare ? middleSquareOf(image) : null;
@@ -51,7 +51,7 @@ export async function requestPhotoPermission(): Promise<boolean> {
   return (await requestMediaLibraryPermissionsAsync()).granted;
 }
 
-/** One that cannot be taken does not stop the others. */
+/** Opens the system's photo picker. A photo that is too large or unreadable is skipped, and the rest are kept. */
 export async function pickPhotos(maxCount: number): Promise<PickedPhotos> {
   const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount });
   const picked: PickedPhotos = { photos: [], skipped: [] };

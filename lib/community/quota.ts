@@ -6,7 +6,7 @@ import { overNetwork } from '../common/network';
 export interface QuotaWrite {
   uid: string;
   kind: QuotaKind;
-  /** By path. The first is the one that the quota pays for, and the rest go in the same commit. */
+  /** The documents, by path. The first counts against the quota, and the rest go in the same commit. */
   docs: Record<string, object>;
 }
 
@@ -14,8 +14,8 @@ export interface QuotaWrite {
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /**
- * Creates documents and spends one step of the user's quota. Doing it again adds nothing, and answers false, so a
- * retry is safe. A full quota is refused by the rules.
+ * Creates documents, and counts one write against the user's quota. If they exist already it returns false and changes
+ * nothing, so a retry is safe. The rules deny the write when the quota is used up.
  */
 export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promise<boolean> {
   const [path] = Object.keys(write.docs);
@@ -37,7 +37,8 @@ export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promis
     return await overNetwork(commit, UPLOAD_TIMEOUT_MS);
   } catch (error) {
     if (countSeen === undefined || errorKindOf(error) === 'unreachable') throw error;
-    // A race lost to the user's other device is refused just as a full quota is. Only the count tells them apart.
+    // The rules deny a write that lost a race with another device just as they deny one over the quota. If the count
+    // has changed it was a race, so try again.
     const countNow = ((await overNetwork(() => getDoc(quotaRef))).get('count') as number | undefined) ?? 0;
     if (countNow === countSeen) throw error;
     return writeWithinQuota(db, write);

@@ -33,19 +33,19 @@ function setPending(uploader: ReceiptUploader, receipt: Receipt, isPending: bool
 
 /** The receipt stays on the device until the server has a settled purchase for it, this user's or another's. */
 export async function uploadReceipt(uploader: ReceiptUploader, receipt: Receipt): Promise<PurchaseState> {
-  // A full device must not stand between a buyer and the server.
+  // The receipt is sent even if the device has no room to store it.
   await setPending(uploader, receipt, true).catch(() => undefined);
   const state = await uploader.verify(receipt).catch(async (error: unknown) => {
     if (serverReasonOf(error) === 'anotherAccount') await setPending(uploader, receipt, false);
     throw error;
   });
-  // The purchase stands even if this fails, and the receipt is then simply sent again.
+  // If this fails the purchase is still recorded, and the receipt is just sent again later.
   if (state !== 'pending')
     await Promise.allSettled([uploader.finish(receipt).then(() => setPending(uploader, receipt, false))]);
   return state;
 }
 
-/** Sends these receipts and the kept ones, each once, and gives the errors of those that failed. */
+/** Sends these receipts and those waiting on the device, each once. Returns the errors of those that failed. */
 export async function uploadPendingReceipts(
   uploader: ReceiptUploader,
   owned: readonly Receipt[] = [],

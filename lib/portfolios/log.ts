@@ -36,7 +36,7 @@ export function appendLogEntry(
       transaction.set(entryRef, entry);
       transaction.update(portfolioRef, { status: statusAfter(entry), isPublic, seq: entry.seq, target: entry.after });
     });
-  // A race lost to another device is refused just as a ban is. Looking again tells them apart.
+  // The rules deny a write that lost a race just as they deny a banned user's. A second try tells them apart.
   return overNetwork(() =>
     commit().catch((error: unknown) => {
       if (errorKindOf(error) !== 'denied') throw error;

@@ -20,7 +20,7 @@ export type OwnPortfolio = (Portfolio<number> & { status: 'draft' }) | Portfolio
 
 const LOG_PAGE_SIZE = 10;
 
-/** To a stranger, a private portfolio and a missing one are refused alike. */
+/** Null if the rules deny it. They deny a private portfolio and a missing one alike. */
 function fetchIfVisible<Doc>(path: string): Promise<Doc | null> {
   return fetchDoc<Doc>(path).catch((error: unknown) => {
     if (errorKindOf(error) !== 'denied') throw error;

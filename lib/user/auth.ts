@@ -59,7 +59,7 @@ async function signedInUser(): Promise<AuthUser> {
   return auth.currentUser;
 }
 
-/** The user's document. If it is missing, or their claim differs from it, the server mends that first. */
+/** Reads the user's document. If it is missing, or their role claim differs, the server fixes that first. */
 export async function fetchProfile(uid: string, nameIfNew: string | null): Promise<User<number>> {
   const fetchStored = (): Promise<User<number> | null> => fetchDoc(paths.user(uid));
   const [stored, user] = [await fetchStored(), await signedInUser()];

@@ -19,7 +19,10 @@ async function removeAll(keys: readonly string[]): Promise<void> {
   await Promise.all(keys.map((key) => deleteItemAsync(key, OPTIONS)));
 }
 
-/** Keeps a value as parts, with the list of them under its key. The list changes last, so a crash signs nobody out. */
+/**
+ * Stores a value in parts, with their keys listed under its own key. That list is written last, so a crash leaves the
+ * old value whole.
+ */
 export const secureStorage = {
   async getItem(key: string): Promise<string | null> {
     const parts = await Promise.all((await partKeysOf(key)).map((part) => getItemAsync(part, OPTIONS)));

@@ -14,7 +14,7 @@ import { createTranslator } from '../translator';
 const { t } = createTranslator('en');
 const TODAY = epochDay('2024-03-05');
 
-/** What each look in turn tells the user. A null is a run in which they had not asked. */
+/** The alerts of each run in turn. Null is a run during which the user was not subscribed. */
 function told(conditions) {
   let states = {};
   return conditions.map((condition) => {

@@ -3,7 +3,7 @@ import { callServer } from '@/lib/common/firebase/calls';
 import { queryClient } from '@/lib/common/queries';
 import { actAs, type Account } from '../user/session';
 
-/** An order can change anything that is on screen, and a refusal means that the screen was out of date. */
+/** Reloads everything afterwards: a command can change any screen, and an error may mean that this one is outdated. */
 export async function sendModerationCommand(account: Account, command: ModerationCommand): Promise<void> {
   await actAs(account, () => callServer(MODERATE, command)).finally(() => void queryClient.invalidateQueries());
 }

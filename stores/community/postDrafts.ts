@@ -16,7 +16,7 @@ export const EMPTY_DRAFT: PostDraft = { id: '', text: '', tags: [], photoIds: []
 
 export const usePostDrafts = storedOnDevice<Partial<Record<string, PostDraft>>>('unsent', {});
 
-/** `place` is the path of the circle or the post that it is for. */
+/** `parentPath` is the path of the circle or the post that the draft is for. */
 export function postDraftKey(uid: string, parentPath: string): string {
   return `${uid}/${parentPath}`;
 }

@@ -21,7 +21,7 @@ import { NotSentError, sendContent } from './sendContent';
 const enqueueLike = newQueue();
 const pendingLikes = new Map<string, { count: number; isStored: boolean }>();
 
-/** The server's counts follow a moment later, so the user's own doing is shown without asking for them. */
+/** Shows the user's own change at once, since the server's counts follow a moment later. */
 function updateCachedPost(uid: string, id: string, change: (post: PostWithLike) => PostWithLike | []): void {
   queryClient.setQueriesData<InfiniteData<Page<PostWithLike>>>(
     { queryKey: userQueryKey(uid, 'posts') },
@@ -36,14 +36,14 @@ function updateCachedPost(uid: string, id: string, change: (post: PostWithLike) 
   );
 }
 
-/** Whether the server holds what these documents say, whoever's try brought it there. */
+/** Whether the server already has documents with this content, as after an earlier try. */
 async function areStored(docs: Record<string, object>): Promise<boolean> {
   const contentOf = (doc: unknown): string => JSON.stringify(doc, ['text', 'tags', 'imageUrls', 'jpeg']);
   for (const [path, doc] of Object.entries(docs)) if (contentOf(await fetchDoc(path)) !== contentOf(doc)) return false;
   return true;
 }
 
-/** The draft goes only once the server has exactly what it says. Otherwise it stays, as a new one. */
+/** Discards the draft only once the server has exactly its content. Otherwise the draft stays, with a new id. */
 export async function sendDraft(
   account: Account,
   parentPath: string,
@@ -68,7 +68,7 @@ export async function sendPost(
 ): Promise<void> {
   const photos = await Promise.all(photoIds.map((photoId) => photoStore.get(photoId)));
   if (!photos.every((photo) => photo !== undefined)) throw new NotSentError('photoLost');
-  // Asked for afresh, since it may have been renamed or closed while the post was being written.
+  // Read again, because the circle may have been renamed or closed while the post was being written.
   const circle = (await queryClient.fetchQuery({ ...circleResource(circleId), staleTime: 0 })).value;
   if (!circle || circle.isClosed) throw new NotSentError('circleClosed');
   const content = { id, circleId, circleName: circle.name, authorId: account.uid, text: text.trim(), tags };
@@ -101,7 +101,7 @@ export async function deleteReply(account: Account, { postId, id }: Reply<number
   await queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, 'replies') });
 }
 
-/** Shows at once, and is taken back if the server does not get it. */
+/** Updates the screen at once, and undoes that if the write fails. */
 export async function setLiked(account: Account, postId: string, isLiked: boolean): Promise<void> {
   const show = (isOn: boolean): void =>
     updateCachedPost(account.uid, postId, (post) => ({

@@ -17,14 +17,14 @@ export class NotSentError extends WriteError {
   }
 }
 
-/** The rules would refuse it too, but could not say for which word. */
+/** The rules deny a blocked word too, but cannot say which word it was. */
 export async function requireNoBlockedWord(texts: readonly string[]): Promise<void> {
   const blocked = texts.length > 0 ? await fetchDoc<BlockedWords>(communityPaths.blockedWords) : null;
   const word = blockedWordIn(texts.join('\n'), blocked?.words ?? []);
   if (word !== undefined) throw new NotSentError('blockedWord', word);
 }
 
-/** False means that it was there already, from an earlier try whose answer was lost. */
+/** Sends a post, reply, comment or report. False means that an earlier try had already stored it. */
 export function sendContent(
   account: Account,
   { kind, docs, texts }: { kind: QuotaKind; docs: Record<string, object>; texts: readonly string[] },

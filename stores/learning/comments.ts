@@ -17,7 +17,7 @@ export async function sendComment(account: Account, sessionId: string, draft: Po
   };
   await sendDraft(account, sessionPath(sessionId), 'comments', { [commentPath(comment)]: comment }).catch(
     (error: unknown) => {
-      // The rules check the name, which may have been changed on another device. A refusal has it read again.
+      // The rules check the name, which may have changed on another device. `actAs` has just read it again.
       const renamed = useSession.getState().account;
       if (renamed?.uid !== account.uid || renamed.displayName === account.displayName) throw error;
       return sendComment(renamed, sessionId, draft);

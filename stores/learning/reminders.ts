@@ -13,7 +13,7 @@ export function saveFollowedSession({ id, title, startAt }: FollowedSession): vo
   useViewing.setState({ followed: [...followedExcept(id), { id, title, startAt }] });
 }
 
-/** Sets the session's reminder anew, or cancels it if none is wanted or the session's time has passed. */
+/** Schedules the session's reminder, or cancels it if it is not wanted or the session has started. */
 export function updateReminder(
   t: TFunction,
   { id, title, startAt }: FollowedSession,
@@ -25,7 +25,7 @@ export function updateReminder(
   return scheduleReminder({ id: sessionPath(id), title, body, href: `/live/${id}`, atMs });
 }
 
-/** The follow does not wait for the permission's question, which may never be answered. */
+/** The follow is saved before the permission prompt, which may never be answered. */
 export async function followSession(
   t: TFunction,
   session: FollowedSession,

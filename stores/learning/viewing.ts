@@ -21,7 +21,7 @@ const MAX_POSITIONS = 100;
 /** This near the end counts as watched, and the video starts over. */
 const END_MARGIN_SECONDS = 5;
 
-/** Kept for the device and not the account, as its reminders are, so a guest has it too. */
+/** Belongs to the device and not the account, as reminders do, so it works for a guest too. */
 export const useViewing = storedOnDevice<Viewing>('viewing', { followed: [], places: [] });
 
 export function playbackPositionOf({ places }: Viewing, path: string | undefined): PlaybackPosition | undefined {

@@ -16,7 +16,7 @@ export function refreshPortfolios(viewerId: string, ...part: string[]): Promise<
   return queryClient.invalidateQueries({ queryKey: portfoliosQueryKey(viewerId, ...part) });
 }
 
-/** A change that fails may still have landed, or have met another device's, so the screens look again either way. */
+/** Refreshes the screens even after an error, since the write may have gone through or met another device's. */
 export async function changePortfolios(account: Account, change: () => Promise<void>): Promise<void> {
   await actAs(account, change).catch((error: unknown) => {
     void refreshPortfolios(account.uid);

@@ -32,7 +32,7 @@ export async function leaveDeletedAccount({ isErasing }: User<number>): Promise<
   await signOutUser();
 }
 
-/** Firebase signs a deleted user out without saying why. Anyone else's unsent work must wait for them. */
+/** Firebase signs a deleted user out without saying why, so this checks. Other users keep their unsynced data. */
 export async function forgetIfDeleted(uid: string): Promise<void> {
   const user = await fetchDoc<User<number>>(paths.user(uid)).catch(() => null);
   if (user?.deleted) await eraseFromDevice(uid);

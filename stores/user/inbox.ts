@@ -9,7 +9,7 @@ import { notifyOfNewNotices, markNotified } from './notifications';
 import { refreshPortfolios } from '../portfolios/portfolios';
 import { userQueryKey } from './session';
 
-/** The subject under which the list and its count are kept. */
+/** The query key that the inbox and its unread count share. */
 export const INBOX = 'inbox';
 
 function refreshInbox(uid: string): Promise<void> {

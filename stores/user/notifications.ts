@@ -19,7 +19,7 @@ export function lastNotifiedKeyOf(uid: string): string {
   return `announced/${uid}`;
 }
 
-/** Keeps the time of the newest notice that this device has told of. `advance` gives the times of any newer ones. */
+/** Stores the time of the newest notice that this device has notified the user of. */
 function updateLastNotified(uid: string, findNewerTimes: (lastNotifiedMs: number) => Promise<number[]>): Promise<void> {
   const key = lastNotifiedKeyOf(uid);
   return enqueue(async () => {
@@ -28,7 +28,7 @@ function updateLastNotified(uid: string, findNewerTimes: (lastNotifiedMs: number
   });
 }
 
-/** What is waiting when the app opens shows on the bell, and needs no notification as well. */
+/** Notices that are waiting when the app opens show on the bell, so they need no notification. */
 export function markNotified(uid: string, notices: readonly Notice<number>[]): Promise<void> {
   return updateLastNotified(uid, () => Promise.resolve(notices.map(({ at }) => at)));
 }

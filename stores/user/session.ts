@@ -5,7 +5,7 @@ import { errorKindOf } from '@/lib/common/errors';
 import { queryClient } from '@/lib/common/queries';
 import { storedOnDevice } from '../common/storedOnDevice';
 
-/** Name and role are null until the server has told them. */
+/** Name and role are null until they have been read from the server. */
 export interface Account extends Identity {
   displayName: string | null;
   role: Role | null;
@@ -70,7 +70,7 @@ export async function confirmAccount(account: Account): Promise<void> {
   await queryClient.fetchQuery({ ...profileQuery(account), staleTime: HOUR_MS, gcTime: HOUR_MS });
 }
 
-/** Writes as this user. A refusal may be the first news of a ban or a lost role, so their document is read again. */
+/** Runs a write for this user. An error may be the first sign of a ban or a lost role, so it reloads their document. */
 export async function actAs<Result>(account: Account, write: () => Promise<Result>): Promise<Result> {
   await confirmAccount(account);
   return write().catch(async (error: unknown) => {

@@ -42,7 +42,7 @@ export function googleVerifier(settings: GoogleSettings): StoreVerifier {
     verify: ({ productId, proof }) => fetchPurchase(settings, productId, proof),
     recentRefunds: () => fetchVoided(settings),
 
-    // A notification is only a hint of what to ask the API.
+    // A notification only says which purchase changed. Its state comes from the API.
     async verifyNotification(notification, productOf) {
       const message = await orUnverified(() => verifyPush(notification));
       const { oneTimeProductNotification: changed, voidedPurchaseNotification: voided } = message;

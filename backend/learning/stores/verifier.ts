@@ -9,12 +9,12 @@ export interface Sale {
   environment: StoreEnvironment;
 }
 
-/** What a store vouches for about one of its transactions. */
+/** What a store has confirmed about one of its transactions. */
 export interface VerifiedPayment extends PaymentStatus {
   storeTxId: string;
-  /** Null when the store names the transaction and no more. */
+  /** Null when the store gives only the transaction's id. */
   sale: Sale | null;
-  /** Present while the store waits to hear that the buyer has the goods. */
+  /** Tells the store that the course was delivered. It is present only while the store is waiting for that. */
   acknowledge?: () => Promise<unknown>;
 }
 
@@ -23,7 +23,7 @@ export interface StoreNotification {
   authorization: string | undefined;
 }
 
-/** Proof that does not hold up. Any other error means that the store could not be asked. */
+/** A receipt or notification is not valid. Any other error means that the store could not be reached. */
 export class UnverifiedError extends Error {}
 
 export interface StoreVerifier {
@@ -33,14 +33,14 @@ export interface StoreVerifier {
     notification: StoreNotification,
     productOf: (storeTxId: string) => Promise<string | undefined>,
   ): Promise<VerifiedPayment[]>;
-  /** For a store that can be asked. Its transaction ids then serve as proofs. */
+  /** Only for a store with an API to query. Its transaction ids also work as receipts. */
   recentRefunds?(): Promise<VerifiedPayment[]>;
 }
 
 /** By name. A store that is not set up is absent. */
 export type Stores = ReadonlyMap<string, StoreVerifier>;
 
-/** For a check whose every failure counts against the proof. */
+/** Runs a check, and turns any error that it throws into an `UnverifiedError`. */
 export async function orUnverified<Result>(check: () => Result | Promise<Result>): Promise<Result> {
   try {
     return await check();

@@ -8,7 +8,7 @@ export function alertFunctions(server: Server): FunctionGroup {
   return {
     // After the morning's import and two of the evening's, each of which has at most half an hour.
     send: onShanghaiSchedule('40 7,20,22 * * *', () => sendAlerts(server), { memory: '2GiB' }),
-    // Marks how things stand as the user asks, so that this very evening's change is news.
+    // Records the present state when a user subscribes, so that a change that same evening raises an alert.
     start: onWrite(alertPaths.subscriptions('{uid}'), async ({ params }) =>
       alertUser(server, params.uid, await openMarket(server.db)),
     ),

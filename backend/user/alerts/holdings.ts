@@ -12,7 +12,7 @@ import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { batchesOf, queryOf } from '../../common/queries';
 
-/** Every fund that a user had traded by a rev of their ledger. */
+/** Every fund that a user had traded, up to revision `rev` of their ledger. */
 export interface TradedFunds {
   codes: string[];
   rev: number;

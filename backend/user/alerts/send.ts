@@ -24,7 +24,7 @@ import type { Server } from '../../common/server';
 import { heldAfter, tradedSince, type TradedFunds } from './holdings';
 import { openMarket, type StoredMarket } from '../../common/storedMarket';
 
-/** `users/{uid}/alertMarks/mine` holds it as JSON: what the last run saw for this user. */
+/** What the last run saw for a user. It is stored as JSON in `users/{uid}/alertMarks/mine`. */
 interface LastRun {
   traded: TradedFunds;
   marks: ConditionStates;
@@ -56,7 +56,7 @@ async function conditionsFor(
   return conditions.filter((condition) => !!condition);
 }
 
-/** Tells one user what has happened since the last look. The marks move last, so a run that is cut off loses nothing. */
+/** Sends a user their new alerts. The new states are saved last, so an interrupted run loses no alert. */
 export async function alertUser({ db, clock }: Server, uid: string, market: StoredMarket): Promise<void> {
   const [subscriptions, watchlist, stored] = await Promise.all([
     readDoc<AlertSubscriptions>(db, alertPaths.subscriptions(uid)),
@@ -88,14 +88,14 @@ export async function alertUser({ db, clock }: Server, uid: string, market: Stor
 
   const packed = JSON.stringify({ traded, marks: states } satisfies LastRun);
   if (packed === stored?.packed) return;
-  // A run that is late must leave nothing behind a deleted account.
+  // The account may have been deleted during this run.
   await db.runTransaction(async (transaction) => {
     const user = await transaction.get(db.doc(paths.user(uid)));
     if (isOpenAccount(user.data())) transaction.set(db.doc(alertPaths.marks(uid)), { packed });
   });
 }
 
-/** Looks at the market for everyone who has asked. One user's failure holds up no other, and then fails the run. */
+/** Checks every subscriber's alerts. An error for one user stops no other, and fails the run at its end. */
 export async function sendAlerts(server: Server): Promise<void> {
   const market = await openMarket(server.db);
   const errors: unknown[] = [];

@@ -10,7 +10,7 @@ export type NewNotice = Pick<Notice<never>, 'id' | 'news' | 'fromId'>;
 const INBOXES_PER_COMMIT = 200;
 const PARALLEL_COMMITS = 4;
 
-/** A transaction, so that an account which closes meanwhile is either seen closed or has the notice erased. */
+/** Uses a transaction, so that no notice is left in the inbox of an account that is being deleted. */
 function deliverBatch(db: Firestore, uids: readonly string[], delivery: NewNotice): Promise<void> {
   const notice: Notice<FieldValue> = { ...delivery, isRead: false, at: FieldValue.serverTimestamp() };
   const pathsToRead = [

@@ -10,7 +10,7 @@ import type { CommandWithoutReason } from './ReasonSheet';
 import { useModerationCommand } from './useModerationCommand';
 
 interface PlannersProps {
-  /** For an order that needs a reason. */
+  /** Called with a command that needs a reason. */
   onNeedsReason: (command: CommandWithoutReason) => void;
 }
 

@@ -17,7 +17,7 @@ interface ReasonSheetProps {
   children?: ReactNode;
 }
 
-/** Asks a moderator why, and then gives the order. */
+/** Asks a moderator for the reason, and then sends the command. */
 export function ReasonSheet({ command, onClose, children }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');

@@ -5,7 +5,7 @@ import { SignedInOnly } from '@/components/user/account/SignedInOnly';
 import { BackHeader } from '@/components/frame/Headers';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
 
-/** A courtesy only. The rules and the functions are what keep others out. */
+/** Hides the moderation screens from other users. The real protection is in the rules and the functions. */
 export function StaffOnly({ children }: { children: ReactElement }): ReactElement {
   const { t } = useTranslation();
   return (

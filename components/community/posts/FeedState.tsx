@@ -18,7 +18,7 @@ export function postRows({ data }: Feed, isInCircle = false): Rows<unknown, Post
   };
 }
 
-/** What stands above a list of writings while it has no rows. `children` say that there are none. */
+/** Shown while a list of posts or replies has no rows. `children` is its empty state. */
 export function FeedPlaceholder({
   feed,
   children,

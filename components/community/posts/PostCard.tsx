@@ -21,7 +21,7 @@ import { PostFooterButton } from './PostFooterButton';
 
 interface PostCardProps {
   post: PostWithLike;
-  /** On its own screen it is shown whole. In a list it leads there. */
+  /** On the post's own screen, where its text is not shortened. */
   isDetail?: boolean;
   isInCircle?: boolean;
 }

@@ -6,7 +6,7 @@ import { Pill, PillRow } from '@/components/ui/Pill';
 
 const KINDS = { fund: { icon: 'trending-up', open: openFund }, manager: { icon: 'user', open: openManager } } as const;
 
-/** Each opens its fund or manager, or in the composer is taken off again. */
+/** A post's tags. Tapping one opens its fund or manager, or removes it in the composer. */
 export function PostTags({
   tags,
   onRemove,

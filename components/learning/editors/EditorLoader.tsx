@@ -17,7 +17,7 @@ interface EditorLoaderProps<Doc> {
   children: (stored: Doc | null) => ReactElement;
 }
 
-/** Stands in for an editor until what it edits is at hand. After that it stays open, even if someone deletes that. */
+/** Shows a placeholder until the document has loaded. The editor then stays open, even if someone deletes it. */
 export function EditorLoader<Doc>({ path, parent, children }: EditorLoaderProps<Doc>): ReactElement {
   const { t } = useTranslation();
   const isNew = path.endsWith(`/${NEW}`);

@@ -6,7 +6,7 @@ import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { saveFollowedSession, updateReminder, unfollowSession } from '@/stores/learning/reminders';
 import type { FollowedSession } from '@/stores/learning/viewing';
 
-/** Keeps a reminder true when staff move or withdraw its session, or the user changes their switch or language. */
+/** Updates a reminder when staff move or withdraw its session, or the user changes their setting or language. */
 export function ReminderSync({ followed }: { followed: FollowedSession }): null {
   const { t } = useTranslation();
   const isWanted = useNoticeSwitches((switches) => switches.sessionReminder);

@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 
 interface PlayerProps {
   url: string;
-  /** The document whose place is remembered. A live stream and a preview have none. */
+  /** The session or lesson whose playback position is saved. A live stream and a preview have none. */
   path?: string;
   /** A phone then starts it at once. A browser always waits for a tap. */
   isLive?: boolean;

@@ -4,7 +4,7 @@ import { surroundings } from '@/lib/surroundings';
 import { sendReceipts } from '@/stores/learning/purchases';
 import { userQueryKey, type Account } from '@/stores/user/session';
 
-/** Sends kept receipts at launch and whenever the app or its connection comes back, and new ones as the store gives them. */
+/** Sends pending receipts at launch and when the app or its connection returns, and new ones as they arrive. */
 export function ReceiptSync({ account }: { account: Account }): null {
   useQuery({ queryKey: userQueryKey(account.uid, 'receipts'), queryFn: () => sendReceipts(account), staleTime: 0 });
   useEffect(() => surroundings.billing?.watch((receipt) => void sendReceipts(account, [receipt])), [account]);

@@ -24,7 +24,7 @@ export function PortfolioAction({ view: { record, isMine, follow } }: { view: Po
     // A guest may sign in as the portfolio's owner.
     if (account.uid === record.ownerId) return;
     await setFollowingPortfolio(account, portfolioKey(record), isFollowing);
-    // The follow stands whatever the answer, and however long it takes.
+    // The follow does not wait for the permission prompt, or depend on its answer.
     if (isFollowing) askForNotifications().catch(() => undefined);
   });
 

@@ -14,7 +14,7 @@ interface SendBarProps extends SubmitErrorProps {
   onSend: () => void;
 }
 
-/** The line at a thread's foot, for a few words and their button. */
+/** The input and send button at the bottom of a thread. */
 export function SendBar({
   label,
   sendLabel,

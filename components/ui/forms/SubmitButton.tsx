@@ -3,7 +3,7 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 
 export interface SubmitErrorProps {
-  /** Why nothing can be sent. */
+  /** Why the user cannot submit at present, such as being offline. It disables the button. */
   restriction?: string;
   /** Why the last try failed. */
   error?: string;

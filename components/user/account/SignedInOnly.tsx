@@ -12,7 +12,7 @@ interface SignedInOnlyProps {
   children: (account: Account, me: User<number>) => ReactElement;
 }
 
-/** Stands in for a screen until someone is signed in and their document is at hand. */
+/** Shows a sign-in prompt to a guest, and a placeholder until the user's document has loaded. */
 export function SignedInOnly({ header, children }: SignedInOnlyProps): ReactElement {
   const account = useSession((session) => session.account);
   const me = useUndatedData(useMe());

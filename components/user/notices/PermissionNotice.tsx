@@ -7,7 +7,7 @@ import { askForNotifications, notificationPermission } from '@/lib/user/notifica
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 
-/** Says why the switches can do nothing yet. It looks again when the user comes back from the system's settings. */
+/** Shown while notifications are not allowed. It checks again when the user returns from the system's settings. */
 export function PermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { data, refetch } = useQuery({

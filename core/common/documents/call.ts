@@ -5,7 +5,7 @@ export interface Call<Request, Reply = null> {
   types?: [Request, Reply];
 }
 
-/** Sent with a refusal that the app has its own words for. */
+/** Sent with an error for which the app has its own message. */
 export interface CallErrorDetails {
   reason: string;
 }

@@ -2,8 +2,8 @@ const FNV_PRIME = 16_777_619;
 const PADDING = '   ';
 
 /**
- * A stored text's size, and a number that shows damage to it, since a changed digit still parses. It is FNV-1a over
- * four bytes at a time: a phone has no JIT, and the catalogue is 2.5 MB.
+ * A stored text's size and checksum. Damaged JSON can still parse, so parsing is no check. This is FNV-1a over four
+ * bytes at a time, because a phone has no JIT and the catalogue is 2.5 MB.
  */
 export function fingerprintOf(text: string): { bytes: number; checksum: number } {
   const { buffer, length } = new TextEncoder().encode(text + PADDING);

@@ -1,4 +1,4 @@
-/** Up to 14 letters that stand for a text in an id. It keeps honest texts apart, and is no defence against forgery. */
+/** A hash of up to 14 characters, for use in ids. It is not cryptographic. */
 export function shortHash(text: string): string {
   const { imul } = Math;
   let low = 0x811c9dc5;

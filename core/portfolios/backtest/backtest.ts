@@ -26,7 +26,7 @@ export interface BacktestRequest extends BacktestSettings {
   mix: Mix;
 }
 
-/** A fund made ready once, when it is picked, for any number of runs. */
+/** A fund's growth on trading days. It is computed once, when the fund is picked, and used for every run. */
 export interface TestableFund {
   /** Its first and last NAV dates; null when it has none. */
   history: DateRange | null;
@@ -82,7 +82,7 @@ function rangeError(request: BacktestRequest, funds: readonly TestableFund[]): B
   return request.from < common.from || request.to > common.to ? { kind: 'outsideHistory', common } : null;
 }
 
-/** Where each stretch of drifting weights ends: every rebalance day, then the last day. */
+/** The index of each rebalance day, and then of the last day. Weights drift between them. */
 function periodEnds(days: readonly EpochDay[], rule: RebalanceRule): number[] {
   const last = days.length - 1;
   const starts = rule === 'none' ? [] : periodStartsBetween(days[0], days[last], rule === 'yearly' ? 12 : 3);

@@ -12,7 +12,7 @@ import type { LogMarket } from './timing';
 
 const CURVE_DECIMALS = 8;
 
-/** What a log and the NAVs come to. */
+/** The figures that are computed from a portfolio's log and its funds' NAVs. */
 export interface Results extends Omit<Replay, 'curve'> {
   curve: PackedCurve;
   /** The curve's last date. It and the return are null until the first entry takes effect. */
@@ -71,14 +71,14 @@ export function stateAfter(entry: Rebalance<unknown>): PortfolioState {
   return { seq: entry.seq, status, target: status === 'closed' ? entry.before : entry.after };
 }
 
-/** The weightiest of the changes that wait for a NAV. */
+/** The kind of change that is waiting for a NAV. A closing comes before a publication, and that before a rebalance. */
 export function pendingKindOf({ seq, status, effectiveDays }: PortfolioRecord): LogEntryKind | null {
   if (effectiveDays.length === seq) return null;
   if (status === 'closed') return 'closed';
   return effectiveDays.length === 0 ? 'published' : 'rebalanced';
 }
 
-/** What stands for a published portfolio's record in the moments before the server writes it. */
+/** An empty record, shown for a newly published portfolio until the server has written the real one. */
 export function placeholderRecord({
   id,
   ownerId,
@@ -104,7 +104,7 @@ export function placeholderRecord({
   };
 }
 
-/** From the first NAV that someone who acted at that time could count on, as an entry is. Null until that is out. */
+/** The return since the first NAV after the day of `atMs`, as for a log entry. Null until that NAV is published. */
 export function returnSinceNextNav(curve: Curve, atMs: number): number | null {
   const start = indexAtOrAfter(curve.days, shanghaiDay(atMs) + 1);
   return returnSince(curve, curve.days[start] ?? null);

@@ -27,11 +27,14 @@ interface Holding {
   fundCode: string;
   growth: Float64Array;
   endValue: number;
-  /** As much of that worth as has been in the fund since its last NAV. */
+  /** The part of that value which has been in the fund since its last NAV. */
   pricedValue: number;
 }
 
-/** Money added to a silent fund sits out its catching up, or an owner could buy a rise that had already happened. */
+/**
+ * Money added while a fund publishes no NAVs misses the jump at its next NAV. Otherwise an owner could buy a rise that
+ * had already happened.
+ */
 function hold(
   fundCode: string,
   curve: Curve,

@@ -27,8 +27,8 @@ export interface Timing {
 }
 
 /**
- * Whether a fund has no NAV for a day, and is worth waiting for. Before its first NAV it is cash. A silence is judged
- * by its own length, so that a fund which starts or comes back later moves no entry of the past.
+ * Whether a fund has no NAV for a day, and the entry should wait for one. A fund is cash before its first NAV. Each gap
+ * is judged by its own length, so a fund that resumes later does not change the dates of past entries.
  */
 function isAwaitingNav(code: string, day: EpochDay, { calendar, marketDay, growths }: LogMarket): boolean {
   const days = growths.get(code)?.days ?? [];

@@ -8,7 +8,10 @@ import { shortHash } from '../../common/documents/shortHash';
 import type { AlertPayload } from './alert';
 import { packLevel, type IndexLevel } from './subscriptions';
 
-/** How something that a user asked about stands now. The first look at it only marks it: old news is no alert. */
+/**
+ * The present state of something that a user subscribes to. A run compares it with the state that the last run saved,
+ * so the first run raises no alert.
+ */
 export interface AlertCondition<State = unknown> {
   subject: string;
   state: State;
@@ -85,7 +88,7 @@ export function indexCondition(
 
 export type ConditionStates = Partial<Record<string, unknown>>;
 
-/** What is no longer looked at loses its mark, so that asking again later brings nothing stale. */
+/** Only these conditions' states are kept, so subscribing again later raises no outdated alert. */
 export function alertsOf(
   conditions: readonly AlertCondition[],
   before: ConditionStates,
@@ -96,7 +99,7 @@ export function alertsOf(
   };
 }
 
-/** The same for the same news, so that a run which is repeated tells it once. */
+/** The same alert always gets the same id, so a repeated run delivers it once. */
 export function alertId(alert: AlertPayload, today: IsoDate): string {
   return `alert-${'date' in alert ? alert.date : today}-${shortHash(JSON.stringify(alert))}`;
 }

@@ -7,9 +7,9 @@ export type AlertSwitch = (typeof ALERT_SWITCHES)[number];
 
 export const MAX_INDEX_LEVELS = 10;
 
-/** What a user has asked to be told. Whatever is absent is off. */
+/** The alerts that a user subscribes to. A missing field means off. */
 export interface AlertSubscriptions extends Partial<Record<AlertSwitch, boolean>> {
-  /** Each is one text, so that two devices can add and remove them without undoing each other. */
+  /** Each level is packed into a string, so that two devices can add and remove levels without a conflict. */
   indexLevels?: string[];
 }
 

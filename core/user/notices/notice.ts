@@ -15,7 +15,7 @@ export type NoticePayload = RebalancePayload | CommunityPayload | AlertPayload;
 export interface Notice<Instant> {
   id: string;
   news: NoticePayload;
-  /** The user whose doing it tells of. Deleting their account deletes it. */
+  /** The user who caused the notice. Deleting their account deletes it. */
   fromId: string | null;
   isRead: boolean;
   at: Instant;

@@ -16,7 +16,7 @@ const storage: KeyValue = {
 
 export const marketCache = openMarketCache(storage);
 
-/** For what the user made. When the device is full, cached market data gives way to it. */
+/** Storage for the user's own data. When the device is full, cached market data is evicted to make room. */
 export const userStorage: KeyValue = {
   ...storage,
   set: (rows) => writeToDevice(() => marketCache.makingRoomFor(() => storage.set(rows))),

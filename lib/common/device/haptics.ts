@@ -2,6 +2,6 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Platform } from 'react-native';
 
 export function pressFeedback(): void {
-  // A phone with no vibration motor refuses, which is nothing to tell its owner.
+  // This fails on a phone with no vibration motor, which the user need not be told.
   if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
 }

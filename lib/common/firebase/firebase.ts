@@ -36,7 +36,7 @@ let services: FirebaseServices | undefined;
 
 export function firebase(): FirebaseServices {
   if (!services) {
-    // Every failure reaches its caller, and the client would also log each dropped request as an error.
+    // Callers handle every error, and the client would also log each dropped request.
     setLogLevel('silent');
     const app = initializeApp(surroundings.firebaseOptions);
     const auth = initializeAuth(app, { persistence: tokenPersistence });

@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 
 const TASK = 'checkInbox';
 
-/** The least that the systems take. They run it when they see fit. */
+/** The shortest interval that Android and iOS accept. They may run the task less often. */
 const EVERY_MINUTES = 15;
 
 export function defineBackgroundCheck(check: () => Promise<void>): void {

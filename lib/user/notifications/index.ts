@@ -15,7 +15,7 @@ export interface Reminder extends LocalNotification {
 export interface Notifier {
   isAllowed: () => Promise<boolean>;
   requestPermission: () => Promise<boolean>;
-  /** A null time is now. */
+  /** Shows the notification at `atMs`, or at once if that is null. */
   schedule: (notification: LocalNotification, atMs: number | null) => Promise<void>;
   cancel: (id: string) => Promise<void>;
   /** Resolves to how to stop. */
@@ -24,7 +24,7 @@ export interface Notifier {
 
 export type Permission = 'allowed' | 'denied' | 'unasked';
 
-// Android answers "denied" both before the question and after a refusal, so the app remembers that it asked.
+// Android reports "denied" both before asking and after a no, so the app remembers that it has asked.
 const ASKED_KEY = 'askedForNotifications';
 
 export async function notificationPermission(): Promise<Permission> {

@@ -17,7 +17,7 @@ function show({ id, title, body, href }: LocalNotification): void {
       tapWatchers.forEach((open) => open(href));
     });
   } catch {
-    // Chrome on Android lets only a service worker notify. The app's own screens still tell the news.
+    // Chrome on Android lets only a service worker notify. The notice is still in the app's inbox.
   }
 }
 
