@@ -7,7 +7,8 @@ import { freeAtMs } from './quota';
 import { packTag, unpackTag } from './tags';
 
 test('a post a day old ties with a new one if it has four times the heat', () => {
-  expect(hotAtMs(0, { likeCount: 1, replyCount: 1 })).toBe(hotAtMs(24 * HOUR_MS, { likeCount: 0, replyCount: 0 }));
+  expect(hotAtMs(0, { likeCount: 1, replyCount: 1 })).toBe(24 * HOUR_MS);
+  expect(hotAtMs(24 * HOUR_MS, { likeCount: 0, replyCount: 0 })).toBe(24 * HOUR_MS);
   expect(hotAtMs(0, { likeCount: 5000, replyCount: 0 })).toBeLessThan(7 * 24 * HOUR_MS);
 });
 

@@ -107,11 +107,12 @@ test('a stored trade with any one character changed is never shown', () => {
   fc.assert(damage, SEEDED);
 });
 
-test('a cached value with any one character changed is never shown', async () => {
+test('a cached value is read back, but never with any one character changed', async () => {
   const damage = fc.asyncProperty(fc.jsonValue(), oneLetterChanged, async (doc, damaged) => {
     const storage = memoryStorage();
     const cache = openMarketCache(storage);
     await cache.write('doc', RANK.browsed, [doc]);
+    expect(JSON.stringify(await cache.read('doc'))).toBe(JSON.stringify([doc]));
     storage.map.set('market/v1/doc/0', damaged(storage.map.get('market/v1/doc/0')));
     expect(await cache.read('doc')).toBeUndefined();
   });

@@ -244,6 +244,7 @@ test('an entry’s changes list what is bought, kept and sold out', () => {
   ]);
 });
 
-test.each(['', 'lin', 'lin~', 'a~b~c', 'a/b~c'])('%j names no portfolio', (key) => {
-  expect(refOfKey(key)).toBeNull();
+test("a portfolio's key is its owner and its id, and nothing else", () => {
+  expect(refOfKey('lin~mix')).toEqual({ ownerId: 'lin', id: 'mix' });
+  for (const key of ['', 'lin', 'lin~', 'a~b~c', 'a/b~c']) expect(refOfKey(key), key).toBeNull();
 });
