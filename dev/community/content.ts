@@ -3,7 +3,7 @@ import type { ReportDetails } from '@/core/community/report';
 import type { TEST_LOGINS } from '../user/logins';
 
 /** Invented people with no sign-in. Each key is their id. */
-export const NEIGHBOURS = {
+export const SAMPLE_MEMBERS = {
   'sample-tao': { displayName: '陶然', bio: '定投第六年，主要买宽基。' },
   'sample-mei': { displayName: 'Mei Lawson', bio: 'Teacher in Chengdu. Slowly learning what I own.' },
   'sample-lao': { displayName: '老周看债', bio: '退休会计，只关心回撤。' },
@@ -11,7 +11,7 @@ export const NEIGHBOURS = {
   'sample-tout': { displayName: '涨停王老师', bio: '' },
 };
 
-export type Someone = keyof typeof NEIGHBOURS | keyof typeof TEST_LOGINS;
+export type SampleUser = keyof typeof SAMPLE_MEMBERS | keyof typeof TEST_LOGINS;
 
 export const PLANNER_BIOS = {
   planner: 'Fee-only planner in Shanghai. I care more about how much you hold than which fund it is.',
@@ -31,15 +31,15 @@ export interface SamplePost {
   id: string;
   /** A topic's id, or null for the circle of the market's first fund. */
   topic: string | null;
-  by: Someone;
+  by: SampleUser;
   hoursAgo: number;
   text: string;
   pictures?: number;
   isTagged?: boolean;
   isPinned?: boolean;
-  likedBy?: Someone[];
-  replies?: [Someone, string][];
-  reports?: [Someone, ReportDetails][];
+  likedBy?: SampleUser[];
+  replies?: [SampleUser, string][];
+  reports?: [SampleUser, ReportDetails][];
 }
 
 export const POSTS: SamplePost[] = [

@@ -18,21 +18,29 @@ import { keysOf } from '@/core/common/collections/records';
 import { TEST_LOGINS } from '../user/logins';
 import type { Seeding } from '../seed';
 import { uidOf } from '../user/seed';
-import { BLOCKED_WORDS, NEIGHBOURS, PLANNER_BIOS, POSTS, TOPICS, type SamplePost, type Someone } from './content';
+import {
+  BLOCKED_WORDS,
+  SAMPLE_MEMBERS,
+  PLANNER_BIOS,
+  POSTS,
+  TOPICS,
+  type SamplePost,
+  type SampleUser,
+} from './content';
 import { samplePhoto } from './pictures';
 
-type IdOf = (someone: Someone) => string;
+type IdOf = (user: SampleUser) => string;
 
 const hoursAgo = (hours: number): Timestamp => Timestamp.fromMillis(Math.round(Date.now() - hours * HOUR_MS));
 
 async function addPeople(db: Firestore, idOf: IdOf): Promise<void> {
-  const neighbours = keysOf(NEIGHBOURS);
-  for (const id of neighbours)
-    await db.doc(paths.user(id)).set({ ...newUser(id, null), ...NEIGHBOURS[id], createdAt: hoursAgo(5000) });
+  const members = keysOf(SAMPLE_MEMBERS);
+  for (const id of members)
+    await db.doc(paths.user(id)).set({ ...newUser(id, null), ...SAMPLE_MEMBERS[id], createdAt: hoursAgo(5000) });
   for (const planner of keysOf(PLANNER_BIOS)) {
     const targetId = idOf(planner);
     await db.doc(paths.user(targetId)).update({ bio: PLANNER_BIOS[planner], createdAt: hoursAgo(50_000) });
-    for (const userId of [...neighbours, idOf('investor')]) {
+    for (const userId of [...members, idOf('investor')]) {
       const follow: Follow<Timestamp> = { userId, targetType: 'user', targetId, createdAt: hoursAgo(100) };
       await db.doc(followPath(userId, 'user', targetId)).set(follow);
     }
@@ -52,16 +60,16 @@ async function addPost(db: Firestore, idOf: IdOf, sample: SamplePost, circle: To
   const { id, text, pictures = 0, likedBy = [], replies = [], reports = [] } = sample;
   const [path, later] = [communityPaths.post(id), hoursAgo(sample.hoursAgo / 2)];
   const words = { id, circleId: circle.id, circleName: circle.name, authorId: idOf(sample.by), text, tags };
-  const photos = await Promise.all(Array.from({ length: pictures }, (_, place) => samplePhoto(`${id} ${place}`)));
+  const photos = await Promise.all(Array.from({ length: pictures }, (_, index) => samplePhoto(`${id} ${index}`)));
   const docs = newPostDocs(words, photos, hoursAgo(sample.hoursAgo));
   docs[path] = { ...docs[path], pinned: !!sample.isPinned };
   for (const who of likedBy) docs[communityPaths.like(idOf(who), id)] = { postId: id, at: later };
-  for (const [who, complaint] of reports)
-    docs[communityPaths.report(idOf(who), path)] = newReport(idOf(who), path, complaint, later);
-  replies.forEach(([who, answer], place) => {
-    const createdAt = hoursAgo(sample.hoursAgo / (place + 1.5));
+  for (const [who, details] of reports)
+    docs[communityPaths.report(idOf(who), path)] = newReport(idOf(who), path, details, later);
+  replies.forEach(([who, answer], index) => {
+    const createdAt = hoursAgo(sample.hoursAgo / (index + 1.5));
     const reply: Reply<Timestamp> = {
-      id: `r${place}`,
+      id: `r${index}`,
       postId: id,
       authorId: idOf(who),
       text: answer,
@@ -79,9 +87,9 @@ async function addPost(db: Firestore, idOf: IdOf, sample: SamplePost, circle: To
 
 export async function seedCommunity({ db, auth }: Seeding): Promise<void> {
   if (await readDoc(db, communityPaths.topics)) return;
-  const uids = new Map<Someone, string>();
+  const uids = new Map<SampleUser, string>();
   for (const name of keysOf(TEST_LOGINS)) uids.set(name, await uidOf(auth, TEST_LOGINS[name]));
-  const idOf: IdOf = (someone) => uids.get(someone) ?? someone;
+  const idOf: IdOf = (user) => uids.get(user) ?? user;
 
   await addPeople(db, idOf);
   for (const topic of TOPICS) await saveCircle(db, idOf('moderator'), topic);
@@ -98,8 +106,8 @@ export async function seedCommunity({ db, auth }: Seeding): Promise<void> {
     if (circle) await addPost(db, idOf, sample, circle, sample.isTagged ? tags : []);
   }
 
-  for (const [place, who] of [...keysOf(NEIGHBOURS), 'planner' as const, 'investor' as const].entries()) {
-    const circleIds = circles.slice(0, who === 'investor' ? 2 : place + 1).map(({ id }) => id);
+  for (const [index, who] of [...keysOf(SAMPLE_MEMBERS), 'planner' as const, 'investor' as const].entries()) {
+    const circleIds = circles.slice(0, who === 'investor' ? 2 : index + 1).map(({ id }) => id);
     await db.doc(communityPaths.memberships(idOf(who))).set({ circleIds });
   }
   await Promise.all(circles.map(({ id }) => countMembers(db, id)));
