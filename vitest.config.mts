@@ -6,10 +6,14 @@ const ON_EMULATORS = ['rules', 'functions'];
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    // Two cores would get one worker, which mostly waits for the emulators.
-    maxWorkers: 2,
+    maxWorkers: '100%',
+    // Files share a process, so that libraries load once. The set-up file gives each fresh copies of our own modules.
+    isolate: false,
+    setupFiles: ['test/support/resetBetweenFiles.ts'],
+    silent: 'passed-only',
+    expect: { poll: { timeout: 60_000 } },
     testTimeout: 180_000,
-    hookTimeout: 60_000,
+    hookTimeout: 180_000,
     projects: [
       {
         extends: true,

@@ -9,12 +9,12 @@ import { run } from './common/processes';
 interface Bundle {
   folder: string;
   /** A module that it must list, which shows that its source maps were really read. */
-  witness: string;
+  expectedSource: string;
   /** Turns a source map's name for a file into its path in the project. */
   pathOf: (source: string) => string;
 }
 
-function faultsOf({ folder, witness, pathOf }: Bundle): string[] {
+function errorsOf({ folder, expectedSource, pathOf }: Bundle): string[] {
   const files = readdirSync(folder).map((name) => ({ name, content: readFileSync(path.join(folder, name)) }));
   const maps = files.filter(({ name }) => name.endsWith('.map'));
   const sources = maps
@@ -22,7 +22,7 @@ function faultsOf({ folder, witness, pathOf }: Bundle): string[] {
     .map(pathOf);
   const secrets = Object.values(TEST_LOGINS).flatMap(({ email, password }) => [email, password]);
   return [
-    ...(sources.includes(witness) ? [] : [`does not list ${witness}`]),
+    ...(sources.includes(expectedSource) ? [] : [`does not list ${expectedSource}`]),
     ...sources.filter((source) => /^(dev|test|bench)\/|\.test\.tsx?$/.test(source)).map((source) => `holds ${source}`),
     ...secrets
       .filter((secret) => files.some(({ content }) => content.includes(secret)))
@@ -33,11 +33,11 @@ function faultsOf({ folder, witness, pathOf }: Bundle): string[] {
 runCommand(async () => {
   const [app, functions] = [path.join(ROOT, 'dist'), path.join(ROOT, 'backend', 'dist')];
   await exportProductionApp(app);
-  await run(['npm', 'run', 'bundle', '--workspace', 'backend'], { quiet: true });
+  await run(['npm', 'run', 'bundle', '--workspace', 'backend'], { output: 'onError' });
 
   const appBundle = (platform: string): Bundle => ({
     folder: path.join(app, '_expo', 'static', 'js', platform),
-    witness: 'lib/surroundings.ts',
+    expectedSource: 'lib/surroundings.ts',
     pathOf: (source) => source.replace(ROOT, '').replace(/^\//, ''),
   });
   const bundles: Record<string, Bundle> = {
@@ -46,13 +46,13 @@ runCommand(async () => {
     Android: appBundle('android'),
     functions: {
       folder: functions,
-      witness: 'backend/index.ts',
+      expectedSource: 'backend/index.ts',
       pathOf: (source) => path.relative(ROOT, path.resolve(functions, source)),
     },
   };
   for (const [name, bundle] of Object.entries(bundles)) {
-    const faults = faultsOf(bundle);
-    if (faults.length > 0) throw new Error(`The ${name} bundle ${faults.join(', ')}.`);
+    const errors = errorsOf(bundle);
+    if (errors.length > 0) throw new Error(`The ${name} bundle ${errors.join(', ')}.`);
     console.log(`The ${name} bundle builds, and holds nothing from dev/, test/ or bench/.`);
   }
 });

@@ -1,66 +1,124 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { runCommand } from '@/backend/commands/run';
+import { messageOf } from '@/backend/common/errors';
 import { serveLocalWebBuild } from './app/builds';
 import { findOrInstallChromium } from './common/chromium';
-import { runCommand } from '@/backend/commands/run';
-import { startThrowawayEmulators, type Emulators } from './emulators/emulators';
-import { runAllJobs } from './market/jobs';
 import { withCleanUp, type Defer } from './common/cleanUp';
-import { run, tool } from './common/processes';
+import { run, tool, type Command, type Env } from './common/processes';
+import { planThrowawayEmulators, startEmulators, type Emulators } from './emulators/emulators';
+import { runAllJobs } from './market/jobs';
 import { writeSampleFeed } from './sample/feed';
 import { seedSamples } from './seed';
 
 interface TestRun {
-  /** Passed on to the suite's own runner. */
-  args: string[];
-  /** Started at the first call, and shared by the suites. */
+  /** Runs a suite's test runner, with the arguments from the command line. */
+  runTests: (runner: Command, env?: Env) => Promise<void>;
+  /** Starts the emulators at the first call. The suites share them. */
   emulators: () => Promise<Emulators>;
-  /** The same for the app's web build. It gives the path of the Chromium to open it in. */
-  browser: () => Promise<string>;
+  /** Builds and serves the web app at the first call, and gives the path of a Chromium to open it in. */
+  webApp: () => Promise<string>;
   defer: Defer;
 }
 
-async function onEmulators(project: string, { args, emulators }: TestRun): Promise<void> {
+interface SuiteResult {
+  suite: string;
+  passed: boolean;
+  seconds: number;
+}
+
+const FULL_FLAG = '--full';
+
+async function runOnEmulators(project: string, { runTests, emulators }: TestRun): Promise<void> {
   await emulators();
-  await run(tool('vitest', 'run', '--project', project, ...args));
+  await runTests(tool('vitest', 'run', '--project', project));
 }
 
-async function readyBrowser({ plan }: Emulators, defer: Defer): Promise<string> {
-  const [chromiumPath] = await Promise.all([findOrInstallChromium(), serveLocalWebBuild(plan, defer)]);
-  return chromiumPath;
-}
-
-async function inBrowser({ args, emulators, browser, defer }: TestRun): Promise<void> {
+async function runInBrowser({ runTests, emulators, webApp, defer }: TestRun): Promise<void> {
   const started = await emulators();
-  const { server, plan } = started;
-  const feed = path.join(plan.folder, 'feed');
-
-  console.log('Building the app and importing the sample market…');
+  const feed = path.join(started.plan.folder, 'feed');
   writeSampleFeed(feed, { nowMs: Date.now() });
-  const seeding = runAllJobs(server.db, feed, console.log).then(() => seedSamples(started, defer));
-  const [chromiumPath] = await Promise.all([browser(), seeding]);
-  await run(tool('playwright', 'test', ...args), { env: { CHROMIUM_PATH: chromiumPath } });
+  await runAllJobs(started.server.db, feed, console.log);
+  await seedSamples(started, defer);
+  await runTests(tool('playwright', 'test'), { CHROMIUM_PATH: await webApp() });
 }
 
 const SUITES: Record<string, (testRun: TestRun) => Promise<void>> = {
-  unit: ({ args }) => run(tool('vitest', 'run', '--project', 'unit', ...args)),
-  screens: ({ args }) => run(tool('jest', ...args)),
-  rules: (testRun) => onEmulators('rules', testRun),
-  functions: (testRun) => onEmulators('functions', testRun),
-  e2e: inBrowser,
+  unit: ({ runTests }) => runTests(tool('vitest', 'run', '--project', 'unit')),
+  screens: ({ runTests }) => runTests(tool('jest')),
+  rules: (testRun) => runOnEmulators('rules', testRun),
+  functions: (testRun) => runOnEmulators('functions', testRun),
+  e2e: runInBrowser,
 };
+
+/** The groups run side by side, so that one computes while the other waits for the emulators. */
+const SUITE_GROUPS = [
+  ['unit', 'screens'],
+  ['rules', 'functions', 'e2e'],
+];
+
+function once<Result>(start: () => Promise<Result>): () => Promise<Result> {
+  let started: Promise<Result> | undefined;
+  return () => (started ??= start());
+}
+
+function newTestRun(suites: string[], args: string[], defer: Defer): TestRun {
+  const isFull = args.includes(FULL_FLAG);
+  const runnerArgs = args.filter((arg) => arg !== FULL_FLAG);
+  const needsFunctions = suites.includes('functions') || suites.includes('e2e');
+  const functions = isFull ? 'parallel' : 'sequential';
+  const plan = once(() =>
+    planThrowawayEmulators(defer, { functions: needsFunctions ? functions : 'off', isShortLived: true }),
+  );
+  return {
+    runTests: (runner, env) =>
+      run([...runner, ...runnerArgs], {
+        env: { ...env, RINGWOOD_FULL_TESTS: isFull ? '1' : '' },
+        output: suites.length > 1 ? 'atEnd' : 'live',
+      }),
+    emulators: once(async () => startEmulators(await plan(), defer)),
+    webApp: once(async () => {
+      const building = serveLocalWebBuild(await plan(), defer, { isForTests: true });
+      const [chromiumPath] = await Promise.all([findOrInstallChromium(), building]);
+      return chromiumPath;
+    }),
+    defer,
+  };
+}
+
+/** A suite that fails does not stop the next, so that one run shows every failure. */
+async function runInTurn(suites: string[], testRun: TestRun): Promise<SuiteResult[]> {
+  const results = [];
+  for (const suite of suites) {
+    const startMs = Date.now();
+    let passed = true;
+    await SUITES[suite](testRun).catch((error: unknown) => {
+      passed = false;
+      console.error(`${suite}: ${messageOf(error)}`);
+    });
+    results.push({ suite, passed, seconds: (Date.now() - startMs) / 1000 });
+  }
+  return results;
+}
+
+function summaryLine({ suite, passed, seconds }: SuiteResult): string {
+  return `${suite.padEnd(10)} ${passed ? 'passed' : 'FAILED'} ${seconds.toFixed(0).padStart(4)} s`;
+}
 
 runCommand(() =>
   withCleanUp(async (defer) => {
     const [wanted, ...args] = process.argv.slice(2);
-    let started: Promise<Emulators> | undefined;
-    const emulators = (): Promise<Emulators> => (started ??= startThrowawayEmulators(defer));
-    let readied: Promise<string> | undefined;
-    const browser = (): Promise<string> => (readied ??= emulators().then((running) => readyBrowser(running, defer)));
-    // The build takes whatever time the other suites leave idle. Its own suite reports a failure.
-    if (wanted === 'all') browser().catch(() => undefined);
-    for (const name of wanted === 'all' ? Object.keys(SUITES) : [wanted]) {
-      console.log(`\n== ${name} ==`);
-      await SUITES[name]({ args, emulators, browser, defer });
-    }
+    const groups = wanted === 'all' ? SUITE_GROUPS : [[wanted]];
+    const suites = groups.flat();
+    console.log(`Running ${suites.join(', ')} on ${availableParallelism()} cores…`);
+
+    const testRun = newTestRun(suites, args, defer);
+    // The build starts now because it takes longest. The browser suite reports its error.
+    if (suites.includes('e2e')) testRun.webApp().catch(() => undefined);
+    const results = (await Promise.all(groups.map((group) => runInTurn(group, testRun)))).flat();
+
+    const total = { suite: 'total', passed: results.every(({ passed }) => passed), seconds: process.uptime() };
+    console.log(`\n${[...results, total].map(summaryLine).join('\n')}`);
+    if (!total.passed) process.exitCode = 1;
   }),
 );

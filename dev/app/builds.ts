@@ -4,7 +4,7 @@ import type { EmulatorPlan } from '../emulators/emulators';
 import { ROOT } from '../common/folders';
 import type { Defer } from '../common/cleanUp';
 import { LOOPBACK } from '../emulators/ports';
-import { run, startService, tool, type Env, type Service } from '../common/processes';
+import { run, startService, tool, type Env, type RunOptions, type Service } from '../common/processes';
 import { serveFolder } from '../common/serveFolder';
 
 /** Left to itself, Metro compiles on one of two cores. */
@@ -18,8 +18,11 @@ function localAppEnv(projectId: string): Env {
   };
 }
 
-function exportApp(folder: string, flags: string[], how?: Parameters<typeof run>[1]): Promise<void> {
-  return run(tool('expo', 'export', '--output-dir', folder, ...ON_EVERY_CORE, ...flags), { ...how, quiet: true });
+function exportApp(folder: string, flags: string[], options?: RunOptions): Promise<void> {
+  return run(tool('expo', 'export', '--output-dir', folder, ...ON_EVERY_CORE, ...flags), {
+    ...options,
+    output: 'onError',
+  });
 }
 
 /** Metro builds on the first request, which would otherwise be the user's, and look like a page that hangs. */
@@ -51,13 +54,21 @@ export function exportProductionApp(folder: string): Promise<void> {
   return exportApp(folder, ['--platform', 'all', '--source-maps', ...bytecode]);
 }
 
-/** Serves an optimised web build that talks to these emulators, and returns its address. */
-export async function serveLocalWebBuild({ folder, projectId, ports }: EmulatorPlan, defer: Defer): Promise<string> {
+/**
+ * Serves a production web build that talks to these emulators, and returns its address. A build for tests is not
+ * minified, which saves build time, and the browser may cache it.
+ */
+export async function serveLocalWebBuild(
+  { folder, projectId, ports }: EmulatorPlan,
+  defer: Defer,
+  { isForTests = false } = {},
+): Promise<string> {
   const web = path.join(folder, 'web');
   const building = new AbortController();
   defer(() => building.abort());
-  await exportApp(web, ['--platform', 'web'], { env: localAppEnv(projectId), yielding: true, signal: building.signal });
-  const server = await serveFolder(web, { port: ports.app, isApp: true });
+  const flags = ['--platform', 'web', ...(isForTests ? ['--no-minify'] : [])];
+  await exportApp(web, flags, { env: localAppEnv(projectId), signal: building.signal });
+  const server = await serveFolder(web, { port: ports.app, isApp: true, isCacheable: isForTests });
   defer(() => server.close());
   return server.url;
 }

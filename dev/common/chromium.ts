@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import which from 'which';
-import { run, tool } from './processes';
+import { run, tool, type RunOptions } from './processes';
 
 /** The same engine without the browser's own windows, which every test would otherwise pay to draw. */
 const HEADLESS_SHELL = 'chromium-headless-shell';
@@ -21,9 +21,9 @@ export async function findOrInstallChromium(): Promise<string> {
   if (!installedChromium()) {
     console.log('Installing Chromium…');
     if (process.getuid?.() === 0 && which.sync('apt-get', { nothrow: true })) {
-      const place = { quiet: true, env: { DEBIAN_FRONTEND: 'noninteractive' } };
-      await run(['apt-get', 'update'], place);
-      await run(['apt-get', 'install', '--yes', '--no-install-recommends', ...DEBIAN_PACKAGES], place);
+      const options: RunOptions = { output: 'onError', env: { DEBIAN_FRONTEND: 'noninteractive' } };
+      await run(['apt-get', 'update'], options);
+      await run(['apt-get', 'install', '--yes', '--no-install-recommends', ...DEBIAN_PACKAGES], options);
     } else await run(tool('playwright', 'install', 'chromium'));
   }
   const found = installedChromium();

@@ -6,7 +6,7 @@ export type Defer = (undo: () => unknown) => void;
 const PARENT_CHECK_MS = 1000;
 
 /** The shell between npm and this process passes on no signal when it is killed. */
-async function orphaning(): Promise<void> {
+async function parentExit(): Promise<void> {
   const parent = process.ppid;
   while (process.ppid === parent) await setTimeout(PARENT_CHECK_MS, undefined, { ref: false });
 }
@@ -17,7 +17,7 @@ function interruption(): Promise<'interrupted'> {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve('interrupted'));
     // A closed terminal must not end the process before it has stopped its children.
     process.stdout.on('error', () => resolve('interrupted'));
-    void orphaning().then(() => resolve('interrupted'));
+    void parentExit().then(() => resolve('interrupted'));
   });
 }
 

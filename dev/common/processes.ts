@@ -1,14 +1,13 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { ROOT } from './folders';
 
 export type Command = [program: string, ...args: string[]];
 export type Env = Record<string, string | undefined>;
 
-/** Keeps the tools from calling their makers. */
+/** Turns off the tools' telemetry, update checks and other outside requests. */
 export const LOCAL_ONLY_ENV = {
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
@@ -17,7 +16,7 @@ export const LOCAL_ONLY_ENV = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-interface Place {
+interface ProcessOptions {
   cwd?: string;
   env?: Env;
 }
@@ -26,26 +25,30 @@ export function tool(name: string, ...args: string[]): Command {
   return [path.join(ROOT, 'node_modules', '.bin', name), ...args];
 }
 
-function optionsFor({ cwd, env }: Place): SpawnOptions {
+function spawnOptions({ cwd, env }: ProcessOptions): SpawnOptions {
   return { cwd, env: { ...process.env, ...LOCAL_ONLY_ENV, ...env } };
 }
 
-interface Manner {
-  /** Shows its output only if it fails. */
-  quiet?: boolean;
-  /** Takes only the processor time that other work leaves. */
-  yielding?: boolean;
+export interface RunOptions extends ProcessOptions {
+  /** When the command's output is shown: as it comes (the default), in one piece at its end, or only if it fails. */
+  output?: 'live' | 'atEnd' | 'onError';
   signal?: AbortSignal;
 }
 
 /** Runs a command to its end. */
-export async function run([program, ...args]: Command, how: Place & Manner = {}): Promise<void> {
-  const child = spawn(program, args, { ...optionsFor(how), signal: how.signal, stdio: how.quiet ? 'pipe' : 'inherit' });
-  if (how.yielding && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
-  const output: Buffer[] = [];
-  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (part: Buffer) => output.push(part));
+export async function run([program, ...args]: Command, options: RunOptions = {}): Promise<void> {
+  const { output = 'live', signal } = options;
+  const child = spawn(program, args, {
+    ...spawnOptions(options),
+    signal,
+    stdio: output === 'live' ? 'inherit' : 'pipe',
+  });
+  const chunks: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk: Buffer) => chunks.push(chunk));
   await once(child, 'close');
-  if (child.exitCode !== 0) throw new Error(`${Buffer.concat(output).toString()}${path.basename(program)} failed.`);
+  const printed = Buffer.concat(chunks).toString();
+  if (output === 'atEnd') console.log(printed);
+  if (child.exitCode !== 0) throw new Error(`${output === 'onError' ? printed : ''}${path.basename(program)} failed.`);
 }
 
 export interface Service {
@@ -59,17 +62,17 @@ export interface Service {
 export function startService(
   name: string,
   [program, ...args]: Command,
-  place: Place & { log: string; readyAt: RegExp },
+  options: ProcessOptions & { log: string; readyAt: RegExp },
 ): Service {
-  const child = spawn(program, args, { ...optionsFor(place), detached: true, stdio: ['ignore', 'pipe', 'pipe'] });
-  const log = createWriteStream(place.log);
+  const child = spawn(program, args, { ...spawnOptions(options), detached: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const log = createWriteStream(options.log);
   const exit = once(child, 'exit');
-  const ended = exit.then(() => Promise.reject(new Error(`${name} stopped. See ${path.relative(ROOT, place.log)}.`)));
+  const ended = exit.then(() => Promise.reject(new Error(`${name} stopped. See ${path.relative(ROOT, options.log)}.`)));
   const announced = new Promise<void>((resolve) => {
     for (const stream of [child.stdout, child.stderr]) {
-      stream?.on('data', (part: Buffer) => {
-        log.write(part);
-        if (place.readyAt.test(part.toString())) resolve();
+      stream?.on('data', (chunk: Buffer) => {
+        log.write(chunk);
+        if (options.readyAt.test(chunk.toString())) resolve();
       });
     }
   });

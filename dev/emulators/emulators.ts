@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { copyFileSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build } from 'esbuild';
@@ -12,10 +12,19 @@ import type { Server } from '@/backend/common/server';
 import { localPath, ROOT } from '../common/folders';
 import type { Defer } from '../common/cleanUp';
 import type { Ports } from './portPlan';
-import { freePorts, LOOPBACK } from './ports';
+import { freePorts, inspectorPort, LOOPBACK } from './ports';
 import { LOCAL_ONLY_ENV, run, startService, type Command, type Env } from '../common/processes';
 
-export interface EmulatorPlan {
+interface EmulatorTuning {
+  /**
+   * `parallel`, the default, gives each call a process, as production does. `sequential` runs all calls in turn in one
+   * process, which saves a cold start for each function. `off` starts Firestore alone.
+   */
+  functions?: 'parallel' | 'sequential' | 'off';
+  isShortLived?: boolean;
+}
+
+export interface EmulatorPlan extends EmulatorTuning {
   /** Where the run keeps its configuration, its logs and, with `keepsData`, its data. */
   folder: string;
   projectId: string;
@@ -34,12 +43,18 @@ export interface Emulators {
 const THROWAWAY_PROJECT_ID = 'demo-ringwood-test';
 
 const DATA_FOLDER = 'data';
-const OLDEST_JAVA = 17;
+const LOG_FILE = 'emulators.log';
+const MIN_JAVA_VERSION = 17;
+
+/** In a run of minutes, Java's optimising compiler and concurrent collector use more time than they save. */
+const SHORT_LIVED_JAVA = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
 
 export function requireJava(): void {
   const { stderr } = spawnSync('java', ['-version'], { encoding: 'utf8' });
-  if (Number(/version "(\d+)/.exec(stderr ?? '')?.[1]) >= OLDEST_JAVA) return;
-  throw new Error(`The Firebase emulators need Java ${OLDEST_JAVA} or newer on the PATH, so install it and try again.`);
+  if (Number(/version "(\d+)/.exec(stderr ?? '')?.[1]) >= MIN_JAVA_VERSION) return;
+  throw new Error(
+    `The Firebase emulators need Java ${MIN_JAVA_VERSION} or newer on the PATH, so install it and try again.`,
+  );
 }
 
 function writeJson(file: string, content: unknown): void {
@@ -58,19 +73,19 @@ function firebaseCli(): { command: Command; env: Env } {
 }
 
 async function writeProject({ folder, host, ports }: EmulatorPlan): Promise<void> {
-  const open = (port: number): object => ({ host, port });
-  const inner = (port: number): object => ({ host: LOOPBACK, port });
+  const exposed = (port: number): object => ({ host, port });
+  const internal = (port: number): object => ({ host: LOOPBACK, port });
   writeJson(path.join(folder, 'firebase.json'), {
     firestore: { rules: 'firestore.rules' },
     functions: { source: 'functions' },
     emulators: {
-      auth: open(ports.auth),
-      firestore: { ...open(ports.firestore), websocketPort: ports.websocket },
-      functions: open(ports.functions),
-      hub: inner(ports.hub),
-      logging: inner(ports.logging),
-      eventarc: inner(ports.eventarc),
-      tasks: inner(ports.tasks),
+      auth: exposed(ports.auth),
+      firestore: { ...exposed(ports.firestore), websocketPort: ports.websocket },
+      functions: exposed(ports.functions),
+      hub: internal(ports.hub),
+      logging: internal(ports.logging),
+      eventarc: internal(ports.eventarc),
+      tasks: internal(ports.tasks),
       ui: { enabled: false },
       // Test files each use a project of their own.
       singleProjectMode: false,
@@ -91,6 +106,13 @@ async function writeProject({ folder, host, ports }: EmulatorPlan): Promise<void
   copyFileSync(path.join(ROOT, 'backend', 'package.json'), path.join(folder, 'functions', 'package.json'));
 }
 
+function emulatorFlags({ functions, ports }: EmulatorPlan): string[] {
+  if (functions === 'off') return ['--only', 'firestore'];
+  // The CLI has one process for all functions only in its debugging mode.
+  const sequential = functions === 'sequential' ? ['--inspect-functions', String(inspectorPort(ports))] : [];
+  return ['--only', 'auth,firestore,functions', ...sequential];
+}
+
 /** Starts Auth, Firestore and Functions, and points this process and its children at them. */
 export async function startEmulators(plan: EmulatorPlan, defer: Defer): Promise<Emulators> {
   const { folder, projectId, ports, keepsData } = plan;
@@ -100,17 +122,25 @@ export async function startEmulators(plan: EmulatorPlan, defer: Defer): Promise<
   const scratch = mkdtempSync(path.join(tmpdir(), 'ringwood-'));
   defer(() => rmSync(scratch, { recursive: true, force: true }));
   const cli = firebaseCli();
-  const place = { cwd: folder, env: { ...cli.env, TMPDIR: scratch, XDG_CONFIG_HOME: path.join(folder, 'config') } };
+  const cliOptions = {
+    cwd: folder,
+    env: {
+      ...cli.env,
+      ...(plan.isShortLived && SHORT_LIVED_JAVA),
+      TMPDIR: scratch,
+      XDG_CONFIG_HOME: path.join(folder, 'config'),
+    },
+  };
   const firebase = (...args: string[]): Command => [...cli.command, ...args, '--project', projectId];
 
   const importing = existsSync(path.join(folder, DATA_FOLDER)) ? ['--import', DATA_FOLDER] : [];
   const keeping = keepsData ? [...importing, '--export-on-exit', DATA_FOLDER] : [];
   const service = startService(
     'The Firebase emulators',
-    firebase('emulators:start', '--only', 'auth,firestore,functions', ...keeping),
+    firebase('emulators:start', ...emulatorFlags(plan), ...keeping),
     {
-      ...place,
-      log: path.join(folder, 'emulators.log'),
+      ...cliOptions,
+      log: path.join(folder, LOG_FILE),
       readyAt: /All emulators ready/,
     },
   );
@@ -129,31 +159,33 @@ export async function startEmulators(plan: EmulatorPlan, defer: Defer): Promise<
     plan,
     server: { db: getFirestore(admin), auth: getAuth(admin), clock: Date.now },
     ended: service.ended,
-    save: () => run(firebase('emulators:export', DATA_FOLDER, '--force'), { ...place, quiet: true }),
+    save: () => run(firebase('emulators:export', DATA_FOLDER, '--force'), { ...cliOptions, output: 'onError' }),
   };
 }
 
 /** For bulk writes that bring their own counts. The emulator would start a process for each event. */
 export async function withoutTriggers({ ports }: EmulatorPlan, work: () => Promise<void>): Promise<void> {
-  const tell = (order: string): Promise<Response> =>
-    fetch(`http://${LOOPBACK}:${ports.hub}/functions/${order}BackgroundTriggers`, { method: 'PUT' });
-  await tell('disable');
+  const setTriggers = (action: 'enable' | 'disable'): Promise<Response> =>
+    fetch(`http://${LOOPBACK}:${ports.hub}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
+  await setTriggers('disable');
   await work();
-  await tell('enable');
+  await setTriggers('enable');
 }
 
 /** Emulators for a test or a benchmark: on free ports, and with nothing kept. */
-export async function startThrowawayEmulators(defer: Defer): Promise<Emulators> {
+export async function planThrowawayEmulators(defer: Defer, tuning: EmulatorTuning = {}): Promise<EmulatorPlan> {
   requireJava();
   const ports = await freePorts();
   const folder = localPath(`run-${ports.app}`);
-  let hasStarted = false;
-  // The folder of a run that failed to start stays, for its log.
-  defer(() => hasStarted && rmSync(folder, { recursive: true }));
-  const emulators = await startEmulators(
-    { folder, projectId: THROWAWAY_PROJECT_ID, host: LOOPBACK, ports, keepsData: false },
-    defer,
-  );
-  hasStarted = true;
-  return emulators;
+  mkdirSync(folder, { recursive: true });
+  // Only the log stays, to explain a run that failed.
+  defer(() => {
+    for (const name of readdirSync(folder).filter((each) => each !== LOG_FILE))
+      rmSync(path.join(folder, name), { recursive: true, force: true });
+  });
+  return { folder, projectId: THROWAWAY_PROJECT_ID, host: LOOPBACK, ports, keepsData: false, ...tuning };
+}
+
+export async function startThrowawayEmulators(defer: Defer): Promise<Emulators> {
+  return startEmulators(await planThrowawayEmulators(defer), defer);
 }

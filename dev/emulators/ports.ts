@@ -19,8 +19,14 @@ export async function firstTakenPort(ports: Ports, host = LOOPBACK): Promise<num
   return null;
 }
 
+/** A test run needs one port more than `npm start`. */
+export function inspectorPort(ports: Ports): number {
+  return Math.max(...Object.values(ports)) + 1;
+}
+
 /** A free block below the ephemeral range, so that test runs can share a machine with each other and `npm start`. */
 export async function freePorts(): Promise<Ports> {
-  const ports = portsFrom(randomInt(1100, 3200) * 10);
-  return (await firstTakenPort(ports)) === null ? ports : freePorts();
+  const ports = portsFrom(randomInt(550, 1600) * 20);
+  const areFree = (await firstTakenPort(ports)) === null && (await isFree(inspectorPort(ports), LOOPBACK));
+  return areFree ? ports : freePorts();
 }

@@ -1,13 +1,14 @@
 import { LOOPBACK } from '@/dev/emulators/ports';
 import { daysAgo, expect, FUNDS, ports, test } from './support/phone';
+import { newLogin } from './support/server';
 
-test('a guest who saves a trade is asked to sign in, and keeps the form', async ({ phone, tablet }) => {
-  const login = await tablet.signUp();
+test('a guest who saves a trade is asked to sign in, and keeps the form', async ({ phone }) => {
+  const login = await newLogin('Wei');
   await phone.page.goto(`/fund/${FUNDS.flat.code}`);
   await phone.tap('Add to ledger');
   await phone.fill({ Date: daysAgo(60), 'Amount (¥)': '2,500' });
   await phone.tap('Save trade');
-  await phone.sees('Saving needs an account');
+  await phone.sees('This needs an account');
   await phone.submitLogin(login);
 
   await expect(phone.field('Amount (¥)')).toHaveValue('2,500');
@@ -16,17 +17,17 @@ test('a guest who saves a trade is asked to sign in, and keeps the form', async 
   await phone.sees(daysAgo(60));
 });
 
-test('a refused or unreachable sign-in says why and leaves a guest', async ({ phone, tablet }) => {
-  const login = await tablet.signUp();
+test('a refused or unreachable sign-in says why and leaves a guest', async ({ phone }) => {
+  const login = await newLogin('Wei');
   await phone.page.goto('/me');
   await phone.tap('Sign in');
   await phone.submitLogin({ ...login, password: 'not the password' });
   await phone.sees('The e-mail or the password is wrong.');
 
-  phone.cutServer(true);
+  await phone.cutServer(true);
   await phone.submitLogin(login);
   await phone.sees('Ringwood cannot be reached.');
-  phone.cutServer(false);
+  await phone.cutServer(false);
 
   await phone.tap('New here? Create an account');
   await phone.fill({ Name: 'Twin' });
@@ -40,7 +41,7 @@ test('a refused or unreachable sign-in says why and leaves a guest', async ({ ph
 });
 
 test('a forgotten password is reset by the link that is sent', async ({ phone, tablet, request }) => {
-  const { email } = await tablet.signUp('Forgetful');
+  const { email } = await tablet.signUpOnScreen('Forgetful');
   await phone.page.goto('/sign-in');
   await phone.tap('Forgot your password?');
   await phone.fill({ 'E-mail': email });
@@ -53,7 +54,7 @@ test('a forgotten password is reset by the link that is sent', async ({ phone, t
   const link = new URL((await sent.json()).oobCodes.find((mail) => mail.email === email).oobLink);
   link.searchParams.set('newPassword', 'a new password');
   await request.get(link.href);
-  await phone.signIn({ email, password: 'a new password' });
+  await phone.signInOnScreen({ email, password: 'a new password' });
   await phone.sees('Hi, Forgetful');
 });
 

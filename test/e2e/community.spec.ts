@@ -11,7 +11,7 @@ const topPost = ({ button }) =>
   );
 
 test("a fund's circle is opened from the fund, joined, listed first, found and left", async ({ phone }) => {
-  await phone.signIn(await newLogin('Joiner'));
+  await phone.signUp('Joiner');
   await phone.page.goto(`/fund/${FUNDS.longName.code}`);
   await phone.tap('Open circle');
   await phone.tap('Join');
@@ -59,7 +59,7 @@ test('a feed is paged, liked, answered, ordered by heat, and deleted from', asyn
 });
 
 test('following fills the Following feed, and blocking empties it until it is undone', async ({ phone }) => {
-  await phone.signIn(await newLogin('Reader'));
+  await phone.signUp('Reader');
   await phone.page.goto('/circle/bonds-and-cash');
   await phone.tap(/^老周看债/);
   await phone.tap('Follow');
@@ -91,7 +91,7 @@ test('an investor edits their profile and is approved as a planner, then pinned,
 }) => {
   const login = await newLogin('Old Name');
   await phone.signIn(login);
-  await phone.tab('Me');
+  await phone.page.goto('/me');
   await phone.tap('Edit profile');
   await phone.fill({ Name: 'Xu Lan', Biography: 'Patient.' });
   const choosing = phone.page.waitForEvent('filechooser');
@@ -168,6 +168,7 @@ test("deleting an account takes the password, clears both of the user's devices,
   await phone.signIn(login);
   await phone.buy(FUNDS.flat, { Date: daysAgo(60), 'Amount (¥)': '500' });
   await tablet.signIn(login);
+  await tablet.page.goto('/');
   await tablet.sees('Synced');
 
   await phone.page.goto('/me');

@@ -52,10 +52,10 @@ test('offline, search and a fund seen before still work, and another loads on re
 });
 
 test('when the server does not answer, a screen says so and can be tried again', async ({ phone }) => {
-  phone.cutServer(true);
+  await phone.cutServer(true);
   await phone.page.goto('/funds');
   await phone.sees('This could not be loaded');
-  phone.cutServer(false);
+  await phone.cutServer(false);
   await phone.tap('Try again');
   await phone.sees('300 funds');
 });

@@ -55,12 +55,13 @@ test('check 12: in airplane mode after a restart, the ledger and index valuation
   phone,
 }) => {
   await phone.signIn(TEST_LOGINS.investor);
+  await phone.page.goto('/');
   const total = await phone.fact(/^Market value: ¥\d/).getAttribute('aria-label');
   await phone.tab('Tools');
   await phone.tap(/^Index valuation/);
   const benchmark = await phone.button(/900300/).textContent();
 
-  phone.cutServer(true);
+  await phone.cutServer(true);
   await phone.restart();
   await phone.context.setOffline(true);
   await phone.tab('Tools');
@@ -103,6 +104,7 @@ test('the valuation table sorts both ways and leads to a history, and Stock-Bond
 test('Home leads to all the news, opens an item, and hides amounts across a restart', async ({ phone }) => {
   await phone.page.setViewportSize({ width: 390, height: 7000 });
   await phone.signIn(TEST_LOGINS.investor);
+  await phone.page.goto('/');
   await expect(phone.button(/^收评/)).toHaveCount(10);
   await phone.tap('All news');
   await expect(phone.button(/^收评/)).toHaveCount(40);

@@ -43,12 +43,13 @@ async function comment(phone, text) {
   await expect(phone.field('Write a comment')).toHaveValue('');
 }
 
-test('a paid lesson is locked, bought, restored after a reinstall, and locked again by a refund', async ({
+test('check 11: a paid lesson is locked, bought, restored after a reinstall, and locked again by a refund', async ({
   phone,
   newPhone,
 }) => {
   test.slow();
   const login = await phone.signUp();
+  await phone.page.goto('/');
   for (const name of ['Courses', /Build a mix you can hold/, /Five funds, one bet/]) await phone.tap(name);
   await phone.sees('This lesson is locked');
   await phone.tap('Unlock for ¥68.00');
@@ -65,7 +66,7 @@ test('a paid lesson is locked, bought, restored after a reinstall, and locked ag
   await reinstalled.page.goto(PAID_LESSON);
   await reinstalled.sees('This lesson is locked');
   await reinstalled.signIn(login);
-  await reinstalled.tab('Me');
+  await reinstalled.page.goto('/me');
   await reinstalled.tap('Restore Purchases');
   await reinstalled.sees('You own 1 course');
   await reinstalled.tap('Purchases');

@@ -12,7 +12,7 @@ test.beforeEach(({ phone }) => phone.signUp());
 test('check 1: a buy of 10,000 with a fee of 15 at 1.5 shows 6,656.67 units and a cost of 10,000', async ({
   phone,
 }) => {
-  await phone.tab('Tools');
+  await phone.page.goto('/tools');
   await phone.tap(/^Ledger/);
   await phone.tap('Add first trade');
   await phone.tap('Fund: Choose a fund');
@@ -95,6 +95,7 @@ test('splits and money-fund income apply by themselves', async ({ phone }) => {
 test("a half-typed trade outlasts the browser's back button, and is not discarded without a question", async ({
   phone,
 }) => {
+  await phone.page.goto('/');
   await phone.tap('Add first trade');
   await phone.fill({ 'Amount (¥)': '12.345' });
   await phone.sees('Use at most 2 decimals.');
@@ -132,6 +133,8 @@ test('a ledger takes its 10,000th trade, and refuses the next by name', async ({
     chunk,
     packChunk(COLLECTIONS.trades, own),
   ]);
+  await phone.page.goto('/ledger');
+  await phone.page.waitForFunction(() => Object.keys(localStorage).some((key) => /v1\/[^/]+\/pulledRev$/.test(key)));
   await phone.page.evaluate((rows) => {
     const revKey = Object.keys(localStorage).find((key) => /v1\/[^/]+\/pulledRev$/.test(key));
     for (const [chunk, text] of rows) localStorage.setItem(revKey.replace('pulledRev', chunk), text);

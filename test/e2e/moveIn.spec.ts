@@ -46,7 +46,7 @@ test('600 trades are imported once however often, reach a second device, are exp
   await phone.tap('Start over');
 
   await tablet.signIn(login);
-  await tablet.tap('Ledger');
+  await tablet.page.goto('/ledger');
   await tablet.seesFacts('Cost: ¥90,000.00');
   await tablet.choose('支付宝');
   await tablet.seesFacts('Market value: ¥30,000.00');
@@ -156,7 +156,7 @@ test('an opening balance and a plan in a new account, with one instalment confir
   await isSynced(phone);
 
   await tablet.signIn(login);
-  await tablet.tap('Ledger');
+  await tablet.page.goto('/ledger');
   await tablet.sees('1 to confirm');
   await tablet.context.setOffline(true);
   for (const device of [tablet, phone]) await device.tap('Confirm');

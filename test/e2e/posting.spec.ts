@@ -24,14 +24,11 @@ async function attach(phone, ...files) {
   await (await choosing).setFiles(files);
 }
 
-test('acceptance 10: a post with two images that three people report is hidden, and queued', async ({
-  phone,
-  newPhone,
-}) => {
+test('check 10: a post with two images that three people report is hidden, and queued', async ({ phone, newPhone }) => {
   test.slow();
   const [circle, photo, words] = [await ownCircle(), await cameraPhoto(), 'Buy these two before Friday'];
   expect(photo.includes('Bund, Shanghai')).toBe(true);
-  await phone.signIn(await newLogin('Eager Author'));
+  await phone.signUp('Eager Author');
   await phone.page.goto(`/circle/${circle.id}`);
   await phone.tap('New post');
   await phone.fill({ 'Your post': words });
@@ -71,7 +68,7 @@ test('acceptance 10: a post with two images that three people report is hidden, 
   await staff.page.goto(`/post/${post.id}`);
   await staff.sees('This post is not available');
   await staff.signIn(TEST_LOGINS.moderator);
-  await staff.tab('Me');
+  await staff.page.goto('/me');
   await staff.tap('Moderation');
   await staff.tap(/^Report queue/);
   for (const text of [words, '3 reports']) await staff.sees(text);
@@ -92,7 +89,7 @@ test('a draft outlasts bad photos, a refusal, a lost connection and a restart, a
 }) => {
   const { page, context } = phone;
   const circle = await ownCircle();
-  await phone.signIn(await newLogin('Careful Author'));
+  await phone.signUp('Careful Author');
   await page.goto(`/compose/${circle.id}`);
   const chart = await chartPicture('b').jpeg().toBuffer();
   await attach(
@@ -120,7 +117,7 @@ test('a draft outlasts bad photos, a refusal, a lost connection and a restart, a
   await phone.loseAnswerTo('No promises');
   await phone.tap('Post');
   await expect(phone.text('Ringwood cannot be reached.')).toBeVisible({ timeout: 60_000 });
-  phone.cutServer(false);
+  await phone.cutServer(false);
 
   await page.reload();
   await expect(phone.button('Remove photo 1').locator('img')).toBeAttached();
@@ -155,10 +152,10 @@ test('over the limit or banned, the button is disabled and says why, even on a w
   await checkScreen(phone.page, 'banned');
 });
 
-test('acceptance 12: in airplane mode the post button is disabled', async ({ phone }) => {
+test('check 12: in airplane mode the post button is disabled', async ({ phone }) => {
   await phone.signIn(TEST_LOGINS.newcomer);
   await phone.settleAt('/circles');
-  phone.cutServer(true);
+  await phone.cutServer(true);
   await phone.restart();
   await phone.context.setOffline(true);
   await phone.tab('Circles');
@@ -173,13 +170,13 @@ test('a photo that is swapped after a lost answer is not lost, though the circle
   const circle = await ownCircle();
   const attachChart = async (seed) =>
     attach(phone, file('chart.jpg', await chartPicture(seed).resize(300).jpeg().toBuffer()));
-  await phone.signIn(await newLogin('Second Thoughts'));
+  await phone.signUp('Second Thoughts');
   await phone.page.goto(`/compose/${circle.id}`);
   await attachChart('first');
   await phone.loseAnswerTo('/images/');
   await phone.tap('Post');
   await expect(phone.text('Ringwood cannot be reached.')).toBeVisible({ timeout: 60_000 });
-  phone.cutServer(false);
+  await phone.cutServer(false);
 
   await phone.tap('Remove photo 1');
   await attachChart('second');

@@ -113,10 +113,10 @@ test('a guest signs in to watch a fund, and it shows on Home on another device u
   await phone.page.goto(`/fund/${FUNDS.equity.code}`);
   await phone.tap('Watch');
   await phone.submitLogin(login);
-  await phone.tap('Watch');
+  await expect(phone.button('Watching')).toBeVisible();
 
   await expect(async () => {
-    await tablet.page.reload();
+    await tablet.page.goto('/');
     await expect(tablet.button(new RegExp(FUNDS.equity.code))).toBeVisible({ timeout: 3000 });
   }).toPass();
   await tablet.tap(new RegExp(FUNDS.equity.code));

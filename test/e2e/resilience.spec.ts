@@ -17,7 +17,7 @@ test('a sync that is cut off after its trade has arrived stores it once, and rai
   await phone.sees('1 change to sync');
 
   await phone.page.goto('/ledger');
-  phone.cutServer(false);
+  await phone.cutServer(false);
   await phone.sees('Synced');
   await phone.seesFacts('Market value: ¥100.00');
   await expect(phone.button('Restore mine')).toHaveCount(0);
@@ -26,6 +26,7 @@ test('a sync that is cut off after its trade has arrived stores it once, and rai
 
 test('whatever is done to the stored values, Home comes back with the same total', async ({ phone }) => {
   await phone.signIn(TEST_LOGINS.investor);
+  await phone.page.goto('/');
   await phone.sees('Synced');
   await phone.settleAt('/');
   const total = await phone
@@ -53,7 +54,7 @@ test('whatever is done to the stored values, Home comes back with the same total
 
 test('on a full device a post is still written and sent', async ({ phone }) => {
   const circle = await ownCircle();
-  await phone.signIn(await newLogin('Cramped'));
+  await phone.signUp('Cramped');
   await phone.page.goto(`/compose/${circle.id}`);
   await phone.page.evaluate(() => {
     for (const key of Object.keys(localStorage)) if (key.includes('/market/')) localStorage.removeItem(key);
@@ -75,6 +76,7 @@ for (const [wrongness, days] of Object.entries({ fast: 365, slow: -365 })) {
     const login = await newLogin('Timeless');
     await phone.page.clock.install({ time: Date.now() + days * DAY_MS });
     await phone.signIn(login);
+    await phone.page.goto('/');
     await phone.sees(/As of \d{4}/);
     await phone.buy(FUNDS.flat, buyOf('100'));
     const { docs } = await db.collection(`users/${login.uid}/trades`).get();

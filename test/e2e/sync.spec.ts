@@ -25,16 +25,17 @@ test('a trade made offline survives a restart with no server, then reaches a sec
   await phone.sees('1 change to sync');
   await phone.sees(/^Offline · As of \d{4}/);
 
-  phone.cutServer(true);
+  await phone.cutServer(true);
   await phone.context.setOffline(false);
   await phone.page.goto('/');
   await phone.sees('Hi, Wei');
   await phone.seesFacts('Market value: ¥150.00');
   await phone.sees(/^Data delayed · As of \d{4}/);
 
-  phone.cutServer(false);
+  await phone.cutServer(false);
   await phone.sees('Synced');
   await tablet.signIn(login);
+  await tablet.page.goto('/');
   await tablet.seesFacts('Market value: ¥150.00');
 });
 
@@ -66,7 +67,7 @@ test('signing out with an unsynced trade warns, hides it from the next person, a
   phone,
 }) => {
   const login = await investorWithOneBuy(phone);
-  phone.cutServer(true);
+  await phone.cutServer(true);
   await saveFrom(phone, 'Add buy', buyOf('50'));
   await phone.sees('1 change to sync');
   await phone.page.goto('/');
@@ -78,14 +79,14 @@ test('signing out with an unsynced trade warns, hides it from the next person, a
   await phone.tab('Home');
   await phone.sees('Start your ledger');
 
-  phone.cutServer(false);
-  await phone.signUp('Next');
+  await phone.cutServer(false);
+  await phone.signUpOnScreen('Next');
   await expect(phone.fact(/^Market value/)).toHaveCount(0);
   await phone.tab('Me');
   await phone.tap('Sign out');
   await phone.sees('browsing as a guest');
 
-  await phone.signIn(login);
+  await phone.signInOnScreen(login);
   await phone.seesFacts('Market value: ¥150.00');
   await phone.sees('Synced');
 });

@@ -3,15 +3,17 @@ import { test as base, expect } from '@playwright/test';
 import { portsFrom } from '@/dev/emulators/portPlan';
 import { LOOPBACK } from '@/dev/emulators/ports';
 import { sampleFund } from '@/dev/sample/funds';
+import { newLogin } from './server';
+import { storeSignIn } from './signIn';
 
 export { expect };
 
 export const ports = portsFrom(Number(process.env.RINGWOOD_APP_PORT));
 
-const fundAt = (place) => ({
-  code: sampleFund(place).code,
-  name: sampleFund(place).name.text,
-  initials: sampleFund(place).name.initials,
+const fundAt = (index) => ({
+  code: sampleFund(index).code,
+  name: sampleFund(index).name.text,
+  initials: sampleFund(index).name.initials,
 });
 
 export const FUNDS = {
@@ -23,24 +25,21 @@ export const FUNDS = {
   longName: fundAt(7),
 };
 
+const isServerUrl = (url) => url.port !== String(ports.app);
+
 /** One person's browser. A request to another host or an uncaught error fails the test. */
-async function phoneIn(context, faults) {
-  let isServerCut = false;
-  await context.route(
-    (url) => url.hostname !== LOOPBACK || url.port !== String(ports.app),
-    (route) => {
-      const isOutside = new URL(route.request().url()).hostname !== LOOPBACK;
-      // The full Firestore client probes this image when its connection drops.
-      const isProbe = route.request().url().includes('/images/cleardot.gif');
-      if (isOutside && !isProbe) faults.push(`asked for ${route.request().url()}`);
-      return isOutside || isServerCut ? route.abort() : route.continue();
-    },
-  );
+async function phoneIn(context, errors) {
+  context.on('request', (request) => {
+    const { hostname, pathname } = new URL(request.url());
+    // The full Firestore client probes this image when its connection drops.
+    if (hostname && hostname !== LOOPBACK && pathname !== '/images/cleardot.gif')
+      errors.push(`asked for ${request.url()}`);
+  });
   const page = await context.newPage();
-  page.on('pageerror', (error) => faults.push(error.message));
+  page.on('pageerror', (error) => errors.push(error.message));
   page.on(
     'console',
-    (line) => line.type() === 'error' && !line.text().startsWith('Failed to load resource') && faults.push(line.text()),
+    (line) => line.type() === 'error' && !line.text().startsWith('Failed to load resource') && errors.push(line.text()),
   );
 
   // A listener's request never ends, so the browser's own "network idle" never comes.
@@ -67,16 +66,17 @@ async function phoneIn(context, faults) {
     confirm: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     tab: (name) => byRole('tab')(name).click(),
     choose: (name) => byRole('radio')(name).click(),
-    cutServer: (isCut) => (isServerCut = isCut),
+    /** While the server is cut off, the device still believes that it is online. */
+    cutServer: (isCut) => (isCut ? context.route(isServerUrl, (route) => route.abort()) : context.unroute(isServerUrl)),
 
     /** The next commit that holds these words reaches the server, and the connection goes before its answer. */
     async loseAnswerTo(words) {
-      let isSpent = false;
+      let isLost = false;
       await page.route(/:commit/, async (route) => {
-        if (isSpent || !route.request().postData()?.includes(words)) return route.fallback();
-        isSpent = true;
+        if (isLost || !route.request().postData()?.includes(words)) return route.fallback();
+        isLost = true;
         await route.fetch();
-        isServerCut = true;
+        await phone.cutServer(true);
         return route.abort();
       });
     },
@@ -89,7 +89,14 @@ async function phoneIn(context, faults) {
     async fill(fields) {
       for (const [name, value] of Object.entries(fields)) await phone.field(name).fill(value);
     },
-    async signUp(name = 'Wei') {
+    /** Signs in without the screen. The app is not open afterwards, so go to a route next. */
+    async signIn(login) {
+      await storeSignIn(page, login);
+      return login;
+    },
+    /** The same for a new account. Returns its e-mail, password and uid. */
+    signUp: async (name = 'Wei') => phone.signIn(await newLogin(name)),
+    async signUpOnScreen(name = 'Wei') {
       const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
       await page.goto('/sign-in');
       await phone.tap('New here? Create an account');
@@ -103,7 +110,7 @@ async function phoneIn(context, faults) {
       await phone.fill({ 'E-mail': email, Password: password });
       await phone.tap('Sign in');
     },
-    async signIn(login) {
+    async signInOnScreen(login) {
       await page.goto('/sign-in');
       await phone.submitLogin(login);
       await phone.sees(/^Hi, /);
@@ -136,20 +143,20 @@ async function phoneIn(context, faults) {
 
 export const test = base.extend({
   async phone({ context }, provide) {
-    const faults = [];
-    await provide(await phoneIn(context, faults));
-    expect(faults).toEqual([]);
+    const errors = [];
+    await provide(await phoneIn(context, errors));
+    expect(errors).toEqual([]);
   },
   /** Opens a further browser with an empty profile. */
   async newPhone({ browser }, provide) {
-    const [contexts, faults] = [[], []];
+    const [contexts, errors] = [[], []];
     await provide(async () => {
       const context = await browser.newContext({ timezoneId: 'Asia/Shanghai' });
       contexts.push(context);
-      return phoneIn(context, faults);
+      return phoneIn(context, errors);
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(faults).toEqual([]);
+    expect(errors).toEqual([]);
   },
   tablet: async ({ newPhone }, provide) => provide(await newPhone()),
 });
