@@ -26,6 +26,9 @@ interface Entry {
   rank: Rank;
   bytes: number;
   docCount: number;
+  /** One for each document. */
+  checksums?: number[];
+  /** Of all the documents together, in an entry that 0.2.1 wrote. */
   checksum?: number;
 }
 
@@ -37,13 +40,20 @@ function keysOf({ name, docCount }: Entry): string[] {
   return Array.from({ length: docCount }, (_, place) => `market/v1/${name}/${place}`);
 }
 
+function isDamaged({ checksums = [], checksum }: Entry, texts: readonly string[]): boolean {
+  if (checksum !== undefined) return checksum !== fingerprintOf(texts.join('')).checksum;
+  return checksums.some((each, place) => each !== fingerprintOf(texts[place]).checksum);
+}
+
 /** The index lists entries in the order written, so this is the oldest of the lowest rank. */
-function nextToGo(entries: readonly Entry[], upToRank: Rank): Entry | undefined {
+function nextToEvict(entries: readonly Entry[], upToRank: Rank): Entry | undefined {
   return entries.filter((entry) => entry.docCount > 0 && entry.rank <= upToRank).sort((a, b) => a.rank - b.rank)[0];
 }
 
 export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): MarketCache {
-  const inTurn = newQueue();
+  const enqueue = newQueue();
+  /** The entries whose last read or write went well, so that their unchanged documents need no writing. */
+  const intactNames = new Set<string>();
   const writeIndex = (entries: readonly Entry[]): Promise<void> => storage.set([[INDEX_KEY, JSON.stringify(entries)]]);
   const readIndex = (): Promise<Entry[]> =>
     storage
@@ -54,20 +64,20 @@ export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): Market
   async function evictingUntilDone(
     attempt: (entries: Entry[]) => Promise<void>,
     upToRank: Rank,
-    spared?: string,
+    keptName?: string,
   ): Promise<void> {
     const entries = await readIndex();
     try {
       await attempt(entries);
     } catch (error) {
-      const victim = nextToGo(
-        entries.filter((entry) => entry.name !== spared),
+      const evicted = nextToEvict(
+        entries.filter((entry) => entry.name !== keptName),
         upToRank,
       );
-      if (!victim) throw error;
-      await storage.remove(keysOf(victim));
-      await writeIndex(entries.filter((entry) => entry !== victim));
-      await evictingUntilDone(attempt, upToRank, spared);
+      if (!evicted) throw error;
+      await storage.remove(keysOf(evicted));
+      await writeIndex(entries.filter((entry) => entry !== evicted));
+      await evictingUntilDone(attempt, upToRank, keptName);
     }
   }
 
@@ -75,28 +85,39 @@ export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): Market
     const entry = (await readIndex()).find((each) => each.name === name && each.docCount > 0);
     if (!entry) return undefined;
     const texts = (await storage.get(keysOf(entry))).map((text) => text ?? '');
-    const isDamaged = entry.checksum !== undefined && entry.checksum !== fingerprintOf(texts.join('')).checksum;
-    return isDamaged ? undefined : texts.map((text): unknown => JSON.parse(text));
+    intactNames.delete(name);
+    if (isDamaged(entry, texts)) return undefined;
+    intactNames.add(name);
+    return texts.map((text): unknown => JSON.parse(text));
   }
 
   async function write(name: string, leastRank: Rank, docs: readonly unknown[]): Promise<void> {
     const texts = docs.map((doc) => JSON.stringify(doc));
-    const rank = (await readIndex()).find((each) => each.name === name && each.rank > leastRank)?.rank ?? leastRank;
+    const fingerprints = texts.map(fingerprintOf);
+    const stored = await readIndex();
+    const earlier = stored.find((each) => each.name === name);
     const entry = {
       name,
-      rank,
-      ...fingerprintOf(texts.join('')),
+      rank: earlier && earlier.rank > leastRank ? earlier.rank : leastRank,
+      bytes: sum(fingerprints, ({ bytes }) => bytes),
       docCount: docs.length,
+      checksums: fingerprints.map(({ checksum }) => checksum),
     };
+    // Nothing is evicted for an entry that would still not fit.
+    if (entry.bytes + sum(stored, ({ rank, bytes }) => (rank > entry.rank ? bytes : 0)) > maxBytes) return;
+
+    const storedChecksums = intactNames.delete(name) ? earlier?.checksums : undefined;
+    const changedRows = keysOf(entry)
+      .map((key, place) => [key, texts[place]] as const)
+      .filter((_, place) => entry.checksums[place] !== storedChecksums?.[place]);
     const store = async (entries: Entry[]): Promise<void> => {
       const index = [...entries.filter((each) => each.name !== name), entry];
       if (sum(index, (each) => each.bytes) > maxBytes) throw new RangeError('The market cache is full.');
-      await storage.set([
-        [INDEX_KEY, JSON.stringify(index)],
-        ...keysOf(entry).map((key, place) => [key, texts[place]] as const),
-      ]);
+      await storage.set([[INDEX_KEY, JSON.stringify(index)], ...changedRows]);
     };
-    await evictingUntilDone(store, rank, name);
+    await evictingUntilDone(store, entry.rank, name);
+    intactNames.add(name);
+    if (earlier && earlier.docCount > entry.docCount) await storage.remove(keysOf(earlier).slice(entry.docCount));
   }
 
   async function markEssential(names: readonly string[]): Promise<void> {
@@ -115,9 +136,9 @@ export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): Market
   const ignore = (): undefined => undefined;
   return {
     read: (name) => read(name).catch(ignore),
-    write: (name, rank, docs) => inTurn(() => write(name, rank, docs)).catch(ignore),
-    markEssential: (names) => inTurn(() => markEssential(names)).catch(ignore),
-    forget: (id) => inTurn(() => forget(id)),
-    makingRoomFor: (attempt) => attempt().catch(() => inTurn(() => evictingUntilDone(attempt, RANK.essential))),
+    write: (name, rank, docs) => enqueue(() => write(name, rank, docs)).catch(ignore),
+    markEssential: (names) => enqueue(() => markEssential(names)).catch(ignore),
+    forget: (id) => enqueue(() => forget(id)),
+    makingRoomFor: (attempt) => attempt().catch(() => enqueue(() => evictingUntilDone(attempt, RANK.essential))),
   };
 }

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { fingerprintOf } from '@/core/common/documents/fingerprint';
 import { openMarketCache, RANK } from '@/lib/market/cache';
 import { memoryStorage } from '../support/memoryStorage';
 
@@ -33,6 +34,37 @@ test('the cap counts bytes, so Chinese text counts three times', async () => {
   const cache = openMarketCache(memoryStorage(), 1000);
   await cache.write('names', RANK.catalogue, ['年'.repeat(400)]);
   expect(await cache.read('names')).toBeUndefined();
+});
+
+test('an entry that cannot fit evicts nothing', async () => {
+  const cache = openMarketCache(memoryStorage(), 2500);
+  await cache.write('calendar', RANK.essential, kilobyte);
+  await cache.write('browsed', RANK.browsed, kilobyte);
+  await cache.write('catalogue', RANK.catalogue, [...kilobyte, ...kilobyte]);
+  expect(await keptOf(cache, ['calendar', 'browsed', 'catalogue'])).toEqual(['calendar', 'browsed']);
+});
+
+test('only the documents that changed are written again, unless the entry was found damaged', async () => {
+  const storage = memoryStorage();
+  const cache = openMarketCache(storage);
+  await cache.write('catalogue', RANK.catalogue, ['names', 'monday']);
+  const set = vi.spyOn(storage, 'set');
+  await cache.write('catalogue', RANK.catalogue, ['names', 'tuesday']);
+  expect(set.mock.lastCall[0].map(([key]) => key)).toEqual(['market/v1/index', 'market/v1/catalogue/1']);
+
+  storage.map.set('market/v1/catalogue/0', '"games"');
+  expect(await cache.read('catalogue')).toBeUndefined();
+  await cache.write('catalogue', RANK.catalogue, ['names', 'tuesday']);
+  expect(await cache.read('catalogue')).toEqual(['names', 'tuesday']);
+});
+
+test('an entry that 0.2.1 wrote, with one checksum for all its documents, is read and still checked', async () => {
+  const index = [{ name: 'fund', rank: RANK.browsed, docCount: 2, ...fingerprintOf('12') }];
+  const rows = { 'market/v1/index': JSON.stringify(index), 'market/v1/fund/0': '1', 'market/v1/fund/1': '2' };
+  const storage = memoryStorage({ rows });
+  expect(await openMarketCache(storage).read('fund')).toEqual([1, 2]);
+  storage.map.set('market/v1/fund/1', '3');
+  expect(await openMarketCache(storage).read('fund')).toBeUndefined();
 });
 
 test('on a full device it gives way to the ledger, and only as far as it must', async () => {
