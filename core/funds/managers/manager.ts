@@ -40,8 +40,9 @@ export type FundTenure = Tenure & { fund: FundMetrics };
 
 const DAYS_PER_YEAR = 365.25;
 
-export function isCurrent({ from, to }: Tenure, marketDate: IsoDate): boolean {
-  return (from ?? '') <= marketDate && (to ?? marketDate) >= marketDate;
+/** Feeds often leave a tenure open when its fund ends, so nobody runs a silent fund. */
+export function isCurrent({ from, to, fund }: FundTenure, marketDate: IsoDate): boolean {
+  return !fund.isSilent && (from ?? '') <= marketDate && (to ?? marketDate) >= marketDate;
 }
 
 /** The fund's percentiles in its longest window that lies wholly inside the tenure. */

@@ -126,6 +126,13 @@ describe('a manager', () => {
     });
   });
 
+  test('does not run a silent fund, though the feed never closed the tenure', () => {
+    expect(research(market({ to: '2023-12-29' }), [['m', 'picker', '2020-01-02']])).toMatchObject({
+      m: { fundCount: 0, funds: [{ isCurrent: false }] },
+      picker: { managers: [], tenureYears: null },
+    });
+  });
+
   test('with two years at a fund is scored on its last year, not its three', () => {
     let week = 0;
     const faded = fund('faded', (move) => move + (week++ < 100 ? 0.01 : -0.003));

@@ -27,6 +27,14 @@ test("every share class is listed as a holder with its own report's date, but a 
   ]);
 });
 
+test('a silent fund is no holder, and a stock that only it held is not listed', () => {
+  const ended = report('B', null, '2021-12-31', { x: 9, y: 8 });
+  ended.fund.scoreBasis = 'silent';
+  expect(stocksOf([report('A', null, '2024-03-31', { x: 5 }), ended])).toMatchObject([
+    { stock: { code: 'x', holderCount: 1, totalWeightPct: 5 }, holders: [{ code: 'A' }] },
+  ]);
+});
+
 test('a long report is cut to its ten heaviest', () => {
   const { holdings } = report(
     'A',

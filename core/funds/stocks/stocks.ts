@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../common/dates';
 import { groupBy } from '../../common/collections/groupBy';
-import type { FundProfile } from '../fund';
+import type { Fund, FundProfile } from '../fund';
 import { E2, roundScaled } from '../../common/money';
 import { sum } from '../../common/math/sum';
 
@@ -34,7 +34,7 @@ const TOP_HOLDINGS = 10;
 
 /** A fund with the stocks of its latest report. */
 export interface FundReport {
-  fund: FundProfile;
+  fund: FundProfile & Pick<Fund, 'scoreBasis'>;
   holdings: readonly StockHolding[];
 }
 
@@ -62,7 +62,9 @@ function familySpeakers(reports: readonly FundReport[]): Set<string> {
   );
 }
 
-export function stocksOf(reports: readonly FundReport[]): { stock: StockSummary; holders: Holder[] }[] {
+/** A silent fund holds nothing now, whatever its last report said. */
+export function stocksOf(allReports: readonly FundReport[]): { stock: StockSummary; holders: Holder[] }[] {
+  const reports = allReports.filter(({ fund }) => fund.scoreBasis !== 'silent');
   const speakers = familySpeakers(reports);
   const positions = reports.flatMap(({ fund, holdings }) => holdings.map((holding) => ({ fund, holding })));
   return [...groupBy(positions, ({ holding }) => holding.stockCode)].map(([code, own]) => {
