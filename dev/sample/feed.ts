@@ -6,7 +6,8 @@ import { decimalText } from '@/core/common/typedNumber';
 import { writeFeed } from '../market/feedFolder';
 import { timelineAt, type Timeline } from './calendar';
 import { factorsOver, type Factors } from './factors';
-import { sampleFund, type SampleFund } from './funds';
+import type { SampleFund } from './fund';
+import { sampleFund } from './funds';
 import { BENCHMARK_CODE, bondYields, indexDays, quoteOf, sampleIndices } from './indices';
 import { sampleManagers } from './managers';
 import { NAV_HEADER, navPath, type NavPath } from './navs';
@@ -22,7 +23,7 @@ export interface SampleMarket {
 }
 
 export const USUAL_FUND_COUNT = 300;
-export const MAX_SAMPLE_FUNDS = 20_000;
+export const MAX_SAMPLE_FUNDS = 30_000;
 
 const FUNDS_PER_HISTORY_FILE = 25;
 
@@ -60,27 +61,37 @@ function* navAndEstimateFiles(funds: SampleFund[], factors: Factors, timeline: T
 }
 
 function profileRow(fund: SampleFund, { dates }: Timeline): Row {
-  const { code, name, type, firstTurn, sizeBn, company, family } = fund;
+  const { code, name, type, firstTurn, sizeBn, company, family, category, tracks, isBeforeLaunch } = fund;
   return {
     code,
     name: name.text,
     type,
-    inception: dates[firstTurn],
-    sizeBn: sizeBn.toFixed(3),
+    inception: isBeforeLaunch ? dates[dates.length - 1] : dates[firstTurn],
+    sizeBn: isBeforeLaunch ? '' : sizeBn.toFixed(3),
     company,
-    initials: name.initials,
+    initials: fund.lacksInitials ? '' : name.initials,
     family,
+    category,
+    tracks: tracks?.name ?? '',
+    indexCode: tracks?.code ?? '',
+    formerNames: fund.formerName ?? '',
     ...sampleTerms(fund),
   };
+}
+
+export function fundsFile(funds: SampleFund[], timeline: Timeline): FeedFile {
+  const rows = funds.map((fund) => profileRow(fund, timeline));
+  return tableFile('funds', rows);
 }
 
 export function* sampleFiles({ nowMs, fundCount = USUAL_FUND_COUNT }: SampleMarket): Generator<FeedFile> {
   const timeline = timelineAt(nowMs);
   const { days, firstShownDay, openedTurn, publishedTurn } = timeline;
   const factors = factorsOver(openedTurn + 1);
-  const funds = Array.from({ length: fundCount }, (_, place) => sampleFund(place)).filter(
+  const listed = Array.from({ length: fundCount }, (_, place) => sampleFund(place)).filter(
     (fund) => fund.firstTurn < publishedTurn,
   );
+  const funds = listed.filter((fund) => !fund.isBeforeLaunch);
   const indices = sampleIndices(factors);
   const { managers, tenures } = sampleManagers(funds, timeline);
   const indexQuotes = indices.map(({ code, closes, returns }) =>
@@ -91,10 +102,7 @@ export function* sampleFiles({ nowMs, fundCount = USUAL_FUND_COUNT }: SampleMark
     'calendar',
     days.filter((day) => day >= firstShownDay).map((day) => ({ date: isoDate(day) })),
   );
-  yield tableFile(
-    'funds',
-    funds.map((fund) => profileRow(fund, timeline)),
-  );
+  yield fundsFile(listed, timeline);
   yield* navAndEstimateFiles(funds, factors, timeline);
   yield tableFile('managers', managers);
   yield tableFile('tenures', tenures);

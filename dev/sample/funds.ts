@@ -1,108 +1,89 @@
-import type { FundType } from '@/core/funds/fund';
+import { WEIGHTED_CATEGORIES } from './categories';
+import { firstFund } from './firstFunds';
+import {
+  codeOf,
+  COMPANY_COUNT,
+  companyAt,
+  LATEST_FIRST_TURN,
+  randomSizeBn,
+  randomTrait,
+  type SampleFund,
+} from './fund';
+import { sectorIndex } from './indices';
 import { randomFor } from './random';
-import { FLAT_THEME, joined, PLACES, SECTORS, SHARE_CLASSES, THEMES, TREES, type Word } from './words';
+import { BRANDS, joined, SECTORS, SHARE_CLASSES } from './words';
 
-export interface SampleFund {
-  code: string;
-  name: Word;
-  type: FundType;
-  company: string;
-  /** The code of its first share class. Classes share their investments, and differ only in fees. */
-  family: string;
-  sector: number;
-  firstTurn: number;
-  sizeBn: number;
-  yearlyFee: number;
-  trait: 'flat' | 'defensive' | 'paysDividends' | 'splits' | null;
-}
+const FIRST_FUND_COUNT = 240;
 
-/** The order in which types come round, so that even a tiny market has all six. */
-const TYPE_ROUND: FundType[] = [
-  'equity',
-  'bond',
-  'hybrid',
-  'index',
-  'money',
-  'qdii',
-  'bond',
-  'hybrid',
-  'equity',
-  'index',
-  'hybrid',
-  'bond',
-  'hybrid',
-];
+/** The share classes of one family after another, in about the real market's proportions. */
+const FAMILY_SIZES = [2, 1, 2, 2, 3, 2, 1, 2, 2, 1, 2, 4, 2, 1, 2, 1];
+const CLASSES = FAMILY_SIZES.flatMap((size, family) => Array.from({ length: size }, (_, place) => ({ family, place })));
 
-/** The first round of funds is as old as the market, and has every trait in it. */
-const FIRST_TRAITS: Partial<Record<number, SampleFund['trait']>> = {
-  1: 'paysDividends',
-  3: 'splits',
-  6: 'flat',
-  8: 'defensive',
-};
+// One family in so many is of each kind. The usual sample has some of all.
+const ENDED_EVERY = 17;
+const BEFORE_LAUNCH_EVERY = 99;
+const RENAMED_EVERY = 13;
+const NO_INITIALS_EVERY = 31;
 
-const USUAL_TRAITS: Partial<Record<FundType, SampleFund['trait']>> = { index: 'splits', equity: 'defensive' };
+/** From 2021 to 2024. */
+const ENDING_TURNS = [1800, 2600] as const;
 
-/** Late in 2025, which leaves some funds too young for the three-year figures. */
-const LATEST_FIRST_TURN = 2900;
+/** It gives the largest sample nearly 4,000 managers. */
+const MANAGER_COUNT = 12;
 
-/** Funds are dealt out to this many companies at a time, a round of themes each, so that few share a name. */
-const COMPANIES_AT_A_TIME = 31;
-const FUNDS_PER_COMPANY = 3;
-const C_CLASS_EVERY = 5;
-
-function codeOf(place: number): string {
-  return String(1 + place * 47).padStart(6, '0');
-}
-
-function firstClass(place: number): SampleFund {
-  const code = codeOf(place);
-  const random = randomFor(`fund ${code}`);
-  const type = TYPE_ROUND[place % TYPE_ROUND.length];
-  const isFirstRound = place < TYPE_ROUND.length;
-  const usualTrait = USUAL_TRAITS[type] ?? 'paysDividends';
-  const trait = isFirstRound ? (FIRST_TRAITS[place] ?? null) : random.chance(0.3) ? usualTrait : null;
-
-  const deal = Math.floor(place / COMPANIES_AT_A_TIME);
-  const house = (place % COMPANIES_AT_A_TIME) + COMPANIES_AT_A_TIME * Math.floor(deal / FUNDS_PER_COMPANY);
-  const company = joined(TREES[house % TREES.length], PLACES[(house + Math.floor(house / 80)) % PLACES.length]);
+function familyOf(number: number, code: string): SampleFund {
+  const random = randomFor(`family ${code}`);
+  const isOneOf = (every: number): boolean => number % every === every % 10;
+  const { type, name: category, themes } = random.pick(WEIGHTED_CATEGORIES);
+  const company = companyAt(number % COMPANY_COUNT);
+  // No company has two families of one brand, so no two funds share a name.
+  const brand = BRANDS[(Math.floor(number / COMPANY_COUNT) + (number % COMPANY_COUNT) * 7) % BRANDS.length];
   const sector = Math.floor(random.between(0, SECTORS.length));
-  const subject = ['equity', 'hybrid', 'index'].includes(type) ? [SECTORS[sector]] : [];
+  const subject = /^(股票型|指数型-股票|混合型-偏股)/.test(category) ? [SECTORS[sector]] : [];
+  const index = random.chance(0.15)
+    ? sectorIndex(sector)
+    : { name: `样本${brand.text}${SECTORS[sector].text}主题指数` };
+  const lastTurn = isOneOf(ENDED_EVERY) ? Math.floor(random.between(...ENDING_TURNS)) : undefined;
+  // Most real funds are young: the median is under five years old.
+  const latestFirstTurn = lastTurn === undefined ? LATEST_FIRST_TURN : lastTurn - 500;
   return {
     code,
-    name: joined(
-      company,
-      ...subject,
-      trait === 'flat' ? FLAT_THEME : THEMES[type][(deal + house) % THEMES[type].length],
-    ),
+    name: joined(company, brand, ...subject, random.pick(themes)),
+    formerName: isOneOf(RENAMED_EVERY) ? `${company.text}${brand.text}保本混合` : undefined,
+    lacksInitials: isOneOf(NO_INITIALS_EVERY),
     type,
+    category,
+    tracks: type === 'index' ? index : undefined,
     company: `${company.text}基金`,
     family: code,
     sector,
-    firstTurn: isFirstRound || random.chance(0.5) ? 0 : Math.floor(random.between(0, LATEST_FIRST_TURN)),
-    sizeBn: Math.exp(random.normal() * 1.2 + (type === 'money' ? 3 : 0.5)),
+    isBeforeLaunch: lastTurn === undefined && isOneOf(BEFORE_LAUNCH_EVERY),
+    firstTurn: Math.floor(latestFirstTurn * (1 - random.between(0, 1) ** 1.8)),
+    lastTurn,
+    sizeBn: randomSizeBn(random, type),
     yearlyFee: 0,
-    trait,
+    trait: randomTrait(random, type),
+    managerCount: MANAGER_COUNT,
   };
 }
 
-function isCClass(place: number): boolean {
-  return place > TYPE_ROUND.length && place % C_CLASS_EVERY === 0;
-}
-
-/** A fund depends only on its place, so a larger market starts with the smaller one's funds. */
+/**
+ * A fund depends only on its place, so a larger market starts with the smaller one's funds. After the first ones, the
+ * market has the real one's shape: its names, families, categories and ages, with funds that ended or are yet to start.
+ */
 export function sampleFund(place: number): SampleFund {
-  const [classA, classC] = SHARE_CLASSES;
-  if (!isCClass(place)) {
-    const fund = firstClass(place);
-    return isCClass(place + 1) ? { ...fund, name: joined(fund.name, classA) } : fund;
-  }
-  const sibling = firstClass(place - 1);
+  if (place < FIRST_FUND_COUNT) return firstFund(place);
+  const round = Math.floor((place - FIRST_FUND_COUNT) / CLASSES.length);
+  const own = CLASSES[(place - FIRST_FUND_COUNT) % CLASSES.length];
+  const family = familyOf(round * FAMILY_SIZES.length + own.family, codeOf(place - own.place));
+  if (FAMILY_SIZES[own.family] === 1) return family;
+  const shareClass = SHARE_CLASSES[own.place];
   return {
-    ...sibling,
+    ...family,
     code: codeOf(place),
-    name: joined(sibling.name, classC),
-    sizeBn: sibling.sizeBn / 3,
-    yearlyFee: 0.004,
+    name: joined(family.name, shareClass),
+    formerName: family.formerName && family.formerName + shareClass.text,
+    sizeBn: family.sizeBn / (1 + 2 * own.place),
+    yearlyFee: own.place === 0 ? 0 : 0.005 - own.place / 1000,
   };
 }

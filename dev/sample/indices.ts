@@ -14,21 +14,26 @@ export interface SampleIndex {
 
 export const BENCHMARK_CODE = '900300';
 
-function indexOf(code: string, name: string, returns: number[]): SampleIndex {
+type IndexName = Pick<SampleIndex, 'code' | 'name'>;
+
+export function sectorIndex(sector: number): IndexName {
+  return { code: `90090${sector}`, name: `样本${SECTORS[sector].text}` };
+}
+
+function indexOf({ code, name }: IndexName, returns: number[]): SampleIndex {
   let close = 2000;
   return { code, name, returns, closes: returns.map((dayReturn) => (close *= 1 + dayReturn)) };
 }
 
 /** The benchmark comes first. */
 export function sampleIndices({ market, sectors }: Factors): SampleIndex[] {
-  const bySector = SECTORS.map((sector, place) =>
+  const bySector = SECTORS.map((_, place) =>
     indexOf(
-      `90090${place}`,
-      `样本${sector.text}`,
+      sectorIndex(place),
       market.map((dayReturn, turn) => dayReturn + sectors[place][turn]),
     ),
   );
-  return [indexOf(BENCHMARK_CODE, '样本300', market), ...bySector];
+  return [indexOf({ code: BENCHMARK_CODE, name: '样本300' }, market), ...bySector];
 }
 
 /** Earnings and book value grow steadily, so valuations rise and fall with the price. */

@@ -1,5 +1,5 @@
 import type { Timeline } from './calendar';
-import type { SampleFund } from './funds';
+import type { SampleFund } from './fund';
 import { randomFor } from './random';
 import type { Row } from './table';
 import { GIVEN_NAMES, SURNAMES } from './words';
@@ -9,7 +9,7 @@ const MANAGERS_PER_DESK = 3;
 /** A company has one desk for bonds and cash, and one for everything else. */
 function managerOf(fund: SampleFund, seat: number): Row {
   const desk = fund.type === 'bond' || fund.type === 'money' ? 'fixed income' : 'stocks';
-  const random = randomFor(`manager ${fund.company} ${desk} ${seat % MANAGERS_PER_DESK}`);
+  const random = randomFor(`manager ${fund.company} ${desk} ${seat % (fund.managerCount ?? MANAGERS_PER_DESK)}`);
   return {
     id: `m${Math.floor(random.between(1e9, 5e9))}`,
     name: random.pick(SURNAMES) + random.pick(GIVEN_NAMES) + (random.chance(0.6) ? random.pick(GIVEN_NAMES) : ''),
@@ -26,7 +26,9 @@ export function sampleManagers(
   const tenures: Row[] = [];
   for (const fund of funds) {
     const random = randomFor(`tenures ${fund.family}`);
-    for (let turn = fund.firstTurn, seat = Number(fund.family); turn <= publishedTurn; seat++) {
+    // The last tenure of a fund that has ended stays open, as it does in real feeds.
+    const lastTurn = Math.min(publishedTurn, fund.lastTurn ?? Infinity);
+    for (let turn = fund.firstTurn, seat = Number(fund.family); turn <= lastTurn; seat++) {
       const manager = managerOf(fund, seat);
       const handover = turn + Math.floor(random.between(500, 3000));
       managers.set(manager.id, manager);
@@ -34,7 +36,7 @@ export function sampleManagers(
         managerId: manager.id,
         fundCode: fund.code,
         from: dates[turn],
-        to: handover <= publishedTurn ? dates[handover - 1] : '',
+        to: handover <= lastTurn ? dates[handover - 1] : '',
       });
       turn = handover;
     }

@@ -3,7 +3,7 @@ import { E4 } from '@/core/common/money';
 import { decimalText } from '@/core/common/typedNumber';
 import type { Timeline } from './calendar';
 import type { Factors } from './factors';
-import type { SampleFund } from './funds';
+import type { SampleFund } from './fund';
 import { randomFor } from './random';
 
 export const NAV_HEADER = 'fundCode,date,nav,accNav,dividend,split,incomePer10k,dailyReturnPct';
@@ -85,5 +85,9 @@ function incomePath(fund: SampleFund, { bondYieldPct }: Factors, { days, publish
 
 export function navPath(fund: SampleFund, factors: Factors, timeline: Timeline): NavPath {
   const path = (fund.type === 'money' ? incomePath : pricedPath)(fund, factors, timeline);
-  return { ...path, rows: path.rows.filter((row) => row.day >= timeline.firstShownDay) };
+  const lastDay = timeline.days[fund.lastTurn ?? timeline.openedTurn];
+  return {
+    rows: path.rows.filter((row) => row.day >= timeline.firstShownDay && row.day <= lastDay),
+    latestE4: fund.lastTurn === undefined ? path.latestE4 : null,
+  };
 }

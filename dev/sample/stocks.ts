@@ -1,6 +1,6 @@
 import { isoDate, periodStartsBetween, shanghaiDay, type IsoDate } from '@/core/common/dates';
 import type { Timeline } from './calendar';
-import type { SampleFund } from './funds';
+import type { SampleFund } from './fund';
 import { quoteOf, type SampleIndex } from './indices';
 import { randomFor } from './random';
 import type { Row } from './table';
@@ -21,9 +21,9 @@ export const INSTITUTIONS = [
 
 const REPORT_DELAY_DAYS = 20;
 
-/** The last two quarter ends whose reports are out. */
-function reportDates({ nowMs, firstShownDay }: Timeline): IsoDate[] {
-  return periodStartsBetween(firstShownDay, shanghaiDay(nowMs) - REPORT_DELAY_DAYS, 3)
+/** The last two quarter ends whose reports are out by a day, which is today unless given. */
+function reportDates({ nowMs, firstShownDay }: Timeline, byDay = shanghaiDay(nowMs)): IsoDate[] {
+  return periodStartsBetween(firstShownDay, byDay - REPORT_DELAY_DAYS, 3)
     .slice(-2)
     .map((day) => isoDate(day - 1));
 }
@@ -46,8 +46,9 @@ function favourites(
 
 export function fundHoldings(funds: SampleFund[], timeline: Timeline): Row[] {
   const holders = funds.filter((fund) => ['equity', 'hybrid', 'index'].includes(fund.type));
-  return reportDates(timeline).flatMap((reportDate) =>
-    holders.flatMap((fund) =>
+  const latest = reportDates(timeline);
+  return holders.flatMap((fund) =>
+    (fund.lastTurn === undefined ? latest : reportDates(timeline, timeline.days[fund.lastTurn])).flatMap((reportDate) =>
       favourites(fund.family, reportDate, 10, fund.sector).map(({ stock, liking }) => ({
         fundCode: fund.code,
         reportDate,

@@ -1,5 +1,5 @@
 import type { FundType } from '@/core/funds/fund';
-import type { SampleFund } from './funds';
+import type { SampleFund } from './fund';
 import { randomFor } from './random';
 import type { Row } from './table';
 

@@ -4,7 +4,7 @@ export interface Word {
   initials: string;
 }
 
-function words(list: string): Word[] {
+export function words(list: string): Word[] {
   return [...list.matchAll(/(\S+)=(\S+)/g)].map(([, text, initials]) => ({ text, initials }));
 }
 
@@ -28,7 +28,12 @@ export const THEMES = {
 };
 
 export const [FLAT_THEME] = words('恒一债券=HYZQ');
-export const SHARE_CLASSES = words('A=A C=C');
+export const SHARE_CLASSES = words('A=A C=C E=E D=D');
+
+/** The lucky words that tell one company's funds apart. */
+export const BRANDS = words('安=A 瑞=R 鑫=X 恒=H 泰=T 嘉=J 睿=R 丰=F 锦=J 启=Q 聚=J').flatMap((first) =>
+  words('和=H 盈=Y 享=X 利=L 远=Y 诚=C 悦=Y 福=F 达=D 兴=X').map((second) => joined(first, second)),
+);
 
 /** By sector. */
 export const TRADES = [
