@@ -25,6 +25,14 @@ export function openStock(code: string): void {
   router.push({ pathname: '/stock/[code]', params: { code } });
 }
 
+export function openCompany(name: string): void {
+  router.push({ pathname: '/company/[name]', params: { name } });
+}
+
+export function openIndex(code: string): void {
+  router.push({ pathname: '/valuation/[code]', params: { code } });
+}
+
 export function openCircle(id: string): void {
   router.push(`/circle/${id}`);
 }

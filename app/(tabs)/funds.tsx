@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { SearchInput } from '@/components/frame/Search';
-import { FundResults } from '@/components/funds/FundResults';
+import { SearchBox } from '@/components/funds/search/SearchBox';
+import { SearchResults } from '@/components/funds/search/SearchResults';
 import { Screener } from '@/components/funds/screener/Screener';
 
 /** A search looks at every fund, so that a filter from last week cannot hide the one asked for. */
@@ -14,12 +14,12 @@ export default function FundsRoute(): ReactElement {
   const header = (
     <>
       <TabHeader title={t('tabs.funds')} />
-      <SearchInput subject="funds" value={text} onChange={setText} />
+      <SearchBox value={text} onChange={setText} />
     </>
   );
   return (
     <Screen header={header}>
-      {text.trim() === '' ? <Screener /> : <FundResults text={text} />}
+      {text.trim() === '' ? <Screener /> : <SearchResults text={text} />}
       <CompareTray kind="funds" />
     </Screen>
   );

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { SearchInput } from '@/components/frame/Search';
-import { FundResults } from '@/components/funds/FundResults';
+import { SearchBox } from '@/components/funds/search/SearchBox';
+import { SearchResults } from '@/components/funds/search/SearchResults';
 import { HomeContent } from '@/components/market/home/HomeContent';
 import { Bell } from '@/components/user/notices/Bell';
 import { useSession } from '@/stores/user/session';
@@ -18,8 +18,8 @@ export default function HomeRoute(): ReactElement {
       <TabHeader title={name ? t('home.greeting', { name }) : t('common.appName')}>
         <Bell />
       </TabHeader>
-      <SearchInput subject="funds" value={text} onChange={setText} />
+      <SearchBox value={text} onChange={setText} />
     </>
   );
-  return <Screen header={header}>{text.trim() === '' ? <HomeContent /> : <FundResults text={text} />}</Screen>;
+  return <Screen header={header}>{text.trim() === '' ? <HomeContent /> : <SearchResults text={text} />}</Screen>;
 }

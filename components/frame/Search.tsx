@@ -9,17 +9,21 @@ interface SearchInputProps {
   subject: 'funds' | 'managers' | 'stocks' | 'circles';
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
+  /** In place of the subject's own. */
+  hint?: string;
   inSheet?: boolean;
 }
 
-export function SearchInput({ subject, value, onChange, inSheet }: SearchInputProps): ReactElement {
+export function SearchInput({ subject, value, onChange, onFocus, hint, inSheet }: SearchInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Input
       label={t(`search.${subject}.label`)}
-      placeholder={t(`search.${subject}.hint`)}
+      placeholder={hint ?? t(`search.${subject}.hint`)}
       value={value}
       onChangeText={onChange}
+      onFocus={onFocus}
       inSheet={inSheet}
       autoCapitalize="none"
       enterKeyHint="search"

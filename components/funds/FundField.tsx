@@ -2,17 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FundPicker } from '../onDemand';
 import { PickerField } from '../ui/forms/PickerField';
-import type { NamedFund } from './FundRow';
+import type { NamedFund } from '@/core/funds/names';
 
 interface FundFieldProps {
   code: string;
   /** Undefined until the fund of that code is at hand. */
   fund: NamedFund | undefined;
+  /** What the picker offers before anything is typed. */
+  suggested?: readonly NamedFund[];
   error: string | undefined;
   onChange: (code: string) => void;
 }
 
-export function FundField({ code, fund, error, onChange }: FundFieldProps): ReactElement {
+export function FundField({ code, fund, suggested, error, onChange }: FundFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   return (
@@ -25,7 +27,13 @@ export function FundField({ code, fund, error, onChange }: FundFieldProps): Reac
         error={error}
         onPress={() => setIsPicking(true)}
       />
-      {isPicking && <FundPicker onPick={(picked) => onChange(picked.code)} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <FundPicker
+          suggested={suggested}
+          onPick={(picked) => onChange(picked.code)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,29 +1,38 @@
 import { useState, type ReactElement } from 'react';
-import { useFundSearch } from '@/hooks/funds/useFundSearch';
+import type { NamedFund } from '@/core/funds/names';
+import { useFundChoices, type FundChoices } from '@/hooks/funds/useFundSearch';
 import { PickerSheet } from '../frame/PickerSheet';
-import { matchRows } from './FundResults';
-import type { NamedFund } from './FundRow';
+import { FundCard, FundRow } from './FundRow';
 
-export function FundPicker({
-  onPick,
-  onClose,
-}: {
+interface FundPickerProps {
+  /** Offered before anything is typed, and searched when the device has no catalogue. */
+  suggested?: readonly NamedFund[];
   onPick: (fund: NamedFund) => void;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function FundPicker({ suggested, onPick, onClose }: FundPickerProps): ReactElement {
   const [text, setText] = useState('');
-  const source = useFundSearch(text);
-  const pick = (fund: NamedFund): void => {
+  const source = useFundChoices(text, suggested);
+
+  function pick(fund: NamedFund): void {
     onClose();
     onPick(fund);
-  };
+  }
+
+  function render(row: number, { fundAt }: FundChoices): ReactElement {
+    const fund = fundAt(row);
+    if ('otherClasses' in fund) return <FundRow fund={fund} marketDate={source.freshness.asOf} onPick={pick} />;
+    return <FundCard fund={fund} onPick={pick} />;
+  }
+
   return (
     <PickerSheet
       subject="funds"
       value={text}
       onChange={setText}
       source={source}
-      rows={matchRows(source.freshness.asOf, pick)}
+      rows={{ of: ({ rows }) => rows, keyOf: String, render }}
       onClose={onClose}
     />
   );

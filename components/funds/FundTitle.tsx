@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubjectTitle } from '../ui/SubjectTitle';
-import type { NamedFund } from './FundRow';
+import type { NamedFund } from '@/core/funds/names';
 
 export function FundTitle({ fund }: { fund: NamedFund }): ReactElement {
   const { t } = useTranslation();

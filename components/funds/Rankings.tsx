@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listedFundAt } from '@/core/funds/catalogue/families';
 import { RETURN_PERIODS, type FundType, type ReturnPeriod } from '@/core/funds/fund';
 import { useRankings } from '@/hooks/funds/useRankings';
 import { DataFrame } from '../frame/DataFrame';
@@ -21,19 +22,16 @@ export function Rankings(): ReactElement {
       source={source}
       skeleton={LIST_SKELETON}
       rows={{
-        of: (ranked) => ranked,
-        keyOf: ({ fund }) => fund.code,
-        render: ({ fund, rank }) => (
-          <FundRow
-            fund={fund}
-            rank={rank}
-            marketDate={source.freshness.asOf}
-            figure={{ label: t(`period.${period}`), ...percentChange(fund[`return${period}`]) }}
-          />
-        ),
+        of: ({ ranked }) => ranked,
+        keyOf: ({ row }) => String(row),
+        render({ row, rank }, { catalogue }) {
+          const fund = listedFundAt(catalogue, row);
+          const figure = { label: t(`period.${period}`), ...percentChange(catalogue[`return${period}`][row]) };
+          return <FundRow fund={fund} rank={rank} marketDate={source.freshness.asOf} figure={figure} />;
+        },
       }}
     >
-      {(ranked) => (
+      {({ ranked }) => (
         <>
           <TypeChoice value={type} onChange={setType} />
           <Choice

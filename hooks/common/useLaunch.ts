@@ -7,6 +7,7 @@ import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { useScreenerStore } from '@/stores/funds/screener';
 import { syncSessionWithAuth, useSession } from '@/stores/user/session';
 import { useSettings } from '@/stores/user/settings';
+import { useRecentPicks } from '@/stores/funds/recentPicks';
 import { useTrays } from '@/stores/funds/trays';
 import { usePostDrafts } from '@/stores/community/postDrafts';
 import { restoreHome } from '../market/useHome';
@@ -21,8 +22,8 @@ export interface Launch {
 
 async function restoreFromDevice(): Promise<void> {
   await Promise.all(
-    [useSettings, useSession, useScreenerStore, useTrays, useNoticeSwitches, usePostDrafts].map(async (store) =>
-      store.persist.rehydrate(),
+    [useSettings, useSession, useScreenerStore, useTrays, useRecentPicks, useNoticeSwitches, usePostDrafts].map(
+      async (store) => store.persist.rehydrate(),
     ),
   );
   await restoreHome();

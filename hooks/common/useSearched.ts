@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { searchRows, searchTermsOf } from '@/core/funds/catalogue/search';
+import { listSearch } from '@/core/funds/search/search';
+import { NO_SYLLABLES } from '@/core/funds/search/syllables';
 import { sortedBy } from '@/core/common/collections/sortRows';
 
 /** How a list is searched and ordered. Keep it the same object between renders. */
@@ -13,11 +14,11 @@ export function useSearched<Item>(
   items: Item[] | null | undefined,
   listing: Listing<Item>,
   text: string,
+  syllables = NO_SYLLABLES,
 ): Item[] | null | undefined {
-  const ordered = useMemo(() => items && sortedBy(items, listing.weightOf, true), [items, listing]);
-  const terms = useMemo(
-    () => searchTermsOf(ordered?.map((item) => listing.textsOf(item).join('\t')) ?? []),
-    [ordered, listing],
+  const search = useMemo(
+    () => items && listSearch(sortedBy(items, listing.weightOf, true), listing.textsOf, syllables),
+    [items, listing, syllables],
   );
-  return useMemo(() => ordered && searchRows(terms, text).map((row) => ordered[row]), [ordered, terms, text]);
+  return useMemo(() => search && search(text).items, [search, text]);
 }

@@ -6,6 +6,7 @@ import { benchmarkResource, calendarResource } from '@/lib/market/resources';
 import { allOf, useResource, useResources } from '../common/useResources';
 import { useScreenData, type ScreenData, type Subject } from '../common/useScreenData';
 import { useSearched, type Listing } from '../common/useSearched';
+import { useSyllables } from './useCatalogue';
 
 export interface Managers {
   managers: Manager[];
@@ -24,7 +25,7 @@ function subjectOf(managers: readonly ManagerSummary[] | null | undefined): Subj
 
 export function useManagerSearch(text: string): ScreenData<ManagerSummary[] | null> {
   const { data: all, ...state } = useResource(managersResource);
-  return useScreenData({ ...state, data: useSearched(all, LISTING, text) }, subjectOf(all));
+  return useScreenData({ ...state, data: useSearched(all, LISTING, text, useSyllables()) }, subjectOf(all));
 }
 
 /** Its data is null when the server does not know one of them. */

@@ -5,6 +5,7 @@ import { holdersResource, stocksResource } from '@/lib/funds/research';
 import { useResource, useResources } from '../common/useResources';
 import { useScreenData, type ScreenData, type Subject } from '../common/useScreenData';
 import { useSearched, type Listing } from '../common/useSearched';
+import { useSyllables } from './useCatalogue';
 
 export type StockOrder = 'holderCount' | 'fundCount' | 'totalWeightPct';
 
@@ -23,7 +24,7 @@ export function useStockSearch(text: string, order: StockOrder): ScreenData<Stoc
     [order],
   );
   const asOf = useMemo(() => latestDate(all?.map((stock) => stock.reportDate) ?? []), [all]);
-  return useScreenData({ ...state, data: useSearched(all, listing, text) }, { ...REPORTS, asOf });
+  return useScreenData({ ...state, data: useSearched(all, listing, text, useSyllables()) }, { ...REPORTS, asOf });
 }
 
 /** Its data is null when no fund holds the stock. */

@@ -1,7 +1,6 @@
-import { HOUR_MS, type IsoDate } from '@/core/common/dates';
+import { HOUR_MS } from '@/core/common/dates';
 import type { Benchmark } from '@/core/market/benchmark';
 import { unpackCalendar } from '@/core/market/calendar';
-import { unpackCatalogue, type Catalogue, type CatalogueShardDoc } from '@/core/funds/catalogue/catalogue';
 import type { FundMarket } from '@/core/market/dealing';
 import { unpackEstimates, type EstimatesByCode } from '@/core/market/estimate';
 import type { Fund } from '@/core/funds/fund';
@@ -51,25 +50,6 @@ export function seriesResource(code: string): Resource<FundSeries | null> {
     },
   });
 }
-
-export const catalogueResource = defineResource<
-  { funds: Catalogue; marketDate?: IsoDate },
-  (CatalogueShardDoc | null)[]
->({
-  name: 'catalogue',
-  rank: RANK.catalogue,
-  freshMs: PRICES_FRESH_MS,
-  async fetch(held) {
-    const hashes = held && (await queryClient.fetchQuery(statusResource)).value?.catalogueHashes;
-    const shardAt = async (path: string, shard: number): Promise<CatalogueShardDoc | null> =>
-      held?.[shard] && held[shard].hash === hashes?.[shard] ? held[shard] : await fetchDoc<CatalogueShardDoc>(path);
-    return Promise.all(paths.catalogueShards.map(shardAt));
-  },
-  decode: (shards) => ({
-    funds: unpackCatalogue(shards.filter((shard) => shard !== null)),
-    marketDate: shards[0]?.marketDate,
-  }),
-});
 
 /** The copy that the screens already have, or else the server's or the device's. */
 async function atHand<Value>(resource: Resource<Value>): Promise<Value | undefined> {

@@ -17,6 +17,22 @@ export const funds = {
     upTo: 'to {{date}}',
     count_one: '{{count}}\u00a0fund',
     count_other: '{{count}}\u00a0funds',
+    otherClasses_one: 'Other class',
+    otherClasses_other: 'Other classes',
+    silent: 'No recent NAV',
+    beforeLaunch: 'Not launched yet',
+  },
+  marketSearch: {
+    hint: 'Fund, manager, stock or index',
+    kinds: 'Kind of result',
+    kind: { funds: 'Funds', companies: 'Companies', managers: 'Managers', stocks: 'Stocks', indices: 'Indices' },
+    recent: 'Recent: {{name}}',
+    clearRecent: 'Clear recent searches',
+  },
+  company: {
+    funds_one: '{{count}}\u00a0fund',
+    funds_other: '{{count}}\u00a0funds, the largest first',
+    unknown: { title: 'No such company', body: 'None of today’s funds is run by a company of this name.' },
   },
   fund: {
     title: 'Fund',

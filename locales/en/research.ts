@@ -8,6 +8,8 @@ export const research = {
     show_other: 'Show {{count}} funds',
     showNone: 'Show funds',
     checkFields: 'Check the marked field.',
+    includeSilent: 'Include funds with no recent NAV',
+    withSilent: 'Including no recent NAV',
     sortBy: 'Sort by',
     sortedBy: 'Sort: {{figure}}',
     direction: 'Direction',
@@ -36,7 +38,7 @@ export const research = {
   rankings: {
     title: 'Rankings',
     period: 'Period of the ranking',
-    note: 'The top 100 by return. A fund with no NAV for 10 trading days is not ranked.',
+    note: 'The top 100 by return, each by its best share class. A fund with no NAV for 10 trading days is not ranked.',
     none: { title: 'Nothing to rank', body: 'No fund of this type has a return for this period. Try a shorter one.' },
   },
   score: {
@@ -78,6 +80,7 @@ export const research = {
     best: '(best)',
     figures: 'Figures',
     figuresEnd: 'Each ends at its own latest NAV: {{dates}}',
+    silent: 'A fund with no recent NAV is never marked best, and the chart ends with its last one: {{dates}}',
     correlation: 'Correlation',
     correlationNote:
       'Of daily returns over the chart’s period. Near 1 they move together, and holding both spreads little risk.',

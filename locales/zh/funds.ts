@@ -19,6 +19,22 @@ export const funds: typeof english = {
     upTo: '至 {{date}}',
     count_one: '{{count}} 只基金',
     count_other: '{{count}} 只基金',
+    otherClasses_one: '其他份额',
+    otherClasses_other: '其他份额',
+    silent: '净值停更',
+    beforeLaunch: '尚未成立',
+  },
+  marketSearch: {
+    hint: '搜基金、经理、股票或指数',
+    kinds: '结果类别',
+    kind: { funds: '基金', companies: '基金公司', managers: '基金经理', stocks: '股票', indices: '指数' },
+    recent: '最近搜索：{{name}}',
+    clearRecent: '清空最近搜索',
+  },
+  company: {
+    funds_one: '旗下 {{count}} 只基金',
+    funds_other: '旗下 {{count}} 只基金，按规模排序',
+    unknown: { title: '没有这家基金公司', body: '现有基金中，没有由这家公司管理的。' },
   },
   fund: {
     title: '基金详情',

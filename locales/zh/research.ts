@@ -10,6 +10,8 @@ export const research: typeof english = {
     show_other: '查看 {{count}} 只基金',
     showNone: '查看基金',
     checkFields: '请检查标出的项目。',
+    includeSilent: '包含净值停更的基金',
+    withSilent: '含净值停更',
     sortBy: '排序方式',
     sortedBy: '排序：{{figure}}',
     direction: '排序方向',
@@ -38,7 +40,7 @@ export const research: typeof english = {
   rankings: {
     title: '基金排行',
     period: '排行区间',
-    note: '按收益排名的前 100 只。连续 10 个交易日没有净值的基金不参与排名。',
+    note: '按收益排名的前 100 只，同一基金只取收益最高的份额。连续 10 个交易日没有净值的基金不参与排名。',
     none: { title: '暂无排名', body: '该类型还没有基金具备这个区间的收益，试试更短的区间。' },
   },
   score: {
@@ -80,6 +82,7 @@ export const research: typeof english = {
     best: '（最优）',
     figures: '指标对比',
     figuresEnd: '各自截至最新净值日：{{dates}}',
+    silent: '净值停更的基金不参与优劣比较，走势图也只画到它最后的净值日：{{dates}}',
     correlation: '相关性',
     correlationNote: '按图表区间的日收益计算。越接近 1，涨跌越同步，同时持有对分散风险的作用越小。',
     shared: '共同持仓',

@@ -57,7 +57,7 @@ test('when the server does not answer, a screen says so and can be tried again',
   await phone.sees('This could not be loaded');
   await phone.cutServer(false);
   await phone.tap('Try again');
-  await phone.sees('300 funds');
+  await phone.sees('225 funds');
 });
 
 test('a link to nothing says so, and offers a way on', async ({ phone }) => {

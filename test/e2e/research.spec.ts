@@ -36,7 +36,7 @@ test('a bad filter says so by its field, an empty result says what to loosen, an
 
   await phone.page.reload();
   await phone.tap('Remove Score ≥ 75');
-  await phone.sees('300 funds');
+  await phone.sees('225 funds');
 });
 
 test('check 6: with four funds in the comparison, a fifth gets "maximum 4"', async ({ phone }) => {

@@ -16,7 +16,7 @@ import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { memoryStorage } from '../support/memoryStorage';
 import { publishFeed, scratchFolder } from '../support/scratch';
-import { catalogueIn } from './support/market';
+import { catalogueIn } from '@/dev/funds/catalogue';
 import { guestClient, serverApp } from './support/clients';
 
 async function restore(app, isWanted) {

@@ -6,7 +6,8 @@ import { blockedWordIn } from '@/core/community/words';
 import { dcaEntryOfLink, runDcaEntry } from '@/core/portfolios/dca/dcaEntry';
 import { formatYuan } from '@/core/common/format';
 import { entryOfLink, rangeOfEntry, requestOfEntry } from '@/core/portfolios/backtest/backtestEntry';
-import { searchRows, searchTermsOf } from '@/core/funds/catalogue/search';
+import { listSearch } from '@/core/funds/search/search';
+import { NO_SYLLABLES } from '@/core/funds/search/syllables';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import { isoDate } from '@/core/common/dates';
 import { marketOf, weekdays } from '../support/market';
@@ -104,7 +105,7 @@ test.each(['"600,519"', '600.519', '600519.0', '6.01E+05'])('the stock code %s i
 
 test('search text and blocked words are text, never patterns', () => {
   assertProperty(madeOf(...'\\^$.*+?()[]{}|a年').filter(Boolean), (text) => {
-    expect(searchRows(searchTermsOf(['zzz', text]), text)).toEqual([1]);
+    expect(listSearch(['zzz', text], (item) => [item], NO_SYLLABLES)(text).items).toEqual([text]);
     expect([blockedWordIn(text, [text]), blockedWordIn('zzz', [text])]).toEqual([text, undefined]);
   });
 });

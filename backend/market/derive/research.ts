@@ -2,7 +2,6 @@ import { chunksOf } from '@/core/common/collections/chunks';
 import { groupBy } from '@/core/common/collections/groupBy';
 import type { Benchmark } from '@/core/market/benchmark';
 import { unpackCalendar, type CalendarDoc } from '@/core/market/calendar';
-import { packCatalogue, type CatalogueShardDoc } from '@/core/funds/catalogue/catalogue';
 import { packCurve, unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
 import type { MarketStatus } from '@/core/market/status';
 import { packRows } from '@/core/common/documents/packedRows';
@@ -13,9 +12,9 @@ import { researchOf } from '@/core/funds/scores/research';
 import type { MarketFacts } from '@/core/funds/scores/peerRankings';
 import { HOLDERS_PER_PAGE, stocksOf, type FundReport } from '@/core/funds/stocks/stocks';
 import { readDoc } from '../../common/documents';
-import { holdingsTable, managersTable, tenuresTable } from '../feed/tables';
-import { versionOf } from '../../common/hashes';
+import { holdingsTable, indicesTable, managersTable, tenuresTable } from '../feed/tables';
 import type { ImportContext } from '../import/importer';
+import { catalogueDocs } from './catalogue';
 import type { Derivation, Derived } from './derivation';
 import { marketMetricsOf } from './marketMetrics';
 
@@ -69,20 +68,22 @@ export const researchDerivation: Derivation = {
 
     const curveOf = (id: string): PackedCurve =>
       packCurve(careerCurve(careers.get(id) ?? newCareer([]), facts.calendar), 6);
-    const shards = packCatalogue(funds).map((packed): CatalogueShardDoc => ({
-      hash: versionOf(facts.marketDate + packed),
-      marketDate: facts.marketDate,
-      packed,
-    }));
+    const catalogue = await catalogueDocs(funds, facts, {
+      people: managers.map(({ name }) => name),
+      others: [
+        ...[...holdingsByFund.values()].flat().map(({ stockName }) => stockName),
+        ...(await sources(indicesTable)).map(({ name }) => name),
+      ],
+    });
     const docs = [
       ...funds.map((fund): Doc => [paths.fund(fund.code), fund]),
       ...managerDocs(managers.map((manager) => ({ ...manager, curve: curveOf(manager.id) }))),
       ...stockDocs(funds.map((fund) => ({ fund, holdings: holdingsByFund.get(fund.code) ?? [] }))),
-      ...shards.map((shard, place): Doc => [paths.catalogueShards[place], shard]),
+      ...catalogue.docs,
     ];
     return {
       docs,
-      catalogueHashes: shards.map((shard) => shard.hash),
+      catalogueHashes: catalogue.catalogueHashes,
     };
   },
 };

@@ -15,14 +15,22 @@ export interface CompareRow {
   best?: 'max' | 'min';
 }
 
-/** Nothing is marked when all that are known are equal. */
-function bestOf({ values, best }: CompareRow): number | undefined {
-  const known = values.filter((value) => value !== null);
-  return best && new Set(known).size > 1 ? Math[best](...known) : undefined;
+interface CompareTableProps {
+  rows: readonly CompareRow[];
+  /** By place: those whose figures are shown, but never marked best. */
+  areUnranked?: readonly boolean[];
+}
+
+/** Whether each value is its row's best. Nothing is marked when all that are known are equal. */
+function bestMarks({ values, best }: CompareRow, areUnranked: readonly boolean[]): boolean[] {
+  const ranked = values.map((value, place) => (areUnranked[place] ? null : value));
+  const known = ranked.filter((value) => value !== null);
+  const bestValue = best && new Set(known).size > 1 ? Math[best](...known) : undefined;
+  return ranked.map((value) => value === bestValue);
 }
 
 /** A label has a line to itself, so that four columns of figures fit the narrowest phone. */
-export function CompareTable({ rows }: { rows: readonly CompareRow[] }): ReactElement {
+export function CompareTable({ rows, areUnranked = [] }: CompareTableProps): ReactElement {
   const { t } = useTranslation();
   const { hairline, tints } = usePalette();
   return (
@@ -35,9 +43,9 @@ export function CompareTable({ rows }: { rows: readonly CompareRow[] }): ReactEl
         ))}
       </View>
       {rows.map((row) => {
-        const best = bestOf(row);
+        const areBest = bestMarks(row, areUnranked);
         const spoken = row.values.map(
-          (value, place) => `${letterAt(place)} ${row.format(value)}${value === best ? ` ${t('compare.best')}` : ''}`,
+          (value, place) => `${letterAt(place)} ${row.format(value)}${areBest[place] ? ` ${t('compare.best')}` : ''}`,
         );
         return (
           <View
@@ -52,10 +60,10 @@ export function CompareTable({ rows }: { rows: readonly CompareRow[] }): ReactEl
             </Text>
             <View style={styles.cells}>
               {row.values.map((value, place) => (
-                <View key={place} style={[styles.cell, value === best && { backgroundColor: tints.accent }]}>
+                <View key={place} style={[styles.cell, areBest[place] && { backgroundColor: tints.accent }]}>
                   <Text
-                    kind={value === best ? 'label' : 'note'}
-                    tone={value === best ? 'accent' : 'main'}
+                    kind={areBest[place] ? 'label' : 'note'}
+                    tone={areBest[place] ? 'accent' : 'main'}
                     align="center"
                   >
                     {row.format(value)}

@@ -9,6 +9,7 @@ import { useTrayWrites } from '@/hooks/funds/useTrayWrites';
 import { useTrays, type TrayKind } from '@/stores/funds/trays';
 import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
+import { nameForPill } from '../shortNames';
 
 /** Shows what is picked for comparing, while anything is. `isLowest` when no bar or footer stands under it. */
 export function CompareTray({ kind, isLowest = false }: { kind: TrayKind; isLowest?: boolean }): ReactElement | null {
@@ -22,7 +23,13 @@ export function CompareTray({ kind, isLowest = false }: { kind: TrayKind; isLowe
     <View style={[styles.tray, { borderColor: hairline, marginBottom: isLowest ? bottom : 0 }]}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.items}>
         {items.map(({ id, name }) => (
-          <Pill key={id} icon="x" label={name} spoken={t('common.remove', { name })} onPress={() => tray.remove(id)} />
+          <Pill
+            key={id}
+            icon="x"
+            label={nameForPill(name)}
+            spoken={t('common.remove', { name })}
+            onPress={() => tray.remove(id)}
+          />
         ))}
       </ScrollView>
       <Button

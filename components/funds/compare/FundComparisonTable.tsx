@@ -6,10 +6,12 @@ import { RETURN_PERIODS, RISK_PERIODS, type Fund } from '@/core/funds/fund';
 import { pairCorrelations } from '@/core/funds/comparison';
 import { sharedHoldings } from '@/core/funds/stocks/stocks';
 import type { FundComparison } from '@/hooks/funds/useFundComparison';
+import { useIsSilent } from '@/hooks/funds/useIsSilent';
 import { sizeText, yearsText } from '@/locales/text/figures';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
+import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { CompareTable, type CompareRow } from './CompareTable';
@@ -65,8 +67,11 @@ export function FundComparisonTable({ funds, calendar }: FundComparison): ReactE
   const lettered = (dateOf: (fund: Fund) => string | null | undefined): string =>
     funds.flatMap((fund, place) => (dateOf(fund) ? `${letterAt(place)}\u00a0${dateOf(fund)}` : [])).join(' · ');
   const reportDates = lettered((fund) => fund.topHoldings.at(0)?.reportDate);
+  const isSilent = useIsSilent();
+  const silentDates = lettered(({ navDate }) => (isSilent(navDate) ? navDate : null));
   return (
     <>
+      {silentDates !== '' && <Notice tone="warning" text={t('compare.silent', { dates: silentDates })} />}
       <ComparisonChart curves={curves} calendar={calendar}>
         {(days) => (
           <>
@@ -91,7 +96,7 @@ export function FundComparisonTable({ funds, calendar }: FundComparison): ReactE
           {t('compare.figuresEnd', { dates: lettered((fund) => fund.navDate) })}
         </Text>
       )}
-      <CompareTable rows={figureRows(t, funds)} />
+      <CompareTable rows={figureRows(t, funds)} areUnranked={funds.map(({ navDate }) => isSilent(navDate))} />
       <SectionTitle title={t('compare.shared')} />
       {reportDates !== '' && (
         <Text kind="note" tone="faint">

@@ -6,7 +6,7 @@ import { useWatchSwitch } from '@/hooks/funds/useWatchlist';
 import { ComparePill } from '../compare/ComparePill';
 import { openCircle } from '@/components/links';
 import { Pill, PillRow } from '@/components/ui/Pill';
-import type { NamedFund } from '../FundRow';
+import type { NamedFund } from '@/core/funds/names';
 
 export function FundPills({ fund: { code, name } }: { fund: NamedFund }): ReactElement {
   const { t } = useTranslation();

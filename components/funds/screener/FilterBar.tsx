@@ -20,7 +20,12 @@ export function FilterBar({
 }): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
-  const conditions = conditionsOf(filter);
+  const chips = conditionsOf(filter).map((condition) => ({
+    name: conditionText(t, filter, condition),
+    filterWithout: without(filter, condition),
+  }));
+  if (filter.includesSilent)
+    chips.push({ name: t('screener.withSilent'), filterWithout: { ...filter, includesSilent: false } });
   const opener = <Pill icon="sliders" label={t('screener.filters')} onPress={() => setSheet('filter')} />;
   return (
     <>
@@ -32,7 +37,7 @@ export function FilterBar({
           onPress={() => setSheet('sort')}
         />
       </SectionTitle>
-      {conditions.length === 0 ? (
+      {chips.length === 0 ? (
         <HorizontalScroll>
           {opener}
           {keysOf(PRESETS).map((preset) => (
@@ -42,19 +47,16 @@ export function FilterBar({
       ) : (
         <PillRow>
           {opener}
-          {conditions.map((condition) => {
-            const name = conditionText(t, filter, condition);
-            return (
-              <Pill
-                key={condition}
-                isOn
-                icon="x"
-                label={name}
-                spoken={t('common.remove', { name })}
-                onPress={() => setFilter(without(filter, condition))}
-              />
-            );
-          })}
+          {chips.map(({ name, filterWithout }) => (
+            <Pill
+              key={name}
+              isOn
+              icon="x"
+              label={name}
+              spoken={t('common.remove', { name })}
+              onPress={() => setFilter(filterWithout)}
+            />
+          ))}
         </PillRow>
       )}
       {sheet === 'filter' && <FilterSheet catalogue={catalogue} initial={filter} onClose={() => setSheet(null)} />}

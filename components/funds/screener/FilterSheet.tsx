@@ -7,7 +7,7 @@ import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { RISK_PERIODS } from '@/core/funds/fund';
 import { entryOfFilter, readFilterEntry, SIGNED_FIGURES } from '@/core/funds/catalogue/filterEntry';
 import {
-  filterFunds,
+  countFamilies,
   LIMITS,
   limitsOn,
   NO_FILTER,
@@ -20,6 +20,7 @@ import { Blocks } from '@/components/frame/Screen';
 import { TypeChoice } from '../TypeChoice';
 import { Sheet } from '@/components/onDemand';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { ChoiceField } from '@/components/ui/forms/Choice';
 import { ErrorText, Field } from '@/components/ui/forms/Field';
 import { Input } from '@/components/ui/forms/Input';
@@ -96,9 +97,7 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
           onPress={() => void setValues(entryOfFilter(NO_FILTER, sizeUnits))}
         />
         <Button
-          label={
-            isReadable ? t('screener.show', { count: filterFunds(catalogue, filter).length }) : t('screener.showNone')
-          }
+          label={isReadable ? t('screener.show', { count: countFamilies(catalogue, filter) }) : t('screener.showNone')}
           onPress={() => void submitForm()}
         />
       </ButtonRow>
@@ -119,6 +118,13 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
           onChange={handleChange('riskPeriod')}
         />
         {(['maxDrawdown', 'sharpe', 'tenureYears', 'score'] as const).map(limitField)}
+        <View style={styles.check}>
+          <CheckRow
+            label={t('screener.includeSilent')}
+            isChecked={!!values.includesSilent}
+            onChange={(includesSilent) => void setValues({ ...values, includesSilent })}
+          />
+        </View>
       </Blocks>
     </Sheet>
   );
@@ -127,4 +133,5 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.s },
   half: { flex: 1 },
+  check: { paddingVertical: space.s },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { summaryAt } from '@/core/funds/catalogue/catalogue';
+import { listedFundAt } from '@/core/funds/catalogue/families';
 import { keysOf } from '@/core/common/collections/records';
 import { LIMITS, type ScreenFigure } from '@/core/funds/catalogue/screener';
 import { useScreener, type ScreenerResult } from '@/hooks/funds/useScreener';
@@ -24,9 +24,9 @@ export function Screener(): ReactElement {
   const source = useScreener();
 
   function render(row: number, screened: ScreenerResult): ReactElement {
-    const fund = summaryAt(screened.catalogue, row);
+    const fund = listedFundAt(screened.catalogue, row);
     const [figure, ...more] = shownFigures(screened).map((each) =>
-      screenFact(t, fund, each, screened.filter.riskPeriod),
+      screenFact(t, screened.catalogue, row, each, screened.filter.riskPeriod),
     );
     return <FundRow fund={fund} marketDate={source.freshness.asOf} figure={figure} more={more} />;
   }

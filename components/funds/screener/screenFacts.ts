@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatPercent, formatTwoDecimals, formatWhole } from '@/core/common/format';
-import type { FundSummary } from '@/core/funds/catalogue/catalogue';
+import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import type { RiskPeriod } from '@/core/funds/fund';
 import { columnOf, LIMITS, type FundFilter, type Limit, type ScreenFigure } from '@/core/funds/catalogue/screener';
 import { sizeText, yearsText } from '@/locales/text/figures';
@@ -21,8 +21,15 @@ export function figureLabel(t: TFunction, figure: ScreenFigure, riskPeriod: Risk
   return t(`screener.figure.${figure}`, { period: t(`shortPeriod.${riskPeriod}`) });
 }
 
-export function screenFact(t: TFunction, fund: FundSummary, figure: ScreenFigure, riskPeriod: RiskPeriod): Fact {
-  return { label: figureLabel(t, figure, riskPeriod), ...SHOWN[figure](fund[columnOf(figure, riskPeriod)], t) };
+export function screenFact(
+  t: TFunction,
+  catalogue: Catalogue,
+  row: number,
+  figure: ScreenFigure,
+  riskPeriod: RiskPeriod,
+): Fact {
+  const value = catalogue[columnOf(figure, riskPeriod)][row];
+  return { label: figureLabel(t, figure, riskPeriod), ...SHOWN[figure](value, t) };
 }
 
 export function conditionText(t: TFunction, filter: FundFilter, condition: Limit | 'type'): string {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { sortedBy } from '@/core/common/collections/sortRows';
 import { useValuations } from '@/hooks/market/useGauges';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { MethodsButton } from '@/components/frame/MethodsButton';
+import { openIndex } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
@@ -23,7 +23,7 @@ function ValuationRow({ valuation, tableDate }: { valuation: IndexValuation; tab
   const { indexCode, name, date, pePct, shortHistories } = valuation;
   const details = [indexCode, date !== tableDate && date];
   return (
-    <Card onPress={() => router.push({ pathname: '/valuation/[code]', params: { code: indexCode } })}>
+    <Card onPress={() => openIndex(indexCode)}>
       <View style={styles.line}>
         <View style={styles.cell}>
           <Text kind="row">{name}</Text>

@@ -14,9 +14,10 @@ interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   isLow?: boolean;
   before?: ReactNode;
   after?: ReactNode;
+  onFocus?: () => void;
 }
 
-export function Input({ label, isWrong, inSheet, isLow, before, after, ...props }: InputProps): ReactElement {
+export function Input({ label, isWrong, inSheet, isLow, before, after, onFocus, ...props }: InputProps): ReactElement {
   const { main, faint, accent, theme } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const Control = inSheet ? SheetTextInput : TextInput;
@@ -29,7 +30,10 @@ export function Input({ label, isWrong, inSheet, isLow, before, after, ...props 
         keyboardAppearance={theme}
         placeholderTextColor={faint}
         selectionColor={accent}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[styles.control, props.multiline && (isLow ? styles.lowLines : styles.lines), { color: main }]}
         {...props}

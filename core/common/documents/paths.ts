@@ -1,4 +1,4 @@
-import { CATALOGUE_SHARDS } from '../../funds/catalogue/catalogue';
+import { CATALOGUE_SHARDS } from '../../funds/catalogue/shards';
 
 /** Hong Kong: the region nearest to the app's users. */
 export const FUNCTIONS_REGION = 'asia-east2';
@@ -11,6 +11,12 @@ export function estimateShardOf(fundCode: string): string {
 /** The feed's own ids and codes may hold a slash, as BRK/B does. */
 export function docIdOf(feedId: string): string {
   return encodeURIComponent(feedId);
+}
+
+const SYLLABLES = 'catalogue/syllables';
+
+function catalogueShards(prefix: string): string[] {
+  return Array.from({ length: CATALOGUE_SHARDS }, (_, shard) => `catalogue/${prefix}${shard}`);
 }
 
 /** Every Firestore path that the app and the server share. */
@@ -26,7 +32,8 @@ export const paths = {
   stocks: 'market/stocks',
   institutions: 'market/institutions',
   news: 'news',
-  catalogueShards: Array.from({ length: CATALOGUE_SHARDS }, (_, shard) => `catalogue/${shard}`),
+  catalogue: [...catalogueShards(''), ...catalogueShards('figures-'), SYLLABLES] as string[],
+  syllables: SYLLABLES,
   estimateShard: (shard: string): string => `estimates/${shard}`,
   fund: (code: string): string => `funds/${code}`,
   navHistory: (code: string): string => `navHistory/${code}`,

@@ -1,65 +1,81 @@
+import { keysOf, recordOf } from '../../common/collections/records';
 import type { IsoDate } from '../../common/dates';
-import { searchTermsOf, type SearchTerms } from './search';
-import type { Fund, FundFigures } from '../fund';
+import { dictionaryColumn, numberColumn, textColumn, type ColumnCodec } from '../../common/documents/packedColumns';
+import type { FundFigures, FundProfile } from '../fund';
+import type { Syllables } from '../search/syllables';
 
-const FIGURES = [
-  'navDate',
-  'navE4',
-  'dayReturn',
-  'return1m',
-  'return3m',
-  'return1y',
-  'return3y',
-  'maxDrawdown1y',
-  'maxDrawdown3y',
-  'volatility1y',
-  'volatility3y',
-  'sharpe1y',
-  'sharpe3y',
-] as const satisfies readonly (keyof FundFigures)[];
-
-const COLUMNS = ['code', 'name', 'initials', 'type', 'sizeBn', 'score', 'tenureYears', ...FIGURES] as const;
-
-type Column = (typeof COLUMNS)[number];
-
-/** What a list shows of a fund, and what search runs over. */
-export type FundSummary = Pick<Fund, Column>;
-
-/** Every fund's summary as columns, which parse and scan far faster on a phone than 20,000 objects. */
-export type Catalogue = { [Key in Column]: FundSummary[Key][] };
-
-/** `catalogue/{shard}` */
-export interface CatalogueShardDoc {
-  hash: string;
-  marketDate: IsoDate;
-  packed: string;
+/** All that a column can be made from. */
+interface FundFields extends FundProfile, FundFigures {
+  score: number | null;
+  tenureYears: number | null;
+  isSilent: boolean;
+  isBeforeLaunch: boolean;
 }
 
-function byColumn<Result extends Record<Column, unknown>>(valueOf: (column: Column) => unknown): Result {
-  return Object.fromEntries(COLUMNS.map((column) => [column, valueOf(column)])) as Result;
-}
+export type ColumnCodecs = Partial<Record<keyof FundFields, ColumnCodec<unknown>>>;
 
-export const CATALOGUE_SHARDS = 8;
+/** What seldom changes. A column that a stored shard lacks reads as null, so adding one needs no migration. */
+export const PROFILE_COLUMNS = {
+  code: textColumn,
+  name: textColumn,
+  initials: textColumn,
+  formerNames: textColumn,
+  family: textColumn,
+  type: dictionaryColumn(),
+  company: dictionaryColumn(),
+  category: dictionaryColumn(),
+  tracks: dictionaryColumn(),
+  indexCode: dictionaryColumn(),
+  buyFeePct: dictionaryColumn(),
+  sellFeePct: dictionaryColumn(),
+  yearlyFeePct: dictionaryColumn(),
+  lockDays: dictionaryColumn(),
+  currency: dictionaryColumn(),
+} satisfies ColumnCodecs;
 
-/** Each shard takes the next eighth of the codes, so the whole catalogue is in their order. */
-export function packCatalogue(funds: readonly FundSummary[]): string[] {
-  const byCode = [...funds].sort((a, b) => Number(a.code) - Number(b.code));
-  const size = Math.ceil(byCode.length / CATALOGUE_SHARDS);
-  return Array.from({ length: CATALOGUE_SHARDS }, (_, shard) => {
-    const own = byCode.slice(shard * size, (shard + 1) * size);
-    return JSON.stringify(byColumn<Catalogue>((column) => own.map((fund) => fund[column])));
-  });
-}
+/**
+ * What may change on any day. Returns keep all their decimals, so that a ranking has the order of the funds' own ranks.
+ * The rest are rounded as screens show them.
+ */
+export const FIGURE_COLUMNS = {
+  isSilent: dictionaryColumn(),
+  isBeforeLaunch: dictionaryColumn(),
+  buyStatus: dictionaryColumn(),
+  navDate: dictionaryColumn(),
+  dayReturn: numberColumn(6),
+  return1m: numberColumn(6),
+  return3m: numberColumn(6),
+  return1y: numberColumn(6),
+  return3y: numberColumn(6),
+  maxDrawdown1y: numberColumn(4),
+  maxDrawdown3y: numberColumn(4),
+  sharpe1y: numberColumn(2),
+  sharpe3y: numberColumn(2),
+  sizeBn: numberColumn(5),
+  score: numberColumn(0),
+  tenureYears: numberColumn(1),
+} satisfies ColumnCodecs;
 
-export function unpackCatalogue(shards: readonly Pick<CatalogueShardDoc, 'packed'>[]): Catalogue {
-  const parts = shards.map((shard) => JSON.parse(shard.packed) as Catalogue);
-  return byColumn((column) => ([] as unknown[]).concat(...parts.map((part) => part[column])));
+export const COLUMNS = [...keysOf(PROFILE_COLUMNS), ...keysOf(FIGURE_COLUMNS)];
+
+export type Column = (typeof COLUMNS)[number];
+
+/** One row of the catalogue. */
+export type FundSummary = Pick<FundFields, Column>;
+
+/** A fund to be listed. A figure that is left out is stored as missing. */
+export type CatalogueFund = FundProfile & Partial<FundFields>;
+
+export type Columns = { [Key in Column]: FundSummary[Key][] };
+
+/** Every fund's summary as columns, which load and scan far faster on a phone than 30,000 objects. */
+export interface Catalogue extends Columns {
+  marketDate: IsoDate | null;
+  /** A family's share classes are neighbouring rows. This has each family's first row, and then the row count. */
+  familyStarts: number[];
+  syllables: Syllables;
 }
 
 export function summaryAt(catalogue: Catalogue, row: number): FundSummary {
-  return byColumn((column) => catalogue[column][row]);
-}
-
-export function fundTermsOf({ code, name, initials }: Catalogue): SearchTerms {
-  return searchTermsOf(code.map((each, row) => `${each}\t${name[row]}\t${initials[row] ?? ''}`));
+  return recordOf(COLUMNS, (column) => catalogue[column][row]) as FundSummary;
 }

@@ -47,5 +47,6 @@ export function readFilterEntry(
     const [min] = limitsOn(figure);
     if ((limits[min] ?? -Infinity) > (limits[limit] ?? Infinity)) errors[min] = 'minAboveMax';
   }
-  return { filter: { type: entry.type, riskPeriod: entry.riskPeriod, limits }, errors };
+  const { type, riskPeriod, includesSilent } = entry;
+  return { filter: { type, riskPeriod, includesSilent, limits }, errors };
 }

@@ -1,10 +1,8 @@
-import type { IsoDate } from '../../common/dates';
-import type { Calendar } from '../../market/calendar';
-import type { Catalogue } from './catalogue';
-import type { FundType, ReturnPeriod } from '../fund';
-import { isSilent } from '../../market/status';
 import { sortRows } from '../../common/collections/sortRows';
-import { rowsOfType } from './screener';
+import type { FundType, ReturnPeriod } from '../fund';
+import type { Catalogue } from './catalogue';
+import { bestOfEachFamily } from './families';
+import { filterFunds, NO_FILTER } from './screener';
 
 export interface Ranked {
   row: number;
@@ -13,19 +11,16 @@ export interface Ranked {
 
 const RANKING_LENGTH = 100;
 
-/** The best returns of a period, leaving out silent funds and those too young for it. Equal returns share a rank. */
-export function rankFunds(
-  catalogue: Catalogue,
-  type: FundType | 'all',
-  period: ReturnPeriod,
-  calendar: Calendar,
-  marketDate: IsoDate,
-): Ranked[] {
+/**
+ * The families with the best returns of a period, each by its best class. Silent funds and those too young for the
+ * period are left out. Equal returns share a rank.
+ */
+export function rankFunds(catalogue: Catalogue, type: FundType | 'all', period: ReturnPeriod): Ranked[] {
   const returns = catalogue[`return${period}`];
+  const rows = bestOfEachFamily(catalogue, filterFunds(catalogue, { ...NO_FILTER, type }), returns, true);
   const top: Ranked[] = [];
-  for (const row of sortRows(rowsOfType(catalogue, type), returns, true)) {
+  for (const row of sortRows(rows, returns, true)) {
     if (top.length === RANKING_LENGTH || returns[row] === null) break;
-    if (isSilent(catalogue.navDate[row], calendar, marketDate)) continue;
     const above = top.at(-1);
     top.push({ row, rank: above && returns[above.row] === returns[row] ? above.rank : top.length + 1 });
   }

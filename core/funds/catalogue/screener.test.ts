@@ -1,15 +1,13 @@
-import { array, assert, boolean, constantFrom, integer, option, property, record } from 'fast-check';
+import { array, assert, asyncProperty, boolean, constantFrom, integer, option, record } from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { calendar } from '@/test/support/market';
-import { packCatalogue, unpackCatalogue } from './catalogue';
+import { catalogueOf } from '@/test/support/catalogue';
+import { groupBy } from '../../common/collections/groupBy';
+import { summaryAt } from './catalogue';
 import { entryOfFilter, readFilterEntry } from './filterEntry';
 import { rankFunds } from './rankings';
 import { LIMITS, NO_FILTER, SCREEN_FIGURES, screenFunds, tightestCondition } from './screener';
 
-const coded = (funds) => funds.map((fund, place) => ({ code: String(100_000 + place), type: 'equity', ...fund }));
-const catalogueOf = (funds) => unpackCatalogue(packCatalogue(coded(funds)).map((packed) => ({ packed })));
-
-test('the screener agrees with a naive filter and sort, missing values included', () => {
+test('the screener agrees with a naive filter and sort, with families, silent funds and missing values', async () => {
   const value = integer({ min: -6, max: 6 }).map((step) => step / 4 + (step % 2) * 1e-6);
   const columns = [
     'score',
@@ -25,6 +23,8 @@ test('the screener agrees with a naive filter and sort, missing values included'
   const funds = array(
     record({
       type: constantFrom('equity', 'bond'),
+      family: option(constantFrom(...'abcdefghijkl')),
+      navDate: constantFrom('2024-03-15', '2024-03-14', '2023-06-01'),
       ...Object.fromEntries(columns.map((column) => [column, option(value)])),
     }),
     { maxLength: 60, size: 'max' },
@@ -32,9 +32,15 @@ test('the screener agrees with a naive filter and sort, missing values included'
   const limits = array(record({ name: constantFrom(...Object.keys(LIMITS)), value }), { maxLength: 3 }).map((all) =>
     Object.fromEntries(all.map((each) => [each.name, each.value])),
   );
-  const filters = record({ type: constantFrom('all', 'equity'), riskPeriod: constantFrom('1y', '3y'), limits });
+  const filters = record({
+    type: constantFrom('all', 'equity'),
+    riskPeriod: constantFrom('1y', '3y'),
+    includesSilent: boolean(),
+    limits,
+  });
 
-  const agrees = (all, filter, order) => {
+  const agrees = async (all, filter, order) => {
+    const catalogue = await catalogueOf(all);
     const figureOf = (fund, name) => (name in fund ? fund[name] : fund[name + filter.riskPeriod]);
     const passes = (fund, [name, bound]) => {
       const own = figureOf(fund, name === 'maxDrawdown' ? name : name[3].toLowerCase() + name.slice(4));
@@ -42,27 +48,30 @@ test('the screener agrees with a naive filter and sort, missing values included'
     };
     const placeOf = (fund) =>
       figureOf(fund, order.figure) === null ? 99 : figureOf(fund, order.figure) * (order.isDescending ? -1 : 1);
-    const naive = coded(all)
+    const passing = catalogue.code
+      .map((_, row) => summaryAt(catalogue, row))
+      .filter((fund) => filter.includesSilent || fund.navDate > '2024')
       .filter(
         (fund) =>
           ['all', fund.type].includes(filter.type) &&
           Object.entries(filter.limits).every((limit) => passes(fund, limit)),
-      )
+      );
+    const naive = [...groupBy(passing, (fund) => fund.family ?? fund.code).values()]
+      .map((classes) => classes.sort((a, b) => placeOf(a) - placeOf(b) || b.sizeBn - a.sizeBn)[0])
       .sort((a, b) => placeOf(a) - placeOf(b));
 
-    const catalogue = catalogueOf(all);
     expect(screenFunds(catalogue, filter, order).map((row) => catalogue.code[row])).toEqual(
       naive.map((fund) => fund.code),
     );
   };
-  assert(
-    property(funds, filters, record({ figure: constantFrom(...SCREEN_FIGURES), isDescending: boolean() }), agrees),
+  await assert(
+    asyncProperty(funds, filters, record({ figure: constantFrom(...SCREEN_FIGURES), isDescending: boolean() }), agrees),
     { seed: 7, numRuns: 300 },
   );
 });
 
-test('with no match, the filter to loosen is the one that frees most funds, if any one does', () => {
-  const catalogue = catalogueOf([
+test('with no match, the filter to loosen is the one that frees most funds, if any one does', async () => {
+  const catalogue = await catalogueOf([
     { score: 90, sizeBn: 1 },
     { score: 10, sizeBn: 9 },
     { score: 20, sizeBn: 9 },
@@ -100,16 +109,17 @@ describe('the filter form', () => {
 });
 
 describe('a ranking', () => {
-  const ranking = (funds) =>
-    rankFunds(
-      catalogueOf(funds.map((fund) => ({ navDate: '2024-03-15', ...fund }))),
-      'equity',
-      '1y',
-      calendar,
-      '2024-03-15',
-    );
+  const ranking = async (funds) => rankFunds(await catalogueOf(funds), 'equity', '1y');
 
-  test('leaves out other types, young funds and silent ones, and equal returns share a rank', () => {
+  test('has a family once, by its best class', async () => {
+    const funds = [{ family: 'a', return1y: 0.4, sizeBn: 9 }, { family: 'a', return1y: 0.41 }, { return1y: 0.1 }];
+    expect(await ranking(funds)).toEqual([
+      { row: 1, rank: 1 },
+      { row: 2, rank: 2 },
+    ]);
+  });
+
+  test('leaves out other types, young funds and silent ones, and equal returns share a rank', async () => {
     const funds = [
       { return1y: 0.1 },
       { return1y: 0.9, navDate: '2024-03-01' },
@@ -118,15 +128,15 @@ describe('a ranking', () => {
       { return1y: 0.8, type: 'bond' },
       { return1y: 0.5 },
     ];
-    expect(ranking(funds)).toEqual([
+    expect(await ranking(funds)).toEqual([
       { row: 2, rank: 1 },
       { row: 5, rank: 1 },
       { row: 0, rank: 3 },
     ]);
   });
 
-  test('stops at 100', () => {
-    expect(ranking(Array.from({ length: 150 }, (_, place) => ({ return1y: place / 100 }))).at(-1)).toEqual({
+  test('stops at 100', async () => {
+    expect((await ranking(Array.from({ length: 150 }, (_, place) => ({ return1y: place / 100 })))).at(-1)).toEqual({
       row: 50,
       rank: 100,
     });

@@ -1,4 +1,5 @@
 import type { Catalogue } from './catalogue';
+import { bestOfEachFamily } from './families';
 import type { FundType, RiskPeriod } from '../fund';
 import { keysOf } from '../../common/collections/records';
 import { sortRows } from '../../common/collections/sortRows';
@@ -35,6 +36,7 @@ export interface FundFilter {
   type: FundType | 'all';
   riskPeriod: RiskPeriod;
   limits: Partial<Record<Limit, number>>;
+  includesSilent?: boolean;
 }
 
 export interface FundOrder {
@@ -59,36 +61,48 @@ export function columnOf(
   return figure === 'maxDrawdown' || figure === 'sharpe' ? `${figure}${riskPeriod}` : figure;
 }
 
-export function rowsOfType({ type: types }: Catalogue, type: FundFilter['type']): number[] {
-  const rows = new Array<number>(types.length);
-  let kept = 0;
-  for (let row = 0, count = types.length; row < count; row++)
-    if (type === 'all' || types[row] === type) rows[kept++] = row;
-  rows.length = kept;
-  return rows;
-}
-
 /** The limits that can be set on a figure, the minimum first. */
 export function limitsOn(figure: ScreenFigure): Limit[] {
   return keysOf(LIMITS).filter((limit) => LIMITS[limit].figure === figure);
 }
 
-/** The catalogue rows that pass. A fund that lacks a figure fails any limit on it. */
-export function filterFunds(catalogue: Catalogue, { type, riskPeriod, limits }: FundFilter): number[] {
-  return (Object.entries(limits) as [Limit, number][]).reduce(
-    (rows, [limit, bound]) => {
-      const { figure, side } = LIMITS[limit];
-      const values = catalogue[columnOf(figure, riskPeriod)];
-      return rows.filter(
-        side === 'min' ? (row) => (values[row] ?? NaN) >= bound : (row) => (values[row] ?? NaN) <= bound,
-      );
-    },
-    rowsOfType(catalogue, type),
-  );
+/** A loop for each side and no callback, which takes a phone about half the time of `filter`. */
+function markFailing(values: readonly (number | null)[], side: 'min' | 'max', bound: number, fails: Uint8Array): void {
+  const missing = NaN;
+  if (side === 'min') {
+    for (let row = values.length; row--;) if (!((values[row] ?? missing) >= bound)) fails[row] = 1;
+  } else {
+    for (let row = values.length; row--;) if (!((values[row] ?? missing) <= bound)) fails[row] = 1;
+  }
 }
 
+/** The rows of every share class that passes, ascending. A fund that lacks a figure fails any limit on it. */
+export function filterFunds(catalogue: Catalogue, { type, riskPeriod, limits, includesSilent }: FundFilter): number[] {
+  const { type: types, isSilent } = catalogue;
+  const fails = new Uint8Array(types.length);
+  for (const [limit, bound] of Object.entries(limits) as [Limit, number][]) {
+    const { figure, side } = LIMITS[limit];
+    markFailing(catalogue[columnOf(figure, riskPeriod)], side, bound, fails);
+  }
+
+  const rows = new Array<number>(types.length);
+  const isAnyType = type === 'all';
+  let kept = 0;
+  for (let row = 0, count = types.length; row < count; row++)
+    if (!fails[row] && (isAnyType || types[row] === type) && (!isSilent[row] || includesSilent)) rows[kept++] = row;
+  rows.length = kept;
+  return rows;
+}
+
+/** A row for each family with a class that passes. It is the one of those that comes first in the order. */
 export function screenFunds(catalogue: Catalogue, filter: FundFilter, { figure, isDescending }: FundOrder): number[] {
-  return sortRows(filterFunds(catalogue, filter), catalogue[columnOf(figure, filter.riskPeriod)], isDescending);
+  const values = catalogue[columnOf(figure, filter.riskPeriod)];
+  const rows = bestOfEachFamily(catalogue, filterFunds(catalogue, filter), values, isDescending);
+  return sortRows(rows, values, isDescending);
+}
+
+export function countFamilies(catalogue: Catalogue, filter: FundFilter): number {
+  return bestOfEachFamily(catalogue, filterFunds(catalogue, filter), catalogue.sizeBn, true).length;
 }
 
 export function conditionsOf({ type, limits }: FundFilter): (Limit | 'type')[] {
@@ -110,7 +124,7 @@ export function tightestCondition(
 ): { condition: Limit | 'type'; count: number } | null {
   const freed = conditionsOf(filter).map((condition) => ({
     condition,
-    count: filterFunds(catalogue, without(filter, condition)).length,
+    count: countFamilies(catalogue, without(filter, condition)),
   }));
   return freed.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count)[0] ?? null;
 }

@@ -27,6 +27,7 @@ export async function everyAddress() {
     '/backtest': [mix],
     '/backtest/result': [mix],
     '/circle/[id]': ['first-steps'],
+    '/company/[name]': [encodeURIComponent(funds[0].company)],
     '/compose/[circleId]': [`fund-${code}`],
     '/courses/[id]': [course],
     '/courses/[id]/[lessonId]': [course, '1-loss'],

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onTestFinished } from 'vitest';
-import { readDoc, readDocs } from '@/backend/common/documents';
+import { readDoc } from '@/backend/common/documents';
 import { httpFeed } from '@/backend/market/feed/httpFeed';
 import { runJob } from '@/backend/market/jobs/job';
-import { summaryAt, unpackCatalogue } from '@/core/funds/catalogue/catalogue';
+import { catalogueIn } from '@/dev/funds/catalogue';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { unpackRows } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
@@ -12,11 +12,6 @@ import { serveFolder } from '@/dev/common/serveFolder';
 import { SMALL_FEED_NOW_MS, smallFeed } from '../../support/feeds';
 import { publishFeed, scratchFolder } from '../../support/scratch';
 import { serverApp } from './clients';
-
-export async function catalogueIn(db) {
-  const catalogue = unpackCatalogue(await readDocs(db, paths.catalogueShards));
-  return catalogue.code.map((_, row) => summaryAt(catalogue, row));
-}
 
 /** An empty database, and the small feed on a server of its own. */
 export async function newMarket() {

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { CompanyFunds } from '@/components/funds/CompanyFunds';
+
+export default function CompanyRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useLocalSearchParams<{ name: string }>();
+  return (
+    <Screen header={<BackHeader title={t('fund.company')} parent="/funds" />}>
+      <CompanyFunds name={name} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { readingsOf, type Reading, type Syllables } from './syllables';
+
+export interface Query {
+  /** Folded. */
+  text: string;
+  /** The text read as pinyin, and again with its last syllable still being typed. */
+  readings: Reading[];
+  unfinishedReadings: Reading[];
+}
+
+/** Evens out width, case and spacing, so that "（qdii）" is "(QDII)" and "五 粮 液" is "五粮液". Tabs and newlines stay. */
+export function fold(text: string): string {
+  return text.normalize('NFKC').toUpperCase().replaceAll(' ', '').replaceAll("'", '');
+}
+
+export function queryOf(typed: string, syllables: Syllables): Query {
+  const text = fold(typed).replace(/\s/g, '');
+  return { text, readings: readingsOf(text, syllables, false), unfinishedReadings: readingsOf(text, syllables, true) };
+}

@@ -1,0 +1,30 @@
+import { HOUR_MS } from '@/core/common/dates';
+import { paths } from '@/core/common/documents/paths';
+import type { Catalogue } from '@/core/funds/catalogue/catalogue';
+import { unpackCatalogue, type CatalogueDoc } from '@/core/funds/catalogue/shards';
+import { unpackSyllables } from '@/core/funds/search/syllables';
+import { fetchDoc } from '../common/firebase/firebase';
+import { queryClient } from '../common/queries';
+import { RANK } from '../market/cache';
+import { oneDoc, PRICES_FRESH_MS } from '../market/oneDoc';
+import { defineResource } from '../market/resource';
+import { statusResource } from '../market/resources';
+
+type StoredDoc = (CatalogueDoc & { hash: string }) | null;
+
+/** The market's status has each document's hash, so only those that changed are downloaded. */
+export const catalogueResource = defineResource<Catalogue, StoredDoc[]>({
+  name: 'catalogue',
+  rank: RANK.catalogue,
+  freshMs: PRICES_FRESH_MS,
+  async fetch(held) {
+    const hashes = held && (await queryClient.fetchQuery(statusResource)).value?.catalogueHashes;
+    const docAt = async (path: string, place: number): Promise<StoredDoc> =>
+      held?.[place] && held[place].hash === hashes?.[place] ? held[place] : await fetchDoc<StoredDoc>(path);
+    return Promise.all(paths.catalogue.map(docAt));
+  },
+  decode: unpackCatalogue,
+});
+
+/** For the lists of managers and stocks, which are searched without the funds' catalogue. */
+export const syllablesResource = oneDoc(paths.syllables, RANK.catalogue, HOUR_MS, unpackSyllables);
