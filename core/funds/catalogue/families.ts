@@ -46,30 +46,31 @@ export function listedFundAt(catalogue: Catalogue, row: number): ListedFund {
   return { ...classAt(row), otherClasses: others.map(classAt) };
 }
 
-/** Of some ascending rows, each family's one that would sort first by these values, or else its largest. */
+/** Of each family's rows that do not fail, the one that would sort first by these values, or else the largest. */
 export function bestOfEachFamily(
   { familyStarts, sizeBn }: Catalogue,
-  rows: readonly number[],
+  fails: Uint8Array,
   values: readonly (number | null)[],
   isDescending: boolean,
 ): number[] {
-  const best = new Array<number>(rows.length);
+  const best = new Array<number>(familyStarts.length);
   let count = 0;
-  for (let place = 0, rowCount = rows.length, nextFamily = 0; place < rowCount; place++) {
-    const row = rows[place];
-    if (row >= familyStarts[nextFamily]) {
-      while (row >= familyStarts[nextFamily]) nextFamily++;
-      best[count++] = row;
-      continue;
+  for (let next = 1, row = 0, last = familyStarts.length; next < last; next++) {
+    let leader = -1;
+    for (const end = familyStarts[next]; row < end; row++) {
+      if (fails[row]) continue;
+      if (leader >= 0) {
+        const value = values[row];
+        const leading = values[leader];
+        const isBetter =
+          value === leading
+            ? (sizeBn[row] ?? 0) > (sizeBn[leader] ?? 0)
+            : value !== null && (leading === null || value > leading === isDescending);
+        if (!isBetter) continue;
+      }
+      leader = row;
     }
-    const leader = best[count - 1];
-    const value = values[row];
-    const leading = values[leader];
-    const isBetter =
-      value === leading
-        ? (sizeBn[row] ?? 0) > (sizeBn[leader] ?? 0)
-        : value !== null && (leading === null || value > leading === isDescending);
-    if (isBetter) best[count - 1] = row;
+    if (leader >= 0) best[count++] = leader;
   }
   best.length = count;
   return best;

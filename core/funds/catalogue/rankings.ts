@@ -2,7 +2,7 @@ import { sortRows } from '../../common/collections/sortRows';
 import type { FundType, ReturnPeriod } from '../fund';
 import type { Catalogue } from './catalogue';
 import { bestOfEachFamily } from './families';
-import { filterFunds, NO_FILTER } from './screener';
+import { failingRows, NO_FILTER } from './screener';
 
 export interface Ranked {
   row: number;
@@ -17,7 +17,7 @@ const RANKING_LENGTH = 100;
  */
 export function rankFunds(catalogue: Catalogue, type: FundType | 'all', period: ReturnPeriod): Ranked[] {
   const returns = catalogue[`return${period}`];
-  const rows = bestOfEachFamily(catalogue, filterFunds(catalogue, { ...NO_FILTER, type }), returns, true);
+  const rows = bestOfEachFamily(catalogue, failingRows(catalogue, { ...NO_FILTER, type }), returns, true);
   const top: Ranked[] = [];
   for (const row of sortRows(rows, returns, true)) {
     if (top.length === RANKING_LENGTH || returns[row] === null) break;

@@ -76,33 +76,31 @@ function markFailing(values: readonly (number | null)[], side: 'min' | 'max', bo
   }
 }
 
-/** The rows of every share class that passes, ascending. A fund that lacks a figure fails any limit on it. */
-export function filterFunds(catalogue: Catalogue, { type, riskPeriod, limits, includesSilent }: FundFilter): number[] {
+/** Has a 1 for each row that the filter leaves out. A fund that lacks a figure fails any limit on it. */
+export function failingRows(
+  catalogue: Catalogue,
+  { type, riskPeriod, limits, includesSilent }: FundFilter,
+): Uint8Array {
   const { type: types, isSilent } = catalogue;
   const fails = new Uint8Array(types.length);
+  if (!includesSilent) for (let row = -1; (row = isSilent.indexOf(true, row + 1)) >= 0;) fails[row] = 1;
+  if (type !== 'all') for (let row = types.length; row--;) if (types[row] !== type) fails[row] = 1;
   for (const [limit, bound] of Object.entries(limits) as [Limit, number][]) {
     const { figure, side } = LIMITS[limit];
     markFailing(catalogue[columnOf(figure, riskPeriod)], side, bound, fails);
   }
-
-  const rows = new Array<number>(types.length);
-  const isAnyType = type === 'all';
-  let kept = 0;
-  for (let row = 0, count = types.length; row < count; row++)
-    if (!fails[row] && (isAnyType || types[row] === type) && (!isSilent[row] || includesSilent)) rows[kept++] = row;
-  rows.length = kept;
-  return rows;
+  return fails;
 }
 
 /** A row for each family with a class that passes. It is the one of those that comes first in the order. */
 export function screenFunds(catalogue: Catalogue, filter: FundFilter, { figure, isDescending }: FundOrder): number[] {
   const values = catalogue[columnOf(figure, filter.riskPeriod)];
-  const rows = bestOfEachFamily(catalogue, filterFunds(catalogue, filter), values, isDescending);
+  const rows = bestOfEachFamily(catalogue, failingRows(catalogue, filter), values, isDescending);
   return sortRows(rows, values, isDescending);
 }
 
 export function countFamilies(catalogue: Catalogue, filter: FundFilter): number {
-  return bestOfEachFamily(catalogue, filterFunds(catalogue, filter), catalogue.sizeBn, true).length;
+  return bestOfEachFamily(catalogue, failingRows(catalogue, filter), catalogue.sizeBn, true).length;
 }
 
 export function conditionsOf({ type, limits }: FundFilter): (Limit | 'type')[] {
