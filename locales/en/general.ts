@@ -56,9 +56,9 @@ export const general = {
     clear: 'Clear search',
     funds: {
       label: 'Search funds',
-      hint: 'Fund code, name or initials',
+      hint: 'Fund code, name or pinyin',
       none: 'No fund matches',
-      advice: 'Try the six-digit code, a shorter part of the name, or its pinyin initials.',
+      advice: 'Try the six-digit code, a few characters of the name in order, or its pinyin initials.',
     },
     managers: {
       label: 'Search managers',

@@ -49,7 +49,7 @@ export const general: typeof english = {
     clear: '清除搜索',
     funds: {
       label: '搜索基金',
-      hint: '基金代码、名称或拼音首字母',
+      hint: '基金代码、名称或拼音',
       none: '没有匹配的基金',
       advice: '试试六位代码、名称中的几个字，或拼音首字母。',
     },

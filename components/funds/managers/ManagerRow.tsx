@@ -9,7 +9,7 @@ import { EndFigure } from '@/components/ui/Facts';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 
-export const MANAGER_ICON = { icon: 'user', tone: 'paid' } satisfies TileIcon;
+export const MANAGER_ICON: TileIcon = { icon: 'user', tone: 'paid' };
 
 /** The company, the years and the funds tell two managers of one name apart. */
 function ManagerRow({ manager, onPress }: { manager: ManagerSummary; onPress: () => void }): ReactElement {

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { clearRecentPicks, useRecentPicks } from '@/stores/funds/recentPicks';
 import { nameForPill } from '../shortNames';
-import { KIND_ICONS, openPick } from './picks';
+import { openPick } from './picks';
 
 function RecentPicks(): ReactElement | null {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ function RecentPicks(): ReactElement | null {
       {picks.map((pick) => (
         <Pill
           key={`${pick.kind} ${pick.id}`}
-          icon={KIND_ICONS[pick.kind].icon}
+          icon="clock"
           label={nameForPill(pick.name)}
           spoken={t('marketSearch.recent', { name: pick.name })}
           onPress={() => openPick(pick)}

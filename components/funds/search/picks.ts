@@ -1,10 +1,9 @@
 import { openCompany, openFund, openIndex, openManager, openStock } from '@/components/links';
-import type { IconName } from '@/components/ui/Icon';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { rememberPick, type SearchKind, type SearchPick } from '@/stores/funds/recentPicks';
 import { MANAGER_ICON } from '../managers/ManagerRow';
 
-export const KIND_ICONS: Record<SearchKind, TileIcon & { icon: IconName }> = {
+export const KIND_ICONS: Record<SearchKind, TileIcon> = {
   funds: { icon: 'pie-chart', tone: 'accent' },
   companies: { icon: 'briefcase', tone: 'accent' },
   managers: MANAGER_ICON,
