@@ -21,6 +21,22 @@ test('a guest finds a fund by code, name or initials, and reads its figures', as
   for (const words of ['Sample data', /^As of \d{4}/, 'not investment advice']) await phone.sees(words);
 });
 
+test("pinyin finds a company, whose family's other class is one tap away, and the pick is remembered", async ({
+  phone,
+}) => {
+  await phone.page.goto('/');
+  await phone.fill({ 'Search funds': 'songyue' });
+  await phone.choose('Companies 1');
+  await phone.tap(/^松岳基金/);
+  await phone.tap(/C 011328$/);
+  await phone.sees('011328 · Hybrid');
+
+  await phone.page.goto('/');
+  await phone.field('Search funds').click();
+  await phone.tap('Recent: 松岳基金');
+  await phone.sees('the largest first');
+});
+
 test('touching the chart reads out that day', async ({ phone }) => {
   await phone.page.goto(`/fund/${FUNDS.paying.code}`);
   await phone.choose('NAV');

@@ -50,6 +50,11 @@ test("a family's row shows the class that matched, or else a preferred one, or e
   expect(fundAt(rows[0]).otherClasses).toMatchObject([{ code: '510016' }]);
 });
 
+test('of two classes of one size, the one in yuan stands for the family', async () => {
+  const twins = await catalogueOf(['USD', null].map((currency) => ({ family: 'a', sizeBn: 5, currency })));
+  expect(searchFunds(twins, '松岳').fundAt(0).code).toBe('100001');
+});
+
 test('a former name matches only unbroken', () => {
   expect([find('高铁分级'), find('松岳分级'), find('分级松岳')]).toEqual([['160135'], [], []]);
 });
