@@ -2,11 +2,11 @@ const { readdirSync } = require('node:fs');
 
 const MOCKS = readdirSync(`${__dirname}/test/screens/mocks`).map((name) => `<rootDir>/test/screens/mocks/${name}`);
 
-const UNTRANSPILED = [
-  '(jest-)?react-native',
-  '@react-native',
-  '@?expo',
-  '@gorhom',
+// These packages are published as ES modules, TypeScript or Flow, none of which Jest runs as it is.
+const COMPILED_BY_BABEL = ['(jest-)?react-native', '@react-native', '@?expo', '@gorhom'];
+const COMPILED_BY_ESBUILD = [
+  'react-native-(reanimated|worklets|svg|marked|gesture-handler/(src|lib))/',
+  'expo-router/',
   '@shopify',
   '@?firebase',
   'standard-navigation',
@@ -23,12 +23,16 @@ const projectFor = (platform) => ({
   roots: ['<rootDir>/test/screens'],
   setupFiles: ['react-native-gesture-handler/jestSetup', ...MOCKS],
   transform: {
+    [`/node_modules/(${COMPILED_BY_ESBUILD.join('|')}).*\\.m?[jt]sx?$`]: [
+      '<rootDir>/test/screens/libraryTransformer.js',
+      { platform },
+    ],
     '\\.m?[jt]sx?$': [
       'babel-jest',
       { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
     ],
   },
-  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+  transformIgnorePatterns: [`/node_modules/(?!${[...COMPILED_BY_BABEL, ...COMPILED_BY_ESBUILD].join('|')})`],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   resolver: 'react-native-worklets/jest/resolver.js',
 });

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { build } from 'esbuild';
 import type { EmulatorPlan } from '../emulators/emulators';
 import { ROOT } from '../common/folders';
 import type { Defer } from '../common/cleanUp';
@@ -54,9 +55,23 @@ export function exportProductionApp(folder: string): Promise<void> {
   return exportApp(folder, ['--platform', 'all', '--source-maps', ...bytecode]);
 }
 
+/** esbuild takes a second or two, where Metro's minifier takes a third of the build. */
+async function minifyQuickly(webFolder: string): Promise<void> {
+  const scripts = path.join(webFolder, '_expo', 'static', 'js', 'web');
+  await build({
+    entryPoints: ['*.js'],
+    absWorkingDir: scripts,
+    outdir: scripts,
+    allowOverwrite: true,
+    minify: true,
+    tsconfigRaw: {},
+    logLevel: 'error',
+  });
+}
+
 /**
- * Serves a production web build that talks to these emulators, and returns its address. A build for tests is not
- * minified, which saves build time, and the browser may cache it.
+ * Serves a production web build that talks to these emulators, and returns its address. A build for tests has a
+ * quicker minifier, and the browser may cache it.
  */
 export async function serveLocalWebBuild(
   { folder, projectId, ports }: EmulatorPlan,
@@ -68,6 +83,7 @@ export async function serveLocalWebBuild(
   defer(() => building.abort());
   const flags = ['--platform', 'web', ...(isForTests ? ['--no-minify'] : [])];
   await exportApp(web, flags, { env: localAppEnv(projectId), signal: building.signal });
+  if (isForTests) await minifyQuickly(web);
   const server = await serveFolder(web, { port: ports.app, isApp: true, isCacheable: isForTests });
   defer(() => server.close());
   return server.url;
