@@ -16,5 +16,12 @@ export function TapShield(): ReactElement | null {
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden', pointerEvents: 'box-none' },
-  shield: { position: 'absolute', width: size.target, height: size.target, margin: -size.target / 2 },
+  // Without `userSelect`, a double click in a browser selects the nearest word.
+  shield: {
+    position: 'absolute',
+    width: size.target,
+    height: size.target,
+    margin: -size.target / 2,
+    userSelect: 'none',
+  },
 });
