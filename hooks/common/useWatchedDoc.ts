@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { errorKindOf } from '@/lib/common/errors';
-import { fetchPublished } from '@/lib/learning/published';
+import { fetchIfVisible } from '@/lib/common/firebase/visibleDocs';
 import { watchDoc } from '@/lib/common/live';
 import { queryClient } from '@/lib/common/queries';
 import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
@@ -16,7 +16,7 @@ export function usePublishedDoc<Doc>(path: string | null): Loaded<Doc | null | u
       queryFn: path
         ? async () => {
             if (account) await confirmAccount(account);
-            return fetchPublished<Doc>(path);
+            return fetchIfVisible<Doc>(path);
           }
         : skipToken,
       staleTime: 0,

@@ -4,8 +4,7 @@ import { likeCountWith, type Like, type Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery, PAGE_SIZE } from '@/core/common/documents/queryShape';
-import { errorKindOf } from '../common/errors';
-import { fetchDoc } from '../common/firebase/firebase';
+import { fetchIfVisible } from '../common/firebase/visibleDocs';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
 export type PostPage = Page<Post<number>>;
@@ -19,11 +18,7 @@ const AUTHORS_PER_QUERY = 30;
 
 /** A page of one, or of none if the post is deleted or hidden from this reader. */
 export async function fetchOnePost(id: string): Promise<PostPage> {
-  const post =
-    ID_PATTERN.test(id) &&
-    (await fetchDoc<Post<number>>(communityPaths.post(id)).catch((error: unknown) => {
-      if (errorKindOf(error) !== 'denied') throw error;
-    }));
+  const post = ID_PATTERN.test(id) && (await fetchIfVisible<Post<number>>(communityPaths.post(id)));
   return { docs: post ? [post] : [], next: null };
 }
 

@@ -11,7 +11,7 @@ import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/po
 import type { Rebalance } from '@/core/portfolios/rebalance';
 import { placeholderRecord, recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { errorKindOf } from '../common/errors';
+import { fetchIfVisible } from '../common/firebase/visibleDocs';
 import { fetchDoc } from '../common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
@@ -19,14 +19,6 @@ import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 export type OwnPortfolio = (Portfolio<number> & { status: 'draft' }) | PortfolioRecord;
 
 const LOG_PAGE_SIZE = 10;
-
-/** Null if the rules deny it. They deny a private portfolio and a missing one alike. */
-function fetchIfVisible<Doc>(path: string): Promise<Doc | null> {
-  return fetchDoc<Doc>(path).catch((error: unknown) => {
-    if (errorKindOf(error) !== 'denied') throw error;
-    return null;
-  });
-}
 
 export async function fetchRecord(ref: PortfolioRef): Promise<PortfolioRecord | null> {
   const record = await fetchIfVisible<PortfolioRecord>(recordPath(ref));
