@@ -55,7 +55,7 @@ async function loadMarket({ server }: Emulators, feed: string): Promise<void> {
 }
 
 /** Saving as it goes means that even a crash of the machine costs at most five minutes of local data. */
-async function keepCurrent(emulators: Emulators, feed: string): Promise<void> {
+async function runJobsRegularly(emulators: Emulators, feed: string): Promise<void> {
   for await (const tick of setInterval(JOBS_EVERY_MS, 'The five-minute run failed, and will be tried again')) {
     await loadMarket(emulators, feed)
       .then(() => runPortfolioJobs(emulators.server))
@@ -65,7 +65,7 @@ async function keepCurrent(emulators: Emulators, feed: string): Promise<void> {
   }
 }
 
-function announce({ host, ports, folder }: Launch): void {
+function printAddresses({ host, ports, folder }: Launch): void {
   console.log(`\nRingwood is running at http://localhost:${ports.app}`);
   const addresses = host === LOOPBACK ? [] : Object.values(networkInterfaces()).flatMap((each) => each ?? []);
   for (const { address } of addresses.filter((each) => each.family === 'IPv4' && !each.internal)) {
@@ -95,7 +95,7 @@ runCommand(async () => {
 
     console.log('[3/3] Building the app…');
     await app.ready;
-    announce(launch);
-    await Promise.race([keepCurrent(emulators, launch.feed), emulators.ended, app.ended]);
+    printAddresses(launch);
+    await Promise.race([runJobsRegularly(emulators, launch.feed), emulators.ended, app.ended]);
   }, 0);
 });

@@ -32,14 +32,14 @@ async function seedCourses({ db, clock }: Server): Promise<void> {
 }
 
 async function seedComments({ db, auth, clock }: Server): Promise<void> {
-  for (const [place, [login, text]] of SAMPLE_COMMENTS.entries()) {
+  for (const [index, [login, text]] of SAMPLE_COMMENTS.entries()) {
     const comment: LiveComment<Timestamp> = {
-      id: `sample-${place}`,
+      id: `sample-${index}`,
       sessionId: ON_AIR_ID,
       userId: await uidOf(auth, login),
       authorName: login.displayName,
       text,
-      at: Timestamp.fromMillis(clock() - (SAMPLE_COMMENTS.length - place) * MINUTE_MS),
+      at: Timestamp.fromMillis(clock() - (SAMPLE_COMMENTS.length - index) * MINUTE_MS),
       status: 'visible',
       hiddenReason: null,
     };

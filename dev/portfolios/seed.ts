@@ -32,7 +32,7 @@ async function seedPortfolio(
   const naming = { id: sample.id, name: sample.name, ownerId: await uidOf(auth, sample.owner) };
   const mixes = sample.steps.map((step) => mixAt(step, funds));
   // Another feed may lack an old enough fund of some type.
-  const lacksFunds = sample.steps.some(([, percents], place) => Object.keys(percents).length > mixes[place].length);
+  const lacksFunds = sample.steps.some(([, percents], index) => Object.keys(percents).length > mixes[index].length);
   if (lacksFunds || (await readDoc(db, portfolioPath(naming)))) return;
 
   const random = randomFor(`portfolio ${sample.id}`);
@@ -41,9 +41,9 @@ async function seedPortfolio(
     const day = epochDay(dateOf(monthsAgo)) + Math.round(random.between(-12, 12));
     return Timestamp.fromMillis(shanghaiMidnightMs(day) + Math.round(random.between(9, 22) * HOUR_MS));
   };
-  const steps = sample.steps.map(([ago, , note], place): Step<Timestamp> => [
+  const steps = sample.steps.map(([ago, , note], index): Step<Timestamp> => [
     instantOf(ago),
-    targetOf(mixes[place]),
+    targetOf(mixes[index]),
     note,
   ]);
   const [[age]] = sample.steps;

@@ -34,7 +34,7 @@ const sync = record({
 const restart = record({ kind: constant('restart'), who });
 const skew = integer({ min: -YEAR_MS, max: YEAR_MS });
 
-function worldWith(skews) {
+function newSimulation(skews) {
   let trueMs = 2 * YEAR_MS;
   const cloud = memoryRemoteStore(() => trueMs);
   const edits = [];
@@ -85,7 +85,7 @@ const byId = (versions) => new Map(versions.map(({ item, deleted }) => [item.id,
 
 test('two devices converge and lose no trade, whatever the order of edits, restarts and disconnections', async () => {
   const converges = async (skews, steps) => {
-    const { cloud, devices, edits, act } = worldWith(skews);
+    const { cloud, devices, edits, act } = newSimulation(skews);
     for (const step of steps) await act[step.kind](step);
     for (const index of [0, 1, 0]) await devices[index].sync();
 

@@ -5,21 +5,21 @@ import { memoryStorage } from '../support/memoryStorage';
 
 const kilobyte = ['x'.repeat(998)];
 
-async function keptOf(cache, names) {
+async function cachedNames(cache, names) {
   const docs = await Promise.all(names.map((name) => cache.read(name)));
-  return names.filter((_, place) => docs[place]);
+  return names.filter((_, index) => docs[index]);
 }
 
 test('over its cap, browsed screens go first, oldest first, then the catalogue', async () => {
   const cache = openMarketCache(memoryStorage(), 4000);
   const names = ['calendar', 'catalogue', 'older', 'newer'];
   const ranks = [RANK.essential, RANK.catalogue, RANK.browsed, RANK.browsed];
-  for (const [place, name] of names.entries()) await cache.write(name, ranks[place], kilobyte);
+  for (const [index, name] of names.entries()) await cache.write(name, ranks[index], kilobyte);
 
   await cache.write('first price', RANK.essential, kilobyte);
-  expect(await keptOf(cache, names)).toEqual(['calendar', 'catalogue', 'newer']);
+  expect(await cachedNames(cache, names)).toEqual(['calendar', 'catalogue', 'newer']);
   await cache.write('more prices', RANK.essential, [...kilobyte, ...kilobyte]);
-  expect(await keptOf(cache, names)).toEqual(['calendar']);
+  expect(await cachedNames(cache, names)).toEqual(['calendar']);
 });
 
 test("browsing never pushes out the ledger's prices, though a fund's own screen wrote them", async () => {
@@ -27,7 +27,7 @@ test("browsing never pushes out the ledger's prices, though a fund's own screen 
   await cache.markEssential(['held']);
   await cache.write('held', RANK.browsed, kilobyte);
   await cache.write('browsed', RANK.browsed, kilobyte);
-  expect(await keptOf(cache, ['held', 'browsed'])).toEqual(['held']);
+  expect(await cachedNames(cache, ['held', 'browsed'])).toEqual(['held']);
 });
 
 test('the cap counts bytes, so Chinese text counts three times', async () => {
@@ -41,7 +41,7 @@ test('an entry that cannot fit evicts nothing', async () => {
   await cache.write('calendar', RANK.essential, kilobyte);
   await cache.write('browsed', RANK.browsed, kilobyte);
   await cache.write('catalogue', RANK.catalogue, [...kilobyte, ...kilobyte]);
-  expect(await keptOf(cache, ['calendar', 'browsed', 'catalogue'])).toEqual(['calendar', 'browsed']);
+  expect(await cachedNames(cache, ['calendar', 'browsed', 'catalogue'])).toEqual(['calendar', 'browsed']);
 });
 
 test('only the documents that changed are written again, unless the entry was found damaged', async () => {
@@ -74,7 +74,7 @@ test('on a full device it gives way to the ledger, and only as far as it must', 
   await cache.write('browsed', RANK.browsed, kilobyte);
 
   await cache.makingRoomFor(() => storage.set([['ledger', kilobyte[0]]]));
-  expect([storage.map.has('ledger'), await keptOf(cache, ['calendar', 'browsed'])]).toEqual([true, ['calendar']]);
+  expect([storage.map.has('ledger'), await cachedNames(cache, ['calendar', 'browsed'])]).toEqual([true, ['calendar']]);
   await expect(cache.makingRoomFor(() => storage.set([['huge', 'x'.repeat(9000)]]))).rejects.toThrow('full');
 });
 

@@ -6,7 +6,7 @@ import { memoryStorage } from '../support/memoryStorage';
 const receipt = (proof) => ({ store: 'apple', productId: 'course.one', proof });
 const refused = (reason) =>
   Object.assign(new FirebaseError('functions/failed-precondition', reason), { details: { reason } });
-const newCourier = (fields) => ({
+const newUploader = (fields) => ({
   uid: 'ann',
   storage: memoryStorage(),
   verify: vi.fn(async () => 'active'),
@@ -15,16 +15,16 @@ const newCourier = (fields) => ({
 });
 
 async function sentAtLaunch({ storage }, uid = 'ann') {
-  const courier = newCourier({ storage, uid });
-  await uploadPendingReceipts(courier);
-  return courier.verify.mock.calls.map(([{ proof }]) => proof);
+  const uploader = newUploader({ storage, uid });
+  await uploadPendingReceipts(uploader);
+  return uploader.verify.mock.calls.map(([{ proof }]) => proof);
 }
 
 test('a confirmed receipt is finished with the store, and forgotten', async () => {
-  const courier = newCourier();
-  expect(await uploadReceipt(courier, receipt('a'))).toBe('active');
-  expect(courier.finish).toHaveBeenCalledWith(receipt('a'));
-  expect(await sentAtLaunch(courier)).toEqual([]);
+  const uploader = newUploader();
+  expect(await uploadReceipt(uploader, receipt('a'))).toBe('active');
+  expect(uploader.finish).toHaveBeenCalledWith(receipt('a'));
+  expect(await sentAtLaunch(uploader)).toEqual([]);
 });
 
 test.each([
@@ -32,10 +32,10 @@ test.each([
   ['refused by a server that is set up wrongly', () => Promise.reject(refused('badReceipt'))],
   ['pending', async () => 'pending'],
 ])('receipts that are %s stay unfinished, and are sent again for their own user until confirmed', async (_, verify) => {
-  const courier = newCourier({ verify });
-  await Promise.allSettled(['a', 'b', 'a'].map((proof) => uploadReceipt(courier, receipt(proof))));
-  expect(courier.finish).not.toHaveBeenCalled();
-  expect([await sentAtLaunch(courier, 'bo'), await sentAtLaunch(courier), await sentAtLaunch(courier)]).toEqual([
+  const uploader = newUploader({ verify });
+  await Promise.allSettled(['a', 'b', 'a'].map((proof) => uploadReceipt(uploader, receipt(proof))));
+  expect(uploader.finish).not.toHaveBeenCalled();
+  expect([await sentAtLaunch(uploader, 'bo'), await sentAtLaunch(uploader), await sentAtLaunch(uploader)]).toEqual([
     [],
     ['b', 'a'],
     [],
@@ -43,16 +43,16 @@ test.each([
 });
 
 test("another account's receipt is dropped, and does not hold up the rest", async () => {
-  const courier = newCourier();
-  courier.verify.mockRejectedValueOnce(refused('anotherAccount'));
-  expect(await uploadPendingReceipts(courier, [receipt('a'), receipt('b')])).toHaveLength(1);
-  expect(courier.finish.mock.calls).toEqual([[receipt('b')]]);
-  expect(await sentAtLaunch(courier)).toEqual([]);
+  const uploader = newUploader();
+  uploader.verify.mockRejectedValueOnce(refused('anotherAccount'));
+  expect(await uploadPendingReceipts(uploader, [receipt('a'), receipt('b')])).toHaveLength(1);
+  expect(uploader.finish.mock.calls).toEqual([[receipt('b')]]);
+  expect(await sentAtLaunch(uploader)).toEqual([]);
 });
 
 test('a purchase goes through on a full device, and when the store cannot be told', async () => {
   const fail = () => Promise.reject(new Error('no'));
-  expect(await uploadReceipt(newCourier({ storage: { ...memoryStorage(), set: fail } }), receipt('a'))).toBe('active');
-  const untold = newCourier({ finish: fail });
+  expect(await uploadReceipt(newUploader({ storage: { ...memoryStorage(), set: fail } }), receipt('a'))).toBe('active');
+  const untold = newUploader({ finish: fail });
   expect([await uploadReceipt(untold, receipt('a')), await sentAtLaunch(untold)]).toEqual(['active', ['a']]);
 });

@@ -58,9 +58,9 @@ test('on a full device a post is still written and sent', async ({ phone }) => {
   await phone.page.goto(`/compose/${circle.id}`);
   await phone.page.evaluate(() => {
     for (const key of Object.keys(localStorage)) if (key.includes('/market/')) localStorage.removeItem(key);
-    for (let size = 2 ** 22, place = 0; size >= 1; place++) {
+    for (let size = 2 ** 22, index = 0; size >= 1; index++) {
       try {
-        localStorage[place] = 'x'.repeat(size);
+        localStorage[index] = 'x'.repeat(size);
       } catch {
         size /= 2;
       }
@@ -71,8 +71,8 @@ test('on a full device a post is still written and sent', async ({ phone }) => {
   await expect(phone.button('No room at all')).toBeVisible();
 });
 
-for (const [wrongness, days] of Object.entries({ fast: 365, slow: -365 })) {
-  test(`with a clock that is a year ${wrongness}, the market shows and a trade syncs once`, async ({ phone }) => {
+for (const [direction, days] of Object.entries({ fast: 365, slow: -365 })) {
+  test(`with a clock that is a year ${direction}, the market shows and a trade syncs once`, async ({ phone }) => {
     const login = await newLogin('Timeless');
     await phone.page.clock.install({ time: Date.now() + days * DAY_MS });
     await phone.signIn(login);

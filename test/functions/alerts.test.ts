@@ -25,15 +25,15 @@ const PEOPLE = {
   closed: { subscriptions: ABOUT_FUNDS, codes: ['000001'] },
 };
 
-async function settle(db, uid, { subscriptions, trades = [], codes = [] }) {
+async function seedUser(db, uid, { subscriptions, trades = [], codes = [] }) {
   await db.doc(paths.user(uid)).set(newUser(uid, uid));
   await db.doc(paths.watchlist(uid)).set({ codes });
   if (subscriptions) await db.doc(alertPaths.subscriptions(uid)).set(subscriptions);
-  for (const [place, item] of trades.entries()) {
+  for (const [index, item] of trades.entries()) {
     const edit = { item, deleted: false, editId: 'edit', editedAtMs: 0, overwritten: [] };
     await db
       .doc(`${collectionPaths.items(uid, 'trades')}/${item.id}`)
-      .set(toItemDoc(edit, { userId: uid, rev: place + 1 }, Timestamp.fromMillis));
+      .set(toItemDoc(edit, { userId: uid, rev: index + 1 }, Timestamp.fromMillis));
   }
 }
 
@@ -41,13 +41,13 @@ test("a day's news reaches, once, exactly those who asked and whom it concerns",
   const market = await importedMarket();
   const { db } = market;
   const send = () => sendAlerts({ db, clock: () => SMALL_FEED_NOW_MS });
-  const setMood = (reading) =>
+  const setFearGreed = (reading) =>
     db.doc(paths.fearGreed).set({ fearGreed: packCurve({ days: [19_787], values: [reading] }, 0) });
   const told = async () =>
     (await db.collectionGroup('inbox').get()).docs
       .map((notice) => `${notice.ref.parent.parent.id} ${notice.get('news.about')}`)
       .sort();
-  await Promise.all([setMood(50), ...Object.entries(PEOPLE).map((person) => settle(db, ...person))]);
+  await Promise.all([setFearGreed(50), ...Object.entries(PEOPLE).map((person) => seedUser(db, ...person))]);
   await send();
   expect(await told()).toEqual([]);
 
@@ -59,7 +59,7 @@ test("a day's news reaches, once, exactly those who asked and whom it concerns",
     'index_days.csv': `${smallFeed['index_days.csv']}000300,2024-03-05,4100,9,1.4\n`,
   });
   await market.run();
-  await setMood(12);
+  await setFearGreed(12);
   await send();
   const all = ['holder dividend', 'holder manager', 'timer fearGreed', 'timer index', 'watcher dividend'];
   expect(await told()).toEqual(all);

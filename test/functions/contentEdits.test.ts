@@ -15,7 +15,7 @@ const [session, course, lesson] = [
   saving('saveLesson', LESSON_FIELDS),
 ];
 
-function desk() {
+function newContentServer() {
   const { db } = serverOf(`demo-edits-${randomUUID().slice(0, 8)}`);
   return {
     db,
@@ -28,7 +28,7 @@ function desk() {
 }
 
 test('a session is drafted, published, started, ended and given its replay, and each step is logged', async () => {
-  const { edit, read, count } = desk();
+  const { edit, read, count } = newContentServer();
   await edit(session('s1', { isPublished: false }));
   expect(await edit({ action: 'startSession', id: 's1' })).toBe('notReady');
   await edit(session('s1'));
@@ -42,7 +42,7 @@ test('a session is drafted, published, started, ended and given its replay, and 
 });
 
 test('a recorded interview is a replay from the start, and goes with its comments when deleted', async () => {
-  const { edit, read, count, db } = desk();
+  const { edit, read, count, db } = newContentServer();
   await edit(session('s1', { kind: 'interview', streamUrl: '', replayUrl: 'https://video.example.com/r.mp4' }));
   expect(await read('liveSessions/s1')).toMatchObject({ state: 'ended' });
   await db.doc('liveSessions/s1/comments/c1').set(commentOf('ann', 0));
@@ -52,7 +52,7 @@ test('a recorded interview is a replay from the start, and goes with its comment
 });
 
 test("a save over another moderator's is refused until it is meant", async () => {
-  const { edit, read } = desk();
+  const { edit, read } = newContentServer();
   await edit(course('c', {}, 0));
   await edit(course('c', { title: 'Theirs' }, 1));
   expect(await edit(course('c', { title: 'Mine' }, 1))).toBe('changedMeanwhile');
@@ -62,7 +62,7 @@ test("a save over another moderator's is refused until it is meant", async () =>
 });
 
 test("a course's outline follows its published lessons in order, and holds nothing that is paid for", async () => {
-  const { edit, read, count } = desk();
+  const { edit, read, count } = newContentServer();
   const order = async () => (await read('courses/c')).lessons.map(({ id }) => id).join('');
   await edit(course('c'));
   for (const id of 'abxd') await edit(lesson(id, { isPublished: id !== 'x' }));
@@ -84,7 +84,7 @@ test("a course's outline follows its published lessons in order, and holds nothi
 });
 
 test('a product sells one course, and a course that was bought keeps it and cannot be deleted', async () => {
-  const { edit, read, db } = desk();
+  const { edit, read, db } = newContentServer();
   await edit(course('c'));
   expect(await edit(course('other'))).toBe('productTaken');
   await db.doc('storeTransactions/one').set({ sale: { productId: 'course.one' } });
@@ -95,7 +95,7 @@ test('a product sells one course, and a course that was bought keeps it and cann
 });
 
 test('a full course takes no new lesson, while its own can still be edited', async () => {
-  const { edit, db } = desk();
+  const { edit, db } = newContentServer();
   await edit(course('c'));
   const batch = db.batch();
   for (let place = 0; place < MAX_LESSONS; place++)

@@ -8,8 +8,6 @@ import { writeWithinQuota } from '@/lib/community/quota';
 import { CIRCLE, postDocs } from '../support/community';
 import { member, serverOf } from './support/clients';
 
-const PATIENCE = { timeout: 40_000, interval: 300 };
-
 async function author() {
   const [client, { db }] = [await member(), serverOf()];
   const circleId = randomUUID();
@@ -31,7 +29,7 @@ test('thirty posts at once, each tried twice, store exactly ten', { timeout: 180
   await Promise.allSettled(ids.map(post));
   const retries = await Promise.allSettled(ids.map(post));
 
-  expect(await storedIds()).toEqual(ids.filter((_, place) => retries[place].status === 'fulfilled').sort());
+  expect(await storedIds()).toEqual(ids.filter((_, index) => retries[index].status === 'fulfilled').sort());
   expect(retries.flatMap(({ reason }) => reason?.code ?? [])).toEqual(Array(20).fill('permission-denied'));
 });
 
@@ -40,11 +38,11 @@ test('a ban stops an old token at once, and reaches the claims', async () => {
   const claimedBan = async () => (await user.getIdTokenResult(true)).claims.bannedUntilMs;
   await moderator.call(MODERATE, { action: 'ban', userId: uid, length: 'day', reason: 'Spam' });
   await expect(post(randomUUID())).rejects.toMatchObject({ code: 'permission-denied' });
-  await expect.poll(claimedBan, PATIENCE).toBeGreaterThan(Date.now());
+  await expect.poll(claimedBan).toBeGreaterThan(Date.now());
 
   await moderator.call(MODERATE, { action: 'unban', userId: uid });
   expect(await post(randomUUID())).toBe(true);
-  await expect.poll(claimedBan, PATIENCE).toBe(0);
+  await expect.poll(claimedBan).toBe(0);
 });
 
 test("the operator's command makes and unmakes a moderator, and names an unknown address", async () => {

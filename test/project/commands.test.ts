@@ -94,9 +94,9 @@ describe('npm start says in one sentence', () => {
 
   test('that a port is taken', async () => {
     const ports = await freePorts();
-    const squatter = createServer().listen(ports.firestore, '127.0.0.1');
-    onTestFinished(() => void squatter.close());
-    await once(squatter, 'listening');
+    const otherServer = createServer().listen(ports.firestore, '127.0.0.1');
+    onTestFinished(() => void otherServer.close());
+    await once(otherServer, 'listening');
     expect(run('dev/start.ts', ['--port', String(ports.app)], withJava('21.0.1'))).toEqual(
       oneSentence(`Port ${ports.firestore} is taken`),
     );

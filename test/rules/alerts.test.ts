@@ -5,13 +5,13 @@ import { alertPaths, MAX_INDEX_LEVELS } from '@/core/user/alerts/subscriptions';
 import { rulesDatabase } from './support/database';
 
 const { as } = rulesDatabase('alerts');
-const wish = (subscriptions) => setDoc(doc(as('owner'), alertPaths.subscriptions('owner')), subscriptions);
-const levels = (count) => Array.from({ length: count }, (_, place) => `divYield:${99 - place}:H30269`);
+const subscribe = (subscriptions) => setDoc(doc(as('owner'), alertPaths.subscriptions('owner')), subscriptions);
+const levels = (count) => Array.from({ length: count }, (_, index) => `divYield:${99 - index}:H30269`);
 
 test('an owner asks for any of the alerts, and up to ten index levels', async () => {
-  await assertSucceeds(wish({ fearGreed: true }));
-  await assertSucceeds(wish({ indexLevels: [] }));
-  await assertSucceeds(wish({ managers: true, dividends: false, indexLevels: levels(MAX_INDEX_LEVELS) }));
+  await assertSucceeds(subscribe({ fearGreed: true }));
+  await assertSucceeds(subscribe({ indexLevels: [] }));
+  await assertSucceeds(subscribe({ managers: true, dividends: false, indexLevels: levels(MAX_INDEX_LEVELS) }));
 });
 
 test.each([
@@ -25,5 +25,5 @@ test.each([
     indexLevels: [level],
   })),
 ])('an owner cannot ask for %j', async (subscriptions) => {
-  await assertFails(wish(subscriptions));
+  await assertFails(subscribe(subscriptions));
 });

@@ -20,7 +20,7 @@ import { rulesDatabase } from './support/database';
 
 const { as, seedAll } = rulesDatabase('courses');
 const LESSON = 'courses/c/lessons/l';
-const lay = ({ course, lesson, state, productId = 'course.one' }) =>
+const seedCourse = ({ course, lesson, state, productId = 'course.one' }) =>
   seedAll({
     'courses/c': { ...COURSE_FIELDS, ...course },
     [LESSON]: { ...LESSON_FIELDS, ...lesson },
@@ -34,7 +34,7 @@ test.each([
   ['a refunded purchase', { state: 'refunded' }],
   ["another course's purchase", { state: 'active', productId: 'course.two' }],
 ])('with %s, a paid lesson cannot be had by get, list, group query or count', async (_, given) => {
-  await lay(given);
+  await seedCourse(given);
   for (const who of ['guest', 'owner']) {
     const [list, group] = [collection(as(who), 'courses/c/lessons'), collectionGroup(as(who), 'lessons')];
     const filters = [
@@ -52,26 +52,26 @@ test.each([
 });
 
 test('an active purchase opens the lesson to its buyer alone', async () => {
-  await lay({ state: 'active' });
+  await seedCourse({ state: 'active' });
   await assertSucceeds(read('owner'));
   await assertFails(read('other'));
 });
 
 test('a course taken out of the catalogue stays open to its buyer, and closes its free lessons to others', async () => {
-  await lay({ state: 'active', course: { isPublished: false }, lesson: { free: true } });
+  await seedCourse({ state: 'active', course: { isPublished: false }, lesson: { free: true } });
   await Promise.all([read('owner', 'courses/c'), read('owner')].map(assertSucceeds));
   await Promise.all([read('other', 'courses/c'), read('other')].map(assertFails));
 });
 
 test('a draft lesson is closed even to a buyer', async () => {
-  await lay({ state: 'active', lesson: { isPublished: false, free: true } });
+  await seedCourse({ state: 'active', lesson: { isPublished: false, free: true } });
   await assertFails(read('owner'));
   await assertSucceeds(read('moderator'));
 });
 
 test('progress holds up to 5,000 lesson ids, and nothing else', async () => {
   const save = (progress) => setDoc(doc(as('owner'), progressPath('owner')), progress);
-  const ids = (length) => Array.from({ length }, (_, place) => `lesson-${place}`);
+  const ids = (length) => Array.from({ length }, (_, index) => `lesson-${index}`);
   for (const doneIds of [[], ids(5000)]) await assertSucceeds(save({ doneIds }));
   for (const progress of [
     { doneIds: ids(5001) },

@@ -32,7 +32,7 @@ const draft = (ownerId) => draftOf({ id: 'mix', ownerId, name: 'Steady' }, reque
 const ref = (who, uid = who) => doc(as(who), paths.portfolios(uid), 'mix');
 const page = (who, size) => getDocs(query(collection(as(who), paths.portfolios('owner')), limit(size)));
 const evenTarget = (count) =>
-  Object.fromEntries(equalWeightsBp(count).map((weight, place) => [String(100_000 + place), weight]));
+  Object.fromEntries(equalWeightsBp(count).map((weight, index) => [String(100_000 + index), weight]));
 
 test('an owner saves a draft, saves it again, renames, lists and deletes it', async () => {
   await assertSucceeds(setDoc(ref('owner'), draft('owner')));

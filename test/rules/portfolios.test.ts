@@ -18,7 +18,7 @@ import { rulesDatabase, STRANGERS } from './support/database';
 const { as, seed, seedAll } = rulesDatabase('portfolios');
 
 const EARLIER = Timestamp.fromMillis(Date.now() - 86_400_000);
-const tenFunds = (first) => Object.fromEntries(equalWeightsBp(10).map((weight, place) => [first + place, weight]));
+const tenFunds = (first) => Object.fromEntries(equalWeightsBp(10).map((weight, index) => [first + index, weight]));
 
 async function given(targets, { isPublic = true, ownerId = 'owner', ...fields } = {}) {
   const steps = targets.map((after) => [EARLIER, after]);

@@ -7,7 +7,7 @@ import { minutesAgo, NOW, postingDatabase } from './support/posting';
 const { seed, commit, commitWithQuota } = postingDatabase('quotas');
 
 /** A ring that is full, whose next slot was used so long ago and the others just now. */
-async function fullRing(kind, oldestMinutes) {
+async function fillQuota(kind, oldestMinutes) {
   const times = { ...Array(10).fill(minutesAgo(0)), 3: minutesAgo(oldestMinutes) };
   await seed(quotaPath('owner', kind), { count: 13, lastPath: 'posts/last', times });
   return (changes) => ({
@@ -18,13 +18,13 @@ async function fullRing(kind, oldestMinutes) {
 test.each(Object.entries(WINDOW_MINUTES))(
   'an eleventh of the %s waits until the first is %i minutes old',
   async (kind, minutes) => {
-    await assertFails(commit((await fullRing(kind, minutes - 0.5))()));
-    await assertSucceeds(commit((await fullRing(kind, minutes + 0.1))()));
+    await assertFails(commit((await fillQuota(kind, minutes - 0.5))()));
+    await assertSucceeds(commit((await fillQuota(kind, minutes + 0.1))()));
   },
 );
 
 test('a full quota cannot be reset, skipped ahead or back-dated', async () => {
-  const step = await fullRing('posts', 61);
+  const step = await fillQuota('posts', 61);
   for (const changes of [
     () => ({ count: 1, times: { 0: NOW } }),
     () => ({ count: 23 }),

@@ -27,7 +27,7 @@ const EARLIER = Timestamp.fromMillis(Date.now() - 60_000);
 const page = (from, row, uid, more = 0) =>
   getDocs(query(from, ...row.where(uid).map((filter) => where(...filter)), limit((row.pageSize ?? PAGE_SIZE) + more)));
 
-const ACTS = {
+const OPERATIONS = {
   get: (db, row, uid) => getDoc(doc(db, row.path(uid))),
   list: (db, row, uid) => page(doc(db, row.path(uid)).parent, row, uid),
   listTooMany: (db, row, uid) => page(doc(db, row.path(uid)).parent, row, uid, 1),
@@ -42,24 +42,24 @@ const ACTS = {
   },
 };
 
-const isAllowed = (act) =>
-  act.then(
+const isAllowed = (operation) =>
+  operation.then(
     () => true,
     (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
   );
 
-async function allowedActs(row, who) {
+async function allowedOperations(row, who) {
   const uid = ['banned', 'deleted'].includes(who) ? who : 'owner';
-  const lay = (data) => seedAll({ ...row.given(uid, EARLIER), [row.path(uid)]: data });
-  const tries = async (act) => ((await isAllowed(ACTS[act](as(who), row, uid))) ? [act] : []);
+  const seedRow = (data) => seedAll({ ...row.given(uid, EARLIER), [row.path(uid)]: data });
+  const tries = async (operation) => ((await isAllowed(OPERATIONS[operation](as(who), row, uid))) ? [operation] : []);
 
-  await lay(row.doc(uid, EARLIER));
+  await seedRow(row.doc(uid, EARLIER));
   const allowed = await Promise.all(['get', 'list', 'listTooMany', 'group'].map(tries));
   allowed.push(await tries('update'));
-  if (allowed.flat().includes('update')) await lay(row.doc(uid, EARLIER));
+  if (allowed.flat().includes('update')) await seedRow(row.doc(uid, EARLIER));
   allowed.push(await tries('remove'));
   await seedAll(Object.fromEntries(Object.keys(row.beside(uid, EARLIER)).map((path) => [path, null])));
-  await lay(null);
+  await seedRow(null);
   return [...allowed, await tries('create')].flat();
 }
 
@@ -68,8 +68,8 @@ test.each(ROWS.map((row) => [`${row.path('{uid}')} ${row.when ?? ''}`, row]))(
   async (_, row) => {
     const [found, wanted] = [{}, {}];
     for (const who of EVERYONE) {
-      found[who] = await allowedActs(row, who);
-      wanted[who] = Object.keys(ACTS).filter((act) => row[act]?.includes(who));
+      found[who] = await allowedOperations(row, who);
+      wanted[who] = Object.keys(OPERATIONS).filter((operation) => row[operation]?.includes(who));
     }
     expect(found).toEqual(wanted);
   },
@@ -80,7 +80,7 @@ test('every collection that the rules or the indexes name has a row', () => {
     path
       .replace('/{path=**}', '')
       .split('/')
-      .filter((_, place) => place % 2 === 1),
+      .filter((_, index) => index % 2 === 1),
   );
   const named = [...matched, ...QUERY_SHAPES.map((shape) => shape.collection), ...Object.keys(UNINDEXED)];
   const covered = ROWS.map((row) => row.path('uid').split('/').at(-2));

@@ -7,7 +7,7 @@ import { rulesDatabase, STRANGERS } from './support/database';
 
 const { as } = rulesDatabase('watchlist');
 const list = (who, uid = who) => doc(as(who), paths.watchlist(uid));
-const codes = (count) => Array.from({ length: count }, (_, place) => String(100_000 + place));
+const codes = (count) => Array.from({ length: count }, (_, index) => String(100_000 + index));
 
 test('an owner adds to, empties, fills and reads their watchlist', async () => {
   await assertSucceeds(setDoc(list('owner'), { codes: arrayUnion('000001') }, { merge: true }));

@@ -25,11 +25,11 @@ export async function newGooglePlay() {
 
     const [, packageName, rest] = /^\/androidpublisher\/v3\/applications\/(.+?)\/purchases\/(.+)/.exec(pathname);
     if (rest === 'voidedpurchases') {
-      const place = Number(searchParams.get('token'));
-      const tokenPagination = place + 1 < play.voided.length ? { nextPageToken: String(place + 1) } : undefined;
+      const index = Number(searchParams.get('token'));
+      const tokenPagination = index + 1 < play.voided.length ? { nextPageToken: String(index + 1) } : undefined;
       return [
         200,
-        play.voided.length ? { voidedPurchases: [{ purchaseToken: play.voided[place] }], tokenPagination } : {},
+        play.voided.length ? { voidedPurchases: [{ purchaseToken: play.voided[index] }], tokenPagination } : {},
       ];
     }
     const [, productId, token, action] = /^products\/(.+)\/tokens\/([^:]+)(:acknowledge)?$/.exec(rest);

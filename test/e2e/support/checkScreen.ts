@@ -14,7 +14,7 @@ function layoutErrors() {
 }
 
 /** A phone refuses a string outside a Text, which a browser simply shows. */
-function strayStrings() {
+function stringsOutsideText() {
   const outsideText = document.querySelectorAll('#root :not([dir=auto], [dir=auto] *, svg *)');
   const children = [...outsideText].flatMap((node) => [...node.childNodes]);
   return children.filter((child) => child.nodeType === Node.TEXT_NODE).map((child) => child.data);
@@ -39,6 +39,7 @@ export async function checkScreen(page, name) {
   await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
   if (process.env.RINGWOOD_FULL_TESTS) expect.soft(await seriousAxeFindings(page), name).toEqual([]);
-  for (const findErrors of [layoutErrors, strayStrings]) expect.soft(await page.evaluate(findErrors), name).toEqual([]);
+  for (const findErrors of [layoutErrors, stringsOutsideText])
+    expect.soft(await page.evaluate(findErrors), name).toEqual([]);
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(/{{|undefined|NaN|^[a-z]\w+(\.\w+)+$/m);
 }
