@@ -7,11 +7,12 @@ import type { ScheduleFunction } from 'firebase-functions/scheduler';
 import { ENSURE_USER } from '@/core/user/user';
 import { alertFunctions } from './user/alerts/functions';
 import { communityFunctions } from './community/functions';
+import { deleteExpired } from './expiry';
 import { ensureUser } from './user/ensureUser';
 import type { Feed } from './market/feed/feed';
 import { describeFeedError } from './market/import/importLog';
 import { runJob } from './market/jobs/job';
-import type { JobName } from './market/jobs/plan';
+import { JOBS, type JobName } from './market/jobs/plan';
 import { learningFunctions } from './learning/functions';
 import type { Stores } from './learning/stores/verifier';
 import { portfolioFunctions } from './portfolios/functions';
@@ -27,26 +28,27 @@ export interface Surroundings {
   stores: Stores;
 }
 
-function scheduled(job: JobName, schedule: string, { app, feed, feedSecrets }: Surroundings): ScheduleFunction {
+function scheduled(job: JobName, { app, feed, feedSecrets }: Surroundings): ScheduleFunction {
   const run = async (): Promise<void> => {
     const result = await runJob(job, { db: getFirestore(app), feed: feed(), clock: Date.now });
     if (!result) return info(`The ${job} import is already running.`);
-    const { problems, ...totals } = result;
+    const { errors, ...totals } = result;
     // Failing the run is what lets the operator's alerts see it.
-    if (totals.counts.failed > 0) throw new Error(describeFeedError(problems[0]));
+    if (totals.counts.failed > 0) throw new Error(describeFeedError(errors[0]));
     return info(`The ${job} import ran.`, totals);
   };
-  return onShanghaiSchedule(schedule, run, { secrets: feedSecrets, memory: '2GiB' });
+  const { schedule, timeoutSeconds } = JOBS[job];
+  return onShanghaiSchedule(schedule, run, { secrets: feedSecrets, memory: '2GiB', timeoutSeconds });
 }
 
 export function createFunctions(surroundings: Surroundings): FunctionGroup {
   const server: Server = { db: getFirestore(surroundings.app), auth: getAuth(surroundings.app), clock: Date.now };
   return {
     [ENSURE_USER]: onCall(USUAL_OPTIONS, (request) => ensureUser(server.db, server.auth, request)),
-    // NAVs come out through the evening, and the stragglers by the next morning.
-    importNightly: scheduled('nightly', '0 0,7,19-23 * * *', surroundings),
-    importIntraday: scheduled('intraday', '*/5 9-15 * * 1-5', surroundings),
-    importNews: scheduled('news', '*/15 * * * *', surroundings),
+    importNightly: scheduled('nightly', surroundings),
+    importIntraday: scheduled('intraday', surroundings),
+    importNews: scheduled('news', surroundings),
+    deleteExpired: onShanghaiSchedule('10 3 * * *', () => deleteExpired(server)),
     community: communityFunctions(server),
     portfolios: portfolioFunctions(server),
     learning: learningFunctions(server, surroundings.stores),

@@ -9,10 +9,19 @@ const feedUrl = defineString('FEED_URL', {
 });
 const feedToken = defineSecret('FEED_TOKEN');
 
-export const { ensureUser, importNightly, importIntraday, importNews, community, portfolios, learning, alerts } =
-  createFunctions({
-    app: initializeApp(),
-    feed: () => httpFeed(feedUrl.value(), feedToken.value()),
-    feedSecrets: [feedToken.name],
-    stores: configuredStores(process.env),
-  });
+export const {
+  ensureUser,
+  importNightly,
+  importIntraday,
+  importNews,
+  deleteExpired,
+  community,
+  portfolios,
+  learning,
+  alerts,
+} = createFunctions({
+  app: initializeApp(),
+  feed: () => httpFeed(feedUrl.value(), feedToken.value()),
+  feedSecrets: [feedToken.name],
+  stores: configuredStores(process.env),
+});

@@ -5,6 +5,6 @@ export function sha256(content: string | Uint8Array): string {
 }
 
 /** Tells versions of one document apart. */
-export function versionOf(content: string): string {
+export function versionOf(content: string | Uint8Array): string {
   return sha256(content).slice(0, 16);
 }

@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { IsoDate } from '@/core/common/dates';
 import { unpackRows, type RowsDoc } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
-import type { Fund } from '@/core/funds/fund';
+import type { FundDoc } from '@/core/funds/fundDocs';
 import { unpackCalendar, type Calendar, type CalendarDoc } from '@/core/market/calendar';
 import type { FundMarket } from '@/core/market/dealing';
 import type { FearGreed } from '@/core/market/gauges/fearGreed';
@@ -26,7 +26,7 @@ export interface StoredMarket {
   marketDate: IsoDate | null;
   /** When NAVs were last imported. */
   navsAtMs: number;
-  fund: (code: string) => Promise<Fund | null>;
+  fund: (code: string) => Promise<FundDoc | null>;
   fundMarket: (code: string) => Promise<FundMarket | null>;
   fundGrowth: (code: string) => Promise<FundGrowth | null>;
   fearGreed: () => Promise<Curve | null>;
@@ -65,7 +65,7 @@ export async function openMarket(db: Firestore): Promise<StoredMarket> {
     marketDate: navStatus?.latestDate ?? null,
     navsAtMs: navStatus?.lastGoodAtMs ?? 0,
     fund: cached(
-      (code: string) => readDoc<Fund>(db, paths.fund(code)),
+      (code: string) => readDoc<FundDoc>(db, paths.fund(code)),
       (fund) => fund,
     ),
     fundMarket: cached(readSeries, (fund) => ({ calendar, fund })),

@@ -1,9 +1,17 @@
+function isMarketData(collection) {
+  return collection in [
+    'market', 'catalogue', 'funds', 'fundFigures', 'navHistory', 'navRecent', 'estimates', 'indices', 'managers',
+    'managerFigures', 'stockHolders', 'institutions', 'news'
+  ];
+}
+
 // Market data is read by name only, so that nobody can run up the bill by listing it.
 match /{collection}/{id} {
-  allow get: if collection in [
-    'market', 'catalogue', 'funds', 'navHistory', 'navRecent', 'estimates', 'indices', 'managers', 'stockHolders',
-    'institutions', 'news'
-  ];
+  allow get: if isMarketData(collection);
+
+  match /parts/{part} {
+    allow get: if isMarketData(collection);
+  }
 }
 
 match /news/{id} {

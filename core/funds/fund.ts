@@ -25,7 +25,8 @@ export interface FundProfile extends StatedTerms {
   code: string;
   name: string;
   type: FundType;
-  inception: IsoDate;
+  /** Null before it is launched. */
+  inception: IsoDate | null;
   sizeBn: number | null;
   company: string | null;
   initials: string | null;
@@ -58,7 +59,7 @@ export interface FundFigures {
   sharpe3y: number | null;
 }
 
-/** `funds/{code}` */
+/** Joined from `funds/{code}` and its row of the day's figures. */
 export interface Fund extends FundProfile, FundFigures, PeerRanking {
   managerIds: string[];
   /** Those who run it now. */

@@ -36,7 +36,3 @@ export function tradingDaysBetween(calendar: Calendar, from: EpochDay, to: Epoch
 export function isTradingDay(calendar: Calendar, day: EpochDay): boolean {
   return tradingDayOnOrBefore(calendar, day) === day;
 }
-
-export function withTradingDays(calendar: Calendar, days: readonly EpochDay[]): Calendar {
-  return [...new Set([...calendar, ...days])].sort((a, b) => a - b);
-}

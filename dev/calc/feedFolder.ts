@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { readTable } from '@/backend/market/feed/csv';
 import {
   filesOf,
   readListedFile,
@@ -11,15 +10,17 @@ import {
 } from '@/backend/market/feed/feed';
 import type { FeedTable } from '@/backend/market/feed/tables';
 import { describeFeedError, ImportLog } from '@/backend/market/import/importLog';
-import { upserted, type Sources } from '@/backend/market/import/sources';
+import { sourcesOf, type Sources } from '@/backend/market/sources/sources';
 import { shanghaiDate, type IsoDate } from '@/core/common/dates';
 import { SAMPLE_FEED, typedPath } from '../common/folders';
+import { importTable } from '../market/importInMemory';
 
 export interface FeedFolder {
   manifest: Manifest;
   today: IsoDate;
   report: ImportLog;
-  eachFile: (tables: readonly string[], take: (file: FeedFile) => void) => Promise<void>;
+  /** `narrow` sees each file as it is read, and so spares holding a whole market. */
+  readFiles: (tables: readonly FeedTable[], narrow?: (file: FeedFile) => FeedFile) => Promise<FeedFile[]>;
   sources: Sources;
 }
 
@@ -30,29 +31,25 @@ export async function withFeed<Result>(
 ): Promise<Result> {
   const folder = typedPath(typed ?? SAMPLE_FEED);
   const feed: Feed = { read: (file) => readFile(path.join(folder, file)) };
-  const refusing =
+  const cannotRead =
     (what: string) =>
     (cause: unknown): never => {
       throw new Error(`Cannot read ${what}`, { cause });
     };
-  const manifest = await readManifest(feed).catch(refusing(`the manifest in ${folder}`));
+  const manifest = await readManifest(feed).catch(cannotRead(`the manifest in ${folder}`));
   const [today, report] = [shanghaiDate(Date.now()), new ImportLog()];
 
-  const eachFile: FeedFolder['eachFile'] = async (tables, take) => {
-    for (const entry of filesOf(manifest, tables))
-      await readListedFile(feed, entry).then(take).catch(refusing(entry.path));
+  const readFiles: FeedFolder['readFiles'] = async (tables, narrow = (file) => file) => {
+    const files: FeedFile[] = [];
+    for (const entry of tables.flatMap(({ name }) => filesOf(manifest, name)))
+      files.push(narrow(await readListedFile(feed, entry).catch(cannotRead(entry.path))));
+    return files;
   };
-  async function sources<Row>(table: FeedTable<Row>): Promise<Row[]> {
-    const files: Row[][] = [];
-    await eachFile([table.name], (file) => {
-      const { rows, badRows } = readTable(file, table.schemaOn(today));
-      report.skip(badRows);
-      files.push(rows.map(({ row }) => row));
-    });
-    return upserted(table, files.flat());
-  }
+  const sources = sourcesOf(async function* (table) {
+    yield importTable(table, await readFiles([table]), today, report);
+  });
 
-  const result = await work({ manifest, today, report, eachFile, sources });
-  for (const problem of report.problems()) if (problem.outcome !== 'loaded') console.error(describeFeedError(problem));
+  const result = await work({ manifest, today, report, readFiles, sources });
+  for (const error of report.errors()) if (error.outcome !== 'loaded') console.error(describeFeedError(error));
   return result;
 }

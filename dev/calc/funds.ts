@@ -1,9 +1,8 @@
 import { tableOf, type FeedFile } from '@/backend/market/feed/feed';
-import { fundDocuments } from '@/backend/market/import/fundDocuments';
-import { FUND_TABLES, FundRows } from '@/backend/market/import/fundRows';
-import { withTradingDays } from '@/core/market/calendar';
+import { seriesDocsOf } from '@/backend/market/sources/fundSource';
 import type { FundMarket } from '@/core/market/dealing';
 import { unpackFundSeries } from '@/core/market/navSeries';
+import { FUND_TABLES, importFunds } from '../market/importInMemory';
 import { withFeed } from './feedFolder';
 
 /** Blanks the NAV lines of other funds, which keeps the line numbers and spares parsing a whole market. */
@@ -18,14 +17,13 @@ function withOnly(codes: readonly string[], file: FeedFile): FeedFile {
 
 /** Those of the funds that the feed has, as a phone would get them. */
 export function findFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {
-  return withFeed(feed, async ({ today, report, eachFile }) => {
-    const rows = new FundRows(today, report);
-    await eachFile(FUND_TABLES, (file) => rows.take(withOnly(codes, file)));
-    const calendar = withTradingDays([], rows.tradingDays);
-    return codes.flatMap((code) => {
-      const { published } = fundDocuments(code, undefined, rows, calendar, report);
-      return published ? { fund: unpackFundSeries(published.history, published.recent), calendar } : [];
-    });
+  return withFeed(feed, async ({ today, report, readFiles }) => {
+    const files = await readFiles(FUND_TABLES, (file) => withOnly(codes, file));
+    const { calendar, fundOf } = importFunds(files, today, report);
+    return codes
+      .flatMap((code) => fundOf(code) ?? [])
+      .map(seriesDocsOf)
+      .map(({ history, recent }) => ({ fund: unpackFundSeries(history, recent), calendar }));
   });
 }
 

@@ -1,27 +1,21 @@
 import { parseArgs } from 'node:util';
 import { catalogueDocs } from '@/backend/market/derive/catalogue';
-import { fundDocuments } from '@/backend/market/import/fundDocuments';
-import { FUND_TABLES, FundRows } from '@/backend/market/import/fundRows';
 import { latestDate } from '@/core/common/dates';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { unpackCatalogue } from '@/core/funds/catalogue/shards';
 import { searchFunds } from '@/core/funds/search/fundSearch';
-import { withTradingDays } from '@/core/market/calendar';
+import { FUND_TABLES, importFunds } from '../market/importInMemory';
 import { withFeed, type FeedFolder } from './feedFolder';
 import { TEXT } from './options';
 
 export const SEARCH_USAGE = 'search WORDS';
 
 /** Of a fund's figures, a search needs only the date of its last NAV, which tells whether it is silent. */
-async function catalogueOf({ today, report, eachFile }: FeedFolder): Promise<Catalogue> {
-  const rows = new FundRows(today, report);
-  await eachFile(FUND_TABLES, (file) => rows.take(file));
-  const calendar = withTradingDays([], rows.tradingDays);
-  const navDateOf = (code: string): string | null =>
-    rows.deliveries.has(code)
-      ? (fundDocuments(code, undefined, rows, calendar, report).published?.lastTradingDate ?? null)
-      : null;
-  const funds = [...rows.profiles.values()].map((profile) => ({ ...profile, navDate: navDateOf(profile.code) }));
+async function catalogueOf({ today, report, readFiles }: FeedFolder): Promise<Catalogue> {
+  const { calendar, codes, fundOf } = importFunds(await readFiles(FUND_TABLES), today, report);
+  const funds = codes
+    .flatMap((code) => fundOf(code) ?? [])
+    .map(({ profile, lastTradingDate }) => ({ ...profile, navDate: lastTradingDate }));
   const marketDate = latestDate(funds.map(({ navDate }) => navDate)) ?? today;
   const { docs } = await catalogueDocs(funds, { calendar, marketDate });
   return unpackCatalogue(docs.map(([, doc]) => doc));

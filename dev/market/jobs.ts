@@ -9,12 +9,12 @@ import { serveFolder } from '../common/serveFolder';
 
 const ERRORS_SHOWN = 5;
 
-function tellErrors({ problems, counts }: JobResult, say: (line: string) => void): void {
-  if (problems.length === 0) return;
+function tellErrors({ errors, counts }: JobResult, say: (line: string) => void): void {
+  if (errors.length === 0) return;
   say(
     `  ${counts.failed} files failed. Rows: ${counts.skipped} skipped, ${counts.held} held back, ${counts.loaded} loaded with a remark.`,
   );
-  for (const problem of problems.slice(0, ERRORS_SHOWN)) say(`    ${describeFeedError(problem)}`);
+  for (const error of errors.slice(0, ERRORS_SHOWN)) say(`    ${describeFeedError(error)}`);
 }
 
 /** Stands in for the scheduler: runs every job to its end on a feed folder, over HTTP as in production. */
@@ -30,8 +30,8 @@ export async function runAllJobs(db: Firestore, feedFolder: string, say: (line: 
           db,
           feed: httpFeed(server.url, 'local'),
           clock: Date.now,
-          onProgress: ({ set, filesDone, fileCount }) =>
-            say(`  ${set}: ${filesDone} of ${fileCount} changed files read`),
+          onProgress: ({ table, filesDone, fileCount }) =>
+            say(`  ${table}: ${filesDone} of ${fileCount} changed files read`),
         });
         if (result) tellErrors(result, say);
       } while (result?.filesLeft);

@@ -66,7 +66,7 @@ function profileRow(fund: SampleFund, { dates }: Timeline): Row {
     code,
     name: name.text,
     type,
-    inception: isBeforeLaunch ? dates[dates.length - 1] : dates[firstTurn],
+    inception: isBeforeLaunch ? '' : dates[firstTurn],
     sizeBn: isBeforeLaunch ? '' : sizeBn.toFixed(3),
     company,
     initials: fund.lacksInitials ? '' : name.initials,

@@ -2,7 +2,7 @@ import { fundCodeOfCircle, newFundCircle, type Circle, type Topics } from '@/cor
 import { communityPaths, ID_PATTERN } from '@/core/community/paths';
 import { communityQueries } from '@/core/community/queries';
 import { MINUTE_MS } from '@/core/common/dates';
-import type { Fund } from '@/core/funds/fund';
+import type { FundDoc } from '@/core/funds/fundDocs';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchDoc } from '../common/firebase/firebase';
@@ -29,7 +29,7 @@ export const popularCirclesResource = defineResource<Circle[], [Circle[]]>({
 
 async function fetchCircle(id: string): Promise<Circle | null> {
   const [stored, fundCode] = [await fetchDoc<Circle>(communityPaths.circle(id)), fundCodeOfCircle(id)];
-  const fund = stored || !fundCode ? null : await fetchDoc<Fund>(paths.fund(fundCode));
+  const fund = stored || !fundCode ? null : await fetchDoc<FundDoc>(paths.fund(fundCode));
   return fund ? newFundCircle(fund) : stored;
 }
 

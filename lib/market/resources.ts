@@ -4,6 +4,7 @@ import { unpackCalendar } from '@/core/market/calendar';
 import type { FundMarket } from '@/core/market/dealing';
 import { unpackEstimates, type EstimatesByCode } from '@/core/market/estimate';
 import type { Fund } from '@/core/funds/fund';
+import { fundOfDocs, type FundDoc, type FundFiguresRow } from '@/core/funds/fundDocs';
 import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
 import type { MarketStatus } from '@/core/market/status';
@@ -11,7 +12,7 @@ import { estimateShardOf, paths } from '@/core/common/documents/paths';
 import { fetchDoc } from '../common/firebase/firebase';
 import { queryClient } from '../common/queries';
 import { RANK } from './cache';
-import { oneDoc, PRICES_FRESH_MS } from './oneDoc';
+import { fetchRow, oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Fetched, type Resource } from './resource';
 
 export const statusResource = oneDoc(paths.status, RANK.essential, PRICES_FRESH_MS, (doc: MarketStatus) => doc);
@@ -24,7 +25,17 @@ export const benchmarkResource = oneDoc(
 );
 
 export function fundResource(code: string): Resource<Fund | null> {
-  return oneDoc(paths.fund(code), RANK.browsed, PRICES_FRESH_MS, (doc: Fund) => doc);
+  return defineResource<Fund | null, [FundDoc | null, (FundFiguresRow | null)?]>({
+    name: paths.fund(code),
+    rank: RANK.browsed,
+    freshMs: PRICES_FRESH_MS,
+    fetch: () =>
+      Promise.all([
+        fetchDoc<FundDoc>(paths.fund(code)),
+        fetchRow<FundFiguresRow>(paths.fundFigures(code), (row) => row.code === code),
+      ]),
+    decode: ([doc, figures]) => doc && fundOfDocs(doc, figures),
+  });
 }
 
 export function estimatesResource(shard: string): Resource<EstimatesByCode | null> {

@@ -61,6 +61,11 @@ test('a change of manager names who came and went, and one from before the user 
   ]);
 });
 
+test('a fund that goes silent has not changed manager', () => {
+  const fund = { code: '000001', name: 'Growth', managers: [{ id: 'an', name: 'An' }] };
+  expect(told([fund, { ...fund, managers: [], isSilent: true }, fund].map(managerCondition))).toEqual(['', '', '']);
+});
+
 test('a new dividend is told once, and neither a split nor a backfilled old one is', () => {
   const rows = [
     ['2023-01-03', 1],

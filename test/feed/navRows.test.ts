@@ -1,26 +1,36 @@
 import { array, assert, boolean, integer, property, record } from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fundDocuments } from '@/backend/market/import/fundDocuments';
-import { FundRows } from '@/backend/market/import/fundRows';
+import { readNavFile } from '@/backend/market/feed/navFile';
 import { ImportLog } from '@/backend/market/import/importLog';
 import { isoDate } from '@/core/common/dates';
-import { unpackFundSeries } from '@/core/market/navSeries';
-import { csv, NAV_HEADER, smallFeed } from '../support/feeds';
+import { currentNavs, EMPTY_SOURCE, withFileRows } from '@/core/market/feed/navSource';
+import { packSource, unpackSource } from '@/core/market/feed/packedSource';
+import { fileIdOf } from '@/core/market/feed/upsert';
+import { validateNavs } from '@/core/market/feed/validateNavs';
+import { csv, NAV_HEADER } from '../support/feeds';
 import { calendar, weekdays } from '../support/market';
 
 /** Imports each NAV file in a run of its own, and returns what the last run published and reported. */
 function afterRuns(...files) {
-  let stored;
+  const places = new Map();
+  let stored = EMPTY_SOURCE;
   let outcome;
-  for (const file of files) {
+  for (const file of files.map((each) => (typeof each === 'string' ? { path: 'nav.csv', text: each } : each))) {
+    const id = fileIdOf(file.path);
+    if (!places.has(id)) places.set(id, places.size);
+    const { rowsByFund, badRows } = readNavFile(file, '2024-12-31');
+    const source = withFileRows(stored, [...rowsByFund.values()], { places, justRead: new Set([id]) }, calendar);
+    const { series, stoppedBefore, findings } = validateNavs(currentNavs(source, null, calendar), 'equity', calendar);
     const report = new ImportLog();
-    const rows = new FundRows('2024-12-31', report);
-    rows.take({ path: 'funds.csv', text: smallFeed['funds.csv'] });
-    rows.take(typeof file === 'string' ? { path: 'nav.csv', text: file } : file);
-    const { source, published } = fundDocuments('000001', stored, rows, calendar, report);
-    const { series, stoppedBefore } = unpackFundSeries(published.history, published.recent);
-    stored = source;
-    outcome = { series, stoppedBefore, navs: series.navE4.map((nav) => nav / 1e4), problems: report.problems() };
+    report.skip(badRows);
+    findings.forEach((finding) => report.add(finding));
+    stored = unpackSource(packSource(source));
+    outcome = {
+      series,
+      stoppedBefore: stoppedBefore && isoDate(stoppedBefore),
+      navs: series.navE4.map((nav) => nav / 1e4),
+      errors: report.errors(),
+    };
   }
   return outcome;
 }
@@ -59,11 +69,9 @@ describe('a NAV file', () => {
     ['1,2024-03-06,1.2,,,', 'fundCode "1" is not six digits'],
     ['000001,2024-03-06,1.2', 'it has 3 cells, and the header 6'],
   ])('skips and reports the row %s, and loads the rest', (row, reason) => {
-    const { navs, problems } = afterRuns(`${march('04,1.1', '05,1.2')}${row}\n`);
+    const { navs, errors } = afterRuns(`${march('04,1.1', '05,1.2')}${row}\n`);
     expect(navs).toEqual([1.1, 1.2]);
-    expect(problems).toEqual([
-      { file: 'nav.csv', line: 4, outcome: 'skipped', reason: expect.stringContaining(reason) },
-    ]);
+    expect(errors).toEqual([{ file: 'nav.csv', line: 4, outcome: 'skipped', reason: expect.stringContaining(reason) }]);
   });
 
   test('keeps its dividends when the header is in another case or spacing', () => {
@@ -73,11 +81,11 @@ describe('a NAV file', () => {
 
   test('counts the lines of a quoted cell when it reports a later row', () => {
     const text = csv('fundCode,date,nav,note', '000001,2024-03-04,1,"two', 'lines"', '000001,2024-03-05,x,');
-    expect(afterRuns(text).problems).toMatchObject([{ line: 4 }]);
+    expect(afterRuns(text).errors).toMatchObject([{ line: 4 }]);
   });
 
   test.each([
-    ['March NAVs\nfundCode,date,nav', 'its first line is not a header with fundCode, nav, date'],
+    ['March NAVs\nfundCode,date,nav', 'its first line is not a header with fundCode, date, nav'],
     ['fundCode,date,nav,nav\n', 'has nav twice'],
     ['fundCode,date,nav\n000001,"2024-03-04,1\n000001,2024-03-05,1', 'line 2 has a quotation mark'],
     ['', 'not a header'],
@@ -103,6 +111,19 @@ describe('a bad row that carried a dividend or a split', () => {
     expect(afterRuns(undated, undated.replace('xx', '05'))).toMatchObject({ navs: [2, 1, 1], stoppedBefore: null });
   });
 
+  test('is not corrected by a row that says nothing of dividends, and each held row says why', () => {
+    expect(afterRuns(broken, inFile('again', csv('fundCode,date,nav', '000001,2024-03-05,1')))).toMatchObject({
+      navs: [1.1],
+      errors: [{ outcome: 'held', reason: expect.stringContaining('stops before 2024-03-05') }],
+    });
+  });
+
+  test('stops nothing once it is withdrawn', () => {
+    expect(afterRuns(broken, inFile('fix', csv('fundCode,date,withdrawn', '000001,2024-03-05,1'))).navs).toEqual([
+      1.1, 1,
+    ]);
+  });
+
   test('stops nothing when its dividend is 0 and its split 1', () => {
     expect(afterRuns(march('04,1.1', '05,oops,0,1', '06,1'))).toMatchObject({ navs: [1.1, 1], stoppedBefore: null });
   });
@@ -112,7 +133,7 @@ describe('a daily return beyond ±50%', () => {
   test('is held back and reported while it is the last row', () => {
     expect(afterRuns(march('04,1.233', '05,12.34'))).toMatchObject({
       navs: [1.233],
-      problems: [{ line: 3, outcome: 'held' }],
+      errors: [{ line: 3, outcome: 'held' }],
     });
   });
 
@@ -125,11 +146,11 @@ describe('a daily return beyond ±50%', () => {
   });
 
   test('loads at once, and stays, when the published return confirms it', () => {
-    expect(afterRuns(march('04,1', '05,2,,,100'), march('01,1'))).toMatchObject({ navs: [1, 1, 2], problems: [] });
+    expect(afterRuns(march('04,1', '05,2,,,100'), march('01,1'))).toMatchObject({ navs: [1, 1, 2], errors: [] });
   });
 
   test('is no jump when a split explains it', () => {
-    expect(afterRuns(march('04,3', '05,1,,3'))).toMatchObject({ navs: [3, 1], problems: [] });
+    expect(afterRuns(march('04,3', '05,1,,3'))).toMatchObject({ navs: [3, 1], errors: [] });
   });
 
   test('stops the series when the bad row also carried a dividend', () => {
@@ -142,15 +163,15 @@ describe('a daily return beyond ±50%', () => {
 
 describe('a published daily return', () => {
   test('may differ from ours by 0.05 points, and is reported beyond that while the row loads', () => {
-    expect(afterRuns(march('04,1', '05,1.01,,,1.05')).problems).toEqual([]);
+    expect(afterRuns(march('04,1', '05,1.01,,,1.05')).errors).toEqual([]);
     expect(afterRuns(march('04,1', '05,1.01,,,1.06'))).toMatchObject({
       navs: [1, 1.01],
-      problems: [{ line: 3, outcome: 'loaded' }],
+      errors: [{ line: 3, outcome: 'loaded' }],
     });
   });
 
   test('may be measured from Friday, past a NAV dated Sunday', () => {
-    expect(afterRuns(march('01,1', '03,1.02', '04,1.03,,,3')).problems).toEqual([]);
+    expect(afterRuns(march('01,1', '03,1.02', '04,1.03,,,3')).errors).toEqual([]);
   });
 });
 
@@ -163,8 +184,8 @@ describe('a file with accNav and no dividend column', () => {
   });
 
   test('reports a fall as an undeclared split, and takes the swings that follow for no dividends', () => {
-    const { series, problems } = afterRuns(accumulated('04,0.8,0.8', '05,1,0.8', '06,0.9,0.72', '07,1,0.8'));
-    expect([series.events, problems]).toMatchObject([[], [{ line: 3, reason: expect.stringContaining('split') }]]);
+    const { series, errors } = afterRuns(accumulated('04,0.8,0.8', '05,1,0.8', '06,0.9,0.72', '07,1,0.8'));
+    expect([series.events, errors]).toMatchObject([[], [{ line: 3, reason: expect.stringContaining('split') }]]);
   });
 
   test('does not take a NAV typed ten times too low for a dividend', () => {

@@ -1,11 +1,9 @@
 import { expect, test } from 'vitest';
 import { tableOf } from '@/backend/market/feed/feed';
-import { fundDocuments } from '@/backend/market/import/fundDocuments';
-import { FUND_TABLES, FundRows } from '@/backend/market/import/fundRows';
 import { ImportLog } from '@/backend/market/import/importLog';
 import { isoDate } from '@/core/common/dates';
 import { FUND_TYPES, isFundCode } from '@/core/funds/fund';
-import { unpackFundSeries } from '@/core/market/navSeries';
+import { importFunds } from '@/dev/market/importInMemory';
 import { MAX_SAMPLE_FUNDS, sampleFiles } from '@/dev/sample/feed';
 import { sampleFund } from '@/dev/sample/funds';
 
@@ -21,15 +19,11 @@ test('the sample fills every table of the feed', () => {
 
 test('it imports without a remark, ten years long, with all six types and every awkward kind of fund', () => {
   const report = new ImportLog();
-  const rows = new FundRows('2026-06-10', report);
-  for (const file of files.filter((each) => FUND_TABLES.includes(tableOf(each)))) rows.take(file);
-  const funds = [...rows.profiles.keys()].map((code) => {
-    const { history, recent } = fundDocuments(code, undefined, rows, rows.tradingDays, report).published;
-    return { type: recent.type, ...unpackFundSeries(history, recent).series };
-  });
+  const { codes, fundOf } = importFunds(files, '2026-06-10', report);
+  const funds = codes.map(fundOf).map(({ profile, series }) => ({ type: profile.type, ...series }));
   const events = funds.flatMap((fund) => fund.events);
 
-  expect(report.problems()).toEqual([]);
+  expect(report.errors()).toEqual([]);
   expect(new Set(funds.map((fund) => fund.type))).toEqual(new Set(FUND_TYPES));
   expect(isoDate(funds[0].days[0]) <= '2016-06-10').toBe(true);
   expect(funds.map((fund) => isoDate(fund.days.at(-1)))).toEqual(

@@ -15,8 +15,8 @@ const tuesdayClose = { 'index_days/2024-03-05.csv': csv('indexCode,date,close,pe
 const spreadsIn = async ({ read }) => unpackCurve((await read(paths.stockBond)).spread).values;
 
 test('a fund embeds its managers and its latest report, and two managers of one name stay two', async () => {
-  const { read, rowsOf } = await importedMarket();
-  expect(await read(paths.fund('000001'))).toMatchObject({
+  const { fundOf, rowsOf } = await importedMarket();
+  expect(await fundOf('000001')).toMatchObject({
     managerIds: ['m1'],
     managers: [{ name: '王磊', from: '2024-01-02' }],
     topHoldings: [{ stockCode: '600002', reportDate: '2023-12-31' }, { stockCode: 'BRK/B' }],
@@ -73,7 +73,7 @@ test('a feed with only the three required tables imports cleanly', async () => {
     folder,
     Object.fromEntries(Object.entries(smallFeed).filter(([file]) => /^(calendar|funds|nav)/.test(file))),
   );
-  for (const job of ['nightly', 'intraday', 'news']) expect((await run(job)).problems).toEqual([]);
+  for (const job of ['nightly', 'intraday', 'news']) expect((await run(job)).errors).toEqual([]);
   expect([await rowsOf(paths.managers), await read(paths.stockBond)]).toEqual([[], undefined]);
 });
 
@@ -118,7 +118,7 @@ test.each([
     return request.url.includes('2024-03-05') ? misbehave(response, bytes) : response.end(bytes);
   }, 3000);
 
-  expect((await market.run('nightly', { feed })).problems).toMatchObject([
+  expect((await market.run('nightly', { feed })).errors).toMatchObject([
     { outcome: 'failed', reason: expect.stringContaining(reason) },
   ]);
   expect([await spreadsIn(market), (await market.read(paths.status)).sets]).toMatchObject([

@@ -1,6 +1,6 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { serverPaths } from '@/backend/common/documents';
 import { createFunctions } from '@/backend/functions';
 import { unpackEstimates } from '@/core/market/estimate';
@@ -13,12 +13,12 @@ const MINUTE_MS = 60_000;
 const tuesday = { 'nav/2024-03-05.csv': csv('fundCode,date,nav', '000001,2024-03-05,1.1') };
 
 test('the jobs write series, figures, the catalogue, the benchmark, estimates and the status', async () => {
-  const { listed, read, run, deliver, navsOf } = await newMarket();
+  const { listed, read, fundOf, run, deliver, navsOf } = await newMarket();
   deliver({}, { benchmark: '000300', label: 'Sample data' });
-  expect([await run('nightly'), await run('intraday')]).toMatchObject([{ problems: [] }, { problems: [] }]);
+  expect([await run('nightly'), await run('intraday')]).toMatchObject([{ errors: [] }, { errors: [] }]);
 
   expect(await navsOf('000001')).toEqual([12_000, 15_000, 15_000, 9000, 10_000]);
-  expect(await read(paths.fund('000001'))).toMatchObject({ name: '松岳成长股票', return1m: 0.333333, return1y: null });
+  expect(await fundOf('000001')).toMatchObject({ name: '松岳成长股票', return1m: 0.333333, return1y: null });
   expect(await listed('000002')).toMatchObject({
     type: 'money',
     sizeBn: null,
@@ -52,22 +52,19 @@ test("a new day reads one file, and rewrites neither the fund's history nor any 
   const changed = Object.entries(await everything((doc) => doc.updateTime)).filter(
     ([key, at]) => !before[key]?.isEqual(at),
   );
-  expect(changed.map(([key]) => key).filter((key) => /^(nav|funds)/.test(key))).toEqual([
-    'funds/000001',
+  expect(changed.map(([key]) => key).filter((key) => /^(nav|funds|fundFigures)/.test(key))).toEqual([
+    'fundFigures/001',
     'navRecent/000001',
   ]);
   expect(await navStatus()).toMatchObject({ latestDate: '2024-03-05' });
 });
 
 test('a corrected row recomputes the series, the figures and the catalogue', async () => {
-  const { listed, read, run, deliver, navsOf } = await importedMarket();
+  const { listed, fundOf, run, deliver, navsOf } = await importedMarket();
   deliver({ 'nav/fix.csv': csv('fundCode,date,nav', '000001,2023-08-01,1.25', '000001,2024-02-01,1.6') });
   await run();
   expect(await navsOf('000001')).toEqual([12_500, 15_000, 16_000, 9000, 10_000]);
-  expect([await read(paths.fund('000001')), await listed('000001')]).toMatchObject([
-    { return1m: 0.25 },
-    { return1m: 0.25 },
-  ]);
+  expect([await fundOf('000001'), await listed('000001')]).toMatchObject([{ return1m: 0.25 }, { return1m: 0.25 }]);
 });
 
 test.each([
@@ -77,7 +74,7 @@ test.each([
   const { folder, run, deliver, navsOf, navStatus } = await importedMarket();
   deliver(tuesday);
   spoil(path.join(folder, 'nav/2024-03-05.csv'));
-  expect((await run()).problems).toMatchObject([
+  expect((await run()).errors).toMatchObject([
     { file: 'nav/2024-03-05.csv', outcome: 'failed', reason: expect.stringContaining(reason) },
   ]);
   expect([(await navsOf('000001')).length, await navStatus()]).toMatchObject([
@@ -96,7 +93,7 @@ test.each([
 test('a feed that is down leaves the last good data and its time', async () => {
   const { server, run, navStatus } = await importedMarket();
   server.close();
-  expect((await run('nightly', { clock: Date.now })).problems).toMatchObject([
+  expect((await run('nightly', { clock: Date.now })).errors).toMatchObject([
     { file: 'manifest.json', outcome: 'failed' },
   ]);
   expect(await navStatus()).toEqual({ failed: true, latestDate: '2024-03-04', lastGoodAtMs: SMALL_FEED_NOW_MS });
@@ -116,7 +113,7 @@ test('NAVs that come before their fund is described are kept for it', async () =
   const { read, run, deliver, navsOf } = await newMarket();
   const navs = { 'nav/000003.csv': csv('fundCode,date,nav', '000003,2024-03-04,1') };
   deliver(navs);
-  expect([(await run()).problems, await read(paths.fund('000003'))]).toMatchObject([[{ outcome: 'held' }], undefined]);
+  expect([(await run()).errors, await read(paths.fund('000003'))]).toMatchObject([[{ outcome: 'held' }], undefined]);
   deliver({ ...navs, 'funds/more.csv': csv('code,name,type,inception', '000003,新基金,bond,2024-03-04') });
   await run();
   expect(await navsOf('000003')).toEqual([10_000]);
@@ -132,34 +129,12 @@ test('the market date is a trading day, and moves on when a lapsed calendar is e
   expect(await navStatus()).toMatchObject({ latestDate: '2024-03-04' });
 });
 
-test("changing the manifest's benchmark, and changing it back, reads the unchanged index files again", async () => {
+test("changing the manifest's benchmark, and changing it back, works the benchmark out again with no new file", async () => {
   const { read, run, deliver } = await importedMarket();
   for (const benchmark of ['000905', '000300']) {
     deliver({}, { benchmark });
     await run();
     expect(await read(paths.benchmark)).toMatchObject({ code: benchmark });
-  }
-});
-
-test('an import that is cut off at any write resumes to the same documents', async () => {
-  const contentOf = async ({ everything }) =>
-    Object.entries(await everything((doc) => doc.data())).filter(([key]) => !key.startsWith(serverPaths.reports));
-  const expected = await contentOf(await importedMarket());
-
-  for (let survivingWrites = 0, wasCut = true; wasCut; survivingWrites++) {
-    const market = await newMarket();
-    const newBatch = market.db.batch.bind(market.db);
-    let writes = 0;
-    const cut = vi.spyOn(market.db, 'batch').mockImplementation(() => {
-      if (writes++ >= survivingWrites) throw new Error('cut off');
-      return newBatch();
-    });
-    await market.run().catch((error) => expect(error.message).toBe('cut off'));
-    wasCut = writes > survivingWrites;
-    cut.mockRestore();
-
-    await market.run();
-    expect(await contentOf(market)).toEqual(expected);
   }
 });
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { packSource, unpackSource } from '@/core/market/feed/navSource';
+import { packSource, unpackSource } from '@/core/market/feed/packedSource';
 import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { packChunk, unpackChunk } from '@/core/ledger/sync/stored';
 import { packCalendar, unpackCalendar } from '@/core/market/calendar';
@@ -43,7 +43,10 @@ const sourceRows = daily({
   dividendE8: fc.option(scaled),
   splitE9: scaled,
   incomePer10kE4: fc.option(fc.integer()),
-  publishedReturn: fc.constantFrom(null, 0.6, -0.75),
+  publishedReturnBp: figure,
+  file: fc.option(text),
+  state: fc.constantFrom('good', 'withdrawn'),
+  columnBits: fc.nat(31),
   origin: fc.constant(null),
 });
 
@@ -64,7 +67,10 @@ test.each(
         return unpackFundSeries({ packed: history }, { packed: recent }).series;
       },
     ],
-    "a fund's source": [sourceRows.map((rows) => ({ rows, stops: [] })), (source) => unpackSource(packSource(source))],
+    "a fund's source": [
+      sourceRows.map((rows) => ({ rows, undatedEvents: [] })),
+      (source) => unpackSource(packSource(source)),
+    ],
     'a shard of estimates': [
       fc.dictionary(code, fc.record({ date: text, navE4: scaled, atMs: scaled, changePct: fc.option(fc.integer()) })),
       (estimates) => unpackEstimates(packEstimates(estimates)),

@@ -86,7 +86,7 @@ test('every line of a damaged feed table is loaded or reported, unless the file 
     };
     let table;
     try {
-      table = readTable(file, holdingsTable.schemaOn(TODAY));
+      table = readTable(file, holdingsTable, TODAY);
     } catch (error) {
       return void expect(error.message).toMatch(/^line \d+ has a quotation mark/);
     }
@@ -97,7 +97,7 @@ test('every line of a damaged feed table is loaded or reported, unless the file 
 
 test.each(['"600,519"', '600.519', '600519.0', '6.01E+05'])('the stock code %s is refused by name', (code) => {
   const text = `fundCode,reportDate,stockCode,stockName,weightPct\n000001,2024-03-31,${code},茅台,9.5\n000001,2024-03-31,BRK.B,Berkshire,1`;
-  expect(readTable({ path: 'holdings.csv', text }, holdingsTable.schemaOn(TODAY))).toMatchObject({
+  expect(readTable({ path: 'holdings.csv', text }, holdingsTable, TODAY)).toMatchObject({
     rows: [{ row: { stockCode: 'BRK.B' } }],
     badRows: [{ reason: expect.stringContaining('formatted as a number') }],
   });

@@ -1,15 +1,34 @@
 import type { DataSet } from '@/core/market/status';
-import type { ImportContext, Written } from '../import/importer';
-import type { Sources } from '../import/sources';
+import { whenChanged } from '../../common/whenChanged';
+import type { FeedTable } from '../feed/tables';
+import type { ImportContext } from '../import/importer';
+import { revisionsOf } from '../sources/changes';
+import { storedSources, type Sources } from '../sources/sources';
+import { markImported } from '../status';
+import { openPublisher, type Publisher } from './publisher';
 
-export interface Derived extends Written {
-  /** Every document of the set. One that an earlier run wrote and this one does not is deleted. */
-  docs: [path: string, doc: object][];
+export interface DerivationContext extends ImportContext {
+  sources: Sources;
+  publisher: Publisher;
 }
 
-/** Works out one data set from others. Nothing is written until all of it is known, so a failure changes nothing. */
+/** Works out a data set's public documents from the feed's tables. It runs whenever any of them has changed. */
 export interface Derivation {
   set: DataSet;
-  inputs: readonly DataSet[];
-  derive(sources: Sources, context: ImportContext): Promise<Derived>;
+  /** What its records are stored under, if not its set's name. */
+  name?: string;
+  tables: readonly FeedTable[];
+  /** Whatever else its result depends on. */
+  otherInputs?(context: ImportContext): unknown;
+  derive(context: DerivationContext): Promise<void>;
+}
+
+export async function runDerivation(derivation: Derivation, context: ImportContext): Promise<void> {
+  const [{ db }, { set, name = set }] = [context, derivation];
+  const revisions = await revisionsOf(db, derivation.tables);
+  if (revisions.every((revision) => revision === null)) return;
+  await whenChanged(db, name, [revisions, await derivation.otherInputs?.(context)], async () => {
+    await derivation.derive({ ...context, sources: storedSources(db), publisher: await openPublisher(db, name) });
+    await markImported(set, context);
+  });
 }

@@ -13,9 +13,11 @@ export const fundCode = z.string().refine(isFundCode, 'is not six digits');
 
 export const date = z.iso.date('is not a date in the form YYYY-MM-DD');
 
+export const IN_THE_FUTURE = 'is in the future';
+
 /** One row dated 2052 for 2025 would otherwise become the market date. */
 export function dateUpTo(today: IsoDate): Cell<IsoDate> {
-  return date.refine((text) => text <= today, 'is in the future');
+  return date.refine((text) => text <= today, IN_THE_FUTURE);
 }
 
 export function oneLine(maxLetters: number): Cell<string> {
@@ -64,14 +66,16 @@ export const securityCode = id.refine(
 
 export const name = oneLine(100);
 
+export const withdrawn = z.enum(['0', '1'], 'is not 0 or 1').optional();
+
 export function orNull<Value>(cell: Cell<Value>): z.ZodType<Value | null, string | undefined> {
   return cell.optional().transform((value) => value ?? null);
 }
 
-/** A clock a little ahead is no fault, but a later day would stay "latest" until it came. */
+/** A clock a little ahead is no error, but a later day would stay "latest" until it came. */
 export function instantUpTo(today: IsoDate): Cell<number> {
   return z.iso
     .datetime({ offset: true, error: 'is not an ISO 8601 time with an offset' })
     .transform(Date.parse)
-    .refine((atMs) => shanghaiDate(atMs - HOUR_MS) <= today, 'is in the future');
+    .refine((atMs) => shanghaiDate(atMs - HOUR_MS) <= today, IN_THE_FUTURE);
 }

@@ -1,58 +1,103 @@
 import Papa from 'papaparse';
 import type { z } from 'zod';
+import type { IsoDate } from '@/core/common/dates';
 import type { Origin } from '@/core/market/feed/navRow';
+import { withdrawn } from './cells';
 import type { FeedFile } from './feed';
-
-export type Cells = Partial<Record<string, string>>;
-
-type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
+import type { FeedTable } from './tables';
 
 export interface BadRow extends Origin {
   reason: string;
-  cells: Cells;
+  cells: Partial<Record<string, string>>;
 }
 
-export interface Table<Row> {
+/** A row has only the columns that its file has. One that is withdrawn has only its key. */
+export type StatedRow<Row> = Partial<Row> & { withdrawn?: true };
+
+export interface ParsedTable<Row> {
   columns: string[];
-  rows: { row: Row; line: number }[];
+  rows: { row: StatedRow<Row>; line: number }[];
   badRows: BadRow[];
 }
 
-const QUOTED_CELL_LENGTH = 40;
+interface Column {
+  name: string;
+  /** In the header, or -1 for a required column that a file of withdrawals leaves out. */
+  place: number;
+  parse: (text: string) => z.ZodSafeParseResult<unknown>;
+}
+
+const WITHDRAWN = 'withdrawn';
+const MAX_QUOTED_LETTERS = 40;
 
 /** Were "Dividend" or "acc_nav" taken for unknown columns and ignored, every return would be wrong without a word. */
 function plainName(heading: string): string {
   return heading.toLowerCase().replace(/[^a-z\d]/g, '');
 }
 
-/** The schema's columns that the header has, and where. */
-function columnsIn(header: readonly string[], schema: RowSchema): { name: string; place: number }[] {
-  const headings = header.map(plainName);
-  const columns = Object.keys(schema.shape).map((name) => ({ name, place: headings.indexOf(plainName(name)) }));
-  const missing = columns.filter(({ name, place }) => place < 0 && !schema.shape[name].safeParse(undefined).success);
-  if (missing.length > 0)
-    throw new Error(`its first line is not a header with ${missing.map(({ name }) => name).join(', ')}`);
-  const repeated = columns.find(({ name, place }) => place !== headings.lastIndexOf(plainName(name)));
-  if (repeated) throw new Error(`its header has ${repeated.name} twice`);
-  return columns.filter(({ place }) => place >= 0);
+/** Codes, dates and prices repeat from row to row, so each distinct cell is checked once. */
+function columnOf(name: string, schema: z.ZodType, headings: readonly string[]): Column {
+  const place = headings.indexOf(plainName(name));
+  if (place !== headings.lastIndexOf(plainName(name))) throw new Error(`its header has ${name} twice`);
+  const results = new Map<string, z.ZodSafeParseResult<unknown>>();
+  const parse: Column['parse'] = (text) => {
+    let result = results.get(text);
+    if (!result) results.set(text, (result = schema.safeParse(text.trim() || undefined)));
+    return result;
+  };
+  return { name, place, parse };
 }
 
-function reasonOf({ issues: [issue] }: z.ZodError, cells: Cells): string {
-  const column = String(issue.path[0]);
-  const cell = cells[column];
-  return cell === undefined
-    ? `${column} is blank`
-    : `${column} "${cell.slice(0, QUOTED_CELL_LENGTH)}" ${issue.message}`;
+/** The row, or the reason why it is bad. */
+function parseCells(values: readonly string[], columns: readonly Column[]): Record<string, unknown> | string {
+  const row: Record<string, unknown> = {};
+  for (const { name, place, parse } of columns) {
+    const text = place < 0 ? '' : values[place];
+    const result = parse(text);
+    if (result.success) row[name] = result.data;
+    else if (text.trim() === '') return `${name} is blank`;
+    else return `${name} "${text.trim().slice(0, MAX_QUOTED_LETTERS)}" ${result.error.issues[0].message}`;
+  }
+  return row;
+}
+
+function readHeader<Row>(
+  header: readonly string[],
+  table: FeedTable<Row>,
+  today: IsoDate,
+): { columns: Column[]; parseRow: (values: readonly string[]) => object | string } {
+  const headings = header.map(plainName);
+  const known = Object.entries(table.schemaOn(today).shape).map(([name, schema]) => columnOf(name, schema, headings));
+  const columns = known.filter(({ place, parse }) => place >= 0 || !parse('').success);
+  const keyColumns = columns.filter(({ name }) => table.key.includes(name));
+  const flag = columnOf(WITHDRAWN, withdrawn, headings);
+  const missing = (flag.place < 0 ? columns : keyColumns).filter(({ place }) => place < 0);
+  if (missing.length > 0)
+    throw new Error(`its first line is not a header with ${missing.map(({ name }) => name).join(', ')}`);
+
+  const checked = flag.place < 0 ? columns : [flag, ...columns];
+  return {
+    columns: checked.filter(({ place }) => place >= 0),
+    parseRow(values) {
+      if (values.length !== header.length) return `it has ${values.length} cells, and the header ${header.length}`;
+      const flagged = flag.place < 0 ? undefined : parseCells(values, [flag]);
+      if (typeof flagged === 'string') return flagged;
+      if (flagged?.withdrawn !== '1') return parseCells(values, columns);
+      const key = parseCells(values, keyColumns);
+      return typeof key === 'string' ? key : { ...key, withdrawn: true };
+    },
+  };
 }
 
 /** Reads a file row by row, setting the bad rows aside. It throws when none of the file can be trusted. */
-export function readTable<Schema extends RowSchema>(file: FeedFile, schema: Schema): Table<z.output<Schema>> {
-  const { data, errors } = Papa.parse<string[]>(file.text.replace(/\r\n?/g, '\n').replace(/\n+$/, ''));
-  const [header = []] = data;
-  const columns = columnsIn(header, schema);
+export function readTable<Row>(file: FeedFile, table: FeedTable<Row>, today: IsoDate): ParsedTable<Row> {
+  const { data, errors } = Papa.parse<string[]>(file.text.replace(/\r\n?/g, '\n').replace(/\n(?<!\n\n)\n*$/, ''), {
+    newline: '\n',
+  });
+  const { columns, parseRow } = readHeader(data.at(0) ?? [], table, today);
   const hasQuotes = file.text.includes('"');
   const misquotedRow = errors.find((error) => error.type === 'Quotes')?.row;
-  const table: Table<z.output<Schema>> = { columns: columns.map(({ name }) => name), rows: [], badRows: [] };
+  const parsed: ParsedTable<Row> = { columns: columns.map(({ name }) => name), rows: [], badRows: [] };
 
   let nextLine = 1;
   data.forEach((values, index) => {
@@ -62,16 +107,10 @@ export function readTable<Schema extends RowSchema>(file: FeedFile, schema: Sche
     if (index === misquotedRow) throw new Error(`line ${line} has a quotation mark that is not closed properly`);
     if (index === 0 || values.every((value) => value.trim() === '')) return;
 
-    const cells: Cells = {};
-    for (const { name, place } of columns) cells[name] = values[place]?.trim() || undefined;
-    const parsed = values.length === header.length ? schema.safeParse(cells) : undefined;
-    if (parsed?.success) table.rows.push({ row: parsed.data, line });
-    else {
-      const reason = parsed
-        ? reasonOf(parsed.error, cells)
-        : `it has ${values.length} cells, and the header ${header.length}`;
-      table.badRows.push({ file: file.path, line, reason, cells });
-    }
+    const row = parseRow(values);
+    if (typeof row !== 'string') return void parsed.rows.push({ row, line });
+    const cells = Object.fromEntries(columns.map(({ name, place }) => [name, values[place]?.trim() || undefined]));
+    parsed.badRows.push({ file: file.path, line, reason: row, cells });
   });
-  return table;
+  return parsed;
 }

@@ -50,7 +50,9 @@ export function tableOf({ path }: { path: string }): string {
   return path.split(/[/.]/, 1)[0];
 }
 
-/** The files of each table in turn, in manifest order within a table. */
-export function filesOf(manifest: Manifest, tables: readonly string[]): ManifestEntry[] {
-  return tables.flatMap((table) => manifest.files.filter((file) => tableOf(file) === table));
+/** A table's files in the manifest's order. One that is listed twice counts at its last place. */
+export function filesOf(manifest: Manifest, table: string): ManifestEntry[] {
+  const files = manifest.files.filter((file) => tableOf(file) === table);
+  const lastByPath = new Map(files.map((file) => [file.path, file]));
+  return files.filter((file) => lastByPath.get(file.path) === file);
 }

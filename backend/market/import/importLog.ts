@@ -4,16 +4,16 @@ import { messageOf } from '../../common/errors';
 import type { BadRow } from '../feed/csv';
 
 /** Keeps a report within one document, without letting a flood of one kind hide another. */
-const LISTED_PER_OUTCOME = 250;
+const MAX_LISTED_PER_OUTCOME = 250;
 
 /** What one run has to tell the operator. */
 export class ImportLog {
   readonly counts: Record<ImportOutcome, number> = { failed: 0, skipped: 0, held: 0, loaded: 0 };
   private readonly listed: FeedError[] = [];
 
-  add(problem: FeedError | Finding): void {
-    this.counts[problem.outcome] += 1;
-    if (this.counts[problem.outcome] <= LISTED_PER_OUTCOME) this.listed.push(problem);
+  add(error: FeedError | Finding): void {
+    this.counts[error.outcome] += 1;
+    if (this.counts[error.outcome] <= MAX_LISTED_PER_OUTCOME) this.listed.push(error);
   }
 
   skip(badRows: readonly BadRow[]): void {
@@ -24,8 +24,8 @@ export class ImportLog {
     this.add({ file, line: null, outcome: 'failed', reason: messageOf(error) });
   }
 
-  problems(): FeedError[] {
-    return IMPORT_OUTCOMES.flatMap((outcome) => this.listed.filter((problem) => problem.outcome === outcome));
+  errors(): FeedError[] {
+    return IMPORT_OUTCOMES.flatMap((outcome) => this.listed.filter((error) => error.outcome === outcome));
   }
 }
 

@@ -1,52 +1,17 @@
-import { isDeepStrictEqual } from 'node:util';
-import { z } from 'zod';
-import { chunksOf } from '@/core/common/collections/chunks';
-import type { NewsItem } from '@/core/market/news';
-import { paths } from '@/core/common/documents/paths';
-import { readDocs } from '../../common/documents';
-import * as cell from '../feed/cells';
-import { readTable } from '../feed/csv';
-import type { Importer } from './importer';
+import { DAY_MS, type IsoDate } from '@/core/common/dates';
+import { docIdOf, paths } from '@/core/common/documents/paths';
+import { newsTable } from '../feed/tables';
+import { tableImporter } from './tableImporter';
 
-const MAX_BODY_LETTERS = 20_000;
-const ITEMS_PER_COMMIT = 100;
+const MAX_NEWS_AGE_DAYS = 90;
 
-export const newsImporter: Importer = {
-  set: 'news',
-  tables: ['news'],
+/** News from before this instant has expired. It is deleted, and not imported again. */
+export function oldestNewsKept(today: IsoDate): string {
+  return new Date(Date.parse(today) - MAX_NEWS_AGE_DAYS * DAY_MS).toISOString();
+}
 
-  newBatch({ db, today, report }) {
-    const newsRow = z.object({
-      id: cell.id,
-      title: cell.oneLine(200),
-      body: z.string().max(MAX_BODY_LETTERS, `is over ${MAX_BODY_LETTERS} characters`),
-      source: cell.name,
-      publishedAt: cell.instantUpTo(today).transform((atMs) => new Date(atMs).toISOString()),
-    });
-    const items = new Map<string, NewsItem>();
-
-    return {
-      take(file) {
-        const { rows, badRows } = readTable(file, newsRow);
-        report.skip(badRows);
-        for (const { row } of rows) items.set(paths.newsItem(row.id), row);
-        return rows.length;
-      },
-
-      async write() {
-        for (const group of chunksOf([...items], ITEMS_PER_COMMIT)) {
-          const stored = await readDocs<NewsItem>(
-            db,
-            group.map(([path]) => path),
-          );
-          const commit = db.batch();
-          group.forEach(
-            ([path, item], place) => isDeepStrictEqual(item, stored[place]) || commit.set(db.doc(path), item),
-          );
-          await commit.commit();
-        }
-        return {};
-      },
-    };
-  },
-};
+export const newsImporter = tableImporter('news', newsTable, {
+  shardOf: docIdOf,
+  publish: (id, items) => [`${paths.news}/${id}`, items.at(0) ?? null],
+  isExpired: ({ publishedAt }, today) => publishedAt !== undefined && publishedAt < oldestNewsKept(today),
+});

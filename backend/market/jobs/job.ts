@@ -1,68 +1,86 @@
+import type { Firestore } from 'firebase-admin/firestore';
 import { shanghaiDate } from '@/core/common/dates';
-import type { FeedError } from '@/core/market/feed/importReport';
-import type { Derivation } from '../derive/derivation';
-import { publish } from '../derive/publish';
+import type { FeedError, ImportReport } from '@/core/market/feed/importReport';
+import type { DataSet } from '@/core/market/status';
 import { serverPaths } from '../../common/documents';
+import { runDerivation } from '../derive/derivation';
 import { MANIFEST_PATH, readManifest } from '../feed/feed';
 import type { ImportContext } from '../import/importer';
 import { ImportLog } from '../import/importLog';
-import { storedSources } from '../import/sources';
-import { JOB_TIMEOUT_SECONDS, withLease } from './lease';
+import { runImporter, type ImportCounts, type Reading } from '../import/runImporter';
+import { updateStatus } from '../status';
+import { withLease } from './lease';
 import { JOBS, type JobName } from './plan';
-import { runImporter, type JobInputs, type ImportCounts } from './runImporter';
-import { updateStatus } from './status';
+
+export interface JobInputs extends Omit<Reading, 'deadlineMs'> {
+  db: Firestore;
+  clock: () => number;
+}
 
 export interface JobResult extends ImportCounts {
   counts: ImportLog['counts'];
-  problems: FeedError[];
+  errors: FeedError[];
 }
 
-/** Leaves half of the platform's limit for the last batch and for what is derived from it. */
-const READING_TIME_MS = (JOB_TIMEOUT_SECONDS / 2) * 1000;
-
-/** An import marks a set stale before it touches its inputs, and the mark goes only when the set is whole again. */
-async function runIfStale(derivation: Derivation, context: ImportContext, { db, clock }: JobInputs): Promise<void> {
-  const mark = await db.doc(serverPaths.staleMark(derivation.set)).get();
-  if (!mark.exists) return;
-  const { docs, ...news } = await derivation.derive(storedSources(db), context);
-  await publish(db, derivation.set, docs);
-  await updateStatus(db, derivation.set, { ...news, lastGoodAtMs: clock() });
-  await mark.ref.delete();
-}
+type StepResults = ImportCounts & { failedSets: DataSet[] };
 
 /** A step that fails is reported and marks its own set, and the others still run. */
-async function runSteps(job: JobName, inputs: JobInputs, report: ImportLog): Promise<ImportCounts> {
-  const { db, feed, clock } = inputs;
-  const startMs = clock();
-  const total = { filesRead: 0, filesLeft: 0 };
-  const manifest = await readManifest(feed).catch((error: unknown) => report.fail(MANIFEST_PATH, error));
-
-  for (const step of JOBS[job]) {
+async function runSteps(job: JobName, context: ImportContext, reading: Reading): Promise<StepResults> {
+  const { report } = context;
+  const results: StepResults = { filesRead: 0, filesLeft: 0, failedSets: [] };
+  for (const step of JOBS[job].steps) {
     const failedBefore = report.counts.failed;
-    if (manifest) {
-      const context = { db, manifest, report, today: shanghaiDate(startMs) };
-      const running =
-        'inputs' in step
-          ? runIfStale(step, context, inputs)
-          : runImporter(step, context, inputs, startMs + READING_TIME_MS);
-      const tally = await running.catch((error: unknown) => report.fail(step.set, error));
-      total.filesRead += tally?.filesRead ?? 0;
-      total.filesLeft += tally?.filesLeft ?? 0;
-    }
-    const label = manifest ? (manifest.label ?? null) : undefined;
-    await updateStatus(db, step.set, { label, failed: !manifest || report.counts.failed > failedBefore });
+    const running = 'derive' in step ? runDerivation(step, context) : runImporter(step, context, reading);
+    const counts = await running.catch((error: unknown) => report.fail(step.set, error));
+    results.filesRead += counts?.filesRead ?? 0;
+    results.filesLeft += counts?.filesLeft ?? 0;
+    if (report.counts.failed > failedBefore) results.failedSets.push(step.set);
   }
-  return total;
+  return results;
+}
+
+async function importFeed(
+  job: JobName,
+  { db, clock, ...reading }: JobInputs,
+  report: ImportLog,
+): Promise<ImportCounts> {
+  const startMs = clock();
+  const sets = JOBS[job].steps.map((step) => step.set);
+  // Half of the time limit is left for the last batch and for what is derived from it.
+  const deadlineMs = startMs + (JOBS[job].timeoutSeconds * 1000) / 2;
+  const manifest = await readManifest(reading.feed).catch((error: unknown) => report.fail(MANIFEST_PATH, error));
+  const { failedSets, ...counts } = manifest
+    ? await runSteps(job, { db, clock, manifest, report, today: shanghaiDate(startMs) }, { ...reading, deadlineMs })
+    : { filesRead: 0, filesLeft: 0, failedSets: sets };
+
+  await updateStatus(db, (status) => {
+    if (manifest) status.label = manifest.label ?? null;
+    for (const set of sets) if (status.sets[set]) status.sets[set].failed = failedSets.includes(set);
+  }).catch((error: unknown) => report.fail(job, error));
+  return counts;
+}
+
+async function storeReport(db: Firestore, job: JobName, atMs: number, log: ImportLog): Promise<void> {
+  const report: ImportReport = { job, atMs, counts: log.counts, problems: log.errors() };
+  if (report.problems.length > 0) await db.collection(serverPaths.reports).add(report);
+}
+
+/** Stored before anything else is done, since whatever killed that run may kill this one too. */
+function reportCutOffRun(db: Firestore, job: JobName, nowMs: number): Promise<void> {
+  const log = new ImportLog();
+  log.fail(job, 'the last run crashed or ran out of time before it could report, and this one takes up its work');
+  return storeReport(db, job, nowMs - 1, log);
 }
 
 /** Imports what has changed in the feed. Null means that another run of this job is under way. */
 export function runJob(job: JobName, inputs: JobInputs): Promise<JobResult | null> {
-  const atMs = inputs.clock();
-  return withLease(inputs.db, job, atMs, async () => {
-    const report = new ImportLog();
-    const tally = await runSteps(job, inputs, report);
-    const result = { ...tally, counts: report.counts, problems: report.problems() };
-    if (result.problems.length > 0) await inputs.db.collection(serverPaths.reports).add({ job, atMs, ...result });
-    return result;
-  });
+  const [{ db }, atMs] = [inputs, inputs.clock()];
+  const run = async (wasLastRunCutOff: boolean): Promise<JobResult> => {
+    if (wasLastRunCutOff) await reportCutOffRun(db, job, atMs);
+    const log = new ImportLog();
+    const counts = await importFeed(job, inputs, log);
+    await storeReport(db, job, atMs, log);
+    return { ...counts, counts: log.counts, errors: log.errors() };
+  };
+  return withLease(db, job, atMs, run, JOBS[job].timeoutSeconds);
 }

@@ -1,42 +1,60 @@
-import type { DataSet } from '@/core/market/status';
+import type { ImportReport } from '@/core/market/feed/importReport';
 import type { Derivation } from '../derive/derivation';
+import { estimatesDerivation } from '../derive/estimates';
 import { gaugesDerivation } from '../derive/gauges';
 import { institutionsDerivation } from '../derive/institutions';
 import { quotesDerivation } from '../derive/quotes';
-import { researchDerivation } from '../derive/research';
 import * as feed from '../feed/tables';
-import { estimatesImporter } from '../import/estimates';
-import { fundsImporter } from '../import/funds';
+import { calendarImporter } from '../import/calendar';
+import { fundsImporter, navImporter } from '../import/funds';
 import type { Importer } from '../import/importer';
 import { newsImporter } from '../import/news';
-import { tablesImporter } from '../import/tables';
+import { A_SHARD_EACH, inShards, tableImporter } from '../import/tableImporter';
+import { researchDerivation } from '../research/research';
+import { JOB_TIMEOUT_SECONDS } from './lease';
 
-const indicesImporter: Importer = {
-  ...tablesImporter('indices', feed.indicesTable, feed.indexDaysTable),
-  dependsOn: (manifest) => manifest.benchmark ?? '',
-};
+export type JobName = ImportReport['job'];
 
-/** Each job's steps, in order. The small sets come first, so that a long backfill of NAVs does not hold them up. */
-export const JOBS = {
-  nightly: [
-    indicesImporter,
-    tablesImporter('bondYields', feed.bondYieldsTable),
-    gaugesDerivation,
-    tablesImporter('filings', feed.institutionsTable, feed.institutionHoldingsTable),
-    institutionsDerivation,
-    tablesImporter('tenures', feed.managersTable, feed.tenuresTable),
-    tablesImporter('holdings', feed.holdingsTable),
-    fundsImporter,
-    researchDerivation,
-  ],
-  intraday: [estimatesImporter, tablesImporter('prices', feed.quotesTable), quotesDerivation],
-  news: [newsImporter],
-} satisfies Record<string, (Importer | Derivation)[]>;
-
-export type JobName = keyof typeof JOBS;
-
-export function setsDerivedFrom(set: DataSet): DataSet[] {
-  return Object.values(JOBS)
-    .flat()
-    .flatMap((step) => ('inputs' in step && step.inputs.includes(set) ? step.set : []));
+interface Job {
+  /** A cron line on Shanghai's clock. */
+  schedule: string;
+  /** Shorter than the time between two runs, so that one which is killed does not hold up the next. */
+  timeoutSeconds: number;
+  steps: (Importer | Derivation)[];
 }
+
+export const JOBS: Record<JobName, Job> = {
+  nightly: {
+    // NAVs come out through the evening, and the stragglers by the next morning.
+    schedule: '0 0,7,19-23 * * *',
+    timeoutSeconds: JOB_TIMEOUT_SECONDS,
+    // The small tables come first, so that a long backfill of NAVs does not hold them up.
+    steps: [
+      tableImporter('indices', feed.indicesTable, inShards(1)),
+      tableImporter('indices', feed.indexDaysTable, A_SHARD_EACH),
+      tableImporter('bondYields', feed.bondYieldsTable, inShards(1)),
+      gaugesDerivation,
+      tableImporter('filings', feed.institutionsTable, inShards(1)),
+      tableImporter('filings', feed.institutionHoldingsTable, A_SHARD_EACH),
+      institutionsDerivation,
+      tableImporter('tenures', feed.managersTable, inShards(4)),
+      tableImporter('tenures', feed.tenuresTable, inShards(16)),
+      tableImporter('holdings', feed.holdingsTable, inShards(1024)),
+      calendarImporter,
+      fundsImporter,
+      navImporter,
+      researchDerivation,
+    ],
+  },
+  intraday: {
+    schedule: '*/5 9-15 * * 1-5',
+    timeoutSeconds: 240,
+    steps: [
+      tableImporter('estimates', feed.estimatesTable, inShards(16)),
+      estimatesDerivation,
+      tableImporter('prices', feed.quotesTable, inShards(4)),
+      quotesDerivation,
+    ],
+  },
+  news: { schedule: '*/15 * * * *', timeoutSeconds: 780, steps: [newsImporter] },
+};

@@ -16,7 +16,7 @@ export function FundAbout({ profile: { company, inception, sizeBn } }: { profile
         <FactList
           facts={[
             { label: t('fund.company'), text: company ?? MISSING },
-            { label: t('fund.inception'), text: inception },
+            { label: t('fund.inception'), text: inception ?? MISSING },
             { label: t('fund.size'), text: sizeText(t, sizeBn) },
           ]}
         />

@@ -1,4 +1,5 @@
 import { CATALOGUE_SHARDS } from '../../funds/catalogue/shards';
+import { shortHash } from './shortHash';
 
 /** Hong Kong: the region nearest to the app's users. */
 export const FUNCTIONS_REGION = 'asia-east2';
@@ -37,9 +38,11 @@ export const paths = {
   estimateShard: (shard: string): string => `estimates/${shard}`,
   fund: (code: string): string => `funds/${code}`,
   navHistory: (code: string): string => `navHistory/${code}`,
+  fundFigures: (code: string): string => `fundFigures/${code.slice(-3)}`,
   navRecent: (code: string): string => `navRecent/${code}`,
   index: (code: string): string => `indices/${docIdOf(code)}`,
   manager: (id: string): string => `managers/${docIdOf(id)}`,
+  managerFigures: (id: string): string => `managerFigures/${parseInt(shortHash(id).slice(-4), 36) % 100}`,
   stockHolders: (code: string, page: number): string => `stockHolders/${docIdOf(code)}~${page}`,
   institution: (id: string): string => `institutions/${docIdOf(id)}`,
   newsItem: (id: string): string => `news/${docIdOf(id)}`,

@@ -24,7 +24,7 @@ export function newCareer(calendar: Calendar): Career {
 /** The first day's return was earned by the predecessor's holdings, so a tenure counts from that day's close. */
 export function addTenure(
   career: Career,
-  { from, to }: Tenure,
+  { from, to }: Pick<Tenure, 'from' | 'to'>,
   { days, values }: TradingCurve,
   calendar: Calendar,
 ): void {

@@ -13,7 +13,6 @@ import {
 } from '../fund';
 import type { Curve } from '../../market/growth';
 import type { NavSeries } from '../../market/navSeries';
-import { isSilent } from '../../market/status';
 import { recordOf } from '../../common/collections/records';
 import { indexAtOrBefore } from '../../common/collections/sorted';
 import { measuresOf, type ScoreParts } from './measures';
@@ -46,19 +45,20 @@ export type PercentilesByWindow = Record<RiskPeriod, Map<string, ScoreParts>>;
 
 export const LONGEST_WINDOW_FIRST = ['3y', '1y'] as const;
 
+/** Nothing here may depend on the market date or on other funds, since it is kept until the fund's own NAVs change. */
 export function fundMetricsOf(
   profile: FundProfile,
   series: NavSeries,
   growth: Curve,
-  { calendar, marketDate, benchmark }: MarketFacts,
-): FundMetrics {
+  { calendar, benchmark }: Omit<MarketFacts, 'marketDate'>,
+): Omit<FundMetrics, 'isSilent'> {
   const figures = fundFigures(growth, series, calendar);
   const yardstick = STOCK_PICKING_TYPES.includes(profile.type) ? benchmark : null;
   const windows = recordOf(RISK_PERIODS, (period) => ({
     start: periodStart(growth, PERIOD_MONTHS[period]),
     measures: measuresOf(growth, calendar, PERIOD_MONTHS[period], yardstick),
   }));
-  return { facts: { ...profile, ...figures }, isSilent: isSilent(figures.navDate, calendar, marketDate), windows };
+  return { facts: { ...profile, ...figures }, windows };
 }
 
 export function percentilesOf(funds: readonly FundMetrics[]): PercentilesByWindow {

@@ -43,7 +43,7 @@ function research(funds, tenures = []) {
     careerStart: null,
   }));
   const posts = tenures.map(([managerId, fundCode, from, to = null]) => ({ managerId, fundCode, from, to }));
-  const found = researchOf(funds, { managers, tenures: posts, holdingsByFund: new Map() }, marketDate);
+  const found = researchOf(funds, { managers, tenures: posts }, facts);
   return Object.fromEntries([
     ...found.funds.map((each) => [each.code, each]),
     ...found.managers.map((each) => [each.id, each]),

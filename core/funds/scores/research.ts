@@ -1,42 +1,43 @@
-import type { IsoDate } from '../../common/dates';
 import { groupBy } from '../../common/collections/groupBy';
+import { isSilent } from '../../market/status';
 import type { Fund } from '../fund';
 import { isCurrent, managerOf, type Manager, type ManagerProfile } from '../managers/manager';
 import type { Tenure } from '../managers/managerCurve';
-import { percentilesOf, peerRankingsOf, type FundMetrics } from './peerRankings';
-import { topHoldingsOf, type StockHolding } from '../stocks/stocks';
+import { percentilesOf, peerRankingsOf, type FundMetrics, type MarketFacts } from './peerRankings';
+
+export type RankedFund = Omit<Fund, 'topHoldings'>;
 
 interface People {
   managers: readonly ManagerProfile[];
   tenures: readonly Tenure[];
-  holdingsByFund: ReadonlyMap<string, readonly StockHolding[]>;
 }
 
-/** Scores and ranks a whole market, and joins each fund to its managers and its largest holdings. */
+/** Scores and ranks a whole market, and joins each fund to its managers. */
 export function researchOf(
-  studied: readonly FundMetrics[],
+  measured: readonly Omit<FundMetrics, 'isSilent'>[],
   feed: People,
-  marketDate: IsoDate,
-): { funds: Fund[]; managers: Omit<Manager, 'curve'>[] } {
-  const percentiles = percentilesOf(studied);
-  const fundsByCode = new Map(studied.map((fund) => [fund.facts.code, fund]));
-  const posts = feed.tenures.flatMap((tenure) => {
+  { calendar, marketDate }: Omit<MarketFacts, 'benchmark'>,
+): { funds: RankedFund[]; managers: Omit<Manager, 'curve'>[] } {
+  const metrics = measured.map((fund) => ({ ...fund, isSilent: isSilent(fund.facts.navDate, calendar, marketDate) }));
+  const percentiles = percentilesOf(metrics);
+  const fundsByCode = new Map(metrics.map((fund) => [fund.facts.code, fund]));
+  const tenures = feed.tenures.flatMap((tenure) => {
     const fund = fundsByCode.get(tenure.fundCode);
     return fund ? [{ ...tenure, fund }] : [];
   });
-  const postsByManager = groupBy(posts, (post) => post.managerId);
+  const tenuresByManager = groupBy(tenures, (tenure) => tenure.managerId);
   const managers = new Map(
     feed.managers.map((profile) => [
       profile.id,
-      managerOf(profile, postsByManager.get(profile.id) ?? [], percentiles, marketDate),
+      managerOf(profile, tenuresByManager.get(profile.id) ?? [], percentiles, marketDate),
     ]),
   );
   const currentByFund = groupBy(
-    posts.filter((post) => isCurrent(post, marketDate)),
-    (post) => post.fundCode,
+    tenures.filter((tenure) => isCurrent(tenure, marketDate)),
+    (tenure) => tenure.fundCode,
   );
 
-  const funds = peerRankingsOf(studied, percentiles).map((fund): Fund => {
+  const funds = peerRankingsOf(metrics, percentiles).map((fund): RankedFund => {
     const team = (currentByFund.get(fund.code) ?? []).flatMap(({ managerId, from }) => {
       const manager = managers.get(managerId);
       return manager ? [{ manager, from }] : [];
@@ -47,7 +48,6 @@ export function researchOf(
       managerIds: team.map(({ manager }) => manager.id),
       managers: team.map(({ manager: { id, name }, from }) => ({ id, name, from })),
       tenureYears: careers.length === 0 ? null : Math.max(...careers),
-      topHoldings: topHoldingsOf(feed.holdingsByFund.get(fund.code) ?? []),
     };
   });
   return { funds, managers: [...managers.values()] };

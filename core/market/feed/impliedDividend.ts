@@ -22,7 +22,8 @@ const COARSEST_NAV_STEP_E4 = 10;
 
 export function impliedBy(row: NavRow, before: NavRow | undefined, trail: PayoutTrail): Implied {
   const unitsPerOriginal = (trail.unitsPerOriginal * row.splitE9) / E9;
-  const paidE4 = row.accNavE4 === 0 ? trail.paidE4 : row.accNavE4 - row.navE4 * unitsPerOriginal;
+  const hasAccNav = row.accNavE4 !== 0 && row.state !== 'staleAccNav';
+  const paidE4 = hasAccNav ? row.accNavE4 - row.navE4 * unitsPerOriginal : trail.paidE4;
   const noiseE4 = unitsPerOriginal === 1 ? 0 : COARSEST_NAV_STEP_E4 * (1 + unitsPerOriginal);
   const isComparable = row.dividendE8 === null && row.splitE9 === E9;
   const changeE4 = isComparable && paidE4 !== null && trail.paidE4 !== null ? paidE4 - trail.paidE4 : 0;

@@ -1,5 +1,6 @@
 import type { EpochDay } from '../../common/dates';
-import type { NavE4 } from '../../common/money';
+import { E9, type NavE4 } from '../../common/money';
+import type { FileId, FileRow, UpsertRules } from './upsert';
 
 /** Where the feed said something. Lines count from 1. */
 export interface Origin {
@@ -7,9 +8,23 @@ export interface Origin {
   line: number;
 }
 
+/** A bit for each column that a NAV file may lack. */
+export const NAV_COLUMN_BITS = { accNav: 1, dividend: 2, split: 4, incomePer10k: 8, dailyReturnPct: 16 } as const;
+
+export type NavRowState =
+  | 'good'
+  /** Its NAV was corrected by a file with no accNav, so the difference between the two means nothing. */
+  | 'staleAccNav'
+  /** A bad row that carried a dividend or a split. Every return across it would be wrong, so the series ends there. */
+  | 'lostEvent'
+  | 'withdrawn';
+
 /** A row of the feed's `nav` table, as given. */
-export interface NavRow {
+export interface NavRow extends FileRow {
   day: EpochDay;
+  state: NavRowState;
+  /** The optional columns that its file had. */
+  columnBits: number;
   navE4: NavE4;
   /** 0 when not given. */
   accNavE4: NavE4;
@@ -17,14 +32,46 @@ export interface NavRow {
   dividendE8: number | null;
   splitE9: number;
   incomePer10kE4: number | null;
-  /** The day's return as the fund published it, as a fraction. */
-  publishedReturn: number | null;
+  /** The day's return as the fund published it, in hundredths of a percent. */
+  publishedReturnBp: number | null;
   /** Null for a row from an earlier run, which has been reported on already. */
   origin: Origin | null;
 }
 
-/** A day's return beyond this is suspect until something confirms it. */
-export const JUMP_RETURN = 0.5;
+export function blankNavRow(day: EpochDay, state: NavRowState, file: FileId | null): NavRow {
+  return {
+    file,
+    day,
+    state,
+    columnBits: 0,
+    navE4: 0,
+    accNavE4: 0,
+    dividendE8: null,
+    splitE9: E9,
+    incomePer10kE4: null,
+    publishedReturnBp: null,
+    origin: null,
+  };
+}
 
-/** How far our own daily return may stand from the published one, which is rounded. */
-export const PUBLISHED_TOLERANCE = 0.0005;
+/** A column that the later row's file lacks keeps the earlier value. */
+function merge(earlier: NavRow, later: NavRow): NavRow {
+  if (earlier.state === 'withdrawn' || later.state === 'withdrawn') return later;
+  if (later.state === 'lostEvent') return { ...earlier, state: 'lostEvent' };
+
+  const has = (column: keyof typeof NAV_COLUMN_BITS): boolean => (later.columnBits & NAV_COLUMN_BITS[column]) !== 0;
+  const isEventStillLost = earlier.state === 'lostEvent' && !has('dividend') && !has('split') && !has('accNav');
+  const isAccNavStale = !has('accNav') && (earlier.state === 'staleAccNav' || earlier.navE4 !== later.navE4);
+  return {
+    ...later,
+    state: isEventStillLost ? 'lostEvent' : isAccNavStale ? 'staleAccNav' : 'good',
+    columnBits: earlier.columnBits | later.columnBits,
+    accNavE4: (has('accNav') ? later : earlier).accNavE4,
+    dividendE8: (has('dividend') ? later : earlier).dividendE8,
+    splitE9: (has('split') ? later : earlier).splitE9,
+    incomePer10kE4: (has('incomePer10k') ? later : earlier).incomePer10kE4,
+    publishedReturnBp: (has('dailyReturnPct') ? later : earlier).publishedReturnBp,
+  };
+}
+
+export const NAV_RULES: UpsertRules<NavRow> = { compareKeys: (a, b) => a.day - b.day, merge };

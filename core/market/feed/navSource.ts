@@ -1,124 +1,98 @@
-import type { EpochDay } from '../../common/dates';
-import { fromDeltas, toDeltas } from '../../common/documents/deltas';
+import { epochDay, isoDate, plusMonths, type EpochDay, type IsoDate } from '../../common/dates';
 import type { Calendar } from '../calendar';
-import { JUMP_RETURN, PUBLISHED_TOLERANCE, type NavRow } from './navRow';
+import { blankNavRow, NAV_RULES, type NavRow } from './navRow';
+import { isInUnchangedFile, mergedByKey, placeOf, upserted, type FileId, type ListedFiles } from './upsert';
 
-/** A bad row that carried a dividend or a split. Every return across it would be wrong, so the series ends there. */
-export interface Stop {
-  day: EpochDay;
-  /** Null when the row's date was readable, and a good row of that date lifts it. Otherwise its file's next version does. */
-  undatedIn: string | null;
+/** A bad dividend or split row whose date could not be read. It lies in this range, and its file's next version lifts it. */
+export interface UndatedEvent {
+  file: FileId;
+  fromDay: EpochDay;
+  untilDay: EpochDay;
 }
 
-/** Everything that the feed has said of one fund's NAVs. What is published is a function of this alone. */
+/** Everything that the feed has said of one fund's NAVs. */
 export interface NavSource {
   rows: NavRow[];
-  stops: Stop[];
+  undatedEvents: UndatedEvent[];
 }
 
 /** One file's rows for one fund, in the file's order. */
 export interface NavFileRows {
-  file: string;
+  file: FileId;
   rows: NavRow[];
-  /** The days of its bad dividend and split rows, null where that is what was wrong. */
-  lostEventDays: (EpochDay | null)[];
+  hasUndatedEvent: boolean;
 }
 
-export const EMPTY_SOURCE: NavSource = { rows: [], stops: [] };
+export const EMPTY_SOURCE: NavSource = { rows: [], undatedEvents: [] };
 
-/** The sort is stable, so of rows with one day the one read last comes last, and wins. */
-function upserted(stored: readonly NavRow[], delivered: readonly NavRow[]): NavRow[] {
-  const rows = stored.concat(delivered).sort((a, b) => a.day - b.day);
-  return rows.filter((row, index) => index === rows.length - 1 || rows[index + 1].day !== row.day);
-}
-
-/** An undated row can be no earlier than the first trading day that its file's rows leave open. */
-function firstGap(rows: readonly NavRow[], delivered: readonly NavRow[], calendar: Calendar): EpochDay {
-  const afterLast = (rows.at(-1)?.day ?? 0) + 1;
-  const from = delivered.reduce((first, row) => Math.min(first, row.day), afterLast);
-  const filled = new Set(rows.map((row) => row.day));
-  return calendar.find((day) => day >= from && !filled.has(day)) ?? afterLast;
-}
-
-export function withFileRows(source: NavSource, delivery: NavFileRows, calendar: Calendar): NavSource {
-  const rows = upserted(source.rows, delivery.rows);
-  const isLifted = ({ day, undatedIn }: Stop): boolean =>
-    undatedIn === null ? delivery.rows.some((row) => row.day === day) : undatedIn === delivery.file;
-  const added = [...new Set(delivery.lostEventDays)].map((day): Stop =>
-    day === null
-      ? { day: firstGap(rows, delivery.rows, calendar), undatedIn: delivery.file }
-      : { day, undatedIn: null },
-  );
-  const kept = source.stops.filter((stop) => !isLifted(stop) && !delivery.lostEventDays.includes(stop.day));
-  return { rows, stops: [...kept, ...added] };
-}
-
-/** A column that seldom changes, as the rows where it does. */
-type Changes<Value> = [row: number, value: Value][];
-
-interface PackedSource {
-  days: number[];
-  nav: number[];
-  acc: number[];
-  dividend: Changes<number | null>;
-  split: Changes<number>;
-  income: Changes<number | null>;
-  published: Changes<number | null>;
-  stops: Stop[];
-}
-
-function toChanges<Value>(rows: readonly NavRow[], valueOf: (row: NavRow) => Value): Changes<Value> {
-  const changes: Changes<Value> = [];
-  let last: Value | undefined;
-  rows.forEach((row, index) => {
-    const value = valueOf(row);
-    if (value !== last) changes.push([index, value]);
-    last = value;
-  });
-  return changes;
-}
-
-function fromChanges<Value>(changes: Changes<Value>, rowCount: number): Value[] {
-  const column = new Array<Value>(rowCount);
-  changes.forEach(([row, value], index) => column.fill(value, row, changes[index + 1]?.[0]));
-  return column;
-}
-
-/** A published return matters later only if it can confirm a jump. */
-function jumpReturn({ publishedReturn }: NavRow): number | null {
-  return Math.abs(publishedReturn ?? 0) >= JUMP_RETURN - PUBLISHED_TOLERANCE ? publishedReturn : null;
-}
-
-export function packSource({ rows, stops }: NavSource): string {
-  const packed: PackedSource = {
-    days: toDeltas(rows.map((row) => row.day)),
-    nav: toDeltas(rows.map((row) => row.navE4)),
-    acc: toDeltas(rows.map((row) => row.accNavE4)),
-    dividend: toChanges(rows, (row) => row.dividendE8),
-    split: toChanges(rows, (row) => row.splitE9),
-    income: toChanges(rows, (row) => row.incomePer10kE4),
-    published: toChanges(rows, jumpReturn),
-    stops,
+function undatedEventIn(delivery: NavFileRows, rows: readonly NavRow[], files: ListedFiles): UndatedEvent {
+  const untilDay = (rows.findLast((row) => placeOf(row, files) <= placeOf(delivery, files))?.day ?? 0) + 1;
+  return {
+    file: delivery.file,
+    fromDay: delivery.rows.reduce((first, row) => Math.min(first, row.day), untilDay),
+    untilDay,
   };
-  return JSON.stringify(packed);
 }
 
-export function unpackSource(text: string): NavSource {
-  const packed = JSON.parse(text) as PackedSource;
-  const [days, nav, acc] = [packed.days, packed.nav, packed.acc].map(fromDeltas);
-  const [dividend, income, published] = [packed.dividend, packed.income, packed.published].map((changes) =>
-    fromChanges(changes, days.length),
+/** An undated row can be no earlier than the first trading day in its range that has no row. */
+function earliestDayOf({ fromDay, untilDay }: UndatedEvent, rows: readonly NavRow[], calendar: Calendar): EpochDay {
+  const filled = new Set(rows.map((row) => row.day));
+  return calendar.find((day) => day >= untilDay || (day >= fromDay && !filled.has(day))) ?? untilDay;
+}
+
+export function withFileRows(
+  source: NavSource,
+  deliveries: readonly NavFileRows[],
+  files: ListedFiles,
+  calendar: Calendar,
+): NavSource {
+  // A file that has left the feed can never be mended, so its undated event takes a date that another file can correct.
+  const orphans = source.undatedEvents
+    .filter(({ file }) => !files.places.has(file))
+    .map((event) => blankNavRow(earliestDayOf(event, source.rows, calendar), 'lostEvent', null));
+  const stored = orphans.length === 0 ? source.rows : orphans.concat(source.rows).sort(NAV_RULES.compareKeys);
+  const rows = upserted(
+    stored,
+    ([] as NavRow[]).concat(...deliveries.map((delivery) => delivery.rows)),
+    files,
+    NAV_RULES,
   );
-  const split = fromChanges(packed.split, days.length);
-  const rows = days.map((day, row) => ({
-    day,
-    navE4: nav[row],
-    accNavE4: acc[row],
-    dividendE8: dividend[row],
-    splitE9: split[row],
-    incomePer10kE4: income[row],
-    publishedReturn: published[row],
-    origin: null,
-  }));
-  return { rows, stops: packed.stops };
+  return {
+    rows,
+    undatedEvents: [
+      ...source.undatedEvents.filter((event) => isInUnchangedFile(event, files)),
+      ...deliveries
+        .filter((delivery) => delivery.hasUndatedEvent)
+        .map((delivery) => undatedEventIn(delivery, rows, files)),
+    ],
+  };
+}
+
+/** Codes are reused. The last NAV before inception that is followed by a gap of over a year ends a former fund's. */
+function formerRowCount(rows: readonly NavRow[], inceptionDay: EpochDay): number {
+  const isBeforeGap = ({ day }: NavRow, place: number): boolean => {
+    const nextDay = Math.min(rows.at(place + 1)?.day ?? Infinity, inceptionDay);
+    return nextDay - day > 365 && nextDay > epochDay(plusMonths(isoDate(day), 12));
+  };
+  return rows.findLastIndex(isBeforeGap) + 1;
+}
+
+export interface CurrentNavs {
+  /** One for each day. */
+  rows: NavRow[];
+  /** Those of an earlier fund that had the same code. */
+  formerRows: NavRow[];
+  /** The first day whose dividend or split was lost with a bad row. Infinity when there is none. */
+  stopDay: EpochDay;
+}
+
+/** What all of a fund's files come to. */
+export function currentNavs(source: NavSource, inception: IsoDate | null, calendar: Calendar): CurrentNavs {
+  const rows = mergedByKey(source.rows, NAV_RULES).filter((row) => row.state !== 'withdrawn');
+  const formerRows = rows.splice(0, inception === null ? 0 : formerRowCount(rows, epochDay(inception)));
+  const stopDay = Math.min(
+    rows.find((row) => row.state === 'lostEvent')?.day ?? Infinity,
+    ...source.undatedEvents.map((event) => earliestDayOf(event, rows, calendar)),
+  );
+  return { rows, formerRows, stopDay };
 }

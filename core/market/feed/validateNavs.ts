@@ -1,13 +1,19 @@
-import type { EpochDay } from '../../common/dates';
+import { isoDate, type EpochDay } from '../../common/dates';
 import { formatPercentChange } from '../../common/format';
 import { tradingDayOnOrBefore, type Calendar } from '../calendar';
 import type { FundType } from '../../funds/fund';
 import { incomeRatio, unitsPerUnit, valueOn, type Curve } from '../growth';
 import type { NavSeries } from '../navSeries';
-import { E9 } from '../../common/money';
+import { E4, E9 } from '../../common/money';
 import { impliedBy, NO_PAYOUTS_YET } from './impliedDividend';
-import { JUMP_RETURN, PUBLISHED_TOLERANCE, type NavRow, type Origin } from './navRow';
-import type { NavSource } from './navSource';
+import type { NavRow, Origin } from './navRow';
+import type { CurrentNavs } from './navSource';
+
+/** A day's return beyond this is suspect until something confirms it. */
+const JUMP_RETURN = 0.5;
+
+/** How far our own daily return may stand from the published one, which is rounded. */
+const PUBLISHED_TOLERANCE = 0.0005;
 
 /** What became of a row that the operator should look at. */
 export interface Finding extends Origin {
@@ -33,7 +39,8 @@ function isJump(ratio: number): boolean {
 /** After a NAV dated on a holiday, funds measure their return from the trading day before it. Either base will do. */
 function matchesPublished(row: NavRow, value: number, growth: Curve, calendar: Calendar): boolean {
   const matchesFrom = (base: number | null): boolean =>
-    base !== null && Math.abs(value / base - 1 - (row.publishedReturn ?? NaN)) <= PUBLISHED_TOLERANCE + Number.EPSILON;
+    base !== null &&
+    Math.abs(value / base - 1 - (row.publishedReturnBp ?? NaN) / E4) <= PUBLISHED_TOLERANCE + Number.EPSILON;
   return (
     matchesFrom(growth.values[growth.days.length - 1]) ||
     matchesFrom(valueOn(growth, tradingDayOnOrBefore(calendar, row.day - 1) ?? -Infinity))
@@ -42,7 +49,7 @@ function matchesPublished(row: NavRow, value: number, growth: Curve, calendar: C
 
 /** An unconfirmed jump is real if the next row stays near it, and a slip of the keyboard if that row jumps back. */
 function jumpOutcome(type: FundType, row: NavRow, next: NavRow | undefined): Finding['outcome'] {
-  if (!next) return 'held';
+  if (!next || next.state === 'lostEvent') return 'held';
   return isJump(dayRatio(type, row, next)) ? 'skipped' : 'loaded';
 }
 
@@ -55,14 +62,15 @@ function append(series: NavSeries, row: NavRow, dividendE8: number): void {
 }
 
 /** The series that can be trusted, out of all the rows that the feed has given. */
-export function validateNavs({ rows, stops }: NavSource, type: FundType, calendar: Calendar): ValidatedNavs {
+export function validateNavs(navs: CurrentNavs, type: FundType, calendar: Calendar): ValidatedNavs {
+  const { rows } = navs;
   const series: NavSeries = { days: [], navE4: [], accNavE4: [], incomePer10kE4: [], events: [] };
   const growth = { days: series.days, values: [] as number[] };
   const findings: Finding[] = [];
   const report = ({ origin }: NavRow, outcome: Finding['outcome'], reason: string): void => {
     if (origin) findings.push({ ...origin, outcome, reason });
   };
-  let stopDay = Math.min(...stops.map((stop) => stop.day));
+  let { stopDay } = navs;
   let trail = NO_PAYOUTS_YET;
   let before: NavRow | undefined;
 
@@ -71,7 +79,7 @@ export function validateNavs({ rows, stops }: NavSource, type: FundType, calenda
     const implied = impliedBy(row, before, trail);
     const ratio = before ? dayRatio(type, before, row, implied.dividendE8) : 1;
     const value = (growth.values.at(-1) ?? 1) * ratio;
-    const isConfirmed = !before || (row.publishedReturn !== null && matchesPublished(row, value, growth, calendar));
+    const isConfirmed = !before || (row.publishedReturnBp !== null && matchesPublished(row, value, growth, calendar));
 
     // An implied dividend would explain away any NAV typed too low, so a jump is judged without it.
     if (before && !isConfirmed && isJump(dayRatio(type, before, row))) {
@@ -83,11 +91,11 @@ export function validateNavs({ rows, stops }: NavSource, type: FundType, calenda
       );
       if (outcome === 'skipped' && (row.dividendE8 || row.splitE9 !== E9)) stopDay = row.day;
       if (outcome !== 'loaded') continue;
-    } else if (!isConfirmed && row.publishedReturn !== null) {
+    } else if (!isConfirmed && row.publishedReturnBp !== null) {
       report(
         row,
         'loaded',
-        `dailyReturnPct is ${formatPercentChange(row.publishedReturn)}, but the NAVs give ${formatPercentChange(ratio - 1)}`,
+        `dailyReturnPct is ${formatPercentChange(row.publishedReturnBp / E4)}, but the NAVs give ${formatPercentChange(ratio - 1)}`,
       );
     }
     if (implied.undeclaredSplit)
@@ -99,5 +107,12 @@ export function validateNavs({ rows, stops }: NavSource, type: FundType, calenda
     trail = implied.trail;
     before = row;
   }
+  const waiting = stopDay === Infinity ? undefined : rows.find((row) => row.day >= stopDay && row.origin);
+  if (waiting)
+    report(
+      waiting,
+      'held',
+      `the series stops before ${isoDate(stopDay)}, until a bad dividend or split row is corrected or withdrawn`,
+    );
   return { series, stoppedBefore: stopDay === Infinity ? null : stopDay, findings };
 }

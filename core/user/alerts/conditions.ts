@@ -1,7 +1,7 @@
 import { isoDate, type EpochDay, type IsoDate } from '../../common/dates';
 import { bandOf, type Band } from '../../market/gauges/fearGreed';
 import type { IndexValuation } from '../../market/gauges/valuation';
-import type { Fund } from '../../funds/fund';
+import type { FundDoc } from '../../funds/fundDocs';
 import { lastDateOf, lastValueOf, type Curve } from '../../market/growth';
 import type { FundSeries } from '../../market/navSeries';
 import { shortHash } from '../../common/documents/shortHash';
@@ -21,7 +21,14 @@ export interface AlertCondition<State = unknown> {
 /** A backfill or a correction can bring a dividend of long ago. */
 const MAX_DIVIDEND_AGE_DAYS = 30;
 
-export function managerCondition({ code, name, managers }: Fund): AlertCondition<[id: string, name: string][]> {
+export function managerCondition({
+  code,
+  name,
+  managers,
+  isSilent,
+}: FundDoc): AlertCondition<[id: string, name: string][]> | null {
+  // A silent fund lists no managers, though none of them has left.
+  if (isSilent) return null;
   const state = managers.map((manager): [string, string] => [manager.id, manager.name]).sort();
   const namesOnlyIn = (these: typeof state, others: typeof state): string[] =>
     these.filter(([id]) => !others.some(([other]) => other === id)).map(([, each]) => each);

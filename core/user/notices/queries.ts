@@ -5,6 +5,7 @@ export const noticeQueries = {
   all: { collection: 'inbox', order: { at: 'desc' } },
   unread: { collection: 'inbox', where: { isRead: '==' }, order: { at: 'desc' } },
   sentBy: { collection: 'inbox', isGroup: true, where: { fromId: '==' } },
+  old: { collection: 'inbox', isGroup: true, where: { at: '<' }, order: { at: 'desc' } },
 } satisfies Record<string, QueryShape>;
 
 export const noticeUnindexed = { inbox: ['*'] };

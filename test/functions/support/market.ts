@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onTestFinished } from 'vitest';
-import { readDoc } from '@/backend/common/documents';
 import { httpFeed } from '@/backend/market/feed/httpFeed';
 import { runJob } from '@/backend/market/jobs/job';
 import { catalogueIn } from '@/dev/funds/catalogue';
-import { unpackFundSeries } from '@/core/market/navSeries';
-import { unpackRows } from '@/core/common/documents/packedRows';
-import { paths } from '@/core/common/documents/paths';
 import { serveFolder } from '@/dev/common/serveFolder';
 import { SMALL_FEED_NOW_MS, smallFeed } from '../../support/feeds';
+import { marketReaders } from '../../support/memoryMarket';
 import { publishFeed, scratchFolder } from '../../support/scratch';
 import { serverApp } from './clients';
 
@@ -21,7 +18,6 @@ export async function newMarket() {
   const server = await serveFolder(folder);
   onTestFinished(() => server.close());
   const feed = httpFeed(server.url, 'token');
-  const read = (docPath) => readDoc(db, docPath);
 
   const everything = async (valueOf) => {
     const snapshots = await Promise.all(
@@ -30,14 +26,11 @@ export async function newMarket() {
     return Object.fromEntries(snapshots.flatMap(({ docs }) => docs.map((doc) => [doc.ref.path, valueOf(doc)])));
   };
   return {
-    ...{ app, db, feed, folder, server, read, everything },
+    ...{ app, db, feed, folder, server, everything },
+    ...marketReaders(db),
     deliver: (files, about) => publishFeed(folder, { ...smallFeed, ...files }, about),
     run: (job = 'nightly', inputs = {}) => runJob(job, { db, feed, clock: () => SMALL_FEED_NOW_MS, ...inputs }),
-    navsOf: async (code) =>
-      unpackFundSeries(await read(paths.navHistory(code)), await read(paths.navRecent(code))).series.navE4,
     listed: async (code) => (await catalogueIn(db)).find((fund) => fund.code === code),
-    rowsOf: async (docPath) => unpackRows((await read(docPath)).packed),
-    navStatus: async () => (await read(paths.status)).sets.nav,
   };
 }
 

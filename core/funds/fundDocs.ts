@@ -1,0 +1,50 @@
+import { keysOf, recordOf } from '../common/collections/records';
+import { RETURN_PERIODS, type Fund, type FundFigures } from './fund';
+import type { PeerRanking } from './scores/peerRankings';
+
+/** What moves with every import of NAVs. A fund's rank moves even when only its peers' NAVs have come. */
+type DailyFigures = FundFigures & PeerRanking & Pick<Fund, 'tenureYears'>;
+
+/** `funds/{code}`: what seldom changes. */
+export interface FundDoc extends Omit<Fund, keyof DailyFigures> {
+  isSilent?: boolean;
+}
+
+/** A row of `fundFigures/{shard}`. */
+export type FundFiguresRow = DailyFigures & Pick<Fund, 'code'>;
+
+const NO_FIGURES: DailyFigures = {
+  navDate: null,
+  navE4: null,
+  dayReturn: null,
+  return1m: null,
+  return3m: null,
+  return1y: null,
+  return3y: null,
+  maxDrawdown1y: null,
+  maxDrawdown3y: null,
+  volatility1y: null,
+  volatility3y: null,
+  sharpe1y: null,
+  sharpe3y: null,
+  score: null,
+  scoreParts: null,
+  scoreBasis: 'tooYoung',
+  ranks: recordOf(RETURN_PERIODS, () => null),
+  tenureYears: null,
+};
+
+const ROW_FIELDS = ['code' as const, ...keysOf(NO_FIGURES)];
+
+export function fundFiguresRowOf(fund: FundFiguresRow): FundFiguresRow {
+  return recordOf(ROW_FIELDS, (field) => fund[field]) as FundFiguresRow;
+}
+
+export function withoutDailyFigures<Whole extends DailyFigures>(fund: Whole): Omit<Whole, keyof DailyFigures> {
+  return Object.fromEntries(Object.entries(fund).filter(([field]) => !(field in NO_FIGURES))) as Whole;
+}
+
+/** A document that a release up to 0.2.1 stored has its figures in it, and no row. */
+export function fundOfDocs(doc: FundDoc, figures: FundFiguresRow | null | undefined): Fund {
+  return { ...NO_FIGURES, ...doc, ...figures };
+}
