@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { epochDay } from '@/core/common/dates';
+import { keysOf } from '@/core/common/collections/records';
+import { epochDay, shanghaiDate } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import { portfolioQueries } from '@/core/portfolios/queries';
@@ -10,6 +12,7 @@ import { bindQuery } from '@/core/common/documents/queryShape';
 import { isOpenAccount } from '@/core/user/user';
 import { readDoc } from '../common/documents';
 import { withLease } from '../market/jobs/lease';
+import { whenChanged } from '../common/whenChanged';
 import { batchesOf, queryOf } from '../common/queries';
 import type { Server } from '../common/server';
 import { followsOf } from './followers';
@@ -60,27 +63,47 @@ function saveRecord(db: Firestore, record: ComputedRecord): Promise<void> {
   });
 }
 
-/** Recomputes a published portfolio's record if its log or the NAVs have changed. */
-export async function refreshRecord(db: Firestore, portfolio: Portfolio<unknown>, market: StoredMarket): Promise<void> {
-  if (!isOutdated(await readDoc<PortfolioRecord>(db, recordPath(portfolio)), portfolio.seq, market.navsAtMs)) return;
+function hasSameResults(stored: PortfolioRecord, { marketDate, navsAtMs, ...results }: ComputedRecord): boolean {
+  return keysOf(results).every((field) => isDeepStrictEqual(results[field], stored[field]));
+}
+
+/**
+ * Recomputes a published portfolio's record if its log or the NAVs have changed. Once its closing has taken effect, only
+ * a corrected NAV can change it, so it is written only if its results differ.
+ */
+export async function refreshRecord(
+  db: Firestore,
+  portfolio: Portfolio<unknown>,
+  market: StoredMarket,
+  checksFrozen = false,
+): Promise<void> {
+  const stored = await readDoc<PortfolioRecord>(db, recordPath(portfolio));
+  if (!isOutdated(stored, portfolio.seq, market.navsAtMs) || (stored?.isFrozen && !checksFrozen)) return;
   const log = await readLog(db, portfolio);
-  if (log.length > 0) await saveRecord(db, await computeRecord(portfolio, log, market));
+  if (log.length === 0) return;
+  const record = await computeRecord(portfolio, log, market);
+  if (!stored?.isFrozen || !hasSameResults(stored, record)) await saveRecord(db, record);
 }
 
 /** Up-to-date records are skipped, so the next run finishes an interrupted one. An error in one stops no other. */
 export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
   const published = queryOf(db, bindQuery(portfolioQueries.published, { status: ['live', 'closed'] }));
   const errors: unknown[] = [];
-  await withLease(db, RECORDS_JOB, clock(), async () => {
+  async function refreshAll(checksFrozen: boolean): Promise<void> {
     for await (const docs of batchesOf(published)) {
       // Opened for each batch, to bound the funds that are held in memory.
       const market = await openMarket(db);
       await pMap(
         docs.map((doc) => doc.data() as Portfolio<unknown>),
-        (portfolio) => refreshRecord(db, portfolio, market).catch((error: unknown) => errors.push(error)),
+        (portfolio) => refreshRecord(db, portfolio, market, checksFrozen).catch((error: unknown) => errors.push(error)),
         { concurrency: PARALLEL_READS },
       );
     }
+  }
+  await withLease(db, RECORDS_JOB, clock(), async () => {
+    // Checking a frozen record means reading its log and its funds, so only each day's first run does it.
+    const wasFirstRun = await whenChanged(db, RECORDS_JOB, shanghaiDate(clock()), () => refreshAll(true));
+    if (!wasFirstRun) await refreshAll(false);
   });
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} records could not be refreshed.`);
 }

@@ -109,6 +109,22 @@ test('the nightly job settles a pending entry, and a run that saw older NAVs doe
   });
 });
 
+test("a closed portfolio's record is not rewritten for new NAVs, but follows a correction", async () => {
+  const market = await importedMarket();
+  const { db } = market;
+  const { portfolio } = await layLive(db, 'zhou', [OPENING, [at('03-01 10:00'), {}]]);
+  const recordAfter = async (days, ...rows) => {
+    const clock = () => SMALL_FEED_NOW_MS + days * DAY_MS;
+    market.deliver({ 'nav/later.csv': csv('fundCode,date,nav', ...rows) });
+    await market.run('nightly', { clock });
+    await refreshRecords({ db, clock });
+    return db.doc(recordPath(portfolio)).get();
+  };
+  const frozen = await recordAfter(0);
+  expect((await recordAfter(1, '000001,2024-03-05,1.05')).updateTime).toEqual(frozen.updateTime);
+  expect((await recordAfter(2, '000001,2024-03-04,1.05')).get('cumulativeReturn')).toBeCloseTo(2.1 / 1.5 - 1, 12);
+});
+
 test('owners who chose one id have a record each, and Discover puts a missing figure last', async () => {
   const { db } = await importedMarket();
   await layLive(db, 'new', [[at('03-04 21:00'), ALL_IN]], { followers: ['lin'] });
