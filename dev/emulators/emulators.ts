@@ -49,6 +49,13 @@ const MIN_JAVA_VERSION = 17;
 /** In a run of minutes, Java's optimising compiler and concurrent collector use more time than they save. */
 const SHORT_LIVED_JAVA = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
 
+/**
+ * The emulator compiles its default rules again for every project, and tests make a project each. So the default is
+ * short, and the real rules are loaded into the project that needs them.
+ */
+const DENY_ALL_RULES = `rules_version = '2';
+service cloud.firestore { match /databases/{database}/documents/{path=**} { allow read, write: if false; } }`;
+
 export function requireJava(): void {
   const { stderr } = spawnSync('java', ['-version'], { encoding: 'utf8' });
   if (Number(/version "(\d+)/.exec(stderr ?? '')?.[1]) >= MIN_JAVA_VERSION) return;
@@ -91,7 +98,7 @@ async function writeProject({ folder, host, ports }: EmulatorPlan): Promise<void
       singleProjectMode: false,
     },
   });
-  writeFileSync(path.join(folder, 'firestore.rules'), assembleRules(path.join(ROOT, 'backend', 'rules')));
+  writeFileSync(path.join(folder, 'firestore.rules'), DENY_ALL_RULES);
   writeJson(path.join(folder, 'config', 'configstore', 'firebase-tools.json'), {
     motd: { fetched: Date.now() },
     usage: false,
@@ -104,6 +111,18 @@ async function writeProject({ folder, host, ports }: EmulatorPlan): Promise<void
     external: ['firebase-admin', 'firebase-functions'],
   });
   copyFileSync(path.join(ROOT, 'backend', 'package.json'), path.join(folder, 'functions', 'package.json'));
+}
+
+async function loadRules({ projectId, ports }: EmulatorPlan): Promise<void> {
+  const content = assembleRules(path.join(ROOT, 'backend', 'rules'));
+  const response = await fetch(
+    `http://${LOOPBACK}:${ports.firestore}/emulator/v1/projects/${projectId}:securityRules`,
+    {
+      method: 'PUT',
+      body: JSON.stringify({ rules: { files: [{ name: 'firestore.rules', content }] } }),
+    },
+  );
+  if (!response.ok) throw new Error(`The security rules do not compile: ${await response.text()}`);
 }
 
 function emulatorFlags({ functions, ports }: EmulatorPlan): string[] {
@@ -146,6 +165,7 @@ export async function startEmulators(plan: EmulatorPlan, defer: Defer): Promise<
   );
   defer(() => service.stop());
   await service.ready;
+  await loadRules(plan);
 
   Object.assign(process.env, LOCAL_ONLY_ENV, {
     GCLOUD_PROJECT: projectId,
