@@ -27,4 +27,4 @@ export const catalogueResource = defineResource<Catalogue, StoredDoc[]>({
 });
 
 /** For the lists of managers and stocks, which are searched without the funds' catalogue. */
-export const syllablesResource = oneDoc(paths.syllables, RANK.catalogue, HOUR_MS, unpackSyllables);
+export const syllablesResource = oneDoc(paths.syllables, RANK.lists, HOUR_MS, unpackSyllables);

@@ -9,8 +9,8 @@ import { RANK } from '../market/cache';
 import { fetchRow, fetchWholeDoc, listDoc, oneDoc } from '../market/oneDoc';
 import { defineResource, type Resource } from '../market/resource';
 
-export const managersResource = listDoc<ManagerSummary>(paths.managers, RANK.catalogue, HOUR_MS);
-export const stocksResource = listDoc<StockSummary>(paths.stocks, RANK.catalogue, HOUR_MS);
+export const managersResource = listDoc<ManagerSummary>(paths.managers, RANK.lists, HOUR_MS);
+export const stocksResource = listDoc<StockSummary>(paths.stocks, RANK.lists, HOUR_MS);
 export const institutionsResource = listDoc<InstitutionSummary>(paths.institutions, RANK.browsed, HOUR_MS);
 
 export function managerResource(id: string): Resource<Manager | null> {

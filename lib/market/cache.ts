@@ -3,8 +3,8 @@ import { sum } from '@/core/common/math/sum';
 import { newQueue } from '../common/taskQueue';
 import type { KeyValue } from '../common/device/keyValue';
 
-/** What gives way first has the lowest rank. */
-export const RANK = { browsed: 0, catalogue: 1, essential: 2 } as const;
+/** The lowest rank is evicted first. Devices store these numbers, so they never change. */
+export const RANK = { browsed: 0, lists: 0.5, catalogue: 1, essential: 2 } as const;
 
 export type Rank = (typeof RANK)[keyof typeof RANK];
 

@@ -44,6 +44,13 @@ test('an entry that cannot fit evicts nothing', async () => {
   expect(await cachedNames(cache, ['calendar', 'browsed', 'catalogue'])).toEqual(['calendar', 'browsed']);
 });
 
+test("the lists of managers and stocks never push out the funds' catalogue", async () => {
+  const cache = openMarketCache(memoryStorage(), 1500);
+  await cache.write('catalogue', RANK.catalogue, kilobyte);
+  await cache.write('managers', RANK.lists, kilobyte);
+  expect(await keptOf(cache, ['catalogue', 'managers'])).toEqual(['catalogue']);
+});
+
 test('only the documents that changed are written again, unless the entry was found damaged', async () => {
   const storage = memoryStorage();
   const cache = openMarketCache(storage);
