@@ -13,7 +13,7 @@ test('a Chinese sentence has the same blanks as its English one', () => {
   const blanksOf = (words) =>
     flat(words)
       .filter(([key]) => !/_one$|Size$/.test(key))
-      .map(([key, text]) => [key, new Set(text.match(/{{\w+}}/g))]);
+      .map(([key, text]) => [key, new Set(text.match(/{{\w+/g))]);
   expect(new Map(blanksOf(zh))).toEqual(new Map(blanksOf(en)));
 });
 

@@ -1,4 +1,5 @@
 import { createInstance, type i18n } from 'i18next';
+import { formatWhole } from '@/core/common/format';
 import { en } from './en';
 import { zh } from './zh';
 
@@ -24,5 +25,6 @@ export function createTranslator(language: Language): i18n {
     // Nothing is ever rendered as HTML, so escaping would only garble names.
     interpolation: { escapeValue: false },
   });
+  translator.services.formatter?.add('whole', formatWhole);
   return translator;
 }
