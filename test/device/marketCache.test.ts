@@ -48,7 +48,7 @@ test("the lists of managers and stocks never push out the funds' catalogue", asy
   const cache = openMarketCache(memoryStorage(), 1500);
   await cache.write('catalogue', RANK.catalogue, kilobyte);
   await cache.write('managers', RANK.lists, kilobyte);
-  expect(await keptOf(cache, ['catalogue', 'managers'])).toEqual(['catalogue']);
+  expect(await cachedNames(cache, ['catalogue', 'managers'])).toEqual(['catalogue']);
 });
 
 test('only the documents that changed are written again, unless the entry was found damaged', async () => {
