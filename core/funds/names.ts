@@ -2,12 +2,12 @@ import type { FundProfile } from './fund';
 
 export type NamedFund = Pick<FundProfile, 'code' | 'name' | 'type'>;
 
-const CURRENCY = '人民币|美元|港币|美?现?[汇钞]';
+const CURRENCY = '(?:人民币|美元|港币|美?现?[汇钞])';
+const BRACKETS = '[(（][^()（）]*[)）]';
+const LETTER = '(?<![A-Z])[A-Z](?:/[A-Z])?类?';
 
-/** The end of a name that tells its share class: C, A/B, 美元现汇A, A(后端). The F of ETF is no class. */
-const CLASS_ENDING = new RegExp(
-  `(?:${CURRENCY})*(?:(?<![A-Z])[A-Z](?:/[A-Z])?类?)?(?:${CURRENCY}|[(（][^()（）]*[)）])*$`,
-);
+/** The end of a name that tells its share class: C, A/B, 美元(QDII)A, A(后端). The F of ETF is no class. */
+const CLASS_ENDING = new RegExp(`(?:${CURRENCY}+(?:${BRACKETS})?)?(?:${LETTER})?(?:${CURRENCY}|${BRACKETS})*$`);
 
 /** No real ending is longer, and the pattern is then quick whatever the name. */
 const MAX_ENDING_LENGTH = 20;
