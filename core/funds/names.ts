@@ -7,7 +7,9 @@ const BRACKETS = '[(（][^()（）]*[)）]';
 const LETTER = '(?<![A-Z])[A-Z](?:/[A-Z])?类?';
 
 /** The end of a name that tells its share class: C, A/B, 美元(QDII)A, A(后端). The F of ETF is no class. */
-const CLASS_ENDING = new RegExp(`(?:${CURRENCY}+(?:${BRACKETS})?)?(?:${LETTER})?(?:${CURRENCY}|${BRACKETS})*$`);
+const CLASS_ENDING = new RegExp(
+  `(?:[(（]?${CURRENCY}+[)）]?(?:${BRACKETS})?)?(?:${LETTER})?(?:${CURRENCY}|${BRACKETS})*$`,
+);
 
 /** No real ending is longer, and the pattern is then quick whatever the name. */
 const MAX_ENDING_LENGTH = 20;
