@@ -1,6 +1,6 @@
 match /users/{uid} {
-  function counterPath(book) {
-    return /databases/$(database)/documents/users/$(uid)/counters/$(book);
+  function counterPath(collection) {
+    return /databases/$(database)/documents/users/$(uid)/counters/$(collection);
   }
 
   // An edit dated in the future would beat every later one.
@@ -15,12 +15,12 @@ match /users/{uid} {
   }
 
   // A pull asks only for revs above its last, so a write must take one that this commit hands out.
-  function takesNewRev(item, book) {
-    return isIntIn(item.rev, get(counterPath(book)).data.rev + 1, getAfter(counterPath(book)).data.rev);
+  function takesNewRev(item, collection) {
+    return isIntIn(item.rev, get(counterPath(collection)).data.rev + 1, getAfter(counterPath(collection)).data.rev);
   }
 
   // An item is never deleted. It becomes a tombstone, which is how other devices learn of it.
-  function ownerFlushes(book, id, fields) {
+  function ownerFlushes(collection, id, fields) {
     let item = request.resource.data;
     return ownerMayWrite(uid)
       && item.keys().hasOnly(
@@ -30,16 +30,16 @@ match /users/{uid} {
       && item.id == id
       && item.userId == uid
       && hasValidEdit(item)
-      && takesNewRev(item, book);
+      && takesNewRev(item, collection);
   }
 
   function ownerPulls() {
     return ownerMayRead(uid) && request.query.limit <= 200;
   }
 
-  match /counters/{book} {
+  match /counters/{collection} {
     function advances(after, fromRev) {
-      return book in ['trades', 'accounts', 'plans']
+      return collection in ['trades', 'accounts', 'plans']
         && hasExactly(after, ['rev', 'at'])
         && after.at == request.time
         && isIntIn(after.rev, fromRev, fromRev + 200);

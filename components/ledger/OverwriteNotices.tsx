@@ -19,8 +19,9 @@ const MAX_SHOWN = 3;
 
 function sideText(t: TFunction, overwrite: Overwrite, side: 'mine' | 'theirs', accounts: LedgerAccount[]): string {
   if (overwrite[side].deleted) return t('sync.deleted');
-  if (overwrite.book === 'accounts') return overwrite[side].item.name;
-  const text = overwrite.book === 'trades' ? tradeText(t, overwrite[side].item) : planText(t, overwrite[side].item);
+  if (overwrite.collection === 'accounts') return overwrite[side].item.name;
+  const text =
+    overwrite.collection === 'trades' ? tradeText(t, overwrite[side].item) : planText(t, overwrite[side].item);
   return withAccount(t, text, overwrite[side].item, accounts);
 }
 
@@ -29,11 +30,11 @@ function OverwriteNotice({ overwrite, accounts }: { overwrite: Overwrite; accoun
   const [commit, write] = [useTradeCommit(), useCollectionWrite()];
   const restore = useMutation({
     mutationFn: () =>
-      overwrite.book === 'trades' ? commit([overwrite.mine]) : write(overwrite.book, [overwrite.mine]),
+      overwrite.collection === 'trades' ? commit([overwrite.mine]) : write(overwrite.collection, [overwrite.mine]),
   });
-  const dismiss = useMutation({ mutationFn: () => dismissOverwrite(overwrite.book, overwrite.mine.item.id) });
+  const dismiss = useMutation({ mutationFn: () => dismissOverwrite(overwrite.collection, overwrite.mine.item.id) });
   return (
-    <Notice tone="warning" text={t(`sync.overwritten.${overwrite.book}`)}>
+    <Notice tone="warning" text={t(`sync.overwritten.${overwrite.collection}`)}>
       {(['mine', 'theirs'] as const).map((side) => (
         <View key={side}>
           <Text kind="tag" tone="supporting">

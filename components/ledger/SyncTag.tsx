@@ -4,7 +4,7 @@ import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { Tag } from '../ui/Tag';
 
-type SyncState = Pick<LedgerView, 'trades' | 'overwrites' | 'unsentCount' | 'syncHasFailed'>;
+type SyncState = Pick<LedgerView, 'trades' | 'overwrites' | 'unsyncedCount' | 'syncHasFailed'>;
 
 function WaitingTag({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ function WaitingTag({ count }: { count: number }): ReactElement {
 export function SyncTag({ ledger }: { ledger: SyncState | undefined }): ReactElement | null {
   const { t } = useTranslation();
   if (ledger?.overwrites.length) return <Tag tone="warning" icon="alert-triangle" label={t('sync.toReview')} />;
-  if (ledger?.unsentCount) return <WaitingTag count={ledger.unsentCount} />;
+  if (ledger?.unsyncedCount) return <WaitingTag count={ledger.unsyncedCount} />;
   if (ledger?.syncHasFailed) return <Tag tone="warning" icon="cloud-off" label={t('sync.failed')} />;
   return ledger?.trades.length ? <Tag tone="accent" icon="check" label={t('sync.done')} /> : null;
 }

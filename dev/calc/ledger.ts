@@ -11,7 +11,7 @@ import { reviewOf } from '@/core/ledger/import/review/review';
 import { FileError } from '@/core/ledger/import/read/sheet';
 import { E2 } from '@/core/common/money';
 import { sheetsOf } from '@/lib/ledger/readFile';
-import { askedQuestion, doubtText, fileRefusalText, passedOverText, rowErrorText } from '@/locales/text/importing';
+import { askedQuestion, warningText, fileErrorText, passedOverText, rowErrorText } from '@/locales/text/importing';
 import { typedPath } from '../common/folders';
 import { findFunds } from './funds';
 import { oneOf, t, TEXT } from './options';
@@ -50,7 +50,7 @@ async function readTrades(file: string, answers: Answers): Promise<ParsedFile> {
     const { text, options } = askedQuestion(t, reading.question, reading.layout);
     throw new Error([text, ...options.map(({ label, answer }) => `  ${optionFor(answer)}  (${label})`)].join('\n'));
   } catch (error) {
-    throw error instanceof FileError ? new Error(fileRefusalText(t, error)) : error;
+    throw error instanceof FileError ? new Error(fileErrorText(t, error)) : error;
   }
 }
 
@@ -71,10 +71,10 @@ export async function ledger(args: string[]): Promise<object> {
   const empty = { trades: [], accounts: shownAccounts([], new Set()), accountId: DEFAULT_ACCOUNT_ID };
   const { rows, trades } = reviewOf(reading, { ...empty, markets, nowMs: Date.now() });
 
-  const doubts = rows.map(
-    (row) => row.verdict === 'new' && row.doubt && `Line ${row.line.number}. ${doubtText(t, row.doubt)}.`,
+  const warnings = rows.map(
+    (row) => row.status === 'new' && row.warning && `Line ${row.line.number}. ${warningText(t, row.warning)}.`,
   );
-  for (const remark of [passedOverText(t, reading), ...doubts]) if (remark) console.error(remark);
+  for (const remark of [passedOverText(t, reading), ...warnings]) if (remark) console.error(remark);
 
   const yuan = (fen: number | null): number | null => fen && fen / E2;
   return {
@@ -85,7 +85,7 @@ export async function ledger(args: string[]): Promise<object> {
       ]),
     ),
     refused: rows.flatMap((row) =>
-      row.verdict === 'refused' ? { row: row.line.number, reason: rowErrorText(t, row.error) } : [],
+      row.status === 'refused' ? { row: row.line.number, reason: rowErrorText(t, row.error) } : [],
     ),
   };
 }

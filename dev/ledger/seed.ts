@@ -35,13 +35,13 @@ export async function seedLedger({ db, auth }: Seeding): Promise<void> {
   const uid = await uidOf(auth, TEST_LOGINS.investor);
   if (await readDoc(db, collectionPaths.counter(uid, 'trades'))) return;
   const batch = db.batch();
-  function lay<Item extends SyncedItem>(book: CollectionName, items: readonly Item[]): void {
+  function lay<Item extends SyncedItem>(collection: CollectionName, items: readonly Item[]): void {
     items.forEach((item, index) => {
       const edit = { item, deleted: false, editId: item.id, editedAtMs: item.createdAt, overwritten: [] };
       const doc = toItemDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
-      batch.set(db.collection(collectionPaths.items(uid, book)).doc(item.id), doc);
+      batch.set(db.collection(collectionPaths.items(uid, collection)).doc(item.id), doc);
     });
-    batch.set(db.doc(collectionPaths.counter(uid, book)), { rev: items.length, at: Timestamp.now() });
+    batch.set(db.doc(collectionPaths.counter(uid, collection)), { rev: items.length, at: Timestamp.now() });
   }
 
   const bank = newAccount('柏川银行', [], 0);

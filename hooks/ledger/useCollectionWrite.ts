@@ -6,7 +6,7 @@ import { useSession } from '@/stores/user/session';
 import type { Refusal } from './useTradeCommit';
 
 export type CollectionWrite = <Name extends 'accounts' | 'plans'>(
-  book: Name,
+  collection: Name,
   versions: readonly Version<CollectionItems[Name]>[],
 ) => Promise<Refusal | null>;
 
@@ -14,9 +14,9 @@ export type CollectionWrite = <Name extends 'accounts' | 'plans'>(
 export function useCollectionWrite(): CollectionWrite {
   const { t } = useTranslation();
   const uid = useSession((session) => session.account?.uid);
-  return async (book, versions) => {
+  return async (collection, versions) => {
     if (uid === undefined) return { text: t('account.signInToSave') };
-    return storeVersions(uid, book, versions).then(
+    return storeVersions(uid, collection, versions).then(
       () => null,
       () => ({ text: t('error.storageFull') }),
     );

@@ -28,8 +28,8 @@ export interface ImportView {
   answer: (more: Answers) => void;
   accountId: string;
   chooseAccount: (accountId: string) => void;
-  takesDoubles: boolean;
-  takeDoubles: (takes: boolean) => void;
+  takesDuplicates: boolean;
+  takeDuplicates: (takes: boolean) => void;
   /** With those that the import would add. */
   accounts: LedgerAccount[];
   heldCount: number;
@@ -55,7 +55,7 @@ function tryReading({ sheets, atMs }: OpenedFile, answers: Answers): Pick<Import
 export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<ImportView> & { data: ImportView } {
   const [answers, setAnswers] = useState<Answers>({});
   const [chosenAccountId, chooseAccount] = useState<string>();
-  const [takesDoubles, takeDoubles] = useState(false);
+  const [takesDuplicates, takeDuplicates] = useState(false);
   const scope = useAccountScope();
   const { reading, refusal } = useMemo(() => tryReading(file, answers), [file, answers]);
   const loaded = useFundMarkets(reading.fundCodes);
@@ -80,9 +80,9 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
     () =>
       beingSaved ??
       (isReady && trades && accounts
-        ? reviewOf(reading, { trades, accounts, markets, accountId, takesDoubles, nowMs: file.atMs })
+        ? reviewOf(reading, { trades, accounts, markets, accountId, takesDuplicates, nowMs: file.atMs })
         : null),
-    [beingSaved, isReady, reading, trades, accounts, markets, accountId, takesDoubles, file],
+    [beingSaved, isReady, reading, trades, accounts, markets, accountId, takesDuplicates, file],
   );
 
   const data: ImportView = {
@@ -92,8 +92,8 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
     answer: (more) => setAnswers((before) => ({ ...before, ...more, columns: { ...before.columns, ...more.columns } })),
     accountId,
     chooseAccount,
-    takesDoubles,
-    takeDoubles,
+    takesDuplicates,
+    takeDuplicates,
     accounts: [...(accounts ?? []), ...(review?.accounts ?? [])],
     heldCount: beingSaved ? 0 : (trades?.length ?? 0),
     fundName: (code) => markets.get(code)?.fund.name ?? code,

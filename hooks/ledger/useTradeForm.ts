@@ -36,7 +36,7 @@ export interface TradeForm extends Omit<ReadEntry, 'errors'> {
   countsBoth: boolean;
   setCountsBoth: (countsBoth: boolean) => void;
   errorOf: (field: EntryField) => string | undefined;
-  /** Why the last save did not happen, to show by the button, since the field at fault may be out of sight. */
+  /** Why the last save did not happen, to show by the button, since the field at reason may be out of sight. */
   refusal: string | undefined;
   isDirty: boolean;
   isSaving: boolean;

@@ -13,7 +13,7 @@ import { userQueryKey, useSession } from '@/stores/user/session';
 import type { Loaded } from '../common/useResources';
 
 export type Overwrite<Names extends CollectionName = CollectionName> = {
-  [Name in Names]: { book: Name; mine: Version<CollectionItems[Name]>; theirs: Version<CollectionItems[Name]> };
+  [Name in Names]: { collection: Name; mine: Version<CollectionItems[Name]>; theirs: Version<CollectionItems[Name]> };
 }[Names];
 
 export interface Trades {
@@ -23,31 +23,40 @@ export interface Trades {
   /** Never empty: the default account comes first. */
   accounts: LedgerAccount[];
   plans: RegularPlan[];
-  unsentCount: number;
+  unsyncedCount: number;
   overwrites: Overwrite[];
   /** This device has had the whole ledger from the cloud at least once. */
   hasPulled: boolean;
 }
 
-type Books = { [Name in CollectionName]: readonly LocalVersion<CollectionItems[Name]>[] };
+type Collections = { [Name in CollectionName]: readonly LocalVersion<CollectionItems[Name]>[] };
 
 const SYNC_EVERY_MS = MINUTE_MS;
-const RETRY_UNSENT_MS = 10_000;
+const RETRY_UNSYNCED_MS = 10_000;
 const NONE: never[] = [];
 
-function overwritesIn<Name extends CollectionName>(books: Books, book: Name): Overwrite<Name>[] {
-  return books[book].flatMap((theirs) => (theirs.lost ? [{ book, mine: theirs.lost, theirs }] : NONE));
+function overwritesIn<Name extends CollectionName>(collections: Collections, collection: Name): Overwrite<Name>[] {
+  return collections[collection].flatMap((theirs) =>
+    theirs.lost ? [{ collection, mine: theirs.lost, theirs }] : NONE,
+  );
 }
 
-function tradesOf(books: Books, hasPulled: boolean): Trades {
-  const [trades, plans] = [liveItems(books.trades), liveItems(books.plans)];
+function tradesOf(collections: Collections, hasPulled: boolean): Trades {
+  const [trades, plans] = [liveItems(collections.trades), liveItems(collections.plans)];
   return {
     trades,
-    tradeVersions: books.trades,
-    accounts: shownAccounts(books.accounts, new Set([...trades, ...plans].map((each) => each.accountId))),
+    tradeVersions: collections.trades,
+    accounts: shownAccounts(collections.accounts, new Set([...trades, ...plans].map((each) => each.accountId))),
     plans: plans.sort((a, b) => a.createdAt - b.createdAt),
-    unsentCount: sum(Object.values<readonly LocalVersion<unknown>[]>(books), (book) => book.filter(isUnsynced).length),
-    overwrites: [...overwritesIn(books, 'trades'), ...overwritesIn(books, 'accounts'), ...overwritesIn(books, 'plans')],
+    unsyncedCount: sum(
+      Object.values<readonly LocalVersion<unknown>[]>(collections),
+      (collection) => collection.filter(isUnsynced).length,
+    ),
+    overwrites: [
+      ...overwritesIn(collections, 'trades'),
+      ...overwritesIn(collections, 'accounts'),
+      ...overwritesIn(collections, 'plans'),
+    ],
     hasPulled,
   };
 }
@@ -68,8 +77,8 @@ export function useTrades(): Loaded<Trades | undefined> {
   const sync = useQuery({
     queryKey: userQueryKey(account?.uid, 'ledger'),
     queryFn: account ? () => loadAndSync(account).then(() => true) : skipToken,
-    staleTime: RETRY_UNSENT_MS,
-    refetchInterval: data?.unsentCount ? RETRY_UNSENT_MS : SYNC_EVERY_MS,
+    staleTime: RETRY_UNSYNCED_MS,
+    refetchInterval: data?.unsyncedCount ? RETRY_UNSYNCED_MS : SYNC_EVERY_MS,
   });
 
   // A new device must not call a ledger empty, or show half of it, before it has asked the cloud.

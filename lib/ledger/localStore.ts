@@ -22,7 +22,7 @@ export interface LocalUpdate<Item> {
   apply(before: LocalVersion<Item> | undefined): LocalVersion<Item> | undefined;
 }
 
-/** A book on the device. Storage is the only copy that counts, so two browser tabs cannot undo each other. */
+/** A collection on the device. Storage is the only copy that counts, so two browser tabs cannot undo each other. */
 export interface LocalStore<Item> {
   read(): Promise<StoredCollection<Item>>;
   update(updates: readonly LocalUpdate<Item>[]): Promise<void>;
@@ -33,33 +33,34 @@ export interface LocalStore<Item> {
 export function openLocalStore<Item extends SyncedItem>(
   storage: KeyValue,
   uid: string,
-  book: SyncedCollection<Item>,
+  collection: SyncedCollection<Item>,
 ): LocalStore<Item> {
-  const [folder, chunkCount] = book.name === 'trades' ? [uid, LEDGER_CHUNKS] : [`${uid}/${book.name}`, 1];
+  const [folder, chunkCount] = collection.name === 'trades' ? [uid, LEDGER_CHUNKS] : [`${uid}/${collection.name}`, 1];
   const chunks = Array.from({ length: chunkCount }, (_, chunk) => chunk);
   const inTurn = newQueue();
   const keyOf = (part: number | string): string => `ledger/v1/${folder}/${part}`;
   const revKey = keyOf('pulledRev');
-  const spareKeyOf = (chunk: number): string => keyOf(`spare/${chunk}`);
+  const backupKeyOf = (chunk: number): string => keyOf(`spare/${chunk}`);
   const damagedKeyOf = (chunk: number): string => keyOf(`damaged/${chunk}`);
   const decoded = new Map<number, { text: string | null; versions: LocalVersion<Item>[] }>();
   let whole: { parts: LocalVersion<Item>[][]; versions: LocalVersion<Item>[] } | undefined;
 
   /** A second copy of what only this device has. A full device goes without it, since an old copy would undo edits. */
-  async function keepSpare(chunk: number, rows: readonly LocalVersion<Item>[]): Promise<void> {
-    const [key, spared] = [spareKeyOf(chunk), irreplaceable(rows)];
-    if (spared.length > 0) await storage.set([[key, packChunk(book, spared)]]).catch(() => storage.remove([key]));
+  async function keepBackup(chunk: number, rows: readonly LocalVersion<Item>[]): Promise<void> {
+    const [key, backedUp] = [backupKeyOf(chunk), irreplaceable(rows)];
+    if (backedUp.length > 0)
+      await storage.set([[key, packChunk(collection, backedUp)]]).catch(() => storage.remove([key]));
     else await storage.remove([key]);
   }
 
-  /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole book again. */
-  async function mend(chunk: number, text: string, salvaged: LocalVersion<Item>[]): Promise<LocalVersion<Item>[]> {
-    const [spareText] = await storage.get([spareKeyOf(chunk)]);
-    const spare = unpackChunk(book, spareText ?? '');
+  /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole collection again. */
+  async function repair(chunk: number, text: string, salvaged: LocalVersion<Item>[]): Promise<LocalVersion<Item>[]> {
+    const [backupText] = await storage.get([backupKeyOf(chunk)]);
+    const spare = unpackChunk(collection, backupText ?? '');
     const rows = spare.isDamaged ? salvaged : spare.rows;
     await storage.set([[damagedKeyOf(chunk), text]]);
     await storage.remove([revKey]);
-    await storage.set([[keyOf(chunk), packChunk(book, rows)]]);
+    await storage.set([[keyOf(chunk), packChunk(collection, rows)]]);
     return rows;
   }
 
@@ -67,8 +68,8 @@ export function openLocalStore<Item extends SyncedItem>(
     const [text] = await storage.get([keyOf(chunk)]);
     const known = decoded.get(chunk);
     if (known?.text === text) return known.versions;
-    const { rows, isDamaged } = unpackChunk(book, text ?? '[]');
-    if (isDamaged) return mend(chunk, text ?? '', rows);
+    const { rows, isDamaged } = unpackChunk(collection, text ?? '[]');
+    if (isDamaged) return repair(chunk, text ?? '', rows);
     decoded.set(chunk, { text, versions: rows });
     return rows;
   }
@@ -82,7 +83,7 @@ export function openLocalStore<Item extends SyncedItem>(
   }
 
   function isNeeded({ item, deleted, unsent, lost }: LocalVersion<Item>): boolean {
-    return !deleted || unsent !== null || lost !== null || !book.leavesNoTrace?.(item);
+    return !deleted || unsent !== null || lost !== null || !collection.leavesNoTrace?.(item);
   }
 
   async function updatedChunk([chunk, updates]: [number, LocalUpdate<Item>[]]): Promise<
@@ -99,10 +100,10 @@ export function openLocalStore<Item extends SyncedItem>(
   async function update(updates: readonly LocalUpdate<Item>[]): Promise<void> {
     if (updates.length === 0) return;
     const updated = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id) % chunkCount)].map(updatedChunk));
-    const packed = updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(book, rows)] as const);
+    const packed = updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(collection, rows)] as const);
     // On a full device the spares give way to a save.
-    await storage.set(packed).catch(() => storage.remove(chunks.map(spareKeyOf)).then(() => storage.set(packed)));
-    for (const [chunk, rows] of updated) await keepSpare(chunk, rows);
+    await storage.set(packed).catch(() => storage.remove(chunks.map(backupKeyOf)).then(() => storage.set(packed)));
+    for (const [chunk, rows] of updated) await keepBackup(chunk, rows);
   }
 
   return {
@@ -110,6 +111,6 @@ export function openLocalStore<Item extends SyncedItem>(
     update: (updates) => inTurn(() => update(updates)),
     setPulledRev: (rev) => inTurn(() => storage.set([[revKey, String(rev)]])),
     clear: () =>
-      inTurn(() => storage.remove([revKey, ...[keyOf, spareKeyOf, damagedKeyOf].flatMap((key) => chunks.map(key))])),
+      inTurn(() => storage.remove([revKey, ...[keyOf, backupKeyOf, damagedKeyOf].flatMap((key) => chunks.map(key))])),
   };
 }

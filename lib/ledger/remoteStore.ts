@@ -38,7 +38,7 @@ export interface FlushResult<Item> {
   revAfter: number;
 }
 
-/** One book of one user's ledger in the cloud. */
+/** One collection of one user's ledger in the cloud. */
 export interface RemoteStore<Item> {
   serverNowMs(): Promise<number>;
   flush(writes: readonly RemoteWrite<Item>[]): Promise<FlushResult<Item>>;
@@ -53,12 +53,12 @@ function revOf(snapshot: DocumentSnapshot): number {
 export function openRemoteStore<Item extends SyncedItem>(
   db: Firestore,
   userId: string,
-  book: SyncedCollection<Item>,
+  synced: SyncedCollection<Item>,
 ): RemoteStore<Item> {
-  const counter = doc(db, collectionPaths.counter(userId, book.name));
-  const items = collection(db, collectionPaths.items(userId, book.name));
+  const counter = doc(db, collectionPaths.counter(userId, synced.name));
+  const items = collection(db, collectionPaths.items(userId, synced.name));
   const versionOf = (snapshot: DocumentSnapshot): RemoteVersion<Item> =>
-    fromItemDoc(book, snapshot.data() as ItemDoc<Item, Timestamp>);
+    fromItemDoc(synced, snapshot.data() as ItemDoc<Item, Timestamp>);
 
   const flush: RemoteStore<Item>['flush'] = (writes) =>
     overNetwork(() =>
@@ -93,7 +93,7 @@ export function openRemoteStore<Item extends SyncedItem>(
 
     async pull(afterRev) {
       const page = query(
-        queryOf(db, bindQuery(ledgerQueries[book.name], { rev: afterRev }, paths.user(userId))),
+        queryOf(db, bindQuery(ledgerQueries[synced.name], { rev: afterRev }, paths.user(userId))),
         limit(MAX_PER_FLUSH),
       );
       const { docs } = await overNetwork(() => getDocs(page));

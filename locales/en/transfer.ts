@@ -37,17 +37,17 @@ export const transfer = {
     toAccount: 'Rows without an account go to',
     timesAreOrders: 'A time from 15:00 on is an order for the next trading day',
     show: 'Rows to show',
-    verdict: { all: 'All', doubted: 'To check', new: 'New', known: 'Already there', refused: 'Refused' },
+    status: { all: 'All', doubted: 'To check', new: 'New', alreadyImported: 'Already there', refused: 'Refused' },
     line: 'Line {{number}}',
-    doubt: {
+    warning: {
       fee: 'The amount leaves out the fee, and so will P/L',
       units: 'At this NAV the amount is {{units}} units',
       nav: 'The published NAV was {{nav}}',
     },
-    doubts_one: '{{count}} new row looks odd, and is marked for you to check. It imports as written.',
-    doubts_other: '{{count}} new rows look odd, and are marked for you to check. They import as written.',
-    takeDoubles_one: 'Also import the {{count}} row that may be counted already',
-    takeDoubles_other: 'Also import the {{count}} rows that may be counted already',
+    warnings_one: '{{count}} new row looks odd, and is marked for you to check. It imports as written.',
+    warnings_other: '{{count}} new rows look odd, and are marked for you to check. They import as written.',
+    takeDuplicates_one: 'Also import the {{count}} row that may be counted already',
+    takeDuplicates_other: 'Also import the {{count}} rows that may be counted already',
     noPrices: 'Prices for some of these funds could not be loaded, so their rows cannot be checked.',
     overLimit: 'A ledger holds at most 10,000 trades. Yours has {{held}}, and this file would add {{added}}.',
     nothingNew: 'There is nothing new to import.',
@@ -127,7 +127,7 @@ export const transfer = {
     beforeHistory: 'The fund’s history does not go back that far. Give the row its NAV, or both amount and units.',
     farFromNav: 'Its price is more than five times off the fund’s NAV on that day. Check its code and its columns.',
     tooManyAccounts: 'Its account would be the 21st, and a ledger has at most 20.',
-    double: {
+    duplicate: {
       twin: 'This is probably your trade of {{date}} again, under another date.',
       otherAccount:
         'This is probably your trade of {{date}}, which is in another account. If so, move that trade to this row’s account.',

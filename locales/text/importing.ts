@@ -15,21 +15,21 @@ function clipped(text: string): string {
   return text.length > QUOTED_LETTERS ? `${text.slice(0, QUOTED_LETTERS)}…` : text;
 }
 
-export function fileRefusalText(t: TFunction, { error, line }: FileError): string {
+export function fileErrorText(t: TFunction, { error, line }: FileError): string {
   return t(`fileError.${error}`, { line });
 }
 
 export function rowErrorText(t: TFunction, error: RowError): string {
   switch (error.of) {
     case 'cell':
-      return t(`cellError.${error.fault}`, {
+      return t(`cellError.${error.reason}`, {
         field: t(`importField.${error.field}`),
         text: clipped(error.text),
       });
     case 'row':
-      return t(`rowError.${error.fault}`);
-    case 'double':
-      return t(`rowError.double.${error.about}`, { date: error.date });
+      return t(`rowError.${error.reason}`);
+    case 'duplicate':
+      return t(`rowError.duplicate.${error.about}`, { date: error.date });
     case 'fund':
       return t('rowError.unknownFund', { code: error.code });
     case 'sell':
@@ -37,10 +37,10 @@ export function rowErrorText(t: TFunction, error: RowError): string {
   }
 }
 
-export function doubtText(t: TFunction, doubt: Warning): string {
-  if (doubt.about === 'fee') return t('importing.doubt.fee');
-  if (doubt.about === 'nav') return t('importing.doubt.nav', { nav: formatNav(doubt.navE4) });
-  return t('importing.doubt.units', { units: formatUnits(doubt.unitsE2) });
+export function warningText(t: TFunction, warning: Warning): string {
+  if (warning.about === 'fee') return t('importing.warning.fee');
+  if (warning.about === 'nav') return t('importing.warning.nav', { nav: formatNav(warning.navE4) });
+  return t('importing.warning.units', { units: formatUnits(warning.unitsE2) });
 }
 
 export function columnTitle(t: TFunction, { columns }: Layout, place: number): string {

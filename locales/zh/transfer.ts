@@ -39,17 +39,17 @@ export const transfer: typeof english = {
     toAccount: '未写账户的记录归入',
     timesAreOrders: '15:00 及之后的记录按下一交易日计算',
     show: '显示哪些记录',
-    verdict: { all: '全部', doubted: '待核对', new: '新增', known: '已存在', refused: '无法导入' },
+    status: { all: '全部', doubted: '待核对', new: '新增', alreadyImported: '已存在', refused: '无法导入' },
     line: '第 {{number}} 行',
-    doubt: {
+    warning: {
       fee: '金额未计手续费，盈亏也不会计入',
       units: '按此净值应为 {{units}} 份',
       nav: '当日公布的净值为 {{nav}}',
     },
-    doubts_one: '有 {{count}} 条新增记录存在疑点，已标出供你核对，导入时保持原样。',
-    doubts_other: '有 {{count}} 条新增记录存在疑点，已标出供你核对，导入时保持原样。',
-    takeDoubles_one: '仍然导入 {{count}} 条疑似重复的记录',
-    takeDoubles_other: '仍然导入 {{count}} 条疑似重复的记录',
+    warnings_one: '有 {{count}} 条新增记录存在疑点，已标出供你核对，导入时保持原样。',
+    warnings_other: '有 {{count}} 条新增记录存在疑点，已标出供你核对，导入时保持原样。',
+    takeDuplicates_one: '仍然导入 {{count}} 条疑似重复的记录',
+    takeDuplicates_other: '仍然导入 {{count}} 条疑似重复的记录',
     noPrices: '部分基金的净值暂时无法获取，相关记录无法核对。',
     overLimit: '一个账本最多 10,000 笔交易。现有 {{held}} 笔，这个文件将新增 {{added}} 笔。',
     nothingNew: '没有可导入的新交易。',
@@ -126,7 +126,7 @@ export const transfer: typeof english = {
     beforeHistory: '这只基金的净值记录没有这么早。请填写净值，或同时填写金额和份额。',
     farFromNav: '成交价与当日净值相差五倍以上，请核对基金代码和各列内容。',
     tooManyAccounts: '一个账本最多 20 个账户，这一行的账户超出了上限。',
-    double: {
+    duplicate: {
       twin: '很可能就是 {{date}} 的那笔交易，只是日期不同。',
       otherAccount: '很可能就是另一个账户里 {{date}} 的那笔交易。如果是，请把那笔交易改到这一行的账户。',
       beforeOpening: '{{date}} 的期初持仓已包含这笔交易。如需使用完整记录，请先删除该期初持仓。',

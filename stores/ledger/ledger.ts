@@ -18,7 +18,7 @@ import { actAs, userQueryKey, useSession, type Account } from '../user/session';
 
 export type StoredLedger = { [Name in CollectionName]: StoredCollection<CollectionItems[Name]> };
 
-type Shelves = { [Name in CollectionName]: LocalStore<CollectionItems[Name]> };
+type LocalStores = { [Name in CollectionName]: LocalStore<CollectionItems[Name]> };
 
 interface LedgerState {
   /** A mirror of the device's storage. It names its user, so that nobody is shown another's for a single frame. */
@@ -27,22 +27,22 @@ interface LedgerState {
 
 export const useLedgerStore = create<LedgerState>(() => ({ stored: null }));
 
-const shelvesByUser = new Map<string, Shelves>();
+const localStoresByUser = new Map<string, LocalStores>();
 const syncInTurn = newQueue();
 
-function shelvesOf(uid: string): Shelves {
-  const shelves = shelvesByUser.get(uid) ?? {
+function localStoresOf(uid: string): LocalStores {
+  const localStores = localStoresByUser.get(uid) ?? {
     accounts: openLocalStore(userStorage, uid, COLLECTIONS.accounts),
     trades: openLocalStore(userStorage, uid, COLLECTIONS.trades),
     plans: openLocalStore(userStorage, uid, COLLECTIONS.plans),
   };
-  shelvesByUser.set(uid, shelves);
-  return shelves;
+  localStoresByUser.set(uid, localStores);
+  return localStores;
 }
 
 /** Read from storage, so that a change is checked against what another browser tab has saved too. */
 export async function storedLedger(uid: string): Promise<StoredLedger> {
-  const { accounts, trades, plans } = shelvesOf(uid);
+  const { accounts, trades, plans } = localStoresOf(uid);
   return { accounts: await accounts.read(), plans: await plans.read(), trades: await trades.read() };
 }
 
@@ -65,11 +65,11 @@ export async function restoreLedger(): Promise<void> {
 function syncOne<Name extends CollectionName>(uid: string, name: Name): Promise<void> {
   const host = { nowMs: Date.now, onFlushed: () => mirror(uid) };
   return syncInTurn(() =>
-    syncCollection(shelvesOf(uid)[name], openRemoteStore(firebase().db, uid, COLLECTIONS[name]), host),
+    syncCollection(localStoresOf(uid)[name], openRemoteStore(firebase().db, uid, COLLECTIONS[name]), host),
   );
 }
 
-/** Shows what the device has, then exchanges changes with the cloud. A book that fails holds up no other. */
+/** Shows what the device has, then exchanges changes with the cloud. A collection that fails holds up no other. */
 export async function loadAndSync(account: Account): Promise<void> {
   const { uid } = account;
   await mirror(uid);
@@ -86,7 +86,7 @@ function update<Name extends CollectionName>(
   name: Name,
   updates: LocalUpdate<CollectionItems[Name]>[],
 ): Promise<void> {
-  return shelvesOf(uid)
+  return localStoresOf(uid)
     [name].update(updates)
     .finally(() => mirror(uid));
 }
@@ -113,7 +113,7 @@ export async function dismissOverwrite(name: CollectionName, id: string): Promis
 
 /** Removes the user's whole ledger from the device. It waits for any sync under way, which would write some back. */
 export async function forgetLedger(uid: string): Promise<void> {
-  await syncInTurn(() => Promise.all(Object.values(shelvesOf(uid)).map((shelf) => shelf.clear())));
-  shelvesByUser.delete(uid);
+  await syncInTurn(() => Promise.all(Object.values(localStoresOf(uid)).map((localStore) => localStore.clear())));
+  localStoresByUser.delete(uid);
   if (useLedgerStore.getState().stored?.uid === uid) useLedgerStore.setState({ stored: null });
 }

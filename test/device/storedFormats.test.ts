@@ -4,10 +4,10 @@ import { deviceOn } from '../support/device';
 import { storedOnDevice } from '../support/fixtures';
 import { memoryStorage } from '../support/memoryStorage';
 
-function itemsIn(version, book, damaged = {}) {
+function itemsIn(version, collection, damaged = {}) {
   const rows = Object.entries(storedOnDevice(version)).map(([key, text]) => [key.replace(/^.*?\/.*?\//, ''), text]);
   const storage = memoryStorage({ rows: { ...Object.fromEntries(rows), ...damaged } });
-  return deviceOn(null, { storage, uid: 'lin', book }).trades();
+  return deviceOn(null, { storage, uid: 'lin', collection }).trades();
 }
 
 test.each(Object.entries({ trades: 5, accounts: 2, plans: 1 }))(

@@ -8,10 +8,10 @@ import { testSyncStories } from '../support/syncStories';
 import { buy, opening, planOf } from '../support/trades';
 import { serverApp, signedUpClient } from './support/clients';
 
-async function newCloud(book = COLLECTIONS.trades) {
+async function newCloud(collection = COLLECTIONS.trades) {
   const { db, user, ensureUser } = await signedUpClient();
   await ensureUser({ displayName: 'Lin' });
-  return { ...openRemoteStore(db, user.uid, book), uid: user.uid };
+  return { ...openRemoteStore(db, user.uid, collection), uid: user.uid };
 }
 
 testSyncStories(newCloud);
@@ -21,9 +21,9 @@ test.each([
   ['plans', planOf({ pausedOn: '2024-05-01' })],
   ['trades', opening('2024-03-01', { amount: 100, units: 80, accountId: 'bank', importedAt: 1_709_606_101_000 })],
 ])('every field of one of the %s reaches a second device', async (name, item) => {
-  const book = COLLECTIONS[name];
-  const cloud = await newCloud(book);
-  const [phone, tablet] = [deviceOn(cloud, { book }), deviceOn(cloud, { book })];
+  const collection = COLLECTIONS[name];
+  const cloud = await newCloud(collection);
+  const [phone, tablet] = [deviceOn(cloud, { collection }), deviceOn(cloud, { collection })];
   await phone.save(item);
   await phone.sync();
   await tablet.sync();

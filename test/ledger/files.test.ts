@@ -41,9 +41,9 @@ const hex = (digits) => Buffer.from(digits, 'hex').toString('latin1');
 const inGbk = (text) => Buffer.from(text.replaceAll('支付宝', hex('d6a7b8b6b1a6')), 'latin1');
 
 function workbook(bookType, ...sheets) {
-  const book = utils.book_new();
-  for (const rows of sheets) utils.book_append_sheet(book, utils.aoa_to_sheet(rows));
-  return write(book, { type: 'buffer', bookType });
+  const collection = utils.book_new();
+  for (const rows of sheets) utils.book_append_sheet(collection, utils.aoa_to_sheet(rows));
+  return write(collection, { type: 'buffer', bookType });
 }
 const TYPED_ROWS = [
   ['My trades'],

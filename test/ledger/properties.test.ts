@@ -105,7 +105,9 @@ test('export then import changes nothing, in an empty ledger or in the same one'
   const roundTrip = async (trades) => {
     const file = ledgerCsv(trades, accounts);
     expect(seenOf((await imported(file, markets)).trades)).toEqual(seenOf(trades));
-    expect((await imported(file, markets, { into: { trades, accounts } })).verdicts).toEqual(trades.map(() => 'known'));
+    expect((await imported(file, markets, { into: { trades, accounts } })).statuses).toEqual(
+      trades.map(() => 'alreadyImported'),
+    );
   };
   await assert(asyncProperty(anyLedger, roundTrip), RUNS);
 });

@@ -39,30 +39,30 @@ test('the first released export imports whole, and exports as the same file', as
 });
 
 test('two identical rows are two trades, the same file again adds nothing, and a third such row adds one', async () => {
-  const { ledger, verdicts } = await read([BUY, BUY]);
-  expect(verdicts).toEqual(['new', 'new']);
-  expect((await read([BUY, BUY], { into: ledger })).verdicts).toEqual(['known', 'known']);
+  const { ledger, statuses } = await read([BUY, BUY]);
+  expect(statuses).toEqual(['new', 'new']);
+  expect((await read([BUY, BUY], { into: ledger })).statuses).toEqual(['alreadyImported', 'alreadyImported']);
   const third = await read([BUY, BUY, BUY], { into: ledger });
   expect(new Set(third.ledger.trades.map(({ id }) => id)).size).toBe(3);
 });
 
 test('a trade that was typed without its fee, or the evening before, or is pending, is already there', async () => {
   const trades = [buy('2024-01-02', { amount: 1500, nav: 1.5 }), buy('2024-01-31', { amount: 300, afterCutoff: true })];
-  const { verdicts } = await read([`${BUY},998.5,2.25`, '2024-02-01,1,buy,,200', '2024-01-02,1,buy,900'], {
+  const { statuses } = await read([`${BUY},998.5,2.25`, '2024-02-01,1,buy,,200', '2024-01-02,1,buy,900'], {
     into: { trades },
   });
-  expect(verdicts).toEqual(['known', 'known', 'new']);
+  expect(statuses).toEqual(['alreadyImported', 'alreadyImported', 'new']);
 });
 
 test("a confirmation dated after the user's own trade is that trade if its NAV proves it, and is otherwise held back", async () => {
   const into = { trades: [buy('2024-03-01', { amount: 900, nav: 0.9 })] };
-  expect((await read(['2024-03-04,1,buy,900,1000'], { into })).verdicts).toEqual(['known']);
+  expect((await read(['2024-03-04,1,buy,900,1000'], { into })).statuses).toEqual(['alreadyImported']);
   expect((await read(['2024-03-04,1,buy,900'], { into })).rows).toMatchObject([
-    { verdict: 'refused', error: { about: 'twin', date: '2024-03-01' } },
+    { status: 'refused', error: { about: 'twin', date: '2024-03-01' } },
   ]);
-  expect((await read(['2024-03-08,1,buy,900'], { into })).rows).toMatchObject([{ verdict: 'new', doubt: null }]);
+  expect((await read(['2024-03-08,1,buy,900'], { into })).rows).toMatchObject([{ status: 'new', warning: null }]);
   const onSaturday = { trades: [buy('2024-03-02', { amount: 900, nav: 1 })] };
-  expect((await read(['2024-03-04,1,buy,900'], { into: onSaturday })).verdicts).toEqual(['known']);
+  expect((await read(['2024-03-04,1,buy,900'], { into: onSaturday })).statuses).toEqual(['alreadyImported']);
 });
 
 test("a file's own figures stand, and are marked when they disagree with each other or with the published NAV", async () => {
@@ -71,15 +71,15 @@ test("a file's own figures stand, and are marked when they disagree with each ot
     [market],
   );
   expect(rows).toMatchObject([
-    { trade: { units: 5000 }, doubt: { unitsE2: 10_000 } },
-    { trade: { units: 20_000 }, doubt: { navE4: 10_000 } },
+    { trade: { units: 5000 }, warning: { unitsE2: 10_000 } },
+    { trade: { units: 20_000 }, warning: { navE4: 10_000 } },
   ]);
 });
 
 test('a file still adds nothing after its account has been renamed', async () => {
   const { trades, accounts } = (await read([`${BUY},,,Bank`])).ledger;
   const into = { trades, accounts: accounts.with(1, { ...accounts[1], name: 'Savings' }) };
-  expect((await read([`${BUY},,,Bank`], { into })).verdicts).toEqual(['known']);
+  expect((await read([`${BUY},,,Bank`], { into })).statuses).toEqual(['alreadyImported']);
 });
 
 test('an undone import takes no room on any device once it has synced, and can be made again', async () => {
@@ -105,15 +105,18 @@ test('an undone import takes no room on any device once it has synced, and can b
 test('an imported trade that was edited since is neither added again nor overwritten', async () => {
   const [first] = (await read([BUY])).trades;
   const into = { trades: [{ ...first, date: '2024-02-01' }] };
-  expect((await read([BUY], { into })).verdicts).toEqual(['known']);
+  expect((await read([BUY], { into })).statuses).toEqual(['alreadyImported']);
   const both = await read([BUY, '2024-02-01,1,buy,1500'], { into });
-  expect(both.verdicts).toEqual(['new', 'known']);
+  expect(both.statuses).toEqual(['new', 'alreadyImported']);
   expect(both.trades[0].id).not.toBe(first.id);
 });
 
 test('the same trade on another platform is new, and a file with no accounts finds the one that it went to', async () => {
   const { ledger, accounts } = await read([`${BUY},,,Ant Fortune`]);
-  expect((await read([`${BUY},,,Bank`, `${BUY},,,ant  fortune`], { into: ledger })).verdicts).toEqual(['new', 'known']);
+  expect((await read([`${BUY},,,Bank`, `${BUY},,,ant  fortune`], { into: ledger })).statuses).toEqual([
+    'new',
+    'alreadyImported',
+  ]);
   expect(accountHolding((await read([BUY])).reading.trades, ledger.trades)).toBe(accounts[0].id);
 });
 

@@ -51,7 +51,7 @@ test.each([
 
 test('a lone amount that leaves out its fee stands, and is marked', async () => {
   const { rows } = await read('金额,份额,净值,手续费', ['2024-03-01,1,买入,2000,1000,2,5']);
-  expect(rows).toMatchObject([{ trade: { amount: 200_000 }, doubt: { about: 'fee' } }]);
+  expect(rows).toMatchObject([{ trade: { amount: 200_000 }, warning: { about: 'fee' } }]);
 });
 
 const typed = buy('2024-03-01', { amount: 2000, nav: 2 });
@@ -69,13 +69,13 @@ test.each([
 ])('a row that would double a holding is held back as %s until it is asked for: %j', async (about, rows, trades) => {
   const held = await read('金额,份额,账户', rows, { into: { trades } });
   expect([held.rows[0].error.about, holdingIn(market, held.ledger.trades).unitsE2]).toEqual([about, 100_000]);
-  const taken = await read('金额,份额,账户', rows, { into: { trades, takesDoubles: true } });
-  expect([taken.doubleCount, taken.trades.length]).toEqual([1, rows.length]);
+  const taken = await read('金额,份额,账户', rows, { into: { trades, takesDuplicates: true } });
+  expect([taken.duplicateCount, taken.trades.length]).toEqual([1, rows.length]);
 });
 
 test("a daily plan's next statement is new", async () => {
   const into = { trades: [{ ...typed, importedAt: 1 }] };
-  expect((await read('金额', ['2024-03-04,1,定投,2000'], { into })).verdicts).toEqual(['new']);
+  expect((await read('金额', ['2024-03-04,1,定投,2000'], { into })).statuses).toEqual(['new']);
 });
 
 test("an export's rows with no account belong to the default one", async () => {
@@ -109,7 +109,7 @@ test.each([
 
 test('a dividend recorded on its ex-date is not imported again under the day that it was paid', async () => {
   const into = { trades: [typed, dividend('2024-03-04', { amount: 50, units: 0 })] };
-  expect((await read('金额', ['2024-03-11,1,分红,50', '2024-04-01,1,分红,50'], { into })).verdicts).toEqual([
+  expect((await read('金额', ['2024-03-11,1,分红,50', '2024-04-01,1,分红,50'], { into })).statuses).toEqual([
     'refused',
     'new',
   ]);

@@ -25,12 +25,12 @@ const { as, seedAll } = rulesDatabase('ledger');
 
 const BOOK_NAMES = Object.keys(COLLECTIONS);
 
-function flush(who, uid, { book = 'trades', id = 'new', fields = {}, without } = {}) {
+function flush(who, uid, { name = 'trades', id = 'new', fields = {}, without } = {}) {
   const db = as(who);
-  const { [without]: _, ...item } = { ...itemDoc(book, uid, id, 2), ...fields };
+  const { [without]: _, ...item } = { ...itemDoc(name, uid, id, 2), ...fields };
   return writeBatch(db)
-    .set(doc(db, collectionPaths.items(uid, book), id), item)
-    .set(doc(db, collectionPaths.counter(uid, book)), { rev: 2, at: serverTimestamp() })
+    .set(doc(db, collectionPaths.items(uid, name), id), item)
+    .set(doc(db, collectionPaths.counter(uid, name)), { rev: 2, at: serverTimestamp() })
     .commit();
 }
 
@@ -41,12 +41,12 @@ const readsOf = (who, uid, size = MAX_PER_FLUSH) => [
 ];
 
 beforeEach(async () => {
-  const bookOf = (uid, book) => [
-    [collectionPaths.counter(uid, book), { rev: 1, at: Timestamp.now() }],
-    [`${collectionPaths.items(uid, book)}/old`, itemDoc(book, uid, 'old', 1)],
+  const bookOf = (uid, name) => [
+    [collectionPaths.counter(uid, name), { rev: 1, at: Timestamp.now() }],
+    [`${collectionPaths.items(uid, name)}/old`, itemDoc(name, uid, 'old', 1)],
   ];
   const users = ['owner', 'banned', 'pardoned', 'deleted'];
-  await seedAll(Object.fromEntries(users.flatMap((uid) => BOOK_NAMES.flatMap((book) => bookOf(uid, book)))));
+  await seedAll(Object.fromEntries(users.flatMap((uid) => BOOK_NAMES.flatMap((name) => bookOf(uid, name)))));
 });
 
 test('an owner reads their ledger, a page at a time', async () => {
@@ -134,17 +134,17 @@ test.each([
       { rev: 1 },
     ],
   ],
-])('an owner cannot store %s with bad fields', async (book, faults) => {
-  for (const fields of faults) await assertFails(flush('owner', 'owner', { book, fields }));
+])('an owner cannot store %s with bad fields', async (name, faults) => {
+  for (const fields of faults) await assertFails(flush('owner', 'owner', { name, fields }));
 });
 
 test("an account's name may be 30 Chinese characters", async () => {
-  await assertSucceeds(flush('owner', 'owner', { book: 'accounts', fields: { name: '长'.repeat(30) } }));
+  await assertSucceeds(flush('owner', 'owner', { name: 'accounts', fields: { name: '长'.repeat(30) } }));
 });
 
-test.each(BOOK_NAMES)('one of the %s becomes a tombstone, and is never removed', async (book) => {
-  await assertFails(deleteDoc(doc(as('owner'), collectionPaths.items('owner', book), 'old')));
-  await assertSucceeds(flush('owner', 'owner', { book, id: 'old', fields: { deleted: true } }));
+test.each(BOOK_NAMES)('one of the %s becomes a tombstone, and is never removed', async (name) => {
+  await assertFails(deleteDoc(doc(as('owner'), collectionPaths.items('owner', name), 'old')));
+  await assertSucceeds(flush('owner', 'owner', { name, id: 'old', fields: { deleted: true } }));
 });
 
 test('a trade is not written without the counter', async () => {

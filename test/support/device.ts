@@ -9,12 +9,12 @@ let editCount = 0;
 /** A phone's ledger, on the app's own storage and sync code. */
 export function deviceOn(
   cloud,
-  { nowMs = Date.now, storage = memoryStorage(), uid = 'user', book = COLLECTIONS.trades } = {},
+  { nowMs = Date.now, storage = memoryStorage(), uid = 'user', collection = COLLECTIONS.trades } = {},
 ) {
-  let shelf = openLocalStore(storage, uid, book);
-  const stored = async () => (await shelf.read()).versions.toSorted((a, b) => a.item.id.localeCompare(b.item.id));
+  let localStore = openLocalStore(storage, uid, collection);
+  const stored = async () => (await localStore.read()).versions.toSorted((a, b) => a.item.id.localeCompare(b.item.id));
   const store = (trades, deleted) =>
-    shelf.update(
+    localStore.update(
       trades.map((trade) => ({
         id: trade.id,
         apply: (before) => edited(before, { item: trade, deleted }, `edit-${++editCount}`, nowMs()),
@@ -26,7 +26,7 @@ export function deviceOn(
     notices: async () => (await stored()).flatMap((each) => each.lost ?? []),
     save: (...trades) => store(trades, false),
     remove: (trade) => store([trade], true),
-    sync: () => syncCollection(shelf, cloud, { nowMs }),
-    restart: () => (shelf = openLocalStore(storage, uid, book)),
+    sync: () => syncCollection(localStore, cloud, { nowMs }),
+    restart: () => (localStore = openLocalStore(storage, uid, collection)),
   };
 }

@@ -19,7 +19,7 @@ export async function imported(content, markets, { answers = {}, into = {}, nowM
     ...review,
     reading,
     question: reading.question,
-    verdicts: review.rows.map((row) => row.verdict),
+    statuses: review.rows.map((row) => row.status),
     reasons: review.rows.flatMap(({ line, error }) => (error ? `${line.number}: ${rowErrorText(t, error)}` : [])),
     ledger: {
       trades: [...before.trades, ...review.trades],

@@ -13,7 +13,7 @@ import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { openTrade } from '@/components/links';
 
-const EMBLEMS: Record<TradeKind | 'split', TileIcon> = {
+const ICONS: Record<TradeKind | 'split', TileIcon> = {
   buy: { icon: 'arrow-down-left', tone: 'accent' },
   sell: { icon: 'arrow-up-right', tone: 'information' },
   cashDividend: { icon: 'gift', tone: 'warning' },
@@ -34,7 +34,7 @@ function TradeRow({ line: { trade, figures, state, sellableE2 }, accounts }: Row
   return (
     <Card onPress={() => openTrade(trade.id)}>
       <ItemLine
-        tileIcon={EMBLEMS[kind]}
+        tileIcon={ICONS[kind]}
         title={t(`tradeKind.${kind}`)}
         detail={withAccount(t, trade.date, trade, accounts, '\n')}
       >
@@ -70,7 +70,7 @@ function SplitRow({ line, accounts }: RowProps<Posting>): ReactElement {
   const detail = withAccount(t, isoDate(line.day), line, accounts, '\n');
   return (
     <Card>
-      <ItemLine tileIcon={EMBLEMS.split} title={t('tradeKind.split')} detail={detail}>
+      <ItemLine tileIcon={ICONS.split} title={t('tradeKind.split')} detail={detail}>
         <Text kind="row">{formatUnits(afterE2)}</Text>
         <Text kind="note" tone="supporting" align="right">
           {t('trade.splitFrom', { units: formatUnits(beforeE2) })}

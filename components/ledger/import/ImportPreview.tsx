@@ -5,7 +5,7 @@ import { groupBy } from '@/core/common/collections/groupBy';
 import { ROW_STATUSES, type ReviewedRow, type RowStatus } from '@/core/ledger/import/review/review';
 import { MAX_TRADES } from '@/core/ledger/model/trade';
 import { useImport, type ImportView, type OpenedFile } from '@/hooks/ledger/useImport';
-import { fileRefusalText } from '@/locales/text/importing';
+import { fileErrorText } from '@/locales/text/importing';
 import { DataFrame } from '../../frame/DataFrame';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -28,14 +28,14 @@ interface ImportPreviewProps {
 type Filter = RowStatus | 'doubted' | 'all';
 
 function rowsByFilter(rows: ReviewedRow[] = []): Map<Filter, ReviewedRow[]> {
-  const doubted = rows.filter((row) => row.verdict === 'new' && row.doubt);
-  const byVerdict = groupBy(rows, (row) => row.verdict);
+  const doubted = rows.filter((row) => row.status === 'new' && row.warning);
+  const byVerdict = groupBy(rows, (row) => row.status);
   const groups: [Filter, ReviewedRow[] | undefined][] = [
     ['all', rows],
     ['refused', byVerdict.get('refused')],
     ['doubted', doubted],
     ['new', byVerdict.get('new')],
-    ['known', byVerdict.get('known')],
+    ['alreadyImported', byVerdict.get('alreadyImported')],
   ];
   return new Map(groups.flatMap(([filter, own]) => (own?.length ? [[filter, own]] : [])));
 }
@@ -82,7 +82,7 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
             <Text role="heading" kind="feature" numberOfLines={2}>
               {file.name}
             </Text>
-            {refusal && <Notice tone="danger" text={fileRefusalText(t, refusal)} />}
+            {refusal && <Notice tone="danger" text={fileErrorText(t, refusal)} />}
             {pricing && <Progress label={t('importing.step.pricing', pricing)} {...pricing} />}
             {view.lacksPrices && (
               <Notice tone="danger" text={t('importing.noPrices')}>
@@ -93,24 +93,24 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
               <Card>
                 <FactStrip
                   kind="feature"
-                  facts={ROW_STATUSES.map((verdict) => ({
-                    label: t(`importing.verdict.${verdict}`),
-                    text: formatWhole(countOf(verdict)),
-                    tone: groups.has(verdict) ? ROW_STATUS_STYLES[verdict].tone : 'faint',
+                  facts={ROW_STATUSES.map((status) => ({
+                    label: t(`importing.status.${status}`),
+                    text: formatWhole(countOf(status)),
+                    tone: groups.has(status) ? ROW_STATUS_STYLES[status].tone : 'faint',
                   }))}
                 />
               </Card>
             )}
             <ImportSettings view={view} onStartOver={onStartOver} />
             {groups.has('doubted') && (
-              <Notice tone="warning" text={t('importing.doubts', { count: countOf('doubted') })} />
+              <Notice tone="warning" text={t('importing.warnings', { count: countOf('doubted') })} />
             )}
             {groups.size > 2 && (
               <Choice
                 look="chips"
                 label={t('importing.show')}
                 options={[...groups.keys()]}
-                labelOf={(each) => t(`importing.verdict.${each}`)}
+                labelOf={(each) => t(`importing.status.${each}`)}
                 value={filter}
                 onChange={setChosen}
               />

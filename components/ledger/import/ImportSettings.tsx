@@ -44,11 +44,11 @@ export function ImportSettings({ view, onStartOver }: { view: ImportView; onStar
           onChange={(timesAreOrders) => view.answer({ timesAreOrders })}
         />
       )}
-      {!!view.review?.doubleCount && (
+      {!!view.review?.duplicateCount && (
         <CheckRow
-          label={t('importing.takeDoubles', { count: view.review.doubleCount })}
-          isChecked={view.takesDoubles}
-          onChange={view.takeDoubles}
+          label={t('importing.takeDuplicates', { count: view.review.duplicateCount })}
+          isChecked={view.takesDuplicates}
+          onChange={view.takeDuplicates}
         />
       )}
       {sheet === 'columns' && layout && (

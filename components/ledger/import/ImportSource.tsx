@@ -5,7 +5,7 @@ import { FileError } from '@/core/ledger/import/read/sheet';
 import type { OpenedFile } from '@/hooks/ledger/useImport';
 import { clipboardText, pickFile } from '@/lib/ledger/pickFile';
 import { sheetsOf, type ChosenFile } from '@/lib/ledger/readFile';
-import { fileRefusalText } from '@/locales/text/importing';
+import { fileErrorText } from '@/locales/text/importing';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Choice } from '@/components/ui/forms/Choice';
 import { TextField } from '@/components/ui/forms/Input';
@@ -52,10 +52,7 @@ export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): R
       />
       {isPending && <Progress label={t('importing.step.reading')} />}
       {error && (
-        <Notice
-          tone="danger"
-          text={error instanceof FileError ? fileRefusalText(t, error) : t('fileError.notOpened')}
-        />
+        <Notice tone="danger" text={error instanceof FileError ? fileErrorText(t, error) : t('fileError.notOpened')} />
       )}
       {from === 'file' ? (
         <Prompt picture="file-plus" title={t('importing.intro.title')} body={t('importing.intro.body')}>

@@ -21,13 +21,13 @@ import { ImportSource, type ImportSourceProps } from './ImportSource';
 import { Progress } from './Progress';
 import { UndoImportButton } from './UndoImportButton';
 
-function JustImported({ past, unsentCount }: { past: PastImport; unsentCount: number }): ReactElement {
+function JustImported({ past, unsyncedCount }: { past: PastImport; unsyncedCount: number }): ReactElement {
   const { t } = useTranslation();
   const total = past.trades.length;
-  const sent = { done: Math.max(0, total - unsentCount), total };
+  const sent = { done: Math.max(0, total - unsyncedCount), total };
   return (
     <Notice tone="good" text={t('importing.done', { count: total })}>
-      {unsentCount > 0 && <Progress label={t('importing.step.syncing', sent)} {...sent} />}
+      {unsyncedCount > 0 && <Progress label={t('importing.step.syncing', sent)} {...sent} />}
       <PillRow>
         <Button label={t('trade.gone.action')} onPress={() => router.dismissTo('/ledger')} />
         <UndoImportButton past={past} />
@@ -55,9 +55,9 @@ export function ImportStart({
         skeleton={['control', 'chart']}
         tags={<SyncTag ledger={data && { ...data, syncHasFailed: hasFailed }} />}
       >
-        {({ unsentCount }) => (
+        {({ unsyncedCount }) => (
           <>
-            {done && <JustImported past={done} unsentCount={hasFailed ? 0 : unsentCount} />}
+            {done && <JustImported past={done} unsyncedCount={hasFailed ? 0 : unsyncedCount} />}
             <ImportSource {...sourceProps} />
             {earlier.length > 0 && <SectionTitle title={t('importing.past')} />}
             {earlier.map((past) => (

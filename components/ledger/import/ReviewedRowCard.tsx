@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import type { ReviewedRow } from '@/core/ledger/import/review/review';
 import type { ImportView } from '@/hooks/ledger/useImport';
-import { doubtText, rowErrorText } from '@/locales/text/importing';
+import { warningText, rowErrorText } from '@/locales/text/importing';
 import { tradeText, withAccount } from '@/locales/text/trades';
 import { Card } from '../../ui/Card';
 import { Tag, TagRow } from '../../ui/Tag';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 
 export const ROW_STATUS_STYLES = {
   new: { icon: 'plus-circle', tone: 'accent' },
-  known: { icon: 'check', tone: 'supporting' },
+  alreadyImported: { icon: 'check', tone: 'supporting' },
   refused: { icon: 'alert-circle', tone: 'danger' },
 } as const;
 
@@ -21,17 +21,17 @@ export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportV
   return (
     <Card style={styles.card}>
       <TagRow>
-        <Tag {...ROW_STATUS_STYLES[row.verdict]} label={t(`importing.verdict.${row.verdict}`)} />
+        <Tag {...ROW_STATUS_STYLES[row.status]} label={t(`importing.status.${row.status}`)} />
         <Text kind="fine" tone="faint">
           {t('importing.line', { number: row.line.number })}
         </Text>
-        {row.verdict === 'new' && row.doubt && <Tag tone="warning" label={doubtText(t, row.doubt)} />}
+        {row.status === 'new' && row.warning && <Tag tone="warning" label={warningText(t, row.warning)} />}
       </TagRow>
       <Text kind="label">
-        {row.verdict === 'refused' ? rowErrorText(t, row.error) : view.fundName(row.trade.fundCode)}
+        {row.status === 'refused' ? rowErrorText(t, row.error) : view.fundName(row.trade.fundCode)}
       </Text>
-      <Text kind="note" tone="supporting" numberOfLines={row.verdict === 'refused' ? 3 : undefined}>
-        {row.verdict === 'refused'
+      <Text kind="note" tone="supporting" numberOfLines={row.status === 'refused' ? 3 : undefined}>
+        {row.status === 'refused'
           ? row.line.cells.filter(Boolean).join(' · ')
           : withAccount(t, tradeText(t, row.trade), row.trade, view.accounts)}
       </Text>

@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const unsentCount = useTrades().data?.unsentCount ?? 0;
+  const unsyncedCount = useTrades().data?.unsyncedCount ?? 0;
   const [isWarning, setIsWarning] = useState(false);
   const { run: signOut, isBusy } = useAsyncAction(signOutUser);
   return (
@@ -18,12 +18,12 @@ export function SignOutButton(): ReactElement {
         icon="log-out"
         label={t('account.signOut')}
         isBusy={isBusy}
-        onPress={() => (unsentCount > 0 ? setIsWarning(true) : signOut())}
+        onPress={() => (unsyncedCount > 0 ? setIsWarning(true) : signOut())}
       />
       {isWarning && (
         <ConfirmSheet
           title={t('account.unsynced.title')}
-          body={t('account.unsynced.body', { count: unsentCount })}
+          body={t('account.unsynced.body', { count: unsyncedCount })}
           confirmLabel={t('account.unsynced.action')}
           onConfirm={() => signOut()}
           onClose={() => setIsWarning(false)}

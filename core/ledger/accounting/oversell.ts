@@ -21,7 +21,7 @@ export function oversoldLines(trades: readonly LedgerTrade[], market: FundMarket
 
 /**
  * The first sell in this fund that the changes would push past the units held in its account. A sell that a merge left
- * oversold does not stand in the way of other changes, or its owner could never mend the history around it.
+ * oversold does not stand in the way of other changes, or its owner could never repair the history around it.
  */
 export function sellBrokenBy(
   changes: readonly Version<LedgerTrade>[],

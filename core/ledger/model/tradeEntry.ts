@@ -147,9 +147,9 @@ export function readEntry(entry: TradeEntry, market: FundMarket | undefined, tod
     fee: typed.fee ?? 0,
   };
   const terms = pricedAt(given, typed.nav ?? dealing?.navE4 ?? null);
-  const fault = figureError(terms, isCash);
-  if (!fault) return { terms, errors: {}, dealing };
-  return { terms: null, errors: { [fault === 'feeTakesAll' ? 'fee' : fields[0]]: fault }, dealing };
+  const reason = figureError(terms, isCash);
+  if (!reason) return { terms, errors: {}, dealing };
+  return { terms: null, errors: { [reason === 'feeTakesAll' ? 'fee' : fields[0]]: reason }, dealing };
 }
 
 function unitsFromAmountE2(terms: TradeTerms): number | null {
@@ -157,12 +157,12 @@ function unitsFromAmountE2(terms: TradeTerms): number | null {
 }
 
 /** A forgotten fee explains a few percent between confirmed and derived units. More looks like a slip. */
-const DOUBTFUL_SHARE = 0.05;
+const MAX_UNITS_GAP_SHARE = 0.05;
 
 /** The units that the amount would give, when the confirmed ones are far from them. */
 export function expectedUnitsE2(terms: TradeTerms): number | null {
   const derivedE2 = unitsFromAmountE2(terms);
-  const isFar = derivedE2 !== null && Math.abs((terms.units ?? 0) - derivedE2) > DOUBTFUL_SHARE * derivedE2;
+  const isFar = derivedE2 !== null && Math.abs((terms.units ?? 0) - derivedE2) > MAX_UNITS_GAP_SHARE * derivedE2;
   return isFar && basisOf(terms) === null ? derivedE2 : null;
 }
 

@@ -60,14 +60,14 @@ const trades: SyncedCollection<LedgerTrade> = {
   defaults: { accountId: DEFAULT_ACCOUNT_ID },
 };
 
-/** A book of a few items is stored as they are. */
-function smallBook<Item>(name: CollectionName): SyncedCollection<Item> {
+/** A collection of a few items is stored as they are. */
+function smallCollection<Item>(name: CollectionName): SyncedCollection<Item> {
   return { name, pack: ({ item, deleted }) => ({ item, deleted }), unpack: (packed) => packed as Version<Item> };
 }
 
 /** In the order that they sync, so that a plan never drafts an instalment whose trade is still on its way. */
 export const COLLECTIONS: { [Name in CollectionName]: SyncedCollection<CollectionItems[Name]> } = {
-  accounts: smallBook('accounts'),
+  accounts: smallCollection('accounts'),
   trades,
-  plans: smallBook('plans'),
+  plans: smallCollection('plans'),
 };

@@ -1,8 +1,8 @@
 import type { QueryShape } from '../../common/documents/queryShape';
 import type { CollectionName } from './stored';
 
-function changedSince(book: CollectionName): QueryShape<'rev'> {
-  return { collection: book, where: { rev: '>' }, order: { rev: 'asc' } };
+function changedSince(collection: CollectionName): QueryShape<'rev'> {
+  return { collection: collection, where: { rev: '>' }, order: { rev: 'asc' } };
 }
 
 export const ledgerQueries = {

@@ -15,8 +15,8 @@ export interface SyncedCollection<Item> {
 }
 
 export const collectionPaths = {
-  items: (uid: string, book: CollectionName): string => `users/${uid}/${book}`,
-  counter: (uid: string, book: CollectionName): string => `users/${uid}/counters/${book}`,
+  items: (uid: string, collection: CollectionName): string => `users/${uid}/${collection}`,
+  counter: (uid: string, collection: CollectionName): string => `users/${uid}/counters/${collection}`,
 };
 
 interface EditFields<Instant> {
@@ -26,11 +26,11 @@ interface EditFields<Instant> {
   editId: string;
   editedAt: Instant;
   overwritten: string[];
-  /** Its place in the order of the user's writes to its book, which pulls page by. */
+  /** Its place in the order of the user's writes to its collection, which pulls page by. */
   rev: number;
 }
 
-/** `users/{userId}/{book}/{id}`. `Instant` is the SDK's Timestamp. */
+/** `users/{userId}/{collection}/{id}`. `Instant` is the SDK's Timestamp. */
 export type ItemDoc<Item, Instant> = Omit<Item, 'createdAt'> & EditFields<Instant>;
 
 export function toItemDoc<Item extends SyncedItem, Instant>(
@@ -45,11 +45,11 @@ export function toItemDoc<Item extends SyncedItem, Instant>(
 }
 
 export function fromItemDoc<Item>(
-  book: SyncedCollection<Item>,
+  collection: SyncedCollection<Item>,
   doc: EditFields<{ toMillis(): number }>,
 ): RemoteVersion<Item> {
   const { userId, rev, createdAt, editedAt, deleted, editId, overwritten, ...fields } = doc;
-  const item = { ...book.defaults, ...fields, createdAt: Math.round(createdAt.toMillis()) } as Item;
+  const item = { ...collection.defaults, ...fields, createdAt: Math.round(createdAt.toMillis()) } as Item;
   return { item, deleted, editId, editedAtMs: Math.round(editedAt.toMillis()), overwritten };
 }
 
@@ -68,31 +68,31 @@ export function flag(value: boolean | undefined): Flag {
 }
 
 /** A row carries its own outbox entry and notice, so that one write stores an edit whole or not at all. */
-export function packChunk<Item>(book: SyncedCollection<Item>, rows: readonly LocalVersion<Item>[]): string {
+export function packChunk<Item>(collection: SyncedCollection<Item>, rows: readonly LocalVersion<Item>[]): string {
   const tuples = rows.map((row): DeviceTuple => {
     const { editId, madeHere, unsent, lost } = row;
     return [
-      book.pack(row),
+      collection.pack(row),
       editId,
       flag(madeHere),
       unsent && [unsent.editedAtMs, unsent.replaces],
-      lost && book.pack(lost),
+      lost && collection.pack(lost),
     ];
   });
   const json = JSON.stringify(tuples);
   return `${fingerprintOf(json).checksum}${json}`;
 }
 
-function rowsIn<Item>(book: SyncedCollection<Item>, json: string): LocalVersion<Item>[] {
+function rowsIn<Item>(collection: SyncedCollection<Item>, json: string): LocalVersion<Item>[] {
   return (JSON.parse(json) as DeviceTuple[]).map(([version, editId, madeHere, unsent, lost]) => {
-    const { item, deleted } = book.unpack(version);
+    const { item, deleted } = collection.unpack(version);
     return {
       item,
       deleted,
       editId,
       madeHere: madeHere === 1,
       unsent: unsent && { editedAtMs: unsent[0], replaces: unsent[1] },
-      lost: lost === null ? null : book.unpack(lost),
+      lost: lost === null ? null : collection.unpack(lost),
     };
   });
 }
@@ -109,12 +109,12 @@ export interface Chunk<Item> {
 }
 
 /** The first two stored formats have no checksum before their rows. */
-export function unpackChunk<Item>(book: SyncedCollection<Item>, text: string): Chunk<Item> {
+export function unpackChunk<Item>(collection: SyncedCollection<Item>, text: string): Chunk<Item> {
   const [checksum] = /^-?\d+/.exec(text) ?? [''];
   const json = text.slice(checksum.length);
   const isDamaged = checksum !== '' && Number(checksum) !== fingerprintOf(json).checksum;
   try {
-    const rows = rowsIn(book, json);
+    const rows = rowsIn(collection, json);
     return { rows: isDamaged ? irreplaceable(rows) : rows, isDamaged };
   } catch {
     return { rows: [], isDamaged: true };

@@ -11,27 +11,27 @@ const ITEMS = {
   plans: planOf(),
 };
 
-export function itemDoc(book, userId, id, rev, now = Timestamp.fromMillis(0)) {
-  const edit = { item: { ...ITEMS[book], id }, deleted: false, editId: 'edit', overwritten: [] };
+export function itemDoc(name, userId, id, rev, now = Timestamp.fromMillis(0)) {
+  const edit = { item: { ...ITEMS[name], id }, deleted: false, editId: 'edit', overwritten: [] };
   return toItemDoc(edit, { userId, rev }, () => now);
 }
 
 const OWNED = { get: READING_OWNERS, create: OWNER };
 
 // An item's update needs its counter's too, so ledger.test.ts has the update that is allowed.
-const BOOK_ROWS = Object.keys(ITEMS).flatMap((book) => [
+const BOOK_ROWS = Object.keys(ITEMS).flatMap((name) => [
   {
     ...OWNED,
-    path: (uid) => `${collectionPaths.items(uid, book)}/one`,
-    doc: (uid, now) => itemDoc(book, uid, 'one', 1, now),
-    given: (uid, now) => ({ [collectionPaths.counter(uid, book)]: { rev: 0, at: now } }),
-    beside: (uid, now) => ({ [collectionPaths.counter(uid, book)]: { rev: 1, at: now } }),
+    path: (uid) => `${collectionPaths.items(uid, name)}/one`,
+    doc: (uid, now) => itemDoc(name, uid, 'one', 1, now),
+    given: (uid, now) => ({ [collectionPaths.counter(uid, name)]: { rev: 0, at: now } }),
+    beside: (uid, now) => ({ [collectionPaths.counter(uid, name)]: { rev: 1, at: now } }),
     list: READING_OWNERS,
     pageSize: MAX_PER_FLUSH,
   },
   {
     ...OWNED,
-    path: (uid) => collectionPaths.counter(uid, book),
+    path: (uid) => collectionPaths.counter(uid, name),
     doc: (_, now) => ({ rev: 0, at: now }),
     update: OWNER,
   },

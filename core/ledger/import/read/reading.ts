@@ -47,7 +47,7 @@ function mayHoldTrades({ lines }: Sheet): boolean {
   return lines.slice(0, 2 * HEADER_WITHIN_LINES).some(({ cells }) => looksLikeTrade(cells));
 }
 
-/** Reads a file's trades as it gives them, or finds what must be asked first. Throws a `FileRefusal`. */
+/** Reads a file's trades as it gives them, or finds what must be asked first. Throws a `FileError`. */
 export function readSheets(sheets: readonly Sheet[], answers: Answers, today: IsoDate): ParsedFile {
   const asking = (question: Question, layout: Layout | null): ParsedFile => ({ ...EMPTY_FILE, layout, question });
   const likely = sheets.length === 1 ? sheets : sheets.filter(mayHoldTrades);

@@ -26,9 +26,9 @@ export type RowErrorReason =
   | 'tooManyAccounts';
 
 export type RowError =
-  | { of: 'cell'; fault: CellErrorReason; field: Field; text: string }
-  | { of: 'row'; fault: RowErrorReason }
-  | ({ of: 'double' } & Duplicate)
+  | { of: 'cell'; reason: CellErrorReason; field: Field; text: string }
+  | { of: 'row'; reason: RowErrorReason }
+  | ({ of: 'duplicate' } & Duplicate)
   | { of: 'fund'; code: string }
   | { of: 'sell'; line: TradePosting; isOwn: boolean };
 
@@ -83,12 +83,12 @@ export function readRow(
 ): FileTrade | RefusedRow {
   const { line, fundCode, type } = parsed;
   const textOf = (field: Field): string => line.cells[layout.mapping[field] ?? -1] ?? '';
-  const refuse = (field: Field, fault: CellErrorReason = textOf(field) ? 'unreadable' : 'missing'): RefusedRow => ({
+  const refuse = (field: Field, reason: CellErrorReason = textOf(field) ? 'unreadable' : 'missing'): RefusedRow => ({
     line,
-    error: { of: 'cell', fault, field, text: textOf(field) },
+    error: { of: 'cell', reason, field, text: textOf(field) },
   });
 
-  if (parsed.hasExtraCells) return { line, error: { of: 'row', fault: 'extraCells' } };
+  if (parsed.hasExtraCells) return { line, error: { of: 'row', reason: 'extraCells' } };
   if (layout.mapping.status !== null && isVoidStatus(textOf('status'))) return refuse('status', 'void');
   const date = parsed.date?.readings[conventions.dateOrder];
   if (!parsed.date || !date || date < EARLIEST_TRADE_DATE) return refuse('date');
@@ -97,8 +97,8 @@ export function readRow(
   if (!type) return refuse('type');
 
   const figures = figuresOf(parsed, layout, conventions);
-  if ('fault' in figures)
-    return refuse(figures.field, FOREIGN_MONEY.test(textOf(figures.field)) ? 'foreign' : figures.fault);
+  if ('reason' in figures)
+    return refuse(figures.field, FOREIGN_MONEY.test(textOf(figures.field)) ? 'foreign' : figures.reason);
   const { accountName } = parsed;
   if (accountName.includes('\ufffd')) return refuse('account');
   if (accountName.length > ACCOUNT_NAME_MAX_LENGTH) return refuse('account', 'tooLong');
@@ -107,6 +107,6 @@ export function readRow(
   const afterCutoff = type.afterCutoff || (conventions.timesAreOrders && seconds >= CUTOFF_SECONDS);
   const terms = termsOf(type.kind, { fundCode, date, afterCutoff }, figures);
   return typeof terms === 'string'
-    ? { line, error: { of: 'row', fault: terms } }
+    ? { line, error: { of: 'row', reason: terms } }
     : { line, terms, accountName, seconds };
 }

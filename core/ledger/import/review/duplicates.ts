@@ -69,11 +69,11 @@ export function duplicatesOf(
   market: FundMarket,
   isExport: boolean,
 ): Map<LedgerTrade, Duplicate> {
-  const doubles = twinsOf(unmatched, market);
+  const duplicates = twinsOf(unmatched, market);
   function mark(about: Duplicate['about'], causeOf: (row: LedgerTrade) => LedgerTrade | undefined): void {
     for (const row of unmatched.rows) {
-      const cause = !doubles.has(row) && causeOf(row);
-      if (cause) doubles.set(row, { about, date: cause.date });
+      const cause = !duplicates.has(row) && causeOf(row);
+      if (cause) duplicates.set(row, { about, date: cause.date });
     }
   }
   const held = isExport ? unmatched.free : ledger;
@@ -83,7 +83,7 @@ export function duplicatesOf(
     'afterHistory',
     (row) => row.isOpening && held.find((trade) => mayShareAccount(row, trade) && standsFor(row, trade)),
   );
-  const own = isExport ? [] : latestOpenings(unmatched.rows.filter((row) => !doubles.has(row)));
+  const own = isExport ? [] : latestOpenings(unmatched.rows.filter((row) => !duplicates.has(row)));
   mark('beforeOpening', (row) => own.find((opening) => opening.accountId === row.accountId && standsFor(opening, row)));
-  return doubles;
+  return duplicates;
 }

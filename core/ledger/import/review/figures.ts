@@ -61,11 +61,11 @@ export function figuresOf(
   parsed: ParsedLine,
   layout: Layout,
   conventions: Conventions,
-): Figures | { field: FigureField; fault: FigureError } {
+): Figures | { field: FigureField; reason: FigureError } {
   const read = { amount: 0, units: 0, nav: 0, fee: 0, sellFee: 0 };
   for (const field of FIGURE_FIELDS) {
     const figure = figureOf(parsed, field, layout, conventions);
-    if (typeof figure === 'string') return { field, fault: figure };
+    if (typeof figure === 'string') return { field, reason: figure };
     read[field] = figure;
   }
   const figures = { amount: read.amount, units: read.units, nav: read.nav, fee: read.fee || read.sellFee };
@@ -76,7 +76,7 @@ export function figuresOf(
   for (const field of strays) {
     const other = field === 'amount' ? 'units' : 'amount';
     figures[other] ||= read[field];
-    if (figures[other] !== read[field]) return { field, fault: 'wrongMeasure' };
+    if (figures[other] !== read[field]) return { field, reason: 'wrongMeasure' };
   }
   const isDeal = parsed.type?.kind === 'buy' || parsed.type?.kind === 'sell';
   return isDeal && figures.amount ? withCashMoved(figures, parsed, layout, conventions) : figures;

@@ -4,7 +4,7 @@ import type { TradePosting } from '../../accounting/posting';
 import { orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
 
 /** The largest count up to `most` that fits, where none is taken to. Each try is a replay, so it halves the range. */
-function mostThatFit(most: number, fits: (count: number) => boolean): number {
+function largestCountThatFits(most: number, fits: (count: number) => boolean): number {
   let [low, high] = [0, most];
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
@@ -42,7 +42,7 @@ export function refusedSells(
     const others = [...ledger, ...[...accepted].filter((trade) => !isRival(trade))];
     const fits = (count: number): boolean =>
       !oversoldLines([...others, ...rivals.slice(0, count)], market).some(({ trade }) => trade === line.trade);
-    return rivals.slice(mostThatFit(rivals.length, fits));
+    return rivals.slice(largestCountThatFits(rivals.length, fits));
   }
 
   /** True when it has made room for a sell of the ledger, so that what follows must be replayed again. */

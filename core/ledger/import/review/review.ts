@@ -13,13 +13,13 @@ import type { ParsedFile } from '../read/reading';
 import type { FileTrade, RefusedRow, RowError } from '../read/rows';
 import type { Line } from '../read/sheet';
 
-export const ROW_STATUSES = ['new', 'known', 'refused'] as const;
+export const ROW_STATUSES = ['new', 'alreadyImported', 'refused'] as const;
 
 export type RowStatus = (typeof ROW_STATUSES)[number];
 
 export type ReviewedRow =
-  | { verdict: 'new' | 'known'; line: Line; trade: LedgerTrade; doubt: Warning | null }
-  | ({ verdict: 'refused' } & RefusedRow);
+  | { status: 'new' | 'alreadyImported'; line: Line; trade: LedgerTrade; warning: Warning | null }
+  | ({ status: 'refused' } & RefusedRow);
 
 /** The ledger that a file is to join. */
 export interface Destination {
@@ -30,7 +30,7 @@ export interface Destination {
   accountId: string;
   nowMs: number;
   /** The user says that the rows which look counted already are trades of their own. */
-  takesDoubles?: boolean;
+  takesDuplicates?: boolean;
 }
 
 export interface ImportReview {
@@ -40,7 +40,7 @@ export interface ImportReview {
   trades: LedgerTrade[];
   accounts: LedgerAccount[];
   /** The rows that look counted already, whether they are taken or not. */
-  doubleCount: number;
+  duplicateCount: number;
 }
 
 /** By date, time and content, so that the order of a file's rows changes nothing. */
@@ -86,8 +86,8 @@ export function reviewOf(
   const { markets, nowMs } = destination;
   const accounts = [...destination.accounts];
   const [accountIdOf, idOf] = [accountFinder(accounts, destination), idMaker()];
-  const rows = reading.refused.map((row): ReviewedRow => ({ ...row, verdict: 'refused' }));
-  const refuse = (line: Line, error: RowError): void => void rows.push({ verdict: 'refused', line, error });
+  const rows = reading.refused.map((row): ReviewedRow => ({ ...row, status: 'refused' }));
+  const refuse = (line: Line, error: RowError): void => void rows.push({ status: 'refused', line, error });
 
   const lines = new Map<LedgerTrade, Line>();
   for (const { row, content } of inOwnOrder(reading.trades)) {
@@ -95,8 +95,8 @@ export function reviewOf(
     const terms = market && pricedFromFile(row.terms, market);
     const accountId = accountIdOf(row.accountName);
     if (!terms) refuse(row.line, { of: 'fund', code: row.terms.fundCode });
-    else if (typeof terms === 'string') refuse(row.line, { of: 'row', fault: terms });
-    else if (accountId === null) refuse(row.line, { of: 'row', fault: 'tooManyAccounts' });
+    else if (typeof terms === 'string') refuse(row.line, { of: 'row', reason: terms });
+    else if (accountId === null) refuse(row.line, { of: 'row', reason: 'tooManyAccounts' });
     else {
       const id = idOf(`${content} ${accountId}`);
       lines.set({ id, accountId, createdAt: nowMs + lines.size, importedAt: nowMs, ...terms }, row.line);
@@ -115,12 +115,13 @@ export function reviewOf(
     groupBy(all, (trade) => trade.fundCode),
   );
   const isOurs = !!reading.layout && isExport(reading.layout);
-  let doubleCount = 0;
+  let duplicateCount = 0;
   for (const [code, market] of markets) {
     const [own = [], held = [], free = []] = [newByFund, heldByFund, freeByFund].map((byFund) => byFund.get(code));
-    const doubles = duplicatesOf({ rows: own, free }, held, market, isOurs);
-    doubleCount += doubles.size;
-    if (!destination.takesDoubles) doubles.forEach((double, trade) => withdraw(trade, { of: 'double', ...double }));
+    const duplicates = duplicatesOf({ rows: own, free }, held, market, isOurs);
+    duplicateCount += duplicates.size;
+    if (!destination.takesDuplicates)
+      duplicates.forEach((duplicate, trade) => withdraw(trade, { of: 'duplicate', ...duplicate }));
     const left = own.filter((trade) => added.has(trade));
     for (const [sell, broken] of refusedSells(left, held, market))
       withdraw(sell, { of: 'sell', line: broken, isOwn: broken.trade === sell });
@@ -132,15 +133,15 @@ export function reviewOf(
 
   lines.forEach((line, trade) => {
     const isNew = added.has(trade);
-    const doubt = isNew ? warningOf(trade, markets.get(trade.fundCode)) : null;
-    rows.push({ verdict: isNew ? 'new' : 'known', line, trade, doubt });
+    const warning = isNew ? warningOf(trade, markets.get(trade.fundCode)) : null;
+    rows.push({ status: isNew ? 'new' : 'alreadyImported', line, trade, warning });
   });
   const trades = [...added];
   const usedIds = new Set(trades.map((trade) => trade.accountId));
   return {
     rows: rows.sort((a, b) => a.line.number - b.line.number),
     trades,
-    doubleCount,
+    duplicateCount,
     accounts: accounts.slice(destination.accounts.length).filter(({ id }) => usedIds.has(id)),
   };
 }

@@ -8,7 +8,7 @@ import { leavesOutFee } from './figures';
 export type Warning = { about: 'fee' } | { about: 'units'; unitsE2: UnitsE2 } | { about: 'nav'; navE4: NavE4 };
 
 /** A confirmation dated a day or two after its trade explains less than this. */
-const DOUBTFUL_NAV_SHARE = 0.2;
+const MAX_NAV_GAP_SHARE = 0.2;
 
 export function warningOf(trade: LedgerTrade, market: FundMarket | undefined): Warning | null {
   const { amount, units, nav, fee } = trade;
@@ -16,7 +16,5 @@ export function warningOf(trade: LedgerTrade, market: FundMarket | undefined): W
   const unitsE2 = expectedUnitsE2(trade);
   if (unitsE2 !== null) return { about: 'units', unitsE2 };
   const navE4 = market && dealingFor(market, orderDay(trade))?.navE4;
-  return navE4 && trade.nav && Math.abs(trade.nav - navE4) > DOUBTFUL_NAV_SHARE * navE4
-    ? { about: 'nav', navE4 }
-    : null;
+  return navE4 && trade.nav && Math.abs(trade.nav - navE4) > MAX_NAV_GAP_SHARE * navE4 ? { about: 'nav', navE4 } : null;
 }
