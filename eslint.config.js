@@ -67,7 +67,7 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**', 'components/**', 'hooks/**'],
-    ignores: ['hooks/common/useAsyncAction.ts', '**/ledger/**'],
+    ignores: ['hooks/common/useAsyncAction.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

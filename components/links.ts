@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import type { TradeType } from '@/core/ledger/model/trade';
+import type { TradeKind } from '@/core/ledger/model/trade';
+import type { TradeLink } from '@/core/ledger/model/tradeLink';
 
-export function openTradeForm(params: { fund?: string; type?: TradeType; account?: string } = {}): void {
+export function openTradeForm(params: TradeLink<TradeKind> = {}): void {
   router.push({ pathname: '/trade/new', params });
 }
 

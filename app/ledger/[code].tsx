@@ -1,16 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { openFund } from '@/components/links';
-import { AccountScopeChoice } from '@/components/ledger/accounts/AccountChoice';
-import { historyKey, HistoryRow } from '@/components/ledger/holding/HistoryRow';
 import { HoldingActions } from '@/components/ledger/holding/HoldingActions';
-import { HoldingOverview } from '@/components/ledger/holding/HoldingOverview';
-import { OverwriteNotices } from '@/components/ledger/OverwriteNotices';
-import { SyncTag } from '@/components/ledger/SyncTag';
+import { HoldingDetail } from '@/components/ledger/holding/HoldingDetail';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 import { useLedger } from '@/hooks/ledger/useLedger';
@@ -32,24 +27,7 @@ export default function HoldingRoute(): ReactElement {
         source.data && <HoldingActions code={code} holding={source.data.holdings.at(0)} accountId={scope.accountId} />
       }
     >
-      <DataFrame
-        source={source}
-        skeleton={['line', 'figure', 'line', 'chart', 'row']}
-        tags={<SyncTag ledger={source.data} />}
-        rows={{
-          of: ({ holdings }) => holdings.flatMap(({ lines }) => lines).reverse(),
-          keyOf: historyKey,
-          render: (line, { accounts }) => <HistoryRow line={line} accounts={accounts} />,
-        }}
-      >
-        {(ledger) => (
-          <>
-            <OverwriteNotices ledger={ledger} />
-            <AccountScopeChoice scope={scope} />
-            <HoldingOverview ledger={ledger} />
-          </>
-        )}
-      </DataFrame>
+      <HoldingDetail source={source} scope={scope} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ export default function LedgerRoute(): ReactElement {
       <IconButton
         look="filled"
         icon="plus"
-        label={t('trade.addTitle')}
+        label={t('trade.title.new')}
         onPress={() => openTradeForm({ account: scope.accountId })}
       />
     </BackHeader>

@@ -13,10 +13,9 @@ import { useTradeToEdit } from '@/hooks/ledger/useTradeToEdit';
 export default function EditTradeRoute(): ReactElement {
   const { t } = useTranslation();
   const source = useTradeToEdit(useLocalSearchParams<{ id: string }>().id);
-  if (source.data && source.data !== 'gone')
-    return <TradeEditor initial={source.data.entry} existing={source.data.trade} />;
+  if (source.data && source.data !== 'gone') return <TradeEditor {...source.data} />;
   return (
-    <Screen header={<BackHeader title={t('trade.editTitle')} parent="/ledger" />}>
+    <Screen header={<BackHeader title={t('trade.title.stored')} parent="/ledger" />}>
       <DataFrame source={source} skeleton={['control', 'line', 'control', 'line', 'control']}>
         {() => (
           <Prompt picture="book-open" title={t('trade.gone.title')} body={t('trade.gone.body')}>

@@ -1,24 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { TradeEditor } from '@/components/ledger/trade/TradeEditor';
 import { shanghaiDate } from '@/core/common/dates';
-import { blankEntry, ENTRY_TYPES } from '@/core/ledger/model/tradeEntry';
-import { isFundCode } from '@/core/funds/fund';
-import { useAccountScope } from '@/hooks/ledger/useAccountScope';
+import { linkedEntry, type TradeLink } from '@/core/ledger/model/tradeLink';
 import { useNow } from '@/hooks/common/useNow';
+import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 
 export default function NewTradeRoute(): ReactElement {
-  const { fund = '', type } = useLocalSearchParams<{ fund?: string; type?: string }>();
+  const { fund, type, date, amount } = useLocalSearchParams<TradeLink>();
   const { accountId } = useAccountScope();
   const today = shanghaiDate(useNow());
-  return (
-    <TradeEditor
-      initial={blankEntry(
-        isFundCode(fund) ? fund : '',
-        ENTRY_TYPES.find((each) => each === type) ?? 'buy',
-        today,
-        accountId,
-      )}
-    />
+  const blank = useMemo(
+    () => ({ trades: [], entries: [linkedEntry({ fund, type, date, amount, account: accountId }, today)] }),
+    [fund, type, date, amount, accountId, today],
   );
+  return <TradeEditor {...blank} state="new" />;
 }

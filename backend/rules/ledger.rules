@@ -51,33 +51,46 @@ match /users/{uid} {
   }
 
   match /trades/{id} {
-    // The last three fields may be absent, as they are in the first stored format.
+    // A figure that is null is derived on the device. The fields from accountId on may be absent.
     function isTrade(trade) {
       return trade.fundCode.matches('[0-9]{6}')
         && trade.type in ['buy', 'sell', 'dividend']
         && isDate(trade.date)
         && trade.afterCutoff is bool
-        && (trade.amount == null || isIntIn(trade.amount, 1, 1000000000000))
+        && (trade.amount == null || isIntIn(trade.amount, trade.type == 'dividend' ? 0 : 1, 1000000000000))
         && (trade.units == null || isIntIn(trade.units, trade.type == 'dividend' ? 0 : 1, 100000000000000))
-        && (trade.amount != null || trade.units != null)
+        && (trade.amount != null || trade.units != null || trade.keys().hasAny(['isSellAll', 'switchId', 'dividendChoice']))
         && (trade.nav == null || isIntIn(trade.nav, 1, 1000000000))
-        && isIntIn(trade.fee, 0, 1000000000000)
+        && (trade.fee == null || isIntIn(trade.fee, 0, 1000000000000))
         && isId(trade.get('accountId', 'default'))
         && trade.get('importedAt', 0) is int
-        && (!('isOpening' in trade) || (trade.isOpening == true && trade.type == 'buy'));
+        && (!('isOpening' in trade) || (trade.isOpening == true && trade.type == 'buy'))
+        && trade.get('schema', 2) == 2
+        && (!('boughtOn' in trade) || ('isOpening' in trade && isDate(trade.boughtOn)))
+        && (!('isSellAll' in trade) || (trade.isSellAll == true && trade.type == 'sell'))
+        && (!('isAdjustment' in trade) || (trade.isAdjustment == true && trade.type != 'dividend' && trade.amount == null))
+        && (!('switchId' in trade) || (isId(trade.switchId) && trade.type != 'dividend'))
+        && (!('dividendChoice' in trade) || (trade.dividendChoice in ['cash', 'reinvest'] && trade.type == 'dividend'));
     }
 
     allow get: if ownerMayRead(uid);
     allow list: if ownerPulls();
     allow create, update: if isTrade(request.resource.data) && ownerFlushes('trades', id, [
-      'fundCode', 'type', 'date', 'afterCutoff', 'amount', 'units', 'nav', 'fee', 'accountId', 'importedAt', 'isOpening'
+      'fundCode', 'type', 'date', 'afterCutoff', 'amount', 'units', 'nav', 'fee', 'accountId', 'importedAt', 'isOpening',
+      'schema', 'boughtOn', 'isSellAll', 'isAdjustment', 'switchId', 'dividendChoice'
     ]);
   }
 
   match /accounts/{id} {
+    // The default account can have a discount before it has a name.
+    function isAccount(account) {
+      return ((id == 'default' && account.name == '') || isName(account.name, 30))
+        && isIntIn(account.get('buyFeeShareBp', 0), 0, 10000);
+    }
+
     allow get: if ownerMayRead(uid);
     allow list: if ownerPulls();
-    allow create, update: if isName(request.resource.data.name, 30) && ownerFlushes('accounts', id, ['name']);
+    allow create, update: if isAccount(request.resource.data) && ownerFlushes('accounts', id, ['name', 'buyFeeShareBp']);
   }
 
   match /plans/{id} {
@@ -85,7 +98,9 @@ match /users/{uid} {
       return plan.fundCode.matches('[0-9]{6}')
         && isId(plan.accountId)
         && isIntIn(plan.amount, 1, 1000000000000)
-        && isIntIn(plan.fee, 0, plan.amount - 1)
+        && (plan.fee == null || isIntIn(plan.fee, 0, plan.amount - 1))
+        && plan.get('earlierTerms', '').size() <= 12000
+        && plan.get('earlierTerms', '').matches('[A-Za-z0-9_:;-]*')
         && plan.every in ['weekly', 'biweekly', 'monthly']
         && isDate(plan.from)
         && (plan.pausedOn == null || isDate(plan.pausedOn));
@@ -94,6 +109,6 @@ match /users/{uid} {
     allow get: if ownerMayRead(uid);
     allow list: if ownerPulls();
     allow create, update: if isPlan(request.resource.data)
-      && ownerFlushes('plans', id, ['fundCode', 'accountId', 'amount', 'fee', 'every', 'from', 'pausedOn']);
+      && ownerFlushes('plans', id, ['fundCode', 'accountId', 'amount', 'fee', 'every', 'from', 'pausedOn', 'earlierTerms']);
   }
 }

@@ -6,7 +6,7 @@ import {
   formatPoints,
   formatTwoDecimals,
   formatWhole,
-  formatYuan,
+  formatMoney,
 } from '@/core/common/format';
 
 export interface ChartUnit {
@@ -23,7 +23,7 @@ const BY_NAME = {
   return: { format: formatPercentChange, minSpan: 0.001 },
   drawdown: { format: formatPercent, minSpan: 0.001, growsDown: true },
   navE4: { format: formatNav, minSpan: 10 },
-  fen: { format: (fen) => formatYuan(fen && Math.round(fen)), minSpan: 10, alwaysIncludes: [0] },
+  fen: { format: (fen) => formatMoney(fen && Math.round(fen)), minSpan: 10, alwaysIncludes: [0] },
   points: { format: formatPoints, minSpan: 0.1 },
   number: { format: formatTwoDecimals, minSpan: 0.1 },
   percentile: { format: formatPercentile, minSpan: 0, alwaysIncludes: [0, 100] },

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccountScope } from '@/hooks/ledger/useAccountScope';
 import { useLedger } from '@/hooks/ledger/useLedger';
+import { accountName } from '@/locales/text/trades';
 import { DataFrame } from '../frame/DataFrame';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
 import { AccountScopeChoice } from './accounts/AccountChoice';
 import { EmptyLedger } from './EmptyLedger';
-import { HoldingCard } from './HoldingCard';
+import { HoldingCard, UnpricedFundCard } from './HoldingCard';
 import { LedgerBreakdown } from './LedgerBreakdown';
 import { LedgerHeadline } from './LedgerHeadline';
 import { LedgerTiles } from './LedgerTiles';
@@ -16,6 +16,7 @@ import { openTradeForm } from '../links';
 import { OverwriteNotices } from './OverwriteNotices';
 import { DueInstalments } from './plans/DueInstalments';
 import { SyncTag } from './SyncTag';
+import { UpgradeNotice } from './UpgradeNotice';
 
 export function HoldingList({ scope }: { scope: AccountScope }): ReactElement {
   const { t } = useTranslation();
@@ -36,18 +37,23 @@ export function HoldingList({ scope }: { scope: AccountScope }): ReactElement {
         <>
           <OverwriteNotices ledger={ledger} />
           <AccountScopeChoice scope={scope} />
-          {ledger.trades.length === 0 ? <EmptyLedger account={account} /> : <LedgerHeadline ledger={ledger} />}
-          {ledger.unknownFundCodes.length > 0 && (
-            <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />
+          {ledger.trades.length === 0 ? (
+            <EmptyLedger account={account} />
+          ) : (
+            <LedgerHeadline ledger={ledger} accountName={account && accountName(t, ledger.accounts, account)} />
           )}
+          {!account && <UpgradeNotice ledger={ledger} />}
           <LedgerTiles account={account} />
           {ledger.plans.length > 0 && <DueInstalments accountId={account} />}
           {ledger.total.marketValueFen !== null && <LedgerBreakdown valuation={ledger.total} />}
-          {ledger.holdings.length > 0 && (
+          {ledger.holdings.length + ledger.unknownFundCodes.length > 0 && (
             <SectionTitle title={t('ledger.holdings')}>
               <Button look="plain" icon="plus" label={t('common.add')} onPress={() => openTradeForm({ account })} />
             </SectionTitle>
           )}
+          {ledger.unknownFundCodes.map((code) => (
+            <UnpricedFundCard key={code} code={code} account={account} />
+          ))}
         </>
       )}
     </DataFrame>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLedgerExport } from '@/hooks/ledger/useLedgerExport';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { TileGrid } from '../ui/TileGrid';
-import { shareLedger } from './shareLedger';
 
 const FOR_TRADES = [
   { title: 'realReturn.short', path: '/ledger/return', tileIcon: { icon: 'trending-up', tone: 'accent' } },
@@ -23,11 +23,12 @@ const FOR_ANYONE = [
 export function LedgerTiles({ account }: { account: string | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const ledger = useTrades().data;
+  const exporting = useLedgerExport();
   if (!ledger) return null;
   const tiles = [...(ledger.trades.length > 0 ? FOR_TRADES : []), ...FOR_ANYONE].map(({ title, path, tileIcon }) => ({
     label: t(title),
     tileIcon,
-    onPress: () => (path ? router.push({ pathname: path, params: { account } }) : void shareLedger(t, ledger)),
+    onPress: () => (path ? router.push({ pathname: path, params: { account } }) : exporting.run(ledger)),
   }));
   return <TileGrid tiles={tiles} />;
 }

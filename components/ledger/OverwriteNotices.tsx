@@ -1,59 +1,70 @@
-import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { groupBy } from '@/core/common/collections/groupBy';
 import type { LedgerAccount } from '@/core/ledger/model/account';
-import { useCollectionWrite } from '@/hooks/ledger/useCollectionWrite';
-import { useTradeCommit } from '@/hooks/ledger/useTradeCommit';
+import { useWrite } from '@/hooks/common/useWrite';
 import type { Overwrite, Trades } from '@/hooks/ledger/useTrades';
 import { planText, tradeText, withAccount } from '@/locales/text/trades';
-import { dismissOverwrite } from '@/stores/ledger/ledger';
+import { commitLedger } from '@/stores/ledger/commit';
+import { dismissOverwrites } from '@/stores/ledger/ledger';
 import { Button, ButtonRow } from '../ui/Button';
 import { ErrorText } from '../ui/forms/Field';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { formatPercent } from '@/core/common/format';
+import { E4 } from '@/core/common/money';
+import { USUAL_BUY_FEE_SHARE_BP } from '@/core/funds/fees';
 
 /** An undo on one device can overwrite a whole import on another. The rest come up as these are dealt with. */
 const MAX_SHOWN = 3;
 
 function sideText(t: TFunction, overwrite: Overwrite, side: 'mine' | 'theirs', accounts: LedgerAccount[]): string {
   if (overwrite[side].deleted) return t('sync.deleted');
-  if (overwrite.collection === 'accounts') return overwrite[side].item.name;
+  if (overwrite.collection === 'accounts') {
+    const { name, buyFeeShareBp = USUAL_BUY_FEE_SHARE_BP } = overwrite[side].item;
+    return t('accounts.withShare', { name: name || t('accounts.default'), share: formatPercent(buyFeeShareBp / E4) });
+  }
   const text =
     overwrite.collection === 'trades' ? tradeText(t, overwrite[side].item) : planText(t, overwrite[side].item);
   return withAccount(t, text, overwrite[side].item, accounts);
 }
 
-function OverwriteNotice({ overwrite, accounts }: { overwrite: Overwrite; accounts: LedgerAccount[] }): ReactElement {
+/** `together` is one overwritten edit, or those of the two legs of a switch. */
+function OverwriteNotice({ together, accounts }: { together: Overwrite[]; accounts: LedgerAccount[] }): ReactElement {
   const { t } = useTranslation();
-  const [commit, write] = [useTradeCommit(), useCollectionWrite()];
-  const restore = useMutation({
-    mutationFn: () =>
-      overwrite.collection === 'trades' ? commit([overwrite.mine]) : write(overwrite.collection, [overwrite.mine]),
-  });
-  const dismiss = useMutation({ mutationFn: () => dismissOverwrite(overwrite.collection, overwrite.mine.item.id) });
+  const [{ collection }] = together;
+  const mine = together.map((overwrite) => overwrite.mine);
+  const restore = useWrite((account) => commitLedger(account, { [collection]: mine }), { showsError: true });
+  const dismiss = useWrite((account) =>
+    dismissOverwrites(
+      account,
+      collection,
+      mine.map(({ item }) => item.id),
+    ),
+  );
   return (
-    <Notice tone="warning" text={t(`sync.overwritten.${overwrite.collection}`)}>
+    <Notice tone="warning" text={t(`sync.overwritten.${collection}`)}>
       {(['mine', 'theirs'] as const).map((side) => (
         <View key={side}>
           <Text kind="tag" tone="supporting">
             {t(`sync.${side}`)}
           </Text>
-          <Text kind="label">{sideText(t, overwrite, side, accounts)}</Text>
+          <Text kind="label">{together.map((overwrite) => sideText(t, overwrite, side, accounts)).join('\n')}</Text>
         </View>
       ))}
-      <ErrorText>{dismiss.isError ? t('error.storageFull') : restore.data?.text}</ErrorText>
+      <ErrorText>{restore.errorText}</ErrorText>
       <ButtonRow>
-        <Button look="outlined" label={t('sync.keepTheirs')} onPress={() => dismiss.mutate()} />
-        <Button label={t('sync.restoreMine')} isBusy={restore.isPending} onPress={() => restore.mutate()} />
+        <Button look="outlined" label={t('sync.keepTheirs')} onPress={() => dismiss.run()} />
+        <Button label={t('sync.restoreMine')} isBusy={restore.isBusy} onPress={() => restore.run()} />
       </ButtonRow>
     </Notice>
   );
 }
 
 export function OverwriteNotices({ ledger: { overwrites, accounts } }: { ledger: Trades }): ReactElement[] {
-  return overwrites
+  return [...groupBy(overwrites, ({ mine, theirs }) => mine.item.switchId ?? theirs.item.switchId ?? mine.item.id)]
     .slice(0, MAX_SHOWN)
-    .map((overwrite) => <OverwriteNotice key={overwrite.mine.item.id} overwrite={overwrite} accounts={accounts} />);
+    .map(([key, together]) => <OverwriteNotice key={key} together={together} accounts={accounts} />);
 }

@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/palettes';
-import { formatPercentChange, formatYuanChange, shownBp } from '@/core/common/format';
+import { formatPercentChange, formatMoneyChange, shownBp } from '@/core/common/format';
 import type { Fen } from '@/core/common/money';
 
 /** A number as it is shown. */
@@ -19,8 +19,8 @@ function toneOf(change: number | null): Tone {
   return change > 0 ? 'gain' : 'loss';
 }
 
-export function yuanChange(fen: Fen | null): Figure {
-  return { text: formatYuanChange(fen), tone: toneOf(fen) };
+export function moneyChange(fen: Fen | null, currency?: string): Figure {
+  return { text: formatMoneyChange(fen, currency), tone: toneOf(fen) };
 }
 
 export function percentChange(fraction: number | null): Figure {

@@ -5,12 +5,12 @@ import {
   formatPercentChange,
   formatTwoDecimals,
   formatUnits,
-  formatYuan,
-  formatYuanChange,
+  formatMoney,
+  formatMoneyChange,
 } from './format';
 
 test('money and units are grouped in thousands, with two decimals', () => {
-  expect([formatYuan(123_456_789), formatYuan(-5), formatUnits(665_667)]).toEqual([
+  expect([formatMoney(123_456_789), formatMoney(-5), formatUnits(665_667)]).toEqual([
     '¥1,234,567.89',
     '-¥0.05',
     '6,656.67',
@@ -18,7 +18,7 @@ test('money and units are grouped in thousands, with two decimals', () => {
 });
 
 test('a change carries its sign, and no change has none', () => {
-  expect([2000, -1900, 0].map(formatYuanChange)).toEqual(['+¥20.00', '-¥19.00', '¥0.00']);
+  expect([2000, -1900, 0].map(formatMoneyChange)).toEqual(['+¥20.00', '-¥19.00', '¥0.00']);
   expect([0.144, -0.19, -0.00001].map(formatPercentChange)).toEqual(['+14.40%', '-19.00%', '0.00%']);
 });
 
@@ -32,8 +32,8 @@ test('a half rounds up even where a float falls just short of it', () => {
 
 test('a missing figure is a dash, never zero', () => {
   const formats = [
-    formatYuan,
-    formatYuanChange,
+    formatMoney,
+    formatMoneyChange,
     formatUnits,
     formatNav,
     formatPercent,

@@ -1,4 +1,4 @@
-import { E2, E4, roundScaled, type Fen, type NavE4, type UnitsE2 } from './money';
+import { E2, E4, roundScaled, YUAN, type Fen, type NavE4, type UnitsE2 } from './money';
 import { decimalText } from './typedNumber';
 
 // Written out because Hermes' Intl has no signDisplay on iOS, and is slow in long lists.
@@ -23,12 +23,18 @@ export function shownBp(fraction: number): number {
   return roundScaled(fraction, E4);
 }
 
-export function formatYuan(fen: Fen | null): string {
-  return fen === null ? MISSING : `${minus(fen)}¥${grouped(fen, 2)}`;
+const CURRENCY_SYMBOLS: Partial<Record<string, string>> = { [YUAN]: '¥', USD: '$', HKD: 'HK$' };
+
+function withSymbol(fen: Fen, currency: string): string {
+  return (CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`) + grouped(fen, 2);
 }
 
-export function formatYuanChange(fen: Fen | null): string {
-  return fen === null ? MISSING : `${sign(fen)}¥${grouped(fen, 2)}`;
+export function formatMoney(fen: Fen | null, currency: string = YUAN): string {
+  return fen === null ? MISSING : minus(fen) + withSymbol(fen, currency);
+}
+
+export function formatMoneyChange(fen: Fen | null, currency: string = YUAN): string {
+  return fen === null ? MISSING : sign(fen) + withSymbol(fen, currency);
 }
 
 export function formatUnits(unitsE2: UnitsE2 | null): string {
@@ -68,4 +74,9 @@ export function formatPoints(points: number | null): string {
 
 export function formatPercentile(percentile: number | null): string {
   return percentile === null ? MISSING : `${formatWhole(percentile)}%`;
+}
+
+/** A fee rate, with as many decimals as it has: 1.5%, 0.0125%. */
+export function formatRate(rateE8: number | null): string {
+  return rateE8 === null ? MISSING : `${Number(decimalText(rateE8, 6))}%`;
 }

@@ -1,4 +1,6 @@
-/** Whole fen: hundredths of a yuan. */
+export const YUAN = 'CNY';
+
+/** Whole fen: hundredths of a yuan, or of a fund's own currency. */
 export type Fen = number;
 
 /** Whole hundredths of a fund unit. A name that ends in `En` holds its quantity × 10ⁿ. */
@@ -12,13 +14,16 @@ export const E4 = 10_000;
 export const E8 = 100_000_000;
 export const E9 = 1_000_000_000;
 
+/** For a dividend that is not negative, with halves rounded up. */
+export function roundedQuotient(dividend: bigint, divisor: number): number {
+  return Number((2n * dividend + BigInt(divisor)) / (2n * BigInt(divisor)));
+}
+
 /** a × b / divisor for integers and a positive divisor, exactly, with halves rounded away from zero. */
 export function mulDiv(a: number, b: number, divisor: number): number {
   const product = a * b;
   if (product < 0) return 0 - mulDiv(-a, b, divisor);
-  if (product > Number.MAX_SAFE_INTEGER) {
-    return Number((2n * BigInt(a) * BigInt(b) + BigInt(divisor)) / (2n * BigInt(divisor)));
-  }
+  if (product > Number.MAX_SAFE_INTEGER) return roundedQuotient(BigInt(a) * BigInt(b), divisor);
   const remainder = product % divisor;
   return (product - remainder) / divisor + (2 * remainder >= divisor ? 1 : 0);
 }

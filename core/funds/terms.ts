@@ -1,7 +1,6 @@
-import { E2, E8, roundScaled } from '../common/money';
+import { E2, E8, roundScaled, YUAN } from '../common/money';
 
 export const BUY_STATUSES = ['open', 'limited', 'closed', 'exchange'] as const;
-export const YUAN = 'CNY';
 
 export type BuyStatus = (typeof BUY_STATUSES)[number];
 

@@ -32,6 +32,18 @@ export function dealingFor(market: FundMarket, orderDay: EpochDay): Dealing | nu
   return null;
 }
 
+/** A confirmation is dated at most this many trading days after its order was dealt. */
+const MAX_CONFIRMATION_LAG_DAYS = 3;
+
+/** For a trade that may be dated by its confirmation: the latest day, from its own back, whose NAV is the trade's. */
+export function dealingAtNav(market: FundMarket, day: EpochDay, navE4: NavE4): Dealing | null {
+  const own = dealingFor(market, day);
+  if (own?.navE4 === navE4) return own;
+  const place = indexAtOrAfter(market.calendar, day);
+  const before = market.calendar.slice(Math.max(0, place - MAX_CONFIRMATION_LAG_DAYS), place);
+  return before.map((each) => dealingFor(market, each)).findLast((dealing) => dealing?.navE4 === navE4) ?? null;
+}
+
 /**
  * The last order day that is dealt before the given day. Such orders take part in that day's split, dividend and
  * move. A Saturday's order does not take part in Monday's, since it is priced after them.
@@ -41,4 +53,8 @@ export function lastOrderDayBefore({ fund, calendar }: FundMarket, day: EpochDay
   let row = indexAtOrBefore(days, day - 1);
   while (row >= 0 && !isTradingDay(calendar, days[row])) row--;
   return days[row] ?? day - 1;
+}
+
+export function marketsByCode<Market extends FundMarket>(markets: readonly (Market | null)[]): Map<string, Market> {
+  return new Map(markets.flatMap((market) => (market ? [[market.fund.code, market]] : [])));
 }

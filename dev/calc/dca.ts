@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { FREQUENCIES, runDca } from '@/core/portfolios/dca/dca';
-import { readNumber } from '@/core/ledger/model/tradeEntry';
+import { readNumber } from '@/core/ledger/model/entryNumbers';
 import { isFundCode } from '@/core/funds/fund';
 import { E2 } from '@/core/common/money';
 import { dcaErrorText } from '@/locales/text/errors';

@@ -2,7 +2,10 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { shanghaiDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID, shownAccounts } from '@/core/ledger/model/account';
-import { ledgerOf } from '@/core/ledger/accounting/holdings';
+import { replay } from '@/core/ledger/accounting/replay';
+import { MAX_TRADES, type LedgerTrade } from '@/core/ledger/model/trade';
+import { marketsByCode } from '@/core/market/dealing';
+import { ledgerOf, type Holding } from '@/core/ledger/reports/holdings';
 import { FIELDS } from '@/core/ledger/import/cells/columns';
 import { MIXED_READINGS } from '@/core/ledger/import/read/conventions';
 import { DATE_ORDERS } from '@/core/ledger/import/cells/dateCells';
@@ -16,7 +19,7 @@ import { typedPath } from '../common/folders';
 import { findFunds } from './funds';
 import { oneOf, t, TEXT } from './options';
 
-export const LEDGER_USAGE = `ledger FILE [--sheet NAME] [--column FIELD=NUMBER] [--all buy|opening] [--dates ${DATE_ORDERS.join('|')}] [--decimal .|,] [--mixed ${MIXED_READINGS.join('|')}]`;
+export const LEDGER_USAGE = `ledger FILE… [--sheet NAME] [--column FIELD=NUMBER] [--all buy|opening] [--dates ${DATE_ORDERS.join('|')}] [--decimal .|,] [--mixed ${MIXED_READINGS.join('|')}]`;
 
 const OPTIONS = {
   feed: TEXT,
@@ -54,38 +57,53 @@ async function readTrades(file: string, answers: Answers): Promise<ParsedFile> {
   }
 }
 
+function holdingFigures(holding: Holding): object {
+  const whole = (hundredths: number | null): number | null => hundredths && hundredths / E2;
+  return {
+    units: whole(holding.unitsE2),
+    cost: whole(holding.costFen),
+    marketValue: whole(holding.marketValueFen),
+    profit: whole(holding.profitFen),
+    cashDividends: whole(holding.cashDividendsFen),
+    fees: whole(holding.feesFen),
+    mostInvested: whole(holding.mostInvestedFen),
+  };
+}
+
 export async function ledger(args: string[]): Promise<object> {
-  const { values, positionals } = parseArgs({ args, allowPositionals: true, options: OPTIONS });
-  if (positionals.length !== 1) throw new Error('ledger takes one file.');
-  const reading = await readTrades(typedPath(positionals[0]), {
+  const { values, positionals: files } = parseArgs({ args, allowPositionals: true, options: OPTIONS });
+  if (files.length === 0) throw new Error('ledger takes one or more files.');
+  const answers: Answers = {
     sheet: values.sheet,
     columns: Object.fromEntries(values.column?.map(columnOf) ?? []),
     kind: values.all ? oneOf('--all', ['buy', 'opening'] as const, values.all) : undefined,
     dateOrder: values.dates ? oneOf('--dates', DATE_ORDERS, values.dates) : undefined,
     decimalMark: values.decimal ? oneOf('--decimal', ['.', ','] as const, values.decimal) : undefined,
     mixed: values.mixed ? oneOf('--mixed', MIXED_READINGS, values.mixed) : undefined,
+  };
+  const parsedFiles = await Promise.all(files.map((file) => readTrades(typedPath(file), answers)));
+  const found = await findFunds(values.feed, [...new Set(parsedFiles.flatMap(({ fundCodes }) => fundCodes))]);
+  const markets = marketsByCode(found.map((market) => ({ ...market, estimate: undefined })));
+
+  const [trades, accounts] = [new Array<LedgerTrade>(), shownAccounts([], new Set())];
+  const refused = parsedFiles.flatMap((parsed, place) => {
+    const nowMs = Date.now() + place * MAX_TRADES;
+    const { rows, ...added } = reviewOf(parsed, { trades, accounts, markets, accountId: DEFAULT_ACCOUNT_ID, nowMs });
+    trades.push(...added.trades);
+    accounts.push(...added.accounts);
+    const warnings = rows.map(
+      (row) => row.status === 'new' && row.warning && `Line ${row.line.number}. ${warningText(t, row.warning)}.`,
+    );
+    for (const remark of [passedOverText(t, parsed), ...warnings]) if (remark) console.error(remark);
+    const source = files.length > 1 && { file: files[place] };
+    return rows.flatMap((row) =>
+      row.status === 'refused' ? { ...source, row: row.line.number, reason: rowErrorText(t, row.error) } : [],
+    );
   });
 
-  const found = await findFunds(values.feed, reading.fundCodes);
-  const markets = new Map(found.map((market) => [market.fund.code, { ...market, estimate: undefined }]));
-  const empty = { trades: [], accounts: shownAccounts([], new Set()), accountId: DEFAULT_ACCOUNT_ID };
-  const { rows, trades } = reviewOf(reading, { ...empty, markets, nowMs: Date.now() });
-
-  const warnings = rows.map(
-    (row) => row.status === 'new' && row.warning && `Line ${row.line.number}. ${warningText(t, row.warning)}.`,
-  );
-  for (const remark of [passedOverText(t, reading), ...warnings]) if (remark) console.error(remark);
-
-  const yuan = (fen: number | null): number | null => fen && fen / E2;
+  const { holdings } = ledgerOf(trades, replay({ trades, accounts, markets }), markets);
   return {
-    holdings: Object.fromEntries(
-      ledgerOf(trades, markets).holdings.map(({ fund, unitsE2, costFen, marketValueFen, profitFen }) => [
-        fund.code,
-        { units: unitsE2 / E2, cost: yuan(costFen), marketValue: yuan(marketValueFen), profit: yuan(profitFen) },
-      ]),
-    ),
-    refused: rows.flatMap((row) =>
-      row.status === 'refused' ? { row: row.line.number, reason: rowErrorText(t, row.error) } : [],
-    ),
+    holdings: Object.fromEntries(holdings.map((holding) => [holding.fund.code, holdingFigures(holding)])),
+    refused,
   };
 }

@@ -28,7 +28,7 @@ async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
 /** It began three weeks ago, so that an instalment waits to be confirmed. */
 function samplePlan({ fundCode, accountId }: LedgerTrade): RegularPlan {
   const schedule = { every: 'biweekly', from: isoDate(shanghaiDay(Date.now()) - 19), pausedOn: null } as const;
-  return { id: 'sample', createdAt: 0, fundCode, accountId, amount: 50_000, fee: 60, ...schedule };
+  return { id: 'sample', createdAt: 0, fundCode, accountId, amount: 50_000, fee: null, ...schedule };
 }
 
 export async function seedLedger({ db, auth }: Seeding): Promise<void> {

@@ -1,22 +1,24 @@
 import { useMemo } from 'react';
 import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '@/core/ledger/model/account';
-import { ledgerOf, type Ledger } from '@/core/ledger/accounting/holdings';
-import { useLedger, type LedgerView } from './useLedger';
+import { totalsOf, type Valuation } from '@/core/ledger/reports/valuation';
 import type { ScreenData } from '../common/useScreenData';
+import { useLedger, type LedgerView } from './useLedger';
 
 export interface AccountSubtotal {
   account: LedgerAccount;
-  ledger: Ledger;
+  /** One for each currency. */
+  totals: Valuation[];
   tradeCount: number;
   canDelete: boolean;
 }
 
-function subtotalsOf({ accounts, trades, plans, markets }: LedgerView): AccountSubtotal[] {
+function subtotalsOf({ accounts, trades, plans, holdings }: LedgerView): AccountSubtotal[] {
   return accounts.map((account) => {
     const isOwn = ({ accountId }: { accountId: string }): boolean => accountId === account.id;
-    const own = trades.filter(isOwn);
-    const canDelete = account.id !== DEFAULT_ACCOUNT_ID && own.length === 0 && !plans.some(isOwn);
-    return { account, ledger: ledgerOf(own, markets), tradeCount: own.length, canDelete };
+    const tradeCount = trades.filter((trade) => isOwn(trade) && !trade.dividendChoice).length;
+    const canDelete = account.id !== DEFAULT_ACCOUNT_ID && tradeCount === 0 && !plans.some(isOwn);
+    const totals = totalsOf(holdings.flatMap(({ positions }) => positions.filter(isOwn)));
+    return { account, totals, tradeCount, canDelete };
   });
 }
 

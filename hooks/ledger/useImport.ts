@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { shanghaiDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '@/core/ledger/model/account';
@@ -7,11 +6,12 @@ import { readSheets, EMPTY_FILE, type Answers, type ParsedFile } from '@/core/le
 import { reviewOf, type ImportReview } from '@/core/ledger/import/review/review';
 import { FileError, type Sheet } from '@/core/ledger/import/read/sheet';
 import { kept } from '@/core/ledger/sync/merge';
+import type { FundSeries } from '@/core/market/navSeries';
+import { commitLedger } from '@/stores/ledger/commit';
 import { useAccountScope } from './useAccountScope';
-import { useCollectionWrite } from './useCollectionWrite';
+import { useWrite } from '../common/useWrite';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
-import { useTradeCommit } from './useTradeCommit';
 import { useTrades } from './useTrades';
 
 export interface OpenedFile {
@@ -23,7 +23,7 @@ export interface OpenedFile {
 export interface ImportView {
   reading: ParsedFile;
   /** Why the whole file cannot be imported. */
-  refusal: FileError | null;
+  fileError: FileError | null;
   answers: Answers;
   answer: (more: Answers) => void;
   accountId: string;
@@ -33,21 +33,21 @@ export interface ImportView {
   /** With those that the import would add. */
   accounts: LedgerAccount[];
   heldCount: number;
-  fundName: (code: string) => string;
+  fundOf: (code: string) => FundSeries | undefined;
   pricing: { done: number; total: number } | null;
   lacksPrices: boolean;
   /** Null until every question is answered and every price is here. */
   review: ImportReview | null;
   isSaving: boolean;
-  failure: string | undefined;
+  saveError: string | undefined;
   save: () => void;
 }
 
-function tryReading({ sheets, atMs }: OpenedFile, answers: Answers): Pick<ImportView, 'reading' | 'refusal'> {
+function tryReading({ sheets, atMs }: OpenedFile, answers: Answers): Pick<ImportView, 'reading' | 'fileError'> {
   try {
-    return { reading: readSheets(sheets, answers, shanghaiDate(atMs)), refusal: null };
+    return { reading: readSheets(sheets, answers, shanghaiDate(atMs)), fileError: null };
   } catch (error) {
-    if (error instanceof FileError) return { reading: EMPTY_FILE, refusal: error };
+    if (error instanceof FileError) return { reading: EMPTY_FILE, fileError: error };
     throw error;
   }
 }
@@ -57,7 +57,7 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
   const [chosenAccountId, chooseAccount] = useState<string>();
   const [takesDuplicates, takeDuplicates] = useState(false);
   const scope = useAccountScope();
-  const { reading, refusal } = useMemo(() => tryReading(file, answers), [file, answers]);
+  const { reading, fileError } = useMemo(() => tryReading(file, answers), [file, answers]);
   const loaded = useFundMarkets(reading.fundCodes);
   const { data: markets, isLoading } = loaded;
   // A fund that failed to load must not pass for one that does not exist.
@@ -67,15 +67,14 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
   const likelyAccountId = useMemo(() => accountHolding(reading.trades, trades ?? []), [reading, trades]);
   const accountId = chosenAccountId ?? likelyAccountId ?? scope.accountId ?? DEFAULT_ACCOUNT_ID;
 
-  const [commit, write] = [useTradeCommit(), useCollectionWrite()];
-  const saving = useMutation({
-    mutationFn: async (review: ImportReview) =>
-      (await write('accounts', review.accounts.map(kept))) ?? commit(review.trades.map(kept)),
-    onSuccess: (refused) => refused ?? onSaved(),
-  });
+  const saving = useWrite(
+    (account, review: ImportReview) =>
+      commitLedger(account, { accounts: review.accounts.map(kept), trades: review.trades.map(kept) }),
+    { showsError: true, onDoneIfMounted: onSaved },
+  );
 
   const isReady = reading.layout !== null && !reading.question && !isLoading && !lacksPrices;
-  const beingSaved = saving.isPending ? saving.variables : null;
+  const beingSaved = saving.pendingInput;
   const review = useMemo(
     () =>
       beingSaved ??
@@ -87,7 +86,7 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
 
   const data: ImportView = {
     reading,
-    refusal,
+    fileError,
     answers,
     answer: (more) => setAnswers((before) => ({ ...before, ...more, columns: { ...before.columns, ...more.columns } })),
     accountId,
@@ -96,13 +95,13 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
     takeDuplicates,
     accounts: [...(accounts ?? []), ...(review?.accounts ?? [])],
     heldCount: beingSaved ? 0 : (trades?.length ?? 0),
-    fundName: (code) => markets.get(code)?.fund.name ?? code,
+    fundOf: (code) => markets.get(code)?.fund,
     pricing: isLoading && reading.fundCodes.length > 0 ? { done: markets.size, total: reading.fundCodes.length } : null,
     lacksPrices,
     review,
-    isSaving: saving.isPending,
-    failure: saving.data?.text,
-    save: () => void (review && saving.mutate(review)),
+    isSaving: saving.isBusy,
+    saveError: saving.errorText,
+    save: () => void (review && saving.run(review)),
   };
   return { ...useScreenData({ ...loaded, data }), data };
 }

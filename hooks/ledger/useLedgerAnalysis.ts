@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { YUAN } from '@/core/common/money';
 import { dailyResultsOf, type DailyResults } from '@/core/ledger/reports/dailyResults';
 import { lookThroughOf, type LookThrough } from '@/core/ledger/reports/lookThrough';
 import { profitCalendarOf, type ProfitCalendar } from '@/core/ledger/reports/profitCalendar';
@@ -29,8 +30,8 @@ function useAnalysis<Findings>(
   );
 }
 
-function useDailyResults({ positions }: Partial<LedgerView> = {}): DailyResults | null {
-  return useMemo(() => (positions ? dailyResultsOf(positions) : null), [positions]);
+function useDailyResults({ yuanPositions }: Partial<LedgerView> = {}): DailyResults | null {
+  return useMemo(() => (yuanPositions ? dailyResultsOf(yuanPositions) : null), [yuanPositions]);
 }
 
 export function useRealReturn(): Analysis<RealReturn> {
@@ -56,7 +57,10 @@ export interface LookThroughView extends LookThrough {
 export function useLookThrough(): Analysis<LookThroughView> {
   const source = useScopedLedger();
   const holdings = source.data?.holdings;
-  const held = useMemo(() => holdings?.filter(({ marketValueFen }) => marketValueFen) ?? [], [holdings]);
+  const held = useMemo(
+    () => holdings?.filter(({ marketValueFen, currency }) => marketValueFen && currency === YUAN) ?? [],
+    [holdings],
+  );
   const reports = useResources(held.map(({ fund }) => fundResource(fund.code)));
   const findings = useMemo(() => {
     const found = lookThroughOf(

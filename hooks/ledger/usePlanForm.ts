@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
-import { kept, removed } from '@/core/ledger/sync/merge';
-import { closedByEdit, MAX_PLANS, type RegularPlan } from '@/core/ledger/plans/plan';
+import { missedInPause } from '@/core/ledger/plans/drafts';
+import { MAX_PLANS, withNewTerms, type RegularPlan } from '@/core/ledger/plans/plan';
 import {
   blankPlanEntry,
   planEntryOf,
@@ -12,74 +12,75 @@ import {
   type PlanEntry,
   type PlanErrors,
 } from '@/core/ledger/plans/planEntry';
+import { kept, removed } from '@/core/ledger/sync/merge';
 import type { FundSeries } from '@/core/market/navSeries';
+import { WriteError } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
-import { useAccountScope } from './useAccountScope';
-import { useCollectionWrite } from './useCollectionWrite';
-import { useFundMarkets } from '../market/useFundMarkets';
+import { calendarResource } from '@/lib/market/resources';
+import { commitLedger } from '@/stores/ledger/commit';
+import type { Account } from '@/stores/user/session';
 import { useNow } from '../common/useNow';
-import { useTradeCommit, type Refusal } from './useTradeCommit';
+import { useResource } from '../common/useResources';
+import { useWrite } from '../common/useWrite';
+import { useFundMarkets } from '../market/useFundMarkets';
+import { useAccountScope } from './useAccountScope';
 import type { Trades } from './useTrades';
 
 export interface PlanForm {
   entry: PlanEntry;
   fund: FundSeries | undefined;
-  fundError: string | undefined;
   errorOf: (field: keyof PlanErrors) => string | undefined;
-  refusal: string | undefined;
+  error: string | undefined;
   isDirty: boolean;
   isBusy: boolean;
   change: (typed: Partial<PlanEntry>) => void;
-  /** True once the plan is stored. */
-  submit: () => Promise<boolean>;
+  submit: () => void;
 }
 
-export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined): PlanForm {
+export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined, onSaved: () => void): PlanForm {
   const { t } = useTranslation();
   const today = shanghaiDate(useNow());
   const { accountId = DEFAULT_ACCOUNT_ID } = useAccountScope();
-  const [commit, write] = [useTradeCommit(), useCollectionWrite()];
-  const [identity] = useState(() => ({ id: existing?.id ?? newId(), createdAt: existing?.createdAt ?? Date.now() }));
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const formik = useFormik({
-    initialValues: existing ? planEntryOf(existing) : blankPlanEntry(accountId, today),
-    async onSubmit() {
-      const refused = await save();
-      setRefusal(refused);
-      return !refused;
-    },
+  const calendar = useResource(calendarResource).data;
+  const [identity] = useState(() => ({ id: newId(), createdAt: Date.now() }));
+  // Only what was typed is kept, so every other field follows an edit that arrives from another device.
+  const formik = useFormik<Partial<PlanEntry>>({
+    initialValues: {},
+    onSubmit: () => void (figures && save.run(figures)),
   });
-  const { values: entry, submitCount } = formik;
+  const entry = { ...(existing ? planEntryOf(existing) : blankPlanEntry(accountId, today)), ...formik.values };
   const markets = useFundMarkets([entry.fundCode]);
   const market = markets.data.get(entry.fundCode);
   const { figures, errors } = readPlanEntry(entry, market);
 
-  async function save(): Promise<Refusal | null> {
-    if (!figures || !market) return { text: t('error.checkFields') };
-    if (!existing && ledger.plans.length >= MAX_PLANS) return { text: t('plans.tooMany') };
+  function store(account: Account, typed: Pick<RegularPlan, 'amount' | 'fee'>): Promise<void> {
+    if (!existing && ledger.plans.length >= MAX_PLANS) throw new WriteError(() => t('plans.tooMany'));
     const { isPaused, ...fields } = entry;
-    const plan = { ...fields, ...figures, ...identity, pausedOn: isPaused ? (existing?.pausedOn ?? today) : null };
-    const closed = closedByEdit(plan, ledger, market.calendar, today);
-    return (await commit(closed.map(removed))) ?? write('plans', [kept(plan)]);
+    const terms = { ...typed, accountId: entry.accountId };
+    const plan = existing ? withNewTerms(existing, terms, today) : { ...fields, ...terms, ...identity, pausedOn: null };
+    return commitLedger(account, {
+      plans: [kept({ ...plan, pausedOn: isPaused ? (plan.pausedOn ?? today) : null })],
+      trades: isPaused ? [] : missedInPause(plan, ledger.tradeVersions, calendar ?? [], today).map(removed),
+      shown: existing && [existing],
+    });
   }
+  const save = useWrite(store, { showsError: true, onDoneIfMounted: onSaved });
 
-  function errorOf(field: keyof PlanErrors): string | undefined {
-    const error = submitCount > 0 ? errors[field] : undefined;
-    return error === 'beforeHistory' ? t('plans.beforeHistory') : error && t(`error.${error}`, { decimals: 2 });
-  }
-  const noFund = entry.fundCode ? t('error.fundNotAtHand', { code: entry.fundCode }) : t('error.noFund');
+  const wasSubmitted = formik.submitCount > 0;
   return {
     entry,
     fund: market?.fund,
-    fundError: submitCount > 0 && !market && !markets.isLoading ? noFund : undefined,
-    errorOf,
-    refusal: refusal?.text,
+    errorOf(field) {
+      const error = wasSubmitted ? errors[field] : undefined;
+      return error === 'beforeHistory' ? t('plans.beforeHistory') : error && t(`error.${error}`, { decimals: 2 });
+    },
+    error: wasSubmitted && !figures ? t('error.checkFields') : save.errorText,
     isDirty: formik.dirty,
-    isBusy: formik.isSubmitting || markets.isLoading,
+    isBusy: save.isBusy || markets.isLoading,
     change(typed) {
-      setRefusal(null);
+      save.reset();
       void formik.setValues((before) => ({ ...before, ...typed }), false);
     },
-    submit: () => formik.submitForm().then(Boolean),
+    submit: () => void formik.submitForm(),
   };
 }

@@ -1,131 +1,163 @@
 import { useFormik } from 'formik';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { shanghaiDate, type IsoDate } from '@/core/common/dates';
-import { kept } from '@/core/ledger/sync/merge';
-import { sellableE2At } from '@/core/ledger/accounting/oversell';
-import { overlapOf, type LedgerTrade } from '@/core/ledger/model/trade';
-import {
-  fieldsOf,
-  NUMBER_FIELDS,
-  readEntry,
-  type EntryField,
-  type ReadEntry,
-  type TradeEntry,
-} from '@/core/ledger/model/tradeEntry';
-import type { FundSeries } from '@/core/market/navSeries';
-import type { UnitsE2 } from '@/core/common/money';
+import type { Position } from '@/core/ledger/accounting/position';
+import type { Posting } from '@/core/ledger/accounting/posting';
+import { NUMBER_FIELDS } from '@/core/ledger/model/entryNumbers';
+import { readEntries, switchInEntry, tradesToStore } from '@/core/ledger/model/switchEntry';
+import { fundCodesOf, overlapOf, type LedgerTrade } from '@/core/ledger/model/trade';
+import { fieldsOf, type EntryField, type ReadEntry, type TradeEntry } from '@/core/ledger/model/tradeEntry';
+import { kept, liveItems, removed, withChanges } from '@/core/ledger/sync/merge';
+import type { FundMarket } from '@/core/market/dealing';
+import { WriteError } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
-import { useSession } from '@/stores/user/session';
-import { saveTradeDraft, withTradeDraft } from '@/stores/ledger/tradeDraft';
-import { useFundMarkets } from '../market/useFundMarkets';
+import { commitLedger, OversellError } from '@/stores/ledger/commit';
+import { showStoredLedger } from '@/stores/ledger/ledger';
+import { NO_EDITS, saveTradeDraft, tradeDraftFor } from '@/stores/ledger/tradeDraft';
+import type { Account } from '@/stores/user/session';
 import { useNow } from '../common/useNow';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
-import { useTradeCommit, type Refusal } from './useTradeCommit';
+import { useWrite } from '../common/useWrite';
+import { useFundMarkets } from '../market/useFundMarkets';
+import { usePositions } from './usePositions';
 import { useTrades } from './useTrades';
 
-export interface TradeForm extends Omit<ReadEntry, 'errors'> {
+/** The fields of one trade. A switch has two of these. */
+export interface LegForm extends Omit<ReadEntry, 'errors'> {
   entry: TradeEntry;
-  fund: FundSeries | undefined;
+  /** Undefined while the fund's prices are not on the device. */
+  market: FundMarket | undefined;
+  /** What saving would do, and the holding that it would leave. An unfinished sell is previewed as "Sell all". */
+  posting: Posting | undefined;
+  position: Position | undefined;
+  errorOf: (field: EntryField) => string | undefined;
+  change: (typed: Partial<TradeEntry>) => void;
+  submit: () => void;
+}
+
+export interface TradeForm {
+  legs: LegForm[];
   today: IsoDate;
-  /** What "Sell all" would sell. Null for a guest, and for other kinds of trade. */
-  sellableE2: UnitsE2 | null;
+  /** A fund's prices could not be loaded, so the trade will be priced later. */
+  lacksPrices: boolean;
   /** A trade of the ledger that counts the same units, one of the two being an opening balance. */
   overlap: LedgerTrade | undefined;
   /** Until the user says that the two are separate units, the trade is not saved. */
   countsBoth: boolean;
   setCountsBoth: (countsBoth: boolean) => void;
-  errorOf: (field: EntryField) => string | undefined;
-  /** Why the last save did not happen, to show by the button, since the field at reason may be out of sight. */
-  refusal: string | undefined;
+  /** Why the last save did not happen, to show by the button, since the wrong field may be out of sight. */
+  error: string | undefined;
   isDirty: boolean;
   isSaving: boolean;
-  change: (typed: Partial<TradeEntry>) => void;
   submit: () => void;
 }
 
 interface TradeFormOptions {
-  initial: TradeEntry;
-  /** The trade being edited, if one is. */
-  existing: LedgerTrade | undefined;
-  onSaved: (trade: LedgerTrade) => void;
-  onGuest: () => void;
+  initial: readonly TradeEntry[];
+  /** The trades being edited. Empty for a new one. */
+  existing: readonly LedgerTrade[];
+  onSaved: (trades: readonly LedgerTrade[]) => void;
+}
+
+/** A field that is merely unfinished shows no error before the first try to save. */
+const UNFINISHED = ['noFund', 'required', 'zero', 'tooSmall', 'notADate'];
+
+function firstOverlap(trades: readonly LedgerTrade[], ledger: readonly LedgerTrade[]): LedgerTrade | undefined {
+  return trades.map((trade) => overlapOf(trade, ledger)).find(Boolean);
 }
 
 export function useTradeForm({
   initial,
   existing,
   onSaved,
-  onGuest,
 }: TradeFormOptions): ScreenData<TradeForm> & { data: TradeForm } {
   const { t } = useTranslation();
-  const isGuest = useSession((session) => session.account === null);
-  const trades = useTrades().data?.trades;
-  const commit = useTradeCommit();
+  const ledger = useTrades().data?.trades;
   const today = shanghaiDate(useNow());
-  // One id for the life of the form, so that a double tap saves one trade.
-  const [identity] = useState(() => ({ id: existing?.id ?? newId(), createdAt: existing?.createdAt ?? Date.now() }));
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [identity] = useState(() => ({ id: newId(), createdAt: Date.now() }));
   const [countsBoth, setCountsBoth] = useState(false);
 
-  const formik = useFormik({ initialValues: existing ? initial : withTradeDraft(initial), onSubmit: () => save() });
-  const entry = formik.values;
-  const markets = useFundMarkets([entry.fundCode]);
-  const market = markets.data.get(entry.fundCode);
-  const { terms, errors, dealing } = readEntry(entry, market, today);
-  const trade = terms && { ...terms, ...identity, accountId: entry.accountId, importedAt: existing?.importedAt };
-  const overlap = trade && trades ? overlapOf(trade, trades) : undefined;
-  const isSavable = trade !== null && (countsBoth || !overlap);
+  // Only what was typed is kept, so every other field follows an edit that arrives from another device.
+  const formik = useFormik({
+    initialValues: existing.length > 0 ? NO_EDITS : tradeDraftFor(initial[0]),
+    onSubmit: () => void (trades && save.run(trades)),
+  });
+  const edits = formik.values;
+  const entries = useMemo(() => {
+    const main = { ...initial[0], ...edits.main };
+    const { date, ...buy } = initial.at(1) ?? { date: initial[0].date };
+    const ownDate = date !== initial[0].date && { date };
+    return main.kind === 'switchOut' ? [main, switchInEntry(main, { ...buy, ...ownDate, ...edits.switchIn })] : [main];
+  }, [initial, edits]);
+  const codes = useMemo(() => fundCodesOf(entries).filter(Boolean), [entries]);
+  const { data: markets, ...loading } = useFundMarkets(codes);
 
-  async function save(): Promise<void> {
-    if (!isSavable) return;
-    if (isGuest) return onGuest();
-    const refused = await commit([kept(trade)]);
-    setRefusal(refused);
-    if (!refused) onSaved(trade);
+  const { read, trades, previewed, withTrade } = useMemo(() => {
+    const tradesOf = (each: ReadEntry[]): LedgerTrade[] | null =>
+      tradesToStore(each, entries[0].accountId, existing, identity);
+    const typed = readEntries(entries, markets, today);
+    const asSellAll = readEntries([{ ...entries[0], by: 'all', nav: null, fee: null }], markets, today);
+    const complete = tradesOf(typed);
+    const shown = complete ?? tradesOf(typed.slice(0, 1)) ?? tradesOf(asSellAll) ?? [];
+    const changes = [...existing.map(removed), ...shown.map(kept)];
+    return { read: typed, trades: complete, previewed: shown, withTrade: withChanges(ledger ?? [], changes) };
+  }, [entries, markets, today, existing, identity, ledger]);
+  const positions = usePositions(withTrade, codes, { isPreview: true }).data?.positions;
+
+  async function store(account: Account, saved: LedgerTrade[]): Promise<void> {
+    // A guest's form had no ledger to check against.
+    const stored = liveItems((await showStoredLedger(account.uid)).trades.versions);
+    if (!countsBoth && firstOverlap(saved, stored)) throw new WriteError(() => t('trade.overlapRefused'));
+    await commitLedger(account, {
+      trades: [...saved.map(kept), ...existing.slice(saved.length).map(removed)],
+      shown: existing,
+    });
   }
+  const save = useWrite(store, { showsError: true, onDone: (_, saved) => onSaved(saved) });
+  const submit = (): void => void formik.submitForm();
 
-  const { type, accountId, date, afterCutoff } = entry;
-  const canSell = type === 'sell' && !isGuest && !errors.date;
-  const sellableE2 = useMemo(
-    () =>
-      canSell && market && trades ? sellableE2At({ ...identity, accountId, date, afterCutoff }, trades, market) : null,
-    [canSell, market, trades, identity, accountId, date, afterCutoff],
-  );
-
-  function errorOf(field: EntryField): string | undefined {
-    if (field === 'fundCode' && entry.fundCode && !market && !markets.isLoading)
-      return t('error.fundNotAtHand', { code: entry.fundCode });
-    if (refusal?.isOwnOversell && field === fieldsOf(entry)[0]) return t('error.moreThanHeld');
-    const error = errors[field];
-    // A field that is merely unfinished is not scolded before the first try to save.
-    const isUnfinished = error === 'required' || error === 'zero' || error === 'tooSmall' || error === 'notADate';
-    if (!error || (isUnfinished && formik.submitCount === 0)) return undefined;
-    if (field === 'fundCode') return t('error.noFund');
-    return t(`error.${error}`, { decimals: field === 'date' ? 0 : NUMBER_FIELDS[field].decimals });
-  }
+  const legs = entries.map((entry, place): LegForm => {
+    const market = markets.get(entry.fundCode);
+    const position = positions?.find((each) => each.market.fund === market?.fund && each.accountId === entry.accountId);
+    return {
+      ...read[place],
+      entry,
+      market,
+      position,
+      posting: position?.postings.find(({ trade }) => trade === previewed[place]),
+      errorOf(field) {
+        const isOversold = place === 0 && save.error instanceof OversellError && save.error.isOwn;
+        if (isOversold && field === fieldsOf(entry)[0] && entry.by !== 'all') return t('error.moreThanHeld');
+        const error = read[place].errors[field];
+        if (!error || (UNFINISHED.includes(error) && formik.submitCount === 0)) return undefined;
+        return t(`error.${error}`, { decimals: NUMBER_FIELDS[field === 'nav' ? 'nav' : 'amount'].decimals });
+      },
+      change(typed) {
+        const leg = place === 0 ? 'main' : 'switchIn';
+        const changed = { ...edits, [leg]: { ...edits[leg], ...typed } };
+        save.reset();
+        if (existing.length === 0) saveTradeDraft(initial[0], changed);
+        void formik.setValues(changed, false);
+      },
+      submit,
+    };
+  });
 
   const data: TradeForm = {
-    entry,
-    fund: market?.fund,
+    legs,
     today,
-    terms,
-    dealing,
-    sellableE2,
-    overlap,
+    lacksPrices: !loading.isLoading && markets.size < codes.length,
+    overlap: firstOverlap(trades ?? [], ledger ?? []),
     countsBoth,
     setCountsBoth,
-    errorOf,
-    refusal:
-      formik.submitCount > 0 && !isSavable ? t(terms ? 'trade.overlapRefused' : 'error.checkFields') : refusal?.text,
-    isDirty: JSON.stringify(entry) !== JSON.stringify(initial),
-    isSaving: formik.isSubmitting,
-    change(typed) {
-      setRefusal(null);
-      if (!existing) saveTradeDraft(initial, { ...entry, ...typed });
-      void formik.setValues((before) => ({ ...before, ...typed }), false);
-    },
-    submit: () => void formik.submitForm(),
+    error: formik.submitCount > 0 && !trades ? t('error.checkFields') : save.errorText,
+    isDirty: [edits.main, edits.switchIn].some(
+      (typed, place) => !shallow({ ...initial[place] }, { ...initial[place], ...typed }),
+    ),
+    isSaving: save.isBusy,
+    submit,
   };
-  return { ...useScreenData({ ...markets, data }, { funds: market && [market.fund] }), data };
+  return { ...useScreenData({ ...loading, data }, { funds: [...markets.values()].map(({ fund }) => fund) }), data };
 }

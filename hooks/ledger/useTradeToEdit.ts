@@ -1,27 +1,47 @@
-import { useState } from 'react';
-import type { LedgerTrade } from '@/core/ledger/model/trade';
+import { useMemo, useState } from 'react';
+import { fundCodesOf, legsOf, type LedgerTrade } from '@/core/ledger/model/trade';
 import { entryOf, type TradeEntry } from '@/core/ledger/model/tradeEntry';
+import { upgradedTrades } from '@/core/ledger/accounting/replay';
 import { useSession } from '@/stores/user/session';
-import { useFundMarkets } from '../market/useFundMarkets';
 import { allOf } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
-import { useTrades } from './useTrades';
+import { usePlans } from './usePlans';
+import { usePositions } from './usePositions';
 
+/** One trade, or the sell and the buy of a switch. */
 export interface TradeToEdit {
-  trade: LedgerTrade;
-  entry: TradeEntry;
+  trades: LedgerTrade[];
+  entries: TradeEntry[];
+  /** A plan's instalment is in the ledger only once it is saved. A trade that another device deleted returns if saved. */
+  state: 'new' | 'stored' | 'instalment' | 'deleted';
 }
 
-/** The trade as it was when the form opened, so that a sync never pulls the form away. */
+/** The trade as it is now, so that an open form shows another device's edit and never undoes it. */
 export function useTradeToEdit(id: string): ScreenData<TradeToEdit | 'gone'> {
-  const stored = useTrades();
-  const trade = stored.data?.trades.find((each) => each.id === id);
-  const markets = useFundMarkets(trade ? [trade.fundCode] : []);
-  const market = trade && markets.data.get(trade.fundCode);
+  const source = usePlans();
+  const { trades: all, drafts } = source.data ?? {};
+  const trades = useMemo(() => {
+    const found = all?.find((trade) => trade.id === id) ?? drafts?.find(({ trade }) => trade.id === id)?.trade;
+    return found && all ? legsOf(found, all) : [];
+  }, [all, drafts, id]);
+  const replayed = usePositions(
+    all,
+    useMemo(() => fundCodesOf(trades), [trades]),
+  );
 
+  const current = useMemo((): TradeToEdit | undefined => {
+    if (trades.length === 0 || !replayed.data) return undefined;
+    const { positions, markets } = replayed.data;
+    const entries = upgradedTrades(trades, positions).map((trade) => entryOf(trade, markets.get(trade.fundCode)));
+    return { trades, entries, state: all?.includes(trades[0]) ? 'stored' : 'instalment' };
+  }, [all, trades, replayed.data]);
+
+  // A delete on another device must not close the form over what was typed.
   const uid = useSession((session) => session.account?.uid);
-  const [held, setHeld] = useState<TradeToEdit & { uid: string | undefined }>();
-  const opened = held?.uid === uid ? held : undefined;
-  if (!opened && trade && market) setHeld({ uid, trade, entry: entryOf(trade, market) });
-  return useScreenData({ ...allOf(stored, markets), data: opened ?? (stored.data && !trade ? 'gone' : undefined) });
+  const [last, setLast] = useState<{ uid: string | undefined; edited: TradeToEdit }>();
+  if (current && current.trades[0] !== last?.edited.trades[0]) setLast({ uid, edited: current });
+  const isGone = all !== undefined && trades.length === 0;
+  const lastSeen =
+    last && last.uid === uid ? { ...last.edited, ...(isGone && { state: 'deleted' as const }) } : undefined;
+  return useScreenData({ ...allOf(source, replayed), data: current ?? lastSeen ?? (isGone ? 'gone' : undefined) });
 }

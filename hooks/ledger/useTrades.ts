@@ -29,6 +29,22 @@ export interface Trades {
   hasPulled: boolean;
 }
 
+/** What a screen is narrowed to. */
+export interface LedgerScope {
+  fundCode?: string;
+  accountId?: string;
+}
+
+export function isInScope(item: LedgerScope, { fundCode, accountId }: LedgerScope): boolean {
+  return (!fundCode || item.fundCode === fundCode) && (!accountId || item.accountId === accountId);
+}
+
+export function overwritesInScope(overwrites: readonly Overwrite[], scope: LedgerScope): Overwrite[] {
+  return overwrites.filter(({ mine, theirs }) =>
+    [mine.item, theirs.item].some((item) => isInScope('fundCode' in item ? item : { accountId: item.id }, scope)),
+  );
+}
+
 type Collections = { [Name in CollectionName]: readonly LocalVersion<CollectionItems[Name]>[] };
 
 const SYNC_EVERY_MS = MINUTE_MS;

@@ -1,4 +1,5 @@
 import { groupBy } from '@/core/common/collections/groupBy';
+import { TRADE_SCHEMA } from '@/core/ledger/model/trade';
 import type { SyncedItem, LocalVersion } from '@/core/ledger/sync/merge';
 import {
   chunkOf,
@@ -28,6 +29,13 @@ export interface LocalStore<Item> {
   update(updates: readonly LocalUpdate<Item>[]): Promise<void>;
   setPulledRev(rev: number): Promise<void>;
   clear(): Promise<void>;
+}
+
+/** An older release dropped the fields that it did not know, so all that it pulled is pulled again. */
+function pulledRevIn(text: string): number | null {
+  const [rev, schema] = text.split('/');
+  if (!/^\d+$/.test(rev)) return null;
+  return Number(schema) === TRADE_SCHEMA ? Number(rev) : 0;
 }
 
 export function openLocalStore<Item extends SyncedItem>(
@@ -79,7 +87,7 @@ export function openLocalStore<Item extends SyncedItem>(
     // The same array for the same trades spares the screens a replay.
     if (!whole?.parts.every((part, chunk) => part === parts[chunk])) whole = { parts, versions: parts.flat() };
     const [rev] = await storage.get([revKey]);
-    return { versions: whole.versions, pulledRev: /^\d+$/.test(rev ?? '') ? Number(rev) : null };
+    return { versions: whole.versions, pulledRev: pulledRevIn(rev ?? '') };
   }
 
   function isNeeded({ item, deleted, unsent, lost }: LocalVersion<Item>): boolean {
@@ -103,13 +111,15 @@ export function openLocalStore<Item extends SyncedItem>(
     const packed = updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(collection, rows)] as const);
     // On a full device the spares give way to a save.
     await storage.set(packed).catch(() => storage.remove(chunks.map(backupKeyOf)).then(() => storage.set(packed)));
+    // Unchanged items stay the same objects, so that their funds are not replayed.
+    updated.forEach(([chunk, rows], place) => decoded.set(chunk, { text: packed[place][1], versions: rows }));
     for (const [chunk, rows] of updated) await keepBackup(chunk, rows);
   }
 
   return {
     read: () => inTurn(read),
     update: (updates) => inTurn(() => update(updates)),
-    setPulledRev: (rev) => inTurn(() => storage.set([[revKey, String(rev)]])),
+    setPulledRev: (rev) => inTurn(() => storage.set([[revKey, `${rev}/${TRADE_SCHEMA}`]])),
     clear: () =>
       inTurn(() => storage.remove([revKey, ...[keyOf, backupKeyOf, damagedKeyOf].flatMap((key) => chunks.map(key))])),
   };

@@ -1,12 +1,11 @@
-import { chunksOf } from '@/core/common/collections/chunks';
-import { afterFlush, afterPull, isUnsynced, lastWrite, MAX_PER_FLUSH, type SyncedItem } from '@/core/ledger/sync/merge';
+import { afterFlush, afterPull, flushesOf, isUnsynced, lastWrite, type SyncedItem } from '@/core/ledger/sync/merge';
 import type { RemoteStore } from './remoteStore';
 import type { LocalStore } from './localStore';
 
 export interface SyncHost {
   nowMs(): number;
   /** Called after each flush, so that a long outbox can be seen to shrink. */
-  onFlushed?(): Promise<void>;
+  onFlushed?(): Promise<unknown>;
 }
 
 async function flushOutbox<Item extends SyncedItem>(
@@ -19,7 +18,7 @@ async function flushOutbox<Item extends SyncedItem>(
   const nowMs = await cloud.serverNowMs();
   const clock = { nowMs, offsetMs: nowMs - host.nowMs() };
 
-  for (const sent of chunksOf(outbox, MAX_PER_FLUSH)) {
+  for (const sent of flushesOf(outbox)) {
     const { versions, revBefore, revAfter } = await cloud.flush(
       sent.map((mine) => ({ id: mine.item.id, decide: (theirs) => lastWrite(mine, theirs, clock) })),
     );

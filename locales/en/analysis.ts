@@ -1,9 +1,7 @@
 export const analysis = {
   analysis: {
     nothing: { title: 'Nothing to show yet', body: 'This needs a fund that you hold, with its NAV out.' },
-    unrecorded_one: '{{count}} dividend is not recorded, so it counts as a loss here.',
-    unrecorded_other: '{{count}} dividends are not recorded, so they count as losses here.',
-    record: 'Record dividends',
+    yuanOnly: 'These figures are for your yuan funds. Funds in other currencies are left out.',
   },
   realReturn: {
     title: 'My real return',

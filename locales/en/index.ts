@@ -7,7 +7,9 @@ import { funds } from './funds';
 import { gauges } from './gauges';
 import { general } from './general';
 import { learning } from './learning';
+import { holdings } from './holdings';
 import { ledger } from './ledger';
+import { trades } from './trades';
 import { ledgerMethods } from './ledgerMethods';
 import { me } from './me';
 import { methods } from './methods';
@@ -23,6 +25,8 @@ export const en = {
   ...general,
   ...funds,
   ...ledger,
+  ...holdings,
+  ...trades,
   ...backtest,
   ...research,
   ...gauges,

@@ -21,26 +21,6 @@ export const methods = {
     title: 'Backtest',
     body: 'The mix is bought on the first trading day, and its weights then drift. Rebalancing resets them on the first trading day of each quarter or year. No fees are counted, and the benchmark is the index’s price, without dividends.',
   },
-  cost: {
-    title: 'Cost',
-    body: 'The average cost of the units you hold, fees included. A sell removes its share of it. Dividends leave it alone.',
-  },
-  profit: {
-    title: 'P/L',
-    body: 'Units × the latest NAV, less all the cash you paid, plus all you received. Its parts are holding P/L, realised P/L and cash dividends. Funds you have sold out of still count.',
-  },
-  dayProfit: {
-    title: 'The day’s figure',
-    body: 'What the units you held at the start of the day gained or lost, payouts included. It is an estimate until the official NAV is out. A fund with neither is left out.',
-  },
-  pending: {
-    title: 'Pending trades',
-    body: 'An order is priced at the NAV of its trading day, or of the next one if placed after 15:00. Until that NAV is out, it is in none of the figures.',
-  },
-  automatic: {
-    title: 'Splits and money funds',
-    body: 'Splits and a money fund’s income change your units by themselves. A money fund earns from the trading day after a buy, up to the day before the trading day after a sell, so a little income can follow a sale.',
-  },
   ranks: {
     title: 'Rank in its type',
     body: 'By return, among funds of the same type that have one for the period. A fund with no NAV for 10 trading days is not ranked.',

@@ -37,7 +37,7 @@ export const transfer = {
     toAccount: 'Rows without an account go to',
     timesAreOrders: 'A time from 15:00 on is an order for the next trading day',
     show: 'Rows to show',
-    status: { all: 'All', doubted: 'To check', new: 'New', alreadyImported: 'Already there', refused: 'Refused' },
+    status: { all: 'All', toCheck: 'To check', new: 'New', alreadyImported: 'Already there', refused: 'Refused' },
     line: 'Line {{number}}',
     warning: {
       fee: 'The amount leaves out the fee, and so will P/L',
@@ -75,6 +75,7 @@ export const transfer = {
     sellFee: 'Redemption charge',
     account: 'Account',
     status: 'Status',
+    boughtOn: 'Purchase date',
   },
   importQuestion: {
     sheet: 'This workbook has several sheets. Which one do you want to import?',
@@ -136,11 +137,12 @@ export const transfer = {
       afterHistory: 'This opening balance would count your earlier trades again, such as that of {{date}}.',
     },
     unknownFund: 'No fund has the code {{code}}.',
+    adjustmentNeedsUnits: 'An adjustment needs its units, with a minus sign to remove them.',
+    boughtAfterOpening: 'Its purchase date is later than the opening balance’s own date.',
   },
   exporting: {
     short: 'Export',
     action: 'Export my ledger',
-    failed: 'The file could not be made. Free some space and try again.',
     partial: 'This device could not sync, so the file has only the trades that are on it.',
   },
 };

@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { DcaError } from '@/core/portfolios/dca/dca';
-import { formatPercent, formatUnits } from '@/core/common/format';
-import type { TradePosting } from '@/core/ledger/accounting/posting';
+import { formatPercent } from '@/core/common/format';
 import type { BacktestError } from '@/core/portfolios/backtest/backtest';
 import { WHOLE_BP } from '@/core/portfolios/mix';
-import { tradeSizeText } from './trades';
 
 export function backtestErrorText(t: TFunction, error: BacktestError): string {
   switch (error.kind) {
@@ -15,12 +13,6 @@ export function backtestErrorText(t: TFunction, error: BacktestError): string {
     default:
       return t(`backtestError.${error.kind}`, { code: 'fundCode' in error ? error.fundCode : '' });
   }
-}
-
-/** Names the sell that a change to the trade `changedId` would push past the units held. */
-export function oversellText(t: TFunction, { trade, sellableE2 }: TradePosting, changedId: string): string {
-  const facts = { size: tradeSizeText(t, trade), date: trade.date, held: formatUnits(sellableE2) };
-  return t(trade.id === changedId ? 'error.oversell' : 'error.breaksSell', facts);
 }
 
 export function dcaErrorText(t: TFunction, error: DcaError): string {

@@ -7,7 +7,7 @@ import { scaledSizeOf } from '@/core/ledger/import/cells/numberCells';
 import type { Answers, Question, ParsedFile } from '@/core/ledger/import/read/reading';
 import type { RowError } from '@/core/ledger/import/read/rows';
 import type { FileError } from '@/core/ledger/import/read/sheet';
-import { oversellText } from './errors';
+import { oversellText } from './trades';
 
 const QUOTED_LETTERS = 40;
 
@@ -33,7 +33,7 @@ export function rowErrorText(t: TFunction, error: RowError): string {
     case 'fund':
       return t('rowError.unknownFund', { code: error.code });
     case 'sell':
-      return oversellText(t, error.line, error.isOwn ? error.line.trade.id : '');
+      return oversellText(t, error.posting, error.isOwn);
   }
 }
 

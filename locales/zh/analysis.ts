@@ -3,9 +3,7 @@ import type { analysis as english } from '../en/analysis';
 export const analysis: typeof english = {
   analysis: {
     nothing: { title: '暂时没有可分析的内容', body: '需要至少持有一只已公布净值的基金。' },
-    unrecorded_one: '有 {{count}} 笔分红尚未记录，在这里会被算作亏损。',
-    unrecorded_other: '有 {{count}} 笔分红尚未记录，在这里会被算作亏损。',
-    record: '去记录分红',
+    yuanOnly: '这里只统计人民币基金，不含外币基金。',
   },
   realReturn: {
     title: '我的真实收益',

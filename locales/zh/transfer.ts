@@ -39,7 +39,7 @@ export const transfer: typeof english = {
     toAccount: '未写账户的记录归入',
     timesAreOrders: '15:00 及之后的记录按下一交易日计算',
     show: '显示哪些记录',
-    status: { all: '全部', doubted: '待核对', new: '新增', alreadyImported: '已存在', refused: '无法导入' },
+    status: { all: '全部', toCheck: '待核对', new: '新增', alreadyImported: '已存在', refused: '无法导入' },
     line: '第 {{number}} 行',
     warning: {
       fee: '金额未计手续费，盈亏也不会计入',
@@ -77,6 +77,7 @@ export const transfer: typeof english = {
     sellFee: '赎回费',
     account: '账户',
     status: '状态',
+    boughtOn: '买入日期',
   },
   importQuestion: {
     sheet: '这个文件有多张工作表，要导入哪一张？',
@@ -133,11 +134,12 @@ export const transfer: typeof english = {
       afterHistory: '这笔期初持仓会与更早的交易重复计算，例如 {{date}} 的那一笔。',
     },
     unknownFund: '没有代码为 {{code}} 的基金。',
+    adjustmentNeedsUnits: '份额调整需要填写份额，调减请加负号。',
+    boughtAfterOpening: '买入日期晚于期初持仓的日期。',
   },
   exporting: {
     short: '导出',
     action: '导出我的账本',
-    failed: '无法生成文件，请清理存储空间后重试。',
     partial: '本机暂时无法同步，文件里只有本机上的交易。',
   },
 };

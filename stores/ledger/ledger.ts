@@ -15,6 +15,7 @@ import { syncCollection } from '@/lib/ledger/sync';
 import { ledgerResources } from '@/lib/market/resources';
 import { queryClient } from '@/lib/common/queries';
 import { actAs, userQueryKey, useSession, type Account } from '../user/session';
+import { useUpgradeNotice } from './upgradeNotice';
 
 export type StoredLedger = { [Name in CollectionName]: StoredCollection<CollectionItems[Name]> };
 
@@ -40,30 +41,27 @@ function localStoresOf(uid: string): LocalStores {
   return localStores;
 }
 
-/** Read from storage, so that a change is checked against what another browser tab has saved too. */
-export async function storedLedger(uid: string): Promise<StoredLedger> {
+/** Reads the ledger from storage, where another browser tab may have changed it, and gives it to the screens. */
+export async function showStoredLedger(uid: string): Promise<StoredLedger> {
   const { accounts, trades, plans } = localStoresOf(uid);
-  return { accounts: await accounts.read(), plans: await plans.read(), trades: await trades.read() };
-}
-
-async function mirror(uid: string): Promise<void> {
-  const stored = await storedLedger(uid);
+  const stored = { accounts: await accounts.read(), plans: await plans.read(), trades: await trades.read() };
   const shown = useLedgerStore.getState().stored;
   // Most syncs bring nothing, and should redraw nothing.
   const isShown = shown?.uid === uid && keysOf(COLLECTIONS).every((name) => shallow(shown[name], stored[name]));
   if (!isShown && useSession.getState().account?.uid === uid) useLedgerStore.setState({ stored: { ...stored, uid } });
+  return stored;
 }
 
 /** Reads the user's ledger and its prices from the device, without asking the server. */
 export async function restoreLedger(): Promise<void> {
   const { account } = useSession.getState();
-  if (account) await mirror(account.uid);
+  await Promise.all([account && showStoredLedger(account.uid), useUpgradeNotice.persist.rehydrate()]);
   const codes = fundCodesOf(liveItems(useLedgerStore.getState().stored?.trades.versions ?? []));
   await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
 }
 
 function syncOne<Name extends CollectionName>(uid: string, name: Name): Promise<void> {
-  const host = { nowMs: Date.now, onFlushed: () => mirror(uid) };
+  const host = { nowMs: Date.now, onFlushed: () => showStoredLedger(uid) };
   return syncInTurn(() =>
     syncCollection(localStoresOf(uid)[name], openRemoteStore(firebase().db, uid, COLLECTIONS[name]), host),
   );
@@ -72,11 +70,11 @@ function syncOne<Name extends CollectionName>(uid: string, name: Name): Promise<
 /** Shows what the device has, then exchanges changes with the cloud. A collection that fails holds up no other. */
 export async function loadAndSync(account: Account): Promise<void> {
   const { uid } = account;
-  await mirror(uid);
+  await showStoredLedger(uid);
   await actAs(account, async () => {
     const syncs = keysOf(COLLECTIONS).map((name) => syncOne(uid, name));
     await Promise.allSettled(syncs);
-    await mirror(uid);
+    await showStoredLedger(uid);
     await Promise.all(syncs);
   });
 }
@@ -88,7 +86,7 @@ function update<Name extends CollectionName>(
 ): Promise<void> {
   return localStoresOf(uid)
     [name].update(updates)
-    .finally(() => mirror(uid));
+    .finally(() => showStoredLedger(uid));
 }
 
 /** Resolves once the edits are safe on the device. The cloud gets them when it can. */
@@ -97,18 +95,24 @@ export async function storeVersions<Name extends CollectionName>(
   name: Name,
   versions: readonly Version<CollectionItems[Name]>[],
 ): Promise<void> {
+  if (versions.length === 0) return;
   const [editId, nowMs] = [newId(), Date.now()];
   await update(
     uid,
     name,
     versions.map((version) => ({ id: version.item.id, apply: (before) => edited(before, version, editId, nowMs) })),
   );
-  void queryClient.invalidateQueries({ queryKey: userQueryKey(uid, 'ledger') });
+  // A sync that is under way has already read the outbox, so a new one must follow it.
+  const queryKey = userQueryKey(uid, 'ledger');
+  void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
 }
 
-export async function dismissOverwrite(name: CollectionName, id: string): Promise<void> {
-  const { account } = useSession.getState();
-  if (account) await update(account.uid, name, [{ id, apply: (mine) => mine && { ...mine, lost: null } }]);
+export function dismissOverwrites({ uid }: Account, name: CollectionName, ids: readonly string[]): Promise<void> {
+  return update(
+    uid,
+    name,
+    ids.map((id) => ({ id, apply: (mine) => mine && { ...mine, lost: null } })),
+  );
 }
 
 /** Removes the user's whole ledger from the device. It waits for any sync under way, which would write some back. */

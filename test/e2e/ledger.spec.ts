@@ -3,9 +3,10 @@ import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { chunkOf, packChunk } from '@/core/ledger/sync/stored';
 import { MAX_TRADES } from '@/core/ledger/model/trade';
 import { buy } from '../support/trades';
+import { checkScreen } from './support/checkScreen';
 import { daysAgo, expect, FUNDS, test } from './support/phone';
 
-const hundredUnits = { Date: daysAgo(60), 'Amount (¥)': '100' };
+const hundredUnits = { Date: daysAgo(60), 'Amount (¥)': '100', 'Fee (¥)': '0' };
 
 test.beforeEach(({ phone }) => phone.signUp());
 
@@ -43,18 +44,19 @@ test('an investor sells all, cannot pull the buy from under that sell, then edit
   await phone.buy(FUNDS.flat, hundredUnits);
   await phone.tap('Add sell');
   await phone.fill({ Date: daysAgo(30), NAV: '1.2' });
-  await phone.tap('Sell all');
+  await phone.choose('Sell all');
   await phone.tap('Save trade');
   await phone.seesFacts('Units held: 0.00', 'Realised P/L: +¥20.00');
 
   await phone.tap(/^Buy/);
   await phone.tap('Delete trade');
   await phone.tap('Delete');
-  await phone.sees(`your sell of 100.00 units on ${daysAgo(30)}`);
+  await phone.sees(`your sell of all units on ${daysAgo(30)}`);
   await phone.tap('Cancel');
   await phone.tap('Back');
 
   await phone.tap(/^Sell/);
+  await phone.choose('By units');
   await phone.fill({ Units: '40' });
   await phone.tap('Save trade');
   await phone.seesFacts('Units held: 60.00', 'Realised P/L: +¥8.00');
@@ -75,14 +77,53 @@ test('an order placed after 15:00 today is saved once as pending, however often 
   await phone.seesFacts('Cost: ¥0.00');
 });
 
-test("a fund's dividends are each recorded with one tap", async ({ phone }) => {
+test('dividends count by themselves, as cash or reinvested, until the real figure is recorded', async ({ phone }) => {
   await phone.buy(FUNDS.paying, { Date: daysAgo(800), 'Amount (¥)': '10000' });
-  await phone.tap('Cash');
-  await phone.seesFacts(/^Cash dividends: \+¥/);
-  const unitsBefore = await phone.fact(/^Units held/).textContent();
-  await phone.tap('Reinvested');
-  await expect(phone.fact(/^Units held/)).not.toHaveText(unitsBefore);
-  await phone.seesFacts('Cost: ¥10,000.00');
+  await phone.seesFacts(/^Cash dividends: \+¥/, 'Fees paid: ¥7.99');
+  await phone.tap('Dividends, Cash');
+  await phone.choose('Reinvested');
+  await phone.tap('Save choice');
+  await phone.seesFacts('Cash dividends: ¥0.00', 'Cost: ¥10,000.00');
+
+  await phone
+    .button(/^Reinvested dividend.*Calculated/)
+    .first()
+    .click();
+  await phone.choose('Cash');
+  await phone.fill({ 'Amount (¥)': '1.23' });
+  await phone.tap('Save trade');
+  await phone.seesFacts('Cash dividends: +¥1.23');
+  await phone.tap('Use the calculated one');
+  await phone.seesFacts(/^Cash dividends: \+¥\d\d/);
+});
+
+test('a switch shows its fee by lot beforehand, is not new money, and is deleted as one', async ({ phone }) => {
+  await phone.buy(FUNDS.equity, { Date: daysAgo(60), 'Amount (¥)': '1000', NAV: '1', 'Fee (¥)': '0' });
+  await phone.tap(/^If I sell today/);
+  await phone.choose('By amount');
+  await phone.fill({ 'Value to sell (¥)': '400' });
+  await phone.seesFacts('Estimated fee: ¥2.00', /^You would receive: ¥39[78]\./);
+  await checkScreen(phone.page, 'sale');
+  await phone.tap('Close');
+
+  await phone.tap('Record a switch');
+  await phone.fill({ Date: daysAgo(15) });
+  await phone.field('NAV').first().fill('1');
+  await phone.choose('Sell all');
+  await phone.tap('Fund: Choose a fund');
+  await phone.pickFund(FUNDS.flat);
+  await phone.seesFacts('Switched: ¥995.00');
+  await checkScreen(phone.page, 'switch');
+  await phone.tap('Save trade');
+  await phone.seesFacts('Units held: 0.00');
+  await phone.page.goto('/ledger');
+  await phone.seesFacts('Cost: ¥995.00', 'Most ever invested: ¥1,000.00');
+
+  await phone.tap(new RegExp(FUNDS.flat.code));
+  await phone.tap(/^Switch in/);
+  await phone.tap('Delete trade');
+  await phone.tap('Delete');
+  await phone.seesFacts('Units held: 1,000.00');
 });
 
 test('splits and money-fund income apply by themselves', async ({ phone }) => {
@@ -146,4 +187,24 @@ test('a ledger takes its 10,000th trade, and refuses the next by name', async ({
   await phone.fill(hundredUnits);
   await phone.tap('Save trade');
   await phone.sees('A ledger holds at most 10,000 trades.');
+});
+
+test('a double tap on Confirm confirms one instalment, and another is edited before it is confirmed', async ({
+  phone,
+}) => {
+  await phone.page.goto('/ledger/plan');
+  await phone.tap('Fund: Choose a fund');
+  await phone.pickFund(FUNDS.flat);
+  await phone.fill({ 'Amount each time (¥)': '500', 'First instalment': daysAgo(140) });
+  await phone.tap('Save plan');
+  await phone.sees('5 to confirm');
+  await phone.button('Confirm').first().dblclick({ delay: 60 });
+  await phone.sees('4 to confirm');
+
+  await phone.button('Edit').first().click();
+  await phone.fill({ 'Amount (¥)': '300' });
+  await phone.tap('Save trade');
+  await phone.sees('3 to confirm');
+  await phone.page.goto('/ledger');
+  await phone.seesFacts('Cost: ¥800.00');
 });

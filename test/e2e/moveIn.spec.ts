@@ -49,7 +49,7 @@ test('600 trades are imported once however often, reach a second device, are exp
   await tablet.page.goto('/ledger');
   await tablet.seesFacts('Cost: ¥90,000.00');
   await tablet.choose('支付宝');
-  await tablet.seesFacts('Market value: ¥30,000.00');
+  await tablet.seesFacts('Market value in 支付宝: ¥29,976.00', 'Fees paid: ¥24.00');
   await tablet.context.setOffline(true);
   const downloading = tablet.page.waitForEvent('download');
   await tablet.tap('Export');
@@ -150,8 +150,8 @@ test('an opening balance and a plan in a new account, with one instalment confir
   await phone.tap('Add plan');
   await phone.tap('Fund: Choose a fund');
   await phone.pickFund(flat);
-  await phone.fill({ 'Amount each time (¥)': '500', 'First instalment': daysAgo(20) });
-  await phone.tap('Save plan');
+  await phone.fill({ 'Amount each time (¥)': '500', 'Fee each time (¥)': '0', 'First instalment': daysAgo(20) });
+  await phone.button('Save plan').dblclick({ delay: 60 });
   await phone.sees('1 to confirm');
   await isSynced(phone);
 

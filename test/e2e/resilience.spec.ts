@@ -3,7 +3,7 @@ import { TEST_LOGINS } from '@/dev/user/logins';
 import { daysAgo, expect, FUNDS, test } from './support/phone';
 import { db, newLogin, ownCircle } from './support/server';
 
-const buyOf = (yuan) => ({ Date: daysAgo(400), 'Amount (¥)': yuan });
+const buyOf = (yuan) => ({ Date: daysAgo(400), 'Amount (¥)': yuan, 'Fee (¥)': '0' });
 
 test('a sync that is cut off after its trade has arrived stores it once, and raises no notice', async ({ phone }) => {
   const login = await newLogin('Unlucky');

@@ -1,7 +1,7 @@
 import { daysAgo, expect, FUNDS, test } from './support/phone';
 
 const holding = `/ledger/${FUNDS.flat.code}`;
-const buyOf = (yuan) => ({ Date: daysAgo(60), 'Amount (¥)': yuan });
+const buyOf = (yuan) => ({ Date: daysAgo(60), 'Amount (¥)': yuan, 'Fee (¥)': '0' });
 
 async function investorWithOneBuy(phone) {
   const login = await phone.signUp();

@@ -4,7 +4,7 @@ import { readTable } from '@/backend/market/feed/csv';
 import { holdingsTable } from '@/backend/market/feed/tables';
 import { blockedWordIn } from '@/core/community/words';
 import { dcaEntryOfLink, runDcaEntry } from '@/core/portfolios/dca/dcaEntry';
-import { formatYuan } from '@/core/common/format';
+import { formatMoney } from '@/core/common/format';
 import { entryOfLink, rangeOfEntry, requestOfEntry } from '@/core/portfolios/backtest/backtestEntry';
 import { listSearch } from '@/core/funds/search/search';
 import { NO_SYLLABLES } from '@/core/funds/search/syllables';
@@ -40,7 +40,7 @@ test('a plain number is taken, and whatever is taken has exactly the digits that
 test('any amount that a screen shows can be pasted back', () => {
   assertProperty(
     fc.integer({ min: 0, max: 1e14 }),
-    (fen) => void expect(readTypedNumber(formatYuan(fen), 2)).toEqual({ scaled: fen }),
+    (fen) => void expect(readTypedNumber(formatMoney(fen), 2)).toEqual({ scaled: fen }),
   );
 });
 

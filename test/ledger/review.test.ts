@@ -10,7 +10,7 @@ import { deviceOn } from '../support/device';
 import { imported } from '../support/importing';
 import { marketOf } from '../support/market';
 import { memoryRemoteStore } from '../support/memoryRemoteStore';
-import { buy, holdingIn, sell } from '../support/trades';
+import { buy, holdingIn, inputsOf, sell } from '../support/trades';
 
 const market = marketOf([
   ['2024-01-02', 1.5],
@@ -22,7 +22,7 @@ const read = (rows, options) =>
   imported(['date,code,type,amount,units,fee,account', ...rows].join('\n'), [market], options);
 const BUY = '2024-01-02,1,buy,1500';
 
-test('the first released export imports whole, and exports as the same file', async () => {
+test('the first released export imports whole, and exports with the same rows', async () => {
   const file = readFileSync('test/fixtures/v2/export.csv');
   const { reasons, ledger } = await imported(file, [market]);
   expect(reasons).toEqual([]);
@@ -34,8 +34,10 @@ test('the first released export imports whole, and exports as the same file', as
     cashDividendsFen: 20_000,
     pendingCount: 2,
   });
-  const linesOf = (text) => text.split('\r\n').sort();
-  expect(linesOf(ledgerCsv(ledger.trades, ledger.accounts))).toEqual(linesOf(file.toString()));
+  const linesOf = (text) => text.split('\r\n').slice(1, -1).sort();
+  expect(linesOf(ledgerCsv(ledger.trades, ledger.accounts))).toEqual(
+    linesOf(file.toString()).map((line) => `${line},`),
+  );
 });
 
 test('two identical rows are two trades, the same file again adds nothing, and a third such row adds one', async () => {
@@ -72,7 +74,7 @@ test("a file's own figures stand, and are marked when they disagree with each ot
   );
   expect(rows).toMatchObject([
     { trade: { units: 5000 }, warning: { unitsE2: 10_000 } },
-    { trade: { units: 20_000 }, warning: { navE4: 10_000 } },
+    { trade: { nav: 5000 }, warning: { navE4: 10_000 } },
   ]);
 });
 
@@ -156,8 +158,8 @@ test('an undo takes its own trades and unused accounts, and is refused while a l
     { trades: [{ type: 'sell' }], accounts: [] },
     { accounts: [{ name: 'Broker' }] },
   ]);
-  expect(sellBrokenBy(earlier.trades.map(removed), ledger.trades, market).trade).toBe(later.trades[0]);
-  expect(sellBrokenBy(later.trades.map(removed), ledger.trades, market)).toBeNull();
+  expect(sellBrokenBy(earlier.trades.map(removed), inputsOf([market], ledger.trades)).trade).toBe(later.trades[0]);
+  expect(sellBrokenBy(later.trades.map(removed), inputsOf([market], ledger.trades))).toBeNull();
 });
 
 test('a new account never takes the id of one that was renamed', () => {

@@ -23,7 +23,7 @@ import { rulesDatabase, STRANGERS } from './support/database';
 
 const { as, seedAll } = rulesDatabase('ledger');
 
-const BOOK_NAMES = Object.keys(COLLECTIONS);
+const COLLECTION_NAMES = Object.keys(COLLECTIONS);
 
 function flush(who, uid, { name = 'trades', id = 'new', fields = {}, without } = {}) {
   const db = as(who);
@@ -41,12 +41,14 @@ const readsOf = (who, uid, size = MAX_PER_FLUSH) => [
 ];
 
 beforeEach(async () => {
-  const bookOf = (uid, name) => [
+  const collectionOf = (uid, name) => [
     [collectionPaths.counter(uid, name), { rev: 1, at: Timestamp.now() }],
     [`${collectionPaths.items(uid, name)}/old`, itemDoc(name, uid, 'old', 1)],
   ];
   const users = ['owner', 'banned', 'pardoned', 'deleted'];
-  await seedAll(Object.fromEntries(users.flatMap((uid) => BOOK_NAMES.flatMap((name) => bookOf(uid, name)))));
+  await seedAll(
+    Object.fromEntries(users.flatMap((uid) => COLLECTION_NAMES.flatMap((name) => collectionOf(uid, name)))),
+  );
 });
 
 test('an owner reads their ledger, a page at a time', async () => {
@@ -76,6 +78,13 @@ test.each([
   { amount: MAX_TRADE_FEN, units: MAX_TRADE_UNITS_E2, nav: MAX_NAV_E4 },
   { overwritten: ['one', 'two'] },
   { accountId: 'bank', isOpening: true, importedAt: 1_709_606_101_000 },
+  { schema: 2, units: null, nav: null, fee: null },
+  { type: 'sell', amount: null, units: null, isSellAll: true },
+  { amount: null, units: null, switchId: 'sold' },
+  { type: 'sell', amount: null, isAdjustment: true },
+  { type: 'dividend', amount: 0, units: 0 },
+  { type: 'dividend', amount: null, units: null, dividendChoice: 'reinvest' },
+  { isOpening: true, boughtOn: '2023-01-03' },
 ])('an owner stores a trade with %j', async (fields) => {
   await assertSucceeds(flush('owner', 'owner', { fields }));
 });
@@ -107,6 +116,16 @@ test.each([
   { importedAt: 'today' },
   { isOpening: 'yes' },
   { isOpening: true, type: 'sell' },
+  { amount: 0 },
+  { schema: 3 },
+  { isSellAll: true },
+  { switchId: '' },
+  { switchId: 'sold', type: 'dividend' },
+  { isAdjustment: true },
+  { dividendChoice: 'cash' },
+  { type: 'dividend', dividendChoice: 'both' },
+  { boughtOn: '2023-01-03' },
+  { isOpening: true, boughtOn: 'long ago' },
   { rev: 1 },
   { rev: 3 },
 ])('an owner cannot store a trade with bad field %#', async (fields) => {
@@ -119,7 +138,18 @@ test('a trade may have no account, as in the first stored format, and may lack n
 });
 
 test.each([
-  ['accounts', [{ name: ' ' }, { name: '长'.repeat(31) }, { name: 1 }, { balance: 1 }, { rev: 1 }]],
+  [
+    'accounts',
+    [
+      { name: ' ' },
+      { name: '长'.repeat(31) },
+      { name: 1 },
+      { balance: 1 },
+      { name: '' },
+      { buyFeeShareBp: 10_001 },
+      { rev: 1 },
+    ],
+  ],
   [
     'plans',
     [
@@ -130,19 +160,30 @@ test.each([
       { every: 'daily' },
       { from: 'soon' },
       { pausedOn: true },
+      { earlierTerms: 'any text' },
+      { earlierTerms: '1'.repeat(12_001) },
       { note: '' },
       { rev: 1 },
     ],
   ],
-])('an owner cannot store %s with bad fields', async (name, faults) => {
-  for (const fields of faults) await assertFails(flush('owner', 'owner', { name, fields }));
+])('an owner cannot store %s with bad fields', async (name, cases) => {
+  for (const fields of cases) await assertFails(flush('owner', 'owner', { name, fields }));
+});
+
+test('the default account takes a discount with no name, and a plan its earlier terms with no fee', async () => {
+  await assertSucceeds(
+    flush('owner', 'owner', { name: 'accounts', id: 'default', fields: { name: '', buyFeeShareBp: 10_000 } }),
+  );
+  await assertSucceeds(
+    flush('owner', 'owner', { name: 'plans', fields: { fee: null, earlierTerms: '2024-03-15:50000::default' } }),
+  );
 });
 
 test("an account's name may be 30 Chinese characters", async () => {
   await assertSucceeds(flush('owner', 'owner', { name: 'accounts', fields: { name: '长'.repeat(30) } }));
 });
 
-test.each(BOOK_NAMES)('one of the %s becomes a tombstone, and is never removed', async (name) => {
+test.each(COLLECTION_NAMES)('one of the %s becomes a tombstone, and is never removed', async (name) => {
   await assertFails(deleteDoc(doc(as('owner'), collectionPaths.items('owner', name), 'old')));
   await assertSucceeds(flush('owner', 'owner', { name, id: 'old', fields: { deleted: true } }));
 });

@@ -10,6 +10,7 @@ import { overNetwork } from '@/lib/common/network';
 import { fetchPage } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { useLedgerStore } from '@/stores/ledger/ledger';
+import { useUpgradeNotice } from '@/stores/ledger/upgradeNotice';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { useScreenerStore } from '@/stores/funds/screener';
 import { useSession } from '@/stores/user/session';
@@ -32,6 +33,7 @@ export async function launch(
     useSession,
     useSettings,
     useLedgerStore,
+    useUpgradeNotice,
     useScreenerStore,
     useTrays,
     useNoticeSwitches,

@@ -4,7 +4,7 @@ import { reviewOf } from '@/core/ledger/import/review/review';
 import { sheetsOf } from '@/lib/ledger/readFile';
 import { rowErrorText } from '@/locales/text/importing';
 import { createTranslator } from '@/locales/translator';
-import { byCode } from './trades';
+import { marketsByCode } from '@/core/market/dealing';
 
 const { t } = createTranslator('en');
 
@@ -14,7 +14,7 @@ export async function imported(content, markets, { answers = {}, into = {}, nowM
   const sheets = await sheetsOf({ name: 'file', size: bytes.length, bytes: async () => bytes });
   const reading = readSheets(sheets, answers, '2025-01-01');
   const before = { trades: [], accounts: shownAccounts([], new Set()), accountId: DEFAULT_ACCOUNT_ID, ...into };
-  const review = reviewOf(reading, { ...before, markets: byCode(markets), nowMs });
+  const review = reviewOf(reading, { ...before, markets: marketsByCode(markets), nowMs });
   return {
     ...review,
     reading,

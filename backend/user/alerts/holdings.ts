@@ -4,13 +4,14 @@ import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { liveItems } from '@/core/ledger/sync/merge';
 import { ledgerQueries } from '@/core/ledger/sync/queries';
 import { unitsAtCloseE2 } from '@/core/ledger/accounting/position';
-import { replayAccounts } from '@/core/ledger/accounting/replay';
-import { fromItemDoc, type ItemDoc } from '@/core/ledger/sync/stored';
-import type { LedgerTrade } from '@/core/ledger/model/trade';
-import type { FundMarket } from '@/core/market/dealing';
+import { linkedFundCodes, replay } from '@/core/ledger/accounting/replay';
+import { fromItemDoc, type ItemDoc, type SyncedCollection } from '@/core/ledger/sync/stored';
+import { tradeKind, type LedgerTrade } from '@/core/ledger/model/trade';
+import { marketsByCode } from '@/core/market/dealing';
 import { paths } from '@/core/common/documents/paths';
-import { bindQuery } from '@/core/common/documents/queryShape';
+import { bindQuery, type BoundQuery } from '@/core/common/documents/queryShape';
 import { batchesOf, queryOf } from '../../common/queries';
+import type { StoredMarket } from '../../common/storedMarket';
 
 /** Every fund that a user had traded, up to revision `rev` of their ledger. */
 export interface TradedFunds {
@@ -37,9 +38,30 @@ export async function tradedSince(db: Firestore, uid: string, before: TradedFund
   return { codes: [...codes].slice(-MAX_TRADED_FUNDS), rev };
 }
 
-export async function heldAfter(db: Firestore, uid: string, market: FundMarket, day: EpochDay): Promise<boolean> {
-  const boundQuery = bindQuery(ledgerQueries.tradesInFund, { fundCode: market.fund.code }, paths.user(uid));
-  const { docs } = await queryOf(db, boundQuery).get();
-  const trades = liveItems(docs.map((doc) => fromItemDoc(COLLECTIONS.trades, doc.data() as TradeDoc)));
-  return replayAccounts(trades, market).some((position) => unitsAtCloseE2(position, day) > 0);
+async function itemsOf<Item>(db: Firestore, collection: SyncedCollection<Item>, query: BoundQuery): Promise<Item[]> {
+  const { docs } = await queryOf(db, query).get();
+  return liveItems(docs.map((doc) => fromItemDoc(collection, doc.data() as ItemDoc<Item, Timestamp>)));
+}
+
+/** Replays the fund as the user's phone does. The whole ledger is read only if a switch's cash decides its units. */
+export async function heldAfter(
+  db: Firestore,
+  uid: string,
+  market: StoredMarket,
+  fundCode: string,
+  day: EpochDay,
+): Promise<boolean> {
+  const user = paths.user(uid);
+  const [own, accounts] = await Promise.all([
+    itemsOf(db, COLLECTIONS.trades, bindQuery(ledgerQueries.tradesInFund, { fundCode }, user)),
+    itemsOf(db, COLLECTIONS.accounts, bindQuery(ledgerQueries.accounts, { rev: 0 }, user)),
+  ]);
+  const needsOthers = own.some((trade) => tradeKind(trade) === 'switchIn' && trade.amount === null);
+  const trades = needsOthers
+    ? await itemsOf(db, COLLECTIONS.trades, bindQuery(ledgerQueries.trades, { rev: 0 }, user))
+    : own;
+  const found = await Promise.all(linkedFundCodes(trades, [fundCode]).map((code) => market.fundMarket(code)));
+  return replay({ trades, accounts, markets: marketsByCode(found) }).some(
+    (position) => position.market.fund.code === fundCode && unitsAtCloseE2(position, day) > 0,
+  );
 }

@@ -78,7 +78,8 @@ export async function alertUser({ db, clock }: Server, uid: string, market: Stor
     return heldAfter(
       db,
       uid,
-      fund,
+      market,
+      alert.fundCode,
       alert.about === 'dividend' ? lastOrderDayBefore(fund, epochDay(alert.date)) : today,
     );
   }
@@ -99,7 +100,7 @@ export async function alertUser({ db, clock }: Server, uid: string, market: Stor
 export async function sendAlerts(server: Server): Promise<void> {
   const market = await openMarket(server.db);
   const errors: unknown[] = [];
-  for await (const docs of batchesOf(queryOf(server.db, bindQuery(ledgerQueries.alertWishes, {})))) {
+  for await (const docs of batchesOf(queryOf(server.db, bindQuery(ledgerQueries.alertSubscriptions, {})))) {
     const uids = docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []);
     await pMap(uids, (uid) => alertUser(server, uid, market).catch((error: unknown) => errors.push(error)), {
       concurrency: PARALLEL_USERS,

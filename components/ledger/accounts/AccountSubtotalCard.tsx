@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatYuan } from '@/core/common/format';
+import { formatMoney } from '@/core/common/format';
 import type { AccountSubtotal } from '@/hooks/ledger/useAccounts';
 import { accountName } from '@/locales/text/trades';
 import { Card } from '@/components/ui/Card';
 import { FactStrip } from '@/components/ui/Facts';
-import { yuanChange } from '@/components/ui/figures';
+import { moneyChange } from '@/components/ui/figures';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +18,7 @@ interface AccountSubtotalCardProps {
 
 export function AccountSubtotalCard({ subtotal, onEdit }: AccountSubtotalCardProps): ReactElement {
   const { t } = useTranslation();
-  const { account, ledger, tradeCount } = subtotal;
+  const { account, totals, tradeCount } = subtotal;
   const name = accountName(t, [account], account.id);
   return (
     <Card>
@@ -27,16 +27,22 @@ export function AccountSubtotalCard({ subtotal, onEdit }: AccountSubtotalCardPro
         title={name}
         detail={t('accounts.tradeCount', { count: tradeCount })}
       >
-        {tradeCount > 0 && <Text kind="row">{formatYuan(ledger.total.marketValueFen)}</Text>}
+        {totals.map(({ currency, marketValueFen }) => (
+          <Text key={currency} kind="row" align="right">
+            {formatMoney(marketValueFen, currency)}
+          </Text>
+        ))}
       </ItemLine>
-      {tradeCount > 0 && (
+      {totals.map(({ currency, costFen, feesFen, profitFen }) => (
         <FactStrip
+          key={currency}
           facts={[
-            { label: t('ledger.cost'), text: formatYuan(ledger.total.costFen) },
-            { label: t('ledger.profit'), ...yuanChange(ledger.total.profitFen) },
+            { label: t('ledger.cost'), text: formatMoney(costFen, currency) },
+            { label: t('ledger.fees'), text: formatMoney(feesFen, currency) },
+            { label: t('ledger.profit'), ...moneyChange(profitFen, currency) },
           ]}
         />
-      )}
+      ))}
       <PillRow>
         <Pill
           icon="book-open"

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Holding } from '@/core/ledger/accounting/holdings';
+import type { Holding } from '@/core/ledger/reports/holdings';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { openTradeForm } from '@/components/links';
 
 interface HoldingActionsProps {
   code: string;
   holding: Holding | undefined;
-  /** Without one, a new trade starts in the account of the fund's latest. */
+  /** Without one, a new trade starts in the account that holds most of the fund. */
   accountId: string | undefined;
 }
 
 export function HoldingActions({ code, holding, accountId }: HoldingActionsProps): ReactElement {
   const { t } = useTranslation();
-  const latest = holding?.lines.findLast((line) => line.trade);
-  const place = { fund: code, account: accountId ?? latest?.accountId };
+  const largest = [...(holding?.positions ?? [])].sort((a, b) => b.unitsE2 - a.unitsE2).at(0);
+  const place = { fund: code, account: accountId ?? largest?.accountId };
   return (
     <ButtonRow>
       {!!holding?.unitsE2 && (

@@ -1,30 +1,29 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNav, formatUnits } from '@/core/common/format';
-import type { LedgerView } from '@/hooks/ledger/useLedger';
-import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { FundTitle } from '@/components/funds/FundTitle';
 import { Notice } from '@/components/ui/Notice';
-import { Prompt } from '@/components/ui/Prompt';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { DividendNotice } from './DividendNotice';
+import { formatNav, formatUnits } from '@/core/common/format';
+import type { Holding } from '@/core/ledger/reports/holdings';
+import type { LedgerView } from '@/hooks/ledger/useLedger';
+import type { SellableLots } from '@/hooks/ledger/useSellableLots';
+import { accountName } from '@/locales/text/trades';
 import { LedgerBreakdown } from '../LedgerBreakdown';
 import { LedgerHeadline } from '../LedgerHeadline';
+import { DividendNotices } from './DividendNotices';
+import { PositionMenu } from './PositionMenu';
 
-/** `ledger` holds this one fund only. */
-export function HoldingOverview({ ledger }: { ledger: LedgerView }): ReactElement {
+interface HoldingOverviewProps {
+  /** Narrowed to this one fund. */
+  ledger: LedgerView;
+  holding: Holding;
+  sellable: readonly SellableLots[];
+}
+
+export function HoldingOverview({ ledger, holding, sellable }: HoldingOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const holding = ledger.holdings.at(0);
-  if (ledger.trades.length === 0)
-    return (
-      <Prompt picture="book-open" title={t('holding.empty.title')} body={t('holding.empty.body')}>
-        <GuestSignInButton />
-      </Prompt>
-    );
-  if (!holding)
-    return <Notice tone="warning" text={t('ledger.unknownFunds', { codes: ledger.unknownFundCodes.join(', ') })} />;
-
-  const { fund, navDate, unrecordedDividends, oversoldCount } = holding;
+  const { fund, navDate, oversoldCount } = holding;
+  const { accounts, scope } = ledger;
   const facts = [
     { label: t('holding.units'), text: formatUnits(holding.unitsE2) },
     fund.type === 'money'
@@ -35,11 +34,17 @@ export function HoldingOverview({ ledger }: { ledger: LedgerView }): ReactElemen
   return (
     <>
       <FundTitle fund={fund} />
-      <LedgerHeadline ledger={ledger} />
+      <LedgerHeadline ledger={ledger} accountName={scope.accountId && accountName(t, accounts, scope.accountId)} />
       {oversoldCount > 0 && <Notice tone="danger" text={t('holding.oversold', { count: oversoldCount })} />}
-      {unrecordedDividends.length > 0 && <DividendNotice fundCode={fund.code} unrecorded={unrecordedDividends} />}
+      {sellable.map((own) => (
+        <Fragment key={own.position.accountId}>
+          {sellable.length > 1 && <SectionTitle title={accountName(t, accounts, own.position.accountId)} />}
+          <DividendNotices position={own.position} />
+          <PositionMenu sellable={own} />
+        </Fragment>
+      ))}
+      <SectionTitle title={t('holding.position')} />
       <LedgerBreakdown valuation={holding} leading={facts} />
-      <SectionTitle title={t('holding.trades')} />
     </>
   );
 }

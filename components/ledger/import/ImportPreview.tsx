@@ -25,17 +25,17 @@ interface ImportPreviewProps {
   onStartOver: () => void;
 }
 
-type Filter = RowStatus | 'doubted' | 'all';
+type Filter = RowStatus | 'toCheck' | 'all';
 
 function rowsByFilter(rows: ReviewedRow[] = []): Map<Filter, ReviewedRow[]> {
-  const doubted = rows.filter((row) => row.status === 'new' && row.warning);
-  const byVerdict = groupBy(rows, (row) => row.status);
+  const toCheck = rows.filter((row) => row.status === 'new' && row.warning);
+  const byStatus = groupBy(rows, (row) => row.status);
   const groups: [Filter, ReviewedRow[] | undefined][] = [
     ['all', rows],
-    ['refused', byVerdict.get('refused')],
-    ['doubted', doubted],
-    ['new', byVerdict.get('new')],
-    ['alreadyImported', byVerdict.get('alreadyImported')],
+    ['refused', byStatus.get('refused')],
+    ['toCheck', toCheck],
+    ['new', byStatus.get('new')],
+    ['alreadyImported', byStatus.get('alreadyImported')],
   ];
   return new Map(groups.flatMap(([filter, own]) => (own?.length ? [[filter, own]] : [])));
 }
@@ -47,7 +47,7 @@ function ImportButton({ view, count }: { view: ImportView; count: number }): Rea
   return (
     <SubmitButton
       restriction={view.heldCount + count > MAX_TRADES ? t('importing.overLimit', sizes) : undefined}
-      error={view.failure}
+      error={view.saveError}
       label={view.isSaving ? t('importing.step.saving') : t('importing.confirm', { count })}
       isBusy={view.isSaving}
       onPress={view.save}
@@ -59,7 +59,7 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
   const { t } = useTranslation();
   const source = useImport(file, onSaved);
   const view = source.data;
-  const { review, refusal, pricing } = view;
+  const { review, fileError, pricing } = view;
   const groups = useMemo(() => rowsByFilter(review?.rows), [review]);
   const [chosen, setChosen] = useState<Filter>('all');
   const filter = groups.has(chosen) ? chosen : 'all';
@@ -82,7 +82,7 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
             <Text role="heading" kind="feature" numberOfLines={2}>
               {file.name}
             </Text>
-            {refusal && <Notice tone="danger" text={fileErrorText(t, refusal)} />}
+            {fileError && <Notice tone="danger" text={fileErrorText(t, fileError)} />}
             {pricing && <Progress label={t('importing.step.pricing', pricing)} {...pricing} />}
             {view.lacksPrices && (
               <Notice tone="danger" text={t('importing.noPrices')}>
@@ -102,8 +102,8 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
               </Card>
             )}
             <ImportSettings view={view} onStartOver={onStartOver} />
-            {groups.has('doubted') && (
-              <Notice tone="warning" text={t('importing.warnings', { count: countOf('doubted') })} />
+            {groups.has('toCheck') && (
+              <Notice tone="warning" text={t('importing.warnings', { count: countOf('toCheck') })} />
             )}
             {groups.size > 2 && (
               <Choice

@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileError } from '@/core/ledger/import/read/sheet';
+import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import type { OpenedFile } from '@/hooks/ledger/useImport';
 import { clipboardText, pickFile } from '@/lib/ledger/pickFile';
 import { sheetsOf, type ChosenFile } from '@/lib/ledger/readFile';
@@ -26,21 +26,15 @@ const SOURCES = ['file', 'paste'] as const;
 export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): ReactElement {
   const { t } = useTranslation();
   const [from, setFrom] = useState<(typeof SOURCES)[number]>(cells ? 'paste' : 'file');
-  const opening = useMutation({
-    mutationFn: (source: ChosenFile | string) => sheetsOf(source),
-    onSuccess: (sheets, source) =>
-      onOpened({ sheets, name: typeof source === 'string' ? t('importing.pasted') : source.name, atMs: Date.now() }),
-    gcTime: 0,
+  const opening = useAsyncAction(async (getSource: () => Promise<ChosenFile | string | null>) => {
+    const source = await getSource();
+    if (source === '') toast(t('importing.clipboardEmpty'), 'error');
+    if (!source) return;
+    const name = typeof source === 'string' ? t('importing.pasted') : source.name;
+    onOpened({ sheets: await sheetsOf(source), name, atMs: Date.now() });
   });
-  const choose = (): void =>
-    void pickFile().then(
-      (file) => file && opening.mutate(file),
-      () => toast(t('fileError.notOpened'), 'error'),
-    );
-  const paste = (): void =>
-    void clipboardText().then((text) => (text ? opening.mutate(text) : toast(t('importing.clipboardEmpty'), 'error')));
 
-  const { error, isPending } = opening;
+  const { error, isBusy } = opening;
   return (
     <>
       <Choice
@@ -50,13 +44,18 @@ export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): R
         value={from}
         onChange={setFrom}
       />
-      {isPending && <Progress label={t('importing.step.reading')} />}
+      {isBusy && <Progress label={t('importing.step.reading')} />}
       {error && (
         <Notice tone="danger" text={error instanceof FileError ? fileErrorText(t, error) : t('fileError.notOpened')} />
       )}
       {from === 'file' ? (
         <Prompt picture="file-plus" title={t('importing.intro.title')} body={t('importing.intro.body')}>
-          <Button icon="folder" label={t('importing.chooseFile')} isBusy={isPending} onPress={choose} />
+          <Button
+            icon="folder"
+            label={t('importing.chooseFile')}
+            isBusy={isBusy}
+            onPress={() => opening.run(pickFile)}
+          />
         </Prompt>
       ) : (
         <>
@@ -71,13 +70,18 @@ export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): R
           />
           <ButtonRow>
             {cells.trim() === '' ? (
-              <Button icon="clipboard" label={t('importing.fromClipboard')} isBusy={isPending} onPress={paste} />
+              <Button
+                icon="clipboard"
+                label={t('importing.fromClipboard')}
+                isBusy={isBusy}
+                onPress={() => opening.run(clipboardText)}
+              />
             ) : (
               <Button
                 icon="check"
                 label={t('importing.check')}
-                isBusy={isPending}
-                onPress={() => opening.mutate(cells)}
+                isBusy={isBusy}
+                onPress={() => opening.run(() => Promise.resolve(cells))}
               />
             )}
           </ButtonRow>

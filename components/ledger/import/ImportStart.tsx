@@ -16,7 +16,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { LedgerScreen } from '../LedgerScreen';
 import { SyncTag } from '../SyncTag';
-import { shareLedger } from '../shareLedger';
+import { useLedgerExport } from '@/hooks/ledger/useLedgerExport';
 import { ImportSource, type ImportSourceProps } from './ImportSource';
 import { Progress } from './Progress';
 import { UndoImportButton } from './UndoImportButton';
@@ -43,6 +43,7 @@ export function ImportStart({
 }: ImportSourceProps & { doneAtMs: number | null }): ReactElement {
   const { t } = useTranslation();
   const { data, isLoading, hasFailed } = useTrades();
+  const exporting = useLedgerExport();
   const source = useUndatedData({ data, isLoading, hasFailed: hasFailed && !data });
   const imports = useMemo(() => (data ? pastImports(data) : []), [data]);
   const done = imports.find(({ atMs }) => atMs === doneAtMs);
@@ -77,7 +78,7 @@ export function ImportStart({
               <MenuRow
                 icon="file-text"
                 label={t('importing.template')}
-                onPress={() => void shareLedger(t, { trades: [], accounts: [] })}
+                onPress={() => exporting.run({ trades: [], accounts: [] })}
               />
               <MenuRow
                 icon="flag"

@@ -18,6 +18,7 @@ export const ROW_STATUS_STYLES = {
 
 export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportView }): ReactElement {
   const { t } = useTranslation();
+  const fund = row.status === 'refused' ? undefined : view.fundOf(row.trade.fundCode);
   return (
     <Card style={styles.card}>
       <TagRow>
@@ -27,13 +28,11 @@ export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportV
         </Text>
         {row.status === 'new' && row.warning && <Tag tone="warning" label={warningText(t, row.warning)} />}
       </TagRow>
-      <Text kind="label">
-        {row.status === 'refused' ? rowErrorText(t, row.error) : view.fundName(row.trade.fundCode)}
-      </Text>
+      <Text kind="label">{row.status === 'refused' ? rowErrorText(t, row.error) : fund?.name}</Text>
       <Text kind="note" tone="supporting" numberOfLines={row.status === 'refused' ? 3 : undefined}>
         {row.status === 'refused'
           ? row.line.cells.filter(Boolean).join(' · ')
-          : withAccount(t, tradeText(t, row.trade), row.trade, view.accounts)}
+          : withAccount(t, tradeText(t, row.trade, fund?.terms.currency), row.trade, view.accounts)}
       </Text>
     </Card>
   );

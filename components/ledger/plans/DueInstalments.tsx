@@ -9,14 +9,18 @@ import { InstalmentCard } from './InstalmentCard';
 /** The oldest draft, on the ledger itself, so that confirming it is one tap. */
 export function DueInstalments({ accountId }: { accountId: string | undefined }): ReactElement | null {
   const { t } = useTranslation();
-  const view = usePlans().data;
-  const drafts = view?.drafts.filter(({ trade }) => !accountId || trade.accountId === accountId) ?? [];
+  const view = usePlans(accountId).data;
+  const drafts = view?.drafts ?? [];
   if (!view || drafts.length === 0) return null;
   return (
     <>
       <SectionTitle title={t('plans.due', { count: drafts.length })}>
         {drafts.length > 1 && (
-          <Button look="plain" label={t('plans.seeAll')} onPress={() => router.push('/ledger/plans')} />
+          <Button
+            look="plain"
+            label={t('plans.seeAll')}
+            onPress={() => router.push({ pathname: '/ledger/plans', params: { account: accountId } })}
+          />
         )}
       </SectionTitle>
       <InstalmentCard key={drafts[0].trade.id} draft={drafts[0]} view={view} />

@@ -1,11 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatYuan } from '@/core/common/format';
+import { formatMoney } from '@/core/common/format';
 import { kept, removed } from '@/core/ledger/sync/merge';
 import type { Instalment } from '@/core/ledger/plans/plan';
 import type { PlansView } from '@/hooks/ledger/usePlans';
-import { useTradeCommit } from '@/hooks/ledger/useTradeCommit';
+import { useWrite } from '@/hooks/common/useWrite';
+import { commitLedger } from '@/stores/ledger/commit';
+import { openTrade } from '@/components/links';
 import { tradeText, withAccount } from '@/locales/text/trades';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -23,17 +24,15 @@ export function ConfirmDraftsButton({
   look: 'filled' | 'plain';
 }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useMutation({
-    mutationFn: useTradeCommit(),
-    onSuccess: (refusal, { length }) =>
-      refusal ? toast(refusal.text, 'error') : toast(t('plans.recorded', { count: length })),
+  const confirm = useWrite(commitLedger, {
+    onDone: (_, { trades = [] }) => toast(t('plans.recorded', { count: trades.length })),
   });
   return (
     <Button
       look={look}
       label={t(drafts.length > 1 ? 'plans.confirmAll' : 'plans.confirm')}
-      isBusy={confirm.isPending}
-      onPress={() => confirm.mutate(drafts.map(({ trade }) => kept(trade)))}
+      isBusy={confirm.isBusy}
+      onPress={() => confirm.run({ trades: drafts.map(({ trade }) => kept(trade)) })}
     />
   );
 }
@@ -42,15 +41,16 @@ export function InstalmentCard({ draft, view }: { draft: Instalment; view: Plans
   const { t } = useTranslation();
   const { trade, plannedDate } = draft;
   const [isSkipping, setIsSkipping] = useState(false);
-  const skip = useMutation({ mutationFn: useTradeCommit() });
+  const skip = useWrite(commitLedger, { showsError: true });
+  const fund = view.fundOf(trade.fundCode);
   return (
     <Card>
       <ItemLine
         tileIcon={{ icon: 'clock', tone: 'warning' }}
-        title={view.fundName(trade.fundCode)}
+        title={fund?.name ?? trade.fundCode}
         detail={withAccount(t, trade.date, trade, view.accounts)}
       >
-        <Text kind="row">{formatYuan(trade.amount)}</Text>
+        <Text kind="row">{formatMoney(trade.amount, fund?.terms.currency)}</Text>
       </ItemLine>
       {plannedDate !== trade.date && (
         <TagRow>
@@ -59,15 +59,17 @@ export function InstalmentCard({ draft, view }: { draft: Instalment; view: Plans
       )}
       <ButtonRow>
         <Button look="outlined" label={t('plans.skip')} onPress={() => setIsSkipping(true)} />
+        <Button look="outlined" label={t('plans.editInstalment')} onPress={() => openTrade(trade.id)} />
         <ConfirmDraftsButton look="filled" drafts={[draft]} />
       </ButtonRow>
       {isSkipping && (
         <ConfirmSheet
           title={t('plans.skipQuestion')}
-          body={t('plans.skipBody', { trade: tradeText(t, trade) })}
+          body={t('plans.skipBody', { trade: tradeText(t, trade, fund?.terms.currency) })}
           confirmLabel={t('plans.skipAction')}
-          error={skip.data?.text}
-          onConfirm={() => skip.mutate([removed(trade)])}
+          error={skip.errorText}
+          isBusy={skip.isBusy}
+          onConfirm={() => skip.run({ trades: [removed(trade)] })}
           onClose={() => setIsSkipping(false)}
         />
       )}

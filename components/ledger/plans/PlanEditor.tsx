@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removed } from '@/core/ledger/sync/merge';
-import type { RegularPlan } from '@/core/ledger/plans/plan';
-import { useCollectionWrite } from '@/hooks/ledger/useCollectionWrite';
+import { useWrite } from '@/hooks/common/useWrite';
+import { useAccountScope } from '@/hooks/ledger/useAccountScope';
+import { commitLedger } from '@/stores/ledger/commit';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { usePlanForm } from '@/hooks/ledger/usePlanForm';
 import type { Trades } from '@/hooks/ledger/useTrades';
@@ -19,30 +19,28 @@ import { PlanFields } from './PlanFields';
 
 export function PlanEditor({ ledger, planId }: { ledger: Trades; planId: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  // The plan as it was when the form opened, so that a sync never pulls the form away.
-  const [existing] = useState(() => ledger.plans.find(({ id }) => id === planId));
-  const form = usePlanForm(ledger, existing);
+  const { accountId } = useAccountScope();
+  const current = ledger.plans.find(({ id }) => id === planId);
+  // A delete on another device must not empty the form.
+  const [opened] = useState(current);
+  const existing = current ?? opened;
+  const form = usePlanForm(ledger, existing, () => finish(t('plans.saved')));
   const guard = useLeaveGuard(form.isDirty);
   const [isDeleting, setIsDeleting] = useState(false);
-  const write = useCollectionWrite();
-  const removal = useMutation({
-    mutationFn: (plan: RegularPlan) => write('plans', [removed(plan)]),
-    onSuccess: (refusal) => refusal ?? finish(t('plans.deleted')),
-  });
+  const removal = useWrite(commitLedger, { showsError: true, onDoneIfMounted: () => finish(t('plans.deleted')) });
 
-  function finish(news: string): void {
+  function finish(message: string): void {
     guard.release();
     setIsDeleting(false);
-    toast(news);
-    router.dismissTo('/ledger/plans');
+    toast(message);
+    router.dismissTo({ pathname: '/ledger/plans', params: { account: accountId && form.entry.accountId } });
   }
-  const save = (): void => void form.submit().then((isSaved) => isSaved && finish(t('plans.saved')));
   return (
     <LedgerScreen
       title={t(existing ? 'plans.edit' : 'plans.add')}
       parent="/ledger/plans"
       action={existing && <IconButton icon="trash-2" label={t('plans.delete')} onPress={() => setIsDeleting(true)} />}
-      footer={<SubmitButton error={form.refusal} label={t('plans.save')} isBusy={form.isBusy} onPress={save} />}
+      footer={<SubmitButton error={form.error} label={t('plans.save')} isBusy={form.isBusy} onPress={form.submit} />}
     >
       <Page>
         <PlanFields form={form} isNew={!existing} />
@@ -53,8 +51,9 @@ export function PlanEditor({ ledger, planId }: { ledger: Trades; planId: string 
           title={t('plans.deleteQuestion')}
           body={t('plans.deleteBody')}
           confirmLabel={t('common.delete')}
-          error={removal.data?.text}
-          onConfirm={() => removal.mutate(existing)}
+          error={removal.errorText}
+          isBusy={removal.isBusy}
+          onConfirm={() => removal.run({ plans: [removed(existing)] })}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FREQUENCIES } from '@/core/portfolios/dca/dca';
 import { LATEST_PLAN_START } from '@/core/ledger/plans/planEntry';
-import { decimalText } from '@/core/common/typedNumber';
+import { currencyName } from '@/locales/text/trades';
+import { useHeldFunds } from '@/hooks/ledger/useHeldFunds';
 import type { PlanForm } from '@/hooks/ledger/usePlanForm';
 import { FundField } from '../../funds/FundField';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { ChoiceField } from '@/components/ui/forms/Choice';
 import { DateField } from '@/components/ui/forms/DateField';
-import { ErrorText } from '@/components/ui/forms/Field';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubjectTitle } from '../../ui/SubjectTitle';
 import { Text } from '../../ui/Text';
@@ -16,12 +16,14 @@ import { AccountField } from '../accounts/AccountChoice';
 
 export function PlanFields({ form, isNew }: { form: PlanForm; isNew: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { entry, fund, fundError, errorOf, change } = form;
+  const { entry, fund, errorOf, change } = form;
+  const currency = currencyName(t, fund);
+  const heldFunds = useHeldFunds();
   const terms = (
     <>
       <AccountField value={entry.accountId} onChange={(accountId) => change({ accountId })} />
       <TextField
-        label={t('dca.amount')}
+        label={t('plans.amount', { currency })}
         hint={t('plans.amountHint')}
         value={entry.amount}
         onChangeText={(amount) => change({ amount })}
@@ -29,8 +31,8 @@ export function PlanFields({ form, isNew }: { form: PlanForm; isNew: boolean }):
         inputMode="decimal"
       />
       <TextField
-        label={t('plans.fee')}
-        placeholder={decimalText(0, 2)}
+        label={t('plans.fee', { currency })}
+        hint={t(fund?.terms.buyRateE8 === null ? 'trade.feeHint.noRate' : 'trade.feeHint.blank')}
         value={entry.fee}
         onChangeText={(fee) => change({ fee })}
         error={errorOf('fee')}
@@ -43,7 +45,6 @@ export function PlanFields({ form, isNew }: { form: PlanForm; isNew: boolean }):
     return (
       <>
         <SubjectTitle title={fund?.name ?? entry.fundCode} detail={schedule} />
-        <ErrorText>{fundError}</ErrorText>
         {terms}
         <CheckRow label={t('plans.pause')} isChecked={entry.isPaused} onChange={(isPaused) => change({ isPaused })} />
         <Text kind="note" tone="faint">
@@ -54,7 +55,13 @@ export function PlanFields({ form, isNew }: { form: PlanForm; isNew: boolean }):
   }
   return (
     <>
-      <FundField code={entry.fundCode} fund={fund} error={fundError} onChange={(fundCode) => change({ fundCode })} />
+      <FundField
+        code={entry.fundCode}
+        fund={fund}
+        suggested={heldFunds}
+        error={errorOf('fundCode')}
+        onChange={(fundCode) => change({ fundCode })}
+      />
       {terms}
       <ChoiceField
         label={t('dca.frequency')}

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatYuan } from '@/core/common/format';
+import { formatMoney } from '@/core/common/format';
 import type { RegularPlan } from '@/core/ledger/plans/plan';
+import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 import { usePlans, type PlansView } from '@/hooks/ledger/usePlans';
 import { withAccount } from '@/locales/text/trades';
 import { DataFrame } from '../../frame/DataFrame';
@@ -12,21 +13,23 @@ import { Prompt } from '../../ui/Prompt';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Tag, TagRow } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { AccountScopeChoice } from '../accounts/AccountChoice';
 import { OverwriteNotices } from '../OverwriteNotices';
 import { SyncTag } from '../SyncTag';
 import { ConfirmDraftsButton, InstalmentCard } from './InstalmentCard';
 
 function PlanCard({ plan, view }: { plan: RegularPlan; view: PlansView }): ReactElement {
   const { t } = useTranslation();
-  const date = view.nextDateOf(plan);
+  const { accountId } = useAccountScope();
+  const [date, fund] = [view.nextDateOf(plan), view.fundOf(plan.fundCode)];
   return (
-    <Card onPress={() => router.push({ pathname: '/ledger/plan', params: { id: plan.id } })}>
+    <Card onPress={() => router.push({ pathname: '/ledger/plan', params: { id: plan.id, account: accountId } })}>
       <ItemLine
         tileIcon={plan.pausedOn ? { icon: 'pause', tone: 'supporting' } : { icon: 'repeat', tone: 'paid' }}
-        title={view.fundName(plan.fundCode)}
+        title={fund?.name ?? plan.fundCode}
         detail={withAccount(t, t(`dca.every.${plan.every}`), plan, view.accounts)}
       >
-        <Text kind="row">{formatYuan(plan.amount)}</Text>
+        <Text kind="row">{formatMoney(plan.amount, fund?.terms.currency)}</Text>
       </ItemLine>
       <TagRow>
         {plan.pausedOn ? (
@@ -41,7 +44,8 @@ function PlanCard({ plan, view }: { plan: RegularPlan; view: PlansView }): React
 
 export function PlanList(): ReactElement {
   const { t } = useTranslation();
-  const source = usePlans();
+  const scope = useAccountScope();
+  const source = usePlans(scope.accountId);
   return (
     <DataFrame
       source={source}
@@ -57,6 +61,7 @@ export function PlanList(): ReactElement {
       {(view) => (
         <>
           <OverwriteNotices ledger={view} />
+          <AccountScopeChoice scope={scope} />
           {view.plans.length === 0 && (
             <Prompt picture="repeat" title={t('plans.empty.title')} body={t('plans.empty.body')} />
           )}

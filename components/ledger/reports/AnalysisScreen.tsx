@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { YUAN } from '@/core/common/money';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import type { Analysis } from '@/hooks/ledger/useLedgerAnalysis';
@@ -33,6 +34,9 @@ export function AnalysisScreen<Findings>({ title, source, children }: AnalysisSc
             <AccountScopeChoice scope={scope} />
             {ledger.unvaluedCount > 0 && (
               <Notice tone="warning" text={t('ledger.unvalued', { count: ledger.unvaluedCount })} />
+            )}
+            {ledger.holdings.some(({ currency }) => currency !== YUAN) && (
+              <Notice tone="information" text={t('analysis.yuanOnly')} />
             )}
             {findings ? children(findings, ledger) : nothing(ledger)}
           </>

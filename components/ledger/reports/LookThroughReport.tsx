@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPercent, formatPoints, formatYuan, MISSING } from '@/core/common/format';
+import { formatPercent, formatPoints, formatMoney, MISSING } from '@/core/common/format';
 import { reportedWeightPct, type LookThrough } from '@/core/ledger/reports/lookThrough';
 import type { FundType } from '@/core/funds/fund';
 import { WHOLE_BP } from '@/core/portfolios/mix';
@@ -34,7 +34,7 @@ function Stocks({ found: { stocks, coverage } }: { found: LookThrough }): ReactE
             title={name}
             detail={[t('lookThrough.through', { count: fundCount }), ...reportDates].join(' · ')}
           >
-            <EndFigure text={formatPercent(share)} label={formatYuan(valueFen)} />
+            <EndFigure text={formatPercent(share)} label={formatMoney(valueFen)} />
           </ItemLine>
         </Touchable>
       ))}

@@ -7,12 +7,11 @@ import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
 import { FactList } from '@/components/ui/Facts';
-import { yuanChange } from '@/components/ui/figures';
+import { moneyChange } from '@/components/ui/figures';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { ProfitGrid } from './ProfitGrid';
-import { UnrecordedNotice } from './UnrecordedNotice';
 
 /** A page is a month of days, or a year of months. */
 const PAGES = ['month', 'year'] as const;
@@ -38,7 +37,7 @@ export function ProfitCalendarReport({
     year: date.slice(0, SPAN_LENGTHS.year),
     month: monthName(date.slice(0, SPAN_LENGTHS.month)),
   });
-  const total = yuanChange(calendar[paging].get(page) ?? null);
+  const total = moneyChange(calendar[paging].get(page) ?? null);
   const lateCount = ledger.holdings.filter(({ unitsE2, navDate }) => unitsE2 > 0 && navDate && navDate < date).length;
   function openMonth(month: string): void {
     setWanted(month);
@@ -89,7 +88,7 @@ export function ProfitCalendarReport({
               chosen={date}
               onChoose={setWanted}
             />
-            <FactList facts={[{ label: date, ...yuanChange(calendar.day.get(date) ?? null) }]} />
+            <FactList facts={[{ label: date, ...moneyChange(calendar.day.get(date) ?? null) }]} />
             {lateCount > 0 && (
               <Text kind="note" tone="faint">
                 {t('profitCalendar.lateNavs', { count: lateCount })}
@@ -98,18 +97,17 @@ export function ProfitCalendarReport({
           </>
         )}
       </Card>
-      <UnrecordedNotice ledger={ledger} />
       <SectionTitle title={t('profitCalendar.byYear')} />
       <Card>
         <FactList
           facts={[
-            ...[...calendar.year].reverse().map(([label, fen]) => ({ label, ...yuanChange(fen) })),
+            ...[...calendar.year].reverse().map(([label, fen]) => ({ label, ...moneyChange(fen) })),
             calendar.undatedFen !== 0 && {
               label: t('profitCalendar.undated'),
               note: t('profitCalendar.undatedNote'),
-              ...yuanChange(calendar.undatedFen),
+              ...moneyChange(calendar.undatedFen),
             },
-            { label: t('profitCalendar.total'), ...yuanChange(calendar.totalFen) },
+            { label: t('profitCalendar.total'), ...moneyChange(calendar.totalFen) },
           ]}
         />
       </Card>

@@ -5,7 +5,7 @@ import { radius, size, space } from '@/constants/scales';
 import type { Fen } from '@/core/common/money';
 import { usePalette } from '@/hooks/common/usePalette';
 import { shortYuanChange } from '@/locales/text/figures';
-import { yuanChange } from '@/components/ui/figures';
+import { moneyChange } from '@/components/ui/figures';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
@@ -39,7 +39,7 @@ function Cell({ span, profits, labelOf, chosen, onChoose }: ProfitGridProps & { 
       </View>
     );
   }
-  const { text, tone = 'supporting' } = yuanChange(fen);
+  const { text, tone = 'supporting' } = moneyChange(fen);
   return (
     <Touchable
       aria-label={`${span}: ${text}`}

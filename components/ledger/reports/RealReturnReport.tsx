@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
-import { formatYuan } from '@/core/common/format';
+import { formatMoney } from '@/core/common/format';
 import { MIN_IRR_DAYS, type InvestmentResult, type RealReturn } from '@/core/ledger/reports/realReturn';
 import { lastValueOf } from '@/core/market/growth';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
@@ -10,11 +10,10 @@ import { ReturnChart } from '@/components/charts/ReturnChart';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
-import { percentChange, yuanChange, type Figure } from '@/components/ui/figures';
+import { percentChange, moneyChange, type Figure } from '@/components/ui/figures';
 import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { UnrecordedNotice } from './UnrecordedNotice';
 
 function irrFigure(t: TFunction, { irr }: InvestmentResult): Figure {
   return irr === null ? { text: t('figure.notApplicable') } : percentChange(irr);
@@ -41,12 +40,12 @@ function BenchmarkCard({ real: { mine, against } }: { real: RealReturn }): React
         facts={[
           {
             label: t('realReturn.wouldBeWorth'),
-            text: formatYuan(outcome.valueFen),
+            text: formatMoney(outcome.valueFen),
             note: outcome.valueFen < 0 ? t('realReturn.overdrawn') : undefined,
           },
-          { label: t('realReturn.wouldGain'), ...yuanChange(outcome.gainFen) },
+          { label: t('realReturn.wouldGain'), ...moneyChange(outcome.gainFen) },
           { label: t('realReturn.itsIrr'), ...irrFigure(t, outcome) },
-          { label: t('realReturn.lead'), ...yuanChange(mine.gainFen - outcome.gainFen) },
+          { label: t('realReturn.lead'), ...moneyChange(mine.gainFen - outcome.gainFen) },
         ]}
       />
     </Card>
@@ -60,7 +59,7 @@ export function RealReturnReport({ real, ledger }: { real: RealReturn; ledger: L
   return (
     <>
       <Headline label={t('realReturn.irr')} {...irrFigure(t, mine)}>
-        <HeadlineNote label={t('realReturn.since', { date: isoDate(real.from) })} {...yuanChange(mine.gainFen)} />
+        <HeadlineNote label={t('realReturn.since', { date: isoDate(real.from) })} {...moneyChange(mine.gainFen)} />
         {timeWeighted.days.length > 0 && (
           <HeadlineNote label={t('realReturn.timeWeighted')} {...percentChange(lastValueOf(timeWeighted) - 1)} />
         )}
@@ -70,17 +69,16 @@ export function RealReturnReport({ real, ledger }: { real: RealReturn; ledger: L
           </Text>
         )}
       </Headline>
-      <UnrecordedNotice ledger={ledger} />
       <Card>
         <FactList
           facts={[
             {
               label: t('realReturn.paid'),
-              text: formatYuan(real.paidFen),
+              text: formatMoney(real.paidFen),
               note: hasOpening ? t('realReturn.withOpening') : undefined,
             },
-            { label: t('realReturn.received'), text: formatYuan(real.receivedFen) },
-            { label: t('ledger.marketValue'), text: formatYuan(mine.valueFen) },
+            { label: t('realReturn.received'), text: formatMoney(real.receivedFen) },
+            { label: t('ledger.marketValue'), text: formatMoney(mine.valueFen) },
           ]}
         />
       </Card>

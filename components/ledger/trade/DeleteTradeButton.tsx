@@ -1,35 +1,35 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removed } from '@/core/ledger/sync/merge';
-import type { LedgerTrade } from '@/core/ledger/model/trade';
-import { useTradeCommit } from '@/hooks/ledger/useTradeCommit';
-import { tradeText } from '@/locales/text/trades';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import type { LedgerTrade } from '@/core/ledger/model/trade';
+import { removed } from '@/core/ledger/sync/merge';
+import { useWrite } from '@/hooks/common/useWrite';
+import { tradeText } from '@/locales/text/trades';
+import { commitLedger } from '@/stores/ledger/commit';
 
-export function DeleteTradeButton({ trade, onDeleted }: { trade: LedgerTrade; onDeleted: () => void }): ReactElement {
+interface DeleteTradeButtonProps {
+  /** One trade, or both legs of a switch. */
+  trades: readonly LedgerTrade[];
+  currency: string | undefined;
+  onDeleted: () => void;
+}
+
+export function DeleteTradeButton({ trades, currency, onDeleted }: DeleteTradeButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const removal = useMutation({
-    mutationFn: useTradeCommit(),
-    onSuccess(refusal) {
-      if (refusal) return;
-      setIsAsking(false);
-      onDeleted();
-    },
-  });
+  const removal = useWrite(commitLedger, { showsError: true, onDone: onDeleted });
   return (
     <>
       <IconButton icon="trash-2" label={t('trade.delete')} onPress={() => setIsAsking(true)} />
       {isAsking && (
         <ConfirmSheet
-          title={t('trade.deleteQuestion')}
-          body={tradeText(t, trade)}
+          title={t(trades.length > 1 ? 'trade.deleteSwitchQuestion' : 'trade.deleteQuestion')}
+          body={trades.map((trade) => tradeText(t, trade, currency)).join('\n')}
           confirmLabel={t('common.delete')}
-          error={removal.data?.text}
-          isBusy={removal.isPending}
-          onConfirm={() => removal.mutate([removed(trade)])}
+          error={removal.errorText}
+          isBusy={removal.isBusy}
+          onConfirm={() => removal.run({ trades: trades.map(removed) })}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -1,42 +1,48 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatUnits } from '@/core/common/format';
-import type { LedgerTrade } from '@/core/ledger/model/trade';
-import { expectedUnitsE2, type TradeEntry } from '@/core/ledger/model/tradeEntry';
-import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
-import { useTradeForm } from '@/hooks/ledger/useTradeForm';
-import { discardTradeDraft } from '@/stores/ledger/tradeDraft';
-import { askToSignIn } from '@/components/user/account/askToSignIn';
 import { DataFrame } from '@/components/frame/DataFrame';
-import { BackHeader } from '@/components/frame/Headers';
+import { BackHeader, goBack } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorText } from '@/components/ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
+import { isSameVersion, kept } from '@/core/ledger/sync/merge';
+import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
+import { useTradeForm } from '@/hooks/ledger/useTradeForm';
+import type { TradeToEdit } from '@/hooks/ledger/useTradeToEdit';
 import { toast } from '@/lib/common/toast';
+import { tradeText } from '@/locales/text/trades';
+import { discardTradeDraft } from '@/stores/ledger/tradeDraft';
 import { DeleteTradeButton } from './DeleteTradeButton';
 import { TradeFields } from './TradeFields';
 import { TradeSummary } from './TradeSummary';
 
-export function TradeEditor({ initial, existing }: { initial: TradeEntry; existing?: LedgerTrade }): ReactElement {
+export function TradeEditor({ trades, entries, state }: TradeToEdit): ReactElement {
   const { t } = useTranslation();
+  const [opened] = useState({ trades, state });
+  const [isClosing, setIsClosing] = useState(false);
   const source = useTradeForm({
-    initial,
-    existing,
-    onGuest: askToSignIn,
-    onSaved: (trade) => finish(t('trade.saved'), trade),
+    initial: entries,
+    existing: trades,
+    onSaved: ([saved]) => finish(t('trade.saved'), saved.fundCode),
   });
   const form = source.data;
   const guard = useLeaveGuard(form.isDirty);
-  const doubtedE2 = form.terms && expectedUnitsE2(form.terms);
+  const currency = form.legs[0].market?.fund.terms.currency;
+  const isOpen = !isClosing && !form.isSaving;
+  const hasChanged = opened.trades.some(
+    (trade, place) => !trades[place] || !isSameVersion(kept(trade), kept(trades[place])),
+  );
 
-  function finish(news: string, { fundCode }: LedgerTrade): void {
+  function finish(message: string, fundCode: string): void {
+    setIsClosing(true);
     discardTradeDraft();
     guard.release();
-    toast(news);
-    router.dismissTo(`/ledger/${fundCode}`);
+    toast(message);
+    if (opened.state === 'instalment') goBack('/ledger/plans');
+    else router.dismissTo(`/ledger/${fundCode}`);
   }
 
   function discard(): void {
@@ -45,14 +51,20 @@ export function TradeEditor({ initial, existing }: { initial: TradeEntry; existi
   }
 
   const header = (
-    <BackHeader title={t(existing ? 'trade.editTitle' : 'trade.addTitle')} parent="/ledger">
-      {existing && <DeleteTradeButton trade={existing} onDeleted={() => finish(t('trade.deleted'), existing)} />}
+    <BackHeader title={t(`trade.title.${opened.state}`)} parent="/ledger">
+      {state === 'stored' && (
+        <DeleteTradeButton
+          trades={trades}
+          currency={currency}
+          onDeleted={() => finish(t('trade.deleted'), trades[0].fundCode)}
+        />
+      )}
     </BackHeader>
   );
   const footer = (
     <>
-      {form.terms && <TradeSummary terms={form.terms} />}
-      <ErrorText>{form.refusal}</ErrorText>
+      <TradeSummary legs={form.legs} />
+      <ErrorText>{form.error}</ErrorText>
       <Button label={t('trade.save')} isBusy={form.isSaving || source.isLoading} onPress={form.submit} />
     </>
   );
@@ -61,10 +73,16 @@ export function TradeEditor({ initial, existing }: { initial: TradeEntry; existi
       <DataFrame source={source}>
         {() => (
           <>
-            <TradeFields form={form} />
-            {doubtedE2 !== null && (
-              <Notice tone="warning" text={t('trade.unitsDoubt', { units: formatUnits(doubtedE2) })} />
+            {isOpen && state === 'deleted' && <Notice tone="warning" text={t('sync.deletedElsewhere')} />}
+            {isOpen && hasChanged && (
+              <Notice
+                tone="warning"
+                text={t('sync.changedElsewhere', {
+                  now: trades.map((trade) => tradeText(t, trade, currency)).join('; '),
+                })}
+              />
             )}
+            <TradeFields form={form} />
           </>
         )}
       </DataFrame>

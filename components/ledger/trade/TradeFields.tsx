@@ -1,70 +1,84 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ENTRY_TYPES, usualBasis } from '@/core/ledger/model/tradeEntry';
-import type { TradeForm } from '@/hooks/ledger/useTradeForm';
 import { FundField } from '@/components/funds/FundField';
-import { AccountField } from '../accounts/AccountChoice';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { Choice } from '@/components/ui/forms/Choice';
 import { DateField } from '@/components/ui/forms/DateField';
 import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { TYPE_OF_KIND } from '@/core/ledger/model/trade';
+import { asKind, FORM_KINDS } from '@/core/ledger/model/tradeEntry';
+import { useHeldFunds } from '@/hooks/ledger/useHeldFunds';
+import type { LegForm, TradeForm } from '@/hooks/ledger/useTradeForm';
+import { AccountField } from '../accounts/AccountChoice';
 import { TradeNumbers } from './TradeNumbers';
+import { TradeOptions } from './TradeOptions';
+import { TradeWarnings } from './TradeWarnings';
+
+function LegFundField({ leg: { entry, market, errorOf, change } }: { leg: LegForm }): ReactElement {
+  // A NAV typed for one fund is never right for another.
+  const pick = (fundCode: string): void =>
+    change({ fundCode, ...(!['', fundCode].includes(entry.fundCode) && { nav: null }) });
+  return (
+    <FundField
+      code={entry.fundCode}
+      fund={market?.fund}
+      suggested={useHeldFunds()}
+      error={errorOf('fundCode')}
+      onChange={pick}
+    />
+  );
+}
+
+function LegFields({ leg, today }: { leg: LegForm; today: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DateField
+        label={t(leg.entry.kind === 'switchIn' ? 'trade.switchInDate' : 'trade.date')}
+        value={leg.entry.date}
+        latest={today}
+        error={leg.errorOf('date')}
+        onChange={(date) => leg.change({ date })}
+      />
+      <TradeOptions leg={leg} />
+      <TradeNumbers leg={leg} />
+      <TradeWarnings leg={leg} />
+    </>
+  );
+}
 
 export function TradeFields({ form }: { form: TradeForm }): ReactElement {
   const { t } = useTranslation();
-  const { entry, fund, change, errorOf } = form;
-  // A NAV typed for one fund is never right for another.
-  const pickFund = (fundCode: string): void =>
-    change({ fundCode, nav: ['', fundCode].includes(entry.fundCode) ? entry.nav : null });
-
+  const [main, switchIn] = [form.legs[0], form.legs.at(1)];
+  const { entry, change } = main;
   return (
     <>
       <Choice
+        look="wrapped"
         label={t('trade.type')}
-        options={ENTRY_TYPES}
-        labelOf={(type) => t(type === 'opening' ? 'trade.openingShort' : `tradeKind.${type}`)}
-        value={entry.type}
-        onChange={(type) => change({ type, by: entry[entry.by] ? entry.by : usualBasis(type) })}
+        options={FORM_KINDS}
+        labelOf={(kind) => t(`trade.kindShort.${kind}`)}
+        value={
+          FORM_KINDS.find((kind) => kind === entry.kind) ??
+          (TYPE_OF_KIND[entry.kind] === 'buy' ? 'buy' : 'cashDividend')
+        }
+        onChange={(kind) => change(asKind(entry, kind))}
       />
-      {entry.type === 'opening' && <Notice tone="information" text={t('trade.openingAbout')} />}
-      <FundField code={entry.fundCode} fund={fund} error={errorOf('fundCode')} onChange={pickFund} />
+      {(entry.kind === 'opening' || entry.kind === 'adjustment' || entry.kind === 'switchOut') && (
+        <Notice tone="information" text={t(`trade.about.${entry.kind}`)} />
+      )}
+      <LegFundField leg={main} />
       <AccountField value={entry.accountId} onChange={(accountId) => change({ accountId })} />
-      <DateField
-        label={t('trade.date')}
-        value={entry.date}
-        latest={form.today}
-        error={errorOf('date')}
-        onChange={(date) => change({ date })}
-      />
-      {entry.type === 'dividend' && (
-        <Choice
-          label={t('dividend.taken')}
-          options={['cash', 'reinvested'] as const}
-          labelOf={(way) => t(`dividend.${way}`)}
-          value={entry.reinvested ? 'reinvested' : 'cash'}
-          onChange={(way) => change({ reinvested: way === 'reinvested' })}
-        />
-      )}
-      {entry.type === 'dividend' && fund?.type === 'money' && (
-        <Notice tone="information" text={t('dividend.ofMoneyFund')} />
-      )}
-      {(entry.type === 'buy' || entry.type === 'sell') && (
+      <LegFields leg={main} today={form.today} />
+      {switchIn && (
         <>
-          <CheckRow
-            label={t('trade.afterCutoff')}
-            isChecked={entry.afterCutoff}
-            onChange={(afterCutoff) => change({ afterCutoff })}
-          />
-          <Choice
-            label={t('trade.basis')}
-            options={['amount', 'units'] as const}
-            labelOf={(by) => t(`trade.by.${by}`)}
-            value={entry.by}
-            onChange={(by) => change({ by })}
-          />
+          <SectionTitle title={t('trade.switchInto')} />
+          <LegFundField leg={switchIn} />
+          <LegFields leg={switchIn} today={form.today} />
         </>
       )}
-      <TradeNumbers form={form} />
+      {form.lacksPrices && <Notice tone="information" text={t('trade.pricedLater')} />}
       {form.overlap && (
         <>
           <Notice tone="warning" text={t('trade.overlap', { date: form.overlap.date })} />

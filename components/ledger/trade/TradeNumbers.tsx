@@ -1,77 +1,102 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isoDate } from '@/core/common/dates';
-import { formatNav, formatUnits } from '@/core/common/format';
-import { fieldsOf, type NumberField } from '@/core/ledger/model/tradeEntry';
-import { decimalText } from '@/core/common/typedNumber';
-import type { TradeForm } from '@/hooks/ledger/useTradeForm';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/Input';
+import { isoDate } from '@/core/common/dates';
+import { formatNav, formatRate, formatUnits } from '@/core/common/format';
+import { decimalText } from '@/core/common/typedNumber';
+import { hasFeeRate, isFeeEstimated } from '@/core/ledger/accounting/pricing';
+import type { NumberField } from '@/core/ledger/model/entryNumbers';
+import { TYPE_OF_KIND } from '@/core/ledger/model/trade';
+import { fieldsOf } from '@/core/ledger/model/tradeEntry';
+import type { LegForm } from '@/hooks/ledger/useTradeForm';
+import { currencyName } from '@/locales/text/trades';
 
-interface FieldLook {
+interface FieldContent {
   label: string;
   hint?: string;
-  placeholder?: string;
+  /** What the form derives. It fills the field until the user types over it, and stays as its placeholder. */
+  derived?: string;
   after?: ReactNode;
 }
 
-function navLook(t: TFunction, { entry, fund, dealing, change }: TradeForm): FieldLook {
+function navContent(t: TFunction, { entry, market, dealing, change }: LegForm): FieldContent {
   const label = t('trade.nav');
-  if (!dealing) return { label, hint: fund && !entry.nav ? t('trade.navNotOut') : undefined };
+  if (!dealing) return { label, hint: market && !entry.nav ? t('trade.navNotOut') : undefined };
   const nav = formatNav(dealing.navE4);
   return {
     label,
     hint: t('trade.navPublished', { nav, date: isoDate(dealing.day) }),
-    placeholder: nav,
+    derived: nav,
     after: entry.nav !== null && entry.nav !== nav && (
       <Button look="plain" label={t('trade.usePublished')} onPress={() => change({ nav: null })} />
     ),
   };
 }
 
-function lookOf(t: TFunction, field: NumberField, form: TradeForm): FieldLook {
-  const { entry, sellableE2, change } = form;
-  const selling = sellableE2 !== null && {
-    hint: t('trade.sellable', { units: formatUnits(sellableE2) }),
-    after: sellableE2 > 0 && (
-      <Button
-        look="plain"
-        label={t('trade.sellAll')}
-        onPress={() => change({ by: 'units', units: decimalText(sellableE2, 2) })}
-      />
-    ),
-  };
+function feeContent(t: TFunction, { entry, market, terms, posting, position, change }: LegForm): FieldContent {
+  const label = t('trade.fee', { currency: currencyName(t, market?.fund) });
+  const type = TYPE_OF_KIND[entry.kind];
+  if (market && !hasFeeRate(market.fund.terms, { type })) return { label, hint: t('trade.feeHint.noRate') };
+  if (entry.fee)
+    return {
+      label,
+      after: <Button look="plain" label={t('trade.useEstimate')} onPress={() => change({ fee: null })} />,
+    };
+  if (market && terms && !isFeeEstimated(market.fund.terms, terms))
+    return { label, hint: t('trade.feeHint.confirmed') };
+  if (!terms || !position || !posting?.figures) return { label, hint: t('trade.feeHint.blank') };
+  const hint = t(type === 'sell' ? 'trade.feeHint.sell' : 'trade.feeHint.buy', {
+    rate: formatRate(position.buyRateE8),
+  });
+  return { label, hint, derived: decimalText(posting.figures.feeFen, 2) };
+}
+
+function contentOf(t: TFunction, field: NumberField, leg: LegForm): FieldContent {
+  const {
+    entry: { kind },
+    posting,
+  } = leg;
+  const currency = currencyName(t, leg.market?.fund);
+  const showsHeld = posting && (TYPE_OF_KIND[kind] === 'sell' || kind === 'adjustment');
   switch (field) {
     case 'amount':
-      return {
-        label: t(entry.type === 'opening' ? 'trade.totalCost' : 'trade.amount'),
-        hint: t(`trade.amountHint.${entry.type}`),
-        ...(selling && { after: selling.after }),
-      };
+      return kind === 'opening'
+        ? { label: t('trade.totalCost', { currency }), hint: t('trade.amountHint.opening') }
+        : { label: t('trade.amount', { currency }), hint: t(`trade.amountHint.${TYPE_OF_KIND[kind]}`) };
     case 'units':
-      return { label: t('trade.units'), ...selling };
+      return {
+        label: t('trade.units'),
+        hint: showsHeld ? t('trade.sellable', { units: formatUnits(posting.sellableE2) }) : undefined,
+      };
     case 'nav':
-      return navLook(t, form);
+      return navContent(t, leg);
     case 'fee':
-      return { label: t('trade.fee'), placeholder: decimalText(0, 2) };
+      return feeContent(t, leg);
+    case 'confirmedAmount':
     case 'confirmedUnits':
-      return { label: t('trade.confirmedUnits'), hint: t('trade.confirmedUnitsHint') };
+      return { label: t(`trade.${field}`), hint: t('trade.confirmedHint') };
   }
 }
 
 /** The number fields that this kind of trade has. */
-export function TradeNumbers({ form }: { form: TradeForm }): ReactElement[] {
+export function TradeNumbers({ leg }: { leg: LegForm }): ReactElement[] {
   const { t } = useTranslation();
-  return fieldsOf(form.entry).map((field) => (
-    <TextField
-      key={field}
-      {...lookOf(t, field, form)}
-      value={form.entry[field] ?? (form.dealing ? formatNav(form.dealing.navE4) : '')}
-      onChangeText={(text) => form.change({ [field]: text })}
-      onSubmitEditing={form.submit}
-      error={form.errorOf(field)}
-      inputMode="decimal"
-    />
-  ));
+  return fieldsOf(leg.entry).map((field) => {
+    const { derived, ...content } = contentOf(t, field, leg);
+    return (
+      <TextField
+        key={field}
+        {...content}
+        placeholder={derived}
+        selectTextOnFocus={leg.entry[field] === null}
+        value={leg.entry[field] ?? derived ?? ''}
+        onChangeText={(text) => leg.change({ [field]: text })}
+        onSubmitEditing={leg.submit}
+        error={leg.errorOf(field)}
+        inputMode="decimal"
+      />
+    );
+  });
 }

@@ -6,6 +6,7 @@ import type { ScreenData } from '@/hooks/common/useScreenData';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { LedgerHeadline } from '@/components/ledger/LedgerHeadline';
+import { UpgradeNotice } from '@/components/ledger/UpgradeNotice';
 import { openTradeForm } from '@/components/links';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -33,6 +34,7 @@ export function LedgerSummaryCard({ source }: { source: ScreenData<LedgerView> }
   return (
     <>
       <LedgerHeadline canHide ledger={source.data} />
+      <UpgradeNotice canHide ledger={source.data} />
       <PillRow>
         <Pill icon="book-open" label={t('tools.ledger.title')} onPress={() => router.push('/ledger')} />
         <Pill icon="plus" label={t('tools.trade.title')} onPress={openTradeForm} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
 import type { Dca, DcaPlan } from '@/core/portfolios/dca/dca';
-import { formatWhole, formatYuan } from '@/core/common/format';
+import { formatWhole, formatMoney } from '@/core/common/format';
 import { lastDateOf } from '@/core/market/growth';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import { dcaErrorText } from '@/locales/text/errors';
@@ -13,7 +13,7 @@ import { FundTitle } from '@/components/funds/FundTitle';
 import { LineChart } from '@/components/onDemand';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
-import { percentChange, yuanChange, type Fact } from '@/components/ui/figures';
+import { percentChange, moneyChange, type Fact } from '@/components/ui/figures';
 import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
@@ -22,8 +22,8 @@ import { Text } from '@/components/ui/Text';
 
 export function dcaFacts(t: TFunction, dca: Dca): [invested: Fact, finalValue: Fact, gain: Fact] {
   return [
-    { label: t('dca.invested'), text: formatYuan(dca.investedFen) },
-    { label: t('dca.finalValue'), text: formatYuan(dca.finalValueFen) },
+    { label: t('dca.invested'), text: formatMoney(dca.investedFen) },
+    { label: t('dca.finalValue'), text: formatMoney(dca.finalValueFen) },
     { label: t('dca.return'), ...percentChange(dca.return) },
   ];
 }
@@ -42,7 +42,7 @@ export function dcaLines(t: TFunction, { curves }: Dca): ChartLine[] {
 }
 
 export function dcaPlanText(t: TFunction, { every, amountFen, from, to }: DcaPlan): string {
-  return t(`dca.plan.${every}`, { amount: formatYuan(amountFen), from, to });
+  return t(`dca.plan.${every}`, { amount: formatMoney(amountFen), from, to });
 }
 
 export function DcaReport({ view: { fund, history, result } }: { view: DcaView }): ReactElement {
@@ -66,7 +66,7 @@ export function DcaReport({ view: { fund, history, result } }: { view: DcaView }
       <Headline {...finalValue}>
         <HeadlineNote
           label={t('dca.gainBy', { date: lastDateOf(curves.value) })}
-          {...yuanChange(dca.finalValueFen - dca.investedFen)}
+          {...moneyChange(dca.finalValueFen - dca.investedFen)}
         />
         <Text kind="note" tone="supporting">
           {dcaPlanText(t, plan)}
@@ -84,9 +84,9 @@ export function DcaReport({ view: { fund, history, result } }: { view: DcaView }
         <Text tone="supporting">{t('dca.lumpSum.body', { amount: invested.text, date: isoDate(buyDays[0]) })}</Text>
         <FactList
           facts={[
-            { label: t('dca.lumpSum.value'), text: formatYuan(lumpSum.finalValueFen) },
+            { label: t('dca.lumpSum.value'), text: formatMoney(lumpSum.finalValueFen) },
             { label: t('dca.lumpSum.return'), ...percentChange(lumpSum.return) },
-            { label: t('dca.lumpSum.lead'), ...yuanChange(dca.finalValueFen - lumpSum.finalValueFen) },
+            { label: t('dca.lumpSum.lead'), ...moneyChange(dca.finalValueFen - lumpSum.finalValueFen) },
           ]}
         />
       </Card>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPercent, formatYuan } from '@/core/common/format';
+import { formatPercent, formatMoney } from '@/core/common/format';
 import { MAX_TRADE_FEN } from '@/core/ledger/model/trade';
 import { splitAmountFen, WHOLE_BP, type Mix } from '@/core/portfolios/mix';
 import { readTypedNumber } from '@/core/common/typedNumber';
@@ -41,7 +41,7 @@ export function SplitAmountButton({ mix, nameOf }: { mix: Mix; nameOf: (fundCode
               facts={mix.map(({ fundCode, weight }, index) => ({
                 label: nameOf(fundCode),
                 note: `${fundCode} · ${formatPercent(weight / WHOLE_BP)}`,
-                text: formatYuan(amountsFen.at(index) ?? null),
+                text: formatMoney(amountsFen.at(index) ?? null),
               }))}
             />
           </Card>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Field } from './Field';
@@ -31,6 +31,9 @@ export function Choice<Option extends string>({
   const { brand, card, hairline } = usePalette();
   const isSwitch = look === 'switch';
   const restingColour = isSwitch ? undefined : card;
+  const [middles, setMiddles] = useState<Partial<Record<string, number>>>({});
+  const measure = (option: Option, { x, width }: LayoutRectangle): void =>
+    setMiddles((before) => ({ ...before, [option]: x + width / 2 }));
   const group = (
     <View
       role="radiogroup"
@@ -45,6 +48,7 @@ export function Choice<Option extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
+          onLayout={look === 'chips' ? ({ nativeEvent }) => measure(option, nativeEvent.layout) : undefined}
           style={isSwitch && [styles.share, options.length > MAX_EQUAL_SHARES && styles.byLength]}
         >
           <View
@@ -61,7 +65,7 @@ export function Choice<Option extends string>({
       ))}
     </View>
   );
-  return look === 'chips' ? <HorizontalScroll>{group}</HorizontalScroll> : group;
+  return look === 'chips' ? <HorizontalScroll focusX={middles[value] ?? 0}>{group}</HorizontalScroll> : group;
 }
 
 /** A choice with its label shown over it. */

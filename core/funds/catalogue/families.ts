@@ -1,6 +1,6 @@
 import { recordOf } from '../../common/collections/records';
 import { indexAtOrBefore } from '../../common/collections/sorted';
-import { YUAN } from '../terms';
+import { YUAN } from '../../common/money';
 import type { Catalogue, Columns, FundSummary } from './catalogue';
 
 const LISTED_COLUMNS = ['code', 'name', 'type', 'family', 'navDate', 'return1y', 'isSilent', 'isBeforeLaunch'] as const;

@@ -1,64 +1,78 @@
-import { epochDay, isoDate, shanghaiMidnightMs, type EpochDay } from '../../common/dates';
-import type { Fen, NavE4 } from '../../common/money';
-import { DEFAULT_ACCOUNT_ID } from '../model/account';
-import { pricedAt, type LedgerTrade, type TradeTerms } from '../model/trade';
+import { epochDay } from '../../common/dates';
+import type { Fen } from '../../common/money';
+import type { FundSeries } from '../../market/navSeries';
+import type { LedgerTrade } from '../model/trade';
 import type { Position } from './position';
-import type { Payout } from './posting';
+import { isDividend, type Payout, type Posting, type TradePosting } from './posting';
 
 /** People record a dividend on its ex-date, on the day it was paid, or on the day they noticed it. */
 export const MATCH_WITHIN_DAYS = 10;
 
+/** A later record still stands for a dividend if their amounts agree. */
+const LATE_MATCH_WITHIN_DAYS = 90;
+const SAME_AMOUNT_SHARE = 0.05;
+
+export function isAbout(amountFen: Fen, { earnedFen }: Payout, share = SAME_AMOUNT_SHARE): boolean {
+  return earnedFen > 0 && Math.abs(amountFen - earnedFen) <= share * earnedFen;
+}
+
 /** Gives each of the feed's dividends its record, closest first, so that one record never covers two. */
 export function matchByDate(payouts: readonly Payout[], trades: readonly LedgerTrade[]): void {
   if (payouts.length === 0) return;
-  const records = new Set(trades.filter((trade) => trade.type === 'dividend'));
+  const records = new Set(trades.filter((trade) => trade.type === 'dividend' && !trade.dividendChoice));
   const pairs = [...records].flatMap((record) => {
     const day = epochDay(record.date);
     const near = payouts.filter(({ exDay }) => Math.abs(exDay - day) <= MATCH_WITHIN_DAYS);
-    return near.map((payout) => ({ record, payout, gapDays: Math.abs(payout.exDay - day) }));
+    return near.map((payout) => ({ record, payout, day, gapDays: Math.abs(payout.exDay - day) }));
   });
-  pairs.sort((a, b) => a.gapDays - b.gapDays || (a.record.id < b.record.id ? -1 : Number(a.record.id > b.record.id)));
+  pairs.sort((a, b) => a.gapDays - b.gapDays || a.day - b.day || (b.record.amount ?? 0) - (a.record.amount ?? 0));
   for (const { record, payout } of pairs) if (!payout.record && records.delete(record)) payout.record = record;
 }
 
-export interface OwedDividend {
-  accountId: string;
-  day: EpochDay;
-  amountFen: Fen;
-  navE4: NavE4;
+function hasFeedPassed({ series }: FundSeries, { day }: Posting): boolean {
+  return day <= series.days[series.days.length - 1];
 }
 
-export function unrecordedDividends({ accountId, payouts }: Position): OwedDividend[] {
-  return payouts
-    .filter(({ earnedFen, record }) => earnedFen > 0 && !record)
-    .map(({ exDay, earnedFen, navE4 }) => ({ accountId, day: exDay, amountFen: earnedFen, navE4 }));
+/**
+ * Matches the first record that stands for no dividend yet to an earlier one of its amount. Amounts are known only
+ * after a replay, and a match changes the later ones, so true means that the position must be replayed.
+ */
+export function matchOneByAmount({ postings, payouts, market }: Position): boolean {
+  if (payouts.length === 0) return false;
+  for (const posting of postings) {
+    const { trade, figures } = posting;
+    if (trade?.type !== 'dividend' || !figures || posting.payout?.earnedFen || !hasFeedPassed(market.fund, posting))
+      continue;
+    const day = epochDay(trade.date);
+    const payout = payouts.findLast(
+      (each) =>
+        !each.record &&
+        each.exDay <= day &&
+        day - each.exDay <= LATE_MATCH_WITHIN_DAYS &&
+        isAbout(figures.amountFen, each),
+    );
+    if (!payout) continue;
+    if (posting.payout) posting.payout.record = null;
+    payout.record = trade;
+    return true;
+  }
+  return false;
 }
 
-/** The same on every device, so that two which both record a dividend make one trade. */
-function dividendId(stem: string, trades: readonly LedgerTrade[]): string {
-  return trades.some((trade) => trade.id === stem) ? dividendId(`${stem}_`, trades) : stem;
+/** How a dividend in a holding's history stands against the feed. Null for anything else, or when there is no remark. */
+export function dividendStatus(
+  posting: Posting,
+  fund: FundSeries,
+): 'calculated' | 'notReceived' | 'differs' | 'notInFeed' | null {
+  const { trade, payout, figures } = posting;
+  if (!isDividend(posting) || !figures) return null;
+  if (!trade) return 'calculated';
+  if (figures.amountFen === 0) return 'notReceived';
+  if (payout) return isAbout(figures.amountFen, payout) ? null : 'differs';
+  return fund.type !== 'money' && hasFeedPassed(fund, posting) ? 'notInFeed' : null;
 }
 
-/** The trade that one tap on "cash" or "reinvested" adds to the others. */
-export function dividendTrade(
-  fundCode: string,
-  owed: OwedDividend,
-  reinvested: boolean,
-  others: readonly LedgerTrade[],
-): LedgerTrade {
-  const date = isoDate(owed.day);
-  const cash: TradeTerms = {
-    fundCode,
-    type: 'dividend',
-    date,
-    afterCutoff: false,
-    amount: owed.amountFen,
-    units: 0,
-    nav: null,
-    fee: 0,
-  };
-  const terms = reinvested ? pricedAt({ ...cash, units: null }, owed.navE4) : cash;
-  const { accountId } = owed;
-  const stem = `dividend-${fundCode}-${date}${accountId === DEFAULT_ACCOUNT_ID ? '' : `-${accountId}`}`;
-  return { ...terms, accountId, id: dividendId(stem, others), createdAt: shanghaiMidnightMs(owed.day) };
+/** The recorded dividends that are over 5% from what the units earned. */
+export function differingDividends({ postings, market }: Position): TradePosting[] {
+  return postings.filter((posting): posting is TradePosting => dividendStatus(posting, market.fund) === 'differs');
 }

@@ -12,7 +12,8 @@ interface Timed {
   order: number;
 }
 
-export type TradeEvent = Timed & { kind: TradeKind; trade: LedgerTrade; publishedE4: NavE4 | null };
+/** `navE4` is the trade's own NAV, or else the published one once it is out. */
+export type TradeEvent = Timed & { kind: TradeKind; trade: LedgerTrade; navE4: NavE4 | null };
 export type SplitEvent = Timed & { kind: 'split'; splitE9: number };
 export type PayoutEvent = Timed & { kind: 'payout'; payout: Payout };
 export type IncomeEvent = Timed & { kind: 'income'; row: number };
@@ -21,6 +22,7 @@ export type IncomeEvent = Timed & { kind: 'income'; row: number };
 export type LedgerEvent = TradeEvent | SplitEvent | PayoutEvent | IncomeEvent;
 
 const PLACE_IN_DAY: Record<LedgerEvent['kind'], number> = {
+  dividendChoice: 0,
   split: 1,
   payout: 2,
   income: 2,
@@ -28,9 +30,13 @@ const PLACE_IN_DAY: Record<LedgerEvent['kind'], number> = {
   reinvestedDividend: 3,
   opening: 4,
   buy: 4,
+  switchIn: 4,
+  adjustment: 5,
   sell: 6,
+  switchOut: 6,
 };
 
+const AFTER_SELLS = 7;
 const PLACES = 8;
 const DAYS = 100_000;
 
@@ -39,17 +45,24 @@ function orderOf(day: EpochDay, place: number, orderedDay = 0): number {
   return (day * DAYS + orderedDay) * PLACES + place;
 }
 
-function tradeEvent(trade: LedgerTrade, market: FundMarket): TradeEvent {
+function tradeEvent(trade: LedgerTrade, market: FundMarket, switchSellDays: ReadonlyMap<string, EpochDay>): TradeEvent {
   const kind = tradeKind(trade);
+  if (kind === 'dividendChoice') {
+    const day = epochDay(trade.date);
+    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind]), trade, navE4: null };
+  }
   if (kind === 'opening') {
     // Units held on a Saturday were held at Friday's close, so they take part in Monday's events.
     const day = tradingDayOnOrBefore(market.calendar, epochDay(trade.date)) ?? epochDay(trade.date);
-    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], day), trade, publishedE4: null };
+    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], day), trade, navE4: null };
   }
-  const ordered = orderDay(trade);
+  // The buy of a switch that states no amount waits for its sell's cash.
+  const cashDay = kind === 'switchIn' && trade.amount === null ? switchSellDays.get(trade.switchId ?? '') : undefined;
+  const ordered = cashDay === undefined ? orderDay(trade) : Math.max(cashDay, orderDay(trade));
   const dealing = dealingFor(market, ordered);
   const day = dealing?.day ?? ordered;
-  return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], ordered), trade, publishedE4: dealing?.navE4 ?? null };
+  const order = orderOf(day, cashDay === undefined ? PLACE_IN_DAY[kind] : AFTER_SELLS, ordered);
+  return { kind, day, order, trade, navE4: trade.nav ?? dealing?.navE4 ?? null };
 }
 
 /** A money fund pays through its daily income instead. */
@@ -96,8 +109,9 @@ export function eventsOf(
   trades: readonly LedgerTrade[],
   market: FundMarket,
   payouts: readonly Payout[],
+  switchSellDays: ReadonlyMap<string, EpochDay>,
 ): LedgerEvent[] {
-  const own: LedgerEvent[] = trades.map((trade) => tradeEvent(trade, market)).sort(byOrderThenEntry);
+  const own: LedgerEvent[] = trades.map((trade) => tradeEvent(trade, market, switchSellDays)).sort(byOrderThenEntry);
   const fromFeed = feedEvents(market, payouts, own[0].day);
   return fromFeed.length === 0 ? own : own.concat(fromFeed).sort((a, b) => a.order - b.order);
 }

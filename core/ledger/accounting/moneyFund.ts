@@ -2,6 +2,7 @@ import { indexAtOrAfter } from '../../common/collections/sorted';
 import type { EpochDay } from '../../common/dates';
 import { E8, mulDiv, type UnitsE2 } from '../../common/money';
 import type { Calendar } from '../../market/calendar';
+import type { FundMarket } from '../../market/dealing';
 import type { NavSeries } from '../../market/navSeries';
 
 /** Money-fund units that have been bought or sold, while their income still goes to the former owner. */
@@ -28,4 +29,23 @@ export function rowIncomeE2(
   for (let place = inTransit.length - 1; place >= 0 && inTransit[place].until > firstDay; place--)
     unitDaysE2 -= inTransit[place].unitsE2 * Math.min(inTransit[place].until - firstDay, dayCount);
   return mulDiv(unitDaysE2, incomePer10kE4[row], E8 * dayCount);
+}
+
+/** What is still earned if all the units are sold on this day: the income of the days off that follow it. */
+export function lastIncomeE2(
+  { fund: { series }, calendar }: FundMarket,
+  day: EpochDay,
+  heldE2: UnitsE2,
+  inTransit: readonly UnitsInTransit[],
+): UnitsE2 {
+  const until = incomeChangesOn(calendar, day);
+  const afterSell = [...inTransit.filter((each) => each.until > day), { unitsE2: -heldE2, until }];
+  let earnedE2 = 0;
+  for (
+    let row = indexAtOrAfter(series.days, day + 1);
+    row < series.days.length && series.days[row - 1] + 1 < until;
+    row++
+  )
+    earnedE2 += rowIncomeE2(series, row, earnedE2, afterSell);
+  return earnedE2;
 }

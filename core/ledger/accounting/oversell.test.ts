@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
-import { buy, sell } from '@/test/support/trades';
+import { buy, inputsOf, sell, sellAll } from '@/test/support/trades';
 import { kept, removed } from '../sync/merge';
-import { sellableE2At, sellBrokenBy } from './oversell';
+import { sellBrokenBy } from './oversell';
 
 const market = marketOf([
   ['2024-01-02', 1],
@@ -10,7 +10,7 @@ const market = marketOf([
 ]);
 const march = buy('2024-03-01', { units: 500, nav: 1 });
 const april = sell('2024-04-01', { units: 500, nav: 1 });
-const brokenBy = (trade, trades = [march, april]) => sellBrokenBy([kept(trade)], trades, market)?.trade.id;
+const brokenBy = (trade, trades = [march, april]) => sellBrokenBy([kept(trade)], inputsOf([market], trades))?.trade.id;
 
 test('a sell of all 500 may become 400', () => {
   expect(brokenBy({ ...april, units: 40_000 })).toBeUndefined();
@@ -23,7 +23,7 @@ test('moving the sell before the buy is refused, naming the sell', () => {
 test('cutting the buy, moving it to another fund or deleting it is refused, naming the sell', () => {
   expect(brokenBy({ ...march, units: 30_000 })).toBe(april.id);
   expect(brokenBy({ ...march, fundCode: '000002' })).toBe(april.id);
-  expect(sellBrokenBy([removed(march)], [march, april], market)).toMatchObject({
+  expect(sellBrokenBy([removed(march)], inputsOf([market], [march, april]))).toMatchObject({
     trade: april,
     sellableE2: 0,
   });
@@ -48,7 +48,18 @@ test('a sell that a merge left oversold blocks no other change, but cannot be sa
   expect(brokenBy(merged, trades)).toBe(merged.id);
 });
 
-test('"Sell all" sells what was held on its date, apart from the sell being edited', () => {
-  expect(sellableE2At(april, [march, april], market)).toBe(50_000);
-  expect(sellableE2At({ ...april, id: 'new', date: '2024-05-06' }, [march, april], market)).toBe(0);
+test('"Sell all" lets its buy be cut, but not deleted', () => {
+  const trades = [march, sellAll('2024-04-01')];
+  expect(brokenBy({ ...march, units: 30_000 }, trades)).toBeUndefined();
+  expect(sellBrokenBy([removed(march)], inputsOf([market], trades)).trade).toBe(trades[1]);
+});
+
+test('a smaller discount that leaves a sell short of units is refused', () => {
+  const charging = marketOf([['2024-01-02', 1]], { buyFeePct: 1.5 });
+  const inputs = inputsOf(
+    [charging],
+    [buy('2024-01-02', { amount: 1000, fee: null }), sell('2024-01-02', { units: 998 })],
+  );
+  const brokenAt = (buyFeeShareBp) => sellBrokenBy([], inputs, [{ id: 'default', buyFeeShareBp }])?.trade;
+  expect([brokenAt(0), brokenAt(10_000)]).toEqual([undefined, inputs.trades[1]]);
 });

@@ -1,22 +1,35 @@
-import type { EpochDay } from '../../common/dates';
+import { epochDay, type EpochDay } from '../../common/dates';
 import type { Fen, UnitsE2 } from '../../common/money';
 import type { FundMarket } from '../../market/dealing';
+import type { DividendChoice, LedgerTrade } from '../model/trade';
+import { addLot, addToNewestLot, LONG_HELD, scaledLots, takeOldestUnits, type Lot } from './lots';
 import { incomeChangesOn, type UnitsInTransit } from './moneyFund';
 import { isDividend, type Payout, type Posting } from './posting';
 
-/** One fund in one account: its postings, and what they add up to. */
-export interface Position {
+/** One fund's trades in one account. */
+export interface PositionTrades {
   market: FundMarket;
   accountId: string;
-  /** Oldest first. */
+  trades: readonly LedgerTrade[];
+  /** After the account's discount. */
+  buyRateE8: number;
+}
+
+/** Those trades' postings, and what they add up to. */
+export interface Position extends PositionTrades {
+  /** Both are oldest first. */
   postings: Posting[];
+  lots: Lot[];
   payouts: Payout[];
+  dividendChoice: DividendChoice;
+  counts: Record<Posting['state'], number>;
   unitsE2: UnitsE2;
   /** The average cost of the units held, fees included. */
   costFen: Fen;
   /** Cash received less cash paid. */
   cashFen: Fen;
   cashDividendsFen: Fen;
+  feesFen: Fen;
   /** Units that pending sells will take. */
   reservedE2: UnitsE2;
   /** All that a money fund has paid as units, and the part of it that no recorded dividend has replaced. */
@@ -25,16 +38,22 @@ export interface Position {
   inTransit: UnitsInTransit[];
 }
 
-export function emptyPosition(market: FundMarket, accountId: string, payouts: Payout[]): Position {
+export function emptyPosition({ market, accountId, trades, buyRateE8 }: PositionTrades, payouts: Payout[]): Position {
   return {
     market,
     accountId,
+    trades,
+    buyRateE8,
     postings: [],
+    lots: [],
     payouts,
+    dividendChoice: 'cash',
+    counts: { settled: 0, pending: 0, oversold: 0 },
     unitsE2: 0,
     costFen: 0,
     cashFen: 0,
     cashDividendsFen: 0,
+    feesFen: 0,
     reservedE2: 0,
     incomeE2: 0,
     unrecordedIncomeE2: 0,
@@ -47,14 +66,31 @@ function addToMoneyFund(position: Position, posting: Posting): void {
   if (kind === 'income') {
     position.incomeE2 += unitsE2;
     position.unrecordedIncomeE2 += unitsE2;
-  } else if (kind !== 'opening' && kind !== 'split') {
+  } else if (posting.trade?.isSellAll) {
+    position.inTransit = [];
+    position.unrecordedIncomeE2 = 0;
+  } else if (kind !== 'opening' && kind !== 'split' && kind !== 'adjustment') {
     position.inTransit.push({ unitsE2, until: incomeChangesOn(position.market.calendar, day) });
     if (figures && isDividend(posting)) position.unrecordedIncomeE2 -= figures.unitsE2 - unitsE2;
   }
 }
 
+function addToLots(position: Position, posting: Posting): void {
+  const { kind, day, unitsE2, trade } = posting;
+  const { lots } = position;
+  if (kind === 'split') position.lots = scaledLots(lots, position.unitsE2, position.unitsE2 + unitsE2);
+  else if (unitsE2 < 0) posting.takenLots = takeOldestUnits(lots, -unitsE2);
+  else if (kind === 'income' || kind === 'adjustment') addToNewestLot(lots, unitsE2);
+  else if (kind === 'opening') addLot(lots, { day: trade?.boughtOn ? epochDay(trade.boughtOn) : LONG_HELD, unitsE2 });
+  else addLot(lots, { day, unitsE2 });
+}
+
 export function addPosting(position: Position, posting: Posting): void {
   position.postings.push(posting);
+  position.counts[posting.state] += 1;
+  if (posting.state !== 'settled') return;
+  if (posting.unitsE2 !== 0) addToLots(position, posting);
+  if (posting.figures) position.feesFen += posting.figures.feeFen;
   position.unitsE2 += posting.unitsE2;
   position.costFen += posting.costFen;
   position.cashFen += posting.cashFen;

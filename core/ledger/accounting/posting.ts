@@ -1,6 +1,7 @@
 import type { EpochDay } from '../../common/dates';
 import type { Fen, NavE4, UnitsE2 } from '../../common/money';
 import type { LedgerTrade, TradeFigures, TradeKind } from '../model/trade';
+import type { Lot } from './lots';
 
 /** A dividend in the feed, as it concerns one account. */
 export interface Payout {
@@ -33,6 +34,8 @@ export interface Posting {
   sellableE2: UnitsE2;
   /** For a dividend, the one in the feed that it stands for. */
   payout: Payout | null;
+  /** The parts of lots that it took, if it took units. */
+  takenLots: Lot[] | null;
 }
 
 export type TradePosting = Posting & { trade: LedgerTrade };

@@ -1,10 +1,11 @@
 import type { EpochDay } from '../../common/dates';
-import { E8, E9, mulDiv, type Fen, type UnitsE2 } from '../../common/money';
-import { figuresAt, type LedgerTrade, type TradeFigures } from '../model/trade';
+import { E8, E9, mulDiv, unitsE2For, type Fen, type UnitsE2 } from '../../common/money';
+import { figuresAt, type LedgerTrade, type TradeTerms } from '../model/trade';
 import type { LedgerEvent, TradeEvent } from './events';
-import { rowIncomeE2 } from './moneyFund';
-import type { Position } from './position';
-import type { Posting } from './posting';
+import { lastIncomeE2, rowIncomeE2 } from './moneyFund';
+import { addPosting, type Position } from './position';
+import type { Payout, Posting } from './posting';
+import { buyFigures, sellFigures } from './pricing';
 
 function pendingPosting(position: Position, kind: Posting['kind'], day: EpochDay, trade: LedgerTrade | null): Posting {
   return {
@@ -19,10 +20,11 @@ function pendingPosting(position: Position, kind: Posting['kind'], day: EpochDay
     figures: null,
     sellableE2: position.unitsE2 - position.reservedE2,
     payout: null,
+    takenLots: null,
   };
 }
 
-function settled(posting: Posting, unitsE2: UnitsE2, costFen: Fen, cashFen: Fen): Posting {
+function settle(posting: Posting, unitsE2: UnitsE2, costFen: Fen, cashFen: Fen): Posting {
   posting.state = 'settled';
   posting.unitsE2 = unitsE2;
   posting.costFen = costFen;
@@ -30,72 +32,111 @@ function settled(posting: Posting, unitsE2: UnitsE2, costFen: Fen, cashFen: Fen)
   return posting;
 }
 
-function tradePosting(position: Position, { kind, day, trade }: TradeEvent, figures: TradeFigures | null): Posting {
-  const posting = pendingPosting(position, kind, day, trade);
-  posting.figures = figures;
-  return posting;
-}
-
-function statedFigures({ trade, publishedE4 }: TradeEvent): TradeFigures | null {
-  return figuresAt(trade, trade.nav) ?? figuresAt(trade, publishedE4);
-}
-
 function unitsPosting(position: Position, kind: 'split' | 'income', day: EpochDay, unitsE2: UnitsE2): Posting | null {
-  return unitsE2 === 0 ? null : settled(pendingPosting(position, kind, day, null), unitsE2, 0, 0);
+  return unitsE2 === 0 ? null : settle(pendingPosting(position, kind, day, null), unitsE2, 0, 0);
 }
 
-function buyPosting(position: Position, event: TradeEvent): Posting {
-  const figures = statedFigures(event);
-  const posting = tradePosting(position, event, figures);
-  return figures ? settled(posting, figures.unitsE2, figures.amountFen, -figures.amountFen) : posting;
+function buyPosting(position: Position, { kind, day, trade, navE4 }: TradeEvent, terms: TradeTerms = trade): Posting {
+  const posting = pendingPosting(position, kind, day, trade);
+  const figures = (posting.figures = buyFigures(position, terms, navE4));
+  return figures ? settle(posting, figures.unitsE2, figures.amountFen, -figures.amountFen) : posting;
 }
 
-function sellPosting(position: Position, event: TradeEvent): Posting {
-  const figures = statedFigures(event);
-  const posting = tradePosting(position, event, figures);
-  // A pending sell by amount is only weighed at the latest NAV, never priced at it.
-  const soldE2 = (figures ?? figuresAt(event.trade, position.market.fund.series.navE4.at(-1) ?? null))?.unitsE2 ?? 0;
+/** "Sell all" pays out the income that a money fund earns up to the next trading day, so that nothing is left. */
+function addLastIncome(position: Position, day: EpochDay): void {
+  const { market, unitsE2, inTransit } = position;
+  const income = unitsPosting(position, 'income', day, lastIncomeE2(market, day, unitsE2, inTransit));
+  if (income) addPosting(position, income);
+}
+
+function sellPosting(position: Position, { kind, day, trade, navE4 }: TradeEvent): Posting {
+  const { fund } = position.market;
+  if (trade.isSellAll && fund.type === 'money' && navE4 !== null && position.unitsE2 > 0) addLastIncome(position, day);
+  const posting = pendingPosting(position, kind, day, trade);
+  const terms = trade.isSellAll ? { ...trade, units: trade.units ?? posting.sellableE2 } : trade;
+  const figures = (posting.figures = sellFigures(position, terms, navE4, day));
+  // A pending sell by amount reserves the units that it would take at the latest NAV.
+  const orderedE2 = (figures ?? figuresAt(terms, fund.series.navE4.at(-1) ?? null))?.unitsE2 ?? 0;
+  const soldE2 = trade.isSellAll ? posting.sellableE2 : orderedE2;
   if (soldE2 > posting.sellableE2 || posting.sellableE2 === 0) posting.state = 'oversold';
-  else if (figures) settled(posting, -soldE2, -mulDiv(position.costFen, soldE2, position.unitsE2), figures.amountFen);
+  else if (figures) settle(posting, -soldE2, -mulDiv(position.costFen, soldE2, position.unitsE2), figures.amountFen);
   else position.reservedE2 += soldE2;
   return posting;
 }
 
-/** A money fund's dividend replaces income that the feed has added as units, so only what exceeds that income is new. */
-function recordedDividendPosting(position: Position, event: TradeEvent): Posting {
-  const figures = statedFigures(event);
-  const posting = tradePosting(position, event, figures);
-  posting.payout = position.payouts.find(({ record }) => record === event.trade) ?? null;
-  if (!figures) return posting;
-  const cashFen = event.kind === 'cashDividend' ? figures.amountFen : 0;
-  const paidE2 = figures.unitsE2 || Math.min(cashFen, posting.sellableE2);
-  const unitsE2 = figures.unitsE2 - Math.max(0, Math.min(paidE2, position.unrecordedIncomeE2));
-  return settled(posting, unitsE2, position.unitsE2 + unitsE2 === 0 ? -position.costFen : 0, cashFen);
+/** Cost stays as it is, unless no unit is left to carry it. */
+function settleUnitsOnly(position: Position, posting: Posting, unitsE2: UnitsE2, cashFen: Fen): Posting {
+  return settle(posting, unitsE2, position.unitsE2 + unitsE2 === 0 ? -position.costFen : 0, cashFen);
 }
 
-/** The one place that says what each kind of event does to a position. Null when it does nothing. */
-export function postingOf(position: Position, event: LedgerEvent): Posting | null {
-  const { unitsE2, market } = position;
+function adjustmentPosting(position: Position, { kind, day, trade }: TradeEvent): Posting {
+  const posting = pendingPosting(position, kind, day, trade);
+  const unitsE2 = (trade.type === 'sell' ? -1 : 1) * (trade.units ?? 0);
+  if (posting.sellableE2 + unitsE2 >= 0) return settleUnitsOnly(position, posting, unitsE2, 0);
+  posting.state = 'oversold';
+  return posting;
+}
+
+/** A money fund's dividend replaces income that the feed has added as units, so only what exceeds that income is new. */
+function recordedDividendPosting(position: Position, { kind, day, trade, navE4 }: TradeEvent): Posting {
+  const posting = pendingPosting(position, kind, day, trade);
+  const figures = (posting.figures = figuresAt(trade, navE4));
+  posting.payout = position.payouts.find(({ record }) => record === trade) ?? null;
+  if (trade.amount !== 0) position.dividendChoice = kind === 'cashDividend' ? 'cash' : 'reinvest';
+  if (!figures) return posting;
+  const cashFen = kind === 'cashDividend' ? figures.amountFen : 0;
+  const paidE2 = figures.unitsE2 || Math.min(cashFen, posting.sellableE2);
+  const replacedE2 = Math.max(0, Math.min(paidE2, position.unrecordedIncomeE2));
+  return settleUnitsOnly(position, posting, figures.unitsE2 - replacedE2, cashFen);
+}
+
+function calculatedDividendPosting(position: Position, payout: Payout): Posting | null {
+  const amountFen = (payout.earnedFen = mulDiv(position.unitsE2, payout.dividendE8, E8));
+  if (amountFen === 0 || payout.record) return null;
+  const isCash = position.dividendChoice === 'cash';
+  const unitsE2 = isCash ? 0 : unitsE2For(amountFen, payout.navE4);
+  const posting = pendingPosting(position, isCash ? 'cashDividend' : 'reinvestedDividend', payout.exDay, null);
+  posting.payout = payout;
+  posting.figures = { amountFen, unitsE2, navE4: isCash ? null : payout.navE4, feeFen: 0 };
+  return settle(posting, unitsE2, 0, isCash ? amountFen : 0);
+}
+
+/**
+ * The one place that says what each kind of event does to a position. Null when it does nothing.
+ * `switchCashFen` has the cash of each switch's sell so far, by switch id.
+ */
+export function postingOf(
+  position: Position,
+  event: LedgerEvent,
+  switchCashFen: ReadonlyMap<string, Fen>,
+): Posting | null {
+  const { unitsE2 } = position;
   switch (event.kind) {
     case 'buy':
     case 'opening':
       return buyPosting(position, event);
+    case 'switchIn': {
+      const { amount, switchId = '' } = event.trade;
+      return buyPosting(position, event, { ...event.trade, amount: amount ?? switchCashFen.get(switchId) ?? null });
+    }
     case 'sell':
+    case 'switchOut':
       return sellPosting(position, event);
+    case 'adjustment':
+      return adjustmentPosting(position, event);
     case 'cashDividend':
     case 'reinvestedDividend':
       return recordedDividendPosting(position, event);
-    case 'income':
-      return unitsPosting(
-        position,
-        'income',
-        event.day,
-        rowIncomeE2(market.fund.series, event.row, unitsE2, position.inTransit),
-      );
+    case 'dividendChoice':
+      position.dividendChoice = event.trade.dividendChoice ?? position.dividendChoice;
+      return settle(pendingPosting(position, event.kind, event.day, event.trade), 0, 0, 0);
+    case 'payout':
+      return calculatedDividendPosting(position, event.payout);
     case 'split':
       return unitsPosting(position, 'split', event.day, mulDiv(unitsE2, event.splitE9, E9) - unitsE2);
-    case 'payout':
-      event.payout.earnedFen = mulDiv(unitsE2, event.payout.dividendE8, E8);
-      return null;
+    case 'income': {
+      const earnedE2 = rowIncomeE2(position.market.fund.series, event.row, unitsE2, position.inTransit);
+      return unitsPosting(position, 'income', event.day, earnedE2);
+    }
   }
 }

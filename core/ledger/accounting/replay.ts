@@ -1,22 +1,85 @@
 import { groupBy } from '../../common/collections/groupBy';
+import { discountedRateE8 } from '../../funds/fees';
 import type { FundMarket } from '../../market/dealing';
-import type { LedgerTrade } from '../model/trade';
-import { matchByDate } from './dividends';
-import { eventsOf, payoutsOf } from './events';
-import { addPosting, emptyPosition, type Position } from './position';
-import { postingOf } from './postingRules';
+import type { LedgerAccount } from '../model/account';
+import { fundCodesOf, switchLegs, type LedgerTrade } from '../model/trade';
+import { foldPositions } from './fold';
+import type { Position, PositionTrades } from './position';
+import { upgraded } from './upgrade';
 
-export function replay(trades: readonly LedgerTrade[], market: FundMarket): Position {
-  const position = emptyPosition(market, trades[0].accountId, payoutsOf(market));
-  matchByDate(position.payouts, trades);
-  for (const event of eventsOf(trades, market, position.payouts)) {
-    const posting = postingOf(position, event);
-    if (posting) addPosting(position, posting);
-  }
-  return position;
+/** All that a ledger's figures follow from. Trades in a fund that has no market here are left out. */
+export interface ReplayInputs<Market = FundMarket> {
+  trades: readonly LedgerTrade[];
+  accounts: readonly LedgerAccount[];
+  markets: ReadonlyMap<string, Market>;
 }
 
-/** Each account has its own units and its own average cost, as each platform does. */
-export function replayAccounts(fundTrades: readonly LedgerTrade[], market: FundMarket): Position[] {
-  return [...groupBy(fundTrades, (trade) => trade.accountId).values()].map((trades) => replay(trades, market));
+/** The last replay of each group of positions, by its first trade. */
+export type ReplayCache = WeakMap<LedgerTrade, { group: PositionTrades[]; positions: Position[] }>;
+
+/** These funds, and all that switches link them to. A fund's figures can depend on the cash switched into it. */
+export function linkedFundCodes(trades: readonly LedgerTrade[], codes: readonly string[]): string[] {
+  const linked = new Set(codes);
+  const switches = switchLegs(trades).map(fundCodesOf);
+  // A set's iterator also visits what is added on the way.
+  for (const code of linked)
+    for (const pair of switches) if (pair.includes(code)) pair.forEach((each) => linked.add(each));
+  return [...linked].sort();
+}
+
+function positionTradesOf({ trades, accounts, markets }: ReplayInputs): PositionTrades[] {
+  return [...groupBy(trades, (trade) => trade.fundCode)].flatMap(([code, fundTrades]) => {
+    const market = markets.get(code);
+    if (!market) return [];
+    return [...groupBy(fundTrades, (trade) => trade.accountId)].map(([accountId, own]) => {
+      const shareBp = accounts.find(({ id }) => id === accountId)?.buyFeeShareBp;
+      return { market, accountId, trades: own, buyRateE8: discountedRateE8(market.fund.terms.buyRateE8 ?? 0, shareBp) };
+    });
+  });
+}
+
+/** Positions that switches link are replayed together. Most are alone. */
+function linkedGroups(all: readonly PositionTrades[]): PositionTrades[][] {
+  const groups = new Map(all.map((own) => [own, [own]]));
+  const firstWithSwitch = new Map<string, PositionTrades>();
+  for (const own of all) {
+    for (const { switchId } of own.trades) {
+      if (switchId === undefined) continue;
+      const other = firstWithSwitch.get(switchId) ?? own;
+      firstWithSwitch.set(switchId, other);
+      if (groups.get(other) === groups.get(own)) continue;
+      const joined = [other, own].flatMap((each) => groups.get(each) ?? []);
+      for (const member of joined) groups.set(member, joined);
+    }
+  }
+  return [...new Set(groups.values())];
+}
+
+function isSame(a: PositionTrades, b: PositionTrades): boolean {
+  return (
+    a.market.fund === b.market.fund &&
+    a.market.calendar === b.market.calendar &&
+    a.buyRateE8 === b.buyRateE8 &&
+    a.trades.length === b.trades.length &&
+    a.trades.every((trade, place) => trade === b.trades[place])
+  );
+}
+
+/** One position for each fund in each account, as each platform keeps its own. With a cache, only what changed is redone. */
+export function replay(inputs: ReplayInputs, cache?: ReplayCache): Position[] {
+  return linkedGroups(positionTradesOf(inputs)).flatMap((group) => {
+    const [key] = group[0].trades;
+    const last = cache?.get(key);
+    if (last?.group.length === group.length && group.every((own, place) => isSame(own, last.group[place])))
+      return last.positions;
+    const positions = foldPositions(upgraded(group));
+    cache?.set(key, { group, positions });
+    return positions;
+  });
+}
+
+/** The stored trades as the replay reads them, which differs only for some that 0.2.1 stored. */
+export function upgradedTrades(trades: readonly LedgerTrade[], positions: readonly Position[]): LedgerTrade[] {
+  const byId = new Map(positions.flatMap((position) => position.trades.map((trade) => [trade.id, trade] as const)));
+  return trades.map((trade) => byId.get(trade.id) ?? trade);
 }

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
-import { buy, holdingIn, opening, sell } from '@/test/support/trades';
-import { shownAccounts } from './account';
-import { dividendTrade } from '../accounting/dividends';
+import { buy, choice, holdingIn, inputsOf, opening, sell } from '@/test/support/trades';
+import { createTranslator } from '@/locales/translator';
+import { isReservedName, shownAccounts } from './account';
 import { kept, removed } from '../sync/merge';
-import { sellableE2At, sellBrokenBy } from '../accounting/oversell';
+import { sellBrokenBy } from '../accounting/oversell';
 import { entryOf, readEntry } from './tradeEntry';
 
 const market = marketOf([
@@ -23,19 +23,23 @@ test("a sell takes its own account's cost and units", () => {
     realisedFen: 5000,
     move: { changeFen: 3500 },
   });
-  expect(sellableE2At(sold, [cheap, dear], market)).toBe(10_000);
-  expect(sellBrokenBy([kept({ ...cheap, accountId: 'bank' })], [cheap, dear, sold], market).trade).toBe(sold);
+  expect(sellBrokenBy([kept({ ...cheap, accountId: 'bank' })], inputsOf([market], [cheap, dear, sold])).trade).toBe(
+    sold,
+  );
 });
 
-test('each account is owed its own dividend, and records it by itself', () => {
-  const owed = holdingIn(market, [cheap, dear]).unrecordedDividends;
-  expect(owed).toMatchObject([
-    { accountId: 'default', amountFen: 1000 },
-    { accountId: 'bank', amountFen: 3000 },
+test('each account earns its own dividend, and takes it its own way', () => {
+  const { positions } = holdingIn(market, [cheap, dear, choice('2024-03-01', 'reinvest', { accountId: 'bank' })]);
+  expect(positions).toMatchObject([
+    { accountId: 'default', cashDividendsFen: 1000, unitsE2: 10_000 },
+    { accountId: 'bank', cashDividendsFen: 0, unitsE2: 31_500 },
   ]);
-  const [first, second] = owed.map((each) => dividendTrade('000001', each, false, []));
-  expect(first.id).not.toBe(second.id);
-  expect(holdingIn(market, [cheap, dear, second]).unrecordedDividends).toEqual([owed[0]]);
+});
+
+test.each(['en', 'zh'])("no account takes the screens' own names in %s", (language) => {
+  const { t } = createTranslator(language);
+  const names = [t('accounts.default'), t('accounts.all').toUpperCase(), 'Default bank'];
+  expect(names.map(isReservedName)).toEqual([true, true, false]);
 });
 
 test('an account that one device removed while another traded in it stays', () => {

@@ -11,7 +11,13 @@ export const ACCOUNT_NAME_MAX_LENGTH = 30;
 export interface LedgerAccount extends SyncedItem {
   /** Empty for the default account until the user names it. */
   name: string;
+  /** The share of a fund's list buying rate that the platform charges. A tenth if absent. */
+  buyFeeShareBp?: number;
 }
+
+/** What the screens call the unnamed default account and the combined view, in each language. */
+const DEFAULT_NAME_KEYS = ['default', '默认账户'];
+const COMBINED_NAME_KEYS = ['allaccounts', '全部账户'];
 
 /** A trade is in the default account when nobody named its platform, so it may be any account's. */
 export function mayShareAccount(
@@ -34,7 +40,14 @@ function nameKey(name: string): string {
 }
 
 export function accountNamed(accounts: readonly LedgerAccount[], name: string): LedgerAccount | undefined {
-  return accounts.find((account) => nameKey(account.name) === nameKey(name));
+  const key = nameKey(name);
+  const isDefault = ({ id }: LedgerAccount): boolean => id === DEFAULT_ACCOUNT_ID && isReservedName(name);
+  return accounts.find((account) => nameKey(account.name) === key) ?? accounts.find(isDefault);
+}
+
+/** An account of such a name would pass for the default account, or for the total. */
+export function isReservedName(name: string): boolean {
+  return [...DEFAULT_NAME_KEYS, ...COMBINED_NAME_KEYS].includes(nameKey(name));
 }
 
 /** The account that was made under this name, whatever it is called now. */

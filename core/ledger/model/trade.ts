@@ -1,6 +1,7 @@
 import { epochDay, type EpochDay, type IsoDate } from '../../common/dates';
 import type { Calendar } from '../../market/calendar';
 import { unitsE2For, worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
+import { groupBy } from '../../common/collections/groupBy';
 import { indexAtOrAfter } from '../../common/collections/sorted';
 
 export const TRADE_TYPES = ['buy', 'sell', 'dividend'] as const;
@@ -16,9 +17,16 @@ export const EARLIEST_TRADE_DATE = '1990-01-01';
 /** A platform confirms a trade up to this many trading days after it. */
 export const CONFIRMED_WITHIN_DAYS = 2;
 
+/** The buy of a switch is ordered at most this many days after its sell. */
+export const MAX_SWITCH_DAYS = 10;
+
+export const DIVIDEND_CHOICES = ['cash', 'reinvest'] as const;
+
+export type DividendChoice = (typeof DIVIDEND_CHOICES)[number];
+
 /**
- * What a user says of a trade. While its NAV is not out, `nav` and one of `amount` and `units` are null, and
- * replay derives them. A cash dividend has 0 units and no NAV.
+ * What a user or a file states of a trade. A figure that is null is derived at each replay, so it follows a NAV that
+ * arrives or is corrected later. A cash dividend has 0 units.
  */
 export interface TradeTerms {
   fundCode: string;
@@ -30,10 +38,22 @@ export interface TradeTerms {
   amount: Fen | null;
   units: UnitsE2 | null;
   nav: NavE4 | null;
-  fee: Fen;
+  fee: Fen | null;
   /** A buy that stands for all that came before: the units held at the date's close, and their total cost. */
   isOpening?: true;
+  /** When an opening balance's units were bought. Without it, they count as long held. */
+  boughtOn?: IsoDate;
+  /** A sell of whatever is held at that point. */
+  isSellAll?: true;
+  /** Units added (a buy) or taken away (a sell), with no cash and no change of cost. */
+  isAdjustment?: true;
+  /** A dividend with no payout of its own, which says how dividends are taken from its date on. */
+  dividendChoice?: DividendChoice;
+  /** Shared by a sell and the buy that its cash pays for. */
+  switchId?: string;
 }
+
+export const TRADE_SCHEMA = 2;
 
 export interface LedgerTrade extends TradeTerms {
   id: string;
@@ -42,20 +62,75 @@ export interface LedgerTrade extends TradeTerms {
   accountId: string;
   /** When the import that brought it ran, in milliseconds. It is how that import is known, and undone. */
   importedAt?: number;
+  /** Absent from a trade that 0.2.1 stored, which the replay upgrades. */
+  schema?: typeof TRADE_SCHEMA;
 }
 
 export interface TradeFigures {
   amountFen: Fen;
   unitsE2: UnitsE2;
   navE4: NavE4 | null;
+  feeFen: Fen;
 }
 
-export type TradeKind = 'buy' | 'sell' | 'cashDividend' | 'reinvestedDividend' | 'opening';
+/** What a trade means: its stored type, told apart by the added fields. */
+export type TradeKind =
+  | 'buy'
+  | 'sell'
+  | 'switchOut'
+  | 'switchIn'
+  | 'cashDividend'
+  | 'reinvestedDividend'
+  | 'dividendChoice'
+  | 'opening'
+  | 'adjustment';
 
-export function tradeKind({ type, units, isOpening }: TradeTerms): TradeKind {
-  if (isOpening) return 'opening';
-  if (type !== 'dividend') return type;
-  return units === 0 ? 'cashDividend' : 'reinvestedDividend';
+export function tradeKind(terms: TradeTerms): TradeKind {
+  if (terms.isOpening) return 'opening';
+  if (terms.isAdjustment) return 'adjustment';
+  if (terms.switchId !== undefined) return terms.type === 'sell' ? 'switchOut' : 'switchIn';
+  if (terms.type !== 'dividend') return terms.type;
+  if (terms.dividendChoice) return 'dividendChoice';
+  return terms.units === 0 ? 'cashDividend' : 'reinvestedDividend';
+}
+
+export const TYPE_OF_KIND: Record<TradeKind, TradeType> = {
+  buy: 'buy',
+  switchIn: 'buy',
+  opening: 'buy',
+  adjustment: 'buy',
+  sell: 'sell',
+  switchOut: 'sell',
+  cashDividend: 'dividend',
+  reinvestedDividend: 'dividend',
+  dividendChoice: 'dividend',
+};
+
+/** An order placed with a platform, which has a cut-off time and a fee. */
+export function isOrder(kind: TradeKind): boolean {
+  return kind === 'buy' || kind === 'sell' || kind === 'switchIn' || kind === 'switchOut';
+}
+
+/** With both figures stated, nothing is left to derive. */
+export function isFullyStated({ amount, units }: Pick<TradeTerms, 'amount' | 'units'>): boolean {
+  return amount !== null && units !== null;
+}
+
+export function holdingKey({ accountId, fundCode }: Pick<LedgerTrade, 'accountId' | 'fundCode'>): string {
+  return `${fundCode} ${accountId}`;
+}
+
+/** The trades of each switch. */
+export function switchLegs(trades: readonly LedgerTrade[]): LedgerTrade[][] {
+  const legs = trades.filter((trade) => trade.switchId !== undefined);
+  return [...groupBy(legs, (leg) => leg.switchId).values()];
+}
+
+/** Both legs of a trade's switch, the sell first, or else the trade alone. */
+export function legsOf(trade: LedgerTrade, trades: readonly LedgerTrade[]): LedgerTrade[] {
+  const other = trade.switchId && trades.find(({ id, switchId }) => switchId === trade.switchId && id !== trade.id);
+  if (!other) return [trade];
+  return trade.type === 'sell' ? [trade, other] : [other, trade];
 }
 
 export function orderDay({ date, afterCutoff }: Pick<TradeTerms, 'date' | 'afterCutoff'>): EpochDay {
@@ -70,7 +145,8 @@ export function dealingPlace(order: TradeTerms, calendar: Calendar): number {
 
 /** Whether the first is an opening balance that counts the second. Two balances of one day are two lots. */
 export function standsFor(opening: TradeTerms, trade: TradeTerms): boolean {
-  return !!opening.isOpening && orderDay(trade) + (trade.isOpening ? 1 : 0) <= orderDay(opening);
+  if (!opening.isOpening || trade.dividendChoice) return false;
+  return orderDay(trade) + (trade.isOpening || trade.isAdjustment ? 1 : 0) <= orderDay(opening);
 }
 
 /** The opening balance that already counts a trade, or a trade that an opening balance would count again. */
@@ -84,19 +160,44 @@ export function overlapOf(trade: LedgerTrade, ledger: readonly LedgerTrade[]): L
   );
 }
 
-/** Derives whichever of amount and units is missing. Null when that takes a NAV and there is none. */
-export function figuresAt({ type, amount, units, fee }: TradeTerms, navE4: NavE4 | null): TradeFigures | null {
-  if (amount !== null && units !== null) return { amountFen: amount, unitsE2: units, navE4 };
-  if (navE4 === null) return null;
-  const feeOnTopFen = type === 'sell' ? -fee : fee;
-  if (amount !== null) return { amountFen: amount, unitsE2: unitsE2For(amount - feeOnTopFen, navE4), navE4 };
-  return units === null ? null : { amountFen: worthFen(units, navE4) + feeOnTopFen, unitsE2: units, navE4 };
+/** A fee adds to the cash paid for a buy, and comes out of the cash received for a sell. */
+export function feeSign(type: TradeType): 1 | -1 {
+  return type === 'sell' ? -1 : 1;
 }
 
-/** Fixes the derived figure in the trade, so that it is rounded once and no later NAV correction moves it. */
-export function pricedAt<Terms extends TradeTerms>(terms: Terms, navE4: NavE4 | null): Terms {
-  const figures = figuresAt(terms, navE4);
-  return figures ? { ...terms, amount: figures.amountFen, units: figures.unitsE2, nav: navE4 } : terms;
+/** Derives whichever of amount and units is missing. Null when that takes a NAV and there is none. */
+export function figuresAt(terms: TradeTerms, navE4: NavE4 | null, feeFen = terms.fee ?? 0): TradeFigures | null {
+  const { amount, units } = terms;
+  if (amount !== null && units !== null) return { amountFen: amount, unitsE2: units, navE4: terms.nav, feeFen };
+  if (navE4 === null) return null;
+  const signedFeeFen = feeSign(terms.type) * feeFen;
+  if (amount !== null) return { amountFen: amount, unitsE2: unitsE2For(amount - signedFeeFen, navE4), navE4, feeFen };
+  return units === null ? null : { amountFen: worthFen(units, navE4) + signedFeeFen, unitsE2: units, navE4, feeFen };
+}
+
+export type FiguresError = 'feeTakesAll' | 'tooSmall' | 'overTradeLimit';
+
+/** What is wrong with a trade's figures together, derived ones included. */
+export function figuresError(terms: TradeTerms, navE4: NavE4 | null): FiguresError | null {
+  const { amountFen = terms.amount, unitsE2 = terms.units } = figuresAt(terms, navE4) ?? {};
+  if (amountFen !== null && terms.fee && amountFen <= (terms.type === 'buy' ? terms.fee : 0)) return 'feeTakesAll';
+  if ((amountFen === 0 || unitsE2 === 0) && tradeKind(terms) !== 'cashDividend') return 'tooSmall';
+  return (amountFen ?? 0) > MAX_TRADE_FEN || (unitsE2 ?? 0) > MAX_TRADE_UNITS_E2 ? 'overTradeLimit' : null;
+}
+
+/** A forgotten fee explains a few percent between confirmed and derived units. More looks like a typing error. */
+const MAX_UNITS_GAP_SHARE = 0.05;
+
+/** The units that the amount would give, when the confirmed ones are far from them. */
+export function expectedUnitsE2(terms: TradeTerms): UnitsE2 | null {
+  const derivedE2 = isFullyStated(terms) && figuresAt({ ...terms, units: null }, terms.nav)?.unitsE2;
+  if (!derivedE2 || Math.abs((terms.units ?? 0) - derivedE2) <= MAX_UNITS_GAP_SHARE * derivedE2) return null;
+  return isAmountDerivable(terms) ? null : derivedE2;
+}
+
+/** Whether the stated amount is just what the units, the NAV and the fee give. */
+export function isAmountDerivable(terms: TradeTerms): boolean {
+  return figuresAt({ ...terms, amount: null }, terms.nav)?.amountFen === terms.amount;
 }
 
 export function fundCodesOf(trades: readonly { fundCode: string }[]): string[] {

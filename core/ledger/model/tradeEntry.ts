@@ -1,46 +1,60 @@
 import { isIsoDate, type IsoDate } from '../../common/dates';
+import { decimalText } from '../../common/typedNumber';
 import { dealingFor, predatesHistory, type Dealing, type FundMarket } from '../../market/dealing';
-import { decimalText, readTypedNumber, type NumberError } from '../../common/typedNumber';
 import { DEFAULT_ACCOUNT_ID } from './account';
+import { readNumber, type NumberField, type NumberFieldError } from './entryNumbers';
 import {
   EARLIEST_TRADE_DATE,
   figuresAt,
-  MAX_NAV_E4,
-  MAX_TRADE_FEN,
-  MAX_TRADE_UNITS_E2,
+  figuresError,
+  isAmountDerivable,
+  isFullyStated,
+  isOrder,
   orderDay,
-  pricedAt,
-  TRADE_TYPES,
+  tradeKind,
+  TYPE_OF_KIND,
+  type DividendChoice,
+  type FiguresError,
   type LedgerTrade,
+  type TradeKind,
   type TradeTerms,
 } from './trade';
 
-export const ENTRY_TYPES = [...TRADE_TYPES, 'opening'] as const;
-
-export type EntryType = (typeof ENTRY_TYPES)[number];
-
-/** The trade form, as typed. */
+/** One trade in the form, as typed. */
 export interface TradeEntry {
+  kind: TradeKind;
   fundCode: string;
   accountId: string;
-  type: EntryType;
-  reinvested: boolean;
   date: string;
   afterCutoff: boolean;
-  by: 'amount' | 'units';
+  by: 'amount' | 'units' | 'all';
   amount: string;
   units: string;
-  /** With an amount: the units on the platform's confirmation, if the user gives them. */
+  /** The platform's own figures, where the form would otherwise derive them. */
+  confirmedAmount: string;
   confirmedUnits: string;
-  /** Null until the user types over the published NAV. */
+  /** Null until the user types over the published NAV, or the estimated fee. */
   nav: string | null;
-  fee: string;
+  fee: string | null;
+  /** Null for an opening balance that counts as long held. */
+  boughtOn: string | null;
+  removesUnits: boolean;
+  dividendChoice: DividendChoice;
 }
 
-export type EntryField = 'fundCode' | 'date' | NumberField;
+export type EntryField = 'fundCode' | 'date' | 'boughtOn' | NumberField;
 
 export type EntryError =
-  NumberError | 'zero' | 'notADate' | 'inFuture' | 'beforeHistory' | 'feeTakesAll' | 'tooSmall' | 'overTradeLimit';
+  | NumberFieldError
+  | FiguresError
+  | 'noFund'
+  | 'notADate'
+  | 'inFuture'
+  | 'beforeHistory'
+  | 'afterOpening'
+  | 'sameFund'
+  | 'otherCurrency'
+  | 'outsideSwitch';
 
 export type EntryErrors = Partial<Record<EntryField, EntryError>>;
 
@@ -52,152 +66,174 @@ export interface ReadEntry {
   dealing: Dealing | null;
 }
 
-export const NUMBER_FIELDS = {
-  amount: { unit: 'yuan', decimals: 2, most: MAX_TRADE_FEN, optional: false },
-  units: { unit: 'units', decimals: 2, most: MAX_TRADE_UNITS_E2, optional: false },
-  confirmedUnits: { unit: 'units', decimals: 2, most: MAX_TRADE_UNITS_E2, optional: true },
-  nav: { unit: 'yuan', decimals: 4, most: MAX_NAV_E4, optional: true },
-  fee: { unit: 'yuan', decimals: 2, most: MAX_TRADE_FEN, optional: true },
-} as const;
+type TypedNumbers = Partial<Record<NumberField, number | null>>;
 
-export type NumberField = keyof typeof NUMBER_FIELDS;
-
-/** The number fields that this kind of trade has. What was typed in the others is kept, but does not count. */
-export function fieldsOf({ type, reinvested, by }: TradeEntry): NumberField[] {
-  if (type === 'opening') return ['units', 'amount'];
-  if (type === 'dividend') return reinvested ? ['amount', 'nav', 'confirmedUnits'] : ['amount'];
-  return by === 'amount' ? ['amount', 'nav', 'fee', 'confirmedUnits'] : ['units', 'nav', 'fee'];
+/** The ways to say how large an order is. People buy with a sum of money and sell units, so those come first. */
+export function basesOf(kind: TradeKind): TradeEntry['by'][] {
+  if (kind === 'buy') return ['amount', 'units'];
+  return TYPE_OF_KIND[kind] === 'sell' ? ['units', 'amount', 'all'] : ['amount'];
 }
 
-/** People buy with a sum of money and sell a number of units. */
-export function usualBasis(type: EntryType): TradeEntry['by'] {
-  return type === 'sell' ? 'units' : 'amount';
+/** The kinds that the form offers. A switch starts with its sell, and a dividend as cash. */
+export const FORM_KINDS = [
+  'buy',
+  'sell',
+  'switchOut',
+  'cashDividend',
+  'opening',
+  'adjustment',
+] as const satisfies TradeKind[];
+
+/** Changes an entry's kind. A size that was typed stays in view if the new kind can take it. */
+export function asKind({ by, ...typed }: TradeEntry, kind: TradeKind): Partial<TradeEntry> {
+  const keepsBasis = basesOf(kind).includes(by) && (by === 'all' || typed[by] !== '');
+  return { kind, by: keepsBasis ? by : basesOf(kind)[0] };
+}
+
+const FIELDS_BY_BASIS: Record<TradeEntry['by'], NumberField[]> = {
+  amount: ['amount', 'nav', 'fee', 'confirmedUnits'],
+  units: ['units', 'nav', 'fee'],
+  all: ['nav', 'fee', 'confirmedAmount'],
+};
+
+/** The number fields that this kind of trade has. What was typed in the others is kept, but does not count. */
+export function fieldsOf({ kind, by }: TradeEntry): NumberField[] {
+  switch (kind) {
+    case 'buy':
+    case 'sell':
+    case 'switchOut':
+      return FIELDS_BY_BASIS[by];
+    case 'switchIn':
+      return ['nav', 'fee', 'confirmedAmount', 'confirmedUnits'];
+    case 'cashDividend':
+      return ['amount'];
+    case 'reinvestedDividend':
+      return by === 'units' ? ['units', 'nav'] : ['amount', 'nav', 'confirmedUnits'];
+    case 'opening':
+      return ['units', 'amount'];
+    case 'adjustment':
+      return ['units'];
+    case 'dividendChoice':
+      return [];
+  }
 }
 
 export function blankEntry(
   fundCode: string,
-  type: EntryType,
-  today: IsoDate,
+  kind: TradeKind,
+  date: IsoDate,
   accountId = DEFAULT_ACCOUNT_ID,
 ): TradeEntry {
-  const untyped = {
-    reinvested: false,
+  return {
+    kind,
+    fundCode,
+    accountId,
+    date,
     afterCutoff: false,
+    by: basesOf(kind)[0],
     amount: '',
     units: '',
+    confirmedAmount: '',
     confirmedUnits: '',
     nav: null,
-    fee: '',
+    fee: null,
+    boughtOn: null,
+    removesUnits: false,
+    dividendChoice: 'cash',
   };
-  return { fundCode, accountId, type, date: today, by: usualBasis(type), ...untyped };
 }
 
-function dateError(date: string, today: IsoDate): EntryError | undefined {
+function dateError(date: string, latest: IsoDate, tooLate: EntryError): EntryError | undefined {
   if (!isIsoDate(date) || date < EARLIEST_TRADE_DATE) return 'notADate';
-  return date > today ? 'inFuture' : undefined;
+  return date > latest ? tooLate : undefined;
 }
 
-export function readNumber(field: NumberField, text: string): number | null | EntryError {
-  const { unit, decimals, most, optional } = NUMBER_FIELDS[field];
-  const { scaled, error } = readTypedNumber(text, decimals, unit);
-  if (error === 'required' && optional) return null;
-  if (error === 'tooLarge' || (scaled ?? 0) > most) return most === MAX_TRADE_FEN ? 'overTradeLimit' : 'tooLarge';
-  return error ?? (scaled === 0 && field !== 'fee' ? 'zero' : scaled);
+function termsOf(entry: TradeEntry, typed: TypedNumbers): TradeTerms {
+  const { kind, fundCode, date, boughtOn } = entry;
+  return {
+    fundCode,
+    type: TYPE_OF_KIND[kind],
+    date,
+    afterCutoff: entry.afterCutoff && isOrder(kind),
+    amount: typed.amount ?? typed.confirmedAmount ?? null,
+    units: kind === 'cashDividend' || typed.amount === 0 ? 0 : (typed.units ?? typed.confirmedUnits ?? null),
+    nav: typed.nav ?? null,
+    fee: isOrder(kind) ? (typed.fee ?? null) : 0,
+    ...(kind === 'opening' && { isOpening: true, ...(boughtOn !== null && { boughtOn }) }),
+    ...(kind === 'adjustment' && { isAdjustment: true, type: entry.removesUnits ? 'sell' : 'buy' }),
+    ...(kind === 'dividendChoice' && { dividendChoice: entry.dividendChoice }),
+    ...(TYPE_OF_KIND[kind] === 'sell' && entry.by === 'all' && { isSellAll: true }),
+  };
 }
 
-/** What is wrong with the figures together, derived ones included. */
-export function figureError(
-  { type, amount, units, fee }: TradeTerms,
-  isCash: boolean,
-): 'feeTakesAll' | 'tooSmall' | 'overTradeLimit' | null {
-  if (amount !== null && fee > 0 && amount <= (type === 'buy' ? fee : 0)) return 'feeTakesAll';
-  if (amount === 0 || (units === 0 && !isCash)) return 'tooSmall';
-  return (amount ?? 0) > MAX_TRADE_FEN || (units ?? 0) > MAX_TRADE_UNITS_E2 ? 'overTradeLimit' : null;
-}
-
+/** Without the fund's market, as when offline, the trade is read all the same and priced later. */
 export function readEntry(entry: TradeEntry, market: FundMarket | undefined, today: IsoDate): ReadEntry {
-  const { fundCode, type, date } = entry;
-  const afterCutoff = entry.afterCutoff && (type === 'buy' || type === 'sell');
-  const day = orderDay({ date, afterCutoff });
+  const { kind, date, boughtOn } = entry;
   const fields = fieldsOf(entry);
-  const isCash = type === 'dividend' && !entry.reinvested;
-
-  const errors: EntryErrors = { fundCode: fundCode ? undefined : 'required', date: dateError(date, today) };
-  const typed: Partial<Record<NumberField, number | null>> = {};
+  const errors: EntryErrors = {
+    fundCode: entry.fundCode ? undefined : 'noFund',
+    date: dateError(date, today, 'inFuture'),
+    boughtOn: kind === 'opening' && boughtOn !== null ? dateError(boughtOn, date, 'afterOpening') : undefined,
+  };
+  const typed: TypedNumbers = {};
   for (const field of fields) {
-    const result = readNumber(field, entry[field] ?? '');
+    const mayBeZero = field === 'fee' || (field === 'amount' && TYPE_OF_KIND[kind] === 'dividend');
+    const result = readNumber(field, entry[field] ?? '', mayBeZero);
     if (typeof result === 'string') errors[field] = result;
     else typed[field] = result;
   }
 
+  const terms = termsOf(entry, typed);
   const canDeal = market !== undefined && !errors.date && fields.includes('nav');
-  const dealing = canDeal ? dealingFor(market, day) : null;
-  if (canDeal && typed.nav === null && predatesHistory(market, day)) errors.nav = 'beforeHistory';
-  if (!market || Object.values(errors).some(Boolean)) return { terms: null, errors, dealing };
+  const dealing = canDeal ? dealingFor(market, orderDay(terms)) : null;
+  if (canDeal && typed.nav === null && predatesHistory(market, orderDay(terms))) errors.nav = 'beforeHistory';
+  if (Object.values(errors).some(Boolean)) return { terms: null, errors, dealing };
 
-  const units = isCash ? 0 : (typed.units ?? typed.confirmedUnits ?? null);
-  const given: TradeTerms = {
-    fundCode,
-    ...(type === 'opening' ? { type: 'buy', isOpening: true } : { type }),
-    date,
-    afterCutoff,
-    amount: typed.amount ?? null,
-    units,
-    nav: null,
-    fee: typed.fee ?? 0,
-  };
-  const terms = pricedAt(given, typed.nav ?? dealing?.navE4 ?? null);
-  const reason = figureError(terms, isCash);
-  if (!reason) return { terms, errors: {}, dealing };
-  return { terms: null, errors: { [reason === 'feeTakesAll' ? 'fee' : fields[0]]: reason }, dealing };
+  const navE4 = terms.nav ?? dealing?.navE4 ?? null;
+  const error = figuresError(terms, navE4);
+  if (error) return { terms: null, errors: { [error === 'feeTakesAll' ? 'fee' : fields[0]]: error }, dealing };
+  // The published NAV is stored only beside confirmed units. Otherwise the trade follows a correction of it.
+  const storesNav = isFullyStated(terms) ? terms.units !== 0 : navE4 !== dealing?.navE4;
+  return { terms: { ...terms, nav: storesNav ? navE4 : null }, errors: {}, dealing };
 }
 
-function unitsFromAmountE2(terms: TradeTerms): number | null {
-  return figuresAt({ ...terms, units: null }, terms.nav)?.unitsE2 ?? null;
-}
-
-/** A forgotten fee explains a few percent between confirmed and derived units. More looks like a slip. */
-const MAX_UNITS_GAP_SHARE = 0.05;
-
-/** The units that the amount would give, when the confirmed ones are far from them. */
-export function expectedUnitsE2(terms: TradeTerms): number | null {
-  const derivedE2 = unitsFromAmountE2(terms);
-  const isFar = derivedE2 !== null && Math.abs((terms.units ?? 0) - derivedE2) > MAX_UNITS_GAP_SHARE * derivedE2;
-  return isFar && basisOf(terms) === null ? derivedE2 : null;
-}
-
-/** Which figure the other can be derived from, or null when the units were confirmed separately. */
-function basisOf(terms: TradeTerms): TradeEntry['by'] | null {
-  const { type, amount, units, nav } = terms;
+/** The figure that the user gave, or null if they gave both. 0.2.1 stored the derived one too, so it is worked out. */
+function basisOf(trade: LedgerTrade): TradeEntry['by'] | null {
+  const { amount, units, nav } = trade;
+  if (trade.isSellAll) return 'all';
+  if (!units) return 'amount';
   if (amount === null) return 'units';
-  if (units === null || units === 0) return 'amount';
-  const follows = {
-    amount: unitsFromAmountE2(terms) === units,
-    units: type !== 'dividend' && figuresAt({ ...terms, amount: null }, nav)?.amountFen === amount,
+  const explains = {
+    amount: figuresAt({ ...trade, units: null }, nav)?.unitsE2 === units,
+    units: isAmountDerivable(trade),
+    all: false,
   };
-  return [usualBasis(type), 'amount' as const, 'units' as const].find((basis) => follows[basis]) ?? null;
+  return basesOf(tradeKind(trade)).find((basis) => !trade.schema && explains[basis]) ?? null;
 }
 
 /** The form for editing a trade. Derived figures are left blank, so that they follow the edit. */
-export function entryOf(terms: LedgerTrade, market: FundMarket): TradeEntry {
-  const { fundCode, accountId, type, date, afterCutoff, amount, units, nav, fee } = terms;
-  const basis = basisOf(terms);
-  const text = (scaled: number | null): string => (scaled ? decimalText(scaled, 2) : '');
-  if (terms.isOpening)
-    return { ...blankEntry(fundCode, 'opening', date, accountId), amount: text(amount), units: text(units) };
-  const isPublishedNav = nav === null || nav === dealingFor(market, orderDay(terms))?.navE4;
+export function entryOf(trade: LedgerTrade, market: FundMarket | undefined): TradeEntry {
+  const { fundCode, accountId, date, afterCutoff, nav, fee } = trade;
+  const [kind, basis] = [tradeKind(trade), basisOf(trade)];
+  const [amount, units] = [trade.amount, trade.units || null].map((each) =>
+    each === null ? '' : decimalText(each, 2),
+  );
+  const isPublishedNav = nav === null || nav === (market && dealingFor(market, orderDay(trade)))?.navE4;
   return {
+    kind,
     fundCode,
     accountId,
-    type,
-    reinvested: type === 'dividend' && units !== 0,
     date,
     afterCutoff,
     by: basis ?? 'amount',
-    amount: basis === 'units' ? '' : text(amount),
-    units: basis === 'units' ? text(units) : '',
-    confirmedUnits: basis === null ? text(units) : '',
+    amount: basis === 'units' ? '' : amount,
+    units: basis === 'units' || kind === 'opening' ? units : '',
+    confirmedAmount: basis === 'all' || kind === 'switchIn' ? amount : '',
+    confirmedUnits: basis === null || kind === 'switchIn' ? units : '',
     nav: isPublishedNav ? null : decimalText(nav, 4),
-    fee: text(fee),
+    fee: fee === null || !isOrder(kind) ? null : decimalText(fee, 2),
+    boughtOn: trade.boughtOn ?? null,
+    removesUnits: trade.type === 'sell',
+    dividendChoice: trade.dividendChoice ?? 'cash',
   };
 }

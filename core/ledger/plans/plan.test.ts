@@ -2,10 +2,11 @@ import { expect, test } from 'vitest';
 import { deviceOn } from '@/test/support/device';
 import { marketOf, weekdays } from '@/test/support/market';
 import { memoryRemoteStore } from '@/test/support/memoryRemoteStore';
-import { buy, planOf } from '@/test/support/trades';
+import { buy, opening, planOf } from '@/test/support/trades';
 import { describeInBothZones } from '@/test/support/zones';
 import { kept, removed } from '../sync/merge';
-import { closedByEdit, draftsOf, nextInstalmentDate } from './plan';
+import { draftsOf, missedInPause } from './drafts';
+import { nextInstalmentDate, withNewTerms } from './plan';
 import { planEntryOf, readPlanEntry } from './planEntry';
 
 const calendar = weekdays(
@@ -15,8 +16,6 @@ const calendar = weekdays(
 );
 const datesOf = (plan, today, stored = []) =>
   draftsOf([plan], stored, calendar, today).map(({ trade }) => trade.date.slice(5));
-const closing = (before, after, tradeVersions) =>
-  closedByEdit(after, { plans: [before], tradeVersions }, calendar, '2024-05-31').map(removed);
 const weekly = planOf({ every: 'weekly', from: '2024-09-24' });
 
 describeInBothZones('a plan drafts around holidays', () => {
@@ -48,31 +47,27 @@ test('an instalment that was confirmed, edited, skipped or imported is not draft
 test('a pause keeps the drafts before it, and resuming skips those during it', () => {
   const paused = planOf({ pausedOn: '2024-03-01' });
   expect(datesOf(paused, '2024-05-31')).toEqual(['01-31', '02-29']);
-  const skipped = closing(paused, planOf(), []);
+  const skipped = missedInPause(paused, [], calendar, '2024-05-31').map(removed);
   expect(datesOf(planOf(), '2024-05-31', skipped)).toEqual(['01-31', '02-29', '05-31']);
-  expect(closing(planOf(), planOf(), [])).toEqual([]);
+  expect(missedInPause(planOf(), [], calendar, '2024-05-31')).toEqual([]);
 });
 
 test.each([{ amount: 150_000 }, { accountId: 'broker' }])('an edit to %j drafts nothing that was recorded', (edit) => {
   const before = planOf({ accountId: 'bank' });
-  const after = { ...before, ...edit };
+  const after = withNewTerms(before, { ...before, ...edit }, '2024-05-31');
   const stored = ['2024-01-31', '2024-04-01'].map((date) => kept(buy(date, { amount: 1000, accountId: 'bank' })));
-  expect(datesOf(after, '2024-05-31', [...stored, ...closing(before, after, stored)])).toEqual([
-    '02-29',
-    '04-30',
-    '05-31',
-  ]);
+  expect(datesOf(after, '2024-05-31', stored)).toEqual(['02-29', '04-30', '05-31']);
 });
 
-test("a statement's buy stands for an instalment under its confirmation's date, or at an earlier amount", () => {
+test("a statement's buy stands for an instalment under its confirmation's date, but only at its amount", () => {
   const stored = [
     buy('2024-02-01', { amount: 1000, accountId: 'bank' }),
     buy('2024-03-04', { amount: 1000 }),
-    buy('2024-04-01', { amount: 800 }),
+    buy('2024-04-03', { amount: 50_000 }),
     buy('2024-05-03', { amount: 1000 }),
   ].map((trade) => kept({ ...trade, importedAt: 1 }));
   const extra = kept(buy('2024-05-31', { amount: 5000 }));
-  expect(datesOf(planOf(), '2024-05-31', [...stored, extra])).toEqual(['04-30', '05-31']);
+  expect(datesOf(planOf(), '2024-05-31', [...stored, extra])).toEqual(['04-01', '04-30', '05-31']);
 });
 
 test("a deleted plan's instalments stand for its successor's, and a running plan's for no other's", () => {
@@ -80,6 +75,28 @@ test("a deleted plan's instalments stand for its successor's, and a running plan
   const again = planOf({ id: 'again' });
   expect(datesOf(again, '2024-04-01', stored)).toEqual(['04-01']);
   expect(draftsOf([planOf(), again], stored, calendar, '2024-03-01')).toHaveLength(2);
+});
+
+test('raising a plan leaves the instalments that were already due as they were', () => {
+  const raise = (plan, amount, today) => withNewTerms(plan, { accountId: 'bank', amount, fee: null }, today);
+  const raised = raise(raise(planOf({ amount: 50_000 }), 200_000, '2024-03-15'), 300_000, '2024-04-01');
+  expect(
+    draftsOf([raised], [], calendar, '2024-05-01').map(({ trade }) => [trade.amount, trade.fee, trade.accountId]),
+  ).toEqual([
+    [50_000, 0, 'default'],
+    [50_000, 0, 'default'],
+    [200_000, null, 'bank'],
+    [300_000, null, 'bank'],
+  ]);
+});
+
+test('a plan that is deleted and added again does not draft what was skipped', () => {
+  const skipped = draftsOf([planOf()], [], calendar, '2024-03-01').map(({ trade }) => removed(trade));
+  expect(datesOf(planOf({ id: 'again', amount: 1 }), '2024-04-01', skipped)).toEqual(['04-01']);
+});
+
+test('instalments that an opening balance counts are not drafted', () => {
+  expect(datesOf(planOf(), '2024-04-01', [kept(opening('2024-03-01', { amount: 1, units: 1 }))])).toEqual(['04-01']);
 });
 
 test('two devices that confirm the same instalments offline record each once', async () => {
@@ -96,6 +113,8 @@ test('two devices that confirm the same instalments offline record each once', a
 
 test.each([
   [{ amount: '1,000', fee: '1.5' }, { amount: 100_000, fee: 150 }, {}],
+  [{ fee: '' }, { amount: 100_000, fee: null }, {}],
+  [{ fundCode: '' }, null, { fundCode: 'noFund' }],
   [{ amount: '' }, null, { amount: 'required' }],
   [{ fee: '0.15%' }, null, { fee: 'percentForYuan' }],
   [{ fee: '1000' }, null, { fee: 'feeTakesAll' }],

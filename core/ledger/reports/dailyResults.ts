@@ -1,3 +1,5 @@
+import { groupBy } from '../../common/collections/groupBy';
+import { sum } from '../../common/math/sum';
 import { recordOf } from '../../common/collections/records';
 import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
 import type { EpochDay } from '../../common/dates';
@@ -22,7 +24,7 @@ export interface DailyResults extends Record<(typeof MEASURES)[number], Float64A
   /** P/L of no trading day: that in opening balances, before a fund's first NAV, or after its last trading day's. */
   undatedFen: Fen;
   /** Ascending. An opening balance counts as paid in at its market value. */
-  flows: CashFlow[];
+  flows: (CashFlow & { switchId?: string })[];
   valueFen: Fen;
   /** The date of the latest NAV in that value. */
   valueDay: EpochDay;
@@ -65,7 +67,7 @@ function addUp(results: DailyResults, postings: readonly Posting[], navE4: NavE4
     const valueFen = navE4 ? worthFen(unitsE2, navE4) : -posting.cashFen;
     const cashFen = kind === 'opening' ? -valueFen : posting.cashFen;
     results.undatedFen += posting.cashFen - cashFen;
-    results.flows.push({ day, amount: cashFen });
+    results.flows.push({ day, amount: cashFen, switchId: posting.trade?.switchId });
     totals.cashFen += cashFen;
     if (unitsE2 > 0) {
       totals.paidFen -= cashFen;
@@ -130,6 +132,15 @@ function addPosition(results: DailyResults, position: Position): void {
   if (position.unitsE2 > 0) results.valueDay = Math.max(results.valueDay, days[days.length - 1]);
 }
 
+/** A switch is not new money: only a difference between its two legs is paid in or taken out. */
+function withSwitchesNetted(flows: DailyResults['flows']): CashFlow[] {
+  return [...groupBy(flows, (flow) => flow.switchId)].flatMap(([switchId, own]) => {
+    if (switchId === undefined) return own;
+    const amount = sum(own, (leg) => leg.amount);
+    return amount === 0 ? [] : { day: Math.max(...own.map((leg) => leg.day)), amount };
+  });
+}
+
 /** The positions' P/L, day by day. */
 export function dailyResultsOf(positions: readonly Position[]): DailyResults {
   const calendar = positions.at(0)?.market.calendar ?? [];
@@ -143,6 +154,5 @@ export function dailyResultsOf(positions: readonly Position[]): DailyResults {
     valueDay: 0,
   };
   for (const position of positions) addPosition(results, position);
-  results.flows.sort((a, b) => a.day - b.day);
-  return results;
+  return { ...results, flows: withSwitchesNetted(results.flows).sort((a, b) => a.day - b.day) };
 }

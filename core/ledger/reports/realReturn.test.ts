@@ -12,7 +12,7 @@ const benchmarkOf = (rows) => ({
 });
 
 function studied(markets, trades, benchmark = null) {
-  const results = dailyResultsOf(ledgerIn([markets].flat(), trades).positions);
+  const results = dailyResultsOf(ledgerIn([markets].flat(), trades).yuanPositions);
   const [real, calendar] = [realReturnOf(results, benchmark), profitCalendarOf(results)];
   return { ...real, ...calendar, twr: real?.timeWeighted.values.at(-1) - 1, days: Object.fromEntries(calendar.day) };
 }
@@ -124,7 +124,7 @@ test('a fund with no NAV on a day stays at its last value, and a pending trade c
     { '2024-03-01': 0, '2024-03-04': 1000, '2024-03-05': -2000 },
     expect.closeTo(-0.05, 12),
   ]);
-  expect(realReturnOf(dailyResultsOf(ledgerIn([home], [pending]).positions), null)).toBeNull();
+  expect(realReturnOf(dailyResultsOf(ledgerIn([home], [pending]).yuanPositions), null)).toBeNull();
 });
 
 test('a month that starts on a Saturday has no empty first week', () => {

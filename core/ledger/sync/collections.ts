@@ -10,7 +10,9 @@ export interface CollectionItems {
   plans: RegularPlan;
 }
 
-/** The first stored format ends at `deleted`. */
+type RareFields = Pick<LedgerTrade, 'boughtOn' | 'isSellAll' | 'isAdjustment' | 'dividendChoice' | 'switchId'>;
+
+/** The first stored format ends at `deleted`, and that of 0.2.1 at `importedAt`. */
 type TradeTuple = [
   id: string,
   fundCode: string,
@@ -20,12 +22,14 @@ type TradeTuple = [
   amount: number | null,
   units: number | null,
   nav: number | null,
-  fee: number,
+  fee: number | null,
   createdAt: number,
   deleted: Flag,
   accountId?: string,
   isOpening?: Flag,
   importedAt?: number,
+  schema?: LedgerTrade['schema'] | 0,
+  rare?: RareFields,
 ];
 
 const trades: SyncedCollection<LedgerTrade> = {
@@ -33,7 +37,17 @@ const trades: SyncedCollection<LedgerTrade> = {
   pack({ item, deleted }): TradeTuple {
     const { id, fundCode, type, date, afterCutoff, amount, units, nav, fee, createdAt } = item;
     const first = [id, fundCode, type, date, flag(afterCutoff), amount, units, nav, fee, createdAt] as const;
-    return [...first, flag(deleted), item.accountId, flag(item.isOpening), item.importedAt ?? 0];
+    const { boughtOn, isSellAll, isAdjustment, dividendChoice, switchId } = item;
+    const rare = { boughtOn, isSellAll, isAdjustment, dividendChoice, switchId };
+    return [
+      ...first,
+      flag(deleted),
+      item.accountId,
+      flag(item.isOpening),
+      item.importedAt ?? 0,
+      item.schema ?? 0,
+      rare,
+    ];
   },
   unpack(packed) {
     const tuple = packed as TradeTuple;
@@ -52,6 +66,12 @@ const trades: SyncedCollection<LedgerTrade> = {
       accountId: tuple[11] ?? DEFAULT_ACCOUNT_ID,
       isOpening: tuple[12] === 1 || undefined,
       importedAt: tuple[13] || undefined,
+      schema: tuple[14] || undefined,
+      boughtOn: tuple[15]?.boughtOn,
+      isSellAll: tuple[15]?.isSellAll,
+      isAdjustment: tuple[15]?.isAdjustment,
+      dividendChoice: tuple[15]?.dividendChoice,
+      switchId: tuple[15]?.switchId,
     };
     return { item, deleted: deleted === 1 };
   },

@@ -1,3 +1,4 @@
+import { groupBy } from '../../common/collections/groupBy';
 import { keysOf } from '../../common/collections/records';
 
 export const MAX_PER_FLUSH = 200;
@@ -10,6 +11,8 @@ export interface SyncedItem {
   id: string;
   /** Milliseconds. */
   createdAt: number;
+  /** The two trades that share one are always written together. */
+  switchId?: string;
 }
 
 /** An item as one edit left it. A delete keeps the item as a tombstone. */
@@ -88,7 +91,7 @@ export function lastWrite<Item>(
 /** Two devices that import one file, or name one account, differ only in these, and neither has lost anything. */
 const ENTRY_TIMES = ['createdAt', 'importedAt'];
 
-function isSameVersion<Item extends SyncedItem>(a: Version<Item>, b: Version<Item>): boolean {
+export function isSameVersion<Item extends SyncedItem>(a: Version<Item>, b: Version<Item>): boolean {
   if (a.deleted || b.deleted) return a.deleted === b.deleted;
   const fields = keysOf<keyof Item & string>({ ...a.item, ...b.item });
   return fields.every((field) => ENTRY_TIMES.includes(field) || a.item[field] === b.item[field]);
@@ -126,7 +129,9 @@ export function afterPull<Item extends SyncedItem>(
   mine: LocalVersion<Item> | undefined,
   theirs: RemoteVersion<Item>,
 ): LocalVersion<Item> {
-  if (mine && (mine.unsent || mine.editId === theirs.editId)) return mine;
+  if (mine?.unsent) return mine;
+  // The same edit can come with fields that an older release dropped when it stored it.
+  if (mine?.editId === theirs.editId) return isSameVersion(mine, theirs) ? mine : { ...mine, item: theirs.item };
   return adopted(mine, theirs, mine !== undefined && mine.madeHere && theirs.overwritten.includes(mine.editId));
 }
 
@@ -136,6 +141,25 @@ export function isUnsynced<Item>(mine: LocalVersion<Item>): mine is LocalVersion
 
 export function liveItems<Item>(versions: readonly Version<Item>[]): Item[] {
   return versions.filter((version) => !version.deleted).map((version) => version.item);
+}
+
+export function withChanges<Item extends SyncedItem>(
+  items: readonly Item[],
+  changes: readonly Version<Item>[],
+): Item[] {
+  const changed = new Set(changes.map(({ item }) => item.id));
+  return items.filter(({ id }) => !changed.has(id)).concat(liveItems(changes));
+}
+
+/** The outbox in flushes of the largest size, with the two legs of a switch in the same one. */
+export function flushesOf<Edit extends Version<SyncedItem>>(outbox: readonly Edit[]): Edit[][] {
+  const flushes: Edit[][] = [];
+  for (const together of groupBy(outbox, ({ item }) => item.switchId ?? item.id).values()) {
+    const last = flushes.at(-1);
+    if (last && last.length + together.length <= MAX_PER_FLUSH) last.push(...together);
+    else flushes.push(together);
+  }
+  return flushes;
 }
 
 export function kept<Item>(item: Item): Version<Item> {

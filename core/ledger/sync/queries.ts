@@ -10,7 +10,7 @@ export const ledgerQueries = {
   accounts: changedSince('accounts'),
   plans: changedSince('plans'),
   tradesInFund: { collection: 'trades', where: { fundCode: '==' } },
-  alertWishes: { collection: 'alertWishes', isGroup: true },
+  alertSubscriptions: { collection: 'alertWishes', isGroup: true },
 } satisfies Record<string, QueryShape>;
 
 export const ledgerUnindexed = { alertMarks: ['*'] };

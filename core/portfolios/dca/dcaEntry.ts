@@ -1,5 +1,6 @@
 import { isIsoDate, isoDate, type IsoDate } from '../../common/dates';
-import { readNumber, type EntryError } from '../../ledger/model/tradeEntry';
+import { readNumber } from '../../ledger/model/entryNumbers';
+import type { EntryError } from '../../ledger/model/tradeEntry';
 import type { FundMarket } from '../../market/dealing';
 import { isFundCode } from '../../funds/fund';
 import type { DateRange } from '../backtest/backtest';

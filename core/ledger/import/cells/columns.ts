@@ -27,6 +27,7 @@ const NAMES = {
   fee: ['fee fees 手续费 交易费用', 'commission charge charges 费用 佣金 申购费'],
   sellFee: ['赎回费 redemptionfee'],
   account: ['account', 'platform 平台 渠道', '账户 账户名称'],
+  boughtOn: ['boughton'],
   status: ['确认状态 确认结果', 'status 状态 交易状态 订单状态'],
 };
 

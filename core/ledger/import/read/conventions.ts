@@ -1,3 +1,4 @@
+import { isOrder, TYPE_OF_KIND, type TradeType } from '../../model/trade';
 import { FIGURE_FIELDS, type FigureField } from '../cells/columns';
 import { isReadManyWays, possibleOrders, type DateOrder } from '../cells/dateCells';
 import type { Layout, Mapping } from './layout';
@@ -59,12 +60,16 @@ function markForDoubtful(separator: DecimalMark, proven: ReadonlySet<DecimalMark
   return proven.size === 1 ? [...proven][0] : null;
 }
 
+function orderTypeOf({ type }: ParsedLine): TradeType | null {
+  return type && isOrder(type.kind) ? TYPE_OF_KIND[type.kind] : null;
+}
+
 /** A lone negative buy among positive ones may be a reversal. A sign is a convention when all of its kind have it. */
 function signedFigures(lines: readonly ParsedLine[]): Conventions['isSigned'] {
-  const areAllNegative = (field: FigureField, kind?: string): boolean =>
+  const areAllNegative = (field: FigureField, type?: TradeType): boolean =>
     lines.every((parsed) => {
       const cell = parsed[field];
-      return !cell || cell.isNegative || (kind && parsed.type?.kind !== kind) || !/[1-9]/.test(cell.digits);
+      return !cell || cell.isNegative || (type && orderTypeOf(parsed) !== type) || !/[1-9]/.test(cell.digits);
     });
   const signed: Partial<Record<string, boolean>> = {
     'buy amount': areAllNegative('amount', 'buy'),
@@ -73,7 +78,8 @@ function signedFigures(lines: readonly ParsedLine[]): Conventions['isSigned'] {
     fee: areAllNegative('fee'),
     sellFee: areAllNegative('sellFee'),
   };
-  return ({ type }, field) => signed[field] ?? signed[`${type?.kind} ${field}`] ?? false;
+  return (parsed, field) =>
+    parsed.type?.kind === 'adjustment' || !!(signed[field] ?? signed[`${orderTypeOf(parsed)} ${field}`]);
 }
 
 export function conventionsOf(
@@ -113,7 +119,8 @@ export function conventionsOf(
     const usual = field === 'amount' ? 'yuan' : 'units';
     const said = parsed[field]?.measure ?? (answers.mixed && mixedFields.includes(field) ? answers.mixed : usual);
     if (said !== 'byType') return said;
-    return parsed.type?.kind === 'sell' || parsed.type?.kind === 'reinvestedDividend' ? 'units' : 'yuan';
+    const kind = parsed.type?.kind;
+    return orderTypeOf(parsed) === 'sell' || kind === 'reinvestedDividend' || kind === 'adjustment' ? 'units' : 'yuan';
   };
   return {
     dateOrder: orders[0],

@@ -3,7 +3,7 @@ import { columnNameOf, exponentOfTitle, FIELDS, FIGURE_FIELDS, sumNamedBy, type 
 import { dateCellOf } from '../cells/dateCells';
 import { exponentOfUnit, measuresIn } from '../cells/numberCells';
 import type { Line, Sheet } from './sheet';
-import { kindCellOf } from '../cells/wordCells';
+import { typeCellOf } from '../cells/wordCells';
 
 /** Titles and export details take fewer lines than this. */
 export const HEADER_WITHIN_LINES = 50;
@@ -59,7 +59,7 @@ function headerPlace(lines: readonly Line[]): number {
 }
 
 function isUnitsRow({ cells }: Line): boolean {
-  return cells.every((cell) => !/\d/.test(cell) && !kindCellOf(cell)) && cells.slice(1).some(Boolean);
+  return cells.every((cell) => !/\d/.test(cell) && !typeCellOf(cell)) && cells.slice(1).some(Boolean);
 }
 
 /** The columns whose titles name a field best. */
@@ -106,7 +106,7 @@ export function layoutOf({ lines }: Sheet, chosen: Partial<Mapping> = {}, hasKin
   // Sorting a whole sheet can leave its header among its rows.
   const strays = lines
     .slice(0, Math.max(0, headerAt))
-    .filter(({ cells }) => looksLikeTrade(cells) && cells.some(kindCellOf));
+    .filter(({ cells }) => looksLikeTrade(cells) && cells.some(typeCellOf));
   const body = strays.concat(lines.slice(headerAt + (units ? 2 : 1)));
   const widest = body.reduce((most, { cells }) => Math.max(most, cells.length), titles.length);
 

@@ -1,4 +1,5 @@
 import { tidyName } from '../../model/account';
+import type { TradeKind } from '../../model/trade';
 import { unguarded } from '../exportCsv';
 import { FIGURE_FIELDS, type Field, type FigureField } from '../cells/columns';
 import { dateCellOf, type DateCell } from '../cells/dateCells';
@@ -6,14 +7,15 @@ import { headerScore, type Layout } from './layout';
 import { numberCellOf, type NumberCell } from '../cells/numberCells';
 import { FileError, keyword, type Line } from './sheet';
 import { linesSplitByCommas } from './splitLines';
-import { fundCodeOf, isTotalLabel, kindCellOf, type RowKind } from '../cells/wordCells';
+import { fundCodeOf, isTotalLabel, typeCellOf, type TypeCell } from '../cells/wordCells';
 
 /** A line's cells, each read by itself. An empty one is undefined, and one that makes no sense is null. */
 export interface ParsedLine extends Record<FigureField, NumberCell | null | undefined> {
   line: Line;
   date: DateCell | null | undefined;
   fundCode: string | null | undefined;
-  type: ReturnType<typeof kindCellOf> | undefined;
+  type: TypeCell | null | undefined;
+  boughtOn: DateCell | null | undefined;
   accountName: string;
   hasExtraCells: boolean;
 }
@@ -48,20 +50,21 @@ function isRemark(parsed: ParsedLine, layout: Layout): boolean {
     if (!isSame) throw new FileError('secondTable', line.number);
     return true;
   }
-  if (line.cells.some(kindCellOf)) return false;
+  if (line.cells.some(typeCellOf)) return false;
   return (
     line.cells.some(isTotalLabel) || !(date || fundCode || amount || units || NAMES_A_TRADE.test(line.cells.join()))
   );
 }
 
 /** The lines that are meant as trades. `kind` is the type of them all, for a file that has no such column. */
-export function parseLines(layout: Layout, isCommaSeparated: boolean, kind?: RowKind): ParsedLine[] {
+export function parseLines(layout: Layout, isCommaSeparated: boolean, kind?: TradeKind): ParsedLine[] {
+  const boughtOn = readerOf(layout, 'boughtOn', dateCellOf);
   const date = readerOf(layout, 'date', dateCellOf);
   const fundCode = readerOf(layout, 'fundCode', fundCodeOf);
-  const type = readerOf(layout, 'type', kindCellOf);
+  const type = readerOf(layout, 'type', typeCellOf);
   const account = readerOf(layout, 'account', (cell) => tidyName(unguarded(cell)));
   const [amount, units, nav, fee, sellFee] = FIGURE_FIELDS.map((field) => readerOf(layout, field, numberCellOf));
-  const typeOfAll = kind && layout.mapping.type === null ? { kind, afterCutoff: false } : undefined;
+  const typeOfAll = kind && layout.mapping.type === null ? { kind } : undefined;
   const splitLines = new Set(isCommaSeparated ? linesSplitByCommas(layout) : []);
   return layout.body
     .map((line) => ({
@@ -69,6 +72,7 @@ export function parseLines(layout: Layout, isCommaSeparated: boolean, kind?: Row
       date: date(line),
       fundCode: fundCode(line),
       type: typeOfAll ?? type(line),
+      boughtOn: boughtOn(line),
       amount: amount(line),
       units: units(line),
       nav: nav(line),

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../../common/dates';
 import { ACCOUNT_NAME_MAX_LENGTH } from '../../model/account';
 import type { TradePosting } from '../../accounting/posting';
-import { EARLIEST_TRADE_DATE, type TradeTerms } from '../../model/trade';
+import { EARLIEST_TRADE_DATE, isOrder, TYPE_OF_KIND, type FiguresError, type TradeTerms } from '../../model/trade';
 import type { Field } from '../cells/columns';
 import type { Conventions } from './conventions';
 import type { Duplicate } from '../review/duplicates';
@@ -9,7 +9,7 @@ import { figuresOf, type FigureError, type Figures } from '../review/figures';
 import type { Layout } from './layout';
 import type { ParsedLine } from './parsedLines';
 import type { Line } from './sheet';
-import { isVoidStatus, type RowKind } from '../cells/wordCells';
+import { isVoidStatus, type TypeCell } from '../cells/wordCells';
 
 export type CellErrorReason = FigureError | 'missing' | 'foreign' | 'inFuture' | 'void' | 'tooLong';
 
@@ -18,9 +18,9 @@ export type RowErrorReason =
   | 'noFigure'
   | 'openingNeedsBoth'
   | 'cashWithUnits'
-  | 'feeTakesAll'
-  | 'tooSmall'
-  | 'overTradeLimit'
+  | 'adjustmentNeedsUnits'
+  | 'boughtAfterOpening'
+  | FiguresError
   | 'beforeHistory'
   | 'farFromNav'
   | 'tooManyAccounts';
@@ -30,7 +30,7 @@ export type RowError =
   | { of: 'row'; reason: RowErrorReason }
   | ({ of: 'duplicate' } & Duplicate)
   | { of: 'fund'; code: string }
-  | { of: 'sell'; line: TradePosting; isOwn: boolean };
+  | { of: 'sell'; posting: TradePosting; isOwn: boolean };
 
 export interface RefusedRow {
   line: Line;
@@ -51,28 +51,50 @@ export const CUTOFF_SECONDS = 15 * 3600;
 
 const FOREIGN_MONEY = /[$€£]|usd|hkd|eur|美元|港[元币]/i;
 
+/** The two legs of a switch get their shared id once they are paired. */
+const UNPAIRED = '';
+
 function termsOf(
-  kind: RowKind,
-  order: Pick<TradeTerms, 'fundCode' | 'date' | 'afterCutoff'>,
-  figures: Figures,
+  parsed: ParsedLine,
+  word: TypeCell,
+  order: Pick<TradeTerms, 'fundCode' | 'date' | 'afterCutoff' | 'boughtOn'>,
+  { amount, units, nav, fee }: Figures,
 ): TradeTerms | RowErrorReason {
-  const { amount, units, nav, fee } = figures;
-  if (kind === 'opening' && !(amount && units)) return 'openingNeedsBoth';
-  if (!amount && !units) return 'noFigure';
-  if (kind === 'cashDividend' && units) return 'cashWithUnits';
-  const isDeal = kind === 'buy' || kind === 'sell';
-  const isCash = !units && (kind === 'dividend' || kind === 'cashDividend');
+  const kind = word.mayBeReinvested && units ? 'reinvestedDividend' : word.kind;
+  const statesFee = !isOrder(kind) || (parsed.fee ?? parsed.sellFee) !== undefined || (amount > 0 && units > 0);
   const terms: TradeTerms = {
     fundCode: order.fundCode,
-    type: isDeal ? kind : 'dividend',
+    type: TYPE_OF_KIND[kind],
     date: order.date,
-    afterCutoff: isDeal && order.afterCutoff,
+    afterCutoff: isOrder(kind) && order.afterCutoff,
     amount: amount || null,
-    units: isCash ? 0 : units || null,
-    nav: isCash ? null : nav || null,
-    fee,
+    units: units || null,
+    nav: nav || null,
+    fee: statesFee ? fee : null,
   };
-  return kind === 'opening' ? { ...terms, type: 'buy', nav: null, fee: 0, isOpening: true } : terms;
+  if (word.isSellAll) terms.isSellAll = true;
+  const hasSize = amount > 0 || units > 0 || word.isSellAll;
+  switch (kind) {
+    case 'buy':
+    case 'sell':
+    case 'reinvestedDividend':
+      return hasSize ? terms : 'noFigure';
+    case 'switchOut':
+    case 'switchIn':
+      return hasSize || kind === 'switchIn' ? { ...terms, switchId: UNPAIRED } : 'noFigure';
+    case 'cashDividend':
+      if (units) return 'cashWithUnits';
+      return amount || parsed.amount ? { ...terms, amount, units: 0, nav: null } : 'noFigure';
+    case 'opening':
+      if (!amount || !units) return 'openingNeedsBoth';
+      return { ...terms, nav: null, fee: 0, isOpening: true, boughtOn: order.boughtOn };
+    case 'adjustment': {
+      const type = parsed.units?.isNegative ? 'sell' : 'buy';
+      return units ? { ...terms, type, amount: null, nav: null, fee: 0, isAdjustment: true } : 'adjustmentNeedsUnits';
+    }
+    case 'dividendChoice':
+      return { ...terms, amount: null, units: null, nav: null, fee: 0, dividendChoice: word.dividendChoice };
+  }
 }
 
 export function readRow(
@@ -103,9 +125,15 @@ export function readRow(
   if (accountName.includes('\ufffd')) return refuse('account');
   if (accountName.length > ACCOUNT_NAME_MAX_LENGTH) return refuse('account', 'tooLong');
 
+  const boughtOn = parsed.boughtOn?.readings[conventions.dateOrder];
+  if (type.kind === 'opening' && parsed.boughtOn !== undefined) {
+    if (!boughtOn || boughtOn < EARLIEST_TRADE_DATE) return refuse('boughtOn');
+    if (boughtOn > date) return { line, error: { of: 'row', reason: 'boughtAfterOpening' } };
+  }
+
   const { seconds } = parsed.date;
   const afterCutoff = type.afterCutoff || (conventions.timesAreOrders && seconds >= CUTOFF_SECONDS);
-  const terms = termsOf(type.kind, { fundCode, date, afterCutoff }, figures);
+  const terms = termsOf(parsed, type, { fundCode, date, afterCutoff, boughtOn }, figures);
   return typeof terms === 'string'
     ? { line, error: { of: 'row', reason: terms } }
     : { line, terms, accountName, seconds };

@@ -1,43 +1,54 @@
 import { groupBy } from '../../../common/collections/groupBy';
 import { dealingFor, type FundMarket } from '../../../market/dealing';
+import { isTradePosting, type TradePosting } from '../../accounting/posting';
+import { replay, type ReplayInputs } from '../../accounting/replay';
 import { DEFAULT_ACCOUNT_ID } from '../../model/account';
 import {
   CONFIRMED_WITHIN_DAYS,
   dealingPlace,
   orderDay,
-  pricedAt,
+  holdingKey,
   tradeKind,
   type LedgerTrade,
   type TradeTerms,
 } from '../../model/trade';
 import type { FileTrade } from '../read/rows';
 
-function subjectOf(trade: LedgerTrade): string {
-  return `${trade.accountId} ${trade.fundCode} ${tradeKind(trade)}`;
+/** What a trade does, whether or not it is part of a switch, since a file may list only one leg. */
+export function kindKey(terms: TradeTerms): string {
+  if (terms.isAdjustment) return `adjustment-${terms.type}`;
+  return terms.dividendChoice ?? (terms.switchId === undefined ? tradeKind(terms) : terms.type);
 }
 
-/** The ways in which a row can be a trade of the ledger, surest first. Null where a way does not apply. */
-const LIKENESSES: ((trade: LedgerTrade) => string | null)[] = [
-  (trade) => `${subjectOf(trade)} ${trade.date} ${trade.afterCutoff} ${trade.amount} ${trade.units} ${trade.fee}`,
-  // It came from this very row, and has been edited since.
-  (trade) => trade.id,
-  // It was typed without its fee, or on the evening before the day that the platform gives.
-  ...[({ date }: LedgerTrade) => date, orderDay].flatMap((dayOf) =>
-    (['amount', 'units'] as const).map(
-      (figure) => (trade: LedgerTrade) =>
-        trade[figure] ? `${subjectOf(trade)} ${dayOf(trade)} ${trade[figure]}` : null,
-    ),
-  ),
-];
+function subjectOf(trade: LedgerTrade): string {
+  return `${holdingKey(trade)} ${kindKey(trade)}`;
+}
 
-function asReplayed(trade: LedgerTrade, market: FundMarket | undefined): LedgerTrade {
-  const isPending = market && (trade.amount === null || trade.units === null);
-  return isPending ? pricedAt(trade, dealingFor(market, orderDay(trade))?.navE4 ?? null) : trade;
+/** A row is a trade of the ledger if they have the same key. Null where a key does not apply. */
+type MatchKey = (trade: LedgerTrade) => string | null;
+
+const EXACT_KEY: MatchKey = (trade) =>
+  `${subjectOf(trade)} ${trade.date} ${trade.afterCutoff} ${trade.dividendChoice ?? [trade.amount, trade.units, trade.fee].join()}`;
+
+/** It came from this very row, and has been edited since. */
+const ID_KEY: MatchKey = (trade) => trade.id;
+
+/** It was typed without its fee, or on the evening before the day that the platform gives. */
+const FIGURE_KEYS = [({ date }: LedgerTrade) => date, orderDay].flatMap((dayOf) =>
+  (['amount', 'units'] as const).map(
+    (figure): MatchKey =>
+      (trade) =>
+        trade[figure] ? `${subjectOf(trade)} ${dayOf(trade)} ${trade[figure]}` : null,
+  ),
+);
+
+function withDerivedFigures({ trade, figures }: TradePosting): LedgerTrade {
+  return figures ? { ...trade, amount: figures.amountFen, units: figures.unitsE2, nav: figures.navE4 } : trade;
 }
 
 export interface Unmatched {
   rows: LedgerTrade[];
-  /** The ledger's trades that no row answers for. */
+  /** The ledger's trades that no row matches. */
   free: LedgerTrade[];
 }
 
@@ -76,24 +87,32 @@ function withoutConfirmations(
   return { rows: left, free: free.filter((trade) => !confirmed.has(trade)) };
 }
 
-/** The file's trades that the ledger lacks. Each of its trades answers for one row, so two alike rows stay two. */
-export function withoutAlreadyImported(
-  fromFile: readonly LedgerTrade[],
-  ledger: readonly LedgerTrade[],
-  markets: ReadonlyMap<string, FundMarket>,
-): Unmatched {
-  let rows = [...fromFile];
-  let free = ledger.map((trade) => asReplayed(trade, markets.get(trade.fundCode)));
-  for (const likenessOf of LIKENESSES) {
-    if (rows.length === 0 || free.length === 0) break;
-    const alike = groupBy(free, likenessOf);
-    rows = rows.filter((row) => {
-      const likeness = likenessOf(row);
-      return likeness === null || !alike.get(likeness)?.pop();
-    });
-    free = [...alike.values()].flat();
-  }
-  return withoutConfirmations(rows, free, markets);
+function withoutMatches({ rows, free }: Unmatched, keyOf: MatchKey): Unmatched {
+  if (rows.length === 0 || free.length === 0) return { rows, free };
+  const alike = groupBy(free, keyOf);
+  const left = rows.filter((row) => {
+    const key = keyOf(row);
+    return key === null || !alike.get(key)?.pop();
+  });
+  return { rows: left, free: [...alike.values()].flat() };
+}
+
+/** The file's trades that the ledger lacks. A trade matches at most one row, so two identical rows stay two trades. */
+export function withoutAlreadyImported(fromFile: readonly LedgerTrade[], ledger: ReplayInputs): Unmatched {
+  let unmatched = [EXACT_KEY, ID_KEY].reduce(withoutMatches, { rows: [...fromFile], free: [...ledger.trades] });
+  if (unmatched.rows.length === 0 || unmatched.free.length === 0) return unmatched;
+
+  const postings = replay(ledger).flatMap((position) => position.postings.filter(isTradePosting));
+  const asReplayed = (tradeOf: (posting: TradePosting) => LedgerTrade): Unmatched => {
+    const freeIds = new Set(unmatched.free.map(({ id }) => id));
+    return { ...unmatched, free: postings.filter(({ trade }) => freeIds.has(trade.id)).map(tradeOf) };
+  };
+  unmatched = withoutMatches(
+    asReplayed(({ trade }) => trade),
+    EXACT_KEY,
+  );
+  unmatched = FIGURE_KEYS.reduce(withoutMatches, asReplayed(withDerivedFigures));
+  return withoutConfirmations(unmatched.rows, unmatched.free, ledger.markets);
 }
 
 /**

@@ -22,7 +22,9 @@ const LAGS = Array.from({ length: 2 * PAID_WITHIN_DAYS + 1 }, (_, place) => plac
 
 function haveOneSize(row: LedgerTrade, trade: LedgerTrade): boolean {
   const isAlike = (!!row.amount && row.amount === trade.amount) || (!!row.units && row.units === trade.units);
-  return isAlike && row.type === trade.type && row.isOpening === trade.isOpening;
+  return (
+    isAlike && row.type === trade.type && row.isOpening === trade.isOpening && row.isAdjustment === trade.isAdjustment
+  );
 }
 
 /** Whether a row and a trade of its size, so many trading days apart, are one trade under two dates or accounts. */

@@ -1,5 +1,6 @@
 import { worthFen, type Fen } from '../../../common/money';
-import { NUMBER_FIELDS } from '../../model/tradeEntry';
+import { NUMBER_FIELDS } from '../../model/entryNumbers';
+import { feeSign, isOrder, TYPE_OF_KIND } from '../../model/trade';
 import { FIGURE_FIELDS, type FigureField } from '../cells/columns';
 import { SIZE_FIELDS, type Conventions } from '../read/conventions';
 import type { Layout } from '../read/layout';
@@ -26,10 +27,10 @@ function figureOf(
   if (!cell || !mark) return 'unreadable';
   const kind = field === 'sellFee' ? 'fee' : field;
   if (cell.measure === 'units' && (kind === 'fee' || kind === 'nav')) return 'wrongMeasure';
-  const { decimals, most } = NUMBER_FIELDS[kind];
+  const { decimals, max } = NUMBER_FIELDS[kind];
   const size = scaledSizeOf(cell, mark, decimals + (layout.columns[layout.mapping[field] ?? -1].exponent ?? 0));
   if (cell.isNegative && size > 0 && !conventions.isSigned(parsed, field)) return 'negative';
-  return size <= most ? size : kind === 'amount' || kind === 'fee' ? 'overTradeLimit' : 'tooLarge';
+  return size <= max ? size : kind === 'amount' || kind === 'fee' ? 'overTradeLimit' : 'tooLarge';
 }
 
 /** The amount is units × NAV as nearly as they round, so its fee is not in it. */
@@ -39,9 +40,14 @@ export function leavesOutFee({ amount, units, nav, fee }: Figures): boolean {
 }
 
 /** A trade's amount is the cash that moved, which a statement may give beside the sum that was dealt. */
-function withCashMoved(figures: Figures, parsed: ParsedLine, layout: Layout, conventions: Conventions): Figures {
+function withCashMoved(
+  figures: Figures,
+  sign: 1 | -1,
+  parsed: ParsedLine,
+  layout: Layout,
+  conventions: Conventions,
+): Figures {
   const { amount, fee } = figures;
-  const sign = parsed.type?.kind === 'buy' ? 1 : -1;
   const charged = (feeFen: Fen): Figures => ({ ...figures, amount: amount + sign * feeFen, fee: feeFen });
   for (const place of layout.sumPlaces) {
     const { exponent, sum } = layout.columns[place];
@@ -78,6 +84,7 @@ export function figuresOf(
     figures[other] ||= read[field];
     if (figures[other] !== read[field]) return { field, reason: 'wrongMeasure' };
   }
-  const isDeal = parsed.type?.kind === 'buy' || parsed.type?.kind === 'sell';
-  return isDeal && figures.amount ? withCashMoved(figures, parsed, layout, conventions) : figures;
+  const kind = parsed.type?.kind;
+  if (!kind || !isOrder(kind) || !figures.amount) return figures;
+  return withCashMoved(figures, feeSign(TYPE_OF_KIND[kind]), parsed, layout, conventions);
 }

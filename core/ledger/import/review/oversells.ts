@@ -1,11 +1,11 @@
-import type { FundMarket } from '../../../market/dealing';
-import { oversoldLines } from '../../accounting/oversell';
+import { oversoldPostings } from '../../accounting/oversell';
 import type { TradePosting } from '../../accounting/posting';
-import { orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
+import { linkedFundCodes, type ReplayInputs } from '../../accounting/replay';
+import { fundCodesOf, holdingKey, orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
 
-/** The largest count up to `most` that fits, where none is taken to. Each try is a replay, so it halves the range. */
-function largestCountThatFits(most: number, fits: (count: number) => boolean): number {
-  let [low, high] = [0, most];
+/** The largest count up to `max` that fits, where none is taken to. Each try is a replay, so it halves the range. */
+function largestCountThatFits(max: number, fits: (count: number) => boolean): number {
+  let [low, high] = [0, max];
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
     if (fits(middle)) low = middle;
@@ -15,45 +15,47 @@ function largestCountThatFits(most: number, fits: (count: number) => boolean): n
 }
 
 /**
- * The new sells of one fund that must be refused, each with the sell that would pass the units held: itself, or one
- * already in the ledger whose units it takes. A money fund's cash dividend takes units as a sell does. `added` is in
- * order of date.
+ * The new sells that must be refused, each with the sell that would pass the units held: itself, or one already in the
+ * ledger whose units it takes. A money fund's cash dividend takes units as a sell does. `added` is in order of date.
  */
-export function refusedSells(
-  added: readonly LedgerTrade[],
-  ledger: readonly LedgerTrade[],
-  market: FundMarket,
-): Map<LedgerTrade, TradePosting> {
-  const refused = new Map<LedgerTrade, TradePosting>();
+export function refusedSells(added: readonly LedgerTrade[], ledger: ReplayInputs): Map<LedgerTrade, TradePosting> {
   const takesUnits = (trade: LedgerTrade): boolean =>
-    trade.type === 'sell' || (market.fund.type === 'money' && tradeKind(trade) === 'cashDividend');
-  if (!added.some(takesUnits)) return refused;
-  const excused = new Set(oversoldLines(ledger, market).map(({ trade }) => trade));
-  const accepted = new Set(added);
-  function refuse(sell: LedgerTrade, line: TradePosting): void {
-    accepted.delete(sell);
-    refused.set(sell, line);
+    trade.type === 'sell' ||
+    (tradeKind(trade) === 'cashDividend' && ledger.markets.get(trade.fundCode)?.fund.type === 'money');
+  function oversoldIn(codes: readonly string[], more: Iterable<LedgerTrade>): TradePosting[] {
+    const trades = [...ledger.trades, ...more];
+    const linked = new Set(linkedFundCodes(trades, codes));
+    return oversoldPostings({ ...ledger, trades: trades.filter(({ fundCode }) => linked.has(fundCode)) });
   }
 
-  function makeRoomFor(line: TradePosting): LedgerTrade[] {
+  const refused = new Map<LedgerTrade, TradePosting>();
+  const accepted = new Set(added);
+  const addedById = new Map(added.map((trade) => [trade.id, trade]));
+  function sellsInTheWayOf({ trade: sell, day }: TradePosting): LedgerTrade[] {
     const isRival = (trade: LedgerTrade): boolean =>
-      takesUnits(trade) && trade.accountId === line.trade.accountId && orderDay(trade) <= line.day;
-    const rivals = [...accepted].filter(isRival);
-    const others = [...ledger, ...[...accepted].filter((trade) => !isRival(trade))];
+      takesUnits(trade) && holdingKey(trade) === holdingKey(sell) && orderDay(trade) <= day;
+    const [rivals, others] = [true, false].map((wanted) => [...accepted].filter((trade) => isRival(trade) === wanted));
     const fits = (count: number): boolean =>
-      !oversoldLines([...others, ...rivals.slice(0, count)], market).some(({ trade }) => trade === line.trade);
+      !oversoldIn([sell.fundCode], [...others, ...rivals.slice(0, count)]).some(({ trade }) => trade.id === sell.id);
     return rivals.slice(largestCountThatFits(rivals.length, fits));
   }
 
-  /** True when it has made room for a sell of the ledger, so that what follows must be replayed again. */
-  function refuseSome(): boolean {
-    return oversoldLines([...ledger, ...accepted], market).some((line) => {
-      const isOwn = accepted.has(line.trade);
-      const sells = isOwn ? [line.trade] : excused.has(line.trade) ? [] : makeRoomFor(line);
-      for (const sell of sells) refuse(sell, line);
-      return !isOwn && sells.length > 0;
-    });
+  let codes = fundCodesOf(added.filter(takesUnits));
+  const oversoldBefore = new Set(oversoldIn(codes, []).map(({ trade }) => trade.id));
+  while (codes.length > 0) {
+    // Making room for a sell of the ledger changes what follows it, so its fund is replayed again.
+    const replayAgain = new Set<string>();
+    for (const posting of oversoldIn(codes, accepted)) {
+      const { trade } = posting;
+      if (replayAgain.has(trade.fundCode) || oversoldBefore.has(trade.id)) continue;
+      const own = addedById.get(trade.id);
+      for (const sell of own ? [own] : sellsInTheWayOf(posting)) {
+        accepted.delete(sell);
+        refused.set(sell, posting);
+        if (!own) replayAgain.add(trade.fundCode);
+      }
+    }
+    codes = [...replayAgain];
   }
-  while (refuseSome());
   return refused;
 }

@@ -1,14 +1,15 @@
 import { groupBy } from '../../../common/collections/groupBy';
-import type { FundMarket } from '../../../market/dealing';
 import { shortHash } from '../../../common/documents/shortHash';
 import { accountFirstNamed, accountNamed, MAX_ACCOUNTS, newAccount, type LedgerAccount } from '../../model/account';
-import { isExport } from '../exportCsv';
-import { orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
+import type { ReplayInputs } from '../../accounting/replay';
+import { exportFormatOf } from '../exportCsv';
+import { orderDay, switchLegs, TRADE_SCHEMA, type LedgerTrade } from '../../model/trade';
 import { duplicatesOf } from './duplicates';
 import { warningOf, type Warning } from './warnings';
-import { withoutAlreadyImported } from './alreadyImported';
+import { kindKey, withoutAlreadyImported } from './alreadyImported';
 import { refusedSells } from './oversells';
-import { pricedFromFile } from './pricing';
+import { checkedTerms } from './pricing';
+import { pairSwitches } from './switches';
 import type { ParsedFile } from '../read/reading';
 import type { FileTrade, RefusedRow, RowError } from '../read/rows';
 import type { Line } from '../read/sheet';
@@ -22,10 +23,7 @@ export type ReviewedRow =
   | ({ status: 'refused' } & RefusedRow);
 
 /** The ledger that a file is to join. */
-export interface Destination {
-  trades: readonly LedgerTrade[];
-  accounts: readonly LedgerAccount[];
-  markets: ReadonlyMap<string, FundMarket>;
+export interface Destination extends ReplayInputs {
   /** For the rows that name none. */
   accountId: string;
   nowMs: number;
@@ -48,7 +46,7 @@ function inOwnOrder(rows: readonly FileTrade[]): { row: FileTrade; content: stri
   return rows
     .map((row) => {
       const { date, fundCode, afterCutoff, amount, units, nav, fee } = row.terms;
-      const content = `${date} ${fundCode} ${tradeKind(row.terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee}`;
+      const content = `${date} ${fundCode} ${kindKey(row.terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee ?? 0}`;
       return { row, content, day: orderDay(row.terms), text: `${content} ${row.accountName}` };
     })
     .sort((a, b) => a.day - b.day || a.row.seconds - b.row.seconds || (a.text < b.text ? -1 : Number(a.text > b.text)));
@@ -89,49 +87,58 @@ export function reviewOf(
   const rows = reading.refused.map((row): ReviewedRow => ({ ...row, status: 'refused' }));
   const refuse = (line: Line, error: RowError): void => void rows.push({ status: 'refused', line, error });
 
-  const lines = new Map<LedgerTrade, Line>();
+  const fromFile = new Map<LedgerTrade, FileTrade>();
+  const exportedBy = reading.layout && exportFormatOf(reading.layout);
+  const schema = exportedBy === 'legacy' ? undefined : TRADE_SCHEMA;
   for (const { row, content } of inOwnOrder(reading.trades)) {
     const market = markets.get(row.terms.fundCode);
-    const terms = market && pricedFromFile(row.terms, market);
+    const terms = market && checkedTerms(row.terms, market);
     const accountId = accountIdOf(row.accountName);
     if (!terms) refuse(row.line, { of: 'fund', code: row.terms.fundCode });
     else if (typeof terms === 'string') refuse(row.line, { of: 'row', reason: terms });
     else if (accountId === null) refuse(row.line, { of: 'row', reason: 'tooManyAccounts' });
     else {
       const id = idOf(`${content} ${accountId}`);
-      lines.set({ id, accountId, createdAt: nowMs + lines.size, importedAt: nowMs, ...terms }, row.line);
+      fromFile.set({ id, accountId, createdAt: nowMs + fromFile.size, importedAt: nowMs, schema, ...terms }, row);
     }
   }
 
-  const unmatched = withoutAlreadyImported([...lines.keys()], destination.trades, markets);
+  const unmatched = withoutAlreadyImported([...fromFile.keys()], destination);
   const added = new Set(unmatched.rows);
   function withdraw(trade: LedgerTrade, error: RowError): void {
-    const line = lines.get(trade);
-    if (line) refuse(line, error);
-    lines.delete(trade);
+    const row = fromFile.get(trade);
+    if (row) refuse(row.line, error);
+    fromFile.delete(trade);
     added.delete(trade);
-  }
-  const [newByFund, heldByFund, freeByFund] = [unmatched.rows, destination.trades, unmatched.free].map((all) =>
-    groupBy(all, (trade) => trade.fundCode),
-  );
-  const isOurs = !!reading.layout && isExport(reading.layout);
-  let duplicateCount = 0;
-  for (const [code, market] of markets) {
-    const [own = [], held = [], free = []] = [newByFund, heldByFund, freeByFund].map((byFund) => byFund.get(code));
-    const duplicates = duplicatesOf({ rows: own, free }, held, market, isOurs);
-    duplicateCount += duplicates.size;
-    if (!destination.takesDuplicates)
-      duplicates.forEach((duplicate, trade) => withdraw(trade, { of: 'duplicate', ...duplicate }));
-    const left = own.filter((trade) => added.has(trade));
-    for (const [sell, broken] of refusedSells(left, held, market))
-      withdraw(sell, { of: 'sell', line: broken, isOwn: broken.trade === sell });
   }
 
   // A trade that was imported and then edited into another row of this file keeps its id.
   const takenIds = new Set(destination.trades.map(({ id }) => id));
   for (const trade of added) while (takenIds.has(trade.id)) trade.id = idOf(trade.id);
+  pairSwitches(fromFile, markets);
 
-  lines.forEach((line, trade) => {
+  const [newByFund, heldByFund, freeByFund] = [unmatched.rows, destination.trades, unmatched.free].map((all) =>
+    groupBy(all, (trade) => trade.fundCode),
+  );
+  let duplicateCount = 0;
+  for (const [code, market] of markets) {
+    const [own = [], held = [], free = []] = [newByFund, heldByFund, freeByFund].map((byFund) => byFund.get(code));
+    const duplicates = duplicatesOf({ rows: own, free }, held, market, !!exportedBy);
+    duplicateCount += duplicates.size;
+    if (!destination.takesDuplicates)
+      duplicates.forEach((duplicate, trade) => withdraw(trade, { of: 'duplicate', ...duplicate }));
+  }
+  for (const [sell, posting] of refusedSells([...added], destination))
+    withdraw(sell, { of: 'sell', posting, isOwn: posting.trade.id === sell.id });
+
+  // A leg whose partner is not imported with it is a plain buy or sell.
+  for (const [leg, partner] of switchLegs([...added])) {
+    if (partner) continue;
+    delete leg.switchId;
+    if (leg.amount === null && leg.units === null && !leg.isSellAll) withdraw(leg, { of: 'row', reason: 'noFigure' });
+  }
+
+  fromFile.forEach(({ line }, trade) => {
     const isNew = added.has(trade);
     const warning = isNew ? warningOf(trade, markets.get(trade.fundCode)) : null;
     rows.push({ status: isNew ? 'new' : 'alreadyImported', line, trade, warning });

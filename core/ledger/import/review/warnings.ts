@@ -1,7 +1,6 @@
 import { dealingFor, type FundMarket } from '../../../market/dealing';
 import type { NavE4, UnitsE2 } from '../../../common/money';
-import { orderDay, type LedgerTrade } from '../../model/trade';
-import { expectedUnitsE2 } from '../../model/tradeEntry';
+import { expectedUnitsE2, orderDay, type LedgerTrade } from '../../model/trade';
 import { leavesOutFee } from './figures';
 
 /** Why a new row deserves a look. It is imported as written all the same. */

@@ -1,7 +1,7 @@
 import { array, assert, constantFrom, integer, property, record, shuffledSubarray } from 'fast-check';
 import { expect, test } from 'vitest';
 import { marketOf, weekdays } from '@/test/support/market';
-import { buy, dividend, holdingIn, ledgerIn, sell } from '@/test/support/trades';
+import { buy, dividend, holdingIn, ledgerIn, postingsOf, sell } from '@/test/support/trades';
 import { describeInBothZones } from '@/test/support/zones';
 import { isoDate } from '../../common/dates';
 
@@ -13,7 +13,7 @@ const navAt = (nav, fund) =>
     ],
     fund,
   );
-const statesOf = (holding) => holding.lines.map((line) => (line.trade ? line.state : line.kind));
+const statesOf = (holding) => postingsOf(holding).map((posting) => (posting.trade ? posting.state : posting.kind));
 
 describeInBothZones('a holding', () => {
   test('10,000 with a fee of 15 at 1.5 is 6,656.67 units that cost 10,000', () => {
@@ -119,14 +119,14 @@ describeInBothZones('a holding', () => {
     ];
     const holding = holdingIn(navAt(1), trades);
     expect(holding).toMatchObject({ unitsE2: 2000, oversoldCount: 1 });
-    expect(holding.lines.at(-1)).toMatchObject({ state: 'oversold', trade: { date: '2024-03-06' } });
+    expect(postingsOf(holding).at(-1)).toMatchObject({ state: 'oversold', trade: { date: '2024-03-06' } });
   });
 
   test("of one day's two sells that are too many, the one entered later is left out, and then the later id", () => {
     const bought = buy('2024-03-01', { units: 100, nav: 1 });
     const sold = (id, createdAt) => sell('2024-03-05', { units: 80, nav: 1, id, createdAt });
     const leftOut = (...sells) =>
-      holdingIn(navAt(1), [...sells, bought]).lines.find((line) => line.state === 'oversold').trade.id;
+      postingsOf(holdingIn(navAt(1), [...sells, bought])).find((posting) => posting.state === 'oversold').trade.id;
     expect([leftOut(sold('a', 2), sold('b', 1)), leftOut(sold('b', 1), sold('a', 1))]).toEqual(['a', 'b']);
   });
 
@@ -188,12 +188,14 @@ test('P/L is value less net cost, whatever the trades and the order they are lis
 
   const addsUp = ([trades, shuffled]) => {
     const holding = holdingIn(market, trades);
-    const counted = holding.lines.filter((line) => line.trade && line.state === 'settled').map((line) => line.trade);
+    const counted = postingsOf(holding)
+      .filter((posting) => posting.trade && posting.state === 'settled')
+      .map((posting) => posting.trade);
     const paidFen = ({ type, units, amount }) =>
       type === 'buy' ? amount : type === 'sell' || units === 0 ? -amount : 0;
     expect(holding.profitFen).toBe(counted.reduce((left, trade) => left - paidFen(trade), holding.marketValueFen));
     expect(Math.min(holding.unitsE2, holding.costFen)).toBeGreaterThanOrEqual(0);
-    expect(holdingIn(market, shuffled)).toEqual(holding);
+    expect(postingsOf(holdingIn(market, shuffled))).toEqual(postingsOf(holding));
   };
   assert(property(orders, addsUp), { seed: 3 });
 });

@@ -1,4 +1,5 @@
 import { epochDay, type EpochDay } from '../../common/dates';
+import { rateE8Of } from '../../funds/terms';
 import { tradingDayOnOrBefore } from '../../market/calendar';
 import { lastOrderDayBefore, type FundMarket } from '../../market/dealing';
 import type { Estimate } from '../../market/estimate';
@@ -6,8 +7,8 @@ import type { NavSeries } from '../../market/navSeries';
 import { E8, E9, mulDiv, worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
 import { indexAtOrBefore } from '../../common/collections/sorted';
 import { sum } from '../../common/math/sum';
-import { postingsAfter, unitsAtCloseE2, type Position } from './position';
-import { isDividend } from './posting';
+import { postingsAfter, unitsAtCloseE2, type Position } from '../accounting/position';
+import { isDividend } from '../accounting/posting';
 
 /** One fund's market, with the operator's estimate if it has one. */
 export interface LiveFundMarket extends FundMarket {
@@ -39,7 +40,7 @@ function gainFen(heldE2: UnitsE2, series: NavSeries, since: EpochDay, day: Epoch
 
 /**
  * What a trading day made or lost, or null when that cannot be known yet. The feed tells of a dividend only with
- * the official NAV, so an estimate counts the dividends that the user has recorded for that day.
+ * the official NAV, so an estimate that gives only a NAV counts the dividends that the user has recorded for that day.
  */
 export function dayMove(position: Position, market: LiveFundMarket, day: EpochDay): DayMove | null {
   const { fund, calendar, estimate } = market;
@@ -60,6 +61,10 @@ export function dayMove(position: Position, market: LiveFundMarket, day: EpochDa
 
   // Without the NAV of the trading day before, an estimate would pass off two days' move as one.
   if (!estimate || epochDay(estimate.date) !== day || since !== tradingDayOnOrBefore(calendar, day - 1)) return null;
+  if (estimate.changePct !== null) {
+    const heldFen = worthFen(heldE2, series.navE4[indexAtOrBefore(series.days, since)]);
+    return { changeFen: mulDiv(heldFen, rateE8Of(estimate.changePct), E8), estimated: true };
+  }
   const recorded = ofDay.filter((posting) => isDividend(posting) && !posting.payout && posting.day === day);
   const payoutFen = sum(recorded, ({ trade }) => trade?.amount ?? 0);
   return { changeFen: gainFen(heldE2, series, since, day, estimate.navE4) + payoutFen, estimated: true };

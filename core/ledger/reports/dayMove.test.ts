@@ -20,6 +20,18 @@ describeInBothZones("the day's figure", () => {
     expect(dayOf(market, trades)).toEqual({ date: tuesday, changeFen: 2000, estimated: true, leftOutCount: 0 });
   });
 
+  test("takes an estimate's changePct on an ex-date: +20.00, not -180.00", () => {
+    const market = marketOf(
+      [
+        [friday, 2],
+        [monday, 2],
+      ],
+      { estimate: [tuesday, 1.82, 1] },
+    );
+    expect(dayOf(market, [held(2)]).changeFen).toBe(2000);
+    expect(dayOf(market, [held(2), dividend(tuesday, { amount: 200, units: 0 })]).changeFen).toBe(2000);
+  });
+
   test("counts the feed's dividend once the NAV is official, recorded or not", () => {
     const market = marketOf([
       [friday, 2],

@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import type { Position } from '@/core/ledger/accounting/position';
+import { linkedFundCodes, replay, type ReplayCache } from '@/core/ledger/accounting/replay';
+import type { LedgerTrade } from '@/core/ledger/model/trade';
+import type { FundMarket } from '@/core/market/dealing';
+import type { Loaded } from '../common/useResources';
+import { useFundMarkets } from '../market/useFundMarkets';
+import { useTrades } from './useTrades';
+
+export interface Positions {
+  /** With those of the funds that switches link them to. */
+  positions: Position[];
+  markets: ReadonlyMap<string, FundMarket>;
+}
+
+/** Shared by every screen, so that a change replays its own funds once. */
+const storedReplays: ReplayCache = new WeakMap();
+
+/** Replays the trades in some funds. It waits for all their prices, since a total over only some would be wrong. */
+export function usePositions(
+  trades: readonly LedgerTrade[] | undefined,
+  codes: readonly string[],
+  { isPreview = false } = {},
+): Loaded<Positions | undefined> {
+  const cache = isPreview ? undefined : storedReplays;
+  const accounts = useTrades().data?.accounts;
+  const linked = useMemo(() => linkedFundCodes(trades ?? [], codes), [trades, codes]);
+  const { data: markets, ...state } = useFundMarkets(linked);
+  const isLoading = linked.length > 0 && state.isLoading;
+  const data = useMemo(
+    () =>
+      trades && !isLoading
+        ? { markets, positions: replay({ trades, accounts: accounts ?? [], markets }, cache) }
+        : undefined,
+    [trades, accounts, markets, isLoading, cache],
+  );
+  return { ...state, isLoading, data };
+}
