@@ -16,6 +16,7 @@ import {
 import { kept, removed, type Version } from '@/core/ledger/sync/merge';
 import { commitLedger } from '@/stores/ledger/commit';
 import type { Account } from '@/stores/user/session';
+import { useNow } from '../common/useNow';
 import { useWrite } from '../common/useWrite';
 import { useTrades } from './useTrades';
 
@@ -38,6 +39,7 @@ export function useAccountForm(
   const { t } = useTranslation();
   const { accounts = [], trades = [] } = useTrades().data ?? {};
   const existing = accounts.find(({ id }) => id === opened?.id) ?? opened;
+  const nowMs = useNow();
   const others = accounts.filter((account) => account !== existing);
 
   function store(user: Account, version: Version<LedgerAccount>): Promise<void> {
@@ -55,7 +57,7 @@ export function useAccountForm(
       if (errors.name || errors.feeSharePct) return;
       write.run(
         kept({
-          ...(existing ?? newAccount(name, others, Date.now())),
+          ...(existing ?? newAccount(name, others, nowMs)),
           name,
           buyFeeShareBp: shareBp === USUAL_BUY_FEE_SHARE_BP ? undefined : shareBp,
         }),

@@ -19,6 +19,8 @@ import { newId } from '@/lib/common/ids';
 import { calendarResource } from '@/lib/market/resources';
 import { commitLedger } from '@/stores/ledger/commit';
 import type { Account } from '@/stores/user/session';
+import type { AsyncAction } from '../common/useAsyncAction';
+import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
 import { useNow } from '../common/useNow';
 import { useResource } from '../common/useResources';
 import { useWrite } from '../common/useWrite';
@@ -31,13 +33,18 @@ export interface PlanForm {
   fund: FundSeries | undefined;
   errorOf: (field: keyof PlanErrors) => string | undefined;
   error: string | undefined;
-  isDirty: boolean;
+  guard: LeaveGuard;
+  removal: AsyncAction<RegularPlan>;
   isBusy: boolean;
   change: (typed: Partial<PlanEntry>) => void;
   submit: () => void;
 }
 
-export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined, onSaved: () => void): PlanForm {
+export function usePlanForm(
+  ledger: Trades,
+  existing: RegularPlan | undefined,
+  onDone: (outcome: 'saved' | 'deleted', accountId: string) => void,
+): PlanForm {
   const { t } = useTranslation();
   const today = shanghaiDate(useNow());
   const { accountId = DEFAULT_ACCOUNT_ID } = useAccountScope();
@@ -64,7 +71,16 @@ export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined, o
       shown: existing && [existing],
     });
   }
-  const save = useWrite(store, { showsError: true, onDoneIfMounted: onSaved });
+  const guard = useLeaveGuard(formik.dirty);
+  function finish(outcome: 'saved' | 'deleted'): void {
+    guard.release();
+    onDone(outcome, entry.accountId);
+  }
+  const save = useWrite(store, { showsError: true, onDoneIfMounted: () => finish('saved') });
+  const removal = useWrite((account, plan: RegularPlan) => commitLedger(account, { plans: [removed(plan)] }), {
+    showsError: true,
+    onDoneIfMounted: () => finish('deleted'),
+  });
 
   const wasSubmitted = formik.submitCount > 0;
   return {
@@ -75,7 +91,8 @@ export function usePlanForm(ledger: Trades, existing: RegularPlan | undefined, o
       return error === 'beforeHistory' ? t('plans.beforeHistory') : error && t(`error.${error}`, { decimals: 2 });
     },
     error: wasSubmitted && !figures ? t('error.checkFields') : save.errorText,
-    isDirty: formik.dirty,
+    guard,
+    removal,
     isBusy: save.isBusy || markets.isLoading,
     change(typed) {
       save.reset();

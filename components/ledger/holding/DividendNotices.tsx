@@ -15,7 +15,8 @@ import { commitLedger } from '@/stores/ledger/commit';
 function DifferingDividend({ position }: { position: Position }): ReactElement | null {
   const { t } = useTranslation();
   const save = useWrite(commitLedger);
-  const { trade, payout, figures } = useMemo(() => differingDividends(position).at(0), [position]) ?? {};
+  const differing = useMemo(() => differingDividends(position), [position]);
+  const { trade, payout, figures } = differing.at(0) ?? {};
   if (!trade || !payout || !figures) return null;
   const [recorded, earned] = [figures.amountFen, payout.earnedFen].map((fen) =>
     formatMoney(fen, position.market.fund.terms.currency),

@@ -1,11 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removed } from '@/core/ledger/sync/merge';
-import { useWrite } from '@/hooks/common/useWrite';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
-import { commitLedger } from '@/stores/ledger/commit';
-import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { usePlanForm } from '@/hooks/ledger/usePlanForm';
 import type { Trades } from '@/hooks/ledger/useTrades';
 import { LeaveSheet } from '../../frame/LeaveSheet';
@@ -24,17 +20,13 @@ export function PlanEditor({ ledger, planId }: { ledger: Trades; planId: string 
   // A delete on another device must not empty the form.
   const [opened] = useState(current);
   const existing = current ?? opened;
-  const form = usePlanForm(ledger, existing, () => finish(t('plans.saved')));
-  const guard = useLeaveGuard(form.isDirty);
   const [isDeleting, setIsDeleting] = useState(false);
-  const removal = useWrite(commitLedger, { showsError: true, onDoneIfMounted: () => finish(t('plans.deleted')) });
-
-  function finish(message: string): void {
-    guard.release();
+  const form = usePlanForm(ledger, existing, (outcome, planAccountId) => {
     setIsDeleting(false);
-    toast(message);
-    router.dismissTo({ pathname: '/ledger/plans', params: { account: accountId && form.entry.accountId } });
-  }
+    toast(t(`plans.${outcome}`));
+    router.dismissTo({ pathname: '/ledger/plans', params: { account: accountId && planAccountId } });
+  });
+  const { guard, removal } = form;
   return (
     <LedgerScreen
       title={t(existing ? 'plans.edit' : 'plans.add')}
@@ -53,7 +45,7 @@ export function PlanEditor({ ledger, planId }: { ledger: Trades; planId: string 
           confirmLabel={t('common.delete')}
           error={removal.errorText}
           isBusy={removal.isBusy}
-          onConfirm={() => removal.run({ plans: [removed(existing)] })}
+          onConfirm={() => removal.run(existing)}
           onClose={() => setIsDeleting(false)}
         />
       )}
