@@ -5,7 +5,7 @@ import { messageOf } from '@/backend/common/errors';
 import { serveLocalWebBuild } from './app/builds';
 import { findOrInstallChromium } from './common/chromium';
 import { withCleanUp, type Defer } from './common/cleanUp';
-import { run, tool, type Command, type Env } from './common/processes';
+import { run, tool, type Command, type RunOptions } from './common/processes';
 import { planThrowawayEmulators, startEmulators, type Emulators } from './emulators/emulators';
 import { runAllJobs } from './market/jobs';
 import { writeSampleFeed } from './sample/feed';
@@ -13,7 +13,7 @@ import { seedSamples } from './seed';
 
 interface TestRun {
   /** Runs a suite's test runner, with the arguments from the command line. */
-  runTests: (runner: Command, env?: Env) => Promise<void>;
+  runTests: (runner: Command, options?: RunOptions) => Promise<void>;
   /** Starts the emulators at the first call. The suites share them. */
   emulators: () => Promise<Emulators>;
   /** Builds and serves the web app at the first call, and gives the path of a Chromium to open it in. */
@@ -43,7 +43,8 @@ async function runInBrowser({ runTests, emulators, webApp, defer }: TestRun): Pr
   writeSampleFeed(feed, { nowMs: Date.now() });
   await runAllJobs(started.server.db, feed, console.log);
   await seedSamples(started, defer);
-  await runTests(tool('playwright', 'test'), { CHROMIUM_PATH: await webApp() });
+  // This suite is the last and the longest, so it shows its progress.
+  await runTests(tool('playwright', 'test'), { env: { CHROMIUM_PATH: await webApp() }, output: 'live' });
 }
 
 const SUITES: Record<string, (testRun: TestRun) => Promise<void>> = {
@@ -73,11 +74,15 @@ function newTestRun(suites: string[], args: string[], defer: Defer): TestRun {
   const plan = once(() =>
     planThrowawayEmulators(defer, { functions: needsFunctions ? functions : 'off', isShortLived: true }),
   );
+  const runners = new AbortController();
+  defer(() => runners.abort());
   return {
-    runTests: (runner, env) =>
+    // Suites that run side by side would mix their lines, so each prints when it ends.
+    runTests: (runner, { env, output = suites.length > 1 ? 'atEnd' : 'live' } = {}) =>
       run([...runner, ...runnerArgs], {
         env: { ...env, RINGWOOD_FULL_TESTS: isFull ? '1' : '' },
-        output: suites.length > 1 ? 'atEnd' : 'live',
+        output,
+        signal: runners.signal,
       }),
     emulators: once(async () => startEmulators(await plan(), defer)),
     webApp: once(async () => {
