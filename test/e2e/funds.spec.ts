@@ -117,7 +117,7 @@ test('a list under another screen draws no more rows, and keeps its place', asyn
   await phone.settleAt('/rankings');
   await page.mouse.move(195, 420);
   await page.mouse.wheel(0, 1500);
-  await expect.poll(() => page.mouse.wheel(0, 30).then(middleRow)).toMatch(/^\d\d\s/);
+  await expect.poll(() => page.mouse.wheel(0, 30).then(middleRow), { intervals: [100] }).toMatch(/^\d\d\s/);
   await phone.button('Back').click({ trial: true });
   const [count, middle] = [await rows.count(), await middleRow()];
 
@@ -128,5 +128,7 @@ test('a list under another screen draws no more rows, and keeps its place', asyn
   await phone.tap('Back');
   await expect.poll(middleRow).toBe(middle);
   await page.mouse.move(195, 420);
-  await expect.poll(() => page.mouse.wheel(0, 20_000).then(() => phone.button(/^100 /).isVisible())).toBe(true);
+  await expect
+    .poll(() => page.mouse.wheel(0, 20_000).then(() => phone.button(/^100 /).isVisible()), { intervals: [100] })
+    .toBe(true);
 });

@@ -35,12 +35,12 @@ for (const [who, width, words, theme, wanted] of [
       for (const { name, address } of (await everyAddress()).filter((route) => wanted.test(route.address))) {
         await phone.settleAt(address);
         await checkScreen(page, name);
-        await expect(page.getByText(words.deadEnd.crashed.title)).toHaveCount(0);
+        await expect(page.getByText(words.errorScreen.crashed.title)).toHaveCount(0);
 
         // A screen that was opened by its link has nothing behind it, and must still lead somewhere.
         const [back, url] = [phone.button(words.common.back), page.url()];
         if (await back.isVisible()) await back.click().then(() => expect(page).not.toHaveURL(url));
-        else await expect(page.getByRole('tablist').or(phone.button(words.deadEnd.goHome)), address).toBeVisible();
+        else await expect(page.getByRole('tablist').or(phone.button(words.errorScreen.goHome)), address).toBeVisible();
       }
     },
   );
