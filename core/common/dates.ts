@@ -16,7 +16,8 @@ export const DAY_MS = 24 * HOUR_MS;
 const SHANGHAI_OFFSET_MS = 8 * HOUR_MS;
 
 export function epochDay(date: IsoDate): EpochDay {
-  return Date.parse(date) / DAY_MS;
+  // Rounding changes no value, but lets the engine keep days as small integers, which it compares and indexes faster.
+  return Math.round(Date.parse(date) / DAY_MS);
 }
 
 export function isoDate(day: EpochDay): IsoDate {

@@ -23,9 +23,9 @@ export function roundedQuotient(dividend: bigint, divisor: number): number {
 export function mulDiv(a: number, b: number, divisor: number): number {
   const product = a * b;
   if (product < 0) return 0 - mulDiv(-a, b, divisor);
-  if (product > Number.MAX_SAFE_INTEGER) return roundedQuotient(BigInt(a) * BigInt(b), divisor);
-  const remainder = product % divisor;
-  return (product - remainder) / divisor + (2 * remainder >= divisor ? 1 : 0);
+  const doubled = 2 * product + divisor;
+  if (doubled > Number.MAX_SAFE_INTEGER) return roundedQuotient(BigInt(a) * BigInt(b), divisor);
+  return Math.floor(doubled / (2 * divisor));
 }
 
 export function worthFen(unitsE2: UnitsE2, navE4: NavE4): Fen {

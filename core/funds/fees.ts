@@ -1,4 +1,4 @@
-import { indexAtOrAfter } from '../common/collections/sorted';
+import { dayIndexAtOrAfter } from '../common/collections/dayIndex';
 import type { EpochDay } from '../common/dates';
 import { E4, E8, mulDiv, type Fen } from '../common/money';
 import type { FundMarket } from '../market/dealing';
@@ -29,5 +29,5 @@ export function sellRateE8(schedule: readonly SellFeeStep[], daysHeld: number): 
 export function confirmationDay({ fund, calendar }: FundMarket, dealingDay: EpochDay): EpochDay {
   const delayDays = fund.type === 'qdii' ? 2 : 1;
   if (dealingDay < calendar[0]) return dealingDay + delayDays;
-  return calendar[indexAtOrAfter(calendar, dealingDay) + delayDays] ?? dealingDay + delayDays;
+  return calendar[dayIndexAtOrAfter(calendar, dealingDay) + delayDays] ?? dealingDay + delayDays;
 }

@@ -1,6 +1,7 @@
 import type { EpochDay } from '../common/dates';
 import { fromDeltas, toDeltas } from '../common/documents/deltas';
-import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
+import { dayIndexAtOrAfter } from '../common/collections/dayIndex';
+import { indexAtOrBefore } from '../common/collections/sorted';
 
 /** The trading days, ascending, running into the future. */
 export type Calendar = readonly EpochDay[];
@@ -20,7 +21,7 @@ export function unpackCalendar(doc: CalendarDoc): Calendar {
 
 /** Null past the calendar's end. */
 export function tradingDayOnOrAfter(calendar: Calendar, day: EpochDay): EpochDay | null {
-  return calendar[indexAtOrAfter(calendar, day)] ?? null;
+  return calendar[dayIndexAtOrAfter(calendar, day)] ?? null;
 }
 
 /** Null before the calendar's start. */
@@ -34,5 +35,5 @@ export function tradingDaysBetween(calendar: Calendar, from: EpochDay, to: Epoch
 }
 
 export function isTradingDay(calendar: Calendar, day: EpochDay): boolean {
-  return tradingDayOnOrBefore(calendar, day) === day;
+  return calendar[dayIndexAtOrAfter(calendar, day)] === day;
 }

@@ -1,6 +1,7 @@
 import type { EpochDay } from '../common/dates';
 import type { NavE4 } from '../common/money';
-import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
+import { dayIndexAtOrAfter } from '../common/collections/dayIndex';
+import { indexAtOrBefore } from '../common/collections/sorted';
 import { isTradingDay, tradingDayOnOrAfter, type Calendar } from './calendar';
 import type { FundSeries } from './navSeries';
 
@@ -26,7 +27,7 @@ export function predatesHistory({ fund, calendar }: FundMarket, orderDay: EpochD
 export function dealingFor(market: FundMarket, orderDay: EpochDay): Dealing | null {
   if (predatesHistory(market, orderDay)) return null;
   const { days, navE4 } = market.fund.series;
-  for (let row = indexAtOrAfter(days, orderDay); row < days.length; row++) {
+  for (let row = dayIndexAtOrAfter(days, orderDay); row < days.length; row++) {
     if (isTradingDay(market.calendar, days[row])) return { day: days[row], navE4: navE4[row] };
   }
   return null;
@@ -39,7 +40,7 @@ const MAX_CONFIRMATION_LAG_DAYS = 3;
 export function dealingAtNav(market: FundMarket, day: EpochDay, navE4: NavE4): Dealing | null {
   const own = dealingFor(market, day);
   if (own?.navE4 === navE4) return own;
-  const place = indexAtOrAfter(market.calendar, day);
+  const place = dayIndexAtOrAfter(market.calendar, day);
   const before = market.calendar.slice(Math.max(0, place - MAX_CONFIRMATION_LAG_DAYS), place);
   return before.map((each) => dealingFor(market, each)).findLast((dealing) => dealing?.navE4 === navE4) ?? null;
 }

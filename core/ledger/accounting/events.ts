@@ -1,4 +1,5 @@
-import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
+import { dayIndexAtOrAfter } from '../../common/collections/dayIndex';
+import { indexAtOrBefore } from '../../common/collections/sorted';
 import { epochDay, type EpochDay } from '../../common/dates';
 import { E9, type NavE4 } from '../../common/money';
 import { tradingDayOnOrBefore } from '../../market/calendar';
@@ -16,10 +17,13 @@ interface Timed {
 export type TradeEvent = Timed & { kind: TradeKind; trade: LedgerTrade; navE4: NavE4 | null };
 export type SplitEvent = Timed & { kind: 'split'; splitE9: number };
 export type PayoutEvent = Timed & { kind: 'payout'; payout: Payout };
-export type IncomeEvent = Timed & { kind: 'income'; row: number };
+export type IncomeEvent = Timed & { kind: 'income'; firstRow: number; endRow: number };
 
 /** Anything that changes a holding: the user's trades, and the feed's splits, dividends and money-fund income. */
 export type LedgerEvent = TradeEvent | SplitEvent | PayoutEvent | IncomeEvent;
+
+/** By switch id: the dealing day of its sell, and the place of the sell's position in its group. */
+export type SwitchSells = ReadonlyMap<string | undefined, { day: EpochDay; place: number }>;
 
 const PLACE_IN_DAY: Record<LedgerEvent['kind'], number> = {
   dividendChoice: 0,
@@ -38,14 +42,14 @@ const PLACE_IN_DAY: Record<LedgerEvent['kind'], number> = {
 
 const AFTER_SELLS = 7;
 const PLACES = 8;
-const DAYS = 100_000;
+const MAX_WAIT_DAYS = 1000;
 
 /** The feed's events open a day. Its trades follow by order date, so that Saturday's come before Monday's own. */
-function orderOf(day: EpochDay, place: number, orderedDay = 0): number {
-  return (day * DAYS + orderedDay) * PLACES + place;
+function orderOf(day: EpochDay, place: number, waitedDays = MAX_WAIT_DAYS): number {
+  return (day * (MAX_WAIT_DAYS + 1) - waitedDays) * PLACES + place;
 }
 
-function tradeEvent(trade: LedgerTrade, market: FundMarket, switchSellDays: ReadonlyMap<string, EpochDay>): TradeEvent {
+function tradeEvent(trade: LedgerTrade, market: FundMarket, switchSells: SwitchSells): TradeEvent {
   const kind = tradeKind(trade);
   if (kind === 'dividendChoice') {
     const day = epochDay(trade.date);
@@ -54,14 +58,18 @@ function tradeEvent(trade: LedgerTrade, market: FundMarket, switchSellDays: Read
   if (kind === 'opening') {
     // Units held on a Saturday were held at Friday's close, so they take part in Monday's events.
     const day = tradingDayOnOrBefore(market.calendar, epochDay(trade.date)) ?? epochDay(trade.date);
-    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], day), trade, navE4: null };
+    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], 0), trade, navE4: null };
   }
   // The buy of a switch that states no amount waits for its sell's cash.
-  const cashDay = kind === 'switchIn' && trade.amount === null ? switchSellDays.get(trade.switchId ?? '') : undefined;
+  const cashDay = kind === 'switchIn' && trade.amount === null ? switchSells.get(trade.switchId)?.day : undefined;
   const ordered = cashDay === undefined ? orderDay(trade) : Math.max(cashDay, orderDay(trade));
   const dealing = dealingFor(market, ordered);
   const day = dealing?.day ?? ordered;
-  const order = orderOf(day, cashDay === undefined ? PLACE_IN_DAY[kind] : AFTER_SELLS, ordered);
+  const order = orderOf(
+    day,
+    cashDay === undefined ? PLACE_IN_DAY[kind] : AFTER_SELLS,
+    Math.min(day - ordered, MAX_WAIT_DAYS),
+  );
   return { kind, day, order, trade, navE4: trade.nav ?? dealing?.navE4 ?? null };
 }
 
@@ -79,16 +87,31 @@ export function payoutsOf({ fund }: FundMarket): Payout[] {
     }));
 }
 
-function feedEvents({ fund }: FundMarket, payouts: readonly Payout[], since: EpochDay): LedgerEvent[] {
-  const { days } = fund.series;
+function feedEvents({ fund }: FundMarket, payouts: readonly Payout[]): LedgerEvent[] {
   const events: LedgerEvent[] = [];
   for (const { day, splitE9 } of fund.series.events)
     if (splitE9 !== E9) events.push({ kind: 'split', day, order: orderOf(day, PLACE_IN_DAY.split), splitE9 });
   for (const payout of payouts)
     events.push({ kind: 'payout', day: payout.exDay, order: orderOf(payout.exDay, PLACE_IN_DAY.payout), payout });
-  for (let row = indexAtOrAfter(days, since); fund.type === 'money' && row < days.length; row++)
-    events.push({ kind: 'income', day: days[row], order: orderOf(days[row], PLACE_IN_DAY.income), row });
   return events;
+}
+
+/** A money fund earns every day, so all its rows between two other events make one event. */
+function withIncome(events: readonly LedgerEvent[], days: readonly EpochDay[]): LedgerEvent[] {
+  const all: LedgerEvent[] = [];
+  let firstRow = dayIndexAtOrAfter(days, events[0].day);
+  function earnBefore(endRow: number): void {
+    if (endRow <= firstRow) return;
+    const day = days[endRow - 1];
+    all.push({ kind: 'income', day, order: orderOf(day, PLACE_IN_DAY.income), firstRow, endRow });
+    firstRow = endRow;
+  }
+  for (const event of events) {
+    earnBefore(dayIndexAtOrAfter(days, event.day + Number(PLACE_IN_DAY[event.kind] > PLACE_IN_DAY.income)));
+    all.push(event);
+  }
+  earnBefore(days.length);
+  return all;
 }
 
 type OrderedTrade = Pick<TradeEvent, 'order' | 'trade'>;
@@ -109,9 +132,10 @@ export function eventsOf(
   trades: readonly LedgerTrade[],
   market: FundMarket,
   payouts: readonly Payout[],
-  switchSellDays: ReadonlyMap<string, EpochDay>,
+  switchSells: SwitchSells,
 ): LedgerEvent[] {
-  const own: LedgerEvent[] = trades.map((trade) => tradeEvent(trade, market, switchSellDays)).sort(byOrderThenEntry);
-  const fromFeed = feedEvents(market, payouts, own[0].day);
-  return fromFeed.length === 0 ? own : own.concat(fromFeed).sort((a, b) => a.order - b.order);
+  const own: LedgerEvent[] = trades.map((trade) => tradeEvent(trade, market, switchSells)).sort(byOrderThenEntry);
+  const fromFeed = feedEvents(market, payouts);
+  const events = fromFeed.length === 0 ? own : own.concat(fromFeed).sort((a, b) => a.order - b.order);
+  return market.fund.type === 'money' ? withIncome(events, market.fund.series.days) : events;
 }

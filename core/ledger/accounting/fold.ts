@@ -3,45 +3,49 @@ import type { Fen } from '../../common/money';
 import { dealingFor } from '../../market/dealing';
 import { orderDay } from '../model/trade';
 import { matchByDate, matchOneByAmount } from './dividends';
-import { eventsOf, payoutsOf, type LedgerEvent } from './events';
+import { eventsOf, payoutsOf, type LedgerEvent, type SwitchSells } from './events';
 import { addPosting, emptyPosition, type Position, type PositionTrades } from './position';
 import { postingOf } from './postingRules';
 
-function switchSellDays(group: readonly PositionTrades[]): Map<string, EpochDay> {
-  const days = new Map<string, EpochDay>();
-  for (const { trades, market } of group.length > 1 ? group : [])
-    for (const trade of trades)
-      if (trade.switchId && trade.type === 'sell')
-        days.set(trade.switchId, dealingFor(market, orderDay(trade))?.day ?? orderDay(trade));
-  return days;
+function switchSellsOf(group: readonly PositionTrades[]): SwitchSells {
+  return new Map(
+    group.flatMap(({ trades, market }, place) =>
+      trades
+        .filter((trade) => trade.switchId !== undefined && trade.type === 'sell')
+        .map(
+          (sell) => [sell.switchId, { place, day: dealingFor(market, orderDay(sell))?.day ?? orderDay(sell) }] as const,
+        ),
+    ),
+  );
 }
 
-function postAll(positions: readonly Position[], events: readonly LedgerEvent[][]): void {
-  const switchCashFen = new Map<string, Fen>();
-  function post(position: Position, event: LedgerEvent): void {
-    const posting = postingOf(position, event, switchCashFen);
-    if (posting) addPosting(position, posting);
-    if (posting?.trade?.switchId && posting.cashFen > 0) switchCashFen.set(posting.trade.switchId, posting.cashFen);
-  }
+/** Each position runs on by itself. Only the buy of a switch makes another catch up, for the cash of its sell. */
+function postAll(positions: readonly Position[], events: readonly LedgerEvent[][], switchSells: SwitchSells): void {
+  const switchCashFen = new Map<string | undefined, Fen>();
+  const postedCounts = positions.map(() => 0);
 
-  // Only the buy of a switch needs another position, so each runs on by itself up to the next such buy in the group.
-  const stops = events.flatMap((own) => own.filter(({ kind }) => kind === 'switchIn').map(({ order }) => order));
-  const next = positions.map(() => 0);
-  for (const stop of [...stops.sort((a, b) => a - b), Infinity])
-    events.forEach((own, place) => {
-      while (next[place] < own.length && own[next[place]].order < stop) post(positions[place], own[next[place]++]);
-    });
+  function postBefore(place: number, order: number): void {
+    const [position, own] = [positions[place], events[place]];
+    while (postedCounts[place] < own.length && own[postedCounts[place]].order < order) {
+      const event = own[postedCounts[place]++];
+      if (event.kind === 'switchIn') postBefore(switchSells.get(event.trade.switchId)?.place ?? place, event.order);
+      const posting = postingOf(position, event, switchCashFen);
+      if (posting) addPosting(position, posting);
+      if (event.kind === 'switchOut' && posting?.cashFen) switchCashFen.set(event.trade.switchId, posting.cashFen);
+    }
+  }
+  positions.forEach((_, place) => postBefore(place, Infinity));
 }
 
 /** Turns the trades of positions that switches link, and their funds' events, into postings. */
 export function foldPositions(group: readonly PositionTrades[]): Position[] {
-  const sellDays = switchSellDays(group);
+  const switchSells = switchSellsOf(group);
   const payouts = group.map(({ market }) => payoutsOf(market));
-  const events = group.map(({ trades, market }, place) => eventsOf(trades, market, payouts[place], sellDays));
+  const events = group.map(({ trades, market }, place) => eventsOf(trades, market, payouts[place], switchSells));
   group.forEach(({ trades }, place) => matchByDate(payouts[place], trades));
   for (;;) {
     const positions = group.map((own, place) => emptyPosition(own, payouts[place]));
-    postAll(positions, events);
+    postAll(positions, events, switchSells);
     if (!positions.some(matchOneByAmount)) return positions;
   }
 }

@@ -1,4 +1,4 @@
-import { indexAtOrAfter } from '../../common/collections/sorted';
+import { dayIndexAtOrAfter } from '../../common/collections/dayIndex';
 import type { EpochDay } from '../../common/dates';
 import { E8, mulDiv, type UnitsE2 } from '../../common/money';
 import type { Calendar } from '../../market/calendar';
@@ -13,7 +13,7 @@ export interface UnitsInTransit {
 
 /** Income changes hands on the first trading day after a trade. */
 export function incomeChangesOn(calendar: Calendar, day: EpochDay): EpochDay {
-  return calendar[indexAtOrAfter(calendar, day) + 1] ?? Infinity;
+  return calendar[dayIndexAtOrAfter(calendar, day) + 1] ?? Infinity;
 }
 
 /** A row may cover a weekend or a holiday, so its income is shared by the days on which each unit earned. */
@@ -42,7 +42,7 @@ export function lastIncomeE2(
   const afterSell = [...inTransit.filter((each) => each.until > day), { unitsE2: -heldE2, until }];
   let earnedE2 = 0;
   for (
-    let row = indexAtOrAfter(series.days, day + 1);
+    let row = dayIndexAtOrAfter(series.days, day + 1);
     row < series.days.length && series.days[row - 1] + 1 < until;
     row++
   )

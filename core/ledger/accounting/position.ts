@@ -1,3 +1,4 @@
+import { dayIndexAtOrAfter } from '../../common/collections/dayIndex';
 import { epochDay, type EpochDay } from '../../common/dates';
 import type { Fen, UnitsE2 } from '../../common/money';
 import type { FundMarket } from '../../market/dealing';
@@ -22,7 +23,7 @@ export interface Position extends PositionTrades {
   lots: Lot[];
   payouts: Payout[];
   dividendChoice: DividendChoice;
-  counts: Record<Posting['state'], number>;
+  counts: Record<'pending' | 'oversold', number>;
   unitsE2: UnitsE2;
   /** The average cost of the units held, fees included. */
   costFen: Fen;
@@ -48,7 +49,7 @@ export function emptyPosition({ market, accountId, trades, buyRateE8 }: Position
     lots: [],
     payouts,
     dividendChoice: 'cash',
-    counts: { settled: 0, pending: 0, oversold: 0 },
+    counts: { pending: 0, oversold: 0 },
     unitsE2: 0,
     costFen: 0,
     cashFen: 0,
@@ -87,8 +88,10 @@ function addToLots(position: Position, posting: Posting): void {
 
 export function addPosting(position: Position, posting: Posting): void {
   position.postings.push(posting);
-  position.counts[posting.state] += 1;
-  if (posting.state !== 'settled') return;
+  if (posting.state !== 'settled') {
+    position.counts[posting.state] += 1;
+    return;
+  }
   if (posting.unitsE2 !== 0) addToLots(position, posting);
   if (posting.figures) position.feesFen += posting.figures.feeFen;
   position.unitsE2 += posting.unitsE2;
@@ -98,8 +101,18 @@ export function addPosting(position: Position, posting: Posting): void {
   if (position.market.fund.type === 'money') addToMoneyFund(position, posting);
 }
 
-export function postingsAfter({ postings }: Position, day: EpochDay): Posting[] {
-  return postings.slice(postings.findLastIndex((posting) => posting.day <= day) + 1);
+/** The postings after a day, with a money fund's income as one posting for each of its rows. */
+export function postingsAfter({ postings, market }: Position, day: EpochDay): Posting[] {
+  const later = postings.slice(postings.findLastIndex((posting) => posting.day <= day) + 1);
+  if (market.fund.type !== 'money') return later;
+  const { days } = market.fund.series;
+  const byRow = later.flatMap((posting) => {
+    const firstRow = dayIndexAtOrAfter(days, posting.day) + 1 - (posting.unitsByRowE2?.length ?? 0);
+    return (
+      posting.unitsByRowE2?.map((unitsE2, place) => ({ ...posting, unitsE2, day: days[firstRow + place] })) ?? posting
+    );
+  });
+  return byRow.filter((posting) => posting.day > day);
 }
 
 export function unitsAtCloseE2(position: Position, day: EpochDay): UnitsE2 {

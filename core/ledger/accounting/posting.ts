@@ -36,6 +36,8 @@ export interface Posting {
   payout: Payout | null;
   /** The parts of lots that it took, if it took units. */
   takenLots: Lot[] | null;
+  /** For a money fund's income over several rows, each row's part. The last row is the posting's day. */
+  unitsByRowE2: UnitsE2[] | null;
 }
 
 export type TradePosting = Posting & { trade: LedgerTrade };

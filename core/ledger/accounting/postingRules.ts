@@ -1,7 +1,7 @@
 import type { EpochDay } from '../../common/dates';
 import { E8, E9, mulDiv, unitsE2For, type Fen, type UnitsE2 } from '../../common/money';
 import { figuresAt, type LedgerTrade, type TradeTerms } from '../model/trade';
-import type { LedgerEvent, TradeEvent } from './events';
+import type { IncomeEvent, LedgerEvent, TradeEvent } from './events';
 import { lastIncomeE2, rowIncomeE2 } from './moneyFund';
 import { addPosting, type Position } from './position';
 import type { Payout, Posting } from './posting';
@@ -21,6 +21,7 @@ function pendingPosting(position: Position, kind: Posting['kind'], day: EpochDay
     sellableE2: position.unitsE2 - position.reservedE2,
     payout: null,
     takenLots: null,
+    unitsByRowE2: null,
   };
 }
 
@@ -34,6 +35,17 @@ function settle(posting: Posting, unitsE2: UnitsE2, costFen: Fen, cashFen: Fen):
 
 function unitsPosting(position: Position, kind: 'split' | 'income', day: EpochDay, unitsE2: UnitsE2): Posting | null {
   return unitsE2 === 0 ? null : settle(pendingPosting(position, kind, day, null), unitsE2, 0, 0);
+}
+
+function incomePosting(position: Position, { day, firstRow, endRow }: IncomeEvent): Posting | null {
+  const { market, unitsE2, inTransit } = position;
+  const unitsByRowE2: UnitsE2[] = [];
+  let earnedE2 = 0;
+  for (let row = firstRow; row < endRow; row++)
+    earnedE2 += unitsByRowE2[row - firstRow] = rowIncomeE2(market.fund.series, row, unitsE2 + earnedE2, inTransit);
+  const posting = unitsPosting(position, 'income', day, earnedE2);
+  if (posting) posting.unitsByRowE2 = unitsByRowE2;
+  return posting;
 }
 
 function buyPosting(position: Position, { kind, day, trade, navE4 }: TradeEvent, terms: TradeTerms = trade): Posting {
@@ -108,7 +120,7 @@ function calculatedDividendPosting(position: Position, payout: Payout): Posting 
 export function postingOf(
   position: Position,
   event: LedgerEvent,
-  switchCashFen: ReadonlyMap<string, Fen>,
+  switchCashFen: ReadonlyMap<string | undefined, Fen>,
 ): Posting | null {
   const { unitsE2 } = position;
   switch (event.kind) {
@@ -116,7 +128,7 @@ export function postingOf(
     case 'opening':
       return buyPosting(position, event);
     case 'switchIn': {
-      const { amount, switchId = '' } = event.trade;
+      const { amount, switchId } = event.trade;
       return buyPosting(position, event, { ...event.trade, amount: amount ?? switchCashFen.get(switchId) ?? null });
     }
     case 'sell':
@@ -134,9 +146,7 @@ export function postingOf(
       return calculatedDividendPosting(position, event.payout);
     case 'split':
       return unitsPosting(position, 'split', event.day, mulDiv(unitsE2, event.splitE9, E9) - unitsE2);
-    case 'income': {
-      const earnedE2 = rowIncomeE2(position.market.fund.series, event.row, unitsE2, position.inTransit);
-      return unitsPosting(position, 'income', event.day, earnedE2);
-    }
+    case 'income':
+      return incomePosting(position, event);
   }
 }

@@ -41,10 +41,9 @@ function positionTradesOf({ trades, accounts, markets }: ReplayInputs): Position
 /** Positions that switches link are replayed together. Most are alone. */
 function linkedGroups(all: readonly PositionTrades[]): PositionTrades[][] {
   const groups = new Map(all.map((own) => [own, [own]]));
-  const firstWithSwitch = new Map<string, PositionTrades>();
+  const firstWithSwitch = new Map<string | undefined, PositionTrades>();
   for (const own of all) {
-    for (const { switchId } of own.trades) {
-      if (switchId === undefined) continue;
+    for (const { switchId } of own.trades.filter((trade) => trade.switchId !== undefined)) {
       const other = firstWithSwitch.get(switchId) ?? own;
       firstWithSwitch.set(switchId, other);
       if (groups.get(other) === groups.get(own)) continue;

@@ -5,7 +5,7 @@ import { isAmountDerivable, isOrder, orderDay, TRADE_SCHEMA, tradeKind, type Led
 import { asChoice } from '../model/dividendChoice';
 import { isAbout } from './dividends';
 import { foldPositions } from './fold';
-import type { Position, PositionTrades } from './position';
+import { postingsAfter, type Position, type PositionTrades } from './position';
 
 // Trades that 0.2.1 stored are upgraded at each replay and not rewritten, so two devices never conflict over it.
 
@@ -27,7 +27,8 @@ function emptyingSells(own: PositionTrades): Set<LedgerTrade> {
   const trades = own.trades.filter(isLegacy);
   const sells = new Set<LedgerTrade>();
   if (!trades.some((trade) => trade.type === 'sell')) return sells;
-  const [{ postings }] = foldPositions([{ ...own, trades, market: withoutFeedDividends(own.market) }]);
+  const [position] = foldPositions([{ ...own, trades, market: withoutFeedDividends(own.market) }]);
+  const postings = postingsAfter(position, -Infinity);
   let previous: LedgerTrade | null = null;
   postings.forEach(({ trade, unitsE2, sellableE2 }, place) => {
     if (!trade) return;
@@ -80,7 +81,7 @@ function withSellAll(group: Group): Group {
 /** An imported trade may be dated by its confirmation. It stays so if moving it would leave a sell short of units. */
 function withDealingDays(group: Group): Group {
   const moved = mapTrades(group, (trade, place) => onDealingDay(trade, group[place].market));
-  const isOversold = ({ postings }: Position): boolean => postings.some(({ state }) => state === 'oversold');
+  const isOversold = ({ counts }: Position): boolean => counts.oversold > 0;
   return moved !== group && foldPositions(moved).some(isOversold) ? group : moved;
 }
 

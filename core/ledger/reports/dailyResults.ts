@@ -6,8 +6,8 @@ import type { EpochDay } from '../../common/dates';
 import type { CashFlow } from '../../common/math/irr';
 import { worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
 import type { Calendar } from '../../market/calendar';
-import { predatesHistory } from '../../market/dealing';
-import type { Position } from '../accounting/position';
+import { predatesHistory, type FundMarket } from '../../market/dealing';
+import { postingsAfter, type Position } from '../accounting/position';
 import { isDividend, type Posting } from '../accounting/posting';
 
 /**
@@ -44,7 +44,7 @@ const MAX_LIKELY_YIELD = 0.25;
  * A dividend counts on its ex-date, when the NAV falls by it, whichever day it was recorded on. One that the feed lacks
  * goes back to the latest posting before which enough was held to earn it.
  */
-function earningDay({ postings, market }: Position, place: number): EpochDay {
+function earningDay(postings: readonly Posting[], place: number, market: FundMarket): EpochDay {
   const posting = postings[place];
   if (posting.payout || !isDividend(posting)) return posting.payout?.exDay ?? posting.day;
   const { days, navE4 } = market.fund.series;
@@ -84,8 +84,8 @@ function addPosition(results: DailyResults, position: Position): void {
   const { calendar } = results;
   const { market } = position;
   const { days, navE4 } = market.fund.series;
-  const queue = position.postings
-    .map((posting, place) => ({ posting, day: earningDay(position, place) }))
+  const queue = postingsAfter(position, -Infinity)
+    .map((posting, place, all) => ({ posting, day: earningDay(all, place, market) }))
     .filter(({ posting }) => posting.unitsE2 !== 0 || posting.cashFen !== 0)
     .sort((a, b) => a.day - b.day);
   if (queue.length === 0) return;

@@ -30,12 +30,12 @@ export function marketValueFen({ unitsE2, market }: Position): Fen | null {
 function mostInvested(positions: readonly Position[]): Fen {
   const paidByDay = new Map<EpochDay, Fen>();
   for (const { postings } of positions)
-    for (const { day, cashFen } of postings) if (cashFen !== 0) paidByDay.set(day, (paidByDay.get(day) ?? 0) - cashFen);
+    postings.forEach(({ day, cashFen }) => cashFen !== 0 && paidByDay.set(day, (paidByDay.get(day) ?? 0) - cashFen));
   let [netCostFen, mostFen] = [0, 0];
-  for (const day of Int32Array.from(paidByDay.keys()).sort()) {
+  new Int32Array([...paidByDay.keys()]).sort().forEach((day) => {
     netCostFen += paidByDay.get(day) ?? 0;
     if (netCostFen > mostFen) mostFen = netCostFen;
-  }
+  });
   return mostFen;
 }
 
