@@ -18,7 +18,7 @@ test('money and units are grouped in thousands, with two decimals', () => {
 });
 
 test('a change carries its sign, and no change has none', () => {
-  expect([2000, -1900, 0].map(formatMoneyChange)).toEqual(['+¥20.00', '-¥19.00', '¥0.00']);
+  expect([2000, -1900, 0].map((fen) => formatMoneyChange(fen))).toEqual(['+¥20.00', '-¥19.00', '¥0.00']);
   expect([0.144, -0.19, -0.00001].map(formatPercentChange)).toEqual(['+14.40%', '-19.00%', '0.00%']);
 });
 
