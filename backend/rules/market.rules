@@ -1,7 +1,7 @@
 function isMarketData(collection) {
   return collection in [
     'market', 'catalogue', 'funds', 'fundFigures', 'navHistory', 'navRecent', 'estimates', 'indices', 'managers',
-    'managerFigures', 'stockHolders', 'institutions', 'news'
+    'managerFigures', 'stockHolders', 'institutions', 'news', 'benchmarks', 'indexFunds', 'peerAverages'
   ];
 }
 

@@ -17,7 +17,7 @@ export function Legend({
       {entries.map(({ label, tone, text }) => (
         <View key={tone} style={styles.entry}>
           <Dot colour={palette.strokes[tone]} />
-          <Text kind="note" tone="supporting" numberOfLines={1} style={styles.label}>
+          <Text kind="note" tone="supporting" numberOfLines={2} style={styles.label}>
             {label}
           </Text>
           {text !== undefined && <Text kind="label">{text}</Text>}

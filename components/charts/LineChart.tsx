@@ -1,22 +1,23 @@
+import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { radius, size, space, textStyles } from '@/constants/scales';
 import { isoDate, type EpochDay } from '@/core/common/dates';
-import { valueOn, type Curve } from '@/core/market/growth';
+import { lastDateOf, valueOn, type Curve } from '@/core/market/growth';
 import { nearest } from '@/core/common/collections/sorted';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Text } from '../ui/Text';
 import { Legend } from './Legend';
 import { CHART_UNITS, type ChartUnitName } from './units';
-import { plotOf, type ChartBand, type ChartEvents, type ChartLine } from './plot';
+import { daysOf, plotOf, type ChartBand, type ChartEvents, type ChartLine } from './plot';
 import { PlotArea } from './PlotArea';
 
 interface LineChartProps {
   title: string;
   measure: ChartUnitName;
-  /** The first sets the dates. It is the subject, and is shaded, unless all `areEquals`. */
+  /** The first is the subject, which sets the dates and is shaded, unless all `areEquals`. */
   lines: readonly ChartLine[];
   areEquals?: boolean;
   bands?: readonly ChartBand[];
@@ -27,6 +28,15 @@ interface LineChartProps {
 /** A line that has ended has no value, rather than its last one. */
 function valueUntilEnd(curve: Curve, day: EpochDay): number | null {
   return day > curve.days[curve.days.length - 1] ? null : valueOn(curve, day);
+}
+
+function legendLabel(t: TFunction, { label, curve, dividends, startsLate, endsEarly }: ChartLine): string {
+  const notes = [
+    dividends && t(`chart.dividends.${dividends}`),
+    startsLate && t('chart.since', { date: isoDate(curve.days[0]) }),
+    endsEarly && t('funds.upTo', { date: lastDateOf(curve) }),
+  ];
+  return [label, ...notes].filter(Boolean).join(' ');
 }
 
 export function LineChart({
@@ -41,7 +51,11 @@ export function LineChart({
   const { t } = useTranslation();
   const { panel } = usePalette();
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * (space.gutter + space.m);
-  const plot = useMemo(() => plotOf(lines, CHART_UNITS[measure], width, height), [lines, measure, width, height]);
+  const days = useMemo(() => daysOf(lines, areEquals), [lines, areEquals]);
+  const plot = useMemo(
+    () => plotOf(lines, days, CHART_UNITS[measure], width, height),
+    [lines, days, measure, width, height],
+  );
 
   const [touchedX, setTouchedX] = useState<number | null>(null);
   const gesture = useMemo(() => {
@@ -55,13 +69,14 @@ export function LineChart({
     return Gesture.Race(drag, Gesture.Tap().runOnJS(true).onEnd(follow));
   }, []);
 
-  const { days } = lines[0].curve;
   const lastDay = days[days.length - 1];
   const [from, to] = [days[0], lastDay].map(isoDate);
   const day = touchedX === null ? lastDay : nearest(days, plot.x.invert(touchedX));
   const textOn = (line: ChartLine, on: EpochDay): string =>
-    CHART_UNITS[line.measure ?? measure].format(valueUntilEnd(line.curve, on));
-  const ends = lines.map((line) => `${line.label} ${textOn(line, lastDay)}`).join(', ');
+    CHART_UNITS[line.measure ?? measure].format(
+      (areEquals && on === lastDay ? valueOn : valueUntilEnd)(line.curve, on),
+    );
+  const ends = lines.map((line) => `${legendLabel(t, line)} ${textOn(line, lastDay)}`).join(', ');
   const mark = touchedX === null ? null : { day, values: lines.map(({ curve }) => valueUntilEnd(curve, day)) };
 
   return (
@@ -75,7 +90,9 @@ export function LineChart({
         <Text kind="tag" tone={mark ? 'main' : 'supporting'}>
           {isoDate(day)}
         </Text>
-        <Legend entries={lines.map((line) => ({ ...line, text: textOn(line, day) }))} />
+        <Legend
+          entries={lines.map((line) => ({ tone: line.tone, label: legendLabel(t, line), text: textOn(line, day) }))}
+        />
       </View>
       {/* A root of its own keeps the gesture library out of the app's start. */}
       <GestureHandlerRootView style={{ paddingLeft: plot.axisWidth }}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EpochDay } from '@/core/common/dates';
 import type { Benchmark } from '@/core/market/benchmark';
 import type { Calendar } from '@/core/market/calendar';
-import { chartDays } from '@/core/funds/charts';
+import { chartDays, isYoungerThan } from '@/core/funds/charts';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import type { Curve } from '@/core/market/growth';
 import { LineChart } from '../onDemand';
@@ -32,10 +32,11 @@ export function ReturnChart({
 }: ReturnChartProps): ReactElement | null {
   const { t } = useTranslation();
   const [period, setPeriod] = useState(firstPeriod);
-  const lines = useMemo(
-    () => returnLines(label, curve, chartDays(curve, calendar, PERIOD_MONTHS[period]), benchmark),
-    [label, curve, calendar, period, benchmark],
-  );
+  const lines = useMemo(() => {
+    const months = PERIOD_MONTHS[period];
+    const all = returnLines(label, curve, chartDays(curve, calendar, months), benchmark);
+    return all.map((line, place) => (place === 0 ? { ...line, startsLate: isYoungerThan(curve, months) } : line));
+  }, [label, curve, calendar, period, benchmark]);
   return lines.length === 0 ? null : (
     <>
       <LineChart

@@ -3,6 +3,7 @@ import { area, line } from 'd3-shape';
 import type { Tone } from '@/constants/palettes';
 import type { EpochDay } from '@/core/common/dates';
 import { outlineOf } from '@/core/funds/charts';
+import type { DividendBasis } from '@/core/market/benchmark';
 import type { Curve } from '@/core/market/growth';
 import { CHART_UNITS, type ChartUnit, type ChartUnitName } from './units';
 
@@ -12,6 +13,11 @@ export interface ChartLine {
   tone: Tone;
   /** A line whose unit differs from the chart's has a scale of its own, and no axis. */
   measure?: ChartUnitName;
+  /** For an index's return. */
+  dividends?: DividendBasis;
+  /** It covers only part of the period, so the legend gives its first or its last date. */
+  startsLate?: boolean;
+  endsEarly?: boolean;
 }
 
 /** A stretch of the axis to tint. An end that is left out is the chart's edge. */
@@ -69,7 +75,19 @@ function withoutTrailingZeros(text: string): string {
   return text.replace(/\.\d+/, (decimals) => decimals.replace(/\.?0+$/, ''));
 }
 
-export function plotOf(lines: readonly ChartLine[], measure: ChartUnit, fullWidth: number, height: number): Plot {
+/** The first line's days. Among equals, they are the days of all the lines. */
+export function daysOf(lines: readonly ChartLine[], areEquals: boolean): readonly EpochDay[] {
+  if (!areEquals) return lines[0].curve.days;
+  return [...new Set(lines.flatMap(({ curve }) => curve.days))].sort((a, b) => a - b);
+}
+
+export function plotOf(
+  lines: readonly ChartLine[],
+  days: readonly EpochDay[],
+  measure: ChartUnit,
+  fullWidth: number,
+  height: number,
+): Plot {
   const points = lines.map(({ curve }) =>
     outlineOf(curve.values, fullWidth / POINTS_PER_COLUMN).map((index): Point => [
       curve.days[index],
@@ -86,7 +104,6 @@ export function plotOf(lines: readonly ChartLine[], measure: ChartUnit, fullWidt
 
   const axisWidth = EDGE + TICK_LETTER_WIDTH * Math.max(...ticks.map(({ text }) => text.length + 1));
   const width = fullWidth - axisWidth;
-  const { days } = lines[0].curve;
   const x = scaleLinear([days[0], days[days.length - 1]], [0, width - EDGE]).clamp(true);
   const placed = points.map((each, index) => each.map(([day, value]): Point => [x(day), ys[index](value)]));
   const { growsDown = false } = measure;

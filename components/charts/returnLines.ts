@@ -4,18 +4,23 @@ import { returnsOver } from '@/core/funds/charts';
 import type { Curve } from '@/core/market/growth';
 import type { ChartLine } from './plot';
 
-/** A curve's return over two or more of its days, with the benchmark's if that reaches back as far. */
+/** What a return is drawn against: an index, or an average of funds. */
+export type Comparator = Pick<Benchmark, 'name' | 'growth'> & Partial<Pick<Benchmark, 'dividends'>>;
+
+/** A curve's return over two or more of its days, with the benchmark's over as many of them as it has. */
 export function returnLines(
   label: string,
   curve: Curve,
   days: readonly EpochDay[],
-  benchmark: Benchmark | null,
+  benchmark: Comparator | null,
 ): ChartLine[] {
   const own = returnsOver(curve, days);
-  const market = benchmark && returnsOver(benchmark.closes, days);
-  const lines: (ChartLine | null)[] = [
-    own && { label, curve: own, tone: 'accent' },
-    market && { label: benchmark.name, curve: market, tone: 'warning' },
-  ];
-  return lines.filter((line) => line !== null);
+  if (!own) return [];
+  const lines: ChartLine[] = [{ label, curve: own, tone: 'accent' }];
+  const other = benchmark && returnsOver(benchmark.growth, days);
+  if (other) {
+    const { name, dividends } = benchmark;
+    lines.push({ label: name, dividends, curve: other, tone: 'warning', startsLate: other.days[0] > own.days[0] });
+  }
+  return lines;
 }

@@ -1,15 +1,16 @@
 import type { EpochDay } from '../common/dates';
-import { indexAtOrBefore } from '../common/collections/sorted';
+import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
 import type { Calendar } from '../market/calendar';
 import { periodDays, periodStart } from './figures';
 import { curveOf, valuesOn, type Curve } from '../market/growth';
 import type { NavSeries } from '../market/navSeries';
 import { drawdownsOf } from '../market/risk';
 
-/** A curve's return since the first of the days, as far as it goes. Null when it does not span two of them. */
+/** A curve's return over those of the days that it spans. Null when they are fewer than two. */
 export function returnsOver(curve: Curve, days: readonly EpochDay[]): Curve | null {
-  const covered = days.slice(0, indexAtOrBefore(days, curve.days.at(-1) ?? -Infinity) + 1);
-  if (covered.length < 2 || covered[0] < curve.days[0]) return null;
+  const [first, last] = [curve.days.at(0) ?? Infinity, curve.days.at(-1) ?? -Infinity];
+  const covered = days.slice(indexAtOrAfter(days, first), indexAtOrBefore(days, last) + 1);
+  if (covered.length < 2) return null;
   const values = valuesOn(curve, covered);
   return { days: covered, values: values.map((value) => value / values[0] - 1) };
 }
@@ -22,6 +23,10 @@ export function lastMonthsOf(curve: Curve, months: number | null): Curve {
 
 export function drawdownsOver(curve: Curve, days: readonly EpochDay[]): Curve {
   return { days, values: drawdownsOf(valuesOn(curve, days)) };
+}
+
+export function isYoungerThan(curve: Pick<Curve, 'days'>, months: number | null): boolean {
+  return months !== null && periodStart(curve, months) === null;
 }
 
 /** The days that a chart of the last `months` plots. It shows the whole curve when that is null or shorter. */

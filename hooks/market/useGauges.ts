@@ -2,7 +2,7 @@ import { latestDate } from '@/core/common/dates';
 import type { FearGreed } from '@/core/market/gauges/fearGreed';
 import type { StockBond } from '@/core/market/gauges/stockBond';
 import type { IndexHistory, IndexValuation } from '@/core/market/gauges/valuation';
-import type { Benchmark } from '@/core/market/benchmark';
+import type { MarketBenchmark } from '@/core/market/benchmark';
 import { lastDateOf } from '@/core/market/growth';
 import type { DataSet } from '@/core/market/status';
 import { fearGreedResource, indexResource, stockBondResource, valuationsResource } from '@/lib/market/gauges';
@@ -13,7 +13,7 @@ import { useScreenData, type ScreenData } from '../common/useScreenData';
 const FROM_INDICES: DataSet[] = ['indices', 'gauges'];
 const WITH_BONDS: DataSet[] = [...FROM_INDICES, 'bondYields'];
 
-export function useFearGreed(): ScreenData<(FearGreed & { benchmark: Benchmark | null }) | null> {
+export function useFearGreed(): ScreenData<(FearGreed & { benchmark: MarketBenchmark | null }) | null> {
   const { data, ...state } = useResource(fearGreedResource);
   const benchmark = useResource(benchmarkResource).data ?? null;
   return useScreenData(

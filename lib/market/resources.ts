@@ -1,12 +1,11 @@
 import { HOUR_MS } from '@/core/common/dates';
-import type { Benchmark } from '@/core/market/benchmark';
+import { unpackBenchmark, unpackMarketBenchmark, type Benchmark } from '@/core/market/benchmark';
 import { unpackCalendar } from '@/core/market/calendar';
 import type { FundMarket } from '@/core/market/dealing';
 import { unpackEstimates, type EstimatesByCode } from '@/core/market/estimate';
 import type { Fund } from '@/core/funds/fund';
 import { fundOfDocs, type FundDoc, type FundFiguresRow } from '@/core/funds/fundDocs';
 import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
-import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
 import type { MarketStatus } from '@/core/market/status';
 import { estimateShardOf, paths } from '@/core/common/documents/paths';
 import { fetchDoc } from '../common/firebase/firebase';
@@ -17,12 +16,11 @@ import { defineResource, type Fetched, type Resource } from './resource';
 
 export const statusResource = oneDoc(paths.status, RANK.essential, PRICES_FRESH_MS, (doc: MarketStatus) => doc);
 export const calendarResource = oneDoc(paths.calendar, RANK.essential, HOUR_MS, unpackCalendar);
-export const benchmarkResource = oneDoc(
-  paths.benchmark,
-  RANK.essential,
-  PRICES_FRESH_MS,
-  (doc: Benchmark<PackedCurve>): Benchmark => ({ ...doc, closes: unpackCurve(doc.closes) }),
-);
+export const benchmarkResource = oneDoc(paths.benchmark, RANK.essential, PRICES_FRESH_MS, unpackMarketBenchmark);
+
+export function indexBenchmarkResource(code: string): Resource<Benchmark | null> {
+  return oneDoc(paths.indexBenchmark(code), RANK.browsed, PRICES_FRESH_MS, unpackBenchmark);
+}
 
 export function fundResource(code: string): Resource<Fund | null> {
   return defineResource<Fund | null, [FundDoc | null, (FundFiguresRow | null)?]>({

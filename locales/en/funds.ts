@@ -75,6 +75,8 @@ export const funds = {
     drawdown: 'Drawdown',
     thisFund: 'Fund',
     thisMix: 'Mix',
+    dividends: { actual: 'with dividends', estimated: 'with estimated dividends', none: 'price only' },
+    since: 'since {{date}}',
     unitNav: 'Unit',
     accumulatedNav: 'Accumulated',
     summary: '{{title}} chart from {{from}} to {{to}}. At the end: {{ends}}.',

@@ -77,6 +77,8 @@ export const funds: typeof english = {
     drawdown: '回撤',
     thisFund: '本基金',
     thisMix: '本组合',
+    dividends: { actual: '含分红', estimated: '含估算分红', none: '不含分红' },
+    since: '{{date}} 起',
     unitNav: '单位净值',
     accumulatedNav: '累计净值',
     summary: '{{title}}图，{{from}} 至 {{to}}。期末：{{ends}}。',

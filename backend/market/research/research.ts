@@ -3,8 +3,7 @@ import { unpackRows, type RowsDoc } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
 import { researchOf } from '@/core/funds/scores/research';
 import type { StockSummary } from '@/core/funds/stocks/stocks';
-import type { Benchmark } from '@/core/market/benchmark';
-import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
+import { unpackMarketBenchmark, type MarketBenchmarkDoc } from '@/core/market/benchmark';
 import { readDoc } from '../../common/documents';
 import { catalogueDocs } from '../derive/catalogue';
 import type { Derivation, DerivationContext } from '../derive/derivation';
@@ -18,11 +17,12 @@ import { publishManagers } from './managerDocs';
 import { measureFunds, settledDayOn, type MeasuringInputs } from './measuredFunds';
 
 async function readMeasuringInputs({ db, today }: ImportContext): Promise<MeasuringInputs> {
-  const [calendar, benchmark] = await Promise.all([
-    readCalendar(db),
-    readDoc<Benchmark<PackedCurve>>(db, paths.benchmark),
-  ]);
-  return { calendar, settledDay: settledDayOn(today), benchmark: benchmark ? unpackCurve(benchmark.closes) : null };
+  const [calendar, benchmark] = await Promise.all([readCalendar(db), readDoc<MarketBenchmarkDoc>(db, paths.benchmark)]);
+  return {
+    calendar,
+    settledDay: settledDayOn(today),
+    benchmark: benchmark ? unpackMarketBenchmark(benchmark).growth : null,
+  };
 }
 
 async function readStockAndIndexNames({ db, sources }: DerivationContext): Promise<string[]> {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { bandOf, FEAR_GREED_PARTS, type FearGreed } from '@/core/market/gauges/fearGreed';
-import type { Benchmark } from '@/core/market/benchmark';
+import type { MarketBenchmark } from '@/core/market/benchmark';
 import { lastMonthsOf } from '@/core/funds/charts';
 import { curveOf, freshValueOn, lastValueOf } from '@/core/market/growth';
 import { Meter } from '@/components/charts/Meter';
@@ -19,7 +19,7 @@ export function FearGreedReport({
   fearGreed,
   parts,
   benchmark,
-}: FearGreed & { benchmark: Benchmark | null }): ReactElement {
+}: FearGreed & { benchmark: MarketBenchmark | null }): ReactElement {
   const { t } = useTranslation();
   const reading = lastValueOf(fearGreed);
   const band = bandOf(reading);

@@ -8,7 +8,7 @@ import { realReturnOf } from './realReturn';
 
 const benchmarkOf = (rows) => ({
   name: 'Index',
-  closes: { days: rows.map(([date]) => epochDay(date)), values: rows.map(([, close]) => close) },
+  growth: { days: rows.map(([date]) => epochDay(date)), values: rows.map(([, close]) => close) },
 });
 
 function studied(markets, trades, benchmark = null) {
@@ -42,7 +42,7 @@ test('the same cash flows go into the benchmark, unless it starts after them', (
   ];
   const { outcome, benchmark } = studied(upThenDown, chasing, benchmarkOf(closes)).against;
   expect(outcome).toEqual({ valueFen: 1_221_000, gainFen: 121_000, irr: expect.closeTo(0.1, 9) });
-  expect(benchmark.closes.values).toEqual([4000, 4000, 4400, 4840]);
+  expect(benchmark.growth.values).toEqual([4000, 4000, 4400, 4840]);
   expect(studied(upThenDown, chasing, benchmarkOf(closes.slice(2))).against).toBeNull();
 });
 

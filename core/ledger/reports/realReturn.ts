@@ -64,19 +64,19 @@ function outcomeOf(flows: readonly CashFlow[], valueFen: Fen, day: EpochDay): In
   return { valueFen, gainFen: valueFen + sum(flows, (flow) => flow.amount), irr };
 }
 
-/** Each payment buys the index at that day's close, and each receipt sells it. */
+/** Each payment buys the index at that day's close, each receipt sells it, and its dividends are reinvested. */
 function againstBenchmark(flows: readonly CashFlow[], to: EpochDay, benchmark: Benchmark): RealReturn['against'] {
-  const { days, values } = benchmark.closes;
+  const { days, values } = benchmark.growth;
   const first = indexAtOrBefore(days, flows[0].day);
   if (first < 0) return null;
   // Nothing was held through the first day, so the benchmark's line starts level too.
-  const closes = {
+  const growth = {
     days: [days[first] - 1, ...days.slice(first)],
     values: [values[first], ...Array.from(values).slice(first)],
   };
-  const closeOn = (day: EpochDay): number => valueOn(closes, day) ?? NaN;
+  const closeOn = (day: EpochDay): number => valueOn(growth, day) ?? NaN;
   const valueFen = Math.round(closeOn(to) * sum(flows, ({ day, amount }) => -amount / closeOn(day)));
-  return { benchmark: { ...benchmark, closes }, outcome: outcomeOf(flows, valueFen, to) };
+  return { benchmark: { ...benchmark, growth }, outcome: outcomeOf(flows, valueFen, to) };
 }
 
 /** Null while no trade has settled. */

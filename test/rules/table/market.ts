@@ -7,6 +7,9 @@ export default [
   ...[
     paths.status,
     paths.index('000300'),
+    paths.indexBenchmark('000300'),
+    paths.indexFunds('000300'),
+    paths.peerAverage('equity', 'recent'),
     paths.manager('m1'),
     paths.stockHolders('600519', 0),
     paths.institution('linhai'),
