@@ -7,9 +7,9 @@ import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import type { SkeletonShape } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
+import { FinePrint } from '../ui/Text';
 import { DataPlaceholder } from './DataPlaceholder';
-import { FreshnessTags } from './FreshnessTags';
+import { FreshnessLine } from './FreshnessLine';
 import { NoDataYet } from './NoDataYet';
 import { Blocks, Page, usePageProps } from './Screen';
 import { WhileFocused } from './WhileFocused';
@@ -29,12 +29,14 @@ interface DataFrameProps<Data, Row> {
   skeleton?: readonly SkeletonShape[];
   /** What to show when the server has no such data. */
   absent?: ReactNode;
-  /** More tags beside the as-of time. */
+  /** More to say beside the as-of time, such as the state of the sync. */
   tags?: ReactNode;
   /** Leaves out the disclaimer. */
   hasNoFigures?: boolean;
   /** A virtualised list under the content. Never change it in a deferred render: FlashList throws if one yields. */
   rows?: Rows<Data, Row>;
+  /** What comes after the rows. */
+  after?: (data: Data) => ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -48,6 +50,7 @@ export function DataFrame<Data, Row>({
   tags,
   hasNoFigures,
   rows,
+  after,
   children,
 }: DataFrameProps<Data, Row>): ReactElement {
   const { t } = useTranslation();
@@ -63,9 +66,9 @@ export function DataFrame<Data, Row>({
   );
   const top = (
     <>
-      <FreshnessTags freshness={source.freshness} isRefreshing={refresh.isBusy} onRefresh={refresh.run}>
+      <FreshnessLine freshness={source.freshness} isRefreshing={refresh.isBusy} onRefresh={refresh.run}>
         {tags}
-      </FreshnessTags>
+      </FreshnessLine>
       {data === undefined ? (
         <DataPlaceholder source={source} skeleton={skeleton} />
       ) : data === null ? (
@@ -75,17 +78,22 @@ export function DataFrame<Data, Row>({
       )}
     </>
   );
-  const disclaimer = hasNoFigures ? null : (
-    <Text kind="fine" tone="faint" align="center" style={styles.disclaimer}>
-      {t('frame.disclaimer')}
-    </Text>
+  const bottom = (
+    <>
+      {data !== undefined && data !== null && after?.(data)}
+      {!hasNoFigures && (
+        <FinePrint align="center" style={styles.disclaimer}>
+          {t('frame.disclaimer')}
+        </FinePrint>
+      )}
+    </>
   );
 
   if (!rows || data === undefined || data === null) {
     return (
       <Page refreshControl={refreshControl}>
         {top}
-        {disclaimer}
+        {bottom}
       </Page>
     );
   }
@@ -107,7 +115,7 @@ export function DataFrame<Data, Row>({
             <View />
           </Blocks>
         }
-        ListFooterComponent={disclaimer}
+        ListFooterComponent={<Blocks>{bottom}</Blocks>}
       />
     </WhileFocused>
   );

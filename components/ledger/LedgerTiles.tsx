@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLedgerExport } from '@/hooks/ledger/useLedgerExport';
 import { useTrades } from '@/hooks/ledger/useTrades';
-import { TileGrid } from '../ui/TileGrid';
+import { TileStrip } from '../ui/TileGrid';
 
 const FOR_TRADES = [
   { title: 'realReturn.short', path: '/ledger/return', tileIcon: { icon: 'trending-up', tone: 'accent' } },
@@ -30,5 +30,5 @@ export function LedgerTiles({ account }: { account: string | undefined }): React
     tileIcon,
     onPress: () => (path ? router.push({ pathname: path, params: { account } }) : exporting.run(ledger)),
   }));
-  return <TileGrid tiles={tiles} />;
+  return <TileStrip tiles={tiles} />;
 }

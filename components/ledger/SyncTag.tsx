@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { Tag } from '../ui/Tag';
+import { FinePrint } from '../ui/Text';
 
 type SyncState = Pick<LedgerView, 'trades' | 'overwrites' | 'unsyncedCount' | 'syncHasFailed'>;
 
@@ -17,5 +18,5 @@ export function SyncTag({ ledger }: { ledger: SyncState | undefined }): ReactEle
   if (ledger?.overwrites.length) return <Tag tone="warning" icon="alert-triangle" label={t('sync.toReview')} />;
   if (ledger?.unsyncedCount) return <WaitingTag count={ledger.unsyncedCount} />;
   if (ledger?.syncHasFailed) return <Tag tone="warning" icon="cloud-off" label={t('sync.failed')} />;
-  return ledger?.trades.length ? <Tag tone="accent" icon="check" label={t('sync.done')} /> : null;
+  return ledger?.trades.length ? <FinePrint>{t('sync.done')}</FinePrint> : null;
 }

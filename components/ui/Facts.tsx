@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { Fact } from './figures';
+import { FigureText } from './FigureText';
 import { Text, type TextKind } from './Text';
 
 interface FactsProps {
@@ -36,9 +37,7 @@ export function FactList({ facts }: FactsProps): ReactElement {
                 </Text>
               )}
             </View>
-            <Text kind="row" tone={fact.tone} align="right" style={styles.value}>
-              {fact.text}
-            </Text>
+            <FigureText kind="row" text={fact.text} tone={fact.tone} align="right" style={styles.value} />
           </View>
         ))}
     </View>
@@ -59,9 +58,7 @@ export function FactStrip({ facts, kind = 'label' }: FactsProps & { kind?: TextK
           <Text kind="fine" tone="supporting">
             {fact.label}
           </Text>
-          <Text kind={kind} tone={fact.tone}>
-            {fact.text}
-          </Text>
+          <FigureText kind={kind} text={fact.text} tone={fact.tone} />
         </View>
       ))}
     </View>
@@ -72,9 +69,7 @@ export function FactStrip({ facts, kind = 'label' }: FactsProps & { kind?: TextK
 export function EndFigure(fact: Fact): ReactElement {
   return (
     <View {...accessibilityProps(fact)} style={styles.cell}>
-      <Text kind="row" tone={fact.tone} align="right">
-        {fact.text}
-      </Text>
+      <FigureText kind="row" text={fact.text} tone={fact.tone} align="right" />
       <Text kind="fine" tone="supporting" align="right">
         {fact.label}
       </Text>
@@ -91,5 +86,5 @@ const styles = StyleSheet.create({
   value: { flexShrink: 1, marginLeft: 'auto' },
   strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
   lastCell: { alignItems: 'flex-end' },
-  cell: { gap: space.hair },
+  cell: { gap: space.hair, maxWidth: '100%' },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { size, space, textStyles } from '@/constants/scales';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
 import type { Fact } from './figures';
+import { FigureText } from './FigureText';
+import { FittedText } from './FittedText';
 import { Text } from './Text';
-
-/** A bold digit's width as a share of the font size, with a little to spare. */
-const DIGIT_WIDTH = 0.58;
 
 /** A screen's one big number, which shrinks to fit, since a number must never wrap or be cut. */
 export function Headline({
@@ -15,19 +14,17 @@ export function Headline({
   corner,
   children,
 }: Fact & { corner?: ReactNode; children?: ReactNode }): ReactElement {
-  const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.gutter;
-  const fontSize = Math.min(textStyles.figure.fontSize, width / (text.length * DIGIT_WIDTH));
   return (
     <View style={styles.headline}>
       <View accessible role="group" aria-label={`${label}: ${text}`}>
         <Text kind="note" tone="supporting">
           {label}
         </Text>
-        <Text kind="figure" tone={tone} style={{ fontSize }}>
+        <FittedText kind="figure" tone={tone}>
           {text}
-        </Text>
+        </FittedText>
       </View>
-      <View style={styles.corner}>{corner}</View>
+      {!!corner && <View style={styles.corner}>{corner}</View>}
       {children}
     </View>
   );
@@ -37,9 +34,7 @@ export function Headline({
 export function HeadlineNote({ label, text, tone, children }: Fact & { children?: ReactNode }): ReactElement {
   return (
     <View style={styles.note}>
-      <Text kind="row" tone={tone}>
-        {text}
-      </Text>
+      <FigureText kind="row" tone={tone} text={text} />
       <Text kind="note" tone="supporting" style={styles.label}>
         {label}
       </Text>

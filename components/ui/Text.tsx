@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '@/constants/palettes';
 import { textStyles } from '@/constants/scales';
@@ -10,6 +10,7 @@ export interface TextProps extends NativeTextProps {
   kind?: TextKind;
   tone?: Tone | 'onBrand';
   align?: 'center' | 'right';
+  ref?: Ref<NativeText>;
 }
 
 /** With the system's larger text, small type doubles while type that is already large grows less. */
@@ -25,6 +26,10 @@ export function Text({ kind = 'body', tone = 'main', align, style, ...props }: T
       {...props}
     />
   );
+}
+
+export function FinePrint(props: TextProps): ReactElement {
+  return <Text kind="fine" tone="faint" {...props} />;
 }
 
 const styles = StyleSheet.create({

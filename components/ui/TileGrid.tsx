@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '@/constants/scales';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { size, space } from '@/constants/scales';
 import { Card } from './Card';
+import { HorizontalScroll } from './HorizontalScroll';
 import { IconTile, type TileIcon } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,17 +13,34 @@ export interface Tile {
   onPress: () => void;
 }
 
+function Shortcut({ label, tileIcon, onPress, style }: Tile & { style: ViewStyle }): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={[styles.tile, style]}>
+      <IconTile {...tileIcon} />
+      <Text kind="fine" align="center" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Shortcuts in one low row that scrolls sideways, for a screen whose own list must stay in view. */
+export function TileStrip({ tiles }: { tiles: readonly Tile[] }): ReactElement {
+  return (
+    <HorizontalScroll>
+      {tiles.map((tile) => (
+        <Shortcut key={tile.label} {...tile} style={styles.inStrip} />
+      ))}
+    </HorizontalScroll>
+  );
+}
+
 /** Shortcuts to other screens, four to a row on one card. */
 export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
   return (
     <Card style={styles.grid}>
-      {tiles.map(({ label, tileIcon, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={styles.tile}>
-          <IconTile {...tileIcon} />
-          <Text kind="fine" align="center" maxFontSizeMultiplier={1.4}>
-            {label}
-          </Text>
-        </Touchable>
+      {tiles.map((tile) => (
+        <Shortcut key={tile.label} {...tile} style={styles.inGrid} />
       ))}
     </Card>
   );
@@ -30,8 +48,9 @@ export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: space.xs },
+  inGrid: { width: '25%' },
+  inStrip: { minWidth: size.tabBar },
   tile: {
-    width: '25%',
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: space.xs,
