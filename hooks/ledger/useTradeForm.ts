@@ -82,7 +82,7 @@ export function useTradeForm({
   // Only what was typed is kept, so every other field follows an edit that arrives from another device.
   const formik = useFormik({
     initialValues: existing.length > 0 ? NO_EDITS : tradeDraftFor(initial[0]),
-    onSubmit: () => void (trades && save.run(trades)),
+    onSubmit: () => void (trades && unknownCodes.length === 0 && save.run(trades)),
   });
   const edits = formik.values;
   const entries = useMemo(() => {
@@ -93,6 +93,8 @@ export function useTradeForm({
   }, [initial, edits]);
   const codes = useMemo(() => fundCodesOf(entries).filter(Boolean), [entries]);
   const { data: markets, ...loading } = useFundMarkets(codes);
+  const missingCodes = loading.isLoading ? [] : codes.filter((code) => !markets.has(code));
+  const unknownCodes = loading.hasFailed ? [] : missingCodes;
 
   const { read, trades, previewed, withTrade } = useMemo(() => {
     const tradesOf = (each: ReadEntry[]): LedgerTrade[] | null =>
@@ -128,6 +130,8 @@ export function useTradeForm({
       position,
       posting: position?.postings.find(({ trade }) => trade === previewed[place]),
       errorOf(field) {
+        if (field === 'fundCode' && unknownCodes.includes(entry.fundCode))
+          return t('error.unknownFund', { code: entry.fundCode });
         const isOversold = place === 0 && save.error instanceof OversellError && save.error.isOwn;
         if (isOversold && field === fieldsOf(entry)[0] && entry.by !== 'all') return t('error.moreThanHeld');
         const error = read[place].errors[field];
@@ -148,11 +152,11 @@ export function useTradeForm({
   const data: TradeForm = {
     legs,
     today,
-    lacksPrices: !loading.isLoading && markets.size < codes.length,
+    lacksPrices: missingCodes.length > unknownCodes.length,
     overlap: firstOverlap(trades ?? [], ledger ?? []),
     countsBoth,
     setCountsBoth,
-    error: formik.submitCount > 0 && !trades ? t('error.checkFields') : save.errorText,
+    error: formik.submitCount > 0 && (!trades || unknownCodes.length > 0) ? t('error.checkFields') : save.errorText,
     isDirty: [edits.main, edits.switchIn].some(
       (typed, place) => !shallow({ ...initial[place] }, { ...initial[place], ...typed }),
     ),

@@ -29,6 +29,7 @@ export const errors = {
     overHundred: 'This can be at most 100.',
     moreThanHeld: 'This is more than you held on that date.',
     afterOpening: 'This cannot be later than the opening balance’s own date.',
+    unknownFund: 'No fund has the code {{code}}.',
     sameFund: 'Choose another fund than the one that you switch out of.',
     otherCurrency: 'This fund is in another currency, so the cash cannot buy it.',
     outsideSwitch: 'The buy is on the day of the sell, or up to ten days later.',

@@ -31,6 +31,7 @@ export const errors: typeof english = {
     overHundred: '最大为 100。',
     moreThanHeld: '超过了当日持有的份额。',
     afterOpening: '不能晚于期初持仓的日期。',
+    unknownFund: '没有代码为 {{code}} 的基金。',
     sameFund: '转入基金不能与转出基金相同。',
     otherCurrency: '两只基金的币种不同，不能转换。',
     outsideSwitch: '转入日期应为转出当天，或其后 10 天内。',

@@ -71,6 +71,14 @@ test('offline, a buy of a fund that the device has never opened is saved, to be 
   expect(await findText(/^Buy 000009 .* ¥500\.00/)).toBeOnTheScreen();
 });
 
+test('online, a buy of a fund that does not exist is refused', async () => {
+  await launch('/trade/new?fund=000009');
+  await type('Amount (¥)', '500');
+  await findText('No fund has the code 000009.');
+  await press('Save trade');
+  expect(await findText('Not saved. Check the marked field.')).toBeOnTheScreen();
+});
+
 test('offline, the picker offers the funds held', async () => {
   await launch('/trade/new', { isOnline: false });
   await press('Fund: Choose a fund');
