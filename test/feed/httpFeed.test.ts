@@ -14,6 +14,12 @@ test('a file is asked for under the base address, with the bearer token', async 
   expect(String(await feed.read('nav/a b.csv'))).toBe('/v1/nav/a%20b.csv Bearer secret');
 });
 
+test('a host that rejects any bearer token, as S3 does, is read with the token "none", and the error says so', async () => {
+  const likeS3 = ({ headers }, response) => response.writeHead(headers.authorization ? 400 : 200).end('ok');
+  await expect((await feedServing(likeS3)).read('a')).rejects.toThrow('set FEED_TOKEN to "none"');
+  expect(String(await (await feedServing(likeS3, undefined, 'none\n')).read('a'))).toBe('ok');
+});
+
 test('no file depends on a connection that the server has since dropped', async () => {
   const used = new Set();
   const feed = await feedServing(({ socket }, response) =>
