@@ -27,8 +27,8 @@ export function learningFunctions(server: Server, stores: Stores): FunctionGroup
     verifyReceipt: guardedCall(server, { access: 'reader', schema: receiptSchema }, (receipt, { id }) =>
       redeemReceipt(db, stores, receipt, id),
     ),
-    // Each store posts to the path of its own name.
-    storeNotifications: onRequest(USUAL_OPTIONS, async (request, response) => {
+    // Each store posts to the path of its own name. Naming the invoker makes every deploy set it again.
+    storeNotifications: onRequest({ ...USUAL_OPTIONS, invoker: 'public' }, async (request, response) => {
       const notification = { body: request.body as unknown, authorization: request.headers.authorization };
       response.sendStatus(await handleStoreNotification(db, stores, request.path.replace(/.*\//, ''), notification));
     }),

@@ -1,5 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { HttpsError } from 'firebase-functions/https';
+import { warn } from 'firebase-functions/logger';
 import type { Course } from '@/core/learning/course';
 import {
   bestStateOf,
@@ -16,6 +17,7 @@ import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { isOpenAccount } from '@/core/user/user';
 import { callError } from '../common/calls';
+import { messageOf } from '../common/errors';
 import { getDoc, getDocs, getFirstDoc, type TransactionContext } from './transactionReads';
 import { readUser, storeAccountPath, transactionPath, type StoreAccount, type StoreTransaction } from './storeRecords';
 import type { Sale, VerifiedPayment } from './stores/verifier';
@@ -119,8 +121,14 @@ export async function recordPayment(
   );
   // A purchase that no account received is not acknowledged, so that the store refunds it.
   if (payment.acknowledge && recorded.isOpen && recorded.userId) {
-    await payment.acknowledge();
-    await db.doc(transactionPath(store, payment.storeTxId)).update({ isOpen: false });
+    try {
+      await payment.acknowledge();
+      await db.doc(transactionPath(store, payment.storeTxId)).update({ isOpen: false });
+    } catch (error) {
+      // The buyer has their course, and the daily sweep acknowledges what is still open.
+      if (!senderId) throw error;
+      warn(`A purchase from ${store} is not acknowledged yet. ${messageOf(error)}`);
+    }
   }
   return purchaseStateOf(recorded);
 }

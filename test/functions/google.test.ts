@@ -22,6 +22,15 @@ test('a purchase that Google confirms is granted, and then acknowledged', async 
   ]);
 });
 
+test("Google's 409 for a purchase that its notification has just acknowledged is no error", async () => {
+  const play = await newGooglePlay();
+  play.sell('token');
+  const verify = () => googleVerifier(play.settings).verify({ productId: 'course.one', proof: 'token' });
+  const [byNotification, byReceipt] = [await verify(), await verify()];
+  await byNotification.acknowledge();
+  await expect(byReceipt.acknowledge()).resolves.toBeUndefined();
+});
+
 test("a made-up token, a wrong product and another user's receipt are refused, and not acknowledged", async () => {
   const { send, order, purchases } = await serverWithOrder();
   for (const token of ['invented', '../tokens/token', 'token?', '..'])
@@ -108,7 +117,8 @@ test('the sweep finishes a pending payment and a failed acknowledgement, even if
   await send('bo', 'slow');
   play.purchases.slow.purchaseState = 0;
   play.failing = /acknowledge/;
-  await expect(send('ann', 'token')).rejects.toThrow();
+  expect(await send('ann', 'token')).toBe('active');
+  await expect(sweep()).rejects.toThrow();
 
   play.failing = /voided/;
   await expect(sweep()).rejects.toThrow();

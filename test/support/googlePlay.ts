@@ -35,6 +35,8 @@ export async function newGooglePlay() {
     const [, productId, token, action] = /^products\/(.+)\/tokens\/([^:]+)(:acknowledge)?$/.exec(rest);
     const purchase = play.purchases[token];
     if (packageName !== PACKAGE_NAME || purchase?.productId !== productId) return [400, {}];
+    if (action && purchase.acknowledgementState === 1)
+      return [409, { error: { errors: [{ reason: 'concurrentUpdate' }] } }];
     if (action && method === 'POST') purchase.acknowledgementState = 1;
     return [200, action ? {} : purchase];
   }

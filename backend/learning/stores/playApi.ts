@@ -46,6 +46,14 @@ function requireOk(response: Response): Response {
   return response;
 }
 
+/** A receipt and its notification often arrive together, and Google answers the second acknowledgement with 409. */
+async function acknowledge(settings: PlayApiSettings, path: string): Promise<void> {
+  const response = await callPlayApi(settings, `${path}:acknowledge`, 'POST');
+  if (response.ok) return;
+  const purchase = purchaseSchema.parse(await requireOk(await callPlayApi(settings, path)).json());
+  if (purchase.acknowledgementState === 0) requireOk(response);
+}
+
 export async function fetchPurchase(
   settings: PlayApiSettings,
   productId: string,
@@ -60,7 +68,6 @@ export async function fetchPurchase(
 
   const purchase = purchaseSchema.parse(await requireOk(response).json());
   const isBought = purchase.purchaseState === BOUGHT;
-  const acknowledge = (): Promise<Response> => callPlayApi(settings, `${path}:acknowledge`, 'POST').then(requireOk);
   return {
     storeTxId: token,
     paidAtMs: isBought ? purchase.purchaseTimeMillis : null,
@@ -71,7 +78,7 @@ export async function fetchPurchase(
       accountToken: purchase.obfuscatedExternalAccountId || null,
       environment: purchase.purchaseType === 0 ? 'test' : 'production',
     },
-    acknowledge: isBought && purchase.acknowledgementState === 0 ? acknowledge : undefined,
+    acknowledge: isBought && purchase.acknowledgementState === 0 ? () => acknowledge(settings, path) : undefined,
   };
 }
 
