@@ -91,7 +91,7 @@ test('an ended session plays its replay, and takes no comments', async () => {
   await open('/live/past');
   fireEvent.press(await findText('Comments'));
   expect(await findText(/comments are closed/)).toBeOnTheScreen();
-  expect(useVideoPlayer.mock.lastCall[0]).toBe(REPLAY_URL);
+  expect(useVideoPlayer.mock.lastCall[0]).toEqual({ uri: REPLAY_URL, contentType: 'auto' });
 });
 
 test("a banned viewer cannot send, and nobody sees a blocked user's comments", async () => {

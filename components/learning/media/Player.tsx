@@ -5,6 +5,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
+import { videoFormatsOf, type VideoFormat } from '@/core/learning/video';
 import { usePalette } from '@/hooks/common/usePalette';
 import { surroundings } from '@/lib/surroundings';
 import { savePlaybackPosition, playbackPositionOf, useViewing } from '@/stores/learning/viewing';
@@ -36,20 +37,31 @@ function useSavedPosition(player: VideoPlayer, path: string | undefined, isReady
   }, [player, path, isReady]);
 }
 
-function Playback({ url, path, isLive, onRetry }: PlayerProps & { onRetry: () => void }): ReactElement {
+interface PlaybackProps extends PlayerProps {
+  format: VideoFormat;
+  /** An error then retries by itself, in that format. */
+  hasNextFormat: boolean;
+  onRetry: () => void;
+}
+
+function Playback({ url, path, isLive, format, hasNextFormat, onRetry }: PlaybackProps): ReactElement {
   const { t } = useTranslation();
   const { card, hairline, brand, onBrand } = usePalette();
-  const player = useVideoPlayer(surroundings.locateVideo?.(url) ?? url, (created) => isLive && created.play());
+  const source = { uri: surroundings.locateVideo?.(url) ?? url, contentType: format };
+  const player = useVideoPlayer(source, (created) => isLive && created.play());
   const { status, oldStatus } = useEvent(player, 'statusChange', { status: player.status });
   const isFocused = useIsFocused();
   useSavedPosition(player, path, isFocused && status === 'readyToPlay');
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [player, isFocused]);
+  useEffect(() => {
+    if (status === 'error' && hasNextFormat) onRetry();
+  }, [status, hasNextFormat, onRetry]);
 
   // A player is also idle once it has played to the end.
   const isLoading = status === 'loading' || (status === 'idle' && !oldStatus);
-  if (status === 'error') {
+  if (status === 'error' && !hasNextFormat) {
     return (
       <View style={[styles.stage, styles.error, { backgroundColor: card }]}>
         <Icon name="video-off" tone="supporting" size="large" />
@@ -76,9 +88,23 @@ function Playback({ url, path, isLive, onRetry }: PlayerProps & { onRetry: () =>
   );
 }
 
-export function Player(props: PlayerProps): ReactElement {
+function RetryingPlayback(props: PlayerProps): ReactElement {
   const [attempt, setAttempt] = useState(0);
-  return <Playback key={[props.url, props.path, attempt].join()} {...props} onRetry={() => setAttempt(attempt + 1)} />;
+  const formats = videoFormatsOf(props.url);
+  const place = attempt % formats.length;
+  return (
+    <Playback
+      key={attempt}
+      {...props}
+      format={formats[place]}
+      hasNextFormat={place + 1 < formats.length}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  );
+}
+
+export function Player(props: PlayerProps): ReactElement {
+  return <RetryingPlayback key={[props.url, props.path].join()} {...props} />;
 }
 
 const styles = StyleSheet.create({
