@@ -12,7 +12,7 @@ import {
 } from '@/core/market/status';
 import { calendarResource, statusResource } from '@/lib/market/resources';
 import { refreshShownData } from '@/lib/common/queries';
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline, useIsStalled } from './useIsOnline';
 import { useNow } from './useNow';
 import { useResource, type Loaded } from './useResources';
 
@@ -71,9 +71,11 @@ export function useScreenData<Data>(loaded: Loaded<Data | undefined>, subject: S
   const status = useResource(statusResource).data;
   const calendar = useResource(calendarResource).data;
   const isOnline = useIsOnline();
+  const isStalled = useIsStalled();
   const nowMs = useNow();
 
-  const isDelayed = loaded.hasFailed || (!!status && !!calendar && isLate(subject, status, calendar, nowMs));
+  const isDelayed =
+    loaded.hasFailed || isStalled || (!!status && !!calendar && isLate(subject, status, calendar, nowMs));
   const freshness: Freshness = {
     state: !isOnline ? 'offline' : isDelayed ? 'delayed' : 'current',
     asOf: asOfOf(subject, status?.sets.nav?.latestDate ?? null),
@@ -84,6 +86,7 @@ export function useScreenData<Data>(loaded: Loaded<Data | undefined>, subject: S
 
 /** For what people write, which has no market date to be late against. */
 export function useUndatedData<Data>(loaded: Loaded<Data | undefined>): ScreenData<Data> {
-  const state = !useIsOnline() ? 'offline' : loaded.hasFailed && loaded.data !== undefined ? 'delayed' : 'current';
+  const isDelayed = useIsStalled() || (loaded.hasFailed && loaded.data !== undefined);
+  const state = !useIsOnline() ? 'offline' : isDelayed ? 'delayed' : 'current';
   return { ...loaded, freshness: { state, asOf: null, label: null }, refresh: refreshShownData };
 }
