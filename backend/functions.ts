@@ -4,11 +4,15 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { info } from 'firebase-functions/logger';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
+import { z } from 'zod';
 import { ENSURE_USER } from '@/core/user/user';
+import { publicCall } from './common/calls';
+import { crashReportSchema, newCrashLogger } from './common/crashes';
 import { alertFunctions } from './user/alerts/functions';
 import { communityFunctions } from './community/functions';
 import { deleteExpired } from './expiry';
 import { ensureUser } from './user/ensureUser';
+import { displayNameSchema, nameErrorOf } from './user/nameCheck';
 import type { Feed } from './market/feed/feed';
 import { describeFeedError } from './market/import/importLog';
 import { runJob } from './market/jobs/job';
@@ -45,6 +49,10 @@ export function createFunctions(surroundings: Surroundings): FunctionGroup {
   const server: Server = { db: getFirestore(surroundings.app), auth: getAuth(surroundings.app), clock: Date.now };
   return {
     [ENSURE_USER]: onCall(USUAL_OPTIONS, (request) => ensureUser(server.db, server.auth, request)),
+    checkName: publicCall({ schema: z.object({ displayName: displayNameSchema }) }, ({ displayName }) =>
+      nameErrorOf(server.db, displayName),
+    ),
+    reportCrash: publicCall({ schema: crashReportSchema, maxInstances: 1 }, newCrashLogger(server.clock)),
     importNightly: scheduled('nightly', surroundings),
     importIntraday: scheduled('intraday', surroundings),
     importNews: scheduled('news', surroundings),

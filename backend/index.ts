@@ -11,6 +11,8 @@ const feedToken = defineSecret('FEED_TOKEN');
 
 export const {
   ensureUser,
+  checkName,
+  reportCrash,
   importNightly,
   importIntraday,
   importNews,

@@ -18,11 +18,30 @@ export function callError(reason: string, message: string): HttpsError {
   return new HttpsError('failed-precondition', message, { reason } satisfies CallErrorDetails);
 }
 
+/** It has a reason, since the app takes a bare 403 for a function that was left private. */
+export function accountClosedError(): HttpsError {
+  return new HttpsError('permission-denied', 'This account is closed.', { reason: 'accountClosed' });
+}
+
+function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Request {
+  const parsed = schema.safeParse(data);
+  if (!parsed.success) throw new HttpsError('invalid-argument', z.prettifyError(parsed.error));
+  return parsed.data;
+}
+
+/** A callable that is open to guests too. */
+export function publicCall<Request, Reply>(
+  { schema, ...options }: { schema: z.ZodType<Request> } & CallableOptions,
+  handle: (request: Request) => Reply,
+): object {
+  return onCall({ ...USUAL_OPTIONS, ...options }, ({ data }) => handle(parseRequest(schema, data)));
+}
+
 /** A token lives for an hour, so bans, deletions and roles are read from the user's document. */
 async function requireAccess({ db, clock }: Server, access: Access, uid: string | undefined): Promise<Caller> {
   if (!uid) throw new HttpsError('unauthenticated', 'Sign in first.');
   const user = await readDoc<Caller>(db, paths.user(uid));
-  if (!isOpenAccount(user)) throw new HttpsError('permission-denied', 'This account is closed.');
+  if (!isOpenAccount(user)) throw accountClosedError();
   if (access !== 'reader' && isBanned(user.bannedUntil?.toMillis() ?? null, clock()))
     throw new HttpsError('permission-denied', 'This account is banned.', { reason: 'banned' });
   if (access === 'moderator' && user.role !== 'moderator')
@@ -38,8 +57,6 @@ export function guardedCall<Request, Reply>(
 ): CallableFunction<unknown, Promise<Reply>> {
   return onCall<unknown, Promise<Reply>>({ ...USUAL_OPTIONS, ...options }, async ({ auth, data }) => {
     const caller = await requireAccess(server, access, auth?.uid);
-    const parsed = schema.safeParse(data);
-    if (!parsed.success) throw new HttpsError('invalid-argument', z.prettifyError(parsed.error));
-    return handle(parsed.data, caller);
+    return handle(parseRequest(schema, data), caller);
   });
 }

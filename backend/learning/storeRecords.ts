@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
 import { learningQueries } from '@/core/learning/queries';
 import type { PaymentStatus } from '@/core/learning/paymentStatus';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { isOpenAccount } from '@/core/user/user';
-import type { Caller } from '../common/calls';
+import { accountClosedError, type Caller } from '../common/calls';
 import { sha256 } from '../common/hashes';
 import { getDoc, getFirstDoc, type TransactionContext } from './transactionReads';
 import type { Sale } from './stores/verifier';
@@ -43,8 +42,7 @@ export function readUser(context: TransactionContext, uid: string): Promise<Call
 export function accountTokenOf(db: Firestore, userId: string): Promise<string> {
   return db.runTransaction(async (transaction) => {
     const context = { db, transaction };
-    if (!isOpenAccount(await readUser(context, userId)))
-      throw new HttpsError('permission-denied', 'This account is closed.');
+    if (!isOpenAccount(await readUser(context, userId))) throw accountClosedError();
     const issued = await getFirstDoc<StoreAccount>(context, bindQuery(learningQueries.storeAccountsOf, { userId }));
     if (issued) return issued.token;
     const token = randomUUID();

@@ -2,16 +2,13 @@ import type { Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
-import { communityPaths } from '@/core/community/paths';
-import { blockedWordIn, type BlockedWords } from '@/core/community/words';
 import { paths } from '@/core/common/documents/paths';
 import { MAX_DISPLAY_NAME_LENGTH, type EnsureUserReply, type EnsureUserRequest, type User } from '@/core/user/user';
+import { accountClosedError } from '../common/calls';
 import { syncClaims } from './claims';
-import { readDoc } from '../common/documents';
+import { displayNameSchema, nameErrorOf } from './nameCheck';
 
-const requestSchema: z.ZodType<EnsureUserRequest> = z.object({
-  displayName: z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH).nullable(),
-});
+const requestSchema: z.ZodType<EnsureUserRequest> = z.object({ displayName: displayNameSchema.nullable() });
 
 export function newUser(uid: string, displayName: string | null): User<Timestamp> {
   return {
@@ -39,18 +36,19 @@ export async function ensureUser(
   // A token outlives its account by up to an hour.
   const { uid } = request.auth;
   const [account] = (await auth.getUsers([{ uid }])).users;
-  if (!account || account.disabled) throw new HttpsError('permission-denied', 'This account is closed.');
+  if (!account || account.disabled) throw accountClosedError();
 
   const ref = db.doc(paths.user(uid));
   const user = await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(ref)).data() as User<Timestamp> | undefined;
     if (stored) return stored;
-    const blocked = await readDoc<BlockedWords>(db, communityPaths.blockedWords);
-    const created = newUser(uid, blockedWordIn(data.displayName ?? '', blocked?.words ?? []) ? null : data.displayName);
+    // The sign-up form has checked the name. An account that got past it still needs a document.
+    const isAllowed = data.displayName !== null && (await nameErrorOf(db, data.displayName)) === null;
+    const created = newUser(uid, isAllowed ? data.displayName : null);
     transaction.create(ref, created);
     return created;
   });
-  if (user.deleted) throw new HttpsError('permission-denied', 'This account is closed.');
+  if (user.deleted) throw accountClosedError();
 
   const { displayName, role } = user;
   if (account.customClaims?.role !== role) await syncClaims({ db, auth }, uid);

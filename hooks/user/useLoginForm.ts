@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { cleanEmail, loginErrors, type LoginEntry, type LoginErrors } from '@/core/user/loginEntry';
 import { sendPasswordReset, signIn } from '@/lib/user/auth';
-import { signUp } from '@/stores/user/session';
+import { NameRejectedError, signUp } from '@/stores/user/session';
 import { languageOf, useSettings } from '@/stores/user/settings';
 import { useAsyncAction } from '../common/useAsyncAction';
 
@@ -35,13 +35,15 @@ export function useLoginForm(): LoginForm {
     onSubmit: (entry) => request.run(entry),
   });
   const entry = formik.values;
+  const rejectedName = request.error instanceof NameRejectedError ? request.error.displayName : null;
   return {
     entry,
     errorOf(field) {
+      if (field === 'name' && entry.name.trim() === rejectedName) return request.errorText;
       const error = loginErrors(entry)[field];
       return error && formik.submitCount > 0 ? t(`error.${error}`) : undefined;
     },
-    error: request.errorText,
+    error: rejectedName === null ? request.errorText : undefined,
     isResetSent: request.result === 'reset',
     isBusy: request.isBusy,
     change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),

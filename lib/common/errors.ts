@@ -16,6 +16,7 @@ export class StorageError extends Error {}
 /** What went wrong, in the terms that a user is told. */
 export type ErrorKind =
   | 'unreachable'
+  | 'serviceDown'
   | 'denied'
   | 'wrongLogin'
   | 'badEmail'
@@ -38,7 +39,13 @@ const KINDS_BY_FIREBASE_CODE: Partial<Record<string, ErrorKind>> = {
   'auth/password-does-not-meet-requirements': 'weakPassword',
   'auth/too-many-requests': 'tooManyTries',
   'auth/user-disabled': 'accountClosed',
-  'functions/permission-denied': 'accountClosed',
+  'auth/operation-not-allowed': 'serviceDown',
+  'auth/configuration-not-found': 'serviceDown',
+  // Without a reason, these are Google's answers for a function that is private or was never deployed.
+  'functions/permission-denied': 'serviceDown',
+  'functions/unauthenticated': 'serviceDown',
+  'functions/not-found': 'serviceDown',
+  'functions/unavailable': 'serviceDown',
   'functions/internal': 'unreachable',
   'permission-denied': 'denied',
   unavailable: 'unreachable',
@@ -55,7 +62,8 @@ export function serverReasonOf(error: unknown): string | undefined {
 
 export function errorKindOf(error: unknown): ErrorKind {
   if (error instanceof UnreachableError) return 'unreachable';
-  if (serverReasonOf(error) !== undefined) return 'denied';
+  const reason = serverReasonOf(error);
+  if (reason !== undefined) return reason === 'accountClosed' ? reason : 'denied';
   if (error instanceof FirebaseError) return KINDS_BY_FIREBASE_CODE[error.code] ?? 'unknown';
   if (error instanceof StorageError) return OUT_OF_SPACE.test(String(error.cause)) ? 'storageFull' : 'storageFailed';
   return 'unknown';

@@ -35,8 +35,13 @@ export const errors = {
     outsideSwitch: 'The buy is on the day of the sell, or up to ten days later.',
     moreThanHeldNow: 'This is more than you hold.',
   },
+  nameError: {
+    blockedWord: '“{{word}}” is not allowed in a name. Choose another.',
+    reserved: 'That name is reserved. Choose another.',
+  },
   errorKind: {
     unreachable: 'Ringwood cannot be reached. Check your connection and try again.',
+    serviceDown: 'Ringwood’s service is not available. Your account is not the cause. Try again later.',
     denied: 'Your account may not do this at present.',
     wrongLogin: 'The e-mail or the password is wrong.',
     badEmail: 'That is not a valid e-mail address.',

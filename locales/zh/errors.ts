@@ -37,8 +37,10 @@ export const errors: typeof english = {
     outsideSwitch: '转入日期应为转出当天，或其后 10 天内。',
     moreThanHeldNow: '超过了当前的持仓。',
   },
+  nameError: { blockedWord: '昵称不能包含“{{word}}”，请换一个。', reserved: '该昵称不可使用，请换一个。' },
   errorKind: {
     unreachable: '无法连接服务器，请检查网络后重试。',
+    serviceDown: '服务暂时不可用，与你的账号无关，请稍后再试。',
     denied: '你的账号目前不能进行此操作。',
     wrongLogin: '邮箱或密码不正确。',
     badEmail: '邮箱地址无效。',

@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@/core/common/dates';
+import { CHECK_NAME, type NameError } from '@/core/user/nameCheck';
 import type { Role, User } from '@/core/user/user';
 import { createLogin, fetchProfile, watchIdentity, type Identity, type Login } from '@/lib/user/auth';
-import { errorKindOf } from '@/lib/common/errors';
+import { errorKindOf, WriteError } from '@/lib/common/errors';
+import { callServer } from '@/lib/common/firebase/calls';
 import { queryClient } from '@/lib/common/queries';
 import { storedOnDevice } from '../common/storedOnDevice';
 
@@ -26,7 +28,18 @@ export function userQueryKey(uid: string | undefined, subject: string): string[]
 // Firebase announces a new user before the call that created them returns.
 let nameBeingSignedUp: string | null = null;
 
+export class NameRejectedError extends WriteError {
+  constructor(
+    readonly displayName: string,
+    error: NameError,
+  ) {
+    super((t) => t(`nameError.${error.kind}`, { word: 'word' in error ? error.word : '' }));
+  }
+}
+
 export async function signUp(login: Login, displayName: string): Promise<void> {
+  const nameError = await callServer(CHECK_NAME, { displayName });
+  if (nameError) throw new NameRejectedError(displayName, nameError);
   nameBeingSignedUp = displayName;
   await createLogin(login).catch((error: unknown) => {
     nameBeingSignedUp = null;
