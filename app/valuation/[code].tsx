@@ -5,6 +5,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { IndexReport } from '@/components/market/gauges/IndexReport';
+import { IndexWithoutHistory } from '@/components/market/quotes/IndexPrice';
 import { useIndexHistory } from '@/hooks/market/useGauges';
 
 export default function IndexRoute(): ReactElement {
@@ -12,7 +13,11 @@ export default function IndexRoute(): ReactElement {
   const { code, view } = useLocalSearchParams<{ code: string; view?: string }>();
   return (
     <Screen header={<BackHeader title={t('valuation.indexTitle')} parent="/valuation" />}>
-      <DataFrame source={useIndexHistory(code)} skeleton={['line', 'control', 'figure', 'chart']}>
+      <DataFrame
+        source={useIndexHistory(code)}
+        skeleton={['line', 'control', 'figure', 'chart']}
+        absent={<IndexWithoutHistory code={code} />}
+      >
         {(index) => <IndexReport index={index} opensAt={view} />}
       </DataFrame>
     </Screen>

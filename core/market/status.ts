@@ -1,9 +1,10 @@
-import { epochDay, HOUR_MS, MINUTE_MS, shanghaiDay, shanghaiMidnightMs, type IsoDate } from '../common/dates';
+import { epochDay, HOUR_MS, shanghaiDay, shanghaiMidnightMs, type IsoDate } from '../common/dates';
 import { indexAtOrAfter, indexAtOrBefore } from '../common/collections/sorted';
 import { sum } from '../common/math/sum';
 import { tradingDayOnOrAfter, tradingDayOnOrBefore, tradingDaysBetween, type Calendar } from './calendar';
 import { lastDateOf } from './growth';
 import type { FundSeries } from './navSeries';
+import { QUOTE_GRACE_MS } from './quote';
 
 /** What the feed delivers, then what the jobs work out from it. */
 export type DataSet =
@@ -49,8 +50,6 @@ const SESSIONS = [
   [9.5, 11.5],
   [13, 15],
 ] as const;
-
-const QUOTE_GRACE_MS = 20 * MINUTE_MS;
 
 function hasEnded(calendar: Calendar, nowMs: number): boolean {
   return tradingDayOnOrAfter(calendar, shanghaiDay(nowMs)) === null;

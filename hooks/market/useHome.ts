@@ -1,11 +1,12 @@
 import type { FearGreed } from '@/core/market/gauges/fearGreed';
 import { lastDateOf } from '@/core/market/growth';
-import type { Quote } from '@/core/market/quote';
+import type { NewsItem } from '@/core/market/news';
+import { newestQuoteMs, type Quote } from '@/core/market/quote';
 import { fearGreedResource, quotesResource } from '@/lib/market/gauges';
 import { latestNewsResource } from '@/lib/market/news';
 import { restoreLedger } from '@/stores/ledger/ledger';
 import { useLedger, type LedgerView } from '../ledger/useLedger';
-import { useNewsFeed, type NewsFeed } from './useNews';
+import { useLatestNews } from './useNews';
 import { allOf, useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 import { restoreWatchlist, useWatchlist, type Watched } from '../funds/useWatchlist';
@@ -16,7 +17,7 @@ export interface HomeParts {
   sentiment: FearGreed | null | undefined;
   ledger: ScreenData<LedgerView>;
   watched: ScreenData<Watched>;
-  news: ScreenData<NewsFeed>;
+  news: ScreenData<NewsItem[]>;
 }
 
 const WATCHED_ON_HOME = 3;
@@ -32,7 +33,7 @@ export function useHome(): ScreenData<HomeParts> & { data: HomeParts } {
   const sentiment = useResource(fearGreedResource);
   const ledger = useLedger();
   const watched = useWatchlist(WATCHED_ON_HOME);
-  const news = useNewsFeed();
+  const news = useLatestNews();
 
   const data = { quotes: quotes.data, sentiment: sentiment.data, ledger, watched, news };
   const own = allOf(quotes, sentiment);
@@ -42,7 +43,7 @@ export function useHome(): ScreenData<HomeParts> & { data: HomeParts } {
     {
       sets: ['prices', 'quotes', 'indices', 'gauges'],
       dailyDate: sentiment.data ? lastDateOf(sentiment.data.fearGreed) : undefined,
-      quotedAtMs: quotes.data ? Math.max(...quotes.data.map((quote) => quote.atMs)) : undefined,
+      quotedAtMs: quotes.data ? newestQuoteMs(quotes.data) : undefined,
     },
   );
   return { ...screen, data };

@@ -2,18 +2,24 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { NEWS_PAGE_SIZE, publishedTime, type NewsItem } from '@/core/market/news';
 import { fetchNews, latestNewsResource, newsItemResource } from '@/lib/market/news';
+import { useDeviceCopy, useKeptList } from '../common/useDeviceCopy';
+import type { Paged } from '../common/usePaged';
 import { allOf, useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 
-export interface NewsFeed {
-  items: NewsItem[];
-  loadMore: () => void;
+/** The device's copy of the articles that the list has shown. */
+const LISTED_NEWS = 'listedNews';
+
+export function useLatestNews(): ScreenData<NewsItem[]> {
+  const loaded = useResource(latestNewsResource);
+  const newest = loaded.data?.at(0);
+  return useScreenData(loaded, { sets: ['news'], dailyDate: null, asOf: newest && publishedTime(newest) });
 }
 
-/** The latest page is kept on the device. Older ones are read only when the user scrolls to them. */
-export function useNewsFeed(): ScreenData<NewsFeed> {
-  const { data: latest, ...state } = useResource(latestNewsResource);
-  const lastOfLatest = latest?.at(NEWS_PAGE_SIZE - 1);
+/** Older pages are read only when the user scrolls to them. */
+export function useNewsFeed(): ScreenData<Paged<NewsItem>> {
+  const latest = useLatestNews();
+  const lastOfLatest = latest.data?.at(NEWS_PAGE_SIZE - 1);
   const older = useInfiniteQuery({
     queryKey: ['olderNews', lastOfLatest?.id],
     queryFn: ({ pageParam }) => fetchNews(pageParam),
@@ -21,22 +27,27 @@ export function useNewsFeed(): ScreenData<NewsFeed> {
     getNextPageParam: (page) => page.at(NEWS_PAGE_SIZE - 1),
     enabled: false,
   });
-  const items = useMemo(() => latest?.concat(...(older.data?.pages ?? [])), [latest, older.data]);
+  const docs = useMemo(() => latest.data?.concat(...(older.data?.pages ?? [])), [latest.data, older.data]);
   const hasMore = older.data ? older.hasNextPage : lastOfLatest !== undefined;
   const loadMore = (): void => void (hasMore && older.fetchNextPage({ cancelRefetch: false }));
-  return useScreenData(
-    { ...state, data: items && { items, loadMore } },
-    { sets: ['news'], dailyDate: null, asOf: latest?.[0] && publishedTime(latest[0]) },
-  );
+  const fetched = {
+    ...latest,
+    data: docs && { docs, hasMore, loadMore },
+    hasFailed: latest.hasFailed || older.isError,
+  };
+  return { ...latest, ...useKeptList(LISTED_NEWS, fetched, 'publishedAt') };
 }
 
 export function useNewsItem(id: string): ScreenData<NewsItem | null> {
+  const isWanted = (item: NewsItem): boolean => item.id === id;
   const latest = useResource(latestNewsResource);
-  const listed = latest.data?.find((item) => item.id === id);
-  const single = useResource(listed || latest.isLoading ? null : newsItemResource(id));
-  const data = listed ?? single.data;
+  const listed = useDeviceCopy<NewsItem[]>(LISTED_NEWS);
+  const inLatest = latest.data?.find(isWanted);
+  const single = useResource(inLatest || latest.isLoading ? null : newsItemResource(id));
+  // The server's answer wins over the list's copy, since the article may have been corrected or withdrawn.
+  const data = inLatest ?? (single.data === undefined ? listed.data?.find(isWanted) : single.data);
   return useScreenData(
-    { ...allOf(latest, single), data },
+    { ...allOf(latest, listed, single), data },
     { sets: [], dailyDate: null, asOf: data && publishedTime(data) },
   );
 }

@@ -9,7 +9,8 @@ import type { IndexValuation } from '@/core/market/gauges/valuation';
 import { valuationsResource } from '@/lib/market/gauges';
 import { queryClient } from '@/lib/common/queries';
 import { writeFields, writeListed } from '@/lib/common/firebase/writes';
-import { actAs, userQueryKey, type Account } from '@/stores/user/session';
+import { actAs, userQueryKey, useSession, type Account } from '@/stores/user/session';
+import { useKeptDoc } from '../common/useDeviceCopy';
 import { usePrivateDoc } from '../common/usePrivateDoc';
 import { allOf, useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
@@ -25,7 +26,8 @@ export interface SubscriptionChange {
 }
 
 export function useAlertSubscriptions(): ScreenData<AlertsView> {
-  const subscriptions = usePrivateDoc<AlertSubscriptions>(alertPaths.subscriptions);
+  const path = useSession(({ account }) => account && alertPaths.subscriptions(account.uid));
+  const subscriptions = useKeptDoc(path, usePrivateDoc<AlertSubscriptions>(alertPaths.subscriptions));
   const valuations = useResource(valuationsResource);
   const isHere = subscriptions.data !== undefined && !valuations.isLoading;
   const data = isHere ? { subscriptions: subscriptions.data ?? {}, valuations: valuations.data ?? [] } : undefined;

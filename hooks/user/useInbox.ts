@@ -6,6 +6,7 @@ import { bindQuery } from '@/core/common/documents/queryShape';
 import { countUnread } from '@/lib/user/inbox';
 import { INBOX } from '@/stores/user/inbox';
 import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
+import { useKeptList } from '../common/useDeviceCopy';
 import { usePrivateList, type Paged } from '../common/usePaged';
 import type { Loaded } from '../common/useResources';
 
@@ -24,5 +25,7 @@ export function useUnreadCount(): number {
 }
 
 export function useInbox(): Loaded<Paged<Notice<number>> | undefined> {
-  return usePrivateList<Notice<number>>(INBOX, (uid) => bindQuery(noticeQueries.all, {}, paths.user(uid)));
+  const copyName = useSession(({ account }) => account && `${INBOX}/${account.uid}`);
+  const list = usePrivateList<Notice<number>>(INBOX, (uid) => bindQuery(noticeQueries.all, {}, paths.user(uid)));
+  return useKeptList(copyName, list, 'at');
 }

@@ -28,7 +28,15 @@ export const gauges = {
       safeHaven: { title: 'Safe haven', body: 'Stocks’ 20-day return over government bonds’.' },
     },
   },
+  quotes: {
+    title: 'Quotes',
+    all: 'All {{total}} quotes',
+    latest: 'Latest',
+    close: 'Close',
+    dayChange: 'on the day',
+  },
   stockBond: {
+    against: 'Against the 10-year government bond',
     spread: 'Spread',
     equityYield: 'Equity yield (1/PE)',
     bondYield: '10-year bond yield',
@@ -50,8 +58,10 @@ export const gauges = {
       pePct: 'PE percentile',
       pbPct: 'PB percentile',
       divYieldPct: 'Yield percentile',
-      close: 'Close',
+      close: 'Price',
     },
+    notPositive:
+      'A {{figure}} at or below zero comes from losses. It has no percentile, and does not mean that the index is cheap.',
     atPercentile: 'Pctl. {{share}}',
     underTenYears: 'Under 10 years',
     percentile: 'Percentile',

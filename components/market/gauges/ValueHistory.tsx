@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { size } from '@/constants/scales';
 import { formatPercentile } from '@/core/common/format';
 import { latestWindow, shortHistorySince, valueLevelOf } from '@/core/market/gauges/percentiles';
+import { positiveOnly } from '@/core/market/gauges/valuation';
 import { lastMonthsOf } from '@/core/funds/charts';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import { lastDateOf, lastValueOf, type Curve } from '@/core/market/growth';
@@ -50,8 +51,9 @@ function outerFifths(t: TFunction, values: Curve, kind: ValueHistoryProps['kind'
 }
 
 /** A valuation now, where that stands in ten years, and how both got there. */
-export function ValueHistory({ label, kind, values, percentiles, children }: ValueHistoryProps): ReactElement {
+export function ValueHistory({ label, kind, values: all, percentiles, children }: ValueHistoryProps): ReactElement {
   const { t } = useTranslation();
+  const values = useMemo(() => (kind === 'ratio' ? positiveOnly(all) : all), [kind, all]);
   const [period, setPeriod] = useState<Period>('10y');
   const [own, ranked] = useMemo((): ChartLine[][] => {
     const shown = (curve: Curve): Curve => lastMonthsOf(curve, PERIOD_MONTHS[period]);
@@ -60,22 +62,24 @@ export function ValueHistory({ label, kind, values, percentiles, children }: Val
       [{ label: t('valuation.percentile'), curve: shown(percentiles), tone: 'paid' }],
     ];
   }, [t, label, values, percentiles, period]);
-  if (percentiles.days.length === 0) return <Notice tone="information" text={t('valuation.noHistory')} />;
+  const lossNotice = kind === 'ratio' && lastValueOf(all) <= 0 && (
+    <Notice tone="warning" text={t('valuation.notPositive', { figure: label })} />
+  );
+  if (percentiles.days.length === 0) return lossNotice || <Notice tone="information" text={t('valuation.noHistory')} />;
 
   const percentile = lastValueOf(percentiles);
   const since = shortHistorySince(values);
   return (
     <>
-      <Headline
-        label={`${label} · ${lastDateOf(values)}`}
-        text={CHART_UNITS[MEASURE_OF[kind]].format(lastValueOf(values))}
-      >
-        <HeadlineNote
-          label={t(since ? 'valuation.percentile' : 'valuation.tenYearPercentile')}
-          text={formatPercentile(percentile)}
-        >
-          <LevelTag level={valueLevelOf(percentile, kind)} />
-        </HeadlineNote>
+      <Headline label={`${label} · ${lastDateOf(all)}`} text={CHART_UNITS[MEASURE_OF[kind]].format(lastValueOf(all))}>
+        {lossNotice || (
+          <HeadlineNote
+            label={t(since ? 'valuation.percentile' : 'valuation.tenYearPercentile')}
+            text={formatPercentile(percentile)}
+          >
+            <LevelTag level={valueLevelOf(percentile, kind)} />
+          </HeadlineNote>
+        )}
         {since !== null && (
           <Text kind="note" tone="warning">
             {t('valuation.shortHistory', { date: since })}

@@ -56,14 +56,14 @@ export function HomeContent(): ReactElement {
           <LearningTiles />
           <SectionTitle title={t('news.title')} />
           {!news.data && <DataPlaceholder source={news} skeleton={['card', 'card']} />}
-          {news.data?.items.length === 0 && (
+          {news.data?.length === 0 && (
             <Card>
               <Text tone="supporting">{t('news.none')}</Text>
             </Card>
           )}
-          {!!news.data?.items.length && (
+          {!!news.data?.length && (
             <View style={styles.list}>
-              {news.data.items.slice(0, newsCount).map((item) => (
+              {news.data.slice(0, newsCount).map((item) => (
                 <NewsCard key={item.id} item={item} />
               ))}
               <Button look="plain" label={t('news.all')} onPress={() => router.push('/news')} />

@@ -1,42 +1,36 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { size, space } from '@/constants/scales';
-import { formatTwoDecimals } from '@/core/common/format';
-import type { Quote } from '@/core/market/quote';
-import { E2 } from '@/core/common/money';
+import { space } from '@/constants/scales';
+import { newestQuoteMs, type Quote } from '@/core/market/quote';
 import { Card } from '@/components/ui/Card';
-import { percentChange } from '@/components/ui/figures';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { Text } from '@/components/ui/Text';
+import { QuoteCard } from '../quotes/QuoteCard';
 
+/** The strip is not virtualised, so the rest have a screen of their own. */
 const MAX_QUOTES = 12;
 
 export function QuoteStrip({ quotes }: { quotes: readonly Quote[] }): ReactElement {
+  const { t } = useTranslation();
+  const newestMs = newestQuoteMs(quotes);
   return (
     <HorizontalScroll>
-      {quotes.slice(0, MAX_QUOTES).map(({ code, name, price, changePct }) => {
-        const { text, tone } = percentChange(changePct / E2);
-        return (
-          <Card
-            key={code}
-            onPress={() => router.push({ pathname: '/valuation/[code]', params: { code, view: 'close' } })}
-            style={styles.quote}
-          >
-            <Text kind="note" tone="supporting">
-              {name}
-            </Text>
-            <Text kind="row">{formatTwoDecimals(price)}</Text>
-            <Text kind="label" tone={tone}>
-              {text}
-            </Text>
-          </Card>
-        );
-      })}
+      {quotes.slice(0, MAX_QUOTES).map((quote) => (
+        <QuoteCard key={quote.code} look="tile" quote={quote} newestMs={newestMs} />
+      ))}
+      {quotes.length > MAX_QUOTES && (
+        <Card onPress={() => router.push('/quotes')} style={styles.more}>
+          <Text kind="label" tone="accent">
+            {t('quotes.all', { total: quotes.length })}
+          </Text>
+        </Card>
+      )}
     </HorizontalScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  quote: { gap: space.hair, minWidth: size.shortInput, padding: space.m },
+  more: { justifyContent: 'center', padding: space.m },
 });

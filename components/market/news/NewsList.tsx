@@ -11,13 +11,13 @@ export function NewsList(): ReactElement {
       source={source}
       skeleton={['card', 'card', 'card']}
       rows={{
-        of: ({ items }) => items,
+        of: ({ docs }) => docs,
         keyOf: ({ id }) => id,
         render: (item) => <NewsCard item={item} />,
         onEnd: source.data?.loadMore,
       }}
     >
-      {({ items }) => items.length === 0 && <NoDataYet />}
+      {({ docs }) => docs.length === 0 && <NoDataYet />}
     </DataFrame>
   );
 }

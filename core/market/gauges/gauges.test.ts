@@ -45,6 +45,11 @@ describeInBothZones('a percentile', () => {
   });
 });
 
+test('an index whose only figure, its PE, has turned negative is not ranked by its last positive one', () => {
+  const curves = valuationCurves(index({ pe: curve({ '2024-03-01': 20, '2024-03-04': 10, '2024-03-05': -80 }) }));
+  expect(latestValuation({ curves })).toMatchObject({ date: '2024-03-05', pe: null, pePct: null });
+});
+
 test('PE 12.5 and a yield of 2.5% give a spread of 5.5, with a yield up to seven days old and no older', () => {
   const pe = curve({ '2024-03-08': 12.5, '2024-03-09': 12.5 });
   const { spread } = stockBondOf(index({ pe, close: pe }), curve({ '2024-03-01': 2.5 }));

@@ -39,15 +39,15 @@ export function positiveOnly({ days, values }: Curve): Curve {
   return curveOf(days, (_, row) => (values[row] > 0 ? values[row] : null));
 }
 
-export function valuationCurves({ close, divYield, ...ratios }: IndexCurves): IndexHistory['curves'] {
-  const [pe, pb] = [ratios.pe, ratios.pb].map(positiveOnly);
+/** A ratio at or below zero stays in its curve, so that the last positive one does not pass for the latest. */
+export function valuationCurves({ close, pe, pb, divYield }: IndexCurves): IndexHistory['curves'] {
   return {
     close,
     pe,
     pb,
     divYield,
-    pePct: rollingPercentiles(pe),
-    pbPct: rollingPercentiles(pb),
+    pePct: rollingPercentiles(positiveOnly(pe)),
+    pbPct: rollingPercentiles(positiveOnly(pb)),
     divYieldPct: rollingPercentiles(divYield),
   };
 }
@@ -55,11 +55,12 @@ export function valuationCurves({ close, divYield, ...ratios }: IndexCurves): In
 /** Valuations often come a day after the close, so the row is of the last day that has one. */
 export function latestValuation({ code, name, curves }: IndexHistory): IndexValuation {
   const days = VALUATION_MEASURES.flatMap((measure) => curves[measure].days.slice(-1)).sort((a, b) => a - b);
+  const shown = { ...curves, pe: positiveOnly(curves.pe), pb: positiveOnly(curves.pb) };
   return {
     indexCode: code,
     name,
     date: lastDateOf({ days }),
-    ...recordOf(VALUATION_FIGURES, (figure) => freshValueOn(curves[figure], days[days.length - 1])),
+    ...recordOf(VALUATION_FIGURES, (figure) => freshValueOn(shown[figure], days[days.length - 1])),
     shortHistories: VALUATION_MEASURES.filter((measure) => shortHistorySince(curves[measure]) !== null),
   };
 }

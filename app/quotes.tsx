@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/frame/Headers';
+import { Screen } from '@/components/frame/Screen';
+import { QuoteList } from '@/components/market/quotes/QuoteList';
+
+export default function QuotesRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackHeader title={t('quotes.title')} parent="/" />}>
+      <QuoteList />
+    </Screen>
+  );
+}
