@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
+import { ExactAlarmNotice } from '@/components/user/notices/ExactAlarmNotice';
 import { NoticeSwitches } from '@/components/user/notices/NoticeSwitches';
 import { PermissionNotice } from '@/components/user/notices/PermissionNotice';
 
@@ -12,6 +13,7 @@ export default function NotificationsRoute(): ReactElement {
       <Page>
         <PermissionNotice />
         <NoticeSwitches />
+        <ExactAlarmNotice />
       </Page>
     </Screen>
   );

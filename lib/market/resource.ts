@@ -29,6 +29,14 @@ interface Definition<Value, Docs extends unknown[]> {
   decode: (docs: Docs) => Value;
 }
 
+const outdatedNames = new Set<string>();
+
+/** For data that is known to have changed. Screens wait for the server, and show the device's copy only if it fails. */
+export function markOutdated({ queryKey }: Resource<unknown>): void {
+  outdatedNames.add(queryKey[1]);
+  void queryClient.resetQueries({ queryKey });
+}
+
 function isSame(a: readonly unknown[], b: readonly unknown[]): boolean {
   return (
     a.length === b.length &&
@@ -62,8 +70,14 @@ export function defineResource<Value, Docs extends unknown[]>({
     staleTime: freshMs,
     refetchInterval: freshMs,
     async queryFn() {
-      const held = await restore();
-      const docs = await fetch(held?.docs);
+      const held = outdatedNames.has(name) ? undefined : await restore();
+      const docs = await fetch(held?.docs)
+        .finally(() => outdatedNames.delete(name))
+        .catch(async (error: unknown) => {
+          // An outdated copy, with its date, is still better than an empty screen.
+          await restore();
+          throw error;
+        });
       if (held && isSame(docs, held.docs)) return held;
       const fetched = new Fetched(docs, decode(docs));
       void marketCache.write(name, rank, docs);

@@ -83,6 +83,8 @@ export const analysis = {
     badPercentile: 'Enter a whole number from 1 to 99.',
     crosses: '{{figure}} crosses {{percentile}}%',
     now: 'Now {{reading}}',
+    nowAbove: 'Now {{reading}}. Alerts when it falls below.',
+    nowBelow: 'Now {{reading}}. Alerts when it rises to it.',
     save: 'Save alert',
     full: 'You can have at most 10 index alerts. Remove one to add another.',
   },

@@ -19,6 +19,8 @@ export const notices = {
     allow: 'Allow notifications',
     denied: 'Notifications are turned off for Ringwood in your phone’s settings.',
     deniedInBrowser: 'This browser does not let Ringwood send notifications. You can allow them in its site settings.',
+    exactAlarms: 'Android can delay a reminder by up to an hour, unless Ringwood is allowed under Alarms & reminders.',
+    allowExactAlarms: 'Open Alarms & reminders',
     openSettings: 'Open settings',
     rebalance: { title: 'Rebalances', body: 'Of portfolios you follow' },
     reply: { title: 'Replies', body: 'To what you post' },

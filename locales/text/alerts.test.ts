@@ -8,7 +8,7 @@ import {
 } from '@/core/user/alerts/conditions';
 import { epochDay } from '@/core/common/dates';
 import { fundOf } from '@/test/support/market';
-import { alertText } from './alerts';
+import { alertText, levelNowText } from './alerts';
 import { createTranslator } from '../translator';
 
 const { t } = createTranslator('en');
@@ -37,16 +37,25 @@ test('fear-greed is told as it enters an extreme, and not while it stays there',
   ]);
 });
 
-test('an index is told as it crosses the chosen percentile, either way', () => {
+test('an index is told as it crosses the chosen percentile, either way, and across a day without one', () => {
   const level = { indexCode: '000300', measure: 'pb', percentile: 20 };
   const at = (pbPct) => indexCondition(level, [{ indexCode: '000300', name: '样本300', date: '2024-03-05', pbPct }]);
-  expect(told([30, 19.96, 5, 20, null].map(at))).toEqual([
+  expect(told([30, 19.96, 5, 20, null, 19.999].map(at))).toEqual([
     '',
-    '样本300: PB percentile fell below 20% | It stood at 19.96% on 2024-03-05. | /valuation/000300',
+    '样本300: PB percentile fell below 20% | It stood at 19.96% on 2024-03-05. | /valuation/000300?view=pb',
     '',
     expect.stringContaining('reached 20%'),
     '',
+    expect.stringContaining('fell below 20% | It stood at 19.99%'),
   ]);
+});
+
+test.each([
+  [19.999, 'Now 19.99%. Alerts when it rises to it.'],
+  [20.2, 'Now 20.20%. Alerts when it falls below.'],
+])('a level of 20 with a reading of %d says which side it is on', (pbPct, text) => {
+  const level = { indexCode: '000300', measure: 'pb', percentile: 20 };
+  expect(levelNowText(t, level, [{ indexCode: '000300', pbPct }])).toBe(text);
 });
 
 test('a change of manager names who came and went, and one from before the user asked is not news', () => {

@@ -2,11 +2,16 @@ import type { TFunction } from 'i18next';
 import type { AlertPayload } from '@/core/user/alerts/alert';
 import { isAtOrAbove } from '@/core/user/alerts/conditions';
 import type { IndexLevel } from '@/core/user/alerts/subscriptions';
-import { formatPercentile, formatPoints } from '@/core/common/format';
+import { formatPoints } from '@/core/common/format';
 import { bandOf } from '@/core/market/gauges/fearGreed';
 import type { IndexValuation } from '@/core/market/gauges/valuation';
 import type { NoticeText } from '@/core/user/notices/notice';
 import { decimalText } from '@/core/common/typedNumber';
+
+/** A reading just under a level is never rounded up to it. */
+function readingText(level: Pick<IndexLevel, 'percentile'>, reading: number): string {
+  return formatPoints(isAtOrAbove(level, reading) ? reading : Math.min(reading, level.percentile - 0.01));
+}
 
 export function alertText(t: TFunction, alert: AlertPayload): NoticeText {
   switch (alert.about) {
@@ -42,17 +47,20 @@ export function alertText(t: TFunction, alert: AlertPayload): NoticeText {
           figure: t(`valuation.figure.${alert.measure}Pct`),
           percentile: alert.percentile,
         }),
-        body: t('alertText.reading', { reading: formatPoints(alert.reading), date: alert.date }),
-        href: `/valuation/${encodeURIComponent(alert.indexCode)}`,
+        body: t('alertText.reading', { reading: readingText(alert, alert.reading), date: alert.date }),
+        href: `/valuation/${encodeURIComponent(alert.indexCode)}?view=${alert.measure}`,
       };
   }
 }
 
 export function levelNowText(
   t: TFunction,
-  { indexCode, measure }: Omit<IndexLevel, 'percentile'>,
+  { indexCode, measure, percentile }: Omit<IndexLevel, 'percentile'> & Partial<IndexLevel>,
   valuations: readonly IndexValuation[],
 ): string {
   const reading = valuations.find((each) => each.indexCode === indexCode)?.[`${measure}Pct`] ?? null;
-  return t('alerts.now', { reading: formatPercentile(reading) });
+  if (reading === null || percentile === undefined) return t('alerts.now', { reading: formatPoints(reading) });
+  return t(isAtOrAbove({ percentile }, reading) ? 'alerts.nowAbove' : 'alerts.nowBelow', {
+    reading: readingText({ percentile }, reading),
+  });
 }

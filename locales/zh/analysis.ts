@@ -78,6 +78,8 @@ export const analysis: typeof english = {
     badPercentile: '请输入 1 到 99 的整数。',
     crosses: '{{figure}}穿过 {{percentile}}%',
     now: '当前 {{reading}}',
+    nowAbove: '当前 {{reading}}，跌破时提醒',
+    nowBelow: '当前 {{reading}}，升至该分位时提醒',
     save: '保存提醒',
     full: '最多设置 10 条估值提醒，删除一条后可再添加。',
   },

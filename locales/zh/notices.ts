@@ -20,6 +20,8 @@ export const notices: typeof english = {
     allow: '开启通知',
     denied: '系统设置中已关闭本应用的通知。',
     deniedInBrowser: '浏览器未允许本站发送通知，可在网站设置中开启。',
+    exactAlarms: '若未在系统的“闹钟和提醒”中允许本应用，直播提醒最多可能延迟一小时。',
+    allowExactAlarms: '前往“闹钟和提醒”',
     openSettings: '前往设置',
     rebalance: { title: '组合调仓', body: '关注的组合有变动时' },
     reply: { title: '收到回复', body: '有人回复你时' },

@@ -22,7 +22,8 @@ export function updateReminder(
   const atMs = isWanted ? reminderAtMs(startAt, Date.now()) : null;
   if (atMs === null) return cancelReminder(sessionPath(id));
   const body = t('live.reminder', { time: clockEntryOf(startAt).time });
-  return scheduleReminder({ id: sessionPath(id), title, body, href: `/live/${id}`, atMs });
+  const channel = { id: 'reminders', name: t('noticeSettings.sessionReminder.title') } as const;
+  return scheduleReminder({ id: sessionPath(id), channel, title, body, href: `/live/${id}`, atMs });
 }
 
 /** The follow is saved before the permission prompt, which may never be answered. */

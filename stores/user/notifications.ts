@@ -1,5 +1,6 @@
 import type { Notice } from '@/core/user/notices/notice';
 import { unreadOf } from '@/core/user/notices/queries';
+import { checkNetworkState } from '@/lib/common/device/deviceState';
 import { userStorage } from '@/lib/common/device/deviceStorage';
 import { newQueue } from '@/lib/common/taskQueue';
 import { notificationPermission, showNotification } from '@/lib/user/notifications';
@@ -41,7 +42,7 @@ export function notifyOfNewNotices(uid: string): Promise<void> {
     const enabled = newNotices.filter(({ news: payload }) => useNoticeSwitches.getState()[payload.kind]);
     const { t } = createTranslator(languageOf(useSettings.getState()));
     for (const { id, news: payload } of enabled.slice(0, MAX_NOTIFICATIONS_AT_ONCE).reverse())
-      await showNotification({ id, ...noticeText(t, payload) });
+      await showNotification({ id, channel: { id: 'inbox', name: t('inbox.title') }, ...noticeText(t, payload) });
     return newNotices.map(({ at }) => at);
   });
 }
@@ -49,6 +50,7 @@ export function notifyOfNewNotices(uid: string): Promise<void> {
 export async function checkInboxInBackground(): Promise<void> {
   for (const { persist } of [useSession, useSettings, useNoticeSwitches])
     if (!persist.hasHydrated()) await persist.rehydrate();
+  await checkNetworkState();
   const { account } = useSession.getState();
   if (account) await confirmAccount(account).then(() => notifyOfNewNotices(account.uid));
 }

@@ -16,6 +16,8 @@ vi.mock('@/lib/common/device/deviceStorage', () => ({
 }));
 vi.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: vi.fn(),
   setNotificationHandler: vi.fn(),
   getPermissionsAsync: vi.fn(async () => ({ granted: false })),
   requestPermissionsAsync: vi.fn(async () => ({ granted: false })),
@@ -25,7 +27,13 @@ vi.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: vi.fn(),
 }));
 
-const NEWS = { id: 'one', title: 'Steady was rebalanced', body: 'See what changed.', href: '/portfolio/zhou~mix' };
+const NEWS = {
+  id: 'one',
+  channel: { id: 'inbox', name: '消息' },
+  title: 'Steady was rebalanced',
+  body: 'See what changed.',
+  href: '/portfolio/zhou~mix',
+};
 
 beforeEach(() => {
   stored.clear();
@@ -46,16 +54,17 @@ test('news shows at once, a reminder at its time, and one whose time has passed 
   await scheduleReminder({ ...NEWS, id: 'soon', atMs });
   await scheduleReminder({ ...NEWS, id: 'past', atMs: 1 });
   expect(system.scheduleNotificationAsync.mock.calls.flat()).toMatchObject([
-    { identifier: 'one', trigger: null, content: { title: NEWS.title, data: { href: NEWS.href } } },
-    { identifier: 'soon', trigger: { type: 'date', date: atMs } },
+    { identifier: 'one', trigger: { channelId: 'inbox' }, content: { title: NEWS.title, data: { href: NEWS.href } } },
+    { identifier: 'soon', trigger: { type: 'date', date: atMs, channelId: 'inbox' } },
   ]);
+  expect(system.setNotificationChannelAsync).toHaveBeenCalledWith('inbox', { name: '消息', importance: 6 });
 });
 
 test('the tap that started the app opens its subject, as later taps do', async () => {
-  const tapOn = (href) => ({ notification: { request: { content: { data: { href } } } } });
+  const tapOn = (href) => ({ notification: { request: { identifier: 'one', content: { data: { href } } } } });
   const opened = [];
   system.getLastNotificationResponse.mockReturnValue(tapOn('/first'));
-  await watchNotificationTaps((href) => opened.push(href));
+  await watchNotificationTaps((href, id) => opened.push(`${href} ${id}`));
   system.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn('/second'));
-  expect(opened).toEqual(['/first', '/second']);
+  expect(opened).toEqual(['/first one', '/second one']);
 });

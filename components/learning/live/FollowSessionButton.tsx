@@ -5,6 +5,7 @@ import { followSession, unfollowSession } from '@/stores/learning/reminders';
 import { useViewing, type FollowedSession } from '@/stores/learning/viewing';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { ExactAlarmNotice } from '../../user/notices/ExactAlarmNotice';
 import { toast } from '@/lib/common/toast';
 
 export function FollowSessionButton({ session }: { session: FollowedSession }): ReactElement {
@@ -21,6 +22,7 @@ export function FollowSessionButton({ session }: { session: FollowedSession }): 
       {following.result && following.result !== 'set' && (
         <Notice tone="warning" text={t(`live.followed.${following.result}`)} />
       )}
+      {following.result === 'set' && <ExactAlarmNotice />}
       <Button look="outlined" icon="bell-off" label={t('live.unfollow')} onPress={() => following.run(false)} />
     </>
   );

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
@@ -12,7 +13,11 @@ export function ReminderSync({ followed }: { followed: FollowedSession }): null 
   const isWanted = useNoticeSwitches((switches) => switches.sessionReminder);
   const session = usePublishedDoc<LiveSession<number>>(sessionPath(followed.id)).data;
 
-  useEffect(() => void updateReminder(t, followed, isWanted), [t, followed, isWanted]);
+  useEffect(() => {
+    void updateReminder(t, followed, isWanted);
+    // A reminder that was set before the user allowed exact alarms, in Android's settings, stays inexact until it is set again.
+    return focusManager.subscribe((isFocused) => void (isFocused && updateReminder(t, followed, isWanted)));
+  }, [t, followed, isWanted]);
   useEffect(() => {
     if (session === undefined) return;
     if (session?.state !== 'scheduled') void unfollowSession(followed.id);

@@ -7,6 +7,7 @@ import type { Notice } from '@/core/user/notices/notice';
 import { useNow } from '@/hooks/common/useNow';
 import { noticeText } from '@/locales/text/notices';
 import { agoText } from '@/locales/text/times';
+import { refreshAlertSubject } from '@/stores/user/alerts';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Tag } from '@/components/ui/Tag';
@@ -24,6 +25,7 @@ export function NoticeCard({ notice: { news: payload, isRead, at }, onRead }: No
   const { title, body, href } = noticeText(t, payload);
   function open(): void {
     if (!isRead) onRead();
+    refreshAlertSubject(href);
     router.push(href);
   }
   return (

@@ -14,8 +14,17 @@ import { packLevel, type IndexLevel } from './subscriptions';
  */
 export interface AlertCondition<State = unknown> {
   subject: string;
-  state: State;
+  /** Undefined while the data does not say. The last known state then stands. */
+  state: State | undefined;
   alertsSince(before: State): AlertPayload[];
+}
+
+function unknownCondition(subject: string): AlertCondition<never> {
+  return { subject, state: undefined, alertsSince: () => [] };
+}
+
+export function fundSubject(about: 'manager' | 'dividend', code: string): string {
+  return `${about} ${code}`;
 }
 
 /** A backfill or a correction can bring a dividend of long ago. */
@@ -26,14 +35,15 @@ export function managerCondition({
   name,
   managers,
   isSilent,
-}: FundDoc): AlertCondition<[id: string, name: string][]> | null {
+}: FundDoc): AlertCondition<[id: string, name: string][]> {
+  const subject = fundSubject('manager', code);
   // A silent fund lists no managers, though none of them has left.
-  if (isSilent) return null;
+  if (isSilent) return unknownCondition(subject);
   const state = managers.map((manager): [string, string] => [manager.id, manager.name]).sort();
   const namesOnlyIn = (these: typeof state, others: typeof state): string[] =>
     these.filter(([id]) => !others.some(([other]) => other === id)).map(([, each]) => each);
   return {
-    subject: `manager ${code}`,
+    subject,
     state,
     alertsSince(before) {
       const [joined, left] = [namesOnlyIn(state, before), namesOnlyIn(before, state)];
@@ -47,7 +57,7 @@ export function dividendCondition({ code, name, series }: FundSeries, today: Epo
   const dividends = series.events.filter((event) => event.dividendE8 > 0);
   const about = { kind: 'alert', about: 'dividend', fundCode: code, fundName: name } as const;
   return {
-    subject: `dividend ${code}`,
+    subject: fundSubject('dividend', code),
     state: dividends.at(-1)?.day ?? 0,
     alertsSince: (before) =>
       dividends
@@ -70,17 +80,15 @@ export function fearGreedCondition(readings: Curve): AlertCondition<Band> | null
   };
 }
 
-export function isAtOrAbove({ percentile }: IndexLevel, reading: number): boolean {
+export function isAtOrAbove({ percentile }: Pick<IndexLevel, 'percentile'>, reading: number): boolean {
   return reading >= percentile;
 }
 
-export function indexCondition(
-  level: IndexLevel,
-  valuations: readonly IndexValuation[],
-): AlertCondition<boolean> | null {
+export function indexCondition(level: IndexLevel, valuations: readonly IndexValuation[]): AlertCondition<boolean> {
+  const subject = `index ${packLevel(level)}`;
   const valuation = valuations.find((each) => each.indexCode === level.indexCode);
   const reading = valuation?.[`${level.measure}Pct`] ?? null;
-  if (!valuation?.date || reading === null) return null;
+  if (!valuation?.date || reading === null) return unknownCondition(subject);
   const alert: AlertPayload = {
     ...level,
     kind: 'alert',
@@ -90,7 +98,7 @@ export function indexCondition(
     reading,
   };
   const state = isAtOrAbove(level, reading);
-  return { subject: `index ${packLevel(level)}`, state, alertsSince: (before) => (before === state ? [] : [alert]) };
+  return { subject, state, alertsSince: (before) => (before === state ? [] : [alert]) };
 }
 
 export type ConditionStates = Partial<Record<string, unknown>>;
@@ -101,8 +109,10 @@ export function alertsOf(
   before: ConditionStates,
 ): { alerts: AlertPayload[]; states: ConditionStates } {
   return {
-    alerts: conditions.flatMap((each) => (each.subject in before ? each.alertsSince(before[each.subject]) : [])),
-    states: Object.fromEntries(conditions.map(({ subject, state }) => [subject, state])),
+    alerts: conditions.flatMap((each) =>
+      before[each.subject] === undefined ? [] : each.alertsSince(before[each.subject]),
+    ),
+    states: Object.fromEntries(conditions.map(({ subject, state }) => [subject, state ?? before[subject]])),
   };
 }
 

@@ -5,6 +5,8 @@ import { notifier } from './notifier';
 export interface LocalNotification extends NoticeText {
   /** Another of the same id takes its place. */
   id: string;
+  /** Android lists channels by name in its settings, where the user can silence each. */
+  channel: { id: 'inbox' | 'reminders'; name: string };
 }
 
 export interface Reminder extends LocalNotification {
@@ -19,7 +21,7 @@ export interface Notifier {
   schedule: (notification: LocalNotification, atMs: number | null) => Promise<void>;
   cancel: (id: string) => Promise<void>;
   /** Resolves to how to stop. */
-  watchTaps: (open: (href: string) => void) => Promise<() => void>;
+  watchTaps: (open: (href: string, id: string) => void) => Promise<() => void>;
 }
 
 export type Permission = 'allowed' | 'denied' | 'unasked';

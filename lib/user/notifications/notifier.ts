@@ -19,22 +19,26 @@ export const notifier: Notifier = {
   requestPermission: async () => (await (await loadNotifications()).requestPermissionsAsync()).granted,
   cancel: async (id) => (await loadNotifications()).cancelScheduledNotificationAsync(id),
 
-  async schedule({ id, title, body, href }, atMs) {
-    const { scheduleNotificationAsync, SchedulableTriggerInputTypes } = await loadNotifications();
-    await scheduleNotificationAsync({
+  async schedule({ id, title, body, href, channel: { id: channelId, name } }, atMs) {
+    const notifications = await loadNotifications();
+    const { AndroidImportance, SchedulableTriggerInputTypes } = notifications;
+    // Setting it each time keeps its name in the user's language. iOS has no channels, and ignores this.
+    await notifications.setNotificationChannelAsync(channelId, { name, importance: AndroidImportance.HIGH });
+    await notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: { href } },
-      trigger: atMs === null ? null : { type: SchedulableTriggerInputTypes.DATE, date: atMs },
+      trigger: atMs === null ? { channelId } : { type: SchedulableTriggerInputTypes.DATE, date: atMs, channelId },
     });
   },
 
   async watchTaps(open) {
     const notifications = await loadNotifications();
     const onTap = (response: Notifications.NotificationResponse | null): void => {
-      const href = response?.notification.request.content.data?.href;
-      if (typeof href !== 'string') return;
+      const request = response?.notification.request;
+      const href = request?.content.data?.href;
+      if (!request || typeof href !== 'string') return;
       notifications.clearLastNotificationResponse();
-      open(href);
+      open(href, request.identifier);
     };
     // The tap that started the app came before anything listened.
     onTap(notifications.getLastNotificationResponse());

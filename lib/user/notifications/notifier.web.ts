@@ -3,7 +3,7 @@ import type { LocalNotification, Notifier } from '.';
 const MAX_TIMER_MS = 2 ** 31 - 1;
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
-const tapWatchers = new Set<(href: string) => void>();
+const tapWatchers = new Set<(href: string, id: string) => void>();
 
 // Safari on a phone has none, unless the page is on the home screen.
 const hasNotifications = (): boolean => 'Notification' in globalThis;
@@ -14,7 +14,7 @@ function show({ id, title, body, href }: LocalNotification): void {
     shown.addEventListener('click', () => {
       window.focus();
       shown.close();
-      tapWatchers.forEach((open) => open(href));
+      tapWatchers.forEach((open) => open(href, id));
     });
   } catch {
     // Chrome on Android lets only a service worker notify. The notice is still in the app's inbox.
