@@ -6,4 +6,5 @@ export const surroundings: Surroundings = {
     projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   },
   contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
+  webUrl: process.env.EXPO_PUBLIC_WEB_URL,
 };

@@ -24,6 +24,7 @@ export const LineChart = onDemand((parts) => parts.LineChart);
 export const ImageViewer = onDemand((parts) => parts.ImageViewer);
 export const FundPicker = onDemand((parts) => parts.FundPicker);
 export const ManagerPicker = onDemand((parts) => parts.ManagerPicker);
+export const ShareSheet = onDemand((parts) => parts.ShareSheet);
 export const Sheet = onDemand((parts) => parts.Sheet);
 
 /** Fetches the parts once the first screen is up, so that they are there if the connection then goes. */

@@ -3,4 +3,5 @@ export { LineChart } from '../charts/LineChart';
 export { ImageViewer } from '../community/images/ImageViewer';
 export { FundPicker } from '../funds/FundPicker';
 export { ManagerPicker } from '../funds/managers/ManagerPicker';
+export { ShareSheet } from '../share/ShareSheet';
 export { Sheet } from '../ui/Sheet';

@@ -1,38 +1,32 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '@/constants/scales';
-import type { IsoDate } from '@/core/common/dates';
+import { space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
-import type { ChartUnitName } from '../charts/units';
-import type { ChartLine } from '../charts/plot';
-import { LineChart } from '../onDemand';
-import { FactStrip } from '../ui/Facts';
-import type { Fact } from '../ui/figures';
+import { publicLinkTo } from '@/lib/common/publicLinks';
 import { Rings } from '../ui/Rings';
 import { Text } from '../ui/Text';
+import { QrCode } from './QrCode';
 
 export interface ShareContent {
-  kind: 'portfolio' | 'backtest' | 'dca';
+  /** The image file's name, after "ringwood-". */
+  fileName: string;
+  /** What the image is, such as "Simulated backtest". */
+  kindLabel: string;
   title: string;
   detail: string;
-  headline: Fact;
-  facts: readonly Fact[];
-  measure: ChartUnitName;
-  /** None for a result too short to chart. */
-  lines: readonly ChartLine[];
-  /** The last day that the figures cover. */
-  asOf: IsoDate | null;
-  /** What the feed calls itself, so that sample data never passes for real. */
-  feedLabel: string | null;
+  /** The route that the link and the QR code open. Null for what nobody else may open. */
+  path: string | null;
+  /** Small print above the disclaimer, such as the date of the figures. */
+  footnote?: string;
   children?: ReactNode;
 }
 
-/** A result as a picture for sharing. It always includes what it is, its date and the disclaimer. */
+/** A picture for sharing. It always says what it is, and carries the disclaimer. */
 export function ShareCard({ content, ref }: { content: ShareContent; ref: Ref<View> }): ReactElement {
   const { t } = useTranslation();
   const { panel, brand, onBrand } = usePalette();
-  const { kind, title, detail, headline, facts, measure, lines, asOf, feedLabel, children } = content;
+  const { kindLabel, title, detail, path, footnote, children } = content;
   return (
     <View ref={ref} collapsable={false} style={{ backgroundColor: panel }}>
       <View style={[styles.band, { backgroundColor: brand }]}>
@@ -40,32 +34,31 @@ export function ShareCard({ content, ref }: { content: ShareContent; ref: Ref<Vi
         <Text kind="row" tone="onBrand">
           {t('common.appName')}
         </Text>
-        <Text kind="tag" tone="onBrand" align="right" style={styles.kind}>
-          {t(`shareImage.kind.${kind}`)}
+        <Text kind="tag" tone="onBrand" align="right" style={styles.wide}>
+          {kindLabel}
         </Text>
       </View>
-      <View style={styles.part}>
+      <View style={styles.body}>
         <View>
           <Text kind="section">{title}</Text>
           <Text kind="note" tone="supporting">
             {detail}
           </Text>
         </View>
-        <FactStrip kind="title" facts={[headline]} />
-        <FactStrip facts={facts} />
-      </View>
-      {lines.length > 0 && <LineChart title={headline.label} measure={measure} lines={lines} height={size.lowChart} />}
-      <View style={styles.part}>
         {children}
-        <View>
-          <Text kind="tag" tone="supporting">
-            {[asOf && t('frame.asOf', { time: asOf }), t('portfolio.beforeFees'), feedLabel]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-          <Text kind="fine" tone="faint">
-            {t('frame.disclaimer')}
-          </Text>
+        <View style={styles.foot}>
+          <View style={styles.wide}>
+            {path !== null && <Text kind="label">{t('shareImage.scan')}</Text>}
+            {!!footnote && (
+              <Text kind="tag" tone="supporting">
+                {footnote}
+              </Text>
+            )}
+            <Text kind="fine" tone="faint">
+              {t('frame.disclaimer')}
+            </Text>
+          </View>
+          {path !== null && <QrCode link={publicLinkTo(path)} />}
         </View>
       </View>
     </View>
@@ -74,6 +67,8 @@ export function ShareCard({ content, ref }: { content: ShareContent; ref: Ref<Vi
 
 const styles = StyleSheet.create({
   band: { flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.m },
-  kind: { flex: 1 },
-  part: { gap: space.m, padding: space.m },
+  wide: { flex: 1, gap: space.hair },
+  // No touch may change what the picture shows, as one on a chart would.
+  body: { gap: space.m, padding: space.m, pointerEvents: 'none' },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: space.m },
 });

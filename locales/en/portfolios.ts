@@ -2,7 +2,7 @@ export const portfolios = {
   portfolios: {
     list: { mine: 'Mine', followed: 'Followed', discover: 'Discover' },
     sortBy: 'Sort by',
-    order: { return: 'Return', drawdown: 'Low drawdown', age: 'Oldest', followers: 'Followers' },
+    order: { return: 'Return', drawdown: 'Low drawdown', followers: 'Followers', newest: 'Newest', oldest: 'Oldest' },
     annualised: 'Annualised',
     drawdown: 'Drawdown',
     public: 'Portfolios',
@@ -108,6 +108,16 @@ export const portfolios = {
     share: 'Share image',
     download: 'Download image',
     failed: 'The image could not be shared. Try again.',
-    kind: { portfolio: 'Live portfolio record', backtest: 'Simulated backtest', dca: 'Simulated DCA' },
+    copyLink: 'Copy link',
+    copied: 'Copied',
+    copyFailed: 'The link could not be copied. Try again.',
+    scan: 'Scan to open in Ringwood',
+    qrCode: 'QR code for {{link}}',
+    kind: {
+      portfolio: 'Live portfolio record',
+      'closed-portfolio': 'Closed portfolio record',
+      backtest: 'Simulated backtest',
+      dca: 'Simulated DCA',
+    },
   },
 };

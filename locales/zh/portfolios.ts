@@ -4,7 +4,7 @@ export const portfolios: typeof english = {
   portfolios: {
     list: { mine: '我的', followed: '关注', discover: '发现' },
     sortBy: '排序',
-    order: { return: '累计收益', drawdown: '回撤最小', age: '运行最久', followers: '关注最多' },
+    order: { return: '累计收益', drawdown: '回撤最小', followers: '关注最多', newest: '最新发布', oldest: '运行最久' },
     annualised: '年化收益',
     drawdown: '最大回撤',
     public: '公开组合',
@@ -101,6 +101,11 @@ export const portfolios: typeof english = {
     share: '分享图片',
     download: '下载图片',
     failed: '图片分享失败，请重试。',
-    kind: { portfolio: '实盘组合业绩', backtest: '回测模拟', dca: '定投模拟' },
+    copyLink: '复制链接',
+    copied: '已复制',
+    copyFailed: '链接复制失败，请重试。',
+    scan: '扫码在年轮中查看',
+    qrCode: '二维码：{{link}}',
+    kind: { portfolio: '跟踪组合业绩', 'closed-portfolio': '已终止组合业绩', backtest: '回测模拟', dca: '定投模拟' },
   },
 };

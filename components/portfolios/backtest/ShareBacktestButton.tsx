@@ -5,7 +5,7 @@ import type { BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import { returnLines } from '@/components/charts/returnLines';
-import { ShareButton } from '@/components/share/ShareButton';
+import { ShareResultButton } from '../ShareResultButton';
 import { percentChange } from '@/components/ui/figures';
 import { performanceFacts } from './performanceFacts';
 
@@ -19,7 +19,8 @@ export function ShareBacktestButton({
   const { mix, from, to, rebalance } = data.request;
   const { curve, performance } = data.outcome.backtest;
   return (
-    <ShareButton
+    <ShareResultButton
+      path={null}
       kind="backtest"
       title={t('backtest.resultTitle')}
       detail={t(`backtest.settings.${rebalance}`, { from, to })}
@@ -28,10 +29,10 @@ export function ShareBacktestButton({
       measure="return"
       lines={returnLines(t('chart.thisMix'), curve, curve.days, data.benchmark)}
       asOf={lastDateOf(curve)}
-      feedLabel={freshness.label}
+      caveats={[t('portfolio.beforeFees'), freshness.label]}
     >
       <MixBar mix={mix} />
       <MixLegend mix={mix} nameOf={data.nameOf} />
-    </ShareButton>
+    </ShareResultButton>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { lastDateOf } from '@/core/market/growth';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import { ShareButton } from '@/components/share/ShareButton';
+import { ShareResultButton } from '../ShareResultButton';
 import { dcaFacts, dcaLines, dcaPlanText, irrFact } from './DcaReport';
 
 export function ShareDcaButton({ source: { data, freshness } }: { source: ScreenData<DcaView> }): ReactElement | null {
@@ -12,7 +12,8 @@ export function ShareDcaButton({ source: { data, freshness } }: { source: Screen
   const { dca, plan } = data.result;
   const [invested, finalValue, gain] = dcaFacts(t, dca);
   return (
-    <ShareButton
+    <ShareResultButton
+      path={null}
       kind="dca"
       title={data.fund.name}
       detail={dcaPlanText(t, plan)}
@@ -21,7 +22,7 @@ export function ShareDcaButton({ source: { data, freshness } }: { source: Screen
       measure="fen"
       lines={dcaLines(t, dca)}
       asOf={lastDateOf(dca.curves.value)}
-      feedLabel={freshness.label}
+      caveats={[t('portfolio.beforeFees'), freshness.label]}
     />
   );
 }

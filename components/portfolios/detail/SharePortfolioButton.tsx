@@ -6,7 +6,7 @@ import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import type { Freshness } from '@/hooks/common/useScreenData';
 import { performanceFacts } from '../backtest/performanceFacts';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
-import { ShareButton } from '@/components/share/ShareButton';
+import { ShareResultButton } from '../ShareResultButton';
 import { Text } from '@/components/ui/Text';
 import { activePeriodText, recordLines, returnFact } from '../figures';
 
@@ -16,7 +16,8 @@ export function SharePortfolioButton({ view, freshness }: { view: PortfolioView;
   const owner = usePerson(record.ownerId).data;
   const mix = mixOf(record.target);
   return (
-    <ShareButton
+    <ShareResultButton
+      path={null}
       kind="portfolio"
       title={record.name}
       detail={[owner?.displayName, activePeriodText(t, record)].filter(Boolean).join(' · ')}
@@ -25,13 +26,13 @@ export function SharePortfolioButton({ view, freshness }: { view: PortfolioView;
       measure="return"
       lines={recordLines(t, view, curve.days)}
       asOf={record.valuedOn ?? freshness.asOf}
-      feedLabel={freshness.label}
+      caveats={[t('portfolio.beforeFees'), freshness.label]}
     >
       <Text kind="fine" tone="supporting">
         {t('portfolio.latestTarget')}
       </Text>
       <MixBar mix={mix} />
       <MixLegend mix={mix} nameOf={nameOf} />
-    </ShareButton>
+    </ShareResultButton>
   );
 }

@@ -22,6 +22,8 @@ export interface Surroundings {
   firebaseOptions: FirebaseOptions;
   /** Where users reach the operator. Both stores require it. */
   contactEmail: string | undefined;
+  /** Where the operator serves the web build, if anywhere. Shared links and QR codes lead there. */
+  webUrl?: string;
   /** Runs once, before the services are first used. */
   prepare?(services: FirebaseServices): void;
   /** For the full Firestore client, which only listeners use. */
