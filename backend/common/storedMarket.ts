@@ -7,17 +7,12 @@ import { unpackCalendar, type Calendar, type CalendarDoc } from '@/core/market/c
 import type { FundMarket } from '@/core/market/dealing';
 import type { FearGreed } from '@/core/market/gauges/fearGreed';
 import type { IndexValuation } from '@/core/market/gauges/valuation';
-import { growthCurve, type Curve } from '@/core/market/growth';
+import type { Curve } from '@/core/market/growth';
 import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
 import type { MarketStatus } from '@/core/market/status';
+import { withGrowth, type FundGrowth } from '@/core/portfolios/record/timing';
 import { readDoc, readDocs } from './documents';
-
-export interface FundGrowth {
-  code: string;
-  name: string;
-  growth: Curve;
-}
 
 /** The market as one run of a function sees it. Each value is read once, and is null if the market has none. */
 export interface StoredMarket {
@@ -69,11 +64,7 @@ export async function openMarket(db: Firestore): Promise<StoredMarket> {
       (fund) => fund,
     ),
     fundMarket: cached(readSeries, (fund) => ({ calendar, fund })),
-    fundGrowth: cached(readSeries, ({ code, name, type, series }) => ({
-      code,
-      name,
-      growth: growthCurve(type, series),
-    })),
+    fundGrowth: cached(readSeries, (fund) => withGrowth({ calendar, fund })),
     fearGreed: cached(
       () => readDoc<FearGreed<PackedCurve>>(db, paths.fearGreed),
       ({ fearGreed }) => unpackCurve(fearGreed),

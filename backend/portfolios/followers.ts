@@ -4,6 +4,7 @@ import type { Follow } from '@/core/user/follow';
 import { portfolioKey, refOfKey, type Portfolio, type PortfolioRef } from '@/core/portfolios/portfolio';
 import { portfolioQueries } from '@/core/portfolios/queries';
 import { kindOf, type Rebalance } from '@/core/portfolios/rebalance';
+import { publicNameOf } from '@/core/portfolios/record/listing';
 import { recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { deliver } from '../user/notices/deliver';
@@ -22,9 +23,10 @@ export async function recountFollowers(db: Firestore, follow: Follow<unknown> | 
   if (portfolio) await recount<PortfolioRecord>(recordPath(portfolio), 'followerCount', followsOf(db, portfolio));
 }
 
-/** Holds the date, so that a portfolio sends at most one notice a day. */
-export function noticeIdOf(portfolio: PortfolioRef, { at }: Rebalance<Timestamp>): string {
-  return `rebalance~${portfolioKey(portfolio)}~${shanghaiDate(at.toMillis())}`;
+/** A day's rebalances share one notice, and a closing has its own. */
+export function noticeIdOf(portfolio: PortfolioRef, entry: Rebalance<Timestamp>): string {
+  const occasion = kindOf(entry) === 'closed' ? 'closed' : shanghaiDate(entry.at.toMillis());
+  return `rebalance~${portfolioKey(portfolio)}~${occasion}`;
 }
 
 /** Notifies the users who were following when the entry was made. */
@@ -36,15 +38,18 @@ export async function notifyFollowers(
   const { docs } = await followsOf(db, portfolio).select('userId', 'createdAt').get();
   const follows = docs.map((doc) => doc.data() as Pick<Follow<Timestamp>, 'userId' | 'createdAt'>);
   const uids = follows.filter(({ createdAt }) => createdAt <= entry.at).map(({ userId }) => userId);
+  const { name, isHidden } = publicNameOf(portfolio);
   await deliver(db, uids, {
     id: noticeIdOf(portfolio, entry),
     fromId: portfolio.ownerId,
     news: {
       kind: 'rebalance',
       portfolioKey: portfolioKey(portfolio),
-      name: portfolio.name,
+      seq: entry.seq,
+      name,
       isClosing: kindOf(entry) === 'closed',
-      note: entry.note,
+      note: isHidden ? null : entry.note,
     },
+    replaces: (earlier) => earlier.kind === 'rebalance' && (earlier.seq ?? 0) < entry.seq,
   });
 }

@@ -3,30 +3,31 @@ import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { keysOf } from '@/core/common/collections/records';
 import { epochDay, shanghaiDate } from '@/core/common/dates';
-import { paths } from '@/core/common/documents/paths';
+import { bindQuery } from '@/core/common/documents/queryShape';
+import { marketsByCode } from '@/core/market/dealing';
+import { currencyError } from '@/core/portfolios/mix';
 import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
 import { portfolioQueries } from '@/core/portfolios/queries';
 import type { Rebalance } from '@/core/portfolios/rebalance';
-import { recordPath, resultsOf, stateAfter, type PortfolioRecord } from '@/core/portfolios/record/record';
-import { bindQuery } from '@/core/common/documents/queryShape';
-import { isOpenAccount } from '@/core/user/user';
+import {
+  RECORD_SCHEMA,
+  recordPath,
+  stateAfter,
+  type PortfolioRecord,
+  type RecordFigures,
+} from '@/core/portfolios/record/record';
+import { resultsOf } from '@/core/portfolios/record/results';
 import { readDoc } from '../common/documents';
-import { withLease } from '../market/jobs/lease';
-import { whenChanged } from '../common/whenChanged';
 import { batchesOf, queryOf } from '../common/queries';
 import type { Server } from '../common/server';
-import { followsOf } from './followers';
 import { openMarket, type StoredMarket } from '../common/storedMarket';
-
-type ComputedRecord = Omit<PortfolioRecord, 'followerCount'>;
+import { whenChanged } from '../common/whenChanged';
+import { withLease } from '../market/jobs/lease';
+import { isOutdated, refreshSummary, saveRecord } from './saveRecord';
 
 export const RECORDS_JOB = 'portfolioRecords';
 
 const PARALLEL_READS = 20;
-
-function isOutdated(stored: PortfolioRecord | undefined, seq: number, navsAtMs: number): boolean {
-  return !stored || stored.seq < seq || (stored.seq === seq && stored.navsAtMs < navsAtMs);
-}
 
 async function readLog(db: Firestore, portfolio: Portfolio<unknown>): Promise<Rebalance<number>[]> {
   const { docs } = await queryOf(db, bindQuery(portfolioQueries.log, {}, portfolioPath(portfolio))).get();
@@ -34,70 +35,69 @@ async function readLog(db: Firestore, portfolio: Portfolio<unknown>): Promise<Re
   return entries.map((entry) => ({ ...entry, at: entry.at.toMillis() })).reverse();
 }
 
-async function computeRecord(
-  { id, ownerId, name, isPublic }: Portfolio<unknown>,
+async function computeFigures(
   log: readonly Rebalance<number>[],
   { calendar, marketDate, navsAtMs, fundGrowth }: StoredMarket,
-): Promise<ComputedRecord> {
+): Promise<RecordFigures> {
   const codes = new Set(log.flatMap(({ after }) => Object.keys(after)));
-  const funds = (await pMap(codes, fundGrowth, { concurrency: PARALLEL_READS })).filter((each) => each !== null);
-  const growths = new Map(funds.map(({ code, growth }) => [code, growth]));
+  const funds = marketsByCode(await pMap(codes, fundGrowth, { concurrency: PARALLEL_READS }));
   return {
-    ...{ id, ownerId, name, isPublic, marketDate, navsAtMs },
+    ...{ schema: RECORD_SCHEMA, marketDate, navsAtMs },
     ...stateAfter(log[log.length - 1]),
-    ...resultsOf(log, { calendar, growths, marketDay: marketDate === null ? 0 : epochDay(marketDate) }),
+    ...resultsOf(log, { calendar, funds, marketDay: marketDate === null ? 0 : epochDay(marketDate) }),
     publishedAtMs: log[0].at,
-    fundNames: Object.fromEntries(funds.map((each) => [each.code, each.name])),
+    fundNames: Object.fromEntries([...funds].map(([code, { fund }]) => [code, fund.name])),
+    hasValidFunds: funds.size === codes.size && currencyError([...funds.values()]) === null,
   };
 }
 
-/** If two runs race, the one with the newer log or NAVs wins. A deleted owner's record is never recreated. */
-function saveRecord(db: Firestore, record: ComputedRecord): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    const [stored, owner] = await transaction.getAll(db.doc(recordPath(record)), db.doc(paths.user(record.ownerId)));
-    if (!isOpenAccount(owner.data())) return;
-    if (!isOutdated(stored.data() as PortfolioRecord | undefined, record.seq, record.navsAtMs)) return;
-    if (stored.exists) return void transaction.update(stored.ref, record);
-    const followers = await transaction.get(followsOf(db, record).count());
-    transaction.create(stored.ref, { ...record, followerCount: followers.data().count });
-  });
-}
-
-function hasSameResults(stored: PortfolioRecord, { marketDate, navsAtMs, ...results }: ComputedRecord): boolean {
+function hasSameResults(stored: PortfolioRecord, { marketDate, navsAtMs, ...results }: RecordFigures): boolean {
   return keysOf(results).every((field) => isDeepStrictEqual(results[field], stored[field]));
 }
 
+/** A ban ends by itself, and no trigger says so. */
+function mayReturnToDiscover(stored: PortfolioRecord): boolean {
+  return stored.isPublic && stored.status === 'live' && stored.hasValidFunds && !stored.isHidden && !stored.isListed;
+}
+
 /**
- * Recomputes a published portfolio's record if its log or the NAVs have changed. Once its closing has taken effect, only
- * a corrected NAV can change it, so it is written only if its results differ.
+ * Recomputes a published portfolio's record if its log or the NAVs have changed, and says whether it wrote anything. Once
+ * its closing has taken effect, only a corrected NAV can change it, so it is written only if its results differ.
  */
 export async function refreshRecord(
   db: Firestore,
   portfolio: Portfolio<unknown>,
   market: StoredMarket,
   checksFrozen = false,
-): Promise<void> {
+): Promise<boolean> {
   const stored = await readDoc<PortfolioRecord>(db, recordPath(portfolio));
-  if (!isOutdated(stored, portfolio.seq, market.navsAtMs) || (stored?.isFrozen && !checksFrozen)) return;
+  if (stored && !isOutdated(stored, portfolio.seq, market.navsAtMs))
+    return mayReturnToDiscover(stored) && saveRecord(db, portfolio);
+  if (stored?.isFrozen && stored.schema === RECORD_SCHEMA && !checksFrozen) return false;
   const log = await readLog(db, portfolio);
-  if (log.length === 0) return;
-  const record = await computeRecord(portfolio, log, market);
-  if (!stored?.isFrozen || !hasSameResults(stored, record)) await saveRecord(db, record);
+  if (log.length === 0) return false;
+  const figures = await computeFigures(log, market);
+  return stored?.isFrozen && hasSameResults(stored, figures) ? false : saveRecord(db, portfolio, figures);
 }
 
 /** Up-to-date records are skipped, so the next run finishes an interrupted one. An error in one stops no other. */
 export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
   const published = queryOf(db, bindQuery(portfolioQueries.published, { status: ['live', 'closed'] }));
   const errors: unknown[] = [];
+  const forEach = <Item>(items: Iterable<Item>, work: (item: Item) => Promise<unknown>): Promise<unknown> =>
+    pMap(items, (item) => work(item).catch((error: unknown) => errors.push(error)), { concurrency: PARALLEL_READS });
+
   async function refreshAll(checksFrozen: boolean): Promise<void> {
     for await (const docs of batchesOf(published)) {
       // Opened for each batch, to bound the funds that are held in memory.
       const market = await openMarket(db);
-      await pMap(
-        docs.map((doc) => doc.data() as Portfolio<unknown>),
-        (portfolio) => refreshRecord(db, portfolio, market, checksFrozen).catch((error: unknown) => errors.push(error)),
-        { concurrency: PARALLEL_READS },
-      );
+      const changedOwnerIds = new Set<string>();
+      await forEach(docs, async (doc) => {
+        const portfolio = doc.data() as Portfolio<unknown>;
+        const hasChanged = await refreshRecord(db, portfolio, market, checksFrozen);
+        if (hasChanged && portfolio.isPublic) changedOwnerIds.add(portfolio.ownerId);
+      });
+      await forEach(changedOwnerIds, (ownerId) => refreshSummary(db, ownerId));
     }
   }
   await withLease(db, RECORDS_JOB, clock(), async () => {

@@ -53,11 +53,9 @@ export function valueOn(curve: Curve, day: EpochDay): number | null {
 /** `valueOn` for many ascending days in one pass. A day before the curve starts gives NaN. */
 export function valuesOn({ days, values }: Curve, wanted: readonly EpochDay[]): Float64Array {
   const sampled = new Float64Array(wanted.length);
-  const lastRow = days.length - 1;
-  let row = indexAtOrBefore(days, wanted[0]);
-  for (let index = 0, count = wanted.length; index < count; index++) {
-    const day = wanted[index];
-    while (row < lastRow && days[row + 1] <= day) row++;
+  for (let index = 0, row = 0, count = wanted.length; index < count; index++, row++) {
+    // The next day wanted is nearly always the curve's next.
+    if (days[row] !== wanted[index]) row = indexAtOrBefore(days, wanted[index]);
     sampled[index] = values[row];
   }
   return sampled;

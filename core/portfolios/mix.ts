@@ -1,5 +1,6 @@
-import { mulDiv, type Fen } from '../common/money';
+import { mulDiv, YUAN, type Fen } from '../common/money';
 import { sum } from '../common/math/sum';
+import type { FundMarket } from '../market/dealing';
 
 export const MAX_FUNDS_IN_MIX = 10;
 export const WHOLE_BP = 10_000;
@@ -21,6 +22,22 @@ export type MixError =
   | { kind: 'weightNotPositive'; fundCode: string }
   | { kind: 'weightTotal'; totalBp: number };
 
+/** Names a fund that is not in the currency of the others. */
+export interface CurrencyError {
+  kind: 'mixedCurrencies';
+  fundCode: string;
+  name: string;
+  currency: string;
+  otherCurrency: string;
+}
+
+export function currencyError(markets: readonly FundMarket[]): CurrencyError | null {
+  const funds = markets.map(({ fund }) => ({ fundCode: fund.code, name: fund.name, currency: fund.terms.currency }));
+  const foreign = funds.find(({ currency }) => currency !== YUAN);
+  const other = foreign && funds.find(({ currency }) => currency !== foreign.currency);
+  return other ? { kind: 'mixedCurrencies', ...foreign, otherCurrency: other.currency } : null;
+}
+
 export function totalWeightBp(mix: Mix): number {
   return sum(mix, (position) => position.weight);
 }
@@ -39,6 +56,16 @@ export function mixError(mix: Mix): MixError | null {
 /** Equal weights that total exactly 100%: the first funds take the odd basis points. */
 export function equalWeightsBp(count: number): number[] {
   return Array.from({ length: count }, (_, index) => Math.floor(WHOLE_BP / count) + (index < WHOLE_BP % count ? 1 : 0));
+}
+
+/** The ten heaviest of any weights, scaled to whole basis points that total exactly 100%. */
+export function roundedMix(weights: Mix): Mix {
+  const heaviest = [...weights].sort((a, b) => b.weight - a.weight).slice(0, MAX_FUNDS_IN_MIX);
+  const firstBp = (count: number): number =>
+    Math.round((WHOLE_BP * totalWeightBp(heaviest.slice(0, count))) / totalWeightBp(heaviest));
+  return heaviest
+    .map(({ fundCode }, index) => ({ fundCode, weight: firstBp(index + 1) - firstBp(index) }))
+    .filter(({ weight }) => weight > 0);
 }
 
 /** Splits an amount by the mix's weights. Running totals are rounded, so the parts add up exactly. */

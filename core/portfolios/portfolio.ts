@@ -10,6 +10,22 @@ export const PORTFOLIO_PAGE_SIZE = 8;
 /** Basis points by fund code. */
 export type Target = Record<string, number>;
 
+export const MAX_STRATEGY_LENGTH = 300;
+export const MAX_AUDIENCE_LENGTH = 100;
+
+/** How long a portfolio is meant to be held. */
+export const HORIZONS = ['under1y', '1to3y', '3to5y', 'over5y'] as const;
+
+/** It is no part of the record, so it can be edited until the portfolio closes. */
+export interface Description {
+  strategy: string;
+  /** Whom it suits. */
+  audience: string;
+  horizon: (typeof HORIZONS)[number] | null;
+}
+
+export const NO_DESCRIPTION: Description = { strategy: '', audience: '', horizon: null };
+
 /** `users/{ownerId}/portfolios/{id}`. `Instant` is the reading SDK's Timestamp, or milliseconds on the device. */
 export interface Portfolio<Instant> {
   id: string;
@@ -25,6 +41,9 @@ export interface Portfolio<Instant> {
   target: Target;
   /** The backtest that it was saved from. */
   backtest: BacktestSettings;
+  description?: Description;
+  /** Set by the server while a moderator has hidden its words. */
+  hiddenReason?: string | null;
 }
 
 export type PortfolioRef = Pick<Portfolio<never>, 'ownerId' | 'id'>;

@@ -1,4 +1,5 @@
 import type { Call } from '../common/documents/call';
+import type { RecordSummary } from '../portfolios/record/summary';
 
 export type Role = 'investor' | 'planner' | 'moderator';
 
@@ -19,6 +20,7 @@ export interface User<Instant> {
   bio?: string;
   followerCount?: number;
   postCount?: number;
+  recordSummary?: RecordSummary;
   /** A deleted account whose data is not all gone yet. */
   isErasing?: boolean;
 }

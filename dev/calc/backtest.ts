@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import { isFundCode } from '@/core/funds/fund';
-import type { Performance } from '@/core/market/risk';
 import { REBALANCE_RULES, runBacktest, testableFund } from '@/core/portfolios/backtest/backtest';
 import type { PortfolioPosition } from '@/core/portfolios/mix';
+import { afterFeesOf } from '@/core/portfolios/simulation/afterFees';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import { backtestErrorText } from '@/locales/text/errors';
 import { loadFunds } from './funds';
@@ -19,7 +19,7 @@ function positionOf(argument: string): PortfolioPosition {
   );
 }
 
-export async function backtest(args: string[]): Promise<Performance> {
+export async function backtest(args: string[]): Promise<object> {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
@@ -40,5 +40,6 @@ export async function backtest(args: string[]): Promise<Performance> {
     markets.map(({ fund, calendar }) => testableFund(fund, calendar)),
   );
   if (outcome.error) throw new Error(backtestErrorText(t, outcome.error));
-  return outcome.backtest.performance;
+  const { return: afterFees, feesPaid, turnover, codesWithoutFees } = afterFeesOf(outcome.backtest);
+  return { ...outcome.backtest.performance, afterFees, feesPaid, turnover, codesWithoutFees };
 }

@@ -34,5 +34,7 @@ export async function dca(args: string[]): Promise<object> {
     finalValue: result.finalValueFen / E2,
     return: result.return,
     irr: result.irr,
+    worstReturn: result.worstReturn,
+    afterFees: result.afterFees.return,
   };
 }

@@ -1,5 +1,7 @@
 import { tableOf, type FeedFile } from '@/backend/market/feed/feed';
 import { seriesDocsOf } from '@/backend/market/sources/fundSource';
+import { epochDay, type EpochDay } from '@/core/common/dates';
+import { isTradingDay, type Calendar } from '@/core/market/calendar';
 import type { FundMarket } from '@/core/market/dealing';
 import { unpackFundSeries } from '@/core/market/navSeries';
 import { FUND_TABLES, importFunds } from '../market/importInMemory';
@@ -15,16 +17,33 @@ function withOnly(codes: readonly string[], file: FeedFile): FeedFile {
   return { ...file, text: lines.join('\n') };
 }
 
-/** Those of the funds that the feed has, as a phone would get them. */
-export function findFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {
+export interface PartOfMarket {
+  /** Those of the funds that the feed has, as a phone would get them. */
+  markets: FundMarket[];
+  calendar: Calendar;
+  /** The latest trading day on which any fund of the whole feed has a NAV. */
+  marketDay: EpochDay;
+}
+
+export function findMarket(feed: string | undefined, codes: readonly string[]): Promise<PartOfMarket> {
   return withFeed(feed, async ({ today, report, readFiles }) => {
-    const files = await readFiles(FUND_TABLES, (file) => withOnly(codes, file));
+    const navDates = new Set<string>();
+    const files = await readFiles(FUND_TABLES, (file) => {
+      if (tableOf(file) === 'nav') file.text.match(/\d{4}-\d\d-\d\d/g)?.forEach((date) => navDates.add(date));
+      return withOnly(codes, file);
+    });
     const { calendar, fundOf } = importFunds(files, today, report);
-    return codes
+    const navDays = [...navDates].filter((date) => date <= today).map(epochDay);
+    const markets = codes
       .flatMap((code) => fundOf(code) ?? [])
       .map(seriesDocsOf)
       .map(({ history, recent }) => ({ fund: unpackFundSeries(history, recent), calendar }));
+    return { markets, calendar, marketDay: Math.max(0, ...navDays.filter((day) => isTradingDay(calendar, day))) };
   });
+}
+
+export async function findFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {
+  return (await findMarket(feed, codes)).markets;
 }
 
 export async function loadFunds(feed: string | undefined, codes: readonly string[]): Promise<FundMarket[]> {

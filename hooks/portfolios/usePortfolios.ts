@@ -48,7 +48,7 @@ export function usePublicPortfolios(ownerId: string): RecordList {
 }
 
 export function useDiscover(order: DiscoverOrder): RecordList {
-  const { data, ...list } = useList(['discover', order], (_, after) => fetchDiscoverPage(order, after));
+  const { data, ...list } = useList(['discover', order], (_, after) => fetchDiscoverPage(order, 0, after));
   const blockedIds = useBlockedIds();
   return { ...list, data: data && { ...data, docs: data.docs.filter(({ ownerId }) => !blockedIds.includes(ownerId)) } };
 }

@@ -2,15 +2,18 @@ import type { Follow } from '@/core/user/follow';
 import { paths } from '@/core/common/documents/paths';
 import {
   PORTFOLIO_PAGE_SIZE,
+  portfolioKey,
   portfolioPath,
   refOfKey,
   type Portfolio,
   type PortfolioRef,
 } from '@/core/portfolios/portfolio';
-import { discoverQueries, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
+import { fold } from '@/core/funds/search/query';
+import { discoverQueries, IS_LISTED, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
 import type { Rebalance } from '@/core/portfolios/rebalance';
-import { placeholderRecord, recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
-import { bindQuery } from '@/core/common/documents/queryShape';
+import type { AgeStep } from '@/core/portfolios/record/listing';
+import { placeholderRecord, recordPath, withNewerFields, type PortfolioRecord } from '@/core/portfolios/record/record';
+import { bindQuery, type BoundQuery } from '@/core/common/documents/queryShape';
 import { fetchIfVisible } from '../common/firebase/visibleDocs';
 import { fetchDoc } from '../common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
@@ -22,7 +25,7 @@ const LOG_PAGE_SIZE = 10;
 
 export async function fetchRecord(ref: PortfolioRef): Promise<PortfolioRecord | null> {
   const record = await fetchIfVisible<PortfolioRecord>(recordPath(ref));
-  if (record) return record;
+  if (record) return withNewerFields(record);
   const portfolio = await fetchIfVisible<Portfolio<number>>(portfolioPath(ref));
   return portfolio && portfolio.status !== 'draft' ? placeholderRecord(portfolio) : null;
 }
@@ -32,9 +35,10 @@ export function fetchLog(ref: PortfolioRef, after: Cursor): Promise<Page<Rebalan
 }
 
 async function withRecord(portfolio: Portfolio<number>): Promise<OwnPortfolio> {
-  const { status } = portfolio;
+  const { name, status } = portfolio;
   if (status === 'draft') return { ...portfolio, status };
-  return { ...((await fetchDoc<PortfolioRecord>(recordPath(portfolio))) ?? placeholderRecord(portfolio)), status };
+  const record = await fetchDoc<PortfolioRecord>(recordPath(portfolio));
+  return { ...(record ? withNewerFields(record) : placeholderRecord(portfolio)), name, status };
 }
 
 export async function fetchOwnPortfolios(uid: string, after: Cursor): Promise<Page<OwnPortfolio>> {
@@ -50,14 +54,38 @@ export async function fetchFollowed(uid: string, after: Cursor): Promise<Page<Po
   return { docs: records.filter((record) => record !== null), next };
 }
 
-export function fetchDiscoverPage(order: DiscoverOrder, after: Cursor): Promise<Page<PortfolioRecord>> {
-  return fetchPage(bindQuery(discoverQueries[order], { isPublic: true, status: 'live' }), after, PORTFOLIO_PAGE_SIZE);
+async function fetchRecords(
+  query: BoundQuery,
+  after: Cursor,
+  size = PORTFOLIO_PAGE_SIZE,
+): Promise<Page<PortfolioRecord>> {
+  const { docs, next } = await fetchPage<PortfolioRecord>(query, after, size);
+  return { docs: docs.map(withNewerFields), next };
+}
+
+export function fetchDiscoverPage(
+  order: DiscoverOrder,
+  minAgeDays: AgeStep,
+  after: Cursor,
+): Promise<Page<PortfolioRecord>> {
+  return fetchRecords(bindQuery(discoverQueries[order], { ...IS_LISTED, ageSteps: minAgeDays }), after);
 }
 
 export function fetchPublicRecords(ownerId: string, after: Cursor): Promise<Page<PortfolioRecord>> {
-  return fetchPage(
-    bindQuery(portfolioQueries.publicRecordsOf, { ownerId, isPublic: true }),
-    after,
-    PORTFOLIO_PAGE_SIZE,
-  );
+  return fetchRecords(bindQuery(portfolioQueries.publicRecordsOf, { ownerId, isPublic: true }), after);
+}
+
+/** The first listed portfolios whose name starts with the text, and then those whose owner's name does. */
+export async function searchRecords(text: string, size?: number): Promise<PortfolioRecord[]> {
+  const key = fold(text);
+  const pages = await Promise.all([
+    fetchRecords(bindQuery(portfolioQueries.byName, { ...IS_LISTED, nameKey: key }), null, size),
+    fetchRecords(bindQuery(portfolioQueries.byOwner, { ...IS_LISTED, ownerKey: key }), null, size),
+  ]);
+  return [...new Map(pages.flatMap(({ docs }) => docs).map((record) => [portfolioKey(record), record])).values()];
+}
+
+/** The listed portfolios that hold a fund, the most followed first. */
+export function fetchRecordsHolding(fundCode: string, after: Cursor, size?: number): Promise<Page<PortfolioRecord>> {
+  return fetchRecords(bindQuery(portfolioQueries.holding, { ...IS_LISTED, fundCodes: fundCode }), after, size);
 }

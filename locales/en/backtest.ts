@@ -34,7 +34,8 @@ export const backtest = {
     noCommonHistory: 'These funds share less than 30 days of history. Take out the newest, or one that has stopped.',
     rangeTooShort: 'The end date must be at least 30 days after the start date.',
     outsideHistory:
-      'The dates must lie within every fund’s history. The earliest common date is {{from}}, and the latest {{to}}.',
+      'The dates must lie within every fund’s history. The earliest common date is {{from}}, and the latest {{to}}. It can run from {{start}} to {{end}}.',
+    mixedCurrencies: '{{name}} ({{fundCode}}) is in {{currency}}, and cannot be mixed with funds in {{otherCurrency}}.',
   },
   drafts: {
     name: 'Name',

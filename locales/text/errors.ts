@@ -9,7 +9,9 @@ export function backtestErrorText(t: TFunction, error: BacktestError): string {
     case 'weightTotal':
       return t('backtestError.weightTotal', { total: formatPercent(error.totalBp / WHOLE_BP) });
     case 'outsideHistory':
-      return t('backtestError.outsideHistory', { ...error.common });
+      return t('backtestError.outsideHistory', { ...error.common, start: error.nearest.from, end: error.nearest.to });
+    case 'mixedCurrencies':
+      return t('backtestError.mixedCurrencies', { ...error });
     default:
       return t(`backtestError.${error.kind}`, { code: 'fundCode' in error ? error.fundCode : '' });
   }

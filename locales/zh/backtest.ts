@@ -35,7 +35,10 @@ export const backtest: typeof english = {
     noHistory: '基金 {{code}} 还没有净值记录。',
     noCommonHistory: '这些基金的共同历史不足 30 天，请移除最新成立或已停止更新的基金。',
     rangeTooShort: '结束日期须比开始日期至少晚 30 天。',
-    outsideHistory: '日期须在每只基金的净值范围内。最早的共同日期是 {{from}}，最晚是 {{to}}。',
+    outsideHistory:
+      '日期须在每只基金的净值范围内。最早的共同日期是 {{from}}，最晚是 {{to}}。可改为 {{start}} 至 {{end}}。',
+    mixedCurrencies:
+      '{{name}}（{{fundCode}}）以 {{currency}} 计价，不能与 {{otherCurrency}} 计价的基金放在同一组合中。',
   },
   drafts: {
     name: '名称',

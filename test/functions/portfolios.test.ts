@@ -12,7 +12,7 @@ import { queryOf } from '@/backend/common/queries';
 import { DAY_MS, isoDate } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { portfolioPath } from '@/core/portfolios/portfolio';
-import { discoverQueries } from '@/core/portfolios/queries';
+import { discoverQueries, IS_LISTED } from '@/core/portfolios/queries';
 import { recordPath } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
@@ -26,7 +26,8 @@ const at = (time) => Timestamp.fromMillis(Date.parse(`2024-${time.replace(' ', '
 const LONG_AGO = Timestamp.fromMillis(0);
 const OPENING = [at('01-31 10:00'), ALL_IN];
 
-const users = (...uids) => Object.fromEntries(uids.map((uid) => [paths.user(uid), { deleted: false }]));
+const users = (...uids) =>
+  Object.fromEntries(uids.map((uid) => [paths.user(uid), { displayName: uid, deleted: false }]));
 const countIn = async (db, path) => (await db.collection(path).get()).size;
 const inboxSize = (db, uid) => countIn(db, `users/${uid}/inbox`);
 
@@ -136,10 +137,16 @@ test('owners who chose one id have a record each, and Discover puts a missing fi
 
   const found = {};
   for (const [order, shape] of Object.entries(discoverQueries)) {
-    const { docs } = await queryOf(db, bindQuery(shape, { isPublic: true, status: 'live' })).get();
+    const { docs } = await queryOf(db, bindQuery(shape, { ...IS_LISTED, ageSteps: 0 })).get();
     found[order] = docs.map((record) => record.get('ownerId')).join();
   }
-  expect(found).toEqual({ return: 'old,new', drawdown: 'old,new', age: 'old,new', followers: 'new,old' });
+  expect(found).toEqual({
+    return: 'old,new',
+    drawdown: 'old,new',
+    oldest: 'old,new',
+    newest: 'new,old',
+    followers: 'new,old',
+  });
 });
 
 test('a follower gets one notice for each portfolio and Shanghai day, however often triggers repeat', async () => {

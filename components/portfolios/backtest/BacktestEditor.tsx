@@ -26,7 +26,7 @@ export function BacktestEditor({ initial }: { initial: BacktestEntry }): ReactEl
       {error && (
         <Notice tone="danger" text={backtestErrorText(t, error)}>
           {error.kind === 'outsideHistory' && (
-            <Button look="outlined" label={t('backtest.useCommonDates')} onPress={() => change(error.common)} />
+            <Button look="outlined" label={t('backtest.useCommonDates')} onPress={() => change(error.nearest)} />
           )}
         </Notice>
       )}

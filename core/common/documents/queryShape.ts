@@ -8,7 +8,8 @@ export interface QueryShape<Field extends string = string> {
   collection: string;
   /** Across every collection of that name, whatever its parent. */
   isGroup?: boolean;
-  where?: Record<Field, QueryOperator>;
+  /** `startsWith` matches text by its beginning. Order by that field too. */
+  where?: Record<Field, QueryOperator | 'startsWith'>;
   order?: Record<string, 'asc' | 'desc'>;
 }
 
@@ -19,16 +20,26 @@ export interface BoundQuery {
   path: string;
 }
 
+const LAST_CHARACTER = '\u{10FFFF}';
+
+function filtersOf(field: string, comparison: QueryOperator | 'startsWith', value: unknown): BoundQuery['filters'] {
+  if (comparison !== 'startsWith') return [[field, comparison, value]];
+  return [
+    [field, '>=', value],
+    [field, '<', String(value) + LAST_CHARACTER],
+  ];
+}
+
 /** `parent` is the document that holds the collection. */
 export function bindQuery<Field extends string = never>(
   shape: QueryShape<Field>,
   values: Record<NoInfer<Field>, unknown>,
   parent?: string,
 ): BoundQuery {
-  const comparisons = Object.entries(shape.where ?? {}) as [Field, QueryOperator][];
+  const comparisons = Object.entries(shape.where ?? {}) as [Field, QueryOperator | 'startsWith'][];
   return {
     shape,
-    filters: comparisons.map(([field, comparison]) => [field, comparison, values[field]]),
+    filters: comparisons.flatMap(([field, comparison]) => filtersOf(field, comparison, values[field])),
     path: parent ? `${parent}/${shape.collection}` : shape.collection,
   };
 }

@@ -75,10 +75,18 @@ describeInBothZones('a backtest', () => {
       ['2023-05-04', 1],
       ['2025-06-03', 1],
     ];
-    const error = { kind: 'outsideHistory', common: { from: '2023-05-04', to: '2024-12-31' } };
+    const common = { from: '2023-05-04', to: '2024-12-31' };
+    const error = { kind: 'outsideHistory', common, nearest: common };
     expect(run([young, flat], [5000, 5000], '2023-05-03', '2024-12-31').error).toEqual(error);
     expect(run([young, flat], [5000, 5000], '2023-05-04', '2025-01-01').error).toEqual(error);
     expect(run([young, flat], [5000, 5000], '2023-05-04', '2024-12-31').backtest).toBeDefined();
+  });
+
+  test('offers to move only the date that is outside, unless too little would be left', () => {
+    const nearest = (from, to) => run([flat], [10_000], from, to).error.nearest;
+    expect(nearest('2024-03-01', '2025-01-02')).toEqual({ from: '2024-03-01', to: '2024-12-31' });
+    expect(nearest('2020-03-02', '2023-03-01')).toEqual({ from: '2022-01-04', to: '2023-03-01' });
+    expect(nearest('2020-03-02', '2021-03-01')).toEqual({ from: '2022-01-04', to: '2024-12-31' });
   });
 
   test('says so when funds share no history, or one has none', () => {

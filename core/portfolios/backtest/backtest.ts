@@ -4,8 +4,9 @@ import { growthCurve, onTradingDays, type TradingCurve } from '../../market/grow
 import type { FundSeries } from '../../market/navSeries';
 import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
 import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
-import { holdMix } from '../holdMix';
-import { mixError, type Mix, type MixError } from '../mix';
+import { marketsByCode, type FundMarket } from '../../market/dealing';
+import { currencyError, mixError, type CurrencyError, type Mix, type MixError } from '../mix';
+import { addHoldings, targetAmounts, type HoldingPeriod, type Simulation } from '../simulation/simulation';
 
 export const REBALANCE_RULES = ['none', 'quarterly', 'yearly'] as const;
 
@@ -27,7 +28,7 @@ export interface BacktestRequest extends BacktestSettings {
 }
 
 /** A fund's growth on trading days. It is computed once, when the fund is picked, and used for every run. */
-export interface TestableFund {
+export interface TestableFund extends FundMarket {
   /** Its first and last NAV dates; null when it has none. */
   history: DateRange | null;
   growth: TradingCurve;
@@ -35,27 +36,28 @@ export interface TestableFund {
 
 export type BacktestError =
   | MixError
+  | CurrencyError
   | { kind: 'noHistory'; fundCode: string }
   | { kind: 'noCommonHistory' }
   | { kind: 'rangeTooShort' }
-  | { kind: 'outsideHistory'; common: DateRange };
+  | { kind: 'outsideHistory'; common: DateRange; nearest: DateRange };
 
-export interface Backtest {
+/** Before fees. `afterFeesOf` gives what a follower would have. */
+export interface Backtest extends Simulation {
   performance: Performance;
-  /** The worth of 1 yuan put in on the first trading day. */
-  curve: TradingCurve;
 }
 
 export type BacktestOutcome =
   { backtest: Backtest; error?: undefined } | { backtest?: undefined; error: BacktestError };
 
-export function testableFund({ type, series }: Pick<FundSeries, 'type' | 'series'>, calendar: Calendar): TestableFund {
+export function testableFund(fund: FundSeries, calendar: Calendar): TestableFund {
+  const { type, series } = fund;
   const growth = onTradingDays(growthCurve(type, series), calendar);
-  if (growth.days.length === 0) return { history: null, growth };
+  if (growth.days.length === 0) return { fund, calendar, history: null, growth };
   // Outside the calendar nobody knows which days traded, so that part of a history cannot be tested.
   const firstDay = Math.max(series.days[0], calendar[0]);
   const lastDay = Math.min(series.days[series.days.length - 1], calendar[calendar.length - 1]);
-  return { history: { from: isoDate(firstDay), to: isoDate(lastDay) }, growth };
+  return { fund, calendar, history: { from: isoDate(firstDay), to: isoDate(lastDay) }, growth };
 }
 
 function isLongEnough({ from, to }: DateRange): boolean {
@@ -73,37 +75,46 @@ export function commonHistory(funds: readonly TestableFund[]): DateRange | null 
   return isLongEnough(common) ? common : null;
 }
 
+/** Moves only the dates that are outside the common history. If too little is left, it is all of that history. */
+function nearestRange({ from, to }: DateRange, common: DateRange): DateRange {
+  const within = { from: from > common.from ? from : common.from, to: to < common.to ? to : common.to };
+  return isLongEnough(within) ? within : common;
+}
+
 function rangeError(request: BacktestRequest, funds: readonly TestableFund[]): BacktestError | null {
   const unpriced = request.mix.find((_, index) => funds[index].history === null);
   if (unpriced) return { kind: 'noHistory', fundCode: unpriced.fundCode };
   const common = commonHistory(funds);
   if (!common) return { kind: 'noCommonHistory' };
   if (!isLongEnough(request)) return { kind: 'rangeTooShort' };
-  return request.from < common.from || request.to > common.to ? { kind: 'outsideHistory', common } : null;
+  const isOutside = request.from < common.from || request.to > common.to;
+  return isOutside ? { kind: 'outsideHistory', common, nearest: nearestRange(request, common) } : null;
 }
 
-/** The index of each rebalance day, and then of the last day. Weights drift between them. */
-function periodEnds(days: readonly EpochDay[], rule: RebalanceRule): number[] {
-  const last = days.length - 1;
-  const starts = rule === 'none' ? [] : periodStartsBetween(days[0], days[last], rule === 'yearly' ? 12 : 3);
-  return [...starts.map((start) => indexAtOrAfter(days, start)), last];
+/** The index of the first day, and of each rebalance day. */
+function periodStarts(days: readonly EpochDay[], rule: RebalanceRule): number[] {
+  const lastDay = days[days.length - 1];
+  const firstDays = rule === 'none' ? [] : periodStartsBetween(days[0], lastDay, rule === 'yearly' ? 12 : 3);
+  return [0, ...firstDays.map((day) => indexAtOrAfter(days, day))];
 }
 
-function mixValues(request: BacktestRequest, funds: readonly TestableFund[], days: readonly EpochDay[]): Float64Array {
-  const growths = funds.map(({ growth }) => growth.values.subarray(indexAtOrAfter(growth.days, days[0])));
-  const values = new Float64Array(days.length);
-  values[0] = 1;
-  let start = 0;
-  for (const end of periodEnds(days, request.rebalance)) {
-    holdMix(values, request.mix, growths, start, end);
-    start = end;
-  }
-  return values;
+function periodsOf(
+  { mix, rebalance }: BacktestRequest,
+  funds: readonly TestableFund[],
+  days: readonly EpochDay[],
+): HoldingPeriod[] {
+  const firstRows = funds.map(({ growth }) => indexAtOrAfter(growth.days, days[0]));
+  return periodStarts(days, rebalance).map((start, place, starts) => ({
+    start,
+    end: starts[place + 1] ?? days.length - 1,
+    mix,
+    growths: funds.map(({ growth }, fund) => growth.values.subarray(firstRows[fund] + start)),
+  }));
 }
 
 /** `funds` are the mix's own, in its order. */
 export function runBacktest(request: BacktestRequest, funds: readonly TestableFund[]): BacktestOutcome {
-  const error = mixError(request.mix) ?? rangeError(request, funds);
+  const error = mixError(request.mix) ?? currencyError(funds) ?? rangeError(request, funds);
   if (error) return { error };
 
   const tradingDays = funds[0].growth.days;
@@ -113,6 +124,9 @@ export function runBacktest(request: BacktestRequest, funds: readonly TestableFu
   );
   if (days.length < MIN_DAILY_VALUES) return { error: { kind: 'rangeTooShort' } };
 
-  const values = mixValues(request, funds, days);
-  return { backtest: { performance: performanceOf(values), curve: { days, values } } };
+  const periods = periodsOf(request, funds, days);
+  const values = new Float64Array(days.length).fill(1, 0, 1);
+  for (const period of periods) addHoldings(values, period, targetAmounts(period.mix, values[period.start]));
+  const performance = performanceOf(values);
+  return { backtest: { performance, curve: { days, values }, periods, markets: marketsByCode(funds) } };
 }

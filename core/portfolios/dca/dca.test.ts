@@ -1,9 +1,9 @@
-import { assert, double, integer, property } from 'fast-check';
+import { array, assert, double, integer, property } from 'fast-check';
 import { expect, test } from 'vitest';
 import { fundOf, weekdays } from '@/test/support/market';
 import { describeInBothZones } from '@/test/support/zones';
-import { isoDate } from '../../common/dates';
-import { runDca } from './dca';
+import { epochDay, isoDate } from '../../common/dates';
+import { runDca, stopsEarly } from './dca';
 import { irrOf } from '../../common/math/irr';
 
 const nationalDay = ['01', '02', '03', '04', '07'].map((day) => `2024-10-${day}`);
@@ -69,6 +69,56 @@ describeInBothZones('a DCA plan', () => {
     expect(run('weekly', '2024-03-01', '2024-03-01').error).toEqual({ kind: 'endNotAfterStart' });
     expect(run('weekly', '2024-10-01', '2024-10-06').error).toEqual({ kind: 'noBuys' });
   });
+});
+
+const FOUR_WEEKS = { amountFen: 100_000, every: 'weekly', from: '2024-03-04', to: '2024-04-01' };
+const FLAT_MARKET = { fund: fundOf(flat, { buyFeePct: 1.5 }), calendar };
+
+test('a plan pays the buying fee on each instalment, and its worst return is over what was invested by then', () => {
+  const dip = flat.map(([date]) => [date, date === '2024-03-11' ? 0.5 : 1]);
+  expect(run('weekly', '2024-03-04', '2024-04-01', dip).dca).toMatchObject({
+    worstReturn: -0.25,
+    lumpSum: { worstReturn: -0.5 },
+  });
+  expect(runDca(FOUR_WEEKS, FLAT_MARKET).dca.afterFees).toMatchObject({ feesFen: 599, finalValueFen: 399_401 });
+});
+
+test.each([
+  [19.9, 2],
+  [20, 1.5],
+  [40, 1],
+  [79.9, 0.5],
+  [80, 0],
+])('by valuation, a percentile of %d buys %d times the amount, and none buys it once', (percentile, multiple) => {
+  const { dca } = runDca(FOUR_WEEKS, FLAT_MARKET, { days: [epochDay('2024-03-04')], values: [percentile] });
+  const investedFen = 100_000 * (1 + 3 * multiple);
+  expect(dca).toMatchObject({ investedFen, lumpSum: { investedFen }, plain: { investedFen: 400_000 } });
+  expect(dca.buyDays).toHaveLength(multiple === 0 ? 1 : 4);
+});
+
+test('a plan by valuation that never buys says so', () => {
+  expect(runDca(FOUR_WEEKS, FLAT_MARKET, { days: [0], values: [90] }).error).toEqual({ kind: 'alwaysDear' });
+});
+
+test('a plan by valuation uses nothing dated on or after its buy’s day', () => {
+  const days = weekdays('2024-03-04', '2024-04-01');
+  const percentiles = array(integer({ min: 0, max: 100 }), { minLength: days.length, maxLength: days.length });
+  const investedBy = (values) => runDca(FOUR_WEEKS, FLAT_MARKET, { days, values }).dca.curves.invested.values;
+  const ignoresTheFuture = (known, other, today) => {
+    const changed = [...known.slice(0, today), ...other.slice(today)];
+    expect(investedBy(changed).slice(0, today + 1)).toEqual(investedBy(known).slice(0, today + 1));
+  };
+  assert(property(percentiles, percentiles, integer({ min: 0, max: days.length - 1 }), ignoresTheFuture), { seed: 6 });
+});
+
+test.each([
+  ['2025-01-01', '2025-01-01', false],
+  ['2025-01-03', '2025-01-03', false],
+  ['2025-01-10', '2025-01-10', true],
+  ['2025-01-01', '2025-03-03', true],
+  ['2024-12-31', '2025-03-03', false],
+])('with NAVs up to 2024-12-31, a plan to %s that is run on %s stops early: %s', (to, today, expected) => {
+  expect(stopsEarly({ ...FOUR_WEEKS, to }, FLAT_MARKET, today)).toBe(expected);
 });
 
 test('IRR converges on heavy losses', () => {

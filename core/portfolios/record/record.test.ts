@@ -2,19 +2,21 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { calendar, fundOf } from '@/test/support/market';
 import { epochDay, HOUR_MS, isoDate, shanghaiMidnightMs } from '../../common/dates';
-import { growthCurve } from '../../market/growth';
 import { unpackCurve } from '../../market/packedCurve';
 import { runBacktest, testableFund } from '../backtest/backtest';
 import { equalWeightsBp, splitAmountFen } from '../mix';
 import { mixOf, refOfKey } from '../portfolio';
 import { weightChanges } from '../rebalance';
-import { resultsOf, returnSinceNextNav } from './record';
+import { returnSinceNextNav } from './record';
+import { resultsOf } from './results';
+import { withGrowth } from './timing';
 
 const tradingDates = (from, to) => calendar.map(isoDate).filter((date) => date >= from && date <= to);
 const march = (day) => `2024-03-${String(day).padStart(2, '0')}`;
 /** NAVs by the day of March 2024, whose 4th was a Monday. */
 const navs = (byDay) => Object.entries(byDay).map(([day, nav]) => [march(day), nav]);
 const FLAT = tradingDates('2024-01-02', '2024-06-28').map((date) => [date, 1]);
+const NO_FEES = { buyFeePct: 0, sellFeePct: '0:0' };
 const all = (code) => ({ [code]: 10_000 });
 
 /** Steps are `[Shanghai time, after]`. */
@@ -23,13 +25,19 @@ function results(steps, funds, marketDate) {
     at: Date.parse(`${time.replace(' ', 'T')}+08:00`),
     after,
   }));
-  const growths = new Map(
+  const markets = new Map(
     Object.entries(funds).map(([code, rows]) => [
       code,
-      growthCurve('equity', fundOf(rows.filter(([date]) => date <= marketDate)).series),
+      withGrowth({
+        calendar,
+        fund: fundOf(
+          rows.filter(([date]) => date <= marketDate),
+          { code, ...NO_FEES },
+        ),
+      }),
     ]),
   );
-  const found = resultsOf(log, { calendar, growths, marketDay: epochDay(marketDate) });
+  const found = resultsOf(log, { calendar, funds: markets, marketDay: epochDay(marketDate) });
   const curve = unpackCurve(found.curve);
   return { ...found, curve, dates: found.effectiveDays.map(isoDate), asOf: curve.days.map(isoDate).at(-1) };
 }
@@ -115,7 +123,7 @@ test('a fund that stops holds an entry up for nine trading days, and counts at i
   expect(at(15)).toMatchObject({ dates: [march(1)], asOf: march(4) });
   expect(at(18)).toMatchObject({ dates: [march(1), march(5)], asOf: march(18) });
   expect(at(18).cumulativeReturn).toBeCloseTo(0.8 * 1.1 - 1, 12);
-  expect(at(29, navs({ 1: 1, 4: 0.8, 19: 5, 29: 5 }))).toEqual(at(29));
+  expect(at(29, navs({ 1: 1, 4: 0.8, 19: 5, 29: 5 }))).toEqual({ ...at(29), addedBySeq: expect.anything() });
 });
 
 test('a stopped fund that is kept stands still while the others go on', () => {

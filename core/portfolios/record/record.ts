@@ -1,28 +1,15 @@
-import { shanghaiDay, type IsoDate } from '../../common/dates';
+import { shanghaiDay, type EpochDay, type IsoDate } from '../../common/dates';
 import { returnSince } from '../../funds/figures';
-import { lastDateOf, lastValueOf, type Curve, type TradingCurve } from '../../market/growth';
-import { packCurve, type PackedCurve } from '../../market/packedCurve';
-import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
+import type { Curve } from '../../market/growth';
 import { indexAtOrAfter } from '../../common/collections/sorted';
-import { MIN_BACKTEST_DAYS } from '../backtest/backtest';
 import { portfolioKey, type Portfolio, type PortfolioRef, type Target } from '../portfolio';
 import { statusAfter, type LogEntryKind, type Rebalance } from '../rebalance';
-import { replayLog, type LogEntry, type Replay } from './replayLog';
-import type { LogMarket } from './timing';
+import { publicNameOf, UNLISTED, type Listing, type PublicName } from './listing';
+import { emptyResults, type Results } from './results';
+import { isReplaced } from './timing';
 
-const CURVE_DECIMALS = 8;
-
-/** The figures that are computed from a portfolio's log and its funds' NAVs. */
-export interface Results extends Omit<Replay, 'curve'> {
-  curve: PackedCurve;
-  /** The curve's last date. It and the return are null until the first entry takes effect. */
-  valuedOn: IsoDate | null;
-  cumulativeReturn: number | null;
-  /** Null while the record is shorter than a backtest may be, since a few days annualise to nonsense. */
-  performance: Performance | null;
-  /** 1 − the max drawdown. Firestore sorts a null last only in descending order. */
-  troughOverPeak: number | null;
-}
+/** The server recomputes a record that was stored with another. Those of 0.2.1 have none. */
+export const RECORD_SCHEMA = 2;
 
 /** What the latest entry says. */
 export interface PortfolioState {
@@ -32,38 +19,30 @@ export interface PortfolioState {
   target: Target;
 }
 
-/** `portfolioRecords/{ownerId}~{id}`, which only the server writes. */
-export interface PortfolioRecord
-  extends Pick<Portfolio<never>, 'id' | 'ownerId' | 'name' | 'isPublic'>, PortfolioState, Results {
+/** The part of a record that follows from the log and the market. */
+export interface RecordFigures extends PortfolioState, Results {
+  schema: number;
   /** The first entry's time, and never the draft's. Null only in a record that the server has yet to write. */
   publishedAtMs: number | null;
   /** Of every known fund in the log. */
   fundNames: Partial<Record<string, string>>;
+  /** The feed knows every fund in the log, and they are all in one currency. */
+  hasValidFunds: boolean;
   /** The market that it was worked out from: its date, and when its NAVs were imported. */
   marketDate: IsoDate | null;
   navsAtMs: number;
+}
+
+/** `portfolioRecords/{ownerId}~{id}`, which only the server writes. */
+export interface PortfolioRecord extends PortfolioRef, RecordFigures, PublicName, Listing {
+  isPublic: boolean;
   followerCount: number;
 }
 
+export type EntryState = { kind: 'pending' | 'replaced' } | { kind: 'effective'; day: EpochDay };
+
 export function recordPath(portfolio: PortfolioRef): string {
   return `portfolioRecords/${portfolioKey(portfolio)}`;
-}
-
-function isMeasurable({ days }: TradingCurve): boolean {
-  return days.length >= MIN_DAILY_VALUES && days[days.length - 1] - days[0] >= MIN_BACKTEST_DAYS;
-}
-
-export function resultsOf(log: readonly LogEntry[], market: LogMarket): Results {
-  const { curve, ...replay } = replayLog(log, market);
-  const performance = isMeasurable(curve) ? performanceOf(curve.values) : null;
-  return {
-    ...replay,
-    curve: packCurve(curve, CURVE_DECIMALS),
-    valuedOn: lastDateOf(curve),
-    cumulativeReturn: curve.days.length === 0 ? null : lastValueOf(curve) - 1,
-    performance,
-    troughOverPeak: performance && 1 - performance.maxDrawdown,
-  };
 }
 
 export function stateAfter(entry: Rebalance<unknown>): PortfolioState {
@@ -78,30 +57,42 @@ export function pendingKindOf({ seq, status, effectiveDays }: PortfolioRecord): 
   return effectiveDays.length === 0 ? 'published' : 'rebalanced';
 }
 
+/** Two entries of one date wait for the same day's NAVs, so the first shows as replaced while both are pending. */
+export function entryStateOf(
+  { effectiveDays }: Results,
+  { seq, at }: Rebalance<number>,
+  next: Rebalance<number> | undefined,
+): EntryState {
+  if (seq > effectiveDays.length)
+    return { kind: next && shanghaiDay(next.at) === shanghaiDay(at) ? 'replaced' : 'pending' };
+  return isReplaced(effectiveDays, seq) ? { kind: 'replaced' } : { kind: 'effective', day: effectiveDays[seq - 1] };
+}
+
 /** An empty record, shown for a newly published portfolio until the server has written the real one. */
-export function placeholderRecord({
-  id,
-  ownerId,
-  name,
-  isPublic,
-  status,
-  target,
-}: Portfolio<unknown>): PortfolioRecord {
+export function placeholderRecord(
+  portfolio: Omit<Portfolio<never>, 'createdAt' | 'baseValue' | 'backtest'>,
+): PortfolioRecord {
+  const { id, ownerId, isPublic, status, target } = portfolio;
   return {
-    ...resultsOf([], { calendar: [], marketDay: 0, growths: new Map() }),
-    id,
-    ownerId,
-    name,
-    isPublic,
+    ...{ id, ownerId, isPublic, target },
+    ...emptyResults(),
+    ...publicNameOf(portfolio),
+    ...UNLISTED,
+    schema: 0,
     status: status === 'closed' ? status : 'live',
-    target,
     seq: 0,
     publishedAtMs: null,
     fundNames: {},
+    hasValidFunds: true,
     marketDate: null,
     navsAtMs: 0,
     followerCount: 0,
   };
+}
+
+/** A record that 0.2.1 stored shows its newer figures as missing, until the server has recomputed it. */
+export function withNewerFields(stored: PortfolioRecord): PortfolioRecord {
+  return stored.schema === RECORD_SCHEMA ? stored : { ...placeholderRecord(stored), ...stored };
 }
 
 /** The return since the first NAV after the day of `atMs`, as for a log entry. Null until that NAV is published. */

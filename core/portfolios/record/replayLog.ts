@@ -1,19 +1,20 @@
 import type { EpochDay } from '../../common/dates';
-import { valuesOn, type Curve, type TradingCurve } from '../../market/growth';
+import { valuesOn, type Curve } from '../../market/growth';
 import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
 import { sum } from '../../common/math/sum';
-import { holdMix } from '../holdMix';
-import { totalWeightBp, WHOLE_BP } from '../mix';
+import { WHOLE_BP } from '../mix';
 import { mixOf, targetOf, type Target } from '../portfolio';
 import type { Rebalance } from '../rebalance';
-import { timingOf, type LogMarket } from './timing';
+import { addHoldings, targetAmounts, type HoldingPeriod, type Simulation } from '../simulation/simulation';
+import { isReplaced, timingOf, type LogMarket } from './timing';
 
 export type LogEntry = Pick<Rebalance<number>, 'at' | 'after'>;
 
-export interface Replay {
+/** Its curve is empty until the first entry has taken effect. */
+export interface Replay extends Simulation {
+  /** One for each entry that has taken effect and was not replaced. */
+  periods: (HoldingPeriod & { seq: number })[];
   effectiveDays: EpochDay[];
-  /** The worth of 1 yuan put in when the first entry took effect. Empty until it has. */
-  curve: TradingCurve;
   /** The weights on the curve's last day, not rounded. */
   drifted: Target;
   /** Its closing has taken effect. */
@@ -29,6 +30,10 @@ interface Holding {
   endValue: number;
   /** The part of that value which has been in the fund since its last NAV. */
   pricedValue: number;
+}
+
+export function growthOf(market: LogMarket, fundCode: string): Curve {
+  return market.funds.get(fundCode)?.growth ?? CASH;
 }
 
 /**
@@ -67,23 +72,29 @@ export function replayLog(log: readonly LogEntry[], market: LogMarket): Replay {
   const { calendar } = market;
   const moves = log.map(({ at, after }) => ({ atMs: at, mix: mixOf(after) }));
   const { effectiveDays, settledDay } = timingOf(moves, market);
-  const mixes = effectiveDays.map((_, index) => moves[index].mix).filter((mix) => mix.length > 0);
-  const isFrozen = mixes.length < effectiveDays.length;
-
   const first = indexAtOrAfter(calendar, effectiveDays[0] ?? Infinity);
-  const bounds = [...effectiveDays, settledDay].map((day) => indexAtOrBefore(calendar, day) - first);
-  const days = calendar.slice(first, first + bounds[mixes.length] + 1);
+  const indexOf = (day: EpochDay): number => indexAtOrBefore(calendar, day) - first;
+  const applied = effectiveDays
+    .map((day, place) => ({ seq: place + 1, start: indexOf(day), mix: moves[place].mix }))
+    .filter(({ seq }) => !isReplaced(effectiveDays, seq));
+  const closing = applied.find(({ mix }) => mix.length === 0);
+  const last = closing?.start ?? indexOf(settledDay);
+  const days = calendar.slice(first, first + last + 1);
   const values = new Float64Array(days.length).fill(1, 0, 1);
 
   let holdings: Holding[] = [];
-  mixes.forEach((mix, index) => {
-    const held = days.slice(bounds[index], bounds[index + 1] + 1);
-    const valuePerBp = values[bounds[index]] / totalWeightBp(mix);
-    holdings = mix.map(({ fundCode, weight }) =>
-      hold(fundCode, market.growths.get(fundCode) ?? CASH, held, weight * valuePerBp, holdings),
+  const periods = applied.map(({ seq, start, mix }, place) => {
+    const end = applied[place + 1]?.start ?? last;
+    const heldDays = days.slice(start, end + 1);
+    const amounts = targetAmounts(mix, values[start]);
+    const bought = mix.map(({ fundCode }, fund) =>
+      hold(fundCode, growthOf(market, fundCode), heldDays, amounts[fund], holdings),
     );
-    const growths = holdings.map(({ growth }) => growth);
-    holdMix(values.subarray(bounds[index]), mix, growths, 0, held.length - 1);
+    const period = { seq, start, end, mix, growths: bought.map(({ growth }) => growth) };
+    addHoldings(values, period, amounts);
+    if (bought.length > 0) holdings = bought;
+    return period;
   });
-  return { effectiveDays, curve: { days, values }, drifted: weightsOf(holdings), isFrozen };
+  const [curve, drifted] = [{ days, values }, weightsOf(holdings)];
+  return { effectiveDays, curve, periods, markets: market.funds, drifted, isFrozen: closing !== undefined };
 }

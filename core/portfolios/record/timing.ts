@@ -1,6 +1,7 @@
 import { isoDate, shanghaiDay, type EpochDay } from '../../common/dates';
 import { tradingDayOnOrAfter, type Calendar } from '../../market/calendar';
-import type { Curve } from '../../market/growth';
+import type { FundMarket } from '../../market/dealing';
+import { growthCurve, type Curve } from '../../market/growth';
 import { isSilent } from '../../market/status';
 import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
 import type { Mix } from '../mix';
@@ -11,12 +12,17 @@ export interface Move {
   mix: Mix;
 }
 
+export interface FundGrowth extends FundMarket {
+  /** Has a point for each of the fund's NAVs. */
+  growth: Curve;
+}
+
 export interface LogMarket {
   calendar: Calendar;
   /** The latest trading day on which any fund has a NAV. */
   marketDay: EpochDay;
-  /** Each known fund's growth, with a point for each of its NAVs. */
-  growths: ReadonlyMap<string, Curve>;
+  /** The log's funds, as far as the feed knows them. */
+  funds: ReadonlyMap<string, FundGrowth>;
 }
 
 export interface Timing {
@@ -26,12 +32,21 @@ export interface Timing {
   settledDay: EpochDay;
 }
 
+export function withGrowth(market: FundMarket): FundGrowth {
+  return { ...market, growth: growthCurve(market.fund.type, market.fund.series) };
+}
+
+/** Of several entries with one effective day, only the last applies. */
+export function isReplaced(effectiveDays: readonly EpochDay[], seq: number): boolean {
+  return effectiveDays[seq - 1] === effectiveDays[seq];
+}
+
 /**
  * Whether a fund has no NAV for a day, and the entry should wait for one. A fund is cash before its first NAV. Each gap
  * is judged by its own length, so a fund that resumes later does not change the dates of past entries.
  */
-function isAwaitingNav(code: string, day: EpochDay, { calendar, marketDay, growths }: LogMarket): boolean {
-  const days = growths.get(code)?.days ?? [];
+function isAwaitingNav(code: string, day: EpochDay, { calendar, marketDay, funds }: LogMarket): boolean {
+  const days = funds.get(code)?.growth.days ?? [];
   const row = indexAtOrBefore(days, day);
   if (row < 0 || days[row] === day) return false;
   const silenceEnd = Math.min(marketDay, (days[row + 1] ?? Infinity) - 1);
@@ -51,7 +66,7 @@ function lastReportedDay(held: Mix, market: LogMarket): EpochDay {
   const late = held.filter(({ fundCode }) => isAwaitingNav(fundCode, market.marketDay, market));
   return Math.min(
     market.marketDay,
-    ...late.map(({ fundCode }) => market.growths.get(fundCode)?.days.at(-1) ?? Infinity),
+    ...late.map(({ fundCode }) => market.funds.get(fundCode)?.growth.days.at(-1) ?? Infinity),
   );
 }
 

@@ -4,6 +4,9 @@ import type { CommunityPayload } from '../../community/notices';
 export interface RebalancePayload {
   kind: 'rebalance';
   portfolioKey: string;
+  /** The log entry that it tells of. Absent from a notice that 0.2.1 stored. */
+  seq?: number;
+  /** Empty if a moderator had hidden the portfolio. */
   name: string;
   isClosing: boolean;
   note: string | null;
