@@ -10,7 +10,7 @@ import type { SampleFund } from './fund';
 import { sampleFund } from './funds';
 import { BENCHMARK_CODE, bondYields, indexDays, quoteOf, sampleIndices } from './indices';
 import { sampleManagers } from './managers';
-import { NAV_HEADER, navPath, type NavPath } from './navs';
+import { NAV_HEADER, navLine, navPath, type NavPath } from './navs';
 import { sampleNews } from './news';
 import { latestSession } from './session';
 import { fundHoldings, institutionHoldings, INSTITUTIONS, stockQuotes } from './stocks';
@@ -20,6 +20,8 @@ import { sampleTerms } from './terms';
 export interface SampleMarket {
   nowMs: number;
   fundCount?: number;
+  /** False leaves out the NAVs from before the last trading day. */
+  hasNavHistory?: boolean;
 }
 
 export const USUAL_FUND_COUNT = 300;
@@ -31,12 +33,18 @@ const FUNDS_PER_HISTORY_FILE = 25;
 const ESTIMATED_SHARE = 0.9;
 
 function navFile(name: string, rows: NavPath['rows']): FeedFile {
-  return { path: `nav/${name}.csv`, text: `${NAV_HEADER}\n${rows.map((row) => row.line).join('\n')}\n` };
+  return { path: `nav/${name}.csv`, text: `${NAV_HEADER}\n${rows.map(navLine).join('\n')}\n` };
 }
 
 /** History comes by fund and the latest weeks by day, as a large market delivers them, so a new day is one new file. */
-function* navAndEstimateFiles(funds: SampleFund[], factors: Factors, timeline: Timeline): Generator<FeedFile> {
-  const firstDailyDay = epochDay(`${timeline.dates[timeline.publishedTurn - 2].slice(0, 7)}-01`);
+function* navAndEstimateFiles(
+  funds: SampleFund[],
+  factors: Factors,
+  timeline: Timeline,
+  hasHistory: boolean,
+): Generator<FeedFile> {
+  const { days, dates, publishedTurn } = timeline;
+  const firstDailyDay = hasHistory ? epochDay(`${dates[publishedTurn - 2].slice(0, 7)}-01`) : days[publishedTurn];
   const { at, progress } = latestSession(timeline);
   const latestRows: NavPath['rows'] = [];
   const estimates: Row[] = [];
@@ -53,7 +61,7 @@ function* navAndEstimateFiles(funds: SampleFund[], factors: Factors, timeline: T
       }
       return rows.filter((row) => row.day < firstDailyDay);
     });
-    yield navFile(`history-${String(place).padStart(3, '0')}`, history);
+    if (hasHistory) yield navFile(`history-${String(place).padStart(3, '0')}`, history);
   }
   const byDay = [...groupBy(latestRows, (row) => row.day)].sort(([a], [b]) => a - b);
   for (const [day, rows] of byDay) yield navFile(isoDate(day), rows);
@@ -84,7 +92,11 @@ export function fundsFile(funds: SampleFund[], timeline: Timeline): FeedFile {
   return tableFile('funds', rows);
 }
 
-export function* sampleFiles({ nowMs, fundCount = USUAL_FUND_COUNT }: SampleMarket): Generator<FeedFile> {
+export function* sampleFiles({
+  nowMs,
+  fundCount = USUAL_FUND_COUNT,
+  hasNavHistory = true,
+}: SampleMarket): Generator<FeedFile> {
   const timeline = timelineAt(nowMs);
   const { days, firstShownDay, openedTurn, publishedTurn } = timeline;
   const factors = factorsOver(openedTurn + 1);
@@ -103,7 +115,7 @@ export function* sampleFiles({ nowMs, fundCount = USUAL_FUND_COUNT }: SampleMark
     days.filter((day) => day >= firstShownDay).map((day) => ({ date: isoDate(day) })),
   );
   yield fundsFile(listed, timeline);
-  yield* navAndEstimateFiles(funds, factors, timeline);
+  yield* navAndEstimateFiles(funds, factors, timeline, hasNavHistory);
   yield tableFile('managers', managers);
   yield tableFile('tenures', tenures);
   yield tableFile('holdings', fundHoldings(funds, timeline));

@@ -1,5 +1,5 @@
-import { isoDate, type EpochDay } from '@/core/common/dates';
-import { E4 } from '@/core/common/money';
+import { isoDate, type EpochDay, type IsoDate } from '@/core/common/dates';
+import { E4, E8 } from '@/core/common/money';
 import { decimalText } from '@/core/common/typedNumber';
 import type { Timeline } from './calendar';
 import type { Factors } from './factors';
@@ -8,10 +8,41 @@ import { randomFor } from './random';
 
 export const NAV_HEADER = 'fundCode,date,nav,accNav,dividend,split,incomePer10k,dailyReturnPct';
 
+export interface SampleNav {
+  code: string;
+  day: EpochDay;
+  date: IsoDate;
+  navE4: number;
+  accNavE4: number;
+  dividendE4: number;
+  splitE4: number;
+  incomePer10kE4: number | null;
+  returnBp: number | null;
+}
+
 export interface NavPath {
-  rows: { day: EpochDay; line: string }[];
+  rows: SampleNav[];
   /** The last two true NAVs up to the trading day that has opened, published or not, to make an estimate from. */
   latestE4: [before: number, now: number] | null;
+}
+
+function cellOf(scaled: number | null, decimals: number, blank: number | null = null): string {
+  return scaled === null || scaled === blank ? '' : decimalText(scaled, decimals);
+}
+
+export function navLine({
+  code,
+  date,
+  navE4,
+  accNavE4,
+  dividendE4,
+  splitE4,
+  incomePer10kE4,
+  returnBp,
+}: SampleNav): string {
+  const navs = `${cellOf(navE4, 4)},${cellOf(accNavE4, 4)}`;
+  const events = `${cellOf(dividendE4, 4, 0)},${cellOf(splitE4, 4, E4)}`;
+  return `${code},${date},${navs},${events},${cellOf(incomePer10kE4, 4)},${cellOf(returnBp, 2)}`;
 }
 
 const TURNS_BETWEEN_DIVIDENDS = 240;
@@ -56,16 +87,25 @@ function pricedPath(fund: SampleFund, factors: Factors, { days, dates, openedTur
         ? Math.max(0, Math.round((grownE4 - E4) * 0.3))
         : 0;
     const splitE4 = fund.trait === 'splits' && isDue(TURNS_BETWEEN_SPLITS) ? grownE4 : E4;
-    const returnPct = age === 0 ? '' : ((grownE4 / navE4 - 1) * 100).toFixed(2);
+    const returnBp = age === 0 ? null : Math.round((grownE4 / navE4 - 1) * E4);
 
     path.latestE4 = [navE4, grownE4];
     navE4 = splitE4 === E4 ? grownE4 - dividendE4 : E4;
     unitsPerOriginal *= splitE4 / E4;
     paidE4 += dividendE4;
     if (turn > lastPublished) continue;
-    const navs = `${decimalText(navE4, 4)},${decimalText(Math.round(navE4 * unitsPerOriginal) + paidE4, 4)}`;
-    const events = `${dividendE4 === 0 ? '' : decimalText(dividendE4, 4)},${splitE4 === E4 ? '' : decimalText(splitE4, 4)}`;
-    path.rows.push({ day: days[turn], line: `${fund.code},${dates[turn]},${navs},${events},,${returnPct}` });
+    const accNavE4 = Math.round(navE4 * unitsPerOriginal) + paidE4;
+    path.rows.push({
+      code: fund.code,
+      day: days[turn],
+      date: dates[turn],
+      navE4,
+      accNavE4,
+      dividendE4,
+      splitE4,
+      incomePer10kE4: null,
+      returnBp,
+    });
   }
   return path;
 }
@@ -78,7 +118,17 @@ function incomePath(fund: SampleFund, { bondYieldPct }: Factors, { days, publish
   for (let day = days[turn]; day <= days[publishedTurn]; day++) {
     if (day === days[turn + 1]) turn += 1;
     const yearlyRate = (0.7 * bondYieldPct[turn] + 0.05 * normal()) / 100 - fund.yearlyFee / 2;
-    rows.push({ day, line: `${fund.code},${isoDate(day)},1,1,,,${((yearlyRate * E4) / 365).toFixed(4)},` });
+    rows.push({
+      code: fund.code,
+      day,
+      date: isoDate(day),
+      navE4: E4,
+      accNavE4: E4,
+      dividendE4: 0,
+      splitE4: E4,
+      incomePer10kE4: Math.round((yearlyRate * E8) / 365),
+      returnBp: null,
+    });
   }
   return { rows, latestE4: null };
 }
