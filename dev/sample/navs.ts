@@ -76,17 +76,18 @@ function pricedPath(fund: SampleFund, factors: Factors, { days, dates, openedTur
   let navE4 = E4;
   let unitsPerOriginal = 1;
   let paidE4 = 0;
+  const familyOffset = Number(fund.family);
+  const isDue = (age: number, every: number): boolean => age > 0 && (age + familyOffset) % every === 0;
 
   for (let turn = fund.firstTurn; turn <= openedTurn; turn++) {
     const age = turn - fund.firstTurn;
-    const isDue = (every: number): boolean => age > 0 && (age + Number(fund.family)) % every === 0;
     const grownE4 = age === 0 ? E4 : Math.round(navE4 * (1 + returnOn(turn)));
     // A payout is part of the gain above par, and a conversion brings the NAV back to par.
     const dividendE4 =
-      fund.trait === 'paysDividends' && isDue(TURNS_BETWEEN_DIVIDENDS)
+      fund.trait === 'paysDividends' && isDue(age, TURNS_BETWEEN_DIVIDENDS)
         ? Math.max(0, Math.round((grownE4 - E4) * 0.3))
         : 0;
-    const splitE4 = fund.trait === 'splits' && isDue(TURNS_BETWEEN_SPLITS) ? grownE4 : E4;
+    const splitE4 = fund.trait === 'splits' && isDue(age, TURNS_BETWEEN_SPLITS) ? grownE4 : E4;
     const returnBp = age === 0 ? null : Math.round((grownE4 / navE4 - 1) * E4);
 
     path.latestE4 = [navE4, grownE4];

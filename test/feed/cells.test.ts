@@ -29,6 +29,7 @@ test.each([
   ['changePct', '-1.25', -1.25],
   ['totalReturnClose', '5000.5', 5000.5],
   ['withdrawn', '1', true],
+  ['withdrawn', '1.0', true],
   ['withdrawn', '0', undefined],
 ])('%s "%s" is read as %j', (column, text, value) => {
   expect(readCell(column, text).rows[0].row[column]).toBe(value);

@@ -66,7 +66,12 @@ export const securityCode = id.refine(
 
 export const name = oneLine(100);
 
-export const withdrawn = z.enum(['0', '1'], 'is not 0 or 1').optional();
+/** Data frames write 1.0 in a column that has blanks. */
+export const withdrawn = z
+  .string()
+  .regex(/^[01](\.0+)?$/, 'is not 0 or 1')
+  .optional()
+  .transform((text) => Number(text) === 1);
 
 export function orNull<Value>(cell: Cell<Value>): z.ZodType<Value | null, string | undefined> {
   return cell.optional().transform((value) => value ?? null);

@@ -82,7 +82,7 @@ function readHeader<Row>(
       if (values.length !== header.length) return `it has ${values.length} cells, and the header ${header.length}`;
       const flagged = flag.place < 0 ? undefined : parseCells(values, [flag]);
       if (typeof flagged === 'string') return flagged;
-      if (flagged?.withdrawn !== '1') return parseCells(values, columns);
+      if (!flagged?.withdrawn) return parseCells(values, columns);
       const key = parseCells(values, keyColumns);
       return typeof key === 'string' ? key : { ...key, withdrawn: true };
     },

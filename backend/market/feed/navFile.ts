@@ -11,7 +11,7 @@ import type { FeedFile } from './feed';
 import { navTable } from './tables';
 
 function carriedEvent({ cells }: BadRow): boolean {
-  return cells.withdrawn !== '1' && (Number(cells.dividend ?? 0) !== 0 || Number(cells.split ?? 1) !== 1);
+  return Number(cells.withdrawn) !== 1 && (Number(cells.dividend ?? 0) !== 0 || Number(cells.split ?? 1) !== 1);
 }
 
 export function readNavFile(
