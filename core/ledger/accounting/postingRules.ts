@@ -1,11 +1,12 @@
 import type { EpochDay } from '../../common/dates';
-import { E8, E9, mulDiv, unitsE2For, type Fen, type UnitsE2 } from '../../common/money';
+import { E8, mulDiv, unitsE2For, type Fen, type UnitsE2 } from '../../common/money';
 import { figuresAt, type LedgerTrade, type TradeTerms } from '../model/trade';
-import type { IncomeEvent, LedgerEvent, TradeEvent } from './events';
+import type { IncomeEvent, LedgerEvent, SplitEvent, TradeEvent } from './events';
 import { lastIncomeE2, rowIncomeE2 } from './moneyFund';
 import { addPosting, type Position } from './position';
 import type { Payout, Posting } from './posting';
 import { buyFigures, sellFigures } from './pricing';
+import { adjustedUnitsE2, adjustmentFor, isPosted, splitChangeE2 } from './splits';
 
 function pendingPosting(position: Position, kind: Posting['kind'], day: EpochDay, trade: LedgerTrade | null): Posting {
   return {
@@ -81,9 +82,18 @@ function settleUnitsOnly(position: Position, posting: Posting, unitsE2: UnitsE2,
   return settle(posting, unitsE2, position.unitsE2 + unitsE2 === 0 ? -position.costFen : 0, cashFen);
 }
 
-function adjustmentPosting(position: Position, { kind, day, trade }: TradeEvent): Posting {
+/** An adjustment that repeats the split gives it the platform's own figure, and does not count a second time. */
+function splitPosting(position: Position, event: SplitEvent): Posting | null {
+  const adjustment = adjustmentFor(position, event);
+  if (!adjustment) return unitsPosting(position, 'split', event.day, splitChangeE2(position.unitsE2, event.splitE9));
+  if (isPosted(position, adjustment)) return null;
+  return settle(pendingPosting(position, 'split', event.day, adjustment), adjustedUnitsE2(adjustment), 0, 0);
+}
+
+function adjustmentPosting(position: Position, { kind, day, trade }: TradeEvent): Posting | null {
+  if (isPosted(position, trade)) return null;
   const posting = pendingPosting(position, kind, day, trade);
-  const unitsE2 = (trade.type === 'sell' ? -1 : 1) * (trade.units ?? 0);
+  const unitsE2 = adjustedUnitsE2(trade);
   if (posting.sellableE2 + unitsE2 >= 0) return settleUnitsOnly(position, posting, unitsE2, 0);
   posting.state = 'oversold';
   return posting;
@@ -122,7 +132,6 @@ export function postingOf(
   event: LedgerEvent,
   switchCashFen: ReadonlyMap<string | undefined, Fen>,
 ): Posting | null {
-  const { unitsE2 } = position;
   switch (event.kind) {
     case 'buy':
     case 'opening':
@@ -145,7 +154,7 @@ export function postingOf(
     case 'payout':
       return calculatedDividendPosting(position, event.payout);
     case 'split':
-      return unitsPosting(position, 'split', event.day, mulDiv(unitsE2, event.splitE9, E9) - unitsE2);
+      return splitPosting(position, event);
     case 'income':
       return incomePosting(position, event);
   }
