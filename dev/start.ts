@@ -23,13 +23,20 @@ import { seedSamples } from './seed';
 
 interface Launch extends EmulatorPlan {
   feed: string;
+  /** Serves the development bundle, with live reload. */
+  isDev: boolean;
 }
 
 const JOBS_EVERY_MS = 5 * MINUTE_MS;
 
 async function planLaunch(): Promise<Launch> {
   const { values } = parseArgs({
-    options: { feed: { type: 'string' }, lan: { type: 'boolean' }, port: { type: 'string', default: '8081' } },
+    options: {
+      feed: { type: 'string' },
+      lan: { type: 'boolean' },
+      dev: { type: 'boolean', default: false },
+      port: { type: 'string', default: '8081' },
+    },
   });
   const feed = values.feed === undefined ? SAMPLE_FEED : typedPath(values.feed);
   if (feed !== SAMPLE_FEED && !existsSync(path.join(feed, MANIFEST_PATH)))
@@ -46,7 +53,8 @@ async function planLaunch(): Promise<Launch> {
     throw new Error(`Port ${taken} is taken, so stop what is using it or run "npm start -- --port ${port + 100}".`);
 
   const name = feed === SAMPLE_FEED ? 'sample' : `feed-${sha256(feed).slice(0, 8)}`;
-  return { feed, host, ports, folder: localPath(name), projectId: `demo-ringwood-${name}`, keepsData: true };
+  const projectId = `demo-ringwood-${name}`;
+  return { feed, isDev: values.dev, host, ports, folder: localPath(name), projectId, keepsData: true };
 }
 
 async function loadMarket({ server }: Emulators, feed: string): Promise<void> {
@@ -84,7 +92,7 @@ runCommand(async () => {
   mkdirSync(launch.folder, { recursive: true });
   await withCleanUp(async (defer) => {
     defer(() => console.log('Stopped.'));
-    const app = startAppServer(launch, defer);
+    const app = startAppServer(launch, launch.isDev, defer);
     console.log('[1/3] Starting the Firebase emulators…');
     const emulators = await startEmulators(launch, defer);
     defer(() => console.log('\nSaving data and stopping…'));
@@ -96,6 +104,6 @@ runCommand(async () => {
     console.log('[3/3] Building the app…');
     await app.ready;
     printAddresses(launch);
-    await Promise.race([runJobsRegularly(emulators, launch.feed), emulators.ended, app.ended]);
+    await Promise.race([runJobsRegularly(emulators, launch.feed), emulators.ended, app.ended ?? emulators.ended]);
   }, 0);
 });

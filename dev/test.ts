@@ -86,7 +86,7 @@ function newTestRun(suites: string[], args: string[], defer: Defer): TestRun {
       }),
     emulators: once(async () => startEmulators(await plan(), defer)),
     webApp: once(async () => {
-      const building = serveLocalWebBuild(await plan(), defer, { isForTests: true });
+      const building = serveLocalWebBuild(await plan(), defer, { minifiesQuickly: true, isCacheable: true });
       const [chromiumPath] = await Promise.all([findOrInstallChromium(), building]);
       return chromiumPath;
     }),

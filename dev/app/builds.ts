@@ -8,6 +8,12 @@ import { LOOPBACK } from '../emulators/ports';
 import { run, startService, tool, type Env, type RunOptions, type Service } from '../common/processes';
 import { serveFolder } from '../common/serveFolder';
 
+interface AppServer {
+  ready: Promise<unknown>;
+  /** Only a server with a process of its own can end early. */
+  ended?: Service['ended'];
+}
+
 /** Left to itself, Metro compiles on one of two cores. */
 const ON_EVERY_CORE = ['--max-workers', String(availableParallelism())];
 
@@ -34,19 +40,17 @@ async function warmUp(address: string): Promise<void> {
   if (!bundle.ok) throw new Error(`The app does not build: ${body}`);
 }
 
-export function startAppServer({ folder, projectId, host, ports }: EmulatorPlan, defer: Defer): Omit<Service, 'stop'> {
+function startExpoServer({ folder, projectId, host, ports }: EmulatorPlan, isDev: boolean, defer: Defer): AppServer {
   const reach = host === LOOPBACK ? 'localhost' : 'lan';
-  const command = tool('expo', 'start', '--port', String(ports.app), '--host', reach, ...ON_EVERY_CORE);
+  const mode = isDev ? [] : ['--no-dev'];
+  const command = tool('expo', 'start', '--port', String(ports.app), '--host', reach, ...mode, ...ON_EVERY_CORE);
   const server = startService("The app's server", command, {
     env: localAppEnv(projectId),
     log: path.join(folder, 'app.log'),
     readyAt: /Waiting on http/,
   });
   defer(() => server.stop());
-  const ready = server.ready.then(() => warmUp(`http://localhost:${ports.app}`));
-  // The launcher awaits it only once the market is loaded.
-  ready.catch(() => undefined);
-  return { ready, ended: server.ended };
+  return { ready: server.ready.then(() => warmUp(`http://localhost:${ports.app}`)), ended: server.ended };
 }
 
 /** The web, iOS and Android bundles as they ship. Hermes has no compiler for Linux on Arm, so there they stay JavaScript. */
@@ -69,22 +73,30 @@ async function minifyQuickly(webFolder: string): Promise<void> {
   });
 }
 
-/**
- * Serves a production web build that talks to these emulators, and returns its address. A build for tests has a
- * quicker minifier, and the browser may cache it.
- */
+/** Serves a production web build that talks to these emulators, and returns its address. */
 export async function serveLocalWebBuild(
   { folder, projectId, ports }: EmulatorPlan,
   defer: Defer,
-  { isForTests = false } = {},
+  { minifiesQuickly = false, isCacheable = false } = {},
 ): Promise<string> {
   const web = path.join(folder, 'web');
   const building = new AbortController();
   defer(() => building.abort());
-  const flags = ['--platform', 'web', ...(isForTests ? ['--no-minify'] : [])];
+  const flags = ['--platform', 'web', ...(minifiesQuickly ? ['--no-minify'] : [])];
   await exportApp(web, flags, { env: localAppEnv(projectId), signal: building.signal });
-  if (isForTests) await minifyQuickly(web);
-  const server = await serveFolder(web, { port: ports.app, isApp: true, isCacheable: isForTests });
+  if (minifiesQuickly) await minifyQuickly(web);
+  const server = await serveFolder(web, { port: ports.app, isApp: true, isCacheable });
   defer(() => server.close());
   return server.url;
+}
+
+/** A production build, unless `isDev`. Live reload and Expo Go both need Expo's own server. */
+export function startAppServer(plan: EmulatorPlan, isDev: boolean, defer: Defer): AppServer {
+  const server =
+    isDev || plan.host !== LOOPBACK
+      ? startExpoServer(plan, isDev, defer)
+      : { ready: serveLocalWebBuild(plan, defer, { minifiesQuickly: true }) };
+  // The launcher awaits it only once the market is loaded.
+  server.ready.catch(() => undefined);
+  return server;
 }
