@@ -14,7 +14,9 @@ export const size = {
   tabBar: 60,
   row: 72,
   shortInput: 104,
+  shortChart: 104,
   lowChart: 140,
+  mediumChart: 168,
   chart: 200,
   /** The widest that the app gets, in a desktop browser or on a tablet. */
   column: 480,

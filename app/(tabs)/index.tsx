@@ -5,6 +5,8 @@ import { Screen } from '@/components/frame/Screen';
 import { SearchBox } from '@/components/funds/search/SearchBox';
 import { SearchResults } from '@/components/funds/search/SearchResults';
 import { HomeContent } from '@/components/market/home/HomeContent';
+import { openTradeForm } from '@/components/links';
+import { IconButton } from '@/components/ui/IconButton';
 import { Bell } from '@/components/user/notices/Bell';
 import { useSession } from '@/stores/user/session';
 
@@ -17,6 +19,7 @@ export default function HomeRoute(): ReactElement {
     <>
       <TabHeader title={name ? t('home.greeting', { name }) : t('common.appName')}>
         <Bell />
+        {!!name && <IconButton look="filled" icon="plus" label={t('tools.trade.title')} onPress={openTradeForm} />}
       </TabHeader>
       <SearchBox value={text} onChange={setText} />
     </>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { HoldingList } from '@/components/ledger/HoldingList';
+import { HoldingList } from '@/components/ledger/list/HoldingList';
 import { openTradeForm } from '@/components/links';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';

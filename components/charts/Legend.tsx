@@ -9,14 +9,18 @@ import { Dot } from './Dot';
 export function Legend({
   entries,
 }: {
-  entries: readonly { label: string; tone: Tone; text?: string }[];
+  entries: readonly { label: string; tone: Tone; text?: string; isDashed?: boolean }[];
 }): ReactElement {
   const palette = usePalette();
   return (
     <View style={styles.legend}>
-      {entries.map(({ label, tone, text }) => (
+      {entries.map(({ label, tone, text, isDashed }) => (
         <View key={tone} style={styles.entry}>
-          <Dot colour={palette.strokes[tone]} />
+          {isDashed ? (
+            <View style={[styles.dash, { backgroundColor: palette.strokes[tone] }]} />
+          ) : (
+            <Dot colour={palette.strokes[tone]} />
+          )}
           <Text kind="note" tone="supporting" numberOfLines={2} style={styles.label}>
             {label}
           </Text>
@@ -28,7 +32,8 @@ export function Legend({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, rowGap: space.hair },
+  dash: { width: space.m, height: space.hair },
+  legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, rowGap: space.hair },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { radius, size, space, textStyles } from '@/constants/scales';
 import { isoDate, type EpochDay } from '@/core/common/dates';
 import { lastDateOf, valueOn, type Curve } from '@/core/market/growth';
@@ -11,8 +10,9 @@ import { usePalette } from '@/hooks/common/usePalette';
 import { Text } from '../ui/Text';
 import { Legend } from './Legend';
 import { CHART_UNITS, type ChartUnitName } from './units';
-import { daysOf, plotOf, type ChartBand, type ChartEvents, type ChartLine } from './plot';
+import { daysOf, plotOf, type ChartBand, type ChartEvents, type ChartLevel, type ChartLine } from './plot';
 import { PlotArea } from './PlotArea';
+import { useTouchedX } from './useTouchedX';
 
 interface LineChartProps {
   title: string;
@@ -21,7 +21,9 @@ interface LineChartProps {
   lines: readonly ChartLine[];
   areEquals?: boolean;
   bands?: readonly ChartBand[];
-  events?: ChartEvents;
+  /** One kind of event, or several. */
+  events?: ChartEvents | readonly ChartEvents[];
+  level?: ChartLevel;
   height?: number;
 }
 
@@ -45,29 +47,21 @@ export function LineChart({
   lines,
   areEquals = false,
   bands = [],
-  events,
+  events = [],
+  level,
   height = size.chart,
 }: LineChartProps): ReactElement {
   const { t } = useTranslation();
   const { panel } = usePalette();
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * (space.gutter + space.m);
   const days = useMemo(() => daysOf(lines, areEquals), [lines, areEquals]);
-  const plot = useMemo(
-    () => plotOf(lines, days, CHART_UNITS[measure], width, height),
-    [lines, days, measure, width, height],
-  );
-
-  const [touchedX, setTouchedX] = useState<number | null>(null);
-  const gesture = useMemo(() => {
-    const follow = ({ x }: { x: number }): void => setTouchedX(x);
-    // Only a sideways drag reads the chart, so that the page still scrolls over it.
-    const drag = Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-space.xs, space.xs])
-      .onUpdate(follow)
-      .onEnd(() => setTouchedX(null));
-    return Gesture.Race(drag, Gesture.Tap().runOnJS(true).onEnd(follow));
-  }, []);
+  const levelValue = level?.value;
+  const plot = useMemo(() => {
+    const unit = CHART_UNITS[measure];
+    const alwaysIncludes = (unit.alwaysIncludes ?? []).concat(levelValue ?? []);
+    return plotOf(lines, days, { ...unit, alwaysIncludes }, width, height);
+  }, [lines, days, measure, levelValue, width, height]);
+  const [touchedX, touchHandlers] = useTouchedX();
 
   const lastDay = days[days.length - 1];
   const [from, to] = [days[0], lastDay].map(isoDate);
@@ -76,7 +70,16 @@ export function LineChart({
     CHART_UNITS[line.measure ?? measure].format(
       (areEquals && on === lastDay ? valueOn : valueUntilEnd)(line.curve, on),
     );
-  const ends = lines.map((line) => `${legendLabel(t, line)} ${textOn(line, lastDay)}`).join(', ');
+  const shownEvents = [events]
+    .flat()
+    .map((kind) => ({ ...kind, days: kind.days.filter((eventDay) => eventDay >= days[0] && eventDay <= lastDay) }))
+    .filter((kind) => kind.days.length > 0);
+  const levelKeys = level ? [{ ...level, isDashed: true, text: CHART_UNITS[measure].format(level.value) }] : [];
+  const ends = [
+    ...lines.map((line) => `${legendLabel(t, line)} ${textOn(line, lastDay)}`),
+    ...levelKeys.map(({ label, text }) => `${label} ${text}`),
+    ...shownEvents.map((kind) => `${kind.label} × ${kind.days.length}`),
+  ].join(', ');
   const mark = touchedX === null ? null : { day, values: lines.map(({ curve }) => valueUntilEnd(curve, day)) };
 
   return (
@@ -86,7 +89,7 @@ export function LineChart({
       aria-label={t('chart.summary', { title, from, to, ends })}
       style={[styles.panel, { backgroundColor: panel }]}
     >
-      <View>
+      <View style={lines.length === 1 && styles.oneLine}>
         <Text kind="tag" tone={mark ? 'main' : 'supporting'}>
           {isoDate(day)}
         </Text>
@@ -94,18 +97,23 @@ export function LineChart({
           entries={lines.map((line) => ({ tone: line.tone, label: legendLabel(t, line), text: textOn(line, day) }))}
         />
       </View>
-      {/* A root of its own keeps the gesture library out of the app's start. */}
-      <GestureHandlerRootView style={{ paddingLeft: plot.axisWidth }}>
+      <View style={{ paddingLeft: plot.axisWidth }}>
         {plot.ticks.map(({ y, text }) => (
           <Text key={y} kind="fine" tone="faint" allowFontScaling={false} style={[styles.tick, { top: y }]}>
             {text}
           </Text>
         ))}
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <View collapsable={false}>
-            <PlotArea lines={lines} bands={bands} events={events} plot={plot} areEquals={areEquals} mark={mark} />
-          </View>
-        </GestureDetector>
+        <View {...touchHandlers} style={styles.touchArea}>
+          <PlotArea
+            lines={lines}
+            bands={bands}
+            events={shownEvents}
+            level={level}
+            plot={plot}
+            areEquals={areEquals}
+            mark={mark}
+          />
+        </View>
         <View style={styles.dates}>
           <Text kind="fine" tone="faint" allowFontScaling={false}>
             {from}
@@ -114,15 +122,18 @@ export function LineChart({
             {to}
           </Text>
         </View>
-      </GestureHandlerRootView>
+      </View>
       {bands.length > 0 && <Legend entries={bands} />}
-      {events && events.days.length > 0 && <Legend entries={[events]} />}
+      {levelKeys.length + shownEvents.length > 0 && <Legend entries={[...levelKeys, ...shownEvents]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: space.s, padding: space.m, borderRadius: radius.card },
+  oneLine: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between', gap: space.s },
+  // In a browser, a drag with the mouse would otherwise select the text around the chart.
+  touchArea: { userSelect: 'none' },
   tick: { position: 'absolute', left: 0, marginTop: -textStyles.fine.lineHeight / 2 },
   dates: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -12,15 +12,17 @@ interface PeriodChoiceProps {
   value: Period;
   onChange: (period: Period) => void;
   reach?: keyof typeof PERIODS;
+  /** What to call the whole history, when it is not a fund's. */
+  allLabel?: string;
 }
 
-export function PeriodChoice({ value, onChange, reach = 'months' }: PeriodChoiceProps): ReactElement {
+export function PeriodChoice({ value, onChange, reach = 'months', allLabel }: PeriodChoiceProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Choice
       label={t('chart.period')}
       options={PERIODS[reach]}
-      labelOf={(period) => t(`shortPeriod.${period}`)}
+      labelOf={(period) => (period === 'all' && allLabel ? allLabel : t(`shortPeriod.${period}`))}
       value={value}
       onChange={onChange}
     />

@@ -35,6 +35,13 @@ export interface ChartEvents {
   days: readonly EpochDay[];
 }
 
+/** A value to draw as a dashed line across the chart. */
+export interface ChartLevel {
+  label: string;
+  tone: Tone;
+  value: number;
+}
+
 type Scale = ScaleLinear<number, number>;
 type Point = [number, number];
 
@@ -52,10 +59,14 @@ export interface Plot {
   shade: string;
 }
 
-const TICK_COUNT = 4;
+const HEIGHT_PER_TICK = 45;
 const EDGE = 8;
 const TICK_LETTER_WIDTH = 7;
 const POINTS_PER_COLUMN = 2;
+
+function tickCountFor(height: number): number {
+  return Math.max(3, Math.round(height / HEIGHT_PER_TICK));
+}
 
 function scaleFor(
   points: readonly Point[],
@@ -67,7 +78,7 @@ function scaleFor(
   const slack = Math.max(0, minSpan - (highest - lowest));
   const domain = growsDown ? [highest + slack, lowest] : [lowest - slack / 2, highest + slack / 2];
   return scaleLinear(domain, [height - EDGE, EDGE])
-    .nice(TICK_COUNT)
+    .nice(tickCountFor(height))
     .clamp(true);
 }
 
@@ -99,7 +110,7 @@ export function plotOf(
     each.measure ? scaleFor(points[index], CHART_UNITS[each.measure], height) : shared,
   );
   const ticks = shared
-    .ticks(TICK_COUNT)
+    .ticks(tickCountFor(height))
     .map((tick) => ({ y: shared(tick), text: withoutTrailingZeros(measure.format(tick)) }));
 
   const axisWidth = EDGE + TICK_LETTER_WIDTH * Math.max(...ticks.map(({ text }) => text.length + 1));

@@ -7,6 +7,8 @@ import {
   formatTwoDecimals,
   formatWhole,
   formatMoney,
+  formatMoneyChange,
+  HIDDEN_AMOUNT,
 } from '@/core/common/format';
 
 export interface ChartUnit {
@@ -24,6 +26,8 @@ const BY_NAME = {
   drawdown: { format: formatPercent, minSpan: 0.001, growsDown: true },
   navE4: { format: formatNav, minSpan: 10 },
   fen: { format: (fen) => formatMoney(fen && Math.round(fen)), minSpan: 10, alwaysIncludes: [0] },
+  profitFen: { format: (fen) => formatMoneyChange(fen && Math.round(fen)), minSpan: 10 },
+  hiddenFen: { format: () => HIDDEN_AMOUNT, minSpan: 10 },
   points: { format: formatPoints, minSpan: 0.1 },
   number: { format: formatTwoDecimals, minSpan: 0.1 },
   percentile: { format: formatPercentile, minSpan: 0, alwaysIncludes: [0, 100] },

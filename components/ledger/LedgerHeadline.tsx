@@ -1,29 +1,34 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMoney } from '@/core/common/format';
-import type { Ledger } from '@/core/ledger/reports/holdings';
+import { formatMoney, HIDDEN_AMOUNT } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
+import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useSettings } from '@/stores/user/settings';
-import { moneyChange, type Figure } from '../ui/figures';
+import { moneyChange, type Fact, type Figure } from '../ui/figures';
 import { Headline, HeadlineNote } from '../ui/Headline';
 import { IconButton } from '../ui/IconButton';
-import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
+import { FinePrint, Text } from '../ui/Text';
 import { profitFigure } from './profitFigure';
 
 interface LedgerHeadlineProps {
-  ledger: Ledger;
+  ledger: LedgerView;
   /** On a tab, which may be opened with others looking on, the user can hide the amounts. */
   canHide?: boolean;
   /** The one account that the figures are of, so that they cannot pass for the total. */
   accountName?: string;
+  /** Shown in place of the total P/L. */
+  profit?: Fact;
+  /** A small button in the top corner. */
+  action?: ReactNode;
 }
 
-const HIDDEN: Figure = { text: '¥••••••', tone: 'supporting' };
+const HIDDEN: Figure = { text: HIDDEN_AMOUNT, tone: 'supporting' };
 
 export function LedgerHeadline({
-  ledger: { total, otherTotals, day, holdings, unvaluedCount },
+  ledger: { total, otherTotals, day, holdings, unvaluedCount, scope },
   accountName,
+  profit,
+  action,
   canHide = false,
 }: LedgerHeadlineProps): ReactElement {
   const { t } = useTranslation();
@@ -38,23 +43,29 @@ export function LedgerHeadline({
     />
   );
   const pendingCount = sum(holdings, (holding) => holding.pendingCount);
+  const label = t(scope.fundCode ? 'holding.marketValue' : 'ledger.marketValue');
   return (
     <Headline
-      label={accountName ? t('ledger.marketValueIn', { account: accountName }) : t('ledger.marketValue')}
+      label={accountName ? t('ledger.inAccount', { label, account: accountName }) : label}
       {...shown({ text: formatMoney(total.marketValueFen, total.currency) })}
-      corner={canHide && hideButton}
+      corner={
+        <>
+          {canHide && hideButton}
+          {action}
+        </>
+      }
     >
       <HeadlineNote
-        label={t('ledger.totalProfit')}
-        {...shown(profitFigure(total.profitFen, total.totalReturn, total.currency))}
+        label={profit?.label ?? t('ledger.totalProfit')}
+        {...shown(profit ?? profitFigure(total.profitFen, total.totalReturn, total.currency))}
       />
       {day && (
         <HeadlineNote
           label={t('ledger.onDay', { date: day.date })}
           {...shown(moneyChange(day.changeFen, total.currency))}
         >
-          {day.estimated && <Tag tone="warning" label={t('ledger.estimate')} />}
-          {day.leftOutCount > 0 && <Tag label={t('ledger.leftOut', { count: day.leftOutCount })} />}
+          {day.estimated && <FinePrint tone="warning">{t('ledger.estimate')}</FinePrint>}
+          {day.leftOutCount > 0 && <FinePrint>{t('ledger.leftOut', { count: day.leftOutCount })}</FinePrint>}
         </HeadlineNote>
       )}
       {otherTotals.map(({ currency, marketValueFen, profitFen, totalReturn }) => (

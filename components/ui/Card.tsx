@@ -7,13 +7,15 @@ import { Touchable } from './Touchable';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
+  /** What a screen reader says of a card that can be pressed, in place of its text. */
+  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, style }: CardProps): ReactElement {
+export function Card({ children, onPress, label, style }: CardProps): ReactElement {
   const lookStyle = [styles.card, { backgroundColor: usePalette().card }, style];
   return onPress ? (
-    <Touchable onPress={onPress} style={lookStyle}>
+    <Touchable aria-label={label} onPress={onPress} style={lookStyle}>
       {children}
     </Touchable>
   ) : (

@@ -44,7 +44,7 @@ export function HeadlineNote({ label, text, tone, children }: Fact & { children?
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: -space.m, right: -space.s },
+  corner: { position: 'absolute', top: -space.gutter, right: 0, flexDirection: 'row' },
   headline: { gap: space.xs },
   note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s, rowGap: space.xs },
   label: { flexShrink: 1 },

@@ -6,6 +6,9 @@ import { decimalText } from './typedNumber';
 /** How a missing figure is shown. It is never read as zero. */
 export const MISSING = '—';
 
+/** Stands for an amount that its owner has chosen to hide. */
+export const HIDDEN_AMOUNT = '¥••••••';
+
 function grouped(scaled: number, decimals: number): string {
   return decimalText(Math.abs(scaled), decimals).replace(/\B(?=(\d{3})+\.)/g, ',');
 }

@@ -36,6 +36,8 @@ export interface NavRecentDoc extends Partial<StatedTerms> {
   code: string;
   name: string;
   type: FundType;
+  /** The index that it tracks, if the feed has that index. */
+  indexCode?: string;
   historyHash: string;
   /** Set while a bad dividend or split row in the feed keeps the series from going past this date. */
   stoppedBefore: IsoDate | null;
@@ -43,7 +45,7 @@ export interface NavRecentDoc extends Partial<StatedTerms> {
 }
 
 /** A fund with its whole series: what charts, backtests and the ledger work from. */
-export interface FundSeries extends Pick<NavRecentDoc, 'code' | 'name' | 'type' | 'stoppedBefore'> {
+export interface FundSeries extends Pick<NavRecentDoc, 'code' | 'name' | 'type' | 'indexCode' | 'stoppedBefore'> {
   terms: FundTerms;
   series: NavSeries;
 }
@@ -107,6 +109,7 @@ export function unpackFundSeries(history: NavHistoryDoc, recent: NavRecentDoc): 
     code: recent.code,
     name: recent.name,
     type: recent.type,
+    indexCode: recent.indexCode,
     stoppedBefore: recent.stoppedBefore,
     terms: termsOf(recent),
     series: {

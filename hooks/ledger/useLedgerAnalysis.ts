@@ -1,9 +1,22 @@
 import { useMemo } from 'react';
+import { groupBy } from '@/core/common/collections/groupBy';
+import type { IsoDate } from '@/core/common/dates';
 import { YUAN } from '@/core/common/money';
+import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
+import type { Position } from '@/core/ledger/accounting/position';
+import type { LedgerTrade } from '@/core/ledger/model/trade';
 import { dailyResultsOf, type DailyResults } from '@/core/ledger/reports/dailyResults';
 import { lookThroughOf, type LookThrough } from '@/core/ledger/reports/lookThrough';
-import { profitCalendarOf, type ProfitCalendar } from '@/core/ledger/reports/profitCalendar';
+import {
+  fundProfitsOn,
+  profitCalendarOf,
+  type FundProfit,
+  type ProfitCalendar,
+} from '@/core/ledger/reports/profitCalendar';
+import { profitCurveOf } from '@/core/ledger/reports/profitCurve';
 import { realReturnOf, type RealReturn } from '@/core/ledger/reports/realReturn';
+import type { Curve } from '@/core/market/growth';
+import { memoize } from '@/lib/common/memoize';
 import { benchmarkResource, fundResource } from '@/lib/market/resources';
 import { useAccountScope } from './useAccountScope';
 import { useLedger, type LedgerView } from './useLedger';
@@ -30,22 +43,42 @@ function useAnalysis<Findings>(
   );
 }
 
-function useDailyResults({ yuanPositions }: Partial<LedgerView> = {}): DailyResults | null {
-  return useMemo(() => (yuanPositions ? dailyResultsOf(yuanPositions) : null), [yuanPositions]);
+// Kept with the trades, which outlive a ledger: each new estimate makes a new one, with the same positions.
+const sharedDailyResults = memoize((_trades: LedgerTrade[], positions: Position[]) => dailyResultsOf(positions));
+const sharedRealReturn = memoize(realReturnOf);
+const sharedProfitCalendar = memoize(profitCalendarOf);
+const sharedProfitCurve = memoize(profitCurveOf);
+
+function useDailyResults(ledger: LedgerView | undefined): DailyResults | null {
+  return ledger ? sharedDailyResults(ledger.trades, ledger.yuanPositions) : null;
+}
+
+/** Null until a yuan fund has been valued. */
+export function useProfitCurve(ledger: LedgerView | undefined, period: Period): Curve | null {
+  const results = useDailyResults(ledger);
+  return results && sharedProfitCurve(results, PERIOD_MONTHS[period]);
+}
+
+export function useFundProfits({ yuanPositions }: LedgerView, date: IsoDate): FundProfit[] {
+  const funds = useMemo(() => {
+    const byFund = groupBy(yuanPositions, ({ market }) => market.fund);
+    return [...byFund].map(([fund, positions]) => ({ fund, results: dailyResultsOf(positions) }));
+  }, [yuanPositions]);
+  return fundProfitsOn(funds, date);
 }
 
 export function useRealReturn(): Analysis<RealReturn> {
   const source = useScopedLedger();
   const benchmark = useResource(benchmarkResource);
   const results = useDailyResults(source.data);
-  const findings = useMemo(() => results && realReturnOf(results, benchmark.data ?? null), [results, benchmark.data]);
+  const findings = results && !benchmark.isLoading ? sharedRealReturn(results, benchmark.data ?? null) : null;
   return useAnalysis(source.data, findings, allOf(source, benchmark));
 }
 
 export function useProfitCalendar(): Analysis<ProfitCalendar> {
   const source = useScopedLedger();
   const results = useDailyResults(source.data);
-  const calendar = useMemo(() => results && profitCalendarOf(results), [results]);
+  const calendar = results && sharedProfitCalendar(results);
   return useAnalysis(source.data, calendar?.day.size ? calendar : null, source);
 }
 

@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
 import type { Position } from '@/core/ledger/accounting/position';
 import { linkedFundCodes, replay, type ReplayCache } from '@/core/ledger/accounting/replay';
+import type { LedgerAccount } from '@/core/ledger/model/account';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
 import type { FundMarket } from '@/core/market/dealing';
+import { memoize } from '@/lib/common/memoize';
 import type { Loaded } from '../common/useResources';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useTrades } from './useTrades';
@@ -16,23 +17,26 @@ export interface Positions {
 /** Shared by every screen, so that a change replays its own funds once. */
 const storedReplays: ReplayCache = new WeakMap();
 
+const NO_TRADES: LedgerTrade[] = [];
+
+const sharedLinkedCodes = memoize(linkedFundCodes);
+const sharedPositions = memoize(
+  (trades: readonly LedgerTrade[], accounts: LedgerAccount[], markets: Positions['markets'], isPreview: boolean) => ({
+    markets,
+    positions: replay({ trades, accounts, markets }, isPreview ? undefined : storedReplays),
+  }),
+);
+
 /** Replays the trades in some funds. It waits for all their prices, since a total over only some would be wrong. */
 export function usePositions(
   trades: readonly LedgerTrade[] | undefined,
   codes: readonly string[],
   { isPreview = false } = {},
 ): Loaded<Positions | undefined> {
-  const cache = isPreview ? undefined : storedReplays;
   const accounts = useTrades().data?.accounts;
-  const linked = useMemo(() => linkedFundCodes(trades ?? [], codes), [trades, codes]);
+  const linked = sharedLinkedCodes(trades ?? NO_TRADES, codes);
   const { data: markets, ...state } = useFundMarkets(linked);
   const isLoading = linked.length > 0 && state.isLoading;
-  const data = useMemo(
-    () =>
-      trades && !isLoading
-        ? { markets, positions: replay({ trades, accounts: accounts ?? [], markets }, cache) }
-        : undefined,
-    [trades, accounts, markets, isLoading, cache],
-  );
+  const data = trades && !isLoading ? sharedPositions(trades, accounts ?? [], markets, isPreview) : undefined;
   return { ...state, isLoading, data };
 }

@@ -1,5 +1,4 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { MINUTE_MS } from '@/core/common/dates';
 import { shownAccounts, type LedgerAccount } from '@/core/ledger/model/account';
 import type { CollectionItems } from '@/core/ledger/sync/collections';
@@ -8,6 +7,7 @@ import type { RegularPlan } from '@/core/ledger/plans/plan';
 import type { CollectionName } from '@/core/ledger/sync/stored';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
 import { sum } from '@/core/common/math/sum';
+import { memoize } from '@/lib/common/memoize';
 import { loadAndSync, useLedgerStore } from '@/stores/ledger/ledger';
 import { userQueryKey, useSession } from '@/stores/user/session';
 import type { Loaded } from '../common/useResources';
@@ -77,6 +77,11 @@ function tradesOf(collections: Collections, hasPulled: boolean): Trades {
   };
 }
 
+const sharedTrades = memoize(
+  (trades: Collections['trades'], accounts: Collections['accounts'], plans: Collections['plans'], hasPulled: boolean) =>
+    tradesOf({ trades, accounts, plans }, hasPulled),
+);
+
 /** The user's trades, accounts and plans, kept in sync for as long as anything shows them. A guest has none. */
 export function useTrades(): Loaded<Trades | undefined> {
   const account = useSession((session) => session.account);
@@ -85,10 +90,7 @@ export function useTrades(): Loaded<Trades | undefined> {
   const trades = stored?.trades.versions ?? NONE;
   const accounts = stored?.accounts.versions ?? NONE;
   const plans = stored?.plans.versions ?? NONE;
-  const data = useMemo(
-    () => (isRead ? tradesOf({ trades, accounts, plans }, hasPulled) : undefined),
-    [isRead, trades, accounts, plans, hasPulled],
-  );
+  const data = isRead ? sharedTrades(trades, accounts, plans, hasPulled) : undefined;
 
   const sync = useQuery({
     queryKey: userQueryKey(account?.uid, 'ledger'),

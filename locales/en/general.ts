@@ -31,7 +31,19 @@ export const general = {
     leave: { title: 'Discard your changes?', body: 'What you entered has not been saved.', action: 'Discard' },
     refresh: '{{status}}. Refresh',
   },
-  home: { greeting: 'Hi, {{name}}' },
+  sort: {
+    unsorted: 'Sort by {{label}}',
+    descending: 'Sorted by {{label}}, highest first. Reverse',
+    ascending: 'Sorted by {{label}}, lowest first. Reverse',
+  },
+  home: {
+    greeting: 'Hi, {{name}}',
+    startLedger: 'See your cost, value and P/L every day.',
+    profitSince: 'since {{date}}',
+    curve: 'My P/L',
+    allTime: 'All',
+    movers: 'My biggest movers',
+  },
   tools: {
     ledger: { title: 'Ledger', body: 'Holdings, cost and P/L' },
     trade: { title: 'Record a trade', body: 'A buy, a sell or a dividend' },

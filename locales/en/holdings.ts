@@ -1,6 +1,18 @@
 export const holdings = {
   holding: {
     title: 'Holding',
+    marketValue: 'Market value',
+    chart: {
+      title: 'My trades',
+      nav: 'NAV',
+      adjustedNav: 'NAV, adjusted for splits',
+      income: 'Income',
+      cost: 'My cost',
+      buys: 'Bought',
+      sells: 'Sold',
+      dividends: 'Dividend paid',
+      sinceHeld: 'Held',
+    },
     viewFund: 'View fund',
     units: 'Units held',
     averageCost: 'Cost per unit',

@@ -27,9 +27,21 @@ export const general: typeof english = {
     leave: { title: '放弃修改？', body: '已填写的内容还没有保存。', action: '放弃' },
     refresh: '{{status}}，点按刷新',
   },
-  home: { greeting: '你好，{{name}}' },
+  sort: {
+    unsorted: '按{{label}}排序',
+    descending: '已按{{label}}从高到低排序，点按反向',
+    ascending: '已按{{label}}从低到高排序，点按反向',
+  },
+  home: {
+    greeting: '你好，{{name}}',
+    startLedger: '每天的持有金额和收益，一目了然。',
+    profitSince: '{{date}} 以来收益',
+    curve: '我的收益走势',
+    allTime: '全部',
+    movers: '持仓涨跌榜',
+  },
   tools: {
-    ledger: { title: '账本', body: '持仓、成本与盈亏' },
+    ledger: { title: '账本', body: '持仓、成本与收益' },
     trade: { title: '记一笔', body: '买入、卖出或分红' },
     backtest: { title: '组合回测', body: '看看组合的历史表现' },
     portfolios: { title: '实盘组合', body: '我的组合与关注' },

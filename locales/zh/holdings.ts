@@ -3,9 +3,21 @@ import type { holdings as english } from '../en/holdings';
 export const holdings: typeof english = {
   holding: {
     title: '持仓详情',
+    marketValue: '持有金额',
+    chart: {
+      title: '我的买卖点',
+      nav: '单位净值',
+      adjustedNav: '净值（按拆分折算）',
+      income: '累计收益',
+      cost: '持仓成本价',
+      buys: '买入点',
+      sells: '卖出点',
+      dividends: '分红',
+      sinceHeld: '持有以来',
+    },
     viewFund: '查看基金',
     units: '持有份额',
-    averageCost: '单位成本',
+    averageCost: '持仓成本价',
     income: '收益结转份额',
     navOn: '{{date}} 净值',
     addBuy: '记买入',
@@ -74,7 +86,7 @@ export const holdings: typeof english = {
     shortHeld: '其中 {{units}} 份持有不足 7 天，通常收取 1.5% 的赎回费。',
   },
   upgrade: {
-    changed: '分红现在会自动计入，你的累计盈亏由 {{before}} 变为 {{after}}。',
+    changed: '分红现在会自动计入，你的累计收益由 {{before}} 变为 {{after}}。',
     calculated_one: '已按基金的分红记录计入 {{count}} 笔分红，共 {{amount}}。',
     calculated_other: '已按基金的分红记录计入 {{count}} 笔分红，共 {{amount}}。',
     recalculated_one: '你点选过的 {{count}} 笔分红与份额不符，已重新计算。',

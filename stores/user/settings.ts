@@ -1,4 +1,6 @@
 import type { GainColour, Theme } from '@/constants/palettes';
+import type { Period } from '@/core/funds/fund';
+import type { HoldingOrder } from '@/core/ledger/reports/holdingList';
 import { deviceLanguage } from '@/lib/common/device/deviceLanguage';
 import type { Language } from '@/locales/translator';
 import { storedOnDevice } from '../common/storedOnDevice';
@@ -9,6 +11,8 @@ export interface Settings {
   language: Language | null;
   gainColour: GainColour | null;
   hidesAmounts: boolean;
+  homePeriod: Period;
+  holdingOrder: HoldingOrder;
 }
 
 export const useSettings = storedOnDevice<Settings>('settings', {
@@ -16,6 +20,8 @@ export const useSettings = storedOnDevice<Settings>('settings', {
   language: null,
   gainColour: null,
   hidesAmounts: false,
+  homePeriod: '3m',
+  holdingOrder: { by: 'value', isDescending: true },
 });
 
 const DEVICE_LANGUAGE = deviceLanguage();

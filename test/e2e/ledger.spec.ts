@@ -23,7 +23,7 @@ test('check 1: a buy of 10,000 with a fee of 15 at 1.5 shows 6,656.67 units and 
   await phone.seesFacts('Units held: 6,656.67', 'Cost: ¥10,000.00');
 
   await phone.tap('Back');
-  await expect(phone.button(new RegExp(FUNDS.equity.code))).toContainText(/6,656\.67\sunits.*Cost¥10,000\.00/);
+  await expect(phone.button(new RegExp(FUNDS.equity.code))).toContainText(/6,656\.67\sunits.*Cost ¥10,000\.00/);
 });
 
 test('check 2: a sell of 150 units from 100 is refused, and nothing is saved', async ({ phone }) => {

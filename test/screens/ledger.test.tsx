@@ -58,7 +58,7 @@ test("an edit that arrives while a trade's form is open shows there, and is kept
 
 test('a save from a form that has not shown the latest edit is refused', async () => {
   await launch('/ledger');
-  await findText('Holdings');
+  await findLabel('Holdings');
   const stale = { ...storedTrades().find(({ id }) => id === 'bought'), amount: 1 };
   await expect(commitLedger({ uid: 'lin' }, { trades: [kept(stale)], shown: [stale] })).rejects.toThrow('rejected');
 });

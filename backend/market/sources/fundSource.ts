@@ -80,8 +80,8 @@ export interface SeriesDocs {
 }
 
 export function seriesDocsOf({ profile, series, stoppedBefore }: ValidatedFund): SeriesDocs {
-  const { code, name, type, buyFeePct, sellFeePct, lockDays, buyStatus, currency } = profile;
-  const terms = Object.entries({ buyFeePct, sellFeePct, lockDays, buyStatus, currency }).filter(
+  const { code, name, type, buyFeePct, sellFeePct, lockDays, buyStatus, currency, indexCode } = profile;
+  const terms = Object.entries({ buyFeePct, sellFeePct, lockDays, buyStatus, currency, indexCode }).filter(
     ([, term]) => term !== null,
   );
   const packed = packSeries(series);

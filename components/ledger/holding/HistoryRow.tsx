@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag, TagRow } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
+import { FittedText } from '@/components/ui/FittedText';
 import { isoDate } from '@/core/common/dates';
 import { formatMoney, formatNav, formatUnits } from '@/core/common/format';
 import { decimalText } from '@/core/common/typedNumber';
@@ -91,9 +91,13 @@ export function HistoryRow({ posting, fund, accounts }: HistoryRowProps): ReactE
         detail={withAccount(t, date === EARLIEST_TRADE_DATE ? t('dividend.from.start') : date, posting, accounts, '\n')}
       >
         {figureTexts(t, posting, fund.terms.currency).map((text, place) => (
-          <Text key={text} align="right" {...(place === 0 ? { kind: 'row' } : { kind: 'note', tone: 'supporting' })}>
+          <FittedText
+            key={text}
+            align="right"
+            {...(place === 0 ? { kind: 'row' } : { kind: 'note', tone: 'supporting' })}
+          >
             {text}
-          </Text>
+          </FittedText>
         ))}
       </ItemLine>
       {tags.length > 0 && (

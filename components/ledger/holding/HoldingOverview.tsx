@@ -4,13 +4,16 @@ import { FundTitle } from '@/components/funds/FundTitle';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { formatNav, formatUnits } from '@/core/common/format';
+import { trackedIndexQuote } from '@/core/ledger/reports/holdingList';
 import type { Holding } from '@/core/ledger/reports/holdings';
-import type { LedgerView } from '@/hooks/ledger/useLedger';
+import { useIndexQuotes, type LedgerView } from '@/hooks/ledger/useLedger';
 import type { SellableLots } from '@/hooks/ledger/useSellableLots';
 import { accountName } from '@/locales/text/trades';
+import { IndexMove } from '../IndexMove';
 import { LedgerBreakdown } from '../LedgerBreakdown';
 import { LedgerHeadline } from '../LedgerHeadline';
 import { DividendNotices } from './DividendNotices';
+import { HoldingChart } from './HoldingChart';
 import { PositionMenu } from './PositionMenu';
 
 interface HoldingOverviewProps {
@@ -24,6 +27,7 @@ export function HoldingOverview({ ledger, holding, sellable }: HoldingOverviewPr
   const { t } = useTranslation();
   const { fund, navDate, oversoldCount } = holding;
   const { accounts, scope } = ledger;
+  const indexQuote = trackedIndexQuote(holding, ledger, useIndexQuotes(ledger));
   const facts = [
     { label: t('holding.units'), text: formatUnits(holding.unitsE2) },
     fund.type === 'money'
@@ -35,7 +39,9 @@ export function HoldingOverview({ ledger, holding, sellable }: HoldingOverviewPr
     <>
       <FundTitle fund={fund} />
       <LedgerHeadline ledger={ledger} accountName={scope.accountId && accountName(t, accounts, scope.accountId)} />
+      {indexQuote && <IndexMove quote={indexQuote} />}
       {oversoldCount > 0 && <Notice tone="danger" text={t('holding.oversold', { count: oversoldCount })} />}
+      <HoldingChart ledger={ledger} holding={holding} />
       {sellable.map((own) => (
         <Fragment key={own.position.accountId}>
           {sellable.length > 1 && <SectionTitle title={accountName(t, accounts, own.position.accountId)} />}

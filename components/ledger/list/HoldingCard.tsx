@@ -1,23 +1,46 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatUnits, formatMoney } from '@/core/common/format';
-import type { Holding } from '@/core/ledger/reports/holdings';
+import { StyleSheet, View } from 'react-native';
+import { FundTrendLine } from '@/components/funds/FundTrendLine';
+import { openHolding } from '@/components/links';
+import { Card } from '@/components/ui/Card';
+import { FigureColumn } from '@/components/ui/FigureColumn';
+import { percentChange } from '@/components/ui/figures';
+import { FittedText } from '@/components/ui/FittedText';
+import { ItemLine } from '@/components/ui/ItemLine';
+import { Tag, TagRow } from '@/components/ui/Tag';
+import { space } from '@/constants/scales';
+import { formatMoney, formatMoneyChange, formatPercent, formatPercentChange, formatUnits } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
+import { E2 } from '@/core/common/money';
 import { differingDividends } from '@/core/ledger/accounting/dividends';
 import type { Position } from '@/core/ledger/accounting/position';
+import { isSoldOut } from '@/core/ledger/reports/holdingList';
+import type { Holding } from '@/core/ledger/reports/holdings';
 import { likelyReinvestments } from '@/core/ledger/reports/upgradeSummary';
+import type { Quote } from '@/core/market/quote';
 import { useFundNames } from '@/hooks/funds/useFundNames';
-import { FUND_ICONS } from '../funds/icons';
-import { Card } from '../ui/Card';
-import { FactStrip } from '../ui/Facts';
-import { moneyChange } from '../ui/figures';
-import { ItemLine } from '../ui/ItemLine';
-import { Tag, TagRow } from '../ui/Tag';
-import { Text } from '../ui/Text';
-import { openHolding } from '../links';
+import { memoize } from '@/lib/common/memoize';
+import { IndexMove } from '../IndexMove';
+import { profitFigure } from '../profitFigure';
+import { holdingColumns } from './HoldingHeadings';
 
-function dividendsToCheck(position: Position): number {
-  return differingDividends(position).length + likelyReinvestments(position).length;
+interface HoldingCardProps {
+  holding: Holding;
+  indexQuote: Quote | null;
+  account: string | undefined;
+}
+
+const dividendsToCheck = memoize(
+  (position: Position) => differingDividends(position).length + likelyReinvestments(position).length,
+);
+
+function dividendsToCheckIn({ positions }: Holding): number {
+  return sum(positions, (position) => dividendsToCheck(position));
+}
+
+export function needsAttention(holding: Holding): boolean {
+  return holding.oversoldCount + dividendsToCheckIn(holding) > 0;
 }
 
 /** A fund whose prices the device has never had. Its trades can still be opened. */
@@ -31,38 +54,82 @@ export function UnpricedFundCard({ code, account }: { code: string; account: str
   );
 }
 
-export function HoldingCard({ holding, account }: { holding: Holding; account: string | undefined }): ReactElement {
+export const HoldingCard = memo(function HoldingCard({ holding, indexQuote, account }: HoldingCardProps): ReactElement {
   const { t } = useTranslation();
-  const { fund, unitsE2, move, pendingCount, oversoldCount, currency, positions } = holding;
-  const toCheckCount = useMemo(() => sum(positions, dividendsToCheck), [positions]);
-  const isSoldOut = unitsE2 === 0 && pendingCount === 0;
-  const detail = `${fund.code} · ${isSoldOut ? t('ledger.soldOut') : t('ledger.unitCount', { units: formatUnits(unitsE2) })}`;
+  const { fund, move, dayReturn, totalReturn, profitFen, pendingCount, oversoldCount, currency } = holding;
+  const units = isSoldOut(holding)
+    ? t('ledger.soldOut')
+    : t('ledger.unitCount', { units: formatUnits(holding.unitsE2) });
+  const detail = `${fund.code} · ${units}`;
+  const [value, weight] = [formatMoney(holding.marketValueFen, currency), formatPercent(holding.weight)];
+  const cost = `${t('ledger.shortCost')} ${formatMoney(holding.costFen, currency)}`;
+  const estimate = move?.estimated ? `${t('ledger.estimate')} ` : '';
+  const toCheckCount = dividendsToCheckIn(holding);
+  const tags = (
+    [
+      { count: oversoldCount, tone: 'danger', icon: 'alert-circle', text: 'ledger.needsAttention' },
+      { count: pendingCount, tone: 'information', icon: 'clock', text: 'ledger.pendingCount' },
+      { count: toCheckCount, tone: 'warning', icon: 'gift', text: 'dividend.toCheck' },
+    ] as const
+  ).flatMap(({ count, text, ...look }) => (count > 0 ? { ...look, label: t(text, { count }) } : []));
+  // A screen reader cannot see the headings over the list, so each figure is named here.
+  const spoken = [
+    fund.name,
+    detail,
+    `${t('ledger.column.value')} ${value}`,
+    `${t('ledger.column.weight')} ${weight}`,
+    cost,
+    `${t('ledger.column.day')} ${estimate}${profitFigure(move?.changeFen ?? null, dayReturn, currency).text}`,
+    `${t('ledger.column.return')} ${profitFigure(profitFen, totalReturn, currency).text}`,
+    ...(indexQuote
+      ? [t('ledger.trackedIndex', { name: indexQuote.name }), formatPercentChange(indexQuote.changePct / E2)]
+      : []),
+    ...tags.map(({ label }) => label),
+  ];
+
   return (
-    <Card onPress={() => openHolding(fund.code, account)}>
-      <ItemLine tileIcon={FUND_ICONS[fund.type]} title={fund.name} detail={detail}>
-        <Text kind="row">{formatMoney(holding.marketValueFen, currency)}</Text>
-      </ItemLine>
-      <FactStrip
-        facts={[
-          { label: t('ledger.cost'), text: formatMoney(holding.costFen, currency) },
-          { label: t('ledger.profit'), ...moneyChange(holding.profitFen, currency) },
-          {
-            label: t(move?.estimated ? 'ledger.dayEstimate' : 'ledger.dayProfit'),
-            ...moneyChange(move?.changeFen ?? null, currency),
-          },
-        ]}
-      />
-      {pendingCount + oversoldCount + toCheckCount > 0 && (
+    <Card label={spoken.join(', ')} onPress={() => openHolding(fund.code, account)} style={styles.card}>
+      <FundTrendLine name={fund.name} detail={detail} fund={fund} />
+      <View style={holdingColumns.row}>
+        <View style={holdingColumns.value}>
+          <View style={holdingColumns.valueAndWeight}>
+            <FittedText kind="label" style={styles.shrinks}>
+              {value}
+            </FittedText>
+            <FittedText kind="fine" style={styles.shrinks}>
+              {weight}
+            </FittedText>
+          </View>
+          <FittedText kind="fine" tone="supporting">
+            {cost}
+          </FittedText>
+        </View>
+        <FigureColumn
+          figure={percentChange(dayReturn)}
+          detail={move ? estimate + formatMoneyChange(move.changeFen, currency) : ''}
+          align="right"
+          style={holdingColumns.day}
+        />
+        <FigureColumn
+          figure={percentChange(totalReturn)}
+          detail={formatMoneyChange(profitFen, currency)}
+          align="right"
+          style={holdingColumns.return}
+        />
+      </View>
+      {indexQuote && <IndexMove quote={indexQuote} />}
+      {tags.length > 0 && (
         <TagRow>
-          {oversoldCount > 0 && <Tag tone="danger" icon="alert-circle" label={t('ledger.needsAttention')} />}
-          {pendingCount > 0 && (
-            <Tag tone="information" icon="clock" label={t('ledger.pendingCount', { count: pendingCount })} />
-          )}
-          {toCheckCount > 0 && (
-            <Tag tone="warning" icon="gift" label={t('dividend.toCheck', { count: toCheckCount })} />
-          )}
+          {tags.map((tag) => (
+            <Tag key={tag.icon} {...tag} />
+          ))}
         </TagRow>
       )}
     </Card>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingHorizontal: space.m, paddingVertical: space.s },
+  shrinks: { flexShrink: 1 },
+});

@@ -3,8 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlans } from '@/hooks/ledger/usePlans';
 import { Button } from '../../ui/Button';
+import { Pill } from '../../ui/Pill';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { InstalmentCard } from './InstalmentCard';
+
+function openPlans(account: string | undefined): void {
+  router.push({ pathname: '/ledger/plans', params: { account } });
+}
+
+/** Says at the top of the ledger that instalments are waiting. */
+export function DueInstalmentsLink({ accountId }: { accountId: string | undefined }): ReactElement | null {
+  const { t } = useTranslation();
+  const count = usePlans(accountId).data?.drafts.length;
+  return count ? <Pill icon="repeat" label={t('plans.due', { count })} onPress={() => openPlans(accountId)} /> : null;
+}
 
 /** The oldest draft, on the ledger itself, so that confirming it is one tap. */
 export function DueInstalments({ accountId }: { accountId: string | undefined }): ReactElement | null {
@@ -15,13 +27,7 @@ export function DueInstalments({ accountId }: { accountId: string | undefined })
   return (
     <>
       <SectionTitle title={t('plans.due', { count: drafts.length })}>
-        {drafts.length > 1 && (
-          <Button
-            look="plain"
-            label={t('plans.seeAll')}
-            onPress={() => router.push({ pathname: '/ledger/plans', params: { account: accountId } })}
-          />
-        )}
+        {drafts.length > 1 && <Button look="plain" label={t('plans.seeAll')} onPress={() => openPlans(accountId)} />}
       </SectionTitle>
       <InstalmentCard key={drafts[0].trade.id} draft={drafts[0]} view={view} />
     </>

@@ -11,6 +11,8 @@ import { moneyChange } from '@/components/ui/figures';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+import { FittedText } from '@/components/ui/FittedText';
+import { DayProfits } from './DayProfits';
 import { ProfitGrid } from './ProfitGrid';
 
 /** A page is a month of days, or a year of months. */
@@ -65,9 +67,9 @@ export function ProfitCalendarReport({
             <Text kind="note" tone="supporting" align="center">
               {title}
             </Text>
-            <Text kind="feature" tone={total.tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <FittedText kind="feature" tone={total.tone} align="center">
               {total.text}
-            </Text>
+            </FittedText>
           </View>
           <IconButton
             icon="chevron-right"
@@ -89,6 +91,7 @@ export function ProfitCalendarReport({
               onChoose={setWanted}
             />
             <FactList facts={[{ label: date, ...moneyChange(calendar.day.get(date) ?? null) }]} />
+            <DayProfits ledger={ledger} date={date} />
             {lateCount > 0 && (
               <Text kind="note" tone="faint">
                 {t('profitCalendar.lateNavs', { count: lateCount })}

@@ -16,9 +16,11 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { WatchedRow } from '@/components/funds/watchlist/WatchedRow';
-import { LedgerSummaryCard } from './LedgerSummaryCard';
+import { LedgerSummary } from './LedgerSummary';
+import { Movers } from './Movers';
 import { QuoteStrip } from './QuoteStrip';
 import { SentimentCard } from './SentimentCard';
+import { StartLedgerCard } from './StartLedgerCard';
 
 /** As many as can be in sight before any scrolling. The rest are drawn just after. */
 const NEWS_IN_FIRST_FRAME = 2;
@@ -33,10 +35,13 @@ export function HomeContent(): ReactElement {
     <DataFrame source={source} tags={<SyncTag ledger={ledger.data} />}>
       {() => (
         <>
-          <LedgerSummaryCard source={ledger} />
+          {!ledger.data && <DataPlaceholder source={ledger} skeleton={['line', 'figure', 'line', 'card']} />}
+          {!!ledger.data?.trades.length && <LedgerSummary ledger={ledger.data} />}
           {quotes && <QuoteStrip quotes={quotes} />}
           {sentiment && <SentimentCard {...sentiment} />}
           {source.isLoading && <Skeleton skeleton={quotes || sentiment ? ['row'] : ['row', 'row']} />}
+          {ledger.data?.trades.length === 0 && <StartLedgerCard />}
+          {ledger.data && <Movers ledger={ledger.data} />}
           {!!watched.data?.funds.length && (
             <>
               <SectionTitle title={t('watchlist.title')}>

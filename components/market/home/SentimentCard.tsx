@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { size } from '@/constants/scales';
+import { size, space } from '@/constants/scales';
 import { bandOf, type FearGreed } from '@/core/market/gauges/fearGreed';
 import { lastDateOf, lastValueOf } from '@/core/market/growth';
 import { BAND_TONES, Dial } from '../gauges/Dial';
@@ -32,6 +32,6 @@ export function SentimentCard({ fearGreed }: FearGreed): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.s },
   words: { flex: 1 },
 });

@@ -38,6 +38,13 @@ function gainFen(heldE2: UnitsE2, series: NavSeries, since: EpochDay, day: Epoch
   return worthFen(unitsE2, closeE4) + payoutFen - worthFen(heldE2, openE4);
 }
 
+/** What the units that took part in a day's move were worth before it. */
+export function valueBeforeFen(position: Position, day: EpochDay): Fen {
+  const { series } = position.market.fund;
+  const since = lastOrderDayBefore(position.market, day);
+  return worthFen(unitsAtCloseE2(position, since), series.navE4[indexAtOrBefore(series.days, since)]);
+}
+
 /**
  * What a trading day made or lost, or null when that cannot be known yet. The feed tells of a dividend only with
  * the official NAV, so an estimate that gives only a NAV counts the dividends that the user has recorded for that day.
@@ -61,10 +68,8 @@ export function dayMove(position: Position, market: LiveFundMarket, day: EpochDa
 
   // Without the NAV of the trading day before, an estimate would pass off two days' move as one.
   if (!estimate || epochDay(estimate.date) !== day || since !== tradingDayOnOrBefore(calendar, day - 1)) return null;
-  if (estimate.changePct !== null) {
-    const heldFen = worthFen(heldE2, series.navE4[indexAtOrBefore(series.days, since)]);
-    return { changeFen: mulDiv(heldFen, rateE8Of(estimate.changePct), E8), estimated: true };
-  }
+  if (estimate.changePct !== null)
+    return { changeFen: mulDiv(valueBeforeFen(position, day), rateE8Of(estimate.changePct), E8), estimated: true };
   const recorded = ofDay.filter((posting) => isDividend(posting) && !posting.payout && posting.day === day);
   const payoutFen = sum(recorded, ({ trade }) => trade?.amount ?? 0);
   return { changeFen: gainFen(heldE2, series, since, day, estimate.navE4) + payoutFen, estimated: true };

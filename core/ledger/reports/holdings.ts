@@ -5,9 +5,9 @@ import { E4, mulDiv, YUAN, type Fen, type NavE4, type UnitsE2 } from '../../comm
 import { lastDateOf } from '../../market/growth';
 import type { FundSeries } from '../../market/navSeries';
 import { fundCodesOf, type LedgerTrade } from '../model/trade';
-import { dayMove, latestQuotedDay, type DayMove, type LiveFundMarket } from './dayMove';
+import { dayMove, latestQuotedDay, valueBeforeFen, type DayMove, type LiveFundMarket } from './dayMove';
 import { unitsAtCloseE2, type Position } from '../accounting/position';
-import { totalsOf, valuationOf, type Valuation } from './valuation';
+import { shareOf, totalsOf, valuationOf, type Valuation } from './valuation';
 
 /** One fund, over all the accounts in view. */
 export interface Holding extends Valuation {
@@ -20,6 +20,10 @@ export interface Holding extends Valuation {
   incomeE2: UnitsE2;
   /** Null when the fund is left out of the day's figure, or takes no part in it. */
   move: DayMove | null;
+  /** The move, over what its units were worth the day before. */
+  dayReturn: number | null;
+  /** Its share of the value of all funds in its currency. */
+  weight: number | null;
   leftOutOfDay: boolean;
   pendingCount: number;
   oversoldCount: number;
@@ -62,7 +66,7 @@ function combinedMove(moves: readonly (DayMove | null)[]): DayMove | null {
   return moves[0] && { ...moves[0], changeFen: sum(moves, (move) => move?.changeFen ?? 0) };
 }
 
-function holdingOf({ market, positions }: FundPositions, day: EpochDay | null): Holding {
+function holdingOf({ market, positions }: FundPositions, day: EpochDay | null): Omit<Holding, 'weight'> {
   const valuation = valuationOf(positions);
   const unitsE2 = sum(positions, (position) => position.unitsE2);
   const isInDay = day !== null && isHeldOn(day, positions);
@@ -77,10 +81,24 @@ function holdingOf({ market, positions }: FundPositions, day: EpochDay | null): 
     navDate: lastDateOf(market.fund.series),
     incomeE2: sum(positions, (position) => position.incomeE2),
     move,
+    dayReturn:
+      move && day !== null
+        ? shareOf(
+            move.changeFen,
+            sum(positions, (position) => valueBeforeFen(position, day)),
+          )
+        : null,
     leftOutOfDay: isInDay && move === null,
     pendingCount: sum(positions, ({ counts }) => counts.pending),
     oversoldCount: sum(positions, ({ counts }) => counts.oversold),
   };
+}
+
+function withWeights(holdings: readonly Omit<Holding, 'weight'>[]): Holding[] {
+  return [...groupBy(holdings, ({ currency }) => currency).values()].flatMap((inCurrency) => {
+    const totalFen = sum(inCurrency, ({ marketValueFen }) => marketValueFen ?? 0);
+    return inCurrency.map((holding) => ({ ...holding, weight: shareOf(holding.marketValueFen, totalFen) }));
+  });
 }
 
 /** The day that the ledger reports on: the latest for which any fund held then has a figure. */
@@ -125,7 +143,7 @@ export function ledgerOf(
     return market && positions ? { market, positions } : [];
   });
   const day = reportedDay(funds);
-  const holdings = funds.map((fund) => holdingOf(fund, day)).sort(bySize);
+  const holdings = withWeights(funds.map((fund) => holdingOf(fund, day))).sort(bySize);
   const valued = holdings.filter((holding) => holding.marketValueFen !== null);
   const [total = valuationOf([]), ...otherTotals] = totalsOf(valued.flatMap(({ positions }) => positions));
   const inMainCurrency = holdings.filter(({ currency }) => currency === total.currency);

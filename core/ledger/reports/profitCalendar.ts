@@ -2,6 +2,7 @@ import { chunksOf } from '../../common/collections/chunks';
 import { epochDay, isoDate, plusMonths, type IsoDate } from '../../common/dates';
 import type { Fen } from '../../common/money';
 import { sum } from '../../common/math/sum';
+import type { NamedFund } from '../../funds/names';
 import type { DailyResults } from './dailyResults';
 
 /** How many of a date's first letters name its year, its month and itself. */
@@ -29,6 +30,24 @@ export function profitCalendarOf({ calendar, isValued, profit, undatedFen }: Dai
   const month = summed(day, 'month');
   const year = summed(month, 'year');
   return { day, month, year, undatedFen, totalFen: undatedFen + sum([...year.values()], Number) };
+}
+
+export interface FundProfit {
+  fund: NamedFund;
+  profitFen: Fen;
+}
+
+/** What each fund made on a day, best first, from its own daily results. A fund with no NAV that day is left out. */
+export function fundProfitsOn(
+  funds: readonly { fund: NamedFund; results: DailyResults }[],
+  date: IsoDate,
+): FundProfit[] {
+  return funds
+    .flatMap(({ fund, results: { calendar, isValued, profit } }) => {
+      const index = calendar.indexOf(epochDay(date));
+      return isValued[index] ? { fund, profitFen: profit[index] } : [];
+    })
+    .sort((a, b) => b.profitFen - a.profitFen);
 }
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri'] as const;

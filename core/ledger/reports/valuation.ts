@@ -39,7 +39,7 @@ function mostInvested(positions: readonly Position[]): Fen {
   return mostFen;
 }
 
-function shareOf(partFen: Fen | null, wholeFen: Fen): number | null {
+export function shareOf(partFen: Fen | null, wholeFen: Fen): number | null {
   return partFen === null || wholeFen === 0 ? null : partFen / wholeFen;
 }
 
