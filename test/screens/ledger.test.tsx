@@ -27,7 +27,7 @@ test('a ledger of 0.2.1 with tapped dividends, a sold-out fund and imported rows
     /^2 that you had tapped/,
     /^One sell that emptied/,
     /^One imported trade/,
-    '000004 · Sold out',
+    'Show sold out (1)',
     'Check a dividend',
   ])
     expect(await findText(words)).toBeOnTheScreen();
