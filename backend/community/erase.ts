@@ -20,6 +20,9 @@ export async function eraseFromCommunity(db: Firestore, uid: string): Promise<vo
   await updateEach(queryOf(db, bindQuery(queries.blockers, { userIds: uid })), {
     userIds: FieldValue.arrayRemove(uid),
   });
+  await updateEach(queryOf(db, bindQuery(queries.followingLists, { followedIds: uid })), {
+    followedIds: FieldValue.arrayRemove(uid),
+  });
   // A reporter's quota document holds the path of their last report, which contains this user's id.
   await changeEach(queryOf(db, bindQuery(queries.reportsOn, { targetPath })), (batch, report) =>
     batch.delete(report.ref).update(db.doc(quotaPath(report.get('reporterId') as string, 'reports')), { lastPath: '' }),

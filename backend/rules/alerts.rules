@@ -16,5 +16,7 @@ match /users/{uid}/alertWishes/mine {
   }
 
   allow get: if ownerMayRead(uid);
-  allow create, update: if ownerMayWrite(uid) && areAlertWishes(request.resource.data);
+  allow create, update: if ownerMayWrite(uid)
+    && areAlertWishes(request.resource.data)
+    && spendsQuota('alerts', 'users/' + uid + '/alertWishes/mine');
 }

@@ -34,7 +34,10 @@ match /applications/{uid} {
 
   allow get: if ownerMayRead(uid) || isModerator();
   allow list: if isModerator() && request.query.limit <= 20;
-  allow create, update: if ownerMayWrite(uid) && account(uid).role == 'investor' && isApplication(request.resource.data);
+  allow create, update: if ownerMayWrite(uid)
+    && account(uid).role == 'investor'
+    && isApplication(request.resource.data)
+    && spendsQuota('applications', 'applications/' + uid);
 }
 
 match /bans/{uid} {

@@ -99,6 +99,7 @@ match /users/{uid}/likes/{postId} {
   allow list: if ownerMayRead(uid) && request.query.limit <= 20;
   allow create, update: if ownerMayWrite(uid)
     && request.resource.data == { 'postId': postId, 'at': request.time }
-    && get(postAt(postId)).data.status == 'visible';
+    && get(postAt(postId)).data.status == 'visible'
+    && spendsQuota('likes', 'users/' + uid + '/likes/' + postId);
   allow delete: if ownerMayWrite(uid);
 }

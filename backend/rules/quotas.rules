@@ -1,27 +1,32 @@
-// A quota is a ring of the last ten writes' times. The slot being reused must be older than the window.
+// A quota is a ring of the latest writes' times. The slot being reused must be older than the window.
 match /users/{uid}/quotas/{kind} {
-  function window() {
-    return duration.value({ 'posts': 60, 'replies': 5, 'comments': 1, 'reports': 10 }[kind], 'm');
+  // The most writes, and the window in minutes.
+  function limitOfKind() {
+    return {
+      'posts': [10, 60], 'replies': [10, 5], 'comments': [10, 1], 'reports': [10, 10], 'likes': [40, 2],
+      'follows': [30, 5], 'memberships': [30, 5], 'alerts': [30, 5], 'watchlist': [40, 2],
+      'profile': [10, 10], 'applications': [5, 60]
+    }[kind];
   }
 
-  function advances(before, after) {
-    let slot = string(before.count % 10);
+  function advances(before, after, limit) {
+    let slot = string(before.count % limit[0]);
     return hasExactly(after, ['count', 'lastPath', 'times'])
       && after.count is int
       && after.count == before.count + 1
       && isText(after.lastPath, 400)
       && after.times.diff(before.times).affectedKeys().hasOnly([slot])
       && after.times[slot] == request.time
-      && (before.count < 10 || before.times[slot] + window() <= request.time);
+      && (before.count < limit[0] || before.times[slot] + duration.value(limit[1], 'm') <= request.time);
   }
 
   allow get: if ownerMayRead(uid);
-  allow create: if ownerMayWrite(uid) && window() != null && advances({ 'count': 0, 'times': {} }, request.resource.data);
-  allow update: if ownerMayWrite(uid) && advances(resource.data, request.resource.data);
+  allow create: if ownerMayWrite(uid) && advances({ 'count': 0, 'times': {} }, request.resource.data, limitOfKind());
+  allow update: if ownerMayWrite(uid) && advances(resource.data, request.resource.data, limitOfKind());
 }
 
-// The quota names the one document that this commit adds, so that one step of it cannot pay for many.
+// The quota names the one document that this commit writes, so that one step of it cannot pay for many.
 function spendsQuota(kind, docPath) {
   let quota = getAfter(/databases/$(database)/documents/users/$(request.auth.uid)/quotas/$(kind)).data;
-  return quota.lastPath == docPath && quota.times[string((quota.count - 1) % 10)] == request.time;
+  return quota.lastPath == docPath && request.time in quota.times.values();
 }

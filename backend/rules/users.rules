@@ -10,24 +10,15 @@ match /users/{uid} {
   allow list: if isModerator() && request.query.limit <= 20;
   allow update: if isOwner(uid)
     && isInGoodStanding(resource.data)
-    && isProfile(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
-
-  // A list of ids gains at most one at a time, so that each can be checked.
-  function addedTo(field) {
-    return request.resource.data[field].removeAll(resource == null ? [] : resource.data[field]);
-  }
-
-  function isIdList(field, most) {
-    return hasExactly(request.resource.data, [field])
-      && request.resource.data[field].size() <= most
-      && addedTo(field).size() <= 1;
-  }
+    && isProfile(request.resource.data, request.resource.data.diff(resource.data).affectedKeys())
+    && spendsQuota('profile', 'users/' + uid);
 
   match /lists/memberships {
     allow get: if ownerMayRead(uid);
     allow create, update: if ownerMayWrite(uid)
       && isIdList('circleIds', 100)
-      && (addedTo('circleIds') == [] || openCircleName(addedTo('circleIds')[0]) != null);
+      && (addedTo('circleIds') == [] || openCircleName(addedTo('circleIds')[0]) != null)
+      && spendsQuota('memberships', 'users/' + uid + '/lists/memberships');
   }
 
   match /lists/blocks {

@@ -27,10 +27,29 @@ function isText(value, mostLetters) {
   return value is string && value.size() <= mostLetters;
 }
 
-// The server writes the pattern, from the moderators' list of blocked words.
+function hasBlockedWord(text, words) {
+  let more = words.get('morePatterns', []);
+  return text.matches(words.pattern) || (more != [] && (text.matches(more[0]) || text.matches(more[more.size() - 1])));
+}
+
+// The server writes the patterns, from the moderators' list. They expect each gap in the text to be one plain space.
 function isClean(text) {
   let words = /databases/$(database)/documents/directories/blockedWords;
-  return !exists(words) || !text.matches(get(words).data.pattern);
+  let gaps = '[\\p{Z}\\p{Cc}\\p{Cf}\\p{Mn}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]+';
+  return !exists(words) || !hasBlockedWord(text.replace(gaps, ' '), get(words).data);
+}
+
+// A list of ids gains at most one at a time, so that each can be checked. One that is over its limit can still shrink.
+function addedTo(field) {
+  return request.resource.data[field].removeAll(resource == null ? [] : resource.data[field]);
+}
+
+function isIdList(field, most) {
+  let ids = request.resource.data[field];
+  let added = addedTo(field);
+  return hasExactly(request.resource.data, [field])
+    && (ids.size() <= most || ids.size() < resource.data[field].size())
+    && (added == [] || (added.size() == 1 && isId(added[0])));
 }
 
 // In base64, where a JPEG starts with "/9j/". A thumbnail is 12 KB.

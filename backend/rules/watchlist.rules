@@ -7,5 +7,7 @@ match /users/{uid}/lists/watchlist {
   }
 
   allow get: if ownerMayRead(uid);
-  allow create, update: if ownerMayWrite(uid) && isWatchlist(request.resource.data);
+  allow create, update: if ownerMayWrite(uid)
+    && isWatchlist(request.resource.data)
+    && spendsQuota('watchlist', 'users/' + uid + '/lists/watchlist');
 }

@@ -13,6 +13,7 @@ export const communityPaths = {
   reply: (postId: string, id: string): string => `posts/${postId}/replies/${id}`,
   like: (uid: string, postId: string): string => `users/${uid}/likes/${postId}`,
   memberships: (uid: string): string => `users/${uid}/lists/memberships`,
+  following: (uid: string): string => `users/${uid}/lists/following`,
   blocks: (uid: string): string => `users/${uid}/lists/blocks`,
   report: (uid: string, targetPath: string): string => `users/${uid}/reports/${keyOf(targetPath)}`,
   review: (targetPath: string): string => `reviews/${keyOf(targetPath)}`,

@@ -16,7 +16,7 @@ export const communityQueries = {
   likesOf: { collection: 'likes', isGroup: true, where: { postId: '==' } },
   members: { collection: 'lists', isGroup: true, where: { circleIds: 'array-contains' } },
   blockers: { collection: 'lists', isGroup: true, where: { userIds: 'array-contains' } },
-  followed: { collection: 'follows', where: { targetType: '==' }, order: NEWEST },
+  followingLists: { collection: 'lists', isGroup: true, where: { followedIds: 'array-contains' } },
   followers: { collection: 'follows', isGroup: true, where: { targetType: '==', targetId: '==' } },
   reportsOn: { collection: 'reports', isGroup: true, where: { targetPath: '==' } },
   reportsInState: { collection: 'reports', isGroup: true, where: { targetPath: '==', state: '==' } },

@@ -1,13 +1,23 @@
 import { MINUTE_MS } from '../common/dates';
 
-/** How many posts, replies, comments or reports one time window allows. The rules have the same figures. */
-export const WRITES_PER_WINDOW = 10;
+/** How many writes of each kind a user may make in any window of time. quotas.rules has the same figures. */
+export const QUOTA_LIMITS = {
+  posts: { maxWrites: 10, windowMinutes: 60 },
+  replies: { maxWrites: 10, windowMinutes: 5 },
+  comments: { maxWrites: 10, windowMinutes: 1 },
+  reports: { maxWrites: 10, windowMinutes: 10 },
+  likes: { maxWrites: 40, windowMinutes: 2 },
+  follows: { maxWrites: 30, windowMinutes: 5 },
+  memberships: { maxWrites: 30, windowMinutes: 5 },
+  alerts: { maxWrites: 30, windowMinutes: 5 },
+  watchlist: { maxWrites: 40, windowMinutes: 2 },
+  profile: { maxWrites: 10, windowMinutes: 10 },
+  applications: { maxWrites: 5, windowMinutes: 60 },
+} as const;
 
-export const WINDOW_MINUTES = { posts: 60, replies: 5, comments: 1, reports: 10 } as const;
+export type QuotaKind = keyof typeof QUOTA_LIMITS;
 
-export type QuotaKind = keyof typeof WINDOW_MINUTES;
-
-/** `users/{uid}/quotas/{kind}`: the times of the last ten writes, as a ring buffer keyed by slot. */
+/** `users/{uid}/quotas/{kind}`: the times of the latest writes, as a ring buffer keyed by slot. */
 export interface Quota<Instant> {
   count: number;
   lastPath: string;
@@ -20,12 +30,12 @@ export function quotaPath(uid: string, kind: QuotaKind): string {
   return `users/${uid}/quotas/${kind}`;
 }
 
-export function nextSlotOf({ count }: Quota<unknown>): number {
-  return count % WRITES_PER_WINDOW;
+export function nextSlotOf({ count }: Quota<unknown>, kind: QuotaKind): number {
+  return count % QUOTA_LIMITS[kind].maxWrites;
 }
 
 /** When the next write is allowed, on the server's clock. Null while the ring has a slot that was never used. */
 export function freeAtMs(quota: Quota<number>, kind: QuotaKind): number | null {
-  const oldestMs = quota.times[nextSlotOf(quota)];
-  return oldestMs === undefined ? null : oldestMs + WINDOW_MINUTES[kind] * MINUTE_MS;
+  const oldestMs = quota.times[nextSlotOf(quota, kind)];
+  return oldestMs === undefined ? null : oldestMs + QUOTA_LIMITS[kind].windowMinutes * MINUTE_MS;
 }

@@ -43,6 +43,7 @@ async function addPeople(db: Firestore, idOf: IdOf): Promise<void> {
     for (const userId of [...members, idOf('investor')]) {
       const follow: Follow<Timestamp> = { userId, targetType: 'user', targetId, createdAt: hoursAgo(100) };
       await db.doc(followPath(userId, 'user', targetId)).set(follow);
+      await db.doc(communityPaths.following(userId)).set({ followedIds: keysOf(PLANNER_BIOS).map(idOf) });
     }
     await countFollowers(db, targetId);
   }

@@ -1,20 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { communityQueries } from '@/core/community/queries';
 import type { Follow } from '@/core/user/follow';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { fetchFollowedIds } from '@/stores/community/people';
-import { userQueryKey, useSession } from '@/stores/user/session';
+import { FOLLOWING } from '@/stores/community/people';
+import { useOwnList } from '../common/useOwnList';
 import { usePrivateList, type Paged } from '../common/usePaged';
-import { loadedOf, type Loaded } from '../common/useResources';
+import type { Loaded } from '../common/useResources';
 
 export function useFollowedIds(): Loaded<string[] | undefined> {
-  const account = useSession((session) => session.account);
-  return loadedOf(
-    useQuery({
-      queryKey: userQueryKey(account?.uid, 'followedPeople'),
-      queryFn: () => (account ? fetchFollowedIds(account) : []),
-    }),
-  );
+  return useOwnList(FOLLOWING);
 }
 
 export function useFollowerIds(): Loaded<Paged<string> | undefined> {

@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { Ban } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
-import { freeAtMs, quotaPath, WINDOW_MINUTES, type Quota, type QuotaKind } from '@/core/community/quota';
+import { freeAtMs, quotaPath, type Quota, type QuotaKind } from '@/core/community/quota';
 import { MINUTE_MS } from '@/core/common/dates';
 import { isBanned } from '@/core/user/user';
 import { fetchClockOffsetMs } from '@/lib/user/auth';
-import { banText } from '@/locales/text/times';
+import { banText, limitText } from '@/locales/text/times';
 import { userQueryKey, useSession } from '@/stores/user/session';
 import { useIsOnline } from '../common/useIsOnline';
 import { useMe } from '../user/useMe';
@@ -49,6 +49,5 @@ export function useWriteRestriction(kind?: QuotaKind): WriteRestriction | null {
     };
   }
   if (!kind || freeMs === null || freeMs <= nowMs) return null;
-  const count = Math.min(WINDOW_MINUTES[kind], Math.ceil((freeMs - nowMs) / MINUTE_MS));
-  return { cause: 'overLimit', text: `${t(`writing.limit.${kind}`)} ${t('writing.retryIn', { count })}` };
+  return { cause: 'overLimit', text: limitText(t, kind, freeMs - nowMs) };
 }

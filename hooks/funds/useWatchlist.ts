@@ -22,6 +22,7 @@ export interface WatchSwitch {
 const WATCHLIST: OwnList = {
   pathOf: paths.watchlist,
   field: 'codes',
+  quota: 'watchlist',
   limit: { maxIds: MAX_WATCHED, textOf: (t) => t('watchlist.full') },
 };
 

@@ -8,7 +8,8 @@ import {
 import type { IndexValuation } from '@/core/market/gauges/valuation';
 import { valuationsResource } from '@/lib/market/gauges';
 import { queryClient } from '@/lib/common/queries';
-import { writeFields, writeListed } from '@/lib/common/firebase/writes';
+import { listChange } from '@/lib/common/firebase/writes';
+import { writeLimited } from '@/stores/common/limitedWrites';
 import { actAs, userQueryKey, useSession, type Account } from '@/stores/user/session';
 import { useKeptDoc } from '../common/useDeviceCopy';
 import { usePrivateDoc } from '../common/usePrivateDoc';
@@ -36,10 +37,12 @@ export function useAlertSubscriptions(): ScreenData<AlertsView> {
 
 export async function changeSubscription(account: Account, { subscription, isOn }: SubscriptionChange): Promise<void> {
   const path = alertPaths.subscriptions(account.uid);
-  await actAs(account, () =>
+  const fields =
     typeof subscription === 'string'
-      ? writeFields(path, { [subscription]: isOn })
-      : writeListed(path, 'indexLevels', packLevel(subscription), isOn),
+      ? { [subscription]: isOn }
+      : listChange('indexLevels', packLevel(subscription), isOn);
+  await actAs(account, () =>
+    writeLimited({ uid: account.uid, kind: 'alerts', docs: { [path]: fields }, isUpdate: true }),
   );
   await queryClient.invalidateQueries({ queryKey: userQueryKey(account.uid, path) });
 }

@@ -8,14 +8,16 @@ export interface QuotaWrite {
   kind: QuotaKind;
   /** The documents, by path. The first counts against the quota, and the rest go in the same commit. */
   docs: Record<string, object>;
+  /** The first document may exist already, and these fields are then merged into it. */
+  isUpdate?: boolean;
 }
 
 /** Longer than usual, since a post with nine photos is 4 MB. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /**
- * Creates documents, and counts one write against the user's quota. If they exist already it returns false and changes
- * nothing, so a retry is safe. The rules deny the write when the quota is used up.
+ * Writes documents, and counts one write against the user's quota. If a new document exists already it returns false
+ * and changes nothing, so a retry is safe. The rules deny the write when the quota is used up.
  */
 export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promise<boolean> {
   const [path] = Object.keys(write.docs);
@@ -23,13 +25,15 @@ export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promis
   let countSeen: number | undefined;
   const commit = (): Promise<boolean> =>
     runTransaction(db, async (transaction) => {
-      const [existing, stored] = await Promise.all([transaction.get(doc(db, path)), transaction.get(quotaRef)]);
-      if (existing.exists()) return false;
+      const refs = write.isUpdate ? [quotaRef] : [quotaRef, doc(db, path)];
+      const [stored, existing] = await Promise.all(refs.map((ref) => transaction.get(ref)));
+      if (existing?.exists()) return false;
       const quota = (stored.data() as Quota<unknown> | undefined) ?? UNUSED_QUOTA;
       countSeen = quota.count;
-      const times = { ...quota.times, [nextSlotOf(quota)]: serverTimestamp() };
+      const times = { ...quota.times, [nextSlotOf(quota, write.kind)]: serverTimestamp() };
       transaction.set(quotaRef, { count: quota.count + 1, lastPath: path, times } satisfies Quota<unknown>);
-      for (const [docPath, data] of Object.entries(write.docs)) transaction.set(doc(db, docPath), data);
+      for (const [docPath, data] of Object.entries(write.docs))
+        transaction.set(doc(db, docPath), data, { merge: true });
       return true;
     });
 

@@ -5,7 +5,9 @@ import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { RANK } from '@/lib/market/cache';
 import { defineResource, type Resource } from '@/lib/market/resource';
 import { queryClient } from '@/lib/common/queries';
-import { writeListed } from '@/lib/common/firebase/writes';
+import { listChange, writeListed } from '@/lib/common/firebase/writes';
+import type { QuotaKind } from '@/core/community/quota';
+import { writeLimited } from './limitedWrites';
 import { actAs, confirmAccount, type Account } from '../user/session';
 
 /** One of a user's lists of ids, each of which is a single document. */
@@ -14,6 +16,8 @@ export interface OwnList {
   field: string;
   /** How many ids it can hold, and what the user is told when it is full. */
   limit?: { maxIds: number; textOf: WriteError['textOf'] };
+  /** A change to a list that starts a function counts against this quota. */
+  quota?: QuotaKind;
 }
 
 // Quick taps on a switch must reach the server in the order made.
@@ -31,6 +35,12 @@ export function ownListResource({ pathOf, field }: OwnList, account: Account): R
   });
 }
 
+function writeChange({ pathOf, field, quota }: OwnList, uid: string, id: string, isListed: boolean): Promise<unknown> {
+  return quota
+    ? writeLimited({ uid, kind: quota, docs: { [pathOf(uid)]: listChange(field, id, isListed) }, isUpdate: true })
+    : writeListed(pathOf(uid), field, id, isListed);
+}
+
 /** Adds or removes an id, and says whether that changed the list. It may not have, for someone who was a guest. */
 export function setListed(list: OwnList, account: Account, id: string, isListed: boolean): Promise<boolean> {
   const resource = ownListResource(list, account);
@@ -38,7 +48,7 @@ export function setListed(list: OwnList, account: Account, id: string, isListed:
     const ids = (await queryClient.fetchQuery(resource)).value;
     const isChange = ids.includes(id) !== isListed;
     if (isListed && isChange && list.limit && ids.length >= list.limit.maxIds) throw new WriteError(list.limit.textOf);
-    await actAs(account, () => writeListed(list.pathOf(account.uid), list.field, id, isListed));
+    await actAs(account, () => writeChange(list, account.uid, id, isListed));
     await queryClient.invalidateQueries({ queryKey: resource.queryKey });
     return isChange;
   });

@@ -9,6 +9,7 @@ import type { Account } from '../user/session';
 export const MEMBERSHIPS: OwnList = {
   pathOf: communityPaths.memberships,
   field: 'circleIds',
+  quota: 'memberships',
   limit: { maxIds: MAX_JOINED_CIRCLES, textOf: (t) => t('circle.tooManyJoined') },
 };
 

@@ -12,7 +12,8 @@ import { newId } from '@/lib/common/ids';
 import { newQueue } from '@/lib/common/taskQueue';
 import type { Page } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
-import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
+import { removeDoc, serverNow } from '@/lib/common/firebase/writes';
+import { writeLimited } from '../common/limitedWrites';
 import { showCircleCount } from './circles';
 import { actAs, userQueryKey, type Account } from '../user/session';
 import { changePostDraft, discardPostDraft, postDraftKey, usePostDrafts, type PostDraft } from './postDrafts';
@@ -110,8 +111,11 @@ export async function setLiked(account: Account, postId: string, isLiked: boolea
       likeCount: post.likeCount + Number(isOn) - Number(post.isLiked),
     }));
   const path = communityPaths.like(account.uid, postId);
-  const write = (): Promise<void> =>
-    isLiked ? writeFields(path, { postId, at: serverNow() } satisfies Like<object>) : removeDoc(path);
+  const like: Like<object> = { postId, at: serverNow() };
+  const write = (): Promise<unknown> =>
+    isLiked
+      ? writeLimited({ uid: account.uid, kind: 'likes', docs: { [path]: like }, isUpdate: true })
+      : removeDoc(path);
   const taps = pendingLikes.get(path) ?? { count: 0, isStored: !isLiked };
   pendingLikes.set(path, taps);
   taps.count += 1;

@@ -1,11 +1,10 @@
 import { communityPaths } from '@/core/community/paths';
-import { quotaPath, type QuotaKind } from '@/core/community/quota';
+import type { QuotaKind } from '@/core/community/quota';
 import { blockedWordIn, type BlockedWords } from '@/core/community/words';
 import { WriteError } from '@/lib/common/errors';
-import { writeWithinQuota } from '@/lib/community/quota';
-import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
-import { queryClient } from '@/lib/common/queries';
-import { actAs, userQueryKey, type Account } from '../user/session';
+import { fetchDoc } from '@/lib/common/firebase/firebase';
+import { writeLimited } from '../common/limitedWrites';
+import { actAs, type Account } from '../user/session';
 
 /** The app did not send something that the user wrote or asked for. */
 export class NotSentError extends WriteError {
@@ -29,9 +28,8 @@ export function sendContent(
   account: Account,
   { kind, docs, texts }: { kind: QuotaKind; docs: Record<string, object>; texts: readonly string[] },
 ): Promise<boolean> {
-  const { uid } = account;
   return actAs(account, async () => {
     await requireNoBlockedWord(texts);
-    return writeWithinQuota(firebase().db, { uid, kind, docs });
-  }).finally(() => void queryClient.invalidateQueries({ queryKey: userQueryKey(uid, quotaPath(uid, kind)) }));
+    return writeLimited({ uid: account.uid, kind, docs });
+  });
 }

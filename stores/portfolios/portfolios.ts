@@ -2,7 +2,8 @@ import { followPath, type Follow } from '@/core/user/follow';
 import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
 import { appendLogEntry, type NewLogEntry, type PortfolioSnapshot } from '@/lib/portfolios/log';
 import { queryClient } from '@/lib/common/queries';
-import { removeDoc, serverNow, writeFields } from '@/lib/common/firebase/writes';
+import { removeDoc, serverNow } from '@/lib/common/firebase/writes';
+import { writeLimited } from '../common/limitedWrites';
 import { actAs, userQueryKey, type Account } from '../user/session';
 import { requireNoBlockedWord } from '../community/sendContent';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
@@ -40,7 +41,7 @@ export async function setFollowingPortfolio(account: Account, key: string, isFol
   await actAs(account, async () => {
     // A follow from another device keeps its earlier date.
     if (!!(await fetchDoc(path)) === isFollowing) return;
-    await (isFollowing ? writeFields(path, follow) : removeDoc(path));
+    await (isFollowing ? writeLimited({ uid, kind: 'follows', docs: { [path]: follow } }) : removeDoc(path));
     // The server counts a moment later.
     queryClient.setQueryData<PortfolioRecord | null>(
       portfoliosQueryKey(uid, 'record', key),

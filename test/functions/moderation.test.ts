@@ -115,6 +115,6 @@ test('the word list is never empty or too long for the rules, either of which wo
   await moderate({ action: 'blockWord', word: ' WeChat ' });
   await moderate({ action: 'allowWord', word: 'wechat' });
   expect(await read('directories/blockedWords')).toBeUndefined();
-  await put({ 'directories/blockedWords': blockedWordsOf(Array(314).fill('稳赚不赔')) });
+  await put({ 'directories/blockedWords': blockedWordsOf(Array(642).fill('稳赚不赔')) });
   await expect(moderate({ action: 'blockWord', word: '保本保息' })).rejects.toMatchObject(refusedFor('tooManyWords'));
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { expect, test } from 'vitest';
 import { readDoc } from '@/backend/common/documents';
 import { deliver } from '@/backend/user/notices/deliver';
@@ -18,6 +18,7 @@ import { bindQuery } from '@/core/common/documents/queryShape';
 import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
+import { writeWithinQuota } from '@/lib/community/quota';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { importedMarket } from './support/market';
 import { member, serverOf } from './support/clients';
@@ -55,7 +56,7 @@ test('a released draft is published and rebalanced, its follower is told, and th
   await appendLogEntry(owner.db, draft, publishing);
   await expect(appendLogEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(OutdatedError);
   const [path, follow] = followOf(follower.uid, draft, serverTimestamp());
-  await setDoc(doc(follower.db, path), follow);
+  await writeWithinQuota(follower.db, { uid: follower.uid, kind: 'follows', docs: { [path]: follow } });
 
   const live = { ...draft, status: 'live', seq: 1 };
   const race = await Promise.allSettled(

@@ -1,11 +1,11 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { doc, setDoc } from 'firebase/firestore';
 import { test } from 'vitest';
 import { alertPaths, MAX_INDEX_LEVELS } from '@/core/user/alerts/subscriptions';
 import { rulesDatabase } from './support/database';
 
-const { as } = rulesDatabase('alerts');
-const subscribe = (subscriptions) => setDoc(doc(as('owner'), alertPaths.subscriptions('owner')), subscriptions);
+const { writeWithQuota } = rulesDatabase('alerts');
+const subscribe = (subscriptions) =>
+  writeWithQuota('owner', 'alerts', { [alertPaths.subscriptions('owner')]: subscriptions });
 const levels = (count) => Array.from({ length: count }, (_, index) => `divYield:${99 - index}:H30269`);
 
 test('an owner asks for any of the alerts, and up to ten index levels', async () => {

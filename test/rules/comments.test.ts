@@ -12,7 +12,7 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 import { beforeEach, test } from 'vitest';
-import { quotaPath, WRITES_PER_WINDOW } from '@/core/community/quota';
+import { QUOTA_LIMITS, quotaPath } from '@/core/community/quota';
 import { MAX_COMMENT_LENGTH } from '@/core/learning/session';
 import { commentOf, SESSION_FIELDS } from '../support/learning';
 import { rulesDatabase } from './support/database';
@@ -23,7 +23,7 @@ beforeEach(() => hold());
 
 function send(fields, count = 1) {
   const [db, path] = [as('owner'), `liveSessions/s1/comments/c${count}`];
-  const step = { count, lastPath: path, times: { [(count - 1) % WRITES_PER_WINDOW]: serverTimestamp() } };
+  const step = { count, lastPath: path, times: { [(count - 1) % QUOTA_LIMITS.comments.maxWrites]: serverTimestamp() } };
   return writeBatch(db)
     .set(doc(db, path), commentOf('owner', serverTimestamp(), { id: `c${count}`, ...fields }))
     .set(doc(db, quotaPath('owner', 'comments')), step, { merge: true })
@@ -60,6 +60,6 @@ test.each([
 
 test('the eleventh comment in a minute is refused, and so is one that skips the quota', async () => {
   await assertFails(setDoc(doc(as('owner'), 'liveSessions/s1/comments/c1'), commentOf('owner', serverTimestamp())));
-  for (let count = 1; count <= WRITES_PER_WINDOW; count++) await assertSucceeds(send({}, count));
-  await assertFails(send({}, WRITES_PER_WINDOW + 1));
+  for (let count = 1; count <= QUOTA_LIMITS.comments.maxWrites; count++) await assertSucceeds(send({}, count));
+  await assertFails(send({}, QUOTA_LIMITS.comments.maxWrites + 1));
 });

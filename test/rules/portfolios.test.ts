@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, Timestamp, updateDoc, writeBatch } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, serverTimestamp, Timestamp, updateDoc, writeBatch } from 'firebase/firestore';
 import { test } from 'vitest';
 import { noticePath } from '@/core/user/notices/notice';
 import { equalWeightsBp } from '@/core/portfolios/mix';
@@ -15,7 +15,7 @@ import { placeholderRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed, seedAll } = rulesDatabase('portfolios');
+const { as, seed, seedAll, writeWithQuota } = rulesDatabase('portfolios');
 
 const EARLIER = Timestamp.fromMillis(Date.now() - 86_400_000);
 const tenFunds = (first) => Object.fromEntries(equalWeightsBp(10).map((weight, index) => [first + index, weight]));
@@ -143,7 +143,7 @@ test('blocked words stay out of public names and notes', async () => {
 test('only another’s public, live portfolio is followed, and never from an earlier day', async () => {
   const follow = (who, portfolio, fields) => {
     const [path, data] = followOf(who, portfolio, serverTimestamp());
-    return setDoc(doc(as(who), path), { ...data, ...fields });
+    return writeWithQuota(who, 'follows', { [path]: { ...data, ...fields } });
   };
   const live = await given([SIXTY_FORTY]);
   await assertFails(follow('owner', live));

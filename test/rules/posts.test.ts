@@ -19,9 +19,10 @@ const jpeg = (length) => '/9j/'.padEnd(length, 'A');
 test('a post at every limit at once is taken', async () => {
   const photos = Array(9).fill({ full: jpeg(400_000), thumbnail: jpeg(16_000) });
   const tags = [...Array(4).fill('fund/000001/松岳成长'), packTag({ kind: 'manager', id: '张/三', name: 'A/B' })];
-  const blocked = blockedWordsOf([...Array.from({ length: 313 }, (_, n) => `word${n}`.padEnd(8, 'x')), 'lastwordxy']);
-  expect([blocked.pattern.length, isTooLong(blocked)]).toEqual([4096, false]);
+  const blocked = blockedWordsOf(Array.from({ length: 453 }, (_, n) => `word${n}`.padEnd(8, 'x')));
+  expect([blocked, blockedWordsOf([...blocked.words, 'wordlast'])].map(isTooLong)).toEqual([false, true]);
   await seed('directories/blockedWords', blocked);
+  for (const place of [0, 200, 452]) await assertFails(post({ text: blocked.words[place] }));
   await seed('funds/000001', { name: '松岳成长' });
   await assertSucceeds(
     post({ text: '📈年\n.'.repeat(500), photos, tags, circleId: 'fund-000001', circleName: '松岳成长' }),
@@ -56,7 +57,7 @@ test.each(
 )('a post that is %s is refused', (_, fields) => assertFails(post(fields)));
 
 test('a closed circle takes no posts or members, but can be left', async () => {
-  const join = (circleIds) => commit({ 'users/owner/lists/memberships': { circleIds } });
+  const join = (circleIds) => commitWithQuota('memberships', { 'users/owner/lists/memberships': { circleIds } });
   await assertSucceeds(join([CIRCLE.id]));
   await seed(`circles/${CIRCLE.id}`, { ...CIRCLE, isClosed: true });
   await assertFails(post());
@@ -96,7 +97,7 @@ test('a reply has 1 to 500 characters, and needs a visible post', async () => {
 });
 
 test('only a visible post can be liked', async () => {
-  const like = (id, postId = id) => commit({ [`users/owner/likes/${id}`]: { postId, at: NOW } });
+  const like = (id, postId = id) => commitWithQuota('likes', { [`users/owner/likes/${id}`]: { postId, at: NOW } });
   await assertSucceeds(like('theirs'));
   for (const ids of [['hidden'], ['missing'], ['hidden', 'theirs']]) await assertFails(like(...ids));
 });
@@ -106,6 +107,10 @@ test.each([
   ['line one\nadd me on WeChat\nline three', 'wechat'],
   ['加我wechat好友', 'wechat'],
   ['earn 100%+ (really)', '100%+ (really)'],
+  ['稳 赚\u3000不\n赔', '稳赚不赔'],
+  ['稳\u200b赚\u2060不\ufeff\u00ad赔', '稳赚不赔'],
+  ['add me on We\u200dChat or w e  c h a t', 'wechat'],
+  ['we chatted about classes', undefined],
   ['asset allocation', undefined],
   ['a-b', undefined],
 ])('the rules and the app agree on whether %j has a blocked word', async (text, word) => {

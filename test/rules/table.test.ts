@@ -8,7 +8,6 @@ import {
   query,
   serverTimestamp,
   Timestamp,
-  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore';
@@ -32,7 +31,11 @@ const OPERATIONS = {
   list: (db, row, uid) => page(doc(db, row.path(uid)).parent, row, uid),
   listTooMany: (db, row, uid) => page(doc(db, row.path(uid)).parent, row, uid, 1),
   group: (db, row, uid) => page(collectionGroup(db, row.path(uid).split('/').at(-2)), row, uid),
-  update: (db, row, uid) => updateDoc(doc(db, row.path(uid)), (row.change ?? row.doc)(uid, serverTimestamp())),
+  update(db, row, uid) {
+    const batch = writeBatch(db).update(doc(db, row.path(uid)), (row.change ?? row.doc)(uid, serverTimestamp()));
+    for (const [path, data] of Object.entries(row.quota ? row.beside(uid) : {})) batch.set(doc(db, path), data);
+    return batch.commit();
+  },
   remove: (db, row, uid) => deleteDoc(doc(db, row.path(uid))),
   create(db, row, uid) {
     const [batch, now] = [writeBatch(db), serverTimestamp()];

@@ -10,7 +10,6 @@ import {
   query,
   serverTimestamp,
   setDoc,
-  updateDoc,
   where,
 } from 'firebase/firestore';
 import { test } from 'vitest';
@@ -18,9 +17,9 @@ import { jpegUri } from '@/core/community/photos';
 import { blockedWordsOf } from '@/core/community/words';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed } = rulesDatabase('users');
+const { as, seed, writeWithQuota } = rulesDatabase('users');
 const avatar = (length) => jpegUri('/9j/'.padEnd(length, 'A'));
-const change = (who, uid, fields) => updateDoc(doc(as(who), 'users', uid), fields);
+const change = (who, uid, fields) => writeWithQuota(who, 'profile', { [`users/${uid}`]: fields });
 
 test('anyone reads a profile, and no investor lists them', async () => {
   await assertSucceeds(getDoc(doc(as('guest'), 'users/owner')));
@@ -72,7 +71,8 @@ test('only the server creates or deletes a user document', async () => {
 
 test.each(['owner', 'deleted', 'nobody'])('%s cannot be followed or blocked by the owner', async (targetId) => {
   const follow = { userId: 'owner', targetType: 'user', targetId, createdAt: serverTimestamp() };
-  await assertFails(setDoc(doc(as('owner'), `users/owner/follows/user~${targetId}`), follow));
+  await seed('users/owner/lists/following', { followedIds: [targetId] });
+  await assertFails(writeWithQuota('owner', 'follows', { [`users/owner/follows/user~${targetId}`]: follow }));
   await assertFails(setDoc(doc(as('owner'), 'users/owner/lists/blocks'), { userIds: [targetId] }));
 });
 
@@ -85,13 +85,15 @@ test("a user lists their own followers, and nobody else's", async () => {
 
 test('an application cannot approve itself, and only an investor applies', async () => {
   const apply = (userId, fields) =>
-    setDoc(doc(as(userId), 'applications', userId), {
-      userId,
-      statement: 'A certified planner since 2015.',
-      state: 'pending',
-      reason: '',
-      createdAt: serverTimestamp(),
-      ...fields,
+    writeWithQuota(userId, 'applications', {
+      [`applications/${userId}`]: {
+        userId,
+        statement: 'A certified planner since 2015.',
+        state: 'pending',
+        reason: '',
+        createdAt: serverTimestamp(),
+        ...fields,
+      },
     });
   await assertSucceeds(apply('owner'));
   await assertFails(apply('owner', { state: 'approved' }));

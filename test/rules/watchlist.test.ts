@@ -1,29 +1,30 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { arrayRemove, arrayUnion, doc, getDoc, setDoc } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, doc, getDoc } from 'firebase/firestore';
 import { test } from 'vitest';
 import { paths } from '@/core/common/documents/paths';
 import { MAX_WATCHED } from '@/core/funds/watchlist';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as } = rulesDatabase('watchlist');
+const { as, writeWithQuota } = rulesDatabase('watchlist');
 const list = (who, uid = who) => doc(as(who), paths.watchlist(uid));
+const write = (who, fields, uid = who) => writeWithQuota(who, 'watchlist', { [paths.watchlist(uid)]: fields });
 const codes = (count) => Array.from({ length: count }, (_, index) => String(100_000 + index));
 
 test('an owner adds to, empties, fills and reads their watchlist', async () => {
-  await assertSucceeds(setDoc(list('owner'), { codes: arrayUnion('000001') }, { merge: true }));
-  await assertSucceeds(setDoc(list('owner'), { codes: arrayRemove('000001') }, { merge: true }));
-  await assertSucceeds(setDoc(list('owner'), { codes: codes(MAX_WATCHED) }));
+  await assertSucceeds(write('owner', { codes: arrayUnion('000001') }));
+  await assertSucceeds(write('owner', { codes: arrayRemove('000001') }));
+  await assertSucceeds(write('owner', { codes: codes(MAX_WATCHED) }));
   await assertSucceeds(getDoc(list('owner')));
 });
 
 test.each(STRANGERS)("%s neither reads nor writes another's watchlist", async (who) => {
-  await assertFails(setDoc(list(who, 'owner'), { codes: [] }));
-  await setDoc(list('owner'), { codes: ['000001'] });
-  await Promise.all([getDoc(list(who, 'owner')), setDoc(list(who, 'owner'), { codes: [] })].map(assertFails));
+  await assertFails(write(who, { codes: [] }, 'owner'));
+  await write('owner', { codes: ['000001'] });
+  await Promise.all([getDoc(list(who, 'owner')), write(who, { codes: [] }, 'owner')].map(assertFails));
 });
 
 test.each(['banned', 'deleted'])('a %s user cannot change theirs', async (who) => {
-  await assertFails(setDoc(list(who), { codes: ['000001'] }));
+  await assertFails(write(who, { codes: ['000001'] }));
 });
 
 test.each([
@@ -33,5 +34,5 @@ test.each([
   ['no list', { codes: '000001' }],
   ['another field', { codes: [], note: 'hello' }],
 ])('a watchlist cannot hold %s', async (_, watchlist) => {
-  await assertFails(setDoc(list('owner'), watchlist));
+  await assertFails(write('owner', watchlist));
 });

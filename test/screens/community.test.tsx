@@ -14,7 +14,7 @@ const docs = {
   'directories/blockedWords': { words: ['moonshot'] },
   ...postDocs('p', 'bo', AT, { photos: [PHOTO], tags: ['fund/000001/松岳成长股票'] }),
   'posts/p/replies/r': replyOf('p', 'r', 'gone', AT),
-  'users/lin/follows/user~bo': { userId: 'lin', targetType: 'user', targetId: 'bo' },
+  'users/lin/lists/following': { followedIds: ['bo'] },
   'reviews/posts~p': { targetPath: 'posts/p', state: 'open', openCount: 2, complaints: [{ reason: 'scam', note: '' }] },
   'moderationLog/one': { id: 'one', action: 'ban', moderatorId: 'lin', subjectId: 'bo', detail: 'Spam', at: AT },
 };
@@ -86,11 +86,8 @@ test('an avatar is picked with no permission prompt', async () => {
 });
 
 test('a 151st person is not followed, and the limit is named', async () => {
-  const follows = Array.from({ length: 150 }, (_, n) => [
-    `users/lin/follows/user~${n}`,
-    { targetType: 'user', targetId: `${n}` },
-  ]);
-  await launch('/user/bo', { docs: { 'users/bo': docs['users/bo'], ...Object.fromEntries(follows) } });
+  const followedIds = Array.from({ length: 150 }, (_, n) => `${n}`);
+  await launch('/user/bo', { docs: { 'users/bo': docs['users/bo'], 'users/lin/lists/following': { followedIds } } });
   fireEvent.press(await screen.findByRole('button', { name: 'Follow', disabled: false }, { timeout: 10_000 }));
   expect(await findText(/at most 150 people/)).toBeOnTheScreen();
 });

@@ -9,8 +9,9 @@ import { askForNotifications } from '@/lib/user/notifications';
 import { editDraft } from '@/lib/portfolios/drafts';
 import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
 import { shareImageOf } from '@/lib/common/device/shareImage';
-import { writeFields } from '@/lib/common/firebase/writes';
 import { calendar, marketOf } from '../support/market';
+import { writeWithinQuota } from '@/lib/community/quota';
+import { calendar } from '../support/market';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { findLabel, findText, launch } from './launch';
 
@@ -130,7 +131,9 @@ test('permission is asked at a follow, and not before', async () => {
   expect(askForNotifications).not.toHaveBeenCalled();
   await press('Follow');
   await waitFor(() => expect(askForNotifications).toHaveBeenCalledTimes(1));
-  expect(writeFields).toHaveBeenCalledWith(...followOf('lin', { ownerId: 'zhou', id: 'live' }, expect.any(Number)));
+  expect(Object.entries(writeWithinQuota.mock.lastCall[1].docs)).toEqual([
+    followOf('lin', { ownerId: 'zhou', id: 'live' }, expect.any(Number)),
+  ]);
 });
 
 test.each([

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { FirebaseError } from 'firebase/app';
 import { userStorage } from '@/lib/common/device/deviceStorage';
-import { removeDoc, writeFields, writeListed } from '@/lib/common/firebase/writes';
+import { removeDoc, writeListed } from '@/lib/common/firebase/writes';
+import { writeWithinQuota } from '@/lib/community/quota';
 import { createTranslator } from '@/locales/translator';
 import { errorText } from '@/stores/common/errorText';
 import { DOUBLE_TAP_MS, useTapShield } from '@/stores/common/tapShield';
@@ -14,7 +15,7 @@ import { findLabel, findText, launch } from './launch';
 
 jest.mock('@/lib/common/firebase/writes', () => ({
   serverNow: Date.now,
-  writeFields: jest.fn(),
+  listChange: (field, item) => ({ [field]: [item] }),
   writeListed: jest.fn(),
   removeDoc: jest.fn(),
 }));
@@ -37,19 +38,24 @@ async function signIn() {
   await act(async () => useSession.setState({ account }));
 }
 
-beforeEach(() => [writeFields, writeListed, removeDoc].forEach((write) => write.mockReset().mockResolvedValue()));
+const writtenPaths = () => [
+  ...writeListed.mock.calls.map(([path]) => path),
+  ...writeWithinQuota.mock.calls.map(([, write]) => Object.keys(write.docs)[0]),
+];
+
+beforeEach(() => [writeListed, removeDoc].forEach((write) => write.mockReset().mockResolvedValue()));
 
 test.each([
-  ['Watch', '/fund/000001', writeListed, 'users/lin/lists/watchlist'],
-  ['Join', `/circle/${CIRCLE.id}`, writeListed, 'users/lin/lists/memberships'],
-  ['Follow', '/user/bo', writeFields, 'users/lin/follows/user~bo'],
-  [/^Like/, '/post/p', writeFields, 'users/lin/likes/p'],
-])("a guest's %s goes ahead once they have signed in", async (button, route, write, path) => {
+  ['Watch', '/fund/000001', 'users/lin/lists/watchlist'],
+  ['Join', `/circle/${CIRCLE.id}`, 'users/lin/lists/memberships'],
+  ['Follow', '/user/bo', 'users/lin/follows/user~bo'],
+  [/^Like/, '/post/p', 'users/lin/likes/p'],
+])("a guest's %s goes ahead once they have signed in", async (button, route, path) => {
   await launch(route, { docs, isGuest: true });
   await press(button);
-  expect(write).not.toHaveBeenCalled();
+  expect(writtenPaths()).toEqual([]);
   await signIn();
-  await waitFor(() => expect(write.mock.calls.map(([written]) => written)).toEqual([path]));
+  await waitFor(() => expect(writtenPaths()).toEqual([path]));
   expect(screen).toHavePathname(route);
 });
 
@@ -69,18 +75,18 @@ test('a guest who backs out of signing in has not asked for the write at a later
   await act(async () => router.push('/sign-in'));
   await signIn();
   await screen.findByRole('button', { name: 'Follow', disabled: false }, { timeout: 10_000 });
-  expect(writeFields).not.toHaveBeenCalled();
+  expect(writtenPaths()).toEqual([]);
 });
 
 test("while a row's write is under way, that row is ignored and another row is not", async () => {
   const answers = [];
   removeDoc.mockImplementation(() => new Promise((answer) => answers.push(answer)));
-  const follows = ['bo', 'mei'].map((id) => [`users/lin/follows/user~${id}`, { targetType: 'user', targetId: id }]);
-  await launch('/account/following', { docs: { ...docs, ...Object.fromEntries(follows) } });
+  const followedIds = ['bo', 'mei'];
+  await launch('/account/following', { docs: { ...docs, 'users/lin/lists/following': { followedIds } } });
   await findLabel('Unfollow');
   const [first, second] = screen.getAllByLabelText('Unfollow');
   for (const button of [first, first, second]) await act(async () => fireEvent.press(button));
-  expect(removeDoc.mock.calls.flat().sort()).toEqual(follows.map(([path]) => path));
+  expect(removeDoc.mock.calls.flat().sort()).toEqual(followedIds.map((id) => `users/lin/follows/user~${id}`));
   await act(async () => answers.forEach((answer) => answer()));
 });
 
@@ -95,9 +101,9 @@ test('a tap that writes shields its point for the length of a double tap, and ot
 });
 
 test('a write that the rules deny to a banned user names the ban', async () => {
-  writeFields.mockRejectedValue(new FirebaseError('permission-denied', 'Denied.'));
   const banned = { ...storedInFirestore('v1')['users/lin'], bannedUntil: Date.UTC(2100, 0) };
   await launch('/user/bo', { docs: { ...docs, 'users/lin': banned } });
+  writeWithinQuota.mockRejectedValue(new FirebaseError('permission-denied', 'Denied.'));
   await press('Follow');
   expect(await findText(/You can read, but not write/)).toBeOnTheScreen();
 });

@@ -16,7 +16,11 @@ export function removeDoc(path: string): Promise<void> {
   return overNetwork(() => deleteDoc(doc(firebase().db, path)));
 }
 
-/** Changes only this one item of a list, so that two devices cannot undo each other. */
+/** The fields that change only this one item of a list, so that two devices cannot undo each other. */
+export function listChange(field: string, item: string, isListed: boolean): object {
+  return { [field]: isListed ? arrayUnion(item) : arrayRemove(item) };
+}
+
 export function writeListed(path: string, field: string, item: string, isListed: boolean): Promise<void> {
-  return writeFields(path, { [field]: isListed ? arrayUnion(item) : arrayRemove(item) });
+  return writeFields(path, listChange(field, item, isListed));
 }

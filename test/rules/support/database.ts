@@ -3,6 +3,8 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, doc, getFirestore, setLogLevel, Timestamp, writeBatch } from 'firebase/firestore';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { assembleRules } from '@/backend/access/rules';
+import { quotaPath } from '@/core/community/quota';
+import { firstQuotaStep } from './access';
 
 const HOUR_MS = 3_600_000;
 
@@ -60,7 +62,15 @@ export function rulesDatabase(name) {
       who === 'guest' ? environment.unauthenticatedContext() : environment.authenticatedContext(who, { role })
     ).firestore());
   };
-  return { as, seed, seedAll };
+  /** Merges these documents in as that user's first write of that kind. The first one spends the quota. */
+  const writeWithQuota = async (who, kind, docs) => {
+    await seed(quotaPath(who, kind), null);
+    const batch = writeBatch(as(who));
+    for (const [path, data] of Object.entries({ ...docs, ...firstQuotaStep(who, kind, Object.keys(docs)[0]) }))
+      batch.set(doc(as(who), path), data, { merge: true });
+    return batch.commit();
+  };
+  return { as, seed, seedAll, writeWithQuota };
 }
 
 export const STRANGERS = ['guest', 'other', 'moderator'];

@@ -1,8 +1,6 @@
 import { doc, serverTimestamp, Timestamp, writeBatch } from 'firebase/firestore';
 import { beforeEach } from 'vitest';
-import { quotaPath } from '@/core/community/quota';
 import { CIRCLE, postDocs } from '../../support/community';
-import { firstQuotaStep } from './access';
 import { rulesDatabase } from './database';
 
 export const NOW = serverTimestamp();
@@ -23,10 +21,6 @@ export function postingDatabase(name) {
     for (const [path, data] of Object.entries(docs)) batch.set(doc(database.as('owner'), path), data);
     return batch.commit();
   };
-  /** Commits as the owner's first write of that kind. */
-  const commitWithQuota = async (kind, docs) => {
-    await database.seed(quotaPath('owner', kind), null);
-    return commit({ ...docs, ...firstQuotaStep('owner', kind, Object.keys(docs)[0]) });
-  };
+  const commitWithQuota = (kind, docs) => database.writeWithQuota('owner', kind, docs);
   return { ...database, commit, commitWithQuota };
 }

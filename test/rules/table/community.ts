@@ -86,6 +86,7 @@ export default [
   },
   {
     path: (uid) => at.like(uid, 'p'),
+    quota: 'likes',
     doc: (_, now) => ({ postId: 'p', at: now }),
     given: post(),
     list: READING_OWNERS,
@@ -93,13 +94,14 @@ export default [
     update: OWNER,
     remove: OWNER,
   },
-  { path: at.memberships, doc: () => ({ circleIds: [CIRCLE.id] }), given: circle, ...ownList },
+  { path: at.memberships, doc: () => ({ circleIds: [CIRCLE.id] }), given: circle, quota: 'memberships', ...ownList },
+  { path: at.following, doc: () => ({ followedIds: ['stranger'] }), ...ownList },
   { path: at.blocks, doc: () => ({ userIds: ['stranger'] }), given: stranger, ...ownList },
   {
     path: (uid) => followPath(uid, 'user', 'stranger'),
     doc: (userId, createdAt) => ({ userId, targetType: 'user', targetId: 'stranger', createdAt }),
-    given: stranger,
-    pageSize: 150,
+    given: (uid) => ({ ...stranger(), [at.following(uid)]: { followedIds: ['stranger'] } }),
+    quota: 'follows',
     get: READING_OWNERS,
     list: READING_OWNERS,
     create: OWNER,
@@ -122,6 +124,7 @@ export default [
   },
   {
     path: at.application,
+    quota: 'applications',
     doc: (userId, createdAt) => ({
       userId,
       statement: 'A certified planner since 2015.',

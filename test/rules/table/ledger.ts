@@ -42,6 +42,7 @@ export default [
   {
     ...OWNED,
     path: alertPaths.subscriptions,
+    quota: 'alerts',
     doc: () => ({ dividends: true, indexLevels: ['pe:20:000300'] }),
     update: OWNER,
   },

@@ -35,5 +35,12 @@ export default [
   ].map((path) => ({ path: () => path })),
   { path: () => paths.newsItem('one'), get: EVERYONE, list: EVERYONE, pageSize: NEWS_PAGE_SIZE },
   { path: () => `${serverPaths.reports}/one`, get: MODERATORS, list: MODERATORS },
-  { path: paths.watchlist, doc: () => ({ codes: ['000001'] }), get: READING_OWNERS, create: OWNER, update: OWNER },
+  {
+    path: paths.watchlist,
+    quota: 'watchlist',
+    doc: () => ({ codes: ['000001'] }),
+    get: READING_OWNERS,
+    create: OWNER,
+    update: OWNER,
+  },
 ];

@@ -52,9 +52,9 @@ export default [
   {
     when: 'of a portfolio',
     path: (uid) => followOf(uid, FOLLOWED)[0],
+    quota: 'follows',
     doc: (uid, now) => followOf(uid, FOLLOWED, now)[1],
     given: (_, now) => published(draftBy(FOLLOWED.ownerId, now), [[now, SIXTY_FORTY]]).docs,
-    ...{ get: READING_OWNERS, list: READING_OWNERS, pageSize: 150, create: OWNER, remove: OWNER },
   },
   {
     path: (uid) => noticePath(uid, 'one'),
