@@ -12,14 +12,21 @@ export interface MenuItem {
   label: string;
   detail?: string;
   isDangerous?: boolean;
+  /** Give the reason as its `detail`. */
+  isDisabled?: boolean;
   /** In a sheet, this item opens another sheet in its place, so the menu must not close itself. */
   keepsOpen?: boolean;
   onPress: () => void;
 }
 
-export function MenuRow({ icon, label, detail, isDangerous, onPress }: MenuItem): ReactElement {
+export function MenuRow({ icon, label, detail, isDangerous, isDisabled, onPress }: MenuItem): ReactElement {
   return (
-    <Touchable aria-label={detail ? `${label}, ${detail}` : label} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={detail ? `${label}, ${detail}` : label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Icon name={icon} tone={isDangerous ? 'danger' : 'accent'} />
       <View style={styles.words}>
         <Text tone={isDangerous ? 'danger' : 'main'}>{label}</Text>

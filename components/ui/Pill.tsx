@@ -12,15 +12,16 @@ interface PillProps {
   spoken?: string;
   icon?: IconName;
   isOn?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** A small button for a secondary action. */
-export function Pill({ label, spoken = label, icon, isOn = false, onPress }: PillProps): ReactElement {
+export function Pill({ label, spoken = label, icon, isOn = false, isDisabled, onPress }: PillProps): ReactElement {
   const { card, hairline, tints } = usePalette();
   const tone = isOn ? 'accent' : 'main';
   return (
-    <Touchable aria-label={spoken} onPress={onPress} style={styles.target}>
+    <Touchable aria-label={spoken} disabled={isDisabled} onPress={onPress} style={styles.target}>
       <View style={[styles.pill, { backgroundColor: isOn ? tints.accent : card, borderColor: hairline }]}>
         {icon && <Icon name={icon} tone={tone} size="small" />}
         <Text kind="label" tone={tone} style={styles.label}>
