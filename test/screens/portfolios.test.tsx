@@ -11,7 +11,6 @@ import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
 import { shareImageOf } from '@/lib/common/device/shareImage';
 import { calendar, marketOf } from '../support/market';
 import { writeWithinQuota } from '@/lib/community/quota';
-import { calendar } from '../support/market';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { findLabel, findText, launch } from './launch';
 
