@@ -1,7 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { doc, setDoc } from 'firebase/firestore/lite';
 import { expect, test } from 'vitest';
-import { sendAlerts } from '@/backend/user/alerts/send';
+import { markNewConditions, sendAlerts } from '@/backend/user/alerts/send';
 import { newUser } from '@/backend/user/ensureUser';
 import { alertPaths } from '@/core/user/alerts/subscriptions';
 import { collectionPaths, toItemDoc } from '@/core/ledger/sync/stored';
@@ -25,6 +24,16 @@ const PEOPLE = {
   closed: { subscriptions: ABOUT_FUNDS, codes: ['000001'] },
 };
 
+const FUND_NEWS = {
+  'nav/000001.csv': `${smallFeed['nav/000001.csv']}000001,2024-03-05,0.95,2.1,0.05,\n`,
+  'tenures.csv': `${smallFeed['tenures.csv']}m2,000001,2024-03-05,\n`,
+};
+
+async function toldIn(db) {
+  const { docs } = await db.collectionGroup('inbox').get();
+  return docs.map((notice) => `${notice.ref.parent.parent.id} ${notice.get('news.about')}`).sort();
+}
+
 async function seedUser(db, uid, { subscriptions, trades = [], codes = [] }) {
   await db.doc(paths.user(uid)).set(newUser(uid, uid));
   await db.doc(paths.watchlist(uid)).set({ codes });
@@ -43,10 +52,7 @@ test("a day's news reaches, once, exactly those who asked and whom it concerns",
   const send = () => sendAlerts({ db, clock: () => SMALL_FEED_NOW_MS });
   const setFearGreed = (reading) =>
     db.doc(paths.fearGreed).set({ fearGreed: packCurve({ days: [19_787], values: [reading] }, 0) });
-  const told = async () =>
-    (await db.collectionGroup('inbox').get()).docs
-      .map((notice) => `${notice.ref.parent.parent.id} ${notice.get('news.about')}`)
-      .sort();
+  const told = () => toldIn(db);
   await Promise.all([setFearGreed(50), ...Object.entries(PEOPLE).map((person) => seedUser(db, ...person))]);
   await send();
   expect(await told()).toEqual([]);
@@ -54,8 +60,7 @@ test("a day's news reaches, once, exactly those who asked and whom it concerns",
   await db.doc(paths.user('closed')).update({ deleted: true });
   const marksBefore = await Promise.all(['holder', 'closed'].map((uid) => market.read(alertPaths.marks(uid))));
   market.deliver({
-    'nav/000001.csv': `${smallFeed['nav/000001.csv']}000001,2024-03-05,0.95,2.1,0.05,\n`,
-    'tenures.csv': `${smallFeed['tenures.csv']}m2,000001,2024-03-05,\n`,
+    ...FUND_NEWS,
     'index_days.csv': `${smallFeed['index_days.csv']}000300,2024-03-05,4100,9,1.4\n`,
   });
   await market.run();
@@ -71,9 +76,34 @@ test("a day's news reaches, once, exactly those who asked and whom it concerns",
   expect(await told()).toEqual(all);
 });
 
-test('asking for an alert marks at once how things stand', async () => {
-  const { db, uid } = await member();
-  await setDoc(doc(db, alertPaths.subscriptions(uid)), ABOUT_FUNDS);
-  const marks = serverOf().db.doc(alertPaths.marks(uid));
-  await expect.poll(async () => (await marks.get()).exists, { timeout: 45_000 }).toBe(true);
+test('a fund that is watched or bought between two runs has its next dividend and manager told', async () => {
+  const market = await importedMarket();
+  const server = { db: market.db, clock: () => SMALL_FEED_NOW_MS };
+  const people = { watcher: { codes: ['000001'] }, buyer: { trades: [bought] } };
+  for (const uid of Object.keys(people)) await seedUser(server.db, uid, { subscriptions: ABOUT_FUNDS });
+  await sendAlerts(server);
+  for (const [uid, funds] of Object.entries(people)) {
+    await seedUser(server.db, uid, funds);
+    await markNewConditions(server, uid);
+  }
+  market.deliver(FUND_NEWS);
+  await market.run();
+  // Another trade, before the run, must not pass the news off as already seen.
+  await markNewConditions(server, 'buyer');
+  await sendAlerts(server);
+  expect(await toldIn(server.db)).toEqual(['buyer dividend', 'buyer manager', 'watcher dividend', 'watcher manager']);
+});
+
+test.each([
+  ['watching a fund', (uid) => [paths.watchlist(uid), { codes: ['000002'] }]],
+  ['a flush of trades', (uid) => [collectionPaths.counter(uid, 'trades'), { rev: 1 }]],
+])('%s starts the function that marks how things stand', async (_, writeOf) => {
+  const [{ db }, { uid }] = [serverOf(), await member()];
+  const marks = db.doc(alertPaths.marks(uid));
+  const isMarked = async () => !(await marks.get()).get('packed').includes('unfollowed');
+  for (const [path, fields] of [[alertPaths.subscriptions(uid), ABOUT_FUNDS], writeOf(uid)]) {
+    await marks.set({ packed: JSON.stringify({ marks: { unfollowed: 1 } }) });
+    await db.doc(path).set(fields);
+    await expect.poll(isMarked).toBe(true);
+  }
 });

@@ -23,9 +23,13 @@ function unknownCondition(subject: string): AlertCondition<never> {
   return { subject, state: undefined, alertsSince: () => [] };
 }
 
-export function fundSubject(about: 'manager' | 'dividend', code: string): string {
-  return `${about} ${code}`;
-}
+/** The keys that states are stored under. */
+export const subjects = {
+  manager: (code: string): string => `manager ${code}`,
+  dividend: (code: string): string => `dividend ${code}`,
+  fearGreed: 'fearGreed',
+  index: (level: IndexLevel): string => `index ${packLevel(level)}`,
+};
 
 /** A backfill or a correction can bring a dividend of long ago. */
 const MAX_DIVIDEND_AGE_DAYS = 30;
@@ -36,7 +40,7 @@ export function managerCondition({
   managers,
   isSilent,
 }: FundDoc): AlertCondition<[id: string, name: string][]> {
-  const subject = fundSubject('manager', code);
+  const subject = subjects.manager(code);
   // A silent fund lists no managers, though none of them has left.
   if (isSilent) return unknownCondition(subject);
   const state = managers.map((manager): [string, string] => [manager.id, manager.name]).sort();
@@ -57,7 +61,7 @@ export function dividendCondition({ code, name, series }: FundSeries, today: Epo
   const dividends = series.events.filter((event) => event.dividendE8 > 0);
   const about = { kind: 'alert', about: 'dividend', fundCode: code, fundName: name } as const;
   return {
-    subject: fundSubject('dividend', code),
+    subject: subjects.dividend(code),
     state: dividends.at(-1)?.day ?? 0,
     alertsSince: (before) =>
       dividends
@@ -73,7 +77,7 @@ export function fearGreedCondition(readings: Curve): AlertCondition<Band> | null
   const state = bandOf(reading);
   const isExtreme = state === 'extremeFear' || state === 'extremeGreed';
   return {
-    subject: 'fearGreed',
+    subject: subjects.fearGreed,
     state,
     alertsSince: (before) =>
       isExtreme && before !== state ? [{ kind: 'alert', about: 'fearGreed', date, reading }] : [],
@@ -85,7 +89,7 @@ export function isAtOrAbove({ percentile }: Pick<IndexLevel, 'percentile'>, read
 }
 
 export function indexCondition(level: IndexLevel, valuations: readonly IndexValuation[]): AlertCondition<boolean> {
-  const subject = `index ${packLevel(level)}`;
+  const subject = subjects.index(level);
   const valuation = valuations.find((each) => each.indexCode === level.indexCode);
   const reading = valuation?.[`${level.measure}Pct`] ?? null;
   if (!valuation?.date || reading === null) return unknownCondition(subject);
