@@ -17,6 +17,7 @@ import type { Feed } from './market/feed/feed';
 import { describeFeedError } from './market/import/importLog';
 import { runJob } from './market/jobs/job';
 import { JOBS, type JobName } from './market/jobs/plan';
+import { ledgerFunctions } from './ledger/functions';
 import { learningFunctions } from './learning/functions';
 import type { Stores } from './learning/stores/verifier';
 import { portfolioFunctions } from './portfolios/functions';
@@ -57,6 +58,7 @@ export function createFunctions(surroundings: Surroundings): FunctionGroup {
     importIntraday: scheduled('intraday', surroundings),
     importNews: scheduled('news', surroundings),
     deleteExpired: onShanghaiSchedule('10 3 * * *', () => deleteExpired(server)),
+    ledger: ledgerFunctions(server),
     community: communityFunctions(server),
     portfolios: portfolioFunctions(server),
     learning: learningFunctions(server, surroundings.stores),

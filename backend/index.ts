@@ -17,6 +17,7 @@ export const {
   importIntraday,
   importNews,
   deleteExpired,
+  ledger,
   community,
   portfolios,
   learning,

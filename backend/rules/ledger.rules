@@ -3,20 +3,26 @@ match /users/{uid} {
     return /databases/$(database)/documents/users/$(uid)/counters/$(collection);
   }
 
-  // An edit dated in the future would beat every later one.
+  // An edit dated in the future would beat every later one. Other devices learn from `overwritten` that they lost.
   function hasValidEdit(item) {
     return item.deleted is bool
       && isId(item.editId)
       && item.createdAt is timestamp
       && item.editedAt is timestamp
       && item.editedAt <= request.time
-      && item.overwritten.size() <= 10
+      && isIntIn(item.overwritten.size(), resource == null ? 0 : resource.data.overwritten.size(), 10)
       && item.overwritten.join('').matches('[A-Za-z0-9_-]{0,640}');
   }
 
-  // A pull asks only for revs above its last, so a write must take one that this commit hands out.
-  function takesNewRev(item, collection) {
-    return isIntIn(item.rev, get(counterPath(collection)).data.rev + 1, getAfter(counterPath(collection)).data.rev);
+  // A pull asks only for revs above its last, so a write must take one that this commit hands out. An item that is
+  // added, or brought back, must also be among those that the counter takes room for.
+  function isCounted(item, collection) {
+    let counter = getAfter(counterPath(collection)).data;
+    return isIntIn(item.rev, get(counterPath(collection)).data.rev + 1, counter.rev)
+      && (item.deleted
+        || item.id in counter.addedIds
+        || (resource != null && !resource.data.deleted)
+        || (collection == 'accounts' && item.id == 'default'));
   }
 
   // An item is never deleted. It becomes a tombstone, which is how other devices learn of it.
@@ -30,7 +36,7 @@ match /users/{uid} {
       && item.id == id
       && item.userId == uid
       && hasValidEdit(item)
-      && takesNewRev(item, collection);
+      && isCounted(item, collection);
   }
 
   function ownerPulls() {
@@ -38,16 +44,27 @@ match /users/{uid} {
   }
 
   match /counters/{collection} {
-    function advances(after, fromRev) {
+    // A counter with no room stored yet has at most as many items as its rev. The default account takes no room.
+    function roomIn(counter) {
+      let maxItems = {'trades': 10000, 'accounts': 19, 'plans': 50}[collection];
+      return counter.get('room', counter.rev < maxItems ? maxItems - counter.rev : 0);
+    }
+
+    // Only the server's recount gives room back.
+    function advances(after, before) {
       return collection in ['trades', 'accounts', 'plans']
-        && hasExactly(after, ['rev', 'at'])
+        && after.diff(before).affectedKeys().hasOnly(['rev', 'at', 'room', 'addedIds'])
         && after.at == request.time
-        && isIntIn(after.rev, fromRev, fromRev + 200);
+        && after.addedIds is list
+        && after.addedIds.join('').size() <= 64 * after.addedIds.size()
+        && isIntIn(after.rev, before.rev + after.addedIds.size(), before.rev + 200)
+        && isIntIn(after.room, 0, roomIn(before) - after.addedIds.size());
     }
 
     allow get: if ownerMayRead(uid);
-    allow create: if ownerMayWrite(uid) && advances(request.resource.data, 0);
-    allow update: if ownerMayWrite(uid) && advances(request.resource.data, resource.data.rev);
+    allow list: if ownerMayRead(uid) && request.query.limit <= 3;
+    allow create: if ownerMayWrite(uid) && advances(request.resource.data, {'rev': 0});
+    allow update: if ownerMayWrite(uid) && advances(request.resource.data, resource.data);
   }
 
   match /trades/{id} {

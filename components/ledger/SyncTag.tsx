@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatWhole } from '@/core/common/format';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
+import { useSyncStatus } from '@/stores/ledger/syncStatus';
 import { Tag } from '../ui/Tag';
 import { FinePrint } from '../ui/Text';
 
@@ -10,6 +12,12 @@ type SyncState = Pick<LedgerView, 'trades' | 'overwrites' | 'unsyncedCount' | 's
 function WaitingTag({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   const isBanned = useWriteRestriction()?.cause === 'banned';
+  const { progress, fullCollection } = useSyncStatus();
+  if (fullCollection) return <Tag tone="warning" icon="alert-triangle" label={t(`sync.full.${fullCollection}`)} />;
+  if (progress) {
+    const counts = { sent: formatWhole(progress.sentCount), total: formatWhole(progress.totalCount) };
+    return <Tag tone="information" icon="upload-cloud" label={t('sync.progress', counts)} />;
+  }
   return <Tag tone="warning" icon="upload-cloud" label={t(isBanned ? 'sync.banned' : 'sync.waiting', { count })} />;
 }
 

@@ -9,7 +9,7 @@ const app = initializeApp();
 export const sandboxStore = sandboxStoreFront(getFirestore(app));
 
 // The emulators have no scheduler, so the launcher runs the jobs itself.
-export const { ensureUser, checkName, reportCrash, community, portfolios, learning, alerts } = createFunctions({
+export const { ensureUser, checkName, reportCrash, ledger, community, portfolios, learning, alerts } = createFunctions({
   app,
   feed: () => httpFeed(process.env.FEED_URL ?? '', ''),
   feedSecrets: [],

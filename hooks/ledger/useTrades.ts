@@ -9,6 +9,7 @@ import type { LedgerTrade } from '@/core/ledger/model/trade';
 import { sum } from '@/core/common/math/sum';
 import { memoize } from '@/lib/common/memoize';
 import { loadAndSync, useLedgerStore } from '@/stores/ledger/ledger';
+import { useSyncStatus } from '@/stores/ledger/syncStatus';
 import { userQueryKey, useSession } from '@/stores/user/session';
 import type { Loaded } from '../common/useResources';
 
@@ -92,11 +93,12 @@ export function useTrades(): Loaded<Trades | undefined> {
   const plans = stored?.plans.versions ?? NONE;
   const data = isRead ? sharedTrades(trades, accounts, plans, hasPulled) : undefined;
 
+  const isFull = useSyncStatus((status) => status.fullCollection !== null);
   const sync = useQuery({
     queryKey: userQueryKey(account?.uid, 'ledger'),
     queryFn: account ? () => loadAndSync(account).then(() => true) : skipToken,
     staleTime: RETRY_UNSYNCED_MS,
-    refetchInterval: data?.unsyncedCount ? RETRY_UNSYNCED_MS : SYNC_EVERY_MS,
+    refetchInterval: data?.unsyncedCount && !isFull ? RETRY_UNSYNCED_MS : SYNC_EVERY_MS,
   });
 
   // A new device must not call a ledger empty, or show half of it, before it has asked the cloud.

@@ -1,105 +1,140 @@
 import {
   collection,
   doc,
+  getAggregate,
   getDoc,
   getDocs,
   limit,
   query,
   runTransaction,
   serverTimestamp,
+  sum,
   Timestamp,
-  type DocumentSnapshot,
   type Firestore,
+  type Transaction,
 } from 'firebase/firestore/lite';
-import { MAX_PER_FLUSH, type SyncedItem, type RemoteVersion } from '@/core/ledger/sync/merge';
+import { chunksOf } from '@/core/common/collections/chunks';
+import type { Call } from '@/core/common/documents/call';
+import { paths } from '@/core/common/documents/paths';
+import { bindQuery, type BoundQuery } from '@/core/common/documents/queryShape';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
+import {
+  idsToRead,
+  NEW_COUNTER,
+  planFlush,
+  RECOUNT_LEDGER,
+  roomOf,
+  type Counter,
+  type FlushPlan,
+  type FlushRequest,
+} from '@/core/ledger/sync/flush';
+import { MAX_PER_FLUSH, type RemoteVersion, type SyncedItem } from '@/core/ledger/sync/merge';
+import { ledgerQueries } from '@/core/ledger/sync/queries';
 import {
   collectionPaths,
   fromItemDoc,
   toItemDoc,
-  type SyncedCollection,
   type ItemDoc,
+  type SyncedCollection,
 } from '@/core/ledger/sync/stored';
-import { paths } from '@/core/common/documents/paths';
-import { ledgerQueries } from '@/core/ledger/sync/queries';
-import { bindQuery } from '@/core/common/documents/queryShape';
-import { overNetwork } from '../common/network';
 import { queryOf } from '../common/firebase/queryOf';
+import { overNetwork } from '../common/network';
 
-export interface RemoteWrite<Item> {
-  id: string;
-  /** What the cloud should hold, given what it does. Returning that very version writes nothing. */
-  decide(theirs: RemoteVersion<Item> | undefined): RemoteVersion<Item>;
+export interface LedgerServer {
+  db: Firestore;
+  call: <Request, Reply>(call: Call<Request, Reply>, request: Request) => Promise<Reply>;
 }
 
-export interface FlushResult<Item> {
-  /** What the cloud now holds for each write. */
-  versions: RemoteVersion<Item>[];
+export interface FlushResult<Item> extends Pick<FlushPlan<Item>, 'settled'> {
   revBefore: number;
   revAfter: number;
 }
 
 /** One collection of one user's ledger in the cloud. */
 export interface RemoteStore<Item> {
+  /** It writes, so it fails for a user who may not. */
   serverNowMs(): Promise<number>;
-  flush(writes: readonly RemoteWrite<Item>[]): Promise<FlushResult<Item>>;
+  flush(request: FlushRequest<Item>): Promise<FlushResult<Item>>;
+  /** Has the server count the items, and gives how many more there is room for. */
+  recount(): Promise<number>;
   /** The next page of versions written after a rev, and the last rev in it. */
   pull(afterRev: number): Promise<{ versions: RemoteVersion<Item>[]; lastRev: number; hasMore: boolean }>;
 }
 
-function revOf(snapshot: DocumentSnapshot): number {
-  return (snapshot.get('rev') as number | undefined) ?? 0;
+/** Firestore's limit for an `in` filter. */
+const MAX_IDS_PER_QUERY = 30;
+
+/** The sum of all the user's counters. Revs only rise, so this one read tells whether any collection has changed. */
+export async function fetchRevTotal(db: Firestore, userId: string): Promise<number> {
+  const counters = query(collection(db, collectionPaths.counters(userId)), limit(Object.keys(COLLECTIONS).length));
+  return (await overNetwork(() => getAggregate(counters, { total: sum('rev') }))).data().total;
 }
 
 export function openRemoteStore<Item extends SyncedItem>(
-  db: Firestore,
+  { db, call }: LedgerServer,
   userId: string,
   synced: SyncedCollection<Item>,
 ): RemoteStore<Item> {
-  const counter = doc(db, collectionPaths.counter(userId, synced.name));
-  const items = collection(db, collectionPaths.items(userId, synced.name));
-  const versionOf = (snapshot: DocumentSnapshot): RemoteVersion<Item> =>
-    fromItemDoc(synced, snapshot.data() as ItemDoc<Item, Timestamp>);
+  const { name } = synced;
+  const counterRef = doc(db, collectionPaths.counter(userId, name));
+  const items = collection(db, collectionPaths.items(userId, name));
+  const versionOf = (itemDoc: ItemDoc<Item, Timestamp>): RemoteVersion<Item> => fromItemDoc(synced, itemDoc);
 
-  const flush: RemoteStore<Item>['flush'] = (writes) =>
-    overNetwork(() =>
+  async function fetchItems(boundQuery: BoundQuery): Promise<ItemDoc<Item, Timestamp>[]> {
+    const { docs } = await getDocs(query(queryOf(db, boundQuery), limit(MAX_PER_FLUSH)));
+    return docs.map((snapshot) => snapshot.data() as ItemDoc<Item, Timestamp>);
+  }
+
+  /** A transaction reads one document a request, so it reads only the counter. */
+  function withCounter<Result>(
+    work: (transaction: Transaction, counter: Counter) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return overNetwork(() =>
       runTransaction(db, async (transaction) => {
-        const refs = [counter, ...writes.map(({ id }) => doc(items, id))];
-        const [counted, ...stored] = await Promise.all(refs.map((ref) => transaction.get(ref)));
-        const revBefore = revOf(counted);
-        let rev = revBefore;
-        const decided = stored.map((snapshot, place) => {
-          const theirs = snapshot.exists() ? versionOf(snapshot) : undefined;
-          const winner = writes[place].decide(theirs);
-          if (winner !== theirs)
-            transaction.set(
-              snapshot.ref,
-              toItemDoc(winner, { userId, rev: ++rev }, (atMs) => Timestamp.fromMillis(atMs)),
-            );
-          return winner;
-        });
-        transaction.set(counter, { rev, at: serverTimestamp() });
-        return { versions: decided, revBefore, revAfter: rev };
+        const counter = (await transaction.get(counterRef)).data() as Counter | undefined;
+        return work(transaction, counter ?? NEW_COUNTER);
       }),
     );
+  }
+
+  function advance(transaction: Transaction, counter: Counter, rev: number, addedIds: string[]): void {
+    const room = roomOf(synced, counter) - addedIds.length;
+    transaction.set(counterRef, { rev, room, addedIds, at: serverTimestamp() }, { merge: true });
+  }
 
   return {
-    flush,
+    flush: (request) =>
+      withCounter(async (transaction, counter) => {
+        const pages = await Promise.all(
+          chunksOf(idsToRead(request, counter), MAX_IDS_PER_QUERY).map((id) =>
+            fetchItems(bindQuery(ledgerQueries[`${name}ById`], { id }, paths.user(userId))),
+          ),
+        );
+        const { settled, writes, addedIds } = planFlush(synced, request, counter, pages.flat().map(versionOf));
+        let { rev } = counter;
+        for (const version of writes) {
+          const itemDoc = toItemDoc(version, { userId, rev: ++rev }, (atMs) => Timestamp.fromMillis(atMs));
+          transaction.set(doc(items, version.item.id), itemDoc);
+        }
+        advance(transaction, counter, rev, addedIds);
+        return { settled, revBefore: counter.rev, revAfter: rev };
+      }),
 
-    // An empty flush stamps the counter with the server's time, and creates it for a new user.
+    // This also creates the counter of a new user.
     async serverNowMs() {
-      await flush([]);
-      return Math.floor(((await overNetwork(() => getDoc(counter))).get('at') as Timestamp).toMillis());
+      await withCounter((transaction, counter) => advance(transaction, counter, counter.rev, []));
+      return Math.floor(((await overNetwork(() => getDoc(counterRef))).get('at') as Timestamp).toMillis());
     },
 
+    recount: () => call(RECOUNT_LEDGER, { collection: name }),
+
     async pull(afterRev) {
-      const page = query(
-        queryOf(db, bindQuery(ledgerQueries[synced.name], { rev: afterRev }, paths.user(userId))),
-        limit(MAX_PER_FLUSH),
+      const docs = await overNetwork(() =>
+        fetchItems(bindQuery(ledgerQueries[name], { rev: afterRev }, paths.user(userId))),
       );
-      const { docs } = await overNetwork(() => getDocs(page));
       return {
         versions: docs.map(versionOf),
-        lastRev: Math.max(afterRev, ...docs.map(revOf)),
+        lastRev: docs.at(-1)?.rev ?? afterRev,
         hasMore: docs.length === MAX_PER_FLUSH,
       };
     },

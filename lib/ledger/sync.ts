@@ -1,61 +1,113 @@
-import { afterFlush, afterPull, flushesOf, isUnsynced, lastWrite, type SyncedItem } from '@/core/ledger/sync/merge';
-import type { RemoteStore } from './remoteStore';
-import type { LocalStore } from './localStore';
+import { editGroupsOf, nextFlushOf } from '@/core/ledger/sync/flush';
+import {
+  afterFlush,
+  afterPull,
+  isUnsynced,
+  MAX_PER_FLUSH,
+  type SyncedItem,
+  type UnsentVersion,
+} from '@/core/ledger/sync/merge';
+import { errorKindOf } from '../common/errors';
+import type { LocalStore, LocalUpdate } from './localStore';
+import type { FlushResult, RemoteStore } from './remoteStore';
+
+export interface SyncProgress {
+  sentCount: number;
+  totalCount: number;
+}
 
 export interface SyncHost {
   nowMs(): number;
-  /** Called after each flush, so that a long outbox can be seen to shrink. */
-  onFlushed?(): Promise<unknown>;
+  /** Called after each flush. */
+  onProgress?(progress: SyncProgress): Promise<unknown>;
+}
+
+export interface SyncOutcome {
+  /** The collection is at its limit, so some new items stay in the device's outbox. */
+  isFull: boolean;
+}
+
+async function storeFlushed<Item extends SyncedItem>(
+  localStore: LocalStore<Item>,
+  edits: readonly UnsentVersion<Item>[],
+  { settled, revBefore, revAfter }: FlushResult<Item>,
+): Promise<void> {
+  await localStore.update(
+    edits.flatMap((sent): LocalUpdate<Item>[] => {
+      const theirs = settled.get(sent.item.id);
+      return theirs ? [{ id: sent.item.id, apply: (mine = sent) => afterFlush(mine, sent.editId, theirs) }] : [];
+    }),
+  );
+  // With no other device's writes in between, there is no need to pull our own back.
+  if (((await localStore.read()).pulledRev ?? 0) === revBefore) await localStore.setPulledRev(revAfter);
 }
 
 async function flushOutbox<Item extends SyncedItem>(
   localStore: LocalStore<Item>,
-  cloud: RemoteStore<Item>,
+  remoteStore: RemoteStore<Item>,
   host: SyncHost,
-): Promise<void> {
-  const outbox = (await localStore.read()).versions.filter(isUnsynced);
-  if (outbox.length === 0) return;
-  const nowMs = await cloud.serverNowMs();
+): Promise<SyncOutcome> {
+  const { versions, pulledRev } = await localStore.read();
+  const outbox = versions.filter(isUnsynced);
+  if (outbox.length === 0) return { isFull: false };
+  const nowMs = await remoteStore.serverNowMs();
   const clock = { nowMs, offsetMs: nowMs - host.nowMs() };
 
-  for (const sent of flushesOf(outbox)) {
-    const { versions, revBefore, revAfter } = await cloud.flush(
-      sent.map((mine) => ({ id: mine.item.id, decide: (theirs) => lastWrite(mine, theirs, clock) })),
-    );
-    await localStore.update(
-      sent.map((was, place) => ({
-        id: was.item.id,
-        apply: (mine = was) => afterFlush(mine, was.editId, versions[place]),
-      })),
-    );
-    // With no other device's writes in between, there is no need to pull our own back.
-    if ((await localStore.read()).pulledRev === revBefore) await localStore.setPulledRev(revAfter);
-    await host.onFlushed?.();
+  const waiting = editGroupsOf(outbox);
+  let knownRev: number | null = pulledRev ?? 0;
+  let maxEdits = MAX_PER_FLUSH;
+  let sentCount = 0;
+  while (waiting.length > 0) {
+    const groups = nextFlushOf(waiting, maxEdits);
+    const edits = groups.flat();
+    let result: FlushResult<Item>;
+    try {
+      result = await remoteStore.flush({ edits, clock, knownRev });
+    } catch (error) {
+      // This user could write a moment ago. But Firestore does not promise to cache the rules' look-ups, of which it
+      // allows 20 a commit, so try half as many edits, and read every item first.
+      const canRetry = groups.length > 1 || knownRev !== null;
+      if (errorKindOf(error) !== 'denied' || !canRetry) throw error;
+      maxEdits = Math.ceil(edits.length / 2);
+      knownRev = null;
+      continue;
+    }
+    await storeFlushed(localStore, edits, result);
+    waiting.splice(0, groups.length);
+    if (knownRev === result.revBefore) knownRev = result.revAfter;
+    sentCount += result.settled.size;
+    await host.onProgress?.({ sentCount, totalCount: outbox.length });
   }
+  return { isFull: sentCount < outbox.length };
 }
 
 /** The items are stored before the rev, so a pull that is cut off repeats a page and skips none. */
 async function pullChanges<Item extends SyncedItem>(
   localStore: LocalStore<Item>,
-  cloud: RemoteStore<Item>,
+  remoteStore: RemoteStore<Item>,
 ): Promise<void> {
   const { pulledRev } = await localStore.read();
-  const { versions, lastRev, hasMore } = await cloud.pull(pulledRev ?? 0);
+  const { versions, lastRev, hasMore } = await remoteStore.pull(pulledRev ?? 0);
   await localStore.update(versions.map((theirs) => ({ id: theirs.item.id, apply: (mine) => afterPull(mine, theirs) })));
   if (lastRev !== pulledRev) await localStore.setPulledRev(lastRev);
-  if (hasMore) await pullChanges(localStore, cloud);
+  if (hasMore) await pullChanges(localStore, remoteStore);
 }
 
-/** Safe to cut off at any point, and to edit during. Two must not run at once on one localStore. */
+/** Safe to cut off at any point, and to edit during. Two must not run at once on one local store. */
 export async function syncCollection<Item extends SyncedItem>(
   localStore: LocalStore<Item>,
-  cloud: RemoteStore<Item>,
+  remoteStore: RemoteStore<Item>,
   host: SyncHost,
-): Promise<void> {
+): Promise<SyncOutcome> {
+  // Catching up first spares a long outbox from reading its items. If that fails, the edits must still be sent.
+  if ((await localStore.read()).versions.filter(isUnsynced).length > MAX_PER_FLUSH)
+    await pullChanges(localStore, remoteStore).catch(() => undefined);
   try {
-    await flushOutbox(localStore, cloud, host);
+    const outcome = await flushOutbox(localStore, remoteStore, host);
+    const hasRoomAfterAll = outcome.isFull && (await remoteStore.recount()) > 0;
+    return hasRoomAfterAll ? await flushOutbox(localStore, remoteStore, host) : outcome;
   } finally {
     // A banned user cannot flush, but may still read.
-    await pullChanges(localStore, cloud);
+    await pullChanges(localStore, remoteStore);
   }
 }

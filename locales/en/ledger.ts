@@ -118,6 +118,12 @@ export const ledger = {
     done: 'Synced',
     toReview: 'An edit was overwritten',
     failed: 'Cannot sync now',
+    progress: 'Syncing: {{sent}} of {{total}}',
+    full: {
+      trades: 'Over 10,000 trades. New ones stay on this device until you delete some.',
+      accounts: 'Over 20 accounts. New ones stay on this device until you delete some.',
+      plans: 'Over 50 plans. New ones stay on this device until you delete some.',
+    },
     waiting_one: '{{count}} change to sync',
     waiting_other: '{{count}} changes to sync',
     banned_one: '{{count}} change will sync when your ban ends',

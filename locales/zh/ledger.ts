@@ -117,6 +117,12 @@ export const ledger: typeof english = {
     done: '已同步',
     toReview: '有修改被覆盖',
     failed: '暂时无法同步',
+    progress: '正在同步 {{sent}}/{{total}}',
+    full: {
+      trades: '交易已超过 10,000 笔，新增的暂存本机，删除一些后才能同步',
+      accounts: '账户已超过 20 个，新增的暂存本机，删除一些后才能同步',
+      plans: '定投计划已超过 50 个，新增的暂存本机，删除一些后才能同步',
+    },
     waiting_one: '{{count}} 项修改待同步',
     waiting_other: '{{count}} 项修改待同步',
     banned_one: '{{count}} 项修改将在禁言结束后同步',

@@ -1,20 +1,23 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { COLLECTIONS, type CollectionItems } from '@/core/ledger/sync/collections';
-import { edited, liveItems, type Version } from '@/core/ledger/sync/merge';
+import { edited, isUnsynced, liveItems, MAX_PER_FLUSH, type Version } from '@/core/ledger/sync/merge';
 import type { CollectionName } from '@/core/ledger/sync/stored';
 import { fundCodesOf } from '@/core/ledger/model/trade';
 import { keysOf } from '@/core/common/collections/records';
+import { sum } from '@/core/common/math/sum';
+import { callServer } from '@/lib/common/firebase/calls';
 import { userStorage } from '@/lib/common/device/deviceStorage';
 import { firebase } from '@/lib/common/firebase/firebase';
 import { newId } from '@/lib/common/ids';
 import { newQueue } from '@/lib/common/taskQueue';
-import { openRemoteStore } from '@/lib/ledger/remoteStore';
+import { fetchRevTotal, openRemoteStore } from '@/lib/ledger/remoteStore';
 import { openLocalStore, type LocalStore, type StoredCollection, type LocalUpdate } from '@/lib/ledger/localStore';
-import { syncCollection } from '@/lib/ledger/sync';
+import { syncCollection, type SyncOutcome, type SyncProgress } from '@/lib/ledger/sync';
 import { ledgerResources } from '@/lib/market/resources';
 import { queryClient } from '@/lib/common/queries';
 import { actAs, userQueryKey, useSession, type Account } from '../user/session';
+import { useSyncStatus } from './syncStatus';
 import { useUpgradeNotice } from './upgradeNotice';
 
 export type StoredLedger = { [Name in CollectionName]: StoredCollection<CollectionItems[Name]> };
@@ -60,22 +63,37 @@ export async function restoreLedger(): Promise<void> {
   await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
 }
 
-function syncOne<Name extends CollectionName>(uid: string, name: Name): Promise<void> {
-  const host = { nowMs: Date.now, onFlushed: () => showStoredLedger(uid) };
+function syncOne<Name extends CollectionName>(uid: string, name: Name): Promise<SyncOutcome> {
+  function onProgress(progress: SyncProgress): Promise<unknown> {
+    if (progress.totalCount > MAX_PER_FLUSH) useSyncStatus.setState({ progress });
+    return showStoredLedger(uid);
+  }
+  const remoteStore = openRemoteStore({ db: firebase().db, call: callServer }, uid, COLLECTIONS[name]);
   return syncInTurn(() =>
-    syncCollection(localStoresOf(uid)[name], openRemoteStore(firebase().db, uid, COLLECTIONS[name]), host),
+    syncCollection(localStoresOf(uid)[name], remoteStore, { nowMs: Date.now, onProgress }).finally(() =>
+      useSyncStatus.setState({ progress: null }),
+    ),
   );
+}
+
+/** Most syncs have nothing to send or fetch, and one request finds that out for all the collections. */
+async function isInStep(uid: string, stored: StoredLedger): Promise<boolean> {
+  const collections = Object.values<StoredCollection<unknown>>(stored);
+  if (collections.some(({ pulledRev, versions }) => pulledRev === null || versions.some(isUnsynced))) return false;
+  return (await fetchRevTotal(firebase().db, uid)) === sum(collections, ({ pulledRev }) => pulledRev ?? 0);
 }
 
 /** Shows what the device has, then exchanges changes with the cloud. A collection that fails holds up no other. */
 export async function loadAndSync(account: Account): Promise<void> {
   const { uid } = account;
-  await showStoredLedger(uid);
+  const stored = await showStoredLedger(uid);
   await actAs(account, async () => {
-    const syncs = keysOf(COLLECTIONS).map((name) => syncOne(uid, name));
+    const names = (await isInStep(uid, stored)) ? [] : keysOf(COLLECTIONS);
+    const syncs = names.map((name) => syncOne(uid, name));
     await Promise.allSettled(syncs);
     await showStoredLedger(uid);
-    await Promise.all(syncs);
+    const outcomes = await Promise.all(syncs);
+    useSyncStatus.setState({ fullCollection: names.find((_, place) => outcomes[place].isFull) ?? null });
   });
 }
 

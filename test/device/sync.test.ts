@@ -1,4 +1,7 @@
+import { FirebaseError } from 'firebase/app';
 import { expect, test } from 'vitest';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
+import { liveItems } from '@/core/ledger/sync/merge';
 import { chunkOf } from '@/core/ledger/sync/stored';
 import { deviceOn } from '../support/device';
 import { memoryRemoteStore } from '../support/memoryRemoteStore';
@@ -9,7 +12,47 @@ import { buy } from '../support/trades';
 const newCloud = () => memoryRemoteStore(Date.now).connect();
 const trade = (id) => buy('2024-03-01', { amount: 100, nav: 1, id });
 
+const tradesOf = (count) => Array.from({ length: count }, (_, place) => trade(`t${place}`));
+const SWITCH = ['out', 'in'].map((id) => ({ ...trade(id), switchId: 'out' }));
+const DENIED = new FirebaseError('permission-denied', 'Missing or insufficient permissions.');
+
 testSyncStories(newCloud);
+
+test("if the rules' look-ups are not cached, flushes are halved until they pass, and a switch is never split", async () => {
+  const server = memoryRemoteStore(Date.now);
+  const cloud = server.connect();
+  const legCounts = new Set();
+  const flush = (request) => {
+    legCounts.add(request.edits.filter(({ item }) => item.switchId).length);
+    return 3 * request.edits.length + 1 > 20 ? Promise.reject(DENIED) : cloud.flush(request);
+  };
+  const device = deviceOn({ ...cloud, flush });
+  await device.save(...tradesOf(250), ...SWITCH);
+  await device.sync();
+  expect([server.trades().length, legCounts]).toEqual([252, new Set([0, 2])]);
+});
+
+test('a flush that is denied at every size fails, and keeps its trades', async () => {
+  const device = deviceOn({ ...newCloud(), flush: () => Promise.reject(DENIED) });
+  await device.save(...tradesOf(5), ...SWITCH);
+  await expect(device.sync()).rejects.toBe(DENIED);
+  expect((await device.stored()).filter(({ unsent }) => unsent)).toHaveLength(7);
+});
+
+test('a switch that does not fit waits whole on the device, and syncs once a deletion makes room', async () => {
+  const server = memoryRemoteStore(Date.now, { ...COLLECTIONS.trades, maxItems: 3 });
+  const device = deviceOn(server.connect());
+  await device.save(trade('a'), trade('b'));
+  await device.sync();
+  await device.save(...SWITCH);
+  expect([await device.sync(), server.trades().length, (await device.trades()).length]).toEqual([
+    { isFull: true },
+    2,
+    4,
+  ]);
+  await device.remove(trade('a'));
+  expect([await device.sync(), liveItems(server.trades()).length]).toEqual([{ isFull: false }, 3]);
+});
 
 test('the next person on a device sees nothing of the last, whose unsynced trades wait for them', async () => {
   const storage = memoryStorage();

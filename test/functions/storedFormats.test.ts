@@ -31,10 +31,10 @@ test("a version 1 ledger in the cloud opens whole on a new device, can be edited
   await restore(app, (docPath) => docPath.startsWith('users/'));
   const login = { uid: 'lin', email: 'lin@example.com', password: randomUUID() };
   await getAuth(app).createUser(login);
-  const { auth, db } = guestClient();
+  const { auth, db, call } = guestClient();
   await signInWithEmailAndPassword(auth, login.email, login.password);
 
-  const device = deviceOn(openRemoteStore(db, 'lin', COLLECTIONS.trades));
+  const device = deviceOn(openRemoteStore({ db, call }, 'lin', COLLECTIONS.trades));
   await device.sync();
   const trades = await device.trades();
   expect(trades.map(({ id, date, amount, units, nav, fee }) => [id, date, amount, units, nav, fee])).toEqual([
@@ -49,7 +49,7 @@ test("a version 1 ledger in the cloud opens whole on a new device, can be edited
 
   const rows = Object.entries(storedOnDevice('v1')).map(([key, text]) => [key.replace(/^(.+?\/){2}/, ''), text]);
   const storage = memoryStorage({ rows: Object.fromEntries(rows) });
-  const old = deviceOn(openRemoteStore(db, 'lin', COLLECTIONS.trades), { storage, uid: 'lin' });
+  const old = deviceOn(openRemoteStore({ db, call }, 'lin', COLLECTIONS.trades), { storage, uid: 'lin' });
   await old.sync();
   await device.sync();
   expect(await device.trades()).toEqual(await old.trades());

@@ -25,12 +25,18 @@ const { as, seedAll } = rulesDatabase('ledger');
 
 const COLLECTION_NAMES = Object.keys(COLLECTIONS);
 
-function flush(who, uid, { name = 'trades', id = 'new', fields = {}, without } = {}) {
+function flush(who, uid, { name = 'trades', id = 'new', fields = {}, without, counter } = {}) {
   const db = as(who);
   const { [without]: _, ...item } = { ...itemDoc(name, uid, id, 2), ...fields };
   return writeBatch(db)
     .set(doc(db, collectionPaths.items(uid, name), id), item)
-    .set(doc(db, collectionPaths.counter(uid, name)), { rev: 2, at: serverTimestamp() })
+    .set(doc(db, collectionPaths.counter(uid, name)), {
+      rev: 2,
+      at: serverTimestamp(),
+      room: 0,
+      addedIds: [id],
+      ...counter,
+    })
     .commit();
 }
 
@@ -188,6 +194,46 @@ test.each(COLLECTION_NAMES)('one of the %s becomes a tombstone, and is never rem
   await assertSucceeds(flush('owner', 'owner', { name, id: 'old', fields: { deleted: true } }));
 });
 
+test.each(COLLECTION_NAMES)(
+  'one of the %s that is added takes room, of which there is as much as the app says',
+  async (name) => {
+    const room = COLLECTIONS[name].maxItems - 2;
+    for (const counter of [{ addedIds: [] }, { addedIds: ['another'] }, { room: room + 1 }, { countedRev: 2 }])
+      await assertFails(flush('owner', 'owner', { name, counter }));
+    await assertSucceeds(flush('owner', 'owner', { name, counter: { room } }));
+  },
+);
+
+test.each([
+  ['is full', { rev: 1, room: 0 }],
+  ['0.2.1 let past the limit', { rev: 10_200 }],
+])('a ledger that %s takes edits and deletions, but nothing new or brought back', async (_, stored) => {
+  await seedAll({ [collectionPaths.counter('owner', 'trades')]: stored });
+  const write = (step, id, fields, counter) => {
+    const rev = stored.rev + step;
+    return flush('owner', 'owner', { id, fields: { ...fields, rev }, counter: { rev, addedIds: [], ...counter } });
+  };
+  await assertSucceeds(write(1, 'old', { fee: 5 }));
+  await assertSucceeds(write(2, 'old', { deleted: true }));
+  for (const id of ['new', 'old'])
+    for (const counter of [{}, { addedIds: [id] }, { addedIds: [id], room: -1 }])
+      await assertFails(write(3, id, {}, counter));
+});
+
+test('the default account can be named when there is no room for another', async () => {
+  await seedAll({ [collectionPaths.counter('owner', 'accounts')]: { rev: 1, room: 0 } });
+  const add = (id) => flush('owner', 'owner', { name: 'accounts', id, counter: { addedIds: [] } });
+  await assertFails(add('bank'));
+  await assertSucceeds(add('default'));
+});
+
+test('a write cannot drop the edits that were overwritten before it', async () => {
+  const old = { ...itemDoc('trades', 'owner', 'old', 1), overwritten: ['lost'] };
+  await seedAll({ [`${collectionPaths.items('owner', 'trades')}/old`]: old });
+  await assertFails(flush('owner', 'owner', { id: 'old' }));
+  await assertSucceeds(flush('owner', 'owner', { id: 'old', fields: { overwritten: ['lost'] } }));
+});
+
 test('a trade is not written without the counter', async () => {
   await assertFails(
     setDoc(doc(as('owner'), collectionPaths.items('owner', 'trades'), 'new'), itemDoc('trades', 'owner', 'new', 2)),
@@ -196,7 +242,7 @@ test('a trade is not written without the counter', async () => {
 
 test("a counter only advances, by at most one flush, at the server's time, and only by its owner", async () => {
   const count = (who, uid, rev, at = serverTimestamp()) =>
-    setDoc(doc(as(who), collectionPaths.counter(uid, 'trades')), { rev, at });
+    setDoc(doc(as(who), collectionPaths.counter(uid, 'trades')), { rev, at, room: 0, addedIds: [] });
   for (const rev of [0, 2 + MAX_PER_FLUSH]) await assertFails(count('owner', 'owner', rev));
   await assertFails(count('owner', 'owner', 2, Timestamp.now()));
   await assertFails(deleteDoc(doc(as('owner'), collectionPaths.counter('owner', 'trades'))));
@@ -204,6 +250,11 @@ test("a counter only advances, by at most one flush, at the server's time, and o
   await assertFails(count('owner', 'other', 0));
   await assertSucceeds(count('other', 'other', 0));
   await assertFails(
-    setDoc(doc(as('owner'), collectionPaths.counter('owner', 'posts')), { rev: 0, at: serverTimestamp() }),
+    setDoc(doc(as('owner'), collectionPaths.counter('owner', 'posts')), {
+      rev: 0,
+      at: serverTimestamp(),
+      room: 0,
+      addedIds: [],
+    }),
   );
 });

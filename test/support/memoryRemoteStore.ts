@@ -1,18 +1,22 @@
-/** One user's ledger on a server. Each device connects with an `onStep` that runs on the way there and back. */
-export function memoryRemoteStore(nowMs) {
-  const docs = new Map();
-  let rev = 0;
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
+import { idsToRead, planFlush, roomOf } from '@/core/ledger/sync/flush';
+import { liveItems } from '@/core/ledger/sync/merge';
 
-  const flush = (writes) => {
-    const revBefore = rev;
-    const versions = writes.map(({ id, decide }) => {
-      const theirs = docs.get(id)?.trade;
-      const winner = decide(theirs);
-      if (winner !== theirs) docs.set(id, { trade: winner, rev: ++rev });
-      return winner;
-    });
-    return { versions, revBefore, revAfter: rev };
+/** One user's ledger on a server. Each device connects with an `onStep` that runs on the way there and back. */
+export function memoryRemoteStore(nowMs, collection = COLLECTIONS.trades) {
+  const docs = new Map();
+  const counter = { rev: 0 };
+  const trades = () => [...docs.values()].map((doc) => doc.trade);
+
+  const flush = (request) => {
+    const revBefore = counter.rev;
+    const stored = idsToRead(request, counter).flatMap((id) => docs.get(id)?.trade ?? []);
+    const { settled, writes, addedIds } = planFlush(collection, request, counter, stored);
+    counter.room = roomOf(collection, counter) - addedIds.length;
+    for (const trade of writes) docs.set(trade.item.id, { trade, rev: ++counter.rev });
+    return { settled, revBefore, revAfter: counter.rev };
   };
+  const recount = () => (counter.room = collection.maxItems - liveItems(trades()).length);
   // Pages of two, so that small tests page too.
   const pull = (afterRev) => {
     const page = [...docs.values()]
@@ -27,7 +31,7 @@ export function memoryRemoteStore(nowMs) {
   };
 
   return {
-    trades: () => [...docs.values()].map((doc) => doc.trade),
+    trades,
     connect(onStep = async () => {}) {
       const remote = (answer) => async (request) => {
         await onStep();
@@ -35,7 +39,7 @@ export function memoryRemoteStore(nowMs) {
         await onStep();
         return reply;
       };
-      return { serverNowMs: remote(nowMs), flush: remote(flush), pull: remote(pull) };
+      return { serverNowMs: remote(nowMs), flush: remote(flush), recount: remote(recount), pull: remote(pull) };
     },
   };
 }

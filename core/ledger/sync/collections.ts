@@ -1,8 +1,8 @@
-import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '../model/account';
+import { DEFAULT_ACCOUNT_ID, MAX_ACCOUNTS, type LedgerAccount } from '../model/account';
 import type { Version } from './merge';
-import type { RegularPlan } from '../plans/plan';
+import { MAX_PLANS, type RegularPlan } from '../plans/plan';
 import { flag, type SyncedCollection, type CollectionName, type Flag } from './stored';
-import type { LedgerTrade, TradeType } from '../model/trade';
+import { MAX_TRADES, type LedgerTrade, type TradeType } from '../model/trade';
 
 export interface CollectionItems {
   accounts: LedgerAccount;
@@ -34,6 +34,7 @@ type TradeTuple = [
 
 const trades: SyncedCollection<LedgerTrade> = {
   name: 'trades',
+  maxItems: MAX_TRADES,
   pack({ item, deleted }): TradeTuple {
     const { id, fundCode, type, date, afterCutoff, amount, units, nav, fee, createdAt } = item;
     const first = [id, fundCode, type, date, flag(afterCutoff), amount, units, nav, fee, createdAt] as const;
@@ -81,13 +82,18 @@ const trades: SyncedCollection<LedgerTrade> = {
 };
 
 /** A collection of a few items is stored as they are. */
-function smallCollection<Item>(name: CollectionName): SyncedCollection<Item> {
-  return { name, pack: ({ item, deleted }) => ({ item, deleted }), unpack: (packed) => packed as Version<Item> };
+function smallCollection<Item>(name: CollectionName, maxItems: number): SyncedCollection<Item> {
+  return {
+    name,
+    maxItems,
+    pack: ({ item, deleted }) => ({ item, deleted }),
+    unpack: (packed) => packed as Version<Item>,
+  };
 }
 
 /** In the order that they sync, so that a plan never drafts an instalment whose trade is still on its way. */
 export const COLLECTIONS: { [Name in CollectionName]: SyncedCollection<CollectionItems[Name]> } = {
-  accounts: smallCollection('accounts'),
+  accounts: { ...smallCollection<LedgerAccount>('accounts', MAX_ACCOUNTS - 1), uncountedId: DEFAULT_ACCOUNT_ID },
   trades,
-  plans: smallCollection('plans'),
+  plans: smallCollection('plans', MAX_PLANS),
 };

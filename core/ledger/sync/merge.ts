@@ -1,4 +1,3 @@
-import { groupBy } from '../../common/collections/groupBy';
 import { keysOf } from '../../common/collections/records';
 
 export const MAX_PER_FLUSH = 200;
@@ -35,6 +34,8 @@ export interface PendingEdit {
   editedAtMs: number;
   /** The edits that this one knowingly replaces. More than one when an earlier flush may or may not have landed. */
   replaces: string[];
+  /** The device has seen no other version of this item, here or in the cloud. */
+  isNew?: true;
 }
 
 export interface LocalVersion<Item> extends Version<Item> {
@@ -44,6 +45,8 @@ export interface LocalVersion<Item> extends Version<Item> {
   /** This device's version that another device's later edit overwrote, until the user has dealt with the notice. */
   lost: Version<Item> | null;
 }
+
+export type UnsentVersion<Item> = LocalVersion<Item> & { unsent: PendingEdit };
 
 /** A reading of the server's clock, taken just before a flush. */
 export interface ServerClock {
@@ -58,13 +61,15 @@ export function edited<Item>(
   editId: string,
   nowMs: number,
 ): LocalVersion<Item> {
-  const replaces = before ? [...(before.unsent?.replaces ?? []), before.editId] : [];
-  return { item, deleted, editId, madeHere: true, unsent: { editedAtMs: nowMs, replaces }, lost: null };
+  const unsent: PendingEdit = before
+    ? { editedAtMs: nowMs, replaces: [...(before.unsent?.replaces ?? []), before.editId] }
+    : { editedAtMs: nowMs, replaces: [], isNew: true };
+  return { item, deleted, editId, madeHere: true, unsent, lost: null };
 }
 
 /** What the cloud should hold once it has met a device's edit: its own version, unchanged, if the edit loses. */
 export function lastWrite<Item>(
-  mine: LocalVersion<Item> & { unsent: PendingEdit },
+  mine: UnsentVersion<Item>,
   theirs: RemoteVersion<Item> | undefined,
   clock: ServerClock,
 ): RemoteVersion<Item> {
@@ -129,13 +134,14 @@ export function afterPull<Item extends SyncedItem>(
   mine: LocalVersion<Item> | undefined,
   theirs: RemoteVersion<Item>,
 ): LocalVersion<Item> {
-  if (mine?.unsent) return mine;
+  // The next flush decides between the two, and must read the cloud's version for that.
+  if (mine?.unsent) return { ...mine, unsent: { ...mine.unsent, isNew: undefined } };
   // The same edit can come with fields that an older release dropped when it stored it.
   if (mine?.editId === theirs.editId) return isSameVersion(mine, theirs) ? mine : { ...mine, item: theirs.item };
   return adopted(mine, theirs, mine !== undefined && mine.madeHere && theirs.overwritten.includes(mine.editId));
 }
 
-export function isUnsynced<Item>(mine: LocalVersion<Item>): mine is LocalVersion<Item> & { unsent: PendingEdit } {
+export function isUnsynced<Item>(mine: LocalVersion<Item>): mine is UnsentVersion<Item> {
   return mine.unsent !== null;
 }
 
@@ -149,17 +155,6 @@ export function withChanges<Item extends SyncedItem>(
 ): Item[] {
   const changed = new Set(changes.map(({ item }) => item.id));
   return items.filter(({ id }) => !changed.has(id)).concat(liveItems(changes));
-}
-
-/** The outbox in flushes of the largest size, with the two legs of a switch in the same one. */
-export function flushesOf<Edit extends Version<SyncedItem>>(outbox: readonly Edit[]): Edit[][] {
-  const flushes: Edit[][] = [];
-  for (const together of groupBy(outbox, ({ item }) => item.switchId ?? item.id).values()) {
-    const last = flushes.at(-1);
-    if (last && last.length + together.length <= MAX_PER_FLUSH) last.push(...together);
-    else flushes.push(together);
-  }
-  return flushes;
 }
 
 export function kept<Item>(item: Item): Version<Item> {

@@ -6,6 +6,10 @@ export type CollectionName = 'trades' | 'accounts' | 'plans';
 /** One of the collections that make up a ledger, with how a version of its items is packed on the device. */
 export interface SyncedCollection<Item> {
   name: CollectionName;
+  /** How many items the cloud takes, not counting deleted ones. The rules have the same numbers. */
+  maxItems: number;
+  /** An item that every ledger has, and that therefore takes no room. */
+  uncountedId?: string;
   pack(version: Version<Item>): unknown;
   unpack(packed: unknown): Version<Item>;
   /** True when a device has no use for the item's tombstone once the cloud has it. */
@@ -16,6 +20,7 @@ export interface SyncedCollection<Item> {
 
 export const collectionPaths = {
   items: (uid: string, collection: CollectionName): string => `users/${uid}/${collection}`,
+  counters: (uid: string): string => `users/${uid}/counters`,
   counter: (uid: string, collection: CollectionName): string => `users/${uid}/counters/${collection}`,
 };
 
@@ -59,7 +64,7 @@ type DeviceTuple = [
   version: unknown,
   editId: string,
   madeHere: Flag,
-  unsent: [editedAtMs: number, replaces: string[]] | null,
+  unsent: [editedAtMs: number, replaces: string[], isNew?: Flag] | null,
   lost: unknown,
 ];
 
@@ -75,7 +80,7 @@ export function packChunk<Item>(collection: SyncedCollection<Item>, rows: readon
       collection.pack(row),
       editId,
       flag(madeHere),
-      unsent && [unsent.editedAtMs, unsent.replaces],
+      unsent && [unsent.editedAtMs, unsent.replaces, flag(unsent.isNew)],
       lost && collection.pack(lost),
     ];
   });
@@ -91,7 +96,7 @@ function rowsIn<Item>(collection: SyncedCollection<Item>, json: string): LocalVe
       deleted,
       editId,
       madeHere: madeHere === 1,
-      unsent: unsent && { editedAtMs: unsent[0], replaces: unsent[1] },
+      unsent: unsent && { editedAtMs: unsent[0], replaces: unsent[1], isNew: unsent[2] === 1 || undefined },
       lost: lost === null ? null : collection.unpack(lost),
     };
   });

@@ -25,14 +25,16 @@ const BOOK_ROWS = Object.keys(ITEMS).flatMap((name) => [
     path: (uid) => `${collectionPaths.items(uid, name)}/one`,
     doc: (uid, now) => itemDoc(name, uid, 'one', 1, now),
     given: (uid, now) => ({ [collectionPaths.counter(uid, name)]: { rev: 0, at: now } }),
-    beside: (uid, now) => ({ [collectionPaths.counter(uid, name)]: { rev: 1, at: now } }),
+    beside: (uid, now) => ({ [collectionPaths.counter(uid, name)]: { rev: 1, at: now, room: 0, addedIds: ['one'] } }),
     list: READING_OWNERS,
     pageSize: MAX_PER_FLUSH,
   },
   {
     ...OWNED,
     path: (uid) => collectionPaths.counter(uid, name),
-    doc: (_, now) => ({ rev: 0, at: now }),
+    doc: (_, now) => ({ rev: 0, at: now, room: 5, addedIds: [] }),
+    list: READING_OWNERS,
+    pageSize: 3,
     update: OWNER,
   },
 ]);

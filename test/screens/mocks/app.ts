@@ -22,7 +22,7 @@ jest.mock('@/lib/user/auth', () => ({
   fetchProfile: jest.fn(),
   fetchClockOffsetMs: async () => 0,
 }));
-jest.mock('@/lib/ledger/remoteStore', () => ({ openRemoteStore: jest.fn() }));
+jest.mock('@/lib/ledger/remoteStore', () => ({ openRemoteStore: jest.fn(), fetchRevTotal: jest.fn() }));
 jest.mock('@/lib/common/firebase/pages', () => ({ fetchPage: jest.fn() }));
 jest.mock('@/lib/common/live', () => ({ watchDoc: jest.fn(), watchList: jest.fn() }));
 jest.mock('@/lib/common/firebase/calls', () => ({ callServer: jest.fn() }));
