@@ -81,6 +81,10 @@ function printAddresses({ host, ports, folder }: Launch): void {
       `On a phone, open exp://${address}:${ports.app} in Expo Go, or http://${address}:${ports.app} in a browser.`,
     );
   }
+  if (host !== LOOPBACK)
+    console.log(
+      'Expo Go must be the one for SDK 57. On an iPhone, sign it in to the same account as "npx expo login".',
+    );
   console.log('\nTest logins:');
   for (const { email, password, about } of Object.values(TEST_LOGINS))
     console.log(`  ${email}  ${password}  (${about})`);

@@ -1,8 +1,6 @@
 import { parseArgs } from 'node:util';
-import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { setModerator } from '../user/moderators';
+import { connectAsOperator } from './operator';
 import { runCommand } from './run';
 
 runCommand(async () => {
@@ -13,7 +11,6 @@ runCommand(async () => {
   if (positionals.length !== 1 || !values.project)
     throw new Error('Usage: npm run moderator -- EMAIL --project ID [--revoke]');
   const [email] = positionals;
-  const app = initializeApp({ projectId: values.project });
-  await setModerator({ db: getFirestore(app), auth: getAuth(app) }, email, !values.revoke);
+  await setModerator(connectAsOperator(values.project), email, !values.revoke);
   console.log(`${email} is ${values.revoke ? 'no longer' : 'now'} a moderator.`);
 });

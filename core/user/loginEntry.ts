@@ -1,6 +1,6 @@
 import { MAX_DISPLAY_NAME_LENGTH } from './user';
 
-const MIN_PASSWORD_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
 
 /** The sign-in form, as typed. */
 export interface LoginEntry {

@@ -40,12 +40,17 @@ async function warmUp(address: string): Promise<void> {
   if (!bundle.ok) throw new Error(`The app does not build: ${body}`);
 }
 
+/** Expo Go on an iPhone opens only the project of a signed-in CLI, and a CLI that is offline counts as signed out. */
+export function expoNetworkEnv(host: string): Env {
+  return host === LOOPBACK ? {} : { EXPO_OFFLINE: process.env.EXPO_OFFLINE, EXPO_NO_DEPENDENCY_VALIDATION: '1' };
+}
+
 function startExpoServer({ folder, projectId, host, ports }: EmulatorPlan, isDev: boolean, defer: Defer): AppServer {
   const reach = host === LOOPBACK ? 'localhost' : 'lan';
   const mode = isDev ? [] : ['--no-dev'];
   const command = tool('expo', 'start', '--port', String(ports.app), '--host', reach, ...mode, ...ON_EVERY_CORE);
   const server = startService("The app's server", command, {
-    env: localAppEnv(projectId),
+    env: { ...localAppEnv(projectId), ...expoNetworkEnv(host) },
     log: path.join(folder, 'app.log'),
     readyAt: /Waiting on http/,
   });

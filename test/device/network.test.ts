@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { accountClosedError } from '@/backend/common/calls';
 import { errorKindOf } from '@/lib/common/errors';
 import { connection, overNetwork, UnreachableError } from '@/lib/common/network';
+import { loopbackPort } from '../support/loopback';
 
 function fakeTheClock() {
   vi.useFakeTimers();
@@ -37,11 +36,10 @@ test.each([
   ['a function that was never deployed', 404, '<html><h1>Error: Page not found</h1></html>', 'serviceDown'],
   ['a closed account', 403, JSON.stringify({ error: accountClosedError() }), 'accountClosed'],
 ])('the answer for %s is told apart', async (_, status, body, kind) => {
-  const server = createServer((_, response) => response.writeHead(status).end(body)).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const port = await loopbackPort((_, response) => response.writeHead(status).end(body));
   const app = initializeApp({ projectId: 'demo-answers' }, kind);
-  onTestFinished(() => deleteApp(app).then(() => server.close().closeAllConnections()));
+  onTestFinished(() => deleteApp(app));
   const functions = getFunctions(app);
-  connectFunctionsEmulator(functions, '127.0.0.1', server.address().port);
+  connectFunctionsEmulator(functions, '127.0.0.1', port);
   expect(await httpsCallable(functions, 'ensureUser')().catch(errorKindOf)).toBe(kind);
 });

@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { paths } from '@/core/common/documents/paths';
 import * as deployed from '@/dev/emulators/functionsEntry';
+import { callablesIn } from '@/dev/smoke/operatorChecks';
 import { EVERYONE } from '../rules/support/access';
 import { guestClient, member, serverOf } from './support/clients';
 
@@ -39,9 +40,5 @@ test.each(ROWS)('who may call $call.name', { timeout: 180_000 }, async ({ call, 
 });
 
 test('every callable has a row', () => {
-  const callablesIn = (group, prefix = '') =>
-    Object.entries(group).flatMap(([name, each]) =>
-      typeof each === 'function' ? ('stream' in each ? prefix + name : []) : callablesIn(each, `${name}-`),
-    );
   expect(new Set(ROWS.map(({ call }) => call.name))).toEqual(new Set(callablesIn(deployed)));
 });

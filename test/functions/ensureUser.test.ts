@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
+import { nameErrorOf } from '@/backend/user/nameCheck';
 import { paths } from '@/core/common/documents/paths';
+import { communityPaths } from '@/core/community/paths';
+import { blockedWordsOf } from '@/core/community/words';
 import { guestClient, serverApp, signedUpClient } from './support/clients';
 
 const userDoc = (user) => getFirestore(serverApp()).doc(paths.user(user.uid));
@@ -47,4 +51,11 @@ test('a token that outlives its sign-in creates no document', async () => {
   await getAuth(serverApp()).deleteUser(user.uid);
   await expect(ensureUser({ displayName: 'Ghost' })).rejects.toMatchObject({ code: 'functions/permission-denied' });
   expect((await userDoc(user).get()).exists).toBe(false);
+});
+
+test('the name check finds a blocked word before any account exists', async () => {
+  const db = getFirestore(serverApp(`demo-${randomUUID()}`));
+  await db.doc(communityPaths.blockedWords).set(blockedWordsOf(['稳赚不赔']));
+  expect(await nameErrorOf(db, '稳赚不赔老王')).toEqual({ kind: 'blockedWord', word: '稳赚不赔' });
+  expect(await nameErrorOf(db, '老王')).toBeNull();
 });
