@@ -77,6 +77,10 @@ export const me = {
           body: 'Anyone can see your name, photo, biography, posts, replies, live comments and public portfolios, and whether you are banned. People see that you follow them. Moderators also see reports, planner applications and hidden posts.',
         },
         {
+          title: 'Crash reports',
+          body: 'If a screen crashes, the app sends us the error, the app’s version and the system’s version. The report holds no name, account or ledger data.',
+        },
+        {
           title: 'Photos and notifications',
           body: 'Only the photos that you pick are read. They are re-encoded on your device, which removes their location and camera details. Notifications are raised by your own device, and only if you allow them.',
         },
