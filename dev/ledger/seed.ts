@@ -1,4 +1,4 @@
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 import { openMarket } from '@/backend/common/storedMarket';
 import { readDoc } from '@/backend/common/documents';
 import { alertPaths, type AlertSubscriptions } from '@/core/user/alerts/subscriptions';
@@ -31,28 +31,33 @@ function samplePlan({ fundCode, accountId }: LedgerTrade): RegularPlan {
   return { id: 'sample', createdAt: 0, fundCode, accountId, amount: 50_000, fee: null, ...schedule };
 }
 
+/** Adds a collection to the batch as if the user's device had synced it. */
+export function storeSyncedItems<Item extends SyncedItem>(
+  { db, batch, uid }: { db: Firestore; batch: WriteBatch; uid: string },
+  collection: CollectionName,
+  items: readonly Item[],
+): void {
+  items.forEach((item, index) => {
+    const edit = { item, deleted: false, editId: item.id, editedAtMs: item.createdAt, overwritten: [] };
+    const doc = toItemDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
+    batch.set(db.collection(collectionPaths.items(uid, collection)).doc(item.id), doc);
+  });
+  batch.set(db.doc(collectionPaths.counter(uid, collection)), { rev: items.length, at: Timestamp.now() });
+}
+
 export async function seedLedger({ db, auth }: Seeding): Promise<void> {
   const uid = await uidOf(auth, TEST_LOGINS.investor);
   if (await readDoc(db, collectionPaths.counter(uid, 'trades'))) return;
   const batch = db.batch();
-  function lay<Item extends SyncedItem>(collection: CollectionName, items: readonly Item[]): void {
-    items.forEach((item, index) => {
-      const edit = { item, deleted: false, editId: item.id, editedAtMs: item.createdAt, overwritten: [] };
-      const doc = toItemDoc(edit, { userId: uid, rev: index + 1 }, (atMs) => Timestamp.fromMillis(atMs));
-      batch.set(db.collection(collectionPaths.items(uid, collection)).doc(item.id), doc);
-    });
-    batch.set(db.doc(collectionPaths.counter(uid, collection)), { rev: items.length, at: Timestamp.now() });
-  }
-
   const bank = newAccount('柏川银行', [], 0);
   const inOneAccount = await investorTrades(db);
   const codes = fundCodesOf(inOneAccount);
   const trades = inOneAccount.map((trade) =>
     codes.slice(-2).includes(trade.fundCode) ? { ...trade, accountId: bank.id } : trade,
   );
-  lay('accounts', [{ ...bank, id: DEFAULT_ACCOUNT_ID, name: '松岳财富' }, bank]);
-  lay('trades', trades);
-  lay('plans', trades.slice(0, 1).map(samplePlan));
+  storeSyncedItems({ db, batch, uid }, 'accounts', [{ ...bank, id: DEFAULT_ACCOUNT_ID, name: '松岳财富' }, bank]);
+  storeSyncedItems({ db, batch, uid }, 'trades', trades);
+  storeSyncedItems({ db, batch, uid }, 'plans', trades.slice(0, 1).map(samplePlan));
   batch.set(db.doc(paths.watchlist(uid)), { codes: codes.slice(0, 2) });
   await batch
     .set(db.doc(alertPaths.subscriptions(uid)), { managers: true, dividends: true } satisfies AlertSubscriptions)
