@@ -8,7 +8,7 @@ import { timelineAt, type Timeline } from './calendar';
 import { factorsOver, type Factors } from './factors';
 import type { SampleFund } from './fund';
 import { sampleFund } from './funds';
-import { BENCHMARK_CODE, bondYields, indexDays, quoteOf, sampleIndices } from './indices';
+import { BENCHMARK_CODE, bondYields, indexDays, quoteOf, sampleIndices, styleIndices } from './indices';
 import { sampleManagers } from './managers';
 import { NAV_HEADER, navLine, navPath, type NavPath } from './navs';
 import { sampleNews } from './news';
@@ -104,7 +104,8 @@ export function* sampleFiles({
     (fund) => fund.firstTurn < publishedTurn,
   );
   const funds = listed.filter((fund) => !fund.isBeforeLaunch);
-  const indices = sampleIndices(factors);
+  const mainIndices = sampleIndices(factors);
+  const indices = [...mainIndices, ...styleIndices(factors)];
   const { managers, tenures } = sampleManagers(funds, timeline);
   const indexQuotes = indices.map(({ code, closes, returns }) =>
     quoteOf('index', code, closes[openedTurn - 1], returns[openedTurn], timeline),
@@ -127,8 +128,8 @@ export function* sampleFiles({
   );
   for (const index of indices) yield tableFile(`index_days/${index.code}`, indexDays(index, timeline));
   yield tableFile('bond_yields', bondYields(factors, timeline));
-  yield tableFile('quotes', [...indexQuotes, ...stockQuotes(indices, timeline)]);
-  yield tableFile('news', sampleNews(indices, factors, timeline));
+  yield tableFile('quotes', [...indexQuotes, ...stockQuotes(mainIndices, timeline)]);
+  yield tableFile('news', sampleNews(mainIndices, factors, timeline));
 }
 
 export function writeSampleFeed(folder: string, market: SampleMarket): void {

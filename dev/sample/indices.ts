@@ -36,12 +36,33 @@ export function sampleIndices({ market, sectors }: Factors): SampleIndex[] {
   return [indexOf({ code: BENCHMARK_CODE, name: '样本300' }, market), ...bySector];
 }
 
+/** Each style's swing against the market, and its leaning towards each sector. */
+const STYLES = [
+  { code: '900500', name: '样本500', beta: 1.1, tilts: [0, 0.3, 0.2, 0.1, -0.4, 0.4] },
+  { code: '900600', name: '样本红利', beta: 0.75, tilts: [0.2, -0.2, 0, -0.2, 0.5, 0.2] },
+  { code: '900700', name: '样本成长', beta: 1.25, tilts: [0, 0.5, 0.3, 0.4, -0.3, 0] },
+];
+
+export function styleIndices({ market, sectors }: Factors): SampleIndex[] {
+  return STYLES.map(({ beta, tilts, ...naming }) =>
+    indexOf(
+      naming,
+      market.map((dayReturn, turn) =>
+        tilts.reduce((total, tilt, sector) => total + tilt * sectors[sector][turn], beta * dayReturn),
+      ),
+    ),
+  );
+}
+
 /** Earnings and book value grow steadily, so valuations rise and fall with the price. */
 export function indexDays({ code, returns, closes }: SampleIndex, timeline: Timeline): Row[] {
   const random = randomFor(`index ${code}`);
   const usualPe = code === BENCHMARK_CODE ? 13 : random.between(10, 32);
+  let unitsWithDividends = 1;
   const rows = closes.slice(0, timeline.publishedTurn + 1).map((close, turn) => {
     const pe = (usualPe * close) / closes[0] / Math.exp((0.06 * turn) / 252);
+    const yieldPct = 32 / pe;
+    unitsWithDividends *= 1 + yieldPct / 100 / 252;
     return {
       indexCode: code,
       date: timeline.dates[turn],
@@ -49,7 +70,9 @@ export function indexDays({ code, returns, closes }: SampleIndex, timeline: Time
       turnoverBn: ((close / 15) * Math.exp(0.15 * random.normal() + 20 * Math.abs(returns[turn]))).toFixed(2),
       pe: pe.toFixed(2),
       pb: (pe * (0.115 + 0.01 * Math.sin(turn / 300))).toFixed(2),
-      divYield: (32 / pe).toFixed(2),
+      divYield: yieldPct.toFixed(2),
+      // Vendors give total-return closes for only some indices.
+      totalReturnClose: code === BENCHMARK_CODE ? (close * unitsWithDividends).toFixed(2) : '',
     };
   });
   return rows.filter((_, turn) => timeline.days[turn] >= timeline.firstShownDay);

@@ -34,10 +34,11 @@ function favourites(
   reportDate: IsoDate,
   count: number,
   sector?: number,
-): { stock: Row; liking: number }[] {
+): { stock: Row; industry: string; liking: number }[] {
   const [taste, mood] = [randomFor(`taste ${holder}`), randomFor(`mood ${holder} ${reportDate}`)];
   return STOCKS.map(({ sector: own, ...stock }, place) => ({
     stock,
+    industry: SECTORS[own].text,
     liking: taste.between(0, 1) ** 4 + mood.between(0, 0.25) + (own === sector ? 0.5 : 0) + 0.6 / (place + 1),
   }))
     .sort((a, b) => b.liking - a.liking)
@@ -49,11 +50,12 @@ export function fundHoldings(funds: SampleFund[], timeline: Timeline): Row[] {
   const latest = reportDates(timeline);
   return holders.flatMap((fund) =>
     (fund.lastTurn === undefined ? latest : reportDates(timeline, timeline.days[fund.lastTurn])).flatMap((reportDate) =>
-      favourites(fund.family, reportDate, 10, fund.sector).map(({ stock, liking }) => ({
+      favourites(fund.family, reportDate, 10, fund.sector).map(({ stock, industry, liking }) => ({
         fundCode: fund.code,
         reportDate,
         ...stock,
         weightPct: (liking ** 2 * (fund.type === 'hybrid' ? 2.2 : 3.2)).toFixed(2),
+        industry,
       })),
     ),
   );
