@@ -34,6 +34,10 @@ export function openIndex(code: string): void {
   router.push({ pathname: '/valuation/[code]', params: { code } });
 }
 
+export function openIndexFunds(code: string): void {
+  router.push({ pathname: '/index-funds/[code]', params: { code } });
+}
+
 export function openCircle(id: string): void {
   router.push(`/circle/${id}`);
 }

@@ -8,12 +8,13 @@ import { Screen } from '@/components/frame/Screen';
 import { BrowseFundsButton } from '@/components/funds/BrowseFundsButton';
 import { FundActions } from '@/components/funds/detail/FundActions';
 import { FundOverview } from '@/components/funds/detail/FundOverview';
+import { WatchButton } from '@/components/funds/detail/WatchButton';
 import { Prompt } from '@/components/ui/Prompt';
 import { useFundDetail } from '@/hooks/funds/useFundDetail';
 
 export default function FundRoute(): ReactElement {
   const { t } = useTranslation();
-  const { code } = useLocalSearchParams<{ code: string }>();
+  const { code, period } = useLocalSearchParams<{ code: string; period?: string }>();
   const source = useFundDetail(code);
   const absent = (
     <Prompt picture="search" title={t('fund.unknown.title')} body={t('fund.unknown.body')}>
@@ -22,11 +23,15 @@ export default function FundRoute(): ReactElement {
   );
   return (
     <Screen
-      header={<BackHeader title={t('fund.title')} parent="/funds" />}
+      header={
+        <BackHeader title={t('fund.title')} parent="/funds">
+          {source.data && <WatchButton code={code} />}
+        </BackHeader>
+      }
       footer={source.data && <FundActions code={code} />}
     >
       <DataFrame source={source} skeleton={['line', 'figure', 'line', 'chart', 'control', 'row']} absent={absent}>
-        {(detail) => <FundOverview detail={detail} />}
+        {(detail) => <FundOverview detail={detail} opensAt={period} />}
       </DataFrame>
       <CompareTray kind="funds" />
     </Screen>

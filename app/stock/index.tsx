@@ -17,7 +17,7 @@ export default function StocksRoute(): ReactElement {
   );
   return (
     <Screen header={header}>
-      <StockList order="holderCount" text={text}>
+      <StockList order="fundCount" text={text}>
         <Text kind="note" tone="faint">
           {t('stocks.note')}
         </Text>

@@ -11,14 +11,16 @@ interface MeterProps {
   label: string;
   /** From 0 to 100. */
   value: number | null;
+  /** The figure to show, if not the value itself. */
+  text?: string;
   tone?: Tone;
   note?: string;
 }
 
-export function Meter({ label, value, tone, note }: MeterProps): ReactElement {
+export function Meter({ label, value, text = formatWhole(value), tone, note }: MeterProps): ReactElement {
   return (
     <View style={styles.meter}>
-      <FactList facts={[{ label, text: formatWhole(value) }]} />
+      <FactList facts={[{ label, text }]} />
       <Bar share={(value ?? 0) / 100} tone={tone} />
       {note !== undefined && (
         <Text kind="fine" tone="faint">

@@ -1,11 +1,8 @@
 import type { EpochDay } from '@/core/common/dates';
-import type { Benchmark } from '@/core/market/benchmark';
+import type { Comparator } from '@/core/market/benchmark';
 import { returnsOver } from '@/core/funds/charts';
 import type { Curve } from '@/core/market/growth';
 import type { ChartLine } from './plot';
-
-/** What a return is drawn against: an index, or an average of funds. */
-export type Comparator = Pick<Benchmark, 'name' | 'growth'> & Partial<Pick<Benchmark, 'dividends'>>;
 
 /** A curve's return over two or more of its days, with the benchmark's over as many of them as it has. */
 export function returnLines(

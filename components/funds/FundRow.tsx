@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '@/constants/scales';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/constants/scales';
 import type { ListedFund } from '@/core/funds/catalogue/families';
 import type { NamedFund } from '@/core/funds/names';
 import { openFund } from '../links';
 import { Card } from '../ui/Card';
-import { EndFigure, FactStrip } from '../ui/Facts';
+import { EndFigure } from '../ui/Facts';
 import { percentChange, type Fact } from '../ui/figures';
 import { ItemLine } from '../ui/ItemLine';
 import { Tag, TagRow } from '../ui/Tag';
-import { Text } from '../ui/Text';
+import { FinePrint, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FUND_ICONS } from './icons';
-import { OtherClasses } from './OtherClasses';
+import { areLettered, OtherClasses, type OtherClass } from './OtherClasses';
 import { nameForRow } from './shortNames';
 
 interface FundCardProps {
@@ -53,49 +53,64 @@ export function FundCard({ onPick = open, children, ...line }: FundCardProps): R
 }
 
 interface FundRowProps extends Pick<FundCardProps, 'rank' | 'onPick'> {
-  fund: ListedFund;
+  fund: NamedFund & Partial<Omit<ListedFund, 'otherClasses'>> & { otherClasses?: readonly OtherClass[] };
   /** A fund whose figures end before it says when they do. */
-  marketDate: string | null;
+  marketDate?: string | null;
   /** The one-year return, unless given. */
   figure?: Fact;
   more?: readonly Fact[];
 }
 
+/** More buttons than this would leave the row's last line no room. */
+const MAX_CORNER_CLASSES = 2;
+
 /** A family in a list: one share class with its figures, and a way to each of the others. */
 export function FundRow({ fund, rank, marketDate, figure, more = [], onPick = open }: FundRowProps): ReactElement {
   const { t } = useTranslation();
-  const hasOtherClasses = fund.otherClasses.length > 0;
-  const end = (
-    <>
-      <EndFigure {...(figure ?? { label: t('period.1y'), ...percentChange(fund.return1y) })} />
-      {fund.navDate !== null && fund.navDate < (marketDate ?? '') && (
-        <Text kind="fine" tone="faint">
-          {t('funds.upTo', { date: fund.navDate })}
-        </Text>
-      )}
-    </>
-  );
+  const { otherClasses = [], navDate, return1y = null, isSilent, isBeforeLaunch } = fund;
+  const cornerCount = otherClasses.length <= MAX_CORNER_CLASSES && areLettered(otherClasses) ? otherClasses.length : 0;
+  const endsEarly = !!navDate && navDate < (marketDate ?? '');
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => onPick(fund)} style={[styles.shownClass, hasOtherClasses && styles.aboveOthers]}>
-        <FundLine fund={fund} rank={rank} end={end} />
-        {(fund.isSilent || fund.isBeforeLaunch) && (
+      <Touchable onPress={() => onPick(fund)} style={styles.shownClass}>
+        <FundLine
+          fund={fund}
+          rank={rank}
+          end={<EndFigure {...(figure ?? { label: t('period.1y'), ...percentChange(return1y) })} />}
+        />
+        {(isSilent || isBeforeLaunch) && (
           <TagRow>
             <Tag
-              tone={fund.isSilent ? 'warning' : 'information'}
-              label={t(fund.isSilent ? 'funds.silent' : 'funds.beforeLaunch')}
+              tone={isSilent ? 'warning' : 'information'}
+              label={t(isSilent ? 'funds.silent' : 'funds.beforeLaunch')}
             />
           </TagRow>
         )}
-        {more.length > 0 && <FactStrip facts={more} />}
+        {(more.length > 0 || endsEarly || cornerCount > 0) && (
+          <View style={[styles.lastLine, { paddingRight: cornerCount * size.target }]}>
+            {more.map(({ label, text, tone }) => (
+              <FinePrint key={label} tone="supporting">
+                {label}{' '}
+                <Text kind="tag" tone={tone}>
+                  {text}
+                </Text>
+              </FinePrint>
+            ))}
+            {endsEarly && <FinePrint>{t('funds.upTo', { date: navDate })}</FinePrint>}
+            {more.length === 0 && cornerCount > 0 && (
+              <FinePrint style={styles.cornerLabel}>{t('funds.otherClasses', { count: cornerCount })}</FinePrint>
+            )}
+          </View>
+        )}
       </Touchable>
-      {hasOtherClasses && <OtherClasses classes={fund.otherClasses} onPick={onPick} />}
+      {otherClasses.length > 0 && <OtherClasses classes={otherClasses} isInCorner={cornerCount > 0} onPick={onPick} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  shownClass: { gap: space.m, padding: space.gutter },
-  aboveOthers: { paddingBottom: 0 },
+  shownClass: { gap: space.xs, paddingHorizontal: space.m, paddingVertical: space.s },
+  lastLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
+  cornerLabel: { marginLeft: 'auto' },
 });

@@ -1,4 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -57,8 +56,15 @@ export function fromLocalDate(local: Date): IsoDate {
 }
 
 /** Clamps to the month's end: a month after 31 January is the last of February. */
+export function dayPlusMonths(day: EpochDay, months: number): EpochDay {
+  const date = new Date(day * DAY_MS);
+  const dayOfMonth = date.getUTCDate();
+  const monthEndDay = date.setUTCMonth(date.getUTCMonth() + months + 1, 0) / DAY_MS;
+  return monthEndDay - Math.max(0, date.getUTCDate() - dayOfMonth);
+}
+
 export function plusMonths(date: IsoDate, months: number): IsoDate {
-  return fromLocalDate(addMonths(toLocalDate(date), months));
+  return isoDate(dayPlusMonths(epochDay(date), months));
 }
 
 /** The first day of each calendar quarter (3) or year (12) that begins after `from` and no later than `to`. */

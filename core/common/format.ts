@@ -56,6 +56,11 @@ export function formatPercentChange(fraction: number | null): string {
   return fraction === null ? MISSING : `${sign(shownBp(fraction))}${grouped(shownBp(fraction), 2)}%`;
 }
 
+/** A money fund's yield, which is quoted to three decimals. */
+export function formatYield(fraction: number | null): string {
+  return fraction === null ? MISSING : `${decimalText(roundScaled(fraction, 10 * E4), 3)}%`;
+}
+
 export function formatTwoDecimals(value: number | null): string {
   if (value === null) return MISSING;
   const hundredths = roundScaled(value, E2);

@@ -29,13 +29,18 @@ export function isYoungerThan(curve: Pick<Curve, 'days'>, months: number | null)
   return months !== null && periodStart(curve, months) === null;
 }
 
+/** The start, then each trading day, and the end even if that is a holiday, as a fund's last NAV may be. */
+export function spanDays(calendar: Calendar, start: EpochDay, end: EpochDay): EpochDay[] {
+  if (start > end) return [];
+  const days = periodDays(calendar, start, end);
+  return days.at(-1) === end ? days : [...days, end];
+}
+
 /** The days that a chart of the last `months` plots. It shows the whole curve when that is null or shorter. */
 export function chartDays(curve: Pick<Curve, 'days'>, calendar: Calendar, months: number | null): EpochDay[] {
   const lastDay = curve.days.at(-1);
   if (lastDay === undefined) return [];
-  const days = periodDays(calendar, (months === null ? null : periodStart(curve, months)) ?? curve.days[0], lastDay);
-  // The last NAV may be dated on a holiday, and the chart must end where the period's return does.
-  return days.at(-1) === lastDay ? days : [...days, lastDay];
+  return spanDays(calendar, (months === null ? null : periodStart(curve, months)) ?? curve.days[0], lastDay);
 }
 
 /** Unit and accumulated NAV in ten-thousandths. The second leaves out the days for which the feed gave none. */

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { calendar, weekdays } from '@/test/support/market';
 import { isoDate } from '../common/dates';
-import { commonDays, pairCorrelations } from './comparison';
+import { comparedReturns, pairCorrelations } from './comparison';
+import { periodReturn } from './figures';
 
 function curveOver(from, to, swing = 0) {
   let value = 1;
@@ -9,15 +10,33 @@ function curveOver(from, to, swing = 0) {
   return { days, values: days.map((day) => (value *= 1 + swing * Math.sin(day))) };
 }
 
-test('curves are compared over the days that they all cover, or not at all', () => {
-  const endsOf = (months, ...curves) =>
-    commonDays(curves, calendar, months)
-      .map(isoDate)
-      .filter((_, place, all) => place % (all.length - 1) === 0);
-  const [old, young] = [curveOver('2020-01-02', '2024-02-29'), curveOver('2023-06-01', '2024-03-29')];
-  expect(endsOf(36, old, young)).toEqual(['2023-06-01', '2024-02-29']);
-  expect(endsOf(1, old, young)).toEqual(['2024-01-29', '2024-02-29']);
-  expect([endsOf(1, old, curveOver('2024-03-01', '2024-03-29')), endsOf(1, old, { days: [] })]).toEqual([[], []]);
+const old = curveOver('2020-01-02', '2024-03-29', 0.01);
+const young = curveOver('2023-06-01', '2024-03-29', 0.02);
+const endsOf = ({ curve: { days } }) => [days[0], days.at(-1)].map(isoDate);
+
+test("a young fund's line starts late and says so, while the others keep their whole period's return", () => {
+  const dayLate = curveOver('2020-01-02', '2024-03-28', 0.03);
+  const { returns } = comparedReturns([old, young, dayLate], calendar, 36);
+  expect(returns.map(({ startsLate }) => startsLate)).toEqual([false, true, false]);
+  expect([0, 2].map((place) => returns[place].curve.values.at(-1))).toEqual(
+    [old, dayLate].map((each) => periodReturn(each, 36)),
+  );
+});
+
+test("a silent fund's line ends early without cutting the others short, and is absent from a period after it", () => {
+  const ended = curveOver('2020-01-02', '2023-10-31');
+  const { returns } = comparedReturns([old, ended], calendar, 12);
+  expect(returns.map(endsOf)).toEqual([
+    ['2023-03-29', '2024-03-29'],
+    ['2023-03-29', '2023-10-31'],
+  ]);
+  expect(returns[1].endsEarly).toBe(true);
+  expect(comparedReturns([old, ended, { days: [] }], calendar, 1).returns.slice(1)).toEqual([null, null]);
+});
+
+test('the common period starts every line on the day that the youngest began', () => {
+  const { returns } = comparedReturns([old, young], calendar, null);
+  expect(returns.map(endsOf)).toEqual([endsOf({ curve: young }), endsOf({ curve: young })]);
 });
 
 test('correlation is of daily returns: 1 in step, -1 against, and none with a flat fund', () => {

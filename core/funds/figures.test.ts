@@ -6,7 +6,8 @@ import { fundFigures, yearlyReturns } from './figures';
 import { growthCurve, onTradingDays } from '../market/growth';
 import { drawdownsOf, performanceOf } from '../market/risk';
 
-const figuresOf = (rows, type = 'equity') => fundFigures(growthCurve(type, seriesOf(rows)), seriesOf(rows), calendar);
+const figuresOf = (rows, type = 'equity') =>
+  fundFigures({ type, series: seriesOf(rows) }, growthCurve(type, seriesOf(rows)), calendar);
 
 test('after a dividend of half the NAV, a rise from 1.00 to 1.10 is +10%, not +5%', () => {
   const rows = [
@@ -66,11 +67,34 @@ test('yearly returns run between year ends, and mark a first and a last year tha
     ['2023-12-29', 3],
     ['2024-03-01', 1.5],
   ];
-  expect(yearlyReturns(growthCurve('equity', seriesOf(rows)))).toEqual([
+  expect(yearlyReturns(growthCurve('equity', seriesOf(rows)))).toMatchObject([
     { year: '2024', value: -0.5, isPartial: true },
     { year: '2023', value: 0.5, isPartial: false },
     { year: '2022', value: 1, isPartial: true },
   ]);
+});
+
+test("a money fund has one day's income and a seven-day yield, and no NAV change or risk figures", () => {
+  const rowsOf = (incomes) => Object.entries(incomes).map(([day, income]) => [`2025-08-${day}`, 1, { income }]);
+  const week = rowsOf({ 15: 0.35, 17: 0.7, 18: 0.35, 19: 0.35, 20: 0.35, 21: 0.35, 22: 0.375 });
+  expect(figuresOf([['2024-01-02', 1], ...week], 'money')).toMatchObject({
+    sevenDayYield: expect.closeTo(0.01299, 5),
+    incomePer10kE4: 3750,
+    dayReturn: null,
+    maxDrawdown1y: null,
+    sharpe1y: null,
+  });
+  const fourDaysAtOnce = figuresOf(rowsOf({ 14: 2, 18: 2, 22: 2 }), 'money');
+  expect(fourDaysAtOnce).toMatchObject({ incomePer10kE4: 5000, sevenDayYield: expect.closeTo(1.00005 ** 365 - 1, 5) });
+});
+
+test("this year's return runs from the last value of the year before", () => {
+  const rows = [
+    ['2023-12-29', 2],
+    ['2024-01-02', 3],
+    ['2024-03-01', 2.5],
+  ];
+  expect([figuresOf(rows).returnYtd, figuresOf(rows.slice(1)).returnYtd]).toEqual([0.25, null]);
 });
 
 test('a fund with no NAVs has no figures', () => {

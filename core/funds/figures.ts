@@ -1,17 +1,44 @@
-import { epochDay, isoDate, periodStartsBetween, plusMonths, type EpochDay } from '../common/dates';
+import { dayPlusMonths, epochDay, isoDate, periodStartsBetween, type EpochDay, type IsoDate } from '../common/dates';
 import { indexAtOrBefore } from '../common/collections/sorted';
 import type { Calendar } from '../market/calendar';
-import type { FundFigures } from './fund';
+import { oneDayIncomeE4, sevenDayYield } from './analysis/moneyYield';
+import { PERIOD_MONTHS, type FundFigures, type ReturnPeriod } from './fund';
 import { lastDateOf, valueOn, valuesOn, type Curve } from '../market/growth';
-import type { NavSeries } from '../market/navSeries';
+import type { FundSeries } from '../market/navSeries';
 import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../market/risk';
 
 /** The day that a period ending on the curve's last day starts from, or null when the curve is younger. */
 export function periodStart(curve: Pick<Curve, 'days'>, months: number): EpochDay | null {
   const lastDay = curve.days.at(-1);
   if (lastDay === undefined) return null;
-  const start = epochDay(plusMonths(isoDate(lastDay), -months));
+  const start = dayPlusMonths(lastDay, -months);
   return start >= curve.days[0] ? start : null;
+}
+
+export function yearOf(date: IsoDate): string {
+  return date.slice(0, 4);
+}
+
+/** The same for a named period. "This year" starts from the last day of the year before the curve's last. */
+export function returnPeriodStart(curve: Pick<Curve, 'days'>, period: ReturnPeriod): EpochDay | null {
+  if (period !== 'ytd') return periodStart(curve, PERIOD_MONTHS[period]);
+  const lastDate = lastDateOf(curve);
+  if (lastDate === null) return null;
+  const start = epochDay(`${yearOf(lastDate)}-01-01`) - 1;
+  return start >= curve.days[0] ? start : null;
+}
+
+/** Until a fund has a NAV in the market's year, its "this year" would be the whole of an earlier one. */
+export function hasNavThisYear(navDate: IsoDate | null, marketDate: IsoDate): boolean {
+  return navDate !== null && yearOf(navDate) >= yearOf(marketDate);
+}
+
+/** A new fund's first NAV can come some weeks after its launch, and after its first manager's start. */
+const MAX_FIRST_NAV_LAG_DAYS = 31;
+
+/** Whether NAVs from this day on can stand for the whole time since the date. */
+export function startsSoonAfter(firstDay: EpochDay, date: IsoDate | null | undefined): boolean {
+  return !!date && firstDay - epochDay(date) <= MAX_FIRST_NAV_LAG_DAYS;
 }
 
 /** The start day itself, then each trading day up to the end. */
@@ -39,32 +66,51 @@ export function periodPerformance(curve: Curve, calendar: Calendar, months: numb
  * Six decimals keep the catalogue small. They are cut, not rounded, because a screen rounds once more and
  * 0.1234496 must not become 12.35%. The nudge keeps a float's 0.0999…9 at 0.1.
  */
-function stored(figure: number | null | undefined): number | null {
+export function storedFigure(figure: number | null | undefined): number | null {
   if (figure === null || figure === undefined) return null;
   return Math.trunc(figure * 1e6 + Math.sign(figure) * 1e-7) / 1e6 + 0;
 }
 
-export function fundFigures(growth: Curve, series: NavSeries, calendar: Calendar): FundFigures {
-  const oneYear = periodPerformance(growth, calendar, 12);
-  const threeYears = periodPerformance(growth, calendar, 36);
+export function fundFigures(
+  { type, series }: Pick<FundSeries, 'type' | 'series'>,
+  growth: Curve,
+  calendar: Calendar,
+): FundFigures {
+  const isMoney = type === 'money';
+  const [oneYear, threeYears] = [12, 36].map((months) =>
+    isMoney ? null : periodPerformance(growth, calendar, months),
+  );
+  const returnOf = (period: ReturnPeriod): number | null =>
+    storedFigure(returnSince(growth, returnPeriodStart(growth, period)));
   return {
     navDate: lastDateOf(series),
     navE4: series.navE4.at(-1) ?? null,
-    dayReturn: stored(returnSince(growth, series.days.at(-2) ?? null)),
-    return1m: stored(periodReturn(growth, 1)),
-    return3m: stored(periodReturn(growth, 3)),
-    return1y: stored(periodReturn(growth, 12)),
-    return3y: stored(periodReturn(growth, 36)),
-    maxDrawdown1y: stored(oneYear?.maxDrawdown),
-    maxDrawdown3y: stored(threeYears?.maxDrawdown),
-    volatility1y: stored(oneYear?.volatility),
-    volatility3y: stored(threeYears?.volatility),
-    sharpe1y: stored(oneYear?.sharpe),
-    sharpe3y: stored(threeYears?.sharpe),
+    dayReturn: isMoney ? null : storedFigure(returnSince(growth, series.days.at(-2) ?? null)),
+    incomePer10kE4: isMoney ? oneDayIncomeE4(series) : null,
+    sevenDayYield: isMoney ? storedFigure(sevenDayYield(series)) : null,
+    return1m: returnOf('1m'),
+    return3m: returnOf('3m'),
+    return6m: returnOf('6m'),
+    returnYtd: returnOf('ytd'),
+    return1y: returnOf('1y'),
+    return3y: returnOf('3y'),
+    return5y: returnOf('5y'),
+    maxDrawdown1y: storedFigure(oneYear?.maxDrawdown),
+    maxDrawdown3y: storedFigure(threeYears?.maxDrawdown),
+    volatility1y: storedFigure(oneYear?.volatility),
+    volatility3y: storedFigure(threeYears?.volatility),
+    sharpe1y: storedFigure(oneYear?.sharpe),
+    sharpe3y: storedFigure(threeYears?.sharpe),
   };
 }
 
-export interface YearReturn {
+/** From one day's value to a later one's. */
+export interface Span {
+  start: EpochDay;
+  end: EpochDay;
+}
+
+export interface YearReturn extends Span {
   year: string;
   value: number;
   /** The curve starts or ends inside this year. */
@@ -85,9 +131,11 @@ export function yearlyReturns(curve: Curve): YearReturn[] {
   return dates
     .slice(1)
     .map((end, before) => ({
-      year: end.slice(0, 4),
+      year: yearOf(end),
+      start: bounds[before],
+      end: bounds[before + 1],
       value: values[before + 1] / values[before] - 1,
-      isPartial: !YEAR_END.test(end) || dates[before].slice(0, 4) === end.slice(0, 4),
+      isPartial: !YEAR_END.test(end) || yearOf(dates[before]) === yearOf(end),
     }))
     .reverse();
 }

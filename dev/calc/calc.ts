@@ -1,26 +1,23 @@
-import { backtest, BACKTEST_USAGE } from './backtest';
-import { dca, DCA_USAGE } from './dca';
-import { ledger, LEDGER_USAGE } from './ledger';
-import { market, MARKET_USAGE } from './market';
-import { record, RECORD_USAGE } from './record';
-import { search, SEARCH_USAGE } from './search';
+interface Command {
+  usage: string;
+  run: (args: string[]) => Promise<object>;
+}
 
-const COMMANDS = new Map<string, { usage: string; run: (args: string[]) => Promise<object> }>([
-  ['backtest', { usage: BACKTEST_USAGE, run: backtest }],
-  ['dca', { usage: DCA_USAGE, run: dca }],
-  ['record', { usage: RECORD_USAGE, run: record }],
-  ['market', { usage: MARKET_USAGE, run: market }],
-  ['ledger', { usage: LEDGER_USAGE, run: ledger }],
-  ['search', { usage: SEARCH_USAGE, run: search }],
+/** A command is loaded only when it is asked for, since loading them all takes longer than most take to run. */
+const COMMANDS = new Map<string, () => Promise<Command>>([
+  ['backtest', () => import('./backtest').then(({ BACKTEST_USAGE: usage, backtest: run }) => ({ usage, run }))],
+  ['dca', () => import('./dca').then(({ DCA_USAGE: usage, dca: run }) => ({ usage, run }))],
+  ['record', () => import('./record').then(({ RECORD_USAGE: usage, record: run }) => ({ usage, run }))],
+  ['market', () => import('./market').then(({ MARKET_USAGE: usage, market: run }) => ({ usage, run }))],
+  ['ledger', () => import('./ledger').then(({ LEDGER_USAGE: usage, ledger: run }) => ({ usage, run }))],
+  ['fund', () => import('./fund').then(({ FUND_USAGE: usage, fund: run }) => ({ usage, run }))],
+  ['search', () => import('./search').then(({ SEARCH_USAGE: usage, search: run }) => ({ usage, run }))],
 ]);
 
 /** The figures that `npm run calc` prints for these arguments. */
 export async function calc([name, ...args]: string[]): Promise<object> {
-  const command = COMMANDS.get(name);
-  if (!command) {
-    throw new Error(
-      [...COMMANDS.values()].map(({ usage }) => `Usage: npm run -s calc -- ${usage} [--feed DIR]`).join('\n'),
-    );
-  }
-  return command.run(args);
+  const command = await COMMANDS.get(name)?.();
+  if (command) return command.run(args);
+  const all = await Promise.all([...COMMANDS.values()].map((load) => load()));
+  throw new Error(all.map(({ usage }) => `Usage: npm run -s calc -- ${usage} [--feed DIR]`).join('\n'));
 }

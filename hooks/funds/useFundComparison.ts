@@ -8,7 +8,7 @@ import { allOf, useResources } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 
 export interface FundComparison {
-  funds: (Fund & { curve: Curve })[];
+  funds: (Fund & { growth: Curve })[];
   calendar: Calendar;
 }
 
@@ -19,7 +19,7 @@ export function useFundComparison(codes: readonly string[]): ScreenData<FundComp
     const loaded = docs.data.flatMap((doc) => {
       const market = doc && markets.data.get(doc.code);
       return market
-        ? [{ fund: { ...doc, curve: growthCurve(doc.type, market.fund.series) }, calendar: market.calendar }]
+        ? [{ fund: { ...doc, growth: growthCurve(doc.type, market.fund.series) }, calendar: market.calendar }]
         : [];
     });
     return loaded.length < docs.data.length

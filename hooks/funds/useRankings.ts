@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
-import { rankFunds, type Ranked } from '@/core/funds/catalogue/rankings';
-import type { FundType, ReturnPeriod } from '@/core/funds/fund';
+import { rankFunds, type Ranked, type RankingScope } from '@/core/funds/catalogue/rankings';
+import type { ReturnPeriod } from '@/core/funds/fund';
 import type { ScreenData } from '../common/useScreenData';
 import { useCatalogue } from './useCatalogue';
 
@@ -10,11 +10,11 @@ export interface Ranking {
   ranked: Ranked[];
 }
 
-export function useRankings(type: FundType | 'all', period: ReturnPeriod): ScreenData<Ranking | null> {
+export function useRankings(scope: RankingScope, period: ReturnPeriod): ScreenData<Ranking | null> {
   const { data: catalogue, ...screen } = useCatalogue();
   const data = useMemo(
-    () => catalogue && { catalogue, ranked: rankFunds(catalogue, type, period) },
-    [catalogue, type, period],
+    () => catalogue && { catalogue, ranked: rankFunds(catalogue, scope, period) },
+    [catalogue, scope, period],
   );
   return { ...screen, data };
 }

@@ -7,7 +7,7 @@ import { useScreenData, type ScreenData, type Subject } from '../common/useScree
 import { useSearched, type Listing } from '../common/useSearched';
 import { useSyllables } from './useCatalogue';
 
-export type StockOrder = 'holderCount' | 'fundCount' | 'totalWeightPct';
+export type StockOrder = 'fundCount' | 'totalWeightPct';
 
 export interface StockHolders {
   stock: StockSummary;

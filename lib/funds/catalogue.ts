@@ -4,11 +4,10 @@ import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { unpackCatalogue, type CatalogueDoc } from '@/core/funds/catalogue/shards';
 import { unpackSyllables } from '@/core/funds/search/syllables';
 import { fetchDoc } from '../common/firebase/firebase';
-import { queryClient } from '../common/queries';
 import { RANK } from '../market/cache';
 import { oneDoc, PRICES_FRESH_MS } from '../market/oneDoc';
 import { defineResource } from '../market/resource';
-import { statusResource } from '../market/resources';
+import { fetchLatestStatus, withImportCheck } from '../market/status';
 
 type StoredDoc = (CatalogueDoc & { hash: string }) | null;
 
@@ -18,10 +17,10 @@ export const catalogueResource = defineResource<Catalogue, StoredDoc[]>({
   rank: RANK.catalogue,
   freshMs: PRICES_FRESH_MS,
   async fetch(held) {
-    const hashes = held && (await queryClient.fetchQuery(statusResource)).value?.catalogueHashes;
+    const hashes = held && (await fetchLatestStatus())?.catalogueHashes;
     const docAt = async (path: string, place: number): Promise<StoredDoc> =>
       held?.[place] && held[place].hash === hashes?.[place] ? held[place] : await fetchDoc<StoredDoc>(path);
-    return Promise.all(paths.catalogue.map(docAt));
+    return withImportCheck(paths.catalogue.map(docAt));
   },
   decode: unpackCatalogue,
 });

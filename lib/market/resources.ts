@@ -6,15 +6,15 @@ import { unpackEstimates, type EstimatesByCode } from '@/core/market/estimate';
 import type { Fund } from '@/core/funds/fund';
 import { fundOfDocs, type FundDoc, type FundFiguresRow } from '@/core/funds/fundDocs';
 import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
-import type { MarketStatus } from '@/core/market/status';
 import { estimateShardOf, paths } from '@/core/common/documents/paths';
 import { fetchDoc } from '../common/firebase/firebase';
 import { queryClient } from '../common/queries';
 import { RANK } from './cache';
 import { fetchRow, oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Fetched, type Resource } from './resource';
+import { statusResource, withImportCheck } from './status';
 
-export const statusResource = oneDoc(paths.status, RANK.essential, PRICES_FRESH_MS, (doc: MarketStatus) => doc);
+export { statusResource };
 export const calendarResource = oneDoc(paths.calendar, RANK.essential, HOUR_MS, unpackCalendar);
 export const benchmarkResource = oneDoc(paths.benchmark, RANK.essential, PRICES_FRESH_MS, unpackMarketBenchmark);
 
@@ -28,7 +28,7 @@ export function fundResource(code: string): Resource<Fund | null> {
     rank: RANK.browsed,
     freshMs: PRICES_FRESH_MS,
     fetch: () =>
-      Promise.all([
+      withImportCheck([
         fetchDoc<FundDoc>(paths.fund(code)),
         fetchRow<FundFiguresRow>(paths.fundFigures(code), (row) => row.code === code),
       ]),
@@ -47,7 +47,7 @@ export function seriesResource(code: string): Resource<FundSeries | null> {
     rank: RANK.browsed,
     freshMs: PRICES_FRESH_MS,
     async fetch(held) {
-      const [history, recent] = await Promise.all([
+      const [history, recent] = await withImportCheck([
         held?.[0] ?? fetchHistory(),
         fetchDoc<NavRecentDoc>(paths.navRecent(code)),
       ]);

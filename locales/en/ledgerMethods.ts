@@ -37,7 +37,7 @@ export const ledgerMethods = {
   },
   sameFlows: {
     title: 'Against the benchmark',
-    body: 'Each of your payments buys the index at that day’s close, and each receipt sells it. The index pays no fees, and its closes leave out its stocks’ dividends.',
+    body: 'Each of your payments buys the index at that day’s close, and each receipt sells it. The index pays no fees, and its dividends are reinvested where the market data gives them.',
   },
   profitCalendar: {
     title: 'A day’s P/L',

@@ -22,12 +22,12 @@ export const methods = {
     body: 'The mix is bought on the first trading day, and its weights then drift. Rebalancing resets them on the first trading day of each quarter or year. No fees are counted, and the benchmark is the index’s price, without dividends.',
   },
   ranks: {
-    title: 'Rank in its type',
-    body: 'By return, among funds of the same type that have one for the period. A fund with no NAV for 10 trading days is not ranked.',
+    title: 'Peers and ranks',
+    body: 'A fund’s peers are the live funds of its category, or of its whole type if the category has fewer than five. It is ranked by return among those that have one for the period, and a quartile is a quarter of that ranking. The peers’ average chains their mean daily return.',
   },
   fundScore: {
     title: 'A fund’s score',
-    body: 'Five parts, each a percentile among funds of its type over three years, or over one year for a younger fund. It is not rated with under a year of history, among fewer than five funds, or after 10 trading days without a NAV.',
+    body: 'Five parts, each a percentile among its peers over three years, or over one year for a younger fund. Equal values share the middle of their places. A money fund is scored on return alone. A fund is not rated with under a year of history, in a type of fewer than five funds, or after 10 trading days without a NAV.',
   },
   managerScore: {
     title: 'A manager’s score',
@@ -43,7 +43,27 @@ export const methods = {
   },
   managerCurve: {
     title: 'A manager’s curve',
-    body: 'The average daily return of the funds that they ran on each day, chained.',
+    body: 'The average daily return of the funds that they ran on each day, chained. A benchmark beside it counts only those same days.',
+  },
+  benchmark: {
+    title: 'Benchmark',
+    body: 'It is the index that a fund tracks, or else the market’s for equity and hybrid funds. Its dividends count, as the fund’s do. They come from its total-return index, or are estimated from its dividend yield. The excess is the fund’s return less the other’s, over the same dates.',
+  },
+  tracking: {
+    title: 'Tracking error and excess return',
+    body: 'Tracking error is the sample standard deviation of the daily differences between the fund’s return and its index’s over a year, times √252. The excess is the fund’s one-year return less the index’s.',
+  },
+  gainOdds: {
+    title: 'Odds of a gain',
+    body: 'Of all the trading days with a NAV that lie at least that long before the last NAV, the share whose value was higher that long afterwards. Buying and selling fees are not counted.',
+  },
+  recovery: {
+    title: 'Longest recovery',
+    body: 'The most calendar days from a peak to the next trading day at or above it, or to the last NAV if the fund is still below.',
+  },
+  sevenDayYield: {
+    title: '7-day yield',
+    body: 'The growth over the last seven calendar days, to the power of 365 ÷ 7, less 1. Income that is published for several days at once is shared equally among them.',
   },
   fearGreed: {
     title: 'Fear and greed',

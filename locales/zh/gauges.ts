@@ -2,7 +2,7 @@ import type { gauges as english } from '../en/gauges';
 
 export const gauges: typeof english = {
   band: { extremeFear: '极度恐惧', fear: '恐惧', neutral: '中性', greed: '贪婪', extremeGreed: '极度贪婪' },
-  level: { veryCheap: '很便宜', cheap: '偏便宜', fair: '适中', dear: '偏贵', veryDear: '很贵' },
+  level: { veryCheap: '极度低估', cheap: '低估', fair: '适中', dear: '高估', veryDear: '极度高估' },
   fearGreed: {
     reading: '指数',
     spoken: '恐惧贪婪指数 {{reading}}，满分 100：{{band}}',

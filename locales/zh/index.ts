@@ -3,6 +3,7 @@ import { analysis } from './analysis';
 import { backtest } from './backtest';
 import { community } from './community';
 import { dca } from './dca';
+import { fundAnalysis } from './fundAnalysis';
 import { funds } from './funds';
 import { gauges } from './gauges';
 import { general } from './general';
@@ -24,6 +25,7 @@ import { transfer } from './transfer';
 export const zh = {
   ...general,
   ...funds,
+  ...fundAnalysis,
   ...ledger,
   ...holdings,
   ...trades,

@@ -36,7 +36,7 @@ export const ledgerMethods: typeof english = {
   },
   sameFlows: {
     title: '与基准对比',
-    body: '每笔投入按当日收盘点位买入指数，每笔取回按当日收盘点位卖出。指数不计手续费，其点位也不含成分股分红。',
+    body: '每笔投入按当日收盘点位买入指数，每笔取回按当日收盘点位卖出。指数不计手续费，有分红数据时计入分红再投资。',
   },
   profitCalendar: {
     title: '每日收益',

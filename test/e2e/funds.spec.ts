@@ -14,7 +14,7 @@ test('a guest finds a fund by code, name or initials, and reads its figures', as
 
   await phone.seesFacts(
     /^Unit NAV: \d\.\d{4}/,
-    new RegExp(`^1 year: \\${listedReturn}, No\\. \\d+ of \\d+ in its type`),
+    new RegExp(`^1 year: \\${listedReturn}, No\\. \\d+ of \\d+ among peers`),
     /^Max drawdown: \d/,
   );
   await expect(phone.page.getByRole('img', { name: `At the end: Fund ${listedReturn}` })).toBeVisible();
@@ -94,12 +94,12 @@ test('a link to nothing says so, and offers a way on', async ({ phone }) => {
 
 test('quick typing on a slow phone may shorten a list while its rows are still being measured', async ({ phone }) => {
   await phone.page.goto('/stock');
-  await expect(phone.button(/Holders/).nth(5)).toBeVisible();
+  await expect(phone.button(/Funds: /).nth(5)).toBeVisible();
   const devTools = await phone.context.newCDPSession(phone.page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: 10 });
   await phone.field('Search stocks').evaluate(async (input) => {
     input.focus();
-    const rowCount = () => document.querySelectorAll('[aria-label^=Holders]').length;
+    const rowCount = () => document.querySelectorAll('[aria-label^="Funds:"]').length;
     for (let round = 0; round < 10; round++) {
       const narrows = round % 2 === 0;
       input.select();
@@ -107,7 +107,7 @@ test('quick typing on a slow phone may shorten a list while its rows are still b
       while (rowCount() > 1 === narrows) await new Promise(requestAnimationFrame);
     }
   });
-  await expect(phone.button(/Holders/).nth(5)).toBeVisible();
+  await expect(phone.button(/Funds: /).nth(5)).toBeVisible();
 });
 
 test('a list under another screen draws no more rows, and keeps its place', async ({ phone }) => {

@@ -83,15 +83,15 @@ test('the valuation table sorts both ways and leads to a history, and Stock-Bond
       .evaluateAll((rows) =>
         rows
           .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-          .map((row) => Number(/PE\s+([\d.]+)/.exec(row.innerText)[1])),
+          .map((row) => parseFloat(row.querySelector('[aria-label^=PE]').innerText)),
       );
   await phone.page.setViewportSize({ width: 390, height: 1600 });
   await phone.page.goto('/valuation');
-  await expect(phone.button(/^样本/)).toHaveCount(7);
+  await expect(phone.button(/^样本/)).toHaveCount(10);
   const ascending = (await shownPes()).sort((a, b) => a - b);
-  await phone.tap('Sort: PE');
+  await phone.choose('By value');
   await expect.poll(shownPes).toEqual(ascending);
-  await phone.tap('Sort: PE');
+  await phone.tap(/^Sorted by PE/);
   await expect.poll(shownPes).toEqual(ascending.toReversed());
   await phone.tap(/900300/);
   await phone.choose('PB');

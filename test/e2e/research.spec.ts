@@ -49,8 +49,13 @@ test('check 6: with four funds in the comparison, a fifth gets "maximum 4"', asy
   await phone.sees('maximum 4');
 
   await phone.tap('Compare (4)');
-  await expect(phone.page.getByRole('img', { name: /^Return chart .* A .*, B .*, C .*, D 0\.00%/ })).toBeVisible();
-  await phone.seesFacts(/^A – B: 0\.\d\d/, 'A – D: —', /^Max drawdown · 3 years: .* D 0\.00% \(best\)/);
+  await expect(phone.page.getByRole('img', { name: /^Return chart .*%, .*%, .*%, \S+ 0\.00%/ })).toBeVisible();
+  await phone.seesFacts(
+    new RegExp(`^${FUNDS.equity.code} – ${FUNDS.flat.code}: —`),
+    new RegExp(`^Max drawdown · 3 years: .* ${FUNDS.flat.name} 0\\.00% \\(best\\)`),
+  );
+  await phone.fact(/^Yearly fees: .* 0\.4% \(best\)/).scrollIntoViewIfNeeded();
+  await expect(phone.button(FUNDS.flat.name)).toBeInViewport();
 });
 
 test('check 7: a searched stock lists its funds by weight, with the report date', async ({ phone }) => {
@@ -72,12 +77,12 @@ test("a ranking's first is No. 1 on its own screen, which leads to its manager a
   await phone.choose('Hybrid');
   await phone.choose('3M');
   await phone.tap(/^1 .* · Hybrid/);
-  await phone.seesFacts(/^3 months: .*, No\. 1 of \d+ in its type/, /^Selection: \d+/);
+  await phone.seesFacts(/^3 months: .*, No\. 1 of \d+ among peers/, /^Selection: \d+/);
   await phone.choose('By year');
-  await phone.seesFacts(/^20\d\d: [+-]\d/);
+  await phone.seesFacts(/^20\d\d: [+-]\d.* quartile, 样本300 .*, Excess [+-]\d/);
 
   await phone.tap(/Since \d{4}/);
-  await phone.seesFacts(/^Tenure: [\d.]+\syears/);
+  await phone.seesFacts(/^As a manager: [\d.]+\syears/, /^Size they run: ¥/, /^Peers’ average: [+-]\d/);
   await phone.tap('Compare');
   await phone.tap('Compare (1)');
   const picked = (await phone.button(/^Remove /).getAttribute('aria-label')).replace('Remove ', '');
@@ -88,7 +93,34 @@ test("a ranking's first is No. 1 on its own screen, which leads to its manager a
     .filter({ hasNotText: picked })
     .first()
     .click();
-  await phone.seesFacts(/^Tenure: A .*, B /);
+  await phone.seesFacts(/^As a manager: .*years.*, .*years/);
+});
+
+test('an index fund leads to its index and its rivals, is compared with its peers or any index, and prices A against C', async ({
+  phone,
+}) => {
+  const chartWith = (words) => expect(phone.page.getByRole('img', { name: words })).toBeVisible();
+  await phone.page.goto(`/fund/${FUNDS.splitting.code}`);
+  await chartWith(/with estimated dividends [+-]\d/);
+  await phone.choose('vs peers');
+  await chartWith(/Peers’ average [+-]\d/);
+  await phone.choose('vs an index…');
+  await phone.choose('样本300');
+  await chartWith(/样本300 with dividends [+-]\d/);
+
+  await phone.tap(/See its valuation/);
+  await phone.tap('Funds that track it');
+  await phone.choose('Closest');
+  await phone.seesFacts(/^Tracking error: \d/);
+  await phone
+    .button(/[AC] \d{6}$/)
+    .first()
+    .click();
+  await phone.tap('A or C?');
+  await phone.fill({ 'Days held': '60' });
+  await phone.sees(/^C \d{6} is cheaper by ¥/);
+  await phone.fill({ 'Days held': '1000' });
+  await phone.sees(/^A \d{6} is cheaper by ¥/);
 });
 
 test("favourite stocks and an institution's changes lead on to the funds", async ({ phone }) => {

@@ -15,7 +15,7 @@ test.each([
   ['/funds', /^000001 · Equity/],
   ['/tools', '¥23,001.00'],
   ['/fund/000001', '+33.33%'],
-  ['/fund/000002', /^Income per 10,000 units/],
+  ['/fund/000002', /income per 10,000 units: 0.5000/],
   ['/ledger', 'Realised P/L'],
   ['/ledger/000001', 'Unit split'],
   ['/trade/new', 'Save trade'],

@@ -99,6 +99,6 @@ test('a silent fund is never the best of a comparison', async () => {
   await launch('/compare/funds', {
     docs: { [ended]: { ...server[ended], navDate: '2024-01-02' }, [live]: { ...server[live], return1m: 0.01 } },
   });
-  await findText(/never marked best.* A.2024-01-02$/);
-  expect(await findLabel('Return · 1 month: A +33.33%, B +1.00%')).toBeOnTheScreen();
+  await findText(/never marked best.* 松岳成长股票.2024-01-02$/);
+  expect(await findLabel('Return · 1 month: 松岳成长股票 +33.33%, 柏川现金宝货币 +1.00%')).toBeOnTheScreen();
 });

@@ -30,13 +30,13 @@ test.each([
   ['/', '收评'],
   ['/watchlist', '松岳成长股票'],
   ['/funds', '1 fund'],
-  ['/funds', /^Manager tenure ≥ 5/],
+  ['/funds', /^Years as a manager ≥ 5/],
   ['/funds', 'Compare (2)'],
   ['/fear-greed', 'Extreme greed'],
   ['/stock-bond', '5.50%'],
   ['/valuation', '12.50'],
   ['/fund/000001', '松岳基金'],
-  ['/fund/000001', '样本300'],
+  ['/fund/000001', '样本300 price only'],
 ])('a version 1 device opens %s with no network, and shows %s', async (route, words) => {
   await launch(route, { isOnline: false });
   expect(await findText(words)).toBeOnTheScreen();

@@ -63,10 +63,14 @@ export function averageCurvesOf(
       return packed(careerCurve(sums, recentDays));
     },
 
-    settledVersion: (members) =>
-      versionOf(
-        JSON.stringify([settledDaysHash, members, members.map(({ fundCode }) => funds.get(fundCode)?.settledHash)]),
-      ),
+    settledVersion(members) {
+      // A fund launched since the settled day has no part in it, so a launch has nothing worked out again.
+      const settled = members.flatMap((member) => {
+        const hash = funds.get(member.fundCode)?.settledHash;
+        return hash ? [member, hash] : [];
+      });
+      return versionOf(JSON.stringify([settledDaysHash, settled]));
+    },
 
     async settled(groups) {
       const sums = groups.map(() => newCareer(settledDays));

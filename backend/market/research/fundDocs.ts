@@ -9,22 +9,33 @@ import {
   HOLDERS_PER_PAGE,
   latestReports,
   stocksOf,
-  topHoldingsOf,
   type FundReport,
   type StockHolding,
 } from '@/core/funds/stocks/stocks';
+import { topHoldingsOf, type TopHoldings } from '@/core/funds/stocks/topHoldings';
 import type { DerivationContext } from '../derive/derivation';
 import { rowsDocs, type PublicDoc } from '../derive/publisher';
 import { holdingsTable } from '../feed/tables';
 import { revisionsOf } from '../sources/changes';
+import type { Sources } from '../sources/sources';
 import { whenChanged } from '../../common/whenChanged';
 
 /** For each reused code, the date of its former fund's last NAV. Reports and tenures up to then are that fund's. */
 export type FormerFundEnds = ReadonlyMap<string, IsoDate>;
 
-function latestHoldings(rows: readonly StockHolding[], formerFundEnds: FormerFundEnds): StockHolding[] {
-  const own = rows.filter(({ fundCode, reportDate }) => reportDate > (formerFundEnds.get(fundCode) ?? ''));
-  return [...groupBy(own, (holding) => holding.fundCode).values()].flatMap((reports) => latestReports(reports, 1));
+/** By fund: its latest report, and its top ten against the report before. Older rows are dropped as they are read. */
+async function readReports(
+  sources: Sources,
+  formerFundEnds: FormerFundEnds,
+): Promise<Map<string, { latest: StockHolding[]; top: TopHoldings }>> {
+  const reports = new Map<string, { latest: StockHolding[]; top: TopHoldings }>();
+  await sources.rows<StockHolding>(holdingsTable, (shard) => {
+    const current = shard.filter(({ fundCode, reportDate }) => reportDate > (formerFundEnds.get(fundCode) ?? ''));
+    for (const [code, rows] of groupBy(current, (holding) => holding.fundCode))
+      reports.set(code, { latest: latestReports(rows, 1), top: topHoldingsOf(rows) });
+    return [];
+  });
+  return reports;
 }
 
 function stockDocs(reports: readonly FundReport[]): PublicDoc[] {
@@ -35,7 +46,8 @@ function stockDocs(reports: readonly FundReport[]): PublicDoc[] {
       { ...stock, packed: packRows(own) },
     ]),
   );
-  return [...pages, [paths.stocks, { packed: packRows(stocks.map(({ stock }) => stock)) }]];
+  const heldNow = stocks.map(({ stock }) => stock).filter(({ fundCount }) => fundCount > 0);
+  return [...pages, [paths.stocks, { packed: packRows(heldNow) }]];
 }
 
 export async function publishFundsAndStocks(
@@ -52,13 +64,12 @@ export async function publishFundsAndStocks(
   const profiles = funds.map((fund) => ({ ...withoutDailyFigures(fund), isSilent: fund.scoreBasis === 'silent' }));
   const inputs = [await revisionsOf(db, [holdingsTable]), profiles, [...formerFundEnds]];
   await whenChanged(db, 'fundsAndStocks', inputs, async () => {
-    const holdings = await sources.rows<StockHolding>(holdingsTable, (rows) => latestHoldings(rows, formerFundEnds));
-    const holdingsByFund = groupBy(holdings, (holding) => holding.fundCode);
+    const reportsByFund = await readReports(sources, formerFundEnds);
     const fundDocs = profiles.map((profile): [string, FundDoc] => [
       paths.fund(profile.code),
-      { ...profile, topHoldings: topHoldingsOf(holdingsByFund.get(profile.code) ?? []) },
+      { ...profile, ...(reportsByFund.get(profile.code)?.top ?? topHoldingsOf([])) },
     ]);
-    const reports = funds.map((fund) => ({ fund, holdings: holdingsByFund.get(fund.code) ?? [] }));
+    const reports = profiles.map((fund) => ({ fund, holdings: reportsByFund.get(fund.code)?.latest ?? [] }));
     await publisher.publish([...fundDocs, ...stockDocs(reports)], ['funds/', 'stockHolders/', paths.stocks]);
   });
 }

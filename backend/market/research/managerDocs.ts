@@ -1,33 +1,36 @@
 import { groupBy } from '@/core/common/collections/groupBy';
-import type { IsoDate } from '@/core/common/dates';
+import { isoDate } from '@/core/common/dates';
 import { packRows } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
-import type { Manager, ManagerSummary } from '@/core/funds/managers/manager';
+import type { ManagerSummary, ScoredManager } from '@/core/funds/managers/manager';
 import type { Tenure } from '@/core/funds/managers/managerCurve';
 import type { ManagerDoc, ManagerFiguresRow } from '@/core/funds/managers/managerDocs';
+import { tenureReturnsOf, type TenureRecord } from '@/core/funds/managers/tenureReturns';
 import { versionOf } from '../../common/hashes';
 import { writeDocs } from '../../common/writeDocs';
 import type { DerivationContext } from '../derive/derivation';
 import { rowsDocs } from '../derive/publisher';
 import type { AverageCurves } from './averageCurves';
+import type { MeasuringInputs } from './measuredFunds';
 
-interface ManagerInputs {
-  managers: readonly Omit<Manager, 'curve'>[];
+interface ManagerInputs extends Pick<MeasuringInputs, 'calendar' | 'settledDay'> {
+  managers: readonly ScoredManager[];
   tenures: readonly Tenure[];
   curves: AverageCurves;
-  settledDate: IsoDate;
+  records: ReadonlyMap<string, TenureRecord>;
 }
 
 export async function publishManagers(
-  { managers, tenures, curves, settledDate }: ManagerInputs,
+  { managers, tenures, curves, records, calendar, settledDay }: ManagerInputs,
   { db, publisher }: DerivationContext,
 ): Promise<void> {
   const tenuresByManager = groupBy(tenures, (tenure) => tenure.managerId);
-  const all = managers.map(({ score, subScores, tenureYears, marketDate, ...lasting }) => {
+  const all = managers.map(({ score, subScores, tenureYears, sizeBn, marketDate, ...lasting }) => {
     const { id } = lasting;
     const own = tenuresByManager.get(id) ?? [];
-    const doc: Omit<ManagerDoc, 'curve'> = { ...lasting, settledDate };
-    const row: ManagerFiguresRow = { id, score, subScores, tenureYears, marketDate, recentCurve: curves.recent(own) };
+    const doc: Omit<ManagerDoc, 'curve'> = { ...lasting, settledDate: isoDate(settledDay) };
+    const returns = { tenureReturns: tenureReturnsOf(own, records, calendar), recentCurve: curves.recent(own) };
+    const row: ManagerFiguresRow = { id, score, subScores, tenureYears, sizeBn, marketDate, ...returns };
     return { path: paths.manager(id), doc, row, own };
   });
 
@@ -44,7 +47,7 @@ export async function publishManagers(
     );
   });
 
-  const summaries = managers.map(({ subScores, funds, ...summary }): ManagerSummary => summary);
+  const summaries = managers.map(({ subScores, sizeBn, funds, ...summary }): ManagerSummary => summary);
   await publisher.publish(
     [
       [paths.managers, { packed: packRows(summaries) }],

@@ -1,28 +1,26 @@
-import { isoDate, latestDate } from '@/core/common/dates';
+import { latestDate } from '@/core/common/dates';
 import { unpackRows, type RowsDoc } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
 import { researchOf } from '@/core/funds/scores/research';
 import type { StockSummary } from '@/core/funds/stocks/stocks';
-import { unpackMarketBenchmark, type MarketBenchmarkDoc } from '@/core/market/benchmark';
 import { readDoc } from '../../common/documents';
 import { catalogueDocs } from '../derive/catalogue';
 import type { Derivation, DerivationContext } from '../derive/derivation';
+import { rowsDocs } from '../derive/publisher';
 import * as feed from '../feed/tables';
 import type { ImportContext } from '../import/importer';
 import { readCalendar } from '../sources/updateFunds';
 import { setLatestDate, updateStatus } from '../status';
 import { averageCurvesOf } from './averageCurves';
+import { readBenchmarks } from './fundBenchmarks';
 import { publishFundsAndStocks } from './fundDocs';
 import { publishManagers } from './managerDocs';
 import { measureFunds, settledDayOn, type MeasuringInputs } from './measuredFunds';
+import { publishPeerAverages } from './peerAverages';
 
-async function readMeasuringInputs({ db, today }: ImportContext): Promise<MeasuringInputs> {
-  const [calendar, benchmark] = await Promise.all([readCalendar(db), readDoc<MarketBenchmarkDoc>(db, paths.benchmark)]);
-  return {
-    calendar,
-    settledDay: settledDayOn(today),
-    benchmark: benchmark ? unpackMarketBenchmark(benchmark).growth : null,
-  };
+async function readMeasuringInputs(context: ImportContext): Promise<MeasuringInputs> {
+  const [calendar, benchmarks] = await Promise.all([readCalendar(context.db), readBenchmarks(context)]);
+  return { calendar, settledDay: settledDayOn(context.today), ...benchmarks };
 }
 
 async function readStockAndIndexNames({ db, sources }: DerivationContext): Promise<string[]> {
@@ -33,7 +31,8 @@ async function readStockAndIndexNames({ db, sources }: DerivationContext): Promi
 async function derive(context: DerivationContext): Promise<void> {
   const { db, sources, publisher, today } = context;
   const inputs = await readMeasuringInputs(context);
-  const measured = await measureFunds(db, inputs);
+  const allTenures = await sources.rows(feed.tenuresTable);
+  const measured = await measureFunds(db, inputs, allTenures);
   const latestNavDate = latestDate(measured.map((fund) => fund.lastTradingDate));
   await setLatestDate('nav', latestNavDate, context);
 
@@ -42,11 +41,11 @@ async function derive(context: DerivationContext): Promise<void> {
   const formerFundEnds = new Map(
     measured.flatMap(({ facts, formerFundUntil }) => (formerFundUntil ? [[facts.code, formerFundUntil]] : [])),
   );
-  const tenures = (await sources.rows(feed.tenuresTable)).filter(
+  const tenures = allTenures.filter(
     ({ fundCode, from, to }) =>
       measuredByCode.has(fundCode) && (from ?? to ?? today) > (formerFundEnds.get(fundCode) ?? ''),
   );
-  const { funds, managers } = researchOf(
+  const { funds, managers, peerGroups, indexFunds } = researchOf(
     measured,
     { managers: await sources.rows(feed.managersTable), tenures },
     market,
@@ -59,7 +58,11 @@ async function derive(context: DerivationContext): Promise<void> {
   await updateStatus(db, (status) => Object.assign(status, { catalogueHashes }));
 
   const curves = averageCurvesOf(db, measuredByCode, inputs);
-  await publishManagers({ managers, tenures, curves, settledDate: isoDate(inputs.settledDay) }, context);
+  const records = await publishPeerAverages(peerGroups, curves, context);
+  await publishManagers({ managers, tenures, curves, records, ...inputs }, context);
+
+  const indexFundDocs = rowsDocs(indexFunds, ({ indexCode }) => paths.indexFunds(indexCode));
+  await publisher.publish(indexFundDocs, ['indexFunds/']);
 }
 
 export const researchDerivation: Derivation = {

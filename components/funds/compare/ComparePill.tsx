@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTrayWrites } from '@/hooks/funds/useTrayWrites';
-import { useTrays, type TrayItem, type TrayKind } from '@/stores/funds/trays';
+import { useTray } from '@/hooks/funds/useTray';
+import type { TrayItem, TrayKind } from '@/stores/funds/trays';
 import { Pill } from '@/components/ui/Pill';
 
 export function ComparePill({ kind, item }: { kind: TrayKind; item: TrayItem }): ReactElement {
   const { t } = useTranslation();
-  const isPicked = useTrays((trays) => trays[kind].some(({ id }) => id === item.id));
-  const tray = useTrayWrites(kind);
+  const tray = useTray(kind);
+  const isPicked = tray.items.some(({ id }) => id === item.id);
   return (
     <Pill
       icon={isPicked ? 'check' : 'columns'}

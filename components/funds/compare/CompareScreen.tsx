@@ -1,49 +1,77 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_COMPARED } from '@/core/funds/comparison';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import { useTrays, type TrayKind } from '@/stores/funds/trays';
-import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
+import type { Tray } from '@/hooks/funds/useTray';
+import { toast } from '@/lib/common/toast';
+import type { TrayKind } from '@/stores/funds/trays';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
-import { Screen } from '@/components/frame/Screen';
+import { Page, Screen } from '@/components/frame/Screen';
+import { openFund, openManager } from '@/components/links';
 import { FundPicker, ManagerPicker } from '@/components/onDemand';
-import { useTrayWrites } from '@/hooks/funds/useTrayWrites';
-import { ComparedList } from './ComparedList';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Prompt } from '@/components/ui/Prompt';
+import { ComparedColumns } from './ComparedColumns';
 
 interface CompareScreenProps<Data> {
   kind: TrayKind;
+  tray: Tray;
   source: ScreenData<Data | null>;
   detailOf: (id: string) => string | null | undefined;
   children: (data: Data) => ReactElement;
 }
 
-/** The line-up stays in view while the figures load or fail, so that it can always be changed. */
-export function CompareScreen<Data>({ kind, source, detailOf, children }: CompareScreenProps<Data>): ReactElement {
+/** The names stay in view while the figures scroll, load or fail, so that they can always be read and changed. */
+export function CompareScreen<Data>({
+  kind,
+  tray,
+  source,
+  detailOf,
+  children,
+}: CompareScreenProps<Data>): ReactElement {
   const { t } = useTranslation();
-  const count = useTrays((trays) => trays[kind].length);
   const [isPicking, setIsPicking] = useState(false);
-  const pick = useTrayWrites(kind).add;
+  const count = tray.items.length;
   const close = (): void => setIsPicking(false);
+  const add = {
+    icon: 'plus',
+    label: t(`compare.${kind}.add`),
+    onPress: (): void => (count < MAX_COMPARED ? setIsPicking(true) : toast(t('compare.full'), 'error')),
+  } as const;
+  const header = (
+    <>
+      <BackHeader title={t(`compare.${kind}.title`)} parent="/funds">
+        {count >= 2 && <IconButton {...add} />}
+      </BackHeader>
+      {count > 0 && (
+        <ComparedColumns tray={tray} detailOf={detailOf} onOpen={kind === 'funds' ? openFund : openManager} />
+      )}
+    </>
+  );
   return (
-    <Screen header={<BackHeader title={t(`compare.${kind}.title`)} parent="/funds" />}>
-      <DataFrame source={{ ...source, data: { compared: source.data } }}>
-        {({ compared }) => (
-          <>
-            <ComparedList kind={kind} detailOf={detailOf} onAdd={() => setIsPicking(true)} />
-            {count >= 2 &&
-              (compared ? (
-                children(compared)
-              ) : (
-                <DataPlaceholder source={source} skeleton={['chart', 'control', 'card']} />
-              ))}
-          </>
-        )}
-      </DataFrame>
+    <Screen header={header}>
+      {count >= 2 ? (
+        <DataFrame source={source} skeleton={['chart', 'control', 'card']}>
+          {children}
+        </DataFrame>
+      ) : (
+        <Page>
+          <Prompt
+            picture="columns"
+            title={t(count === 0 ? 'compare.none' : 'compare.oneMore')}
+            body={t(`compare.${kind}.needTwo`)}
+          >
+            <Button {...add} />
+          </Prompt>
+        </Page>
+      )}
       {isPicking &&
         (kind === 'funds' ? (
-          <FundPicker onPick={({ code, name }) => pick({ id: code, name })} onClose={close} />
+          <FundPicker onPick={({ code, name }) => tray.add({ id: code, name })} onClose={close} />
         ) : (
-          <ManagerPicker onPick={pick} onClose={close} />
+          <ManagerPicker onPick={tray.add} onClose={close} />
         ))}
     </Screen>
   );

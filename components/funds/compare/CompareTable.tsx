@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Card } from '@/components/ui/Card';
+import { FigureText } from '@/components/ui/FigureText';
 import { Text } from '@/components/ui/Text';
-import { COMPARED_TONES, letterAt } from './tones';
 
 export interface CompareRow {
   label: string;
@@ -16,6 +16,8 @@ export interface CompareRow {
 }
 
 interface CompareTableProps {
+  /** For screen readers. The columns' visible headings are pinned at the top of the screen. */
+  compared: readonly { name: string }[];
   rows: readonly CompareRow[];
   /** By place: those whose figures are shown, but never marked best. */
   areUnranked?: readonly boolean[];
@@ -30,22 +32,16 @@ function bestMarks({ values, best }: CompareRow, areUnranked: readonly boolean[]
 }
 
 /** A label has a line to itself, so that four columns of figures fit the narrowest phone. */
-export function CompareTable({ rows, areUnranked = [] }: CompareTableProps): ReactElement {
+export function CompareTable({ compared, rows, areUnranked = [] }: CompareTableProps): ReactElement {
   const { t } = useTranslation();
   const { hairline, tints } = usePalette();
   return (
     <Card style={styles.card}>
-      <View style={styles.cells}>
-        {rows[0].values.map((_, place) => (
-          <Text key={place} kind="row" tone={COMPARED_TONES[place]} align="center" style={styles.cell}>
-            {letterAt(place)}
-          </Text>
-        ))}
-      </View>
-      {rows.map((row) => {
+      {rows.map((row, index) => {
         const areBest = bestMarks(row, areUnranked);
         const spoken = row.values.map(
-          (value, place) => `${letterAt(place)} ${row.format(value)}${areBest[place] ? ` ${t('compare.best')}` : ''}`,
+          (value, place) =>
+            `${compared[place].name} ${row.format(value)}${areBest[place] ? ` ${t('compare.best')}` : ''}`,
         );
         return (
           <View
@@ -53,7 +49,7 @@ export function CompareTable({ rows, areUnranked = [] }: CompareTableProps): Rea
             accessible
             role="group"
             aria-label={`${row.label}: ${spoken.join(', ')}`}
-            style={[styles.row, { borderColor: hairline }]}
+            style={[styles.row, index > 0 && styles.ruled, { borderColor: hairline }]}
           >
             <Text kind="fine" tone="supporting" align="center">
               {row.label}
@@ -61,13 +57,12 @@ export function CompareTable({ rows, areUnranked = [] }: CompareTableProps): Rea
             <View style={styles.cells}>
               {row.values.map((value, place) => (
                 <View key={place} style={[styles.cell, areBest[place] && { backgroundColor: tints.accent }]}>
-                  <Text
+                  <FigureText
                     kind={areBest[place] ? 'label' : 'note'}
                     tone={areBest[place] ? 'accent' : 'main'}
                     align="center"
-                  >
-                    {row.format(value)}
-                  </Text>
+                    text={row.format(value)}
+                  />
                 </View>
               ))}
             </View>
@@ -80,7 +75,8 @@ export function CompareTable({ rows, areUnranked = [] }: CompareTableProps): Rea
 
 const styles = StyleSheet.create({
   card: { gap: space.s, padding: space.s },
-  row: { gap: space.hair, paddingTop: space.s, borderTopWidth: size.border },
+  row: { gap: space.hair },
+  ruled: { paddingTop: space.s, borderTopWidth: size.border },
   cells: { flexDirection: 'row' },
   cell: { flex: 1, justifyContent: 'center', paddingVertical: space.xs, borderRadius: radius.tag },
 });

@@ -1,41 +1,53 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EpochDay } from '@/core/common/dates';
+import type { Comparator } from '@/core/market/benchmark';
 import type { Calendar } from '@/core/market/calendar';
-import { returnsOver } from '@/core/funds/charts';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
-import type { Curve } from '@/core/market/growth';
-import { commonDays } from '@/core/funds/comparison';
-import { PeriodChoice } from '@/components/charts/PeriodChoice';
+import { comparedReturns } from '@/core/funds/comparison';
 import { LineChart } from '@/components/onDemand';
+import { Choice } from '@/components/ui/forms/Choice';
 import { Notice } from '@/components/ui/Notice';
-import { COMPARED_TONES, letterAt } from './tones';
+import { nameForRow } from '../shortNames';
+import { COMPARED_TONES } from './tones';
 
 interface ComparisonChartProps {
-  curves: readonly Curve[];
+  compared: readonly Comparator[];
   calendar: Calendar;
-  /** More about the days that the chart shows. */
-  children?: (days: EpochDay[]) => ReactNode;
+  opensAt?: string;
+  /** More about what the chart shows. */
+  children?: (days: EpochDay[], period: Period) => ReactNode;
 }
 
-/** The curves' returns from a common start. */
-export function ComparisonChart({ curves, calendar, children }: ComparisonChartProps): ReactElement {
+const PERIODS: Period[] = ['1m', '3m', '1y', '3y', 'all'];
+
+/** Overlaid returns. One that covers only part of the period says so, and leaves the others whole. */
+export function ComparisonChart({ compared, calendar, opensAt, children }: ComparisonChartProps): ReactElement {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<Period>('1y');
-  const days = commonDays(curves, calendar, PERIOD_MONTHS[period]);
-  const returns = curves.flatMap((curve) => returnsOver(curve, days) ?? []);
-  if (returns.length < curves.length) return <Notice tone="information" text={t('compare.noCommonDays')} />;
+  const [period, setPeriod] = useState(PERIODS.find((each) => each === opensAt) ?? '1y');
+  const curves = compared.map(({ growth }) => growth);
+  const { days, returns } = comparedReturns(curves, calendar, PERIOD_MONTHS[period]);
+  const lines = returns.flatMap((own, place) =>
+    own ? { ...own, label: nameForRow(compared[place].name), tone: COMPARED_TONES[place] } : [],
+  );
+  const absentNames = compared.filter((_, place) => !returns[place]).map(({ name }) => name);
   return (
     <>
-      <LineChart
-        key={period}
-        areEquals
-        title={t('chart.return')}
-        measure="return"
-        lines={returns.map((curve, place) => ({ curve, label: letterAt(place), tone: COMPARED_TONES[place] }))}
+      {lines.length > 0 && (
+        <LineChart key={period} areEquals title={t('chart.return')} measure="return" lines={lines} />
+      )}
+      <Choice
+        label={t('chart.period')}
+        options={PERIODS}
+        labelOf={(each) => t(each === 'all' ? 'compare.commonPeriod' : `shortPeriod.${each}`)}
+        value={period}
+        onChange={setPeriod}
       />
-      <PeriodChoice value={period} onChange={setPeriod} />
-      {children?.(days)}
+      {lines.some(({ startsLate }) => startsLate) && <Notice tone="information" text={t('compare.startsLate')} />}
+      {absentNames.length > 0 && (
+        <Notice tone="information" text={t('compare.noReturn', { names: absentNames.join(' · ') })} />
+      )}
+      {children?.(days, period)}
     </>
   );
 }

@@ -1,121 +1,86 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPercent, formatPercentChange, formatPoints, formatTwoDecimals, formatWhole } from '@/core/common/format';
-import { RETURN_PERIODS, RISK_PERIODS, type Fund } from '@/core/funds/fund';
+import { formatPoints, formatTwoDecimals } from '@/core/common/format';
+import type { Fund } from '@/core/funds/fund';
 import { pairCorrelations } from '@/core/funds/comparison';
 import { sharedHoldings } from '@/core/funds/stocks/stocks';
 import type { FundComparison } from '@/hooks/funds/useFundComparison';
 import { useIsSilent } from '@/hooks/funds/useIsSilent';
-import { sizeText, yearsText } from '@/locales/text/figures';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Text } from '@/components/ui/Text';
-import { CompareTable, type CompareRow } from './CompareTable';
+import { FinePrint, Text } from '@/components/ui/Text';
+import { nameForRow } from '../shortNames';
+import { CompareTable } from './CompareTable';
 import { ComparisonChart } from './ComparisonChart';
-import { letterAt } from './tones';
+import { feeRows, figureRows } from './fundRows';
 
-function figureRows(t: TFunction, funds: readonly Fund[]): CompareRow[] {
-  const row = (
-    label: string,
-    valueOf: (fund: Fund) => number | null,
-    format: CompareRow['format'],
-    best?: CompareRow['best'],
-  ): CompareRow => ({ label, values: funds.map(valueOf), format, best });
-  const riskRows = (
-    figure: 'maxDrawdown' | 'volatility' | 'sharpe',
-    format: CompareRow['format'],
-    best: CompareRow['best'],
-  ): CompareRow[] =>
-    RISK_PERIODS.map((period) =>
-      row(`${t(`figure.${figure}`)} · ${t(`period.${period}`)}`, (fund) => fund[`${figure}${period}`], format, best),
-    );
-  return [
-    row(t('score.title'), (fund) => fund.score, formatWhole, 'max'),
-    ...RETURN_PERIODS.map((period) =>
-      row(
-        `${t('score.part.return')} · ${t(`period.${period}`)}`,
-        (fund) => fund[`return${period}`],
-        formatPercentChange,
-        'max',
-      ),
-    ),
-    ...riskRows('maxDrawdown', formatPercent, 'min'),
-    ...riskRows('volatility', formatPercent, 'min'),
-    ...riskRows('sharpe', formatTwoDecimals, 'max'),
-    row(
-      t('fund.size'),
-      (fund) => fund.sizeBn,
-      (sizeBn) => sizeText(t, sizeBn),
-    ),
-    row(
-      t('screener.figure.tenureYears'),
-      (fund) => fund.tenureYears,
-      (years) => yearsText(t, years),
-      'max',
-    ),
-  ];
+/** Each fund that has such a date, by name. When all have the same one, just that date. */
+function datesText(funds: readonly Fund[], dateOf: (fund: Fund) => string | null | undefined): string {
+  if (new Set(funds.map(dateOf)).size === 1) return dateOf(funds[0]) ?? '';
+  return funds.flatMap((fund) => (dateOf(fund) ? `${nameForRow(fund.name)}\u00a0${dateOf(fund)}` : [])).join(' · ');
 }
 
-export function FundComparisonTable({ funds, calendar }: FundComparison): ReactElement {
+function SharedHoldings({ funds }: { funds: readonly Fund[] }): ReactElement {
   const { t } = useTranslation();
-  const curves = funds.map((fund) => fund.curve);
-  const shared = sharedHoldings(funds.map((fund) => fund.topHoldings));
-  const lettered = (dateOf: (fund: Fund) => string | null | undefined): string =>
-    funds.flatMap((fund, place) => (dateOf(fund) ? `${letterAt(place)}\u00a0${dateOf(fund)}` : [])).join(' · ');
-  const reportDates = lettered((fund) => fund.topHoldings.at(0)?.reportDate);
-  const isSilent = useIsSilent();
-  const silentDates = lettered(({ navDate }) => (isSilent(navDate) ? navDate : null));
+  const reportDates = datesText(funds, (fund) => fund.topHoldings.at(0)?.reportDate);
+  const rows = sharedHoldings(funds.map((fund) => fund.topHoldings)).map(({ stockCode, stockName, weightsPct }) => ({
+    label: `${stockName} · ${stockCode}`,
+    values: weightsPct,
+    format: formatPoints,
+  }));
   return (
     <>
-      {silentDates !== '' && <Notice tone="warning" text={t('compare.silent', { dates: silentDates })} />}
-      <ComparisonChart curves={curves} calendar={calendar}>
-        {(days) => (
-          <>
-            <SectionTitle title={t('compare.correlation')} />
-            <Card>
-              <FactList
-                facts={pairCorrelations(curves, days).map(({ pair, value }) => ({
-                  label: pair.map(letterAt).join(' – '),
-                  text: formatTwoDecimals(value),
-                }))}
-              />
-              <Text kind="note" tone="faint">
-                {t('compare.correlationNote')}
-              </Text>
-            </Card>
-          </>
-        )}
-      </ComparisonChart>
-      <SectionTitle title={t('compare.figures')} />
-      {new Set(funds.map((fund) => fund.navDate)).size > 1 && (
-        <Text kind="note" tone="faint">
-          {t('compare.figuresEnd', { dates: lettered((fund) => fund.navDate) })}
-        </Text>
-      )}
-      <CompareTable rows={figureRows(t, funds)} areUnranked={funds.map(({ navDate }) => isSilent(navDate))} />
       <SectionTitle title={t('compare.shared')} />
-      {reportDates !== '' && (
-        <Text kind="note" tone="faint">
-          {t('compare.sharedNote', { dates: reportDates })}
-        </Text>
-      )}
-      {shared.length === 0 ? (
+      {rows.length === 0 ? (
         <Card>
           <Text tone="supporting">{t('compare.noneShared')}</Text>
         </Card>
       ) : (
-        <CompareTable
-          rows={shared.map(({ stockCode, stockName, weightsPct }) => ({
-            label: `${stockName} · ${stockCode}`,
-            values: weightsPct,
-            format: formatPoints,
-          }))}
-        />
+        <CompareTable compared={funds} rows={rows} />
       )}
+      {reportDates !== '' && <FinePrint>{t('compare.sharedNote', { dates: reportDates })}</FinePrint>}
+    </>
+  );
+}
+
+export function FundComparisonTable({ funds, calendar, opensAt }: FundComparison & { opensAt?: string }): ReactElement {
+  const { t } = useTranslation();
+  const isSilent = useIsSilent();
+  const curves = funds.map(({ growth }) => growth);
+  const areSilent = funds.map(({ navDate }) => isSilent(navDate));
+  const silentDates = datesText(funds, ({ navDate }) => (isSilent(navDate) ? navDate : null));
+  return (
+    <>
+      {silentDates !== '' && <Notice tone="warning" text={t('compare.silent', { dates: silentDates })} />}
+      <ComparisonChart compared={funds} calendar={calendar} opensAt={opensAt}>
+        {(days) => (
+          <>
+            <SectionTitle title={t('compare.figures')} />
+            <CompareTable compared={funds} rows={figureRows(t, funds)} areUnranked={areSilent} />
+            {new Set(funds.map((fund) => fund.navDate)).size > 1 && (
+              <FinePrint>{t('compare.figuresEnd', { dates: datesText(funds, (fund) => fund.navDate) })}</FinePrint>
+            )}
+            <SectionTitle title={t('compare.fees')} />
+            <CompareTable compared={funds} rows={feeRows(t, funds)} areUnranked={areSilent} />
+            <FinePrint>{t('compare.feesNote')}</FinePrint>
+            <SectionTitle title={t('compare.correlation')} />
+            <Card>
+              <FactList
+                facts={pairCorrelations(curves, days).map(({ pair, value }) => ({
+                  label: pair.map((place) => funds[place].code).join(' – '),
+                  note: pair.map((place) => nameForRow(funds[place].name)).join(' – '),
+                  text: formatTwoDecimals(value),
+                }))}
+              />
+              <FinePrint>{t('compare.correlationNote')}</FinePrint>
+            </Card>
+          </>
+        )}
+      </ComparisonChart>
+      <SharedHoldings funds={funds} />
       <MethodsButton topics={['returns', 'periods', 'drawdown', 'volatility', 'sharpe', 'fundScore']} />
     </>
   );

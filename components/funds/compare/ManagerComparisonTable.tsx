@@ -4,7 +4,7 @@ import { formatWhole } from '@/core/common/format';
 import type { Manager } from '@/core/funds/managers/manager';
 import { SCORE_PARTS } from '@/core/funds/scores/scores';
 import type { Managers } from '@/hooks/funds/useManagers';
-import { yearsText } from '@/locales/text/figures';
+import { sizeText, yearsText } from '@/locales/text/figures';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Radar } from '../scores/Radar';
 import { Card } from '@/components/ui/Card';
@@ -29,20 +29,25 @@ export function ManagerComparisonTable({ managers, calendar }: Managers): ReactE
       format: (years: number | null): string => yearsText(t, years),
     },
     { ...row(t('manager.fundsNow'), (manager) => manager.fundCount), best: undefined },
+    {
+      label: t('manager.size'),
+      values: managers.map(({ sizeBn }) => sizeBn),
+      format: (sizeBn: number | null): string => sizeText(t, sizeBn),
+    },
   ];
   const shapes = managers.flatMap(({ subScores }, place) =>
     subScores ? { parts: subScores, tone: COMPARED_TONES[place] } : [],
   );
   return (
     <>
-      <ComparisonChart curves={managers.map((manager) => manager.curve)} calendar={calendar} />
+      <ComparisonChart compared={managers.map(({ name, curve }) => ({ name, growth: curve }))} calendar={calendar} />
       <SectionTitle title={t('compare.figures')} />
       {shapes.length > 0 && (
         <Card>
           <Radar shapes={shapes} />
         </Card>
       )}
-      <CompareTable rows={rows} />
+      <CompareTable compared={managers} rows={rows} />
       <MethodsButton topics={['managerCurve', 'managerScore', 'scoreParts', 'skill']} />
     </>
   );

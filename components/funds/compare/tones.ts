@@ -1,9 +1,4 @@
 import type { Tone } from '@/constants/palettes';
 
-/** Each of the compared keeps its colour in the list, the chart and the tables. */
+/** Each of the compared keeps its colour in its column's heading and in the charts. */
 export const COMPARED_TONES: readonly Tone[] = ['accent', 'warning', 'information', 'paid'];
-
-/** The letter that heads its column, where a name would not fit. */
-export function letterAt(place: number): string {
-  return 'ABCD'[place];
-}

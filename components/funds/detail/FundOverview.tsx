@@ -1,40 +1,39 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { chartedPeriod, type FundPeriod } from '@/core/funds/analysis/fundPeriod';
+import { RETURN_PERIODS } from '@/core/funds/fund';
+import { useComparator } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
-import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Notice } from '@/components/ui/Notice';
-import { FundAbout } from './FundAbout';
-import { FundChart } from './FundChart';
-import { FundHoldings } from './FundHoldings';
-import { FundManagers } from './FundManagers';
-import { FundPills } from './FundPills';
-import { FundQuote } from './FundQuote';
-import { FundReturns } from './FundReturns';
-import { FundRisk } from './FundRisk';
-import { FundScore } from './FundScore';
-import { FundTitle } from '../FundTitle';
+import { SubjectTitle } from '@/components/ui/SubjectTitle';
+import { kindText } from '../kindText';
+import { FundSections } from './FundSections';
+import { FundChart } from './top/FundChart';
+import { FundHeadline } from './top/FundHeadline';
+import { FundPills } from './top/FundPills';
+import { FundSummary } from './top/FundSummary';
 
-export function FundOverview({ detail }: { detail: FundDetail }): ReactElement {
+const LINKED_PERIODS: FundPeriod[] = [...RETURN_PERIODS, 'all'];
+
+export function FundOverview({ detail, opensAt }: { detail: FundDetail; opensAt?: string }): ReactElement {
   const { t } = useTranslation();
-  const { fund, profile } = detail;
+  const { fund, profile, growth, calendar, figures } = detail;
+  const against = useComparator(detail);
+  const [period, setPeriod] = useState<FundPeriod>(
+    LINKED_PERIODS.find((each) => each === opensAt) ?? (figures.return1y === null ? 'all' : '1y'),
+  );
+  const charted = useMemo(() => chartedPeriod(period, growth, calendar, profile), [period, growth, calendar, profile]);
+  // The first screenful is drawn before the sections under it are worked out.
+  const showsSections = useDeferredValue(true, false);
   return (
     <>
-      <FundTitle fund={fund} />
+      <SubjectTitle title={fund.name} detail={`${fund.code} · ${kindText(t, fund.type, profile?.category)}`} />
       {fund.stoppedBefore !== null && <Notice tone="warning" text={t('fund.stopped', { date: fund.stoppedBefore })} />}
-      <FundQuote detail={detail} />
+      <FundHeadline detail={detail} charted={charted} />
+      <FundSummary detail={detail} charted={charted} />
+      <FundChart detail={detail} charted={charted} against={against} onPeriodChange={setPeriod} />
       <FundPills fund={fund} />
-      <FundChart detail={detail} />
-      {profile && <FundScore fund={profile} />}
-      <FundReturns detail={detail} />
-      <FundRisk figures={detail.figures} />
-      {profile && (
-        <>
-          <FundManagers fund={profile} />
-          <FundHoldings holdings={profile.topHoldings} />
-          <FundAbout profile={profile} />
-        </>
-      )}
-      <MethodsButton topics={['returns', 'periods', 'ranks', 'drawdown', 'volatility', 'sharpe']} />
+      {showsSections && <FundSections detail={detail} against={against} />}
     </>
   );
 }

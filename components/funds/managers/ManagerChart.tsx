@@ -1,12 +1,21 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FundType } from '@/core/funds/fund';
+import { onManagerDays } from '@/core/funds/managers/tenureReturns';
 import type { Managers } from '@/hooks/funds/useManagers';
 import { ReturnChart } from '@/components/charts/ReturnChart';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { FinePrint } from '@/components/ui/Text';
 
-export function ManagerChart({ managers: [{ name, curve }], calendar, benchmark }: Managers): ReactElement {
+/** The stock market says nothing of a manager who has run only bond, money or overseas funds. */
+const STOCK_MARKET_TYPES: readonly FundType[] = ['equity', 'hybrid', 'index'];
+
+export function ManagerChart({ managers: [{ name, curve, funds }], calendar, benchmark }: Managers): ReactElement {
   const { t } = useTranslation();
+  const overOwnDays = useMemo(() => {
+    if (!benchmark || !funds.some(({ type, from }) => from !== null && STOCK_MARKET_TYPES.includes(type))) return null;
+    return { ...benchmark, growth: onManagerDays(benchmark.growth, curve, funds, calendar) };
+  }, [benchmark, curve, funds, calendar]);
   if (curve.days.length < 2) return <Notice tone="information" text={t('manager.noCurve')} />;
   return (
     <>
@@ -14,13 +23,11 @@ export function ManagerChart({ managers: [{ name, curve }], calendar, benchmark 
         label={name}
         curve={curve}
         calendar={calendar}
-        benchmark={benchmark}
+        benchmark={overOwnDays}
         firstPeriod="3y"
         reach="years"
       />
-      <Text kind="note" tone="faint">
-        {t('methods.managerCurve.body')}
-      </Text>
+      <FinePrint>{t('methods.managerCurve.body')}</FinePrint>
     </>
   );
 }

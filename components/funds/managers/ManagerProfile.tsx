@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatWhole, MISSING } from '@/core/common/format';
+import { excessOf } from '@/core/funds/analysis/excess';
 import type { ManagedFund } from '@/core/funds/managers/manager';
+import { tenureKey, type TenureReturn } from '@/core/funds/managers/tenureReturns';
 import { useManagers, type Managers } from '@/hooks/funds/useManagers';
-import { yearsText } from '@/locales/text/figures';
+import { sizeText, yearsText } from '@/locales/text/figures';
 import { ComparePill } from '../compare/ComparePill';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { FundCard } from '../FundRow';
@@ -11,13 +13,15 @@ import { Radar } from '../scores/Radar';
 import { Scorecard } from '../scores/Scorecard';
 import { Card } from '@/components/ui/Card';
 import { FactStrip } from '@/components/ui/Facts';
+import { percentChange } from '@/components/ui/figures';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tag, TagRow } from '@/components/ui/Tag';
+import { FinePrint } from '@/components/ui/Text';
 import { ManagerChart } from './ManagerChart';
 import { MANAGER_ICON } from './ManagerRow';
 
-function TenureCard({ fund }: { fund: ManagedFund }): ReactElement {
+function TenureCard({ fund, returns }: { fund: ManagedFund; returns: TenureReturn | undefined }): ReactElement {
   const { t } = useTranslation();
   const { from, to, isCurrent } = fund;
   const dated = isCurrent || to === null ? t('manager.since', { from }) : `${from} – ${to}`;
@@ -27,6 +31,16 @@ function TenureCard({ fund }: { fund: ManagedFund }): ReactElement {
         <Tag tone={isCurrent ? 'accent' : 'supporting'} label={t(isCurrent ? 'manager.current' : 'manager.former')} />
         <Tag label={from === null ? t('manager.undated') : dated} />
       </TagRow>
+      {returns && (
+        <FactStrip
+          facts={[
+            { label: t('manager.tenureReturn'), ...percentChange(returns.fund) },
+            { label: t('fund.peerAverage'), ...percentChange(returns.peers) },
+            { label: t('fund.excess'), ...percentChange(excessOf(returns.fund, returns.peers)) },
+          ]}
+        />
+      )}
+      {returns?.since && <FinePrint>{t('manager.navsSince', { date: returns.since })}</FinePrint>}
     </FundCard>
   );
 }
@@ -34,11 +48,11 @@ function TenureCard({ fund }: { fund: ManagedFund }): ReactElement {
 function Overview(data: Managers): ReactElement {
   const { t } = useTranslation();
   const [manager] = data.managers;
-  const { name, company, score, subScores, tenureYears, fundCount, funds } = manager;
+  const { name, company, score, subScores, tenureYears, sizeBn, fundCount, funds } = manager;
   const facts = [
     { label: t('manager.tenure'), text: yearsText(t, tenureYears) },
     { label: t('manager.fundsNow'), text: formatWhole(fundCount) },
-    { label: t('manager.fundsEver'), text: formatWhole(new Set(funds.map((fund) => fund.code)).size) },
+    { label: t('manager.size'), text: sizeText(t, sizeBn) },
   ];
   return (
     <>
@@ -46,7 +60,7 @@ function Overview(data: Managers): ReactElement {
         <ItemLine tileIcon={MANAGER_ICON} title={name} detail={company ?? MISSING}>
           <ComparePill kind="managers" item={manager} />
         </ItemLine>
-        <FactStrip kind="section" facts={facts} />
+        <FactStrip kind="row" facts={facts} />
       </Card>
       <Scorecard
         of="managerScore"
@@ -71,7 +85,9 @@ export function ManagerProfile({ id }: { id: string }): ReactElement {
       rows={{
         of: ({ managers }) => managers[0].funds,
         keyOf: ({ code, from }) => `${code} ${from}`,
-        render: (fund) => <TenureCard fund={fund} />,
+        render: (fund, { managers }) => (
+          <TenureCard fund={fund} returns={managers[0].tenureReturns[tenureKey(fund.code, fund.from)]} />
+        ),
       }}
     >
       {(data) => <Overview {...data} />}

@@ -1,34 +1,69 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
 import { conditionsOf, PRESETS, without } from '@/core/funds/catalogue/screener';
 import type { ScreenerResult } from '@/hooks/funds/useScreener';
-import { setFilter } from '@/stores/funds/screener';
+import { applySavedFilter, setFilter, useScreenerStore } from '@/stores/funds/screener';
 import { Button } from '@/components/ui/Button';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { FilterSheet } from './FilterSheet';
+import { SavedFiltersSheet } from './SavedFiltersSheet';
 import { conditionText, figureLabel } from './screenFacts';
 import { SortSheet } from './SortSheet';
 
-/** The match count and the order, over the conditions in force or, with none, some presets to start from. */
+/** The conditions in force or, with none, the saved filters and some presets. Then the match count and the order. */
 export function FilterBar({
   screened: { catalogue, filter, order, rows },
 }: {
   screened: ScreenerResult;
 }): ReactElement {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'filter' | 'sort' | null>(null);
+  const saved = useScreenerStore((state) => state.saved);
+  const [sheet, setSheet] = useState<'filter' | 'sort' | 'saved' | null>(null);
+  const close = (): void => setSheet(null);
   const chips = conditionsOf(filter).map((condition) => ({
     name: conditionText(t, filter, condition),
     filterWithout: without(filter, condition),
   }));
+  const canSave = chips.length > 0;
   if (filter.includesSilent)
     chips.push({ name: t('screener.withSilent'), filterWithout: { ...filter, includesSilent: false } });
   const opener = <Pill icon="sliders" label={t('screener.filters')} onPress={() => setSheet('filter')} />;
   return (
-    <>
+    <View style={styles.bar}>
+      {chips.length === 0 ? (
+        <HorizontalScroll>
+          {opener}
+          {saved.map((each) => (
+            <Pill key={each.name} icon="bookmark" label={each.name} onPress={() => applySavedFilter(each)} />
+          ))}
+          {keysOf(PRESETS).map((preset) => (
+            <Pill key={preset} label={t(`screener.preset.${preset}`)} onPress={() => setFilter(PRESETS[preset])} />
+          ))}
+          {saved.length > 0 && (
+            <Pill icon="edit-2" label={t('screener.saved.title')} onPress={() => setSheet('saved')} />
+          )}
+        </HorizontalScroll>
+      ) : (
+        <PillRow>
+          {opener}
+          {chips.map(({ name, filterWithout }, place) => (
+            <Pill
+              key={place}
+              isOn
+              icon="x"
+              label={name}
+              spoken={t('common.remove', { name })}
+              onPress={() => setFilter(filterWithout)}
+            />
+          ))}
+          {canSave && <Pill icon="bookmark" label={t('screener.saved.save')} onPress={() => setSheet('saved')} />}
+        </PillRow>
+      )}
       <SectionTitle title={t('funds.count', { count: rows.length })}>
         <Button
           look="plain"
@@ -37,30 +72,13 @@ export function FilterBar({
           onPress={() => setSheet('sort')}
         />
       </SectionTitle>
-      {chips.length === 0 ? (
-        <HorizontalScroll>
-          {opener}
-          {keysOf(PRESETS).map((preset) => (
-            <Pill key={preset} label={t(`screener.preset.${preset}`)} onPress={() => setFilter(PRESETS[preset])} />
-          ))}
-        </HorizontalScroll>
-      ) : (
-        <PillRow>
-          {opener}
-          {chips.map(({ name, filterWithout }) => (
-            <Pill
-              key={name}
-              isOn
-              icon="x"
-              label={name}
-              spoken={t('common.remove', { name })}
-              onPress={() => setFilter(filterWithout)}
-            />
-          ))}
-        </PillRow>
-      )}
-      {sheet === 'filter' && <FilterSheet catalogue={catalogue} initial={filter} onClose={() => setSheet(null)} />}
-      {sheet === 'sort' && <SortSheet onClose={() => setSheet(null)} />}
-    </>
+      {sheet === 'filter' && <FilterSheet catalogue={catalogue} initial={filter} onClose={close} />}
+      {sheet === 'sort' && <SortSheet onClose={close} />}
+      {sheet === 'saved' && <SavedFiltersSheet onClose={close} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { marginTop: -space.s },
+});

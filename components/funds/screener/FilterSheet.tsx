@@ -5,7 +5,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { RISK_PERIODS } from '@/core/funds/fund';
-import { entryOfFilter, readFilterEntry, SIGNED_FIGURES } from '@/core/funds/catalogue/filterEntry';
+import {
+  entryOfFilter,
+  isPercentFigure,
+  readFilterEntry,
+  RETURN_FIGURES,
+  SIGNED_FIGURES,
+} from '@/core/funds/catalogue/filterEntry';
 import {
   countFamilies,
   LIMITS,
@@ -17,7 +23,7 @@ import {
 import { sizeUnitsPerBn } from '@/locales/text/figures';
 import { setFilter } from '@/stores/funds/screener';
 import { Blocks } from '@/components/frame/Screen';
-import { TypeChoice } from '../TypeChoice';
+import { KindChoice } from '../KindChoice';
 import { Sheet } from '@/components/onDemand';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
@@ -75,7 +81,7 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
                 after={
                   figure !== 'sharpe' && (
                     <Text kind="note" tone="supporting">
-                      {t(`screener.unit.${figure}`)}
+                      {isPercentFigure(figure) ? '%' : t(`screener.unit.${figure}`)}
                     </Text>
                   )
                 }
@@ -107,9 +113,14 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
     <Sheet isTall title={t('screener.filters')} footer={footer} onClose={onClose}>
       <Blocks>
         <Field label={t('funds.type')}>
-          <TypeChoice look="wrapped" value={values.type} onChange={handleChange('type')} />
+          <KindChoice
+            look="wrapped"
+            catalogue={catalogue}
+            value={values}
+            onChange={(kind) => void setValues({ ...values, ...kind })}
+          />
         </Field>
-        {(['sizeBn', 'return1y', 'return3y'] as const).map(limitField)}
+        {(['score', 'sizeBn', ...RETURN_FIGURES] as const).map(limitField)}
         <ChoiceField
           label={t('fund.riskPeriod')}
           options={RISK_PERIODS}
@@ -117,7 +128,9 @@ export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): 
           value={values.riskPeriod}
           onChange={handleChange('riskPeriod')}
         />
-        {(['maxDrawdown', 'sharpe', 'tenureYears', 'score'] as const).map(limitField)}
+        {(['maxDrawdown', 'sharpe', 'yearlyFeePct', 'buyFeePct', 'yearsOnFund', 'tenureYears'] as const).map(
+          limitField,
+        )}
         <View style={styles.check}>
           <CheckRow
             label={t('screener.includeSilent')}

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import type { TileIcon } from '@/components/ui/IconTile';
-import { TileGrid } from '@/components/ui/TileGrid';
+import { TileStrip } from '@/components/ui/TileGrid';
 
 const PLACES = {
   rankings: { href: '/rankings', tileIcon: { icon: 'award', tone: 'warning' } },
+  watchlist: { href: '/watchlist', tileIcon: { icon: 'star', tone: 'information' } },
+  'compare.funds': { href: '/compare/funds', tileIcon: { icon: 'columns', tone: 'accent' } },
   managers: { href: '/manager', tileIcon: { icon: 'user-check', tone: 'paid' } },
   stocks: { href: '/stock', tileIcon: { icon: 'crosshair', tone: 'information' } },
   favourites: { href: '/favourite-stocks', tileIcon: { icon: 'heart', tone: 'accent' } },
   institutions: { href: '/institution', tileIcon: { icon: 'briefcase', tone: 'information' } },
   'compare.managers': { href: '/compare/managers', tileIcon: { icon: 'users', tone: 'paid' } },
-  'compare.funds': { href: '/compare/funds', tileIcon: { icon: 'columns', tone: 'accent' } },
-  watchlist: { href: '/watchlist', tileIcon: { icon: 'star', tone: 'warning' } },
 } satisfies Record<string, { href: Href; tileIcon: TileIcon }>;
 
 export function ResearchTiles(): ReactElement {
@@ -23,5 +23,5 @@ export function ResearchTiles(): ReactElement {
     tileIcon: PLACES[place].tileIcon,
     onPress: () => router.push(PLACES[place].href),
   }));
-  return <TileGrid tiles={tiles} />;
+  return <TileStrip tiles={tiles} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { listedFundAt } from '@/core/funds/catalogue/families';
 import { keysOf } from '@/core/common/collections/records';
 import { LIMITS, type ScreenFigure } from '@/core/funds/catalogue/screener';
+import type { FundType } from '@/core/funds/fund';
 import { useScreener, type ScreenerResult } from '@/hooks/funds/useScreener';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { FundRow } from '../FundRow';
@@ -11,12 +12,14 @@ import { NoFundPasses } from './NoFundPasses';
 import { ResearchTiles } from './ResearchTiles';
 import { screenFact } from './screenFacts';
 
-const USUAL_FIGURES: ScreenFigure[] = ['return1y', 'return3y', 'maxDrawdown', 'score'];
+const USUAL_FIGURES: ScreenFigure[] = ['return1y', 'maxDrawdown', 'score'];
+const MONEY_FUND_FIGURES: ScreenFigure[] = ['return1y', 'yearlyFeePct', 'score'];
 
-/** The figure sorted by, then all those filtered on, then the usual ones until there are four. */
-function shownFigures({ filter, order }: ScreenerResult): ScreenFigure[] {
+/** The figure sorted by, then all those filtered on, then the usual ones until there are three. */
+function shownFigures({ filter, order }: ScreenerResult, type: FundType): ScreenFigure[] {
+  const usual = type === 'money' ? MONEY_FUND_FIGURES : USUAL_FIGURES;
   const chosen = new Set([order.figure, ...keysOf(filter.limits).map((limit) => LIMITS[limit].figure)]);
-  return [...new Set([...chosen, ...USUAL_FIGURES])].slice(0, Math.max(chosen.size, USUAL_FIGURES.length));
+  return [...new Set([...chosen, ...usual])].slice(0, Math.max(chosen.size, usual.length));
 }
 
 export function Screener(): ReactElement {
@@ -25,7 +28,7 @@ export function Screener(): ReactElement {
 
   function render(row: number, screened: ScreenerResult): ReactElement {
     const fund = listedFundAt(screened.catalogue, row);
-    const [figure, ...more] = shownFigures(screened).map((each) =>
+    const [figure, ...more] = shownFigures(screened, fund.type).map((each) =>
       screenFact(t, screened.catalogue, row, each, screened.filter.riskPeriod),
     );
     return <FundRow fund={fund} marketDate={source.freshness.asOf} figure={figure} more={more} />;

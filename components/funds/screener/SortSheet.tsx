@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SCREEN_FIGURES } from '@/core/funds/catalogue/screener';
+import { LOWER_IS_BETTER, SCREEN_FIGURES } from '@/core/funds/catalogue/screener';
 import { useScreenerStore } from '@/stores/funds/screener';
 import { Sheet } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
@@ -18,8 +18,9 @@ export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
         options={SCREEN_FIGURES}
         labelOf={(figure) => figureLabel(t, figure, filter.riskPeriod)}
         value={order.figure}
-        // The best come first, which for a drawdown is the smallest.
-        onChange={(figure) => useScreenerStore.setState({ order: { figure, isDescending: figure !== 'maxDrawdown' } })}
+        onChange={(figure) =>
+          useScreenerStore.setState({ order: { figure, isDescending: !LOWER_IS_BETTER.includes(figure) } })
+        }
       />
       <Choice
         label={t('screener.direction')}

@@ -1,64 +1,74 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/scales';
+import { radius, space } from '@/constants/scales';
 import { formatPercentile, formatPoints, formatTwoDecimals } from '@/core/common/format';
 import { valueLevelOf } from '@/core/market/gauges/percentiles';
-import { kindOf, VALUATION_MEASURES, type IndexValuation, type ValuationFigure } from '@/core/market/gauges/valuation';
+import { kindOf, VALUATION_MEASURES, type IndexValuation, type ValuationMeasure } from '@/core/market/gauges/valuation';
+import type { SortOrder } from '@/core/common/collections/sortOrder';
 import { sortedBy } from '@/core/common/collections/sortRows';
 import { useValuations } from '@/hooks/market/useGauges';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { openIndex } from '@/components/links';
 import { Card } from '@/components/ui/Card';
-import { Pill } from '@/components/ui/Pill';
-import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
-import { Text } from '@/components/ui/Text';
-import { LEVEL_TONES, LevelTag } from './LevelTag';
+import { FigureText } from '@/components/ui/FigureText';
+import { Choice } from '@/components/ui/forms/Choice';
+import { SortHeading } from '@/components/ui/SortHeading';
+import { FinePrint, Text } from '@/components/ui/Text';
+import { LEVEL_TONES } from './LevelTag';
 
-const SORT_ORDER: ValuationFigure[] = ['pePct', 'pe', 'pbPct', 'pb', 'divYieldPct', 'divYield'];
+const SHORT_HISTORY_MARK = '*';
+
+function MeasureCell({ valuation, measure }: { valuation: IndexValuation; measure: ValuationMeasure }): ReactElement {
+  const { t } = useTranslation();
+  const percentile = valuation[`${measure}Pct`];
+  const text = (kindOf(measure) === 'yield' ? formatPoints : formatTwoDecimals)(valuation[measure]);
+  const isShort = valuation.shortHistories.includes(measure);
+  const spoken = [
+    text,
+    `${t('valuation.percentile')} ${formatPercentile(percentile)}`,
+    isShort && t('valuation.underTenYears'),
+  ];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${t(`valuation.figure.${measure}`)}: ${spoken.filter(Boolean).join(', ')}`}
+      style={styles.cell}
+    >
+      <FigureText kind="label" text={text} align="right" />
+      <FinePrint
+        align="right"
+        tone={percentile === null ? 'faint' : LEVEL_TONES[valueLevelOf(percentile, kindOf(measure))]}
+      >
+        {formatPercentile(percentile) + (isShort ? SHORT_HISTORY_MARK : '')}
+      </FinePrint>
+    </View>
+  );
+}
 
 function ValuationRow({ valuation, tableDate }: { valuation: IndexValuation; tableDate: string | null }): ReactElement {
   const { t } = useTranslation();
-  const { indexCode, name, date, pePct, shortHistories } = valuation;
-  const details = [indexCode, date !== tableDate && date];
+  const { indexCode, name, date, pePct } = valuation;
+  const level = pePct === null ? null : valueLevelOf(pePct, 'ratio');
   return (
-    <Card onPress={() => openIndex(indexCode)}>
-      <View style={styles.line}>
-        <View style={styles.cell}>
-          <Text kind="row">{name}</Text>
-          <Text kind="fine" tone="faint">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
+    <Card onPress={() => openIndex(indexCode)} style={styles.row}>
+      <View style={styles.name}>
+        <Text kind="row">{name}</Text>
+        <View style={styles.details}>
+          <FinePrint>{indexCode}</FinePrint>
+          {level && (
+            <Text kind="tag" tone={LEVEL_TONES[level]}>
+              {t(`level.${level}`)}
+            </Text>
+          )}
+          {date !== null && date !== tableDate && <FinePrint>{date}</FinePrint>}
         </View>
-        {pePct !== null && <LevelTag level={valueLevelOf(pePct, 'ratio')} />}
       </View>
-      <View style={styles.line}>
-        {VALUATION_MEASURES.map((measure) => {
-          const percentile = valuation[`${measure}Pct`];
-          return (
-            <View key={measure} style={styles.cell}>
-              <Text kind="fine" tone="supporting">
-                {t(`valuation.figure.${measure}`)}
-              </Text>
-              <Text kind="row">
-                {(kindOf(measure) === 'yield' ? formatPoints : formatTwoDecimals)(valuation[measure])}
-              </Text>
-              <Text
-                kind="fine"
-                tone={percentile === null ? 'faint' : LEVEL_TONES[valueLevelOf(percentile, kindOf(measure))]}
-              >
-                {t('valuation.atPercentile', { share: formatPercentile(percentile) })}
-              </Text>
-              {shortHistories.includes(measure) && (
-                <Text kind="fine" tone="faint">
-                  {t('valuation.underTenYears')}
-                </Text>
-              )}
-            </View>
-          );
-        })}
-      </View>
+      {VALUATION_MEASURES.map((measure) => (
+        <MeasureCell key={measure} valuation={valuation} measure={measure} />
+      ))}
     </Card>
   );
 }
@@ -66,43 +76,67 @@ function ValuationRow({ valuation, tableDate }: { valuation: IndexValuation; tab
 export function ValuationTable(): ReactElement {
   const { t } = useTranslation();
   const source = useValuations();
-  const [{ figure, isDescending }, setOrder] = useState({ figure: SORT_ORDER[0], isDescending: false });
+  const [basis, setBasis] = useState<'byPercentile' | 'byValue'>('byPercentile');
+  const [order, setOrder] = useState<SortOrder<ValuationMeasure>>({ by: 'pe', isDescending: false });
+  const figure = basis === 'byValue' ? order.by : (`${order.by}Pct` as const);
   return (
     <DataFrame
       source={source}
-      skeleton={['control', 'card', 'card', 'card']}
+      skeleton={['control', 'row', 'row', 'row', 'row', 'row']}
       rows={{
-        of: (valuations) => sortedBy(valuations, (valuation) => valuation[figure], isDescending),
+        of: (valuations) => sortedBy(valuations, (valuation) => valuation[figure], order.isDescending),
         keyOf: ({ indexCode }) => indexCode,
         render: (valuation) => <ValuationRow valuation={valuation} tableDate={source.freshness.asOf} />,
       }}
-    >
-      {() => (
+      after={(valuations) => (
         <View>
-          <HorizontalScroll>
-            {SORT_ORDER.map((each) => {
-              const label = t(`valuation.figure.${each}`);
-              const isOn = each === figure;
-              return (
-                <Pill
-                  key={each}
-                  label={label}
-                  spoken={t('screener.sortedBy', { figure: label })}
-                  isOn={isOn}
-                  icon={isOn ? (isDescending ? 'arrow-down' : 'arrow-up') : undefined}
-                  onPress={() => setOrder({ figure: each, isDescending: isOn && !isDescending })}
-                />
-              );
-            })}
-          </HorizontalScroll>
+          {valuations.some(({ shortHistories }) => shortHistories.length > 0) && (
+            <FinePrint>{`${SHORT_HISTORY_MARK} ${t('valuation.underTenYears')}`}</FinePrint>
+          )}
           <MethodsButton topics={['valuation', 'percentile']} />
         </View>
+      )}
+    >
+      {() => (
+        <>
+          <Choice
+            label={t('screener.sortBy')}
+            options={['byPercentile', 'byValue'] as const}
+            labelOf={(each) => t(`valuationTable.${each}`)}
+            value={basis}
+            onChange={setBasis}
+          />
+          <View style={[styles.row, styles.headings]}>
+            <FinePrint style={styles.name}>{t('valuationTable.key')}</FinePrint>
+            {VALUATION_MEASURES.map((measure) => (
+              <SortHeading
+                key={measure}
+                by={measure}
+                label={t(`valuationTable.${measure}`)}
+                order={order}
+                onChange={setOrder}
+                align="right"
+                style={styles.cell}
+              />
+            ))}
+          </View>
+        </>
       )}
     </DataFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.control,
+  },
+  headings: { marginVertical: -space.m, paddingVertical: 0 },
+  name: { flex: 2.4 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   cell: { flex: 1, gap: space.hair },
 });

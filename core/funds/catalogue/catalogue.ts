@@ -8,6 +8,7 @@ import type { Syllables } from '../search/syllables';
 interface FundFields extends FundProfile, FundFigures {
   score: number | null;
   tenureYears: number | null;
+  yearsOnFund: number | null;
   isSilent: boolean;
   isBeforeLaunch: boolean;
 }
@@ -45,8 +46,11 @@ export const FIGURE_COLUMNS = {
   dayReturn: numberColumn(6),
   return1m: numberColumn(6),
   return3m: numberColumn(6),
+  return6m: numberColumn(6),
+  returnYtd: numberColumn(6),
   return1y: numberColumn(6),
   return3y: numberColumn(6),
+  return5y: numberColumn(6),
   maxDrawdown1y: numberColumn(4),
   maxDrawdown3y: numberColumn(4),
   sharpe1y: numberColumn(2),
@@ -54,6 +58,7 @@ export const FIGURE_COLUMNS = {
   sizeBn: numberColumn(5),
   score: numberColumn(0),
   tenureYears: numberColumn(1),
+  yearsOnFund: numberColumn(1),
 } satisfies ColumnCodecs;
 
 export const COLUMNS = [...keysOf(PROFILE_COLUMNS), ...keysOf(FIGURE_COLUMNS)];

@@ -1,8 +1,10 @@
 import { sortRows } from '../../common/collections/sortRows';
-import type { FundType, ReturnPeriod } from '../fund';
+import { RETURN_FIELDS, type ReturnPeriod } from '../fund';
 import type { Catalogue } from './catalogue';
 import { bestOfEachFamily } from './families';
-import { failingRows, NO_FILTER } from './screener';
+import { failingRows, NO_FILTER, type FundFilter } from './screener';
+
+export type RankingScope = Pick<FundFilter, 'type' | 'category' | 'includesSilent'>;
 
 export interface Ranked {
   row: number;
@@ -12,12 +14,12 @@ export interface Ranked {
 const RANKING_LENGTH = 100;
 
 /**
- * The families with the best returns of a period, each by its best class. Silent funds and those too young for the
- * period are left out. Equal returns share a rank.
+ * The families with the best returns of a period, each by its best class. Funds too young for the period are left out,
+ * and equal returns share a rank.
  */
-export function rankFunds(catalogue: Catalogue, type: FundType | 'all', period: ReturnPeriod): Ranked[] {
-  const returns = catalogue[`return${period}`];
-  const rows = bestOfEachFamily(catalogue, failingRows(catalogue, { ...NO_FILTER, type }), returns, true);
+export function rankFunds(catalogue: Catalogue, scope: RankingScope, period: ReturnPeriod): Ranked[] {
+  const returns = catalogue[RETURN_FIELDS[period]];
+  const rows = bestOfEachFamily(catalogue, failingRows(catalogue, { ...NO_FILTER, ...scope }), returns, true);
   const top: Ranked[] = [];
   for (const row of sortRows(rows, returns, true)) {
     if (top.length === RANKING_LENGTH || returns[row] === null) break;

@@ -5,21 +5,11 @@ import { groupBy } from '../../common/collections/groupBy';
 import { summaryAt } from './catalogue';
 import { entryOfFilter, readFilterEntry } from './filterEntry';
 import { rankFunds } from './rankings';
-import { LIMITS, NO_FILTER, SCREEN_FIGURES, screenFunds, tightestCondition } from './screener';
+import { categoriesOf, columnOf, LIMITS, NO_FILTER, SCREEN_FIGURES, screenFunds, tightestCondition } from './screener';
 
 test('the screener agrees with a naive filter and sort, with families, silent funds and missing values', async () => {
   const value = integer({ min: -6, max: 6 }).map((step) => step / 4 + (step % 2) * 1e-6);
-  const columns = [
-    'score',
-    'return1y',
-    'return3y',
-    'maxDrawdown1y',
-    'maxDrawdown3y',
-    'sharpe1y',
-    'sharpe3y',
-    'sizeBn',
-    'tenureYears',
-  ];
+  const columns = SCREEN_FIGURES.flatMap((figure) => ['1y', '3y'].map((period) => columnOf(figure, period)));
   const funds = array(
     record({
       type: constantFrom('equity', 'bond'),
@@ -109,7 +99,7 @@ describe('the filter form', () => {
 });
 
 describe('a ranking', () => {
-  const ranking = async (funds) => rankFunds(await catalogueOf(funds), 'equity', '1y');
+  const ranking = async (funds, scope) => rankFunds(await catalogueOf(funds), { type: 'equity', ...scope }, '1y');
 
   test('has a family once, by its best class', async () => {
     const funds = [{ family: 'a', return1y: 0.4, sizeBn: 9 }, { family: 'a', return1y: 0.41 }, { return1y: 0.1 }];
@@ -133,6 +123,18 @@ describe('a ranking', () => {
       { row: 5, rank: 1 },
       { row: 0, rank: 3 },
     ]);
+  });
+
+  test("keeps to a category, of those that the type's live funds have, and takes silent funds when asked", async () => {
+    const funds = [
+      { return1y: 0.1, category: 'REITs' },
+      { return1y: 0.2, category: '股票型' },
+      { return1y: 0.3, category: '股票型' },
+      { return1y: 0.4, category: '封闭式', navDate: '2023-03-01' },
+    ];
+    expect(categoriesOf(await catalogueOf(funds), 'equity')).toEqual(['股票型', 'REITs']);
+    expect(await ranking(funds, { category: 'REITs' })).toEqual([{ row: 0, rank: 1 }]);
+    expect((await ranking(funds, { includesSilent: true }))[0]).toEqual({ row: 3, rank: 1 });
   });
 
   test('stops at 100', async () => {

@@ -6,34 +6,58 @@ import { sortRows } from '../../common/collections/sortRows';
 
 export const SCREEN_FIGURES = [
   'score',
+  'return6m',
+  'returnYtd',
   'return1y',
   'return3y',
+  'return5y',
   'maxDrawdown',
   'sharpe',
   'sizeBn',
+  'yearlyFeePct',
+  'buyFeePct',
+  'yearsOnFund',
   'tenureYears',
 ] as const;
 
 export type ScreenFigure = (typeof SCREEN_FIGURES)[number];
 
+export const LOWER_IS_BETTER: readonly ScreenFigure[] = ['maxDrawdown', 'yearlyFeePct', 'buyFeePct'];
+
 export const LIMITS = {
   minSizeBn: { figure: 'sizeBn', side: 'min' },
   maxSizeBn: { figure: 'sizeBn', side: 'max' },
+  minReturn6m: { figure: 'return6m', side: 'min' },
+  maxReturn6m: { figure: 'return6m', side: 'max' },
+  minReturnYtd: { figure: 'returnYtd', side: 'min' },
+  maxReturnYtd: { figure: 'returnYtd', side: 'max' },
   minReturn1y: { figure: 'return1y', side: 'min' },
   maxReturn1y: { figure: 'return1y', side: 'max' },
   minReturn3y: { figure: 'return3y', side: 'min' },
   maxReturn3y: { figure: 'return3y', side: 'max' },
+  minReturn5y: { figure: 'return5y', side: 'min' },
+  maxReturn5y: { figure: 'return5y', side: 'max' },
   maxDrawdown: { figure: 'maxDrawdown', side: 'max' },
   minSharpe: { figure: 'sharpe', side: 'min' },
+  maxYearlyFeePct: { figure: 'yearlyFeePct', side: 'max' },
+  maxBuyFeePct: { figure: 'buyFeePct', side: 'max' },
+  minYearsOnFund: { figure: 'yearsOnFund', side: 'min' },
   minTenureYears: { figure: 'tenureYears', side: 'min' },
   minScore: { figure: 'score', side: 'min' },
 } as const satisfies Record<string, { figure: ScreenFigure; side: 'min' | 'max' }>;
 
 export type Limit = keyof typeof LIMITS;
 
-/** Limits are inclusive, and in the catalogue's units. */
-export interface FundFilter {
+export type Condition = Limit | 'type' | 'category';
+
+/** A type, or one category within it. */
+export interface FundKind {
   type: FundType | 'all';
+  category?: string;
+}
+
+/** Limits are inclusive, and in the catalogue's units. */
+export interface FundFilter extends FundKind {
   riskPeriod: RiskPeriod;
   limits: Partial<Record<Limit, number>>;
   includesSilent?: boolean;
@@ -76,15 +100,20 @@ function markFailing(values: readonly (number | null)[], side: 'min' | 'max', bo
   }
 }
 
+function markOthers(values: readonly (string | null)[], wanted: string, fails: Uint8Array): void {
+  for (let row = values.length; row--;) if (values[row] !== wanted) fails[row] = 1;
+}
+
 /** Has a 1 for each row that the filter leaves out. A fund that lacks a figure fails any limit on it. */
 export function failingRows(
   catalogue: Catalogue,
-  { type, riskPeriod, limits, includesSilent }: FundFilter,
+  { type, category, riskPeriod, limits, includesSilent }: FundFilter,
 ): Uint8Array {
   const { type: types, isSilent } = catalogue;
   const fails = new Uint8Array(types.length);
   if (!includesSilent) for (let row = -1; (row = isSilent.indexOf(true, row + 1)) >= 0;) fails[row] = 1;
-  if (type !== 'all') for (let row = types.length; row--;) if (types[row] !== type) fails[row] = 1;
+  if (type !== 'all') markOthers(types, type, fails);
+  if (category) markOthers(catalogue.category, category, fails);
   for (const [limit, bound] of Object.entries(limits) as [Limit, number][]) {
     const { figure, side } = LIMITS[limit];
     markFailing(catalogue[columnOf(figure, riskPeriod)], side, bound, fails);
@@ -103,12 +132,26 @@ export function countFamilies(catalogue: Catalogue, filter: FundFilter): number 
   return bestOfEachFamily(catalogue, failingRows(catalogue, filter), catalogue.sizeBn, true).length;
 }
 
-export function conditionsOf({ type, limits }: FundFilter): (Limit | 'type')[] {
-  return type === 'all' ? keysOf(limits) : ['type', ...keysOf(limits)];
+/** The categories of a type's live funds, the largest first. */
+export function categoriesOf(catalogue: Catalogue, wanted: FundKind['type']): string[] {
+  if (wanted === 'all') return [];
+  const { type, category, isSilent } = catalogue;
+  const counts = new Map<string, number>();
+  for (let row = -1; (row = type.indexOf(wanted, row + 1)) >= 0;) {
+    const own = category[row];
+    if (own !== null && !isSilent[row]) counts.set(own, (counts.get(own) ?? 0) + 1);
+  }
+  return [...counts].sort((a, b) => b[1] - a[1]).map(([name]) => name);
 }
 
-export function without(filter: FundFilter, dropped: Limit | 'type'): FundFilter {
-  if (dropped === 'type') return { ...filter, type: 'all' };
+export function conditionsOf({ type, category, limits }: FundFilter): Condition[] {
+  if (type === 'all') return keysOf(limits);
+  return category ? ['type', 'category', ...keysOf(limits)] : ['type', ...keysOf(limits)];
+}
+
+export function without(filter: FundFilter, dropped: Condition): FundFilter {
+  if (dropped === 'type') return { ...filter, type: 'all', category: undefined };
+  if (dropped === 'category') return { ...filter, category: undefined };
   return {
     ...filter,
     limits: Object.fromEntries(Object.entries(filter.limits).filter(([limit]) => limit !== dropped)),
@@ -119,7 +162,7 @@ export function without(filter: FundFilter, dropped: Limit | 'type'): FundFilter
 export function tightestCondition(
   catalogue: Catalogue,
   filter: FundFilter,
-): { condition: Limit | 'type'; count: number } | null {
+): { condition: Condition; count: number } | null {
   const freed = conditionsOf(filter).map((condition) => ({
     condition,
     count: countFamilies(catalogue, without(filter, condition)),

@@ -2,11 +2,12 @@ import { epochDay, type IsoDate } from '../../common/dates';
 import type { FundProfile } from '../fund';
 import type { Curve } from '../../market/growth';
 import { recordOf } from '../../common/collections/records';
-import { weightedMean } from '../../common/math/sum';
+import { sum, weightedMean } from '../../common/math/sum';
 import type { Tenure } from './managerCurve';
 import type { ScoreParts } from '../scores/measures';
-import { SCORE_PARTS, scoreOf } from '../scores/scores';
-import { LONGEST_WINDOW_FIRST, type PercentilesByWindow, type FundMetrics } from '../scores/peerRankings';
+import type { TenureReturns } from './tenureReturns';
+import type { FundMetrics } from '../scores/fundMetrics';
+import { LONGEST_WINDOW_FIRST, SCORE_PARTS, scoreOf, type PercentilesByWindow } from '../scores/scores';
 
 /** What the feed's `managers` table says. Names repeat, so the id is the person. */
 export interface ManagerProfile {
@@ -19,6 +20,7 @@ export interface ManagerProfile {
 /** A row of `market/managers`. */
 export interface ManagerSummary extends Omit<ManagerProfile, 'careerStart'> {
   score: number | null;
+  /** Years as a manager, of any fund. */
   tenureYears: number | null;
   /** The funds that they run now. */
   fundCount: number;
@@ -31,9 +33,15 @@ export type ManagedFund = Pick<FundProfile, 'code' | 'name' | 'type'> &
 /** `managers/{id}` holds it with its curve packed. */
 export interface Manager<Series = Curve> extends ManagerSummary {
   subScores: ScoreParts | null;
+  /** Of the funds that they run now. */
+  sizeBn: number | null;
   funds: ManagedFund[];
+  tenureReturns: TenureReturns;
   curve: Series;
 }
+
+/** A manager before the curves are worked out. */
+export type ScoredManager = Omit<Manager, 'curve' | 'tenureReturns'>;
 
 /** A tenure with its fund. */
 export type FundTenure = Tenure & { fund: FundMetrics };
@@ -57,9 +65,9 @@ function scoringOf(
   current: readonly FundTenure[],
   percentiles: PercentilesByWindow,
 ): Pick<Manager, 'score' | 'subScores'> {
-  const rated = current.flatMap((post) => {
-    const parts = ownParts(post, percentiles);
-    return parts ? [{ parts, sizeBn: post.fund.facts.sizeBn ?? 0 }] : [];
+  const rated = current.flatMap((tenure) => {
+    const parts = ownParts(tenure, percentiles);
+    return parts ? [{ parts, sizeBn: tenure.fund.facts.sizeBn ?? 0 }] : [];
   });
   const areAllSized = rated.every(({ sizeBn }) => sizeBn > 0);
   const meanOf = (valueOf: (parts: ScoreParts) => number | null): number | null =>
@@ -73,38 +81,44 @@ function scoringOf(
   return { score: Math.round(score), subScores: recordOf(SCORE_PARTS, (part) => meanOf((parts) => parts[part])) };
 }
 
-/** Years since the career began, or failing that the first dated tenure, cut to a tenth. */
-function tenureYearsOf(
-  { careerStart }: ManagerProfile,
-  posts: readonly FundTenure[],
-  marketDate: IsoDate,
-): number | null {
-  const start =
-    careerStart ??
-    posts
-      .flatMap((post) => post.from ?? [])
-      .sort()
-      .at(0);
+/** Cut to a tenth, so that a filter agrees with what is shown. */
+export function yearsSince(start: IsoDate | undefined, marketDate: IsoDate): number | null {
   if (start === undefined) return null;
   return Math.max(0, Math.floor(((epochDay(marketDate) + 1 - epochDay(start)) / DAYS_PER_YEAR) * 10) / 10);
 }
 
+export function earliestStart(tenures: readonly Pick<Tenure, 'from'>[]): IsoDate | undefined {
+  return tenures
+    .flatMap(({ from }) => from ?? [])
+    .sort()
+    .at(0);
+}
+
+/** Vendors repeat a class's size for its dollar twin, so equal sizes in one family count once. */
+function totalSizeBn(current: readonly FundTenure[]): number | null {
+  const sizes = new Map(
+    current.map(({ fund: { facts } }) => [`${facts.family ?? facts.code} ${facts.sizeBn}`, facts.sizeBn]),
+  );
+  const known = [...sizes.values()].filter((sizeBn) => sizeBn !== null);
+  return known.length === 0 ? null : sum(known, Number);
+}
+
 export function managerOf(
   profile: ManagerProfile,
-  posts: readonly FundTenure[],
+  tenures: readonly FundTenure[],
   percentiles: PercentilesByWindow,
   marketDate: IsoDate,
-): Omit<Manager, 'curve'> {
+): ScoredManager {
   const { id, name, company } = profile;
-  const current = posts.filter((post) => isCurrent(post, marketDate));
-  const funds = posts
-    .map((post) => ({
-      code: post.fund.facts.code,
-      name: post.fund.facts.name,
-      type: post.fund.facts.type,
-      from: post.from,
-      to: post.to,
-      isCurrent: current.includes(post),
+  const current = tenures.filter((tenure) => isCurrent(tenure, marketDate));
+  const funds = tenures
+    .map((tenure) => ({
+      code: tenure.fund.facts.code,
+      name: tenure.fund.facts.name,
+      type: tenure.fund.facts.type,
+      from: tenure.from,
+      to: tenure.to,
+      isCurrent: current.includes(tenure),
     }))
     .sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent) || Number(a.code) - Number(b.code));
   return {
@@ -112,8 +126,9 @@ export function managerOf(
     name,
     company,
     ...scoringOf(current, percentiles),
-    tenureYears: tenureYearsOf(profile, posts, marketDate),
-    fundCount: new Set(current.map((post) => post.fundCode)).size,
+    tenureYears: yearsSince(profile.careerStart ?? earliestStart(tenures), marketDate),
+    sizeBn: totalSizeBn(current),
+    fundCount: new Set(current.map((tenure) => tenure.fundCode)).size,
     marketDate,
     funds,
   };

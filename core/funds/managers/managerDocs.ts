@@ -3,7 +3,7 @@ import { joinCurves } from '../../market/joinCurves';
 import { unpackCurve, type PackedCurve } from '../../market/packedCurve';
 import type { Manager } from './manager';
 
-type DailyField = 'score' | 'subScores' | 'tenureYears' | 'marketDate';
+type DailyField = 'score' | 'subScores' | 'tenureYears' | 'sizeBn' | 'tenureReturns' | 'marketDate';
 
 /** `managers/{id}`: what seldom changes. Its curve runs up to `settledDate`, which moves once a month. */
 export interface ManagerDoc extends Omit<Manager<PackedCurve>, DailyField> {
@@ -24,6 +24,8 @@ export function managerOfDocs(
     score: null,
     subScores: null,
     tenureYears: null,
+    sizeBn: null,
+    tenureReturns: {},
     marketDate: settledDate,
     ...doc,
     curve: unpackCurve(curve),

@@ -11,7 +11,7 @@ export type ScoreParts = Record<'return' | 'risk' | 'stability' | 'selection' | 
 const WEEKLY_RISK_FREE = RISK_FREE_RATE / 52;
 
 /** A benchmark that covers less of a window than this share of it says little about a fund's skill in it. */
-const LEAST_COVERAGE = 0.9;
+const MIN_COVERAGE = 0.9;
 
 /** Weeks start on Monday, and day 0 was a Thursday. */
 function weekOf(day: EpochDay): number {
@@ -38,7 +38,7 @@ function skillOver(tradingDays: EpochDay[], growth: Curve, benchmark: Curve): Re
   const covered = tradingDays.filter(
     (day) => day >= benchmark.days[0] && day <= benchmark.days[benchmark.days.length - 1],
   );
-  if (covered.length < LEAST_COVERAGE * tradingDays.length) return null;
+  if (covered.length < MIN_COVERAGE * tradingDays.length) return null;
   const weekEnds = covered.filter((day, place) => weekOf(day) !== weekOf(covered[place + 1]));
   return treynorMazuy(weeklyExcess(growth, weekEnds), weeklyExcess(benchmark, weekEnds));
 }

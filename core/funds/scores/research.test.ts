@@ -6,7 +6,7 @@ import { addTenure, careerCurve, newCareer } from '../managers/managerCurve';
 import { treynorMazuy } from './measures';
 import { researchOf } from './research';
 import { scoreOf } from './scores';
-import { fundMetricsOf } from './peerRankings';
+import { fundMetricsOf } from './fundMetrics';
 
 const marketDate = '2024-06-28';
 const days = calendar.filter((day) => day >= epochDay('2021-01-04') && day <= epochDay(marketDate));
@@ -18,19 +18,24 @@ function pricesOf(weekly) {
   return days.map((day) => (price *= isFriday(day) ? 1 + weekly(0.03 * Math.sin(day * 0.37)) : 1));
 }
 
-const facts = { calendar, marketDate, benchmark: { days, values: pricesOf((market) => market) } };
+const facts = {
+  calendar,
+  marketDate,
+  tenures: [],
+  benchmark: { code: '000300', growth: { days, values: pricesOf((market) => market) } },
+};
 
-function fund(code, weekly, { type = 'equity', from = '', to = marketDate, sizeBn = 1 } = {}) {
+function fund(code, weekly, { type = 'equity', from = '', to = marketDate, sizeBn = 1, ...profile } = {}) {
   const prices = pricesOf(weekly);
   const series = seriesOf(
     days.map((day, row) => [isoDate(day), prices[row]]).filter(([date]) => date >= from && date <= to),
   );
-  return fundMetricsOf({ code, name: code, type, sizeBn }, series, growthCurve(type, series), facts);
+  return fundMetricsOf({ code, name: code, type, sizeBn, ...profile }, series, growthCurve(type, series), facts);
 }
 
-const plain = (type, count) =>
+const plain = (type, count, category = type) =>
   Array.from({ length: count }, (_, place) =>
-    fund(`${type}${place}`, (market) => (0.7 + place / 10) * market - place / 1e4, { type }),
+    fund(`${category}${place}`, (market) => (0.7 + place / 10) * market - place / 1e4, { type, category }),
   );
 const picker = (options) => fund('picker', (market) => market + 0.003, options);
 const timer = (options) => fund('timer', (market) => (market > 0 ? market : 0.5 * market) - 0.005, options);
@@ -100,6 +105,39 @@ describe("a fund's score", () => {
   });
 });
 
+describe("a fund's peers", () => {
+  test('are its category if that has five live funds, and otherwise its whole type', () => {
+    const ended = picker({ type: 'bond', category: 'short', to: '2023-12-29' });
+    expect(
+      research([...plain('bond', 5, 'long'), ...plain('bond', 4, 'short'), ended, ...plain('equity', 5, 'short-')]),
+    ).toMatchObject({
+      long0: { peerCategory: 'long', ranks: { '1y': { of: 5 } } },
+      short0: { peerCategory: null, ranks: { '1y': { of: 9 } } },
+    });
+  });
+
+  test('share the middle of their places when they are equal, and money funds are scored on return alone', () => {
+    const steady = [1, 2, 2, 3, 4].map((rate, place) => fund(`b${place}`, () => rate / 1e3, { type: 'bond' }));
+    expect(research(steady).b1.scoreParts).toMatchObject({ return: 37.5, risk: 50 });
+    expect(research(plain('money', 5)).money0).toMatchObject({
+      score: 50,
+      scoreParts: { risk: null, stability: null },
+    });
+  });
+
+  test('give it a quartile for each calendar year that it has whole', () => {
+    const { picker: best, timer: late } = research([...plain('equity', 3), picker(), timer({ from: '2022-06-01' })]);
+    expect([best.quartiles, Object.keys(late.quartiles)]).toEqual([{ 2022: 1, 2023: 1 }, ['2023']]);
+  });
+
+  test('do not rank it for this year until it has a NAV in it', () => {
+    const funds = [picker({ to: '2023-12-29' }), timer({ to: '2024-01-02' })];
+    expect(
+      researchOf(funds, { managers: [], tenures: [] }, { calendar, marketDate: '2024-01-02' }).funds,
+    ).toMatchObject([{ returnYtd: null, ranks: { ytd: null, '1y': { of: 2 } } }, { ranks: { ytd: { of: 1 } } }]);
+  });
+});
+
 describe('a manager', () => {
   const market = (options) => [...plain('equity', 4), picker(options), timer({ sizeBn: 3 })];
 
@@ -123,6 +161,18 @@ describe('a manager', () => {
       old: { score: null, fundCount: 0, funds: [{ isCurrent: false }] },
       undated: { score: null, tenureYears: null, funds: [{ code: 'timer' }] },
       picker: { managerIds: ['new'] },
+    });
+  });
+
+  test('who took a fund over has few years on it and many as a manager, and the handover is one change', () => {
+    const tenures = [
+      ['old', 'picker', '2021-01-04', '2023-12-27'],
+      ['m', 'picker', '2023-12-28'],
+      ['m', 'timer', '2004-06-28'],
+    ];
+    expect(research(market({ inception: '2021-01-04' }), tenures)).toMatchObject({
+      picker: { yearsOnFund: 0.5, tenureYears: 20, managerChanges: ['2023-12-28'] },
+      m: { sizeBn: 4 },
     });
   });
 

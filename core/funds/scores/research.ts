@@ -1,54 +1,85 @@
 import { groupBy } from '../../common/collections/groupBy';
+import type { IsoDate } from '../../common/dates';
+import type { Calendar } from '../../market/calendar';
 import { isSilent } from '../../market/status';
+import { alternativesTo } from '../analysis/shareClassCosts';
+import { hasNavThisYear } from '../figures';
 import type { Fund } from '../fund';
-import { isCurrent, managerOf, type Manager, type ManagerProfile } from '../managers/manager';
+import { indexFundsOf, type IndexFund } from '../indexFunds';
+import { fundTeamOf } from '../managers/fundTeam';
+import { managerOf, type ManagerProfile, type ScoredManager } from '../managers/manager';
 import type { Tenure } from '../managers/managerCurve';
-import { percentilesOf, peerRankingsOf, type FundMetrics, type MarketFacts } from './peerRankings';
+import type { TopHoldings } from '../stocks/topHoldings';
+import type { FundMetrics } from './fundMetrics';
+import { peerRankingsOf } from './peerRankings';
+import { isLive, peerGroupsOf, type PeerGroup } from './peers';
+import { percentilesOf } from './scores';
 
-export type RankedFund = Omit<Fund, 'topHoldings'>;
+export type RankedFund = Omit<Fund, keyof TopHoldings>;
+
+export interface Research {
+  funds: RankedFund[];
+  managers: ScoredManager[];
+  peerGroups: PeerGroup[];
+  indexFunds: IndexFund[];
+}
 
 interface People {
   managers: readonly ManagerProfile[];
   tenures: readonly Tenure[];
 }
 
-/** Scores and ranks a whole market, and joins each fund to its managers. */
+interface MarketDay {
+  calendar: Calendar;
+  marketDate: IsoDate;
+}
+
+function onMarketDate(fund: Omit<FundMetrics, 'isSilent'>, { calendar, marketDate }: MarketDay): FundMetrics {
+  const { facts } = fund;
+  return {
+    ...fund,
+    facts: hasNavThisYear(facts.navDate, marketDate) ? facts : { ...facts, returnYtd: null },
+    isSilent: isSilent(facts.navDate, calendar, marketDate),
+  };
+}
+
+/** Scores and ranks a whole market, and joins each fund to its managers and its other share classes. */
 export function researchOf(
   measured: readonly Omit<FundMetrics, 'isSilent'>[],
-  feed: People,
-  { calendar, marketDate }: Omit<MarketFacts, 'benchmark'>,
-): { funds: RankedFund[]; managers: Omit<Manager, 'curve'>[] } {
-  const metrics = measured.map((fund) => ({ ...fund, isSilent: isSilent(fund.facts.navDate, calendar, marketDate) }));
-  const percentiles = percentilesOf(metrics);
+  people: People,
+  market: MarketDay,
+): Research {
+  const metrics = measured.map((fund) => onMarketDate(fund, market));
+  const peerGroups = peerGroupsOf(metrics);
+  const percentiles = percentilesOf(peerGroups);
+
   const fundsByCode = new Map(metrics.map((fund) => [fund.facts.code, fund]));
-  const tenures = feed.tenures.flatMap((tenure) => {
+  const tenures = people.tenures.flatMap((tenure) => {
     const fund = fundsByCode.get(tenure.fundCode);
     return fund ? [{ ...tenure, fund }] : [];
   });
   const tenuresByManager = groupBy(tenures, (tenure) => tenure.managerId);
   const managers = new Map(
-    feed.managers.map((profile) => [
+    people.managers.map((profile) => [
       profile.id,
-      managerOf(profile, tenuresByManager.get(profile.id) ?? [], percentiles, marketDate),
+      managerOf(profile, tenuresByManager.get(profile.id) ?? [], percentiles, market.marketDate),
     ]),
   );
-  const currentByFund = groupBy(
-    tenures.filter((tenure) => isCurrent(tenure, marketDate)),
-    (tenure) => tenure.fundCode,
-  );
 
-  const funds = peerRankingsOf(metrics, percentiles).map((fund): RankedFund => {
-    const team = (currentByFund.get(fund.code) ?? []).flatMap(({ managerId, from }) => {
-      const manager = managers.get(managerId);
-      return manager ? [{ manager, from }] : [];
-    });
-    const careers = team.flatMap(({ manager }) => manager.tenureYears ?? []);
-    return {
-      ...fund,
-      managerIds: team.map(({ manager }) => manager.id),
-      managers: team.map(({ manager: { id, name }, from }) => ({ id, name, from })),
-      tenureYears: careers.length === 0 ? null : Math.max(...careers),
-    };
-  });
-  return { funds, managers: [...managers.values()] };
+  const tenuresByFund = groupBy(tenures, (tenure) => tenure.fundCode);
+  const liveProfiles = metrics.filter(isLive).map(({ facts }) => facts);
+  const families = groupBy(liveProfiles, ({ family, code }) => family ?? code);
+  const funds = peerGroups.flatMap((group) =>
+    peerRankingsOf(group, percentiles).map((ranking, place): RankedFund => {
+      const { facts } = group.funds[place];
+      return {
+        ...facts,
+        ...ranking,
+        ...fundTeamOf(tenuresByFund.get(facts.code) ?? [], managers, market.marketDate),
+        peerCategory: group.peerCategory,
+        otherClasses: alternativesTo(facts, families.get(facts.family ?? facts.code) ?? []),
+      };
+    }),
+  );
+  return { funds, managers: [...managers.values()], peerGroups, indexFunds: indexFundsOf(metrics) };
 }

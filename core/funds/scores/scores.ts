@@ -1,18 +1,21 @@
-import { groupBy } from '../../common/collections/groupBy';
-import type { FundType } from '../fund';
-import { percentileAmong } from '../../common/math/percentile';
+import { RISK_PERIODS, type FundType, type RiskPeriod } from '../fund';
+import { midPercentileAmong } from '../../common/math/percentile';
 import { keysOf, recordOf } from '../../common/collections/records';
 import { weightedMean } from '../../common/math/sum';
 import type { ScoreParts } from './measures';
+import { isLive, MIN_PEERS, type PeerGroup } from './peers';
 
 const PART_WEIGHTS = { return: 40, risk: 15, stability: 15, selection: 15, timing: 15 };
 
 export const SCORE_PARTS = keysOf(PART_WEIGHTS);
 
-const MIN_PEERS = 5;
-
 /** Selection and timing are skills of funds whose managers pick stocks. */
 export const STOCK_PICKING_TYPES: readonly FundType[] = ['equity', 'hybrid'];
+
+export const LONGEST_WINDOW_FIRST = ['3y', '1y'] as const;
+
+/** Each fund's measures as percentiles among its peers, by code. A fund that cannot be rated on a window is absent. */
+export type PercentilesByWindow = Record<RiskPeriod, Map<string, ScoreParts>>;
 
 /** The weights of the parts that apply are scaled to 100%. */
 export function scoreOf(parts: ScoreParts): number | null {
@@ -23,26 +26,23 @@ export function scoreOf(parts: ScoreParts): number | null {
   );
 }
 
-interface Measured {
-  code: string;
-  type: FundType;
-  measures: ScoreParts;
+function percentileOf(value: number | null, ascending: Float64Array): number | null {
+  return value === null || ascending.length < 2 ? null : midPercentileAmong(ascending, value);
 }
 
-/** Each fund's measures as percentiles within its type, by code. Funds of a type with too few are absent. */
-export function percentilesByType(funds: readonly Measured[]): Map<string, ScoreParts> {
-  const types = [...groupBy(funds, (fund) => fund.type).values()].filter((peers) => peers.length >= MIN_PEERS);
-  return new Map(
-    types.flatMap((peers) => {
-      const ascending = recordOf(SCORE_PARTS, (part) =>
-        Float64Array.from(peers.flatMap(({ measures }) => measures[part] ?? [])).sort(),
-      );
-      const percentileOf = (value: number | null, among: Float64Array): number | null =>
-        value === null || among.length < MIN_PEERS ? null : percentileAmong(among, value);
-      return peers.map(
-        ({ code, measures }) =>
-          [code, recordOf(SCORE_PARTS, (part) => percentileOf(measures[part], ascending[part]))] as const,
-      );
-    }),
+function percentilesIn({ peers, funds }: PeerGroup, period: RiskPeriod): [code: string, parts: ScoreParts][] {
+  const ascending = recordOf(SCORE_PARTS, (part) =>
+    Float64Array.from(peers.flatMap(({ windows }) => windows[period].measures?.[part] ?? [])).sort(),
   );
+  if (peers.length < MIN_PEERS || ascending.return.length < 2) return [];
+  return funds.filter(isLive).flatMap(({ facts, windows }) => {
+    const { measures } = windows[period];
+    return measures
+      ? [[facts.code, recordOf(SCORE_PARTS, (part) => percentileOf(measures[part], ascending[part]))]]
+      : [];
+  });
+}
+
+export function percentilesOf(groups: readonly PeerGroup[]): PercentilesByWindow {
+  return recordOf(RISK_PERIODS, (period) => new Map(groups.flatMap((group) => percentilesIn(group, period))));
 }

@@ -13,8 +13,10 @@ export interface FamiliesBySize {
 /** It has an entry for each live family, and then for each silent one. */
 export type FundIndex = SearchIndex & FamiliesBySize;
 
+type SearchedColumns = Pick<Catalogue, 'code' | 'name' | 'initials' | 'formerNames' | 'syllables'>;
+
 /** An entry for each run of catalogue rows. `ends` has, at a run's first row, the row after its last. */
-export function indexOfRows(catalogue: Catalogue, starts: readonly number[], ends?: Uint32Array): SearchIndex {
+export function indexOfRows(catalogue: SearchedColumns, starts: readonly number[], ends?: Uint32Array): SearchIndex {
   const { code, name, initials, formerNames, syllables } = catalogue;
   const [nameLines, keyLines, formerLines] = [0, 1, 2].map(() => new Array<string>(starts.length).fill(''));
   starts.forEach((start, entry) => {

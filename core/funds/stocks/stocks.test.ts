@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { institutionOf, shareChangeOf } from './institution';
-import { sharedHoldings, stocksOf, topHoldingsOf } from './stocks';
+import { sharedHoldings, stocksOf } from './stocks';
+import { industriesOf, topHoldingsOf } from './topHoldings';
 
 function report(code, family, reportDate, weights, stockName = '名酒') {
   const holdings = Object.entries(weights).map(([stockCode, weightPct]) => ({
@@ -13,25 +14,41 @@ function report(code, family, reportDate, weights, stockName = '名酒') {
   return { fund: { code, name: code, type: 'equity', family }, holdings };
 }
 
-test("every share class is listed as a holder with its own report's date, but a family counts once", () => {
+test('a stock has as many holders as its count of funds: a family once, by the class with the latest report', () => {
   const [{ stock, holders }] = stocksOf([
     report('A', 'A', '2024-03-31', { x: 5 }),
     report('C', 'A', '2024-06-30', { x: 6 }, '新名'),
     report('B', null, '2023-12-31', { x: 9.1 }),
   ]);
-  expect(stock).toMatchObject({ name: '新名', holderCount: 3, fundCount: 2, totalWeightPct: 15.1 });
-  expect(holders.map(({ code, reportDate }) => `${code} ${reportDate}`)).toEqual([
-    'B 2023-12-31',
-    'C 2024-06-30',
-    'A 2024-03-31',
+  expect(stock).toMatchObject({ name: '新名', fundCount: 2, totalWeightPct: 15.1 });
+  expect(holders).toMatchObject([
+    { code: 'B', reportDate: '2023-12-31' },
+    { code: 'C', reportDate: '2024-06-30', otherClasses: [{ code: 'A' }] },
   ]);
 });
 
-test('a silent fund is no holder, and a stock that only it held is not listed', () => {
-  const ended = report('B', null, '2021-12-31', { x: 9, y: 8 });
-  ended.fund.scoreBasis = 'silent';
+test("a silent fund is marked among a stock's holders, and is in neither of its totals", () => {
+  const ended = report('B', null, '2021-12-31', { x: 9 });
+  ended.fund.isSilent = true;
   expect(stocksOf([report('A', null, '2024-03-31', { x: 5 }), ended])).toMatchObject([
-    { stock: { code: 'x', holderCount: 1, totalWeightPct: 5 }, holders: [{ code: 'A' }] },
+    { stock: { holderCount: 2, fundCount: 1, totalWeightPct: 5 }, holders: [{ isSilent: true }, { isSilent: false }] },
+  ]);
+});
+
+test('the top ten tell what changed since the report before, and add up by industry', () => {
+  const [prior, latest] = [
+    report('A', null, '2024-03-31', { x: 5, y: 4 }),
+    report('A', null, '2024-06-30', { x: 6, z: 1 }),
+  ];
+  expect(topHoldingsOf([...prior.holdings, ...latest.holdings])).toMatchObject({
+    topHoldings: [{ priorWeightPct: 5 }, { priorWeightPct: null }],
+    priorReportDate: '2024-03-31',
+    formerTopHoldings: [{ stockCode: 'y' }],
+  });
+  const stocks = [{ weightPct: 0.2 }, { weightPct: 0.1, industry: '银行' }, { weightPct: 0.2, industry: '银行' }];
+  expect(industriesOf(stocks)).toEqual([
+    { industry: '银行', weightPct: 0.3 },
+    { industry: null, weightPct: 0.2 },
   ]);
 });
 
@@ -42,7 +59,9 @@ test('a long report is cut to its ten heaviest', () => {
     '2024-06-30',
     Object.fromEntries(Array.from({ length: 40 }, (_, place) => [`s${place}`, place])),
   );
-  expect(topHoldingsOf(holdings).map((each) => each.weightPct)).toEqual([39, 38, 37, 36, 35, 34, 33, 32, 31, 30]);
+  expect(topHoldingsOf(holdings).topHoldings.map((each) => each.weightPct)).toEqual([
+    39, 38, 37, 36, 35, 34, 33, 32, 31, 30,
+  ]);
 });
 
 test('shared holdings are those of two funds or more, with a gap where one lacks it', () => {

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../common/dates';
 import { groupBy } from '../../common/collections/groupBy';
-import type { Fund, FundProfile } from '../fund';
+import type { FundProfile } from '../fund';
+import type { NamedFund } from '../names';
 import { E2, roundScaled } from '../../common/money';
 import { sum } from '../../common/math/sum';
 
@@ -11,39 +12,44 @@ export interface StockHolding {
   stockCode: string;
   stockName: string;
   weightPct: number;
+  industry?: string | null;
 }
 
-/** A row of `market/stocks`. */
+/** A row of `market/stocks`. A fund counts once, however many share classes it has. */
 export interface StockSummary {
   code: string;
   name: string;
-  /** Every share class that holds it. */
+  /** With the silent funds, which the next two figures leave out. */
   holderCount: number;
-  /** These two count a fund once, however many share classes it has. */
   fundCount: number;
   totalWeightPct: number;
   /** The latest report that lists it. */
   reportDate: IsoDate;
 }
 
-/** A row of `stockHolders/{code}~{page}`, which also has the stock's summary. */
-export type Holder = Pick<FundProfile, 'code' | 'name' | 'type'> & Pick<StockHolding, 'weightPct' | 'reportDate'>;
+/** A row of `stockHolders/{code}~{page}`, which also has the stock's summary. Releases up to 0.2.1 listed every class. */
+export interface Holder extends NamedFund, Pick<StockHolding, 'weightPct' | 'reportDate'> {
+  isSilent?: boolean;
+  otherClasses?: NamedFund[];
+}
 
 export const HOLDERS_PER_PAGE = 500;
-const TOP_HOLDINGS = 10;
 
 /** A fund with the stocks of its latest report. */
 export interface FundReport {
-  fund: FundProfile & Pick<Fund, 'scoreBasis'>;
+  fund: FundProfile & { isSilent: boolean };
   holdings: readonly StockHolding[];
 }
 
-function byWeight(a: { weightPct: number }, b: { weightPct: number }): number {
+type ClassHolding = StockHolding & Pick<FundReport, 'fund'>;
+
+export function byWeight(a: { weightPct: number }, b: { weightPct: number }): number {
   return b.weightPct - a.weightPct;
 }
 
-export function topHoldingsOf(holdings: readonly StockHolding[]): StockHolding[] {
-  return [...holdings].sort(byWeight).slice(0, TOP_HOLDINGS);
+export function totalWeightPctOf(holdings: readonly { weightPct: number }[]): number {
+  const totalPct = sum(holdings, (holding) => holding.weightPct);
+  return roundScaled(totalPct, E2) / E2;
 }
 
 /** Rows of the latest so many report dates among them. */
@@ -52,42 +58,31 @@ export function latestReports<Row extends { reportDate: IsoDate }>(rows: readonl
   return rows.filter((row) => dates.includes(row.reportDate));
 }
 
-/** Of each family, the share class with the latest report speaks for the rest. */
-function familySpeakers(reports: readonly FundReport[]): Set<string> {
-  const dated = reports.flatMap(({ fund, holdings }) =>
-    holdings.slice(0, 1).map(({ reportDate }) => ({ ...fund, reportDate })),
-  );
-  return new Set(
-    [...groupBy(dated, (fund) => fund.family ?? fund.code).values()].map((family) => latestReports(family, 1)[0].code),
-  );
+/** A family is shown by its live class with the latest report, and then by its largest. */
+function holderOf(classes: readonly ClassHolding[]): Holder {
+  const live = classes.filter(({ fund }) => !fund.isSilent);
+  const listed = live.length > 0 ? live : classes;
+  const [shown] = latestReports(listed, 1).sort((a, b) => (b.fund.sizeBn ?? 0) - (a.fund.sizeBn ?? 0));
+  const named = ({ fund: { code, name, type } }: ClassHolding): NamedFund => ({ code, name, type });
+  return {
+    ...named(shown),
+    weightPct: shown.weightPct,
+    reportDate: shown.reportDate,
+    isSilent: live.length === 0,
+    otherClasses: listed.filter((other) => other !== shown).map(named),
+  };
 }
 
-/** A silent fund holds nothing now, whatever its last report said. */
-export function stocksOf(allReports: readonly FundReport[]): { stock: StockSummary; holders: Holder[] }[] {
-  const reports = allReports.filter(({ fund }) => fund.scoreBasis !== 'silent');
-  const speakers = familySpeakers(reports);
+export function stocksOf(reports: readonly FundReport[]): { stock: StockSummary; holders: Holder[] }[] {
   const positions = reports.flatMap(({ fund, holdings }) => holdings.map((holding) => ({ fund, holding })));
   return [...groupBy(positions, ({ holding }) => holding.stockCode)].map(([code, own]) => {
-    const holdings = own.map(({ holding }) => holding);
-    const counted = holdings.filter((holding) => speakers.has(holding.fundCode));
+    const classes = own.map(({ fund, holding }) => ({ ...holding, fund }));
+    const holders = [...groupBy(classes, ({ fund }) => fund.family ?? fund.code).values()].map(holderOf).sort(byWeight);
+    const live = holders.filter(({ isSilent }) => !isSilent);
     // Companies rename themselves, and the latest report has the name in use.
-    const [{ stockName: name, reportDate }] = latestReports(holdings, 1);
-    const totalWeightPct =
-      roundScaled(
-        sum(counted, (holding) => holding.weightPct),
-        E2,
-      ) / E2;
-    const holders = own.map(({ fund, holding }) => ({
-      code: fund.code,
-      name: fund.name,
-      type: fund.type,
-      weightPct: holding.weightPct,
-      reportDate: holding.reportDate,
-    }));
-    return {
-      stock: { code, name, holderCount: own.length, fundCount: counted.length, totalWeightPct, reportDate },
-      holders: holders.sort(byWeight),
-    };
+    const [{ stockName: name, reportDate }] = latestReports(classes, 1);
+    const totals = { holderCount: holders.length, fundCount: live.length, totalWeightPct: totalWeightPctOf(live) };
+    return { stock: { code, name, ...totals, reportDate }, holders };
   });
 }
 

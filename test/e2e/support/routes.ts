@@ -34,6 +34,7 @@ export async function everyAddress() {
     '/dca': [`?fund=${code}`],
     '/dca/result': [`?fund=${code}&amount=100000`],
     '/fund/[code]': [code],
+    '/index-funds/[code]': [await idIn('indexFunds')],
     '/institution/[id]': [await idIn('institutions')],
     '/ledger/[code]': [trade.fundCode],
     '/ledger/plan': ['?id=sample'],

@@ -2,23 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fundCircleId } from '@/core/community/circle';
-import { useWatchSwitch } from '@/hooks/funds/useWatchlist';
-import { ComparePill } from '../compare/ComparePill';
+import { ComparePill } from '../../compare/ComparePill';
 import { openCircle } from '@/components/links';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import type { NamedFund } from '@/core/funds/names';
 
 export function FundPills({ fund: { code, name } }: { fund: NamedFund }): ReactElement {
   const { t } = useTranslation();
-  const { isWatched, toggle } = useWatchSwitch(code);
   return (
     <PillRow>
-      <Pill
-        icon="star"
-        label={t(isWatched ? 'watchlist.watching' : 'watchlist.watch')}
-        isOn={isWatched}
-        onPress={toggle}
-      />
       <ComparePill kind="funds" item={{ id: code, name }} />
       <Pill
         icon="repeat"

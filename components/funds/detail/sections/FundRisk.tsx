@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
 import { FactList } from '@/components/ui/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { riskFacts } from '../riskFacts';
+import { riskFacts } from '../../riskFacts';
 
 export function FundRisk({ figures }: { figures: FundFigures }): ReactElement {
   const { t } = useTranslation();

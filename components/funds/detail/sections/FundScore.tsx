@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Fund } from '@/core/funds/fund';
+import { peersText } from '../../kindText';
+import { Scorecard } from '../../scores/Scorecard';
+
+export function FundScore({ fund }: { fund: Fund }): ReactElement {
+  const { t } = useTranslation();
+  const basis = t(`score.basis.${fund.scoreBasis}`, { type: peersText(t, fund) });
+  const isOnReturnAlone = fund.type === 'money' && fund.score !== null;
+  return (
+    <Scorecard
+      of="fundScore"
+      score={fund.score}
+      parts={isOnReturnAlone ? null : fund.scoreParts}
+      basis={isOnReturnAlone ? t('score.onReturnAlone', { basis }) : basis}
+    />
+  );
+}

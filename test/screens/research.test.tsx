@@ -1,0 +1,87 @@
+import { act, fireEvent, screen, testRouter, waitFor } from 'expo-router/testing-library';
+import { paths } from '@/core/common/documents/paths';
+import { fetchDoc } from '@/lib/common/firebase/firebase';
+import { useScreenerStore } from '@/stores/funds/screener';
+import { useTrays } from '@/stores/funds/trays';
+import { storedInFirestore } from '../support/fixtures';
+import { findLabel, findText, launch } from './launch';
+
+const server = storedInFirestore('v1');
+const FUND = paths.fund('000001');
+
+async function press(label) {
+  const button = await findLabel(label);
+  await act(async () => fireEvent.press(button));
+}
+
+test("a fund whose profile fails to load says so, and shows it after 'Try again'", async () => {
+  const failing = { then: (_, reject) => reject(new Error('unavailable')) };
+  await launch('/fund/000001', { isGuest: true, docs: { [FUND]: failing } });
+  await findText(/score, fees, managers and holdings could not be loaded/);
+  fetchDoc.mockImplementation(async (path) => server[path] ?? null);
+  await press('Try again');
+  expect(await findText('岳松食品')).toBeOnTheScreen();
+});
+
+test('a fund that was open before an import is brought up to date as soon as Rankings are', async () => {
+  await launch('/fund/000001', { isGuest: true });
+  await findLabel('Manager: 王磊');
+  const { sets, ...status } = server[paths.status];
+  const imported = {
+    [paths.status]: { ...status, sets: { ...sets, research: { ...sets.research, lastGoodAtMs: Date.now() } } },
+    [FUND]: { ...server[FUND], score: 77 },
+  };
+  fetchDoc.mockImplementation(async (path) => imported[path] ?? server[path] ?? null);
+  await act(async () => jest.advanceTimersByTime(10_000));
+  testRouter.push('/rankings');
+  await findText(/^The top 100/);
+  testRouter.back();
+  expect(await findLabel('Score: 77')).toBeOnTheScreen();
+});
+
+test('a fund says when its history is shorter than the period, and what its feed lacks', async () => {
+  await launch('/fund/000001?period=3y', { isGuest: true });
+  await findLabel(/^Return since 2023-08-01: /);
+  for (const words of [
+    /do not go back that far/,
+    '样本300 price only',
+    /does not give the fees/,
+    /does not give their industries/,
+  ])
+    expect(await findText(words)).toBeOnTheScreen();
+});
+
+test('a money fund has a yield, and no NAV, drawdown or Sharpe ratio', async () => {
+  await launch('/fund/000002', { isGuest: true });
+  await findText('What it costs');
+  expect(await findLabel(/^7-day yield/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Unit NAV|drawdown|Sharpe/i)).toBeNull();
+});
+
+test('a filter is saved under a name, applied with its order, and deleted', async () => {
+  await launch('/funds', { isGuest: true });
+  await press('Top rated');
+  await press('Save filter');
+  await press('Save');
+  await findText(/^Enter a name/);
+  fireEvent.changeText(await findLabel('Name'), 'Best');
+  await press('Save');
+  await waitFor(() => expect(useScreenerStore.getState().saved).toHaveLength(1));
+
+  await press('Remove Score ≥ 75');
+  await act(async () => useScreenerStore.setState({ order: { figure: 'sizeBn', isDescending: true } }));
+  await press('Best');
+  await findLabel('Sort: Score');
+  await press('Remove Score ≥ 75');
+  await press('Saved filters');
+  await press('Delete Best');
+  await waitFor(() => expect(useScreenerStore.getState().saved).toEqual([]));
+});
+
+test("a link to a comparison shows its funds, and leaves the user's own tray alone", async () => {
+  await launch('/compare/funds?codes=000001,000002&period=3y', { isGuest: true });
+  await findText('柏川现金宝货币 since 2024-03-01');
+  await press('Remove 松岳成长股票');
+  await findText('Add one more');
+  expect(useTrays.getState().funds).toEqual([]);
+});
