@@ -102,12 +102,17 @@ match /users/{uid} {
     // The default account can have a discount before it has a name.
     function isAccount(account) {
       return ((id == 'default' && account.name == '') || isName(account.name, 30))
-        && isIntIn(account.get('buyFeeShareBp', 0), 0, 10000);
+        && isIntIn(account.get('buyFeeShareBp', 0), 0, 10000)
+        && (!('targetMix' in account) || account.targetMix.matches('[0-9]{6}:[0-9]{1,5}(,[0-9]{6}:[0-9]{1,5}){0,9}'))
+        && (!('targetPortfolio' in account) || account.targetPortfolio.matches('[\\w-]{1,128}~[\\w-]{1,64}'))
+        && account.get('targetSinceMs', 0) is int;
     }
 
     allow get: if ownerMayRead(uid);
     allow list: if ownerPulls();
-    allow create, update: if isAccount(request.resource.data) && ownerFlushes('accounts', id, ['name', 'buyFeeShareBp']);
+    allow create, update: if isAccount(request.resource.data) && ownerFlushes('accounts', id, [
+      'name', 'buyFeeShareBp', 'targetMix', 'targetPortfolio', 'targetSinceMs'
+    ]);
   }
 
   match /plans/{id} {

@@ -153,6 +153,9 @@ test.each([
       { balance: 1 },
       { name: '' },
       { buyFeeShareBp: 10_001 },
+      { targetMix: '000001:60%' },
+      { targetPortfolio: 'users/zhou' },
+      { targetSinceMs: 'today' },
       { rev: 1 },
     ],
   ],
@@ -184,6 +187,15 @@ test('the default account takes a discount with no name, and a plan its earlier 
     flush('owner', 'owner', { name: 'plans', fields: { fee: null, earlierTerms: '2024-03-15:50000::default' } }),
   );
 });
+
+test.each([{ targetMix: '000001:6000,000002:4000' }, { targetPortfolio: 'zhou~mix' }])(
+  'an account takes the target %o',
+  async (target) => {
+    await assertSucceeds(
+      flush('owner', 'owner', { name: 'accounts', fields: { ...target, targetSinceMs: Date.now() } }),
+    );
+  },
+);
 
 test("an account's name may be 30 Chinese characters", async () => {
   await assertSucceeds(flush('owner', 'owner', { name: 'accounts', fields: { name: '长'.repeat(30) } }));

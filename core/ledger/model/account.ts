@@ -13,6 +13,10 @@ export interface LedgerAccount extends SyncedItem {
   name: string;
   /** The share of a fund's list buying rate that the platform charges. A tenth if absent. */
   buyFeeShareBp?: number;
+  /** Its target, if it has one: a mix as `000001:6000,000002:4000` in basis points, or else a live portfolio's key. */
+  targetMix?: string;
+  targetPortfolio?: string;
+  targetSinceMs?: number;
 }
 
 /** What the screens call the unnamed default account and the combined view, in each language. */

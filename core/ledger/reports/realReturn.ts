@@ -34,7 +34,7 @@ export interface RealReturn {
  * on that, then the cost of buying on what is left and the money put in. In fewer, the fee of a large buy would wipe
  * out a small holding's return, and a switch would count its money twice.
  */
-function timeWeightedCurve(results: DailyResults): Curve {
+export function timeWeightedCurve(results: DailyResults): Curve {
   const { calendar, isValued, profit, buying, selling, paid, sold, valueChange, soldButEarning } = results;
   const curve = { days: [] as EpochDay[], values: [] as number[] };
   let [heldFen, growth] = [0, 1];
