@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -8,8 +8,6 @@ import { FollowedPortfolios } from '@/components/portfolios/lists/FollowedPortfo
 import { MyPortfolios } from '@/components/portfolios/lists/MyPortfolios';
 import { Choice } from '@/components/ui/forms/Choice';
 import { IconButton } from '@/components/ui/IconButton';
-import { discoverQueries, type DiscoverOrder } from '@/core/portfolios/queries';
-import { keysOf } from '@/core/common/collections/records';
 
 const LISTS = ['mine', 'followed', 'discover'] as const;
 
@@ -17,7 +15,6 @@ export default function PortfoliosRoute(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ list?: string }>();
   const list = LISTS.find((each) => each === params.list) ?? 'mine';
-  const [order, setOrder] = useState<DiscoverOrder>('return');
   const header = (
     <>
       <BackHeader title={t('tools.portfolios.title')} parent="/tools">
@@ -35,23 +32,13 @@ export default function PortfoliosRoute(): ReactElement {
         value={list}
         onChange={(option) => router.setParams({ list: option })}
       />
-      {list === 'discover' && (
-        <Choice
-          look="chips"
-          label={t('portfolios.sortBy')}
-          options={keysOf(discoverQueries)}
-          labelOf={(option) => t(`portfolios.order.${option}`)}
-          value={order}
-          onChange={setOrder}
-        />
-      )}
     </>
   );
   return (
     <Screen header={header}>
       {list === 'mine' && <MyPortfolios />}
       {list === 'followed' && <FollowedPortfolios />}
-      {list === 'discover' && <Discover order={order} />}
+      {list === 'discover' && <Discover />}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ export const size = {
   avatar: 56,
   portrait: 80,
   tabBar: 60,
+  figureColumn: 64,
   row: 72,
   shortInput: 104,
   shortChart: 104,

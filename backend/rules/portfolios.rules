@@ -24,10 +24,24 @@ match /users/{uid}/portfolios/{id} {
       && backtest.rebalance in ['none', 'quarterly', 'yearly'];
   }
 
+  function isDescription(description) {
+    return hasExactly(description, ['strategy', 'audience', 'horizon'])
+      && isText(description.strategy, 300)
+      && isText(description.audience, 100)
+      && description.horizon in [null, 'under1y', '1to3y', '3to5y', 'over5y'];
+  }
+
+  function hasCleanDescription(portfolio) {
+    return !('description' in portfolio)
+      || (isClean(portfolio.description.strategy) && isClean(portfolio.description.audience));
+  }
+
+  // Every field but the description is read below, and so must be there.
   function isDraft(portfolio) {
-    return hasExactly(portfolio, [
-        'id', 'ownerId', 'name', 'status', 'isPublic', 'createdAt', 'baseValue', 'seq', 'target', 'backtest'
+    return portfolio.keys().hasOnly([
+        'id', 'ownerId', 'name', 'status', 'isPublic', 'createdAt', 'baseValue', 'seq', 'target', 'backtest', 'description'
       ])
+      && (!('description' in portfolio) || isDescription(portfolio.description))
       && portfolio.id == id
       && portfolio.ownerId == uid
       && isName(portfolio.name, 40)
@@ -51,12 +65,33 @@ match /users/{uid}/portfolios/{id} {
         .data.at == request.time;
   }
 
+  function isCounted(next) {
+    let publications = getAfter(/databases/$(database)/documents/users/$(uid)/limits/publications).data;
+    return publications.lastId == id
+      && request.time in publications.times.values()
+      && (!next.isPublic || id in publications.liveIds);
+  }
+
   function publishes(was, next) {
     return was.status == 'draft'
       && next.status == 'live'
       && next.diff(was).affectedKeys().hasOnly(['status', 'isPublic', 'seq'])
       && next.isPublic is bool
-      && (!next.isPublic || isClean(next.name));
+      && (!next.isPublic || (isClean(next.name) && hasCleanDescription(next)))
+      && isCounted(next);
+  }
+
+  function describes(was, next) {
+    return was.status == 'live'
+      && next.diff(was).affectedKeys().hasOnly(['description'])
+      && isDescription(next.description)
+      && (!next.isPublic || hasCleanDescription(next))
+      && spendsQuota('profile', 'users/' + uid + '/portfolios/' + id);
+  }
+
+  // Hiding a portfolio hides its name, its description and its notes. Its figures stay in its record.
+  function isOpenToRead(portfolio) {
+    return portfolio.isPublic && (portfolio.get('hiddenReason', null) == null || isModerator());
   }
 
   function rebalancesOrCloses(was, next) {
@@ -65,7 +100,7 @@ match /users/{uid}/portfolios/{id} {
       && (next.status == 'closed' || (next.status == 'live' && next.seq <= 1000));
   }
 
-  allow get: if ownerMayRead(uid) || resource.data.isPublic;
+  allow get: if ownerMayRead(uid) || isOpenToRead(resource.data);
   allow list: if ownerMayRead(uid) && request.query.limit <= 20;
   allow create: if ownerMayWrite(uid)
     && isId(id)
@@ -78,6 +113,7 @@ match /users/{uid}/portfolios/{id} {
   allow update: if ownerMayWrite(uid)
     && (publishes(resource.data, request.resource.data) || rebalancesOrCloses(resource.data, request.resource.data))
     && isLogged(resource.data, request.resource.data);
+  allow update: if ownerMayWrite(uid) && describes(resource.data, request.resource.data);
   allow delete: if ownerMayWrite(uid) && (resource == null || resource.data.status == 'draft');
 
   match /rebalances/{seq} {
@@ -96,15 +132,47 @@ match /users/{uid}/portfolios/{id} {
         && (entry.note == null || (isName(entry.note, 280) && (!next.isPublic || isClean(entry.note))));
     }
 
+    function shanghaiDate(time) {
+      return (time + duration.value(8, 'h')).date();
+    }
+
+    // A day takes ten entries, so the tenth before this one must be from an earlier day.
+    function isWithinDailyLimit(entry) {
+      let tenthBefore = /databases/$(database)/documents/users/$(uid)/portfolios/$(id)/rebalances/$(string(entry.seq - 10));
+      return entry.seq <= 10 || shanghaiDate(get(tenthBefore).data.at) < shanghaiDate(request.time);
+    }
+
     function mayReadLog() {
-      return ownerMayRead(uid) || get(portfolioDoc()).data.isPublic;
+      return ownerMayRead(uid) || isOpenToRead(get(portfolioDoc()).data);
     }
 
     allow get: if mayReadLog();
     allow list: if mayReadLog() && request.query.limit <= 20;
     allow create: if ownerMayWrite(uid)
-      && records(request.resource.data, get(portfolioDoc()).data, getAfter(portfolioDoc()).data);
+      && records(request.resource.data, get(portfolioDoc()).data, getAfter(portfolioDoc()).data)
+      && isWithinDailyLimit(request.resource.data);
   }
+}
+
+// Five publications in any 30 days, as a ring of their times, and five public portfolios live at once.
+// The server takes a portfolio out of liveIds when it closes, and may have created the document with that field alone.
+match /users/{uid}/limits/publications {
+  function advances(before, after) {
+    let count = before.get('count', 0);
+    let slot = string(count % 5);
+    let liveIds = before.get('liveIds', []);
+    return hasExactly(after, ['count', 'lastId', 'times', 'liveIds'])
+      && after.count is int
+      && after.count == count + 1
+      && isId(after.lastId)
+      && after.times.diff(before.get('times', {})).affectedKeys().hasOnly([slot])
+      && after.times[slot] == request.time
+      && (count < 5 || before.times[slot] + duration.value(30, 'd') <= request.time)
+      && (after.liveIds == liveIds || (after.liveIds == liveIds.concat([after.lastId]) && liveIds.size() < 5));
+  }
+
+  allow get: if ownerMayRead(uid);
+  allow create, update: if ownerMayWrite(uid) && advances(resource == null ? {} : resource.data, request.resource.data);
 }
 
 // A key is the owner's id and the portfolio's, so an owner may ask for a record that is not written yet.
@@ -117,6 +185,7 @@ match /users/{uid}/follows/{id} {
   function isOpenToFollow(portfolio) {
     return portfolio.isPublic
       && portfolio.status == 'live'
+      && portfolio.get('hiddenReason', null) == null
       && portfolio.ownerId != uid
       && !account(portfolio.ownerId).deleted;
   }

@@ -8,12 +8,14 @@ import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import type { Curve } from '@/core/market/growth';
 import { LineChart } from '../onDemand';
 import { PeriodChoice } from './PeriodChoice';
-import { returnLines } from './returnLines';
+import { returnLines, type LabelledCurve } from './returnLines';
 
 interface ReturnChartProps extends Pick<ComponentProps<typeof PeriodChoice>, 'reach'> {
   label: string;
   curve: Curve;
+  second?: LabelledCurve;
   benchmark: Benchmark | null;
+  height?: number;
   /** The days to draw, if not the curve's own. */
   calendar?: Calendar;
   firstPeriod?: Period;
@@ -24,7 +26,9 @@ interface ReturnChartProps extends Pick<ComponentProps<typeof PeriodChoice>, 're
 export function ReturnChart({
   label,
   curve,
+  second,
   benchmark,
+  height,
   calendar = curve.days,
   firstPeriod = 'all',
   reach,
@@ -34,9 +38,9 @@ export function ReturnChart({
   const [period, setPeriod] = useState(firstPeriod);
   const lines = useMemo(() => {
     const months = PERIOD_MONTHS[period];
-    const all = returnLines(label, curve, chartDays(curve, calendar, months), benchmark);
+    const all = returnLines(label, curve, chartDays(curve, calendar, months), benchmark, second);
     return all.map((line, place) => (place === 0 ? { ...line, startsLate: isYoungerThan(curve, months) } : line));
-  }, [label, curve, calendar, period, benchmark]);
+  }, [label, curve, calendar, period, benchmark, second]);
   return lines.length === 0 ? null : (
     <>
       <LineChart
@@ -44,6 +48,7 @@ export function ReturnChart({
         title={t('chart.return')}
         measure="return"
         lines={lines}
+        height={height}
         events={eventsFrom?.(lines[0].curve.days[0])}
       />
       <PeriodChoice reach={reach} value={period} onChange={setPeriod} />

@@ -26,6 +26,8 @@ const BY_NAME = {
   drawdown: { format: formatPercent, minSpan: 0.001, growsDown: true },
   navE4: { format: formatNav, minSpan: 10 },
   fen: { format: (fen) => formatMoney(fen && Math.round(fen)), minSpan: 10, alwaysIncludes: [0] },
+  /** In a currency that the chart does not name. */
+  foreignFen: { format: (fen) => formatTwoDecimals(fen && fen / 100), minSpan: 10, alwaysIncludes: [0] },
   profitFen: { format: (fen) => formatMoneyChange(fen && Math.round(fen)), minSpan: 10 },
   hiddenFen: { format: () => HIDDEN_AMOUNT, minSpan: 10 },
   points: { format: formatPoints, minSpan: 0.1 },

@@ -6,7 +6,7 @@ import { Input } from '../ui/forms/Input';
 import { Prompt } from '../ui/Prompt';
 
 interface SearchInputProps {
-  subject: 'funds' | 'managers' | 'stocks' | 'circles';
+  subject: 'portfolios' | 'funds' | 'managers' | 'stocks' | 'circles';
   value: string;
   onChange: (text: string) => void;
   onFocus?: () => void;

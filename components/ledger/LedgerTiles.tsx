@@ -9,10 +9,12 @@ const FOR_TRADES = [
   { title: 'realReturn.short', path: '/ledger/return', tileIcon: { icon: 'trending-up', tone: 'accent' } },
   { title: 'profitCalendar.short', path: '/ledger/calendar', tileIcon: { icon: 'calendar', tone: 'warning' } },
   { title: 'lookThrough.title', path: '/ledger/look-through', tileIcon: { icon: 'pie-chart', tone: 'paid' } },
+  { title: 'backtest.held.short', path: '/ledger/backtest', tileIcon: { icon: 'activity', tone: 'accent' } },
   { title: 'exporting.short', path: null, tileIcon: { icon: 'upload', tone: 'information' } },
 ] as const;
 
 const FOR_ANYONE = [
+  { title: 'target.short', path: '/ledger/target', tileIcon: { icon: 'target', tone: 'accent' } },
   { title: 'plans.short', path: '/ledger/plans', tileIcon: { icon: 'repeat', tone: 'paid' } },
   { title: 'accounts.title', path: '/ledger/accounts', tileIcon: { icon: 'briefcase', tone: 'information' } },
   { title: 'alerts.short', path: '/alerts', tileIcon: { icon: 'bell', tone: 'warning' } },

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPercent } from '@/core/common/format';
+import { WHOLE_BP } from '@/core/portfolios/mix';
 import { weightChanges, type Change } from '@/core/portfolios/rebalance';
 import { Icon } from '../ui/Icon';
-import { WeightTable, type WeightLine } from './WeightTable';
+import { FigureTable } from './FigureTable';
 
 function markOf(changeBp: number): ReactElement {
   if (changeBp === 0) return <Icon name="minus" tone="faint" size="small" />;
@@ -15,18 +17,18 @@ function markOf(changeBp: number): ReactElement {
   );
 }
 
-export function ChangeTable({
-  change,
-  nameOf,
-}: {
+interface ChangeTableProps {
   change: Change;
   nameOf: (fundCode: string) => string;
-}): ReactElement {
+}
+
+export function ChangeTable({ change, nameOf }: ChangeTableProps): ReactElement {
   const { t } = useTranslation();
-  const lines = weightChanges(change).map(({ fundCode, beforeBp, afterBp }): WeightLine => ({
-    fundCode,
-    weightsBp: [beforeBp, afterBp],
+  const rows = weightChanges(change).map(({ fundCode, beforeBp, afterBp }) => ({
+    key: fundCode,
+    label: nameOf(fundCode),
     mark: markOf(afterBp - beforeBp),
+    figures: [beforeBp, afterBp].map((weightBp) => ({ text: formatPercent(weightBp / WHOLE_BP) })),
   }));
-  return <WeightTable headings={[t('rebalance.before'), t('rebalance.after')]} lines={lines} nameOf={nameOf} />;
+  return <FigureTable headings={[t('rebalance.before'), t('rebalance.after')]} rows={rows} />;
 }

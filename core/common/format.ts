@@ -28,8 +28,12 @@ export function shownBp(fraction: number): number {
 
 const CURRENCY_SYMBOLS: Partial<Record<string, string>> = { [YUAN]: '¥', USD: '$', HKD: 'HK$' };
 
+export function currencySymbol(currency: string = YUAN): string {
+  return CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`;
+}
+
 function withSymbol(fen: Fen, currency: string): string {
-  return (CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`) + grouped(fen, 2);
+  return currencySymbol(currency) + grouped(fen, 2);
 }
 
 export function formatMoney(fen: Fen | null, currency: string = YUAN): string {

@@ -1,4 +1,5 @@
 import type { FundType } from '@/core/funds/fund';
+import type { Description } from '@/core/portfolios/portfolio';
 import { TEST_LOGINS, type TestLogin } from '../user/logins';
 
 /** No weights close the portfolio. */
@@ -10,6 +11,7 @@ export interface SamplePortfolio {
   owner: TestLogin;
   followers: TestLogin[];
   isPrivate?: boolean;
+  description?: Description;
   steps: SampleStep[];
 }
 
@@ -19,6 +21,12 @@ export const SAMPLE_PORTFOLIOS: SamplePortfolio[] = [
   {
     id: 'seasons',
     name: 'Four Seasons Balanced',
+    description: {
+      strategy:
+        'About two fifths in bonds, and the rest in stocks at home and abroad. I rebalance two or three times a year, mostly to undo the drift.',
+      audience: 'Savers who want growth, and can sit through a bad year',
+      horizon: '3to5y',
+    },
     owner: planner,
     followers: [investor, moderator, secondPlanner],
     steps: [
@@ -75,6 +83,11 @@ export const SAMPLE_PORTFOLIOS: SamplePortfolio[] = [
   {
     id: 'steady',
     name: '知秋稳健固收+',
+    description: {
+      strategy: '以债券基金打底，权益仓位不超过两成，每年再平衡一次。',
+      audience: '追求稳健、不想承受大幅波动的投资者',
+      horizon: '1to3y',
+    },
     owner: secondPlanner,
     followers: [moderator, planner],
     steps: [

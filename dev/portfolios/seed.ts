@@ -6,7 +6,7 @@ import type { FundSummary } from '@/core/funds/catalogue/catalogue';
 import { E2 } from '@/core/common/money';
 import { noticePath } from '@/core/user/notices/notice';
 import type { Mix } from '@/core/portfolios/mix';
-import { draftOf, portfolioPath, targetOf } from '@/core/portfolios/portfolio';
+import { draftOf, NO_DESCRIPTION, portfolioPath, targetOf } from '@/core/portfolios/portfolio';
 import { catalogueIn } from '../funds/catalogue';
 import { randomFor } from '../sample/random';
 import type { Seeding } from '../seed';
@@ -52,7 +52,11 @@ async function seedPortfolio(
     { mix: mixes[0], from: dateOf(age + 36), to: dateOf(age + 1), rebalance: 'yearly' },
     steps[0][0],
   );
-  const { portfolio, log, docs } = published(draft, steps, !sample.isPrivate);
+  const { portfolio, log, docs } = published(
+    { ...draft, description: sample.description ?? NO_DESCRIPTION },
+    steps,
+    !sample.isPrivate,
+  );
 
   const followerIds = await Promise.all(sample.followers.map((login) => uidOf(auth, login)));
   const follows = followerIds.map((uid) => followOf(uid, naming, instantOf(FOLLOWED_MONTHS_AGO)));

@@ -1,17 +1,14 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { isIsoDate } from '@/core/common/dates';
-import type { BacktestError, BacktestRequest } from '@/core/portfolios/backtest/backtest';
+import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
 import { weightError, type BacktestEntry, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
 import { useBacktest, type BacktestRun } from './useBacktest';
 import type { ScreenData } from '../common/useScreenData';
 
 export interface BacktestForm extends BacktestRun {
   entry: BacktestEntry;
-  /** What blocks the run, once the user has tried it. */
-  error: BacktestError | undefined;
+  hasTried: boolean;
   weightError: (weight: WeightEntry) => string | undefined;
-  dateError: (end: 'from' | 'to') => string | undefined;
   change: (typed: Partial<BacktestEntry>) => void;
   submit: () => void;
 }
@@ -33,14 +30,13 @@ export function useBacktestForm(
   const data: BacktestForm = {
     ...run,
     entry: formik.values,
-    error: hasTried ? run.outcome?.error : undefined,
+    hasTried,
     weightError(weight) {
       if (!source.isLoading && run.missingCodes.includes(weight.fundCode))
         return t('error.fundNotAtHand', { code: weight.fundCode });
       const error = weightError(weight);
       return hasTried && error ? t(`error.${error}`, { decimals: 2 }) : undefined;
     },
-    dateError: (end) => (hasTried && !isIsoDate(run.range[end]) ? t('error.notADate') : undefined),
     change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
     submit: () => void formik.submitForm(),
   };

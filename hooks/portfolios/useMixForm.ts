@@ -2,69 +2,78 @@ import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mixOfEntry, weightEntriesOf, weightError, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
-import { mixError } from '@/core/portfolios/mix';
-import { mixOf, portfolioKey, targetOf, type Portfolio, type Target } from '@/core/portfolios/portfolio';
+import { currencyError, mixError, type Mix } from '@/core/portfolios/mix';
 import { backtestErrorText } from '@/locales/text/errors';
-import { useFundNames } from '../funds/useFundNames';
 import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
+import { useFundMarkets } from '../market/useFundMarkets';
 
-interface MixEntry {
-  weights: WeightEntry[];
-  /** A draft's name, or a rebalance's note. */
-  text: string;
+type MixEntry<Fields> = Fields & { weights: WeightEntry[] };
+
+interface MixFormStart<Fields> {
+  /** Names what is being edited. */
+  key: string;
+  mix: Mix;
+  /** The form's other fields. */
+  fields: Fields;
+  /** Funds whose currency the mix must keep. */
+  heldCodes?: readonly string[];
 }
 
-export interface MixForm extends MixEntry {
+export interface MixForm<Fields = object> {
+  entry: MixEntry<Fields>;
   hasTried: boolean;
+  /** A fund's terms are still on their way. */
+  isLoading: boolean;
   /** What is wrong with the mix, once the user has tried it. */
   error: string | undefined;
   guard: LeaveGuard;
   nameOf: (fundCode: string) => string;
   errorOf: (weight: WeightEntry) => string | undefined;
-  change: (typed: Partial<MixEntry>) => void;
+  setWeights: (weights: WeightEntry[]) => void;
+  change: (typed: Partial<Fields>) => void;
   submit: () => void;
 }
 
 // A browser's back button closes a form without asking, so its input is kept here until it is reopened.
-const unsavedEntries = new Map<string, MixEntry>();
+const unsavedEntries = new Map<string, object>();
 
-export function useMixForm(
-  portfolio: Portfolio<number>,
-  text: string,
-  onValid: (target: Target, text: string) => void,
-): MixForm {
+export function useMixForm<Fields extends object>(
+  { key, mix: startMix, fields, heldCodes = [] }: MixFormStart<Fields>,
+  onValid: (mix: Mix, fields: Fields) => void,
+): MixForm<Fields> {
   const { t } = useTranslation();
-  const blank = { weights: weightEntriesOf(mixOf(portfolio.target)), text };
-  const formKey = JSON.stringify([portfolioKey(portfolio), portfolio.seq, blank]);
-  const [initialValues] = useState(unsavedEntries.get(formKey) ?? blank);
+  const blank: MixEntry<Fields> = { ...fields, weights: weightEntriesOf(startMix) };
+  const formKey = JSON.stringify([key, blank]);
+  const [initialValues] = useState({ ...blank, ...unsavedEntries.get(formKey) });
   const formik = useFormik({
     initialValues,
-    onSubmit(typed) {
-      const mix = mixOfEntry(typed.weights);
-      if (!mixError(mix)) onValid(targetOf(mix), typed.text.trim());
+    onSubmit(typed): void {
+      if (!error) onValid(mix, typed);
     },
   });
-  const { values } = formik;
-  useEffect(() => void unsavedEntries.set(formKey, values), [formKey, values]);
+  const entry = formik.values;
+  useEffect(() => void unsavedEntries.set(formKey, entry), [formKey, entry]);
+  const mix = mixOfEntry(entry.weights);
+  const { data: markets, isLoading } = useFundMarkets([...mix.map(({ fundCode }) => fundCode), ...heldCodes]);
+  const error = mixError(mix) ?? currencyError([...markets.values()]);
 
-  const guard = useLeaveGuard(JSON.stringify(values) !== JSON.stringify(blank));
+  const guard = useLeaveGuard(JSON.stringify(entry) !== JSON.stringify(blank));
   const discardThen = (next: () => void) => (): void => {
     unsavedEntries.delete(formKey);
     next();
   };
+  const change = (typed: object): void => void formik.setValues((before) => ({ ...before, ...typed }), false);
   const hasTried = formik.submitCount > 0;
-  const error = hasTried ? mixError(mixOfEntry(values.weights)) : null;
   return {
-    ...values,
-    hasTried,
-    error: error ? backtestErrorText(t, error) : undefined,
+    ...{ entry, hasTried, isLoading, change },
+    error: error && hasTried ? backtestErrorText(t, error) : undefined,
     guard: { ...guard, leave: discardThen(guard.leave), release: discardThen(guard.release) },
-    nameOf: useFundNames(true),
+    nameOf: (code) => markets.get(code)?.fund.name ?? code,
     errorOf(weight) {
       const kind = hasTried && weightError(weight);
       return kind ? t(`error.${kind}`, { decimals: 2 }) : undefined;
     },
-    change: (typed) => void formik.setValues((before) => ({ ...before, ...typed }), false),
+    setWeights: (weights) => change({ weights }),
     submit: () => void formik.submitForm(),
   };
 }

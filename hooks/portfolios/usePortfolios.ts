@@ -1,5 +1,6 @@
 import type { IsoDate } from '@/core/common/dates';
 import type { DiscoverOrder } from '@/core/portfolios/queries';
+import type { AgeStep } from '@/core/portfolios/record/listing';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
 import type { Cursor, Page } from '@/lib/common/firebase/pages';
 import {
@@ -7,6 +8,7 @@ import {
   fetchFollowed,
   fetchOwnPortfolios,
   fetchPublicRecords,
+  searchRecords,
   type OwnPortfolio,
 } from '@/lib/portfolios/reads';
 import { portfoliosQueryKey } from '@/stores/portfolios/portfolios';
@@ -47,8 +49,21 @@ export function usePublicPortfolios(ownerId: string): RecordList {
   return useList(['owner', ownerId], (_, after) => fetchPublicRecords(ownerId, after));
 }
 
-export function useDiscover(order: DiscoverOrder): RecordList {
-  const { data, ...list } = useList(['discover', order], (_, after) => fetchDiscoverPage(order, 0, after));
+/** A search finds portfolios of any age. */
+export function useDiscover({
+  order,
+  minAgeDays,
+  search,
+}: {
+  order: DiscoverOrder;
+  minAgeDays: AgeStep;
+  search: string;
+}): RecordList {
+  const { data, ...list } = useList(
+    search === '' ? ['discover', order, String(minAgeDays)] : ['search', search],
+    async (_, after) =>
+      search === '' ? fetchDiscoverPage(order, minAgeDays, after) : { docs: await searchRecords(search), next: null },
+  );
   const blockedIds = useBlockedIds();
   return { ...list, data: data && { ...data, docs: data.docs.filter(({ ownerId }) => !blockedIds.includes(ownerId)) } };
 }

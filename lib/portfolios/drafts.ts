@@ -13,6 +13,8 @@ export function saveDraft(
   return overNetwork(() => setDoc(doc(firebase().db, portfolioPath(draft)), draft));
 }
 
-export function editDraft(draft: PortfolioRef, edit: Pick<Portfolio<never>, 'name' | 'target'>): Promise<void> {
+export type DraftEdit = Pick<Portfolio<never>, 'name' | 'target' | 'backtest'>;
+
+export function editDraft(draft: PortfolioRef, edit: DraftEdit): Promise<void> {
   return overNetwork(() => updateDoc(doc(firebase().db, portfolioPath(draft)), edit));
 }

@@ -10,16 +10,34 @@ import {
 } from '@/core/portfolios/portfolio';
 import { fold } from '@/core/funds/search/query';
 import { discoverQueries, IS_LISTED, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
-import type { Rebalance } from '@/core/portfolios/rebalance';
+import { rebalancePath, type Rebalance } from '@/core/portfolios/rebalance';
+import { emptyResults, type Results } from '@/core/portfolios/record/results';
 import type { AgeStep } from '@/core/portfolios/record/listing';
 import { placeholderRecord, recordPath, withNewerFields, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery, type BoundQuery } from '@/core/common/documents/queryShape';
+import { errorKindOf } from '../common/errors';
 import { fetchIfVisible } from '../common/firebase/visibleDocs';
 import { fetchDoc } from '../common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '../common/firebase/pages';
 
 /** A draft, or a published portfolio's record. */
 export type OwnPortfolio = (Portfolio<number> & { status: 'draft' }) | PortfolioRecord;
+
+export interface PublishedPortfolio {
+  /** With the latest entry's state, even if the server has yet to work that entry in. */
+  record: PortfolioRecord;
+  /** Has its description. Null while a moderator has hidden it from this reader. */
+  portfolio: Portfolio<number> | null;
+  /** The server has yet to work the latest entry into the record. */
+  isBehind: boolean;
+}
+
+export interface EditablePortfolio {
+  portfolio: Portfolio<number>;
+  results: Results;
+  /** Oldest first. */
+  pendingEntries: Rebalance<number>[];
+}
 
 const LOG_PAGE_SIZE = 10;
 
@@ -30,8 +48,47 @@ export async function fetchRecord(ref: PortfolioRef): Promise<PortfolioRecord | 
   return portfolio && portfolio.status !== 'draft' ? placeholderRecord(portfolio) : null;
 }
 
-export function fetchLog(ref: PortfolioRef, after: Cursor): Promise<Page<Rebalance<number>>> {
-  return fetchPage(bindQuery(portfolioQueries.log, {}, portfolioPath(ref)), after, LOG_PAGE_SIZE);
+export async function fetchPublished(ref: PortfolioRef): Promise<PublishedPortfolio | null> {
+  const [stored, portfolio] = await Promise.all([
+    fetchIfVisible<PortfolioRecord>(recordPath(ref)),
+    fetchIfVisible<Portfolio<number>>(portfolioPath(ref)),
+  ]);
+  if (!portfolio) return stored && { record: withNewerFields(stored), portfolio, isBehind: false };
+  const { seq, status, target } = portfolio;
+  if (status === 'draft') return null;
+  const record = stored ? withNewerFields(stored) : placeholderRecord(portfolio);
+  if (record.seq >= seq) return { record, portfolio, isBehind: false };
+  return {
+    record: { ...record, seq, status, target: status === 'closed' ? record.target : target },
+    portfolio,
+    isBehind: true,
+  };
+}
+
+/** The log of a portfolio that is private or hidden is empty. */
+export async function fetchLog(ref: PortfolioRef, after: Cursor): Promise<Page<Rebalance<number>>> {
+  try {
+    return await fetchPage(bindQuery(portfolioQueries.log, {}, portfolioPath(ref)), after, LOG_PAGE_SIZE);
+  } catch (error) {
+    if (errorKindOf(error) === 'denied') return { docs: [], next: null };
+    throw error;
+  }
+}
+
+export function fetchLogEntry(ref: PortfolioRef, seq: number): Promise<Rebalance<number> | null> {
+  return fetchIfVisible(rebalancePath(ref, seq));
+}
+
+export async function fetchEditable(ref: PortfolioRef): Promise<EditablePortfolio | null> {
+  const portfolio = await fetchDoc<Portfolio<number>>(portfolioPath(ref));
+  if (portfolio?.status !== 'live') return portfolio && { portfolio, results: emptyResults(), pendingEntries: [] };
+  const [record, log] = await Promise.all([fetchRecord(ref), fetchLog(ref, null)]);
+  const results = record ?? emptyResults();
+  return {
+    portfolio,
+    results,
+    pendingEntries: log.docs.filter(({ seq }) => seq > results.effectiveDays.length).reverse(),
+  };
 }
 
 async function withRecord(portfolio: Portfolio<number>): Promise<OwnPortfolio> {

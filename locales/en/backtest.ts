@@ -19,6 +19,28 @@ export const backtest = {
       quarterly: '{{from}} to {{to}}, rebalanced quarterly',
       yearly: '{{from}} to {{to}}, rebalanced yearly',
     },
+    held: {
+      short: 'Backtest',
+      all: 'These are your holdings, at today’s weights.',
+      leftOut_one:
+        'These are your holdings, at today’s weights. {{count}} is left out, since a mix takes ten funds in one currency.',
+      leftOut_other:
+        'These are your holdings, at today’s weights. {{count}} are left out, since a mix takes ten funds in one currency.',
+    },
+    annualisedNote: 'Counts 252 trading days a year',
+    years: {
+      title: 'Returns by year',
+      benchmark: 'Index',
+      partial: '* Part of the year.',
+      benchmarkIs: 'The index is {{name}}, {{dividends}}.',
+    },
+    fall: {
+      deepest: 'Deepest fall',
+      recovery: 'Time to recover',
+      recoveredOn: 'From the bottom until {{date}}',
+      notYet: 'Not yet',
+      stillBelow: 'Still below its peak, {{time}} after the bottom',
+    },
     run: 'Run backtest',
     useCommonDates: 'Use these dates',
     edit: 'Change the mix or dates',

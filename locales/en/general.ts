@@ -66,6 +66,12 @@ export const general = {
   },
   search: {
     clear: 'Clear search',
+    portfolios: {
+      label: 'Search portfolios',
+      hint: 'Name or owner',
+      none: 'No portfolio matches',
+      advice: 'Type the start of its name, or of its owner’s.',
+    },
     funds: {
       label: 'Search funds',
       hint: 'Fund code, name or pinyin',

@@ -20,6 +20,7 @@ import { portfolioMethods } from './portfolioMethods';
 import { portfolios } from './portfolios';
 import { errors } from './errors';
 import { research } from './research';
+import { target } from './target';
 import { transfer } from './transfer';
 
 export const en = {
@@ -35,6 +36,7 @@ export const en = {
   ...dca,
   ...account,
   ...portfolios,
+  ...target,
   ...notices,
   ...learning,
   ...transfer,

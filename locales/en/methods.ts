@@ -19,7 +19,7 @@ export const methods = {
   },
   backtest: {
     title: 'Backtest',
-    body: 'The mix is bought on the first trading day, and its weights then drift. Rebalancing resets them on the first trading day of each quarter or year. No fees are counted, and the benchmark is the index’s price, without dividends.',
+    body: 'The mix is bought on the first trading day, and its weights then drift. Rebalancing resets them on the first trading day of each quarter or year. Its figures are before fees, unless they say otherwise.',
   },
   ranks: {
     title: 'Peers and ranks',
@@ -83,7 +83,7 @@ export const methods = {
   },
   dca: {
     title: 'Regular buys',
-    body: 'Each instalment planned before the end date buys on the first trading day from then on that has a NAV. Dividends are reinvested, and no fees are counted.',
+    body: 'Each instalment planned before the end date buys on the first trading day from then on that has a NAV. Dividends are reinvested. After fees, each instalment pays a tenth of the fund’s list buying rate.',
   },
   irr: {
     title: 'IRR',

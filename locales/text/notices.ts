@@ -3,12 +3,12 @@ import type { NoticePayload, RebalancePayload, NoticeText } from '@/core/user/no
 import { alertText } from './alerts';
 import { communityNoticeText } from './communityNotices';
 
-function rebalanceText(t: TFunction, { portfolioKey, name, isClosing, note }: RebalancePayload): NoticeText {
+function rebalanceText(t: TFunction, { portfolioKey, seq, name, isClosing, note }: RebalancePayload): NoticeText {
   const event = isClosing ? 'closed' : 'rebalanced';
   return {
-    title: t(`inbox.${event}.title`, { name }),
+    title: t(`inbox.${event}.title`, { name: name || t('portfolio.hidden.name') }),
     body: note ?? t(`inbox.${event}.body`),
-    href: `/portfolio/${portfolioKey}`,
+    href: `/portfolio/${portfolioKey}${seq === undefined ? '' : `?entry=${seq}`}`,
   };
 }
 

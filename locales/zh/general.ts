@@ -44,7 +44,7 @@ export const general: typeof english = {
     ledger: { title: '账本', body: '持仓、成本与收益' },
     trade: { title: '记一笔', body: '买入、卖出或分红' },
     backtest: { title: '组合回测', body: '看看组合的历史表现' },
-    portfolios: { title: '实盘组合', body: '我的组合与关注' },
+    portfolios: { title: '跟踪组合', body: '我的组合与关注' },
     dca: { title: '定投计算器', body: '看看定投能有多少收益' },
     fearGreed: { title: '恐惧贪婪指数', body: '今天的市场情绪' },
     stockBond: { title: '股债性价比', body: '现在哪个更划算' },
@@ -59,6 +59,12 @@ export const general: typeof english = {
   },
   search: {
     clear: '清除搜索',
+    portfolios: {
+      label: '搜索组合',
+      hint: '组合名或主理人',
+      none: '没有找到组合',
+      advice: '请从组合名称或主理人昵称的第一个字开始输入。',
+    },
     funds: {
       label: '搜索基金',
       hint: '基金代码、名称或拼音',

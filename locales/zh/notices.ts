@@ -7,7 +7,7 @@ export const notices: typeof english = {
     unread: '未读',
     readAll: '全部标为已读',
     rebalanced: { title: '“{{name}}”调仓了', body: '看看有哪些变化。' },
-    closed: { title: '“{{name}}”已关闭', body: '历史业绩仍可查看。' },
+    closed: { title: '“{{name}}”已终止', body: '历史业绩仍可查看。' },
     empty: {
       title: '还没有消息',
       body: '关注组合的调仓、收到的回复和你设置的提醒，都会出现在这里。',

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { DAY_MS } from '@/core/common/dates';
 import { TEST_LOGINS } from '@/dev/user/logins';
 import { en } from '@/locales/en';
 import { zh } from '@/locales/zh';
-import { expect, FUNDS, test } from './support/phone';
+import { draftBy, published } from '../support/portfolios';
+import { daysAgo, expect, FUNDS, test } from './support/phone';
+import { db } from './support/server';
 import { checkScreen } from './support/checkScreen';
 
 const RESULT = `/backtest/result?mix=${FUNDS.equity.code}:60,${FUNDS.paying.code}:40`;
@@ -47,12 +50,13 @@ test('check 4: a draft goes live and is rebalanced for good, and a follower is t
   await phone.tap('Publish as live');
   await phone.sees('The record is permanent');
   await phone.tap('Publish publicly');
-  await phone.seesFacts('Return since it went live: —', `${FUNDS.equity.name}: Before 0.00%, After 60.00%`);
+  await phone.seesFacts('Return after fees: —', `${FUNDS.equity.name}: Before 0.00%, After 60.00%`);
   await phone.sees(/^Since \d/);
 
   await tablet.page.goto('/tools');
   await tablet.tap(/^Live portfolios/);
   await tablet.choose('Discover');
+  await tablet.fill({ 'Search portfolios': name });
   await tablet.tap(new RegExp(`^${name}`));
   await expect(tablet.button('Follow')).toBeEnabled();
   expect(await tablet.page.evaluate(() => Notification.asked)).toBe(0);
@@ -102,6 +106,63 @@ test('check 4: a draft goes live and is rebalanced for good, and a follower is t
   await expect(phone.button('Rebalance')).toHaveCount(0);
 });
 
+test('an account follows a portfolio, gets a rebalance, and records the trades', async ({ phone, tablet }) => {
+  test.slow();
+  const [owner] = await Promise.all([tablet.signUp('Planner'), phone.signUp('Follower')]);
+  const target = { [FUNDS.flat.code]: 10_000 };
+  const at = new Date(Date.now() - 90 * DAY_MS);
+  const { docs } = published(draftBy(owner.uid, at, { target }), [[at, target]]);
+  await Object.entries(docs)
+    .reduce((batch, [path, doc]) => batch.set(db.doc(path), doc), db.batch())
+    .commit();
+
+  await phone.buy(FUNDS.flat, { Date: daysAgo(60), 'Amount (¥)': '10000' });
+  await phone.page.goto(`/portfolio/${owner.uid}~mix`);
+  await phone.tap('Work out my trades');
+  await phone.tap('Use as my target');
+  await phone.sees('You are on target');
+
+  await tablet.page.goto(`/portfolio/${owner.uid}~mix/rebalance`);
+  await tablet.tap('Add fund');
+  await tablet.pickFund(FUNDS.equity);
+  await tablet.tap('Review rebalance');
+  await tablet.seesFacts(/^Cost to a follower: 0\.\d\d%/, 'Share sold: 50.00%');
+  await tablet.tap('Record rebalance');
+
+  await phone.page.goto('/');
+  await phone.tap('Inbox, 1 unread');
+  await phone.tap(/^Steady was rebalanced/);
+  await expect(phone.fact(`${FUNDS.equity.name}: Before 0.00%, After 50.00%`).first()).toBeInViewport();
+  await phone.tap('Work out my trades');
+  await phone.seesFacts('Largest drift: 50.00 points', /^Sell [\d,.]+ units/, /^Buy ¥4,9\d\d/);
+  await checkScreen(phone.page, 'target');
+  await phone.tap('Record 2 pending trades');
+  await phone.sees('counting 2 pending trades');
+  await phone.sees('You are on target');
+});
+
+for (const [words, language] of [
+  [en, 'English'],
+  [zh, '简体中文'],
+]) {
+  test(`first screenful: a live portfolio, in ${language}`, async ({ phone }) => {
+    const { page } = phone;
+    await page.setViewportSize({ width: 390, height: 844 });
+    await page.goto('/me');
+    await phone.choose(language);
+    await page.goto('/portfolios?list=discover');
+    await phone.tap(/^Four Seasons/);
+    const labels = [
+      words.fees.returnAfter,
+      words.figure.maxDrawdown,
+      words.portfolio.age,
+      words.portfolio.latestTarget,
+    ];
+    for (const label of labels) await expect(phone.fact(new RegExp(`^${label}: [^—]`))).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('img', { name: words.fees.before })).toBeInViewport({ ratio: 1 });
+  });
+}
+
 for (const [width, words, language, theme, login] of [
   [320, en, 'English', 'Dark', TEST_LOGINS.secondPlanner],
   [430, zh, '简体中文', 'Light', TEST_LOGINS.planner],
@@ -122,8 +183,12 @@ for (const [width, words, language, theme, login] of [
       const image = async (name) => {
         await phone.tap(words.shareImage.title);
         await sheet(`share-${name}`, async () => {
+          const chart = page.getByRole('dialog').getByRole('img', { name: words.fees.after });
+          const untouched = await chart.textContent();
+          await chart.click({ force: true });
           const [download] = await Promise.all([page.waitForEvent('download'), phone.tap(words.shareImage.download)]);
           expect(download.suggestedFilename()).toMatch(new RegExp(`^ringwood-${name}-[\\d-]{10}\\.png$`));
+          expect(await chart.textContent()).toBe(untouched);
           const file = test.info().outputPath(`image-${name}.png`);
           await download.saveAs(file);
           expect((await sharp(file).stats()).entropy).toBeGreaterThan(1);

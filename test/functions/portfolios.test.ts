@@ -6,16 +6,19 @@ import { readDoc } from '@/backend/common/documents';
 import { deliver } from '@/backend/user/notices/deliver';
 import { handleLogEntry } from '@/backend/portfolios/logEntries';
 import { erasePortfolios } from '@/backend/portfolios/erase';
+import { handleBlocks, handleOwnerChange, handleReview } from '@/backend/portfolios/moderation';
 import { openMarket } from '@/backend/common/storedMarket';
 import { refreshRecord, refreshRecords } from '@/backend/portfolios/records';
 import { queryOf } from '@/backend/common/queries';
 import { DAY_MS, isoDate } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
+import { publicationsPath } from '@/core/portfolios/limits';
 import { portfolioPath } from '@/core/portfolios/portfolio';
-import { discoverQueries, IS_LISTED } from '@/core/portfolios/queries';
+import { discoverQueries, IS_LISTED, portfolioQueries } from '@/core/portfolios/queries';
 import { recordPath } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
+import { createTranslator } from '@/locales/translator';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
 import { writeWithinQuota } from '@/lib/community/quota';
@@ -164,6 +167,90 @@ test('a follower gets one notice for each portfolio and Shanghai day, however of
     'rebalance~zhou~mix~2024-03-05',
   ]);
 });
+
+test("a day's notice tells of its latest entry and turns unread again, and a closing has its own", async () => {
+  const { db } = serverOf(`demo-${randomUUID()}`);
+  const steps = [
+    OPENING,
+    [at('03-04 10:00'), SIXTY_FORTY, 'Wrong'],
+    [at('03-04 11:00'), ALL_IN, 'Right'],
+    [at('03-04 12:00'), {}],
+  ];
+  const { log } = await seedLivePortfolio(db, 'zhou', steps, { followers: ['lin'] });
+  await handleLogEntry(db, 'zhou', log[1]);
+  await db.doc('users/lin/inbox/rebalance~zhou~mix~2024-03-04').update({ isRead: true });
+  for (const seq of [3, 2, 4]) await handleLogEntry(db, 'zhou', log[seq - 1]);
+  expect((await db.collection('users/lin/inbox').get()).docs.map((notice) => notice.data())).toMatchObject([
+    { isRead: false, news: { seq: 3, note: 'Right' } },
+    { news: { seq: 4, isClosing: true } },
+  ]);
+});
+
+test('unknown funds, a ban, a moderator and a block each take a portfolio out of Discover or the inbox', async () => {
+  const { db, read } = await importedMarket();
+  const server = { db, clock: Date.now };
+  for (const ownerId of ['banned', 'blocked', 'fine', 'hidden', 'unknown']) {
+    const after = ownerId === 'unknown' ? { 999999: 10_000 } : SIXTY_FORTY;
+    const { log } = await seedLivePortfolio(db, ownerId, [OPENING, [at('03-01 10:00'), after]], { followers: ['lin'] });
+    await handleLogEntry(db, ownerId, log[1]);
+  }
+  await db.doc('users/banned').update({ bannedUntil: Timestamp.fromMillis(Date.now() + DAY_MS) });
+  await handleOwnerChange(server, 'banned');
+  await db.doc('users/hidden/portfolios/mix').update({ hiddenReason: 'A scam' });
+  await handleReview(db, 'users/hidden/portfolios/mix');
+  await db.doc('users/lin/lists/blocks').set({ userIds: ['blocked'] });
+  await handleBlocks(db, 'lin', ['blocked']);
+  await deliver(db, ['lin'], { id: 'later', fromId: 'blocked', news: { kind: 'rebalance' } });
+
+  const valuesOf = async (query, field) => (await query.get()).docs.map((found) => found.get(field));
+  const found = () =>
+    valuesOf(queryOf(db, bindQuery(portfolioQueries.byName, { ...IS_LISTED, nameKey: 'STEA' })), 'ownerId');
+  expect(await found()).toEqual(['blocked', 'fine']);
+  expect(await valuesOf(db.collection('users/lin/inbox'), 'fromId')).toEqual(['fine', 'unknown']);
+  expect(await read('portfolioRecords/hidden~mix')).toMatchObject({ name: '', nameKey: '', isHidden: true });
+  expect(await read('users/hidden')).toMatchObject({ recordSummary: { liveCount: 1, gainCount: 1 } });
+
+  await db.doc('users/banned').update({ bannedUntil: LONG_AGO });
+  await refreshRecords(server);
+  expect(await found()).toEqual(['banned', 'blocked', 'fine']);
+});
+
+test('records of 0.2.1 gain their figures after fees, keep all their others, and count against the limit', async () => {
+  const { db, read } = await importedMarket();
+  await seedLivePortfolio(db, 'zhou', [OPENING], { id: 'live' });
+  await seedLivePortfolio(db, 'zhou', [OPENING, [at('02-29 10:00'), {}]], { id: 'closed' });
+  await refreshRecords({ db, clock: Date.now });
+  const fields =
+    'id ownerId name isPublic seq status target effectiveDays drifted isFrozen curve valuedOn cumulativeReturn performance troughOverPeak publishedAtMs fundNames marketDate navsAtMs followerCount';
+  const { docs } = await db
+    .collection('portfolioRecords')
+    .select(...fields.split(' '))
+    .get();
+  const released = Object.fromEntries(docs.map((record) => [record.ref.path, record.data()]));
+  await lay(db, released, users('zhou'), { [publicationsPath('zhou')]: {} });
+
+  await refreshRecords({ db, clock: Date.now });
+  for (const [path, record] of Object.entries(released))
+    expect(await read(path)).toMatchObject({ ...record, returnAfterFees: expect.any(Number) });
+  expect(await read(publicationsPath('zhou'))).toEqual({ liveIds: ['live'] });
+  expect(await read('users/zhou')).toMatchObject({ recordSummary: { liveCount: 1, closedCount: 1 } });
+});
+
+test('of two devices that race for the last live place, the loser is told the limit, until one closes', async () => {
+  const [{ db }, owner] = [serverOf(), await member()];
+  const drafts = ['one', 'two'].map((id) => draftBy(owner.uid, LONG_AGO, { id }));
+  const docs = Object.fromEntries(drafts.map((draft) => [portfolioPath(draft), draft]));
+  await lay(db, docs, { [publicationsPath(owner.uid)]: { liveIds: ['a', 'b', 'c', 'd'] } });
+  const append = (seen, after) => appendLogEntry(owner.db, seen, { after, note: null, isPublic: true });
+  const race = await Promise.allSettled(drafts.map((draft) => append(draft, SIXTY_FORTY)));
+  const texts = race.flatMap(({ reason }) => reason?.textOf(createTranslator('en').t) ?? []);
+  expect(texts).toEqual([expect.stringContaining('five public portfolios live')]);
+
+  const [winner, loser] = race[0].reason ? drafts.toReversed() : drafts;
+  await append({ ...winner, status: 'live', seq: 1 }, {});
+  await expect.poll(async () => (await readDoc(db, publicationsPath(owner.uid))).liveIds).toHaveLength(4);
+  await append(loser, SIXTY_FORTY);
+}, 120_000);
 
 test('a delivery to hundreds skips closed accounts, and a repeat leaves a read notice read', async () => {
   const { db } = serverOf(`demo-${randomUUID()}`);

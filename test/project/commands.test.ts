@@ -40,8 +40,23 @@ describe('calc', () => {
       'volatility',
       'maxDrawdown',
       'sharpe',
+      'afterFees',
+      'feesPaid',
+      'turnover',
+      'codesWithoutFees',
     ]);
     expect(figures.cumulativeReturn).toBeCloseTo((1.6 / 1.5) * (2 / 1.5) - 1, 12);
+  });
+
+  test("prints a log's record, up to its closing, and names a line whose weights are wrong", async () => {
+    const file = path.join(scratchFolder(), 'log.csv');
+    writeFileSync(file, 'at,fundCode,weight\n2024-03-01 10:00,,\n2024-01-31T10:00:00+08:00,000001,100\n');
+    expect(await calc(`record ${file}`)).toMatchObject({
+      return: expect.closeTo(2 / 1.5 - 1, 9),
+      valuedOn: '2024-03-04',
+    });
+    writeFileSync(file, 'at,fundCode,weight\n2024-01-31,000001,60\n');
+    await expect(calc(`record ${file}`)).rejects.toThrow('Line 2: The weights must total 100%');
   });
 
   test('prints a DCA plan in yuan', async () => {

@@ -1,6 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, getDoc, serverTimestamp, Timestamp, updateDoc, writeBatch } from 'firebase/firestore';
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
+import { DAY_MS, shanghaiDay, shanghaiMidnightMs } from '@/core/common/dates';
+import { NO_PUBLICATIONS, publicationsPath, withPublication } from '@/core/portfolios/limits';
 import { noticePath } from '@/core/user/notices/notice';
 import { equalWeightsBp } from '@/core/portfolios/mix';
 import { portfolioPath } from '@/core/portfolios/portfolio';
@@ -28,10 +30,18 @@ async function given(targets, { isPublic = true, ownerId = 'owner', ...fields } 
 }
 
 /** The honest commit for a change, but for the fields given. Null leaves that document out. */
-function commit(was, after, { entry = {}, change = {}, who = was.ownerId } = {}) {
+function commit(
+  was,
+  after,
+  { entry = {}, change = {}, who = was.ownerId, counted = NO_PUBLICATIONS, count = {} } = {},
+) {
   const [db, honest] = [as(who), nextLogEntry(was, { after, note: null }, serverTimestamp())];
   const batch = writeBatch(db);
   if (entry) batch.set(doc(db, rebalancePath(was, entry.seq ?? honest.seq)), { ...honest, ...entry });
+  if (count && was.seq === 0) {
+    const publications = withPublication(counted, { ...was, ...change }, serverTimestamp());
+    batch.set(doc(db, publicationsPath(who)), { ...publications, ...count });
+  }
   if (change)
     batch.update(doc(db, portfolioPath(was)), {
       status: statusAfter(honest),
@@ -80,6 +90,10 @@ test.each([
   ['with no entry', { entry: null }],
   ['back-dated', { entry: { at: EARLIER } }],
   ['with a past', { entry: { before: ALL_IN } }],
+  ['without counting it', { count: null }],
+  ['counted as another', { count: { lastId: 'other' } }],
+  ['in public, counted as private', { change: { isPublic: true }, count: { liveIds: [] } }],
+  ['counted on an earlier day', { count: { times: { 0: EARLIER } } }],
   ['neither public nor private', { change: { isPublic: 'later' } }],
 ])('publishing %s is denied', async (_, cheat) => {
   await assertFails(commit(await given([]), SIXTY_FORTY, cheat));
@@ -123,10 +137,83 @@ test.each(STRANGERS)("%s reads no part of another's private portfolio", async (w
 });
 
 test('a full log takes only the entry that closes it', async () => {
-  const live = await given([SIXTY_FORTY], { seq: MAX_LOG_ENTRIES - 2 });
+  const live = await given(Array(10).fill(SIXTY_FORTY), { seq: MAX_LOG_ENTRIES - 11 });
   await assertSucceeds(commit(live, SIXTY_FORTY));
   await assertFails(commit({ ...live, seq: MAX_LOG_ENTRIES }, ALL_IN));
   await assertSucceeds(commit({ ...live, seq: MAX_LOG_ENTRIES }, {}));
+});
+
+const PUBLIC = { change: { isPublic: true } };
+const winnersOf = async (writes) =>
+  (await Promise.allSettled(writes)).filter(({ status }) => status === 'fulfilled').length;
+
+async function givenPublications(daysAgo, liveIds = []) {
+  const times = { ...daysAgo.map((days) => Timestamp.fromMillis(Date.now() - days * DAY_MS)) };
+  const counted = { count: daysAgo.length, lastId: 'earlier', times, liveIds };
+  await seed(publicationsPath('owner'), counted);
+  return counted;
+}
+
+test('a sixth portfolio is published only once the first of the last five is 30 days old', async () => {
+  const draft = await given([]);
+  await assertFails(commit(draft, SIXTY_FORTY, { counted: await givenPublications([29, 4, 3, 2, 1]) }));
+  await assertFails(commit(draft, SIXTY_FORTY));
+  await assertFails(deleteDoc(doc(as('owner'), publicationsPath('owner'))));
+  await assertSucceeds(commit(draft, SIXTY_FORTY, { counted: await givenPublications([31, 4, 3, 2, 1]) }));
+});
+
+test.each([5, 7])('with %i public portfolios live, an owner keeps them but adds only a private one', async (count) => {
+  const liveIds = Array.from({ length: count }, (_, place) => `live${place}`);
+  await seed(publicationsPath('owner'), { liveIds });
+  const [draft, counted] = [await given([]), { ...NO_PUBLICATIONS, liveIds }];
+  await assertFails(commit(draft, SIXTY_FORTY, { ...PUBLIC, counted }));
+  await assertFails(commit(draft, SIXTY_FORTY, PUBLIC));
+  await assertSucceeds(commit(draft, SIXTY_FORTY, { counted }));
+  await assertSucceeds(commit(await given([SIXTY_FORTY], { id: 'live0' }), ALL_IN));
+});
+
+test.each([
+  ['the last live place', [], ['a', 'b', 'c', 'd']],
+  ['the last publication of the month', [4, 3, 2, 1], []],
+])('of three publications that race for %s, one wins', async (_, daysAgo, liveIds) => {
+  const counted = await givenPublications(daysAgo, liveIds);
+  const drafts = await Promise.all(['one', 'two', 'three'].map((id) => given([], { id })));
+  expect(await winnersOf(drafts.map((draft) => commit(draft, SIXTY_FORTY, { ...PUBLIC, counted })))).toBe(1);
+});
+
+test('a Shanghai day takes ten entries, however they race', async () => {
+  const midnightMs = shanghaiMidnightMs(shanghaiDay(Date.now()));
+  const steps = [midnightMs - 1, ...Array(9).fill(midnightMs)].map((atMs) => [Timestamp.fromMillis(atMs), SIXTY_FORTY]);
+  const { docs, portfolio } = published(draftBy('owner', EARLIER), steps);
+  await seedAll(docs);
+  expect(await winnersOf([10, 10, 11].map((seq) => commit({ ...portfolio, seq }, SIXTY_FORTY)))).toBe(1);
+  await assertFails(commit({ ...portfolio, seq: 11 }, SIXTY_FORTY));
+});
+
+const DESCRIPTION = { strategy: 'Mostly bonds', audience: '', horizon: '1to3y' };
+const describe = (portfolio, fields, who = 'owner') =>
+  writeWithQuota(who, 'profile', { [portfolioPath(portfolio)]: { description: DESCRIPTION, ...fields } });
+
+test('its owner describes a portfolio until it closes, and changes nothing else with that', async () => {
+  const live = await given([SIXTY_FORTY]);
+  await assertSucceeds(describe(await given([], { id: 'draft' })));
+  await assertFails(updateDoc(doc(as('owner'), portfolioPath(live)), { description: DESCRIPTION }));
+  await assertFails(describe(live, {}, 'other'));
+  await assertFails(describe(live, { name: 'Another' }));
+  await assertFails(describe(live, { description: { ...DESCRIPTION, strategy: 'a'.repeat(301) } }));
+  await assertFails(describe(live, { description: { ...DESCRIPTION, horizon: 'a week' } }));
+  await assertFails(describe(await given([SIXTY_FORTY, {}], { id: 'closed' })));
+  await assertSucceeds(describe(live));
+});
+
+test("a hidden portfolio's words are read only by its owner and moderators, and its owner cannot show them", async () => {
+  const hidden = await given([SIXTY_FORTY], { hiddenReason: 'A scam' });
+  for (const path of [portfolioPath(hidden), rebalancePath(hidden, 1)]) {
+    for (const who of ['guest', 'other']) await assertFails(getDoc(doc(as(who), path)));
+    for (const who of ['owner', 'moderator']) await assertSucceeds(getDoc(doc(as(who), path)));
+  }
+  await assertFails(describe(hidden, { hiddenReason: null }));
+  await assertFails(commit(hidden, ALL_IN, { change: { hiddenReason: null } }));
 });
 
 test('blocked words stay out of public names and notes', async () => {
@@ -137,6 +224,12 @@ test('blocked words stay out of public names and notes', async () => {
   await assertSucceeds(commit(draft, SIXTY_FORTY, { entry }));
   const live = await given([SIXTY_FORTY]);
   await assertFails(commit(live, ALL_IN, { entry }));
+  await assertFails(describe(live, { description: { ...DESCRIPTION, audience: entry.note } }));
+  await seed(publicationsPath('owner'), null);
+  const described = (strategy) =>
+    given([], { id: 'told', target: tenFunds(100_000), description: { ...DESCRIPTION, strategy } });
+  await assertFails(commit(await described(entry.note), tenFunds(100_000), PUBLIC));
+  await assertSucceeds(commit(await described('May rise'), tenFunds(100_000), PUBLIC));
   await assertSucceeds(commit(live, tenFunds(100_000), { entry: { note: 'May rise' } }));
 });
 

@@ -1,9 +1,7 @@
+import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { size } from '@/constants/scales';
-import { drawdownsOver } from '@/core/funds/charts';
-import type { Backtest, BacktestRequest } from '@/core/portfolios/backtest/backtest';
-import type { BacktestResult } from '@/hooks/portfolios/useBacktestResult';
+import type { BacktestFigures, BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import { backtestErrorText } from '@/locales/text/errors';
 import { LineChart } from '@/components/onDemand';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
@@ -13,61 +11,61 @@ import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import { percentChange } from '@/components/ui/figures';
-import { Headline } from '@/components/ui/Headline';
+import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { Prompt } from '@/components/ui/Prompt';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+import { afterFeesFact } from '../figures';
+import { MissingFeesNotice, TradingCostsCard } from '../TradingCostsCard';
+import { Drawdowns } from './Drawdowns';
 import { performanceFacts } from './performanceFacts';
+import { YearlyReturns } from './YearlyReturns';
 
-interface BacktestFiguresProps extends Pick<BacktestResult, 'benchmark' | 'nameOf'> {
-  request: BacktestRequest;
-  backtest: Backtest;
+export function backtestLines(
+  t: TFunction,
+  { backtest: { curve }, afterFees, benchmark }: BacktestFigures,
+): ChartLine[] {
+  return returnLines(t('chart.thisMix'), curve, curve.days, benchmark, {
+    label: t('fees.after'),
+    curve: afterFees.curve,
+  });
 }
 
-function BacktestFigures({
-  request,
-  backtest: { curve, performance },
-  benchmark,
-  nameOf,
-}: BacktestFiguresProps): ReactElement {
+function Report({ figures, nameOf }: Pick<BacktestResult, 'nameOf'> & { figures: BacktestFigures }): ReactElement {
   const { t } = useTranslation();
-  const returns = useMemo(() => returnLines(t('chart.thisMix'), curve, curve.days, benchmark), [t, curve, benchmark]);
-  const drawdowns = useMemo(
-    (): ChartLine[] => [{ label: t('chart.drawdown'), curve: drawdownsOver(curve, curve.days), tone: 'loss' }],
-    [t, curve],
-  );
+  const { request, backtest, afterFees } = figures;
+  const lines = useMemo(() => backtestLines(t, figures), [t, figures]);
   return (
     <>
-      <Headline label={t('figure.cumulativeReturn')} {...percentChange(performance.cumulativeReturn)}>
+      <Headline label={t('figure.cumulativeReturn')} {...percentChange(backtest.performance.cumulativeReturn)}>
+        <HeadlineNote {...afterFeesFact(t, afterFees.return)} />
         <Text kind="note" tone="supporting">
           {t(`backtest.settings.${request.rebalance}`, { from: request.from, to: request.to })}
         </Text>
       </Headline>
-      <LineChart title={t('chart.return')} measure="return" lines={returns} />
+      <MissingFeesNotice names={afterFees.codesWithoutFees.map(nameOf)} />
+      <LineChart title={t('chart.return')} measure="return" lines={lines} />
       <Card>
-        <FactList facts={performanceFacts(t, performance)} />
+        <FactList facts={performanceFacts(t, backtest.performance)} />
       </Card>
-      <SectionTitle title={t('chart.drawdown')} />
-      <LineChart title={t('chart.drawdown')} measure="drawdown" lines={drawdowns} height={size.lowChart} />
+      <YearlyReturns figures={figures} />
+      <Drawdowns curve={backtest.curve} />
+      <TradingCostsCard costs={afterFees} />
       <SectionTitle title={t('backtest.funds')} />
       <Card>
         <MixBar mix={request.mix} />
         <MixLegend mix={request.mix} nameOf={nameOf} />
       </Card>
-      <MethodsButton topics={['backtest', 'returns', 'annualised', 'drawdown', 'volatility', 'sharpe']} />
+      <MethodsButton topics={['backtest', 'afterFees', 'returns', 'annualised', 'drawdown', 'volatility', 'sharpe']} />
     </>
   );
 }
 
 /** A link can ask for a backtest that the form would have refused, so this says why there is none. */
-export function BacktestReport({
-  result: { request, outcome, missingCodes, benchmark, nameOf },
-}: {
-  result: BacktestResult;
-}): ReactElement {
+export function BacktestReport({ result }: { result: BacktestResult }): ReactElement {
   const { t } = useTranslation();
-  if (request && outcome?.backtest)
-    return <BacktestFigures request={request} backtest={outcome.backtest} benchmark={benchmark} nameOf={nameOf} />;
+  const { figures, request, outcome, missingCodes, nameOf } = result;
+  if (figures) return <Report figures={figures} nameOf={nameOf} />;
   const inputError = request ? t('error.fundNotAtHand', { code: missingCodes.join(', ') }) : t('error.notADate');
   return (
     <Prompt

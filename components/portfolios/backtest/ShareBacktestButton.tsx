@@ -1,38 +1,39 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastDateOf } from '@/core/market/growth';
+import { linkOf } from '@/core/portfolios/backtest/backtestEntry';
 import type { BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { pathWith } from '@/lib/common/publicLinks';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
-import { returnLines } from '@/components/charts/returnLines';
-import { ShareResultButton } from '../ShareResultButton';
 import { percentChange } from '@/components/ui/figures';
+import { afterFeesFact, missingFeesText } from '../figures';
+import { ShareResultButton } from '../ShareResultButton';
+import { backtestLines } from './BacktestReport';
 import { performanceFacts } from './performanceFacts';
 
-export function ShareBacktestButton({
-  source: { data, freshness },
-}: {
-  source: ScreenData<BacktestResult>;
-}): ReactElement | null {
+export function ShareBacktestButton({ source }: { source: ScreenData<BacktestResult> }): ReactElement | null {
   const { t } = useTranslation();
-  if (!data?.request || !data.outcome?.backtest) return null;
-  const { mix, from, to, rebalance } = data.request;
-  const { curve, performance } = data.outcome.backtest;
+  if (!source.data?.figures) return null;
+  const { figures, nameOf } = source.data;
+  const { request, afterFees } = figures;
+  const { mix, from, to, rebalance } = request;
+  const { curve, performance } = figures.backtest;
   return (
     <ShareResultButton
-      path={null}
       kind="backtest"
+      path={pathWith('/backtest/result', linkOf(request))}
       title={t('backtest.resultTitle')}
       detail={t(`backtest.settings.${rebalance}`, { from, to })}
       headline={{ label: t('figure.cumulativeReturn'), ...percentChange(performance.cumulativeReturn) }}
-      facts={performanceFacts(t, performance).slice(0, 3)}
+      facts={[afterFeesFact(t, afterFees.return), ...performanceFacts(t, performance).slice(0, 2)]}
       measure="return"
-      lines={returnLines(t('chart.thisMix'), curve, curve.days, data.benchmark)}
+      lines={backtestLines(t, figures)}
       asOf={lastDateOf(curve)}
-      caveats={[t('portfolio.beforeFees'), freshness.label]}
+      caveats={[source.freshness.label, missingFeesText(t, afterFees.codesWithoutFees.map(nameOf))]}
     >
       <MixBar mix={mix} />
-      <MixLegend mix={mix} nameOf={data.nameOf} />
+      <MixLegend mix={mix} nameOf={nameOf} />
     </ShareResultButton>
   );
 }

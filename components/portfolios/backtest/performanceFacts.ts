@@ -9,7 +9,11 @@ const UNKNOWN = { annualisedReturn: null, maxDrawdown: null, volatility: null, s
 export function performanceFacts(t: TFunction, performance: Performance | null): Fact[] {
   const figures = performance ?? UNKNOWN;
   return [
-    { label: t('figure.annualisedReturn'), ...percentChange(figures.annualisedReturn) },
+    {
+      label: t('figure.annualisedReturn'),
+      note: t('backtest.annualisedNote'),
+      ...percentChange(figures.annualisedReturn),
+    },
     ...riskFacts(t, figures),
   ];
 }

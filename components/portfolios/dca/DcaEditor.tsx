@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currencySymbol } from '@/core/common/format';
 import { FREQUENCIES } from '@/core/portfolios/dca/dca';
-import type { DcaEntry } from '@/core/portfolios/dca/dcaEntry';
+import { DCA_BASES, dcaLinkOf, type DcaEntry } from '@/core/portfolios/dca/dcaEntry';
 import { useDca } from '@/hooks/portfolios/useDca';
 import { dcaErrorText } from '@/locales/text/errors';
 import { DataFrame } from '@/components/frame/DataFrame';
@@ -16,7 +17,8 @@ import { DateField } from '@/components/ui/forms/DateField';
 import { FactStrip } from '@/components/ui/Facts';
 import { TextField } from '@/components/ui/forms/Input';
 import { Notice } from '@/components/ui/Notice';
-import { dcaFacts } from './DcaReport';
+import { dcaFacts } from './dcaFacts';
+import { IndexField } from './IndexField';
 
 export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
   const { t } = useTranslation();
@@ -25,10 +27,11 @@ export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
     onSubmit: () => showResult(),
   });
   const source = useDca(values);
-  const { fund, history, range, errors, result, today } = source.data;
+  const { market, history, range, errors, result, today, index, indices, lacksIndex } = source.data;
+  const fund = market?.fund;
 
   function showResult(): void {
-    if (result?.dca) router.push({ pathname: '/dca/result', params: { ...values, ...range } });
+    if (result?.dca) router.push({ pathname: '/dca/result', params: dcaLinkOf(values, range, index?.code) });
   }
   function errorOf(field: keyof typeof errors): string | undefined {
     return errors[field] && submitCount > 0 ? t(`error.${errors[field]}`, { decimals: 2 }) : undefined;
@@ -41,7 +44,7 @@ export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
   const error = submitCount > 0 ? result?.error : undefined;
   const footer = (
     <>
-      {result?.dca && <FactStrip facts={dcaFacts(t, result.dca)} />}
+      {result?.dca && <FactStrip facts={dcaFacts(t, result.dca, fund?.terms.currency)} />}
       {error && (
         <Notice tone="danger" text={dcaErrorText(t, error)}>
           {error.kind === 'startsBeforeHistory' && (
@@ -59,7 +62,7 @@ export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
           <>
             <FundField code={values.fund} fund={fund} error={fundError()} onChange={handleChange('fund')} />
             <TextField
-              label={t('dca.amount')}
+              label={t('dca.amount', { currency: currencySymbol(fund?.terms.currency) })}
               value={values.amount}
               onChangeText={handleChange('amount')}
               error={errorOf('amount')}
@@ -72,6 +75,21 @@ export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
               value={values.every}
               onChange={handleChange('every')}
             />
+            <ChoiceField
+              label={t('dca.basis')}
+              options={DCA_BASES}
+              labelOf={(by) => t(`dca.by.${by}`)}
+              value={values.by}
+              onChange={handleChange('by')}
+            />
+            {values.by === 'valuation' && (
+              <IndexField
+                index={index}
+                indices={indices}
+                error={lacksIndex && fund && !source.isLoading ? t('dca.index.missing') : undefined}
+                onChange={handleChange('index')}
+              />
+            )}
             {(['from', 'to'] as const).map((end) => (
               <DateField
                 key={end}

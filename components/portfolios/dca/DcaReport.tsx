@@ -1,96 +1,69 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isoDate } from '@/core/common/dates';
-import type { Dca, DcaPlan } from '@/core/portfolios/dca/dca';
-import { formatWhole, formatMoney } from '@/core/common/format';
+import { formatMoney, formatWhole } from '@/core/common/format';
 import { lastDateOf } from '@/core/market/growth';
+import { stopsEarly } from '@/core/portfolios/dca/dca';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import { dcaErrorText } from '@/locales/text/errors';
-import type { ChartLine } from '@/components/charts/plot';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { FundTitle } from '@/components/funds/FundTitle';
 import { LineChart } from '@/components/onDemand';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
-import { percentChange, moneyChange, type Fact } from '@/components/ui/figures';
+import { moneyChange } from '@/components/ui/figures';
 import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { Notice } from '@/components/ui/Notice';
 import { Prompt } from '@/components/ui/Prompt';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+import { afterFeesFact } from '../figures';
+import { MissingFeesNotice } from '../TradingCostsCard';
+import { DcaComparison } from './DcaComparison';
+import { dcaFacts, dcaLines, dcaPlanText, irrFact, moneyMeasure, worstFact } from './dcaFacts';
 
-export function dcaFacts(t: TFunction, dca: Dca): [invested: Fact, finalValue: Fact, gain: Fact] {
-  return [
-    { label: t('dca.invested'), text: formatMoney(dca.investedFen) },
-    { label: t('dca.finalValue'), text: formatMoney(dca.finalValueFen) },
-    { label: t('dca.return'), ...percentChange(dca.return) },
-  ];
-}
-
-export function irrFact(t: TFunction, { irr }: Dca): Fact {
-  return { label: t('dca.irr'), ...(irr === null ? { text: t('figure.notApplicable') } : percentChange(irr)) };
-}
-
-/** None for a plan of one day. */
-export function dcaLines(t: TFunction, { curves }: Dca): ChartLine[] {
-  if (curves.value.days.length < 2) return [];
-  return [
-    { label: t('dca.value'), curve: curves.value, tone: 'accent' },
-    { label: t('dca.invested'), curve: curves.invested, tone: 'warning' },
-  ];
-}
-
-export function dcaPlanText(t: TFunction, { every, amountFen, from, to }: DcaPlan): string {
-  return t(`dca.plan.${every}`, { amount: formatMoney(amountFen), from, to });
-}
-
-export function DcaReport({ view: { fund, history, result } }: { view: DcaView }): ReactElement {
+export function DcaReport({ view }: { view: DcaView }): ReactElement {
   const { t } = useTranslation();
-  if (!fund || !history || !result?.dca) {
-    return (
-      <Prompt
-        picture="sliders"
-        title={t('dca.cannotRun')}
-        body={result?.error ? dcaErrorText(t, result.error) : t('dca.badLink')}
-      />
-    );
+  const { market, history, result, today } = view;
+  if (!market || !history || !result?.dca) {
+    const body = result?.error ? dcaErrorText(t, result.error) : t('dca.badLink');
+    return <Prompt picture="sliders" title={t('dca.cannotRun')} body={body} />;
   }
   const { dca, plan } = result;
-  const { lumpSum, curves, buyDays } = dca;
-  const [invested, finalValue, gain] = dcaFacts(t, dca);
+  const { fund } = market;
+  const { currency, buyRateE8 } = fund.terms;
+  const [invested, finalValue, gain] = dcaFacts(t, dca, currency);
+  const feesNote = t('dca.feesPaid', { fees: formatMoney(dca.afterFees.feesFen, currency) });
   const lines = dcaLines(t, dca);
   return (
     <>
       <FundTitle fund={fund} />
       <Headline {...finalValue}>
         <HeadlineNote
-          label={t('dca.gainBy', { date: lastDateOf(curves.value) })}
-          {...moneyChange(dca.finalValueFen - dca.investedFen)}
+          label={t('dca.gainBy', { date: lastDateOf(dca.curves.value) })}
+          {...moneyChange(dca.finalValueFen - dca.investedFen, currency)}
         />
         <Text kind="note" tone="supporting">
-          {dcaPlanText(t, plan)}
+          {dcaPlanText(t, plan, view)}
         </Text>
       </Headline>
-      {plan.to > history.to && <Notice tone="warning" text={t('dca.endsEarly', { date: history.to })} />}
+      {stopsEarly(plan, market, today) && <Notice tone="warning" text={t('dca.endsEarly', { date: history.to })} />}
+      <MissingFeesNotice names={buyRateE8 === null ? [fund.name] : []} />
       <Card>
-        <FactList
-          facts={[invested, gain, irrFact(t, dca), { label: t('dca.buys'), text: formatWhole(buyDays.length) }]}
-        />
-      </Card>
-      {lines.length > 0 && <LineChart title={t('dca.value')} measure="fen" lines={lines} />}
-      <SectionTitle title={t('dca.lumpSum.title')} />
-      <Card>
-        <Text tone="supporting">{t('dca.lumpSum.body', { amount: invested.text, date: isoDate(buyDays[0]) })}</Text>
         <FactList
           facts={[
-            { label: t('dca.lumpSum.value'), text: formatMoney(lumpSum.finalValueFen) },
-            { label: t('dca.lumpSum.return'), ...percentChange(lumpSum.return) },
-            { label: t('dca.lumpSum.lead'), ...moneyChange(dca.finalValueFen - lumpSum.finalValueFen) },
+            invested,
+            gain,
+            { ...afterFeesFact(t, dca.afterFees.return), note: feesNote },
+            irrFact(t, dca),
+            worstFact(t, dca),
+            { label: t('dca.buys'), text: formatWhole(dca.buyDays.length) },
           ]}
         />
       </Card>
-      <MethodsButton topics={['dca', 'irr', 'returns']} />
+      {lines.length > 0 && <LineChart title={t('dca.value')} measure={moneyMeasure(currency)} lines={lines} />}
+      <DcaComparison dca={dca} currency={currency} />
+      <MethodsButton
+        topics={['dca', ...(dca.plain ? (['dcaByValuation'] as const) : []), 'worstReturn', 'irr', 'returns']}
+      />
     </>
   );
 }

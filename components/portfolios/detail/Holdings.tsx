@@ -1,49 +1,62 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SLICE_COLOURS } from '@/constants/palettes';
-import { mixOf } from '@/core/portfolios/portfolio';
+import { formatPercent } from '@/core/common/format';
+import { sum } from '@/core/common/math/sum';
+import { WHOLE_BP } from '@/core/portfolios/mix';
 import { weightChanges } from '@/core/portfolios/rebalance';
-import { usePalette } from '@/hooks/common/usePalette';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
-import { Dot } from '@/components/charts/Dot';
-import { MixBar } from '@/components/charts/MixBar';
 import { openFund } from '@/components/links';
 import { Card } from '@/components/ui/Card';
-import { PillRow } from '@/components/ui/Pill';
+import { FactList } from '@/components/ui/Facts';
+import { percentChange } from '@/components/ui/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { CloseButton } from '../editors/CloseButton';
-import { SplitAmountButton } from './SplitAmountButton';
-import { WeightTable, type WeightLine } from '../WeightTable';
+import { FinePrint } from '@/components/ui/Text';
+import { FigureTable, SliceDot } from '../FigureTable';
 
-export function Holdings({ view: { record, curve, isMine, nameOf } }: { view: PortfolioView }): ReactElement {
+const MAX_SOLD_FUNDS_SHOWN = 10;
+
+/** Each fund's weights and contribution. The funds that were sold out follow, the largest contributions first. */
+export function Holdings({ view: { record, curve, nameOf } }: { view: PortfolioView }): ReactElement {
   const { t } = useTranslation();
-  const { hairline } = usePalette();
-  const mix = mixOf(record.target);
-  const lines = weightChanges({ before: record.drifted, after: record.target }).map(
-    ({ fundCode, beforeBp, afterBp }, index): WeightLine => ({
-      fundCode,
-      weightsBp: [afterBp, curve.days.length === 0 ? null : beforeBp],
-      mark: <Dot colour={afterBp > 0 ? SLICE_COLOURS[index] : hairline} />,
-    }),
-  );
+  const contributionOf = (code: string): number | null => record.contributions[code] ?? null;
+  const held = weightChanges({ before: record.drifted, after: record.target });
+  const sold = Object.entries(record.contributions)
+    .filter(([code]) => !held.some(({ fundCode }) => fundCode === code))
+    .sort(([, a], [, b]) => Math.abs(b) - Math.abs(a));
+  const shownSold = sold.slice(0, MAX_SOLD_FUNDS_SHOWN).map(([fundCode]) => ({ fundCode, beforeBp: 0, afterBp: 0 }));
+  const others = sold.slice(MAX_SOLD_FUNDS_SHOWN);
+  const rows = [...held, ...shownSold].map(({ fundCode, beforeBp, afterBp }, place) => ({
+    key: fundCode,
+    label: nameOf(fundCode),
+    mark: <SliceDot place={afterBp > 0 ? place : null} />,
+    figures: [
+      { text: formatPercent(afterBp / WHOLE_BP) },
+      { text: formatPercent(curve.days.length === 0 ? null : beforeBp / WHOLE_BP) },
+      percentChange(contributionOf(fundCode)),
+    ],
+  }));
+  const headings = [
+    t('portfolio.target'),
+    t(record.isFrozen ? 'portfolio.atClose' : 'portfolio.now'),
+    t('portfolio.contribution'),
+  ];
   return (
     <>
       <SectionTitle title={t('portfolio.holdings')} />
       <Card>
-        <MixBar mix={mix} />
-        <WeightTable
-          headings={[t('portfolio.target'), t(record.isFrozen ? 'portfolio.atClose' : 'portfolio.now')]}
-          lines={lines}
-          nameOf={nameOf}
-          onOpen={openFund}
-        />
+        <FigureTable headings={headings} rows={rows} onOpen={openFund} />
+        {others.length > 0 && (
+          <FactList
+            facts={[
+              {
+                label: t('portfolio.otherSold', { count: others.length }),
+                ...percentChange(sum(others, ([, part]) => part)),
+              },
+            ]}
+          />
+        )}
+        <FinePrint>{t('portfolio.contributionNote')}</FinePrint>
       </Card>
-      {record.status === 'live' && (
-        <PillRow>
-          <SplitAmountButton mix={mix} nameOf={nameOf} />
-          {isMine && <CloseButton record={record} />}
-        </PillRow>
-      )}
     </>
   );
 }

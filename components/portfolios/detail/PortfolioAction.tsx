@@ -12,9 +12,9 @@ import { Button } from '@/components/ui/Button';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { portfolioHref } from '../links';
 
-/** A closed portfolio has nothing left to do, but to be unfollowed. */
-export function hasAction({ record, follow }: PortfolioView): boolean {
-  return record.status === 'live' || !!follow.data;
+/** A closed portfolio, or another's that is hidden, can only be unfollowed. */
+export function hasAction({ record, follow, isMine }: PortfolioView): boolean {
+  return (record.status === 'live' && (isMine || !record.isHidden)) || !!follow.data;
 }
 
 export function PortfolioAction({ view: { record, isMine, follow } }: { view: PortfolioView }): ReactElement {

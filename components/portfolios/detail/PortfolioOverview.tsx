@@ -1,79 +1,119 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
 import { shanghaiDate } from '@/core/common/dates';
+import { mixParamOf } from '@/core/portfolios/backtest/backtestEntry';
+import { mixOf } from '@/core/portfolios/portfolio';
 import { pendingKindOf, returnSinceNextNav } from '@/core/portfolios/record/record';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
-import { performanceFacts } from '../backtest/performanceFacts';
-import { Byline } from '@/components/community/people/Byline';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { EndFigure, FactList } from '@/components/ui/Facts';
 import { percentChange } from '@/components/ui/figures';
-import { Headline } from '@/components/ui/Headline';
+import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { Notice } from '@/components/ui/Notice';
+import { Pill, PillRow } from '@/components/ui/Pill';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TagRow } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
-import { activePeriodText, returnFact } from '../figures';
+import { FinePrint } from '@/components/ui/Text';
+import { performanceFacts } from '../backtest/performanceFacts';
+import { CloseButton } from '../editors/CloseButton';
+import { ageFact, beforeFeesFact, beforeFeesText, returnFact } from '../figures';
+import { openMyTrades } from '../links';
+import { MissingFeesNotice, TradingCostsCard } from '../TradingCostsCard';
+import { DescriptionCard } from './DescriptionCard';
 import { Holdings } from './Holdings';
+import { MixSummary } from './MixSummary';
+import { OpenedEntry } from './OpenedEntry';
+import { PortfolioHeading } from './PortfolioHeading';
 import { RecordChart } from './RecordChart';
-import { StatusTags } from '../StatusTags';
+import { SplitAmountButton } from './SplitAmountButton';
 
-function SinceFollowed({ view: { curve, follow } }: { view: PortfolioView }): ReactElement | null {
+const TOPICS = ['liveRecord', 'afterFees', 'rebalanceAdded', 'lateNavs', 'drift', 'sinceFollowed'] as const;
+
+function SinceFollowed({ view: { curve, curveAfterFees, follow } }: { view: PortfolioView }): ReactElement | null {
   const { t } = useTranslation();
   if (!follow.data) return null;
-  const gain = returnSinceNextNav(curve, follow.data.createdAt);
-  const note = t(gain === null ? 'portfolio.followedLately' : 'portfolio.followedOn', {
-    date: shanghaiDate(follow.data.createdAt),
-  });
+  const { createdAt } = follow.data;
+  const [before, after] = [curve, curveAfterFees].map((each) => returnSinceNextNav(each, createdAt));
+  const date = shanghaiDate(createdAt);
+  const note =
+    before === null
+      ? t('portfolio.followedLately', { date })
+      : `${t('portfolio.followedOn', { date })} · ${beforeFeesText(t, before)}`;
   return (
     <Card>
-      <FactList facts={[{ label: t('portfolio.sinceFollowed'), note, ...percentChange(gain) }]} />
+      <FactList facts={[{ label: t('portfolio.sinceFollowed'), note, ...percentChange(after) }]} />
     </Card>
+  );
+}
+
+function Tools({ view: { record, portfolio, openedEntry, isMine, nameOf } }: { view: PortfolioView }): ReactElement {
+  const { t } = useTranslation();
+  const [mix, isLive] = [mixOf(record.target), record.status === 'live'];
+  return (
+    <PillRow>
+      {isLive && !openedEntry && (
+        <Pill isOn icon="target" label={t('target.offer.open')} onPress={() => openMyTrades(record)} />
+      )}
+      <Pill
+        icon="activity"
+        label={t('portfolio.backtest')}
+        onPress={() => router.push({ pathname: '/backtest/result', params: { mix: mixParamOf(mix) } })}
+      />
+      {isLive && <SplitAmountButton mix={mix} nameOf={nameOf} />}
+      {isLive && isMine && portfolio && <CloseButton portfolio={portfolio} />}
+    </PillRow>
   );
 }
 
 export function PortfolioOverview({ view }: { view: PortfolioView }): ReactElement {
   const { t } = useTranslation();
-  const { record } = view;
+  const { record, nameOf } = view;
   const pending = pendingKindOf(record);
+  const [annualised, drawdown, ...otherRisks] = performanceFacts(t, record.performance);
+  const annualisedAfterFees = { label: t('fees.annualisedAfter'), ...percentChange(record.annualisedAfterFees) };
   return (
     <>
-      <Card>
-        <TagRow>
-          <StatusTags record={record} />
-        </TagRow>
-        <Text role="heading" kind="feature">
-          {record.name}
-        </Text>
-        <Byline uid={record.ownerId} />
-      </Card>
-      <Headline {...returnFact(t, record)}>
-        <Text kind="note" tone="supporting">
-          {activePeriodText(t, record)} · {t('portfolio.beforeFees')}
-        </Text>
-      </Headline>
-      {pending && <Notice tone="information" text={t(`portfolio.pending.${pending}`)} />}
-      <SinceFollowed view={view} />
+      <PortfolioHeading view={view} />
+      <OpenedEntry view={view} />
+      <View style={styles.figures}>
+        <View style={styles.headline}>
+          <Headline {...returnFact(t, record)}>
+            <HeadlineNote {...beforeFeesFact(t, record)} />
+          </Headline>
+        </View>
+        <View style={styles.aside}>
+          <EndFigure {...drawdown} />
+          <EndFigure {...ageFact(t, record)} />
+        </View>
+      </View>
       <RecordChart view={view} />
+      <MixSummary mix={mixOf(record.target)} nameOf={nameOf} />
+      {pending && <Notice tone="information" text={t(`portfolio.pending.${pending}`)} />}
+      {!record.hasValidFunds && <Notice tone="warning" text={t('portfolio.invalidFunds')} />}
+      <MissingFeesNotice names={record.codesWithoutFees.map(nameOf)} />
+      <Tools view={view} />
+      <SinceFollowed view={view} />
+      <DescriptionCard view={view} />
       <Holdings view={view} />
       <SectionTitle title={t('portfolio.risk')} />
       <Card>
-        <FactList facts={performanceFacts(t, record.performance)} />
-        {!record.performance && (
-          <Text kind="note" tone="faint">
-            {t('portfolio.tooShortForRisk')}
-          </Text>
-        )}
+        <FactList facts={[annualised, annualisedAfterFees, ...otherRisks]} />
+        <FinePrint>{t(record.performance ? 'portfolio.noMoney' : 'portfolio.tooShortForRisk')}</FinePrint>
       </Card>
-      <MethodsButton
-        topics={['liveRecord', 'lateNavs', 'drift', 'sinceFollowed', 'annualised', 'drawdown', 'volatility', 'sharpe']}
-      />
+      {record.returnAfterFees !== null && <TradingCostsCard costs={record} />}
+      <MethodsButton topics={[...TOPICS, 'annualised', 'drawdown', 'volatility', 'sharpe']} />
       <SectionTitle title={t('portfolio.log')}>
-        <Text kind="note" tone="faint">
-          {t('portfolio.entries', { count: record.seq })}
-        </Text>
+        <FinePrint>{t('portfolio.entries', { count: record.seq })}</FinePrint>
       </SectionTitle>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', gap: space.m },
+  headline: { flex: 1 },
+  aside: { justifyContent: 'space-between', gap: space.xs, maxWidth: '40%' },
+});

@@ -4,29 +4,32 @@ import { mixOf } from '@/core/portfolios/portfolio';
 import { usePerson } from '@/hooks/community/usePerson';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import type { Freshness } from '@/hooks/common/useScreenData';
-import { performanceFacts } from '../backtest/performanceFacts';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
-import { ShareResultButton } from '../ShareResultButton';
+import { returnLines } from '@/components/charts/returnLines';
 import { Text } from '@/components/ui/Text';
-import { activePeriodText, recordLines, returnFact } from '../figures';
+import { performanceFacts } from '../backtest/performanceFacts';
+import { activePeriodText, ageFact, beforeFeesFact, missingFeesText, portfolioName, returnFact } from '../figures';
+import { portfolioHref } from '../links';
+import { ShareResultButton } from '../ShareResultButton';
 
 export function SharePortfolioButton({ view, freshness }: { view: PortfolioView; freshness: Freshness }): ReactElement {
   const { t } = useTranslation();
-  const { record, curve, nameOf } = view;
+  const { record, curve, curveAfterFees, benchmark, nameOf } = view;
   const owner = usePerson(record.ownerId).data;
   const mix = mixOf(record.target);
+  const [, drawdown] = performanceFacts(t, record.performance);
   return (
     <ShareResultButton
-      path={null}
-      kind="portfolio"
-      title={record.name}
+      kind={record.status === 'closed' ? 'closed-portfolio' : 'portfolio'}
+      path={record.isPublic ? portfolioHref(record) : null}
+      title={portfolioName(t, record)}
       detail={[owner?.displayName, activePeriodText(t, record)].filter(Boolean).join(' · ')}
       headline={returnFact(t, record)}
-      facts={performanceFacts(t, record.performance).slice(0, 3)}
+      facts={[beforeFeesFact(t, record), drawdown, ageFact(t, record)]}
       measure="return"
-      lines={recordLines(t, view, curve.days)}
+      lines={returnLines(t('fees.after'), curveAfterFees, curve.days, benchmark, { label: t('fees.before'), curve })}
       asOf={record.valuedOn ?? freshness.asOf}
-      caveats={[t('portfolio.beforeFees'), freshness.label]}
+      caveats={[freshness.label, missingFeesText(t, record.codesWithoutFees.map(nameOf))]}
     >
       <Text kind="fine" tone="supporting">
         {t('portfolio.latestTarget')}

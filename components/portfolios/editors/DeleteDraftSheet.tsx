@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { portfolioPath, type Portfolio } from '@/core/portfolios/portfolio';
-import { removeDoc } from '@/lib/common/firebase/writes';
-import { changePortfolios } from '@/stores/portfolios/portfolios';
-import { useWrite } from '@/hooks/common/useWrite';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import type { Portfolio } from '@/core/portfolios/portfolio';
+import { deleteDraft } from '@/stores/portfolios/portfolios';
+import { Sheet } from '@/components/onDemand';
+import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { Text } from '@/components/ui/Text';
+import { usePortfolioWrite } from './usePortfolioWrite';
 
 export function DeleteDraftSheet({ draft, onClose }: { draft: Portfolio<number>; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const removal = useWrite((account) => changePortfolios(account, () => removeDoc(portfolioPath(draft))), {
-    showsError: true,
-    onDone: onClose,
-  });
+  const { run, button } = usePortfolioWrite(deleteDraft, { onDone: onClose });
   return (
-    <ConfirmSheet
-      title={t('drafts.deleteQuestion')}
-      body={t('drafts.deleteBody', { name: draft.name })}
-      confirmLabel={t('common.delete')}
-      error={removal.errorText}
-      isBusy={removal.isBusy}
-      onConfirm={removal.run}
-      onClose={onClose}
-    />
+    <Sheet title={t('drafts.deleteQuestion')} onClose={onClose}>
+      <Text tone="supporting">{t('drafts.deleteBody', { name: draft.name })}</Text>
+      <SubmitButton {...button} look="danger" label={t('common.delete')} onPress={() => run(draft)} />
+    </Sheet>
   );
 }

@@ -1,48 +1,70 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Portfolio } from '@/core/portfolios/portfolio';
+import { mixOf, portfolioKey, targetOf } from '@/core/portfolios/portfolio';
+import { useBacktest } from '@/hooks/portfolios/useBacktest';
 import { useMixForm } from '@/hooks/portfolios/useMixForm';
-import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
-import { editDraft } from '@/lib/portfolios/drafts';
-import { changePortfolios } from '@/stores/portfolios/portfolios';
+import { toast } from '@/lib/common/toast';
+import type { DraftEdit } from '@/lib/portfolios/drafts';
+import { changeDraft } from '@/stores/portfolios/portfolios';
 import { goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
-import { useWrite } from '@/hooks/common/useWrite';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { toast } from '@/lib/common/toast';
-import { DraftNameField } from './Fields';
-import { MixFields, type EditorProps } from './MixScreen';
+import { BacktestErrorNotice, BacktestSettingsFields } from '../backtest/BacktestSettings';
+import { DraftNameField, MixFields } from './Fields';
+import type { EditorProps } from './OwnPortfolioLoader';
+import { usePortfolioWrite } from './usePortfolioWrite';
 
+/** A draft is saved only with dates on which its backtest runs. */
 export function DraftEditor({ portfolio, header }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const restriction = useWriteRestriction();
-  const saving = useWrite(
-    (account, edit: Pick<Portfolio<never>, 'name' | 'target'>) =>
-      changePortfolios(account, () => editDraft(portfolio, edit)),
-    { showsError: true, onDone: finish, onDoneIfMounted: () => goBack('/portfolios') },
-  );
-  const form = useMixForm(portfolio, portfolio.name, (target, name) => name !== '' && saving.run({ name, target }));
-  const nameError = form.hasTried && form.text.trim() === '' ? t('drafts.nameMissing') : undefined;
+  const fields = { name: portfolio.name, ...portfolio.backtest };
+  const form = useMixForm({ key: portfolioKey(portfolio), mix: mixOf(portfolio.target), fields }, saveIfItRuns);
+  const run = useBacktest(form.entry).data;
+  const saving = usePortfolioWrite((account, edit: DraftEdit) => changeDraft(account, portfolio, edit), {
+    onDone() {
+      form.guard.release();
+      toast(t('drafts.saved'));
+    },
+    onDoneIfMounted: () => goBack('/portfolios'),
+  });
+  const { entry, hasTried, change } = form;
+  const name = entry.name.trim();
 
-  function finish(): void {
-    form.guard.release();
-    toast(t('drafts.saved'));
+  function saveIfItRuns(): void {
+    if (name === '' || !run.request || !run.outcome?.backtest) return;
+    const { mix, ...backtest } = run.request;
+    saving.run({ name, target: targetOf(mix), backtest });
+  }
+  function formError(): string | undefined {
+    if (hasTried && (name === '' || !run.request)) return t('error.checkFields');
+    if (hasTried && !form.isLoading && !run.outcome)
+      return t('error.fundNotAtHand', { code: run.missingCodes.join(', ') });
+    return saving.button.error;
   }
 
+  const settings = { run, hasTried, onChange: change };
   const footer = (
-    <SubmitButton
-      label={t('drafts.save')}
-      restriction={restriction?.text}
-      error={nameError ? t('error.checkFields') : (form.error ?? saving.errorText)}
-      isBusy={saving.isBusy}
-      onPress={form.submit}
-    />
+    <>
+      <BacktestErrorNotice {...settings} />
+      <SubmitButton
+        {...saving.button}
+        label={t('drafts.save')}
+        error={formError()}
+        isBusy={saving.button.isBusy || form.isLoading}
+        onPress={form.submit}
+      />
+    </>
   );
   return (
     <Screen header={header} footer={footer}>
       <Page>
-        <DraftNameField error={nameError} value={form.text} onChangeText={(text) => form.change({ text })} />
+        <DraftNameField
+          error={hasTried && name === '' ? t('drafts.nameMissing') : undefined}
+          value={entry.name}
+          onChangeText={(typed) => change({ name: typed })}
+        />
         <MixFields form={form} />
+        <BacktestSettingsFields {...settings} rebalance={entry.rebalance} />
       </Page>
     </Screen>
   );

@@ -2,7 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PORTFOLIO_NAME_LENGTH } from '@/core/portfolios/portfolio';
 import { MAX_REBALANCE_NOTE_LENGTH } from '@/core/portfolios/rebalance';
+import type { MixForm } from '@/hooks/portfolios/useMixForm';
+import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { TextField } from '@/components/ui/forms/Input';
+import { MixEditor } from '../backtest/MixEditor';
 
 type FieldProps = Omit<ComponentProps<typeof TextField>, 'label'> & { value: string };
 
@@ -19,13 +22,21 @@ export function DraftNameField(props: FieldProps): ReactElement {
   );
 }
 
-export function NoteField(props: FieldProps): ReactElement {
+export function MixFields({ form }: { form: Omit<MixForm, 'change'> }): ReactElement {
+  return (
+    <>
+      <MixEditor weights={form.entry.weights} nameOf={form.nameOf} errorOf={form.errorOf} onChange={form.setWeights} />
+      <LeaveSheet guard={form.guard} />
+    </>
+  );
+}
+
+export function NoteField(props: FieldProps & { label: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
       multiline
       autoCorrect
-      label={t('rebalance.note')}
       placeholder={t('rebalance.noteExample')}
       hint={`${props.value.length} / ${MAX_REBALANCE_NOTE_LENGTH}`}
       maxLength={MAX_REBALANCE_NOTE_LENGTH}

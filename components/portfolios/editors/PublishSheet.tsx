@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { portfolioHref } from '../links';
-import { useLogEntry } from './useLogEntry';
+import { useLogEntry } from './usePortfolioWrite';
 
 const AUDIENCES = ['public', 'private'] as const;
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { linkOf } from '@/core/portfolios/backtest/backtestEntry';
-import { mixOf, type Portfolio } from '@/core/portfolios/portfolio';
+import { mixOf, portfolioKey, type Portfolio } from '@/core/portfolios/portfolio';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -33,9 +33,19 @@ export function DraftCard({ draft, nameOf, onPublish, onDelete }: DraftCardProps
         <Pill
           icon="activity"
           label={t('drafts.open')}
-          onPress={() => router.push({ pathname: '/backtest/result', params: linkOf({ mix, ...backtest }) })}
+          onPress={() =>
+            router.push({
+              pathname: '/backtest/result',
+              params: { ...linkOf({ mix, ...backtest }), draft: portfolioKey(draft) },
+            })
+          }
         />
         <Pill icon="edit-2" label={t('drafts.edit')} onPress={() => router.push(portfolioHref(draft, '/edit'))} />
+        <Pill
+          icon="align-left"
+          label={t('description.action')}
+          onPress={() => router.push(portfolioHref(draft, '/describe'))}
+        />
       </PillRow>
       <Button look="outlined" icon="flag" label={t('publish.title')} onPress={onPublish} />
     </Card>

@@ -6,47 +6,51 @@ import { space } from '@/constants/scales';
 import { unpackCurve } from '@/core/market/packedCurve';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
 import { usePerson } from '@/hooks/community/usePerson';
-import { performanceFacts } from '../backtest/performanceFacts';
 import { Sparkline } from '@/components/charts/Sparkline';
+import { RoleBadge } from '@/components/community/people/RoleBadge';
 import { Card } from '@/components/ui/Card';
 import { FactStrip } from '@/components/ui/Facts';
-import { percentChange } from '@/components/ui/figures';
-import { TagRow } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
-import { activePeriodText } from '../figures';
+import { Tag, TagRow } from '@/components/ui/Tag';
+import { FinePrint, Text } from '@/components/ui/Text';
+import { performanceFacts } from '../backtest/performanceFacts';
+import { activePeriodText, afterFeesFact, beforeFeesFact, portfolioName } from '../figures';
 import { portfolioHref } from '../links';
-import { StatusTags } from '../StatusTags';
+import { audienceText, StatusTag } from '../StatusTag';
 
 export function RecordCard({ record }: { record: PortfolioRecord }): ReactElement {
   const { t } = useTranslation();
   const owner = usePerson(record.ownerId).data;
-  const curve = useMemo(() => unpackCurve(record.curve), [record.curve]);
-  const gain = percentChange(record.cumulativeReturn);
-  const [annualised, drawdown] = performanceFacts(t, record.performance);
+  const curve = useMemo(() => unpackCurve(record.curveAfterFees), [record.curveAfterFees]);
+  const gain = afterFeesFact(t, record.returnAfterFees);
+  const [, drawdown] = performanceFacts(t, record.performance);
   return (
     <Card onPress={() => router.push(portfolioHref(record))}>
       <View style={styles.top}>
         <View style={styles.words}>
-          <Text kind="row">{record.name}</Text>
-          <Text kind="note" tone="supporting">
-            {[owner?.displayName, activePeriodText(t, record)].filter(Boolean).join(' · ')}
-          </Text>
+          <Text kind="row">{portfolioName(t, record)}</Text>
+          {owner && (
+            <TagRow>
+              <Text kind="note" tone="supporting">
+                {owner.displayName}
+              </Text>
+              <RoleBadge of={owner.role} />
+            </TagRow>
+          )}
         </View>
         <Sparkline curve={curve} tone={gain.tone} />
       </View>
       <FactStrip
         kind="row"
         facts={[
-          { ...gain, label: t('portfolios.order.return') },
-          { ...annualised, label: t('portfolios.annualised') },
+          gain,
+          { ...beforeFeesFact(t, record), tone: 'supporting' },
           { ...drawdown, label: t('portfolios.drawdown') },
         ]}
       />
       <TagRow>
-        <StatusTags record={record} />
-        <Text kind="fine" tone="faint" align="right" style={styles.fees}>
-          {t('portfolio.beforeFees')}
-        </Text>
+        <StatusTag record={record} />
+        {record.codesWithoutFees.length > 0 && <Tag tone="warning" label={t('fees.incomplete')} />}
+        <FinePrint>{`${activePeriodText(t, record)} · ${audienceText(t, record)}`}</FinePrint>
       </TagRow>
     </Card>
   );
@@ -55,5 +59,4 @@ export function RecordCard({ record }: { record: PortfolioRecord }): ReactElemen
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   words: { flex: 1, gap: space.hair },
-  fees: { flexGrow: 1 },
 });

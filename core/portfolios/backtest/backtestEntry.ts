@@ -31,8 +31,12 @@ export function weightEntriesOf(mix: Mix): WeightEntry[] {
   return mix.map(({ fundCode, weight }) => ({ fundCode, percent: percentText(weight) }));
 }
 
+export function mixParamOf(mix: Mix): string {
+  return mix.map(({ fundCode, weight }) => `${fundCode}:${percentText(weight)}`).join();
+}
+
 export function linkOf({ mix, from, to, rebalance }: BacktestRequest): BacktestLink {
-  return { mix: mix.map(({ fundCode, weight }) => `${fundCode}:${percentText(weight)}`).join(), from, to, rebalance };
+  return { mix: mixParamOf(mix), from, to, rebalance };
 }
 
 export function entryOfLink({ mix = '', from, to, rebalance }: BacktestLink): BacktestEntry {

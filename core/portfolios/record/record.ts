@@ -2,7 +2,8 @@ import { shanghaiDay, type EpochDay, type IsoDate } from '../../common/dates';
 import { returnSince } from '../../funds/figures';
 import type { Curve } from '../../market/growth';
 import { indexAtOrAfter } from '../../common/collections/sorted';
-import { portfolioKey, type Portfolio, type PortfolioRef, type Target } from '../portfolio';
+import { roundedMix, type Mix } from '../mix';
+import { mixOf, portfolioKey, type Portfolio, type PortfolioRef, type Target } from '../portfolio';
 import { statusAfter, type LogEntryKind, type Rebalance } from '../rebalance';
 import { publicNameOf, UNLISTED, type Listing, type PublicName } from './listing';
 import { emptyResults, type Results } from './results';
@@ -55,6 +56,14 @@ export function pendingKindOf({ seq, status, effectiveDays }: PortfolioRecord): 
   if (effectiveDays.length === seq) return null;
   if (status === 'closed') return 'closed';
   return effectiveDays.length === 0 ? 'published' : 'rebalanced';
+}
+
+/** The weights that the next rebalance starts from: the drifted ones, or the latest entry's while that is pending. */
+export function currentMixOf(
+  { seq, target }: Omit<PortfolioState, 'status'>,
+  { effectiveDays, drifted }: Results,
+): Mix {
+  return effectiveDays.length < seq ? mixOf(target) : roundedMix(mixOf(drifted));
 }
 
 /** Two entries of one date wait for the same day's NAVs, so the first shows as replaced while both are pending. */

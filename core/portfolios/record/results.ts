@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../common/dates';
-import { lastDateOf, lastValueOf, type TradingCurve } from '../../market/growth';
-import { packCurve, type PackedCurve } from '../../market/packedCurve';
+import { lastDateOf, lastValueOf, type Curve, type TradingCurve } from '../../market/growth';
+import { packCurve, unpackCurve, type PackedCurve } from '../../market/packedCurve';
 import { MIN_DAILY_VALUES, performanceOf, type Performance } from '../../market/risk';
 import { MIN_BACKTEST_DAYS } from '../backtest/backtest';
 import { afterFeesOf, contributionsOf, type TradingCosts } from '../simulation/afterFees';
@@ -63,6 +63,12 @@ export function resultsOf(log: readonly LogEntry[], market: LogMarket): Results 
     addedBySeq: addedByRebalances(replay, afterFees.periods, market),
     followerLots: packFollower(follower),
   };
+}
+
+export type RecordCurves = Record<'curve' | 'curveAfterFees', Curve>;
+
+export function curvesOf({ curve, curveAfterFees }: Results): RecordCurves {
+  return { curve: unpackCurve(curve), curveAfterFees: unpackCurve(curveAfterFees) };
 }
 
 export function emptyResults(): Results {

@@ -46,6 +46,7 @@ export async function everyAddress() {
     '/moderation/sessions/[id]': [session],
     '/news/[id]': [await idIn('news')],
     '/portfolio/[id]': [portfolio],
+    '/portfolio/[id]/describe': [portfolio],
     '/portfolio/[id]/edit': [portfolio],
     '/portfolio/[id]/rebalance': [portfolio],
     '/post/[id]': ['drawdown'],

@@ -1,4 +1,5 @@
 import { noticePath } from '@/core/user/notices/notice';
+import { NO_PUBLICATIONS, publicationsPath, withPublication } from '@/core/portfolios/limits';
 import { portfolioPath } from '@/core/portfolios/portfolio';
 import { rebalancePath } from '@/core/portfolios/rebalance';
 import { placeholderRecord, recordPath } from '@/core/portfolios/record/record';
@@ -50,11 +51,17 @@ export default [
   ...rowsOfLive('public', true),
   ...rowsOfLive('private', false),
   {
+    path: publicationsPath,
+    doc: (_, now) => withPublication(NO_PUBLICATIONS, { id: 'mix', isPublic: true }, now),
+    ...{ get: READING_OWNERS, create: OWNER },
+  },
+  {
     when: 'of a portfolio',
     path: (uid) => followOf(uid, FOLLOWED)[0],
     quota: 'follows',
     doc: (uid, now) => followOf(uid, FOLLOWED, now)[1],
     given: (_, now) => published(draftBy(FOLLOWED.ownerId, now), [[now, SIXTY_FORTY]]).docs,
+    ...{ get: READING_OWNERS, list: READING_OWNERS, pageSize: 150, create: OWNER, remove: OWNER },
   },
   {
     path: (uid) => noticePath(uid, 'one'),

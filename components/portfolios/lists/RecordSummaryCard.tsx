@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RecordSummary } from '@/core/portfolios/record/summary';
+import { Card } from '@/components/ui/Card';
+import { FactStrip } from '@/components/ui/Facts';
+import { percentChange } from '@/components/ui/figures';
+import { Text } from '@/components/ui/Text';
+import { daysText } from '../figures';
+
+export function RecordSummaryCard({ summary }: { summary: RecordSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { liveCount: live, closedCount: closed, gainCount: gained, longestAgeDays } = summary;
+  return (
+    <Card>
+      <FactStrip
+        kind="row"
+        facts={(['meanReturn', 'bestReturn', 'worstReturn'] as const).map((figure) => ({
+          label: t(`portfolios.summary.${figure}`),
+          ...percentChange(summary[figure]),
+        }))}
+      />
+      <Text kind="note" tone="supporting">
+        {t('portfolios.summary.counts', { live, closed, gained, longest: daysText(t, longestAgeDays) })}
+      </Text>
+    </Card>
+  );
+}
