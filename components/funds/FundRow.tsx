@@ -62,7 +62,7 @@ interface FundRowProps extends Pick<FundCardProps, 'rank' | 'onPick'> {
 }
 
 /** More buttons than this would leave the row's last line no room. */
-const MAX_CORNER_CLASSES = 2;
+const MAX_CORNER_CLASSES = 3;
 
 /** A family in a list: one share class with its figures, and a way to each of the others. */
 export function FundRow({ fund, rank, marketDate, figure, more = [], onPick = open }: FundRowProps): ReactElement {

@@ -7,7 +7,7 @@ export const fundAnalysis = {
     sellingAfter: 'Selling fee, held {{held}}',
     held: {
       any: 'any time',
-      upTo: 'up to {{toDays}} days',
+      under: 'under {{days}} days',
       between: '{{fromDays}}–{{toDays}} days',
       from: '{{fromDays}} days or more',
     },

@@ -20,7 +20,7 @@ export function yearsText(t: TFunction, years: number | null): string {
 /** A range of days held, with both ends included. A `toDays` of null means that it has no end. */
 export function daysHeldText(t: TFunction, fromDays: number, toDays: number | null): string {
   if (toDays === null) return fromDays <= 1 ? t('costs.held.any') : t('costs.held.from', { fromDays });
-  return fromDays <= 1 ? t('costs.held.upTo', { toDays }) : t('costs.held.between', { fromDays, toDays });
+  return fromDays <= 1 ? t('costs.held.under', { days: toDays + 1 }) : t('costs.held.between', { fromDays, toDays });
 }
 
 const SHORT_UNITS = {

@@ -18,7 +18,9 @@ export async function publishPeerAverages(
   { db, publisher }: DerivationContext,
 ): Promise<Map<string, TenureRecord>> {
   const all = groups.map((group) => {
-    const members = group.peers.map(({ facts }) => ({ fundCode: facts.code, ...WHOLE_LIFE }));
+    // A fund that is alone in its type would only be compared with itself.
+    const peers = group.peers.length > 1 ? group.peers : [];
+    const members = peers.map(({ facts }) => ({ fundCode: facts.code, ...WHOLE_LIFE }));
     const id = peerGroupId(group);
     return {
       id,

@@ -18,10 +18,6 @@ import { TextField } from '@/components/ui/forms/Input';
 import { Notice } from '@/components/ui/Notice';
 import { FinePrint } from '@/components/ui/Text';
 
-function classText({ name, code }: ShareClassFees): string {
-  return `${shareClassOf(name)} ${code}`.trim();
-}
-
 /** Which of a fund's share classes costs least for an amount and a holding time, and the days on which that changes. */
 export function ShareClassSheet({
   title,
@@ -35,6 +31,10 @@ export function ShareClassSheet({
   const { t } = useTranslation();
   const { entry, change, errors, ranges, costs, unpriced } = useShareClassCosts(fund);
   const [cheapest, next] = [costs.at(0), costs.at(1)];
+  function classText({ name, code }: ShareClassFees): string {
+    const letter = shareClassOf(name);
+    return `${letter.length === 1 ? t('funds.classLetter', { letter }) : letter} ${code}`.trim();
+  }
   const field = (name: 'amount' | 'days'): ReactElement => (
     <View style={styles.half}>
       <TextField
