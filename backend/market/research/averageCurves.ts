@@ -4,7 +4,7 @@ import { chunksOf } from '@/core/common/collections/chunks';
 import { groupBy } from '@/core/common/collections/groupBy';
 import { indexAtOrBefore } from '@/core/common/collections/sorted';
 import { paths } from '@/core/common/documents/paths';
-import { addTenure, careerCurve, newCareer, type Tenure } from '@/core/funds/managers/managerCurve';
+import { addFundReturns, averageCurve, newReturnSums, type Tenure } from '@/core/funds/managers/managerCurve';
 import { growthCurve, onTradingDays, type Curve } from '@/core/market/growth';
 import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDoc } from '@/core/market/navSeries';
 import { packCurve, unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
@@ -55,12 +55,12 @@ export function averageCurvesOf(
   const settledDaysHash = versionOf(settledDays.join());
   return {
     recent(members) {
-      const sums = newCareer(recentDays);
+      const sums = newReturnSums(recentDays);
       for (const member of members) {
         const growth = funds.get(member.fundCode)?.recentGrowth;
-        if (growth) addTenure(sums, member, onTradingDays(unpackCurve(growth), recentDays), recentDays);
+        if (growth) addFundReturns(sums, member, onTradingDays(unpackCurve(growth), recentDays), recentDays);
       }
-      return packed(careerCurve(sums, recentDays));
+      return packed(averageCurve(sums, recentDays));
     },
 
     settledVersion(members) {
@@ -73,7 +73,7 @@ export function averageCurvesOf(
     },
 
     async settled(groups) {
-      const sums = groups.map(() => newCareer(settledDays));
+      const sums = groups.map(() => newReturnSums(settledDays));
       const byFund = groupBy(
         groups.flatMap((members, group) => members.map((member) => ({ member, group }))),
         ({ member }) => member.fundCode,
@@ -83,10 +83,11 @@ export function averageCurvesOf(
       for await (const some of pMapIterable(codes, (each) => readSeries(db, each), { concurrency: PARALLEL_READS })) {
         for (const { code, type, series } of some) {
           const growth = onTradingDays(growthCurve(type, series), settledDays);
-          for (const { member, group } of byFund.get(code) ?? []) addTenure(sums[group], member, growth, settledDays);
+          for (const { member, group } of byFund.get(code) ?? [])
+            addFundReturns(sums[group], member, growth, settledDays);
         }
       }
-      return sums.map((each) => packed(careerCurve(each, settledDays)));
+      return sums.map((each) => packed(averageCurve(each, settledDays)));
     },
   };
 }

@@ -10,7 +10,7 @@ import { usePalette } from '@/hooks/common/usePalette';
 import { polar } from '@/components/charts/polar';
 import { Text } from '@/components/ui/Text';
 
-const REACH = 70;
+const RADIUS = 70;
 const HALF = size.chart / 2;
 const LABEL_SPREAD = { x: 1.5, y: 1.25 };
 
@@ -18,7 +18,7 @@ const LABEL_SPREAD = { x: 1.5, y: 1.25 };
 function outline(valueOf: (part: keyof ScoreParts) => number | null): string {
   return SCORE_PARTS.flatMap((part, place) => {
     const value = valueOf(part);
-    return value === null ? [] : polar((REACH * value) / 100, place / SCORE_PARTS.length).join();
+    return value === null ? [] : polar((RADIUS * value) / 100, place / SCORE_PARTS.length).join();
   }).join(' ');
 }
 
@@ -44,7 +44,7 @@ export function Radar({ shapes }: { shapes: readonly { parts: ScoreParts; tone: 
         ))}
       </Svg>
       {SCORE_PARTS.map((part, place) => {
-        const [x, y] = polar(REACH, place / SCORE_PARTS.length);
+        const [x, y] = polar(RADIUS, place / SCORE_PARTS.length);
         return (
           <Text
             key={part}

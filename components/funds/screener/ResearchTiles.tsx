@@ -5,7 +5,7 @@ import { keysOf } from '@/core/common/collections/records';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { TileStrip } from '@/components/ui/TileGrid';
 
-const PLACES = {
+const SCREENS = {
   rankings: { href: '/rankings', tileIcon: { icon: 'award', tone: 'warning' } },
   watchlist: { href: '/watchlist', tileIcon: { icon: 'star', tone: 'information' } },
   'compare.funds': { href: '/compare/funds', tileIcon: { icon: 'columns', tone: 'accent' } },
@@ -18,10 +18,10 @@ const PLACES = {
 
 export function ResearchTiles(): ReactElement {
   const { t } = useTranslation();
-  const tiles = keysOf(PLACES).map((place) => ({
-    label: t(`${place}.title`),
-    tileIcon: PLACES[place].tileIcon,
-    onPress: () => router.push(PLACES[place].href),
+  const tiles = keysOf(SCREENS).map((screen) => ({
+    label: t(`${screen}.title`),
+    tileIcon: SCREENS[screen].tileIcon,
+    onPress: () => router.push(SCREENS[screen].href),
   }));
   return <TileStrip tiles={tiles} />;
 }

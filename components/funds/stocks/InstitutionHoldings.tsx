@@ -23,7 +23,7 @@ import { Text } from '@/components/ui/Text';
 
 const VIEWS = ['all', ...SHARE_CHANGES] as const;
 
-const EMBLEMS: Record<ShareChange | 'same', TileIcon> = {
+const CHANGE_ICONS: Record<ShareChange | 'same', TileIcon> = {
   new: { icon: 'plus', tone: 'information' },
   raised: { icon: 'arrow-up', tone: 'gain' },
   cut: { icon: 'arrow-down', tone: 'loss' },
@@ -35,7 +35,7 @@ function SharesCard({ holding }: { holding: InstitutionHolding }): ReactElement 
   const { t } = useTranslation();
   const { stockCode, stockName, shares, changeShares } = holding;
   const change = shareChangeOf(holding);
-  const tileIcon = EMBLEMS[change ?? 'same'];
+  const tileIcon = CHANGE_ICONS[change ?? 'same'];
   return (
     <Card onPress={() => openStock(stockCode)}>
       <ItemLine tileIcon={tileIcon} title={stockName} detail={stockCode}>

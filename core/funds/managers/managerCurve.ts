@@ -11,19 +11,19 @@ export interface Tenure {
   to: IsoDate | null;
 }
 
-/** By trading day: how many funds a manager ran, and the sum of their returns. */
-export interface Career {
+/** By trading day: how many funds count towards an average, and the sum of their returns. */
+export interface ReturnSums {
   fundCounts: Uint16Array;
   returnSums: Float64Array;
 }
 
-export function newCareer(calendar: Calendar): Career {
+export function newReturnSums(calendar: Calendar): ReturnSums {
   return { fundCounts: new Uint16Array(calendar.length), returnSums: new Float64Array(calendar.length) };
 }
 
 /** The first day's return was earned by the predecessor's holdings, so a tenure counts from that day's close. */
-export function addTenure(
-  career: Career,
+export function addFundReturns(
+  sums: ReturnSums,
   { from, to }: Pick<Tenure, 'from' | 'to'>,
   { days, values }: TradingCurve,
   calendar: Calendar,
@@ -32,16 +32,16 @@ export function addTenure(
   const offset = indexAtOrAfter(calendar, days[0]);
   const lastRow = to === null ? days.length - 1 : indexAtOrBefore(days, epochDay(to));
   for (let row = Math.max(1, indexAtOrBefore(days, epochDay(from)) + 1); row <= lastRow; row++) {
-    career.fundCounts[offset + row] += 1;
-    career.returnSums[offset + row] += values[row] / values[row - 1] - 1;
+    sums.fundCounts[offset + row] += 1;
+    sums.returnSums[offset + row] += values[row] / values[row - 1] - 1;
   }
 }
 
-/** Chains the mean daily return of the funds run on each day, from 1 on the day before the first. */
-export function careerCurve({ fundCounts, returnSums }: Career, calendar: Calendar): Curve {
+/** Chains the mean daily return of the funds that count on each day, from 1 on the day before the first. */
+export function averageCurve({ fundCounts, returnSums }: ReturnSums, calendar: Calendar): Curve {
   let value = 1;
-  return curveOf(calendar, (_, turn) => {
-    if (fundCounts[turn] > 0) return (value *= 1 + returnSums[turn] / fundCounts[turn]);
-    return fundCounts[turn + 1] > 0 ? value : null;
+  return curveOf(calendar, (_, place) => {
+    if (fundCounts[place] > 0) return (value *= 1 + returnSums[place] / fundCounts[place]);
+    return fundCounts[place + 1] > 0 ? value : null;
   });
 }

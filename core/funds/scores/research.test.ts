@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { calendar, seriesOf } from '@/test/support/market';
 import { epochDay, isoDate } from '../../common/dates';
 import { growthCurve, onTradingDays } from '../../market/growth';
-import { addTenure, careerCurve, newCareer } from '../managers/managerCurve';
+import { addFundReturns, averageCurve, newReturnSums } from '../managers/managerCurve';
 import { treynorMazuy } from './measures';
 import { researchOf } from './research';
 import { scoreOf } from './scores';
@@ -191,10 +191,10 @@ describe('a manager', () => {
   });
 
   test('has a curve that chains the mean return of the funds run on each day', () => {
-    const career = newCareer(calendar);
+    const sums = newReturnSums(calendar);
     const add = (from, to, navs) =>
-      addTenure(
-        career,
+      addFundReturns(
+        sums,
         { from, to },
         onTradingDays(growthCurve('equity', seriesOf(navs.map((nav, day) => [`2024-03-0${4 + day}`, nav]))), calendar),
         calendar,
@@ -202,7 +202,7 @@ describe('a manager', () => {
     add('2024-03-04', '2024-03-06', [1, 1.1, 1.21, 9]);
     add('2024-03-05', null, [9, 1, 1.3, 0.65]);
     add(null, null, [1, 2, 4, 8]);
-    const { days: curveDays, values } = careerCurve(career, calendar);
+    const { days: curveDays, values } = averageCurve(sums, calendar);
     expect([isoDate(curveDays[0]), values.map((value) => value.toFixed(4))]).toEqual([
       '2024-03-04',
       ['1.0000', '1.1000', '1.3200', '0.6600'],
