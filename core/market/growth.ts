@@ -50,6 +50,11 @@ export function valueOn(curve: Curve, day: EpochDay): number | null {
   return curve.values[indexAtOrBefore(curve.days, day)] ?? null;
 }
 
+/** For a curve that starts at 1. Before it starts, nothing is gained or lost. */
+export function growthBetween(curve: Curve, from: EpochDay, to: EpochDay): number {
+  return (valueOn(curve, to) ?? 1) / (valueOn(curve, from) ?? 1);
+}
+
 /** `valueOn` for many ascending days in one pass. A day before the curve starts gives NaN. */
 export function valuesOn({ days, values }: Curve, wanted: readonly EpochDay[]): Float64Array {
   const sampled = new Float64Array(wanted.length);
@@ -72,7 +77,14 @@ export function onTradingDays(curve: Curve, calendar: Calendar): TradingCurve {
     lastDay === undefined
       ? []
       : calendar.slice(indexAtOrAfter(calendar, curve.days[0]), indexAtOrBefore(calendar, lastDay) + 1);
-  return { days, values: valuesOn(curve, days) };
+  // Most rows are on successive trading days. Without a JIT, copying each such run whole is twice as fast as `valuesOn`.
+  const [rowDays, rowValues, values] = [curve.days, new Float64Array(curve.values), new Float64Array(days.length)];
+  for (let start = 0, end = 1, count = days.length; start < count; start = end++) {
+    const shift = indexAtOrBefore(rowDays, days[start]) - start;
+    while (end < count && rowDays[end + shift] === days[end]) end++;
+    values.set(rowValues.subarray(start + shift, end + shift), start);
+  }
+  return { days, values };
 }
 
 /** The curve of those days that have a value. */

@@ -3,13 +3,15 @@ import { parseArgs } from 'node:util';
 import { groupBy } from '@/core/common/collections/groupBy';
 import { isIsoDate } from '@/core/common/dates';
 import { readTypedNumber } from '@/core/common/typedNumber';
-import { isFundCode } from '@/core/funds/fund';
+import { fundCodeOf } from '@/core/ledger/import/cells/wordCells';
+import { keyword, type Line, type Sheet } from '@/core/ledger/import/read/sheet';
 import { marketsByCode } from '@/core/market/dealing';
 import { currencyError, mixError, type PortfolioPosition } from '@/core/portfolios/mix';
 import { targetOf } from '@/core/portfolios/portfolio';
 import type { LogEntry } from '@/core/portfolios/record/replayLog';
 import { resultsOf } from '@/core/portfolios/record/results';
 import { withGrowth } from '@/core/portfolios/record/timing';
+import { sheetOfText, textOf } from '@/lib/ledger/readText';
 import { backtestErrorText } from '@/locales/text/errors';
 import { typedPath } from '../common/folders';
 import { findMarket } from './funds';
@@ -31,24 +33,25 @@ function instantOf(text: string): number {
   return isIsoDate(date) ? Date.parse(`${date}T${time}${offset}`) : NaN;
 }
 
-function rowOf([time = '', fundCode = '', percent = '']: string[], line: number): LogRow {
+function rowOf([time = '', code = '', percent = '']: string[], line: number): LogRow {
   const at = instantOf(time);
   if (Number.isNaN(at)) throw new Error(`Line ${line}: "${time}" is not a time such as 2024-03-01T21:00:00+08:00.`);
   const weight = readTypedNumber(percent, 2, 'percent').scaled;
-  if (fundCode === '' && (percent === '' || weight === 0)) return { line, at, fundCode, weight: 0 };
-  if (isFundCode(fundCode) && weight !== undefined) return { line, at, fundCode, weight };
+  if (code === '' && (percent === '' || weight === 0)) return { line, at, fundCode: code, weight: 0 };
+  const fundCode = fundCodeOf(code);
+  if (fundCode !== null && weight !== undefined) return { line, at, fundCode, weight };
   throw new Error(`Line ${line}: it needs a six-digit fund code, and a percentage with up to two decimals.`);
 }
 
-function rowsOf(text: string): LogRow[] {
-  const lines = text.split(/\r\n?|\n/).map((line) => line.split(',').map((cell) => cell.replaceAll('"', '').trim()));
-  const [header, ...body] = [...lines.entries()].filter(([, cells]) => cells.some(Boolean));
-  const places = COLUMNS.map((name) => header?.[1].indexOf(name) ?? -1);
-  if (places.includes(-1)) throw new Error(`A log starts with the header ${COLUMNS.join()}.`);
-  return body.map(([index, cells]) =>
+function rowsOf({ lines }: Sheet): LogRow[] {
+  const placesIn = ({ cells }: Line): number[] => COLUMNS.map((name) => cells.map(keyword).indexOf(keyword(name)));
+  const header = lines.findIndex((line) => !placesIn(line).includes(-1));
+  if (header < 0) throw new Error(`A log needs the header ${COLUMNS.join()}.`);
+  const places = placesIn(lines[header]);
+  return lines.slice(header + 1).map(({ number, cells }) =>
     rowOf(
       places.map((place) => cells[place]),
-      index + 1,
+      number,
     ),
   );
 }
@@ -68,7 +71,7 @@ function logOf(rows: readonly LogRow[]): LogEntry[] {
 export async function record(args: string[]): Promise<object> {
   const { values, positionals } = parseArgs({ args, allowPositionals: true, options: { feed: TEXT } });
   if (positionals.length !== 1) throw new Error('record takes one file.');
-  const log = logOf(rowsOf(await readFile(typedPath(positionals[0]), 'utf8')));
+  const log = logOf(rowsOf(sheetOfText(textOf(await readFile(typedPath(positionals[0]))))));
   if (log.length === 0) throw new Error('The log has no entries.');
   const codes = [...new Set(log.flatMap(({ after }) => Object.keys(after)))];
   const { markets, ...dates } = await findMarket(values.feed, codes);

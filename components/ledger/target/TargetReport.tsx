@@ -33,7 +33,11 @@ export function TargetReport({ view, form }: { view: TargetView; form: Suggestio
     key: fundCode,
     label: nameOf(fundCode),
     mark: <SliceDot place={target > 0 ? place : null} />,
-    figures: [{ text: formatPercent(actual) }, { text: formatPercent(target) }, pointsChange(drift)],
+    figures: [
+      { text: formatPercent(actual) },
+      { text: formatPercent(target) },
+      { text: pointsChange(drift).text, tone: 'main' as const },
+    ],
   }));
   return (
     <>

@@ -31,7 +31,7 @@ export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
   const fund = market?.fund;
 
   function showResult(): void {
-    if (result?.dca) router.push({ pathname: '/dca/result', params: dcaLinkOf(values, range, index?.code) });
+    if (result?.dca) router.push({ pathname: '/dca/result', params: dcaLinkOf(values, result.plan, index?.code) });
   }
   function errorOf(field: keyof typeof errors): string | undefined {
     return errors[field] && submitCount > 0 ? t(`error.${errors[field]}`, { decimals: 2 }) : undefined;

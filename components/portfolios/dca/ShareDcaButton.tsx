@@ -14,7 +14,7 @@ export function ShareDcaButton({ source: { data, freshness } }: { source: Screen
   if (!data?.market || !data.result?.dca) return null;
   const { dca, plan } = data.result;
   const { name, terms } = data.market.fund;
-  const [invested, finalValue, gain] = dcaFacts(t, dca, terms.currency);
+  const [, finalValue, gain] = dcaFacts(t, dca, terms.currency);
   return (
     <ShareResultButton
       kind="dca"
@@ -22,7 +22,7 @@ export function ShareDcaButton({ source: { data, freshness } }: { source: Screen
       title={name}
       detail={dcaPlanText(t, plan, data)}
       headline={finalValue}
-      facts={[invested, gain, afterFeesFact(t, dca.afterFees.return), irrFact(t, dca)]}
+      facts={[gain, afterFeesFact(t, dca.afterFees.return), irrFact(t, dca)]}
       measure={moneyMeasure(terms.currency)}
       lines={dcaLines(t, dca)}
       asOf={lastDateOf(dca.curves.value)}

@@ -1,5 +1,5 @@
 import type { EpochDay } from '../../common/dates';
-import { valueOn, type Curve } from '../../market/growth';
+import { growthBetween, type Curve } from '../../market/growth';
 import type { DailyResults } from '../reports/dailyResults';
 import { timeWeightedCurve } from '../reports/realReturn';
 import { dealingDayAt } from '../reports/saleQuote';
@@ -24,11 +24,6 @@ function withoutTradingCosts(results: DailyResults): DailyResults {
   const none = new Float64Array(profit.length);
   const marketProfit = profit.map((fen, place) => fen - buying[place] - selling[place]);
   return { ...results, profit: marketProfit, buying: none, selling: none };
-}
-
-/** Before a curve starts, nothing is gained or lost. */
-function growthBetween(curve: Curve, from: EpochDay, to: EpochDay): number {
-  return (valueOn(curve, to) ?? 1) / (valueOn(curve, from) ?? 1);
 }
 
 /** From the NAV at which an order placed at `sinceMs` was dealt, with that day's fees. Null until both have that NAV. */

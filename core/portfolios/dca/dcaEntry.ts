@@ -1,4 +1,5 @@
 import { isIsoDate, isoDate, type IsoDate } from '../../common/dates';
+import { E2 } from '../../common/money';
 import { readNumber } from '../../ledger/model/entryNumbers';
 import type { EntryError } from '../../ledger/model/tradeEntry';
 import type { FundMarket } from '../../market/dealing';
@@ -48,7 +49,8 @@ export function dcaEntryOfLink({ fund = '', amount = '1000', every, from, to, by
 }
 
 /** `indexCode` is that of a plan by valuation. */
-export function dcaLinkOf({ fund, amount, every }: DcaEntry, { from, to }: DateRange, indexCode?: string): DcaLink {
+export function dcaLinkOf({ fund }: DcaEntry, { amountFen, every, from, to }: DcaPlan, indexCode?: string): DcaLink {
+  const amount = String(amountFen / E2);
   return { fund, amount, every, from, to, ...(indexCode && { by: 'valuation', index: indexCode }) };
 }
 

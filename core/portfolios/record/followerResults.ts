@@ -1,8 +1,8 @@
-import { shanghaiDay, type EpochDay } from '../../common/dates';
+import { shanghaiDay } from '../../common/dates';
 import { sum } from '../../common/math/sum';
 import { tradingDayOnOrAfter, type Calendar } from '../../market/calendar';
 import type { FundMarket } from '../../market/dealing';
-import { valueOn } from '../../market/growth';
+import { growthBetween } from '../../market/growth';
 import { mixOf } from '../portfolio';
 import type { FollowedPeriod } from '../simulation/afterFees';
 import { rebalanceTo, unpackFollower } from '../simulation/follower';
@@ -16,13 +16,6 @@ export interface CostEstimate {
   buyFees: number;
 }
 
-function valueLeftAlone({ heldBefore }: FollowedPeriod, from: EpochDay, to: EpochDay, market: LogMarket): number {
-  return sum(heldBefore, ([code, value]) => {
-    const growth = growthOf(market, code);
-    return (value * (valueOn(growth, to) ?? 1)) / (valueOn(growth, from) ?? 1);
-  });
-}
-
 /** By each rebalance's `seq`: the return after fees until the next entry, less that of the old holdings left alone. */
 export function addedByRebalances(
   { curve: { days }, periods }: Replay,
@@ -31,8 +24,11 @@ export function addedByRebalances(
 ): Record<string, number> {
   const added = periods.flatMap(({ seq, start, end, mix }, place) => {
     if (place === 0 || mix.length === 0) return [];
-    const { endValue, valueBefore } = followed[place];
-    return [[seq, (endValue - valueLeftAlone(followed[place], days[start], days[end], market)) / valueBefore] as const];
+    const [{ cost, endAmounts }, oldAmounts] = [followed[place], followed[place - 1].endAmounts];
+    const leftAlone = periods[place - 1].mix.map(
+      ({ fundCode }, fund) => oldAmounts[fund] * growthBetween(growthOf(market, fundCode), days[start], days[end]),
+    );
+    return [[seq, (sum(endAmounts, Number) - sum(leftAlone, Number)) / cost.valueBefore] as const];
   });
   return Object.fromEntries(added);
 }

@@ -1,6 +1,14 @@
 import { sum } from '../../common/math/sum';
 import type { TradingCurve } from '../../market/growth';
-import { followerValue, lacksFees, newFollower, rebalanceTo, type Follower, type RebalanceCost } from './follower';
+import {
+  followerValue,
+  lacksFees,
+  newFollower,
+  rebalanceTo,
+  type Follower,
+  type FollowerHolding,
+  type RebalanceCost,
+} from './follower';
 import { addHoldings, type HoldingPeriod, type Simulation } from './simulation';
 
 /** What following a portfolio costs. */
@@ -13,10 +21,11 @@ export interface TradingCosts {
   codesWithoutFees: string[];
 }
 
-export interface FollowedPeriod extends RebalanceCost {
-  /** Each fund's value just before the trades. */
-  heldBefore: [fundCode: string, value: number][];
-  endValue: number;
+export interface FollowedPeriod {
+  /** Of the trades at its start. */
+  cost: RebalanceCost;
+  /** The value of each fund of its mix at its end, before the next trades. */
+  endAmounts: number[];
 }
 
 export interface AfterFees extends TradingCosts {
@@ -28,9 +37,11 @@ export interface AfterFees extends TradingCosts {
   follower: Follower;
 }
 
-function growHoldings({ holdings }: Follower, { start, end, mix, growths }: HoldingPeriod): void {
-  mix.forEach(({ fundCode }, fund) => {
-    const holding = holdings.get(fundCode);
+function growHoldings(
+  holdings: readonly (FollowerHolding | undefined)[],
+  { start, end, growths }: HoldingPeriod,
+): void {
+  holdings.forEach((holding, fund) => {
     if (!holding) return;
     const ratio = growths[fund][end - start] / growths[fund][0];
     holding.unitPrice *= ratio;
@@ -43,21 +54,21 @@ export function afterFeesOf({ curve: { days }, periods, markets }: Simulation): 
   const follower = newFollower(1);
   const values = new Float64Array(days.length);
   const followed = periods.map((period): FollowedPeriod => {
-    const heldBefore = [...follower.holdings].map(([code, { value }]): [string, number] => [code, value]);
     const cost = rebalanceTo(follower, period.mix, days[period.start], markets);
-    values[period.start] = period.start === 0 ? 1 : followerValue(follower);
-    const amounts = period.mix.map(({ fundCode }) => follower.holdings.get(fundCode)?.value ?? 0);
-    addHoldings(values, period, amounts);
-    growHoldings(follower, period);
-    return { ...cost, heldBefore, endValue: followerValue(follower) };
+    values[period.start] = period.start === 0 ? 1 : cost.valueBefore - cost.sellFees - cost.buyFees;
+    const holdings = period.mix.map(({ fundCode }) => follower.holdings.get(fundCode));
+    const amounts = (): number[] => holdings.map((holding) => holding?.value ?? 0);
+    addHoldings(values, period, amounts());
+    growHoldings(holdings, period);
+    return { cost, endAmounts: amounts() };
   });
   const rebalances = followed.filter((_, place) => periods[place].mix.length > 0);
   const traded = [...follower.cashFlows.keys()].flatMap((code) => markets.get(code) ?? []);
   return {
     return: followerValue(follower) - 1,
     curve: { days, values },
-    feesPaid: sum(followed, ({ sellFees, buyFees }) => sellFees + buyFees),
-    turnover: sum(rebalances, ({ sold, valueBefore }) => sold / valueBefore),
+    feesPaid: sum(followed, ({ cost }) => cost.sellFees + cost.buyFees),
+    turnover: sum(rebalances, ({ cost }) => cost.sold / cost.valueBefore),
     codesWithoutFees: traded.filter(lacksFees).map(({ fund }) => fund.code),
     periods: followed,
     follower,
