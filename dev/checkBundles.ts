@@ -24,6 +24,9 @@ function errorsOf({ folder, expectedSource, pathOf }: Bundle): string[] {
   return [
     ...(sources.includes(expectedSource) ? [] : [`does not list ${expectedSource}`]),
     ...sources.filter((source) => /^(dev|test|bench)\/|\.test\.tsx?$/.test(source)).map((source) => `holds ${source}`),
+    ...(sources.filter((source) => /\/xlsx\.m?js$/.test(source)).length > 1
+      ? ['holds the workbook library twice']
+      : []),
     ...secrets
       .filter((secret) => files.some(({ content }) => content.includes(secret)))
       .map((secret) => `holds "${secret}"`),

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { ImportPreview } from '@/components/ledger/import/ImportPreview';
 import { ImportStart } from '@/components/ledger/import/ImportStart';
-import type { OpenedFile } from '@/hooks/ledger/useImport';
+import type { OpenedFile } from '@/hooks/ledger/moveIn/useStatement';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 
 export default function ImportRoute(): ReactElement {

@@ -37,3 +37,8 @@ export function tradingDaysBetween(calendar: Calendar, from: EpochDay, to: Epoch
 export function isTradingDay(calendar: Calendar, day: EpochDay): boolean {
   return calendar[dayIndexAtOrAfter(calendar, day)] === day;
 }
+
+/** The place of the first trading day from this day on, for counting days between orders. Before the calendar, every day counts. */
+export function calendarPlace(calendar: Calendar, day: EpochDay): number {
+  return day < calendar[0] ? day - calendar[0] : dayIndexAtOrAfter(calendar, day);
+}

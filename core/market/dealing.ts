@@ -1,5 +1,5 @@
 import type { EpochDay } from '../common/dates';
-import type { NavE4 } from '../common/money';
+import { E4, type NavE4 } from '../common/money';
 import { dayIndexAtOrAfter } from '../common/collections/dayIndex';
 import { indexAtOrBefore } from '../common/collections/sorted';
 import { isTradingDay, tradingDayOnOrAfter, type Calendar } from './calendar';
@@ -33,8 +33,25 @@ export function dealingFor(market: FundMarket, orderDay: EpochDay): Dealing | nu
   return null;
 }
 
+/** The last trading day on or before this day for which the fund has a NAV. It values a holding, and prices no trade. */
+export function lastDealingBy(market: FundMarket, day: EpochDay): Dealing | null {
+  const dealing = dealingFor(market, lastOrderDayBefore(market, day + 1));
+  return dealing && dealing.day <= day ? dealing : null;
+}
+
+/** An offer runs for three months at most, and its result is confirmed within days of the launch. */
+const OFFER_DAYS = { before: 120, after: 10 };
+
+/** The fund's first day, if a buy of this day and price was a subscription to its offer, which deals at 1.00. */
+export function launchDayFor({ fund }: FundMarket, day: EpochDay, navE4: NavE4 | null): EpochDay | null {
+  const firstDay = fund.series.days[0];
+  const isInOffer =
+    day >= firstDay - OFFER_DAYS.before && day <= firstDay + (fund.type === 'money' ? 0 : OFFER_DAYS.after);
+  return navE4 === E4 && isInOffer ? firstDay : null;
+}
+
 /** A confirmation is dated at most this many trading days after its order was dealt. */
-const MAX_CONFIRMATION_LAG_DAYS = 3;
+export const MAX_CONFIRMATION_LAG_DAYS = 3;
 
 /** For a trade that may be dated by its confirmation: the latest day, from its own back, whose NAV is the trade's. */
 export function dealingAtNav(market: FundMarket, day: EpochDay, navE4: NavE4): Dealing | null {

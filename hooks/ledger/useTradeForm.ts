@@ -5,9 +5,10 @@ import { shallow } from 'zustand/shallow';
 import { shanghaiDate, type IsoDate } from '@/core/common/dates';
 import type { Position } from '@/core/ledger/accounting/position';
 import type { Posting } from '@/core/ledger/accounting/posting';
+import { matchOpenings } from '@/core/ledger/matching/matchTrades';
 import { NUMBER_FIELDS } from '@/core/ledger/model/entryNumbers';
 import { readEntries, switchInEntry, tradesToStore } from '@/core/ledger/model/switchEntry';
-import { fundCodesOf, overlapOf, type LedgerTrade } from '@/core/ledger/model/trade';
+import { fundCodesOf, type LedgerTrade } from '@/core/ledger/model/trade';
 import { fieldsOf, type EntryField, type ReadEntry, type TradeEntry } from '@/core/ledger/model/tradeEntry';
 import { kept, liveItems, removed, withChanges } from '@/core/ledger/sync/merge';
 import type { FundMarket } from '@/core/market/dealing';
@@ -65,7 +66,8 @@ interface TradeFormOptions {
 const UNFINISHED = ['noFund', 'required', 'zero', 'tooSmall', 'notADate'];
 
 function firstOverlap(trades: readonly LedgerTrade[], ledger: readonly LedgerTrade[]): LedgerTrade | undefined {
-  return trades.map((trade) => overlapOf(trade, ledger)).find(Boolean);
+  const others = ledger.filter(({ id }) => !trades.some((trade) => trade.id === id));
+  return [...matchOpenings(trades, others).values()].at(0)?.trade;
 }
 
 export function useTradeForm({

@@ -1,4 +1,4 @@
-import { FileError, MAX_FILE_BYTES, type Sheet } from '@/core/ledger/import/read/sheet';
+import { FileError, MAX_FILE_BYTES, type Sheet } from '@/core/ledger/import/sheet';
 
 /** A file that the user chose. Its size is known before it is read, so one that is too large never is. */
 export interface ChosenFile {
@@ -7,8 +7,7 @@ export interface ChosenFile {
   bytes(): Promise<Uint8Array>;
 }
 
-/** How xlsx and the older xls begin. */
-const WORKBOOK_STARTS = ['80,75,3,4', '208,207,17,224'];
+const FORMAT_BY_FIRST_BYTES: Partial<Record<string, 'xlsx' | 'xls'>> = { '80,75,3,4': 'xlsx', '208,207,17,224': 'xls' };
 
 function requireSmall(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw new FileError('tooLarge');
@@ -22,9 +21,13 @@ export async function sheetsOf(source: ChosenFile | string): Promise<Sheet[]> {
 
   const bytes = await source.bytes();
   requireSmall(bytes.length);
-  const content = WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join()) ? bytes : textOf(bytes);
-  if (typeof content !== 'string' || /^\s*</.test(content))
-    return (await import('./readWorkbook')).sheetsOfWorkbook(content);
-  if (/^%PDF|[\u0001-\u0008]/.test(content.slice(0, 1000))) throw new FileError('unreadable');
-  return [sheetOfText(content)];
+  const format = FORMAT_BY_FIRST_BYTES[bytes.subarray(0, 4).join()];
+  if (format) return (await import('./readWorkbook')).sheetsOfWorkbook({ format, bytes });
+  const text = textOf(bytes);
+  const trimmed = text.trimStart();
+  if (trimmed.startsWith('<'))
+    return (await import('./readWorkbook')).sheetsOfWorkbook({ format: 'markup', text: trimmed });
+  if (text.startsWith('%PDF')) throw new FileError('pdf');
+  if (/[\u0001-\u0008]/.test(text.slice(0, 1000))) throw new FileError('unreadable');
+  return [sheetOfText(text)];
 }

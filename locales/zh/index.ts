@@ -15,6 +15,7 @@ import { ledgerMethods } from './ledgerMethods';
 import { me } from './me';
 import { methods } from './methods';
 import { moderation } from './moderation';
+import { moveIn } from './moveIn';
 import { notices } from './notices';
 import { portfolioMethods } from './portfolioMethods';
 import { portfolios } from './portfolios';
@@ -40,6 +41,7 @@ export const zh = {
   ...notices,
   ...learning,
   ...transfer,
+  ...moveIn,
   ...analysis,
   ...community,
   ...moderation,

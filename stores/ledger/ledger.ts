@@ -18,6 +18,7 @@ import { ledgerResources } from '@/lib/market/resources';
 import { queryClient } from '@/lib/common/queries';
 import { actAs, userQueryKey, useSession, type Account } from '../user/session';
 import { useSyncStatus } from './syncStatus';
+import { forgetAllAnswers, useImportAnswers } from './importAnswers';
 import { useUpgradeNotice } from './upgradeNotice';
 
 export type StoredLedger = { [Name in CollectionName]: StoredCollection<CollectionItems[Name]> };
@@ -58,7 +59,11 @@ export async function showStoredLedger(uid: string): Promise<StoredLedger> {
 /** Reads the user's ledger and its prices from the device, without asking the server. */
 export async function restoreLedger(): Promise<void> {
   const { account } = useSession.getState();
-  await Promise.all([account && showStoredLedger(account.uid), useUpgradeNotice.persist.rehydrate()]);
+  await Promise.all([
+    account && showStoredLedger(account.uid),
+    useUpgradeNotice.persist.rehydrate(),
+    useImportAnswers.persist.rehydrate(),
+  ]);
   const codes = fundCodesOf(liveItems(useLedgerStore.getState().stored?.trades.versions ?? []));
   await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
 }
@@ -137,5 +142,6 @@ export function dismissOverwrites({ uid }: Account, name: CollectionName, ids: r
 export async function forgetLedger(uid: string): Promise<void> {
   await syncInTurn(() => Promise.all(Object.values(localStoresOf(uid)).map((localStore) => localStore.clear())));
   localStoresByUser.delete(uid);
+  forgetAllAnswers(uid);
   if (useLedgerStore.getState().stored?.uid === uid) useLedgerStore.setState({ stored: null });
 }

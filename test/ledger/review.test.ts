@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 import { newAccount } from '@/core/ledger/model/account';
 import { ledgerCsv } from '@/core/ledger/import/exportCsv';
 import { pastImports } from '@/core/ledger/import/history';
-import { accountHolding } from '@/core/ledger/import/review/alreadyImported';
 import { removed } from '@/core/ledger/sync/merge';
 import { sellBrokenBy } from '@/core/ledger/accounting/oversell';
 import { deviceOn } from '../support/device';
@@ -60,7 +59,7 @@ test("a confirmation dated after the user's own trade is that trade if its NAV p
   const into = { trades: [buy('2024-03-01', { amount: 900, nav: 0.9 })] };
   expect((await read(['2024-03-04,1,buy,900,1000'], { into })).statuses).toEqual(['alreadyImported']);
   expect((await read(['2024-03-04,1,buy,900'], { into })).rows).toMatchObject([
-    { status: 'refused', error: { about: 'twin', date: '2024-03-01' } },
+    { status: 'refused', error: { match: { relation: 'similar', trade: into.trades[0] } } },
   ]);
   expect((await read(['2024-03-08,1,buy,900'], { into })).rows).toMatchObject([{ status: 'new', warning: null }]);
   const onSaturday = { trades: [buy('2024-03-02', { amount: 900, nav: 1 })] };
@@ -119,7 +118,23 @@ test('the same trade on another platform is new, and a file with no accounts fin
     'new',
     'alreadyImported',
   ]);
-  expect(accountHolding((await read([BUY])).reading.trades, ledger.trades)).toBe(accounts[0].id);
+  expect(await read([BUY], { into: ledger })).toMatchObject({
+    accountId: accounts[0].id,
+    statuses: ['alreadyImported'],
+  });
+});
+
+test('rows stay in the account in view, and another is pointed out only if it has most of them', async () => {
+  const { ledger, accounts } = await read([`${BUY},,,Alipay`, '2024-03-04,1,buy,1,,,WeChat']);
+  const [alipay, wechat] = accounts.map(({ id }) => id);
+  const five = [BUY, ...[1, 2, 3, 4].map((yuan) => `2024-02-01,1,buy,${yuan}`)];
+  const fromWeChat = { into: { ...ledger, viewedAccountId: wechat } };
+  expect(await read(five, fromWeChat)).toMatchObject({
+    accountWithMostId: undefined,
+    trades: five.map(() => ({ accountId: wechat })),
+  });
+  expect((await read(five, { into: ledger })).accountId).toBe('default');
+  expect(await read([BUY], fromWeChat)).toMatchObject({ accountId: wechat, accountWithMostId: alipay });
 });
 
 test("a sell cannot use another account's units, or those that a sell in the ledger needs", async () => {

@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
 import { ledgerCsv } from '@/core/ledger/import/exportCsv';
-import { accountHolding } from '@/core/ledger/import/review/alreadyImported';
-import { overlapOf } from '@/core/ledger/model/trade';
+import { matchOpenings } from '@/core/ledger/matching/matchTrades';
 import { imported } from '../support/importing';
 import { marketOf } from '../support/market';
 import { buy, dividend, holdingIn, opening, sell } from '../support/trades';
@@ -59,16 +58,16 @@ const balance = opening('2024-04-01', { amount: 2000, units: 1000 });
 const [BUY, OPENING] = ['2024-03-01,1,买入,2000,1000,', '2024-04-01,1,期初,2000,1000,'];
 
 test.each([
-  ['otherAccount', [`${BUY}Alipay`], [typed]],
-  ['otherAccount', ['2024-03-04,1,买入,2000,,Alipay'], [typed]],
-  ['twin', ['2024-03-04,1,买入,2000,1000,'], [{ ...typed, importedAt: 1 }]],
+  ['similar', [`${BUY}Alipay`], [typed]],
+  ['similar', ['2024-03-04,1,买入,2000,,Alipay'], [typed]],
+  ['similar', ['2024-03-04,1,买入,2000,1000,'], [{ ...typed, importedAt: 1 }]],
   ['beforeOpening', [BUY], [balance]],
   ['beforeOpening', [`${BUY}Alipay`], [balance]],
   ['beforeOpening', [BUY, OPENING], []],
   ['afterHistory', [OPENING], [typed]],
 ])('a row that would double a holding is held back as %s until it is asked for: %j', async (about, rows, trades) => {
   const held = await read('金额,份额,账户', rows, { into: { trades } });
-  expect([held.rows[0].error.about, holdingIn(market, held.ledger.trades).unitsE2]).toEqual([about, 100_000]);
+  expect([held.rows[0].error.match.relation, holdingIn(market, held.ledger.trades).unitsE2]).toEqual([about, 100_000]);
   const taken = await read('金额,份额,账户', rows, { into: { trades, takesDuplicates: true } });
   expect([taken.duplicateCount, taken.trades.length]).toEqual([1, rows.length]);
 });
@@ -81,8 +80,8 @@ test("a daily plan's next statement is new", async () => {
 test("an export's rows with no account belong to the default one", async () => {
   for (const rows of [[BUY], [BUY, '2024-04-01,1,买入,3000,,Alipay']]) {
     const { trades, accounts } = (await read('金额,份额,账户', rows)).ledger;
-    const { reading } = await imported(ledgerCsv(trades, accounts), [market]);
-    expect(accountHolding(reading.trades, trades)).toBe(DEFAULT_ACCOUNT_ID);
+    const { accountId } = await imported(ledgerCsv(trades, accounts), [market], { into: { viewedAccountId: 'bank' } });
+    expect(accountId).toBe(DEFAULT_ACCOUNT_ID);
   }
 });
 
@@ -124,6 +123,7 @@ test("a money fund's cash dividend is refused by itself when a sell in the ledge
 });
 
 test('the form finds what an opening balance overlaps, in its own account and up to its date', () => {
+  const overlapOf = (trade, ledger) => matchOpenings([trade], ledger).get(trade)?.trade;
   expect([overlapOf(balance, [balance, typed]), overlapOf(typed, [balance])]).toEqual([typed, balance]);
   expect(
     overlapOf(balance, [

@@ -10,6 +10,7 @@ import { overNetwork } from '@/lib/common/network';
 import { fetchPage } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { useLedgerStore } from '@/stores/ledger/ledger';
+import { useImportAnswers } from '@/stores/ledger/importAnswers';
 import { useUpgradeNotice } from '@/stores/ledger/upgradeNotice';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { useScreenerStore } from '@/stores/funds/screener';
@@ -34,6 +35,7 @@ export async function launch(
     useSettings,
     useLedgerStore,
     useUpgradeNotice,
+    useImportAnswers,
     useScreenerStore,
     useTrays,
     useNoticeSwitches,

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FIELDS, type Field } from '@/core/ledger/import/cells/columns';
-import type { Layout, Mapping } from '@/core/ledger/import/read/layout';
+import { FIELDS, type Field } from '@/core/ledger/import/cells/columnTitles';
+import { FIELDS_OF, type Layout, type Mapping } from '@/core/ledger/import/read/layout';
 import { columnText, columnTitle } from '@/locales/text/importing';
 import { Blocks } from '../../frame/Screen';
 import { Sheet } from '../../onDemand';
@@ -22,6 +22,9 @@ export function ColumnsSheet({ layout, onChange, onClose }: ColumnsSheetProps): 
   const [changes, setChanges] = useState<Partial<Mapping>>({});
   const [openField, setOpenField] = useState<Field | null>(null);
   const mapping = { ...layout.mapping, ...changes };
+
+  // Giving holdings a column of types makes them trades.
+  const fields = [...new Set<Field>([...FIELDS_OF[layout.content], 'type'])];
 
   /** A column is one field's, so it leaves the field that had it. */
   function assign(field: Field, option: string): void {
@@ -47,7 +50,7 @@ export function ColumnsSheet({ layout, onChange, onClose }: ColumnsSheetProps): 
       }
     >
       <Blocks>
-        {FIELDS.map((field) => (
+        {fields.map((field) => (
           <Fragment key={field}>
             <PickerField
               label={t(`importField.${field}`)}

@@ -2,22 +2,23 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
 import { groupBy } from '@/core/common/collections/groupBy';
-import { ROW_STATUSES, type ReviewedRow, type RowStatus } from '@/core/ledger/import/review/review';
+import type { ImportReview } from '@/core/ledger/import/review/review';
+import type { ReviewedRow, RowStatus } from '@/core/ledger/import/rowOutcomes';
 import { MAX_TRADES } from '@/core/ledger/model/trade';
-import { useImport, type ImportView, type OpenedFile } from '@/hooks/ledger/useImport';
+import { useImport, type ImportView } from '@/hooks/ledger/moveIn/useImport';
+import type { OpenedFile } from '@/hooks/ledger/moveIn/useStatement';
 import { fileErrorText } from '@/locales/text/importing';
 import { DataFrame } from '../../frame/DataFrame';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
-import { FactStrip } from '../../ui/Facts';
 import { Notice } from '../../ui/Notice';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { Text } from '../../ui/Text';
 import { LedgerScreen } from '../LedgerScreen';
+import { ImportQuestions } from './ImportQuestions';
 import { ImportSettings } from './ImportSettings';
+import { ImportSummary } from './ImportSummary';
 import { Progress } from './Progress';
-import { ReviewedRowCard, ROW_STATUS_STYLES } from './ReviewedRowCard';
+import { ReviewedRowCard } from './ReviewedRowCard';
 
 interface ImportPreviewProps {
   file: OpenedFile;
@@ -31,24 +32,36 @@ function rowsByFilter(rows: ReviewedRow[] = []): Map<Filter, ReviewedRow[]> {
   const toCheck = rows.filter((row) => row.status === 'new' && row.warning);
   const byStatus = groupBy(rows, (row) => row.status);
   const groups: [Filter, ReviewedRow[] | undefined][] = [
-    ['all', rows],
+    // A bill is mostly other spending, which would bury its trades.
+    ['all', [...rows.filter((row) => row.status !== 'passedOver'), ...(byStatus.get('passedOver') ?? [])]],
     ['refused', byStatus.get('refused')],
     ['toCheck', toCheck],
     ['new', byStatus.get('new')],
+    ['updated', byStatus.get('updated')],
     ['alreadyImported', byStatus.get('alreadyImported')],
+    ['passedOver', byStatus.get('passedOver')],
   ];
   return new Map(groups.flatMap(([filter, own]) => (own?.length ? [[filter, own]] : [])));
 }
 
-function ImportButton({ view, count }: { view: ImportView; count: number }): ReactElement {
+function ImportButton({ view, review }: { view: ImportView; review: ImportReview }): ReactElement {
   const { t } = useTranslation();
-  if (count === 0) return <Notice tone="information" text={t('importing.nothingNew')} />;
-  const sizes = { held: formatWhole(view.heldCount), added: formatWhole(count) };
+  const count = review.trades.length;
+  const label =
+    count > 0 ? t('importing.confirm', { count }) : t('importing.confirmUpdates', { count: review.updates.length });
+  if (count + review.updates.length === 0)
+    return (
+      <Notice
+        tone="information"
+        text={t(review.questions.length > 0 ? 'importing.answerFirst' : 'importing.nothingNew')}
+      />
+    );
+  const sizes = { held: formatWhole(view.storedCount), added: formatWhole(count) };
   return (
     <SubmitButton
-      restriction={view.heldCount + count > MAX_TRADES ? t('importing.overLimit', sizes) : undefined}
+      restriction={view.storedCount + count > MAX_TRADES ? t('importing.overLimit', sizes) : undefined}
       error={view.saveError}
-      label={view.isSaving ? t('importing.step.saving') : t('importing.confirm', { count })}
+      label={view.isSaving ? t('importing.step.saving') : label}
       isBusy={view.isSaving}
       onPress={view.save}
     />
@@ -65,43 +78,28 @@ export function ImportPreview({ file, onSaved, onStartOver }: ImportPreviewProps
   const filter = groups.has(chosen) ? chosen : 'all';
   const countOf = (each: Filter): number => groups.get(each)?.length ?? 0;
   return (
-    <LedgerScreen
-      title={t('importing.title')}
-      footer={review && <ImportButton view={view} count={review.trades.length} />}
-    >
+    <LedgerScreen title={t('importing.title')} footer={review && <ImportButton view={view} review={review} />}>
       <DataFrame
         source={source}
         rows={{
           of: () => groups.get(filter) ?? [],
-          keyOf: (row) => String(row.line.number),
+          keyOf: (row) => String(row.key),
           render: (row) => <ReviewedRowCard row={row} view={view} />,
         }}
       >
         {() => (
           <>
-            <Text role="heading" kind="feature" numberOfLines={2}>
-              {file.name}
-            </Text>
+            <ImportSummary fileName={file.name} view={view} countOf={countOf} onStartOver={onStartOver} />
             {fileError && <Notice tone="danger" text={fileErrorText(t, fileError)} />}
+            {view.statement.needsNames && <Progress label={t('importing.step.names')} />}
             {pricing && <Progress label={t('importing.step.pricing', pricing)} {...pricing} />}
             {view.lacksPrices && (
               <Notice tone="danger" text={t('importing.noPrices')}>
                 <Button look="outlined" label={t('common.tryAgain')} onPress={() => void source.refresh()} />
               </Notice>
             )}
-            {review && (
-              <Card>
-                <FactStrip
-                  kind="feature"
-                  facts={ROW_STATUSES.map((status) => ({
-                    label: t(`importing.status.${status}`),
-                    text: formatWhole(countOf(status)),
-                    tone: groups.has(status) ? ROW_STATUS_STYLES[status].tone : 'faint',
-                  }))}
-                />
-              </Card>
-            )}
-            <ImportSettings view={view} onStartOver={onStartOver} />
+            <ImportQuestions view={view} />
+            {review && <ImportSettings view={view} review={review} />}
             {groups.has('toCheck') && (
               <Notice tone="warning" text={t('importing.warnings', { count: countOf('toCheck') })} />
             )}

@@ -1,61 +1,99 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CUTOFF_SECONDS } from '@/core/ledger/import/read/rows';
-import type { ImportView } from '@/hooks/ledger/useImport';
-import { askedQuestion, passedOverText } from '@/locales/text/importing';
-import { Button } from '../../ui/Button';
+import { Button } from '@/components/ui/Button';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
-import { Notice } from '../../ui/Notice';
-import { Pill, PillRow } from '../../ui/Pill';
+import { Field } from '@/components/ui/forms/Field';
+import { Notice } from '@/components/ui/Notice';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { CUTOFF_SECONDS } from '@/core/ledger/import/read/rows';
+import type { WordAnswer } from '@/core/ledger/import/read/subjects';
+import type { ImportReview } from '@/core/ledger/import/review/review';
+import type { ImportView } from '@/hooks/ledger/moveIn/useImport';
+import { useWordAnswers } from '@/hooks/ledger/moveIn/useWordAnswers';
+import { clipped, unreadText } from '@/locales/text/importing';
+import { accountName } from '@/locales/text/trades';
 import { AccountField } from '../accounts/AccountChoice';
-import { AccountSheet } from '../accounts/AccountSheet';
-import { ColumnsSheet } from './ColumnsSheet';
 
-/** How the file is being read: what must be asked about it, and what the user may change. */
-export function ImportSettings({ view, onStartOver }: { view: ImportView; onStartOver: () => void }): ReactElement {
+interface SettingsProps {
+  view: ImportView;
+  review: ImportReview;
+}
+
+function AccountSetting({ view, review: { accountId, accountWithMostId } }: SettingsProps): ReactElement {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'columns' | 'account' | null>(null);
-  const { layout, question, trades } = view.reading;
-  const asked = question && askedQuestion(t, question, layout);
-  const passedOver = passedOverText(t, view.reading);
-  const lacksAccounts = trades.some((row) => row.accountName === '');
+  const choose = (chosenAccountId: string): void => view.choose({ chosenAccountId });
+  const account = accountName(t, view.accounts, accountWithMostId ?? accountId);
   return (
     <>
-      <PillRow>
-        <Pill icon="x" label={t('importing.startOver')} onPress={onStartOver} />
-        {layout && <Pill icon="columns" label={t('importing.columns')} onPress={() => setSheet('columns')} />}
-        {lacksAccounts && <Pill icon="plus" label={t('accounts.add')} onPress={() => setSheet('account')} />}
-      </PillRow>
-      {asked && (
-        <Notice tone="warning" text={asked.text}>
-          {asked.options.map(({ label, answer }, place) => (
-            <Button key={place} look="outlined" label={label} onPress={() => view.answer(answer)} />
-          ))}
+      <AccountField label={t('importing.toAccount')} value={accountId} onChange={choose} />
+      {accountWithMostId === accountId && view.accounts.length > 1 && (
+        <Notice tone="information" text={t('importing.mostAreInSoRest', { account })} />
+      )}
+      {accountWithMostId !== undefined && accountWithMostId !== accountId && (
+        <Notice tone="warning" text={t('importing.mostAreIn', { account })}>
+          <Button
+            look="outlined"
+            label={t('importing.useAccount', { account })}
+            onPress={() => choose(accountWithMostId)}
+          />
         </Notice>
       )}
-      {passedOver !== '' && <Notice tone="information" text={passedOver} />}
-      {lacksAccounts && (
-        <AccountField label={t('importing.toAccount')} value={view.accountId} onChange={view.chooseAccount} />
-      )}
-      {trades.some((row) => row.seconds >= CUTOFF_SECONDS) && (
+    </>
+  );
+}
+
+function RememberedAnswers({ view }: { view: ImportView }): ReactElement {
+  const { t } = useTranslation();
+  const { forget } = useWordAnswers();
+  function meaningOf(answer: WordAnswer): string {
+    if (answer.about === 'typeWord') return t(`importQuestion.type.${answer.type}`);
+    return answer.code ? (view.fundOf(answer.code)?.name ?? answer.code) : t('importQuestion.noFund');
+  }
+  return (
+    <Field label={t('importing.remembered')}>
+      <PillRow>
+        {view.statement.usedAnswers.map((answer) => (
+          <Pill
+            key={answer.about + answer.text}
+            icon="x"
+            label={`${clipped(answer.text)} → ${meaningOf(answer)}`}
+            spoken={t('importing.forget', { text: answer.text })}
+            onPress={() => forget(answer)}
+          />
+        ))}
+      </PillRow>
+    </Field>
+  );
+}
+
+/** How the file's rows are being taken, and what the user may change about that. */
+export function ImportSettings({ view, review }: SettingsProps): ReactElement {
+  const { t } = useTranslation();
+  const { trades, usedAnswers } = view.statement;
+  const unread = unreadText(t, view.statement);
+  return (
+    <>
+      {trades.some((row) => row.accountName === '') && <AccountSetting view={view} review={review} />}
+      {usedAnswers.length > 0 && <RememberedAnswers view={view} />}
+      {trades.some((row) => row.seconds >= CUTOFF_SECONDS && row.dateOf === 'order') && (
         <CheckRow
           label={t('importing.timesAreOrders')}
-          isChecked={!!view.answers.timesAreOrders}
+          isChecked={view.answers.timesAreOrders ?? true}
           onChange={(timesAreOrders) => view.answer({ timesAreOrders })}
         />
       )}
-      {!!view.review?.duplicateCount && (
+      {review.duplicateCount > 0 && (
         <CheckRow
-          label={t('importing.takeDuplicates', { count: view.review.duplicateCount })}
-          isChecked={view.takesDuplicates}
-          onChange={view.takeDuplicates}
+          label={t('importing.takeDuplicates', { count: review.duplicateCount })}
+          isChecked={!!view.choices.takesDuplicates}
+          onChange={(takesDuplicates) => view.choose({ takesDuplicates })}
         />
       )}
-      {sheet === 'columns' && layout && (
-        <ColumnsSheet layout={layout} onChange={(columns) => view.answer({ columns })} onClose={() => setSheet(null)} />
-      )}
-      {sheet === 'account' && (
-        <AccountSheet onSaved={({ id }) => view.chooseAccount(id)} onClose={() => setSheet(null)} />
+      {unread !== '' && (
+        <Text kind="note" tone="faint">
+          {unread}
+        </Text>
       )}
     </>
   );

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FileError } from '@/core/ledger/import/read/sheet';
+import { FileError } from '@/core/ledger/import/sheet';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
-import type { OpenedFile } from '@/hooks/ledger/useImport';
+import type { OpenedFile } from '@/hooks/ledger/moveIn/useStatement';
 import { clipboardText, pickFile } from '@/lib/ledger/pickFile';
 import { sheetsOf, type ChosenFile } from '@/lib/ledger/readFile';
 import { fileErrorText } from '@/locales/text/importing';
@@ -13,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { Prompt } from '../../ui/Prompt';
 import { toast } from '@/lib/common/toast';
 import { Progress } from './Progress';
+import { StatementHelpSheet } from './StatementHelpSheet';
 
 export interface ImportSourceProps {
   /** It outlasts the preview, so that a row can be mended and checked again. */
@@ -26,6 +27,7 @@ const SOURCES = ['file', 'paste'] as const;
 export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): ReactElement {
   const { t } = useTranslation();
   const [from, setFrom] = useState<(typeof SOURCES)[number]>(cells ? 'paste' : 'file');
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const opening = useAsyncAction(async (getSource: () => Promise<ChosenFile | string | null>) => {
     const source = await getSource();
     if (source === '') toast(t('importing.clipboardEmpty'), 'error');
@@ -55,6 +57,12 @@ export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): R
             label={t('importing.chooseFile')}
             isBusy={isBusy}
             onPress={() => opening.run(pickFile)}
+          />
+          <Button
+            look="outlined"
+            icon="help-circle"
+            label={t('statementHelp.title')}
+            onPress={() => setIsHelpOpen(true)}
           />
         </Prompt>
       ) : (
@@ -87,6 +95,7 @@ export function ImportSource({ cells, onCells, onOpened }: ImportSourceProps): R
           </ButtonRow>
         </>
       )}
+      {isHelpOpen && <StatementHelpSheet onClose={() => setIsHelpOpen(false)} />}
     </>
   );
 }

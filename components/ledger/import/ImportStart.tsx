@@ -81,10 +81,15 @@ export function ImportStart({
                 onPress={() => exporting.run({ trades: [], accounts: [] })}
               />
               <MenuRow
-                icon="flag"
-                label={t('importing.opening')}
-                detail={t('importing.openingDetail')}
-                onPress={() => router.push('/trade/new?type=opening')}
+                icon="edit-3"
+                label={t('addHoldings.title')}
+                detail={t('addHoldings.intro.title')}
+                onPress={() => router.push('/ledger/add-holdings')}
+              />
+              <MenuRow
+                icon="check-square"
+                label={t('platformCheck.title')}
+                onPress={() => router.push('/ledger/check')}
               />
             </Menu>
           </>

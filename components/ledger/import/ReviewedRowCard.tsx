@@ -1,24 +1,52 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Tag, TagRow } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/scales';
-import type { ReviewedRow } from '@/core/ledger/import/review/review';
-import type { ImportView } from '@/hooks/ledger/useImport';
-import { warningText, rowErrorText } from '@/locales/text/importing';
+import type { ReviewedRow } from '@/core/ledger/import/rowOutcomes';
+import type { LedgerTrade } from '@/core/ledger/model/trade';
+import type { ImportView } from '@/hooks/ledger/moveIn/useImport';
+import { rowErrorText, warningText } from '@/locales/text/importing';
 import { tradeText, withAccount } from '@/locales/text/trades';
-import { Card } from '../../ui/Card';
-import { Tag, TagRow } from '../../ui/Tag';
-import { Text } from '../../ui/Text';
 
 export const ROW_STATUS_STYLES = {
   new: { icon: 'plus-circle', tone: 'accent' },
+  updated: { icon: 'refresh-cw', tone: 'information' },
   alreadyImported: { icon: 'check', tone: 'supporting' },
   refused: { icon: 'alert-circle', tone: 'danger' },
+  passedOver: { icon: 'skip-forward', tone: 'supporting' },
 } as const;
+
+interface RowTexts {
+  title: string | undefined;
+  detail: string;
+  /** The entry that the row was found to be. */
+  match?: string;
+}
+
+function textsOf(t: TFunction, row: ReviewedRow, view: ImportView): RowTexts {
+  const describe = (trade: LedgerTrade): string =>
+    withAccount(t, tradeText(t, trade, view.fundOf(trade.fundCode)?.terms.currency), trade, view.accounts);
+  const cells = row.line.cells.filter(Boolean).join(' · ');
+  if (row.status === 'passedOver') return { title: t(`importing.passed.${row.reason}`), detail: cells };
+  if (row.status === 'refused') {
+    const { error } = row;
+    const match =
+      error.of === 'duplicate' ? t('importing.match.refused', { trade: describe(error.match.trade) }) : undefined;
+    return { title: rowErrorText(t, error), detail: cells, match };
+  }
+  const texts = { title: view.fundOf(row.trade.fundCode)?.name, detail: describe(row.trade) };
+  if (row.status === 'new') return texts;
+  const effect = row.status === 'updated' && row.isCancelled ? 'cancelled' : row.status;
+  return { ...texts, match: t(`importing.match.${effect}`, { trade: describe(row.match) }) };
+}
 
 export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportView }): ReactElement {
   const { t } = useTranslation();
-  const fund = row.status === 'refused' ? undefined : view.fundOf(row.trade.fundCode);
+  const { title, detail, match } = textsOf(t, row, view);
   return (
     <Card style={styles.card}>
       <TagRow>
@@ -28,12 +56,15 @@ export function ReviewedRowCard({ row, view }: { row: ReviewedRow; view: ImportV
         </Text>
         {row.status === 'new' && row.warning && <Tag tone="warning" label={warningText(t, row.warning)} />}
       </TagRow>
-      <Text kind="label">{row.status === 'refused' ? rowErrorText(t, row.error) : fund?.name}</Text>
-      <Text kind="note" tone="supporting" numberOfLines={row.status === 'refused' ? 3 : undefined}>
-        {row.status === 'refused'
-          ? row.line.cells.filter(Boolean).join(' · ')
-          : withAccount(t, tradeText(t, row.trade, fund?.terms.currency), row.trade, view.accounts)}
+      <Text kind="label">{title}</Text>
+      <Text kind="note" tone="supporting" numberOfLines={'trade' in row ? undefined : 3}>
+        {detail}
       </Text>
+      {match !== undefined && (
+        <Text kind="note" tone="information">
+          {match}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { groupBy } from '../../common/collections/groupBy';
 import { decimalText } from '../../common/typedNumber';
 import type { LedgerAccount } from '../model/account';
 import type { Layout } from './read/layout';
-import { AFTER_CUTOFF } from './cells/wordCells';
+import { AFTER_CUTOFF } from './cells/typeWords';
 import { inReplayOrder } from '../accounting/events';
 import { holdingKey, orderDay, switchLegs, tradeKind, type LedgerTrade, type TradeKind } from '../model/trade';
 

@@ -1,8 +1,6 @@
 import { epochDay, type EpochDay, type IsoDate } from '../../common/dates';
-import type { Calendar } from '../../market/calendar';
 import { unitsE2For, worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
 import { groupBy } from '../../common/collections/groupBy';
-import { indexAtOrAfter } from '../../common/collections/sorted';
 
 export const TRADE_TYPES = ['buy', 'sell', 'dividend'] as const;
 
@@ -13,9 +11,6 @@ export const MAX_TRADE_FEN = 1e12;
 export const MAX_TRADE_UNITS_E2 = 1e14;
 export const MAX_NAV_E4 = 1e9;
 export const EARLIEST_TRADE_DATE = '1990-01-01';
-
-/** A platform confirms a trade up to this many trading days after it. */
-export const CONFIRMED_WITHIN_DAYS = 2;
 
 /** The buy of a switch is ordered at most this many days after its sell. */
 export const MAX_SWITCH_DAYS = 10;
@@ -135,29 +130,6 @@ export function legsOf(trade: LedgerTrade, trades: readonly LedgerTrade[]): Ledg
 
 export function orderDay({ date, afterCutoff }: Pick<TradeTerms, 'date' | 'afterCutoff'>): EpochDay {
   return epochDay(date) + (afterCutoff ? 1 : 0);
-}
-
-/** Where in the calendar an order is dealt, for counting trading days between orders. Before it, every day counts. */
-export function dealingPlace(order: TradeTerms, calendar: Calendar): number {
-  const day = orderDay(order);
-  return day < calendar[0] ? day - calendar[0] : indexAtOrAfter(calendar, day);
-}
-
-/** Whether the first is an opening balance that counts the second. Two balances of one day are two lots. */
-export function standsFor(opening: TradeTerms, trade: TradeTerms): boolean {
-  if (!opening.isOpening || trade.dividendChoice) return false;
-  return orderDay(trade) + (trade.isOpening || trade.isAdjustment ? 1 : 0) <= orderDay(opening);
-}
-
-/** The opening balance that already counts a trade, or a trade that an opening balance would count again. */
-export function overlapOf(trade: LedgerTrade, ledger: readonly LedgerTrade[]): LedgerTrade | undefined {
-  return ledger.find(
-    (other) =>
-      other.fundCode === trade.fundCode &&
-      other.accountId === trade.accountId &&
-      other.id !== trade.id &&
-      (standsFor(other, trade) || standsFor(trade, other)),
-  );
 }
 
 /** A fee adds to the cash paid for a buy, and comes out of the cash received for a sell. */

@@ -1,18 +1,9 @@
-import { groupBy } from '../../common/collections/groupBy';
 import { epochDay, type IsoDate } from '../../common/dates';
 import type { Calendar } from '../../market/calendar';
-import { mayShareAccount } from '../model/account';
-import { CONFIRMED_WITHIN_DAYS, dealingPlace, overlapOf, tradeKind, type LedgerTrade } from '../model/trade';
+import { matchOpenings, matchTrades } from '../matching/matchTrades';
+import { tradeKind, type LedgerTrade } from '../model/trade';
 import { liveItems, type Version } from '../sync/merge';
 import { INSTALMENT_ID_PREFIX, instalmentsUpTo, isInstalmentOf, type Instalment, type RegularPlan } from './plan';
-
-/** The ways in which a buy, so many trading days after an instalment, can be that instalment, surest first. */
-const MATCH_RULES: ((buy: LedgerTrade, due: LedgerTrade, lagDays: number) => boolean)[] = [
-  // A deleted plan's instalment settled that day, whatever the amount is now.
-  (buy, due, lagDays) => lagDays === 0 && buy.id.startsWith(INSTALMENT_ID_PREFIX) && buy.accountId === due.accountId,
-  (buy, due) => buy.amount === due.amount && buy.accountId === due.accountId,
-  (buy, due) => buy.amount === due.amount && mayShareAccount(buy, due),
-];
 
 /** The buys that no running plan made, and the instalments that were skipped under a plan since deleted. */
 function otherBuys(plans: readonly RegularPlan[], stored: readonly Version<LedgerTrade>[]): LedgerTrade[] {
@@ -35,25 +26,20 @@ export function draftsOf(
   today: IsoDate,
 ): Instalment[] {
   if (plans.length === 0) return [];
-  const keyOf = (buy: LedgerTrade, lagDays: number): string =>
-    `${buy.fundCode} ${dealingPlace(buy, calendar) + lagDays}`;
-  const buysByDay = groupBy(otherBuys(plans, stored), (buy) => keyOf(buy, 0));
-  const openings = liveItems(stored).filter((trade) => trade.isOpening);
   const decided = new Set(stored.map(({ item }) => item.id));
-
-  let drafts = plans
+  const due = plans
     .flatMap((plan) => instalmentsUpTo(plan, calendar, plan.pausedOn ?? today))
-    .filter(({ trade }) => !decided.has(trade.id) && !overlapOf(trade, openings));
-  for (const matches of MATCH_RULES) {
-    for (let lagDays = 0; lagDays <= CONFIRMED_WITHIN_DAYS; lagDays++) {
-      drafts = drafts.filter(({ trade }) => {
-        const buys = buysByDay.get(keyOf(trade, lagDays)) ?? [];
-        const place = buys.findIndex((buy) => matches(buy, trade, lagDays));
-        if (place >= 0) buys.splice(place, 1);
-        return place < 0;
-      });
-    }
-  }
+    .filter(({ trade }) => !decided.has(trade.id));
+  const dueTrades = due.map(({ trade }) => trade);
+  const inOpenings = matchOpenings(
+    dueTrades,
+    liveItems(stored).filter((trade) => trade.isOpening),
+  );
+  const bought = matchTrades(
+    dueTrades.filter((trade) => !inOpenings.has(trade)),
+    { trades: otherBuys(plans, stored), accounts: [], markets: new Map(), calendar },
+  );
+  const drafts = due.filter(({ trade }) => !inOpenings.has(trade) && !bought.has(trade));
   return drafts.sort((a, b) => epochDay(a.plannedDate) - epochDay(b.plannedDate));
 }
 

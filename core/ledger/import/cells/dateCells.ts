@@ -1,5 +1,5 @@
 import { isIsoDate, isoDate, shanghaiDateTime, type IsoDate } from '../../../common/dates';
-import { folded } from '../read/sheet';
+import { cachedByText, folded } from './text';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 
@@ -18,8 +18,30 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 const SERIALS = { ofEpoch: 25_569, first: 32_874, last: 73_050 };
 
 const INSTANT = /^\d{4}-\d\d-\d\dt\d\d:\d\d(:[\d.]+)?(z|[-+]\d\d:\d\d)$/;
-const TIME = /(?:[\st,]+|(日))(上午|下午)?\s*(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)?\s*([ap]m)?$/;
-const WEEKDAY = /\s*\(?(星期|周)[一二三四五六日天]\)?|^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,?\s*/;
+const TIME = /(?:^|[ t,]{1,3}|(日))(上午|下午)? ?(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)?$/;
+const WEEKDAY = / ?\(?(星期|周)[一二三四五六日天]\)?|^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? ?/;
+const PLAIN_DATE_AND_TIME = /^([\d/.-]{8,10}) (\d\d?):(\d\d)(?::(\d\d))?$/;
+
+/** No date with its weekday and time is longer, and the patterns are then quick whatever the cell. */
+const MAX_DATE_LENGTH = 50;
+
+function secondsOf(hours: string | number, minutes: string, seconds = '0'): number {
+  return (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
+}
+
+/** The time that a folded text ends in, as seconds since midnight. */
+function endingTimeOf(text: string): number | null {
+  const [, , chineseHalf, hours, minutes, seconds, half] = TIME.exec(text) ?? [];
+  if (!hours) return null;
+  const isAfternoon = half === 'pm' || chineseHalf === '下午';
+  return secondsOf(half || chineseHalf ? (Number(hours) % 12) + (isAfternoon ? 12 : 0) : hours, minutes, seconds);
+}
+
+/** A time of day in a column of its own, as 13:48:09 or 134809. */
+export function timeCellOf(cell: string): number | null {
+  if (cell.length > MAX_DATE_LENGTH) return null;
+  return endingTimeOf(folded(cell).replace(/^([01]?\d|2[0-3])([0-5]\d)([0-5]\d)$/, '$1:$2:$3'));
+}
 
 function dateOf(year: string, month: string, day: string): IsoDate | undefined {
   const century = year.length === 2 ? (year >= '90' ? '19' : '20') : '';
@@ -51,26 +73,33 @@ function readingsOf(text: string): DateCell['readings'] {
 
 /** Null when the cell is no real date in any order. An instant with a zone is put on Shanghai's clock. */
 export function dateCellOf(cell: string): DateCell | null {
+  if (cell.length > MAX_DATE_LENGTH) return null;
   const typed = folded(cell);
   const atMs = INSTANT.test(typed) ? Date.parse(typed.toUpperCase()) : NaN;
   const text = Number.isNaN(atMs)
     ? typed.replace(WEEKDAY, '').replace(/^(\d{8})[ t]?(\d\d)(\d\d)(\d\d)$/, '$1 $2:$3:$4')
     : shanghaiDateTime(atMs);
-  const [, , chineseHalf, hours = '0', minutes = '0', seconds = '0', half] = TIME.exec(text) ?? [];
   const readings = readingsOf(text.replace(TIME, '$1'));
-  if (!DATE_ORDERS.some((order) => readings[order])) return null;
-  const isAfternoon = half === 'pm' || chineseHalf === '下午';
-  const hour = half || chineseHalf ? (Number(hours) % 12) + (isAfternoon ? 12 : 0) : Number(hours);
-  return { readings, seconds: (hour * 60 + Number(minutes)) * 60 + Number(seconds) };
+  return DATE_ORDERS.some((order) => readings[order]) ? { readings, seconds: endingTimeOf(text) ?? 0 } : null;
+}
+
+/** `dateCellOf` for a whole file, whose rows each have their own time but share their days. */
+export function dateCellReader(): (cell: string) => DateCell | null {
+  const read = cachedByText(dateCellOf);
+  return (cell) => {
+    const parts = PLAIN_DATE_AND_TIME.exec(cell);
+    const day = read(parts ? parts[1] : cell);
+    return day && parts ? { readings: day.readings, seconds: secondsOf(parts[2], parts[3], parts[4]) } : day;
+  };
 }
 
 /** The orders that a file could be in: those that fit all its dates, or if its dates disagree, those that fit any. */
-export function possibleOrders(cells: readonly DateCell[]): DateOrder[] {
-  const fitting = DATE_ORDERS.filter((order) => cells.every(({ readings }) => readings[order]));
-  const telling = cells.filter((cell) => isReadManyWays(cell, DATE_ORDERS));
-  return fitting.length > 0 ? fitting : DATE_ORDERS.filter((order) => telling.some(({ readings }) => readings[order]));
+export function possibleOrders(dates: readonly DateCell['readings'][]): DateOrder[] {
+  const fitting = DATE_ORDERS.filter((order) => dates.every((readings) => readings[order]));
+  const telling = dates.filter((readings) => isReadManyWays(readings, DATE_ORDERS));
+  return fitting.length > 0 ? fitting : DATE_ORDERS.filter((order) => telling.some((readings) => readings[order]));
 }
 
-export function isReadManyWays({ readings }: DateCell, orders: readonly DateOrder[]): boolean {
+export function isReadManyWays(readings: DateCell['readings'], orders: readonly DateOrder[]): boolean {
   return orders.some((order) => readings[order] !== readings[orders[0]]);
 }

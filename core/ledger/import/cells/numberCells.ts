@@ -1,5 +1,5 @@
 import { keysOf } from '../../../common/collections/records';
-import { folded } from '../read/sheet';
+import { folded } from './text';
 
 export type DecimalMark = '.' | ',';
 
@@ -19,7 +19,8 @@ export interface NumberCell {
 const EXPONENTS = new Map(
   Object.entries({ '': 0, 分: -2, fen: -2, 千: 3, k: 3, thousand: 3, thousands: 3, 万: 4, 百万: 6, 亿: 8 }),
 );
-const PLAIN_UNITS = /人民币|单位|份额|[¥元份股]|\b(in|per)\b|cny|rmb|yuan|units?|shares?|[\s/:()[\]]/g;
+const PLAIN_UNITS =
+  /人民币|(结算|交易)币种|[原本]币|^含(手续)?费|单位|份额|[¥元份股]|\b(in|per)\b|cny|rmb|yuan|units?|shares?|[\s/:()[\]]/g;
 
 /** Null for anything but yuan, fund units and their multiples: dollars, a percentage, a word. */
 export function exponentOfUnit(unit: string): number | null {
@@ -45,8 +46,12 @@ const FORMS = {
   ',': /^(?=.*\d)(\d*|[1-9]\d{0,2}([.' ]\d{3})+)(,\d*)?$/,
 };
 
+/** No number with its unit is longer, and the patterns are then quick whatever the cell. */
+const MAX_NUMBER_LENGTH = 40;
+
 /** Null when the cell is not a number. */
 export function numberCellOf(cell: string): NumberCell | null {
+  if (cell.length > MAX_NUMBER_LENGTH) return null;
   if (PLAIN.test(cell)) {
     const mark = cell.includes('.') && !EITHER_WAY.test(cell) ? '.' : null;
     return { digits: cell, exponent: 0, isNegative: false, mark };

@@ -1,23 +1,19 @@
-import { isOrder, TYPE_OF_KIND, type TradeType } from '../../model/trade';
-import { FIGURE_FIELDS, type FigureField } from '../cells/columns';
+import { FIGURE_FIELDS, type Field, type FigureField } from '../cells/columnTitles';
 import { isReadManyWays, possibleOrders, type DateOrder } from '../cells/dateCells';
-import type { Layout, Mapping } from './layout';
-import { ambiguousMarkOf, type DecimalMark, type Measure, type NumberCell } from '../cells/numberCells';
+import { ambiguousMarkOf, type DecimalMark, type NumberCell } from '../cells/numberCells';
+import type { Layout } from './layout';
 import type { ParsedLine } from './parsedLines';
-
-export const SIZE_FIELDS = ['amount', 'units'] as const;
-
-type SizeField = (typeof SIZE_FIELDS)[number];
 
 /** What the bare numbers of a column such as "金额/份额" count. */
 export const MIXED_READINGS = ['byType', 'yuan', 'units'] as const;
 
 /** What one cell cannot tell, and the file as a whole or else the user does. */
-export interface Conventions {
+export interface Conventions extends Pick<ConventionAnswers, 'mixed'> {
   dateOrder: DateOrder;
+  /** The fields of figures that the file has. */
+  figureFields: FigureField[];
   /** Null when no reading of the cell is safe. */
   markOf(cell: NumberCell, field: FigureField): DecimalMark | null;
-  measureOf(parsed: ParsedLine, field: SizeField): Measure;
   /** A minus here only shows which way the money or the units went. */
   isSigned(parsed: ParsedLine, field: FigureField): boolean;
   /** A time from 15:00 on makes a trade the next day's order. */
@@ -37,49 +33,60 @@ export type ConventionQuestion = { line: number; text: string } & (
   | { about: 'mixed'; column: string }
 );
 
-/** Money and units have two decimals, so "1,0000" is ten thousand mistyped, or grouped the Chinese way. */
-function hasStrayComma(cell: NumberCell, field: FigureField): boolean {
-  return cell.mark === ',' && field !== 'nav' && cell.exponent === 0 && /^[1-9]\d*,\d{3,4}$/.test(cell.digits);
+/** No price of one unit runs to thousands, so its separator is always a decimal mark. */
+export function isPriceField(field: FigureField): boolean {
+  return field === 'nav' || field === 'unitCost';
 }
 
-/** The marks that the file's numbers prove. No NAV runs to thousands, so its separator is always a decimal mark. */
-function provenMarks(lines: readonly ParsedLine[]): Set<DecimalMark> {
-  const marks = new Set<DecimalMark>();
-  for (const field of FIGURE_FIELDS) {
-    for (const cell of new Set(lines.map((parsed) => parsed[field]))) {
-      const mark = cell && (cell.mark ?? (field === 'nav' ? ambiguousMarkOf(cell) : null));
-      if (mark && !hasStrayComma(cell, field)) marks.add(mark);
-    }
-  }
-  return marks;
+/** Money and units have two decimals, so "1,0000" is ten thousand mistyped, or grouped the Chinese way. */
+function hasStrayComma(cell: NumberCell, field: FigureField): boolean {
+  return cell.mark === ',' && !isPriceField(field) && cell.exponent === 0 && /^[1-9]\d*,\d{3,4}$/.test(cell.digits);
+}
+
+/** The decimal marks that the file's numbers prove. */
+function provenMarks(lines: readonly ParsedLine[], fields: readonly FigureField[]): Set<DecimalMark> {
+  const proves = (mark: DecimalMark, field: FigureField, cell: NumberCell | null | undefined): boolean =>
+    !!cell && (cell.mark ?? (isPriceField(field) && ambiguousMarkOf(cell))) === mark && !hasStrayComma(cell, field);
+  const isProven = (mark: DecimalMark): boolean =>
+    fields.some((field) => lines.some(({ numbers }) => proves(mark, field, numbers[field])));
+  return new Set((['.', ','] as const).filter(isProven));
 }
 
 /** "1,200" is never taken for 1.2 unasked, and "1.200" is read only as the rest of the file proves. */
-function markForDoubtful(separator: DecimalMark, proven: ReadonlySet<DecimalMark>): DecimalMark | null {
+function markForAmbiguous(separator: DecimalMark, proven: ReadonlySet<DecimalMark>): DecimalMark | null {
   if (separator === ',') return proven.has(',') ? null : '.';
   return proven.size === 1 ? [...proven][0] : null;
 }
 
-function orderTypeOf({ type }: ParsedLine): TradeType | null {
-  return type && isOrder(type.kind) ? TYPE_OF_KIND[type.kind] : null;
-}
+/** The figures that a file may write with a minus for their direction, by the row's type. */
+const DIRECTED_FIGURES: Partial<Record<string, FigureField[]>> = {
+  buy: ['amount', 'cash', 'appliedAmount'],
+  switchIn: ['amount', 'cash', 'appliedAmount'],
+  reinvestedDividend: ['amount', 'cash'],
+  sell: ['amount', 'cash', 'units', 'appliedUnits'],
+  switchOut: ['amount', 'cash', 'units', 'appliedUnits'],
+};
 
 /** A lone negative buy among positive ones may be a reversal. A sign is a convention when all of its kind have it. */
 function signedFigures(lines: readonly ParsedLine[]): Conventions['isSigned'] {
-  const areAllNegative = (field: FigureField, type?: TradeType): boolean =>
-    lines.every((parsed) => {
-      const cell = parsed[field];
-      return !cell || cell.isNegative || (type && orderTypeOf(parsed) !== type) || !/[1-9]/.test(cell.digits);
-    });
-  const signed: Partial<Record<string, boolean>> = {
-    'buy amount': areAllNegative('amount', 'buy'),
-    'sell amount': areAllNegative('amount', 'sell'),
-    'sell units': areAllNegative('units', 'sell'),
-    fee: areAllNegative('fee'),
-    sellFee: areAllNegative('sellFee'),
+  const known = new Map<string, boolean>();
+  function areAllNegative(field: FigureField, kind?: string): boolean {
+    const key = `${kind} ${field}`;
+    const hasNoPositive = ({ numbers: { [field]: cell }, subject }: ParsedLine): boolean =>
+      !cell ||
+      cell.isNegative ||
+      !/[1-9]/.test(cell.digits) ||
+      !!subject.type?.isVoid ||
+      (!!kind && subject.type?.kind !== kind);
+    if (!known.has(key)) known.set(key, lines.every(hasNoPositive));
+    return known.get(key) === true;
+  }
+  return ({ subject }, field) => {
+    const kind = subject.type?.kind ?? '';
+    if (kind === 'adjustment' || kind === 'switch' || field === 'profit') return true;
+    if (field === 'fee' || field === 'sellFee') return areAllNegative(field);
+    return !!DIRECTED_FIGURES[kind]?.includes(field) && areAllNegative(field, kind);
   };
-  return (parsed, field) =>
-    parsed.type?.kind === 'adjustment' || !!(signed[field] ?? signed[`${orderTypeOf(parsed)} ${field}`]);
 }
 
 export function conventionsOf(
@@ -87,46 +94,37 @@ export function conventionsOf(
   { mapping, columns }: Layout,
   answers: ConventionAnswers,
 ): Conventions | ConventionQuestion {
-  const quoting = ({ line }: ParsedLine, field: keyof Mapping): { line: number; text: string } => ({
+  const quoting = ({ line }: ParsedLine, field: Field): { line: number; text: string } => ({
     line: line.number,
     text: line.cells[mapping[field] ?? -1],
   });
 
-  const dates = [...new Set(lines.map(({ date }) => date))].filter((date) => !!date);
+  const dates = [...new Set(lines.map(({ date }) => date?.readings))].filter((readings) => !!readings);
   const orders = answers.dateOrder ? [answers.dateOrder] : possibleOrders(dates);
-  const unclearDate = dates.find((date) => isReadManyWays(date, orders));
-  const unclearLine = unclearDate && lines.find(({ date }) => date === unclearDate);
-  if (unclearLine) return { about: 'dateOrder', orders, ...quoting(unclearLine, 'date') };
+  const unclearDate = dates.find((readings) => isReadManyWays(readings, orders));
+  const unclearLine = unclearDate && lines.find(({ date }) => date?.readings === unclearDate);
+  if (unclearLine) return { about: 'dateOrder', orders, ...quoting(unclearLine, unclearLine.dateField) };
 
-  const proven = provenMarks(lines);
+  const figureFields = FIGURE_FIELDS.filter((field) => mapping[field] !== null);
+  let marks: Set<DecimalMark> | undefined;
+  const proven = (): Set<DecimalMark> => (marks ??= provenMarks(lines, figureFields));
   const markOf: Conventions['markOf'] = (cell, field) => {
-    if (cell.mark) return hasStrayComma(cell, field) && !proven.has(',') ? null : cell.mark;
+    if (cell.mark) return hasStrayComma(cell, field) && !proven().has(',') ? null : cell.mark;
     const separator = ambiguousMarkOf(cell);
-    if (!separator || field === 'nav') return separator ?? '.';
-    return answers.decimalMark ?? markForDoubtful(separator, proven);
+    if (!separator || isPriceField(field)) return separator ?? '.';
+    return answers.decimalMark ?? markForAmbiguous(separator, proven());
   };
-  for (const field of FIGURE_FIELDS) {
-    const unclear = lines.find((parsed) => parsed[field]?.mark === null && !markOf(parsed[field], field));
-    if (unclear?.[field]) return { about: 'decimalMark', cell: unclear[field], ...quoting(unclear, field) };
+  for (const field of figureFields) {
+    const unclear = lines.find(({ numbers: { [field]: cell } }) => cell?.mark === null && !markOf(cell, field));
+    const cell = unclear?.numbers[field];
+    if (cell) return { about: 'decimalMark', cell, ...quoting(unclear, field) };
   }
 
-  const mixedFields = SIZE_FIELDS.filter((field) => columns[mapping[field] ?? -1]?.isMixed);
-  for (const field of answers.mixed ? [] : mixedFields) {
-    const bare = lines.find((parsed) => parsed[field] && !parsed[field].measure);
-    if (bare) return { about: 'mixed', column: columns[mapping[field] ?? -1].title, ...quoting(bare, field) };
+  for (const field of answers.mixed ? [] : (['amount', 'units'] as const)) {
+    const column = columns[mapping[field] ?? -1];
+    const bare = column?.isMixed && lines.find(({ numbers: { [field]: cell } }) => cell && !cell.measure);
+    if (bare) return { about: 'mixed', column: column.title, ...quoting(bare, field) };
   }
-  const measureOf: Conventions['measureOf'] = (parsed, field) => {
-    const usual = field === 'amount' ? 'yuan' : 'units';
-    const said = parsed[field]?.measure ?? (answers.mixed && mixedFields.includes(field) ? answers.mixed : usual);
-    if (said !== 'byType') return said;
-    const kind = parsed.type?.kind;
-    return orderTypeOf(parsed) === 'sell' || kind === 'reinvestedDividend' || kind === 'adjustment' ? 'units' : 'yuan';
-  };
-  return {
-    dateOrder: orders[0],
-    markOf,
-    measureOf,
-    isSigned: signedFigures(lines),
-    timesAreOrders: !!answers.timesAreOrders,
-  };
+  const { mixed, timesAreOrders = true } = answers;
+  return { dateOrder: orders[0], figureFields, markOf, mixed, isSigned: signedFigures(lines), timesAreOrders };
 }

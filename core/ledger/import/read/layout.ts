@@ -1,26 +1,37 @@
 import { recordOf } from '../../../common/collections/records';
-import { columnNameOf, exponentOfTitle, FIELDS, FIGURE_FIELDS, sumNamedBy, type Field } from '../cells/columns';
-import { dateCellOf } from '../cells/dateCells';
-import { exponentOfUnit, measuresIn } from '../cells/numberCells';
-import type { Line, Sheet } from './sheet';
-import { typeCellOf } from '../cells/wordCells';
+import { FIELDS, isBillTitle, isFigureField, type Field } from '../cells/columnTitles';
+import type { Line, Sheet } from '../sheet';
+import { columnsOf, type Column } from './columns';
+import { tableOf } from './table';
 
-/** Titles and export details take fewer lines than this. */
-export const HEADER_WITHIN_LINES = 50;
+/** A bill lists fund trades among other spending, and names them in its descriptions. */
+export type Content = 'trades' | 'bill' | 'holdings';
 
-export interface Column {
-  /** Empty in a file with no header. */
-  title: string;
-  sample: string;
-  /** Null when its unit is one that we do not know. */
-  exponent: number | null;
-  /** Its title speaks of both yuan and units, as "金额/份额" does. */
-  isMixed: boolean;
-  sum: ReturnType<typeof sumNamedBy>;
-}
+const TRADE_FIELDS: Field[] = [
+  ...(['date', 'fundCode', 'fundName', 'type', 'amount', 'units', 'nav', 'fee', 'account', 'status'] as const),
+  ...(['confirmDate', 'time', 'description', 'cash', 'appliedAmount', 'appliedUnits', 'sellFee'] as const),
+  ...(['cost', 'unitCost', 'dividendChoice', 'boughtOn'] as const),
+];
+
+/** The fields that each kind of file can have, the commonest first. */
+export const FIELDS_OF: Record<Content, Field[]> = {
+  trades: TRADE_FIELDS,
+  bill: TRADE_FIELDS,
+  holdings: [
+    ...(['fundCode', 'fundName', 'heldUnits', 'value', 'profit', 'cost', 'unitCost', 'date', 'account'] as const),
+    ...(['dividendChoice', 'nav', 'units', 'amount', 'cash', 'appliedAmount', 'boughtOn'] as const),
+  ],
+};
 
 /** Each field's column, from 0. */
 export type Mapping = Record<Field, number | null>;
+
+export interface LayoutAnswers {
+  /** The columns that the user has mapped. */
+  columns?: Partial<Mapping>;
+  /** The type of every row, in a file with no column for it. */
+  kind?: 'buy' | 'opening';
+}
 
 export interface ColumnQuestion {
   about: 'missingColumn' | 'twoColumns' | 'unknownUnit';
@@ -30,115 +41,111 @@ export interface ColumnQuestion {
 }
 
 export interface Layout {
+  content: Content;
   columns: Column[];
   mapping: Mapping;
-  /** The other columns of sums, which may show that the amount leaves out its fee. */
-  sumPlaces: number[];
   /** How many cells the header has. */
   width: number;
   body: Line[];
   question: ColumnQuestion | null;
 }
 
-/** How many of our fields a line names. */
-export function headerScore(cells: readonly string[]): number {
-  return new Set(cells.flatMap((cell) => columnNameOf(cell)?.field ?? [])).size;
-}
+/** The fields that a file must have. Any of a group will do, and the first is the one to ask for. */
+const REQUIRED: Record<Content, Field[][]> = {
+  trades: [
+    ['date', 'confirmDate'],
+    ['fundCode', 'fundName'],
+    ['type', 'description'],
+    ['amount', 'units', 'cash', 'appliedAmount', 'appliedUnits', 'cost'],
+  ],
+  bill: [
+    ['date', 'confirmDate'],
+    ['amount', 'cash', 'units'],
+  ],
+  holdings: [
+    ['fundCode', 'fundName'],
+    ['heldUnits', 'units', 'value', 'amount', 'cash'],
+  ],
+};
 
-export function looksLikeTrade(cells: readonly string[]): boolean {
-  return cells.filter(Boolean).length >= 3 && cells.some((cell) => dateCellOf(cell) !== null);
-}
+/** A wrong guess at one of these changes the figures, so a doubt is asked about. Elsewhere the first column serves. */
+const ASKED_FIELDS: Field[] = [
+  'date',
+  'fundCode',
+  'type',
+  'amount',
+  'units',
+  'nav',
+  'fee',
+  'sellFee',
+  'heldUnits',
+  'cost',
+];
 
-/** The line that names most fields. If none names two, it is a line of words just above the first trade, or -1. */
-function headerPlace(lines: readonly Line[]): number {
-  const top = lines.slice(0, HEADER_WITHIN_LINES).map(({ cells }) => cells);
-  const scores = top.map(headerScore);
-  if (Math.max(...scores) >= 2) return scores.indexOf(Math.max(...scores));
-  const above = top.findIndex(looksLikeTrade) - 1;
-  return top[above]?.filter((cell) => /^\D+$/.test(cell)).length >= 3 ? above : -1;
-}
-
-function isUnitsRow({ cells }: Line): boolean {
-  return cells.every((cell) => !/\d/.test(cell) && !typeCellOf(cell)) && cells.slice(1).some(Boolean);
-}
-
-/** The columns whose titles name a field best. */
+/** The columns that suit a field best. One whose cells do not fit gives way to any whose cells do. */
 function bestPlaces(columns: readonly Column[], field: Field): number[] {
-  const ranks = columns.map(({ title, sample }) => {
-    const name = columnNameOf(title);
-    // A column with nothing in it gives way to any that has something.
-    return name?.field === field ? name.rank + (sample ? 0 : FIELDS.length) : Infinity;
+  const ranks = columns.map((column) => {
+    const isUsable = !isFigureField(field) || column.exponent !== null || ASKED_FIELDS.includes(field);
+    return column.field === field && isUsable ? column.rank + (column.hasFittingCells ? 0 : FIELDS.length) : Infinity;
   });
   const best = Math.min(...ranks);
   return best === Infinity ? [] : ranks.flatMap((rank, place) => (rank === best ? place : []));
 }
 
+function contentOf(columns: readonly Column[], mapping: Mapping, answers: LayoutAnswers): Content {
+  const has = (...fields: Field[]): boolean => fields.some((field) => mapping[field] !== null);
+  if (answers.kind) return answers.kind === 'opening' ? 'holdings' : 'trades';
+  const isBill = has('fundName') ? columns.some(({ title }) => isBillTitle(title)) : has('description');
+  if (isBill && !has('fundCode')) return 'bill';
+  const hasBalances = has('heldUnits', 'value', 'unitCost', 'profit') || (has('units') && has('cost'));
+  if (!hasBalances || typeof answers.columns?.type === 'number') return 'trades';
+  // A statement may show the balance after each trade, and a list of holdings may have a column of fund types.
+  const hasTradeTypes =
+    columns[mapping.type ?? -1]?.hasFittingCells || (has('type', 'description') && has('units') && has('heldUnits'));
+  return has('confirmDate') || (has('date') && (hasTradeTypes || has('fee'))) ? 'trades' : 'holdings';
+}
+
 export function unusedPlaces({ columns, mapping }: Pick<Layout, 'columns' | 'mapping'>): number[] {
   const used = Object.values(mapping);
-  return columns.flatMap(({ sample }, place) => (sample && !used.includes(place) ? place : []));
+  return columns.flatMap(({ samples }, place) => (samples.length > 0 && !used.includes(place) ? place : []));
 }
 
 function questionOf(
-  columns: Column[],
-  mapping: Mapping,
-  chosen: Partial<Mapping>,
-  hasKind: boolean,
+  layout: Pick<Layout, 'content' | 'columns' | 'mapping'>,
+  answers: LayoutAnswers,
 ): ColumnQuestion | null {
-  for (const field of FIELDS.filter((each) => chosen[each] === undefined)) {
+  const { content, columns, mapping } = layout;
+  for (const field of ASKED_FIELDS.filter((each) => mapping[each] !== null && answers.columns?.[each] === undefined)) {
     const places = bestPlaces(columns, field);
-    if (places.length > 1) return { about: 'twoColumns', field, places };
-    const isFigure = FIGURE_FIELDS.some((figure) => figure === field);
-    if (isFigure && columns[places[0]]?.exponent === null) return { about: 'unknownUnit', field, places };
+    const differ = new Set(places.map((place) => columns[place].samples.join())).size > 1;
+    if (differ) return { about: 'twoColumns', field, places };
+    if (isFigureField(field) && columns[places[0]]?.exponent === null) return { about: 'unknownUnit', field, places };
   }
-  const isExcused = { type: hasKind, amount: mapping.units !== null, date: false, fundCode: false };
-  const field = (['date', 'fundCode', 'type', 'amount'] as const).find(
-    (each) => mapping[each] === null && !isExcused[each],
-  );
-  return field ? { about: 'missingColumn', field, places: unusedPlaces({ columns, mapping }) } : null;
+  const missing = REQUIRED[content]
+    .filter((group) => group.every((field) => mapping[field] === null))
+    .map(([field]) => field);
+  const asked = missing.filter((field) => field !== 'type' || !answers.kind);
+  // A list of funds with neither dates nor types may be holdings, which the question about the type offers.
+  const field = asked.includes('type') && !asked.includes('fundCode') ? 'type' : asked.at(0);
+  return field ? { about: 'missingColumn', field, places: unusedPlaces(layout) } : null;
 }
 
-/** Finds the table in a sheet. `chosen` are the columns that the user has mapped, and `hasKind` that they gave a type. */
-export function layoutOf({ lines }: Sheet, chosen: Partial<Mapping> = {}, hasKind = false): Layout {
-  const headerAt = headerPlace(lines);
-  const titles = lines[headerAt]?.cells ?? [];
-  const next = lines.at(headerAt + 1);
-  const units = headerAt >= 0 && next && isUnitsRow(next) ? next.cells : null;
-  // Sorting a whole sheet can leave its header among its rows.
-  const strays = lines
-    .slice(0, Math.max(0, headerAt))
-    .filter(({ cells }) => looksLikeTrade(cells) && cells.some(typeCellOf));
-  const body = strays.concat(lines.slice(headerAt + (units ? 2 : 1)));
-  const widest = body.reduce((most, { cells }) => Math.max(most, cells.length), titles.length);
-
-  const columns = Array.from({ length: widest }, (_, place): Column => {
-    const [title = '', unit = ''] = [titles[place], units?.[place]];
-    const sample = body.find(({ cells }) => cells[place])?.cells[place] ?? '';
-    const ofTitle = exponentOfTitle(title);
-    const exponent =
-      ofTitle === 0 ? (exponentOfUnit(unit) ?? (columnNameOf(unit) ? exponentOfTitle(unit) : null)) : ofTitle;
-    const isMixed = measuresIn(`${title} ${unit}`).length > 1;
-    return {
-      title: unit && exponent === null ? `${title} (${unit})` : title,
-      sample,
-      exponent,
-      isMixed,
-      sum: sumNamedBy(title),
-    };
-  });
+/** Finds the table in a sheet, what it lists, and which column holds what. */
+export function layoutOf(sheet: Sheet, answers: LayoutAnswers): Layout {
+  const table = tableOf(sheet);
+  const columns = columnsOf(table);
+  const chosen = answers.columns ?? {};
   const taken = Object.values(chosen);
-  const mapping = recordOf(FIELDS, (field) =>
+  const found = recordOf(FIELDS, (field) =>
     chosen[field] === undefined
       ? (bestPlaces(columns, field).find((place) => !taken.includes(place)) ?? null)
       : chosen[field],
   );
-  const question = questionOf(columns, mapping, chosen, hasKind);
-  const sumPlaces = unusedPlaces({ columns, mapping }).filter((place) => {
-    const { title, isMixed, sum } = columns[place];
-    return (
-      columnNameOf(title)?.field === 'amount' &&
-      !isMixed &&
-      (sum === 'cash' || (mapping.fee ?? mapping.sellFee) !== null)
-    );
-  });
-  return { columns, mapping, sumPlaces, width: titles.length || widest, body, question };
+  const content = contentOf(columns, found, answers);
+  const mapping = recordOf(FIELDS, (field) => (FIELDS_OF[content].includes(field) ? found[field] : null));
+  // Among trades, 基金份额 is each trade's units. 持有份额 is the balance after it.
+  const isTradeUnits = /^(基金|证券)(份额|数量)(?!余额)/.test(columns[found.heldUnits ?? -1]?.title ?? '');
+  if (content === 'trades' && chosen.units === undefined && isTradeUnits) mapping.units ??= found.heldUnits;
+  const question = questionOf({ content, columns, mapping }, answers);
+  return { content, columns, mapping, width: table.titles.length || columns.length, body: table.body, question };
 }

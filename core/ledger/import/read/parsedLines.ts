@@ -1,85 +1,123 @@
 import { tidyName } from '../../model/account';
-import type { TradeKind } from '../../model/trade';
-import { unguarded } from '../exportCsv';
-import { FIGURE_FIELDS, type Field, type FigureField } from '../cells/columns';
-import { dateCellOf, type DateCell } from '../cells/dateCells';
-import { headerScore, type Layout } from './layout';
+import type { DividendChoice } from '../../model/trade';
+import { FIGURE_FIELDS, type Field, type FigureField } from '../cells/columnTitles';
+import { dateCellReader, timeCellOf, type DateCell } from '../cells/dateCells';
+import { codeInText, fundCodeOf } from '../cells/fundCells';
 import { numberCellOf, type NumberCell } from '../cells/numberCells';
-import { FileError, keyword, type Line } from './sheet';
+import { cachedByText, keyword } from '../cells/text';
+import { dividendChoiceOf, isTotalLabel, statusOf, typeCellOf, type OrderStatus } from '../cells/typeWords';
+import { unguarded } from '../exportCsv';
+import { FileError, type Line } from '../sheet';
+import type { Layout } from './layout';
 import { linesSplitByCommas } from './splitLines';
-import { fundCodeOf, isTotalLabel, typeCellOf, type TypeCell } from '../cells/wordCells';
+import type { PassReason, Subject, SubjectReader } from './subjects';
+import { headerScore } from './table';
 
 /** A line's cells, each read by itself. An empty one is undefined, and one that makes no sense is null. */
-export interface ParsedLine extends Record<FigureField, NumberCell | null | undefined> {
+export interface ParsedLine {
   line: Line;
+  subject: Subject;
   date: DateCell | null | undefined;
-  fundCode: string | null | undefined;
-  type: TypeCell | null | undefined;
+  /** Where the date is from. A confirmation's serves only when the order's own is missing. */
+  dateField: 'date' | 'confirmDate';
+  /** The time of day, since midnight. It is 0 without one. */
+  seconds: number;
+  numbers: Partial<Record<FigureField, NumberCell | null>>;
   boughtOn: DateCell | null | undefined;
+  status: OrderStatus | undefined;
+  dividendChoice: DividendChoice | null | undefined;
   accountName: string;
   hasExtraCells: boolean;
 }
 
-/** Reads a field from any line. A file repeats its dates, codes and sums, so each text is read once. */
+export interface ParsedLines {
+  /** The lines that are meant as a fund's trade or holding. */
+  lines: ParsedLine[];
+  passedOver: { line: Line; reason: PassReason }[];
+  /** The numbers of the lines that are totals, footnotes or the header again. */
+  remarkLines: number[];
+}
+
 function readerOf<Value>(
   layout: Layout,
   field: Field,
   read: (cell: string) => Value,
 ): (line: Line) => Value | undefined {
   const place = layout.mapping[field];
-  if (place === null) return () => undefined;
-  const known = new Map<string, Value>();
-  return ({ cells }) => {
-    const cell = cells[place];
-    if (!cell) return undefined;
-    let value = known.get(cell);
-    if (value === undefined) known.set(cell, (value = read(cell)));
-    return value;
-  };
+  return ({ cells }) => (place !== null && cells[place] ? read(cells[place]) : undefined);
 }
 
-const NAMES_A_TRADE =
-  /(^|\D)\d{6}(\D.*)?(buy|sell|dividend|买|卖|购|赎|红)|(buy|sell|dividend|买|卖|购|赎|红)(.*\D)?\d{6}(\D|$)/i;
+function isHeaderAgain({ cells, number }: Line, { columns }: Layout): boolean {
+  if (cells.some((cell) => /^\d/.test(cell)) || headerScore(cells) < 3) return false;
+  if (cells.every((cell, place) => keyword(cell) === keyword(columns[place].title))) return true;
+  throw new FileError('secondTable', number);
+}
+
+/** A whole trade in one cell, as when a line has another separator than the rest. */
+function mentionsTrade({ cells }: Line): boolean {
+  return cells.some(codeInText) && cells.some((cell) => /buy|sell|dividend|买|卖|购|赎|红/i.test(cell));
+}
 
 /** A total, a footnote, or the header again on a new page. Anything that might be a trade is not one. */
-function isRemark(parsed: ParsedLine, layout: Layout): boolean {
-  const { line, date, fundCode, amount, units } = parsed;
-  if (date && fundCode) return false;
-  if (headerScore(line.cells) >= 3) {
-    const isSame = line.cells.every((cell, place) => keyword(cell) === keyword(layout.columns[place].title));
-    if (!isSame) throw new FileError('secondTable', line.number);
-    return true;
-  }
-  if (line.cells.some(typeCellOf)) return false;
-  return (
-    line.cells.some(isTotalLabel) || !(date || fundCode || amount || units || NAMES_A_TRADE.test(line.cells.join()))
-  );
+function isRemark(line: Line, layout: Layout, hasDate: boolean, hasNumber: boolean): boolean {
+  const textOf = (field: Field): string => line.cells[layout.mapping[field] ?? -1] ?? '';
+  const namesFund = !!(textOf('fundCode') || textOf('fundName') || textOf('description'));
+  if (hasDate && namesFund) return false;
+  if (!hasNumber && isHeaderAgain(line, layout)) return true;
+  if (line.cells.some(isTotalLabel)) return true;
+  if (line.cells.filter(Boolean).length === 1) return !hasNumber && !mentionsTrade(line);
+  if (layout.content === 'holdings') return !(namesFund && hasNumber) && !fundCodeOf(textOf('fundCode'));
+  return !(hasDate || hasNumber || fundCodeOf(textOf('fundCode')) || typeCellOf(textOf('type')) || mentionsTrade(line));
 }
 
-/** The lines that are meant as trades. `kind` is the type of them all, for a file that has no such column. */
-export function parseLines(layout: Layout, isCommaSeparated: boolean, kind?: TradeKind): ParsedLine[] {
-  const boughtOn = readerOf(layout, 'boughtOn', dateCellOf);
-  const date = readerOf(layout, 'date', dateCellOf);
-  const fundCode = readerOf(layout, 'fundCode', fundCodeOf);
-  const type = readerOf(layout, 'type', typeCellOf);
-  const account = readerOf(layout, 'account', (cell) => tidyName(unguarded(cell)));
-  const [amount, units, nav, fee, sellFee] = FIGURE_FIELDS.map((field) => readerOf(layout, field, numberCellOf));
-  const typeOfAll = kind && layout.mapping.type === null ? { kind } : undefined;
+export function parseLines(layout: Layout, isCommaSeparated: boolean, reader: SubjectReader): ParsedLines {
+  const [readDate, readNumber] = [dateCellReader(), cachedByText(numberCellOf)];
+  const dateOf = readerOf(layout, 'date', readDate);
+  const confirmDateOf = readerOf(layout, 'confirmDate', readDate);
+  const boughtOnOf = readerOf(layout, 'boughtOn', readDate);
+  const timeOf = readerOf(layout, 'time', cachedByText(timeCellOf));
+  const orderStatusOf = readerOf(layout, 'status', cachedByText(statusOf));
+  const choiceOf = readerOf(layout, 'dividendChoice', cachedByText(dividendChoiceOf));
+  const accountOf = readerOf(
+    layout,
+    'account',
+    cachedByText((cell) => tidyName(unguarded(cell))),
+  );
+  const figureColumns = FIGURE_FIELDS.map((field) => ({ field, place: layout.mapping[field] ?? -1 })).filter(
+    ({ place }) => place >= 0,
+  );
   const splitLines = new Set(isCommaSeparated ? linesSplitByCommas(layout) : []);
-  return layout.body
-    .map((line) => ({
-      line,
-      date: date(line),
-      fundCode: fundCode(line),
-      type: typeOfAll ?? type(line),
-      boughtOn: boughtOn(line),
-      amount: amount(line),
-      units: units(line),
-      nav: nav(line),
-      fee: fee(line),
-      sellFee: sellFee(line),
-      accountName: account(line) ?? '',
-      hasExtraCells: splitLines.has(line),
-    }))
-    .filter((parsed) => !isRemark(parsed, layout));
+
+  const parsed: ParsedLines = { lines: [], passedOver: [], remarkLines: [] };
+  layout.body.forEach((line) => {
+    const orderDate = dateOf(line);
+    const dateField = orderDate === undefined && layout.mapping.confirmDate !== null ? 'confirmDate' : 'date';
+    const date = dateField === 'date' ? orderDate : confirmDateOf(line);
+    const numbers: ParsedLine['numbers'] = {};
+    let hasNumber = false;
+    figureColumns.forEach(({ field, place }) => {
+      if (line.cells[place]) numbers[field] = readNumber(line.cells[place]);
+      hasNumber ||= !!numbers[field];
+    });
+    if (isRemark(line, layout, !!date, hasNumber)) return void parsed.remarkLines.push(line.number);
+
+    const subjects = reader.subjectsOf(line);
+    if (typeof subjects === 'string') return void parsed.passedOver.push({ line, reason: subjects });
+    subjects.forEach((subject) =>
+      parsed.lines.push({
+        line,
+        subject,
+        date,
+        dateField,
+        seconds: date?.seconds || (timeOf(line) ?? 0),
+        numbers,
+        boughtOn: boughtOnOf(line),
+        status: orderStatusOf(line),
+        dividendChoice: choiceOf(line),
+        accountName: accountOf(line) ?? '',
+        hasExtraCells: splitLines.has(line),
+      }),
+    );
+  });
+  return parsed;
 }

@@ -1,140 +1,147 @@
 import type { IsoDate } from '../../../common/dates';
 import { ACCOUNT_NAME_MAX_LENGTH } from '../../model/account';
-import type { TradePosting } from '../../accounting/posting';
-import { EARLIEST_TRADE_DATE, isOrder, TYPE_OF_KIND, type FiguresError, type TradeTerms } from '../../model/trade';
-import type { Field } from '../cells/columns';
+import { EARLIEST_TRADE_DATE, type TradeTerms } from '../../model/trade';
+import type { Field, FigureField } from '../cells/columnTitles';
+import type { TypeCell } from '../cells/typeWords';
+import type { CellErrorReason, PassedRow, RefusedRow, RowError } from '../rowOutcomes';
+import type { Line } from '../sheet';
 import type { Conventions } from './conventions';
-import type { Duplicate } from '../review/duplicates';
-import { figuresOf, type FigureError, type Figures } from '../review/figures';
+import { figuresOf, sizeOf, type Figures } from './figures';
 import type { Layout } from './layout';
 import type { ParsedLine } from './parsedLines';
-import type { Line } from './sheet';
-import { isVoidStatus, type TypeCell } from '../cells/wordCells';
-
-export type CellErrorReason = FigureError | 'missing' | 'foreign' | 'inFuture' | 'void' | 'tooLong';
-
-export type RowErrorReason =
-  | 'extraCells'
-  | 'noFigure'
-  | 'openingNeedsBoth'
-  | 'cashWithUnits'
-  | 'adjustmentNeedsUnits'
-  | 'boughtAfterOpening'
-  | FiguresError
-  | 'beforeHistory'
-  | 'farFromNav'
-  | 'tooManyAccounts';
-
-export type RowError =
-  | { of: 'cell'; reason: CellErrorReason; field: Field; text: string }
-  | { of: 'row'; reason: RowErrorReason }
-  | ({ of: 'duplicate' } & Duplicate)
-  | { of: 'fund'; code: string }
-  | { of: 'sell'; posting: TradePosting; isOwn: boolean };
-
-export interface RefusedRow {
-  line: Line;
-  error: RowError;
-}
+import type { Subject } from './subjects';
+import { tradeTermsOf } from './tradeTerms';
 
 /** A trade as the file gives it, with nothing derived yet. */
 export interface FileTrade {
   line: Line;
   terms: TradeTerms;
-  /** Empty when the row names none. */
-  accountName: string;
+  subject: Subject;
+  type: TypeCell;
+  figures: Figures;
+  /** Reads a cell as the price of one unit, with more decimals than a NAV has. It is 0 for an empty one. */
+  priceE8: (field: FigureField) => number;
+  /** The holding P/L has a minus. */
+  isLoss: boolean;
+  /** What its date is of. A holding may have none. */
+  dateOf: 'order' | 'confirmation' | 'none';
   /** The time of day, which orders one day's trades. */
   seconds: number;
+  isPending: boolean;
+  /** Set for an order that failed or was cancelled. */
+  voidError: RowError | null;
+  /** Empty when the row names none. */
+  accountName: string;
 }
 
 export const CUTOFF_SECONDS = 15 * 3600;
 
 const FOREIGN_MONEY = /[$€£]|usd|hkd|eur|美元|港[元币]/i;
 
-/** The two legs of a switch get their shared id once they are paired. */
-const UNPAIRED = '';
-
-function termsOf(
-  parsed: ParsedLine,
-  word: TypeCell,
-  order: Pick<TradeTerms, 'fundCode' | 'date' | 'afterCutoff' | 'boughtOn'>,
-  { amount, units, nav, fee }: Figures,
-): TradeTerms | RowErrorReason {
-  const kind = word.mayBeReinvested && units ? 'reinvestedDividend' : word.kind;
-  const statesFee = !isOrder(kind) || (parsed.fee ?? parsed.sellFee) !== undefined || (amount > 0 && units > 0);
-  const terms: TradeTerms = {
-    fundCode: order.fundCode,
-    type: TYPE_OF_KIND[kind],
-    date: order.date,
-    afterCutoff: isOrder(kind) && order.afterCutoff,
-    amount: amount || null,
-    units: units || null,
-    nav: nav || null,
-    fee: statesFee ? fee : null,
-  };
-  if (word.isSellAll) terms.isSellAll = true;
-  const hasSize = amount > 0 || units > 0 || word.isSellAll;
-  switch (kind) {
-    case 'buy':
-    case 'sell':
-    case 'reinvestedDividend':
-      return hasSize ? terms : 'noFigure';
-    case 'switchOut':
-    case 'switchIn':
-      return hasSize || kind === 'switchIn' ? { ...terms, switchId: UNPAIRED } : 'noFigure';
-    case 'cashDividend':
-      if (units) return 'cashWithUnits';
-      return amount || parsed.amount ? { ...terms, amount, units: 0, nav: null } : 'noFigure';
-    case 'opening':
-      if (!amount || !units) return 'openingNeedsBoth';
-      return { ...terms, nav: null, fee: 0, isOpening: true, boughtOn: order.boughtOn };
-    case 'adjustment': {
-      const type = parsed.units?.isNegative ? 'sell' : 'buy';
-      return units ? { ...terms, type, amount: null, nav: null, fee: 0, isAdjustment: true } : 'adjustmentNeedsUnits';
-    }
-    case 'dividendChoice':
-      return { ...terms, amount: null, units: null, nav: null, fee: 0, dividendChoice: word.dividendChoice };
-  }
+interface RowContext {
+  layout: Layout;
+  conventions: Conventions;
+  today: IsoDate;
 }
 
-export function readRow(
-  parsed: ParsedLine,
-  layout: Layout,
-  conventions: Conventions,
-  today: IsoDate,
-): FileTrade | RefusedRow {
-  const { line, fundCode, type } = parsed;
-  const textOf = (field: Field): string => line.cells[layout.mapping[field] ?? -1] ?? '';
-  const refuse = (field: Field, reason: CellErrorReason = textOf(field) ? 'unreadable' : 'missing'): RefusedRow => ({
-    line,
-    error: { of: 'cell', reason, field, text: textOf(field) },
-  });
+function cellError({ line }: ParsedLine, { mapping }: Layout, field: Field, reason?: CellErrorReason): RowError {
+  const text = line.cells[mapping[field] ?? -1] ?? '';
+  const isForeign = reason === 'unreadable' && FOREIGN_MONEY.test(text);
+  return { of: 'cell', field, text, reason: isForeign ? 'foreign' : (reason ?? (text ? 'unreadable' : 'missing')) };
+}
 
-  if (parsed.hasExtraCells) return { line, error: { of: 'row', reason: 'extraCells' } };
-  if (layout.mapping.status !== null && isVoidStatus(textOf('status'))) return refuse('status', 'void');
-  const date = parsed.date?.readings[conventions.dateOrder];
-  if (!parsed.date || !date || date < EARLIEST_TRADE_DATE) return refuse('date');
-  if (date > today) return refuse('date', 'inFuture');
-  if (!fundCode) return refuse('fundCode');
-  if (!type) return refuse('type');
+/** A column of dividend choices says what the type word leaves open. */
+function typeOf({ subject: { type }, dividendChoice }: ParsedLine): TypeCell | null | undefined {
+  if (!type || !dividendChoice) return type;
+  if (type.kind === 'dividendChoice') return { dividendChoice, ...type };
+  return type.kind === 'dividend' && dividendChoice === 'reinvest' ? { ...type, kind: 'reinvestedDividend' } : type;
+}
+
+function fileTradeOf(parsed: ParsedLine, { layout, conventions, today }: RowContext): FileTrade | RowError {
+  const { line, subject, dateField, seconds, accountName } = parsed;
+  const { fundCode, fundName, typeWord } = subject;
+  if (parsed.hasExtraCells) return { of: 'row', reason: 'extraCells' };
+
+  const isUndated = parsed.date === undefined && layout.content === 'holdings';
+  const date = isUndated ? today : parsed.date?.readings[conventions.dateOrder];
+  if (parsed.date === undefined && parsed.status === 'pending') return { of: 'row', reason: 'pendingWithoutDate' };
+  if (!date || date < EARLIEST_TRADE_DATE) return cellError(parsed, layout, dateField);
+  if (date > today) return cellError(parsed, layout, dateField, 'inFuture');
+  if (!fundCode) return fundName ? { of: 'fundName', text: fundName } : cellError(parsed, layout, 'fundCode');
+  const type = typeOf(parsed);
+  if (!type) return typeWord ? { of: 'typeWord', text: typeWord } : cellError(parsed, layout, 'type');
 
   const figures = figuresOf(parsed, layout, conventions);
-  if ('reason' in figures)
-    return refuse(figures.field, FOREIGN_MONEY.test(textOf(figures.field)) ? 'foreign' : figures.reason);
-  const { accountName } = parsed;
-  if (accountName.includes('\ufffd')) return refuse('account');
-  if (accountName.length > ACCOUNT_NAME_MAX_LENGTH) return refuse('account', 'tooLong');
+  if ('reason' in figures) return cellError(parsed, layout, figures.field, figures.reason);
+  if (accountName.includes('\ufffd')) return cellError(parsed, layout, 'account');
+  if (accountName.length > ACCOUNT_NAME_MAX_LENGTH) return cellError(parsed, layout, 'account', 'tooLong');
 
   const boughtOn = parsed.boughtOn?.readings[conventions.dateOrder];
   if (type.kind === 'opening' && parsed.boughtOn !== undefined) {
-    if (!boughtOn || boughtOn < EARLIEST_TRADE_DATE) return refuse('boughtOn');
-    if (boughtOn > date) return { line, error: { of: 'row', reason: 'boughtAfterOpening' } };
+    if (!boughtOn || boughtOn < EARLIEST_TRADE_DATE) return cellError(parsed, layout, 'boughtOn');
+    if (boughtOn > date) return { of: 'row', reason: 'boughtAfterOpening' };
   }
 
-  const { seconds } = parsed.date;
-  const afterCutoff = type.afterCutoff || (conventions.timesAreOrders && seconds >= CUTOFF_SECONDS);
-  const terms = termsOf(parsed, type, { fundCode, date, afterCutoff, boughtOn }, figures);
-  return typeof terms === 'string'
-    ? { line, error: { of: 'row', reason: terms } }
-    : { line, terms, accountName, seconds };
+  const isLate = conventions.timesAreOrders && dateField === 'date' && seconds >= CUTOFF_SECONDS;
+  const terms = tradeTermsOf(
+    parsed,
+    type,
+    { fundCode, date, afterCutoff: !!type.afterCutoff || isLate, boughtOn },
+    figures,
+    layout,
+  );
+  if (typeof terms === 'string') return { of: 'row', reason: terms };
+  return {
+    line,
+    terms,
+    subject,
+    type,
+    figures,
+    priceE8: (field) => sizeOf(parsed, field, 8, layout, conventions) ?? 0,
+    isLoss: !!parsed.numbers.profit?.isNegative,
+    dateOf: isUndated ? 'none' : dateField === 'date' ? 'order' : 'confirmation',
+    seconds,
+    isPending: parsed.status === 'pending' || type.stage === 'order',
+    voidError: null,
+    accountName,
+  };
+}
+
+/** A list of holdings keeps the funds that were sold out, and a statement notes a change of settings. */
+function changesNothing(parsed: ParsedLine, { content }: Layout): boolean {
+  const type = typeOf(parsed);
+  if (type?.kind === 'dividendChoice') return !type.dividendChoice;
+  if (content !== 'holdings') return false;
+  const { heldUnits, units, value, amount } = parsed.numbers;
+  const size = heldUnits ?? units ?? value ?? amount;
+  return !!size && !/[1-9]/.test(size.digits);
+}
+
+/** A holding whose dividends are reinvested is two entries: its balance, and that choice. */
+function withReinvestment(opening: FileTrade): FileTrade[] {
+  const { fundCode, date } = opening.terms;
+  const figures = { amount: null, units: null, nav: null, fee: 0 };
+  const terms: TradeTerms = {
+    fundCode,
+    type: 'dividend',
+    date,
+    afterCutoff: false,
+    ...figures,
+    dividendChoice: 'reinvest',
+  };
+  return [opening, { ...opening, terms, type: { kind: 'dividendChoice' } }];
+}
+
+export function readRow(parsed: ParsedLine, context: RowContext): FileTrade | FileTrade[] | RefusedRow | PassedRow {
+  const { line, status, subject } = parsed;
+  if (changesNothing(parsed, context.layout)) return { line, reason: 'notFundTrade' };
+  const read = fileTradeOf(parsed, context);
+  if (status === 'void' || subject.type?.isVoid) {
+    const voidError = cellError(parsed, context.layout, 'status', 'void');
+    const error: RowError =
+      status === 'void' ? voidError : { of: 'cell', field: 'type', text: subject.typeWord, reason: 'void' };
+    return 'of' in read ? { line, error } : { ...read, voidError: error };
+  }
+  if ('of' in read) return { line, error: read };
+  return read.terms.isOpening && parsed.dividendChoice === 'reinvest' ? withReinvestment(read) : read;
 }

@@ -1,6 +1,6 @@
-import { FIGURE_FIELDS } from '../cells/columns';
+import { FIGURE_FIELDS } from '../cells/columnTitles';
 import type { Layout } from './layout';
-import type { Line } from './sheet';
+import type { Line } from '../sheet';
 
 const THOUSANDS = /^-?[1-9]\d{0,2},\d{3}(\.\d+)?$/;
 

@@ -1,7 +1,15 @@
+import { E2 } from '../../../common/money';
 import { oversoldPostings } from '../../accounting/oversell';
 import type { TradePosting } from '../../accounting/posting';
 import { linkedFundCodes, type ReplayInputs } from '../../accounting/replay';
-import { fundCodesOf, holdingKey, orderDay, tradeKind, type LedgerTrade } from '../../model/trade';
+import { fundCodesOf, holdingKey, orderDay, TRADE_SCHEMA, type LedgerTrade } from '../../model/trade';
+
+export interface CheckedSells {
+  /** By id, the trades to store. A sell among them, or of the ledger, may have become "Sell all". */
+  accepted: Map<string, LedgerTrade>;
+  /** By id, each refused trade with the sell that would pass the units held: itself, or one of the ledger. */
+  refused: Map<string, TradePosting>;
+}
 
 /** The largest count up to `max` that fits, where none is taken to. Each try is a replay, so it halves the range. */
 function largestCountThatFits(max: number, fits: (count: number) => boolean): number {
@@ -14,48 +22,61 @@ function largestCountThatFits(max: number, fits: (count: number) => boolean): nu
   return low;
 }
 
-/**
- * The new sells that must be refused, each with the sell that would pass the units held: itself, or one already in the
- * ledger whose units it takes. A money fund's cash dividend takes units as a sell does. `added` is in order of date.
- */
-export function refusedSells(added: readonly LedgerTrade[], ledger: ReplayInputs): Map<LedgerTrade, TradePosting> {
-  const takesUnits = (trade: LedgerTrade): boolean =>
-    trade.type === 'sell' ||
-    (tradeKind(trade) === 'cashDividend' && ledger.markets.get(trade.fundCode)?.fund.type === 'money');
-  function oversoldIn(codes: readonly string[], more: Iterable<LedgerTrade>): TradePosting[] {
-    const trades = [...ledger.trades, ...more];
+/** Estimated units differ from a platform's by their rounding, so a sell that is over by under one unit sold everything. */
+function isOverByRounding({ figures, sellableE2 }: TradePosting): boolean {
+  return figures !== null && sellableE2 > 0 && figures.unitsE2 - sellableE2 < E2;
+}
+
+/** Replays the ledger with the changes, which are new or confirmed trades in order of date, and finds those that must go. */
+export function checkSells(changes: readonly LedgerTrade[], ledger: ReplayInputs): CheckedSells {
+  const accepted = new Map(changes.map((trade) => [trade.id, trade]));
+  const refused = new Map<string, TradePosting>();
+  function oversoldIn(codes: readonly string[], changed: ReadonlyMap<string, LedgerTrade>): TradePosting[] {
+    const trades = ledger.trades.filter(({ id }) => !changed.has(id)).concat([...changed.values()]);
     const linked = new Set(linkedFundCodes(trades, codes));
     return oversoldPostings({ ...ledger, trades: trades.filter(({ fundCode }) => linked.has(fundCode)) });
   }
 
-  const refused = new Map<LedgerTrade, TradePosting>();
-  const accepted = new Set(added);
-  const addedById = new Map(added.map((trade) => [trade.id, trade]));
-  function sellsInTheWayOf({ trade: sell, day }: TradePosting): LedgerTrade[] {
-    const isRival = (trade: LedgerTrade): boolean =>
-      takesUnits(trade) && holdingKey(trade) === holdingKey(sell) && orderDay(trade) <= day;
-    const [rivals, others] = [true, false].map((wanted) => [...accepted].filter((trade) => isRival(trade) === wanted));
-    const fits = (count: number): boolean =>
-      !oversoldIn([sell.fundCode], [...others, ...rivals.slice(0, count)]).some(({ trade }) => trade.id === sell.id);
-    return rivals.slice(largestCountThatFits(rivals.length, fits));
+  /** A sell takes units, and so may a dividend or a confirmation that replaces what the ledger had worked out. */
+  function changesInTheWayOf({ trade: sell, day }: TradePosting): LedgerTrade[] {
+    const storedIds = new Set(ledger.trades.map(({ id }) => id));
+    const rivals = [...accepted.values()].filter(
+      (trade) =>
+        (trade.type !== 'buy' || storedIds.has(trade.id)) &&
+        holdingKey(trade) === holdingKey(sell) &&
+        orderDay(trade) <= day,
+    );
+    function fits(count: number): boolean {
+      const kept = new Map(accepted);
+      for (const { id } of rivals.slice(count)) kept.delete(id);
+      return !oversoldIn([sell.fundCode], kept).some(({ trade }) => trade.id === sell.id);
+    }
+    return rivals
+      .slice(largestCountThatFits(rivals.length, fits))
+      .filter(({ type }, place) => place === 0 || type === 'sell');
   }
 
-  let codes = fundCodesOf(added.filter(takesUnits));
-  const oversoldBefore = new Set(oversoldIn(codes, []).map(({ trade }) => trade.id));
+  let codes = fundCodesOf(changes);
+  const oversoldBefore = new Set(oversoldIn(codes, new Map()).map(({ trade }) => trade.id));
   while (codes.length > 0) {
-    // Making room for a sell of the ledger changes what follows it, so its fund is replayed again.
+    // Leaving out a new sell that did not count changes nothing after it. Any other remedy does, and needs a replay.
     const replayAgain = new Set<string>();
     for (const posting of oversoldIn(codes, accepted)) {
-      const { trade } = posting;
-      if (replayAgain.has(trade.fundCode) || oversoldBefore.has(trade.id)) continue;
-      const own = addedById.get(trade.id);
-      for (const sell of own ? [own] : sellsInTheWayOf(posting)) {
-        accepted.delete(sell);
-        refused.set(sell, posting);
-        if (!own) replayAgain.add(trade.fundCode);
+      const { id, fundCode } = posting.trade;
+      const own = accepted.get(id);
+      if (replayAgain.has(fundCode) || oversoldBefore.has(id)) continue;
+      if (isOverByRounding(posting) && !refused.has(id)) {
+        accepted.set(id, { ...posting.trade, isSellAll: true, schema: TRADE_SCHEMA });
+        replayAgain.add(fundCode);
+        continue;
+      }
+      for (const change of own ? [own] : changesInTheWayOf(posting)) {
+        accepted.delete(change.id);
+        refused.set(change.id, posting);
+        if (!own) replayAgain.add(fundCode);
       }
     }
     codes = [...replayAgain];
   }
-  return refused;
+  return { accepted, refused };
 }

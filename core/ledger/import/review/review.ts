@@ -1,154 +1,128 @@
 import { groupBy } from '../../../common/collections/groupBy';
-import { shortHash } from '../../../common/documents/shortHash';
-import { accountFirstNamed, accountNamed, MAX_ACCOUNTS, newAccount, type LedgerAccount } from '../../model/account';
+import type { IsoDate } from '../../../common/dates';
 import type { ReplayInputs } from '../../accounting/replay';
+import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '../../model/account';
+import { TRADE_SCHEMA, type LedgerTrade } from '../../model/trade';
+import { kept, removed, withChanges, type Version } from '../../sync/merge';
 import { exportFormatOf } from '../exportCsv';
-import { orderDay, switchLegs, TRADE_SCHEMA, type LedgerTrade } from '../../model/trade';
-import { duplicatesOf } from './duplicates';
-import { warningOf, type Warning } from './warnings';
-import { kindKey, withoutAlreadyImported } from './alreadyImported';
-import { refusedSells } from './oversells';
-import { checkedTerms } from './pricing';
-import { pairSwitches } from './switches';
-import type { ParsedFile } from '../read/reading';
-import type { FileTrade, RefusedRow, RowError } from '../read/rows';
-import type { Line } from '../read/sheet';
+import type { Statement } from '../read/statement';
+import type { Outcome, ReviewedRow } from '../rowOutcomes';
+import type { Line } from '../sheet';
+import { accountWithMost, assignAccounts, idMaker } from './accounts';
+import { joinOrdersInFile } from './confirmations';
+import { entriesOf, refuse, tradesOf, unsettled, type Entry } from './entries';
+import { matchWithLedger } from './ledgerMatches';
+import { settleSells, type ReinvestQuestion } from './sells';
+import { pairSwitches, unpairLoneLegs } from './switches';
+import { warningOf } from './warnings';
 
-export const ROW_STATUSES = ['new', 'alreadyImported', 'refused'] as const;
-
-export type RowStatus = (typeof ROW_STATUSES)[number];
-
-export type ReviewedRow =
-  | { status: 'new' | 'alreadyImported'; line: Line; trade: LedgerTrade; warning: Warning | null }
-  | ({ status: 'refused' } & RefusedRow);
-
-/** The ledger that a file is to join. */
+/** The ledger that a file is to join, and what the user has chosen. */
 export interface Destination extends ReplayInputs {
-  /** For the rows that name none. */
-  accountId: string;
   nowMs: number;
-  /** The user says that the rows which look counted already are trades of their own. */
+  marketDate: IsoDate | null;
+  /** For the rows that name no account: the one that the user picked, and the one whose ledger they came from. */
+  chosenAccountId?: string;
+  viewedAccountId?: string;
+  /** The rows which look counted already are trades of their own. */
   takesDuplicates?: boolean;
+  wasReinvested?: (question: ReinvestQuestion) => boolean | undefined;
 }
+
+/** It concerns only some rows, which stay refused until it is answered. */
+export type RowQuestion = { about: 'typeWord' | 'fundName'; text: string; rowCount: number } | ReinvestQuestion;
 
 export interface ImportReview {
   /** In the file's order. */
   rows: ReviewedRow[];
+  questions: RowQuestion[];
   /** What importing adds. */
   trades: LedgerTrade[];
   accounts: LedgerAccount[];
+  /** What it does to trades that the ledger has. */
+  updates: Version<LedgerTrade>[];
   /** The rows that look counted already, whether they are taken or not. */
   duplicateCount: number;
+  /** Where the rows that name no account go, and the account that has most of them already. */
+  accountId: string;
+  accountWithMostId: string | undefined;
 }
 
-/** By date, time and content, so that the order of a file's rows changes nothing. */
-function inOwnOrder(rows: readonly FileTrade[]): { row: FileTrade; content: string }[] {
-  return rows
-    .map((row) => {
-      const { date, fundCode, afterCutoff, amount, units, nav, fee } = row.terms;
-      const content = `${date} ${fundCode} ${kindKey(row.terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee ?? 0}`;
-      return { row, content, day: orderDay(row.terms), text: `${content} ${row.accountName}` };
-    })
-    .sort((a, b) => a.day - b.day || a.row.seconds - b.row.seconds || (a.text < b.text ? -1 : Number(a.text > b.text)));
+function wordQuestionsOf({ refused }: Statement): RowQuestion[] {
+  const errors = refused.flatMap(({ error }) => (error.of === 'typeWord' || error.of === 'fundName' ? error : []));
+  return [...groupBy(errors, ({ of, text }) => `${of} ${text}`).values()].map((own) => ({
+    about: own[0].of,
+    text: own[0].text,
+    rowCount: own.length,
+  }));
 }
 
-/** Finds each name's account, adding those that the ledger lacks to the list. Null once the list is full. */
-function accountFinder(accounts: LedgerAccount[], { accountId, nowMs }: Destination): (name: string) => string | null {
-  const ids = new Map<string, string | null>([['', accountId]]);
-  return (name) => {
-    if (!ids.has(name)) {
-      const found = accountNamed(accounts, name) ?? accountFirstNamed(accounts, name);
-      const made = !found && accounts.length < MAX_ACCOUNTS ? newAccount(name, accounts, nowMs) : undefined;
-      if (made) accounts.push(made);
-      ids.set(name, (found ?? made)?.id ?? null);
-    }
-    return ids.get(name) ?? null;
-  };
+function updatesOf(entries: readonly Entry[]): Version<LedgerTrade>[] {
+  const outcomes = entries.map(({ outcome }) => outcome).filter((outcome) => outcome?.status === 'updated');
+  return outcomes.map(({ trade, isCancelled }) => (isCancelled ? removed(trade) : kept(trade)));
 }
 
-/** An id comes from its row's content and how many alike came before, so two devices that import one file agree. */
-function idMaker(): (content: string) => string {
-  const counts = new Map<string, number>();
-  return (content) => {
-    const count = counts.get(content) ?? 0;
-    counts.set(content, count + 1);
-    return `${shortHash(content)}_${count}`;
-  };
-}
-
-/** Marks each row as new, already in the ledger, or refused. */
-export function reviewOf(
-  reading: Pick<ParsedFile, 'layout' | 'trades' | 'refused'>,
-  destination: Destination,
-): ImportReview {
-  const { markets, nowMs } = destination;
-  const accounts = [...destination.accounts];
-  const [accountIdOf, idOf] = [accountFinder(accounts, destination), idMaker()];
-  const rows = reading.refused.map((row): ReviewedRow => ({ ...row, status: 'refused' }));
-  const refuse = (line: Line, error: RowError): void => void rows.push({ status: 'refused', line, error });
-
-  const fromFile = new Map<LedgerTrade, FileTrade>();
-  const exportedBy = reading.layout && exportFormatOf(reading.layout);
-  const schema = exportedBy === 'legacy' ? undefined : TRADE_SCHEMA;
-  for (const { row, content } of inOwnOrder(reading.trades)) {
-    const market = markets.get(row.terms.fundCode);
-    const terms = market && checkedTerms(row.terms, market);
-    const accountId = accountIdOf(row.accountName);
-    if (!terms) refuse(row.line, { of: 'fund', code: row.terms.fundCode });
-    else if (typeof terms === 'string') refuse(row.line, { of: 'row', reason: terms });
-    else if (accountId === null) refuse(row.line, { of: 'row', reason: 'tooManyAccounts' });
-    else {
-      const id = idOf(`${content} ${accountId}`);
-      fromFile.set({ id, accountId, createdAt: nowMs + fromFile.size, importedAt: nowMs, schema, ...terms }, row);
-    }
-  }
-
-  const unmatched = withoutAlreadyImported([...fromFile.keys()], destination);
-  const added = new Set(unmatched.rows);
-  function withdraw(trade: LedgerTrade, error: RowError): void {
-    const row = fromFile.get(trade);
-    if (row) refuse(row.line, error);
-    fromFile.delete(trade);
-    added.delete(trade);
-  }
-
-  // A trade that was imported and then edited into another row of this file keeps its id.
-  const takenIds = new Set(destination.trades.map(({ id }) => id));
-  for (const trade of added) while (takenIds.has(trade.id)) trade.id = idOf(trade.id);
-  pairSwitches(fromFile, markets);
-
-  const [newByFund, heldByFund, freeByFund] = [unmatched.rows, destination.trades, unmatched.free].map((all) =>
-    groupBy(all, (trade) => trade.fundCode),
-  );
-  let duplicateCount = 0;
-  for (const [code, market] of markets) {
-    const [own = [], held = [], free = []] = [newByFund, heldByFund, freeByFund].map((byFund) => byFund.get(code));
-    const duplicates = duplicatesOf({ rows: own, free }, held, market, !!exportedBy);
-    duplicateCount += duplicates.size;
-    if (!destination.takesDuplicates)
-      duplicates.forEach((duplicate, trade) => withdraw(trade, { of: 'duplicate', ...duplicate }));
-  }
-  for (const [sell, posting] of refusedSells([...added], destination))
-    withdraw(sell, { of: 'sell', posting, isOwn: posting.trade.id === sell.id });
-
-  // A leg whose partner is not imported with it is a plain buy or sell.
-  for (const [leg, partner] of switchLegs([...added])) {
-    if (partner) continue;
-    delete leg.switchId;
-    if (leg.amount === null && leg.units === null && !leg.isSellAll) withdraw(leg, { of: 'row', reason: 'noFigure' });
-  }
-
-  fromFile.forEach(({ line }, trade) => {
-    const isNew = added.has(trade);
-    const warning = isNew ? warningOf(trade, markets.get(trade.fundCode)) : null;
-    rows.push({ status: isNew ? 'new' : 'alreadyImported', line, trade, warning });
+function reviewedRows(statement: Statement, entries: readonly Entry[], { markets }: Destination): ReviewedRow[] {
+  const rows: ReviewedRow[] = [];
+  const add = (line: Line, outcome: Outcome): void => void rows.push({ key: rows.length, line, ...outcome });
+  statement.refused.forEach(({ line, error }) => add(line, { status: 'refused', error }));
+  statement.passedOver.forEach(({ line, reason }) => add(line, { status: 'passedOver', reason }));
+  entries.forEach((entry) => {
+    const { row, trade, outcome } = entry;
+    add(row.line, outcome ?? { status: 'new', trade, warning: warningOf(entry, markets.get(trade.fundCode)) });
   });
-  const trades = [...added];
-  const usedIds = new Set(trades.map((trade) => trade.accountId));
+  return rows.sort((a, b) => a.line.number - b.line.number);
+}
+
+/** Decides what importing would do with each row. */
+export function reviewOf(statement: Statement, destination: Destination): ImportReview {
+  const { markets, nowMs, marketDate, wasReinvested = () => undefined } = destination;
+  const ledger = { ...destination, calendar: [...markets.values()].at(0)?.calendar ?? [] };
+  const exportFormat = statement.layout && exportFormatOf(statement.layout);
+  const isExport = !!exportFormat;
+  const schema = exportFormat === 'legacy' ? undefined : TRADE_SCHEMA;
+  const entries = entriesOf(statement.trades, markets, { nowMs, marketDate, isExport, schema });
+
+  // In an export, or beside rows that name their accounts, a row with none is the default account's.
+  const namesAccounts = isExport || statement.trades.some((row) => row.accountName);
+  const accountWithMostId = accountWithMost(entries, ledger);
+  const suggestedId = namesAccounts ? undefined : (destination.viewedAccountId ?? accountWithMostId);
+  const accountId = destination.chosenAccountId ?? suggestedId ?? DEFAULT_ACCOUNT_ID;
+  const accounts = assignAccounts(entries, destination.accounts, accountId, nowMs);
+  const idOf = idMaker();
+  entries.forEach(
+    ({ trade, content, row }) => (trade.id = idOf(`${content} ${trade.accountId}${row.voidError ? ' void' : ''}`)),
+  );
+
+  joinOrdersInFile(entries, ledger);
+  const duplicates = matchWithLedger(entries, ledger, isExport);
+  // A trade that was imported and then edited into another row of this file keeps its id.
+  const storedIds = new Set(destination.trades.map(({ id }) => id));
+  for (const { trade } of unsettled(entries)) while (storedIds.has(trade.id)) trade.id = idOf(trade.id);
+  pairSwitches(entries, markets);
+  if (!destination.takesDuplicates) duplicates.forEach((match, entry) => refuse(entry, { of: 'duplicate', match }));
+
+  const withoutCancelled = withChanges(
+    destination.trades,
+    updatesOf(entries).filter(({ deleted }) => deleted),
+  );
+  const { questions, addedChoices, changedSells } = settleSells(
+    entries,
+    { ...ledger, trades: withoutCancelled },
+    wasReinvested,
+  );
+  entries.push(...addedChoices);
+  unpairLoneLegs(entries);
+
+  const trades = tradesOf(unsettled(entries));
+  const usedAccountIds = new Set(trades.map((trade) => trade.accountId));
   return {
-    rows: rows.sort((a, b) => a.line.number - b.line.number),
+    rows: reviewedRows(statement, entries, destination),
+    questions: [...wordQuestionsOf(statement), ...questions],
     trades,
-    duplicateCount,
-    accounts: accounts.slice(destination.accounts.length).filter(({ id }) => usedIds.has(id)),
+    accounts: accounts.filter(({ id }) => usedAccountIds.has(id)),
+    updates: [...updatesOf(entries), ...changedSells.map(kept)],
+    duplicateCount: duplicates.size,
+    accountId,
+    accountWithMostId,
   };
 }

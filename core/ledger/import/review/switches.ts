@@ -1,6 +1,7 @@
 import type { FundMarket } from '../../../market/dealing';
-import { MAX_SWITCH_DAYS, orderDay, type LedgerTrade } from '../../model/trade';
+import { MAX_SWITCH_DAYS, orderDay, switchLegs, type LedgerTrade } from '../../model/trade';
 import type { FileTrade } from '../read/rows';
+import { refuse, tradesOf, unsettled, type Entry } from './entries';
 
 interface Leg extends Pick<FileTrade, 'line' | 'seconds'> {
   trade: LedgerTrade;
@@ -16,14 +17,12 @@ function byNearnessTo(buy: Leg): (a: Leg, b: Leg) => number {
     hasItsTime(b) - hasItsTime(a) || b.day - a.day || hasItsAmount(b) - hasItsAmount(a) || linesAway(a) - linesAway(b);
 }
 
-/** Gives each "switch in" the id of the nearest earlier "switch out" of its account. `rows` is in order of date. */
-export function pairSwitches(
-  rows: ReadonlyMap<LedgerTrade, FileTrade>,
-  markets: ReadonlyMap<string, FundMarket>,
-): void {
-  const legs: Leg[] = [];
-  for (const [trade, { line, seconds }] of rows)
-    if (trade.switchId !== undefined) legs.push({ trade, line, seconds, day: orderDay(trade) });
+/** Gives each "switch in" the id of the nearest earlier "switch out" of its account. */
+export function pairSwitches(entries: readonly Entry[], markets: ReadonlyMap<string, FundMarket>): void {
+  const legs = entries
+    .filter(({ trade, outcome }) => trade.switchId !== undefined && (!outcome || 'match' in outcome))
+    .map(({ trade, row: { line, seconds } }): Leg => ({ trade, line, seconds, day: orderDay(trade) }))
+    .sort((a, b) => a.day - b.day);
   for (const { trade } of legs) trade.switchId = trade.id;
   const currencyOf = ({ trade }: Leg): string | undefined => markets.get(trade.fundCode)?.fund.terms.currency;
 
@@ -43,5 +42,21 @@ export function pairSwitches(
         nearest = sell;
     }
     if (nearest && sells.delete(nearest)) buy.trade.switchId = nearest.trade.switchId;
+  }
+}
+
+/** A leg whose partner is not imported with it is a plain buy or sell. */
+export function unpairLoneLegs(entries: readonly Entry[]): void {
+  const legs = unsettled(entries).filter(({ trade }) => trade.switchId !== undefined);
+  const paired = new Set(
+    switchLegs(tradesOf(legs))
+      .filter((pair) => pair.length > 1)
+      .flat(),
+  );
+  for (const entry of legs.filter(({ trade }) => !paired.has(trade))) {
+    const { trade } = entry;
+    delete trade.switchId;
+    if (trade.amount === null && trade.units === null && !trade.isSellAll)
+      refuse(entry, { of: 'row', reason: 'noFigure' });
   }
 }

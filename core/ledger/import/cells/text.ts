@@ -1,0 +1,23 @@
+/** Half-width, lower case and singly spaced, without the apostrophe that marks a spreadsheet's cell as text. */
+export function folded(cell: string): string {
+  return cell.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/^['`]/, '');
+}
+
+/** A word as it is looked up: with no spaces or punctuation. */
+export function keyword(cell: string): string {
+  return folded(cell).replace(/[ _.:*。()-]/g, '');
+}
+
+export function hasChinese(text: string): boolean {
+  return /[\u4e00-\u9fff]/.test(text);
+}
+
+/** A file repeats its dates, codes and words, so each text is read once. */
+export function cachedByText<Value>(read: (text: string) => Value): (text: string) => Value {
+  const known = new Map<string, Value>();
+  return (text) => {
+    let value = known.get(text);
+    if (value === undefined) known.set(text, (value = read(text)));
+    return value;
+  };
+}
