@@ -17,7 +17,17 @@ export function EmptyLedger({ account }: { account: string | undefined }): React
       title={t(account ? 'accounts.empty' : 'ledger.empty.title')}
       body={t(isGuest ? 'ledger.empty.guestBody' : 'ledger.empty.body')}
     >
-      <Button icon="plus" label={t('ledger.addFirstTrade')} onPress={() => openTradeForm({ account })} />
+      <Button
+        icon="edit-3"
+        label={t('addHoldings.title')}
+        onPress={() => router.push({ pathname: '/ledger/add-holdings', params: { account } })}
+      />
+      <Button
+        look="outlined"
+        icon="plus"
+        label={t('ledger.addFirstTrade')}
+        onPress={() => openTradeForm({ account })}
+      />
       {isGuest ? (
         <GuestSignInButton />
       ) : (

@@ -10,15 +10,17 @@ const FOR_TRADES = [
   { title: 'profitCalendar.short', path: '/ledger/calendar', tileIcon: { icon: 'calendar', tone: 'warning' } },
   { title: 'lookThrough.title', path: '/ledger/look-through', tileIcon: { icon: 'pie-chart', tone: 'paid' } },
   { title: 'backtest.held.short', path: '/ledger/backtest', tileIcon: { icon: 'activity', tone: 'accent' } },
+  { title: 'platformCheck.short', path: '/ledger/check', tileIcon: { icon: 'check-square', tone: 'good' } },
+  { title: 'addHoldings.short', path: '/ledger/add-holdings', tileIcon: { icon: 'edit-3', tone: 'accent' } },
   { title: 'exporting.short', path: null, tileIcon: { icon: 'upload', tone: 'information' } },
 ] as const;
 
 const FOR_ANYONE = [
+  { title: 'importing.short', path: '/ledger/import', tileIcon: { icon: 'download', tone: 'accent' } },
   { title: 'target.short', path: '/ledger/target', tileIcon: { icon: 'target', tone: 'accent' } },
   { title: 'plans.short', path: '/ledger/plans', tileIcon: { icon: 'repeat', tone: 'paid' } },
   { title: 'accounts.title', path: '/ledger/accounts', tileIcon: { icon: 'briefcase', tone: 'information' } },
   { title: 'alerts.short', path: '/alerts', tileIcon: { icon: 'bell', tone: 'warning' } },
-  { title: 'importing.short', path: '/ledger/import', tileIcon: { icon: 'download', tone: 'accent' } },
 ] as const;
 
 /** `account` is the one that the ledger is narrowed to, which the screens that it opens keep. */

@@ -1,9 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { utils, write } from '@e965/xlsx';
+import { seriesDocsOf } from '@/backend/market/sources/fundSource';
+import { shanghaiDate } from '@/core/common/dates';
+import { unpackFundSeries } from '@/core/market/navSeries';
+import { importFunds } from '@/dev/market/importInMemory';
+import { sampleFiles } from '@/dev/sample/feed';
+import { sampleFund } from '@/dev/sample/funds';
+import { buy, choice, holdingIn } from '../support/trades';
 import { daysAgo, expect, FUNDS, test } from './support/phone';
 import { checkScreen } from './support/checkScreen';
 
-const { flat, equity } = FUNDS;
+const { flat, equity, paying } = FUNDS;
 
 async function chooseFile(phone, name, content) {
   const choosing = phone.page.waitForEvent('filechooser');
@@ -11,7 +18,87 @@ async function chooseFile(phone, name, content) {
   await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
+/** What a platform that reinvests would show for these buys, each a date and an amount. */
+function unitsIfReinvested({ code: fundCode }, buys) {
+  const { calendar, fundOf } = importFunds(
+    [...sampleFiles({ nowMs: Date.now(), fundCount: 2 })],
+    shanghaiDate(Date.now()),
+  );
+  const { history, recent } = seriesDocsOf(fundOf(fundCode));
+  const trades = [
+    choice(buys[0][0], 'reinvest', { fundCode }),
+    ...buys.map(([date, amount]) => buy(date, { fundCode, amount, fee: null })),
+  ];
+  return holdingIn({ fund: unpackFundSeries(history, recent), calendar }, trades).unitsE2 / 100;
+}
+
 const isSynced = (phone) => expect(phone.text('Synced')).toBeVisible({ timeout: 60_000 });
+
+test('ten funds are added with three taps each, and a pasted list fills the same form', async ({ phone }) => {
+  await phone.signUp();
+  await phone.page.goto('/ledger');
+  await phone.tap('Add what I hold');
+  for (const { code, name } of Array.from({ length: 10 }, (_, place) => sampleFund(place))) {
+    await phone.field('Search funds').click();
+    await phone.page.keyboard.insertText(code);
+    await phone.button(new RegExp(code)).first().click();
+    await expect(phone.field(`Value of ${name.text}`)).toBeFocused();
+    await phone.page.keyboard.insertText('1000');
+    await phone.field(`Holding P/L of ${name.text}`).click();
+    await phone.page.keyboard.insertText('-50');
+  }
+  await phone.seesFacts('Total value: ¥10,000.00', 'Holding P/L: -¥500.00');
+
+  await phone.tap(`Remove ${flat.name}`);
+  await phone.tap('Paste a list');
+  await phone.fill({ 'Copied text': `${flat.name.slice(0, -3)}一号债 2,000.00 +500.00` });
+  await phone.tap('Fill in');
+  await phone.tap(`${flat.name} · ${flat.code}`);
+  await phone.sees(/^2,000.00\sunits · cost ¥1,500.00/);
+  await checkScreen(phone.page, 'add-holdings');
+  await phone.tap('Add 10 funds');
+  await phone.sees('10 funds added');
+  await phone.page.goto(`/ledger/${flat.code}`);
+  await phone.seesFacts('Cost: ¥1,500.00', 'Units held: 2,000.00');
+});
+
+test('a bill asks once about a word, and a check against the platform then finds reinvested dividends', async ({
+  phone,
+}) => {
+  const bill = [
+    '交易时间,交易分类,交易对方,商品说明,收/支,金额,交易状态',
+    `${daysAgo(800)} 10:00:00,投资理财,样本基金销售有限公司,蚂蚁财富-${paying.name}-笔笔攒,不计收支,6000.00,交易成功`,
+    `${daysAgo(799)} 12:00:00,餐饮美食,样本面馆,午饭,支出,26.00,交易成功`,
+    `${daysAgo(790)} 21:00:00,投资理财,样本基金销售有限公司,蚂蚁财富-${paying.name}-笔笔攒,不计收支,4000.00,交易成功`,
+  ].join('\n');
+  await phone.signUp();
+  await phone.page.goto('/ledger/import');
+  await chooseFile(phone, '账单.csv', bill);
+  await phone.sees('What does “笔笔攒” mean? 2 rows have it.');
+  await checkScreen(phone.page, 'bill');
+  await phone.tap('Buy');
+  await phone.seesFacts('New: 2', 'Passed over: 1');
+  await phone.tap('Import 2 trades');
+  await phone.sees('2 trades imported.');
+  await phone.page.reload();
+  await chooseFile(phone, '账单.csv', bill);
+  await phone.seesFacts('Already there: 2', 'Refused: 0');
+  await phone.sees(`Matches Buy ${paying.code} · ${daysAgo(800)} · ¥6,000.00`);
+
+  await phone.page.goto('/ledger/check');
+  await chooseFile(
+    phone,
+    'holdings.csv',
+    `基金代码,持有份额\n${paying.code},${unitsIfReinvested(paying, [
+      [daysAgo(800), 6000],
+      [daysAgo(789), 4000],
+    ])}`,
+  );
+  await phone.sees('Its dividends were probably reinvested.');
+  await checkScreen(phone.page, 'check');
+  await phone.tap('Mark as reinvested');
+  await phone.seesFacts('Agrees: 1', 'Differs: 0');
+});
 
 test('600 trades are imported once however often, reach a second device, are exported, and undone', async ({
   phone,
@@ -62,7 +149,7 @@ test('600 trades are imported once however often, reach a second device, are exp
   await phone.tap(/^Undo the import/);
   await phone.tap('Remove trades');
   await phone.sees('Import undone');
-  await expect(phone.text(/changes? to sync/)).toHaveCount(0, { timeout: 60_000 });
+  await expect(phone.text(/changes? to sync|^Syncing/)).toHaveCount(0, { timeout: 60_000 });
   await tablet.page.reload();
   await tablet.sees('Start your ledger');
   await expect(tablet.page.getByRole('radio')).toHaveCount(0);
@@ -103,7 +190,7 @@ test('pasted cells are asked about, mapped and refused row by row, and a file pa
   await phone.seesFacts('New: 1', 'Refused: 2');
   await phone.choose('Refused');
   await phone.sees('only 1,000.00 units were held');
-  await phone.sees('Type “gift” cannot be read.');
+  await phone.sees('The type “gift” is not known.');
   await checkScreen(phone.page, 'preview');
   await phone.tap('Import 1 trade');
   await isSynced(phone);

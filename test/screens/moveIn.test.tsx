@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openRemoteStore } from '@/lib/ledger/remoteStore';
 import { shareFile } from '@/lib/common/device/share';
+import { rememberAnswer, useImportAnswers } from '@/stores/ledger/importAnswers';
 import { forgetLedger } from '@/stores/ledger/ledger';
 import { storedInFirestore } from '../support/fixtures';
 import { findLabel, findText, launch } from './launch';
@@ -66,8 +67,46 @@ test('a chosen file is previewed and imported offline, and forgetting the ledger
 
   const ledgerKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.includes('/ledger/'));
   expect(await ledgerKeys()).toContain('ringwood/demo-fixture/ledger/v1/lin/accounts/0');
+  act(() => rememberAnswer('lin', { about: 'typeWord', text: '笔笔攒', type: 'buy' }));
   await act(() => forgetLedger('lin'));
-  expect(await ledgerKeys()).toEqual([]);
+  expect([await ledgerKeys(), useImportAnswers.getState().byUid]).toEqual([[], {}]);
+});
+
+test('a file may sell units that a stored switch bought, though it does not name the fund that paid for them', async () => {
+  const choose = (rows) => {
+    getDocumentAsync.mockResolvedValue({
+      assets: [{ name: 'trades.csv', uri: ['date,code,type,units,account', ...rows].join('\n') }],
+    });
+    return press('Choose a file');
+  };
+  await launch('/ledger/import');
+  await choose(['2024-01-02,1,buy,100,Bank', '2024-03-01,1,switch out,100,Bank', '2024-03-01,2,switch in,,Bank']);
+  await press('Import 3 trades');
+  await findText('3 trades imported.');
+  await choose(['2024-03-04,2,sell,10,Bank']);
+  expect(await findLabel('New: 1')).toBeOnTheScreen();
+});
+
+test('a holding that the account has already is added only once the user says that its units are separate', async () => {
+  await launch('/ledger/add-holdings');
+  await press('Paste a list');
+  await type('Copied text', '松岳成长股票 1,000.00 -50.00');
+  await waitFor(() => expect(screen.getByLabelText('Fill in')).toBeEnabled());
+  await press('Fill in');
+  await findText(/^This account has this fund already/);
+  await press('Add 1 fund');
+  expect(await findText(/^Not saved/)).toBeOnTheScreen();
+  await press('These are separate units, so count both');
+  await press('Add 1 fund');
+  await waitFor(() => expect(screen).toHavePathname('/ledger'));
+});
+
+test('a difference from the platform that nothing explains is ended by an adjustment', async () => {
+  await launch('/ledger/check');
+  fireEvent.press(await findText('Units'));
+  await type('松岳成长股票 on my platform', '4321');
+  await press('Add an adjustment');
+  expect(await findLabel('Agrees: 1')).toBeOnTheScreen();
 });
 
 test("GBK, UTF-16 and xlsx are read with only the phone's own decoder, which knows UTF-8 alone", () => {
@@ -80,7 +119,10 @@ test("GBK, UTF-16 and xlsx are read with only the phone's own decoder, which kno
     bookType: 'xlsx',
     compression: true,
   });
-  const [sheet] = mockOnPhone('@/lib/ledger/readWorkbook').sheetsOfWorkbook(new Uint8Array(book));
+  const [sheet] = mockOnPhone('@/lib/ledger/readWorkbook').sheetsOfWorkbook({
+    format: 'xlsx',
+    bytes: new Uint8Array(book),
+  });
   expect(sheet.lines).toEqual([{ number: 1, cells: ['支付宝', '1.4630'] }]);
 });
 
