@@ -35,7 +35,7 @@ const users = (...uids) =>
 const countIn = async (db, path) => (await db.collection(path).get()).size;
 const inboxSize = (db, uid) => countIn(db, `users/${uid}/inbox`);
 
-function lay(db, ...groups) {
+function storeDocs(db, ...groups) {
   const batch = db.batch();
   for (const [path, data] of groups.flatMap(Object.entries)) batch.set(db.doc(path), data);
   return batch.commit();
@@ -44,7 +44,7 @@ function lay(db, ...groups) {
 async function seedLivePortfolio(db, ownerId, steps, { followers = [], isPublic = true, id } = {}) {
   const live = published(draftBy(ownerId, LONG_AGO, { id }), steps, isPublic);
   const follows = followers.map((uid) => followOf(uid, live.portfolio, at('02-05 10:00')));
-  await lay(db, live.docs, users(ownerId, ...followers), Object.fromEntries(follows));
+  await storeDocs(db, live.docs, users(ownerId, ...followers), Object.fromEntries(follows));
   return live;
 }
 
@@ -135,7 +135,7 @@ test('owners who chose one id have a record each, and Discover puts a missing fi
   await seedLivePortfolio(db, 'old', [OPENING]);
   await seedLivePortfolio(db, 'shy', [OPENING], { isPublic: false });
   await seedLivePortfolio(db, 'done', [OPENING, [at('02-29 10:00'), {}]]);
-  await lay(db, users('idle'), { 'users/idle/portfolios/mix': draftBy('idle', LONG_AGO) });
+  await storeDocs(db, users('idle'), { 'users/idle/portfolios/mix': draftBy('idle', LONG_AGO) });
   await refreshRecords({ db, clock: Date.now });
   expect(await countIn(db, 'portfolioRecords')).toBe(4);
 
@@ -227,7 +227,7 @@ test('records of 0.2.1 gain their figures after fees, keep all their others, and
     .select(...fields.split(' '))
     .get();
   const released = Object.fromEntries(docs.map((record) => [record.ref.path, record.data()]));
-  await lay(db, released, users('zhou'), { [publicationsPath('zhou')]: {} });
+  await storeDocs(db, released, users('zhou'), { [publicationsPath('zhou')]: {} });
 
   await refreshRecords({ db, clock: Date.now });
   for (const [path, record] of Object.entries(released))
@@ -240,7 +240,7 @@ test('of two devices that race for the last live place, the loser is told the li
   const [{ db }, owner] = [serverOf(), await member()];
   const drafts = ['one', 'two'].map((id) => draftBy(owner.uid, LONG_AGO, { id }));
   const docs = Object.fromEntries(drafts.map((draft) => [portfolioPath(draft), draft]));
-  await lay(db, docs, { [publicationsPath(owner.uid)]: { liveIds: ['a', 'b', 'c', 'd'] } });
+  await storeDocs(db, docs, { [publicationsPath(owner.uid)]: { liveIds: ['a', 'b', 'c', 'd'] } });
   const append = (seen, after) => appendLogEntry(owner.db, seen, { after, note: null, isPublic: true });
   const race = await Promise.allSettled(drafts.map((draft) => append(draft, SIXTY_FORTY)));
   const texts = race.flatMap(({ reason }) => reason?.textOf(createTranslator('en').t) ?? []);
@@ -255,7 +255,7 @@ test('of two devices that race for the last live place, the loser is told the li
 test('a delivery to hundreds skips closed accounts, and a repeat leaves a read notice read', async () => {
   const { db } = serverOf(`demo-${randomUUID()}`);
   const uids = Array.from({ length: 201 }, (_, place) => `reader${place}`);
-  await lay(db, users('zhou', ...uids), { [paths.user('gone')]: { deleted: true } });
+  await storeDocs(db, users('zhou', ...uids), { [paths.user('gone')]: { deleted: true } });
   const delivery = { id: 'one', fromId: 'zhou', news: { kind: 'rebalance' } };
   await deliver(db, uids.slice(0, 5), delivery);
   await db.doc('users/reader0/inbox/one').update({ isRead: true });
