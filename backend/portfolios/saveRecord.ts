@@ -6,7 +6,13 @@ import { publicationsPath } from '@/core/portfolios/limits';
 import { portfolioPath, type Portfolio, type PortfolioRef } from '@/core/portfolios/portfolio';
 import { portfolioQueries } from '@/core/portfolios/queries';
 import { listingOf, publicNameOf } from '@/core/portfolios/record/listing';
-import { RECORD_SCHEMA, recordPath, type PortfolioRecord, type RecordFigures } from '@/core/portfolios/record/record';
+import {
+  RECORD_SCHEMA,
+  recordPath,
+  withNewerFields,
+  type PortfolioRecord,
+  type RecordFigures,
+} from '@/core/portfolios/record/record';
 import { recordSummaryOf, SUMMARISED_FIELDS } from '@/core/portfolios/record/summary';
 import { isBanned, isOpenAccount, type User } from '@/core/user/user';
 import { queryOf } from '../common/queries';
@@ -33,7 +39,10 @@ export function saveRecord(db: Firestore, { id, ownerId }: PortfolioRef, compute
     const stored = recordDoc.data() as PortfolioRecord | undefined;
     const portfolio = portfolioDoc.data() as Portfolio<unknown> | undefined;
     const owner = ownerDoc.data() as User<Timestamp> | undefined;
-    const figures = computed && (!stored || isOutdated(stored, computed.seq, computed.navsAtMs)) ? computed : stored;
+    const figures =
+      computed && (!stored || isOutdated(stored, computed.seq, computed.navsAtMs))
+        ? computed
+        : stored && withNewerFields(stored);
     if (!figures || !portfolio || !isOpenAccount(owner)) return false;
 
     const isOwnerBanned = isBanned(owner.bannedUntil?.toMillis() ?? null, ownerDoc.readTime.toMillis());

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { groupBy } from '@/core/common/collections/groupBy';
 import type { LedgerAccount } from '@/core/ledger/model/account';
+import { accountTargetOf } from '@/core/ledger/target/target';
 import { useWrite } from '@/hooks/common/useWrite';
 import type { Overwrite, Trades } from '@/hooks/ledger/useTrades';
 import { planText, tradeText, withAccount } from '@/locales/text/trades';
@@ -24,7 +25,13 @@ function sideText(t: TFunction, overwrite: Overwrite, side: 'mine' | 'theirs', a
   if (overwrite[side].deleted) return t('sync.deleted');
   if (overwrite.collection === 'accounts') {
     const { name, buyFeeShareBp = USUAL_BUY_FEE_SHARE_BP } = overwrite[side].item;
-    return t('accounts.withShare', { name: name || t('accounts.default'), share: formatPercent(buyFeeShareBp / E4) });
+    const terms = t('accounts.withShare', {
+      name: name || t('accounts.default'),
+      share: formatPercent(buyFeeShareBp / E4),
+    });
+    const target = accountTargetOf(overwrite[side].item);
+    const weights = target?.mix?.map(({ fundCode, weight }) => `${fundCode} ${formatPercent(weight / E4)}`);
+    return target ? `${terms}\n${t('target.is', { target: weights?.join(' · ') ?? t('target.followed') })}` : terms;
   }
   const text =
     overwrite.collection === 'trades' ? tradeText(t, overwrite[side].item) : planText(t, overwrite[side].item);

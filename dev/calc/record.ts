@@ -1,17 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import Papa from 'papaparse';
 import { groupBy } from '@/core/common/collections/groupBy';
 import { isIsoDate } from '@/core/common/dates';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import { fundCodeOf } from '@/core/ledger/import/cells/wordCells';
-import { keyword, type Line, type Sheet } from '@/core/ledger/import/read/sheet';
+import { keyword, lineOf, type Line } from '@/core/ledger/import/read/sheet';
 import { marketsByCode } from '@/core/market/dealing';
 import { currencyError, mixError, type PortfolioPosition } from '@/core/portfolios/mix';
 import { targetOf } from '@/core/portfolios/portfolio';
 import type { LogEntry } from '@/core/portfolios/record/replayLog';
 import { resultsOf } from '@/core/portfolios/record/results';
 import { withGrowth } from '@/core/portfolios/record/timing';
-import { sheetOfText, textOf } from '@/lib/ledger/readText';
+import { textOf } from '@/lib/ledger/readText';
 import { backtestErrorText } from '@/locales/text/errors';
 import { typedPath } from '../common/folders';
 import { findMarket } from './funds';
@@ -43,7 +44,9 @@ function rowOf([time = '', code = '', percent = '']: string[], line: number): Lo
   throw new Error(`Line ${line}: it needs a six-digit fund code, and a percentage with up to two decimals.`);
 }
 
-function rowsOf({ lines }: Sheet): LogRow[] {
+function rowsOf(text: string): LogRow[] {
+  const { data } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').trimEnd());
+  const lines = data.flatMap((cells, place) => lineOf(place + 1, cells) ?? []);
   const placesIn = ({ cells }: Line): number[] => COLUMNS.map((name) => cells.map(keyword).indexOf(keyword(name)));
   const header = lines.findIndex((line) => !placesIn(line).includes(-1));
   if (header < 0) throw new Error(`A log needs the header ${COLUMNS.join()}.`);
@@ -71,7 +74,7 @@ function logOf(rows: readonly LogRow[]): LogEntry[] {
 export async function record(args: string[]): Promise<object> {
   const { values, positionals } = parseArgs({ args, allowPositionals: true, options: { feed: TEXT } });
   if (positionals.length !== 1) throw new Error('record takes one file.');
-  const log = logOf(rowsOf(sheetOfText(textOf(await readFile(typedPath(positionals[0]))))));
+  const log = logOf(rowsOf(textOf(await readFile(typedPath(positionals[0])))));
   if (log.length === 0) throw new Error('The log has no entries.');
   const codes = [...new Set(log.flatMap(({ after }) => Object.keys(after)))];
   const { markets, ...dates } = await findMarket(values.feed, codes);

@@ -2,6 +2,7 @@ export const target = {
   target: {
     title: 'Target mix',
     short: 'Target',
+    is: 'Target: {{target}}',
     none: {
       title: 'No target yet',
       body: 'Set the mix that this account should hold, or take a live portfolio’s. You then see its drift, and the trades that close it.',

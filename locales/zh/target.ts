@@ -4,6 +4,7 @@ export const target: typeof english = {
   target: {
     title: '目标配置',
     short: '目标配置',
+    is: '目标配置：{{target}}',
     none: {
       title: '还没有目标配置',
       body: '为这个账户设定各基金的目标比例，或跟随一个跟踪组合，就能看到偏离多少、该怎么调。',

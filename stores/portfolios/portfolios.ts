@@ -8,6 +8,7 @@ import { marketAtHand } from '@/lib/market/resources';
 import { editDraft, type DraftEdit } from '@/lib/portfolios/drafts';
 import { appendLogEntry, StatusChangedError, type NewLogEntry, type PortfolioSnapshot } from '@/lib/portfolios/log';
 import type { PublishedPortfolio } from '@/lib/portfolios/reads';
+import { askForNotifications } from '@/lib/user/notifications';
 import { backtestErrorText } from '@/locales/text/errors';
 import { queryClient } from '@/lib/common/queries';
 import { removeDoc, serverNow } from '@/lib/common/firebase/writes';
@@ -100,6 +101,8 @@ export async function setFollowingPortfolio(account: Account, key: string, isFol
       return shown && { ...shown, record: { ...shown.record, followerCount } };
     });
   }).catch(refreshAndRethrow(uid));
+  // The follow does not wait for the permission prompt, or depend on its answer.
+  if (isFollowing) askForNotifications().catch(() => undefined);
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: userQueryKey(uid, path) }),
     refreshPortfolios(uid, 'list'),

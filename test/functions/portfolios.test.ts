@@ -17,7 +17,7 @@ import { portfolioPath } from '@/core/portfolios/portfolio';
 import { discoverQueries, IS_LISTED, portfolioQueries } from '@/core/portfolios/queries';
 import { recordPath } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { appendLogEntry, OutdatedError } from '@/lib/portfolios/log';
+import { appendLogEntry, OutdatedError, StatusChangedError } from '@/lib/portfolios/log';
 import { createTranslator } from '@/locales/translator';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
@@ -57,7 +57,7 @@ test('a released draft is published and rebalanced, its follower is told, and th
   const publishing = { after: draft.target, note: null, isPublic: true };
   await appendLogEntry(owner.db, draft, publishing);
   await appendLogEntry(owner.db, draft, publishing);
-  await expect(appendLogEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(OutdatedError);
+  await expect(appendLogEntry(owner.db, draft, { ...publishing, isPublic: false })).rejects.toThrow(StatusChangedError);
   const [path, follow] = followOf(follower.uid, draft, serverTimestamp());
   await writeWithinQuota(follower.db, { uid: follower.uid, kind: 'follows', docs: { [path]: follow } });
 
@@ -228,6 +228,7 @@ test('records of 0.2.1 gain their figures after fees, keep all their others, and
     .get();
   const released = Object.fromEntries(docs.map((record) => [record.ref.path, record.data()]));
   await storeDocs(db, released, users('zhou'), { [publicationsPath('zhou')]: {} });
+  await handleReview(db, 'users/zhou/portfolios/live');
 
   await refreshRecords({ db, clock: Date.now });
   for (const [path, record] of Object.entries(released))

@@ -5,7 +5,6 @@ import { portfolioKey } from '@/core/portfolios/portfolio';
 import { MAX_LOG_ENTRIES } from '@/core/portfolios/rebalance';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
-import { askForNotifications } from '@/lib/user/notifications';
 import { setFollowingPortfolio } from '@/stores/portfolios/portfolios';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '@/components/ui/Button';
@@ -24,8 +23,6 @@ export function PortfolioAction({ view: { record, isMine, follow } }: { view: Po
     // A guest may sign in as the portfolio's owner.
     if (account.uid === record.ownerId) return;
     await setFollowingPortfolio(account, portfolioKey(record), isFollowing);
-    // The follow does not wait for the permission prompt, or depend on its answer.
-    if (isFollowing) askForNotifications().catch(() => undefined);
   });
 
   if (isMine) {

@@ -67,7 +67,7 @@ function excessOf(holding: Gap, market: FundMarket, sellDay: EpochDay): Excess {
   const unitsE2 = sum(locked, (lot) => lot.unitsE2);
   const unlockedE2 = sum(lots, (lot) => lot.unitsE2) - unitsE2;
   const sellableFen = Math.min(-gapFen, worthFen(unlockedE2, latestNavE4(market)));
-  const firstUnlockDay = sellableFen < -gapFen ? locked[0].unlockDay : null;
+  const firstUnlockDay = sellableFen < -gapFen ? (locked.at(0)?.unlockDay ?? null) : null;
   const obstacle = firstUnlockDay === null ? null : ({ kind: 'locked', fundCode, unitsE2, firstUnlockDay } as const);
   return { holding, market, unlockedE2, sellableFen, obstacle };
 }

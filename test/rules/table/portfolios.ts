@@ -61,7 +61,7 @@ export default [
     quota: 'follows',
     doc: (uid, now) => followOf(uid, FOLLOWED, now)[1],
     given: (_, now) => published(draftBy(FOLLOWED.ownerId, now), [[now, SIXTY_FORTY]]).docs,
-    ...{ get: READING_OWNERS, list: READING_OWNERS, pageSize: 150, create: OWNER, remove: OWNER },
+    ...{ get: READING_OWNERS, list: READING_OWNERS, create: OWNER, remove: OWNER },
   },
   {
     path: (uid) => noticePath(uid, 'one'),
