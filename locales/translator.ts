@@ -20,7 +20,8 @@ export function createTranslator(language: Language): i18n {
   const translator = createInstance();
   void translator.init({
     lng: language,
-    resources: { en: { translation: en }, zh: { translation: zh } },
+    // A module runs when it is first used, so the start does not pay for the other language.
+    resources: { [language]: { translation: language === 'zh' ? zh : en } },
     initAsync: false,
     // Nothing is ever rendered as HTML, so escaping would only garble names.
     interpolation: { escapeValue: false },

@@ -1,7 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { PreparedTab } from '@/components/shell/PreparedTab';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <PreparedTab>{children}</PreparedTab>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }

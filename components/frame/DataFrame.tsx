@@ -8,6 +8,7 @@ import { usePalette } from '@/hooks/common/usePalette';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import type { SkeletonShape } from '../ui/Skeleton';
 import { FinePrint } from '../ui/Text';
+import { BelowTheFold } from './BelowTheFold';
 import { DataPlaceholder } from './DataPlaceholder';
 import { FreshnessLine } from './FreshnessLine';
 import { NoDataYet } from './NoDataYet';
@@ -41,6 +42,8 @@ interface DataFrameProps<Data, Row> {
 }
 
 const KEEP_TOP = { disabled: true };
+/** A screenful in one pass. FlashList would otherwise draw and measure two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
 /** The body of every data screen: its as-of time, its loading and failed states, pull to refresh and the disclaimer. */
 export function DataFrame<Data, Row>({
@@ -80,7 +83,7 @@ export function DataFrame<Data, Row>({
   );
   const bottom = (
     <>
-      {data !== undefined && data !== null && after?.(data)}
+      {data !== undefined && data !== null && after && <BelowTheFold>{after(data)}</BelowTheFold>}
       {!hasNoFigures && (
         <FinePrint align="center" style={styles.disclaimer}>
           {t('frame.disclaimer')}
@@ -107,6 +110,7 @@ export function DataFrame<Data, Row>({
         renderItem={({ item, index }) => <View style={styles.row}>{rows.render(item, data, index)}</View>}
         onEndReached={rows.onEnd}
         maintainVisibleContentPosition={KEEP_TOP}
+        overrideProps={FIRST_DRAW}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <Blocks>

@@ -6,16 +6,18 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { PALETTES } from '@/constants/palettes';
 import { size } from '@/constants/scales';
-import { usePalette } from '@/hooks/common/usePalette';
+import { PaletteContext } from '@/hooks/common/usePalette';
 import { queryClient } from '@/lib/common/queries';
 import { createTranslator } from '@/locales/translator';
-import { languageOf, useSettings } from '@/stores/user/settings';
+import { gainColourOf, languageOf, useSettings } from '@/stores/user/settings';
 import { TapShield } from '../ui/TapShield';
 
 /** Gives every screen its language, its theme, the query cache and a phone-width column. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
-  const { theme, page } = usePalette();
+  const palette = useSettings((settings) => PALETTES[settings.theme][gainColourOf(settings)]);
+  const { theme, page } = palette;
   const language = useSettings(languageOf);
   const translator = useMemo(() => createTranslator(language), [language]);
   const navigationTheme = useMemo(() => {
@@ -35,7 +37,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
       <I18nextProvider i18n={translator}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-          <View style={styles.column}>{children}</View>
+          <PaletteContext value={palette}>
+            <View style={styles.column}>{children}</View>
+          </PaletteContext>
           <TapShield />
         </ThemeProvider>
       </I18nextProvider>

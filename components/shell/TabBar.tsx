@@ -7,6 +7,7 @@ import { usePalette } from '@/hooks/common/usePalette';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { usePreparedTabs } from './PreparedTab';
 
 const TABS = [
   { route: 'index', label: 'home', icon: 'home' },
@@ -16,10 +17,13 @@ const TABS = [
   { route: 'me', label: 'me', icon: 'user' },
 ] as const;
 
+const ROUTES = TABS.map(({ route }) => route);
+
 /** It grows with its labels, where a bar of fixed height would clip them. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { card, hairline } = usePalette();
+  usePreparedTabs(navigation, ROUTES);
   return (
     <View
       role="tablist"

@@ -9,6 +9,8 @@ const observer = new ResizeObserver((entries) => {
     observer.unobserve(target);
     if (target.scrollWidth <= target.clientWidth) continue;
     const scale = (target.clientWidth - 1) / target.scrollWidth;
+    // In a row that shares out its width, smaller text would be given less of it.
+    target.style.setProperty('min-width', `${target.clientWidth}px`);
     target.style.setProperty('font-size', `${scale * parseFloat(getComputedStyle(target).fontSize)}px`, 'important');
   }
 });
@@ -22,7 +24,7 @@ export function FittedText(props: TextProps): ReactElement {
     observer.observe(element);
     return () => {
       observer.unobserve(element);
-      element.style.removeProperty('font-size');
+      for (const property of ['font-size', 'min-width']) element.style.removeProperty(property);
     };
   }, [props.children]);
   return <Text ref={ref} numberOfLines={1} {...props} />;

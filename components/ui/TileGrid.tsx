@@ -49,7 +49,7 @@ export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: space.xs },
   inGrid: { width: '25%' },
-  inStrip: { minWidth: size.tabBar },
+  inStrip: { minWidth: size.avatar, paddingHorizontal: 0 },
   tile: {
     alignItems: 'center',
     justifyContent: 'flex-start',

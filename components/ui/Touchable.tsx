@@ -19,7 +19,6 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: a thumb-sized target that shows and feels its press. */
 export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps): ReactElement {
-  const reducesMotion = useMotion((state) => state.isReduced);
   return (
     <Pressable
       role={role}
@@ -32,7 +31,7 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
         styles.target,
         style,
         pressed && styles.pressed,
-        pressed && !reducesMotion && styles.shrunk,
+        pressed && !useMotion.getState().isReduced && styles.shrunk,
         props.disabled && styles.disabled,
       ]}
       {...props}

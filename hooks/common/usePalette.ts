@@ -1,6 +1,9 @@
+import { createContext, use } from 'react';
 import { PALETTES, type Palette } from '@/constants/palettes';
-import { gainColourOf, useSettings } from '@/stores/user/settings';
+
+/** Nearly every component reads it, and a context costs far less than a subscription to the settings for each. */
+export const PaletteContext = createContext<Palette>(PALETTES.dark.green);
 
 export function usePalette(): Palette {
-  return useSettings((settings) => PALETTES[settings.theme][gainColourOf(settings)]);
+  return use(PaletteContext);
 }

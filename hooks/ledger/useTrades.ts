@@ -12,6 +12,7 @@ import { loadAndSync, useLedgerStore } from '@/stores/ledger/ledger';
 import { useSyncStatus } from '@/stores/ledger/syncStatus';
 import { userQueryKey, useSession } from '@/stores/user/session';
 import type { Loaded } from '../common/useResources';
+import { useStoreWhileFocused } from '../common/useStoreWhileFocused';
 
 export type Overwrite<Names extends CollectionName = CollectionName> = {
   [Name in Names]: { collection: Name; mine: Version<CollectionItems[Name]>; theirs: Version<CollectionItems[Name]> };
@@ -83,22 +84,34 @@ const sharedTrades = memoize(
     tradesOf({ trades, accounts, plans }, hasPulled),
 );
 
+/** It asks the stores, because a covered screen's own copy of the ledger may be old. */
+function syncIntervalMs(): number {
+  const { stored } = useLedgerStore.getState();
+  if (!stored || useSyncStatus.getState().fullCollection !== null) return SYNC_EVERY_MS;
+  const { trades, accounts, plans } = stored;
+  const { unsyncedCount } = sharedTrades(trades.versions, accounts.versions, plans.versions, trades.pulledRev !== null);
+  return unsyncedCount > 0 ? RETRY_UNSYNCED_MS : SYNC_EVERY_MS;
+}
+
 /** The user's trades, accounts and plans, kept in sync for as long as anything shows them. A guest has none. */
 export function useTrades(): Loaded<Trades | undefined> {
   const account = useSession((session) => session.account);
-  const stored = useLedgerStore((state) => (state.stored?.uid === account?.uid ? state.stored : null));
+  const stored = useStoreWhileFocused(useLedgerStore, (state) =>
+    state.stored?.uid === account?.uid ? state.stored : null,
+  );
   const [isRead, hasPulled] = [!account || !!stored, (stored?.trades.pulledRev ?? null) !== null];
   const trades = stored?.trades.versions ?? NONE;
   const accounts = stored?.accounts.versions ?? NONE;
   const plans = stored?.plans.versions ?? NONE;
   const data = isRead ? sharedTrades(trades, accounts, plans, hasPulled) : undefined;
 
-  const isFull = useSyncStatus((status) => status.fullCollection !== null);
   const sync = useQuery({
     queryKey: userQueryKey(account?.uid, 'ledger'),
     queryFn: account ? () => loadAndSync(account).then(() => true) : skipToken,
     staleTime: RETRY_UNSYNCED_MS,
-    refetchInterval: data?.unsyncedCount && !isFull ? RETRY_UNSYNCED_MS : SYNC_EVERY_MS,
+    refetchInterval: syncIntervalMs,
+    // Most syncs succeed like the one before, and should redraw nothing.
+    notifyOnChangeProps: ['isFetched', 'status', 'errorUpdateCount'],
   });
 
   // A new device must not call a ledger empty, or show half of it, before it has asked the cloud.

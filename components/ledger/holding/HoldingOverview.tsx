@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '@/components/frame/BelowTheFold';
 import { FundTitle } from '@/components/funds/FundTitle';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -42,15 +43,17 @@ export function HoldingOverview({ ledger, holding, sellable }: HoldingOverviewPr
       {indexQuote && <IndexMove quote={indexQuote} />}
       {oversoldCount > 0 && <Notice tone="danger" text={t('holding.oversold', { count: oversoldCount })} />}
       <HoldingChart ledger={ledger} holding={holding} />
-      {sellable.map((own) => (
-        <Fragment key={own.position.accountId}>
-          {sellable.length > 1 && <SectionTitle title={accountName(t, accounts, own.position.accountId)} />}
-          <DividendNotices position={own.position} />
-          <PositionMenu sellable={own} />
-        </Fragment>
-      ))}
-      <SectionTitle title={t('holding.position')} />
-      <LedgerBreakdown valuation={holding} leading={facts} />
+      <BelowTheFold>
+        {sellable.map((own) => (
+          <Fragment key={own.position.accountId}>
+            {sellable.length > 1 && <SectionTitle title={accountName(t, accounts, own.position.accountId)} />}
+            <DividendNotices position={own.position} />
+            <PositionMenu sellable={own} />
+          </Fragment>
+        ))}
+        <SectionTitle title={t('holding.position')} />
+        <LedgerBreakdown valuation={holding} leading={facts} />
+      </BelowTheFold>
     </>
   );
 }
