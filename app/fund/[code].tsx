@@ -25,7 +25,7 @@ export default function FundRoute(): ReactElement {
     <Screen
       header={
         <BackHeader title={t('fund.title')} parent="/funds">
-          {source.data && <WatchButton code={code} />}
+          {source.data && <WatchButton fund={source.data.fund} />}
         </BackHeader>
       }
       footer={source.data && <FundActions code={code} />}

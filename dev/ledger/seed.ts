@@ -2,7 +2,9 @@ import { Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/fires
 import { openMarket } from '@/backend/common/storedMarket';
 import { readDoc } from '@/backend/common/documents';
 import { alertPaths, type AlertSubscriptions } from '@/core/user/alerts/subscriptions';
-import { isoDate, shanghaiDay } from '@/core/common/dates';
+import { isoDate, plusMonths, shanghaiDate, shanghaiDay } from '@/core/common/dates';
+import type { NamedFund } from '@/core/funds/names';
+import type { WatchlistDoc } from '@/core/funds/watchlist';
 import { DEFAULT_ACCOUNT_ID, newAccount } from '@/core/ledger/model/account';
 import type { SyncedItem } from '@/core/ledger/sync/merge';
 import type { RegularPlan } from '@/core/ledger/plans/plan';
@@ -29,6 +31,19 @@ async function investorTrades(db: Firestore): Promise<LedgerTrade[]> {
 function samplePlan({ fundCode, accountId }: LedgerTrade): RegularPlan {
   const schedule = { every: 'biweekly', from: isoDate(shanghaiDay(Date.now()) - 19), pausedOn: null } as const;
   return { id: 'sample', createdAt: 0, fundCode, accountId, amount: 50_000, fee: null, ...schedule };
+}
+
+/** Six funds that are not held, added a month apart, in two groups. */
+async function sampleWatchlist(db: Firestore, heldCodes: readonly string[]): Promise<WatchlistDoc> {
+  const funds = (await catalogueIn(db)).filter(({ code, return1y }) => return1y && !heldCodes.includes(code)).slice(0, 6);
+  const byCode = (valueOf: (fund: NamedFund, index: number) => string): Record<string, string> =>
+    Object.fromEntries(funds.map((fund, index) => [fund.code, valueOf(fund, index)]));
+  return {
+    codes: funds.map(({ code }) => code),
+    names: byCode(({ name }) => name),
+    since: byCode((_, index) => plusMonths(shanghaiDate(Date.now()), index - funds.length)),
+    groups: byCode(({ type }) => (type === 'bond' || type === 'money' ? '稳健' : '进取')),
+  };
 }
 
 /** Adds a collection to the batch as if the user's device had synced it. */
@@ -58,7 +73,7 @@ export async function seedLedger({ db, auth }: Seeding): Promise<void> {
   storeSyncedItems({ db, batch, uid }, 'accounts', [{ ...bank, id: DEFAULT_ACCOUNT_ID, name: '松岳财富' }, bank]);
   storeSyncedItems({ db, batch, uid }, 'trades', trades);
   storeSyncedItems({ db, batch, uid }, 'plans', trades.slice(0, 1).map(samplePlan));
-  batch.set(db.doc(paths.watchlist(uid)), { codes: codes.slice(0, 2) });
+  batch.set(db.doc(paths.watchlist(uid)), await sampleWatchlist(db, codes));
   await batch
     .set(db.doc(alertPaths.subscriptions(uid)), { managers: true, dividends: true } satisfies AlertSubscriptions)
     .commit();

@@ -1,54 +1,48 @@
-import type { Fund } from '@/core/funds/fund';
-import { paths } from '@/core/common/documents/paths';
-import { MAX_WATCHED } from '@/core/funds/watchlist';
-import { fundResource } from '@/lib/market/resources';
+import type { NamedFund } from '@/core/funds/names';
+import { MAX_WATCHED, watchedFundOf, type WatchedFund, type WatchEntry } from '@/core/funds/watchlist';
+import { memoize } from '@/lib/common/memoize';
+import { seriesResource } from '@/lib/market/resources';
+import { unwatchFund, watchFund, watchlistResource } from '@/stores/funds/watchlist';
 import { useSession } from '@/stores/user/session';
-import { ownListResource, setListed, type OwnList } from '@/stores/common/ownLists';
-import { useOwnList } from '../common/useOwnList';
-import { allOf, useResources } from '../common/useResources';
+import { allOf, useResource, useResources, type Loaded } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 import { useWrite } from '../common/useWrite';
-
-export interface Watched {
-  funds: Fund[];
-  count: number;
-}
 
 export interface WatchSwitch {
   isWatched: boolean;
   toggle: () => void;
 }
 
-const WATCHLIST: OwnList = {
-  pathOf: paths.watchlist,
-  field: 'codes',
-  quota: 'watchlist',
-  limit: { maxIds: MAX_WATCHED, textOf: (t) => t('watchlist.full') },
-};
+const NONE: WatchEntry[] = [];
 
-export async function restoreWatchlist(most: number): Promise<void> {
+const sharedWatchedFund = memoize(watchedFundOf);
+
+/** A guest has none. */
+function useWatchEntries(): Loaded<WatchEntry[] | undefined> {
+  const account = useSession((session) => session.account);
+  const loaded = useResource(account && watchlistResource(account));
+  return account ? loaded : { ...loaded, data: NONE };
+}
+
+export async function restoreWatchlist(): Promise<void> {
   const { account } = useSession.getState();
-  const codes = account && (await ownListResource(WATCHLIST, account).restore())?.value;
-  await Promise.all((codes ?? []).slice(0, most).map((code) => fundResource(code).restore()));
+  if (account) await watchlistResource(account).restore();
 }
 
-/** The funds last added, up to so many. Each is one read, so the catalogue is not needed. */
-export function useWatchlist(most = MAX_WATCHED): ScreenData<Watched> {
-  const codes = useOwnList(WATCHLIST);
-  const docs = useResources(codes.data?.slice(0, most).map(fundResource) ?? []);
-  const funds = docs.data.flatMap((fund) => fund ?? []);
-  const isKnown = !docs.isLoading && (funds.length > 0 || !docs.hasFailed);
-  return useScreenData(
-    { ...allOf(codes, docs), data: codes.data && isKnown ? { funds, count: codes.data.length } : undefined },
-    { sets: ['nav', 'research'] },
+/** Every watched fund, latest first. Figures are loaded for the first `maxLoaded`, and no row waits for its own. */
+export function useWatchlist(maxLoaded = MAX_WATCHED): ScreenData<WatchedFund[]> {
+  const entries = useWatchEntries();
+  const series = useResources(entries.data?.slice(0, maxLoaded).map(({ code }) => seriesResource(code)) ?? []);
+  const data = entries.data?.map((entry, index) => sharedWatchedFund(entry, series.data[index] ?? null));
+  return useScreenData({ ...allOf(entries, series), data });
+}
+
+export function useWatchSwitch({ code, name }: Pick<NamedFund, 'code' | 'name'>): WatchSwitch {
+  const entries = useWatchEntries().data ?? NONE;
+  const change = useWrite(
+    (account, watches: boolean) => (watches ? watchFund(account, { code, name }) : unwatchFund(account, code)),
+    { canOverlap: true },
   );
-}
-
-export function useWatchSwitch(code: string): WatchSwitch {
-  const codes = useOwnList(WATCHLIST).data ?? [];
-  const change = useWrite((account, watches: boolean) => setListed(WATCHLIST, account, code, watches), {
-    canOverlap: true,
-  });
-  const isWatched = change.pendingInput ?? codes.includes(code);
+  const isWatched = change.pendingInput ?? entries.some((entry) => entry.code === code);
   return { isWatched, toggle: () => change.run(!isWatched) };
 }

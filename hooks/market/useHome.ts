@@ -9,35 +9,31 @@ import { useLedger, type LedgerView } from '../ledger/useLedger';
 import { useLatestNews } from './useNews';
 import { allOf, useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
-import { restoreWatchlist, useWatchlist, type Watched } from '../funds/useWatchlist';
+import { restoreWatchlist } from '../funds/useWatchlist';
 
 /** No part waits for another. One that is undefined has not arrived, and one that is null is not in the feed. */
 export interface HomeParts {
   quotes: Quote[] | null | undefined;
   sentiment: FearGreed | null | undefined;
   ledger: ScreenData<LedgerView>;
-  watched: ScreenData<Watched>;
   news: ScreenData<NewsItem[]>;
 }
-
-const WATCHED_ON_HOME = 3;
 
 /** Reads all of Home from the device, so that it is drawn once, and whole. */
 export async function restoreHome(): Promise<void> {
   const market = [quotesResource, fearGreedResource, latestNewsResource].map((resource) => resource.restore());
-  await Promise.all([restoreLedger(), restoreWatchlist(WATCHED_ON_HOME), ...market]);
+  await Promise.all([restoreLedger(), restoreWatchlist(), ...market]);
 }
 
 export function useHome(): ScreenData<HomeParts> & { data: HomeParts } {
   const quotes = useResource(quotesResource);
   const sentiment = useResource(fearGreedResource);
   const ledger = useLedger();
-  const watched = useWatchlist(WATCHED_ON_HOME);
   const news = useLatestNews();
 
-  const data = { quotes: quotes.data, sentiment: sentiment.data, ledger, watched, news };
+  const data = { quotes: quotes.data, sentiment: sentiment.data, ledger, news };
   const own = allOf(quotes, sentiment);
-  const hasFailed = own.hasFailed || [ledger, watched, news].some(({ freshness }) => freshness.state === 'delayed');
+  const hasFailed = own.hasFailed || [ledger, news].some(({ freshness }) => freshness.state === 'delayed');
   const screen = useScreenData(
     { ...own, hasFailed, data },
     {

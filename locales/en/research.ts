@@ -151,16 +151,4 @@ export const research = {
     noneOfKind: 'This report has no change of this kind.',
     change: { all: 'All', new: 'New', raised: 'Raised', cut: 'Cut', soldOut: 'Sold out' },
   },
-  watchlist: {
-    title: 'Watchlist',
-    watch: 'Watch',
-    watching: 'Watching',
-    seeAll: 'See all ({{count}})',
-    nav: 'NAV {{nav}}',
-    full: 'A watchlist holds at most 100 funds.',
-    empty: {
-      title: 'Nothing watched yet',
-      body: 'Tap Watch on a fund, and it shows here and on Home on every device where you sign in.',
-    },
-  },
 };

@@ -10,6 +10,7 @@ import { general } from './general';
 import { learning } from './learning';
 import { holdings } from './holdings';
 import { ledger } from './ledger';
+import { watchlist } from './watchlist';
 import { trades } from './trades';
 import { ledgerMethods } from './ledgerMethods';
 import { me } from './me';
@@ -30,6 +31,7 @@ export const zh = {
   ...fundAnalysis,
   ...ledger,
   ...holdings,
+  ...watchlist,
   ...trades,
   ...backtest,
   ...research,

@@ -146,13 +146,4 @@ export const research: typeof english = {
     noneOfKind: '本期没有这类变动。',
     change: { all: '全部', new: '新进', raised: '增持', cut: '减持', soldOut: '清仓' },
   },
-  watchlist: {
-    title: '自选基金',
-    watch: '加自选',
-    watching: '已自选',
-    seeAll: '全部（{{count}}）',
-    nav: '净值 {{nav}}',
-    full: '自选最多 100 只基金。',
-    empty: { title: '还没有自选基金', body: '在基金页点“加自选”，它就会出现在这里和首页，登录后各设备同步。' },
-  },
 };

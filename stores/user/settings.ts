@@ -1,5 +1,6 @@
 import type { GainColour, Theme } from '@/constants/palettes';
 import type { Period } from '@/core/funds/fund';
+import type { WatchlistOrder } from '@/core/funds/watchlist';
 import type { HoldingOrder } from '@/core/ledger/reports/holdingList';
 import { deviceLanguage } from '@/lib/common/device/deviceLanguage';
 import type { Language } from '@/locales/translator';
@@ -13,6 +14,7 @@ export interface Settings {
   hidesAmounts: boolean;
   homePeriod: Period;
   holdingOrder: HoldingOrder;
+  watchlistOrder: WatchlistOrder;
 }
 
 export const useSettings = storedOnDevice<Settings>('settings', {
@@ -21,6 +23,7 @@ export const useSettings = storedOnDevice<Settings>('settings', {
   gainColour: null,
   hidesAmounts: false,
   homePeriod: '3m',
+  watchlistOrder: { by: 'added', isDescending: true },
   holdingOrder: { by: 'value', isDescending: true },
 });
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NamedFund } from '@/core/funds/names';
 import { useWatchSwitch } from '@/hooks/funds/useWatchlist';
 import { IconButton } from '@/components/ui/IconButton';
 
-export function WatchButton({ code }: { code: string }): ReactElement {
+export function WatchButton({ fund }: { fund: NamedFund }): ReactElement {
   const { t } = useTranslation();
-  const { isWatched, toggle } = useWatchSwitch(code);
+  const { isWatched, toggle } = useWatchSwitch(fund);
   return (
     <IconButton
       icon="star"

@@ -1,10 +1,15 @@
-import { arrayRemove, arrayUnion, deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import { arrayRemove, arrayUnion, deleteDoc, deleteField, doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { firebase } from './firebase';
 import { overNetwork } from '../network';
 
 /** A field's value that the server replaces with its own time. */
 export function serverNow(): object {
   return serverTimestamp();
+}
+
+/** A field's value that removes the field. */
+export function removedField(): object {
+  return deleteField();
 }
 
 /** Sets these fields, and creates the document if it is missing. */

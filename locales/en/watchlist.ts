@@ -1,0 +1,26 @@
+export const watchlist = {
+  watchlist: {
+    title: 'Watchlist',
+    watch: 'Watch',
+    watching: 'Watching',
+    seeAll: 'See all ({{count}})',
+    nav: 'NAV {{nav}}',
+    column: { dayReturn: 'Last day', return1y: '1 year', returnSinceWatched: 'Since watched' },
+    add: 'Watch a fund',
+    added: 'Watching {{name}}',
+    options: 'Group or remove {{name}}',
+    remove: 'Stop watching',
+    groups: 'Groups',
+    all: 'All',
+    group: 'Group',
+    noGroup: 'No group',
+    groupHint: 'A new name starts a group. Leave it blank for none.',
+    editGroup: 'Rename or end this group',
+    full: 'A watchlist holds at most 100 funds.',
+    empty: {
+      title: 'Nothing watched yet',
+      body: 'Watch a fund to see how it does from today. It shows here and on Home, on every device where you sign in.',
+      action: 'Find a fund',
+    },
+  },
+};
