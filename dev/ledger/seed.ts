@@ -35,7 +35,9 @@ function samplePlan({ fundCode, accountId }: LedgerTrade): RegularPlan {
 
 /** Six funds that are not held, added a month apart, in two groups. */
 async function sampleWatchlist(db: Firestore, heldCodes: readonly string[]): Promise<WatchlistDoc> {
-  const funds = (await catalogueIn(db)).filter(({ code, return1y }) => return1y && !heldCodes.includes(code)).slice(0, 6);
+  const funds = (await catalogueIn(db))
+    .filter(({ code, return1y }) => return1y && !heldCodes.includes(code))
+    .slice(0, 6);
   const byCode = (valueOf: (fund: NamedFund, index: number) => string): Record<string, string> =>
     Object.fromEntries(funds.map((fund, index) => [fund.code, valueOf(fund, index)]));
   return {

@@ -24,6 +24,7 @@ const AT = Date.UTC(2024, 2, 5);
 const docs = {
   'users/bo': { id: 'bo', displayName: 'Bo', role: 'planner', bannedUntil: null, createdAt: AT },
   [`circles/${CIRCLE.id}`]: CIRCLE,
+  'users/lin/lists/watchlist': { codes: [] },
   ...postDocs('p', 'bo', AT),
 };
 
