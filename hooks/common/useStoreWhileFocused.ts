@@ -1,10 +1,14 @@
 import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
-import type { StoreApi } from 'zustand';
+
+export interface ReadableStore<State> {
+  getState: () => State;
+  subscribe: (onChange: () => void) => () => void;
+}
 
 /** Reads a store, but does not render a covered screen again. That screen catches up when it is next shown. */
 export function useStoreWhileFocused<State, Selected>(
-  store: StoreApi<State>,
+  store: ReadableStore<State>,
   select: (state: State) => Selected,
 ): Selected {
   const navigation = useNavigation();

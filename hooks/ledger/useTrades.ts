@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type QueryClient, type QueryState } from '@tanstack/react-query';
 import { MINUTE_MS } from '@/core/common/dates';
 import { shownAccounts, type LedgerAccount } from '@/core/ledger/model/account';
 import type { CollectionItems } from '@/core/ledger/sync/collections';
@@ -8,11 +8,12 @@ import type { CollectionName } from '@/core/ledger/sync/stored';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
 import { sum } from '@/core/common/math/sum';
 import { memoize } from '@/lib/common/memoize';
+import { queryClient } from '@/lib/common/queries';
 import { loadAndSync, useLedgerStore } from '@/stores/ledger/ledger';
 import { useSyncStatus } from '@/stores/ledger/syncStatus';
 import { userQueryKey, useSession } from '@/stores/user/session';
 import type { Loaded } from '../common/useResources';
-import { useStoreWhileFocused } from '../common/useStoreWhileFocused';
+import { useStoreWhileFocused, type ReadableStore } from '../common/useStoreWhileFocused';
 
 export type Overwrite<Names extends CollectionName = CollectionName> = {
   [Name in Names]: { collection: Name; mine: Version<CollectionItems[Name]>; theirs: Version<CollectionItems[Name]> };
@@ -84,6 +85,16 @@ const sharedTrades = memoize(
     tradesOf({ trades, accounts, plans }, hasPulled),
 );
 
+const QUERIES: ReadableStore<QueryClient> = {
+  getState: () => queryClient,
+  subscribe: (onChange) => queryClient.getQueryCache().subscribe(({ type }) => type === 'updated' && onChange()),
+};
+
+function outcomeOf(sync: QueryState | undefined): 'none' | 'failed' | 'done' {
+  if (!sync || sync.dataUpdateCount + sync.errorUpdateCount === 0) return 'none';
+  return sync.errorUpdatedAt > sync.dataUpdatedAt ? 'failed' : 'done';
+}
+
 /** It asks the stores, because a covered screen's own copy of the ledger may be old. */
 function syncIntervalMs(): number {
   const { stored } = useLedgerStore.getState();
@@ -105,20 +116,22 @@ export function useTrades(): Loaded<Trades | undefined> {
   const plans = stored?.plans.versions ?? NONE;
   const data = isRead ? sharedTrades(trades, accounts, plans, hasPulled) : undefined;
 
-  const sync = useQuery({
-    queryKey: userQueryKey(account?.uid, 'ledger'),
+  const queryKey = userQueryKey(account?.uid, 'ledger');
+  const lastSync = useStoreWhileFocused(QUERIES, (client) => outcomeOf(client.getQueryState(queryKey)));
+  useQuery({
+    queryKey,
     queryFn: account ? () => loadAndSync(account).then(() => true) : skipToken,
     staleTime: RETRY_UNSYNCED_MS,
     refetchInterval: syncIntervalMs,
-    // Most syncs succeed like the one before, and should redraw nothing.
-    notifyOnChangeProps: ['isFetched', 'status', 'errorUpdateCount'],
+    // Most syncs end like the one before, and should redraw nothing.
+    notifyOnChangeProps: [],
   });
 
   // A new device must not call a ledger empty, or show half of it, before it has asked the cloud.
-  const isFirstSync = account !== null && !hasPulled && !sync.isFetched && !data?.trades.length;
+  const isFirstSync = account !== null && !hasPulled && lastSync === 'none' && !data?.trades.length;
   return {
     data: isFirstSync ? undefined : data,
     isLoading: isFirstSync,
-    hasFailed: sync.errorUpdatedAt > sync.dataUpdatedAt,
+    hasFailed: lastSync === 'failed',
   };
 }
