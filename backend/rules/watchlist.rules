@@ -3,10 +3,8 @@ match /users/{uid}/lists/watchlist {
   function hasLinesByCode(watched, field, line) {
     let byCode = watched.get(field, {});
     let lines = byCode.values().join('\n');
-    return byCode.size() == 0
-      || (byCode.keys().hasOnly(watched.codes)
-        && lines.matches(line + '(\n' + line + ')*')
-        && lines.split('\n') == byCode.values());
+    return byCode.keys().hasOnly(watched.codes)
+      && (byCode.size() == 0 || (lines.matches(line + '(\n' + line + ')*') && lines.split('\n') == byCode.values()));
   }
 
   function isWatchlist(watched) {

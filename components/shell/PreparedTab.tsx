@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Activity, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { catalogueResource } from '@/lib/funds/catalogue';
+import { benchmarkResource } from '@/lib/market/resources';
 
 /** By then the first screen has its fresh data, and the user is reading it. */
 const PREPARE_AFTER_MS = 2500;
@@ -19,7 +20,8 @@ export function usePreparedTabs(navigation: BottomTabBarProps['navigation'], rou
   useEffect(() => {
     let isMounted = true;
     const prepare = (): void => routes.forEach((route) => isMounted && navigation.preload(route));
-    const timer = setTimeout(() => void catalogueResource.restore().then(prepare), PREPARE_AFTER_MS);
+    const restore = (): Promise<unknown> => Promise.all([catalogueResource.restore(), benchmarkResource.restore()]);
+    const timer = setTimeout(() => void restore().then(prepare), PREPARE_AFTER_MS);
     return () => {
       isMounted = false;
       clearTimeout(timer);

@@ -16,6 +16,8 @@ export interface Positions {
 
 /** Shared by every screen, so that a change replays its own funds once. */
 const storedReplays: ReplayCache = new WeakMap();
+/** A preview reuses what it leaves unchanged, but must not replace the stored ledger's replays. */
+const previewReplays: ReplayCache = { get: (firstTrade) => storedReplays.get(firstTrade) };
 
 const NO_TRADES: LedgerTrade[] = [];
 
@@ -23,7 +25,7 @@ const sharedLinkedCodes = memoize(linkedFundCodes);
 const sharedPositions = memoize(
   (trades: readonly LedgerTrade[], accounts: LedgerAccount[], markets: Positions['markets'], isPreview: boolean) => ({
     markets,
-    positions: replay({ trades, accounts, markets }, isPreview ? undefined : storedReplays),
+    positions: replay({ trades, accounts, markets }, isPreview ? previewReplays : storedReplays),
   }),
 );
 

@@ -14,8 +14,16 @@ export interface ReplayInputs<Market = FundMarket> {
   markets: ReadonlyMap<string, Market>;
 }
 
-/** The last replay of each group of positions, by its first trade. */
-export type ReplayCache = WeakMap<LedgerTrade, { group: PositionTrades[]; positions: Position[] }>;
+interface ReplayedGroup {
+  group: PositionTrades[];
+  positions: Position[];
+}
+
+/** The last replay of each group of positions, by its first trade. Without `set`, it is only read. */
+export interface ReplayCache {
+  get(firstTrade: LedgerTrade): ReplayedGroup | undefined;
+  set?(firstTrade: LedgerTrade, replayed: ReplayedGroup): void;
+}
 
 /** These funds, and all that switches link them to. A fund's figures can depend on the cash switched into it. */
 export function linkedFundCodes(trades: readonly LedgerTrade[], codes: readonly string[]): string[] {
@@ -72,7 +80,7 @@ export function replay(inputs: ReplayInputs, cache?: ReplayCache): Position[] {
     if (last?.group.length === group.length && group.every((own, place) => isSame(own, last.group[place])))
       return last.positions;
     const positions = foldPositions(upgraded(group));
-    cache?.set(key, { group, positions });
+    cache?.set?.(key, { group, positions });
     return positions;
   });
 }
