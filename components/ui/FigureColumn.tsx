@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Figure } from './figures';
-import { FittedText } from './FittedText';
+import { FigureText } from './FigureText';
 
 interface FigureColumnProps {
   figure: Figure;
@@ -15,12 +15,8 @@ interface FigureColumnProps {
 export function FigureColumn({ figure, detail, align, style }: FigureColumnProps): ReactElement {
   return (
     <View style={style}>
-      <FittedText kind="label" tone={figure.tone} align={align}>
-        {figure.text}
-      </FittedText>
-      <FittedText kind="fine" tone="supporting" align={align}>
-        {detail}
-      </FittedText>
+      <FigureText kind="label" {...figure} align={align} />
+      <FigureText kind="fine" tone="supporting" text={detail} align={align} />
     </View>
   );
 }
