@@ -1,4 +1,5 @@
 import type { Server } from '@/backend/common/server';
+import { upgradeCommunity } from '@/backend/community/upgrade';
 import { seedCommunity } from './community/seed';
 import { withoutTriggers, type EmulatorPlan, type Emulators } from './emulators/emulators';
 import { seedLearning } from './learning/seed';
@@ -17,5 +18,7 @@ export function seedSamples({ server, plan }: Emulators, defer: Defer): Promise<
   return withoutTriggers(plan, async () => {
     for (const seed of [seedLogins, seedLedger, seedCommunity, seedPortfolios, seedLearning])
       await seed({ ...server, plan, defer });
+    // The emulators run no schedules. This also does for the samples what the triggers would have done.
+    await upgradeCommunity(server.db);
   });
 }

@@ -1,39 +1,37 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircleLists, CircleMatches } from '@/components/community/circles/CircleLists';
-import { FollowingFeed } from '@/components/community/posts/FollowingFeed';
+import { CirclePicker } from '@/components/community/circles/CirclePicker';
+import { CirclesHome } from '@/components/community/discovery/CirclesHome';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
-import { SearchInput } from '@/components/frame/Search';
-import { LearningTiles } from '@/components/learning/LearningTiles';
-import { Choice } from '@/components/ui/forms/Choice';
-
-const VIEWS = ['circles', 'following'] as const;
+import { IconButton } from '@/components/ui/IconButton';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 
 export default function CirclesRoute(): ReactElement {
   const { t } = useTranslation();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('circles');
-  const [text, setText] = useState('');
+  const [isPicking, setIsPicking] = useState(false);
+  const restriction = useWriteRestriction();
+  // A guest goes on, and is asked to sign in there.
+  const cannotPost = !!restriction && restriction.cause !== 'guest';
   const header = (
-    <>
-      <TabHeader title={t('tabs.circles')} />
-      <Choice
-        label={t('tabs.circles')}
-        options={VIEWS}
-        labelOf={(option) => t(`circle.view.${option}`)}
-        value={view}
-        onChange={setView}
+    <TabHeader title={t('tabs.circles')}>
+      <IconButton icon="search" label={t('communitySearch.title')} onPress={() => router.push('/search')} />
+      <IconButton
+        look="filled"
+        icon="edit-3"
+        label={t('circlesHome.write')}
+        isDisabled={cannotPost}
+        onPress={() => setIsPicking(true)}
       />
-      {view === 'circles' && <SearchInput subject="circles" value={text} onChange={setText} />}
-    </>
+    </TabHeader>
   );
-  const circles =
-    text.trim() === '' ? (
-      <CircleLists>
-        <LearningTiles />
-      </CircleLists>
-    ) : (
-      <CircleMatches text={text} />
-    );
-  return <Screen header={header}>{view === 'circles' ? circles : <FollowingFeed />}</Screen>;
+  return (
+    <Screen header={header}>
+      <CirclesHome />
+      {isPicking && (
+        <CirclePicker onPick={(circleId) => router.push(`/compose/${circleId}`)} onClose={() => setIsPicking(false)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Applications, ApprovedPlanners } from '@/components/community/moderation/Planners';
-import { ReasonSheet, type CommandWithoutReason } from '@/components/community/moderation/ReasonSheet';
+import { CredentialSheet } from '@/components/community/moderation/CredentialSheet';
+import { Applications, ApprovedPlanners, type PlannerCommand } from '@/components/community/moderation/Planners';
+import { ReasonSheet } from '@/components/community/moderation/ReasonSheet';
 import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 import { Choice } from '@/components/ui/forms/Choice';
 
@@ -10,7 +11,8 @@ const LISTS = ['applications', 'approved'] as const;
 export default function PlannersRoute(): ReactElement {
   const { t } = useTranslation();
   const [list, setList] = useState<(typeof LISTS)[number]>('applications');
-  const [command, setCommand] = useState<CommandWithoutReason | null>(null);
+  const [command, setCommand] = useState<PlannerCommand | null>(null);
+  const close = (): void => setCommand(null);
   const switcher = (
     <Choice
       label={t('staff.planners.title')}
@@ -22,12 +24,13 @@ export default function PlannersRoute(): ReactElement {
   );
   return (
     <StaffScreen section="planners" switcher={switcher}>
-      {list === 'applications' ? (
-        <Applications onNeedsReason={setCommand} />
-      ) : (
-        <ApprovedPlanners onNeedsReason={setCommand} />
-      )}
-      {command && <ReasonSheet command={command} onClose={() => setCommand(null)} />}
+      {list === 'applications' ? <Applications onChoose={setCommand} /> : <ApprovedPlanners onChoose={setCommand} />}
+      {command &&
+        ('credential' in command ? (
+          <CredentialSheet command={command} onClose={close} />
+        ) : (
+          <ReasonSheet command={command} onClose={close} />
+        ))}
     </StaffScreen>
   );
 }

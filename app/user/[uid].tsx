@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ShareProfileButton } from '@/components/community/people/ShareProfileButton';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { PersonMenu, Profile } from '@/components/community/people/Profile';
@@ -15,7 +17,12 @@ export default function PersonRoute(): ReactElement {
   const source = useUndatedData(usePerson(uid, { isSubject: true }));
   const header = (
     <BackHeader title={t('person.title')} parent="/circles">
-      {source.data && !isMe && <PersonMenu person={source.data} />}
+      {source.data && (
+        <View style={styles.actions}>
+          {!isMe && <PersonMenu person={source.data} />}
+          <ShareProfileButton person={source.data} />
+        </View>
+      )}
     </BackHeader>
   );
   return (
@@ -24,3 +31,7 @@ export default function PersonRoute(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+});

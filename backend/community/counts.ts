@@ -3,6 +3,7 @@ import { fundCodeOfCircle, newFundCircle, type Circle } from '@/core/community/c
 import { communityPaths } from '@/core/community/paths';
 import { hotAtMs, type Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
+import type { Reply } from '@/core/community/reply';
 import type { Fund } from '@/core/funds/fund';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
@@ -33,9 +34,17 @@ export function countLikes(db: Firestore, postId: string): Promise<void> {
   return recountOnPost(postId, 'likeCount', queryOf(db, bindQuery(communityQueries.likesOf, { postId })));
 }
 
-export function countReplies(db: Firestore, postId: string): Promise<void> {
-  const replies = bindQuery(communityQueries.replies, { status }, communityPaths.post(postId));
-  return recountOnPost(postId, 'replyCount', queryOf(db, replies));
+export function countReplyLikes(db: Firestore, postId: string, replyId: string): Promise<void> {
+  const likes = queryOf(db, bindQuery(communityQueries.likesOfReply, { postId, replyId }));
+  return recount<Reply<never>>(communityPaths.reply(postId, replyId), 'likeCount', likes);
+}
+
+export async function countReplies(db: Firestore, postId: string): Promise<void> {
+  const postPath = communityPaths.post(postId);
+  const replies = bindQuery(communityQueries.replies, { status }, postPath);
+  const byPlanners = bindQuery(communityQueries.plannerReplies, { status, isByPlanner: true }, postPath);
+  await recountOnPost(postId, 'replyCount', queryOf(db, replies));
+  await recount<Post<never>>(postPath, 'plannerReplyCount', queryOf(db, byPlanners));
 }
 
 export function countMembers(db: Firestore, circleId: string): Promise<void> {
@@ -46,9 +55,19 @@ export function countMembers(db: Firestore, circleId: string): Promise<void> {
   );
 }
 
-export async function countPosts(db: Firestore, post: Pick<Post<never>, 'circleId' | 'authorId'>): Promise<void> {
-  const { circleId, authorId } = post;
-  await recountOnCircle(circleId, 'postCount', queryOf(db, bindQuery(communityQueries.newest, { circleId, status })));
+/** Recounts the posts of a post's author, of its circle, and of each fund's circle that lists it. */
+export async function countPosts(
+  db: Firestore,
+  { circleId, authorId, listedIn = [] }: Pick<Post<never>, 'circleId' | 'authorId' | 'listedIn'>,
+): Promise<void> {
+  if (fundCodeOfCircle(circleId) === null)
+    await recountOnCircle(circleId, 'postCount', queryOf(db, bindQuery(communityQueries.newest, { circleId, status })));
+  for (const id of listedIn.filter(fundCodeOfCircle))
+    await recountOnCircle(
+      id,
+      'postCount',
+      queryOf(db, bindQuery(communityQueries.newestListedIn, { listedIn: id, status })),
+    );
   const authorPosts = queryOf(db, bindQuery(communityQueries.postsOf, { authorId: [authorId], status }));
   await recount<User<never>>(paths.user(authorId), 'postCount', authorPosts);
 }

@@ -2,18 +2,22 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { fundCodeOfCircle, MAX_TOPICS, newCircle, type Topic, type Topics } from '@/core/community/circle';
 import type { CommandOf } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
+import { searchKeyOf } from '@/core/community/text';
 import { blockedWordsOf, isTooLong, type BlockedWords } from '@/core/community/words';
 import { callError } from '../common/calls';
 import { logAction } from './log';
+import { requireAsSeen } from './requireAsSeen';
 
-export function saveCircle(db: Firestore, moderatorId: string, circle: Topic): Promise<void> {
+export function saveCircle(db: Firestore, moderatorId: string, circle: Topic, seenCircle?: Topic): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const refs = [communityPaths.circle(circle.id), communityPaths.topics].map((path) => db.doc(path));
     const [stored, directory] = await transaction.getAll(...refs);
+    if (stored.exists)
+      for (const field of ['name', 'about', 'isClosed'] as const) requireAsSeen(seenCircle?.[field], stored.get(field));
     if (fundCodeOfCircle(circle.id) === null) {
       const others = (directory.data() as Topics | undefined)?.topics.filter(({ id }) => id !== circle.id) ?? [];
       if (others.length >= MAX_TOPICS) throw callError('tooManyTopics', `There are at most ${MAX_TOPICS} topics.`);
-      if (others.some(({ name }) => name === circle.name))
+      if (others.some(({ name }) => searchKeyOf(name) === searchKeyOf(circle.name)))
         throw callError('nameTaken', 'Another circle has that name.');
       transaction.set(directory.ref, { topics: [circle, ...others] } satisfies Topics);
     }

@@ -6,6 +6,7 @@ import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { changeEach, deleteEach, queryOf } from '../common/queries';
+import { removePortfolioCards } from './evidence';
 
 function updateEach(query: Query, fields: Record<string, unknown>): Promise<void> {
   return changeEach(query, (batch, { ref }) => batch.update(ref, fields));
@@ -16,6 +17,9 @@ export async function eraseFromCommunity(db: Firestore, uid: string): Promise<vo
   const targetPath = paths.user(uid);
   await updateEach(queryOf(db, bindQuery(queries.allPostsOf, { authorId: uid })), { authorId: DELETED_USER_ID });
   await deleteEach(queryOf(db, bindQuery(queries.repliesOf, { authorId: uid })));
+  await deleteEach(queryOf(db, bindQuery(queries.portfolioEventsOf, { authorId: [uid] })));
+  await removePortfolioCards(db, uid);
+  await deleteEach(queryOf(db, bindQuery(queries.namesReservedBy, { userId: uid })));
   await deleteEach(queryOf(db, bindQuery(queries.followers, { targetType: 'user', targetId: uid })));
   await updateEach(queryOf(db, bindQuery(queries.blockers, { userIds: uid })), {
     userIds: FieldValue.arrayRemove(uid),

@@ -1,16 +1,19 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { BAN_DAYS, type Ban, type CommandOf } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { communityQueries } from '@/core/community/queries';
 import { DAY_MS } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
+import { isNameReserved, reservedNamePath, type ReservedName } from '@/core/user/reservedNames';
 import { isOpenAccount, type User } from '@/core/user/user';
 import { callError } from '../common/calls';
 import { queryOf } from '../common/queries';
 import type { Server } from '../common/server';
 import { logAction } from './log';
 import { notifyOfOutcome } from './notify';
+import { requireAsSeen } from './requireAsSeen';
+import { withdrawReportsBy } from './reviews';
 
 const OUTCOMES = {
   ban: 'banned',
@@ -44,6 +47,15 @@ export async function changeUserStatus(
     if (user.role === 'moderator') throw callError('staffAccount', 'Moderators are changed only by the operator.');
     if ((action === 'approvePlanner' || action === 'declinePlanner') && application.get('state') !== 'pending')
       throw callError('gone', 'That application has been decided.');
+    if ((action === 'recordCredential' || action === 'revokePlanner') && user.role !== 'planner')
+      throw callError('gone', 'That user is no longer a planner.');
+    if ('seenUntilMs' in command) requireAsSeen(command.seenUntilMs, user.bannedUntil?.toMillis() ?? null);
+    if ('seenStatement' in command) requireAsSeen(command.seenStatement, application.get('statement'));
+    if (action === 'approvePlanner') {
+      const reservation = await transaction.get(db.doc(reservedNamePath(user.displayName)));
+      if (isNameReserved(user.displayName, reservation.data() as ReservedName | undefined, userId))
+        throw callError('nameReserved', 'A moderator or another planner has this name.');
+    }
 
     switch (command.action) {
       case 'ban': {
@@ -56,18 +68,23 @@ export async function changeUserStatus(
         transaction.update(userRef, { bannedUntil: null }).delete(banRef);
         break;
       case 'approvePlanner':
-        transaction.update(userRef, { role: 'planner' }).delete(applicationRef);
+      case 'recordCredential': {
+        const credential = { text: command.credential, checkedAt: Timestamp.fromMillis(clock()) };
+        transaction.update(userRef, { role: 'planner', credential }).delete(applicationRef);
         break;
+      }
       case 'declinePlanner':
         transaction.update(applicationRef, { state: 'declined', reason });
         break;
       case 'revokePlanner':
-        transaction.update(userRef, { role: 'investor' });
+        transaction.update(userRef, { role: 'investor', credential: FieldValue.delete() });
     }
     for (const { ref } of reports) transaction.update(ref, { state: 'resolved' });
-    logAction(db, transaction, { action, moderatorId, subjectId: userId, detail: reason });
+    const detail = 'credential' in command ? command.credential : reason;
+    logAction(db, transaction, { action, moderatorId, subjectId: userId, detail });
     return reports.map((report) => report.get('reporterId') as string);
   });
-  await notifyOfOutcome(db, [userId], { outcome: OUTCOMES[action], reason });
+  if (action === 'ban') await withdrawReportsBy(db, userId);
+  if (action !== 'recordCredential') await notifyOfOutcome(db, [userId], { outcome: OUTCOMES[action], reason });
   await notifyOfOutcome(db, reporterIds, { outcome: 'reportUpheld' });
 }

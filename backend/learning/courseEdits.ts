@@ -3,17 +3,18 @@ import { coursePath, lessonPath, MAX_LESSONS, outlineOf, type Course, type Lesso
 import type { EditOf } from '@/core/learning/edits';
 import { learningQueries } from '@/core/learning/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
+import { searchKeyOf } from '@/core/community/text';
+import { isBeingBought } from './checkout';
 import { editError, requireExisting, nextRevision } from './editChecks';
 import { getDoc, getDocs, getFirstDoc, type TransactionContext } from './transactionReads';
 
 type StoredCourse = Course<Timestamp>;
 
-async function requireUnsold(context: TransactionContext, productId: string | null | undefined): Promise<void> {
-  if (
-    productId &&
-    (await getFirstDoc(context, bindQuery(learningQueries.transactionsOf, { 'sale.productId': productId })))
-  )
+async function requireUnsold(context: TransactionContext, course: StoredCourse | undefined): Promise<void> {
+  if (!course?.productId) return;
+  if (await getFirstDoc(context, bindQuery(learningQueries.transactionsOf, { 'sale.productId': course.productId })))
     throw editError('sold', 'A course that has been bought keeps its product id, and cannot be deleted.');
+  if (isBeingBought(course, Date.now())) throw editError('beingBought', 'Somebody may be paying for this course.');
 }
 
 export async function saveCourse(
@@ -24,7 +25,7 @@ export async function saveCourse(
   // A course that is made free remembers its product, so that its buyers still own it if it is sold again.
   const productId = fields.isPaid ? fields.productId : (stored?.productId ?? null);
   if (productId && productId !== stored?.productId) {
-    await requireUnsold(context, stored?.productId);
+    await requireUnsold(context, stored);
     if (await getFirstDoc(context, bindQuery(learningQueries.coursesSelling, { productId })))
       throw editError('productTaken', 'Another course has this product id.');
   }
@@ -35,6 +36,7 @@ export async function saveCourse(
     ...stored,
     ...fields,
     productId,
+    searchKey: searchKeyOf(fields.title),
     revision: nextRevision(stored, seenRevision),
   };
   context.transaction.set(context.db.doc(coursePath(id)), course);
@@ -49,7 +51,7 @@ async function lessonsOf(context: TransactionContext, courseId: string): Promise
 export async function deleteCourse(context: TransactionContext, id: string): Promise<StoredCourse | undefined> {
   const stored = await getDoc<StoredCourse>(context, coursePath(id));
   if (!stored) return undefined;
-  await requireUnsold(context, stored.productId);
+  await requireUnsold(context, stored);
   const lessonPaths = (await lessonsOf(context, id)).map((lesson) => lessonPath(id, lesson.id));
   for (const path of [...lessonPaths, coursePath(id)]) context.transaction.delete(context.db.doc(path));
   return stored;

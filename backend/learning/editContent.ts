@@ -12,9 +12,9 @@ function apply(context: TransactionContext, edit: Edit): Promise<{ title: string
     case 'saveSession':
       return saveSession(context, edit);
     case 'startSession':
-      return setSessionState(context, edit.id, 'live');
+      return setSessionState(context, edit.id, 'live', edit.seenState);
     case 'endSession':
-      return setSessionState(context, edit.id, 'ended');
+      return setSessionState(context, edit.id, 'ended', edit.seenState);
     case 'deleteSession':
       return deleteSession(context, edit.id);
     case 'saveCourse':

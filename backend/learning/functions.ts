@@ -5,15 +5,18 @@ import type { Receipt } from '@/core/learning/purchase';
 import { guardedCall } from '../common/calls';
 import type { Server } from '../common/server';
 import { onShanghaiSchedule, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
+import { beginCheckout } from './checkout';
 import { editContent } from './editContent';
 import { editSchema } from './editSchema';
 import { handleStoreNotification, redeemReceipt, sweepStores } from './purchases';
 import { accountTokenOf } from './storeRecords';
 import type { Stores } from './stores/verifier';
 
+const productId = z.string().refine(isProductId);
+
 const receiptSchema: z.ZodType<Receipt> = z.object({
   store: z.string().max(20),
-  productId: z.string().refine(isProductId),
+  productId,
   proof: z.string().min(1).max(20_000),
 });
 
@@ -23,6 +26,9 @@ export function learningFunctions(server: Server, stores: Stores): FunctionGroup
     // A ban is on writing, so a banned user may still buy and restore.
     issueAccountToken: guardedCall(server, { access: 'reader', schema: z.null() }, (_, { id }) =>
       accountTokenOf(db, id),
+    ),
+    beginCheckout: guardedCall(server, { access: 'reader', schema: z.object({ productId }) }, (request) =>
+      beginCheckout(server, request.productId),
     ),
     verifyReceipt: guardedCall(server, { access: 'reader', schema: receiptSchema }, (receipt, { id }) =>
       redeemReceipt(db, stores, receipt, id),

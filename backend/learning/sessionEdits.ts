@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { EditOf } from '@/core/learning/edits';
-import { sessionPath, stateOnSaving, type LiveSession } from '@/core/learning/session';
+import { sessionPath, stateOnSaving, type LiveSession, type SessionState } from '@/core/learning/session';
 import { editError, requireExisting, nextRevision } from './editChecks';
 import { getDoc, type TransactionContext } from './transactionReads';
 
@@ -22,7 +22,7 @@ export async function saveSession(
     ...fields,
     id,
     startAt: Timestamp.fromMillis(fields.startAt),
-    state: stateOnSaving(fields, stored?.state),
+    state: stateOnSaving(fields, stored && { ...stored, startAt: stored.startAt.toMillis() }, Date.now()),
     revision: nextRevision(stored, seenRevision),
   });
 }
@@ -31,8 +31,12 @@ export async function setSessionState(
   context: TransactionContext,
   id: string,
   state: 'live' | 'ended',
+  seenState?: SessionState,
 ): Promise<Session> {
-  return write(context, { ...requireExisting(await getDoc<Session>(context, sessionPath(id))), state });
+  const stored = requireExisting(await getDoc<Session>(context, sessionPath(id)));
+  if (seenState && stored.state !== seenState && stored.state !== state)
+    throw editError('stateChanged', 'Another moderator has started, ended or moved this session.');
+  return write(context, { ...stored, state });
 }
 
 export async function deleteSession(context: TransactionContext, id: string): Promise<Session | undefined> {

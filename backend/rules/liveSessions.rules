@@ -8,11 +8,14 @@ match /liveSessions/{sessionId} {
     }
 
     function isNewComment(comment) {
-      return hasExactly(comment, ['id', 'sessionId', 'userId', 'authorName', 'text', 'at', 'status', 'hiddenReason'])
+      return hasExactly(comment, [
+          'id', 'sessionId', 'userId', 'authorName', 'authorRole', 'text', 'at', 'status', 'hiddenReason'
+        ])
         && comment.id == id
         && comment.sessionId == sessionId
         && ownerMayWrite(comment.userId)
         && comment.authorName == account(comment.userId).displayName
+        && comment.authorRole == account(comment.userId).role
         && comment.text.trim() != ''
         && characterCount(comment.text) <= 300
         && isClean(comment.text)

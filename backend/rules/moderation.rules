@@ -1,26 +1,34 @@
 match /users/{uid}/reports/{id} {
   function isReportable(targetPath) {
     let target = get(path('/databases/' + database + '/documents/' + targetPath)).data;
-    return targetPath.matches('users/.*')
+    return targetPath.matches('users/.*/portfolios/.*')
+      ? target.isPublic && target.get('hiddenReason', null) == null && target.ownerId != uid
+      : targetPath.matches('users/.*')
       ? target.id != uid && !target.deleted
       : target.status == 'visible' && target.get('authorId', target.get('userId', uid)) != uid;
   }
 
   function isNewReport(report) {
     return hasExactly(report, ['id', 'targetPath', 'postId', 'reporterId', 'reason', 'note', 'state', 'createdAt'])
-      && report.targetPath.matches('users/[\\w-]+|posts/[\\w-]+(/replies/[\\w-]+)?|liveSessions/[\\w-]+/comments/[\\w-]+')
+      && report.targetPath.matches(
+        'users/[\\w-]+(/portfolios/[\\w-]+)?|posts/[\\w-]+(/replies/[\\w-]+)?|liveSessions/[\\w-]+/comments/[\\w-]+'
+      )
       && [report.id, report.reporterId, report.state, report.createdAt] == [id, uid, 'open', request.time]
       && id == report.targetPath.replace('/', '~')
       && report.postId == (report.targetPath.matches('posts/.*') ? report.targetPath.split('/')[1] : null)
       && report.reason in ['spam', 'scam', 'abuse', 'misleading', 'other']
       && isText(report.note, 200)
-      && isReportable(report.targetPath);
+      && isReportable(report.targetPath)
+      && spendsQuota('reports', 'users/' + uid + '/reports/' + id);
   }
 
   allow get: if ownerMayRead(uid) || isModerator();
-  allow create: if ownerMayWrite(uid)
-    && isNewReport(request.resource.data)
-    && spendsQuota('reports', 'users/' + uid + '/reports/' + id);
+  allow create: if ownerMayWrite(uid) && isNewReport(request.resource.data);
+  // A post never changes, but a person can misbehave again.
+  allow update: if ownerMayWrite(uid)
+    && resource.data.state == 'resolved'
+    && resource.data.targetPath.matches('users/[\\w-]+')
+    && isNewReport(request.resource.data);
 }
 
 match /applications/{uid} {

@@ -30,24 +30,44 @@ match /posts/{postId} {
 
   function isNewPost(post) {
     return hasExactly(post, [
-        'id', 'circleId', 'circleName', 'authorId', 'text', 'imageUrls', 'tags', 'likeCount', 'replyCount',
-        'pinned', 'status', 'hiddenReason', 'createdAt', 'hotAt'
+        'id', 'circleId', 'circleName', 'authorId', 'title', 'text', 'imageUrls', 'tags', 'likeCount', 'replyCount',
+        'pinned', 'status', 'hiddenReason', 'createdAt', 'hotAt', 'listedIn', 'evidence'
       ])
       && isNewWriting(post, postId)
+      && characterCount(post.title) <= 60
       && characterCount(post.text) <= 2000
       && (post.text.trim() != '' || post.imageUrls != [])
       && areImagePaths(post.imageUrls)
       && areTags(post.tags)
+      && (post.evidence == null || isEvidence(post.evidence))
       && [post.likeCount, post.replyCount, post.pinned, post.hotAt] == [0, 0, false, request.time]
+      && post.listedIn == [post.circleId]
       && post.circleName is string
       && post.circleName == openCircleName(post.circleId)
-      && isClean(post.tags.concat([post.text]).join('\n'));
+      && isClean(post.tags.concat([post.title, post.text]).join(' | '));
+  }
+
+  // The post itself never changes, and nor does an earlier correction.
+  function addsCorrection(before, after) {
+    let earlier = before.get('corrections', {});
+    let key = string(earlier.size());
+    let correction = after.corrections[key];
+    return after.diff(before).affectedKeys().hasOnly(['corrections'])
+      && after.corrections.diff(earlier).affectedKeys().hasOnly([key])
+      && earlier.size() < 3
+      && hasExactly(correction, ['text', 'at'])
+      && correction.at == request.time
+      && isName(correction.text, 300)
+      && isClean(correction.text);
   }
 
   // A retry first asks whether its post is there, so a missing one may be read.
   allow get: if resource == null || maySeeWriting(resource.data);
   allow list: if request.query.limit <= 20 && maySeeWriting(resource.data);
   allow create: if isNewPost(request.resource.data) && spendsQuota('posts', 'posts/' + postId);
+  allow update: if ownerMayWrite(resource.data.authorId)
+    && resource.data.status == 'visible'
+    && addsCorrection(resource.data, request.resource.data);
 
   match /images/{name} {
     function hasThumbnailAt(jpegs, place) {
@@ -66,7 +86,7 @@ match /posts/{postId} {
         && post.createdAt == request.time
         && (name == 'thumbnails'
           ? hasExactly(image, ['jpegs']) && image.jpegs.size() == post.imageUrls.size() && areThumbnails(image.jpegs)
-          : hasExactly(image, ['jpeg']) && ('posts/' + postId + '/images/' + name) in post.imageUrls && isJpeg(image.jpeg, 400000));
+          : hasExactly(image, ['jpeg']) && ('posts/' + postId + '/images/' + name) in post.imageUrls && isPhoto(image.jpeg, 400000));
     }
 
     allow get: if maySeeWriting(get(postAt(postId)).data);
@@ -74,8 +94,16 @@ match /posts/{postId} {
   }
 
   match /replies/{id} {
+    function joinsThread(reply) {
+      let parent = get(/databases/$(database)/documents/posts/$(postId)/replies/$(reply.parentId)).data;
+      return parent.status == 'visible' && reply.threadAt == parent.threadAt;
+    }
+
     function isNewReply(reply) {
-      return hasExactly(reply, ['id', 'postId', 'authorId', 'text', 'status', 'hiddenReason', 'createdAt'])
+      return hasExactly(reply, [
+          'id', 'postId', 'authorId', 'text', 'status', 'hiddenReason', 'createdAt', 'parentId', 'threadAt'
+        ])
+        && (reply.parentId == null ? reply.threadAt == request.time : isId(reply.parentId) && joinsThread(reply))
         && isNewWriting(reply, id)
         && reply.postId == postId
         && reply.text.trim() != ''
@@ -93,6 +121,31 @@ match /posts/{postId} {
     allow create: if isNewReply(request.resource.data) && spendsQuota('replies', 'posts/' + postId + '/replies/' + id);
     allow delete: if resource == null ? mayWrite() : ownerMayWrite(resource.data.authorId);
   }
+}
+
+match /portfolioEvents/{id} {
+  allow list: if request.query.limit <= 20;
+}
+
+match /users/{uid}/lists/saved {
+  allow get: if ownerMayRead(uid);
+  allow create, update: if ownerMayWrite(uid) && isIdList('postIds', 500);
+}
+
+match /users/{uid}/replyLikes/{id} {
+  function isReplyLike(like) {
+    return hasExactly(like, ['postId', 'replyId', 'at'])
+      && id == like.postId + '~' + like.replyId
+      && like.at == request.time
+      && get(postAt(like.postId)).data.status == 'visible'
+      && get(/databases/$(database)/documents/posts/$(like.postId)/replies/$(like.replyId)).data.status == 'visible';
+  }
+
+  allow list: if ownerMayRead(uid) && request.query.limit <= 20;
+  allow create, update: if ownerMayWrite(uid)
+    && isReplyLike(request.resource.data)
+    && spendsQuota('likes', 'users/' + uid + '/replyLikes/' + id);
+  allow delete: if ownerMayWrite(uid);
 }
 
 match /users/{uid}/likes/{postId} {

@@ -52,13 +52,13 @@ function isIdList(field, most) {
     && (added == [] || (added.size() == 1 && isId(added[0])));
 }
 
-// In base64, where a JPEG starts with "/9j/". A thumbnail is 12 KB.
-function isJpeg(value, mostLetters) {
-  return isText(value, mostLetters) && value[0:4] == '/9j/';
+// In base64, where a JPEG starts with "/9j/" and a WebP with "UklG". A thumbnail is 12 KB.
+function isPhoto(value, mostLetters) {
+  return isText(value, mostLetters) && value[0:4] in ['/9j/', 'UklG'];
 }
 
 function isThumbnail(value) {
-  return isJpeg(value, 16000);
+  return isPhoto(value, 16000);
 }
 
 // size() counts an emoji as two.

@@ -3,7 +3,13 @@ import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 import { paths } from '@/core/common/documents/paths';
-import { MAX_DISPLAY_NAME_LENGTH, type EnsureUserReply, type EnsureUserRequest, type User } from '@/core/user/user';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  neutralNameOf,
+  type EnsureUserReply,
+  type EnsureUserRequest,
+  type User,
+} from '@/core/user/user';
 import { accountClosedError } from '../common/calls';
 import { syncClaims } from './claims';
 import { displayNameSchema, nameErrorOf } from './nameCheck';
@@ -13,8 +19,7 @@ const requestSchema: z.ZodType<EnsureUserRequest> = z.object({ displayName: disp
 export function newUser(uid: string, displayName: string | null): User<Timestamp> {
   return {
     id: uid,
-    // Never made from the e-mail address, since anyone can read this document.
-    displayName: displayName ?? `Ringwood ${uid.slice(0, 6)}`,
+    displayName: displayName ?? neutralNameOf(uid),
     role: 'investor',
     avatarUrl: null,
     createdAt: Timestamp.now(),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { communityPaths } from '@/core/community/paths';
 import { blockedWordIn, type BlockedWords } from '@/core/community/words';
 import type { NameError } from '@/core/user/nameCheck';
+import { isNameReserved, reservedNamePath, type ReservedName } from '@/core/user/reservedNames';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/core/user/user';
 import { readDoc } from '../common/documents';
 
@@ -12,5 +13,7 @@ export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_L
 export async function nameErrorOf(db: Firestore, displayName: string): Promise<NameError | null> {
   const blocked = await readDoc<BlockedWords>(db, communityPaths.blockedWords);
   const word = blockedWordIn(displayName, blocked?.words ?? []);
-  return word === undefined ? null : { kind: 'blockedWord', word };
+  if (word !== undefined) return { kind: 'blockedWord', word };
+  const reservation = await readDoc<ReservedName>(db, reservedNamePath(displayName));
+  return isNameReserved(displayName, reservation, null) ? { kind: 'reserved' } : null;
 }

@@ -5,6 +5,7 @@ import type { ReportTarget } from '@/core/community/report';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useBlockedIds } from '@/hooks/community/useBlocks';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { toast } from '@/lib/common/toast';
 import { setBlocked } from '@/stores/community/people';
 import { useSession, type Account } from '@/stores/user/session';
@@ -18,7 +19,9 @@ import { ReportSheet } from './ReportSheet';
 export interface ContentActions {
   target: ReportTarget;
   isHidden?: boolean;
-  /** Offered to its author. */
+  onShare?: () => void;
+  /** These two are offered to its author. */
+  onCorrect?: () => void;
   onDelete?: (account: Account) => Promise<unknown>;
   /** Further items for moderators. */
   staffItems?: (MenuItem | false)[];
@@ -35,10 +38,12 @@ interface ContentSheetProps extends ContentActions {
 /** What a guest chose before signing in. Their feed then reloads, so the row that opened the sheet cannot keep it. */
 const useResumedStep = create<{ resumed: { target: ReportTarget; firstStep: Step } | null }>(() => ({ resumed: null }));
 
-/** The menu for a post, a reply, a comment or a user, and then the sheet for the chosen item. */
+/** The menu for a post, a reply, a comment, a portfolio or a user, and then the sheet for the chosen item. */
 export function ContentSheet({
   target,
   isHidden,
+  onShare,
+  onCorrect,
   onDelete,
   staffItems = [],
   firstStep = 'menu',
@@ -46,6 +51,7 @@ export function ContentSheet({
 }: ContentSheetProps): ReactElement {
   const { t } = useTranslation();
   const account = useSession((session) => session.account);
+  const restriction = useWriteRestriction();
   const [step, setStep] = useState(firstStep);
   const { kind, path: targetPath, authorId } = target;
   const blockStep = useBlockedIds().includes(authorId) ? 'unblock' : 'block';
@@ -96,10 +102,19 @@ export function ContentSheet({
     isStaff && kind !== 'user' && !isHidden && { icon: 'eye-off', label: t('staff.action.hide'), onPress: to('hide') },
     isStaff && isSomeoneElse && { icon: 'user-x', label: t('staff.action.ban'), isDangerous: true, onPress: to('ban') },
   ];
+  const writes: (MenuItem | false)[] = [
+    ...(isStaff ? staffItems : []),
+    isMine && !!onCorrect && { icon: 'edit-2', label: t('correction.add'), onPress: onCorrect },
+    ...items.map((item) => item && { ...item, keepsOpen: true }),
+  ];
+  const whileBanned = restriction?.cause === 'banned' && { isDisabled: true, detail: restriction.text };
   return (
     <MenuSheet
       title={t(`content.kind.${kind}`)}
-      items={[...(isStaff ? staffItems : []), ...items.map((item) => item && { ...item, keepsOpen: true })]}
+      items={[
+        !!onShare && { icon: 'share-2', label: t('content.share'), onPress: onShare },
+        ...writes.map((item) => item && { ...item, ...whileBanned }),
+      ]}
       onClose={onClose}
     />
   );

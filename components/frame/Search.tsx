@@ -6,16 +6,25 @@ import { Input } from '../ui/forms/Input';
 import { Prompt } from '../ui/Prompt';
 
 interface SearchInputProps {
-  subject: 'portfolios' | 'funds' | 'managers' | 'stocks' | 'circles';
+  subject: 'portfolios' | 'funds' | 'managers' | 'stocks' | 'circles' | 'community';
   value: string;
   onChange: (text: string) => void;
   onFocus?: () => void;
   /** In place of the subject's own. */
   hint?: string;
   inSheet?: boolean;
+  autoFocus?: boolean;
 }
 
-export function SearchInput({ subject, value, onChange, onFocus, hint, inSheet }: SearchInputProps): ReactElement {
+export function SearchInput({
+  subject,
+  value,
+  onChange,
+  onFocus,
+  hint,
+  inSheet,
+  autoFocus,
+}: SearchInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Input
@@ -25,6 +34,7 @@ export function SearchInput({ subject, value, onChange, onFocus, hint, inSheet }
       onChangeText={onChange}
       onFocus={onFocus}
       inSheet={inSheet}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={60}

@@ -26,14 +26,16 @@ export interface Application<Instant> {
   createdAt: Instant;
 }
 
+/** A `seen…` field says what the moderator's screen showed. The server rejects the command if that is out of date. */
 export type ModerationCommand =
   | { action: 'hide'; targetPath: string; reason: string }
-  | { action: 'restore' | 'dismiss'; targetPath: string }
-  | { action: 'pin' | 'unpin'; postId: string }
-  | { action: 'ban'; userId: string; length: BanLength; reason: string }
-  | { action: 'unban' | 'approvePlanner'; userId: string }
+  | { action: 'restore' | 'dismiss'; targetPath: string; seenReason?: string | null }
+  | { action: 'pin' | 'unpin' | 'feature' | 'unfeature'; postId: string }
+  | { action: 'ban'; userId: string; length: BanLength; reason: string; seenUntilMs?: number | null }
+  | { action: 'unban'; userId: string; seenUntilMs?: number | null }
+  | { action: 'approvePlanner' | 'recordCredential'; userId: string; credential: string; seenStatement?: string }
   | { action: 'declinePlanner' | 'revokePlanner'; userId: string; reason: string }
-  | { action: 'saveCircle'; circle: Topic }
+  | { action: 'saveCircle'; circle: Topic; seenCircle?: Topic }
   | { action: 'blockWord' | 'allowWord'; word: string };
 
 export type CommandOf<Field extends string> = Extract<ModerationCommand, Record<Field, unknown>>;
@@ -43,6 +45,9 @@ export const COMMUNITY_ERROR_REASONS = [
   'banned',
   'notModerator',
   'gone',
+  'outdated',
+  'nameReserved',
+  'notOnSale',
   'staffAccount',
   'tooManyPins',
   'tooManyTopics',

@@ -31,6 +31,14 @@ export function bytesOfBase64(base64: string): number {
   return (base64.length * 3) / 4;
 }
 
-export function jpegUri(base64: string): string {
-  return `data:image/jpeg;base64,${base64}`;
+/** What shows through a transparent picture. Charts and documents are drawn for white paper. */
+export const PHOTO_BACKGROUND = '#FFFFFF';
+
+/** A JPEG has no transparency. In base64, it starts with "/9j/". */
+export function mayBeTransparent(base64: string): boolean {
+  return !base64.startsWith('/9j/');
+}
+
+export function photoUri(base64: string): string {
+  return `data:image/${mayBeTransparent(base64) ? 'webp' : 'jpeg'};base64,${base64}`;
 }

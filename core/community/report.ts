@@ -10,6 +10,7 @@ const TARGET_PATTERNS = {
   post: /^posts\/[\w-]+$/,
   reply: /^posts\/[\w-]+\/replies\/[\w-]+$/,
   comment: /^liveSessions\/[\w-]+\/comments\/[\w-]+$/,
+  portfolio: /^users\/[\w-]+\/portfolios\/[\w-]+$/,
   user: /^users\/[\w-]+$/,
 };
 
@@ -30,9 +31,33 @@ export function postIdAt(path: string): string | null {
   return path.startsWith('posts/') ? path.split('/')[1] : null;
 }
 
-/** The spec names a post's writer `authorId`, and a comment's `userId`. */
-export function authorIdOf(target: { id: string; authorId?: string; userId?: string }): string {
-  return target.authorId ?? target.userId ?? target.id;
+/** The fields that moderation reads, of whichever kind of document was reported. */
+export interface Reported {
+  id: string;
+  authorId?: string;
+  userId?: string;
+  ownerId?: string;
+  /** A portfolio's is live or closed, so only its `hiddenReason` says that it is hidden. */
+  status?: string;
+  hiddenReason?: string | null;
+  deleted?: boolean;
+  title?: string;
+  name?: string;
+  text?: string;
+}
+
+/** The spec names a post's writer `authorId`, a comment's `userId` and a portfolio's `ownerId`. */
+export function authorIdOf(target: Reported): string {
+  return target.authorId ?? target.userId ?? target.ownerId ?? target.id;
+}
+
+export function isHidden({ status, hiddenReason }: Reported): boolean {
+  return status === 'hidden' || !!hiddenReason;
+}
+
+/** Hidden by reports alone, with no moderator's decision yet. */
+export function awaitsReview({ status, hiddenReason }: Reported): boolean {
+  return status === 'hidden' && hiddenReason === null;
 }
 
 export interface ReportDetails {
@@ -40,7 +65,7 @@ export interface ReportDetails {
   note: string;
 }
 
-/** Its id is its target's path, so a user reports a thing once. */
+/** Its id is its target's path, so a user reports a thing once. A person can be reported again once it is resolved. */
 export interface Report<Instant> extends ReportDetails {
   id: string;
   targetPath: string;

@@ -25,6 +25,8 @@ export interface Course<Instant> {
   id: string;
   title: string;
   teacher: string;
+  /** The path of the teacher's user or manager document, if staff have linked one. */
+  profilePath?: string | null;
   summary: string;
   isPaid: boolean;
   /** The same in every store. */
@@ -33,6 +35,9 @@ export interface Course<Instant> {
   lessons: LessonOutline[];
   createdAt: Instant;
   revision: number;
+  searchKey?: string;
+  /** When somebody last began to pay for it. */
+  lastCheckoutAtMs?: number;
 }
 
 export const MAX_LESSONS = 60;

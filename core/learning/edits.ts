@@ -1,9 +1,12 @@
 import type { Call } from '../common/documents/call';
 import type { Course, Lesson } from './course';
-import type { LiveSession } from './session';
+import type { LiveSession, SessionState } from './session';
 
 export type SessionFields = Omit<LiveSession<number>, 'id' | 'state' | 'revision'>;
-export type CourseFields = Omit<Course<never>, 'id' | 'lessons' | 'createdAt' | 'revision'>;
+export type CourseFields = Omit<
+  Course<never>,
+  'id' | 'lessons' | 'createdAt' | 'revision' | 'searchKey' | 'lastCheckoutAtMs'
+>;
 export type LessonFields = Omit<Lesson, 'id' | 'courseId' | 'place' | 'revision'>;
 
 interface Save<Fields> {
@@ -14,8 +17,7 @@ interface Save<Fields> {
 
 export type Edit = { id: string } & (
   | ({ action: 'saveSession' } & Save<SessionFields>)
-  | { action: 'startSession' }
-  | { action: 'endSession' }
+  | { action: 'startSession' | 'endSession'; seenState?: SessionState }
   | { action: 'deleteSession' }
   | ({ action: 'saveCourse' } & Save<CourseFields>)
   | { action: 'deleteCourse' }
@@ -32,6 +34,8 @@ export const EDIT_ERROR_REASONS = [
   'notReady',
   'productTaken',
   'sold',
+  'beingBought',
+  'stateChanged',
   'tooManyLessons',
 ] as const;
 

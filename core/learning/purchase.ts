@@ -39,6 +39,9 @@ export type ReceiptErrorReason = 'badReceipt' | 'anotherAccount' | 'unknownProdu
 /** Gives the UUID that the stores stamp on this user's purchases. */
 export const ISSUE_ACCOUNT_TOKEN: Call<null, string> = { name: 'learning-issueAccountToken' };
 
+/** Confirms that a product is still on sale, just before the store takes the money. */
+export const BEGIN_CHECKOUT: Call<{ productId: string }> = { name: 'learning-beginCheckout' };
+
 export const VERIFY_RECEIPT: Call<Receipt, PurchaseState> = { name: 'learning-verifyReceipt' };
 
 export function purchasePath(uid: string, id: string): string {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../common/dates';
+import type { Role } from '../user/user';
 
 export const SESSION_KINDS = ['session', 'interview'] as const;
 
@@ -11,6 +12,8 @@ export interface LiveSession<Instant> {
   kind: SessionKind;
   title: string;
   guest: string;
+  /** The path of the guest's user or manager document, if staff have linked one. */
+  profilePath?: string | null;
   summary: string;
   startAt: Instant;
   state: SessionState;
@@ -22,12 +25,14 @@ export interface LiveSession<Instant> {
   revision: number;
 }
 
-/** `liveSessions/{sessionId}/comments/{id}`. It carries its author's name, so that showing it costs one read. */
+/** `liveSessions/{sessionId}/comments/{id}`. It carries its author's name and role, so that showing it costs one read. */
 export interface LiveComment<Instant> {
   id: string;
   sessionId: string;
   userId: string;
   authorName: string;
+  /** Absent from an investor's comment that 0.2.1 stored. */
+  authorRole?: Role;
   text: string;
   at: Instant;
   status: 'visible' | 'hidden';
@@ -55,10 +60,16 @@ export function reminderAtMs(startAtMs: number, nowMs: number): number | null {
   return [startAtMs - REMINDER_LEAD_MINUTES * MINUTE_MS, startAtMs].find((atMs) => atMs > nowMs) ?? null;
 }
 
-/** A session with a replay and no stream is a recording, so it is saved as ended. Saving changes no other state. */
+/**
+ * An ended session that is moved to a time still to come is scheduled again. One with a replay and no stream is a
+ * recording, so it is saved as ended. Saving changes no other state.
+ */
 export function stateOnSaving(
-  { streamUrl, replayUrl }: Pick<LiveSession<never>, 'streamUrl' | 'replayUrl'>,
-  state: SessionState = 'scheduled',
+  { streamUrl, replayUrl, startAt }: Pick<LiveSession<number>, 'streamUrl' | 'replayUrl' | 'startAt'>,
+  stored: Pick<LiveSession<number>, 'state' | 'startAt'> | null | undefined,
+  nowMs: number,
 ): SessionState {
+  const isRescheduled = stored?.state === 'ended' && startAt !== stored.startAt && startAt > nowMs;
+  const state = !stored || isRescheduled ? 'scheduled' : stored.state;
   return state === 'scheduled' && replayUrl && !streamUrl ? 'ended' : state;
 }

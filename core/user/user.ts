@@ -6,6 +6,7 @@ export type Role = 'investor' | 'planner' | 'moderator';
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 export const MAX_BIO_LENGTH = 160;
 export const MAX_BLOCKED_USERS = 500;
+export const MAX_CREDENTIAL_LENGTH = 80;
 
 /** `users/{id}`, which anyone may read, so it holds no e-mail. `Instant` is the reading SDK's Timestamp. */
 export interface User<Instant> {
@@ -17,6 +18,9 @@ export interface User<Instant> {
   bannedUntil: Instant | null;
   deleted: boolean;
   /** These are absent until they are first set. */
+  searchKey?: string;
+  /** What a moderator checked before approving a planner. */
+  credential?: { text: string; checkedAt: Instant };
   bio?: string;
   followerCount?: number;
   postCount?: number;
@@ -38,6 +42,11 @@ export type EnsureUserReply = Pick<User<never>, 'displayName' | 'role'>;
 /** The user's document exists, and the deletion of their account has not begun. */
 export function isOpenAccount<Doc extends { deleted?: unknown }>(user: Doc | null | undefined): user is Doc {
   return user?.deleted === false;
+}
+
+/** For a user with no name of their own. It is never made from the e-mail address, since anyone can read it. */
+export function neutralNameOf(uid: string): string {
+  return `Ringwood ${uid.slice(0, 6)}`;
 }
 
 /** A ban ends by itself. */

@@ -18,6 +18,11 @@ export const PLANNER_BIOS = {
   secondPlanner: '理财师，从业十一年。先问这笔钱什么时候用，再谈买什么。',
 };
 
+export const PLANNER_CREDENTIALS = {
+  planner: 'CFP®, sample certificate 000001',
+  secondPlanner: '金融理财师（AFP），示例证书 000002',
+};
+
 export const TOPICS: Topic[] = [
   { id: 'first-steps', name: 'First steps', about: 'No question is too basic. Start here if funds are new to you.' },
   { id: 'regular-investing', name: '定投打卡', about: '记录每一期定投，互相提醒别半途而废。' },
@@ -33,12 +38,16 @@ export interface SamplePost {
   topic: string | null;
   by: SampleUser;
   hoursAgo: number;
+  title?: string;
   text: string;
+  /** A result for the market's first fund. */
+  evidence?: 'backtest' | 'dca';
   pictures?: number;
   isTagged?: boolean;
   isPinned?: boolean;
+  isFeatured?: boolean;
   likedBy?: SampleUser[];
-  replies?: [SampleUser, string][];
+  replies?: [author: SampleUser, text: string, answersIndex?: number][];
   reports?: [SampleUser, ReportDetails][];
 }
 
@@ -59,11 +68,29 @@ export const POSTS: SamplePost[] = [
     hoursAgo: 7,
     pictures: 3,
     isTagged: true,
+    isFeatured: true,
+    title: 'Turn the drawdown into yuan',
     text: 'Before you look at a fund’s return, look at its worst drawdown and turn it into yuan. A 35% fall on ¥200,000 is ¥70,000, and it takes a 54% rise to get back.\n\nIf that number would make you sell, hold less of it. The return only belongs to people who were still there afterwards.',
     likedBy: ['sample-mei', 'sample-tao', 'sample-lao', 'sample-qing', 'secondPlanner'],
     replies: [
       ['sample-mei', 'Seeing it in yuan changed my mind at once. I had only ever thought in percentages.'],
       ['sample-lao', '同意。我只看两件事：最多亏过多少，多久涨回来。'],
+      ['planner', 'Most people do. Try it on everything you hold, added together.', 0],
+    ],
+  },
+  {
+    id: 'sixty-forty',
+    topic: 'index-funds',
+    by: 'secondPlanner',
+    hoursAgo: 4,
+    isFeatured: true,
+    evidence: 'backtest',
+    title: '六四配置，每年只调一次',
+    text: '别只看收益，先看最大回撤自己扛不扛得住。回测是事后挑的，点开卡片换一段时间再试试。',
+    likedBy: ['sample-mei', 'sample-tao', 'sample-lao', 'sample-qing', 'planner'],
+    replies: [
+      ['sample-tao', '每季度调一次会不会更好？'],
+      ['secondPlanner', '差别很小，费用却更多，可以自己改成每季度对比一下。', 0],
     ],
   },
   {
@@ -95,6 +122,8 @@ export const POSTS: SamplePost[] = [
     topic: 'regular-investing',
     by: 'secondPlanner',
     hoursAgo: 52,
+    evidence: 'dca',
+    title: '定投五年以后，该看什么',
     text: '定投解决的是怎么买，不解决怎么卖。投了五年以后，每期新增的钱只占总额的六十分之一，已经摊不动成本了。这时候该看的是股债比例，而不是继续盯着扣款日。',
     likedBy: ['sample-tao', 'sample-lao', 'planner'],
   },

@@ -3,22 +3,31 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { readDoc } from '@/backend/common/documents';
 import type { Server } from '@/backend/common/server';
 import { DAY_MS, MINUTE_MS } from '@/core/common/dates';
+import { paths } from '@/core/common/documents/paths';
 import { coursePath, lessonPath, outlineOf, type Course } from '@/core/learning/course';
 import { commentPath, sessionPath, type LiveComment, type LiveSession } from '@/core/learning/session';
 import { ROOT } from '../common/folders';
 import type { Seeding } from '../seed';
+import { TEST_LOGINS } from '../user/logins';
 import { uidOf } from '../user/seed';
 import { serveFolder } from '../common/serveFolder';
 import { SAMPLE_COURSES, sampleLessonsOf } from './sampleCourses';
 import { ON_AIR_ID, SAMPLE_COMMENTS, sampleSessions } from './sampleSessions';
 
-async function seedCourses({ db, clock }: Server): Promise<void> {
+/** Links a teacher or a guest who is one of the test logins. */
+async function profilePathOf(auth: Server['auth'], name: string): Promise<string | null> {
+  const login = Object.values(TEST_LOGINS).find(({ displayName }) => name.startsWith(displayName));
+  return login ? paths.user(await uidOf(auth, login)) : null;
+}
+
+async function seedCourses({ db, auth, clock }: Server): Promise<void> {
   for (const [age, [id, fields]] of Object.entries(SAMPLE_COURSES).entries()) {
     if (await readDoc(db, coursePath(id))) continue;
     const lessons = sampleLessonsOf(id);
     const course: Course<Timestamp> = {
       ...fields,
       id,
+      profilePath: await profilePathOf(auth, fields.teacher),
       isPaid: fields.productId !== null,
       isPublished: true,
       lessons: outlineOf(lessons),
@@ -38,6 +47,7 @@ async function seedComments({ db, auth, clock }: Server): Promise<void> {
       sessionId: ON_AIR_ID,
       userId: await uidOf(auth, login),
       authorName: login.displayName,
+      authorRole: login.role,
       text,
       at: Timestamp.fromMillis(clock() - (SAMPLE_COMMENTS.length - index) * MINUTE_MS),
       status: 'visible',
@@ -52,7 +62,9 @@ async function seedSessions(server: Server): Promise<void> {
   for (const session of sampleSessions(server.clock())) {
     const stored = await readDoc<LiveSession<Timestamp>>(server.db, sessionPath(session.id));
     if (stored && (stored.revision !== session.revision || stored.state !== session.state)) continue;
-    await server.db.doc(sessionPath(session.id)).set({ ...session, startAt: Timestamp.fromMillis(session.startAt) });
+    const profilePath = await profilePathOf(server.auth, session.guest);
+    const startAt = Timestamp.fromMillis(session.startAt);
+    await server.db.doc(sessionPath(session.id)).set({ ...session, profilePath, startAt });
     if (!stored && session.id === ON_AIR_ID) await seedComments(server);
   }
 }

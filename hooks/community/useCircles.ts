@@ -1,4 +1,4 @@
-import { newFundCircle, type Circle, type Topic } from '@/core/community/circle';
+import { fundCircleId, newFundCircle, type Circle, type Topic } from '@/core/community/circle';
 import { circleResource, popularCirclesResource, topicsResource } from '@/lib/community/circles';
 import { MEMBERSHIPS } from '@/stores/community/circles';
 import { useFundSearch } from '../funds/useFundSearch';
@@ -19,6 +19,7 @@ export interface CircleLists {
 const NO_TOPICS: Topic[] = [];
 const TOPIC_LISTING: Listing<Topic> = { textsOf: ({ name, about }) => [name, about], weightOf: () => 0 };
 const FUND_MATCHES_SHOWN = 50;
+const MAX_JOINED_OFFERED = 10;
 
 export function useTopics(): Loaded<Topic[] | undefined> {
   const { data, ...state } = useResource(topicsResource);
@@ -41,6 +42,16 @@ export function useCircleLists(maxJoined: number): ScreenData<CircleLists> {
       others: all.filter(({ id, isClosed }) => !isClosed && !ids.data?.includes(id)),
     };
   return useUndatedData({ ...allOf(ids, joined, popular, topics), data });
+}
+
+/** The open circles to offer for a new post: this fund's, then the user's own, and then the others. */
+export function usePostableCircles(fundCode?: string): ScreenData<ListedCircle[]> {
+  const { data: lists, ...source } = useCircleLists(MAX_JOINED_OFFERED);
+  const ofFund = useResource(fundCode ? circleResource(fundCircleId(fundCode)) : null);
+  const others = lists && [...lists.joined, ...lists.others].filter(({ id }) => id !== ofFund.data?.id);
+  const { isLoading } = allOf(source, ofFund);
+  const all = others && !isLoading ? [...(ofFund.data ? [ofFund.data] : []), ...others] : undefined;
+  return { ...source, isLoading, data: all?.filter(({ isClosed }) => !isClosed) };
 }
 
 /** Topics first, and then the circle of every fund that matches. */

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { MAX_PHOTOS } from '@/core/community/photos';
-import { lengthOf, MAX_POST_LENGTH, MAX_REPLY_LENGTH } from '@/core/community/post';
+import { lengthOf, MAX_POST_LENGTH } from '@/core/community/post';
+import { MAX_REPLY_LENGTH } from '@/core/community/reply';
 import { MAX_COMMENT_LENGTH } from '@/core/learning/session';
 import { photoStore } from '@/lib/community/photoStore';
 import { requestPhotoPermission, pickPhotos } from '@/lib/community/photos';
@@ -10,6 +11,7 @@ import {
   attachPhoto,
   changePostDraft,
   EMPTY_DRAFT,
+  typedSince,
   usePostDrafts,
   type PostDraft,
 } from '@/stores/community/postDrafts';
@@ -48,9 +50,14 @@ export function useComposer(
   onSent?: () => void,
 ): Composer {
   const { t } = useTranslation();
-  const draft = usePostDrafts((drafts) => drafts[key]) ?? EMPTY_DRAFT;
+  const stored = usePostDrafts((drafts) => drafts[key]) ?? EMPTY_DRAFT;
   const writeRestriction = useWriteRestriction(kind);
   const sending = useWrite(send, { key, showsError: true, onDoneIfMounted: onSent });
+
+  // A reply or a comment leaves the box as it is sent, so that the next can be typed. It stays at the start of the stored
+  // draft until the server has it, and so comes back if sending fails.
+  const sent = kind !== 'posts' && sending.pendingInput?.id === stored.id ? sending.pendingInput : undefined;
+  const draft = sent ? { ...stored, text: typedSince(sent, stored) } : stored;
 
   const [length, maxLength] = [lengthOf(draft.text.trim()), MAX_LENGTHS[kind]];
   const restriction =
@@ -63,7 +70,7 @@ export function useComposer(
     restriction,
     error: sending.errorText,
     isSending: sending.isBusy,
-    write: (text) => changePostDraft(key, () => ({ text })),
+    write: (text) => changePostDraft(key, () => ({ text: sent ? `${sent.text} ${text}` : text })),
     send: () => sending.run(draft),
   };
 }

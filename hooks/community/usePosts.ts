@@ -1,72 +1,127 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { communityPaths } from '@/core/community/paths';
-import type { Reply } from '@/core/community/post';
-import { communityQueries } from '@/core/community/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
-import { fetchOnePost, fetchPostsBy, withLikesOf, type PostPage, type PostWithLike } from '@/lib/community/posts';
+import type { PortfolioEvent } from '@/core/community/portfolioEvent';
+import type { Post } from '@/core/community/post';
+import { communityQueries } from '@/core/community/queries';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
-import { fetchPage, type Cursor } from '@/lib/common/firebase/pages';
+import { fetchPage, type Cursor, type Page } from '@/lib/common/firebase/pages';
+import {
+  fetchActivityOf,
+  fetchCirclePosts,
+  fetchPostsById,
+  withLikesOf,
+  type FeedOrder,
+  type PostPage,
+  type PostWithLike,
+} from '@/lib/community/posts';
+import { fetchOwnList } from '@/stores/common/ownLists';
+import { FOLLOWING } from '@/stores/community/people';
+import { SAVED_POSTS } from '@/stores/community/posts';
 import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
-import { useUnblocked } from './useBlocks';
-import { useFollowedIds } from './useFollowedPeople';
+import { useOwnList } from '../common/useOwnList';
 import { usePaged, type Paged } from '../common/usePaged';
-import { allOf, loadedOf, type Loaded } from '../common/useResources';
+import { useRefetchOnReturn } from '../common/useRefetchOnReturn';
+import { loadedOf, type Loaded } from '../common/useResources';
 import { useUndatedData, type ScreenData } from '../common/useScreenData';
+import { useUnblocked } from './useBlocks';
 
-export const FEED_ORDERS = ['newest', 'hot'] as const;
+export type FeedItem = PostWithLike | PortfolioEvent<number>;
 
-export type FeedOrder = (typeof FEED_ORDERS)[number];
+export type Feed<Item = PostWithLike> = ScreenData<Paged<Item>>;
 
-export type Feed = ScreenData<Paged<PostWithLike>>;
+export const HOME_FEEDS = ['hot', 'featured', 'following'] as const;
 
-function usePostPages(name: string[], fetch: ((after: Cursor) => Promise<PostPage>) | null): Loaded<Feed['data']> {
+export type HomeFeed = (typeof HOME_FEEDS)[number];
+
+const status = 'visible';
+const BEST_POSTS_SHOWN = 3;
+
+const ACROSS_CIRCLES = {
+  hot: bindQuery(communityQueries.hotEverywhere, { status }),
+  featured: bindQuery(communityQueries.featured, { status, isFeatured: true }),
+};
+
+function usePostsQueryKey(...name: string[]): string[] {
+  return [
+    ...userQueryKey(
+      useSession((session) => session.account?.uid),
+      'posts',
+    ),
+    ...name,
+  ];
+}
+
+function usePostPages<Other extends PortfolioEvent<number> = never>(
+  name: string[],
+  fetch: ((after: Cursor) => Promise<Page<Post<number> | NoInfer<Other>>>) | null,
+): Loaded<Paged<PostWithLike | Other> | undefined> {
   const account = useSession((session) => session.account);
   return usePaged(
-    [...userQueryKey(account?.uid, 'posts'), ...name],
+    usePostsQueryKey(...name),
     fetch &&
       (async (after) => {
         if (account) await confirmAccount(account);
-        return withLikesOf(account?.uid, await fetch(after));
+        return withLikesOf<Other>(account?.uid, await fetch(after));
       }),
   );
 }
 
 export function useCircleFeed(circleId: string, order: FeedOrder): Feed {
-  const boundQuery = bindQuery(communityQueries[order], { circleId, status: 'visible' });
-  return useUndatedData(useUnblocked(usePostPages([order, circleId], (after) => fetchPage(boundQuery, after))));
+  return useUndatedData(
+    useUnblocked(usePostPages<never>([order, circleId], (after) => fetchCirclePosts(circleId, order, after))),
+  );
 }
 
-export function useFollowingFeed(): Feed {
-  const followed = useFollowedIds();
-  const ids = followed.data;
-  const feed = useUnblocked(
-    usePostPages(['following', ...(ids ?? [])], ids ? (after) => fetchPostsBy(ids, after) : null),
+/** A feed of the Circles tab. */
+export function useHomeFeed(kind: HomeFeed): Feed<FeedItem> {
+  const account = useSession((session) => session.account);
+  useRefetchOnReturn(usePostsQueryKey('following'));
+  const feed = usePostPages<PortfolioEvent<number>>([kind], async (after) =>
+    kind === 'following'
+      ? fetchActivityOf(await fetchOwnList(FOLLOWING, account, { isFresh: !after }), after)
+      : fetchPage(ACROSS_CIRCLES[kind], after),
   );
-  return useUndatedData({ ...feed, ...allOf(followed, feed) });
+  return useUndatedData(useUnblocked(feed));
 }
 
 /** An author sees their hidden posts too. */
 export function usePostsOf(authorId: string): Feed {
   const isMine = useSession((session) => session.account?.uid === authorId);
-  const fetch = (after: Cursor): Promise<PostPage> =>
-    isMine ? fetchPage(bindQuery(communityQueries.allPostsOf, { authorId }), after) : fetchPostsBy([authorId], after);
-  return useUndatedData(useUnblocked(usePostPages(['by', authorId], fetch)));
+  const query = isMine
+    ? bindQuery(communityQueries.allPostsOf, { authorId })
+    : bindQuery(communityQueries.postsOf, { authorId: [authorId], status });
+  return useUndatedData(useUnblocked(usePostPages<never>(['by', authorId], (after) => fetchPage(query, after))));
+}
+
+/** The post that was saved last comes first. */
+export function useSavedFeed(): Feed {
+  const account = useSession((session) => session.account);
+  const savedIds = useOwnList(SAVED_POSTS).data;
+  async function fetch(after: Cursor): Promise<PostPage> {
+    const ids = after ?? (await fetchOwnList(SAVED_POSTS, account, { isFresh: true }));
+    return fetchPostsById(ids as string[]);
+  }
+  const { data, ...state } = useUnblocked(usePostPages<never>(['saved'], fetch));
+  return useUndatedData({
+    ...state,
+    data: data && { ...data, docs: data.docs.filter(({ id }) => savedIds?.includes(id)) },
+  });
+}
+
+/** The hottest few posts about a fund or a manager. They are shown as previews, so the reader's likes are not read. */
+export function useBestPosts(listId: string): Feed<Post<number>> {
+  const query = bindQuery(communityQueries.hotListedIn, { listedIn: listId, status });
+  const best = usePaged(usePostsQueryKey('best', listId), () => fetchPage<Post<number>>(query, null, BEST_POSTS_SHOWN));
+  return useUndatedData(useUnblocked(best));
 }
 
 /** Null if it is deleted, hidden from this reader, or by someone whom they have blocked. */
 export function usePost(id: string): ScreenData<PostWithLike | null> {
-  const { data, ...state } = useUnblocked(usePostPages(['one', id], () => fetchOnePost(id)));
-  return useUndatedData({ ...state, data: data && (data.docs.at(0) ?? null) });
-}
-
-export function useReplies(postId: string | undefined): ScreenData<Paged<Reply<number>>> {
-  const uid = useSession((session) => session.account?.uid);
-  const boundQuery = postId && bindQuery(communityQueries.replies, { status: 'visible' }, communityPaths.post(postId));
-  const replies = usePaged<Reply<number>>(
-    [...userQueryKey(uid, 'replies'), postId],
-    boundQuery ? (after) => fetchPage(boundQuery, after) : null,
+  const { data, ...state } = useUnblocked(
+    usePostPages<never>(['one', id], () => fetchPostsById([id])),
+    { showsAllToStaff: true },
   );
-  return useUndatedData(useUnblocked(replies));
+  return useUndatedData({ ...state, data: data && (data.docs.at(0) ?? null) });
 }
 
 /** An image never changes, so a refresh does not ask for it again. */

@@ -51,3 +51,8 @@ export function useWriteRestriction(kind?: QuotaKind): WriteRestriction | null {
   if (!kind || freeMs === null || freeMs <= nowMs) return null;
   return { cause: 'overLimit', text: limitText(t, kind, freeMs - nowMs) };
 }
+
+/** Whether to disable a button that writes. It costs no read, so every row of a list can ask. See `BanNotice`. */
+export function useIsBanned(): boolean {
+  return isBanned(useMe(false).data?.bannedUntil ?? null, useNow());
+}

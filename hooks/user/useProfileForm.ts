@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { jpegUri } from '@/core/community/photos';
+import { photoUri } from '@/core/community/photos';
 import type { User } from '@/core/user/user';
 import { pickPhotos } from '@/lib/community/photos';
 import { saveProfile, type ProfileFields } from '@/stores/community/people';
@@ -24,17 +25,18 @@ export interface ProfileForm {
 
 export function useProfileForm(me: User<number>, onSaved: () => void): ProfileForm {
   const { t } = useTranslation();
+  const [opened] = useState<ProfileFields>({ displayName: me.displayName, bio: me.bio ?? '', avatarUrl: me.avatarUrl });
   const formik = useFormik<ProfileFields>({
-    initialValues: { displayName: me.displayName, bio: me.bio ?? '', avatarUrl: me.avatarUrl },
+    initialValues: opened,
     validate: ({ displayName }) => (displayName.trim() === '' ? { displayName: t('error.nameLength') } : {}),
-    onSubmit: (profile) => saving.run(profile),
+    onSubmit: (profile) => saving.run({ opened, edited: profile }),
   });
   const guard = useLeaveGuard(formik.dirty);
   const saving = useWrite(saveProfile, { showsError: true, onDone: guard.release, onDoneIfMounted: onSaved });
   const change = (typed: Partial<ProfileFields>): void => void formik.setValues((before) => ({ ...before, ...typed }));
   const picking = useAsyncAction(() => pickPhotos(1), {
     showsError: true,
-    onDone: ({ photos: [photo] }) => photo && change({ avatarUrl: jpegUri(photo.thumbnail) }),
+    onDone: ({ photos: [photo] }) => photo && change({ avatarUrl: photoUri(photo.thumbnail) }),
   });
   const skipped = picking.result?.skipped.at(0);
   return {

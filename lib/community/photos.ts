@@ -1,6 +1,8 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import {
+  PHOTO_BACKGROUND,
   bytesOfBase64,
   sizeWithin,
   FULL_IMAGE_LIMITS,
@@ -24,23 +26,35 @@ export interface PickedPhotos {
 const QUALITIES = [0.8, 0.6];
 
 /** Only the pixels are re-encoded, which drops the photo's location and camera data. */
-async function encodeWithinLimits(image: ImageRef, limits: ImageLimits): Promise<string> {
+async function encodeWithinLimits(image: ImageRef, limits: ImageLimits, format: SaveFormat): Promise<string> {
   const whole = ImageManipulator.manipulate(image);
   const area = limits.isSquare ? middleSquareOf(image) : null;
   const extent = sizeWithin(area ?? image, limits.maxPixels);
   const resized = await (area ? whole.crop(area) : whole).resize(extent).renderAsync();
   for (const compress of QUALITIES) {
-    const { base64 = '' } = await resized.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+    const { base64 = '' } = await resized.saveAsync({ format, compress, base64: true });
     if (bytesOfBase64(base64) <= limits.maxBytes) return base64;
   }
-  return encodeWithinLimits(resized, { ...limits, maxPixels: (extent.width * extent.height) / 2 });
+  return encodeWithinLimits(resized, { ...limits, maxPixels: (extent.width * extent.height) / 2 }, format);
 }
 
-async function photoOf({ uri }: ImagePickerAsset): Promise<Photo> {
+/**
+ * A browser and Android turn a transparent picture's background black in a JPEG, where iOS makes it white. So a browser
+ * paints it first. Android cannot, and keeps the transparency in a WebP.
+ */
+async function withVisibleBackground({ uri, mimeType }: ImagePickerAsset): Promise<[ImageRef, SaveFormat]> {
   const image = await ImageManipulator.manipulate(uri).renderAsync();
+  if (mimeType === 'image/jpeg' || Platform.OS === 'ios') return [image, SaveFormat.JPEG];
+  if (Platform.OS === 'android') return [image, SaveFormat.WEBP];
+  const canvas = { width: image.width, height: image.height, backgroundColor: PHOTO_BACKGROUND };
+  return [await ImageManipulator.manipulate(image).extent(canvas).renderAsync(), SaveFormat.JPEG];
+}
+
+async function photoOf(asset: ImagePickerAsset): Promise<Photo> {
+  const [image, format] = await withVisibleBackground(asset);
   const photo = {
-    full: await encodeWithinLimits(image, FULL_IMAGE_LIMITS),
-    thumbnail: await encodeWithinLimits(image, THUMBNAIL_LIMITS),
+    full: await encodeWithinLimits(image, FULL_IMAGE_LIMITS, format),
+    thumbnail: await encodeWithinLimits(image, THUMBNAIL_LIMITS, format),
   };
   image.release();
   return photo;

@@ -10,6 +10,9 @@ export interface ReceiptUploader {
   finish: (receipt: Receipt) => Promise<void>;
 }
 
+/** Sending the receipt again would get the same answer. */
+const FINAL_REASONS = ['anotherAccount', 'unknownProduct'];
+
 const enqueue = newQueue();
 
 export function receiptsKeyOf(uid: string): string {
@@ -31,12 +34,12 @@ function setPending(uploader: ReceiptUploader, receipt: Receipt, isPending: bool
   });
 }
 
-/** The receipt stays on the device until the server has a settled purchase for it, this user's or another's. */
+/** The receipt stays on the device until the server has a settled purchase for it, or has rejected it for good. */
 export async function uploadReceipt(uploader: ReceiptUploader, receipt: Receipt): Promise<PurchaseState> {
   // The receipt is sent even if the device has no room to store it.
   await setPending(uploader, receipt, true).catch(() => undefined);
   const state = await uploader.verify(receipt).catch(async (error: unknown) => {
-    if (serverReasonOf(error) === 'anotherAccount') await setPending(uploader, receipt, false);
+    if (FINAL_REASONS.includes(serverReasonOf(error) ?? '')) await setPending(uploader, receipt, false);
     throw error;
   });
   // If this fails the purchase is still recorded, and the receipt is just sent again later.

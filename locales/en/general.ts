@@ -90,6 +90,12 @@ export const general = {
       none: 'No circle matches',
       advice: 'Every fund has a circle. Try its six-digit code, or a shorter part of the name.',
     },
+    community: {
+      label: 'Search the community',
+      hint: 'A name or a title',
+      none: 'Nothing matches',
+      advice: 'Type how a name or a title starts. Posts are found by their titles only.',
+    },
     stocks: {
       label: 'Search stocks',
       hint: 'Stock code or name',

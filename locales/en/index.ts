@@ -3,6 +3,7 @@ import { analysis } from './analysis';
 import { backtest } from './backtest';
 import { community } from './community';
 import { dca } from './dca';
+import { discovery } from './discovery';
 import { fundAnalysis } from './fundAnalysis';
 import { funds } from './funds';
 import { gauges } from './gauges';
@@ -46,6 +47,7 @@ export const en = {
   ...moveIn,
   ...analysis,
   ...community,
+  ...discovery,
   ...moderation,
   ...me,
   ...errors,

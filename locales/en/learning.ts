@@ -1,5 +1,9 @@
 export const learning = {
   learning: {
+    viewProfile: 'View profile',
+    viewManager: 'View this manager’s record',
+    moreCourses: 'More courses',
+    moreSessions: 'More sessions',
     withdrawn: { title: 'No longer available', body: 'It may have been withdrawn, or the link may be mistyped.' },
   },
   player: { failed: 'The video could not be played. Check your connection.', resumesAt: 'Resumes at {{time}}' },
@@ -17,6 +21,8 @@ export const learning = {
     today: 'Today',
     tomorrow: 'Tomorrow',
     guest: 'Guest',
+    beijingZone: 'GMT+8',
+    inBeijing: '{{time}}, Beijing time',
     yourTime: 'In your time zone',
     about: 'About',
     comments: 'Comments',
@@ -48,6 +54,7 @@ export const learning = {
       body: 'Courses appear here as they are published. Meanwhile, join a live session.',
     },
     free: 'Free',
+    freeLesson: 'Free',
     paid: 'Paid',
     lessons: 'Lessons',
     noLessons: 'Its first lesson has not been published yet.',
@@ -101,6 +108,7 @@ export const learning = {
         'Ringwood could not confirm your purchase yet. Your receipt is kept and will be sent again, so there is no need to pay twice.',
       unverified:
         'Your receipt could not be verified. It is kept and will be sent again. If the course stays locked, contact us from Me.',
+      unknownProduct: 'A course that you paid for no longer exists. Ask your app store for a refund.',
       anotherAccount: 'This store purchase belongs to another Ringwood account. Sign in to that one to use it.',
     },
   },
@@ -130,6 +138,13 @@ export const learning = {
     saveDraft: 'Save as a draft',
     saved: 'Saved',
     resumed: 'These are your unsaved changes from earlier.',
+    profile: {
+      label: 'Their profile (optional)',
+      hint: 'This is then listed on that profile.',
+      user: 'Link a user',
+      manager: 'Link a fund manager',
+      remove: 'Remove link',
+    },
     kind: { session: 'Live session', interview: 'Interview' },
     field: {
       kind: 'Kind',
@@ -167,6 +182,9 @@ export const learning = {
       notReady: 'A session on air must be published and have a stream address.',
       productTaken: 'Another course has this product id.',
       sold: 'This course has been bought, so it keeps its product id and cannot be deleted. Unpublish it to stop selling it.',
+      beingBought:
+        'Someone began to pay for this course in the last 24 hours. Unpublish it now, and try again tomorrow.',
+      stateChanged: 'A colleague has started, ended or moved this session since you opened the list.',
       tooManyLessons: 'A course has at most 60 lessons.',
     },
     startSession: {

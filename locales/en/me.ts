@@ -23,7 +23,7 @@ export const me = {
     warning: 'Deleting your Ringwood account takes effect at once and cannot be undone.',
     removed: {
       title: 'Removed for good',
-      body: 'Your ledger, portfolios, profile, follows, likes, replies, comments and sign-in.',
+      body: 'Your ledger, portfolios, profile, follows, likes, saved posts, replies, comments and sign-in.',
     },
     kept: {
       title: 'Your posts stay',
@@ -70,11 +70,11 @@ export const me = {
       sections: [
         {
           title: 'What only you see',
-          body: 'Your e-mail address, ledger, watchlist, draft and private portfolios, likes, blocks, notices and purchases are shown to no other user. A file that you import is read on your device, and only its trades are saved.',
+          body: 'Your e-mail address, ledger, watchlist, draft and private portfolios, likes, saved posts, blocks, notices and purchases are shown to no other user. A file that you import is read on your device, and only its trades are saved.',
         },
         {
           title: 'What others see',
-          body: 'Anyone can see your name, photo, biography, posts, replies, live comments and public portfolios, and whether you are banned. People see that you follow them. Moderators also see reports, planner applications and hidden posts.',
+          body: 'Anyone can search for your name, and see your photo, biography, posts, replies, live comments, public portfolios and planner’s credential, and whether you are banned. People see that you follow them. Moderators also see reports, planner applications and hidden posts.',
         },
         {
           title: 'Crash reports',

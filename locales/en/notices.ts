@@ -23,7 +23,7 @@ export const notices = {
     allowExactAlarms: 'Open Alarms & reminders',
     openSettings: 'Open settings',
     rebalance: { title: 'Rebalances', body: 'Of portfolios you follow' },
-    reply: { title: 'Replies', body: 'To what you post' },
+    reply: { title: 'Replies', body: 'To your posts and replies' },
     moderation: { title: 'Moderation', body: 'Decisions that concern you' },
     alert: { title: 'Alerts', body: 'Those that you have set' },
     sessionReminder: { title: 'Live sessions', body: 'Before one you follow starts' },

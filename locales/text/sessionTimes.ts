@@ -4,6 +4,8 @@ import { clockEntryOf } from '@/core/learning/sessionEntry';
 
 const NEAR_DAYS: Partial<Record<number, 'today' | 'tomorrow'>> = ['today', 'tomorrow'];
 
+const BEIJING_ZONE = 'GMT+8';
+
 /** 90 is "1:30", of seconds or of minutes. */
 export function base60Text(count: number): string {
   return `${Math.floor(count / 60)}:${String(count % 60).padStart(2, '0')}`;
@@ -18,5 +20,6 @@ export function zoneText(atMs: number): string {
 export function startText(t: TFunction, atMs: number, nowMs: number): string {
   const { date, time } = clockEntryOf(atMs);
   const nearDay = NEAR_DAYS[differenceInCalendarDays(atMs, nowMs)];
-  return `${nearDay ? t(`live.${nearDay}`) : date} ${time} ${zoneText(atMs)}`;
+  const zone = zoneText(atMs);
+  return `${nearDay ? t(`live.${nearDay}`) : date} ${time} ${zone === BEIJING_ZONE ? t('live.beijingZone') : zone}`;
 }

@@ -83,6 +83,12 @@ export const general: typeof english = {
       none: '没有找到圈子',
       advice: '每只基金都有圈子，试试六位代码或更短的名称。',
     },
+    community: {
+      label: '搜索社区',
+      hint: '昵称、名称或标题',
+      none: '没有找到相关内容',
+      advice: '请输入昵称、名称或标题的开头几个字。帖子只能按标题搜索。',
+    },
     stocks: {
       label: '搜索股票',
       hint: '股票代码或名称',

@@ -16,7 +16,7 @@ export const notices: typeof english = {
   },
   noticeSettings: {
     title: '通知设置',
-    unasked: '尚未申请通知权限。首次关注组合或直播时，我们会征求你的同意。',
+    unasked: '尚未申请通知权限。首次关注组合或预约直播时，我们会征求你的同意。',
     allow: '开启通知',
     denied: '系统设置中已关闭本应用的通知。',
     deniedInBrowser: '浏览器未允许本站发送通知，可在网站设置中开启。',
@@ -27,7 +27,7 @@ export const notices: typeof english = {
     reply: { title: '收到回复', body: '有人回复你时' },
     moderation: { title: '审核结果', body: '与你有关的处理决定' },
     alert: { title: '我的提醒', body: '你设置的提醒触发时' },
-    sessionReminder: { title: '直播提醒', body: '关注的直播开始前' },
+    sessionReminder: { title: '直播提醒', body: '预约的直播开始前' },
     scope: '这些开关只对本设备生效，消息列表仍会收到全部消息。应用关闭后，由系统决定多久检查一次，通知可能延迟。',
   },
 };

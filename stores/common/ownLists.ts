@@ -35,6 +35,16 @@ export function ownListResource({ pathOf, field }: OwnList, account: Account): R
   });
 }
 
+/** A guest's list is empty. With `isFresh`, it also has what the user has just done on another device. */
+export async function fetchOwnList(
+  list: OwnList,
+  account: Account | null,
+  { isFresh = false } = {},
+): Promise<string[]> {
+  if (!account) return [];
+  return (await queryClient.fetchQuery({ ...ownListResource(list, account), ...(isFresh && { staleTime: 0 }) })).value;
+}
+
 function writeChange({ pathOf, field, quota }: OwnList, uid: string, id: string, isListed: boolean): Promise<unknown> {
   return quota
     ? writeLimited({ uid, kind: quota, docs: { [pathOf(uid)]: listChange(field, id, isListed) }, isUpdate: true })

@@ -5,6 +5,8 @@ import { Fetched, type Resource } from '@/lib/market/resource';
 import { queryClient } from '@/lib/common/queries';
 import { setListed, type OwnList } from '../common/ownLists';
 import type { Account } from '../user/session';
+import { withDenialCause } from './denials';
+import { NotSentError } from './sendContent';
 
 export const MEMBERSHIPS: OwnList = {
   pathOf: communityPaths.memberships,
@@ -28,7 +30,16 @@ export function showCircleCount(id: string, field: 'memberCount' | 'postCount', 
   show(popularCirclesResource, (circles) => circles.map(counted));
 }
 
+/** Reads the circle again, because it may have been renamed or closed since its screen opened. */
+export async function fetchOpenCircle(id: string): Promise<Circle> {
+  const circle = (await queryClient.fetchQuery({ ...circleResource(id), staleTime: 0 })).value;
+  if (!circle || circle.isClosed) throw new NotSentError('circleClosed');
+  return circle;
+}
+
 export async function setJoined(account: Account, circleId: string, isJoined: boolean): Promise<void> {
-  const hasChanged = await setListed(MEMBERSHIPS, account, circleId, isJoined);
+  const hasChanged = await withDenialCause(setListed(MEMBERSHIPS, account, circleId, isJoined), () =>
+    fetchOpenCircle(circleId),
+  );
   if (hasChanged) showCircleCount(circleId, 'memberCount', isJoined ? 1 : -1);
 }

@@ -1,15 +1,20 @@
 import type { Application } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
-import { newReport, type ReportDetails } from '@/core/community/report';
+import { kindAt, newReport, type Report, type ReportDetails } from '@/core/community/report';
 import { followPath, MAX_PEOPLE_FOLLOWED, type Follow } from '@/core/user/follow';
 import { paths } from '@/core/common/documents/paths';
 import { MAX_BLOCKED_USERS, type User } from '@/core/user/user';
+import { keysOf, recordOf } from '@/core/common/collections/records';
+import { isNameReserved, reservedNamePath, type ReservedName } from '@/core/user/reservedNames';
+import { WriteError } from '@/lib/common/errors';
+import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { queryClient } from '@/lib/common/queries';
 import { listChange, removeDoc, serverNow, writeListed } from '@/lib/common/firebase/writes';
 import { writeLimited } from '../common/limitedWrites';
-import { ownListResource, setListed, type OwnList } from '../common/ownLists';
+import { fetchOwnList, ownListResource, setListed, type OwnList } from '../common/ownLists';
 import { actAs, userQueryKey, type Account } from '../user/session';
-import { NotSentError, requireNoBlockedWord, sendContent } from './sendContent';
+import { requireVisible, withDenialCause } from './denials';
+import { NotSentError, requireNoBlockedWord } from './sendContent';
 
 export const BLOCKS: OwnList = {
   pathOf: communityPaths.blocks,
@@ -25,14 +30,39 @@ export function personQueryKey(uid: string): string[] {
   return ['person', uid];
 }
 
-export async function saveProfile(account: Account, { displayName, bio, avatarUrl }: ProfileFields): Promise<void> {
+/** Keeps users that a list has read, so that their bylines need not read them again. */
+export function rememberPeople(people: User<number>[]): User<number>[] {
+  for (const person of people) queryClient.setQueryData(personQueryKey(person.id), person);
+  return people;
+}
+
+/** Reloads the user's own name, role, ban and application. */
+export async function refreshOwnProfile(uid: string): Promise<void> {
+  const subjects = ['profile', communityPaths.ban(uid), communityPaths.application(uid)];
+  const queryKeys = [personQueryKey(uid), ...subjects.map((subject) => userQueryKey(uid, subject))];
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+async function requireFreeName(uid: string, displayName: string): Promise<void> {
+  const reservation = await fetchDoc<ReservedName>(reservedNamePath(displayName));
+  if (isNameReserved(displayName, reservation, uid)) throw new WriteError((t) => t('nameError.reserved'));
+}
+
+/** Writes only the fields that were edited, so that it cannot undo what another device has saved. */
+export async function saveProfile(
+  account: Account,
+  { opened, edited }: Record<'opened' | 'edited', ProfileFields>,
+): Promise<void> {
+  const { uid } = account;
+  const editedFields = keysOf(edited).filter((field) => edited[field] !== opened[field]);
+  const changes = recordOf(editedFields, (field) => edited[field]?.trim() ?? null);
   await actAs(account, async () => {
-    await requireNoBlockedWord([displayName, bio]);
-    const docs = { [paths.user(account.uid)]: { displayName: displayName.trim(), bio: bio.trim(), avatarUrl } };
-    await writeLimited({ uid: account.uid, kind: 'profile', docs, isUpdate: true });
+    if (editedFields.length === 0) return;
+    await requireNoBlockedWord([changes.displayName ?? '', changes.bio ?? '']);
+    if (changes.displayName) await requireFreeName(uid, changes.displayName);
+    await writeLimited({ uid, kind: 'profile', docs: { [paths.user(uid)]: changes }, isUpdate: true });
   });
-  for (const queryKey of [userQueryKey(account.uid, 'profile'), personQueryKey(account.uid)])
-    await queryClient.invalidateQueries({ queryKey });
+  await refreshOwnProfile(uid);
 }
 
 async function followPerson(uid: string, targetId: string): Promise<void> {
@@ -41,7 +71,7 @@ async function followPerson(uid: string, targetId: string): Promise<void> {
     [followPath(uid, 'user', targetId)]: follow,
     [FOLLOWING.pathOf(uid)]: listChange(FOLLOWING.field, targetId, true),
   };
-  await writeLimited({ uid, kind: 'follows', docs });
+  await withDenialCause(writeLimited({ uid, kind: 'follows', docs }), () => requireVisible(paths.user(targetId)));
 }
 
 /** The list goes last. If that write fails the person still shows as followed, and the user can try again. */
@@ -51,10 +81,9 @@ async function unfollowPerson(uid: string, targetId: string): Promise<void> {
 }
 
 export async function setFollowingPerson(account: Account, targetId: string, isFollowing: boolean): Promise<void> {
-  const following = ownListResource(FOLLOWING, account);
   await actAs(account, async () => {
     // The user's other device may have done it already.
-    const ids = (await queryClient.fetchQuery({ ...following, staleTime: 0 })).value;
+    const ids = await fetchOwnList(FOLLOWING, account, { isFresh: true });
     if (ids.includes(targetId) === isFollowing) return;
     if (isFollowing && ids.length >= MAX_PEOPLE_FOLLOWED) throw new NotSentError('tooManyFollowed');
     await (isFollowing ? followPerson : unfollowPerson)(account.uid, targetId);
@@ -64,20 +93,22 @@ export async function setFollowingPerson(account: Account, targetId: string, isF
         person && { ...person, followerCount: Math.max(0, (person.followerCount ?? 0) + (isFollowing ? 1 : -1)) },
     );
   });
-  await queryClient.invalidateQueries({ queryKey: following.queryKey });
+  await queryClient.invalidateQueries({ queryKey: ownListResource(FOLLOWING, account).queryKey });
 }
 
 export async function setBlocked(account: Account, uid: string, isBlocked: boolean): Promise<void> {
   await setListed(BLOCKS, account, uid, isBlocked);
 }
 
-/** False if this user had reported it before. */
+/** False if this user had reported it before. A person can be reported again once the last report is resolved. */
 export function sendReport(account: Account, targetPath: string, details: ReportDetails): Promise<boolean> {
-  const report = newReport(account.uid, targetPath, details, serverNow());
-  return sendContent(account, {
-    kind: 'reports',
-    docs: { [communityPaths.report(account.uid, targetPath)]: report },
-    texts: [],
+  const { uid } = account;
+  const path = communityPaths.report(uid, targetPath);
+  return actAs(account, async () => {
+    const earlier = kindAt(targetPath) === 'user' ? await fetchDoc<Report<number>>(path) : null;
+    const docs = { [path]: newReport(uid, targetPath, details, serverNow()) };
+    const write = writeLimited({ uid, kind: 'reports', docs, isUpdate: earlier?.state === 'resolved' });
+    return withDenialCause(write, () => requireVisible(targetPath));
   });
 }
 

@@ -1,4 +1,7 @@
+import type { Evidence } from '@/core/community/evidence/evidence';
+import { communityPaths } from '@/core/community/paths';
 import type { Photo } from '@/core/community/post';
+import type { Reply } from '@/core/community/reply';
 import { photoStore } from '@/lib/community/photoStore';
 import { writeToDevice } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
@@ -10,6 +13,16 @@ export interface PostDraft {
   text: string;
   tags: string[];
   photoIds: string[];
+  title?: string;
+  evidence?: Evidence;
+  /** The reply that this one answers. */
+  answering?: Pick<Reply<number>, 'id' | 'authorId' | 'threadAt'>;
+}
+
+/** What has been typed into a draft since this version of it was sent. */
+export function typedSince(sent: PostDraft, current: PostDraft): string {
+  const isSameDraft = current.id === sent.id && current.text.startsWith(sent.text);
+  return isSameDraft ? current.text.slice(sent.text.length).trimStart() : current.text;
 }
 
 export const EMPTY_DRAFT: PostDraft = { id: '', text: '', tags: [], photoIds: [] };
@@ -24,6 +37,10 @@ export function postDraftKey(uid: string, parentPath: string): string {
 export function changePostDraft(key: string, change: (before: PostDraft) => Partial<PostDraft>): void {
   const before = usePostDrafts.getState()[key] ?? { ...EMPTY_DRAFT, id: newId() };
   usePostDrafts.setState({ [key]: { ...before, ...change(before) } });
+}
+
+export function attachEvidence(uid: string, circleId: string, evidence: Evidence): void {
+  changePostDraft(postDraftKey(uid, communityPaths.circle(circleId)), () => ({ evidence }));
 }
 
 export async function attachPhoto(key: string, photo: Photo): Promise<void> {

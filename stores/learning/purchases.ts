@@ -1,4 +1,5 @@
 import {
+  BEGIN_CHECKOUT,
   ISSUE_ACCOUNT_TOKEN,
   VERIFY_RECEIPT,
   type Purchase,
@@ -19,13 +20,15 @@ import { surroundings } from '@/lib/surroundings';
 import { actAs, type Account } from '../user/session';
 
 /** Why a payment has not opened its course. */
-export type PurchaseError = 'unconfirmed' | 'unverified' | 'anotherAccount';
+export type PurchaseError = 'unconfirmed' | 'unverified' | 'anotherAccount' | 'unknownProduct';
 
 export type BuyOutcome = PurchaseState | PurchaseError | 'cancelled';
 
 export interface Restored {
   courseCount: number;
   error: PurchaseError | undefined;
+  /** The store also has a purchase of a course that no longer exists. */
+  hasUnknownProduct: boolean;
 }
 
 function uploaderOf(account: Account): ReceiptUploader {
@@ -39,7 +42,7 @@ function uploaderOf(account: Account): ReceiptUploader {
 
 function purchaseErrorOf(error: unknown): PurchaseError {
   const reason = serverReasonOf(error);
-  return reason === 'anotherAccount' ? reason : reason ? 'unverified' : 'unconfirmed';
+  return reason === 'anotherAccount' || reason === 'unknownProduct' ? reason : reason ? 'unverified' : 'unconfirmed';
 }
 
 export async function buyCourse(account: Account, billing: Billing, productId: string): Promise<BuyOutcome> {
@@ -52,6 +55,7 @@ export async function buyCourse(account: Account, billing: Billing, productId: s
   const earlier = owned && (await upload(owned));
   if (earlier && earlier !== 'refunded') return earlier;
 
+  await actAs(account, () => callServer(BEGIN_CHECKOUT, { productId }));
   const checkout = await billing.buy(productId, accountToken);
   if (checkout.outcome === 'cancelled') return 'cancelled';
   return checkout.receipt ? upload(checkout.receipt) : 'pending';
@@ -75,5 +79,9 @@ export async function restorePurchases(account: Account): Promise<Restored> {
   const errors = await sendReceipts(account, await surroundings.billing?.owned());
   const courseIds = await actAs(account, () => fetchOwnedCourseIds(account.uid));
   void refreshShownData();
-  return { courseCount: new Set(courseIds).size, error: errors.at(0) };
+  return {
+    courseCount: new Set(courseIds).size,
+    error: errors.find((error) => error !== 'unknownProduct'),
+    hasUnknownProduct: errors.includes('unknownProduct'),
+  };
 }

@@ -18,9 +18,19 @@ async function eraseFromDevice(uid: string): Promise<void> {
   ]);
 }
 
+async function isKnownDeleted(uid: string): Promise<boolean> {
+  const user = await fetchDoc<User<number>>(paths.user(uid)).catch(() => null);
+  return !!user?.deleted;
+}
+
 export async function deleteAccount(uid: string, password: string): Promise<void> {
-  await confirmPassword(password);
-  await callServer(DELETE_ACCOUNT, null);
+  try {
+    await confirmPassword(password);
+    await callServer(DELETE_ACCOUNT, null);
+  } catch (error) {
+    // Only the answer may have been lost, on this try or an earlier one. The server finishes what it has begun.
+    if (!(await isKnownDeleted(uid))) throw error;
+  }
   await signOutUser();
   await eraseFromDevice(uid);
 }
@@ -34,6 +44,5 @@ export async function leaveDeletedAccount({ isErasing }: User<number>): Promise<
 
 /** Firebase signs a deleted user out without saying why, so this checks. Other users keep their unsynced data. */
 export async function forgetIfDeleted(uid: string): Promise<void> {
-  const user = await fetchDoc<User<number>>(paths.user(uid)).catch(() => null);
-  if (user?.deleted) await eraseFromDevice(uid);
+  if (await isKnownDeleted(uid)) await eraseFromDevice(uid);
 }

@@ -7,7 +7,8 @@ import { fetchPage, type Cursor, type Page } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { notifyOfNewNotices, markNotified } from './notifications';
 import { refreshPortfolios } from '../portfolios/portfolios';
-import { userQueryKey } from './session';
+import { refreshOwnProfile } from '../community/people';
+import { confirmAccount, userQueryKey, type Account } from './session';
 
 /** The query key that the inbox and its unread count share. */
 export const INBOX = 'inbox';
@@ -28,6 +29,7 @@ export function watchInbox(uid: string): () => void {
       // Nobody is looking at the bell of an app that the system has started in the background.
       const hasArrived = beforeMs === undefined ? AppState.currentState === 'background' : newestMs > beforeMs;
       if (hasArrived && newest?.news.kind === 'rebalance') void refreshPortfolios(uid);
+      if (newest?.news.kind === 'moderation' && hasArrived) void refreshOwnProfile(uid);
       // A notification that fails leaves the notice on the bell.
       void Promise.allSettled([hasArrived ? notifyOfNewNotices(uid) : Promise.resolve(), markNotified(uid, notices)]);
     },
@@ -35,9 +37,19 @@ export function watchInbox(uid: string): () => void {
   });
 }
 
-export async function readNotice(uid: string, id: string): Promise<void> {
-  await markRead(uid, [id]);
-  await refreshInbox(uid);
+/** Call before opening a notice. It tells of a change, which the app's older copy of that screen would contradict. */
+export function refreshNoticeSubject(uid: string, href: string): void {
+  if (href === '/me') void refreshOwnProfile(uid);
+  if (href.startsWith('/post/'))
+    for (const queryKey of [[...userQueryKey(uid, 'posts'), 'one'], userQueryKey(uid, 'replies')])
+      void queryClient.invalidateQueries({ queryKey });
+}
+
+export async function readNotice(account: Account, id: string): Promise<void> {
+  // A tapped notification may have started the app, before its sign-in is restored.
+  await confirmAccount(account);
+  await markRead(account.uid, [id]);
+  await refreshInbox(account.uid);
 }
 
 export async function readAllNotices(uid: string): Promise<void> {

@@ -20,6 +20,8 @@ test("a fund's circle is opened from the fund, joined, listed first, found and l
   await checkScreen(phone.page, 'fund-circle');
 
   await phone.page.goto('/circles');
+  await expect(phone.button(/Joined$/)).toContainText(FUNDS.longName.name);
+  await phone.tap('All circles');
   await expect(phone.button(/ members? · /).first()).toContainText(FUNDS.longName.name);
   await phone.fill({ 'Search circles': FUNDS.longName.code });
   await phone.tap(new RegExp(FUNDS.longName.code));
@@ -109,9 +111,12 @@ test('an investor edits their profile and is approved as a planner, then pinned,
   await tablet.signIn(TEST_LOGINS.moderator);
   await tablet.page.goto('/moderation/planners');
   await tablet.text('Certified since 2015').locator('..').getByRole('button', { name: 'Approve' }).click();
+  await tablet.fill({ 'Credential that you checked': 'CFP, number 2015' });
+  await tablet.confirm('Approve');
   await tablet.sees('Planner approved');
   await phone.page.goto(`/user/${login.uid}`);
-  for (const text of ['Xu Lan', 'Patient.', /^Planner$/]) await phone.sees(text);
+  for (const text of ['Xu Lan', 'Patient.', /^Planner$/, 'CFP, number 2015', 'Checked by a moderator on'])
+    await phone.sees(text);
 
   const circle = await ownCircle();
   await circle.add(login.uid, { text: 'Post 1' });
@@ -154,7 +159,8 @@ test('a moderator opens a circle, and blocks a word', async ({ phone }) => {
   await phone.tap('Remove moonshot');
   await phone.sees('Word allowed');
   await phone.page.goto('/circles');
-  await phone.fill({ 'Search circles': 'later LIFE' });
+  await phone.tap('Search');
+  await phone.fill({ 'Search the community': 'later LIFE' });
   await phone.tap(/^Pensions/);
   await phone.sees('No posts yet');
 });

@@ -170,7 +170,7 @@ test('a replay that failed to load is tried again, and remembers its place', asy
   const seconds = () => page.locator('video').evaluate((video) => (video.readyState > 2 ? video.currentTime : null));
   await page.route(/rings\.webm/, (request) => request.abort());
   await page.goto('/circles');
-  await phone.tap('Live and Interviews');
+  await phone.tap('Live');
   await phone.choose('Replays');
   await phone.tap(/A yearly check-up/);
   await phone.sees('The video could not be played');

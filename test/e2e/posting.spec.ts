@@ -18,6 +18,11 @@ function cameraPhoto() {
     .toBuffer();
 }
 
+const transparentPng = () =>
+  sharp({ create: { width: 400, height: 300, channels: 4, background: '#00000000' } })
+    .png()
+    .toBuffer();
+
 async function attach(phone, ...files) {
   const choosing = phone.page.waitForEvent('filechooser');
   await phone.tap('Add photos');
@@ -32,7 +37,7 @@ test('check 10: a post with two images that three people report is hidden, and q
   await phone.page.goto(`/circle/${circle.id}`);
   await phone.tap('New post');
   await phone.fill({ 'Your post': words });
-  await attach(phone, file('street.jpg', photo), file('chart.png', await chartPicture('a').png().toBuffer()));
+  await attach(phone, file('street.jpg', photo), file('chart.png', await transparentPng()));
   await expect(phone.button('Remove photo 2')).toBeVisible();
   await phone.tap('Tag a fund');
   await phone.pickFund(FUNDS.longName);
@@ -43,7 +48,10 @@ test('check 10: a post with two images that three people report is hidden, and q
   await checkScreen(phone.page, 'viewer');
 
   const [post, ...twins] = await circle.posts();
-  const stored = Buffer.from((await db.doc(post.imageUrls[0]).get()).get('jpeg'), 'base64');
+  const [stored, chart] = (await db.getAll(...post.imageUrls.map((path) => db.doc(path)))).map((image) =>
+    Buffer.from(image.get('jpeg'), 'base64'),
+  );
+  expect((await sharp(chart).stats()).channels[0].min).toBeGreaterThan(250);
   const { exif, width, height } = await sharp(stored).metadata();
   expect({ twins, exif, isUpright: height > width }).toEqual({ twins: [], exif: undefined, isUpright: true });
   expect(stored.length).toBeLessThanOrEqual(300_000);

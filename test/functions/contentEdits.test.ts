@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { beginCheckout } from '@/backend/learning/checkout';
 import { editContent } from '@/backend/learning/editContent';
 import { editSchema } from '@/backend/learning/editSchema';
 import { MAX_LESSONS } from '@/core/learning/course';
@@ -39,6 +40,26 @@ test('a session is drafted, published, started, ended and given its replay, and 
   await edit(session('s1', { replayUrl: 'https://video.example.com/r.mp4' }));
   expect(await read('liveSessions/s1')).toMatchObject({ state: 'ended', replayUrl: 'https://video.example.com/r.mp4' });
   expect(await count('moderationLog')).toBe(5);
+});
+
+test('an ended session can be moved to a later time, and a stale list cannot then end it', async () => {
+  const { edit, read } = newContentServer();
+  await edit(session('s1'));
+  for (const action of ['startSession', 'endSession']) await edit({ action, id: 's1' });
+  await edit(session('s1', { startAt: SESSION_FIELDS.startAt + 3_600_000 }));
+  expect(await edit({ action: 'endSession', id: 's1', seenState: 'live' })).toBe('stateChanged');
+  expect(await read('liveSessions/s1')).toMatchObject({ state: 'scheduled' });
+});
+
+test('an unpublished or deleted course is not sold, and one that is being paid for cannot be deleted', async () => {
+  const { edit, db } = newContentServer();
+  const checkOut = () => beginCheckout({ db, clock: Date.now }, 'course.one').catch((error) => error.details.reason);
+  expect(await checkOut()).toBe('notOnSale');
+  await edit(course('c', { isPublished: false }));
+  expect(await checkOut()).toBe('notOnSale');
+  await edit(course('c'));
+  expect(await checkOut()).toBeNull();
+  expect(await edit({ action: 'deleteCourse', id: 'c' })).toBe('beingBought');
 });
 
 test('a recorded interview is a replay from the start, and goes with its comments when deleted', async () => {

@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
-import { countFollowers, countLikes, countMembers, countPosts, countReplies } from '@/backend/community/counts';
+import {
+  countFollowers,
+  countLikes,
+  countMembers,
+  countPosts,
+  countReplies,
+  countReplyLikes,
+} from '@/backend/community/counts';
 import { notifyOfReply } from '@/backend/community/notify';
 import { deletePost } from '@/backend/community/posts';
+import { markPlannerReply } from '@/backend/community/replies';
 import { recount } from '@/backend/common/recount';
 import { HOUR_MS } from '@/core/common/dates';
 import { CIRCLE, postDocs, replyOf } from '../support/community';
@@ -65,10 +73,36 @@ test('an author hears once of a reply, not of their own or a blocked one, and no
   expect(await all('users/ann/inbox')).toEqual([]);
 });
 
-test('deleting a post takes its images, replies, likes and notices with it', async () => {
+test("an answer is told to the reply's author and the post's, by name and title, and a planner's marks the post", async () => {
+  const { db, put, all, read } = await newCommunity();
+  await db.doc('users/cy').update({ role: 'planner' });
+  await put({
+    ...postDocs('p', 'ann', new Date(), { title: 'A or C?' }),
+    'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()),
+    'posts/p/replies/a': replyOf('p', 'a', 'cy', new Date(), { parentId: 'r' }),
+    'users/bo/replyLikes/p~a': { ...like, replyId: 'a' },
+  });
+  await markPlannerReply(db, 'p', 'a');
+  await Promise.all([notifyOfReply(db, 'p', 'a'), countReplies(db, 'p'), countReplyLikes(db, 'p', 'a')]);
+
+  const news = { replyId: 'a', from: { name: 'cy', role: 'planner' }, postTitle: 'A or C?' };
+  expect(await all('users/bo/inbox')).toMatchObject([{ news: { ...news, isAnswer: true } }]);
+  expect(await all('users/ann/inbox')).toMatchObject([{ news: { ...news, isAnswer: false } }]);
+  expect(await read('posts/p')).toMatchObject({ replyCount: 2, plannerReplyCount: 1 });
+  expect(await read('posts/p/replies/a')).toMatchObject({ likeCount: 1 });
+});
+
+test('deleting a post takes its images, replies, likes, saves and notices with it', async () => {
   const { db, put } = await newCommunity();
-  await put({ 'users/bo/likes/p': like, 'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()) });
+  await put({
+    'users/bo/likes/p': like,
+    'users/cy/replyLikes/p~r': { ...like, replyId: 'r' },
+    'users/bo/lists/saved': { postIds: ['other', 'p'] },
+    'posts/p/replies/r': replyOf('p', 'r', 'bo', new Date()),
+  });
   await notifyOfReply(db, 'p', 'r');
   await deletePost(db, 'ann', 'p');
-  expect(Object.keys(await everythingIn(db)).filter((path) => !/^(users|circles)\/[^/]+$/.test(path))).toEqual([]);
+  expect(Object.entries(await everythingIn(db)).filter(([path]) => !/^(users|circles)\/[^/]+$/.test(path))).toEqual([
+    ['users/bo/lists/saved', { postIds: ['other'] }],
+  ]);
 });

@@ -23,7 +23,13 @@ async function busyUser(community) {
   await community.put({
     [`users/${uid}`]: { ...newUser(uid, NAME), bio: NAME },
     ...postDocs('theirs', uid, now, { photos: [PHOTO] }),
-    ...postDocs('anns', 'ann', now),
+    ...postDocs('anns', 'ann', now, {
+      evidence: { kind: 'portfolio', ownerId: uid, portfolioId: 'mix' },
+      card: { title: NAME },
+    }),
+    'courses/taught': { profilePath: `users/${uid}` },
+    'liveSessions/joined': { profilePath: `users/${uid}` },
+    'users/bo/lists/following': { followedIds: [uid] },
     'posts/anns/replies/r': replyOf('anns', 'r', uid, now),
     'posts/theirs/replies/r': replyOf('theirs', 'r', 'ann', now),
     [`users/bo/follows/user~${uid}`]: { userId: 'bo', targetType: 'user', targetId: uid },

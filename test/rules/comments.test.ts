@@ -44,6 +44,7 @@ test('comments are open before and during a session, and closed after it and on 
 test.each([
   ["another's uid", { userId: 'other', authorName: 'other' }],
   ["another's name", { authorName: 'moderator' }],
+  ['a badge that its author lacks', { authorRole: 'planner' }],
   ['no text', { text: '  ' }],
   ['too much text', { text: 'x'.repeat(MAX_COMMENT_LENGTH + 1) }],
   ['a blocked word', { text: 'a sure thing' }],

@@ -3,10 +3,10 @@ import { collection, getDocs, limit, query, where } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { packTag } from '@/core/community/tags';
 import { blockedWordIn, blockedWordsOf, isTooLong } from '@/core/community/words';
-import { CIRCLE, PHOTO, postDocs, replyOf } from '../support/community';
+import { BACKTEST, CIRCLE, PHOTO, postDocs, replyOf } from '../support/community';
 import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { as, seed, commit, commitWithQuota } = postingDatabase('posts');
+const { as, seed, commitWithQuota } = postingDatabase('posts');
 
 let serial = 0;
 const post = (fields) => commitWithQuota('posts', postDocs(`p${++serial}`, 'owner', NOW, fields));
@@ -25,7 +25,15 @@ test('a post at every limit at once is taken', async () => {
   for (const place of [0, 200, 452]) await assertFails(post({ text: blocked.words[place] }));
   await seed('funds/000001', { name: '松岳成长' });
   await assertSucceeds(
-    post({ text: '📈年\n.'.repeat(500), photos, tags, circleId: 'fund-000001', circleName: '松岳成长' }),
+    post({
+      title: '📈'.repeat(60),
+      evidence: BACKTEST,
+      text: '📈年\n.'.repeat(500),
+      photos,
+      tags,
+      circleId: 'fund-000001',
+      circleName: '松岳成长',
+    }),
   );
 });
 
@@ -39,6 +47,10 @@ test.each(
     'already liked': { likeCount: 50 },
     'already answered': { replyCount: 1 },
     pinned: { pinned: true },
+    featured: { isFeatured: true },
+    'answered by a planner': { plannerReplyCount: 1 },
+    'listed in a circle of its choice': { listedIn: [CIRCLE.id, 'fund-000001'] },
+    'with too long a title': { title: '年'.repeat(61) },
     'back-dated': { createdAt: minutesAgo(90) },
     'hot from the start': { hotAt: minutesAgo(-9000) },
     'with an extra field': { isPaid: true },
@@ -117,6 +129,6 @@ test.each([
   const blocked = blockedWordsOf(['稳赚不赔', 'wechat', '100%+ (really)', 'ass', 'a.b', '\\']);
   await seed('directories/blockedWords', blocked);
   expect(blockedWordIn(text, blocked.words)).toBe(word);
-  for (const write of [() => post({ text }), () => reply('theirs', { text })])
+  for (const write of [() => post({ text }), () => post({ title: text }), () => reply('theirs', { text })])
     await (word ? assertFails : assertSucceeds)(write());
 });

@@ -23,6 +23,27 @@ test('a post, a reply, a comment and a user can each be reported once', async ()
   }
 });
 
+test('a person can be reported again once the first report is resolved, and a post cannot', async () => {
+  for (const path of ['users/other', 'posts/theirs']) {
+    const earlier = newReport('owner', path, { reason: 'spam', note: '' }, minutesAgo(90));
+    await seed(`users/owner/reports/${earlier.id}`, { ...earlier, state: 'resolved' });
+  }
+  await assertSucceeds(report('users/other'));
+  await assertFails(report('posts/theirs'));
+});
+
+test("a portfolio can be reported if it is another's, public and not hidden", async () => {
+  await seedAll({
+    'users/other/portfolios/open': { ownerId: 'other', isPublic: true },
+    'users/other/portfolios/private': { ownerId: 'other', isPublic: false },
+    'users/other/portfolios/hidden': { ownerId: 'other', isPublic: true, hiddenReason: 'Spam' },
+    'users/owner/portfolios/mine': { ownerId: 'owner', isPublic: true },
+  });
+  await assertSucceeds(report('users/other/portfolios/open'));
+  for (const path of ['other/portfolios/private', 'other/portfolios/hidden', 'owner/portfolios/mine'])
+    await assertFails(report(`users/${path}`));
+});
+
 test.each(['posts/mine', 'users/owner', 'posts/hidden', 'posts/missing', 'users/deleted', 'circles/low-fees'])(
   '%s cannot be reported',
   async (path) => {

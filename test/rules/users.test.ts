@@ -13,15 +13,16 @@ import {
   where,
 } from 'firebase/firestore';
 import { test } from 'vitest';
-import { jpegUri } from '@/core/community/photos';
+import { photoUri } from '@/core/community/photos';
 import { blockedWordsOf } from '@/core/community/words';
+import { reservedNamePath } from '@/core/user/reservedNames';
 import { rulesDatabase, STRANGERS } from './support/database';
 
 const { as, seed, writeWithQuota } = rulesDatabase('users');
-const avatar = (length) => jpegUri('/9j/'.padEnd(length, 'A'));
+const avatar = (length) => photoUri('/9j/'.padEnd(length, 'A'));
 const change = (who, uid, fields) => writeWithQuota(who, 'profile', { [`users/${uid}`]: fields });
 
-test('anyone reads a profile, and no investor lists them', async () => {
+test('anyone reads a profile, and no investor lists closed accounts', async () => {
   await assertSucceeds(getDoc(doc(as('guest'), 'users/owner')));
   await assertFails(getDocs(query(collection(as('other'), 'users'), limit(1))));
 });
@@ -41,6 +42,10 @@ test.each([
   { deleted: true },
   { isPaid: true },
   { followerCount: 9000 },
+  { credential: { text: 'CFP' } },
+  { searchKey: 'a' },
+  { displayName: 'Deleted user' },
+  { displayName: '已注销 用户' },
   { bio: 'a'.repeat(161) },
   { bio: 'Sure profit' },
   { displayName: 'SURE PROFIT' },
@@ -50,6 +55,14 @@ test.each([
 ])('a user cannot set %j', async (fields) => {
   await seed('directories/blockedWords', blockedWordsOf(['sure profit']));
   await assertFails(change('owner', 'owner', fields));
+});
+
+test("nobody takes a planner's name, however it is spaced or cased, and its holder can restyle it", async () => {
+  for (const name of ['Zhou Heng', '沈知秋']) await seed(reservedNamePath(name), { userId: 'other' });
+  for (const displayName of ['Zhou Heng', 'zhou_heng', 'ZHOU\u200bHENG.', '沈知秋', '沈 知 秋'])
+    await assertFails(change('owner', 'owner', { displayName }));
+  await assertSucceeds(change('owner', 'owner', { displayName: '沈知夏' }));
+  await assertSucceeds(change('other', 'other', { displayName: 'ZHOU Heng' }));
 });
 
 test('a moderator cannot set a role either', async () => {

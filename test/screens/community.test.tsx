@@ -8,19 +8,32 @@ import { findLabel, findText, launch } from './launch';
 const AT = Date.UTC(2024, 2, 5);
 
 const docs = {
-  'users/bo': { id: 'bo', displayName: 'Bo', role: 'planner', bio: 'Fee-only.', bannedUntil: null, createdAt: AT },
+  'users/bo': {
+    id: 'bo',
+    displayName: 'Bo',
+    role: 'planner',
+    bio: 'Fee-only.',
+    credential: { text: 'CFP 000001', checkedAt: AT },
+    deleted: false,
+    bannedUntil: null,
+    createdAt: AT,
+  },
   [`circles/${CIRCLE.id}`]: CIRCLE,
   'directories/topics': { topics: [CIRCLE] },
   'directories/blockedWords': { words: ['moonshot'] },
   ...postDocs('p', 'bo', AT, { photos: [PHOTO], tags: ['fund/000001/松岳成长股票'] }),
   'posts/p/replies/r': replyOf('p', 'r', 'gone', AT),
   'users/lin/lists/following': { followedIds: ['bo'] },
+  'users/lin/lists/saved': { postIds: ['p', 'deleted'] },
   'reviews/posts~p': { targetPath: 'posts/p', state: 'open', openCount: 2, complaints: [{ reason: 'scam', note: '' }] },
   'moderationLog/one': { id: 'one', action: 'ban', moderatorId: 'lin', subjectId: 'bo', detail: 'Spam', at: AT },
 };
 
 test.each([
-  ['/circles', CIRCLE.name],
+  ['/circles', 'Post p'],
+  ['/circle', CIRCLE.name],
+  ['/planners', 'CFP 000001'],
+  ['/account/saved', 'Post p'],
   [`/circle/${CIRCLE.id}`, 'Post p'],
   ['/circle/fund-000001', '松岳成长股票'],
   ['/circle/fund-999999', 'No such circle'],

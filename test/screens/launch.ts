@@ -24,7 +24,10 @@ import { matchesIn } from '../support/memoryQueries';
 
 const FIND_OPTIONS = { timeout: 10_000 };
 
-/** Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. `docs` and `device` join the fixture's. */
+/**
+ * Starts the whole app at a route: for the fixture's investor, or on a new device for a guest. `docs` and `device` join
+ * the fixture's. Returns the server's documents by path, which a test may change.
+ */
 export async function launch(
   route,
   { isGuest = false, isOnline = true, role = 'investor', docs: more = {}, device = {} } = {},
@@ -66,6 +69,7 @@ export async function launch(
     (db, uid, collection) => (remoteStores[collection?.name] ??= memoryRemoteStore(Date.now).connect(answer)),
   );
   renderRouter('./app', { initialUrl: route });
+  return docs;
 }
 
 function stringsOutsideText(node) {

@@ -17,6 +17,8 @@ const REPLAY_URL = 'https://video.example.com/replay.mp4';
 const MARKDOWN = `## Fees
 - [safe](https://example.com/a) and [plain](http://example.com) and [script](javascript:alert(1))
 
+**重点：**这是
+
 | Fee | Cost |
 | --- | --- |
 | 1% | **¥100** |
@@ -83,8 +85,15 @@ test('Markdown shows HTML as text, opens only https links and loads no other pic
   await open('/courses/c/taster', { isGuest: true });
   for (const words of ['plain', 'script', 'safe']) fireEvent.press(await findText(words));
   expect(openUrl.mock.calls).toEqual([['https://example.com/a']]);
-  for (const words of ['¥100', 'tracker', '<script>alert(1)</script>'])
+  for (const words of ['¥100', '重点：', 'tracker', '<script>alert(1)</script>'])
     expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test("a comment shows its author's badge, and on one line however many breaks it has", async () => {
+  const comment = commentOf('ann', 0, { authorRole: 'planner', text: `Top${'\n'.repeat(200)}bottom` });
+  await open('/live/s1', { docs: { 'liveSessions/s1/comments/c1': comment } });
+  expect(JSON.stringify((await findText('Top bottom')).children)).not.toContain('\\n');
+  expect(await findText('Planner')).toBeOnTheScreen();
 });
 
 test('an ended session plays its replay, and takes no comments', async () => {

@@ -70,8 +70,10 @@ test('a new notice is announced once, if its switch is on, and its notification 
   ]);
   expect(askForNotifications).not.toHaveBeenCalled();
 
-  await act(async () => watchNotificationTaps.mock.lastCall[0](showNotification.mock.lastCall[0].href));
+  const [{ href, id }] = showNotification.mock.lastCall;
+  await act(async () => watchNotificationTaps.mock.lastCall[0](href, id));
   expect(screen).toHavePathname('/portfolio/zhou~live');
+  await waitFor(() => expect(markRead).toHaveBeenCalledWith('lin', ['f']));
 });
 
 test('after a refusal, the switches lead to the phone’s settings', async () => {

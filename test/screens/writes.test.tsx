@@ -10,7 +10,6 @@ import { errorText } from '@/stores/common/errorText';
 import { DOUBLE_TAP_MS, useTapShield } from '@/stores/common/tapShield';
 import { useSession } from '@/stores/user/session';
 import { CIRCLE, postDocs } from '../support/community';
-import { storedInFirestore } from '../support/fixtures';
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@/lib/common/firebase/writes', () => ({
@@ -101,10 +100,12 @@ test('a tap that writes shields its point for the length of a double tap, and ot
   expect(useTapShield.getState().point).toBeNull();
 });
 
-test('a write that the rules deny to a banned user names the ban', async () => {
-  const banned = { ...storedInFirestore('v1')['users/lin'], bannedUntil: Date.UTC(2100, 0) };
-  await launch('/user/bo', { docs: { ...docs, 'users/lin': banned } });
-  writeWithinQuota.mockRejectedValue(new FirebaseError('permission-denied', 'Denied.'));
+test('a write that the rules deny to a user who was just banned names the ban', async () => {
+  const server = await launch('/user/bo', { docs });
+  writeWithinQuota.mockImplementation(async () => {
+    server['users/lin'] = { ...server['users/lin'], bannedUntil: Date.UTC(2100, 0) };
+    throw new FirebaseError('permission-denied', 'Denied.');
+  });
   await press('Follow');
   expect(await findText(/You can read, but not write/)).toBeOnTheScreen();
 });

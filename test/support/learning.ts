@@ -31,6 +31,7 @@ export const commentOf = (userId, at, fields) => ({
   sessionId: 's1',
   userId,
   authorName: userId,
+  authorRole: 'investor',
   text: 'A question',
   at,
   status: 'visible',

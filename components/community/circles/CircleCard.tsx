@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
 import { useOwnList } from '@/hooks/common/useOwnList';
+import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { MEMBERSHIPS, setJoined } from '@/stores/community/circles';
 import { useSession } from '@/stores/user/session';
 import { useWrite } from '@/hooks/common/useWrite';
@@ -20,16 +21,16 @@ export function CircleCard({ circle }: { circle: Circle }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const isJoined = !!useOwnList(MEMBERSHIPS).data?.includes(id);
   const membership = useWrite((account, joins: boolean) => setJoined(account, id, joins));
-  const toggle = (): void => membership.run(!isJoined);
+  const toggle = { isDisabled: useIsBanned(), onPress: () => membership.run(!isJoined) };
   return (
     <Card>
       <ItemLine tileIcon={circleIcon(circle)} title={name} detail={circleDetail(t, circle)} />
       {about !== '' && <Text tone="supporting">{about}</Text>}
       <PillRow>
         {isJoined ? (
-          <Pill icon="check" label={t('circle.joined')} spoken={t('circle.leave')} onPress={toggle} />
+          <Pill icon="check" label={t('circle.joined')} spoken={t('circle.leave')} {...toggle} />
         ) : (
-          !isClosed && <Pill isOn icon="plus" label={t('circle.join')} onPress={toggle} />
+          !isClosed && <Pill isOn icon="plus" label={t('circle.join')} {...toggle} />
         )}
         {fundCode !== null && (
           <Pill icon="bar-chart-2" label={t('circle.viewFund')} onPress={() => openFund(fundCode)} />

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
-import { FEED_ORDERS, useCircleFeed, type FeedOrder } from '@/hooks/community/usePosts';
+import { useCircleFeed } from '@/hooks/community/usePosts';
+import { FEED_ORDERS, type FeedOrder } from '@/lib/community/posts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { DataFrame } from '@/components/frame/DataFrame';
@@ -22,7 +23,7 @@ export function CircleFeed({ id, source }: { id: string; source: ScreenData<Circ
       source={source}
       skeleton={['card', 'control', 'card']}
       absent={<DeletedContent what="circle" />}
-      rows={postRows(feed, true)}
+      rows={postRows(feed, id)}
     >
       {(circle) => (
         <>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
@@ -15,7 +15,7 @@ import { CircleRow } from './CircleRow';
 
 const INITIAL_JOINED_COUNT = 8;
 
-export function CircleLists({ children }: { children: ReactNode }): ReactElement {
+export function CircleLists(): ReactElement {
   const { t } = useTranslation();
   const [maxJoined, setMaxJoined] = useState(INITIAL_JOINED_COUNT);
   return (
@@ -26,7 +26,6 @@ export function CircleLists({ children }: { children: ReactNode }): ReactElement
     >
       {({ joined, joinedCount, others }) => (
         <>
-          {children}
           {joined.length > 0 && (
             <>
               <SectionTitle title={t('circle.mine')}>

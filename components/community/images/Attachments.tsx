@@ -20,6 +20,8 @@ interface AttachmentsProps {
   draftKey: string;
   draft: PostDraft;
   attacher: PhotoAttacher;
+  /** Nothing can be added while the post is being sent, since it would not go with it. */
+  isDisabled: boolean;
 }
 
 function DraftPhoto({ id, number, onRemove }: { id: string; number: number; onRemove: () => void }): ReactElement {
@@ -29,7 +31,12 @@ function DraftPhoto({ id, number, onRemove }: { id: string; number: number; onRe
   );
 }
 
-export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: AttachmentsProps): ReactElement {
+export function Attachments({
+  draftKey,
+  draft: { tags, photoIds },
+  attacher,
+  isDisabled,
+}: AttachmentsProps): ReactElement {
   const { t } = useTranslation();
   const [picking, setPicking] = useState<Tag['kind'] | null>(null);
   const detach = useWrite((_, id: string) => detachPhoto(draftKey, id), { canOverlap: true });
@@ -42,12 +49,18 @@ export function Attachments({ draftKey, draft: { tags, photoIds }, attacher }: A
       <PillRow>
         <Pill
           icon="image"
+          isDisabled={isDisabled}
           label={t('composer.photos', { count: photoIds.length, max: MAX_PHOTOS })}
           spoken={t('composer.addPhotos')}
           onPress={() => (photoIds.length < MAX_PHOTOS ? attacher.pick() : toast(t('composer.maxPhotos'), 'error'))}
         />
-        <Pill icon="trending-up" label={t('composer.tagFund')} onPress={() => pickTag('fund')} />
-        <Pill icon="user" label={t('composer.tagManager')} onPress={() => pickTag('manager')} />
+        <Pill
+          icon="trending-up"
+          label={t('composer.tagFund')}
+          isDisabled={isDisabled}
+          onPress={() => pickTag('fund')}
+        />
+        <Pill icon="user" label={t('composer.tagManager')} isDisabled={isDisabled} onPress={() => pickTag('manager')} />
       </PillRow>
       {attacher.isDenied && (
         <Notice tone="information" text={t('photo.denied')}>

@@ -4,7 +4,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/scales';
-import { jpegUri } from '@/core/community/photos';
+import { mayBeTransparent, PHOTO_BACKGROUND, photoUri } from '@/core/community/photos';
 import type { ImageDoc } from '@/core/community/post';
 import { usePalette } from '@/hooks/common/usePalette';
 import { useImageDoc } from '@/hooks/community/usePosts';
@@ -38,7 +38,9 @@ export function ImageViewer({ paths, index, onMove, onClose }: ImageViewerProps)
           <IconButton icon="x" label={t('common.close')} onPress={onClose} />
         </View>
         {source.data ? (
-          <ZoomableImage key={index} uri={jpegUri(source.data.jpeg)} label={title} onSwipe={step} />
+          <View style={[styles.viewer, mayBeTransparent(source.data.jpeg) && styles.paper]}>
+            <ZoomableImage key={index} uri={photoUri(source.data.jpeg)} label={title} onSwipe={step} />
+          </View>
         ) : (
           <View style={styles.waiting}>
             <DataPlaceholder source={source} skeleton={['chart']} />
@@ -57,6 +59,7 @@ export function ImageViewer({ paths, index, onMove, onClose }: ImageViewerProps)
 
 const styles = StyleSheet.create({
   viewer: { flex: 1 },
+  paper: { backgroundColor: PHOTO_BACKGROUND },
   bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.gutter },
   waiting: { flex: 1, justifyContent: 'center', padding: space.gutter },
 });

@@ -22,7 +22,10 @@ export function Bans(): ReactElement {
       render={({ userId, until, reason }) => (
         <Card>
           <Byline uid={userId}>
-            <Pill label={t('staff.action.unban')} onPress={() => moderation.run({ action: 'unban', userId })} />
+            <Pill
+              label={t('staff.action.unban')}
+              onPress={() => moderation.run({ action: 'unban', userId, seenUntilMs: until })}
+            />
           </Byline>
           <TagRow>
             <Tag tone="danger" label={banText(t, until, nowMs)} />

@@ -10,6 +10,7 @@ import { useModerationCommand } from './useModerationCommand';
 export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [{ id, name, about, isClosed }, setTopic] = useState(circle);
+  const [seen] = useState(circle.name ? { seenCircle: circle } : {});
   const change = (typed: Partial<Topic>): void => setTopic((before) => ({ ...before, ...typed }));
   const { run, isBusy, errorText } = useModerationCommand(onClose);
   return (
@@ -36,7 +37,7 @@ export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () =>
         error={errorText}
         isDisabled={name.trim() === ''}
         isBusy={isBusy}
-        onPress={() => run({ action: 'saveCircle', circle: { id, name, about, isClosed } })}
+        onPress={() => run({ action: 'saveCircle', circle: { id, name, about, isClosed }, ...seen })}
       />
     </Sheet>
   );

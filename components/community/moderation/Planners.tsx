@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CommandOf } from '@/core/community/moderation';
 import { useApplications, usePlanners } from '@/hooks/community/useModeration';
 import { Byline } from '../people/Byline';
 import { PagedList } from '@/components/frame/PagedList';
@@ -7,16 +8,17 @@ import { Card } from '@/components/ui/Card';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { CommandWithoutReason } from './ReasonSheet';
-import { useModerationCommand } from './useModerationCommand';
+import { Credential } from '../people/Credential';
+
+/** A command that still needs the moderator's reason, or the credential that they checked. */
+export type PlannerCommand = CommandWithoutReason | CommandOf<'credential'>;
 
 interface PlannersProps {
-  /** Called with a command that needs a reason. */
-  onNeedsReason: (command: CommandWithoutReason) => void;
+  onChoose: (command: PlannerCommand) => void;
 }
 
-export function Applications({ onNeedsReason }: PlannersProps): ReactElement {
+export function Applications({ onChoose }: PlannersProps): ReactElement {
   const { t } = useTranslation();
-  const moderation = useModerationCommand();
   return (
     <PagedList
       list={useApplications()}
@@ -30,12 +32,12 @@ export function Applications({ onNeedsReason }: PlannersProps): ReactElement {
               isOn
               icon="check"
               label={t('staff.action.approvePlanner')}
-              onPress={() => moderation.run({ action: 'approvePlanner', userId })}
+              onPress={() => onChoose({ action: 'approvePlanner', userId, credential: '', seenStatement: statement })}
             />
             <Pill
               icon="x"
               label={t('staff.action.declinePlanner')}
-              onPress={() => onNeedsReason({ action: 'declinePlanner', userId })}
+              onPress={() => onChoose({ action: 'declinePlanner', userId })}
             />
           </PillRow>
         </Card>
@@ -45,20 +47,28 @@ export function Applications({ onNeedsReason }: PlannersProps): ReactElement {
   );
 }
 
-export function ApprovedPlanners({ onNeedsReason }: PlannersProps): ReactElement {
+export function ApprovedPlanners({ onChoose }: PlannersProps): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
       list={usePlanners()}
       keyOf={({ id }) => id}
-      render={({ id }) => (
+      render={(planner) => (
         <Card>
-          <Byline uid={id}>
+          <Byline uid={planner.id} />
+          <Credential of={planner} />
+          <PillRow>
+            <Pill
+              label={t('staff.action.recordCredential')}
+              onPress={() =>
+                onChoose({ action: 'recordCredential', userId: planner.id, credential: planner.credential?.text ?? '' })
+              }
+            />
             <Pill
               label={t('staff.action.revokePlanner')}
-              onPress={() => onNeedsReason({ action: 'revokePlanner', userId: id })}
+              onPress={() => onChoose({ action: 'revokePlanner', userId: planner.id })}
             />
-          </Byline>
+          </PillRow>
         </Card>
       )}
       empty={{ picture: 'award', title: t('staff.planners.none'), body: t('staff.planners.advice') }}

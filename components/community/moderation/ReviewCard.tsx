@@ -1,11 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/core/community/post';
-import { authorIdOf, kindAt, postIdAt, type Review } from '@/core/community/report';
+import { authorIdOf, isHidden, kindAt, postIdAt, type Reported, type Review } from '@/core/community/report';
+import { withoutExtraBlankLines } from '@/core/community/text';
+import { sessionPath, type LiveSession } from '@/core/learning/session';
+import type { Description } from '@/core/portfolios/portfolio';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { usePrivateDoc } from '@/hooks/common/usePrivateDoc';
 import { Byline } from '../people/Byline';
 import { PostImages } from '../images/PostImages';
+import { portfolioHref } from '@/components/portfolios/links';
+import { Corrections } from '../posts/Corrections';
 import { PostTags } from '../posts/PostTags';
 import { openPost } from '@/components/links';
 import { Card } from '@/components/ui/Card';
@@ -16,8 +22,14 @@ import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useModerationCommand } from './useModerationCommand';
 
-/** A post, a reply, a comment or a user. */
-type Reported = Partial<Post<number>> & { id: string; userId?: string; bio?: string };
+/** What the queue shows of a post, a reply, a comment, a portfolio or a user. */
+interface Reviewed
+  extends Reported, Partial<Pick<Post<number>, 'createdAt' | 'circleName' | 'imageUrls' | 'tags' | 'corrections'>> {
+  sessionId?: string;
+  at?: number;
+  description?: Description;
+  bio?: string;
+}
 
 interface ReviewCardProps {
   review: Review<number>;
@@ -31,14 +43,17 @@ export function ReviewCard({
   onBan,
 }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
-  const { data: target, isLoading } = usePrivateDoc<Reported>(() => targetPath);
+  const { data: target, isLoading } = usePrivateDoc<Reviewed>(() => targetPath);
+  const sessionId = target?.sessionId;
+  const session = usePrivateDoc<LiveSession<number>>(sessionId ? () => sessionPath(sessionId) : null).data;
   const moderation = useModerationCommand();
   if (!target)
     return isLoading ? <Skeleton skeleton={['card']} /> : <Notice tone="warning" text={t('staff.queue.unread')} />;
 
   const [kind, authorId, postId] = [kindAt(targetPath) ?? 'post', authorIdOf(target), postIdAt(targetPath)];
-  const { id, text = target.bio, imageUrls = [], tags = [], status, hiddenReason } = target;
-  const keepAction = status === 'hidden' ? 'restore' : 'dismiss';
+  const { id, ownerId, title = target.name, description, imageUrls = [], tags = [], hiddenReason = null } = target;
+  const text = [target.text, target.bio, description?.strategy, description?.audience].filter(Boolean).join('\n');
+  const keepAction = isHidden(target) ? 'restore' : 'dismiss';
   const reasons = complaints.map(({ reason, note }) =>
     [t(`report.reason.${reason}`), note].filter(Boolean).join(' · '),
   );
@@ -47,10 +62,16 @@ export function ReviewCard({
       <TagRow>
         <Tag label={t(`content.kind.${kind}`)} />
         {openCount > 0 && <Tag icon="flag" tone="danger" label={t('staff.queue.reports', { count: openCount })} />}
-        {status === 'hidden' && <Tag icon="eye-off" tone="warning" label={t('staff.queue.hidden')} />}
+        {isHidden(target) && <Tag icon="eye-off" tone="warning" label={t('staff.queue.hidden')} />}
       </TagRow>
-      <Byline uid={authorId} atMs={kind === 'user' ? undefined : target.createdAt} detail={target.circleName} />
-      {!!text && <Text selectable>{text}</Text>}
+      <Byline
+        uid={authorId}
+        atMs={kind === 'user' ? undefined : (target.createdAt ?? target.at)}
+        detail={target.circleName ?? session?.title}
+      />
+      {!!title && <Text kind="row">{title}</Text>}
+      {text !== '' && <Text selectable>{withoutExtraBlankLines(text)}</Text>}
+      <Corrections post={target} />
       {imageUrls.length > 0 && <PostImages key={id} post={{ id, imageUrls }} />}
       <PostTags tags={tags} />
       {reasons.length > 0 && <Notice tone="warning" text={[...new Set(reasons)].join('\n')} />}
@@ -60,12 +81,12 @@ export function ReviewCard({
           isOn
           icon="check"
           label={t(`staff.action.${keepAction}`)}
-          onPress={() => moderation.run({ action: keepAction, targetPath })}
+          onPress={() => moderation.run({ action: keepAction, targetPath, seenReason: hiddenReason })}
         />
         {kind !== 'user' && state === 'open' && (
           <Pill
             icon="eye-off"
-            label={t(status === 'hidden' ? 'staff.queue.keepHidden' : 'staff.action.hide')}
+            label={t(isHidden(target) ? 'staff.queue.keepHidden' : 'staff.action.hide')}
             onPress={onHide}
           />
         )}
@@ -74,6 +95,16 @@ export function ReviewCard({
         )}
         {postId !== null && (
           <Pill icon="message-circle" label={t('staff.queue.thread')} onPress={() => openPost(postId)} />
+        )}
+        {!!sessionId && (
+          <Pill icon="radio" label={t('staff.queue.session')} onPress={() => router.push(`/live/${sessionId}`)} />
+        )}
+        {!!ownerId && (
+          <Pill
+            icon="pie-chart"
+            label={t('staff.queue.portfolio')}
+            onPress={() => router.push(portfolioHref({ ownerId, id }))}
+          />
         )}
       </PillRow>
     </Card>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { radius, size as sizes } from '@/constants/scales';
 import { sum } from '@/core/common/math/sum';
+import { PHOTO_BACKGROUND } from '@/core/community/photos';
 import type { User } from '@/core/user/user';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Icon } from '@/components/ui/Icon';
@@ -23,7 +24,7 @@ export function Avatar({ person, size = 'tile' }: AvatarProps): ReactElement {
   return (
     <View aria-hidden style={[styles.round, { width: sizes[size], height: sizes[size], backgroundColor: card }]}>
       {person?.avatarUrl ? (
-        <Image source={{ uri: person.avatarUrl }} style={styles.face} />
+        <Image source={{ uri: person.avatarUrl }} style={[styles.face, { backgroundColor: PHOTO_BACKGROUND }]} />
       ) : (
         <View style={[styles.face, { backgroundColor: tints[tone] }]}>
           {initial ? (

@@ -6,6 +6,7 @@ import { useNow } from '@/hooks/common/useNow';
 import { usePerson } from '@/hooks/community/usePerson';
 import { agoText } from '@/locales/text/times';
 import { openPerson } from '@/components/links';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Avatar } from './Avatar';
@@ -15,12 +16,14 @@ interface BylineProps {
   uid: string;
   atMs?: number;
   detail?: string;
+  /** Marks a reply by the author of its post. */
+  isPostAuthor?: boolean;
   /** Shown at the line's end. */
   children?: ReactNode;
 }
 
 /** Who wrote something, and when. It opens their profile. */
-export function Byline({ uid, atMs, detail, children }: BylineProps): ReactElement {
+export function Byline({ uid, atMs, detail, isPostAuthor, children }: BylineProps): ReactElement {
   const { t } = useTranslation();
   const person = usePerson(uid).data;
   const nowMs = useNow();
@@ -34,6 +37,7 @@ export function Byline({ uid, atMs, detail, children }: BylineProps): ReactEleme
             {person === null ? t('person.deleted') : (person?.displayName ?? '…')}
           </Text>
           {person && <RoleBadge of={person.role} />}
+          {isPostAuthor && <Tag label={t('reply.author')} />}
         </View>
         {subtitle !== '' && (
           <Text kind="fine" tone="faint" numberOfLines={2}>

@@ -1,25 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFollowedIds } from '@/hooks/community/useFollowedPeople';
-import { setFollowingPerson } from '@/stores/community/people';
 import { useWrite } from '@/hooks/common/useWrite';
+import { useFollowedIds } from '@/hooks/community/useFollowedPeople';
+import { useIsBanned } from '@/hooks/community/useWriteRestriction';
+import { setFollowingPerson } from '@/stores/community/people';
 import { Button } from '@/components/ui/Button';
+import { Pill } from '@/components/ui/Pill';
 
-export function FollowButton({ uid }: { uid: string }): ReactElement {
+export function FollowButton({ uid, isSmall }: { uid: string; isSmall?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { data: followedIds, isLoading } = useFollowedIds();
-  const follow = followedIds?.includes(uid);
-  const change = useWrite(async (account, isFollowing: boolean) => {
+  const isFollowing = !!followedIds?.includes(uid);
+  const change = useWrite(async (account, { targetId, follows }: { targetId: string; follows: boolean }) => {
     // A guest may sign in as the very person whom they asked to follow.
-    if (account.uid !== uid) await setFollowingPerson(account, uid, isFollowing);
+    if (account.uid !== targetId) await setFollowingPerson(account, targetId, follows);
   });
-  return (
-    <Button
-      look={follow ? 'outlined' : 'filled'}
-      icon={follow ? 'user-check' : 'user-plus'}
-      label={t(follow ? 'person.unfollow' : 'person.follow')}
-      isBusy={change.isBusy || isLoading}
-      onPress={() => change.run(!follow)}
-    />
+  const props = {
+    icon: isFollowing ? 'user-check' : 'user-plus',
+    label: t(isFollowing ? 'person.unfollow' : 'person.follow'),
+    isDisabled: useIsBanned(),
+    onPress: () => change.run({ targetId: uid, follows: !isFollowing }),
+  } as const;
+  return isSmall ? (
+    <Pill {...props} isOn={!isFollowing} />
+  ) : (
+    <Button {...props} look={isFollowing ? 'outlined' : 'filled'} isBusy={change.isBusy || isLoading} />
   );
 }

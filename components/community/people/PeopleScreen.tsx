@@ -4,6 +4,8 @@ import type { Paged } from '@/hooks/common/usePaged';
 import type { Loaded } from '@/hooks/common/useResources';
 import type { Account } from '@/stores/user/session';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
+import { useIsBanned } from '@/hooks/community/useWriteRestriction';
+import { BanNotice } from '../BanNotice';
 import { Byline } from './Byline';
 import { BackHeader } from '@/components/frame/Headers';
 import { PagedList } from '@/components/frame/PagedList';
@@ -22,6 +24,7 @@ interface PeopleScreenProps {
 export function PeopleScreen({ kind, uids, removal }: PeopleScreenProps): ReactElement {
   const { t } = useTranslation();
   const remove = useWrite(async (account, uid: string) => removal?.write(account, uid), { canOverlap: true });
+  const isBanned = useIsBanned();
   return (
     <Screen header={<BackHeader title={t(`person.${kind}.title`)} parent="/me" />}>
       <PagedList
@@ -29,7 +32,9 @@ export function PeopleScreen({ kind, uids, removal }: PeopleScreenProps): ReactE
         keyOf={(uid) => uid}
         render={(uid) => (
           <Card>
-            <Byline uid={uid}>{removal && <Pill label={removal.label} onPress={() => remove.run(uid)} />}</Byline>
+            <Byline uid={uid}>
+              {removal && <Pill label={removal.label} isDisabled={isBanned} onPress={() => remove.run(uid)} />}
+            </Byline>
           </Card>
         )}
         empty={{
@@ -38,7 +43,9 @@ export function PeopleScreen({ kind, uids, removal }: PeopleScreenProps): ReactE
           body: t(`person.${kind}.advice`),
           children: <GuestSignInButton />,
         }}
-      />
+      >
+        {removal && <BanNotice />}
+      </PagedList>
     </Screen>
   );
 }

@@ -6,6 +6,8 @@ import { useBlockedIds } from '@/hooks/community/useBlocks';
 import { useNow } from '@/hooks/common/useNow';
 import { usePostsOf } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { Appearances } from '@/components/learning/Appearances';
+import { BanNotice } from '../BanNotice';
 import { ContentMenu } from '../ContentMenu';
 import { FeedPlaceholder, postRows } from '../posts/FeedState';
 import { DeletedContent } from '../posts/DeletedContent';
@@ -37,7 +39,9 @@ export function Profile({ uid, isMe, source }: ProfileProps): ReactElement {
       {(person) => (
         <>
           <ProfileCard person={person} isMe={isMe} />
+          <BanNotice />
           <OwnerPortfolios uid={uid} />
+          <Appearances profilePath={paths.user(uid)} />
           <SectionTitle title={t('person.posts')} />
           {isBlocked ? (
             <Notice tone="information" text={t('person.isBlocked')} />
@@ -55,7 +59,7 @@ export function Profile({ uid, isMe, source }: ProfileProps): ReactElement {
 export function PersonMenu({ person: { id, bannedUntil } }: { person: User<number> }): ReactElement {
   const { t } = useTranslation();
   const moderation = useModerationCommand();
-  const unban = (): void => moderation.run({ action: 'unban', userId: id });
+  const unban = (): void => moderation.run({ action: 'unban', userId: id, seenUntilMs: bannedUntil });
   return (
     <ContentMenu
       target={{ kind: 'user', path: paths.user(id), authorId: id }}

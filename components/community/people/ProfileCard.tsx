@@ -5,10 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { fromLocalDate } from '@/core/common/dates';
 import { formatWhole } from '@/core/common/format';
+import { singleLine } from '@/core/community/text';
 import { isBanned, type User } from '@/core/user/user';
 import { useNow } from '@/hooks/common/useNow';
 import { banText } from '@/locales/text/times';
+import { LinkedText } from '../LinkedText';
 import { Avatar } from './Avatar';
+import { Credential } from './Credential';
 import { RoleBadge } from './RoleBadge';
 import { Card } from '@/components/ui/Card';
 import { FactStrip } from '@/components/ui/Facts';
@@ -27,7 +30,7 @@ export function ProfileCard({ person, isMe }: { person: User<number>; isMe: bool
         <Avatar person={person} size="portrait" />
         <View style={styles.words}>
           <Text role="heading" kind="feature">
-            {displayName}
+            {singleLine(displayName)}
           </Text>
           <TagRow>
             {role === 'investor' ? <Tag label={t('role.investor')} /> : <RoleBadge of={role} />}
@@ -35,7 +38,8 @@ export function ProfileCard({ person, isMe }: { person: User<number>; isMe: bool
           </TagRow>
         </View>
       </View>
-      {!!bio && <Text tone="supporting">{bio}</Text>}
+      <Credential of={person} />
+      {!!bio && <LinkedText tone="supporting" text={bio} />}
       <FactStrip
         kind="row"
         facts={[

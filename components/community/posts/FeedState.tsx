@@ -1,19 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Paged } from '@/hooks/common/usePaged';
-import type { Feed } from '@/hooks/community/usePosts';
+import type { Feed, FeedItem } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
-import type { PostWithLike } from '@/lib/community/posts';
+import { isPost } from '@/lib/community/posts';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import type { Rows } from '@/components/frame/DataFrame';
 import { Button } from '@/components/ui/Button';
+import { PortfolioEventCard } from './PortfolioEventCard';
 import { PostCard } from './PostCard';
 
-export function postRows({ data }: Feed, isInCircle = false): Rows<unknown, PostWithLike> {
+/** `circleId` is the circle whose feed this is, if it is one's. */
+export function postRows({ data }: Feed<FeedItem>, circleId?: string): Rows<unknown, FeedItem> {
   return {
     of: () => data?.docs ?? [],
     keyOf: ({ id }) => id,
-    render: (post) => <PostCard post={post} isInCircle={isInCircle} />,
+    render: (item) =>
+      isPost(item) ? (
+        <PostCard post={item} isInOwnCircle={item.circleId === circleId} />
+      ) : (
+        <PortfolioEventCard event={item} />
+      ),
     onEnd: data?.loadMore,
   };
 }

@@ -1,13 +1,15 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
 import { communityPaths } from '@/core/community/paths';
+import { MAX_TITLE_LENGTH } from '@/core/community/post';
 import { formatWhole } from '@/core/common/format';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useComposer, usePhotoAttacher } from '@/hooks/community/useComposer';
 import { sendPost } from '@/stores/community/posts';
 import type { Account } from '@/stores/user/session';
-import { discardPostDraft, postDraftKey } from '@/stores/community/postDrafts';
+import { changePostDraft, discardPostDraft, postDraftKey } from '@/stores/community/postDrafts';
 import { BackHeader, goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -17,25 +19,29 @@ import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/lib/common/toast';
+import { DraftEvidence } from '../evidence/DraftEvidence';
 import { Attachments } from '../images/Attachments';
 
 export function PostComposer({ account, circle }: { account: Account; circle: Circle }): ReactElement {
   const { t } = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const [key, parent] = [postDraftKey(account.uid, communityPaths.circle(circle.id)), `/circle/${circle.id}`];
-  const leaveWithToast = (text: string): void => {
-    toast(text);
-    goBack(parent);
-  };
+  function showPosted(): void {
+    toast(t('composer.posted'));
+    router.dismissTo(parent);
+  }
   const { draft, length, maxLength, isEmpty, restriction, error, isSending, write, send } = useComposer(
     key,
     'posts',
     (author, draftToSend) => sendPost(author, circle.id, draftToSend),
-    () => leaveWithToast(t('composer.posted')),
+    showPosted,
   );
   const attacher = usePhotoAttacher(key, draft.photoIds.length);
   const discard = useWrite(() => discardPostDraft(key), {
-    onDoneIfMounted: () => leaveWithToast(t('composer.discard.done')),
+    onDoneIfMounted() {
+      toast(t('composer.discard.done'));
+      goBack(parent);
+    },
   });
 
   const header = (
@@ -63,6 +69,15 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
           <Tag icon="hash" tone="accent" label={circle.name} />
         </TagRow>
         <Input
+          autoCorrect
+          label={t('composer.postTitle')}
+          placeholder={t('composer.postTitle')}
+          value={draft.title ?? ''}
+          onChangeText={(title) => changePostDraft(key, () => ({ title }))}
+          readOnly={isSending}
+          maxLength={MAX_TITLE_LENGTH}
+        />
+        <Input
           multiline
           autoCorrect
           label={t('composer.text')}
@@ -75,7 +90,13 @@ export function PostComposer({ account, circle }: { account: Account; circle: Ci
         <Text kind="fine" tone={length > maxLength ? 'danger' : 'faint'} align="right">
           {formatWhole(length)} / {formatWhole(maxLength)}
         </Text>
-        <Attachments draftKey={key} draft={draft} attacher={attacher} />
+        <Attachments draftKey={key} draft={draft} attacher={attacher} isDisabled={isSending} />
+        {draft.evidence && (
+          <DraftEvidence
+            evidence={draft.evidence}
+            onRemove={() => changePostDraft(key, () => ({ evidence: undefined }))}
+          />
+        )}
         <Text kind="note" tone="faint">
           {t('composer.kept')}
         </Text>

@@ -10,14 +10,22 @@ interface PostFooterButtonProps {
   label: string;
   spoken?: string;
   isOn?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** One of the counts or links at a post's foot. */
-export function PostFooterButton({ icon, label, spoken = label, isOn, onPress }: PostFooterButtonProps): ReactElement {
+export function PostFooterButton({
+  icon,
+  label,
+  spoken = label,
+  isOn,
+  isDisabled,
+  onPress,
+}: PostFooterButtonProps): ReactElement {
   const tone = isOn ? 'accent' : 'supporting';
   return (
-    <Touchable aria-label={spoken} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={spoken} disabled={isDisabled} onPress={onPress} style={styles.button}>
       <Icon name={icon} tone={tone} />
       <Text kind={isOn ? 'label' : 'note'} tone={tone} numberOfLines={1} style={styles.label}>
         {label}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EpochDay } from '@/core/common/dates';
 import type { Comparator } from '@/core/market/benchmark';
 import type { Calendar } from '@/core/market/calendar';
-import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
+import { PERIOD_MONTHS } from '@/core/funds/fund';
 import { comparedReturns } from '@/core/funds/comparison';
 import { LineChart } from '@/components/onDemand';
 import { Choice } from '@/components/ui/forms/Choice';
@@ -16,10 +16,10 @@ interface ComparisonChartProps {
   calendar: Calendar;
   opensAt?: string;
   /** More about what the chart shows. */
-  children?: (days: EpochDay[], period: Period) => ReactNode;
+  children?: (days: EpochDay[], period: (typeof PERIODS)[number]) => ReactNode;
 }
 
-const PERIODS: Period[] = ['1m', '3m', '1y', '3y', 'all'];
+const PERIODS = ['1m', '3m', '1y', '3y', 'all'] as const;
 
 /** Overlaid returns. One that covers only part of the period says so, and leaves the others whole. */
 export function ComparisonChart({ compared, calendar, opensAt, children }: ComparisonChartProps): ReactElement {

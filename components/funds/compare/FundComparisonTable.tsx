@@ -6,10 +6,12 @@ import { pairCorrelations } from '@/core/funds/comparison';
 import { sharedHoldings } from '@/core/funds/stocks/stocks';
 import type { FundComparison } from '@/hooks/funds/useFundComparison';
 import { useIsSilent } from '@/hooks/funds/useIsSilent';
+import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
+import { PillRow } from '@/components/ui/Pill';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint, Text } from '@/components/ui/Text';
 import { nameForRow } from '../shortNames';
@@ -56,8 +58,11 @@ export function FundComparisonTable({ funds, calendar, opensAt }: FundComparison
     <>
       {silentDates !== '' && <Notice tone="warning" text={t('compare.silent', { dates: silentDates })} />}
       <ComparisonChart compared={funds} calendar={calendar} opensAt={opensAt}>
-        {(days) => (
+        {(days, period) => (
           <>
+            <PillRow>
+              <PostEvidenceButton evidence={{ kind: 'funds', fundCodes: funds.map(({ code }) => code), period }} />
+            </PillRow>
             <SectionTitle title={t('compare.figures')} />
             <CompareTable compared={funds} rows={figureRows(t, funds)} areUnranked={areSilent} />
             {new Set(funds.map((fund) => fund.navDate)).size > 1 && (

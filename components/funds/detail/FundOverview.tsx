@@ -4,6 +4,7 @@ import { chartedPeriod, type FundPeriod } from '@/core/funds/analysis/fundPeriod
 import { RETURN_PERIODS } from '@/core/funds/fund';
 import { useComparator } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
+import { BanNotice } from '@/components/community/BanNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
 import { kindText } from '../kindText';
@@ -32,7 +33,8 @@ export function FundOverview({ detail, opensAt }: { detail: FundDetail; opensAt?
       <FundHeadline detail={detail} charted={charted} />
       <FundSummary detail={detail} charted={charted} />
       <FundChart detail={detail} charted={charted} against={against} onPeriodChange={setPeriod} />
-      <FundPills fund={fund} />
+      <BanNotice />
+      <FundPills fund={fund} period={period} />
       {showsSections && <FundSections detail={detail} against={against} />}
     </>
   );

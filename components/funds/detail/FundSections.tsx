@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ComparatorChoice } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
+import { FundCommunity } from '@/components/community/discovery/FundCommunity';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { FundAbout } from './sections/FundAbout';
 import { FundCosts } from './sections/FundCosts';
@@ -33,6 +34,7 @@ export function FundSections({ detail, against }: { detail: FundDetail; against:
           <FundCosts profile={profile} />
           <FundManagers fund={profile} />
           {!isMoney && <FundHoldings holdings={profile} />}
+          <FundCommunity code={fund.code} />
           <FundAbout profile={profile} />
         </>
       )}

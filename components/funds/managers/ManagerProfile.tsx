@@ -7,6 +7,7 @@ import { tenureKey, type TenureReturn } from '@/core/funds/managers/tenureReturn
 import { useManagers, type Managers } from '@/hooks/funds/useManagers';
 import { sizeText, yearsText } from '@/locales/text/figures';
 import { ComparePill } from '../compare/ComparePill';
+import { ManagerCommunity } from '@/components/community/discovery/ManagerCommunity';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { FundCard } from '../FundRow';
 import { Radar } from '../scores/Radar';
@@ -82,6 +83,7 @@ export function ManagerProfile({ id }: { id: string }): ReactElement {
     <DataFrame
       source={useManagers([id])}
       skeleton={['card', 'line', 'chart']}
+      after={() => <ManagerCommunity id={id} />}
       rows={{
         of: ({ managers }) => managers[0].funds,
         keyOf: ({ code, from }) => `${code} ${from}`,

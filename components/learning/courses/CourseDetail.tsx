@@ -5,6 +5,8 @@ import { useCourse, useDoneIds } from '@/hooks/learning/useCourses';
 import { DataFrame } from '../../frame/DataFrame';
 import { BackHeader } from '../../frame/Headers';
 import { Screen } from '../../frame/Screen';
+import { ShareButton } from '../../share/ShareButton';
+import { ProfileLink } from '../ProfileLink';
 import { Button } from '../../ui/Button';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
@@ -35,8 +37,23 @@ export function CourseDetail({ id }: { id: string }): ReactElement {
         />
       )
     );
+  const header = (
+    <BackHeader title={t('courses.course')} parent="/courses">
+      {mine?.course.isPublished && (
+        <ShareButton
+          fileName="course"
+          kindLabel={t('courses.course')}
+          title={mine.course.title}
+          detail={`${mine.course.teacher} · ${t('courses.lessonCount', { count: lessons.length })}`}
+          path={`/courses/${id}`}
+        >
+          <Text>{mine.course.summary}</Text>
+        </ShareButton>
+      )}
+    </BackHeader>
+  );
   return (
-    <Screen header={<BackHeader title={t('courses.course')} parent="/courses" />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <DataFrame
         source={source}
         skeleton={['chart', 'row', 'row', 'row']}
@@ -51,6 +68,7 @@ export function CourseDetail({ id }: { id: string }): ReactElement {
           <>
             <CourseCard isWide {...shown}>
               <Text>{shown.course.summary}</Text>
+              <ProfileLink profilePath={shown.course.profilePath} />
             </CourseCard>
             <SectionTitle title={t('courses.lessons')} />
             {lessons.length === 0 && <Text tone="supporting">{t('courses.noLessons')}</Text>}

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DONE_LESSONS, useDoneIds } from '@/hooks/learning/useCourses';
+import { useIsBanned } from '@/hooks/community/useWriteRestriction';
+import { BanNotice } from '../../community/BanNotice';
 import { setListed } from '@/stores/common/ownLists';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Button, ButtonRow } from '../../ui/Button';
@@ -19,19 +21,23 @@ export function LessonActions({ courseId, lessonId, nextId }: LessonActionsProps
   const moveOn = (): void =>
     nextId ? router.replace(`/courses/${courseId}/${nextId}`) : router.dismissTo(`/courses/${courseId}`);
   return (
-    <ButtonRow>
-      <Button
-        look={isDone ? 'outlined' : 'filled'}
-        icon={isDone ? 'check-circle' : undefined}
-        label={t(isDone ? 'courses.done' : 'courses.markDone')}
-        isBusy={marking.isBusy}
-        onPress={() => marking.run(!isDone)}
-      />
-      <Button
-        look={isDone ? 'filled' : 'outlined'}
-        label={t(nextId ? 'courses.next' : 'courses.allLessons')}
-        onPress={moveOn}
-      />
-    </ButtonRow>
+    <>
+      <BanNotice />
+      <ButtonRow>
+        <Button
+          look={isDone ? 'outlined' : 'filled'}
+          icon={isDone ? 'check-circle' : undefined}
+          label={t(isDone ? 'courses.done' : 'courses.markDone')}
+          isDisabled={useIsBanned()}
+          isBusy={marking.isBusy}
+          onPress={() => marking.run(!isDone)}
+        />
+        <Button
+          look={isDone ? 'filled' : 'outlined'}
+          label={t(nextId ? 'courses.next' : 'courses.allLessons')}
+          onPress={moveOn}
+        />
+      </ButtonRow>
+    </>
   );
 }

@@ -18,7 +18,7 @@ export function LessonRow({ course, purchase, lesson }: MyCourse & { lesson: Les
   };
   const details = [
     state !== 'open' && t(`courses.${state}`),
-    state === 'open' && course.isPaid && purchase !== 'active' && t('courses.free'),
+    state === 'open' && course.isPaid && purchase !== 'active' && t('courses.freeLesson'),
     t('courses.readingMinutes', { minutes: lesson.readingMinutes }),
     lesson.hasVideo && t('courses.video'),
   ];

@@ -7,6 +7,7 @@ import { Text } from '../../ui/Text';
 import { CourseCard } from '../courses/CourseCard';
 import { EditorScreen } from './EditorScreen';
 import { EntryField } from './EntryField';
+import { ProfileField } from './ProfileField';
 
 const BLANK = { title: '', teacher: '', summary: '', isPaid: false, isPublished: false };
 const PRICES = ['free', 'paid'] as const;
@@ -41,6 +42,7 @@ export function CourseEditor({ stored }: { stored: Course<number> | null }): Rea
         <>
           <EntryField form={form} name="title" />
           <EntryField form={form} name="teacher" />
+          <ProfileField profilePath={form.entry.profilePath} onChange={(profilePath) => form.change({ profilePath })} />
           <EntryField form={form} name="summary" />
           <ChoiceField
             label={t('editor.field.price')}

@@ -15,6 +15,7 @@ import { SessionAbout } from '../live/SessionAbout';
 import { Player } from '../media';
 import { EditorScreen } from './EditorScreen';
 import { EntryField } from './EntryField';
+import { ProfileField } from './ProfileField';
 
 type Form = ContentForm<SessionEntry, SessionFields>;
 
@@ -54,7 +55,7 @@ export function SessionEditor({ stored }: { stored: LiveSession<number> | null }
       }}
       deletion={stored && { action: 'deleteSession', id: stored.id }}
       preview={({ id, fields }: Form) => (
-        <Preview session={{ ...fields, id, revision: 0, state: stateOnSaving(fields, stored?.state) }} />
+        <Preview session={{ ...fields, id, revision: 0, state: stateOnSaving(fields, stored, nowMs) }} />
       )}
     >
       {(form: Form) => (
@@ -68,6 +69,7 @@ export function SessionEditor({ stored }: { stored: LiveSession<number> | null }
           />
           <EntryField form={form} name="title" />
           <EntryField form={form} name="guest" />
+          <ProfileField profilePath={form.entry.profilePath} onChange={(profilePath) => form.change({ profilePath })} />
           <EntryField form={form} name="summary" />
           <DateField
             label={t('editor.field.date')}

@@ -32,7 +32,7 @@ export function SessionEditorList(): ReactElement {
               isOn
               icon={state === 'live' ? 'square' : 'radio'}
               {...labelsOf(t(`editor.${action}.action`))}
-              onPress={() => setEditToConfirm({ action, id })}
+              onPress={() => setEditToConfirm({ action, id, seenState: state })}
             />
           )}
         </PillRow>

@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { singleLine } from '@/core/community/text';
 import type { LiveComment } from '@/core/learning/session';
 import { agoText } from '@/locales/text/times';
 import { Avatar } from '@/components/community/people/Avatar';
+import { RoleBadge } from '@/components/community/people/RoleBadge';
+import { LinkedText } from '@/components/community/LinkedText';
+import { TagRow } from '../../ui/Tag';
 import { openPerson } from '../../links';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -18,15 +22,23 @@ interface CommentRowProps {
 
 export function CommentRow({ comment, nowMs, onMore }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
-  const { userId, authorName, text, at } = comment;
+  const { userId, authorName, authorRole = 'investor', text, at } = comment;
   return (
     <View style={styles.row}>
       <Touchable aria-label={authorName} onPress={() => openPerson(userId)}>
         <Avatar person={{ id: userId, displayName: authorName, avatarUrl: null }} />
       </Touchable>
       <View style={styles.words}>
-        <Text kind="note" tone="supporting">{`${authorName} · ${agoText(t, at, nowMs)}`}</Text>
-        <Text>{text}</Text>
+        <TagRow>
+          <Text kind="note" tone="supporting">
+            {singleLine(authorName)}
+          </Text>
+          <RoleBadge of={authorRole} />
+          <Text kind="fine" tone="faint">
+            {agoText(t, at, nowMs)}
+          </Text>
+        </TagRow>
+        <LinkedText text={singleLine(text)} />
       </View>
       <IconButton look="plain" icon="more-horizontal" label={t('content.more.comment')} onPress={onMore} />
     </View>

@@ -11,6 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { TagRow } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Cover } from '../Cover';
+import { ProfileLink } from '../ProfileLink';
 import { SessionTags } from './SessionCard';
 
 export function SessionAbout({ session }: { session: LiveSession<number> }): ReactElement {
@@ -36,6 +37,7 @@ export function SessionAbout({ session }: { session: LiveSession<number> }): Rea
             title={startText(t, startAt, nowMs)}
             detail={t('live.yourTime')}
           />
+          <ProfileLink profilePath={session.profilePath} />
         </Card>
         {summary !== '' && <Text kind="reading">{summary}</Text>}
       </Blocks>

@@ -9,6 +9,9 @@ import { useWatchedDoc } from '@/hooks/common/useWatchedDoc';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
+import { ShareButton } from '@/components/share/ShareButton';
+import { Text } from '@/components/ui/Text';
+import { shanghaiDateTime } from '@/core/common/dates';
 import { Choice } from '@/components/ui/forms/Choice';
 import { Player } from '../media';
 import { ContentUnavailable } from '../ContentUnavailable';
@@ -32,9 +35,24 @@ export function SessionDetail({ id }: { id: string }): ReactElement {
   const showsComments = !!session && pane === 'comments';
   const isUpcoming = session?.state === 'scheduled' && session.startAt > nowMs;
   const url = session && playableUrlOf(session);
+  const header = (
+    <BackHeader title={showsComments ? session.title : t('live.title')} parent="/live">
+      {session?.isPublished && (
+        <ShareButton
+          fileName="session"
+          kindLabel={t(`editor.kind.${session.kind}`)}
+          title={session.title}
+          detail={`${session.guest}\n${t('live.inBeijing', { time: shanghaiDateTime(session.startAt) })}`}
+          path={`/live/${id}`}
+        >
+          <Text>{session.summary}</Text>
+        </ShareButton>
+      )}
+    </BackHeader>
+  );
   return (
     <Screen
-      header={<BackHeader title={showsComments ? session.title : t('live.title')} parent="/live" />}
+      header={header}
       footer={
         showsComments ? <CommentBar session={session} /> : isUpcoming && <FollowSessionButton session={session} />
       }

@@ -5,6 +5,7 @@ import type { Palette } from '@/constants/palettes';
 import { radius, size, space, textStyles } from '@/constants/scales';
 import { isHttpsUrl } from '@/core/learning/edits';
 import { usePalette } from '@/hooks/common/usePalette';
+import { ChineseTokenizer } from './ChineseTokenizer';
 
 /** HTML is shown as the text that it is. A link or a picture that is not https is only its words. */
 class LessonRenderer extends Renderer {
@@ -102,7 +103,12 @@ export function Markdown({ text }: { text: string }): ReactElement {
   const palette = usePalette();
   const options = useMemo(() => {
     const marked = markedStylesOf(palette);
-    return { colorScheme: palette.theme, styles: marked, renderer: new LessonRenderer(marked.text) };
+    return {
+      colorScheme: palette.theme,
+      styles: marked,
+      renderer: new LessonRenderer(marked.text),
+      tokenizer: new ChineseTokenizer(),
+    };
   }, [palette]);
   return (
     <View role="article" tabIndex={0}>

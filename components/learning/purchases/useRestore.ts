@@ -7,9 +7,10 @@ import { toast } from '@/lib/common/toast';
 export function useRestore(): AsyncAction<void> {
   const { t } = useTranslation();
   return useWrite(restorePurchases, {
-    onDone({ courseCount: count, error }) {
+    onDone({ courseCount: count, error, hasUnknownProduct }) {
+      const owned = count > 0 ? t('purchases.restored', { count }) : t('purchases.nothingToRestore');
       if (error) toast(t(`purchases.outcome.${error}`), 'error');
-      else toast(count > 0 ? t('purchases.restored', { count }) : t('purchases.nothingToRestore'));
+      else toast(hasUnknownProduct ? `${owned}\n${t('purchases.outcome.unknownProduct')}` : owned);
     },
   });
 }

@@ -1,17 +1,20 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { backtestEvidence } from '@/core/community/evidence/evidence';
 import type { BacktestFigures, BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import { backtestErrorText } from '@/locales/text/errors';
 import { LineChart } from '@/components/onDemand';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import type { ChartLine } from '@/components/charts/plot';
 import { returnLines } from '@/components/charts/returnLines';
+import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import { percentChange } from '@/components/ui/figures';
 import { Headline, HeadlineNote } from '@/components/ui/Headline';
+import { PillRow } from '@/components/ui/Pill';
 import { Prompt } from '@/components/ui/Prompt';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
@@ -48,6 +51,9 @@ function Report({ figures, nameOf }: Pick<BacktestResult, 'nameOf'> & { figures:
       <Card>
         <FactList facts={performanceFacts(t, backtest.performance)} />
       </Card>
+      <PillRow>
+        <PostEvidenceButton evidence={backtestEvidence(request)} />
+      </PillRow>
       <YearlyReturns figures={figures} />
       <Drawdowns curve={backtest.curve} />
       <TradingCostsCard costs={afterFees} />

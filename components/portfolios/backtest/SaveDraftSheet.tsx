@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
 import { useWrite } from '@/hooks/common/useWrite';
+import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { newId } from '@/lib/common/ids';
 import { saveDraft } from '@/lib/portfolios/drafts';
 import { changePortfolios } from '@/stores/portfolios/portfolios';
@@ -19,6 +20,7 @@ interface SaveDraftSheetProps {
 
 export function SaveDraftSheet({ request, onClose }: SaveDraftSheetProps): ReactElement {
   const { t } = useTranslation();
+  const restriction = useWriteRestriction();
   const [id] = useState(newId);
   const saving = useWrite(
     (account, name: string) => changePortfolios(account, () => saveDraft({ id, ownerId: account.uid, name }, request)),
@@ -46,7 +48,13 @@ export function SaveDraftSheet({ request, onClose }: SaveDraftSheetProps): React
         onChangeText={formik.handleChange('name')}
         onSubmitEditing={save}
       />
-      <SubmitButton label={t('drafts.save')} error={saving.errorText} isBusy={saving.isBusy} onPress={save} />
+      <SubmitButton
+        label={t('drafts.save')}
+        restriction={restriction?.cause === 'banned' ? restriction.text : undefined}
+        error={saving.errorText}
+        isBusy={saving.isBusy}
+        onPress={save}
+      />
     </Sheet>
   );
 }

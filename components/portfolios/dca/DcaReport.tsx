@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMoney, formatWhole } from '@/core/common/format';
+import { dcaEvidence } from '@/core/community/evidence/evidence';
 import { lastDateOf } from '@/core/market/growth';
 import { stopsEarly } from '@/core/portfolios/dca/dca';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import { dcaErrorText } from '@/locales/text/errors';
+import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { FundTitle } from '@/components/funds/FundTitle';
 import { LineChart } from '@/components/onDemand';
@@ -13,6 +15,7 @@ import { FactList } from '@/components/ui/Facts';
 import { moneyChange } from '@/components/ui/figures';
 import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { Notice } from '@/components/ui/Notice';
+import { PillRow } from '@/components/ui/Pill';
 import { Prompt } from '@/components/ui/Prompt';
 import { Text } from '@/components/ui/Text';
 import { afterFeesFact } from '../figures';
@@ -60,6 +63,9 @@ export function DcaReport({ view }: { view: DcaView }): ReactElement {
         />
       </Card>
       {lines.length > 0 && <LineChart title={t('dca.value')} measure={moneyMeasure(currency)} lines={lines} />}
+      <PillRow>
+        <PostEvidenceButton evidence={dcaEvidence(plan, fund.code, dca.plain ? view.index?.code : undefined)} />
+      </PillRow>
       <DcaComparison dca={dca} currency={currency} />
       <MethodsButton
         topics={['dca', ...(dca.plain ? (['dcaByValuation'] as const) : []), 'worstReturn', 'irr', 'returns']}

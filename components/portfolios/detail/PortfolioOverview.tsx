@@ -8,6 +8,7 @@ import { mixParamOf } from '@/core/portfolios/backtest/backtestEntry';
 import { mixOf } from '@/core/portfolios/portfolio';
 import { pendingKindOf, returnSinceNextNav } from '@/core/portfolios/record/record';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
+import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { EndFigure, FactList } from '@/components/ui/Facts';
@@ -63,6 +64,9 @@ function Tools({ view: { record, portfolio, openedEntry, isMine, nameOf } }: { v
         onPress={() => router.push({ pathname: '/backtest/result', params: { mix: mixParamOf(mix) } })}
       />
       {isLive && <SplitAmountButton mix={mix} nameOf={nameOf} />}
+      {record.isPublic && !record.isHidden && (
+        <PostEvidenceButton evidence={{ kind: 'portfolio', ownerId: record.ownerId, portfolioId: record.id }} />
+      )}
       {isLive && isMine && portfolio && <CloseButton portfolio={portfolio} />}
     </PillRow>
   );

@@ -7,11 +7,11 @@ import { percentChange } from '@/components/ui/figures';
 import { Text } from '@/components/ui/Text';
 import { daysText } from '../figures';
 
-export function RecordSummaryCard({ summary }: { summary: RecordSummary }): ReactElement {
+export function RecordSummaryFacts({ summary }: { summary: RecordSummary }): ReactElement {
   const { t } = useTranslation();
   const { liveCount: live, closedCount: closed, gainCount: gained, longestAgeDays } = summary;
   return (
-    <Card>
+    <>
       <FactStrip
         kind="row"
         facts={(['meanReturn', 'bestReturn', 'worstReturn'] as const).map((figure) => ({
@@ -22,6 +22,14 @@ export function RecordSummaryCard({ summary }: { summary: RecordSummary }): Reac
       <Text kind="note" tone="supporting">
         {t('portfolios.summary.counts', { live, closed, gained, longest: daysText(t, longestAgeDays) })}
       </Text>
+    </>
+  );
+}
+
+export function RecordSummaryCard({ summary }: { summary: RecordSummary }): ReactElement {
+  return (
+    <Card>
+      <RecordSummaryFacts summary={summary} />
     </Card>
   );
 }

@@ -8,15 +8,17 @@ import { Touchable } from '../Touchable';
 interface CheckRowProps {
   label: string;
   isChecked: boolean;
+  isDisabled?: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckRow({ label, isChecked, onChange }: CheckRowProps): ReactElement {
+export function CheckRow({ label, isChecked, isDisabled, onChange }: CheckRowProps): ReactElement {
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { size, space, textStyles } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
@@ -15,16 +15,28 @@ interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   before?: ReactNode;
   after?: ReactNode;
   onFocus?: () => void;
+  inputRef?: Ref<TextInput>;
 }
 
-export function Input({ label, isWrong, inSheet, isLow, before, after, onFocus, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  isWrong,
+  inSheet,
+  isLow,
+  before,
+  after,
+  onFocus,
+  inputRef,
+  ...props
+}: InputProps): ReactElement {
   const { main, faint, accent, theme } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const Control = inSheet ? SheetTextInput : TextInput;
+  const Control = (inSheet ? SheetTextInput : TextInput) as typeof TextInput;
   return (
     <InputBox isFocused={isFocused} isWrong={isWrong}>
       {before}
       <Control
+        ref={inputRef}
         aria-label={label}
         autoCorrect={false}
         keyboardAppearance={theme}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '@/constants/scales';
 import { IconButton } from '../IconButton';
 import { Input } from './Input';
@@ -10,6 +10,8 @@ interface SendBarProps extends SubmitErrorProps {
   sendLabel: string;
   text: string;
   isSending: boolean;
+  /** The input takes the focus whenever this gets a new value. */
+  focusKey?: string;
   onChange: (text: string) => void;
   onSend: () => void;
 }
@@ -20,17 +22,31 @@ export function SendBar({
   sendLabel,
   text,
   isSending,
+  focusKey,
   restriction,
   error,
   onChange,
   onSend,
 }: SendBarProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (focusKey) input.current?.focus();
+  }, [focusKey]);
   return (
     <>
       <SubmitError restriction={restriction} error={error} />
       <View style={styles.line}>
         <View style={styles.input}>
-          <Input multiline isLow autoCorrect label={label} placeholder={label} value={text} onChangeText={onChange} />
+          <Input
+            inputRef={input}
+            multiline
+            isLow
+            autoCorrect
+            label={label}
+            placeholder={label}
+            value={text}
+            onChangeText={onChange}
+          />
         </View>
         <IconButton
           look="filled"

@@ -1,26 +1,25 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import type { Account } from '@/stores/user/session';
 import { AlertsRow } from '../alerts/AlertsRow';
 import { PurchaseRows } from '@/components/learning/PurchaseRows';
 import { openPerson } from '@/components/links';
 import { NoticeSettingsRow } from '../notices/NoticeSettingsRow';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { Notice } from '@/components/ui/Notice';
+import { BanNotice } from '@/components/community/BanNotice';
 
 export function SignedInMenus({ account: { uid, role } }: { account: Account }): ReactElement {
   const { t } = useTranslation();
-  const restriction = useWriteRestriction();
   return (
     <>
-      {restriction?.cause === 'banned' && <Notice tone="warning" text={restriction.text} />}
+      <BanNotice />
       <Menu>
         {role === 'moderator' && (
           <MenuRow icon="shield" label={t('staff.title')} onPress={() => router.push('/moderation')} />
         )}
         <MenuRow icon="user" label={t('me.profile')} onPress={() => openPerson(uid)} />
+        <MenuRow icon="bookmark" label={t('saved.title')} onPress={() => router.push('/account/saved')} />
         <MenuRow icon="edit-2" label={t('me.editProfile')} onPress={() => router.push('/account/profile')} />
         {role === 'investor' && (
           <MenuRow icon="award" label={t('me.planner.title')} onPress={() => router.push('/account/planner')} />

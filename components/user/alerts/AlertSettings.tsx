@@ -9,7 +9,7 @@ import {
 } from '@/core/user/alerts/subscriptions';
 import type { IndexValuation } from '@/core/market/gauges/valuation';
 import { changeSubscription, type AlertsView } from '@/hooks/user/useAlertSubscriptions';
-import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
+import { useIsBanned, useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { levelNowText } from '@/locales/text/alerts';
 import { Blocks } from '@/components/frame/Screen';
 import { useWrite } from '@/hooks/common/useWrite';
@@ -26,8 +26,10 @@ import { IndexLevelSheet } from './IndexLevelSheet';
 function SubscriptionRow({ subscription, isOn }: { subscription: AlertSwitch; isOn: boolean }): ReactElement {
   const { t } = useTranslation();
   const change = useWrite(changeSubscription);
+  const isBanned = useIsBanned();
   return (
     <CheckRow
+      isDisabled={isBanned}
       label={t(`alerts.subscription.${subscription}`)}
       isChecked={change.pendingInput?.isOn ?? isOn}
       onChange={(isChecked) => change.run({ subscription, isOn: isChecked })}
@@ -38,6 +40,7 @@ function SubscriptionRow({ subscription, isOn }: { subscription: AlertSwitch; is
 function LevelCard({ level, valuations }: { level: IndexLevel; valuations: IndexValuation[] }): ReactElement {
   const { t } = useTranslation();
   const change = useWrite(changeSubscription);
+  const isBanned = useIsBanned();
   const name = valuations.find(({ indexCode }) => indexCode === level.indexCode)?.name ?? level.indexCode;
   const crossing = t('alerts.crosses', {
     figure: t(`valuation.figure.${level.measure}Pct`),
@@ -54,7 +57,7 @@ function LevelCard({ level, valuations }: { level: IndexLevel; valuations: Index
           look="plain"
           icon="trash-2"
           label={t('common.remove', { name: `${name}, ${crossing}` })}
-          isDisabled={change.isBusy}
+          isDisabled={isBanned || change.isBusy}
           onPress={() => change.run({ subscription: level, isOn: false })}
         />
       </ItemLine>
@@ -64,6 +67,7 @@ function LevelCard({ level, valuations }: { level: IndexLevel; valuations: Index
 
 export function AlertSettings({ view: { subscriptions, valuations } }: { view: AlertsView }): ReactElement {
   const { t } = useTranslation();
+  const isBanned = useIsBanned();
   const [isAdding, setIsAdding] = useState(false);
   const { indexLevels = [] } = subscriptions;
   const isFull = indexLevels.length >= MAX_INDEX_LEVELS;
@@ -90,7 +94,13 @@ export function AlertSettings({ view: { subscriptions, valuations } }: { view: A
         {t(isFull ? 'alerts.full' : valuations.length === 0 ? 'frame.noData.body' : 'alerts.levelsAbout')}
       </Text>
       {!isFull && valuations.length > 0 && (
-        <Button look="outlined" icon="plus" label={t('alerts.addLevel')} onPress={() => setIsAdding(true)} />
+        <Button
+          look="outlined"
+          icon="plus"
+          label={t('alerts.addLevel')}
+          isDisabled={isBanned}
+          onPress={() => setIsAdding(true)}
+        />
       )}
       {isAdding && <IndexLevelSheet valuations={valuations} onClose={() => setIsAdding(false)} />}
     </>

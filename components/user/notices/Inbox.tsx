@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInbox, useUnreadCount } from '@/hooks/user/useInbox';
-import { readAllNotices, readNotice } from '@/stores/user/inbox';
+import { useOpenNotice } from '@/hooks/user/useOpenNotice';
+import { readAllNotices } from '@/stores/user/inbox';
 import { useSession } from '@/stores/user/session';
 import { GuestSignInButton } from '../account/GuestSignInButton';
 import { BackHeader } from '@/components/frame/Headers';
@@ -19,8 +20,7 @@ export function Inbox(): ReactElement {
   const isGuest = useSession((session) => session.account === null);
   const list = useInbox();
   const hasUnread = useUnreadCount() > 0;
-  // A notice that could not be marked stays unread, which says enough.
-  const readOne = useWrite(({ uid }, id: string) => readNotice(uid, id), { showsError: true, canOverlap: true });
+  const openNotice = useOpenNotice();
   const readAll = useWrite(({ uid }) => readAllNotices(uid));
 
   const header = (
@@ -42,7 +42,9 @@ export function Inbox(): ReactElement {
       <PagedList
         list={list}
         keyOf={(notice) => notice.id}
-        render={(notice) => <NoticeCard notice={notice} onRead={() => readOne.run(notice.id)} />}
+        render={(notice) => (
+          <NoticeCard notice={notice} onOpen={(href) => openNotice(href, notice.isRead ? null : notice.id)} />
+        )}
         empty={{
           picture: 'bell',
           title: t('inbox.empty.title'),

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,7 @@ import type { Notice } from '@/core/user/notices/notice';
 import { useNow } from '@/hooks/common/useNow';
 import { noticeText } from '@/locales/text/notices';
 import { agoText } from '@/locales/text/times';
-import { refreshAlertSubject } from '@/stores/user/alerts';
+import { RoleBadge } from '@/components/community/people/RoleBadge';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Tag } from '@/components/ui/Tag';
@@ -16,26 +15,22 @@ import { NOTICE_ICONS } from './icons';
 
 interface NoticeCardProps {
   notice: Notice<number>;
-  onRead: () => void;
+  onOpen: (href: string) => void;
 }
 
-export function NoticeCard({ notice: { news: payload, isRead, at }, onRead }: NoticeCardProps): ReactElement {
+export function NoticeCard({ notice: { news: payload, isRead, at }, onOpen }: NoticeCardProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const { title, body, href } = noticeText(t, payload);
-  function open(): void {
-    if (!isRead) onRead();
-    refreshAlertSubject(href);
-    router.push(href);
-  }
   return (
-    <Card onPress={open} style={styles.card}>
+    <Card onPress={() => onOpen(href)} style={styles.card}>
       <IconTile {...NOTICE_ICONS[payload.kind]} {...(isRead && { tone: 'supporting' })} />
       <View style={styles.words}>
         <Text kind="row">{title}</Text>
         <Text tone="supporting">{body}</Text>
         <View style={styles.foot}>
-          <Text kind="fine" tone="faint">
+          {payload.kind === 'reply' && payload.from && <RoleBadge of={payload.from.role} />}
+          <Text kind="fine" tone="faint" style={styles.time}>
             {agoText(t, at, nowMs)}
           </Text>
           {!isRead && <Tag tone="accent" label={t('inbox.unread')} />}
@@ -48,5 +43,6 @@ export function NoticeCard({ notice: { news: payload, isRead, at }, onRead }: No
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   words: { flex: 1, gap: space.xs },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  time: { flexGrow: 1 },
 });

@@ -1,28 +1,25 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useOpenNotice } from '@/hooks/user/useOpenNotice';
 import { watchNotificationTaps } from '@/lib/user/notifications';
 import { setBackgroundCheck } from '@/lib/user/notifications/background';
-import { refreshAlertSubject } from '@/stores/user/alerts';
 import { watchInbox } from '@/stores/user/inbox';
 import { useSession } from '@/stores/user/session';
 
 /** A listener needs the full Firestore client, which must not compete with the first screen. */
 const LISTEN_AFTER_MS = 3000;
 
-function openNotification(href: string): void {
-  refreshAlertSubject(href);
-  router.push(href);
-}
-
 /** Keeps the bell current, raises notifications, and opens the one that is tapped. */
 export function NoticeListener(): null {
   const uid = useSession((session) => session.account?.uid);
   const [hasStarted, setHasStarted] = useState(false);
+  const openNotice = useOpenNotice();
+  // A session's reminder has a path for its id, and is not in the inbox.
+  const openNotification = useEffectEvent((href: string, id: string) => openNotice(href, id.includes('/') ? null : id));
 
   useEffect(() => {
     let watching: Promise<() => void> | undefined;
     const timers = [
-      setTimeout(() => void (watching = watchNotificationTaps(openNotification))),
+      setTimeout(() => void (watching = watchNotificationTaps((href, id) => openNotification(href, id)))),
       setTimeout(() => setHasStarted(true), LISTEN_AFTER_MS),
     ];
     return () => {

@@ -3,6 +3,7 @@ import { quotaPath } from '@/core/community/quota';
 import { newReport } from '@/core/community/report';
 import { blockedWordsOf } from '@/core/community/words';
 import { followPath } from '@/core/user/follow';
+import { reservedNamePath } from '@/core/user/reservedNames';
 import { paths } from '@/core/common/documents/paths';
 import { CIRCLE, PHOTO, postOf, replyOf } from '../../support/community';
 import { EVERYONE, firstQuotaStep, MODERATORS, OWNER, READING_OWNERS, SIGNED_IN } from '../support/access';
@@ -23,6 +24,20 @@ export default [
     get: EVERYONE,
     list: MODERATORS,
   },
+  {
+    path: () => paths.user('stranger'),
+    when: 'in a search, which leaves out closed accounts',
+    doc: () => stranger()['users/stranger'],
+    where: () => [['deleted', '==', false]],
+    get: EVERYONE,
+    list: EVERYONE,
+  },
+  { path: () => reservedNamePath('Zhou Heng'), doc: (userId) => ({ userId }), get: SIGNED_IN },
+  {
+    path: (uid) => at.portfolioEvent(`${uid}~mix~0`),
+    doc: (authorId, createdAt) => ({ authorId, createdAt }),
+    list: EVERYONE,
+  },
   { path: () => at.circle(CIRCLE.id), doc: () => CIRCLE, get: EVERYONE, list: EVERYONE },
   { path: () => at.topics, doc: () => ({ topics: [] }), get: EVERYONE },
   { path: () => at.blockedWords, doc: () => blockedWordsOf(['scam']), get: SIGNED_IN },
@@ -31,10 +46,12 @@ export default [
     doc: (uid, now) => postOf('p', uid, now),
     given: circle,
     beside: (uid) => firstQuotaStep(uid, 'posts', 'posts/p'),
+    change: (_, now) => ({ corrections: { 0: { text: 'A correction', at: now } } }),
     where: visibleOnly,
     get: EVERYONE,
     list: EVERYONE,
     create: OWNER,
+    update: OWNER,
   },
   {
     path: () => 'posts/hidden',
@@ -94,6 +111,17 @@ export default [
     update: OWNER,
     remove: OWNER,
   },
+  {
+    path: (uid) => at.replyLike(uid, 'p', 'r'),
+    quota: 'likes',
+    doc: (_, now) => ({ postId: 'p', replyId: 'r', at: now }),
+    given: (uid, now) => ({ ...post()(uid, now), [at.reply('p', 'r')]: replyOf('p', 'r', uid, now) }),
+    list: READING_OWNERS,
+    create: OWNER,
+    update: OWNER,
+    remove: OWNER,
+  },
+  { path: at.saved, doc: () => ({ postIds: ['p'] }), ...ownList },
   { path: at.memberships, doc: () => ({ circleIds: [CIRCLE.id] }), given: circle, quota: 'memberships', ...ownList },
   { path: at.following, doc: () => ({ followedIds: ['stranger'] }), ...ownList },
   { path: at.blocks, doc: () => ({ userIds: ['stranger'] }), given: stranger, ...ownList },

@@ -20,6 +20,8 @@ jest.mock('@/lib/common/firebase/firebase', () => ({
 jest.mock('@/lib/user/auth', () => ({
   watchIdentity: () => () => {},
   fetchProfile: jest.fn(),
+  confirmPassword: jest.fn(),
+  signOutUser: jest.fn(),
   fetchClockOffsetMs: async () => 0,
 }));
 jest.mock('@/lib/ledger/remoteStore', () => ({ openRemoteStore: jest.fn(), fetchRevTotal: jest.fn() }));
