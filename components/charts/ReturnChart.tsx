@@ -6,7 +6,7 @@ import type { Calendar } from '@/core/market/calendar';
 import { chartDays, isYoungerThan } from '@/core/funds/charts';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import type { Curve } from '@/core/market/growth';
-import { LineChart } from '../onDemand';
+import { LineChart } from './LineChart';
 import { PeriodChoice } from './PeriodChoice';
 import { returnLines, type LabelledCurve } from './returnLines';
 

@@ -20,7 +20,6 @@ function onDemand<Props extends object>(pick: (parts: typeof Parts) => Component
   };
 }
 
-export const LineChart = onDemand((parts) => parts.LineChart);
 export const ImageViewer = onDemand((parts) => parts.ImageViewer);
 export const FundPicker = onDemand((parts) => parts.FundPicker);
 export const ManagerPicker = onDemand((parts) => parts.ManagerPicker);

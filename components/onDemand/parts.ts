@@ -1,5 +1,4 @@
 // Everything that needs the gesture and animation libraries, which are a third of the app's code.
-export { LineChart } from '../charts/LineChart';
 export { ImageViewer } from '../community/images/ImageViewer';
 export { FundPicker } from '../funds/FundPicker';
 export { ManagerPicker } from '../funds/managers/ManagerPicker';

@@ -5,7 +5,7 @@ import { size, space } from '@/constants/scales';
 import type { IsoDate } from '@/core/common/dates';
 import type { ChartLine } from '../charts/plot';
 import type { ChartUnitName } from '../charts/units';
-import { LineChart } from '../onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { ShareButton } from '../share/ShareButton';
 import type { ShareContent } from '../share/ShareCard';
 import { FactStrip } from '../ui/Facts';

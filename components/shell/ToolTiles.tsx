@@ -4,6 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
+import { formatPoints } from '@/core/common/format';
+import { bandOf } from '@/core/market/gauges/fearGreed';
+import { lastValueOf } from '@/core/market/growth';
+import { useFearGreed, useStockBond } from '@/hooks/market/useGauges';
 import { Card } from '../ui/Card';
 import { IconTile, type TileIcon } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -21,6 +25,12 @@ const TOOLS = {
 
 export function ToolTiles(): ReactElement {
   const { t } = useTranslation();
+  const [fearGreed, stockBond] = [useFearGreed().data, useStockBond().data];
+  const reading = fearGreed && lastValueOf(fearGreed.fearGreed);
+  const figures: Partial<Record<keyof typeof TOOLS, string | false | null>> = {
+    fearGreed: typeof reading === 'number' && `${reading} · ${t(`band.${bandOf(reading)}`)}`,
+    stockBond: stockBond && t('tools.stockBond.figure', { spread: formatPoints(lastValueOf(stockBond.spread)) }),
+  };
   return (
     <View style={styles.grid}>
       {keysOf(TOOLS).map((tool) => (
@@ -31,6 +41,7 @@ export function ToolTiles(): ReactElement {
             <Text kind="note" tone="supporting">
               {t(`tools.${tool}.body`)}
             </Text>
+            {!!figures[tool] && <Text kind="label">{figures[tool]}</Text>}
           </View>
         </Card>
       ))}

@@ -51,7 +51,7 @@ export const general = {
     portfolios: { title: 'Live portfolios', body: 'Yours, and those you follow' },
     dca: { title: 'DCA calculator', body: 'What regular buys would be worth' },
     fearGreed: { title: 'Fear-Greed', body: 'The market’s mood today' },
-    stockBond: { title: 'Stock-Bond', body: 'Which is better value now' },
+    stockBond: { title: 'Stock-Bond', body: 'Which is better value now', figure: 'Spread {{spread}}' },
     valuation: { title: 'Index valuation', body: 'PE, PB and dividend yield' },
   },
   errorScreen: {

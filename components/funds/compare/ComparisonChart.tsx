@@ -5,7 +5,7 @@ import type { Comparator } from '@/core/market/benchmark';
 import type { Calendar } from '@/core/market/calendar';
 import { PERIOD_MONTHS } from '@/core/funds/fund';
 import { comparedReturns } from '@/core/funds/comparison';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { Choice } from '@/components/ui/forms/Choice';
 import { Notice } from '@/components/ui/Notice';
 import { nameForRow } from '../shortNames';

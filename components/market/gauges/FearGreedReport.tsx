@@ -9,7 +9,7 @@ import { curveOf, freshValueOn, lastValueOf } from '@/core/market/growth';
 import { Meter } from '@/components/charts/Meter';
 import type { ChartLine } from '@/components/charts/plot';
 import { MethodsButton } from '@/components/frame/MethodsButton';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';

@@ -12,7 +12,7 @@ import { valueAtPercentile } from '@/core/common/math/percentile';
 import { CHART_UNITS } from '@/components/charts/units';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartBand, ChartLine } from '@/components/charts/plot';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';

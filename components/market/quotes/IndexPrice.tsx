@@ -11,7 +11,7 @@ import { useQuote } from '@/hooks/market/useQuotes';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartLine } from '@/components/charts/plot';
 import { NoDataYet } from '@/components/frame/NoDataYet';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { percentChange, type Fact } from '@/components/ui/figures';
 import { Headline, HeadlineNote } from '@/components/ui/Headline';
 import { Notice } from '@/components/ui/Notice';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { backtestEvidence } from '@/core/community/evidence/evidence';
 import type { BacktestFigures, BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import { backtestErrorText } from '@/locales/text/errors';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import type { ChartLine } from '@/components/charts/plot';
 import { returnLines } from '@/components/charts/returnLines';

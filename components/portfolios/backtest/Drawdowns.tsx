@@ -8,7 +8,7 @@ import { drawdownsOver } from '@/core/funds/charts';
 import type { TradingCurve } from '@/core/market/growth';
 import { deepestFallOf, type DeepestFall } from '@/core/portfolios/backtest/deepestFall';
 import type { ChartLine } from '@/components/charts/plot';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import type { Fact } from '@/components/ui/figures';

@@ -9,7 +9,7 @@ import { dcaErrorText } from '@/locales/text/errors';
 import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { FundTitle } from '@/components/funds/FundTitle';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import { moneyChange } from '@/components/ui/figures';

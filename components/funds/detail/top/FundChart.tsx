@@ -13,7 +13,7 @@ import type { ComparatorChoice } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import type { ChartLine } from '@/components/charts/plot';
 import { returnLines } from '@/components/charts/returnLines';
-import { LineChart } from '@/components/onDemand';
+import { LineChart } from '@/components/charts/LineChart';
 import { Choice } from '@/components/ui/forms/Choice';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { Notice } from '@/components/ui/Notice';
