@@ -8,6 +8,7 @@ import { writeWithinQuota } from '@/lib/community/quota';
 import { signOutUser } from '@/lib/user/auth';
 import { CIRCLE, postDocs, replyOf } from '../support/community';
 import { storedInFirestore } from '../support/fixtures';
+import { commentOf, SESSION_FIELDS } from '../support/learning';
 import { findLabel, findText, launch } from './launch';
 
 const AT = Date.UTC(2024, 2, 5);
@@ -56,6 +57,29 @@ test("a banned user's buttons are disabled, and the ban is named", async () => {
 test('a moderator can open the thread of someone they blocked', async () => {
   await launch('/post/p', { role: 'moderator', docs: { ...docs, 'users/lin/lists/blocks': { userIds: ['bo'] } } });
   for (const words of ['Post p', 'Reply r', 'Author']) expect(await findText(words)).toBeOnTheScreen();
+});
+
+test('Following has what was posted meanwhile when the reader returns to it', async () => {
+  const server = await launch('/circles', { docs: { ...docs, 'users/lin/lists/following': { followedIds: ['bo'] } } });
+  fireEvent.press(await findText('Following'));
+  fireEvent.press(await findText('Post p'));
+  await findText('Reply r');
+  Object.assign(server, postDocs('newer', 'bo', AT + 1));
+  await act(() => jest.advanceTimersByTimeAsync(2 * 60_000));
+  await press('Back');
+  expect(await findText('Post newer')).toBeOnTheScreen();
+});
+
+test('a live comment in the queue shows its session and its time', async () => {
+  const targetPath = 'liveSessions/s1/comments/c1';
+  const queued = {
+    'liveSessions/s1': SESSION_FIELDS,
+    [targetPath]: commentOf('bo', AT),
+    'reviews/comment': { targetPath, state: 'open', openCount: 1, complaints: [] },
+  };
+  await launch('/moderation/queue', { role: 'moderator', docs: { ...docs, ...queued } });
+  for (const words of [new RegExp(SESSION_FIELDS.title), /2024-03-0[45]/])
+    expect(await findText(words)).toBeOnTheScreen();
 });
 
 test('saving a biography writes neither the name nor the photo, which another device may have changed', async () => {

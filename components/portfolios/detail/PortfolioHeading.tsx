@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { portfolioPath } from '@/core/portfolios/portfolio';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
+import { ContentMenu } from '@/components/community/ContentMenu';
 import { Byline } from '@/components/community/people/Byline';
 import { Notice } from '@/components/ui/Notice';
 import { TagRow } from '@/components/ui/Tag';
@@ -10,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { activePeriodText, portfolioName } from '../figures';
 import { audienceText, StatusTag } from '../StatusTag';
 
-export function PortfolioHeading({ view: { record, portfolio } }: { view: PortfolioView }): ReactElement {
+export function PortfolioHeading({ view: { record, portfolio, isMine } }: { view: PortfolioView }): ReactElement {
   const { t } = useTranslation();
   const reason = portfolio?.hiddenReason;
   return (
@@ -21,7 +23,14 @@ export function PortfolioHeading({ view: { record, portfolio } }: { view: Portfo
         </Text>
         <StatusTag record={record} />
       </TagRow>
-      <Byline uid={record.ownerId} detail={`${activePeriodText(t, record)} · ${audienceText(t, record)}`} />
+      <Byline uid={record.ownerId} detail={`${activePeriodText(t, record)} · ${audienceText(t, record)}`}>
+        {record.isPublic && !isMine && (
+          <ContentMenu
+            target={{ kind: 'portfolio', path: portfolioPath(record), authorId: record.ownerId }}
+            isHidden={record.isHidden}
+          />
+        )}
+      </Byline>
       {record.isHidden && (
         <Notice tone="warning" text={reason ? t('portfolio.hidden.because', { reason }) : t('portfolio.hidden.body')} />
       )}
