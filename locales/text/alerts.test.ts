@@ -51,8 +51,8 @@ test('an index is told as it crosses the chosen percentile, either way, and acro
 });
 
 test.each([
-  [19.999, 'Now 19.99%. Alerts when it rises to it.'],
-  [20.2, 'Now 20.20%. Alerts when it falls below.'],
+  [19.999, 'Now 19.99%, below your level'],
+  [20.2, 'Now 20.20%, at or above your level'],
 ])('a level of 20 with a reading of %d says which side it is on', (pbPct, text) => {
   const level = { indexCode: '000300', measure: 'pb', percentile: 20 };
   expect(levelNowText(t, level, [{ indexCode: '000300', pbPct }])).toBe(text);
