@@ -45,7 +45,7 @@ export function openLocalStore<Item extends SyncedItem>(
 ): LocalStore<Item> {
   const [folder, chunkCount] = collection.name === 'trades' ? [uid, LEDGER_CHUNKS] : [`${uid}/${collection.name}`, 1];
   const chunks = Array.from({ length: chunkCount }, (_, chunk) => chunk);
-  const inTurn = newQueue();
+  const enqueue = newQueue();
   const keyOf = (part: number | string): string => `ledger/v1/${folder}/${part}`;
   const revKey = keyOf('pulledRev');
   const backupKeyOf = (chunk: number): string => keyOf(`spare/${chunk}`);
@@ -64,8 +64,8 @@ export function openLocalStore<Item extends SyncedItem>(
   /** A damaged chunk is put aside, never overwritten, and the next sync pulls the whole collection again. */
   async function repair(chunk: number, text: string, salvaged: LocalVersion<Item>[]): Promise<LocalVersion<Item>[]> {
     const [backupText] = await storage.get([backupKeyOf(chunk)]);
-    const spare = unpackChunk(collection, backupText ?? '');
-    const rows = spare.isDamaged ? salvaged : spare.rows;
+    const backup = unpackChunk(collection, backupText ?? '');
+    const rows = backup.isDamaged ? salvaged : backup.rows;
     await storage.set([[damagedKeyOf(chunk), text]]);
     await storage.remove([revKey]);
     await storage.set([[keyOf(chunk), packChunk(collection, rows)]]);
@@ -109,7 +109,7 @@ export function openLocalStore<Item extends SyncedItem>(
     if (updates.length === 0) return;
     const updated = await Promise.all([...groupBy(updates, ({ id }) => chunkOf(id) % chunkCount)].map(updatedChunk));
     const packed = updated.map(([chunk, rows]) => [keyOf(chunk), packChunk(collection, rows)] as const);
-    // On a full device the spares give way to a save.
+    // On a full device, the backups are removed to make room.
     await storage.set(packed).catch(() => storage.remove(chunks.map(backupKeyOf)).then(() => storage.set(packed)));
     // Unchanged items stay the same objects, so that their funds are not replayed.
     updated.forEach(([chunk, rows], place) => decoded.set(chunk, { text: packed[place][1], versions: rows }));
@@ -117,10 +117,10 @@ export function openLocalStore<Item extends SyncedItem>(
   }
 
   return {
-    read: () => inTurn(read),
-    update: (updates) => inTurn(() => update(updates)),
-    setPulledRev: (rev) => inTurn(() => storage.set([[revKey, `${rev}/${TRADE_SCHEMA}`]])),
+    read: () => enqueue(read),
+    update: (updates) => enqueue(() => update(updates)),
+    setPulledRev: (rev) => enqueue(() => storage.set([[revKey, `${rev}/${TRADE_SCHEMA}`]])),
     clear: () =>
-      inTurn(() => storage.remove([revKey, ...[keyOf, backupKeyOf, damagedKeyOf].flatMap((key) => chunks.map(key))])),
+      enqueue(() => storage.remove([revKey, ...[keyOf, backupKeyOf, damagedKeyOf].flatMap((key) => chunks.map(key))])),
   };
 }
