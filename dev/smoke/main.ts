@@ -15,7 +15,8 @@ import { credentialsCheck, declaredCallables, feedCheck, indexesCheck } from './
 
 /** Under `npm test`, the emulators that it started. Otherwise the project that a build of the app would use. */
 function findDeployment(): Deployment {
-  const { RINGWOOD_APP_PORT: port, GCLOUD_PROJECT: localProjectId } = process.env;
+  const port = process.env.RINGWOOD_APP_PORT;
+  const localProjectId = process.env.GCLOUD_PROJECT;
   if (port && localProjectId) return { projectId: localProjectId, apiKey: 'local', ports: portsFrom(Number(port)) };
 
   const envFile = path.join(ROOT, '.env');

@@ -8,7 +8,7 @@ import { callServer } from '@/lib/common/firebase/calls';
 import { SESSION_FIELDS } from '../support/learning';
 import { findLabel, findText, launch } from './launch';
 
-const player = useVideoPlayer();
+const player = useVideoPlayer.getMockImplementation()();
 const replayAt = (replayUrl) => ({ 'liveSessions/past': { ...SESSION_FIELDS, id: 'past', state: 'ended', replayUrl } });
 
 beforeEach(() => {

@@ -2,22 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp as deleteAdminApp, initializeApp as initializeAdminApp } from 'firebase-admin/app';
 import { getAuth as getAdminAuth } from 'firebase-admin/auth';
 import { getFirestore as getAdminFirestore } from 'firebase-admin/firestore';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { onTestFinished } from 'vitest';
 import { newUser } from '@/backend/user/ensureUser';
-import { FUNCTIONS_REGION, paths } from '@/core/common/documents/paths';
+import { paths } from '@/core/common/documents/paths';
 import { ENSURE_USER } from '@/core/user/user';
 import { portsFrom } from '@/dev/emulators/portPlan';
-import { LOOPBACK } from '@/dev/emulators/ports';
+import { openClient } from '@/dev/smoke/client';
 
 if (!process.env.FIRESTORE_EMULATOR_HOST)
   throw new Error('Run these tests with "npm run test:functions", which starts the emulators.');
 
 const ports = portsFrom(Number(process.env.RINGWOOD_APP_PORT));
-setLogLevel('silent');
 
 /** The server's side. The functions serve the run's own project, and any other id is an empty database. */
 export function serverApp(projectId = process.env.GCLOUD_PROJECT) {
@@ -32,14 +28,8 @@ export function serverOf(projectId) {
 }
 
 export function guestClient() {
-  const app = initializeApp({ apiKey: 'local', projectId: process.env.GCLOUD_PROJECT }, randomUUID());
-  onTestFinished(() => deleteApp(app));
-  const [auth, db, functions] = [getAuth(app), getFirestore(app), getFunctions(app, FUNCTIONS_REGION)];
-  connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(db, LOOPBACK, ports.firestore);
-  connectFunctionsEmulator(functions, LOOPBACK, ports.functions);
-  const call = async ({ name }, request) => (await httpsCallable(functions, name)(request)).data;
-  return { auth, db, call, ensureUser: (request) => call({ name: ENSURE_USER }, request) };
+  const client = openClient({ projectId: process.env.GCLOUD_PROJECT, apiKey: 'local', ports }, onTestFinished);
+  return { ...client, ensureUser: (request) => client.call({ name: ENSURE_USER }, request) };
 }
 
 export async function signedUpClient() {
