@@ -6,7 +6,8 @@ import type { Curve } from './growth';
 export type PackedCurve = string;
 
 export function packCurve({ days, values }: Curve, decimals: number): PackedCurve {
-  const scaled = Array.from(values, (value) => roundScaled(value, 10 ** decimals));
+  const scale = 10 ** decimals;
+  const scaled = days.map((_, row) => roundScaled(values[row], scale));
   return JSON.stringify({ decimals, days: toDeltas(days), values: toDeltas(scaled) });
 }
 

@@ -92,5 +92,5 @@ export function draftOf<Instant>(
 export function mixOf(target: Target): Mix {
   return Object.keys(target)
     .map((fundCode) => ({ fundCode, weight: target[fundCode] }))
-    .sort((a, b) => b.weight - a.weight || Number(a.fundCode) - Number(b.fundCode));
+    .sort((a, b) => b.weight - a.weight || (a.fundCode < b.fundCode ? -1 : 1));
 }
