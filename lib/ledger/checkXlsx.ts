@@ -2,8 +2,8 @@ import { strFromU8, strToU8, Unzip, UnzipInflate, unzipSync, zipSync } from 'ffl
 import { sum } from '@/core/common/math/sum';
 import { FileError, MAX_CELL_LENGTH, MAX_LINES, MAX_UNPACKED_BYTES } from '@/core/ledger/import/sheet';
 
-/** It unpacks to at most 4 MB, which is how far past the limit unpacking can run. */
-const CHUNK_BYTES = 4096;
+/** It unpacks to at most 17 MB, which is how far past the limit unpacking can run. */
+const CHUNK_BYTES = 16_384;
 
 /** Pictures and the like are never unpacked. */
 const NEEDED_PART = /\.(xml|rels|bin|vml)$/i;
@@ -11,8 +11,12 @@ const NEEDED_PART = /\.(xml|rels|bin|vml)$/i;
 /** XML may write a character as &#x4E2D;. */
 const MAX_CELL_XML_LENGTH = 10 * MAX_CELL_LENGTH;
 
+const TAG_START = '<'.charCodeAt(0);
+
 /** A cell with something in it, from the 201st column, GS, on. */
 const FAR_CELL = / r="(?:[A-Z]{3}|G[S-Z]|[H-Z][A-Z])(\d+)"[^<>/]*><(?!\/)/;
+
+type Parts = Record<string, Uint8Array>;
 
 function joined(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(sum(chunks, (chunk) => chunk.length));
@@ -39,8 +43,8 @@ function requireSmallWorkbook(zipped: Uint8Array): void {
 }
 
 /** The list of contents may understate the sizes, so they are also counted as they come. */
-function unpacked(zipped: Uint8Array): Record<string, Uint8Array> {
-  const parts: Record<string, Uint8Array> = {};
+function unpacked(zipped: Uint8Array): Parts {
+  const parts: Parts = {};
   let byteCount = 0;
   const unzip = new Unzip((part) => {
     const chunks: Uint8Array[] = [];
@@ -61,11 +65,11 @@ function unpacked(zipped: Uint8Array): Record<string, Uint8Array> {
 }
 
 /** Jumps from tag to tag, as far as the longest cell at a time. */
-function hasOverlongCell(xml: string): boolean {
-  for (let tag = xml.indexOf('<'); tag >= 0 && tag + MAX_CELL_XML_LENGTH < xml.length;) {
-    const next = xml.lastIndexOf('<', tag + MAX_CELL_XML_LENGTH);
-    if (next === tag && /^<(\w+:)?[tv][ >]/.test(xml.slice(tag, tag + 10))) return true;
-    tag = next > tag ? next : xml.indexOf('<', tag + 1);
+function hasOverlongCell(xml: Uint8Array): boolean {
+  for (let tag = xml.indexOf(TAG_START); tag >= 0 && tag + MAX_CELL_XML_LENGTH < xml.length;) {
+    const next = xml.lastIndexOf(TAG_START, tag + MAX_CELL_XML_LENGTH);
+    if (next === tag && /^<(\w+:)?[tv][ >]/.test(strFromU8(xml.subarray(tag, tag + 10), true))) return true;
+    tag = next > tag ? next : xml.indexOf(TAG_START, tag + 1);
   }
   return false;
 }
@@ -77,25 +81,29 @@ function lastFilledRow(xml: string): number {
 }
 
 /** What follows a worksheet's cells is cut off, since the reader makes a cell for each one that a link spans. */
-function checkedPart(bytes: Uint8Array): Uint8Array {
-  const xml = strFromU8(bytes);
-  if (hasOverlongCell(xml)) throw new FileError('cellTooLong');
-  const cellsEnd = xml.indexOf('>', xml.lastIndexOf('sheetData')) + 1;
-  if (!xml.includes('sheetData')) return bytes;
+function checkedWorksheet(bytes: Uint8Array, xml: string): Uint8Array {
   const farCell = FAR_CELL.exec(xml);
   if (farCell) throw new FileError('tooManyColumns', Number(farCell[1]));
   if (lastFilledRow(xml) > MAX_LINES) throw new FileError('tooManyRows');
+  const cellsEnd = xml.indexOf('>', xml.lastIndexOf('sheetData')) + 1;
   return bytes.subarray(0, bytes.length - strToU8(xml.slice(cellsEnd)).length);
 }
 
 /**
  * A small xlsx can unpack to gigabytes, and the workbook reader has no limits of its own. This applies ours first, and
- * returns the parts that passed as an uncompressed xlsx, so that they are not unpacked twice.
+ * hands on the parts that passed as an uncompressed xlsx, so that they are not unpacked twice.
  */
-export function checkedXlsx(zipped: Uint8Array): Uint8Array {
+export function checkedXlsx(zipped: Uint8Array): { bytes: Uint8Array; hasFormulas: boolean } {
   requireSmallWorkbook(zipped);
   const parts = unpacked(zipped);
-  for (const name of Object.keys(parts))
-    if (/(worksheets\/[^/]*|sharedStrings)\.xml$/i.test(name)) parts[name] = checkedPart(parts[name]);
-  return zipSync(parts, { level: 0 });
+  let hasFormulas = false;
+  for (const [name, bytes] of Object.entries(parts)) {
+    const isWorksheet = /worksheets\/[^/]*\.xml$/i.test(name);
+    if ((isWorksheet || /sharedStrings/i.test(name)) && hasOverlongCell(bytes)) throw new FileError('cellTooLong');
+    if (!isWorksheet) continue;
+    const xml = strFromU8(bytes);
+    hasFormulas ||= xml.includes('f>');
+    parts[name] = checkedWorksheet(bytes, xml);
+  }
+  return { bytes: zipSync(parts, { level: 0 }), hasFormulas };
 }

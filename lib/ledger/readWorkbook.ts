@@ -38,8 +38,8 @@ function cellText(cell: CellObject | undefined, date1904: boolean | undefined): 
 function workbookOf(file: WorkbookFile): WorkBook {
   try {
     if (file.format === 'markup') return read(file.text, { ...READ_OPTIONS, type: 'string' });
-    const bytes = file.format === 'xlsx' ? checkedXlsx(file.bytes) : file.bytes;
-    return read(bytes, { ...READ_OPTIONS, type: 'array', sheetStubs: true });
+    const { bytes, hasFormulas } = file.format === 'xlsx' ? checkedXlsx(file.bytes) : { ...file, hasFormulas: true };
+    return read(bytes, { ...READ_OPTIONS, type: 'array', sheetStubs: hasFormulas, cellFormula: hasFormulas });
   } catch (error) {
     throw error instanceof FileError ? error : new FileError('unreadable');
   }

@@ -53,6 +53,17 @@ test("a daily plan's evening orders, which 0.2.1 took as that day's, are not imp
   expect((await readRows(rows, { into: { trades } })).statuses).toEqual(dates.map(() => 'alreadyImported'));
 });
 
+test.each([
+  ['without its charges', '2024-03-01', 2000],
+  ['under its confirmation date', '2024-03-04', 2005],
+])('a row that 0.2.1 imported %s is held back', async (_, date, amount) => {
+  const trades = [
+    legacy(buy(date, { fundCode: '002036', amount, fee: 5, nav: date === '2024-03-01' ? 2 : 2.5, importedAt: 1 })),
+  ];
+  const rows = ['下单日期,基金代码,操作,成交金额,发生份额,总发生金额', '2024-03-01,002036,买入,2000,1000,-2005'];
+  expect(await readRows(rows, { into: { trades } })).toMatchObject({ trades: [], duplicateCount: 1 });
+});
+
 const DAYS = weekdays('2024-03-01', '2024-03-26');
 
 /** A platform's statement of the days from `first` to `last`, on which the orders not yet confirmed are pending. */

@@ -79,9 +79,19 @@ function haveOneSize(entry: Compared, other: Compared): boolean {
   return (!!amount && amount === other.figures.amount) || (!!units && units === other.figures.units);
 }
 
+/** 0.2.1 knew fewer columns, so it may have taken a row's sum before its charges, or its confirmation's date. */
+function isOldImport({ trade }: Compared): boolean {
+  return isLegacy(trade) && trade.importedAt !== undefined;
+}
+
+function differByCharges({ trade: { amount, fee } }: Compared, { figures }: Compared): boolean {
+  return !!amount && !!figures.amount && Math.abs(amount - figures.amount) <= (fee ?? 0);
+}
+
 /** Two records of one opening balance, dividend or instalment would count it twice, even if their sizes differ. */
 function recordOneOccasion(entry: Compared, other: Compared): boolean {
   if (entry.place !== other.place || entry.trade.accountId !== other.trade.accountId) return false;
+  if (entry.kind === other.kind && isOldImport(other) && differByCharges(entry, other)) return true;
   if (entry.kind === 'sell') return !!other.trade.isSellAll && other.trade.importedAt === undefined;
   return entry.occasion !== null && entry.occasion === other.occasion;
 }
@@ -93,6 +103,7 @@ function likenessAcrossDays(entry: Compared, other: Compared, areBothImported: b
   const { amount, units, nav } = entry.figures;
   const haveOnePrice = nav === other.figures.nav && entry.publishedNavE4 !== other.publishedNavE4;
   if (!areBothImported) return haveOnePrice && nav !== null ? 'same' : 'similar';
+  if (isOldImport(other) && other.place > entry.place) return 'similar';
   // Two statements of a daily plan meet at like buys, so only the other day's price shows one trade.
   return haveOnePrice && amount === other.figures.amount && units === other.figures.units ? 'similar' : null;
 }

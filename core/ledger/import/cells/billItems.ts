@@ -33,7 +33,8 @@ export function billItemOf(description: string, isFund: (name: string) => boolea
   const longestFirst = [...parts].sort((a, b) => b.length - a.length);
   // A fund's name may have a type's stem in it, as 中欧红利优享混合C has.
   const mayBeName = (part: string): boolean =>
-    typeCellOf(part) ? looksLikeFundName(part.replace('基金', '')) && !LEADING_TYPE.test(part) : hasChinese(part);
+    hasChinese(part) &&
+    (!typeCellOf(part) || (looksLikeFundName(part.replace('基金', '')) && !LEADING_TYPE.test(part)));
   const name = parts.find(isFund) ?? longestFirst.find(mayBeName) ?? '';
   return { code, name, typeWord: parts.filter((part) => part !== name).join(' ') };
 }

@@ -69,6 +69,10 @@ export function numberCellOf(cell: string): NumberCell | null {
   return { digits, exponent: Number(power) + unitExponent, isNegative, mark, measure: measuresIn(text).at(0) };
 }
 
+export function isZero(cell: NumberCell | null | undefined): boolean {
+  return !!cell && !/[1-9]/.test(cell.digits);
+}
+
 /** The one separator of "1,200" or "1.200", which could mark decimals or thousands. */
 export function ambiguousMarkOf({ digits, mark }: NumberCell): DecimalMark | null {
   return mark === null && EITHER_WAY.test(digits) ? (digits.at(-4) as DecimalMark) : null;

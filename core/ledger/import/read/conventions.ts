@@ -1,6 +1,6 @@
 import { FIGURE_FIELDS, type Field, type FigureField } from '../cells/columnTitles';
 import { isReadManyWays, possibleOrders, type DateOrder } from '../cells/dateCells';
-import { ambiguousMarkOf, type DecimalMark, type NumberCell } from '../cells/numberCells';
+import { ambiguousMarkOf, isZero, type DecimalMark, type NumberCell } from '../cells/numberCells';
 import type { Layout } from './layout';
 import type { ParsedLine } from './parsedLines';
 
@@ -73,11 +73,7 @@ function signedFigures(lines: readonly ParsedLine[]): Conventions['isSigned'] {
   function areAllNegative(field: FigureField, kind?: string): boolean {
     const key = `${kind} ${field}`;
     const hasNoPositive = ({ numbers: { [field]: cell }, subject }: ParsedLine): boolean =>
-      !cell ||
-      cell.isNegative ||
-      !/[1-9]/.test(cell.digits) ||
-      !!subject.type?.isVoid ||
-      (!!kind && subject.type?.kind !== kind);
+      !cell || cell.isNegative || isZero(cell) || !!subject.type?.isVoid || (!!kind && subject.type?.kind !== kind);
     if (!known.has(key)) known.set(key, lines.every(hasNoPositive));
     return known.get(key) === true;
   }

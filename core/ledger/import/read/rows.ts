@@ -2,6 +2,7 @@ import type { IsoDate } from '../../../common/dates';
 import { ACCOUNT_NAME_MAX_LENGTH } from '../../model/account';
 import { EARLIEST_TRADE_DATE, type TradeTerms } from '../../model/trade';
 import type { Field, FigureField } from '../cells/columnTitles';
+import { isZero } from '../cells/numberCells';
 import type { TypeCell } from '../cells/typeWords';
 import type { CellErrorReason, PassedRow, RefusedRow, RowError } from '../rowOutcomes';
 import type { Line } from '../sheet';
@@ -108,13 +109,17 @@ function fileTradeOf(parsed: ParsedLine, { layout, conventions, today }: RowCont
 }
 
 /** A list of holdings keeps the funds that were sold out, and a statement notes a change of settings. */
-function changesNothing(parsed: ParsedLine, { content }: Layout): boolean {
+function changesNothing(parsed: ParsedLine, { content, mapping }: Layout): boolean {
   const type = typeOf(parsed);
   if (type?.kind === 'dividendChoice') return !type.dividendChoice;
+  // A platform may note a dividend and give no figure, which must not count as one that was not received.
+  if (type?.kind === 'dividend' && (mapping.confirmDate ?? mapping.appliedAmount ?? mapping.cash) !== null)
+    return [parsed.numbers.amount, parsed.numbers.units, parsed.numbers.cash].every(
+      (cell) => cell === undefined || isZero(cell),
+    );
   if (content !== 'holdings') return false;
   const { heldUnits, units, value, amount } = parsed.numbers;
-  const size = heldUnits ?? units ?? value ?? amount;
-  return !!size && !/[1-9]/.test(size.digits);
+  return isZero(heldUnits ?? units ?? value ?? amount);
 }
 
 /** A holding whose dividends are reinvested is two entries: its balance, and that choice. */

@@ -108,6 +108,7 @@ export function subjectReader(
     if (sides)
       return sides.some(Array.isArray) ? sides.filter((side) => typeof side !== 'string').flat() : 'notFundTrade';
     const item = billItemOf(text, isFund);
+    if (!isInvesting && !isFund(item.name)) return 'notFundTrade';
     return ofItem(item, [item.typeWord, typeCell].find(typeCellOf) ?? (item.typeWord || typeCell));
   }
 
