@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, testRouter, waitFor } from 'expo-router/testing-library';
+import { packRows, unpackRows } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { useScreenerStore } from '@/stores/funds/screener';
@@ -84,4 +85,23 @@ test("a link to a comparison shows its funds, and leaves the user's own tray alo
   await press('Remove 松岳成长股票');
   await findText('Add one more');
   expect(useTrays.getState().funds).toEqual([]);
+});
+
+test("a stock's holders leave out a silent fund until it is asked for", async () => {
+  const path = paths.stockHolders('600002', 0);
+  const holder = {
+    code: '000004',
+    name: '枫溪先锋股票',
+    type: 'equity',
+    weightPct: 9,
+    reportDate: '2021-03-31',
+    isSilent: true,
+  };
+  const packed = packRows([holder, ...unpackRows(server[path].packed)]);
+  await launch('/stock/600002', { isGuest: true, docs: { [path]: { ...server[path], holderCount: 2, packed } } });
+  await findText(/Held by 1 fund/);
+  expect(screen.queryByText(holder.name)).toBeNull();
+  await press('Include funds with no recent NAV');
+  await findText(/Held by 2 funds/);
+  expect(await findText(holder.name)).toBeOnTheScreen();
 });
