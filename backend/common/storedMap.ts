@@ -1,4 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { chunksOf } from '@/core/common/collections/chunks';
 import { groupBy } from '@/core/common/collections/groupBy';
 import type { RowsDoc } from '@/core/common/documents/packedRows';
 import { readCollection } from './documents';
@@ -11,6 +12,9 @@ export interface StoredMap<Value> {
   /** Null removes the key. An update that is cut off may have stored only some of its changes. */
   update(changes: readonly (readonly [key: string, value: Value | null])[]): Promise<void>;
 }
+
+/** The text of a whole market's measures is over 100 MB, so it is not all made at once. */
+const SHARDS_AT_A_TIME = 32;
 
 /** A key's shard is named by the first hexadecimal digits of its hash: 16 shards for one digit, and 256 for two. */
 export async function openStoredMap<Value>(
@@ -40,7 +44,7 @@ export async function openStoredMap<Value>(
 
   return {
     entries,
-    update(changes) {
+    async update(changes) {
       const changed = changes.filter(
         ([key, value]) => JSON.stringify(value) !== JSON.stringify(entries.get(key) ?? null),
       );
@@ -52,10 +56,10 @@ export async function openStoredMap<Value>(
         changed.map(([key]) => key),
         (key) => sha256(key).slice(0, shardDigits),
       );
-      return writeDocs(
-        db,
-        [...byShard].map(([shard, keys]) => writeOf(shard, keys)),
-      );
+      for (const shards of chunksOf([...byShard], SHARDS_AT_A_TIME)) {
+        const writes = shards.map(([shard, keys]) => writeOf(shard, keys));
+        await writeDocs(db, writes);
+      }
     },
   };
 }

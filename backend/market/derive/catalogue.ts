@@ -20,9 +20,9 @@ export async function catalogueDocs(
   { people, others }: OtherNames = { people: [], others: [] },
 ): Promise<{ docs: [path: string, doc: CatalogueDoc][]; catalogueHashes: string[] }> {
   const listed = funds.map((fund) => ({
-    ...fund,
     isSilent: isSilent(fund.navDate, calendar, marketDate),
     isBeforeLaunch: fund.navDate === null && (!fund.inception || fund.inception > marketDate),
+    ...fund,
   }));
   const names = funds.flatMap(({ name, company }) => [name, company ?? '']);
   const docs = packCatalogue(listed, marketDate, await syllablesOf([...names, ...others], people)).map((doc) => ({

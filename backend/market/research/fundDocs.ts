@@ -14,10 +14,11 @@ import {
 } from '@/core/funds/stocks/stocks';
 import { topHoldingsOf, type TopHoldings } from '@/core/funds/stocks/topHoldings';
 import type { DerivationContext } from '../derive/derivation';
-import { rowsDocs, type PublicDoc } from '../derive/publisher';
+import type { PublicDoc } from '../derive/publisher';
 import { holdingsTable } from '../feed/tables';
 import { revisionsOf } from '../sources/changes';
 import type { Sources } from '../sources/sources';
+import { versionOf } from '../../common/hashes';
 import { whenChanged } from '../../common/whenChanged';
 
 /** For each reused code, the date of its former fund's last NAV. Reports and tenures up to then are that fund's. */
@@ -50,20 +51,27 @@ function stockDocs(reports: readonly FundReport[]): PublicDoc[] {
   return [...pages, [paths.stocks, { packed: packRows(heldNow) }]];
 }
 
+function profileOf(fund: RankedFund): Required<Omit<FundDoc, keyof TopHoldings>> {
+  return { isSilent: fund.scoreBasis === 'silent', ...withoutDailyFigures(fund) };
+}
+
 export async function publishFundsAndStocks(
   funds: readonly RankedFund[],
   formerFundEnds: FormerFundEnds,
   { db, sources, publisher }: DerivationContext,
 ): Promise<void> {
+  // Each copy of a fund is packed or hashed as soon as it is made, since a whole market's would double the memory.
+  const shards = [...groupBy(funds, ({ code }) => paths.fundFigures(code))];
   await publisher.publish(
-    rowsDocs(funds.map(fundFiguresRowOf), ({ code }) => paths.fundFigures(code)),
+    shards.map(([path, own]) => [path, { packed: packRows(own.map(fundFiguresRowOf)) }]),
     ['fundFigures/'],
   );
+  const profileVersions = funds.map((fund) => versionOf(JSON.stringify(profileOf(fund))));
 
   // Holdings are the largest table after the NAVs, so they are read only when something here has changed.
-  const profiles = funds.map((fund) => ({ ...withoutDailyFigures(fund), isSilent: fund.scoreBasis === 'silent' }));
-  const inputs = [await revisionsOf(db, [holdingsTable]), profiles, [...formerFundEnds]];
+  const inputs = [await revisionsOf(db, [holdingsTable]), profileVersions, [...formerFundEnds]];
   await whenChanged(db, 'fundsAndStocks', inputs, async () => {
+    const profiles = funds.map(profileOf);
     const reportsByFund = await readReports(sources, formerFundEnds);
     const fundDocs = profiles.map((profile): [string, FundDoc] => [
       paths.fund(profile.code),

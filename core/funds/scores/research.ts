@@ -56,7 +56,7 @@ export function researchOf(
   const fundsByCode = new Map(metrics.map((fund) => [fund.facts.code, fund]));
   const tenures = people.tenures.flatMap((tenure) => {
     const fund = fundsByCode.get(tenure.fundCode);
-    return fund ? [{ ...tenure, fund }] : [];
+    return fund ? [{ fund, ...tenure }] : [];
   });
   const tenuresByManager = groupBy(tenures, (tenure) => tenure.managerId);
   const managers = new Map(
@@ -72,12 +72,13 @@ export function researchOf(
   const funds = peerGroups.flatMap((group) =>
     peerRankingsOf(group, percentiles).map((ranking, place): RankedFund => {
       const { facts } = group.funds[place];
+      // An object this large takes V8 far more memory if it starts with a spread.
       return {
+        peerCategory: group.peerCategory,
+        otherClasses: alternativesTo(facts, families.get(facts.family ?? facts.code) ?? []),
         ...facts,
         ...ranking,
         ...fundTeamOf(tenuresByFund.get(facts.code) ?? [], managers, market.marketDate),
-        peerCategory: group.peerCategory,
-        otherClasses: alternativesTo(facts, families.get(facts.family ?? facts.code) ?? []),
       };
     }),
   );

@@ -76,7 +76,7 @@ function holderOf(classes: readonly ClassHolding[]): Holder {
 export function stocksOf(reports: readonly FundReport[]): { stock: StockSummary; holders: Holder[] }[] {
   const positions = reports.flatMap(({ fund, holdings }) => holdings.map((holding) => ({ fund, holding })));
   return [...groupBy(positions, ({ holding }) => holding.stockCode)].map(([code, own]) => {
-    const classes = own.map(({ fund, holding }) => ({ ...holding, fund }));
+    const classes = own.map(({ fund, holding }) => ({ fund, ...holding }));
     const holders = [...groupBy(classes, ({ fund }) => fund.family ?? fund.code).values()].map(holderOf).sort(byWeight);
     const live = holders.filter(({ isSilent }) => !isSilent);
     // Companies rename themselves, and the latest report has the name in use.
