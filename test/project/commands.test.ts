@@ -59,6 +59,12 @@ describe('calc', () => {
     await expect(calc(`record ${file}`)).rejects.toThrow('Line 2: The weights must total 100%');
   });
 
+  test("prints a fund's benchmark and no score while it is young, and finds it by its name's characters", async () => {
+    expect(await calc('fund 000001')).toMatchObject({ benchmark: '000300', score: null, gainOdds1y: null });
+    await expect(calc('fund 999999')).rejects.toThrow('no fund 999999');
+    expect((await calc('search 松岳股票')).families).toEqual(['000001']);
+  });
+
   test('prints a DCA plan in yuan', async () => {
     const figures = await calc('dca 000001 --amount 1,500 --every monthly --from 2024-01-02 --to 2024-02-01');
     expect(figures).toMatchObject({ buys: 1, invested: 1500, finalValue: 1600 });
@@ -69,7 +75,17 @@ describe('calc', () => {
     writeFileSync(file, 'date,code,type,amount\n01/02/2024,1,buy,"1,500"\n03/04/2024,1,sell,9000\n');
     await expect(calc(`ledger ${file}`)).rejects.toThrow(/line 2[^]*--dates mdy/);
     expect(await calc(`ledger ${file} --dates mdy`)).toEqual({
-      holdings: { '000001': { units: 2000, cost: 1500, marketValue: 2000, profit: 500 } },
+      holdings: {
+        '000001': {
+          units: 2000,
+          cost: 1500,
+          marketValue: 2000,
+          profit: 600,
+          cashDividends: 100,
+          fees: 0,
+          mostInvested: 1500,
+        },
+      },
       refused: [{ row: 3, reason: expect.stringContaining('only 2,000.00 units were held') }],
     });
   });
