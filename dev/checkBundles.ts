@@ -27,6 +27,8 @@ function errorsOf({ folder, expectedSource, pathOf }: Bundle): string[] {
     ...(sources.filter((source) => /\/xlsx\.m?js$/.test(source)).length > 1
       ? ['holds the workbook library twice']
       : []),
+    // Metro can take a library's CommonJS build as well as its module, which for SheetJS adds over a megabyte.
+    ...(sources.filter((source) => /\/xlsx\.m?js$/.test(source)).length > 1 ? ['holds SheetJS twice'] : []),
     ...secrets
       .filter((secret) => files.some(({ content }) => content.includes(secret)))
       .map((secret) => `holds "${secret}"`),

@@ -1,6 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import type { Tone } from '@/constants/palettes';
+import { size } from '@/constants/scales';
 import type { EpochDay } from '@/core/common/dates';
 import { outlineOf } from '@/core/funds/charts';
 import type { DividendBasis } from '@/core/market/benchmark';
@@ -77,9 +78,9 @@ function scaleFor(
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const slack = Math.max(0, minSpan - (highest - lowest));
   const domain = growsDown ? [highest + slack, lowest] : [lowest - slack / 2, highest + slack / 2];
-  return scaleLinear(domain, [height - EDGE, EDGE])
-    .nice(tickCountFor(height))
-    .clamp(true);
+  const scale = scaleLinear(domain, [height - EDGE, EDGE]).clamp(true);
+  // A low chart has few ticks, so rounding its ends out to them would flatten the line.
+  return height < size.chart ? scale : scale.nice(tickCountFor(height));
 }
 
 function withoutTrailingZeros(text: string): string {
