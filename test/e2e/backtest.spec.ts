@@ -22,7 +22,11 @@ test('check 3: 60/40 over three years shows the curve and five metrics, and a we
   await phone.tap('Run backtest');
 
   await phone.sees(`${from} to ${to}, rebalanced yearly`);
-  await expect(phone.page.getByRole('img', { name: /^Return chart .* Mix [+-].*, 样本300 [+-]/ })).toBeVisible();
+  await expect(
+    phone.page.getByRole('img', {
+      name: /^Return chart .* Mix [+-].*, After fees [+-].*, 样本300 with dividends [+-]/,
+    }),
+  ).toBeVisible();
   await expect(phone.page.getByRole('img', { name: /^Drawdown chart/ })).toBeVisible();
   await phone.seesFacts(
     /^Cumulative return: [+-]\d/,

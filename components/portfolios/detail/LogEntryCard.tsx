@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { isoDate, shanghaiDateTime } from '@/core/common/dates';
 import { kindOf, type LogEntryKind, type Rebalance } from '@/core/portfolios/rebalance';
-import { entryStateOf, type EntryState } from '@/core/portfolios/record/record';
+import { entryStateOf, targetBefore, type EntryState } from '@/core/portfolios/record/record';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { Card } from '@/components/ui/Card';
@@ -51,7 +51,7 @@ export function LogEntryCard({ entry, view: { record, log, nameOf }, children }:
           <Text>{entry.note}</Text>
         </View>
       )}
-      <ChangeTable change={entry} nameOf={nameOf} />
+      <ChangeTable change={{ before: targetBefore(record, entry, log.docs), after: entry.after }} nameOf={nameOf} />
       {added !== undefined && (
         <FactList
           facts={[

@@ -2,8 +2,9 @@ import { array, assert, constantFrom, integer, property, record } from 'fast-che
 import { expect, test } from 'vitest';
 import { calendar, fundOf, weekdays } from '@/test/support/market';
 import { describeInBothZones } from '@/test/support/zones';
-import { isoDate } from '../../common/dates';
+import { epochDay, isoDate } from '../../common/dates';
 import { runBacktest, testableFund } from './backtest';
+import { backtestYears } from './years';
 import { equalWeightsBp, mixError } from '../mix';
 
 const mixOf = (weights) => weights.map((weight, index) => ({ fundCode: `00000${index}`, weight }));
@@ -128,6 +129,16 @@ describeInBothZones('a backtest', () => {
     };
     assert(property(cases, agrees), { seed: 2, numRuns: 30 });
   });
+});
+
+test('a year has the benchmark’s return only if the benchmark covers it', () => {
+  const days = ['2022-06-01', '2022-12-30', '2023-12-29', '2024-06-03'].map(epochDay);
+  const curve = { days, values: [1, 2, 3, 3] };
+  expect(backtestYears(curve, curve, { days: days.slice(1, 3), values: [4, 5] })).toMatchObject([
+    { year: '2024', value: 0, benchmark: null },
+    { year: '2023', afterFees: 0.5, benchmark: 0.25 },
+    { year: '2022', value: 1, benchmark: null },
+  ]);
 });
 
 test('weights may total 9,999 to 10,001 basis points', () => {

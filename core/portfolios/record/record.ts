@@ -77,6 +77,13 @@ export function entryStateOf(
   return isReplaced(effectiveDays, seq) ? { kind: 'replaced' } : { kind: 'effective', day: effectiveDays[seq - 1] };
 }
 
+/** The target that an entry really moves from, which is not that of an entry it replaced. */
+export function targetBefore(results: Results, entry: Rebalance<number>, log: readonly Rebalance<number>[]): Target {
+  const previous = log.find(({ seq }) => seq === entry.seq - 1);
+  const replacesPrevious = previous && entryStateOf(results, previous, entry).kind === 'replaced';
+  return replacesPrevious ? targetBefore(results, previous, log) : entry.before;
+}
+
 /** An empty record, shown for a newly published portfolio until the server has written the real one. */
 export function placeholderRecord(
   portfolio: Omit<Portfolio<never>, 'createdAt' | 'baseValue' | 'backtest'>,

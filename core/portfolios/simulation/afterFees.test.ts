@@ -8,7 +8,7 @@ import { deepestFallOf } from '../backtest/deepestFall';
 import { roundedMix } from '../mix';
 import { mixOf } from '../portfolio';
 import { estimateCost } from '../record/followerResults';
-import { entryStateOf } from '../record/record';
+import { entryStateOf, targetBefore } from '../record/record';
 import { resultsOf } from '../record/results';
 import { recordSummaryOf } from '../record/summary';
 import { withGrowth } from '../record/timing';
@@ -102,10 +102,11 @@ test('an entry that is replaced on its day costs nothing, and shows as replaced'
     ['03-06', B],
     ['03-06', A],
   ];
-  const log = steps.map((step, place) => ({ ...entry(step), seq: place + 1 }));
+  const log = steps.map((step, place) => ({ ...entry(step), seq: place + 1, before: steps[place - 1]?.[1] ?? {} }));
   const statesIn = (results) => log.map((each, place) => entryStateOf(results, each, log[place + 1]).kind);
   const found = record(steps, FLAT);
   expect(found.returnAfterFees).toBeCloseTo(1 / 1.0015 - 1, 12);
+  expect(targetBefore(found, log[2], log)).toEqual(A);
   expect(statesIn(found)).toEqual(['effective', 'replaced', 'effective']);
   expect(statesIn(record(steps.slice(0, 1), FLAT))).toEqual(['effective', 'replaced', 'pending']);
 });
