@@ -49,10 +49,12 @@ export function LedgerHeadline({
       label={accountName ? t('ledger.inAccount', { label, account: accountName }) : label}
       {...shown({ text: formatMoney(total.marketValueFen, total.currency) })}
       corner={
-        <>
-          {canHide && hideButton}
-          {action}
-        </>
+        (canHide || !!action) && (
+          <>
+            {canHide && hideButton}
+            {action}
+          </>
+        )
       }
     >
       <HeadlineNote

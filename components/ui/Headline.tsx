@@ -17,7 +17,7 @@ export function Headline({
   return (
     <View style={styles.headline}>
       <View accessible role="group" aria-label={`${label}: ${text}`}>
-        <Text kind="note" tone="supporting">
+        <Text kind="note" tone="supporting" style={!!corner && styles.besideCorner}>
           {label}
         </Text>
         <FittedText kind="figure" tone={tone}>
@@ -44,7 +44,9 @@ export function HeadlineNote({ label, text, tone, children }: Fact & { children?
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: -space.gutter, right: 0, flexDirection: 'row' },
+  // Keeps a long number clear of the button above its end.
+  besideCorner: { marginVertical: space.xs },
+  corner: { position: 'absolute', top: -space.m, right: 0, flexDirection: 'row' },
   headline: { gap: space.xs },
   note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s, rowGap: space.xs },
   label: { flexShrink: 1 },

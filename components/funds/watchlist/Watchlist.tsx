@@ -9,6 +9,7 @@ import { Prompt } from '@/components/ui/Prompt';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { groupsOf, sortWatched, type WatchEntry } from '@/core/funds/watchlist';
+import { useFundNames } from '@/hooks/funds/useFundNames';
 import { useWatchlist } from '@/hooks/funds/useWatchlist';
 import { useSettings } from '@/stores/user/settings';
 import { AddFundButton } from './AddFundButton';
@@ -25,7 +26,9 @@ export function Watchlist(): ReactElement {
   const [chosenGroup, setChosenGroup] = useState(ALL);
   const [editedFund, setEditedFund] = useState<WatchEntry | null>(null);
   const [editedGroup, setEditedGroup] = useState<WatchEntry[] | null>(null);
-  const funds = source.data ?? [];
+  // 0.2.1 stored no names, so offline the catalogue is the only place to find them.
+  const nameOf = useFundNames(source.hasFailed && !!source.data?.some(({ name }) => name === null));
+  const funds = source.data?.map((fund) => ({ ...fund, name: fund.name ?? nameOf(fund.code) })) ?? [];
   const groups = groupsOf(funds);
   const group = groups.find((each) => each === chosenGroup);
   const rows = sortWatched(group ? funds.filter((fund) => fund.group === group) : funds, order);
