@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLedgerExport } from '@/hooks/ledger/useLedgerExport';
 import { useTrades } from '@/hooks/ledger/useTrades';
-import { TileStrip } from '../ui/TileGrid';
+import { TileStrip } from '../ui/TileStrip';
 
 const FOR_TRADES = [
   { title: 'realReturn.short', path: '/ledger/return', tileIcon: { icon: 'trending-up', tone: 'accent' } },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import type { TileIcon } from '@/components/ui/IconTile';
-import { TileStrip } from '@/components/ui/TileGrid';
+import { TileStrip } from '@/components/ui/TileStrip';
 
 const SCREENS = {
   rankings: { href: '/rankings', tileIcon: { icon: 'award', tone: 'warning' } },
