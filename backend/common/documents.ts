@@ -8,6 +8,8 @@ export const serverPaths = {
   lastInputs: (work: string): string => `jobs/inputs-${work}`,
   fileStates: (table: string): string => `importedFiles/${table}/shards`,
   fileContents: (table: string, fileId: string): string => `importedFiles/${table}/fileContents/${fileId}`,
+  /** Releases up to 0.2.1 kept these for each data set. A file's hash is removed once it has been read again. */
+  earlierFileHashes: (set: string): string => `importCheckpoints/${set}/shards`,
   publishedHashes: (name: string): string => `importCheckpoints/${name}/shards`,
   source: (table: string): string => `tableSources/${table}/shards`,
   fundSources: 'fundSources',

@@ -58,6 +58,9 @@ function firstFile({ key, required = {} }) {
 
 const baseFiles = {
   'calendar/all.csv': calendarCsv('2023-11-01', '2024-04-30'),
+  // Never withdrawn, since a market with no NAV at all is dated by the clock.
+  'nav/steady.csv': csv('fundCode,date,nav', '000003,2023-12-04,1'),
+  'funds/steady.csv': csv('code,name,type', '000003,丙,bond'),
   'institutions.csv': csv('id,name', 'i1,某机构'),
   ...Object.fromEntries(Object.entries(TABLES).map(([name, table]) => [`${name}.csv`, firstFile(table)])),
 };
@@ -73,6 +76,7 @@ function stepOf(table) {
       .map((some) => [...Object.keys({ ...key, ...required }), ...some]),
     rows: fc.array(cellsOf({ ...key, ...required, ...optional, withdrawn: ['', '1'] }), { minLength: 1, maxLength: 4 }),
     cutOffAfter: fc.option(fc.nat(45), { freq: 2, nil: Infinity }),
+    isOutOfTime: fc.constantFrom(false, false, false, true),
     daysLater: fc.constantFrom(0, 0, 0, 20),
   });
 }
@@ -103,7 +107,7 @@ test('after any changes to the files, with cut-off runs among them, the document
     for (const step of steps) {
       apply(step, files, earlier);
       market.nowMs += step.daysLater * DAY_MS;
-      await market.runCutOff(step.cutOffAfter, texts());
+      await (step.isOutOfTime ? market.runOutOfTime(texts()) : market.runCutOff(step.cutOffAfter, texts()));
     }
     const { counts } = await market.run(texts());
     fresh.nowMs = market.nowMs - HOUR_MS;

@@ -30,6 +30,23 @@ test('a server that 0.2.1 filled ends with a fresh import’s documents, though 
   expect(await storedSources(market.db).rows(indexDaysTable)).toMatchObject([{ totalReturnClose: 5000 }, {}]);
 });
 
+test('while its files are read again over several runs, corrections stay in force and a new day does not wait', async () => {
+  // 0.2.1 stored these two corrected values, with no note of the files that gave them.
+  const files = {
+    'nav/000001.csv': baseFiles['nav/000001.csv'].replace('01-02,1.5,1.5', '01-02,1.4,1.4'),
+    'nav/again.csv': csv('fundCode,date,nav,accNav', '000001,2024-01-02,1.5,1.5'),
+    'index_days.csv': baseFiles['index_days.csv'].replace('12.5', '125'),
+    'index_days/fix.csv': csv('indexCode,date,close,pe', '000300,2024-03-04,4200,12.5'),
+    'nav/today.csv': csv('fundCode,date,nav', '000001,2024-03-05,1.1'),
+  };
+  const market = memoryMarket({ stored, baseFiles });
+  for (const filesLeft of [5, 3, 2, 1, 0]) {
+    expect(await market.runOutOfTime(files)).toMatchObject({ filesLeft });
+    expect(await market.navsOf('000001')).toEqual([12_000, 15_000, 15_000, 9000, 10_000, 11_000]);
+    expect(await market.rowsOf(paths.valuations)).toMatchObject([{ pe: 12.5 }]);
+  }
+});
+
 test('a series that 0.2.1 stopped stays stopped when its file has gone, until it is corrected', async () => {
   const market = memoryMarket({ stored, baseFiles: {} });
   await market.run({ 'nav/next.csv': csv('fundCode,date,nav', '000003,2024-03-05,1') });

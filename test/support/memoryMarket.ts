@@ -1,5 +1,6 @@
 import { readDoc } from '@/backend/common/documents';
 import { sha256 } from '@/backend/common/hashes';
+import { MANIFEST_PATH } from '@/backend/market/feed/feed';
 import { runJob } from '@/backend/market/jobs/job';
 import { HOUR_MS } from '@/core/common/dates';
 import { unpackRows } from '@/core/common/documents/packedRows';
@@ -57,6 +58,16 @@ export function memoryMarket({ stored, baseFiles = smallFeed } = {}) {
       return runJob(job, { db, feed, clock: () => market.nowMs });
     },
     run: (files, job) => market.runOn(feedOf({ ...baseFiles, ...files }), job),
+    /** A run that is out of time from the start, and so reads only one file of each table. */
+    runOutOfTime(files) {
+      const feed = feedOf({ ...baseFiles, ...files });
+      return market.runOn({
+        read(path) {
+          if (path === MANIFEST_PATH) market.nowMs += HOUR_MS / 2;
+          return feed.read(path);
+        },
+      });
+    },
     /** Returns whether the run needed more commits than that. */
     async runCutOff(commits, files) {
       db.cutOffAfter(commits);

@@ -7,8 +7,7 @@ import { versionOf } from '../../common/hashes';
 import { openStoredMap } from '../../common/storedMap';
 import { writeDocs, type DocWrite } from '../../common/writeDocs';
 import { filesOf, type ManifestEntry } from '../feed/feed';
-import type { FeedTable } from '../feed/tables';
-import type { ImportContext } from './importer';
+import type { ImportContext, Importer } from './importer';
 
 interface FileState {
   /** Of its content and the columns read. Null while its rows are being written, since a run may be cut off there. */
@@ -27,6 +26,7 @@ export interface ReadFile extends ManifestEntry, Pick<FileState, 'validOn'> {
 /** Which of a table's files have been imported, and where their rows went. */
 export interface Checkpoint {
   places: ListedFiles['places'];
+  /** In the order to read them. */
   unread(): ManifestEntry[];
   /**
    * Has `write` bring up to date the source documents in which these files' rows differ from before, and those that
@@ -53,10 +53,14 @@ function movedPaths(listed: readonly ManifestEntry[], states: ReadonlyMap<string
   return moved;
 }
 
-export async function openCheckpoint(table: FeedTable, { db, manifest, today }: ImportContext): Promise<Checkpoint> {
+export async function openCheckpoint(
+  { set, table }: Pick<Importer, 'set' | 'table'>,
+  { db, manifest, today }: ImportContext,
+): Promise<Checkpoint> {
   const listed = filesOf(manifest, table.name);
   const placesByPath = new Map(listed.map(({ path }, place) => [path, place]));
   const states = await openStoredMap<FileState>(db, serverPaths.fileStates(table.name));
+  const earlierHashes = await openStoredMap<string>(db, serverPaths.earlierFileHashes(set));
   const versionOfFile = ({ sha256 }: ManifestEntry): string => versionOf(sha256 + table.columns.join());
   const contentsPathOf = (path: string): string => serverPaths.fileContents(table.name, fileIdOf(path));
   const stateOf = (path: string, state: Omit<FileState, 'place'>): [string, FileState] => [
@@ -98,11 +102,15 @@ export async function openCheckpoint(table: FeedTable, { db, manifest, today }: 
 
   return {
     places: new Map(listed.map(({ path }, place) => [fileIdOf(path), place])),
-    unread: () =>
-      listed.filter((entry) => {
+    unread() {
+      const files = listed.filter((entry) => {
         const { version, validOn = today } = states.entries.get(entry.path) ?? {};
         return version !== versionOfFile(entry) || validOn !== today;
-      }),
+      });
+      // The rows that 0.2.1 stored name no file, so any file overrides them. Reading its files again from the last to the
+      // first keeps each correction in force meanwhile, and new days do not wait for the whole history.
+      return files.some(({ path }) => earlierHashes.entries.has(path)) ? files.reverse() : files;
+    },
     markAllUnread: () => markUnread([...states.entries.keys()]),
 
     async apply(files, write) {
@@ -117,6 +125,7 @@ export async function openCheckpoint(table: FeedTable, { db, manifest, today }: 
         db,
         gonePaths.map((path) => [contentsPathOf(path), null]),
       );
+      await earlierHashes.update(files.map(({ path }) => [path, null]));
       await states.update([
         ...files.map((file) => stateOf(file.path, { version: versionOfFile(file), validOn: file.validOn })),
         ...gonePaths.map((path) => [path, null] as const),

@@ -68,7 +68,7 @@ export async function runImporter<Rows>(
   context: ImportContext,
   { feed, deadlineMs, onProgress }: Reading,
 ): Promise<ImportCounts> {
-  const checkpoint = await openCheckpoint(importer.table, context);
+  const checkpoint = await openCheckpoint(importer, context);
   const failedPaths = new Set<string>();
   const waiting = (): ManifestEntry[] => checkpoint.unread().filter(({ path }) => !failedPaths.has(path));
   let filesRead = 0;
