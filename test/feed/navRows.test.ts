@@ -118,6 +118,16 @@ describe('a bad row that carried a dividend or a split', () => {
     });
   });
 
+  test('that carried a split is corrected only by a file with that column', () => {
+    const lostSplit = march('04,1.5', '05,oops,,1.5', '06,1');
+    const again = inFile('again', csv('fundCode,date,nav,dividend', '000001,2024-03-05,1,'));
+    expect(afterRuns(lostSplit, again)).toMatchObject({ navs: [1.5], stoppedBefore: '2024-03-05' });
+    expect(afterRuns(lostSplit, again, inFile('fix', march('05,1,,1.5')))).toMatchObject({
+      navs: [1.5, 1, 1],
+      series: { events: [{ splitE9: 1.5e9 }] },
+    });
+  });
+
   test('stops nothing once it is withdrawn', () => {
     expect(afterRuns(broken, inFile('fix', csv('fundCode,date,withdrawn', '000001,2024-03-05,1'))).navs).toEqual([
       1.1, 1,
@@ -177,6 +187,24 @@ describe('a published daily return', () => {
 
 describe('a file with accNav and no dividend column', () => {
   const accumulated = (...rows) => csv('fundCode,date,nav,accNav', ...rows.map((row) => `000001,2024-03-${row}`));
+
+  const dividendsOf = ({ series }) => series.events.map(({ day, dividendE8 }) => [isoDate(day), dividendE8 / 1e8]);
+
+  test.each([
+    ["the ex-date's NAV", ['05,1.2,1.5', '06,1.21,1.51'], '05,1.201', [['2024-03-05', 0.3]]],
+    ["the ex-date's NAV, before the next has come", ['05,1.2,1.5'], '05,1.201', [['2024-03-05', 0.299]]],
+    ['a mistyped NAV on the ex-date', ['05,12,1.5', '06,1.21,1.51'], '05,1.2', [['2024-03-05', 0.3]]],
+    ['the NAV before the ex-date', ['05,1.5,1.5', '06,1.21,1.51'], '05,1.49', [['2024-03-06', 0.3]]],
+    ['a mistyped NAV that looked like an ex-date', ['05,1.4,1.5', '06,1.5,1.5'], '05,1.5', []],
+  ])('has its dividends on their own days when a file with no accNav corrects %s', (_, rows, fix, expected) => {
+    const correction = inFile('fix', csv('fundCode,date,nav', `000001,2024-03-${fix}`));
+    expect(dividendsOf(afterRuns(accumulated('04,1.5,1.5', ...rows), correction))).toEqual(expected);
+  });
+
+  test('does not repeat a dividend that a file with no accNav declared the day before', () => {
+    const outcome = afterRuns(accumulated('04,1.5,1.5', '06,1.21,1.51'), inFile('declared', march('05,1.2,0.3')));
+    expect(dividendsOf(outcome)).toEqual([['2024-03-05', 0.3]]);
+  });
 
   test("makes a rise in accNav − nav that day's dividend, across runs too", () => {
     const { series } = afterRuns(accumulated('04,1.5,1.7'), accumulated('05,1.41,1.71'));

@@ -3,15 +3,19 @@ import { epochDay, isIsoDate, type IsoDate } from '@/core/common/dates';
 import { sum } from '@/core/common/math/sum';
 import { E2, E4, E8, E9, roundScaled } from '@/core/common/money';
 import { isFundCode } from '@/core/funds/fund';
-import { blankNavRow, NAV_COLUMN_BITS } from '@/core/market/feed/navRow';
+import { blankNavRow, LOST_SPLIT_E9, NAV_COLUMN_BITS } from '@/core/market/feed/navRow';
 import type { NavFileRows } from '@/core/market/feed/navSource';
 import { fileIdOf } from '@/core/market/feed/upsert';
 import { readTable, type BadRow } from './csv';
 import type { FeedFile } from './feed';
 import { navTable } from './tables';
 
+function carriedSplit({ split = '1' }: BadRow['cells']): boolean {
+  return Number(split) !== 1;
+}
+
 function carriedEvent({ cells }: BadRow): boolean {
-  return Number(cells.withdrawn) !== 1 && (Number(cells.dividend ?? 0) !== 0 || Number(cells.split ?? 1) !== 1);
+  return Number(cells.withdrawn) !== 1 && (Number(cells.dividend ?? 0) !== 0 || carriedSplit(cells));
 }
 
 export function readNavFile(
@@ -50,7 +54,9 @@ export function readNavFile(
     const code = cells.fundCode?.padStart(6, '0') ?? '';
     const date = cells.date ?? '';
     if (!isFundCode(code)) continue;
-    if (isIsoDate(date) && date <= today) rowsOf(code).rows.push(blankNavRow(epochDay(date), 'lostEvent', fileId));
+    const splitE9 = carriedSplit(cells) ? LOST_SPLIT_E9 : E9;
+    if (isIsoDate(date) && date <= today)
+      rowsOf(code).rows.push({ ...blankNavRow(epochDay(date), 'lostEvent', fileId), splitE9 });
     else rowsOf(code).hasUndatedEvent = true;
   }
   return { rowsByFund, badRows };

@@ -76,7 +76,7 @@ export function validateNavs(navs: CurrentNavs, type: FundType, calendar: Calend
 
   for (let index = 0; index < rows.length && rows[index].day < stopDay; index++) {
     const row = rows[index];
-    const implied = impliedBy(row, before, trail);
+    const implied = impliedBy(rows, index, before, trail);
     const ratio = before ? dayRatio(type, before, row, implied.dividendE8) : 1;
     const value = (growth.values.at(-1) ?? 1) * ratio;
     const isConfirmed = !before || (row.publishedReturnBp !== null && matchesPublished(row, value, growth, calendar));
