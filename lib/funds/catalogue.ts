@@ -3,9 +3,8 @@ import { paths } from '@/core/common/documents/paths';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { unpackCatalogue, type CatalogueDoc } from '@/core/funds/catalogue/shards';
 import { unpackSyllables } from '@/core/funds/search/syllables';
-import { fetchDoc } from '../common/firebase/firebase';
 import { RANK } from '../market/cache';
-import { oneDoc, PRICES_FRESH_MS } from '../market/oneDoc';
+import { fetchWholeDoc, oneDoc, PRICES_FRESH_MS } from '../market/oneDoc';
 import { defineResource } from '../market/resource';
 import { fetchLatestStatus, withImportCheck } from '../market/status';
 
@@ -19,7 +18,7 @@ export const catalogueResource = defineResource<Catalogue, StoredDoc[]>({
   async fetch(held) {
     const hashes = held && (await fetchLatestStatus())?.catalogueHashes;
     const docAt = async (path: string, place: number): Promise<StoredDoc> =>
-      held?.[place] && held[place].hash === hashes?.[place] ? held[place] : await fetchDoc<StoredDoc>(path);
+      held?.[place] && held[place].hash === hashes?.[place] ? held[place] : await fetchWholeDoc<StoredDoc>(path);
     return withImportCheck(paths.catalogue.map(docAt));
   },
   decode: unpackCatalogue,

@@ -14,6 +14,7 @@ export function fold(text: string): string {
 }
 
 export function queryOf(typed: string, syllables: Syllables): Query {
-  const text = fold(typed).replace(/\s/g, '');
+  // An iPhone types the apostrophe of xi'an as a curly one.
+  const text = fold(typed).replace(/[\s’]/g, '');
   return { text, readings: readingsOf(text, syllables, false), unfinishedReadings: readingsOf(text, syllables, true) };
 }

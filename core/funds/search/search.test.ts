@@ -98,6 +98,7 @@ test.each([
   ['wly', '五 粮 液'],
   ['wuliangye', '五 粮 液'],
   ['xian', '西安银行'],
+  ['xi’an', '西安银行'],
   ['zengming', '曾明'],
 ])('in any other list, %s finds %s', (text, name) => {
   const search = listSearch(['两\n行', '西安银行', '五 粮 液', '曾明'], (item) => [item], catalogue.syllables);
