@@ -19,7 +19,7 @@ type Scope = readonly string[];
 /** Writes a derivation's documents, but only those that differ from what it wrote before. */
 export interface Publisher {
   publish(docs: readonly PublicDoc[], scope?: Scope): Promise<void>;
-  /** For documents that are dear to work out: `write` is given only the paths whose versions have changed. */
+  /** For documents that are costly to work out: `write` is given only the paths whose versions have changed. */
   publishVersions(
     versions: ReadonlyMap<string, string>,
     scope: Scope,

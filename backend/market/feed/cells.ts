@@ -20,10 +20,10 @@ export function dateUpTo(today: IsoDate): Cell<IsoDate> {
   return date.refine((text) => text <= today, IN_THE_FUTURE);
 }
 
-export function oneLine(maxLetters: number): Cell<string> {
+export function oneLine(maxLength: number): Cell<string> {
   return z
     .string()
-    .max(maxLetters, `is over ${maxLetters} characters`)
+    .max(maxLength, `is over ${maxLength} characters`)
     .transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 }
 

@@ -28,7 +28,7 @@ interface Column {
 }
 
 const WITHDRAWN = 'withdrawn';
-const MAX_QUOTED_LETTERS = 40;
+const MAX_QUOTED_LENGTH = 40;
 
 /** Were "Dividend" or "acc_nav" taken for unknown columns and ignored, every return would be wrong without a word. */
 function plainName(heading: string): string {
@@ -56,7 +56,7 @@ function parseCells(values: readonly string[], columns: readonly Column[]): Reco
     const result = parse(text);
     if (result.success) row[name] = result.data;
     else if (text.trim() === '') return `${name} is blank`;
-    else return `${name} "${text.trim().slice(0, MAX_QUOTED_LETTERS)}" ${result.error.issues[0].message}`;
+    else return `${name} "${text.trim().slice(0, MAX_QUOTED_LENGTH)}" ${result.error.issues[0].message}`;
   }
   return row;
 }

@@ -13,7 +13,7 @@ export interface FeedTable<Row = unknown> {
   key: readonly [owner: string, ...others: string[]];
   /** How many of each owner's latest reports are kept, for a table of reports. */
   reportsKept?: number;
-  /** For a table in which a row never replaces a later one: the columns that say when, the weightiest first. */
+  /** For a table in which a row never replaces a later one: the columns that say when, in the order compared. */
   timeColumns?: readonly string[];
 }
 
@@ -23,7 +23,7 @@ function table<Row>(definition: Omit<FeedTable<Row>, 'columns'>): FeedTable<Row>
   return { ...definition, columns: Object.keys(definition.schemaOn(ANY_DATE).shape) };
 }
 
-const MAX_NEWS_LETTERS = 20_000;
+const MAX_NEWS_LENGTH = 20_000;
 
 const ratio = cell.orNull(cell.decimal(-1e6, 1e6));
 const indexLevel = cell.decimal(0.0001, 1e7);
@@ -178,7 +178,7 @@ export const newsTable = table({
     z.object({
       id: cell.id,
       title: cell.oneLine(200),
-      body: z.string().max(MAX_NEWS_LETTERS, `is over ${MAX_NEWS_LETTERS} characters`),
+      body: z.string().max(MAX_NEWS_LENGTH, `is over ${MAX_NEWS_LENGTH} characters`),
       source: cell.name,
       publishedAt: cell.instantUpTo(today).transform((atMs) => new Date(atMs).toISOString()),
     }),

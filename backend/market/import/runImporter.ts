@@ -24,7 +24,7 @@ export interface ImportCounts {
 type ParsedFile<Rows> = ReadFile & { rowsByDoc: Map<string, Rows> };
 
 /** About 500,000 rows of NAVs. */
-const BATCH_LETTERS = 20_000_000;
+const BATCH_CHARACTERS = 20_000_000;
 const PARALLEL_DOWNLOADS = 4;
 
 function parse<Rows>(
@@ -72,11 +72,11 @@ export async function runImporter<Rows>(
   const failedPaths = new Set<string>();
   const waiting = (): ManifestEntry[] => checkpoint.unread().filter(({ path }) => !failedPaths.has(path));
   let filesRead = 0;
-  let batch = { files: [] as ParsedFile<Rows>[], letters: 0 };
+  let batch = { files: [] as ParsedFile<Rows>[], characters: 0 };
 
   async function flush(): Promise<void> {
     const { files } = batch;
-    batch = { files: [], letters: 0 };
+    batch = { files: [], characters: 0 };
     await writeBatch(importer, files, checkpoint, context);
     filesRead += files.length;
     if (files.length > 0)
@@ -91,12 +91,12 @@ export async function runImporter<Rows>(
       try {
         if (result.status === 'rejected') throw result.reason;
         batch.files.push(parse(importer, entry, result.value, context));
-        batch.letters += result.value.text.length;
+        batch.characters += result.value.text.length;
       } catch (error) {
         failedPaths.add(entry.path);
         context.report.fail(entry.path, error);
       }
-      if (batch.letters >= BATCH_LETTERS) await flush();
+      if (batch.characters >= BATCH_CHARACTERS) await flush();
       if (context.clock() > deadlineMs) break;
     }
     await flush();
