@@ -87,14 +87,12 @@ for (const [direction, days] of Object.entries({ fast: 365, slow: -365 })) {
 test('a like and an unlike that both fail leave the post as the server has it', async ({ phone }) => {
   await phone.signIn(TEST_LOGINS.newcomer);
   await phone.settleAt('/post/duration');
-  const stalled = [];
-  await phone.page.route(/:commit/, (route) => void stalled.push(route));
+  let cutOff;
+  const stalled = new Promise((resolve) => (cutOff = resolve));
+  await phone.page.route(/:commit/, (route) => stalled.then(() => route.abort()));
   await phone.tap('Like, 2 likes');
   await phone.tap('Remove like, 3 likes');
-  for (const count of [1, 2]) {
-    await expect.poll(() => stalled.length).toBe(count);
-    await Promise.all([phone.page.waitForEvent('requestfailed'), stalled.at(-1).abort()]);
-  }
+  cutOff();
   await phone.sees('Ringwood cannot be reached.');
   await expect(phone.button('Like, 2 likes')).toBeVisible();
 });
