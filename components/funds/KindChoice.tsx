@@ -1,10 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/scales';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { categoriesOf, type FundKind } from '@/core/funds/catalogue/screener';
 import { FUND_TYPES } from '@/core/funds/fund';
 import { Choice } from '../ui/forms/Choice';
+import { Text } from '../ui/Text';
 
 const TYPES = ['all', ...FUND_TYPES] as const;
 const ANY_CATEGORY = '';
@@ -35,6 +37,11 @@ export function KindChoice({
         value={type}
         onChange={(chosen) => onChange({ type: chosen, category: undefined })}
       />
+      {categories.length > 1 && look === 'wrapped' && (
+        <Text kind="label" tone="supporting" style={styles.label}>
+          {t('funds.category')}
+        </Text>
+      )}
       {categories.length > 1 && (
         <Choice
           key={type}
@@ -49,3 +56,7 @@ export function KindChoice({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { marginVertical: space.s },
+});
