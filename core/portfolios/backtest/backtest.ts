@@ -108,7 +108,7 @@ function periodsOf(
     start,
     end: starts[place + 1] ?? days.length - 1,
     mix,
-    growths: funds.map(({ growth }, fund) => growth.values.subarray(firstRows[fund] + start)),
+    growths: funds.map(({ growth }, fund) => ({ values: growth.values, firstRow: firstRows[fund] + start })),
   }));
 }
 

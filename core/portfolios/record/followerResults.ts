@@ -1,13 +1,12 @@
-import { shanghaiDay } from '../../common/dates';
-import { sum } from '../../common/math/sum';
+import { shanghaiDay, type EpochDay } from '../../common/dates';
 import { tradingDayOnOrAfter, type Calendar } from '../../market/calendar';
 import type { FundMarket } from '../../market/dealing';
-import { growthBetween } from '../../market/growth';
 import { mixOf } from '../portfolio';
 import type { FollowedPeriod } from '../simulation/afterFees';
 import { rebalanceTo, unpackFollower } from '../simulation/follower';
-import { growthOf, type LogEntry, type Replay } from './replayLog';
-import { isReplaced, type LogMarket } from './timing';
+import { navRowOn } from './navRow';
+import { growthValues, type LogEntry, type Replay } from './replayLog';
+import { isReplaced, type FundGrowth, type LogMarket } from './timing';
 
 /** Each is a share of the portfolio's value. */
 export interface CostEstimate {
@@ -16,21 +15,36 @@ export interface CostEstimate {
   buyFees: number;
 }
 
+/** What 1 yuan in a fund becomes from one day to another. An unknown code is cash, as is a fund until its first NAV. */
+function growthIfKept(market: FundGrowth | undefined, from: EpochDay, to: EpochDay): number {
+  if (!market) return 1;
+  const { days } = market.fund.series;
+  const firstRow = Math.max(0, navRowOn(days, from));
+  const lastRow = navRowOn(days, to);
+  if (lastRow <= firstRow) return 1;
+  const values = growthValues(market, days[firstRow], days[lastRow]);
+  return values[lastRow] / values[firstRow];
+}
+
 /** By each rebalance's `seq`: the return after fees until the next entry, less that of the old holdings left alone. */
 export function addedByRebalances(
   { curve: { days }, periods }: Replay,
   followed: readonly FollowedPeriod[],
   market: LogMarket,
 ): Record<string, number> {
-  const added = periods.flatMap(({ seq, start, end, mix }, place) => {
-    if (place === 0 || mix.length === 0) return [];
-    const [{ cost, endAmounts }, oldAmounts] = [followed[place], followed[place - 1].endAmounts];
-    const leftAlone = periods[place - 1].mix.map(
-      ({ fundCode }, fund) => oldAmounts[fund] * growthBetween(growthOf(market, fundCode), days[start], days[end]),
+  const added: Record<string, number> = {};
+  periods.forEach(({ seq, start, end, mix }, place) => {
+    if (place === 0 || mix.length === 0) return;
+    const { cost, endAmounts } = followed[place];
+    const oldAmounts = followed[place - 1].endAmounts;
+    const leftAlone = periods[place - 1].mix.reduce(
+      (total, { fundCode }, fund) =>
+        total + oldAmounts[fund] * growthIfKept(market.funds.get(fundCode), days[start], days[end]),
+      0,
     );
-    return [[seq, (sum(endAmounts, Number) - sum(leftAlone, Number)) / cost.valueBefore] as const];
+    added[seq] = (endAmounts.reduce((total, amount) => total + amount) - leftAlone) / cost.valueBefore;
   });
-  return Object.fromEntries(added);
+  return added;
 }
 
 /**
@@ -43,10 +57,10 @@ export function estimateCost(
   calendar: Calendar,
   markets: ReadonlyMap<string, FundMarket>,
 ): CostEstimate {
-  const follower = unpackFollower(followerLots);
+  const follower = unpackFollower(followerLots, markets);
   const days = entries.map(({ at }) => shanghaiDay(at) + 1).map((day) => tradingDayOnOrAfter(calendar, day) ?? day);
   const costs = entries.flatMap(({ after }, place) =>
-    isReplaced(days, place + 1) ? [] : rebalanceTo(follower, mixOf(after), days[place], markets),
+    isReplaced(days, place + 1) ? [] : rebalanceTo(follower, mixOf(after), days[place]),
   );
   const { valueBefore, sold, sellFees, buyFees } = costs[costs.length - 1];
   return { sold: sold / valueBefore, sellFees: sellFees / valueBefore, buyFees: buyFees / valueBefore };

@@ -5,8 +5,15 @@ import { sum } from '../../common/math/sum';
 import { WHOLE_BP } from '../mix';
 import { mixOf, targetOf, type Target } from '../portfolio';
 import type { Rebalance } from '../rebalance';
-import { addHoldings, targetAmounts, type HoldingPeriod, type Simulation } from '../simulation/simulation';
-import { isReplaced, timingOf, type LogMarket } from './timing';
+import {
+  addHoldings,
+  targetAmounts,
+  type HoldingPeriod,
+  type PeriodGrowth,
+  type Simulation,
+} from '../simulation/simulation';
+import { navRowOn } from './navRow';
+import { isReplaced, timingOf, type FundGrowth, type LogMarket } from './timing';
 
 export type LogEntry = Pick<Rebalance<number>, 'at' | 'after'>;
 
@@ -24,23 +31,24 @@ export interface Replay extends Simulation {
 const CASH: Curve = { days: [], values: [] };
 
 /** One fund's part of a portfolio, from one entry to the next. */
-interface Holding {
+interface Holding extends PeriodGrowth {
   fundCode: string;
-  growth: Float64Array;
   endValue: number;
   /** The part of that value which has been in the fund since its last NAV. */
   pricedValue: number;
 }
 
-export function growthOf(market: LogMarket, fundCode: string): Curve {
-  return market.funds.get(fundCode)?.growth ?? CASH;
+/** A value for each NAV, in proportion to the growth between two days. Without a payout or split, the NAVs themselves are. */
+export function growthValues({ fund, growth }: FundGrowth, from: EpochDay, to: EpochDay): ArrayLike<number> {
+  const followsNav = fund.type !== 'money' && !fund.series.events.some(({ day }) => day > from && day <= to);
+  return followsNav ? fund.series.navE4 : growth().values;
 }
 
 /**
  * Money added while a fund publishes no NAVs misses the jump at its next NAV. Otherwise an owner could buy a rise that
  * had already happened.
  */
-function hold(
+function holdWithGaps(
   fundCode: string,
   curve: Curve,
   days: readonly EpochDay[],
@@ -59,7 +67,17 @@ function hold(
     for (let index = silentDays; index < growth.length; index++) growth[index] *= scale;
   }
   const endValue = (invested * growth[growth.length - 1]) / growth[0];
-  return { fundCode, growth, endValue, pricedValue: silentDays < days.length ? endValue : kept };
+  return { fundCode, values: growth, firstRow: 0, endValue, pricedValue: silentDays < days.length ? endValue : kept };
+}
+
+/** A fund nearly always has one NAV for each of the days, so nothing need be copied. Null if it has not. */
+function holdWithoutGaps(market: FundGrowth, days: readonly EpochDay[], invested: number): Holding | null {
+  const { code: fundCode, series } = market.fund;
+  const firstRow = navRowOn(series.days, days[0]);
+  if (!days.every((day, index) => series.days[firstRow + index] === day)) return null;
+  const values = growthValues(market, days[0], days[days.length - 1]);
+  const endValue = (invested * values[firstRow + days.length - 1]) / values[firstRow];
+  return { fundCode, values, firstRow, endValue, pricedValue: endValue };
 }
 
 function weightsOf(holdings: readonly Holding[]): Target {
@@ -87,10 +105,14 @@ export function replayLog(log: readonly LogEntry[], market: LogMarket): Replay {
     const end = applied[place + 1]?.start ?? last;
     const heldDays = days.slice(start, end + 1);
     const amounts = targetAmounts(mix, values[start]);
-    const bought = mix.map(({ fundCode }, fund) =>
-      hold(fundCode, growthOf(market, fundCode), heldDays, amounts[fund], holdings),
-    );
-    const period = { seq, start, end, mix, growths: bought.map(({ growth }) => growth) };
+    const bought = mix.map(({ fundCode }, index) => {
+      const fund = market.funds.get(fundCode);
+      return (
+        (fund && holdWithoutGaps(fund, heldDays, amounts[index])) ??
+        holdWithGaps(fundCode, fund?.growth() ?? CASH, heldDays, amounts[index], holdings)
+      );
+    });
+    const period = { seq, start, end, mix, growths: bought };
     addHoldings(values, period, amounts);
     if (bought.length > 0) holdings = bought;
     return period;

@@ -3,8 +3,9 @@ import { tradingDayOnOrAfter, type Calendar } from '../../market/calendar';
 import type { FundMarket } from '../../market/dealing';
 import { growthCurve, type Curve } from '../../market/growth';
 import { isSilent } from '../../market/status';
-import { indexAtOrAfter, indexAtOrBefore } from '../../common/collections/sorted';
+import { indexAtOrAfter } from '../../common/collections/sorted';
 import type { Mix } from '../mix';
+import { navRowOn } from './navRow';
 
 /** A log entry, as the mix that it moves to. It moves from that of the entry before it. */
 export interface Move {
@@ -13,8 +14,8 @@ export interface Move {
 }
 
 export interface FundGrowth extends FundMarket {
-  /** Has a point for each of the fund's NAVs. */
-  growth: Curve;
+  /** Has a point for each of the fund's NAVs. It is computed once, and only if it is needed. */
+  growth: () => Curve;
 }
 
 export interface LogMarket {
@@ -33,7 +34,8 @@ export interface Timing {
 }
 
 export function withGrowth(market: FundMarket): FundGrowth {
-  return { ...market, growth: growthCurve(market.fund.type, market.fund.series) };
+  let curve: Curve | undefined;
+  return { ...market, growth: () => (curve ??= growthCurve(market.fund.type, market.fund.series)) };
 }
 
 /** Of several entries with one effective day, only the last applies. */
@@ -46,8 +48,8 @@ export function isReplaced(effectiveDays: readonly EpochDay[], seq: number): boo
  * is judged by its own length, so a fund that resumes later does not change the dates of past entries.
  */
 function isAwaitingNav(code: string, day: EpochDay, { calendar, marketDay, funds }: LogMarket): boolean {
-  const days = funds.get(code)?.growth.days ?? [];
-  const row = indexAtOrBefore(days, day);
+  const days = funds.get(code)?.fund.series.days ?? [];
+  const row = navRowOn(days, day);
   if (row < 0 || days[row] === day) return false;
   const silenceEnd = Math.min(marketDay, (days[row + 1] ?? Infinity) - 1);
   return !isSilent(isoDate(days[row]), calendar, isoDate(silenceEnd));
@@ -66,7 +68,7 @@ function lastReportedDay(held: Mix, market: LogMarket): EpochDay {
   const late = held.filter(({ fundCode }) => isAwaitingNav(fundCode, market.marketDay, market));
   return Math.min(
     market.marketDay,
-    ...late.map(({ fundCode }) => market.funds.get(fundCode)?.growth.days.at(-1) ?? Infinity),
+    ...late.map(({ fundCode }) => market.funds.get(fundCode)?.fund.series.days.at(-1) ?? Infinity),
   );
 }
 

@@ -96,6 +96,16 @@ test('all in A, switched to B for 1% in fees, then A gains 2% and B 10%: the reb
   expect(contributions).toEqual({ 1: expect.closeTo(-0.01, 12), 2: expect.closeTo(0.099, 12) });
 });
 
+test('a rebalance is measured against the old holdings with the payouts that they would have earned', () => {
+  const rows = DATES.map((date) => (date === '2024-04-16' ? [date, 1, { dividend: 0.05 }] : [date, 1]));
+  const steps = [
+    ['02-01', A],
+    ['04-08', B],
+  ];
+  const { addedBySeq } = record(steps, [fundOf(rows, { code: '1', ...NO_FEES }), fund('2', NO_FEES)]);
+  expect(addedBySeq).toEqual({ 2: expect.closeTo(-0.05, 12) });
+});
+
 test('an entry that is replaced on its day costs nothing, and shows as replaced', () => {
   const steps = [
     ['03-04', A],

@@ -9,7 +9,7 @@ import {
   type FollowerHolding,
   type RebalanceCost,
 } from './follower';
-import { addHoldings, type HoldingPeriod, type Simulation } from './simulation';
+import { addHoldings, growthAfter, type HoldingPeriod, type Simulation } from './simulation';
 
 /** What following a portfolio costs. */
 export interface TradingCosts {
@@ -37,33 +37,31 @@ export interface AfterFees extends TradingCosts {
   follower: Follower;
 }
 
-function growHoldings(
-  holdings: readonly (FollowerHolding | undefined)[],
-  { start, end, growths }: HoldingPeriod,
-): void {
+function growHoldings(holdings: readonly FollowerHolding[], { start, end, growths }: HoldingPeriod): void {
   holdings.forEach((holding, fund) => {
-    if (!holding) return;
-    const ratio = growths[fund][end - start] / growths[fund][0];
+    const ratio = growthAfter(growths[fund], end - start);
     holding.unitPrice *= ratio;
     holding.value *= ratio;
   });
 }
 
+function amountsOf({ holdings }: Follower): number[] {
+  return holdings.map(({ value }) => value);
+}
+
 /** What a follower of a backtest or a live portfolio would have, who put in 1 yuan and paid every fee. */
 export function afterFeesOf({ curve: { days }, periods, markets }: Simulation): AfterFees {
-  const follower = newFollower(1);
+  const follower = newFollower(markets);
   const values = new Float64Array(days.length);
   const followed = periods.map((period): FollowedPeriod => {
-    const cost = rebalanceTo(follower, period.mix, days[period.start], markets);
+    const cost = rebalanceTo(follower, period.mix, days[period.start]);
     values[period.start] = period.start === 0 ? 1 : cost.valueBefore - cost.sellFees - cost.buyFees;
-    const holdings = period.mix.map(({ fundCode }) => follower.holdings.get(fundCode));
-    const amounts = (): number[] => holdings.map((holding) => holding?.value ?? 0);
-    addHoldings(values, period, amounts());
-    growHoldings(holdings, period);
-    return { cost, endAmounts: amounts() };
+    addHoldings(values, period, amountsOf(follower));
+    growHoldings(follower.holdings, period);
+    return { cost, endAmounts: amountsOf(follower) };
   });
   const rebalances = followed.filter((_, place) => periods[place].mix.length > 0);
-  const traded = [...follower.cashFlows.keys()].flatMap((code) => markets.get(code) ?? []);
+  const traded = [...follower.traded.values()].flatMap(({ market }) => market ?? []);
   return {
     return: followerValue(follower) - 1,
     curve: { days, values },
@@ -76,6 +74,6 @@ export function afterFeesOf({ curve: { days }, periods, markets }: Simulation): 
 }
 
 /** What each fund made after its fees, as a share of the money first put in. They add up to the return after fees. */
-export function contributionsOf({ holdings, cashFlows }: Follower): Record<string, number> {
-  return Object.fromEntries([...cashFlows].map(([code, cash]) => [code, cash + (holdings.get(code)?.value ?? 0)]));
+export function contributionsOf({ traded }: Follower): Record<string, number> {
+  return Object.fromEntries([...traded.values()].map(({ fundCode, cashFlow, value }) => [fundCode, cashFlow + value]));
 }

@@ -2,14 +2,20 @@ import type { FundMarket } from '../../market/dealing';
 import type { TradingCurve } from '../../market/growth';
 import { totalWeightBp, type Mix } from '../mix';
 
+/** A fund's growth on each day of a period, which is in the rows from `firstRow` on. */
+export interface PeriodGrowth {
+  values: ArrayLike<number>;
+  firstRow: number;
+}
+
 /** A mix that is bought on one day of a curve, and left to drift until another. An empty mix sells everything. */
 export interface HoldingPeriod {
   /** Indices into the curve's days. The next period starts where this one ends. */
   start: number;
   end: number;
   mix: Mix;
-  /** The growth of each fund of the mix, on each day from `start`. */
-  growths: readonly Float64Array[];
+  /** For each fund of the mix. */
+  growths: readonly PeriodGrowth[];
 }
 
 /** A backtest or a live portfolio's record, before fees. */
@@ -26,12 +32,17 @@ export function targetAmounts(mix: Mix, total: number): number[] {
   return mix.map(({ weight }) => (total * weight) / totalBp);
 }
 
-/** Adds to `values` what these amounts, put into the period's funds at its start, have become on each later day. */
-export function addHoldings(values: Float64Array, { start, end, growths }: HoldingPeriod, amounts: number[]): void {
-  const held = values.subarray(start);
-  growths.forEach((growth, fund) => addUnits(held, growth, end - start, amounts[fund] / growth[0]));
+/** What 1 yuan, put in at the period's start, has become so many trading days later. */
+export function growthAfter({ values, firstRow }: PeriodGrowth, dayCount: number): number {
+  return values[firstRow + dayCount] / values[firstRow];
 }
 
-function addUnits(values: Float64Array, growth: Float64Array, last: number, units: number): void {
-  for (let index = last; index > 0; index--) values[index] += units * growth[index];
+/** Adds to `totals` what these amounts, put into the period's funds at its start, have become on each later day. */
+export function addHoldings(totals: Float64Array, { start, end, growths }: HoldingPeriod, amounts: number[]): void {
+  for (let fund = 0; fund < growths.length; fund++) {
+    const { values, firstRow } = growths[fund];
+    const units = amounts[fund] / values[firstRow];
+    const shift = firstRow - start;
+    for (let index = end; index > start; index--) totals[index] += units * values[index + shift];
+  }
 }
