@@ -11,8 +11,9 @@ import { mixOf } from '@/core/portfolios/portfolio';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
 import { curvesOf } from '@/core/portfolios/record/results';
 import { sum } from '@/core/common/math/sum';
+import { statusResource } from '@/lib/market/resources';
 import { useNow } from '../common/useNow';
-import { allOf } from '../common/useResources';
+import { allOf, useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useRecord } from '../portfolios/usePortfolio';
@@ -51,6 +52,7 @@ export function useAccountTarget(account: LedgerAccount | undefined): ScreenData
   const mix = useMemo(() => (record ? mixOf(record.target) : target?.mix), [record, target]);
   const { data: markets, ...prices } = useFundMarkets(mix ? fundCodesOf([...trades, ...mix]) : []);
   const dealingDay = dealingDayAt([...markets.values()].at(0)?.calendar ?? [], useNow());
+  const marketDate = useResource(statusResource).data?.sets.nav?.latestDate;
   const { isLoading, hasFailed } = allOf(followed, prices);
   // Without one fund's prices every other weight would be wrong.
   const lacksPrices = hasFailed && fundCodesOf([...trades, ...(mix ?? [])]).some((code) => !markets.has(code));
@@ -58,7 +60,7 @@ export function useAccountTarget(account: LedgerAccount | undefined): ScreenData
   const view = useMemo((): TargetView | undefined => {
     if (!account || !mix || isLoading || lacksPrices) return undefined;
     const inputs = { trades, accounts: [account], markets };
-    const projection = projectAccount(inputs, mix, dealingDay);
+    const projection = projectAccount(inputs, mix, dealingDay, marketDate);
     const positions = replay(inputs).filter(({ market }) => market.fund.terms.currency === projection.currency);
     return {
       ...{ account, record, projection },
@@ -66,7 +68,7 @@ export function useAccountTarget(account: LedgerAccount | undefined): ScreenData
       comparison: record && againstRecord(dailyResultsOf(positions), curvesOf(record), account.targetSinceMs ?? 0),
       nameOf: (code) => markets.get(code)?.fund.name ?? code,
     };
-  }, [account, mix, isLoading, lacksPrices, trades, markets, dealingDay, record]);
+  }, [account, mix, isLoading, lacksPrices, trades, markets, dealingDay, marketDate, record]);
 
   const funds = view?.projection.holdings.flatMap(({ fundCode }) => markets.get(fundCode)?.fund ?? []);
   const data = target === null || followed.data === null ? null : view;

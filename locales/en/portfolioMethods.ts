@@ -21,7 +21,7 @@ export const portfolioMethods = {
   },
   target: {
     title: 'Drift and trades',
-    body: 'Drift is a fund’s share of the account less its target share. Pending trades count as if they were dealt at the latest NAV. New cash goes to the funds that are short before anything is sold. Fees come from your own lots and your account’s discount. Selling under 0.5% of the account is not suggested.',
+    body: 'Drift is a fund’s share of the account less its target share. Pending trades count as if they were dealt at the latest NAV. New cash goes to the funds that are short before anything is sold. Fees come from your own lots and your account’s discount. No trade under ¥1 is suggested, and no sell under 0.01% of the account. The little drift that comes from the fees of pending trades is left alone.',
   },
   againstRecord: {
     title: 'Me against the record',

@@ -1,4 +1,5 @@
-import { isoDate, type EpochDay } from '../../common/dates';
+import { latestDate, type EpochDay, type IsoDate } from '../../common/dates';
+import { sum } from '../../common/math/sum';
 import { YUAN, type Fen } from '../../common/money';
 import { periodDays } from '../../funds/figures';
 import type { Calendar } from '../../market/calendar';
@@ -7,6 +8,7 @@ import { lastDateOf } from '../../market/growth';
 import { isSilent } from '../../market/status';
 import type { Mix } from '../../portfolios/mix';
 import type { Lot } from '../accounting/lots';
+import type { Position } from '../accounting/position';
 import { replay, type ReplayInputs } from '../accounting/replay';
 import { fundCodesOf } from '../model/trade';
 import { marketValueFen } from '../reports/valuation';
@@ -30,6 +32,8 @@ export interface Projection {
   currency: string;
   /** Held funds that are in another currency, or whose prices are not at hand. */
   leftOutCodes: string[];
+  /** The fees of the trades that are waiting for a NAV. */
+  pendingFeesFen: Fen;
   dealingDay: EpochDay;
 }
 
@@ -48,18 +52,25 @@ function withNavsUntil({ fund }: FundMarket, calendar: Calendar, lastDay: EpochD
   return { fund: { ...fund, series }, calendar };
 }
 
-/** `inputs` has one account's trades, with the markets of their funds and of the target's. */
-export function projectAccount(inputs: ReplayInputs, target: Mix, dealingDay: EpochDay): Projection {
+/**
+ * `inputs` has one account's trades, with the markets of their funds and of the target's. Until the market date is at
+ * hand, the latest NAV date of those funds stands in for it.
+ */
+export function projectAccount(inputs: ReplayInputs, target: Mix, dealingDay: EpochDay, marketDate?: IsoDate | null): Projection {
   const known = [...inputs.markets.values()];
   const knownDays = known.at(0)?.calendar ?? [];
   const calendar = knownDays.includes(dealingDay) ? knownDays : [...knownDays, dealingDay];
   const markets = marketsByCode(known.map((market) => withNavsUntil(market, calendar, dealingDay)));
   const positions = new Map(replay({ ...inputs, markets }).map((position) => [position.market.fund.code, position]));
 
-  const latestNavDate = isoDate(Math.max(0, ...known.map(({ fund }) => fund.series.days.at(-1) ?? 0)));
+  const latestNavDate = latestDate([marketDate, ...known.map(({ fund }) => lastDateOf(fund.series))]);
   function pricedMarket(code: string): FundMarket | null {
     const navDate = lastDateOf(inputs.markets.get(code)?.fund.series ?? { days: [] });
-    return navDate === null || isSilent(navDate, calendar, latestNavDate) ? null : (markets.get(code) ?? null);
+    return navDate === null || isSilent(navDate, calendar, latestNavDate ?? navDate) ? null : (markets.get(code) ?? null);
+  }
+  function pendingFeesOf({ market, postings }: Position): Fen {
+    const lastNavDay = inputs.markets.get(market.fund.code)?.fund.series.days.at(-1) ?? Infinity;
+    return sum(postings, ({ day, figures }) => (day > lastNavDay && figures ? figures.feeFen : 0));
   }
   function holdingOf(fundCode: string, weight: number): ProjectedHolding {
     const position = positions.get(fundCode);
@@ -78,6 +89,7 @@ export function projectAccount(inputs: ReplayInputs, target: Mix, dealingDay: Ep
   return {
     holdings: all.flatMap(({ fundCode, weight }) => (isLeftOut(fundCode) ? [] : holdingOf(fundCode, weight))),
     leftOutCodes: all.map(({ fundCode }) => fundCode).filter(isLeftOut),
+    pendingFeesFen: sum([...positions], ([code, position]) => (isLeftOut(code) ? 0 : pendingFeesOf(position))),
     currency,
     dealingDay,
   };

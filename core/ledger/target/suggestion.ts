@@ -4,14 +4,13 @@ import { mulDiv, unitsE2For, worthFen, type Fen, type UnitsE2 } from '../../comm
 import { buyFeeFen, discountedRateE8 } from '../../funds/fees';
 import { isTradingDay } from '../../market/calendar';
 import type { FundMarket } from '../../market/dealing';
-import { splitAmountFen } from '../../portfolios/mix';
+import { splitAmountFen, WHOLE_BP } from '../../portfolios/mix';
 import { TRADE_SCHEMA, type LedgerTrade } from '../model/trade';
 import { lotStatus, saleQuote, type SaleQuote } from '../reports/saleQuote';
 import { driftsOf, type FundDrift } from './drift';
 import type { ProjectedHolding, Projection } from './projection';
 
-/** Selling less than this share of an account is not worth an order. Fees alone leave nearly as much drift. */
-const MIN_SOLD_SHARE = 0.005;
+/** No platform takes a smaller order. */
 const MIN_TRADE_FEN = 100;
 
 export interface SuggestionOptions {
@@ -73,15 +72,19 @@ function excessOf(holding: Gap, market: FundMarket, sellDay: EpochDay): Excess {
 }
 
 /** Raises up to `neededFen`, from each excess in proportion. */
-function sellsOf(excesses: readonly Excess[], neededFen: Fen, { holdings, dealingDay }: Projection): SuggestedSell[] {
+function sellsOf(excesses: readonly Excess[], neededFen: Fen, projection: Projection): SuggestedSell[] {
+  const { holdings, pendingFeesFen, dealingDay } = projection;
   const availableFen = sum(excesses, ({ sellableFen }) => sellableFen);
   const raisedFen = Math.min(neededFen, availableFen);
-  if (raisedFen <= MIN_SOLD_SHARE * sum(holdings, ({ valueFen }) => valueFen)) return [];
+  // Fees leave a little drift of their own. Closing that would call for new trades as soon as the last were recorded.
+  if (raisedFen <= pendingFeesFen) return [];
+  // Weights are whole basis points, so a smaller excess is only their rounding.
+  const minSoldFen = Math.max(MIN_TRADE_FEN, sum(holdings, ({ valueFen }) => valueFen) / WHOLE_BP);
   return excesses.flatMap(({ holding, market, unlockedE2, sellableFen, obstacle }) => {
     const soldFen = mulDiv(sellableFen, raisedFen, availableFen);
     const isSellAll = soldFen === holding.valueFen && obstacle === null;
     const unitsE2 = isSellAll ? unlockedE2 : Math.min(unlockedE2, unitsE2For(soldFen, latestNavE4(market)));
-    if (unitsE2 === 0 || (soldFen < MIN_TRADE_FEN && !isSellAll)) return [];
+    if (unitsE2 === 0 || (soldFen < minSoldFen && !isSellAll)) return [];
     return { type: 'sell', market, unitsE2, isSellAll, ...saleQuote(market, holding.lots, unitsE2, dealingDay) };
   });
 }

@@ -37,7 +37,8 @@ const buy = (code, yuan, date = '2024-01-02', fee = 0) => ({
 const HELD = [buy(1, 7000), buy(2, 3000)];
 
 function suggest(trades, funds, { target = SIXTY_FORTY, cash = 0, maySell = true } = {}) {
-  const projection = projectAccount({ trades, accounts: [], markets: marketsOf(funds) }, mixOf(target), DEALING_DAY);
+  const inputs = { trades, accounts: [], markets: marketsOf(funds) };
+  const projection = projectAccount(inputs, mixOf(target), DEALING_DAY, '2024-03-07');
   const suggestion = suggestTrades(projection, { newCashFen: cash * 100, maySell });
   const recorded = pendingTradesOf(suggestion.trades, DEALING_DAY, {
     id: 'new',
@@ -58,6 +59,19 @@ test.each([
   const found = suggest(HELD, [{}, {}], options);
   expect(found.orders).toEqual(orders);
   expect(driftsOf(found.holdings).map(({ drift }) => drift)).toEqual([expect.closeTo(0.1), expect.closeTo(-0.1)]);
+});
+
+test.each([
+  [604_000, ['sell 1 4000', 'buy 2 4000']],
+  [600_100, ['sell 1 100', 'buy 2 100']],
+  [600_040, []],
+])('with %i of a million in a fund of 60%%, only the rounding of weights is left alone: %s', (yuan, orders) => {
+  expect(suggest([buy(1, yuan), buy(2, 1_000_000 - yuan)], [FEES, FEES]).orders).toEqual(orders);
+});
+
+test('a fund is silent by the market date, even if it is the only one at hand', () => {
+  const found = suggest([], [{ until: '2024-01-31' }], { target: { 1: 10_000 }, cash: 500 });
+  expect(found).toMatchObject({ orders: [], obstacles: [{ kind: 'noNav', fundCode: '1' }] });
 });
 
 test('a sell pays the fee of my own lots, and says what waiting would save', () => {
