@@ -83,10 +83,12 @@ describeInBothZones('a backtest', () => {
     expect(run([young, flat], [5000, 5000], '2023-05-04', '2024-12-31').backtest).toBeDefined();
   });
 
-  test('offers to move only the date that is outside, unless too little would be left', () => {
+  test('offers to move the date that is outside, and the other only as far as 30 days need', () => {
     const nearest = (from, to) => run([flat], [10_000], from, to).error.nearest;
     expect(nearest('2024-03-01', '2025-01-02')).toEqual({ from: '2024-03-01', to: '2024-12-31' });
     expect(nearest('2020-03-02', '2023-03-01')).toEqual({ from: '2022-01-04', to: '2023-03-01' });
+    expect(nearest('2024-12-02', '2025-01-02')).toEqual({ from: '2024-12-01', to: '2024-12-31' });
+    expect(nearest('2020-03-02', '2022-01-20')).toEqual({ from: '2022-01-04', to: '2022-02-03' });
     expect(nearest('2020-03-02', '2021-03-01')).toEqual({ from: '2022-01-04', to: '2024-12-31' });
   });
 

@@ -75,10 +75,17 @@ export function commonHistory(funds: readonly TestableFund[]): DateRange | null 
   return isLongEnough(common) ? common : null;
 }
 
-/** Moves only the dates that are outside the common history. If too little is left, it is all of that history. */
+/**
+ * Moves the dates that are outside the common history, and the other only as far as a backtest needs. A range that is
+ * wholly outside becomes all of that history.
+ */
 function nearestRange({ from, to }: DateRange, common: DateRange): DateRange {
+  if (to < common.from || from > common.to) return common;
   const within = { from: from > common.from ? from : common.from, to: to < common.to ? to : common.to };
-  return isLongEnough(within) ? within : common;
+  if (isLongEnough(within)) return within;
+  return to > common.to
+    ? { from: isoDate(epochDay(common.to) - MIN_BACKTEST_DAYS), to: common.to }
+    : { from: common.from, to: isoDate(epochDay(common.from) + MIN_BACKTEST_DAYS) };
 }
 
 function rangeError(request: BacktestRequest, funds: readonly TestableFund[]): BacktestError | null {
