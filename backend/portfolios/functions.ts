@@ -7,7 +7,7 @@ import { onShanghaiSchedule, onWrite, type FunctionGroup } from '../common/trigg
 import { handleLogEntry } from './logEntries';
 import { recountFollowers } from './followers';
 import { handleBlocks, handleOwnerChange, handleReview } from './moderation';
-import { refreshRecords } from './records';
+import { refreshRecords, upgradeRecords } from './records';
 
 export function portfolioFunctions(server: Server): FunctionGroup {
   const { db } = server;
@@ -33,5 +33,6 @@ export function portfolioFunctions(server: Server): FunctionGroup {
     ),
     // Twenty minutes after each import of NAVs starts.
     refreshRecords: onShanghaiSchedule('20 0,7,19-23 * * *', () => refreshRecords(server), { memory: '2GiB' }),
+    upgrade: onShanghaiSchedule('*/5 * * * *', () => upgradeRecords(db), { memory: '2GiB', concurrency: 1 }),
   };
 }

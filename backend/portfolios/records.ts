@@ -26,6 +26,7 @@ import { withLease } from '../market/jobs/lease';
 import { isOutdated, refreshSummary, saveRecord } from './saveRecord';
 
 export const RECORDS_JOB = 'portfolioRecords';
+const UPGRADE_JOB = 'portfolioRecordsUpgrade';
 
 const PARALLEL_READS = 20;
 
@@ -80,30 +81,48 @@ export async function refreshRecord(
   return stored?.isFrozen && hasSameResults(stored, figures) ? false : saveRecord(db, portfolio, figures);
 }
 
-/** Up-to-date records are skipped, so the next run finishes an interrupted one. An error in one stops no other. */
-export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
+/**
+ * Up-to-date records are skipped, so the next run finishes an interrupted one. An error in one is added to `errors`, and
+ * stops no other. A full check also covers frozen records, and the summaries that an interrupted run did not reach.
+ */
+async function refreshAll(db: Firestore, isFullCheck: boolean, errors: unknown[]): Promise<void> {
   const published = queryOf(db, bindQuery(portfolioQueries.published, { status: ['live', 'closed'] }));
-  const errors: unknown[] = [];
   const forEach = <Item>(items: Iterable<Item>, work: (item: Item) => Promise<unknown>): Promise<unknown> =>
     pMap(items, (item) => work(item).catch((error: unknown) => errors.push(error)), { concurrency: PARALLEL_READS });
 
-  async function refreshAll(checksFrozen: boolean): Promise<void> {
-    for await (const docs of batchesOf(published)) {
-      // Opened for each batch, to bound the funds that are held in memory.
-      const market = await openMarket(db);
-      const changedOwnerIds = new Set<string>();
-      await forEach(docs, async (doc) => {
-        const portfolio = doc.data() as Portfolio<unknown>;
-        const hasChanged = await refreshRecord(db, portfolio, market, checksFrozen);
-        if (hasChanged && portfolio.isPublic) changedOwnerIds.add(portfolio.ownerId);
-      });
-      await forEach(changedOwnerIds, (ownerId) => refreshSummary(db, ownerId));
-    }
+  for await (const docs of batchesOf(published)) {
+    // Opened for each batch, to bound the funds that are held in memory.
+    const market = await openMarket(db);
+    const ownerIds = new Set<string>();
+    await forEach(docs, async (doc) => {
+      const portfolio = doc.data() as Portfolio<unknown>;
+      const hasChanged = await refreshRecord(db, portfolio, market, isFullCheck);
+      if ((hasChanged || isFullCheck) && portfolio.isPublic) ownerIds.add(portfolio.ownerId);
+    });
+    await forEach(ownerIds, (ownerId) => refreshSummary(db, ownerId));
   }
+}
+
+function throwIfAny(errors: unknown[]): void {
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} records could not be refreshed.`);
+}
+
+export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>): Promise<void> {
+  const errors: unknown[] = [];
   await withLease(db, RECORDS_JOB, clock(), async () => {
     // Checking a frozen record means reading its log and its funds, so only each day's first run does it.
-    const wasFirstRun = await whenChanged(db, RECORDS_JOB, shanghaiDate(clock()), () => refreshAll(true));
-    if (!wasFirstRun) await refreshAll(false);
+    const wasFirstRun = await whenChanged(db, RECORDS_JOB, shanghaiDate(clock()), () => refreshAll(db, true, errors));
+    if (!wasFirstRun) await refreshAll(db, false, errors);
   });
-  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} records could not be refreshed.`);
+  throwIfAny(errors);
+}
+
+/**
+ * Brings the stored records up to date once after a deploy, and from then on costs one read. It takes no lease, since
+ * that would make `refreshRecords` miss its turn, and `saveRecord` is safe in a race.
+ */
+export async function upgradeRecords(db: Firestore): Promise<void> {
+  const errors: unknown[] = [];
+  await whenChanged(db, UPGRADE_JOB, RECORD_SCHEMA, () => refreshAll(db, true, errors));
+  throwIfAny(errors);
 }

@@ -27,6 +27,11 @@ export const portfolioQueries = {
     where: { ...LISTED, fundCodes: 'array-contains' },
     order: { followerCount: 'desc' },
   },
+  publicAndLive: {
+    collection: 'portfolioRecords',
+    where: { isPublic: '==', status: '==' },
+    order: { followerCount: 'desc' },
+  },
   mine: { collection: 'portfolios', order: { createdAt: 'desc' } },
   published: { collection: 'portfolios', isGroup: true, where: { status: 'in' } },
   log: { collection: 'rebalances', order: { seq: 'desc' } },

@@ -12,7 +12,7 @@ import { fold } from '@/core/funds/search/query';
 import { discoverQueries, IS_LISTED, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
 import { rebalancePath, type Rebalance } from '@/core/portfolios/rebalance';
 import { emptyResults, type Results } from '@/core/portfolios/record/results';
-import type { AgeStep } from '@/core/portfolios/record/listing';
+import { lacksListing, type AgeStep } from '@/core/portfolios/record/listing';
 import { placeholderRecord, recordPath, withNewerFields, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery, type BoundQuery } from '@/core/common/documents/queryShape';
 import { errorKindOf } from '../common/errors';
@@ -120,12 +120,20 @@ async function fetchRecords(
   return { docs: docs.map(withNewerFields), next };
 }
 
-export function fetchDiscoverPage(
+/** Records of 0.2.1 lack the fields that Discover asks by. The most followed stand in until the server upgrades them. */
+async function fetchAwaitingUpgrade(minAgeDays: AgeStep): Promise<PortfolioRecord[]> {
+  const query = bindQuery(portfolioQueries.publicAndLive, { isPublic: true, status: 'live' });
+  const { docs } = await fetchRecords(query, null);
+  return docs.filter((record) => lacksListing(record) && record.hasValidFunds && record.ageDays >= minAgeDays);
+}
+
+export async function fetchDiscoverPage(
   order: DiscoverOrder,
   minAgeDays: AgeStep,
   after: Cursor,
 ): Promise<Page<PortfolioRecord>> {
-  return fetchRecords(bindQuery(discoverQueries[order], { ...IS_LISTED, ageSteps: minAgeDays }), after);
+  const page = await fetchRecords(bindQuery(discoverQueries[order], { ...IS_LISTED, ageSteps: minAgeDays }), after);
+  return page.docs.length > 0 || after ? page : { docs: await fetchAwaitingUpgrade(minAgeDays), next: null };
 }
 
 export function fetchPublicRecords(ownerId: string, after: Cursor): Promise<Page<PortfolioRecord>> {

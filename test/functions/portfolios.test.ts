@@ -8,7 +8,7 @@ import { handleLogEntry } from '@/backend/portfolios/logEntries';
 import { erasePortfolios } from '@/backend/portfolios/erase';
 import { handleBlocks, handleOwnerChange, handleReview } from '@/backend/portfolios/moderation';
 import { openMarket } from '@/backend/common/storedMarket';
-import { refreshRecord, refreshRecords } from '@/backend/portfolios/records';
+import { refreshRecord, refreshRecords, upgradeRecords } from '@/backend/portfolios/records';
 import { queryOf } from '@/backend/common/queries';
 import { DAY_MS, isoDate } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
@@ -22,7 +22,7 @@ import { createTranslator } from '@/locales/translator';
 import { csv, SMALL_FEED_NOW_MS } from '../support/feeds';
 import { storedInFirestore } from '../support/fixtures';
 import { writeWithinQuota } from '@/lib/community/quota';
-import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
+import { ALL_IN, asReleased, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { importedMarket } from './support/market';
 import { member, serverOf } from './support/clients';
 
@@ -220,21 +220,21 @@ test('records of 0.2.1 gain their figures after fees, keep all their others, and
   await seedLivePortfolio(db, 'zhou', [OPENING], { id: 'live' });
   await seedLivePortfolio(db, 'zhou', [OPENING, [at('02-29 10:00'), {}]], { id: 'closed' });
   await refreshRecords({ db, clock: Date.now });
-  const fields =
-    'id ownerId name isPublic seq status target effectiveDays drifted isFrozen curve valuedOn cumulativeReturn performance troughOverPeak publishedAtMs fundNames marketDate navsAtMs followerCount';
-  const { docs } = await db
-    .collection('portfolioRecords')
-    .select(...fields.split(' '))
-    .get();
-  const released = Object.fromEntries(docs.map((record) => [record.ref.path, record.data()]));
+  const { docs } = await db.collection('portfolioRecords').get();
+  const released = Object.fromEntries(docs.map((record) => [record.ref.path, asReleased(record.data())]));
   await storeDocs(db, released, users('zhou'), { [publicationsPath('zhou')]: {} });
   await handleReview(db, 'users/zhou/portfolios/live');
 
-  await refreshRecords({ db, clock: Date.now });
+  await upgradeRecords(db);
   for (const [path, record] of Object.entries(released))
     expect(await read(path)).toMatchObject({ ...record, returnAfterFees: expect.any(Number) });
   expect(await read(publicationsPath('zhou'))).toEqual({ liveIds: ['live'] });
   expect(await read('users/zhou')).toMatchObject({ recordSummary: { liveCount: 1, closedCount: 1 } });
+
+  // Once it has finished, it reads no record again.
+  await storeDocs(db, released);
+  await upgradeRecords(db);
+  for (const [path, record] of Object.entries(released)) expect(await read(path)).toEqual(record);
 });
 
 test('of two devices that race for the last live place, the loser is told the limit, until one closes', async () => {

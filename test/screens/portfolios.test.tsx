@@ -12,7 +12,7 @@ import { shareImageOf } from '@/lib/common/device/shareImage';
 import { calendar, marketOf } from '../support/market';
 import { writeWithinQuota } from '@/lib/community/quota';
 import { useLedgerStore } from '@/stores/ledger/ledger';
-import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
+import { ALL_IN, asReleased, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
@@ -237,10 +237,14 @@ test('Discover finds a portfolio by the start of its owner’s name, whatever it
   expect(await findText('Steady')).toBeOnTheScreen();
 });
 
-test('a record of 0.2.1 opens, with its figure after fees missing', async () => {
-  const { schema, returnAfterFees, curveAfterFees, contributions, addedBySeq, ...released } =
-    DOCS['portfolioRecords/zhou~live'];
-  await launch('/portfolio/zhou~live', { docs: { ...DOCS, 'portfolioRecords/zhou~live': released } });
+test('until the server upgrades a record of 0.2.1, Discover lists it, and it opens with no figure after fees', async () => {
+  const released = asReleased(DOCS['portfolioRecords/zhou~live']);
+  const unknown = { ...released, id: 'odd', name: 'Of no fund', target: { 999999: 10_000 } };
+  const docs = { ...DOCS, 'portfolioRecords/zhou~live': released, 'portfolioRecords/zhou~odd': unknown };
+  await launch('/portfolios?list=discover', { docs });
+  const card = await findText('Steady');
+  expect(screen.queryByText('Of no fund')).toBeNull();
+  fireEvent.press(card);
   expect(await findLabel('Return after fees: —')).toBeOnTheScreen();
   expect(await findText('+43.00%')).toBeOnTheScreen();
 });

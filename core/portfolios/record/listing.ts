@@ -32,6 +32,11 @@ export interface RecordOwner {
 
 export const UNLISTED: Listing = { isListed: false, ageSteps: [], nameKey: '', ownerKey: '', fundCodes: [] };
 
+/** The server has yet to decide whether it is listed. Once it has, every record is at least 0 days old. */
+export function lacksListing({ ageSteps }: Listing): boolean {
+  return ageSteps.length === 0;
+}
+
 export function publicNameOf({ name, hiddenReason }: Pick<Portfolio<never>, 'name' | 'hiddenReason'>): PublicName {
   return hiddenReason ? { name: '', isHidden: true } : { name, isHidden: false };
 }

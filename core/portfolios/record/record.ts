@@ -1,12 +1,13 @@
 import { shanghaiDay, type EpochDay, type IsoDate } from '../../common/dates';
 import { returnSince } from '../../funds/figures';
 import type { Curve } from '../../market/growth';
+import { unpackCurve } from '../../market/packedCurve';
 import { indexAtOrAfter } from '../../common/collections/sorted';
 import { roundedMix, type Mix } from '../mix';
 import { mixOf, portfolioKey, type Portfolio, type PortfolioRef, type Target } from '../portfolio';
 import { statusAfter, type LogEntryKind, type Rebalance } from '../rebalance';
 import { publicNameOf, UNLISTED, type Listing, type PublicName } from './listing';
-import { emptyResults, type Results } from './results';
+import { ageDaysOf, emptyResults, type Results } from './results';
 import { isReplaced } from './timing';
 
 /** The server recomputes a record that was stored with another. Those of 0.2.1 have none. */
@@ -108,7 +109,12 @@ export function placeholderRecord(
 
 /** A record that 0.2.1 stored shows its newer figures as missing, until the server has recomputed it. */
 export function withNewerFields(stored: PortfolioRecord): PortfolioRecord {
-  return stored.schema === RECORD_SCHEMA ? stored : { ...placeholderRecord(stored), ...stored };
+  if (stored.schema === RECORD_SCHEMA) return stored;
+  const derived: Partial<PortfolioRecord> = {
+    ageDays: ageDaysOf(unpackCurve(stored.curve)),
+    hasValidFunds: Object.keys(stored.target).every((code) => code in stored.fundNames),
+  };
+  return { ...placeholderRecord(stored), ...derived, ...stored };
 }
 
 /** The return since the first NAV after the day of `atMs`, as for a log entry. Null until that NAV is published. */

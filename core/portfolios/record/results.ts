@@ -34,7 +34,7 @@ export interface Results extends Pick<Replay, 'effectiveDays' | 'drifted' | 'isF
   followerLots: string;
 }
 
-function ageDaysOf({ days }: TradingCurve): number {
+export function ageDaysOf({ days }: Curve): number {
   return days.length === 0 ? 0 : days[days.length - 1] - days[0];
 }
 
