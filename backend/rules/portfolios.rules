@@ -65,11 +65,9 @@ match /users/{uid}/portfolios/{id} {
         .data.at == request.time;
   }
 
-  function isCounted(next) {
+  function isCountedAsPublic() {
     let publications = getAfter(/databases/$(database)/documents/users/$(uid)/limits/publications).data;
-    return publications.lastId == id
-      && request.time in publications.times.values()
-      && (!next.isPublic || id in publications.liveIds);
+    return publications.lastId == id && request.time in publications.times.values();
   }
 
   function publishes(was, next) {
@@ -77,8 +75,9 @@ match /users/{uid}/portfolios/{id} {
       && next.status == 'live'
       && next.diff(was).affectedKeys().hasOnly(['status', 'isPublic', 'seq'])
       && next.isPublic is bool
-      && (!next.isPublic || (isClean(next.name) && hasCleanDescription(next)))
-      && isCounted(next);
+      && (next.isPublic
+        ? isClean(next.name) && hasCleanDescription(next) && isCountedAsPublic()
+        : spendsQuota('privatePortfolios', 'users/' + uid + '/portfolios/' + id));
   }
 
   function describes(was, next) {
@@ -154,7 +153,7 @@ match /users/{uid}/portfolios/{id} {
   }
 }
 
-// Five publications in any 30 days, as a ring of their times, and five public portfolios live at once.
+// Five public portfolios in any 30 days, as a ring of their times, and five live at once.
 // The server takes a portfolio out of liveIds when it closes, and may have created the document with that field alone.
 match /users/{uid}/limits/publications {
   function advances(before, after) {
@@ -168,7 +167,8 @@ match /users/{uid}/limits/publications {
       && after.times.diff(before.get('times', {})).affectedKeys().hasOnly([slot])
       && after.times[slot] == request.time
       && (count < 5 || before.times[slot] + duration.value(30, 'd') <= request.time)
-      && (after.liveIds == liveIds || (after.liveIds == liveIds.concat([after.lastId]) && liveIds.size() < 5));
+      && after.liveIds == liveIds.concat([after.lastId])
+      && liveIds.size() < 5;
   }
 
   allow get: if ownerMayRead(uid);

@@ -5,7 +5,7 @@ match /users/{uid}/quotas/{kind} {
     return {
       'posts': [10, 60], 'replies': [10, 5], 'comments': [10, 1], 'reports': [10, 10], 'likes': [40, 2],
       'follows': [30, 5], 'memberships': [30, 5], 'alerts': [30, 5], 'watchlist': [40, 2],
-      'profile': [10, 10], 'applications': [5, 60]
+      'profile': [10, 10], 'applications': [5, 60], 'privatePortfolios': [10, 60]
     }[kind];
   }
 

@@ -13,6 +13,7 @@ export const QUOTA_LIMITS = {
   watchlist: { maxWrites: 40, windowMinutes: 2 },
   profile: { maxWrites: 10, windowMinutes: 10 },
   applications: { maxWrites: 5, windowMinutes: 60 },
+  privatePortfolios: { maxWrites: 10, windowMinutes: 60 },
 } as const;
 
 export type QuotaKind = keyof typeof QUOTA_LIMITS;
@@ -32,6 +33,10 @@ export function quotaPath(uid: string, kind: QuotaKind): string {
 
 export function nextSlotOf({ count }: Quota<unknown>, kind: QuotaKind): number {
   return count % QUOTA_LIMITS[kind].maxWrites;
+}
+
+export function withWrite<Instant>(quota: Quota<Instant>, kind: QuotaKind, path: string, at: Instant): Quota<Instant> {
+  return { count: quota.count + 1, lastPath: path, times: { ...quota.times, [nextSlotOf(quota, kind)]: at } };
 }
 
 /** When the next write is allowed, on the server's clock. Null while the ring has a slot that was never used. */

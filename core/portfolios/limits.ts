@@ -6,7 +6,7 @@ export const MAX_PUBLICATIONS_PER_WINDOW = 5;
 export const PUBLICATION_WINDOW_DAYS = 30;
 export const MAX_ENTRIES_PER_DAY = 10;
 
-/** `users/{uid}/limits/publications`. The owner advances it in the commit that publishes a portfolio. */
+/** `users/{uid}/limits/publications`. The owner advances it in the commit that publishes a public portfolio. */
 export interface Publications<Instant> {
   count: number;
   lastId: string;
@@ -24,18 +24,18 @@ export function publicationsPath(uid: string): string {
 
 export function withPublication<Instant>(
   { count, times, liveIds }: Publications<Instant>,
-  { id, isPublic }: { id: string; isPublic: boolean },
+  id: string,
   at: Instant,
 ): Publications<Instant> {
   return {
     count: count + 1,
     lastId: id,
     times: { ...times, [count % MAX_PUBLICATIONS_PER_WINDOW]: at },
-    liveIds: isPublic ? [...liveIds, id] : liveIds,
+    liveIds: [...liveIds, id],
   };
 }
 
-/** When the next portfolio may be published. Null before the fifth. */
+/** When the next public portfolio may be published. Null before the fifth. */
 export function nextPublicationAtMs({ count, times }: Publications<number>): number | null {
   const oldestMs = times[count % MAX_PUBLICATIONS_PER_WINDOW];
   return oldestMs === undefined ? null : oldestMs + PUBLICATION_WINDOW_DAYS * DAY_MS;

@@ -1,5 +1,5 @@
 import { doc, getDoc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
-import { nextSlotOf, quotaPath, UNUSED_QUOTA, type Quota, type QuotaKind } from '@/core/community/quota';
+import { quotaPath, UNUSED_QUOTA, withWrite, type Quota, type QuotaKind } from '@/core/community/quota';
 import { errorKindOf } from '../common/errors';
 import { overNetwork } from '../common/network';
 
@@ -30,8 +30,7 @@ export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promis
       if (existing?.exists()) return false;
       const quota = (stored.data() as Quota<unknown> | undefined) ?? UNUSED_QUOTA;
       countSeen = quota.count;
-      const times = { ...quota.times, [nextSlotOf(quota, write.kind)]: serverTimestamp() };
-      transaction.set(quotaRef, { count: quota.count + 1, lastPath: path, times } satisfies Quota<unknown>);
+      transaction.set(quotaRef, withWrite(quota, write.kind, path, serverTimestamp()));
       for (const [docPath, data] of Object.entries(write.docs))
         transaction.set(doc(db, docPath), data, { merge: true });
       return true;

@@ -7,6 +7,7 @@ import {
   type Transaction,
 } from 'firebase/firestore/lite';
 import { shanghaiDateTime, shanghaiDay } from '@/core/common/dates';
+import { quotaPath, UNUSED_QUOTA, withWrite, type Quota } from '@/core/community/quota';
 import {
   MAX_ENTRIES_PER_DAY,
   MAX_LIVE_PUBLIC_PORTFOLIOS,
@@ -42,6 +43,24 @@ export class StatusChangedError extends WriteError {
   }
 }
 
+/** A public portfolio counts towards its owner's five. A private one has only a quota. */
+async function countPublication(
+  db: Firestore,
+  transaction: Transaction,
+  draft: PortfolioSnapshot,
+  isPublic: boolean,
+): Promise<void> {
+  const ref = doc(db, isPublic ? publicationsPath(draft.ownerId) : quotaPath(draft.ownerId, 'privatePortfolios'));
+  const stored = (await transaction.get(ref)).data();
+  if (isPublic) {
+    const publications: Publications<unknown> = { ...NO_PUBLICATIONS, ...stored };
+    transaction.set(ref, withPublication(publications, draft.id, serverTimestamp()));
+  } else {
+    const quota: Quota<unknown> = { ...UNUSED_QUOTA, ...stored };
+    transaction.set(ref, withWrite(quota, 'privatePortfolios', portfolioPath(draft), serverTimestamp()));
+  }
+}
+
 async function writeEntry(
   db: Firestore,
   transaction: Transaction,
@@ -58,11 +77,7 @@ async function writeEntry(
   if (current?.status !== seen.status) throw new StatusChangedError(current);
   if (current.seq !== seen.seq || current.name !== seen.name || !isSameTarget(current.target, seen.target))
     throw new OutdatedError(current);
-  if (seen.status === 'draft') {
-    const before = await transaction.get(doc(db, publicationsPath(seen.ownerId)));
-    const publications: Publications<unknown> = { ...NO_PUBLICATIONS, ...before.data() };
-    transaction.set(before.ref, withPublication(publications, { id: seen.id, isPublic }, serverTimestamp()));
-  }
+  if (seen.status === 'draft') await countPublication(db, transaction, seen, isPublic);
   transaction.set(entryRef, entry);
   transaction.update(portfolioRef, { status: statusAfter(entry), isPublic, seq: entry.seq, target: entry.after });
 }
@@ -75,6 +90,7 @@ async function limitError(db: Firestore, seen: PortfolioSnapshot, isPublic: bool
     const { at } = await read<Rebalance<number>>(rebalancePath(seen, seen.seq + 1 - MAX_ENTRIES_PER_DAY));
     return shanghaiDay(at) < shanghaiDay(Date.now()) ? null : new WriteError((t) => t('portfolio.limit.entries'));
   }
+  if (!isPublic) return null;
   const publications = {
     ...NO_PUBLICATIONS,
     ...(await read<Partial<Publications<number>>>(publicationsPath(seen.ownerId))),
@@ -82,7 +98,7 @@ async function limitError(db: Firestore, seen: PortfolioSnapshot, isPublic: bool
   const nextMs = nextPublicationAtMs(publications);
   if (nextMs !== null && nextMs > Date.now())
     return new WriteError((t) => t('portfolio.limit.publications', { time: shanghaiDateTime(nextMs) }));
-  const isFull = isPublic && publications.liveIds.length >= MAX_LIVE_PUBLIC_PORTFOLIOS;
+  const isFull = publications.liveIds.length >= MAX_LIVE_PUBLIC_PORTFOLIOS;
   return isFull ? new WriteError((t) => t('portfolio.limit.live')) : null;
 }
 

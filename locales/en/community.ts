@@ -209,6 +209,7 @@ export const community = {
       watchlist: 'You can change your watchlist 40 times in two minutes.',
       profile: 'You can save your profile 10 times in ten minutes.',
       applications: 'You can apply 5 times an hour.',
+      privatePortfolios: 'You can publish 10 private portfolios an hour.',
     },
     retryIn_one: 'Try again in {{count}} minute.',
     retryIn_other: 'Try again in {{count}} minutes.',

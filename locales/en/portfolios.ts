@@ -94,7 +94,8 @@ export const portfolios = {
     },
     limit: {
       entries: 'A portfolio takes ten entries a day. Try again after midnight in Shanghai.',
-      publications: 'You can publish five portfolios in any 30 days. The next can follow at {{time}}, Shanghai time.',
+      publications:
+        'You can publish five public portfolios in any 30 days. The next can follow at {{time}}, Shanghai time.',
       live: 'You can have five public portfolios live. Close one first, or publish this one privately.',
     },
     since: 'Since {{from}}',

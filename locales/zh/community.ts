@@ -184,6 +184,7 @@ export const community: typeof english = {
       watchlist: '每 2 分钟最多修改自选 40 次。',
       profile: '每 10 分钟最多修改资料 10 次。',
       applications: '每小时最多提交 5 次申请。',
+      privatePortfolios: '每小时最多发布 10 个私密组合。',
     },
     retryIn_one: '请 {{count}} 分钟后再试。',
     retryIn_other: '请 {{count}} 分钟后再试。',

@@ -83,7 +83,7 @@ export const portfolios: typeof english = {
     },
     limit: {
       entries: '每个组合每天最多记录 10 次，请在北京时间 0 点后再试。',
-      publications: '30 天内最多发布 5 个组合，北京时间 {{time}} 后可再次发布。',
+      publications: '30 天内最多发布 5 个公开组合，北京时间 {{time}} 后可再次发布。',
       live: '最多同时运行 5 个公开组合。请先终止一个，或改为私密发布。',
     },
     since: '{{from}} 发布',

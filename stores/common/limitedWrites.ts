@@ -7,7 +7,7 @@ import { fetchClockOffsetMs } from '@/lib/user/auth';
 import { limitText } from '@/locales/text/times';
 import { userQueryKey } from '../user/session';
 
-async function requireQuotaLeft({ uid, kind }: QuotaWrite): Promise<void> {
+export async function requireQuotaLeft({ uid, kind }: Pick<QuotaWrite, 'uid' | 'kind'>): Promise<void> {
   const quota = await fetchDoc<Quota<number>>(quotaPath(uid, kind));
   const freeMs = quota && freeAtMs(quota, kind);
   const waitMs = freeMs === null ? 0 : freeMs - (await fetchClockOffsetMs()) - Date.now();

@@ -1,7 +1,7 @@
 import { followPath, type Follow } from '@/core/user/follow';
 import { currencyError } from '@/core/portfolios/mix';
 import { portfolioPath, refOfKey, type Description, type PortfolioRef } from '@/core/portfolios/portfolio';
-import { WriteError } from '@/lib/common/errors';
+import { errorKindOf, WriteError } from '@/lib/common/errors';
 import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
 import { fetchIfVisible } from '@/lib/common/firebase/visibleDocs';
 import { marketAtHand } from '@/lib/market/resources';
@@ -12,7 +12,7 @@ import { askForNotifications } from '@/lib/user/notifications';
 import { backtestErrorText } from '@/locales/text/errors';
 import { queryClient } from '@/lib/common/queries';
 import { removeDoc, serverNow } from '@/lib/common/firebase/writes';
-import { writeLimited } from '../common/limitedWrites';
+import { requireQuotaLeft, writeLimited } from '../common/limitedWrites';
 import { actAs, userQueryKey, type Account } from '../user/session';
 import { requireNoBlockedWord } from '../community/sendContent';
 
@@ -81,7 +81,13 @@ export function addLogEntry(account: Account, seen: PortfolioSnapshot, entry: Ne
       requireOneCurrency(Object.keys(entry.after)),
       requireNoBlockedWord(entry.isPublic ? texts : []),
     ]);
-    await appendLogEntry(firebase().db, seen, entry);
+    try {
+      await appendLogEntry(firebase().db, seen, entry);
+    } catch (error) {
+      if (seen.status === 'draft' && !entry.isPublic && errorKindOf(error) === 'denied')
+        await requireQuotaLeft({ uid: account.uid, kind: 'privatePortfolios' });
+      throw error;
+    }
   });
 }
 

@@ -239,13 +239,14 @@ test('records of 0.2.1 gain their figures after fees, keep all their others, and
 
 test('of two devices that race for the last live place, the loser is told the limit, until one closes', async () => {
   const [{ db }, owner] = [serverOf(), await member()];
-  const drafts = ['one', 'two'].map((id) => draftBy(owner.uid, LONG_AGO, { id }));
-  const docs = Object.fromEntries(drafts.map((draft) => [portfolioPath(draft), draft]));
+  const [secret, ...drafts] = ['secret', 'one', 'two'].map((id) => draftBy(owner.uid, LONG_AGO, { id }));
+  const docs = Object.fromEntries([secret, ...drafts].map((draft) => [portfolioPath(draft), draft]));
   await storeDocs(db, docs, { [publicationsPath(owner.uid)]: { liveIds: ['a', 'b', 'c', 'd'] } });
   const append = (seen, after) => appendLogEntry(owner.db, seen, { after, note: null, isPublic: true });
   const race = await Promise.allSettled(drafts.map((draft) => append(draft, SIXTY_FORTY)));
   const texts = race.flatMap(({ reason }) => reason?.textOf(createTranslator('en').t) ?? []);
   expect(texts).toEqual([expect.stringContaining('five public portfolios live')]);
+  await appendLogEntry(owner.db, secret, { after: SIXTY_FORTY, note: null, isPublic: false });
 
   const [winner, loser] = race[0].reason ? drafts.toReversed() : drafts;
   await append({ ...winner, status: 'live', seq: 1 }, {});

@@ -2,6 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, getDoc, serverTimestamp, Timestamp, updateDoc, writeBatch } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { DAY_MS, shanghaiDay, shanghaiMidnightMs } from '@/core/common/dates';
+import { quotaPath, UNUSED_QUOTA, withWrite } from '@/core/community/quota';
 import { NO_PUBLICATIONS, publicationsPath, withPublication } from '@/core/portfolios/limits';
 import { noticePath } from '@/core/user/notices/notice';
 import { equalWeightsBp } from '@/core/portfolios/mix';
@@ -29,18 +30,21 @@ async function given(targets, { isPublic = true, ownerId = 'owner', ...fields } 
   return portfolio;
 }
 
-/** The honest commit for a change, but for the fields given. Null leaves that document out. */
-function commit(
-  was,
-  after,
-  { entry = {}, change = {}, who = was.ownerId, counted = NO_PUBLICATIONS, count = {} } = {},
-) {
-  const [db, honest] = [as(who), nextLogEntry(was, { after, note: null }, serverTimestamp())];
-  const batch = writeBatch(db);
+/** The honest writes for a change, but for the fields given. Null leaves that document out. */
+function addWrites(batch, db, was, after, { entry = {}, change = {}, counted = {}, count = {} }) {
+  const honest = nextLogEntry(was, { after, note: null }, serverTimestamp());
   if (entry) batch.set(doc(db, rebalancePath(was, entry.seq ?? honest.seq)), { ...honest, ...entry });
-  if (count && was.seq === 0) {
-    const publications = withPublication(counted, { ...was, ...change }, serverTimestamp());
-    batch.set(doc(db, publicationsPath(who)), { ...publications, ...count });
+  if (count && was.seq === 0 && change?.isPublic) {
+    const publications = withPublication({ ...NO_PUBLICATIONS, ...counted }, was.id, serverTimestamp());
+    batch.set(doc(db, publicationsPath(was.ownerId)), { ...publications, ...count });
+  } else if (count && was.seq === 0) {
+    const quota = withWrite(
+      { ...UNUSED_QUOTA, ...counted },
+      'privatePortfolios',
+      portfolioPath(was),
+      serverTimestamp(),
+    );
+    batch.set(doc(db, quotaPath(was.ownerId, 'privatePortfolios')), { ...quota, ...count });
   }
   if (change)
     batch.update(doc(db, portfolioPath(was)), {
@@ -49,8 +53,16 @@ function commit(
       target: after,
       ...change,
     });
+}
+
+function commit(was, after, { who = was.ownerId, ...fields } = {}) {
+  const db = as(who);
+  const batch = writeBatch(db);
+  addWrites(batch, db, was, after, fields);
   return batch.commit();
 }
+
+const PUBLIC = { change: { isPublic: true } };
 
 test.each([true, false])('an owner publishes with isPublic %s, rebalances and closes', async (isPublic) => {
   const draft = await given([], { target: tenFunds(100_000) });
@@ -90,10 +102,12 @@ test.each([
   ['with no entry', { entry: null }],
   ['back-dated', { entry: { at: EARLIER } }],
   ['with a past', { entry: { before: ALL_IN } }],
-  ['without counting it', { count: null }],
-  ['counted as another', { count: { lastId: 'other' } }],
-  ['in public, counted as private', { change: { isPublic: true }, count: { liveIds: [] } }],
-  ['counted on an earlier day', { count: { times: { 0: EARLIER } } }],
+  ['in private, without counting it', { count: null }],
+  ['in private, counted as another', { count: { lastPath: 'users/owner/portfolios/other' } }],
+  ['in public, without counting it', { ...PUBLIC, count: null }],
+  ['in public, counted as another', { ...PUBLIC, count: { lastId: 'other', liveIds: ['other'] } }],
+  ['in public, but not counted as live', { ...PUBLIC, count: { liveIds: [] } }],
+  ['in public, counted on an earlier day', { ...PUBLIC, count: { times: { 0: EARLIER } } }],
   ['neither public nor private', { change: { isPublic: 'later' } }],
 ])('publishing %s is denied', async (_, cheat) => {
   await assertFails(commit(await given([]), SIXTY_FORTY, cheat));
@@ -143,7 +157,6 @@ test('a full log takes only the entry that closes it', async () => {
   await assertSucceeds(commit({ ...live, seq: MAX_LOG_ENTRIES }, {}));
 });
 
-const PUBLIC = { change: { isPublic: true } };
 const winnersOf = async (writes) =>
   (await Promise.allSettled(writes)).filter(({ status }) => status === 'fulfilled').length;
 
@@ -154,12 +167,25 @@ async function givenPublications(daysAgo, liveIds = []) {
   return counted;
 }
 
-test('a sixth portfolio is published only once the first of the last five is 30 days old', async () => {
+test('a sixth public portfolio waits until the first of the last five is 30 days old, and a private one does not', async () => {
   const draft = await given([]);
-  await assertFails(commit(draft, SIXTY_FORTY, { counted: await givenPublications([29, 4, 3, 2, 1]) }));
-  await assertFails(commit(draft, SIXTY_FORTY));
+  await assertFails(commit(draft, SIXTY_FORTY, { ...PUBLIC, counted: await givenPublications([29, 4, 3, 2, 1]) }));
+  await assertFails(commit(draft, SIXTY_FORTY, PUBLIC));
   await assertFails(deleteDoc(doc(as('owner'), publicationsPath('owner'))));
-  await assertSucceeds(commit(draft, SIXTY_FORTY, { counted: await givenPublications([31, 4, 3, 2, 1]) }));
+  await assertSucceeds(commit(await given([], { id: 'private' }), SIXTY_FORTY));
+  await assertSucceeds(commit(draft, SIXTY_FORTY, { ...PUBLIC, counted: await givenPublications([31, 4, 3, 2, 1]) }));
+});
+
+test.each([
+  [true, true],
+  [false, true],
+  [false, false],
+])('one count, with isPublic %s, does not pay for a second portfolio with isPublic %s', async (first, second) => {
+  const db = as('owner');
+  const batch = writeBatch(db);
+  addWrites(batch, db, await given([], { id: 'one' }), SIXTY_FORTY, { change: { isPublic: first } });
+  addWrites(batch, db, await given([], { id: 'two' }), SIXTY_FORTY, { change: { isPublic: second }, count: null });
+  await assertFails(batch.commit());
 });
 
 test.each([5, 7])('with %i public portfolios live, an owner keeps them but adds only a private one', async (count) => {
@@ -168,7 +194,8 @@ test.each([5, 7])('with %i public portfolios live, an owner keeps them but adds 
   const [draft, counted] = [await given([]), { ...NO_PUBLICATIONS, liveIds }];
   await assertFails(commit(draft, SIXTY_FORTY, { ...PUBLIC, counted }));
   await assertFails(commit(draft, SIXTY_FORTY, PUBLIC));
-  await assertSucceeds(commit(draft, SIXTY_FORTY, { counted }));
+  await assertFails(updateDoc(doc(as('owner'), publicationsPath('owner')), { liveIds: [] }));
+  await assertSucceeds(commit(draft, SIXTY_FORTY));
   await assertSucceeds(commit(await given([SIXTY_FORTY], { id: 'live0' }), ALL_IN));
 });
 

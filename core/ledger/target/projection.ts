@@ -56,7 +56,12 @@ function withNavsUntil({ fund }: FundMarket, calendar: Calendar, lastDay: EpochD
  * `inputs` has one account's trades, with the markets of their funds and of the target's. Until the market date is at
  * hand, the latest NAV date of those funds stands in for it.
  */
-export function projectAccount(inputs: ReplayInputs, target: Mix, dealingDay: EpochDay, marketDate?: IsoDate | null): Projection {
+export function projectAccount(
+  inputs: ReplayInputs,
+  target: Mix,
+  dealingDay: EpochDay,
+  marketDate?: IsoDate | null,
+): Projection {
   const known = [...inputs.markets.values()];
   const knownDays = known.at(0)?.calendar ?? [];
   const calendar = knownDays.includes(dealingDay) ? knownDays : [...knownDays, dealingDay];
@@ -66,7 +71,9 @@ export function projectAccount(inputs: ReplayInputs, target: Mix, dealingDay: Ep
   const latestNavDate = latestDate([marketDate, ...known.map(({ fund }) => lastDateOf(fund.series))]);
   function pricedMarket(code: string): FundMarket | null {
     const navDate = lastDateOf(inputs.markets.get(code)?.fund.series ?? { days: [] });
-    return navDate === null || isSilent(navDate, calendar, latestNavDate ?? navDate) ? null : (markets.get(code) ?? null);
+    return navDate === null || isSilent(navDate, calendar, latestNavDate ?? navDate)
+      ? null
+      : (markets.get(code) ?? null);
   }
   function pendingFeesOf({ market, postings }: Position): Fen {
     const lastNavDay = inputs.markets.get(market.fund.code)?.fund.series.days.at(-1) ?? Infinity;

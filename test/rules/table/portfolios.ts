@@ -52,7 +52,7 @@ export default [
   ...rowsOfLive('private', false),
   {
     path: publicationsPath,
-    doc: (_, now) => withPublication(NO_PUBLICATIONS, { id: 'mix', isPublic: true }, now),
+    doc: (_, now) => withPublication(NO_PUBLICATIONS, 'mix', now),
     ...{ get: READING_OWNERS, create: OWNER },
   },
   {
