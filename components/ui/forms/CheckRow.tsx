@@ -29,6 +29,6 @@ export function CheckRow({ label, isChecked, isDisabled, onChange }: CheckRowPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, marginVertical: -space.s },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, marginVertical: -space.s, paddingVertical: space.s },
   label: { flex: 1 },
 });
