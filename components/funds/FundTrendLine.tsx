@@ -4,10 +4,10 @@ import { space } from '@/constants/scales';
 import { lastMonthsOf } from '@/core/funds/charts';
 import { growthCurve, lastValueOf } from '@/core/market/growth';
 import type { FundSeries } from '@/core/market/navSeries';
-import { shareClassOf } from '@/core/funds/names';
 import { memoize } from '@/lib/common/memoize';
 import { Sparkline } from '../charts/Sparkline';
 import { Text } from '../ui/Text';
+import { OneLineFundName } from './OneLineFundName';
 
 interface FundTrendLineProps {
   name: string;
@@ -22,23 +22,13 @@ const TREND_MONTHS = 3;
 
 const trendOf = memoize(({ type, series }: FundSeries) => lastMonthsOf(growthCurve(type, series), TREND_MONTHS));
 
-/** A fund's name on one line, beside its last three months. A long name is cut before its share class. */
+/** A fund's name on one line, beside its last three months. */
 export function FundTrendLine({ name, detail, fund, children }: FundTrendLineProps): ReactElement {
   const trend = fund && trendOf(fund);
-  const shareClass = shareClassOf(name);
   return (
     <View style={styles.line}>
       <View style={styles.words}>
-        <View style={styles.name}>
-          <Text kind="row" numberOfLines={1} style={styles.stem}>
-            {name.slice(0, name.length - shareClass.length)}
-          </Text>
-          {shareClass !== '' && (
-            <Text kind="row" numberOfLines={1} style={styles.shareClass}>
-              {shareClass}
-            </Text>
-          )}
-        </View>
+        <OneLineFundName name={name} kind="row" />
         <Text kind="fine" tone="supporting">
           {detail}
         </Text>
@@ -52,7 +42,4 @@ export function FundTrendLine({ name, detail, fund, children }: FundTrendLinePro
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   words: { flex: 1 },
-  name: { flexDirection: 'row' },
-  stem: { flexShrink: 1 },
-  shareClass: { flexShrink: 0, maxWidth: '70%' },
 });

@@ -5,6 +5,7 @@ import { space } from '@/constants/scales';
 import { formatPercent } from '@/core/common/format';
 import { WHOLE_BP, type Mix } from '@/core/portfolios/mix';
 import { MixBar } from '@/components/charts/MixBar';
+import { OneLineFundName } from '@/components/funds/OneLineFundName';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SliceDot } from '../FigureTable';
@@ -26,9 +27,9 @@ export function MixSummary({ mix, nameOf }: { mix: Mix; nameOf: (fundCode: strin
           {funds.map(({ fundCode, name, percent }, place) => (
             <View key={fundCode} style={styles.fund}>
               <SliceDot place={place} />
-              <Text kind="note" numberOfLines={1} style={styles.name}>
-                {name}
-              </Text>
+              <View style={styles.name}>
+                <OneLineFundName name={name} kind="note" />
+              </View>
               <Text kind="tag" tone="supporting">
                 {percent}
               </Text>
