@@ -6,15 +6,15 @@ const ORIGIN_DAY = epochDay('2014-01-01');
 
 const YEARS_SHOWN = 10;
 
-/** Where the market stands at one moment. A turn is an index into the trading days. */
+/** Where the market stands at one moment. A day index is a position in `days`, the trading days. */
 export interface Timeline {
   nowMs: number;
   days: EpochDay[];
   dates: string[];
   firstShownDay: EpochDay;
   /** The last trading day that has opened, and the last whose NAVs are out. */
-  openedTurn: number;
-  publishedTurn: number;
+  openedDayIndex: number;
+  publishedDayIndex: number;
 }
 
 export const OPENING_HOUR = 9.5;
@@ -41,13 +41,13 @@ export function timelineAt(nowMs: number): Timeline {
   const days = Array.from({ length: dayCount }, (_, offset) => ORIGIN_DAY + offset).filter(
     (day) => isWeekday(day) && !isHoliday(day),
   );
-  const turnPast = (hour: number): number => indexAtOrBefore(days, shanghaiDay(nowMs - hour * HOUR_MS));
+  const latestDayIndexPast = (hour: number): number => indexAtOrBefore(days, shanghaiDay(nowMs - hour * HOUR_MS));
   return {
     nowMs,
     days,
     dates: days.map(isoDate),
     firstShownDay: epochDay(`${year - YEARS_SHOWN - 1}-12-01`),
-    openedTurn: turnPast(OPENING_HOUR),
-    publishedTurn: turnPast(PUBLISHING_HOUR),
+    openedDayIndex: latestDayIndexPast(OPENING_HOUR),
+    publishedDayIndex: latestDayIndexPast(PUBLISHING_HOUR),
   };
 }

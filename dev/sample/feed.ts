@@ -43,8 +43,10 @@ function* navAndEstimateFiles(
   timeline: Timeline,
   hasHistory: boolean,
 ): Generator<FeedFile> {
-  const { days, dates, publishedTurn } = timeline;
-  const firstDailyDay = hasHistory ? epochDay(`${dates[publishedTurn - 2].slice(0, 7)}-01`) : days[publishedTurn];
+  const { days, dates, publishedDayIndex } = timeline;
+  const firstDailyDay = hasHistory
+    ? epochDay(`${dates[publishedDayIndex - 2].slice(0, 7)}-01`)
+    : days[publishedDayIndex];
   const { at, progress } = latestSession(timeline);
   const latestRows: NavPath['rows'] = [];
   const estimates: Row[] = [];
@@ -57,7 +59,7 @@ function* navAndEstimateFiles(
         const changeE4 = Math.round((latestE4[1] - latestE4[0]) * progress * ESTIMATED_SHARE);
         const nav = decimalText(latestE4[0] + changeE4, 4);
         const changePct = ((changeE4 / latestE4[0]) * 100).toFixed(2);
-        estimates.push({ fundCode: fund.code, date: timeline.dates[timeline.openedTurn], nav, at, changePct });
+        estimates.push({ fundCode: fund.code, date: timeline.dates[timeline.openedDayIndex], nav, at, changePct });
       }
       return rows.filter((row) => row.day < firstDailyDay);
     });
@@ -69,12 +71,12 @@ function* navAndEstimateFiles(
 }
 
 function profileRow(fund: SampleFund, { dates }: Timeline): Row {
-  const { code, name, type, firstTurn, sizeBn, company, family, category, tracks, isBeforeLaunch } = fund;
+  const { code, name, type, firstDayIndex, sizeBn, company, family, category, tracks, isBeforeLaunch } = fund;
   return {
     code,
     name: name.text,
     type,
-    inception: isBeforeLaunch ? '' : dates[firstTurn],
+    inception: isBeforeLaunch ? '' : dates[firstDayIndex],
     sizeBn: isBeforeLaunch ? '' : sizeBn.toFixed(3),
     company,
     initials: fund.lacksInitials ? '' : name.initials,
@@ -98,17 +100,17 @@ export function* sampleFiles({
   hasNavHistory = true,
 }: SampleMarket): Generator<FeedFile> {
   const timeline = timelineAt(nowMs);
-  const { days, firstShownDay, openedTurn, publishedTurn } = timeline;
-  const factors = factorsOver(openedTurn + 1);
+  const { days, firstShownDay, openedDayIndex, publishedDayIndex } = timeline;
+  const factors = factorsOver(openedDayIndex + 1);
   const listed = Array.from({ length: fundCount }, (_, place) => sampleFund(place)).filter(
-    (fund) => fund.firstTurn < publishedTurn,
+    (fund) => fund.firstDayIndex < publishedDayIndex,
   );
   const funds = listed.filter((fund) => !fund.isBeforeLaunch);
   const mainIndices = sampleIndices(factors);
   const indices = [...mainIndices, ...styleIndices(factors)];
   const { managers, tenures } = sampleManagers(funds, timeline);
   const indexQuotes = indices.map(({ code, closes, returns }) =>
-    quoteOf('index', code, closes[openedTurn - 1], returns[openedTurn], timeline),
+    quoteOf('index', code, closes[openedDayIndex - 1], returns[openedDayIndex], timeline),
   );
 
   yield tableFile(

@@ -1,6 +1,6 @@
 import type { FundType } from '@/core/funds/fund';
 import { USUAL_CATEGORIES } from './categories';
-import { codeOf, companyAt, LATEST_FIRST_TURN, randomSizeBn, randomTrait, type SampleFund } from './fund';
+import { codeOf, companyAt, MAX_FIRST_DAY_INDEX, randomSizeBn, randomTrait, type SampleFund } from './fund';
 import { sectorIndex } from './indices';
 import { randomFor } from './random';
 import { FLAT_THEME, joined, SECTORS, SHARE_CLASSES, THEMES } from './words';
@@ -60,7 +60,7 @@ function firstClass(place: number): SampleFund {
     category: USUAL_CATEGORIES[type],
     tracks: type === 'index' ? sectorIndex(sector) : undefined,
     sector,
-    firstTurn: isFirstRound || random.chance(0.5) ? 0 : Math.floor(random.between(0, LATEST_FIRST_TURN)),
+    firstDayIndex: isFirstRound || random.chance(0.5) ? 0 : Math.floor(random.between(0, MAX_FIRST_DAY_INDEX)),
     sizeBn: randomSizeBn(random, type),
     yearlyFee: 0,
     trait,

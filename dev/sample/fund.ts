@@ -18,9 +18,9 @@ export interface SampleFund {
   sector: number;
   /** It is listed, with no inception and no NAVs. */
   isBeforeLaunch?: boolean;
-  firstTurn: number;
+  firstDayIndex: number;
   /** The last NAV of a fund that has ended. */
-  lastTurn?: number;
+  lastDayIndex?: number;
   sizeBn: number;
   /** What this class pays on top of the first one. */
   yearlyFee: number;
@@ -30,7 +30,7 @@ export interface SampleFund {
 }
 
 /** Late in 2025, which leaves some funds too young for the three-year figures. */
-export const LATEST_FIRST_TURN = 2900;
+export const MAX_FIRST_DAY_INDEX = 2900;
 
 export const COMPANY_COUNT = TREES.length * PLACES.length;
 

@@ -12,7 +12,7 @@ test("the largest market repeats no code or name, and has the real market's name
   expect(distinct(({ category }) => category)).toBeGreaterThan(30);
 });
 
-test.each(['lastTurn', 'isBeforeLaunch', 'formerName', 'lacksInitials'])(
+test.each(['lastDayIndex', 'isBeforeLaunch', 'formerName', 'lacksInitials'])(
   'the usual sample has a fund with %s',
   (field) => {
     expect(funds.slice(0, USUAL_FUND_COUNT).some((fund) => fund[field])).toBe(true);

@@ -4,7 +4,7 @@ import {
   codeOf,
   COMPANY_COUNT,
   companyAt,
-  LATEST_FIRST_TURN,
+  MAX_FIRST_DAY_INDEX,
   randomSizeBn,
   randomTrait,
   type SampleFund,
@@ -26,7 +26,7 @@ const RENAMED_EVERY = 13;
 const NO_INITIALS_EVERY = 31;
 
 /** From 2021 to 2024. */
-const ENDING_TURNS = [1800, 2600] as const;
+const LAST_DAY_INDEX_RANGE = [1800, 2600] as const;
 
 /** It gives the largest sample nearly 4,000 managers. */
 const MANAGER_COUNT = 12;
@@ -43,9 +43,9 @@ function familyOf(number: number, code: string): SampleFund {
   const index = random.chance(0.15)
     ? sectorIndex(sector)
     : { name: `样本${brand.text}${SECTORS[sector].text}主题指数` };
-  const lastTurn = isOneOf(ENDED_EVERY) ? Math.floor(random.between(...ENDING_TURNS)) : undefined;
+  const lastDayIndex = isOneOf(ENDED_EVERY) ? Math.floor(random.between(...LAST_DAY_INDEX_RANGE)) : undefined;
   // Most real funds are young: the median is under five years old.
-  const latestFirstTurn = lastTurn === undefined ? LATEST_FIRST_TURN : lastTurn - 500;
+  const maxFirstDayIndex = lastDayIndex === undefined ? MAX_FIRST_DAY_INDEX : lastDayIndex - 500;
   return {
     code,
     name: joined(company, brand, ...subject, random.pick(themes)),
@@ -57,9 +57,9 @@ function familyOf(number: number, code: string): SampleFund {
     company: `${company.text}基金`,
     family: code,
     sector,
-    isBeforeLaunch: lastTurn === undefined && isOneOf(BEFORE_LAUNCH_EVERY),
-    firstTurn: Math.floor(latestFirstTurn * (1 - random.between(0, 1) ** 1.8)),
-    lastTurn,
+    isBeforeLaunch: lastDayIndex === undefined && isOneOf(BEFORE_LAUNCH_EVERY),
+    firstDayIndex: Math.floor(maxFirstDayIndex * (1 - random.between(0, 1) ** 1.8)),
+    lastDayIndex,
     sizeBn: randomSizeBn(random, type),
     yearlyFee: 0,
     trait: randomTrait(random, type),

@@ -30,7 +30,7 @@ export function sampleIndices({ market, sectors }: Factors): SampleIndex[] {
   const bySector = SECTORS.map((_, place) =>
     indexOf(
       sectorIndex(place),
-      market.map((dayReturn, turn) => dayReturn + sectors[place][turn]),
+      market.map((dayReturn, dayIndex) => dayReturn + sectors[place][dayIndex]),
     ),
   );
   return [indexOf({ code: BENCHMARK_CODE, name: '样本300' }, market), ...bySector];
@@ -47,8 +47,8 @@ export function styleIndices({ market, sectors }: Factors): SampleIndex[] {
   return STYLES.map(({ beta, tilts, ...naming }) =>
     indexOf(
       naming,
-      market.map((dayReturn, turn) =>
-        tilts.reduce((total, tilt, sector) => total + tilt * sectors[sector][turn], beta * dayReturn),
+      market.map((dayReturn, dayIndex) =>
+        tilts.reduce((total, tilt, sector) => total + tilt * sectors[sector][dayIndex], beta * dayReturn),
       ),
     ),
   );
@@ -59,28 +59,31 @@ export function indexDays({ code, returns, closes }: SampleIndex, timeline: Time
   const random = randomFor(`index ${code}`);
   const usualPe = code === BENCHMARK_CODE ? 13 : random.between(10, 32);
   let unitsWithDividends = 1;
-  const rows = closes.slice(0, timeline.publishedTurn + 1).map((close, turn) => {
-    const pe = (usualPe * close) / closes[0] / Math.exp((0.06 * turn) / 252);
+  const rows = closes.slice(0, timeline.publishedDayIndex + 1).map((close, dayIndex) => {
+    const pe = (usualPe * close) / closes[0] / Math.exp((0.06 * dayIndex) / 252);
     const yieldPct = 32 / pe;
     unitsWithDividends *= 1 + yieldPct / 100 / 252;
     return {
       indexCode: code,
-      date: timeline.dates[turn],
+      date: timeline.dates[dayIndex],
       close: close.toFixed(2),
-      turnoverBn: ((close / 15) * Math.exp(0.15 * random.normal() + 20 * Math.abs(returns[turn]))).toFixed(2),
+      turnoverBn: ((close / 15) * Math.exp(0.15 * random.normal() + 20 * Math.abs(returns[dayIndex]))).toFixed(2),
       pe: pe.toFixed(2),
-      pb: (pe * (0.115 + 0.01 * Math.sin(turn / 300))).toFixed(2),
+      pb: (pe * (0.115 + 0.01 * Math.sin(dayIndex / 300))).toFixed(2),
       divYield: yieldPct.toFixed(2),
       // Vendors give total-return closes for only some indices.
       totalReturnClose: code === BENCHMARK_CODE ? (close * unitsWithDividends).toFixed(2) : '',
     };
   });
-  return rows.filter((_, turn) => timeline.days[turn] >= timeline.firstShownDay);
+  return rows.filter((_, dayIndex) => timeline.days[dayIndex] >= timeline.firstShownDay);
 }
 
-export function bondYields({ bondYieldPct }: Factors, { days, dates, firstShownDay, publishedTurn }: Timeline): Row[] {
-  const rows = bondYieldPct.map((yieldPct, turn) => ({ date: dates[turn], bond10y: yieldPct.toFixed(4) }));
-  return rows.filter((_, turn) => days[turn] >= firstShownDay && turn <= publishedTurn);
+export function bondYields(
+  { bondYieldPct }: Factors,
+  { days, dates, firstShownDay, publishedDayIndex }: Timeline,
+): Row[] {
+  const rows = bondYieldPct.map((yieldPct, dayIndex) => ({ date: dates[dayIndex], bond10y: yieldPct.toFixed(4) }));
+  return rows.filter((_, dayIndex) => days[dayIndex] >= firstShownDay && dayIndex <= publishedDayIndex);
 }
 
 export function quoteOf(

@@ -20,25 +20,25 @@ function managerOf(fund: SampleFund, seat: number): Row {
 
 export function sampleManagers(
   funds: SampleFund[],
-  { dates, publishedTurn }: Timeline,
+  { dates, publishedDayIndex }: Timeline,
 ): { managers: Row[]; tenures: Row[] } {
   const managers = new Map<unknown, Row>();
   const tenures: Row[] = [];
   for (const fund of funds) {
     const random = randomFor(`tenures ${fund.family}`);
     // The last tenure of a fund that has ended stays open, as it does in real feeds.
-    const lastTurn = Math.min(publishedTurn, fund.lastTurn ?? Infinity);
-    for (let turn = fund.firstTurn, seat = Number(fund.family); turn <= lastTurn; seat++) {
+    const lastDayIndex = Math.min(publishedDayIndex, fund.lastDayIndex ?? Infinity);
+    for (let dayIndex = fund.firstDayIndex, seat = Number(fund.family); dayIndex <= lastDayIndex; seat++) {
       const manager = managerOf(fund, seat);
-      const handover = turn + Math.floor(random.between(500, 3000));
+      const handover = dayIndex + Math.floor(random.between(500, 3000));
       managers.set(manager.id, manager);
       tenures.push({
         managerId: manager.id,
         fundCode: fund.code,
-        from: dates[turn],
-        to: handover <= lastTurn ? dates[handover - 1] : '',
+        from: dates[dayIndex],
+        to: handover <= lastDayIndex ? dates[handover - 1] : '',
       });
-      turn = handover;
+      dayIndex = handover;
     }
   }
   return { managers: [...managers.values()], tenures };

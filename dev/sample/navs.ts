@@ -45,10 +45,10 @@ export function navLine({
   return `${code},${date},${navs},${events},${cellOf(incomePer10kE4, 4)},${cellOf(returnBp, 2)}`;
 }
 
-const TURNS_BETWEEN_DIVIDENDS = 240;
-const TURNS_BETWEEN_SPLITS = 700;
+const TRADING_DAYS_BETWEEN_DIVIDENDS = 240;
+const TRADING_DAYS_BETWEEN_SPLITS = 700;
 
-function dailyReturns(fund: SampleFund, { market, sectors, overseas, bond }: Factors): (turn: number) => number {
+function dailyReturns(fund: SampleFund, { market, sectors, overseas, bond }: Factors): (dayIndex: number) => number {
   const random = randomFor(`returns ${fund.family}`);
   const stockShare = {
     equity: fund.trait === 'defensive' ? 0.3 : 1,
@@ -61,17 +61,21 @@ function dailyReturns(fund: SampleFund, { market, sectors, overseas, bond }: Fac
   const overseasShare = fund.type === 'qdii' ? 1 : 0;
   const activeness = fund.type === 'index' ? 0.1 : stockShare + overseasShare;
   const yearlyEdge = activeness * (0.015 + 0.025 * random.normal()) - fund.yearlyFee;
-  return (turn) =>
-    stockShare * (market[turn] + sectors[fund.sector][turn]) +
-    overseasShare * overseas[turn] +
-    (1 - stockShare - overseasShare) * bond[turn] +
+  return (dayIndex) =>
+    stockShare * (market[dayIndex] + sectors[fund.sector][dayIndex]) +
+    overseasShare * overseas[dayIndex] +
+    (1 - stockShare - overseasShare) * bond[dayIndex] +
     yearlyEdge / 252 +
     activeness * 0.004 * random.normal();
 }
 
-function pricedPath(fund: SampleFund, factors: Factors, { days, dates, openedTurn, publishedTurn }: Timeline): NavPath {
+function pricedPath(
+  fund: SampleFund,
+  factors: Factors,
+  { days, dates, openedDayIndex, publishedDayIndex }: Timeline,
+): NavPath {
   const returnOn = fund.trait === 'flat' ? (): number => 0 : dailyReturns(fund, factors);
-  const lastPublished = fund.type === 'qdii' ? publishedTurn - 1 : publishedTurn;
+  const lastPublished = fund.type === 'qdii' ? publishedDayIndex - 1 : publishedDayIndex;
   const path: NavPath = { rows: [], latestE4: null };
   let navE4 = E4;
   let unitsPerOriginal = 1;
@@ -79,27 +83,27 @@ function pricedPath(fund: SampleFund, factors: Factors, { days, dates, openedTur
   const familyOffset = Number(fund.family);
   const isDue = (age: number, every: number): boolean => age > 0 && (age + familyOffset) % every === 0;
 
-  for (let turn = fund.firstTurn; turn <= openedTurn; turn++) {
-    const age = turn - fund.firstTurn;
-    const grownE4 = age === 0 ? E4 : Math.round(navE4 * (1 + returnOn(turn)));
+  for (let dayIndex = fund.firstDayIndex; dayIndex <= openedDayIndex; dayIndex++) {
+    const age = dayIndex - fund.firstDayIndex;
+    const grownE4 = age === 0 ? E4 : Math.round(navE4 * (1 + returnOn(dayIndex)));
     // A payout is part of the gain above par, and a conversion brings the NAV back to par.
     const dividendE4 =
-      fund.trait === 'paysDividends' && isDue(age, TURNS_BETWEEN_DIVIDENDS)
+      fund.trait === 'paysDividends' && isDue(age, TRADING_DAYS_BETWEEN_DIVIDENDS)
         ? Math.max(0, Math.round((grownE4 - E4) * 0.3))
         : 0;
-    const splitE4 = fund.trait === 'splits' && isDue(age, TURNS_BETWEEN_SPLITS) ? grownE4 : E4;
+    const splitE4 = fund.trait === 'splits' && isDue(age, TRADING_DAYS_BETWEEN_SPLITS) ? grownE4 : E4;
     const returnBp = age === 0 ? null : Math.round((grownE4 / navE4 - 1) * E4);
 
     path.latestE4 = [navE4, grownE4];
     navE4 = splitE4 === E4 ? grownE4 - dividendE4 : E4;
     unitsPerOriginal *= splitE4 / E4;
     paidE4 += dividendE4;
-    if (turn > lastPublished) continue;
+    if (dayIndex > lastPublished) continue;
     const accNavE4 = Math.round(navE4 * unitsPerOriginal) + paidE4;
     path.rows.push({
       code: fund.code,
-      day: days[turn],
-      date: dates[turn],
+      day: days[dayIndex],
+      date: dates[dayIndex],
       navE4,
       accNavE4,
       dividendE4,
@@ -112,13 +116,13 @@ function pricedPath(fund: SampleFund, factors: Factors, { days, dates, openedTur
 }
 
 /** A money fund has a row for every calendar day. */
-function incomePath(fund: SampleFund, { bondYieldPct }: Factors, { days, publishedTurn }: Timeline): NavPath {
+function incomePath(fund: SampleFund, { bondYieldPct }: Factors, { days, publishedDayIndex }: Timeline): NavPath {
   const { normal } = randomFor(`income ${fund.family}`);
   const rows: NavPath['rows'] = [];
-  let turn = fund.firstTurn;
-  for (let day = days[turn]; day <= days[publishedTurn]; day++) {
-    if (day === days[turn + 1]) turn += 1;
-    const yearlyRate = (0.7 * bondYieldPct[turn] + 0.05 * normal()) / 100 - fund.yearlyFee / 2;
+  let dayIndex = fund.firstDayIndex;
+  for (let day = days[dayIndex]; day <= days[publishedDayIndex]; day++) {
+    if (day === days[dayIndex + 1]) dayIndex += 1;
+    const yearlyRate = (0.7 * bondYieldPct[dayIndex] + 0.05 * normal()) / 100 - fund.yearlyFee / 2;
     rows.push({
       code: fund.code,
       day,
@@ -136,9 +140,9 @@ function incomePath(fund: SampleFund, { bondYieldPct }: Factors, { days, publish
 
 export function navPath(fund: SampleFund, factors: Factors, timeline: Timeline): NavPath {
   const path = (fund.type === 'money' ? incomePath : pricedPath)(fund, factors, timeline);
-  const lastDay = timeline.days[fund.lastTurn ?? timeline.openedTurn];
+  const lastDay = timeline.days[fund.lastDayIndex ?? timeline.openedDayIndex];
   return {
     rows: path.rows.filter((row) => row.day >= timeline.firstShownDay && row.day <= lastDay),
-    latestE4: fund.lastTurn === undefined ? path.latestE4 : null,
+    latestE4: fund.lastDayIndex === undefined ? path.latestE4 : null,
   };
 }

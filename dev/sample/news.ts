@@ -15,20 +15,20 @@ export function sampleNews(
   timeline: Timeline,
 ): Row[] {
   return Array.from({ length: REPORT_COUNT }, (_, ago) => {
-    const turn = timeline.publishedTurn - ago;
+    const dayIndex = timeline.publishedDayIndex - ago;
     const moved = ({ name, returns }: SampleIndex): string =>
-      `${name}${returns[turn] < 0 ? '下跌' : '上涨'}${formatPercent(Math.abs(returns[turn]))}`;
-    const ranked = sectors.toSorted((a, b) => b.returns[turn] - a.returns[turn]);
+      `${name}${returns[dayIndex] < 0 ? '下跌' : '上涨'}${formatPercent(Math.abs(returns[dayIndex]))}`;
+    const ranked = sectors.toSorted((a, b) => b.returns[dayIndex] - a.returns[dayIndex]);
     return {
-      id: `close-${timeline.dates[turn]}`,
+      id: `close-${timeline.dates[dayIndex]}`,
       title: `收评：${moved(benchmark)}，${ranked[0].name}表现居前`,
       body: [
-        `${timeline.dates[turn]}，${moved(benchmark)}，收于${benchmark.closes[turn].toFixed(2)}点。`,
+        `${timeline.dates[dayIndex]}，${moved(benchmark)}，收于${benchmark.closes[dayIndex].toFixed(2)}点。`,
         `行业方面，${ranked.map(moved).join('，')}。`,
-        `债券方面，十年期国债收益率报${bondYieldPct[turn].toFixed(2)}%。本文依据示例数据生成。`,
+        `债券方面，十年期国债收益率报${bondYieldPct[dayIndex].toFixed(2)}%。本文依据示例数据生成。`,
       ].join('\n\n'),
       source: '样本财讯',
-      publishedAt: feedInstant(shanghaiMidnightMs(timeline.days[turn]) + (CLOSING_HOUR + 1) * HOUR_MS),
+      publishedAt: feedInstant(shanghaiMidnightMs(timeline.days[dayIndex]) + (CLOSING_HOUR + 1) * HOUR_MS),
     };
   });
 }

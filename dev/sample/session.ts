@@ -8,9 +8,9 @@ export function feedInstant(atMs: number): string {
 }
 
 /** When the latest quotes were taken, and how much of that day's move had happened by then. */
-export function latestSession({ nowMs, days, openedTurn }: Timeline): { at: string; progress: number } {
+export function latestSession({ nowMs, days, openedDayIndex }: Timeline): { at: string; progress: number } {
   const [openMs, closeMs] = [OPENING_HOUR, CLOSING_HOUR].map(
-    (hour) => shanghaiMidnightMs(days[openedTurn]) + hour * HOUR_MS,
+    (hour) => shanghaiMidnightMs(days[openedDayIndex]) + hour * HOUR_MS,
   );
   const atMs = Math.min(closeMs, nowMs - (nowMs % QUOTED_EVERY_MS));
   return { at: feedInstant(atMs), progress: (atMs - openMs) / (closeMs - openMs) };

@@ -49,14 +49,15 @@ export function fundHoldings(funds: SampleFund[], timeline: Timeline): Row[] {
   const holders = funds.filter((fund) => ['equity', 'hybrid', 'index'].includes(fund.type));
   const latest = reportDates(timeline);
   return holders.flatMap((fund) =>
-    (fund.lastTurn === undefined ? latest : reportDates(timeline, timeline.days[fund.lastTurn])).flatMap((reportDate) =>
-      favourites(fund.family, reportDate, 10, fund.sector).map(({ stock, industry, liking }) => ({
-        fundCode: fund.code,
-        reportDate,
-        ...stock,
-        weightPct: (liking ** 2 * (fund.type === 'hybrid' ? 2.2 : 3.2)).toFixed(2),
-        industry,
-      })),
+    (fund.lastDayIndex === undefined ? latest : reportDates(timeline, timeline.days[fund.lastDayIndex])).flatMap(
+      (reportDate) =>
+        favourites(fund.family, reportDate, 10, fund.sector).map(({ stock, industry, liking }) => ({
+          fundCode: fund.code,
+          reportDate,
+          ...stock,
+          weightPct: (liking ** 2 * (fund.type === 'hybrid' ? 2.2 : 3.2)).toFixed(2),
+          industry,
+        })),
     ),
   );
 }
@@ -76,15 +77,15 @@ export function institutionHoldings(timeline: Timeline): Row[] {
 
 /** A stock trades at its own multiple of its sector's index. */
 export function stockQuotes([, ...sectorIndices]: SampleIndex[], timeline: Timeline): Row[] {
-  const turn = timeline.openedTurn;
+  const dayIndex = timeline.openedDayIndex;
   return STOCKS.map(({ sector, stockCode }) => {
     const { closes, returns } = sectorIndices[sector];
-    const closeBefore = closes[turn - 1] * randomFor(`price ${stockCode}`).between(0.002, 0.03);
+    const closeBefore = closes[dayIndex - 1] * randomFor(`price ${stockCode}`).between(0.002, 0.03);
     return quoteOf(
       'stock',
       stockCode,
       closeBefore,
-      returns[turn] + 0.012 * randomFor(`move ${stockCode} ${turn}`).normal(),
+      returns[dayIndex] + 0.012 * randomFor(`move ${stockCode} ${dayIndex}`).normal(),
       timeline,
     );
   });

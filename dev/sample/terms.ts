@@ -15,9 +15,9 @@ const CLASS_A_FEES: Record<FundType, typeof ACTIVE> = {
 };
 
 /** The usual terms of a fund of this type and share class. Only younger funds have locks, limits or dollar classes. */
-export function sampleTerms({ code, family, type, firstTurn, yearlyFee }: SampleFund): Row {
+export function sampleTerms({ code, family, type, firstDayIndex, yearlyFee }: SampleFund): Row {
   const random = randomFor(`terms ${family}`);
-  const isYoungAnd = (odds: number): boolean => random.chance(odds) && firstTurn > 0;
+  const isYoungAnd = (odds: number): boolean => random.chance(odds) && firstDayIndex > 0;
   const classA = CLASS_A_FEES[type];
   const isClassC = code !== family && type !== 'money';
   return {
