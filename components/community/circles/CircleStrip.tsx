@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { useCircleLists } from '@/hooks/community/useCircles';
+import { nameForPill } from '@/components/funds/shortNames';
 import { openCircle } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
@@ -55,7 +56,7 @@ export function CircleStrip(): ReactElement {
           <StripCard
             key={id}
             tileIcon={circleIcon(circle)}
-            name={name}
+            name={circle.fundCode ? nameForPill(name) : name}
             detail={detail}
             onPress={() => openCircle(id)}
           />
