@@ -1,4 +1,3 @@
-import type { EpochDay } from '../../common/dates';
 import type { Fen } from '../../common/money';
 import { dealingFor } from '../../market/dealing';
 import { orderDay } from '../model/trade';
@@ -8,6 +7,7 @@ import { addPosting, emptyPosition, type Position, type PositionTrades } from '.
 import { postingOf } from './postingRules';
 
 function switchSellsOf(group: readonly PositionTrades[]): SwitchSells {
+  if (group.length === 1) return new Map();
   return new Map(
     group.flatMap(({ trades, market }, place) =>
       trades
@@ -26,12 +26,14 @@ function postAll(positions: readonly Position[], events: readonly LedgerEvent[][
 
   function postBefore(place: number, order: number): void {
     const [position, own] = [positions[place], events[place]];
-    while (postedCounts[place] < own.length && own[postedCounts[place]].order < order) {
-      const event = own[postedCounts[place]++];
-      if (event.kind === 'switchIn') postBefore(switchSells.get(event.trade.switchId)?.place ?? place, event.order);
+    for (let next = postedCounts[place]; next < own.length && own[next].order < order; next++) {
+      const event = own[next];
+      const { kind } = event;
+      postedCounts[place] = next + 1;
+      if (kind === 'switchIn') postBefore(switchSells.get(event.trade.switchId)?.place ?? place, event.order);
       const posting = postingOf(position, event, switchCashFen);
       if (posting) addPosting(position, posting);
-      if (event.kind === 'switchOut' && posting?.cashFen) switchCashFen.set(event.trade.switchId, posting.cashFen);
+      if (kind === 'switchOut' && posting?.cashFen) switchCashFen.set(event.trade.switchId, posting.cashFen);
     }
   }
   positions.forEach((_, place) => postBefore(place, Infinity));

@@ -102,7 +102,7 @@ export function addPosting(position: Position, posting: Posting): void {
 }
 
 /** The postings after a day, with a money fund's income as one posting for each of its rows. */
-export function postingsAfter({ postings, market }: Position, day: EpochDay): Posting[] {
+export function postingsAfter({ postings, market }: Pick<Position, 'postings' | 'market'>, day: EpochDay): Posting[] {
   const later = postings.slice(postings.findLastIndex((posting) => posting.day <= day) + 1);
   if (market.fund.type !== 'money') return later;
   const { days } = market.fund.series;

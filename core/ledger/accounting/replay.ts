@@ -2,10 +2,10 @@ import { groupBy } from '../../common/collections/groupBy';
 import { discountedRateE8 } from '../../funds/fees';
 import type { FundMarket } from '../../market/dealing';
 import type { LedgerAccount } from '../model/account';
-import { fundCodesOf, switchLegs, type LedgerTrade } from '../model/trade';
+import { fundCodesOf, holdingKey, switchLegs, type LedgerTrade } from '../model/trade';
 import { foldPositions } from './fold';
 import type { Position, PositionTrades } from './position';
-import { upgraded } from './upgrade';
+import { foldUpgraded, isLegacy } from './upgrade';
 
 /** All that a ledger's figures follow from. Trades in a fund that has no market here are left out. */
 export interface ReplayInputs<Market = FundMarket> {
@@ -47,17 +47,13 @@ function positionTradesOf({ trades, accounts, markets }: ReplayInputs): Position
 }
 
 /** Positions that switches link are replayed together. Most are alone. */
-function linkedGroups(all: readonly PositionTrades[]): PositionTrades[][] {
-  const groups = new Map(all.map((own) => [own, [own]]));
-  const firstWithSwitch = new Map<string | undefined, PositionTrades>();
-  for (const own of all) {
-    for (const { switchId } of own.trades.filter((trade) => trade.switchId !== undefined)) {
-      const other = firstWithSwitch.get(switchId) ?? own;
-      firstWithSwitch.set(switchId, other);
-      if (groups.get(other) === groups.get(own)) continue;
-      const joined = [other, own].flatMap((each) => groups.get(each) ?? []);
-      for (const member of joined) groups.set(member, joined);
-    }
+function linkedGroups(inputs: ReplayInputs): PositionTrades[][] {
+  const groups = new Map(positionTradesOf(inputs).map((own) => [holdingKey(own.trades[0]), [own]]));
+  for (const legs of switchLegs(inputs.trades)) {
+    const [one, other] = legs.map((leg) => groups.get(holdingKey(leg)));
+    if (!one || !other || one === other) continue;
+    const joined = [...one, ...other];
+    for (const { trades } of joined) groups.set(holdingKey(trades[0]), joined);
   }
   return [...new Set(groups.values())];
 }
@@ -74,12 +70,13 @@ function isSame(a: PositionTrades, b: PositionTrades): boolean {
 
 /** One position for each fund in each account, as each platform keeps its own. With a cache, only what changed is redone. */
 export function replay(inputs: ReplayInputs, cache?: ReplayCache): Position[] {
-  return linkedGroups(positionTradesOf(inputs)).flatMap((group) => {
+  const fold = inputs.trades.some(isLegacy) ? foldUpgraded : foldPositions;
+  return linkedGroups(inputs).flatMap((group) => {
     const [key] = group[0].trades;
     const last = cache?.get(key);
     if (last?.group.length === group.length && group.every((own, place) => isSame(own, last.group[place])))
       return last.positions;
-    const positions = foldPositions(upgraded(group));
+    const positions = fold(group);
     cache?.set?.(key, { group, positions });
     return positions;
   });

@@ -55,6 +55,23 @@ test('a sold-out fund stays sold out, also after its buy is edited, and a partia
   expect(holdingIn(market, [bought, legacy(sell('2024-07-01', { units: 999, nav: 2 }))]).unitsE2).toBe(100);
 });
 
+test('editing a buy turns none of the partial sells after it into "Sell all"', () => {
+  const sells = ['2024-03-11', '2024-07-01'].map((date) => legacy(sell(date, { units: 500, nav: 2 })));
+  const before = [bought, legacy(buy('2024-03-01', { units: 500, nav: 2 })), ...sells];
+  const edited = withChanges(before, [kept(buy('2024-03-01', { amount: 4000, id: bought.id }))]);
+  expect(holdingIn(market, withChanges(edited, sellsToUpgrade(before, edited, market).map(kept))).unitsE2).toBe(
+    150_000,
+  );
+  expect(sellsToUpgrade(before, [...before, buy('2024-07-01', { amount: 1 })], market)).toEqual([]);
+});
+
+test('an imported sell keeps its dealing day when it is stored as "Sell all"', () => {
+  const confirmed = legacy(sell('2024-03-12', { units: 1000, nav: 2.2, importedAt: 1 }));
+  expect(sellsToUpgrade([bought, confirmed], [{ ...bought, schema: 2 }, confirmed], market)).toMatchObject([
+    { date: '2024-03-11', isSellAll: true, schema: 2 },
+  ]);
+});
+
 test("a money fund's last income that was sold or recorded afterwards is not paid twice", () => {
   const money = marketOf(
     ['02-29', '03-01', '03-03', '03-04'].map((day) => [`2024-${day}`, 1, { income: day === '03-03' ? 2 : 0 }]),

@@ -1,11 +1,22 @@
+import { dayIndexAtOrAfter } from '../../common/collections/dayIndex';
 import { groupBy } from '../../common/collections/groupBy';
 import { epochDay, isoDate } from '../../common/dates';
+import { sum } from '../../common/math/sum';
 import { dealingAtNav, type FundMarket } from '../../market/dealing';
-import { isAmountDerivable, isOrder, orderDay, TRADE_SCHEMA, tradeKind, type LedgerTrade } from '../model/trade';
+import {
+  holdingKey,
+  isAmountDerivable,
+  isOrder,
+  orderDay,
+  TRADE_SCHEMA,
+  tradeKind,
+  type LedgerTrade,
+} from '../model/trade';
 import { asChoice } from '../model/dividendChoice';
 import { isAbout } from './dividends';
 import { foldPositions } from './fold';
 import { postingsAfter, type Position, type PositionTrades } from './position';
+import type { Posting } from './posting';
 
 // Trades that 0.2.1 stored are upgraded at each replay and not rewritten, so two devices never conflict over it.
 
@@ -22,28 +33,44 @@ export function withoutFeedDividends({ fund, calendar }: FundMarket): FundMarket
   return { calendar, fund: { ...fund, series: { ...fund.series, events } } };
 }
 
+/** Stored trades, each with the trade that it is read as. */
+type Readings = [stored: LedgerTrade, read: LedgerTrade][];
+
+/** Most positions have no trade to read differently, and are not folded again. */
+function refolded(positions: Position[], readings: Readings): Position[] {
+  if (readings.length === 0) return positions;
+  const readAs = new Map(readings);
+  return foldPositions(
+    positions.map((own) => ({ ...own, trades: own.trades.map((trade) => readAs.get(trade) ?? trade) })),
+  );
+}
+
+/** The postings as 0.2.1 had them, up to its last trade. They are today's, unless units have been added among them. */
+function legacyPostings(position: Position): Posting[] {
+  const end = position.postings.findLastIndex(({ trade }) => trade !== null && isLegacy(trade)) + 1;
+  const postings = position.postings.slice(0, end);
+  const isAdded = ({ kind, trade }: Posting): boolean =>
+    trade ? !isLegacy(trade) && kind !== 'dividendChoice' : kind === 'reinvestedDividend';
+  if (!postings.some(isAdded)) return postings;
+  const trades = position.trades.filter(isLegacy);
+  if (!trades.some((trade) => trade.type === 'sell')) return [];
+  return foldPositions([{ ...position, trades, market: withoutFeedDividends(position.market) }])[0].postings;
+}
+
 /** The sells that emptied their holding in 0.2.1, except where a later trade takes a money fund's last income. */
-function emptyingSells(own: PositionTrades): Set<LedgerTrade> {
-  const trades = own.trades.filter(isLegacy);
+function emptyingSells(position: Position): Set<LedgerTrade> {
+  const { market } = position;
   const sells = new Set<LedgerTrade>();
-  if (!trades.some((trade) => trade.type === 'sell')) return sells;
-  const [position] = foldPositions([{ ...own, trades, market: withoutFeedDividends(own.market) }]);
-  const postings = postingsAfter(position, -Infinity);
   let previous: LedgerTrade | null = null;
-  postings.forEach(({ trade, unitsE2, sellableE2 }, place) => {
+  legacyPostings(position).forEach(({ trade, unitsE2, sellableE2 }, place, postings) => {
     if (!trade) return;
     if (previous && unitsE2 < 0) sells.delete(previous);
     previous = trade;
     if (trade.type !== 'sell' || unitsE2 === 0) return;
     // An order placed on a day off did not know of the income that came before it was dealt.
-    let leftE2 = sellableE2 + unitsE2;
-    for (
-      let earlier = place - 1;
-      postings[earlier]?.kind === 'income' && postings[earlier].day > orderDay(trade);
-      earlier--
-    )
-      leftE2 -= postings[earlier].unitsE2;
-    if (leftE2 <= 0) sells.add(trade);
+    const last = postings[place - 1];
+    const unknown = last.kind === 'income' ? postingsAfter({ postings: [last], market }, orderDay(trade)) : [];
+    if (sellableE2 + unitsE2 <= sum(unknown, (income) => income.unitsE2)) sells.add(trade);
   });
   return sells;
 }
@@ -52,77 +79,86 @@ function asSellAll(sell: LedgerTrade): LedgerTrade {
   return { ...sell, isSellAll: true, units: null, amount: isAmountDerivable(sell) ? null : sell.amount };
 }
 
-function onDealingDay(trade: LedgerTrade, market: FundMarket): LedgerTrade {
-  if (!isLegacy(trade) || trade.importedAt === undefined || !trade.nav || !isOrder(tradeKind(trade))) return trade;
-  const dealing = dealingAtNav(market, orderDay(trade), trade.nav);
-  return dealing && dealing.day < orderDay(trade)
-    ? { ...trade, date: isoDate(dealing.day), afterCutoff: false }
-    : trade;
+function withSellAll(positions: Position[]): Position[] {
+  const sells = positions.flatMap((position) => [...emptyingSells(position)]);
+  return refolded(
+    positions,
+    sells.map((sell) => [sell, asSellAll(sell)]),
+  );
 }
 
-function promptedExDate(trade: LedgerTrade): string | undefined {
-  return trade.type === 'dividend' && isLegacy(trade) ? PROMPTED_ID.exec(trade.id)?.[1] : undefined;
-}
-
-type Group = readonly PositionTrades[];
-
-/** The same group if no trade changes. */
-function mapTrades(group: Group, convert: (trade: LedgerTrade, place: number) => LedgerTrade): Group {
-  const converted = group.map((own, place) => ({ ...own, trades: own.trades.map((trade) => convert(trade, place)) }));
-  const isSame = converted.every(({ trades }, place) => trades.every((trade, at) => trade === group[place].trades[at]));
-  return isSame ? group : converted;
-}
-
-function withSellAll(group: Group): Group {
-  const sells = group.map(emptyingSells);
-  return mapTrades(group, (trade, place) => (sells[place].has(trade) ? asSellAll(trade) : trade));
+/** The imported orders whose own NAV is that of a day before their date. */
+function earlierDealings({ postings, market }: Position): Readings {
+  const { days, navE4 } = market.fund.series;
+  const readings: Readings = [];
+  postings.forEach(({ trade, day }) => {
+    if (!trade?.nav || trade.importedAt === undefined || trade.nav === navE4[dayIndexAtOrAfter(days, day)]) return;
+    const dealing = isLegacy(trade) && isOrder(tradeKind(trade)) && dealingAtNav(market, orderDay(trade), trade.nav);
+    if (dealing && dealing.day < orderDay(trade))
+      readings.push([trade, { ...trade, date: isoDate(dealing.day), afterCutoff: false }]);
+  });
+  return readings;
 }
 
 /** An imported trade may be dated by its confirmation. It stays so if moving it would leave a sell short of units. */
-function withDealingDays(group: Group): Group {
-  const moved = mapTrades(group, (trade, place) => onDealingDay(trade, group[place].market));
-  const isOversold = ({ counts }: Position): boolean => counts.oversold > 0;
-  return moved !== group && foldPositions(moved).some(isOversold) ? group : moved;
+function withDealingDays(positions: Position[]): Position[] {
+  const moved = refolded(positions, positions.flatMap(earlierDealings));
+  return moved.some(({ counts }, place) => counts.oversold > positions[place].counts.oversold) ? positions : moved;
 }
 
 /** A dividend from the one-tap prompt was the app's own figure. Once that is out of date, only its choice counts. */
-function withPromptedChoices(group: Group): Group {
-  const asChoices = mapTrades(group, (trade) => {
-    const exDate = promptedExDate(trade);
-    return exDate ? asChoice(trade, exDate) : trade;
-  });
-  if (asChoices === group) return group;
-  const positions = foldPositions(asChoices);
-  return mapTrades(group, (trade, place) => {
-    const exDate = promptedExDate(trade);
-    const payout = exDate && positions[place].payouts.find(({ exDay }) => exDay === epochDay(exDate));
-    const isCurrent = payout && !payout.record && isAbout(trade.amount ?? 0, payout, SAME_AS_PROMPTED_SHARE);
-    return exDate && !isCurrent ? asChoice(trade, exDate) : trade;
-  });
+function withPromptedChoices(positions: Position[]): Position[] {
+  const prompted = positions.map(({ trades }) =>
+    trades
+      .filter((trade) => trade.type === 'dividend' && isLegacy(trade))
+      .flatMap((record): Readings => {
+        const exDate = PROMPTED_ID.exec(record.id)?.[1];
+        return exDate ? [[record, asChoice(record, exDate)]] : [];
+      }),
+  );
+  const outdated = refolded(positions, prompted.flat()).flatMap(({ payouts }, place) =>
+    prompted[place].filter(([record, choice]) => {
+      const exDay = epochDay(choice.date);
+      const payout = payouts.find((each) => each.exDay === exDay);
+      return !payout || payout.record || !isAbout(record.amount ?? 0, payout, SAME_AS_PROMPTED_SHARE);
+    }),
+  );
+  return refolded(positions, outdated);
 }
 
-export function upgraded(group: Group): Group {
-  if (!group.some(({ trades }) => trades.some(isLegacy))) return group;
-  return withPromptedChoices(withDealingDays(withSellAll(group)));
+/** Folds a group of positions, reading the trades of 0.2.1 as they are meant today. */
+export function foldUpgraded(group: readonly PositionTrades[]): Position[] {
+  return withPromptedChoices(withDealingDays(withSellAll(foldPositions(group))));
 }
 
 /**
- * Whether an old sell was "Sell all" is read from the old trades around it. These are the sells of one fund whose
- * reading a change to those trades would flip, as they must be stored with that change.
+ * Whether an old sell was "Sell all" is read from the old trades around it. When a change to those would flip one
+ * sell's reading, these are all that holding's old sells as they were read, to be stored with the change. Storing only
+ * the one would take it out of the old trades, and could flip the next.
  */
 export function sellsToUpgrade(
   before: readonly LedgerTrade[],
   after: readonly LedgerTrade[],
   market: FundMarket,
 ): LedgerTrade[] {
-  const [was, is] = [before, after].map((trades) => {
-    const own = trades.filter((trade) => trade.fundCode === market.fund.code && isLegacy(trade));
-    const accounts = [...groupBy(own, (trade) => trade.accountId)];
-    return new Set(
-      accounts.flatMap(([accountId, each]) => [...emptyingSells({ market, accountId, trades: each, buyRateE8: 0 })]),
-    );
+  const [holdingsBefore, holdingsAfter] = [before, after].map((trades) =>
+    groupBy(
+      trades.filter((trade) => trade.fundCode === market.fund.code && isLegacy(trade)),
+      holdingKey,
+    ),
+  );
+  const groupOf = (trades: LedgerTrade[]): PositionTrades[] => [
+    { market, accountId: trades[0].accountId, trades, buyRateE8: 0 },
+  ];
+  return [...holdingsBefore].flatMap(([holding, tradesBefore]) => {
+    const [tradesAfter, known] = [holdingsAfter.get(holding) ?? [], new Set(tradesBefore)];
+    const unchanged = tradesAfter.filter((trade) => known.has(trade));
+    const sells = unchanged.filter((trade) => trade.type === 'sell');
+    if (sells.length === 0 || unchanged.length === Math.max(tradesBefore.length, tradesAfter.length)) return [];
+    const [was, is] = [tradesBefore, tradesAfter].map((trades) => emptyingSells(foldPositions(groupOf(trades))[0]));
+    if (sells.every((sell) => was.has(sell) === is.has(sell))) return [];
+    const sellIds = new Set(sells.map(({ id }) => id));
+    const [{ trades: asRead }] = foldUpgraded(groupOf(tradesBefore));
+    return asRead.filter(({ id }) => sellIds.has(id)).map((sell): LedgerTrade => ({ ...sell, schema: TRADE_SCHEMA }));
   });
-  return after
-    .filter((trade) => was.has(trade) !== is.has(trade) && before.includes(trade))
-    .map((sell) => ({ ...(was.has(sell) ? asSellAll(sell) : sell), schema: TRADE_SCHEMA }));
 }
