@@ -2,11 +2,10 @@ import { skipToken, useQuery, type QueryClient, type QueryState } from '@tanstac
 import { MINUTE_MS } from '@/core/common/dates';
 import { shownAccounts, type LedgerAccount } from '@/core/ledger/model/account';
 import type { CollectionItems } from '@/core/ledger/sync/collections';
-import { isUnsynced, liveItems, type LocalVersion, type Version } from '@/core/ledger/sync/merge';
+import { isDenied, isUnsynced, liveItems, type LocalVersion, type Version } from '@/core/ledger/sync/merge';
 import type { RegularPlan } from '@/core/ledger/plans/plan';
 import type { CollectionName } from '@/core/ledger/sync/stored';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
-import { sum } from '@/core/common/math/sum';
 import { memoize } from '@/lib/common/memoize';
 import { queryClient } from '@/lib/common/queries';
 import { loadAndSync, useLedgerStore } from '@/stores/ledger/ledger';
@@ -27,6 +26,8 @@ export interface Trades {
   accounts: LedgerAccount[];
   plans: RegularPlan[];
   unsyncedCount: number;
+  /** Those of the unsynced items that the server's rules denied. */
+  denied: CollectionItems[CollectionName][];
   overwrites: Overwrite[];
   /** This device has had the whole ledger from the cloud at least once. */
   hasPulled: boolean;
@@ -62,15 +63,16 @@ function overwritesIn<Name extends CollectionName>(collections: Collections, col
 
 function tradesOf(collections: Collections, hasPulled: boolean): Trades {
   const [trades, plans] = [liveItems(collections.trades), liveItems(collections.plans)];
+  const unsynced = Object.values<readonly LocalVersion<CollectionItems[CollectionName]>[]>(collections).flatMap(
+    (versions) => versions.filter(isUnsynced),
+  );
   return {
     trades,
     tradeVersions: collections.trades,
     accounts: shownAccounts(collections.accounts, new Set([...trades, ...plans].map((each) => each.accountId))),
     plans: plans.sort((a, b) => a.createdAt - b.createdAt),
-    unsyncedCount: sum(
-      Object.values<readonly LocalVersion<unknown>[]>(collections),
-      (collection) => collection.filter(isUnsynced).length,
-    ),
+    unsyncedCount: unsynced.length,
+    denied: unsynced.filter(isDenied).map(({ item }) => item),
     overwrites: [
       ...overwritesIn(collections, 'trades'),
       ...overwritesIn(collections, 'accounts'),
@@ -100,8 +102,8 @@ function syncIntervalMs(): number {
   const { stored } = useLedgerStore.getState();
   if (!stored || useSyncStatus.getState().fullCollection !== null) return SYNC_EVERY_MS;
   const { trades, accounts, plans } = stored;
-  const { unsyncedCount } = sharedTrades(trades.versions, accounts.versions, plans.versions, trades.pulledRev !== null);
-  return unsyncedCount > 0 ? RETRY_UNSYNCED_MS : SYNC_EVERY_MS;
+  const ledger = sharedTrades(trades.versions, accounts.versions, plans.versions, trades.pulledRev !== null);
+  return ledger.unsyncedCount > ledger.denied.length ? RETRY_UNSYNCED_MS : SYNC_EVERY_MS;
 }
 
 /** The user's trades, accounts and plans, kept in sync for as long as anything shows them. A guest has none. */

@@ -1,7 +1,9 @@
 import { editGroupsOf, nextFlushOf } from '@/core/ledger/sync/flush';
 import {
+  afterDenial,
   afterFlush,
   afterPull,
+  isDenied,
   isUnsynced,
   MAX_PER_FLUSH,
   type SyncedItem,
@@ -25,6 +27,14 @@ export interface SyncHost {
 export interface SyncOutcome {
   /** The collection is at its limit, so some new items stay in the device's outbox. */
   isFull: boolean;
+}
+
+/** A server that denies everything must not cost a request for each edit of a long outbox. The next sync goes on. */
+const MAX_DENIED_PER_SYNC = 10;
+
+function nullIfDenied(error: unknown): null {
+  if (errorKindOf(error) !== 'denied') throw error;
+  return null;
 }
 
 async function storeFlushed<Item extends SyncedItem>(
@@ -53,32 +63,38 @@ async function flushOutbox<Item extends SyncedItem>(
   const nowMs = await remoteStore.serverNowMs();
   const clock = { nowMs, offsetMs: nowMs - host.nowMs() };
 
-  const waiting = editGroupsOf(outbox);
+  // What was denied before goes last, and alone.
+  const waiting = editGroupsOf(outbox).sort((a, b) => Number(a.some(isDenied)) - Number(b.some(isDenied)));
   let knownRev: number | null = pulledRev ?? 0;
   let maxEdits = MAX_PER_FLUSH;
-  let sentCount = 0;
-  while (waiting.length > 0) {
-    const groups = nextFlushOf(waiting, maxEdits);
+  let [sentCount, deniedCount, isFull] = [0, 0, false];
+  while (waiting.length > 0 && deniedCount < MAX_DENIED_PER_SYNC) {
+    const groups = nextFlushOf(waiting, waiting[0].some(isDenied) ? 1 : maxEdits);
     const edits = groups.flat();
-    let result: FlushResult<Item>;
-    try {
-      result = await remoteStore.flush({ edits, clock, knownRev });
-    } catch (error) {
-      // This user could write a moment ago. But Firestore does not promise to cache the rules' look-ups, of which it
-      // allows 20 a commit, so try half as many edits, and read every item first.
-      const canRetry = groups.length > 1 || knownRev !== null;
-      if (errorKindOf(error) !== 'denied' || !canRetry) throw error;
+    const result: FlushResult<Item> | null = await remoteStore.flush({ edits, clock, knownRev }).catch(nullIfDenied);
+    if (!result && (groups.length > 1 || knownRev !== null)) {
+      // This user could write a moment ago. Either one edit is at fault, or Firestore has not cached the rules'
+      // look-ups, of which it allows 20 a commit. So try half as many edits, and read every item first.
       maxEdits = Math.ceil(edits.length / 2);
       knownRev = null;
       continue;
     }
-    await storeFlushed(localStore, edits, result);
     waiting.splice(0, groups.length);
+    if (!result) {
+      await localStore.update(
+        edits.map((sent) => ({ id: sent.item.id, apply: (mine = sent) => afterDenial(mine, sent.editId) })),
+      );
+      deniedCount += 1;
+      maxEdits = MAX_PER_FLUSH;
+      continue;
+    }
+    await storeFlushed(localStore, edits, result);
     if (knownRev === result.revBefore) knownRev = result.revAfter;
     sentCount += result.settled.size;
+    isFull ||= result.settled.size < edits.length;
     await host.onProgress?.({ sentCount, totalCount: outbox.length });
   }
-  return { isFull: sentCount < outbox.length };
+  return { isFull };
 }
 
 /** The items are stored before the rev, so a pull that is cut off repeats a page and skips none. */

@@ -126,6 +126,8 @@ export const ledger = {
     },
     waiting_one: '{{count}} change to sync',
     waiting_other: '{{count}} changes to sync',
+    denied_one: 'The server did not accept this, so only this device has it: {{item}}',
+    denied_other: 'The server did not accept {{count}} changes, so only this device has them. One is: {{item}}',
     banned_one: '{{count}} change will sync when your ban ends',
     banned_other: '{{count}} changes will sync when your ban ends',
     overwritten: {

@@ -125,6 +125,8 @@ export const ledger: typeof english = {
     },
     waiting_one: '{{count}} 项修改待同步',
     waiting_other: '{{count}} 项修改待同步',
+    denied_one: '服务器未接受这项修改，仅保存在本机：{{item}}',
+    denied_other: '服务器未接受 {{count}} 项修改，仅保存在本机，包括：{{item}}',
     banned_one: '{{count}} 项修改将在禁言结束后同步',
     banned_other: '{{count}} 项修改将在禁言结束后同步',
     overwritten: {

@@ -246,6 +246,28 @@ test('a write cannot drop the edits that were overwritten before it', async () =
   await assertSucceeds(flush('owner', 'owner', { id: 'old', fields: { overwritten: ['lost'] } }));
 });
 
+test('a full flush of the trades with the most fields stays within the 1,000 expressions that rules may evaluate', async () => {
+  const longId = (name) => String(name).padEnd(64, 'x');
+  const ids = Array.from({ length: MAX_PER_FLUSH }, (_, place) => longId(place));
+  const items = collectionPaths.items('pardoned', 'trades');
+  const fields = {
+    accountId: longId('account'),
+    importedAt: 1,
+    schema: 2,
+    isOpening: true,
+    boughtOn: '2023-01-03',
+    switchId: longId('switch'),
+    overwritten: ids.slice(0, 10),
+  };
+  const db = as('pardoned');
+  const counter = { rev: 1 + ids.length, at: serverTimestamp(), room: 0, addedIds: ids.slice(1) };
+  const batch = writeBatch(db).set(doc(db, collectionPaths.counter('pardoned', 'trades')), counter);
+  ['old', ...ids.slice(1)].forEach((id, place) =>
+    batch.set(doc(db, items, id), { ...itemDoc('trades', 'pardoned', id, 2 + place), ...fields }),
+  );
+  await assertSucceeds(batch.commit());
+});
+
 test('a trade is not written without the counter', async () => {
   await assertFails(
     setDoc(doc(as('owner'), collectionPaths.items('owner', 'trades'), 'new'), itemDoc('trades', 'owner', 'new', 2)),

@@ -2,8 +2,11 @@ import { COLLECTIONS } from '@/core/ledger/sync/collections';
 import { idsToRead, planFlush, roomOf } from '@/core/ledger/sync/flush';
 import { liveItems } from '@/core/ledger/sync/merge';
 
-/** One user's ledger on a server. Each device connects with an `onStep` that runs on the way there and back. */
-export function memoryRemoteStore(nowMs, collection = COLLECTIONS.trades) {
+/**
+ * One user's ledger on a server. `checkWrite` stands for its rules, and may throw. Each device connects with an `onStep`
+ * that runs on the way there and back.
+ */
+export function memoryRemoteStore(nowMs, collection = COLLECTIONS.trades, checkWrite = () => {}) {
   const docs = new Map();
   const counter = { rev: 0 };
   const trades = () => [...docs.values()].map((doc) => doc.trade);
@@ -12,6 +15,7 @@ export function memoryRemoteStore(nowMs, collection = COLLECTIONS.trades) {
     const revBefore = counter.rev;
     const stored = idsToRead(request, counter).flatMap((id) => docs.get(id)?.trade ?? []);
     const { settled, writes, addedIds } = planFlush(collection, request, counter, stored);
+    writes.forEach(checkWrite);
     counter.room = roomOf(collection, counter) - addedIds.length;
     for (const trade of writes) docs.set(trade.item.id, { trade, rev: ++counter.rev });
     return { settled, revBefore, revAfter: counter.rev };

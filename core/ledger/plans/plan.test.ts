@@ -119,6 +119,7 @@ test.each([
   [{ fee: '0.15%' }, null, { fee: 'percentForYuan' }],
   [{ fee: '1000' }, null, { fee: 'feeTakesAll' }],
   [{ from: '2024-02-30' }, null, { from: 'notADate' }],
+  [{ from: '0224-03-01' }, null, { from: 'notADate' }],
   [{ from: '2023-06-01' }, null, { from: 'beforeHistory' }],
 ])('the plan form reads %j', (typed, figures, errors) => {
   expect(readPlanEntry({ ...planEntryOf(planOf()), ...typed }, marketOf([['2024-01-02', 1]]))).toEqual({

@@ -3,6 +3,7 @@ import { predatesHistory, type FundMarket } from '../../market/dealing';
 import { decimalText } from '../../common/typedNumber';
 import type { RegularPlan } from './plan';
 import { readNumber } from '../model/entryNumbers';
+import { EARLIEST_TRADE_DATE } from '../model/trade';
 import type { EntryError } from '../model/tradeEntry';
 
 export const LATEST_PLAN_START = '2099-12-31';
@@ -32,7 +33,8 @@ export function readPlanEntry(
 ): { figures: Pick<RegularPlan, 'amount' | 'fee'> | null; errors: PlanErrors } {
   const [amount, fee] = [readNumber('amount', entry.amount) ?? 0, readNumber('fee', entry.fee)];
   const errors: PlanErrors = entry.fundCode ? {} : { fundCode: 'noFund' };
-  if (!isIsoDate(entry.from) || entry.from > LATEST_PLAN_START) errors.from = 'notADate';
+  if (!isIsoDate(entry.from) || entry.from < EARLIEST_TRADE_DATE || entry.from > LATEST_PLAN_START)
+    errors.from = 'notADate';
   else if (market && predatesHistory(market, epochDay(entry.from))) errors.from = 'beforeHistory';
   if (typeof amount === 'string') errors.amount = amount;
   if (typeof fee === 'string') errors.fee = fee;

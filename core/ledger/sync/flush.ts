@@ -1,6 +1,7 @@
 import { groupBy } from '../../common/collections/groupBy';
 import type { Call } from '../../common/documents/call';
 import {
+  isDenied,
   lastWrite,
   type RemoteVersion,
   type ServerClock,
@@ -63,6 +64,11 @@ export function idsToRead({ edits, knownRev }: FlushRequest<SyncedItem>, counter
   return edits.filter(({ unsent }) => !unsent.isNew || knownRev !== counter.rev).map(({ item }) => item.id);
 }
 
+/** A tombstone keeps its item's fields, so deleting an item that the rules deny is denied too. */
+function isDeniedDeletion(edit: UnsentVersion<unknown>): boolean {
+  return edit.deleted && isDenied(edit);
+}
+
 /** Decides each edit against the cloud's version of its item, and adds no more items than there is room for. */
 export function planFlush<Item extends SyncedItem>(
   collection: SyncedCollection<Item>,
@@ -80,8 +86,14 @@ export function planFlush<Item extends SyncedItem>(
     const addedIds = winners.filter(isAdded).map(({ item }) => item.id);
     if (plan.addedIds.length + addedIds.length > roomOf(collection, counter)) continue;
     plan.addedIds.push(...addedIds);
-    plan.writes.push(...winners.filter((winner) => winner !== storedById.get(winner.item.id)));
-    for (const winner of winners) plan.settled.set(winner.item.id, winner);
+    winners.forEach((winner, place) => {
+      const theirs = storedById.get(winner.item.id);
+      plan.settled.set(winner.item.id, winner);
+      if (winner === theirs) return;
+      // A denied deletion takes the cloud's fields instead. If the cloud never had the item, there is nothing to delete.
+      const item = isDeniedDeletion(group[place]) ? theirs?.item : winner.item;
+      if (item) plan.writes.push({ ...winner, item });
+    });
   }
   return plan;
 }

@@ -36,6 +36,8 @@ export interface PendingEdit {
   replaces: string[];
   /** The device has seen no other version of this item, here or in the cloud. */
   isNew?: true;
+  /** The rules denied it. It stays in the outbox, behind the other edits. */
+  isDenied?: true;
 }
 
 export interface LocalVersion<Item> extends Version<Item> {
@@ -130,6 +132,10 @@ export function afterFlush<Item extends SyncedItem>(
   return theirs.editId === sentEditId ? { ...mine, unsent: null } : adopted(mine, theirs, true);
 }
 
+export function afterDenial<Item>(mine: LocalVersion<Item>, sentEditId: string): LocalVersion<Item> {
+  return mine.unsent && mine.editId === sentEditId ? { ...mine, unsent: { ...mine.unsent, isDenied: true } } : mine;
+}
+
 export function afterPull<Item extends SyncedItem>(
   mine: LocalVersion<Item> | undefined,
   theirs: RemoteVersion<Item>,
@@ -143,6 +149,10 @@ export function afterPull<Item extends SyncedItem>(
 
 export function isUnsynced<Item>(mine: LocalVersion<Item>): mine is UnsentVersion<Item> {
   return mine.unsent !== null;
+}
+
+export function isDenied({ unsent }: LocalVersion<unknown>): boolean {
+  return unsent?.isDenied === true;
 }
 
 export function liveItems<Item>(versions: readonly Version<Item>[]): Item[] {

@@ -64,7 +64,7 @@ type DeviceTuple = [
   version: unknown,
   editId: string,
   madeHere: Flag,
-  unsent: [editedAtMs: number, replaces: string[], isNew?: Flag] | null,
+  unsent: [editedAtMs: number, replaces: string[], isNew?: Flag, isDenied?: Flag] | null,
   lost: unknown,
 ];
 
@@ -80,7 +80,7 @@ export function packChunk<Item>(collection: SyncedCollection<Item>, rows: readon
       collection.pack(row),
       editId,
       flag(madeHere),
-      unsent && [unsent.editedAtMs, unsent.replaces, flag(unsent.isNew)],
+      unsent && [unsent.editedAtMs, unsent.replaces, flag(unsent.isNew), flag(unsent.isDenied)],
       lost && collection.pack(lost),
     ];
   });
@@ -96,7 +96,12 @@ function rowsIn<Item>(collection: SyncedCollection<Item>, json: string): LocalVe
       deleted,
       editId,
       madeHere: madeHere === 1,
-      unsent: unsent && { editedAtMs: unsent[0], replaces: unsent[1], isNew: unsent[2] === 1 || undefined },
+      unsent: unsent && {
+        editedAtMs: unsent[0],
+        replaces: unsent[1],
+        isNew: unsent[2] === 1 || undefined,
+        isDenied: unsent[3] === 1 || undefined,
+      },
       lost: lost === null ? null : collection.unpack(lost),
     };
   });
