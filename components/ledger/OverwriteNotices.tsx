@@ -8,8 +8,7 @@ import { accountTargetOf } from '@/core/ledger/target/target';
 import { useWrite } from '@/hooks/common/useWrite';
 import type { Overwrite, Trades } from '@/hooks/ledger/useTrades';
 import { planText, tradeText, withAccount } from '@/locales/text/trades';
-import { commitLedger } from '@/stores/ledger/commit';
-import { dismissOverwrites } from '@/stores/ledger/ledger';
+import { acceptOverwrites, commitLedger } from '@/stores/ledger/commit';
 import { Button, ButtonRow } from '../ui/Button';
 import { ErrorText } from '../ui/forms/Field';
 import { Notice } from '../ui/Notice';
@@ -45,7 +44,7 @@ function OverwriteNotice({ together, accounts }: { together: Overwrite[]; accoun
   const mine = together.map((overwrite) => overwrite.mine);
   const restore = useWrite((account) => commitLedger(account, { [collection]: mine }), { showsError: true });
   const dismiss = useWrite((account) =>
-    dismissOverwrites(
+    acceptOverwrites(
       account,
       collection,
       mine.map(({ item }) => item.id),

@@ -8,7 +8,7 @@ import type { Posting } from '@/core/ledger/accounting/posting';
 import { matchOpenings } from '@/core/ledger/matching/matchTrades';
 import { NUMBER_FIELDS } from '@/core/ledger/model/entryNumbers';
 import { readEntries, switchInEntry, tradesToStore } from '@/core/ledger/model/switchEntry';
-import { fundCodesOf, type LedgerTrade } from '@/core/ledger/model/trade';
+import { feeTakesAll, fundCodesOf, type LedgerTrade } from '@/core/ledger/model/trade';
 import { fieldsOf, type EntryField, type ReadEntry, type TradeEntry } from '@/core/ledger/model/tradeEntry';
 import { kept, liveItems, removed, withChanges } from '@/core/ledger/sync/merge';
 import type { FundMarket } from '@/core/market/dealing';
@@ -84,7 +84,7 @@ export function useTradeForm({
   // Only what was typed is kept, so every other field follows an edit that arrives from another device.
   const formik = useFormik({
     initialValues: existing.length > 0 ? NO_EDITS : tradeDraftFor(initial[0]),
-    onSubmit: () => void (trades && unknownCodes.length === 0 && save.run(trades)),
+    onSubmit: () => void (trades && !hasError && save.run(trades)),
   });
   const edits = formik.values;
   const entries = useMemo(() => {
@@ -100,7 +100,7 @@ export function useTradeForm({
 
   const { read, trades, previewed, withTrade } = useMemo(() => {
     const tradesOf = (each: ReadEntry[]): LedgerTrade[] | null =>
-      tradesToStore(each, entries[0].accountId, existing, identity);
+      tradesToStore(each, entries[0].accountId, existing, identity, ledger);
     const typed = readEntries(entries, markets, today);
     const asSellAll = readEntries([{ ...entries[0], by: 'all', nav: null, fee: null }], markets, today);
     const complete = tradesOf(typed);
@@ -125,18 +125,28 @@ export function useTradeForm({
   const legs = entries.map((entry, place): LegForm => {
     const market = markets.get(entry.fundCode);
     const position = positions?.find((each) => each.market.fund === market?.fund && each.accountId === entry.accountId);
+    const posting = position?.postings.find(({ trade }) => trade === previewed[place]);
+    const { terms, errors } = read[place];
     return {
       ...read[place],
       entry,
       market,
       position,
-      posting: position?.postings.find(({ trade }) => trade === previewed[place]),
+      posting,
       errorOf(field) {
         if (field === 'fundCode' && unknownCodes.includes(entry.fundCode))
           return t('error.unknownFund', { code: entry.fundCode });
         const isOversold = place === 0 && save.error instanceof OversellError && save.error.isOwn;
         if (isOversold && field === fieldsOf(entry)[0] && entry.by !== 'all') return t('error.moreThanHeld');
-        const error = read[place].errors[field];
+        // Only the replay knows how large "Sell all" and the buy of a switch are.
+        if (
+          field === 'fee' &&
+          terms &&
+          posting?.state === 'settled' &&
+          feeTakesAll(terms, posting.figures?.amountFen ?? 0)
+        )
+          return t('error.feeTakesAll');
+        const error = errors[field];
         if (!error || (UNFINISHED.includes(error) && formik.submitCount === 0)) return undefined;
         return t(`error.${error}`, { decimals: NUMBER_FIELDS[field === 'nav' ? 'nav' : 'amount'].decimals });
       },
@@ -151,6 +161,7 @@ export function useTradeForm({
     };
   });
 
+  const hasError: boolean = !trades || unknownCodes.length > 0 || legs.some((leg) => leg.errorOf('fee'));
   const data: TradeForm = {
     legs,
     today,
@@ -158,7 +169,7 @@ export function useTradeForm({
     overlap: firstOverlap(trades ?? [], ledger ?? []),
     countsBoth,
     setCountsBoth,
-    error: formik.submitCount > 0 && (!trades || unknownCodes.length > 0) ? t('error.checkFields') : save.errorText,
+    error: formik.submitCount > 0 && hasError ? t('error.checkFields') : save.errorText,
     isDirty: [edits.main, edits.switchIn].some(
       (typed, place) => !shallow({ ...initial[place] }, { ...initial[place], ...typed }),
     ),

@@ -3,16 +3,24 @@ import type { TradePosting } from '@/core/ledger/accounting/posting';
 import { linkedFundCodes, type ReplayInputs } from '@/core/ledger/accounting/replay';
 import { sellsToUpgrade } from '@/core/ledger/accounting/upgrade';
 import type { LedgerAccount } from '@/core/ledger/model/account';
-import { fundCodesOf, holdingKey, MAX_TRADES, type LedgerTrade } from '@/core/ledger/model/trade';
+import { fundCodesOf, holdingKey, MAX_TRADES, unfundedBuys, type LedgerTrade } from '@/core/ledger/model/trade';
 import type { CollectionItems } from '@/core/ledger/sync/collections';
-import { isSameVersion, kept, liveItems, withChanges, type SyncedItem, type Version } from '@/core/ledger/sync/merge';
+import {
+  isSameVersion,
+  kept,
+  liveItems,
+  removed,
+  withChanges,
+  type SyncedItem,
+  type Version,
+} from '@/core/ledger/sync/merge';
 import type { CollectionName } from '@/core/ledger/sync/stored';
 import { marketsByCode } from '@/core/market/dealing';
 import { WriteError } from '@/lib/common/errors';
 import { marketAtHand } from '@/lib/market/resources';
 import { oversellText } from '@/locales/text/trades';
 import type { Account } from '../user/session';
-import { showStoredLedger, storeVersions, type StoredLedger } from './ledger';
+import { dismissOverwrites, showStoredLedger, storeVersions, type StoredLedger } from './ledger';
 
 export type LedgerChanges = { [Name in CollectionName]?: readonly Version<CollectionItems[Name]>[] } & {
   /** The items as a form showed them. If one has changed since, nothing is stored. */
@@ -84,7 +92,16 @@ export async function commitLedger({ uid }: Account, changes: LedgerChanges): Pr
     { ...before, ...after },
   );
 
+  const unfunded = unfundedBuys(after.trades, tradeIds);
+
   await storeVersions(uid, 'accounts', accountChanges);
-  await storeVersions(uid, 'trades', [...tradeChanges, ...upgrades.map(kept)]);
+  await storeVersions(uid, 'trades', [...tradeChanges, ...upgrades.map(kept), ...unfunded.map(removed)]);
   await storeVersions(uid, 'plans', plans);
+}
+
+/** Gives up edits that another device overwrote. If one had turned a sell into a switch, its buy goes with it. */
+export async function acceptOverwrites(account: Account, name: CollectionName, ids: readonly string[]): Promise<void> {
+  const trades = liveItems((await showStoredLedger(account.uid)).trades.versions);
+  await storeVersions(account.uid, 'trades', unfundedBuys(trades, new Set(ids)).map(removed));
+  await dismissOverwrites(account, name, ids);
 }

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { kept } from '@/core/ledger/sync/merge';
-import { commitLedger } from '@/stores/ledger/commit';
-import { useLedgerStore } from '@/stores/ledger/ledger';
+import { COLLECTIONS } from '@/core/ledger/sync/collections';
+import { afterDenial, edited, kept, liveItems } from '@/core/ledger/sync/merge';
+import { packChunk } from '@/core/ledger/sync/stored';
+import { acceptOverwrites, commitLedger } from '@/stores/ledger/commit';
+import { storeVersions, useLedgerStore } from '@/stores/ledger/ledger';
 import { storedInFirestore, storedOnDevice } from '../support/fixtures';
-import { planOf } from '../support/trades';
+import { buy, planOf, sell, switched } from '../support/trades';
 import { findLabel, findText, launch } from './launch';
 
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
@@ -61,6 +63,42 @@ test('a save from a form that has not shown the latest edit is refused', async (
   await findLabel('Holdings');
   const stale = { ...storedTrades().find(({ id }) => id === 'bought'), amount: 1 };
   await expect(commitLedger({ uid: 'lin' }, { trades: [kept(stale)], shown: [stale] })).rejects.toThrow('rejected');
+});
+
+test('the buy of a switch goes when a conflict ends with its sell as a plain one', async () => {
+  await launch('/ledger');
+  await findLabel('Holdings');
+  const { fundCode, accountId, date } = storedTrades().find(({ id }) => id === 'bought');
+  const plain = sell(date, { units: 1, fundCode, accountId });
+  const legs = switched(plain, buy(date, { fundCode: '000002' }));
+  const legCount = () =>
+    liveItems(useLedgerStore.getState().stored.trades.versions).filter(({ switchId }) => switchId).length;
+  const restoreMine = () => commitLedger({ uid: 'lin' }, { trades: [kept(plain)] });
+  const keepTheirs = () =>
+    storeVersions('lin', 'trades', [kept(plain)]).then(() => acceptOverwrites({ uid: 'lin' }, 'trades', [plain.id]));
+  for (const endConflict of [restoreMine, keepTheirs]) {
+    void commitLedger({ uid: 'lin' }, { trades: legs.map(kept) });
+    await waitFor(() => expect(legCount()).toBe(2));
+    void endConflict();
+    await waitFor(() => expect(legCount()).toBe(0));
+  }
+});
+
+test('the ledger names a change that the server denied', async () => {
+  const denied = afterDenial(edited(undefined, kept(planOf()), 'edit', 0), 'edit');
+  const device = { 'ringwood/demo-fixture/ledger/v1/lin/plans/0': packChunk(COLLECTIONS.plans, [denied]) };
+  await launch('/ledger', { device, isOnline: false });
+  await press('Keep as is');
+  expect(await findText(/^The server did not accept this.*000001/)).toBeOnTheScreen();
+});
+
+test('a fee that is more than "Sell all" brings in is refused', async () => {
+  await launch('/trade/new?fund=000001&type=sell');
+  fireEvent.press(await findText('Sell all'));
+  await type('NAV', '1');
+  await type('Fee (¥)', '9000000');
+  await press('Save trade');
+  expect(await findText('Not saved. Check the marked field.')).toBeOnTheScreen();
 });
 
 test('offline, a buy of a fund that the device has never opened is saved, to be priced later', async () => {

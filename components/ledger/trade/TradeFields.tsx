@@ -6,7 +6,6 @@ import { Choice } from '@/components/ui/forms/Choice';
 import { DateField } from '@/components/ui/forms/DateField';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TYPE_OF_KIND } from '@/core/ledger/model/trade';
 import { asKind, FORM_KINDS } from '@/core/ledger/model/tradeEntry';
 import { useHeldFunds } from '@/hooks/ledger/useHeldFunds';
 import type { LegForm, TradeForm } from '@/hooks/ledger/useTradeForm';
@@ -54,17 +53,17 @@ export function TradeFields({ form }: { form: TradeForm }): ReactElement {
   const { entry, change } = main;
   return (
     <>
-      <Choice
-        look="wrapped"
-        label={t('trade.type')}
-        options={FORM_KINDS}
-        labelOf={(kind) => t(`trade.kindShort.${kind}`)}
-        value={
-          FORM_KINDS.find((kind) => kind === entry.kind) ??
-          (TYPE_OF_KIND[entry.kind] === 'buy' ? 'buy' : 'cashDividend')
-        }
-        onChange={(kind) => change(asKind(entry, kind))}
-      />
+      {/* A later choice may reuse a choice's id, and would overwrite a trade that it had become. */}
+      {entry.kind !== 'dividendChoice' && (
+        <Choice
+          look="wrapped"
+          label={t('trade.type')}
+          options={FORM_KINDS}
+          labelOf={(kind) => t(`trade.kindShort.${kind}`)}
+          value={FORM_KINDS.find((kind) => kind === entry.kind) ?? 'cashDividend'}
+          onChange={(kind) => change(asKind(entry, kind))}
+        />
+      )}
       {(entry.kind === 'opening' || entry.kind === 'adjustment' || entry.kind === 'switchOut') && (
         <Notice tone="information" text={t(`trade.about.${entry.kind}`)} />
       )}

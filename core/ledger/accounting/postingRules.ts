@@ -137,8 +137,11 @@ export function postingOf(
     case 'opening':
       return buyPosting(position, event);
     case 'switchIn': {
-      const { amount, switchId } = event.trade;
-      return buyPosting(position, event, { ...event.trade, amount: amount ?? switchCashFen.get(switchId) ?? null });
+      const { trade } = event;
+      const amount = trade.amount ?? switchCashFen.get(trade.switchId) ?? null;
+      // The cash follows edits of earlier trades, and may have shrunk below a stated fee.
+      const fee = trade.fee && Math.min(trade.fee, amount ?? trade.fee);
+      return buyPosting(position, event, { ...trade, amount, fee });
     }
     case 'sell':
     case 'switchOut':

@@ -26,6 +26,11 @@ test("a switch buys with its sell's cash, and follows an earlier buy that is add
   expect(unitsOf([...trades, buy(DATES[0], { amount: 500 })])).toEqual({ '000001': 0, '000002': 750 });
 });
 
+test('a switch whose cash has shrunk below its stated fee buys nothing', () => {
+  const legs = switched(sellAll(DATES[1]), buy(DATES[1], { fundCode: '000002', fee: 3000 }));
+  expect(unitsOf([bought, ...legs])).toEqual({ '000001': 0, '000002': 0 });
+});
+
 test('money can be switched out and back, and waits while the NAV of its sell is not out', () => {
   const thereAndBack = [bought, ...switchAll(DATES[1], '000001', '000002'), ...switchAll(DATES[2], '000002', '000001')];
   expect(unitsOf(thereAndBack)).toEqual({ '000001': 1250, '000002': 0 });

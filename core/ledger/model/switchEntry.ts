@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../common/dates';
 import type { FundMarket } from '../../market/dealing';
 import { MAX_SWITCH_DAYS, orderDay, TRADE_SCHEMA, type LedgerTrade } from './trade';
-import { blankEntry, readEntry, type EntryErrors, type ReadEntry, type TradeEntry } from './tradeEntry';
+import { blankEntry, entryOf, readEntry, type EntryErrors, type ReadEntry, type TradeEntry } from './tradeEntry';
 
 /** The buy of a switch is in its sell's account, and on its date unless the user gives a later one. */
 export function switchInEntry(sell: TradeEntry, typed: Partial<TradeEntry>): TradeEntry {
@@ -32,19 +32,33 @@ export function readEntries(
   });
 }
 
+/** It comes from the sell's id, so that two devices which both turn one sell into a switch store one buy. */
+function switchInId(sellId: string, ledger: readonly LedgerTrade[]): string {
+  const id = `${sellId}-in`;
+  return ledger.some((trade) => trade.id === id && trade.switchId !== sellId) ? switchInId(id, ledger) : id;
+}
+
 /** What saving the form stores, or null while it has an error. Edited trades keep their identity, and a new one takes `fresh`. */
 export function tradesToStore(
   read: readonly ReadEntry[],
   accountId: string,
   existing: readonly LedgerTrade[],
   fresh: Pick<LedgerTrade, 'id' | 'createdAt' | 'importedAt'>,
+  ledger: readonly LedgerTrade[] = [],
 ): LedgerTrade[] | null {
   const first = existing.at(0) ?? fresh;
-  const switchId = read.length > 1 ? (existing.at(0)?.switchId ?? first.id) : undefined;
+  const switchId = read.length > 1 ? (existing.at(1)?.switchId ?? first.id) : undefined;
   const trades = read.flatMap(({ terms }, place): LedgerTrade[] => {
     const { id, createdAt, importedAt } =
-      existing.at(place) ?? (place === 0 ? first : { ...first, id: `${fresh.id}-in` });
+      existing.at(place) ?? (place === 0 ? first : { ...first, id: switchInId(first.id, ledger) });
     return terms ? [{ ...terms, id, createdAt, importedAt, accountId, switchId, schema: TRADE_SCHEMA }] : [];
   });
   return trades.length === read.length ? trades : null;
+}
+
+/** The form for one stored trade, or for both legs of a switch. A leg that has lost the other is a plain buy or sell. */
+export function entriesOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<string, FundMarket>): TradeEntry[] {
+  return trades.map((trade) =>
+    entryOf(trades.length > 1 ? trade : { ...trade, switchId: undefined }, markets.get(trade.fundCode)),
+  );
 }

@@ -44,7 +44,7 @@ export interface TradeTerms {
   isAdjustment?: true;
   /** A dividend with no payout of its own, which says how dividends are taken from its date on. */
   dividendChoice?: DividendChoice;
-  /** Shared by a sell and the buy that its cash pays for. */
+  /** Shared by a sell and the buy that its cash pays for. It is the sell's id. */
   switchId?: string;
 }
 
@@ -128,6 +128,18 @@ export function legsOf(trade: LedgerTrade, trades: readonly LedgerTrade[]): Ledg
   return trade.type === 'sell' ? [trade, other] : [other, trade];
 }
 
+/** The buys of these switches that state no figure and have lost their sell, so that nothing would ever price them. */
+export function unfundedBuys(
+  trades: readonly LedgerTrade[],
+  switchIds: ReadonlySet<string | undefined>,
+): LedgerTrade[] {
+  const loneLegs = switchLegs(trades).flatMap((legs) => (legs.length === 1 ? legs : []));
+  return loneLegs.filter(
+    ({ switchId, type, amount, units }) =>
+      switchIds.has(switchId) && type === 'buy' && amount === null && units === null,
+  );
+}
+
 export function orderDay({ date, afterCutoff }: Pick<TradeTerms, 'date' | 'afterCutoff'>): EpochDay {
   return epochDay(date) + (afterCutoff ? 1 : 0);
 }
@@ -149,10 +161,15 @@ export function figuresAt(terms: TradeTerms, navE4: NavE4 | null, feeFen = terms
 
 export type FiguresError = 'feeTakesAll' | 'tooSmall' | 'overTradeLimit';
 
+/** `amountFen` is the trade's own, or the one that the replay derives for it. */
+export function feeTakesAll({ type, fee }: TradeTerms, amountFen: Fen): boolean {
+  return !!fee && amountFen <= (type === 'buy' ? fee : 0);
+}
+
 /** What is wrong with a trade's figures together, derived ones included. */
 export function figuresError(terms: TradeTerms, navE4: NavE4 | null): FiguresError | null {
   const { amountFen = terms.amount, unitsE2 = terms.units } = figuresAt(terms, navE4) ?? {};
-  if (amountFen !== null && terms.fee && amountFen <= (terms.type === 'buy' ? terms.fee : 0)) return 'feeTakesAll';
+  if (amountFen !== null && feeTakesAll(terms, amountFen)) return 'feeTakesAll';
   if ((amountFen === 0 || unitsE2 === 0) && tradeKind(terms) !== 'cashDividend') return 'tooSmall';
   return (amountFen ?? 0) > MAX_TRADE_FEN || (unitsE2 ?? 0) > MAX_TRADE_UNITS_E2 ? 'overTradeLimit' : null;
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
 import { buy, legacy, pricedAt } from '@/test/support/trades';
 import { describeInBothZones } from '@/test/support/zones';
-import { readEntries, switchInEntry, tradesToStore } from './switchEntry';
+import { entriesOf, readEntries, switchInEntry, tradesToStore } from './switchEntry';
 import { blankEntry, entryOf, readEntry } from './tradeEntry';
 
 const today = '2024-03-05';
@@ -116,6 +116,21 @@ test('a switch is stored as a sell and a buy with one id, which an edit keeps', 
     { id: 'new-in', switchId: 'new', type: 'buy', accountId: 'bank', date: '2024-03-01', amount: null },
   ]);
   expect(tradesToStore(typed, 'bank', legs, { id: 'other', createdAt: 2 })).toEqual(legs);
+});
+
+test('two devices that turn one sell into a switch store one buy, which replaces no other trade', () => {
+  const buyIdOn = (device, ledger) =>
+    tradesToStore(readSwitch({ fundCode: '000002' }), 'bank', [{ id: 'sold' }], { id: device }, ledger)[1].id;
+  expect([buyIdOn('phone'), buyIdOn('tablet'), buyIdOn('phone', [{ id: 'sold-in' }])]).toEqual([
+    'sold-in',
+    'sold-in',
+    'sold-in-in',
+  ]);
+});
+
+test('the buy of a switch that has lost its sell opens as a plain buy, which needs an amount', () => {
+  const entries = entriesOf([buy('2024-03-01', { switchId: 'gone' })], markets);
+  expect(readEntries(entries, markets, today)).toMatchObject([{ terms: null, errors: { amount: 'required' } }]);
 });
 
 test.each([
