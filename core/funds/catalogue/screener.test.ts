@@ -60,6 +60,13 @@ test('the screener agrees with a naive filter and sort, with families, silent fu
   );
 });
 
+test('a range includes both its ends, and no fund that lacks the figure', async () => {
+  const catalogue = await catalogueOf([-0.2, -0.1, null, 0.1, 0.2].map((return1y) => ({ return1y })));
+  const filter = { ...NO_FILTER, limits: { minReturn1y: -0.1, maxReturn1y: 0.1 } };
+  const rows = screenFunds(catalogue, filter, { figure: 'return1y', isDescending: false });
+  expect(rows.map((row) => catalogue.return1y[row])).toEqual([-0.1, 0.1]);
+});
+
 test('with no match, the filter to loosen is the one that frees most funds, if any one does', async () => {
   const catalogue = await catalogueOf([
     { score: 90, sizeBn: 1 },

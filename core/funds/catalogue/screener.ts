@@ -90,13 +90,31 @@ export function limitsOn(figure: ScreenFigure): Limit[] {
   return keysOf(LIMITS).filter((limit) => LIMITS[limit].figure === figure);
 }
 
-/** A loop for each side and no callback, which takes a phone about half the time of `filter`. */
-function markFailing(values: readonly (number | null)[], side: 'min' | 'max', bound: number, fails: Uint8Array): void {
-  const missing = NaN;
-  if (side === 'min') {
-    for (let row = values.length; row--;) if (!((values[row] ?? missing) >= bound)) fails[row] = 1;
+type Bounds = Record<'min' | 'max', number>;
+
+const NO_BOUNDS: Bounds = { min: -Infinity, max: Infinity };
+
+function boundsByFigure(limits: FundFilter['limits']): Map<ScreenFigure, Bounds> {
+  const bounds = new Map<ScreenFigure, Bounds>();
+  for (const limit of keysOf(limits)) {
+    const { figure, side } = LIMITS[limit];
+    bounds.set(figure, { ...(bounds.get(figure) ?? NO_BOUNDS), [side]: limits[limit] });
+  }
+  return bounds;
+}
+
+/** One pass over the column, with no callback and no needless comparison, since a phone has no JIT to remove them. */
+function markOutside(values: readonly (number | null)[], { min, max }: Bounds, fails: Uint8Array): void {
+  const { min: lowest, max: highest } = NO_BOUNDS;
+  if (max === highest) {
+    for (let row = values.length; row--;) if (min > (values[row] ?? lowest)) fails[row] = 1;
+  } else if (min === lowest) {
+    for (let row = values.length; row--;) if (max < (values[row] ?? highest)) fails[row] = 1;
   } else {
-    for (let row = values.length; row--;) if (!((values[row] ?? missing) <= bound)) fails[row] = 1;
+    for (let row = values.length; row--;) {
+      const value = values[row] ?? lowest;
+      if (min > value || max < value) fails[row] = 1;
+    }
   }
 }
 
@@ -114,10 +132,8 @@ export function failingRows(
   if (!includesSilent) for (let row = -1; (row = isSilent.indexOf(true, row + 1)) >= 0;) fails[row] = 1;
   if (type !== 'all') markOthers(types, type, fails);
   if (category) markOthers(catalogue.category, category, fails);
-  for (const [limit, bound] of Object.entries(limits) as [Limit, number][]) {
-    const { figure, side } = LIMITS[limit];
-    markFailing(catalogue[columnOf(figure, riskPeriod)], side, bound, fails);
-  }
+  for (const [figure, bounds] of boundsByFigure(limits))
+    markOutside(catalogue[columnOf(figure, riskPeriod)], bounds, fails);
   return fails;
 }
 
