@@ -1,4 +1,5 @@
-import { keysOf, recordOf } from '../common/collections/records';
+import { keysOf } from '../common/collections/records';
+import { packRows } from '../common/documents/packedRows';
 import type { Fund, FundFigures } from './fund';
 import type { PeerRanking } from './scores/peerRankings';
 
@@ -49,6 +50,10 @@ const ADDED_FIELDS: Partial<FundDoc> = {
   buyFeePct: null,
   sellFeePct: null,
   yearlyFeePct: null,
+  lockDays: null,
+  buyStatus: null,
+  currency: null,
+  formerNames: null,
   benchmarkCode: null,
   peerCategory: null,
   otherClasses: [],
@@ -59,8 +64,8 @@ const ADDED_FIELDS: Partial<FundDoc> = {
 
 const ROW_FIELDS = ['code' as const, ...keysOf(NO_FIGURES)];
 
-export function fundFiguresRowOf(fund: FundFiguresRow): FundFiguresRow {
-  return recordOf(ROW_FIELDS, (field) => fund[field]) as FundFiguresRow;
+export function packFundFigures(funds: readonly FundFiguresRow[]): string {
+  return packRows(funds, ROW_FIELDS);
 }
 
 export function withoutDailyFigures<Whole extends DailyFigures>(fund: Whole): Omit<Whole, keyof DailyFigures> {

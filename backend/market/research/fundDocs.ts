@@ -3,7 +3,7 @@ import { groupBy } from '@/core/common/collections/groupBy';
 import type { IsoDate } from '@/core/common/dates';
 import { packRows } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
-import { fundFiguresRowOf, withoutDailyFigures, type FundDoc } from '@/core/funds/fundDocs';
+import { packFundFigures, withoutDailyFigures, type FundDoc } from '@/core/funds/fundDocs';
 import type { RankedFund } from '@/core/funds/scores/research';
 import {
   HOLDERS_PER_PAGE,
@@ -60,12 +60,12 @@ export async function publishFundsAndStocks(
   formerFundEnds: FormerFundEnds,
   { db, sources, publisher }: DerivationContext,
 ): Promise<void> {
-  // Each copy of a fund is packed or hashed as soon as it is made, since a whole market's would double the memory.
   const shards = [...groupBy(funds, ({ code }) => paths.fundFigures(code))];
   await publisher.publish(
-    shards.map(([path, own]) => [path, { packed: packRows(own.map(fundFiguresRowOf)) }]),
+    shards.map(([path, own]) => [path, { packed: packFundFigures(own) }]),
     ['fundFigures/'],
   );
+  // Each copy of a fund is hashed as soon as it is made, since a whole market's would double the memory.
   const profileVersions = funds.map((fund) => versionOf(JSON.stringify(profileOf(fund))));
 
   // Holdings are the largest table after the NAVs, so they are read only when something here has changed.

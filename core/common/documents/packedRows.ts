@@ -1,6 +1,8 @@
-/** Flat objects of one shape, as JSON that names each field once. */
-export function packRows<Row extends object>(rows: readonly Row[]): string {
-  const fields = Object.keys(rows[0] ?? {}) as (keyof Row)[];
+/** Flat objects of one shape, as JSON that names each field once. It keeps all their fields, or only those given. */
+export function packRows<Row extends object>(
+  rows: readonly Row[],
+  fields = Object.keys(rows[0] ?? {}) as (keyof Row)[],
+): string {
   return JSON.stringify([fields, ...rows.map((row) => fields.map((field) => row[field]))]);
 }
 
