@@ -12,6 +12,7 @@ export type StockOrder = 'fundCount' | 'totalWeightPct';
 export interface StockHolders {
   stock: StockSummary;
   holders: Holder[];
+  hasSilentHolders: boolean;
   loadMore: () => void;
 }
 
@@ -39,6 +40,8 @@ export function useStockHolders(code: string): ScreenData<StockHolders | null> {
   const data = first && {
     stock: first.stock,
     holders,
+    // A page that 0.2.1 stored marks no holder as silent. Its two counts differ by share classes instead.
+    hasSilentHolders: first.stock.holderCount > first.stock.fundCount && 'isSilent' in holders[0],
     loadMore: (): void => setPageCount(pageCount + Number(hasMore)),
   };
   return useScreenData({ ...state, data }, { ...REPORTS, asOf: first?.stock.reportDate });

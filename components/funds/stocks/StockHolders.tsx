@@ -29,13 +29,13 @@ export function StockHolders({ code }: { code: string }): ReactElement {
         onEnd: source.data?.loadMore,
       }}
     >
-      {({ stock }) => (
+      {({ stock, hasSilentHolders }) => (
         <>
           <SubjectTitle
             title={stock.name}
             detail={`${stock.code} · ${t('stocks.heldBy', { count: includesSilent ? stock.holderCount : stock.fundCount })}`}
           />
-          {stock.holderCount > stock.fundCount && (
+          {hasSilentHolders && (
             <CheckRow label={t('screener.includeSilent')} isChecked={includesSilent} onChange={setIncludesSilent} />
           )}
         </>
