@@ -33,6 +33,10 @@ export function hasNavThisYear(navDate: IsoDate | null, marketDate: IsoDate): bo
   return navDate !== null && yearOf(navDate) >= yearOf(marketDate);
 }
 
+export function withoutOutdatedYtd<Figures extends FundFigures>(figures: Figures, marketDate: IsoDate): Figures {
+  return hasNavThisYear(figures.navDate, marketDate) ? figures : { ...figures, returnYtd: null };
+}
+
 /** A new fund's first NAV can come some weeks after its launch, and after its first manager's start. */
 const MAX_FIRST_NAV_LAG_DAYS = 31;
 

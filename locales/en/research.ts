@@ -112,6 +112,7 @@ export const research = {
     shared: 'Shared holdings',
     sharedNote: 'Among the top ten of each, as reported: {{dates}}',
     none: 'Nothing to compare yet',
+    unknown: { title: 'One of them is not in the market data', body: 'Remove it above to compare the others.' },
     noneShared: 'No two have a top-ten stock in common.',
     noReturn: 'Nothing to draw in this period: {{names}}',
     oneMore: 'Add one more',

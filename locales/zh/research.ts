@@ -111,6 +111,7 @@ export const research: typeof english = {
     shared: '共同持仓',
     sharedNote: '取各自的十大重仓股，报告期：{{dates}}',
     none: '还没有对比项',
+    unknown: { title: '有对比项查不到数据', body: '在上方移除它，即可继续对比其余各项。' },
     noneShared: '十大重仓股没有重合。',
     noReturn: '所选区间内没有走势：{{names}}',
     oneMore: '再添加一个',

@@ -53,7 +53,11 @@ export function CompareScreen<Data>({
   return (
     <Screen header={header}>
       {count >= 2 ? (
-        <DataFrame source={source} skeleton={['chart', 'control', 'card']}>
+        <DataFrame
+          source={source}
+          skeleton={['chart', 'control', 'card']}
+          absent={<Prompt picture="search" title={t('compare.unknown.title')} body={t('compare.unknown.body')} />}
+        >
           {children}
         </DataFrame>
       ) : (

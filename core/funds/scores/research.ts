@@ -3,7 +3,7 @@ import type { IsoDate } from '../../common/dates';
 import type { Calendar } from '../../market/calendar';
 import { isSilent } from '../../market/status';
 import { alternativesTo } from '../analysis/shareClassCosts';
-import { hasNavThisYear } from '../figures';
+import { withoutOutdatedYtd } from '../figures';
 import type { Fund } from '../fund';
 import { indexFundsOf, type IndexFund } from '../indexFunds';
 import { fundTeamOf } from '../managers/fundTeam';
@@ -38,7 +38,7 @@ function onMarketDate(fund: Omit<FundMetrics, 'isSilent'>, { calendar, marketDat
   const { facts } = fund;
   return {
     ...fund,
-    facts: hasNavThisYear(facts.navDate, marketDate) ? facts : { ...facts, returnYtd: null },
+    facts: withoutOutdatedYtd(facts, marketDate),
     isSilent: isSilent(facts.navDate, calendar, marketDate),
   };
 }
