@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { groupBy } from '@/core/common/collections/groupBy';
 import { YUAN } from '@/core/common/money';
-import { diversificationOf, type Diversification } from '@/core/funds/analysis/diversification';
+import { diversificationOf, stocksAlreadyHeld, type Diversification } from '@/core/funds/analysis/diversification';
+import type { StockHolding } from '@/core/funds/stocks/stocks';
 import { fundCodesOf } from '@/core/ledger/model/trade';
 import { valuationOf, type Valuation } from '@/core/ledger/reports/valuation';
 import { growthCurve } from '@/core/market/growth';
 import type { FundSeries } from '@/core/market/navSeries';
 import { topHoldingsResource } from '@/lib/funds/research';
-import { useResources } from '../common/useResources';
+import { useResources, type Loaded } from '../common/useResources';
 import { usePositions } from '../ledger/usePositions';
 import { useTrades } from '../ledger/useTrades';
 import type { FundDetail } from './useFundDetail';
@@ -39,25 +40,37 @@ export function useMyHolding(code: string): Valuation | undefined {
 }
 
 export interface MyDiversification extends Diversification {
-  /** Some held funds' data could not be loaded. */
+  /** The held funds that may report stocks. */
+  stockFundCodes: string[];
+  /** Some held funds' NAVs could not be loaded. */
   isIncomplete: boolean;
 }
 
-/** How a fund compares with the ledger's other yuan funds. Null while they load, and if there are none. */
-export function useDiversification({ fund, growth, calendar, profile }: FundDetail): MyDiversification | null {
-  const mine = useMyFunds(fund.code, 'except');
-  const held = useMemo(() => mine.funds.filter(({ currency }) => currency === YUAN), [mine.funds]);
-  const reports = useResources(held.map((each) => topHoldingsResource(each.fund.code)));
-  const stocks = profile?.topHoldings;
+/** How a fund moves with the ledger's other yuan funds. Null while they load, and if there are none. */
+export function useDiversification({ fund, growth, calendar }: FundDetail): MyDiversification | null {
+  const { funds, hasFailed } = useMyFunds(fund.code, 'except');
   return useMemo(() => {
-    if (held.length === 0 || reports.isLoading || !stocks) return null;
-    const owned = held.map(({ fund: { name, type, series }, marketValueFen }, place) => ({
-      name,
-      valueFen: marketValueFen ?? 0,
-      growth: growthCurve(type, series),
-      stocks: reports.data[place] ?? [],
-    }));
-    const isIncomplete = mine.hasFailed || reports.data.includes(undefined);
-    return { ...diversificationOf({ growth, stocks }, owned, calendar), isIncomplete };
-  }, [held, mine.hasFailed, reports.isLoading, reports.data, growth, stocks, calendar]);
+    const held = funds
+      .filter(({ currency }) => currency === YUAN)
+      .map(({ fund: { code, name, type, series }, marketValueFen }) => ({
+        code,
+        name,
+        type,
+        valueFen: marketValueFen ?? 0,
+        growth: growthCurve(type, series),
+      }));
+    if (held.length === 0) return null;
+    const stockFundCodes = held.filter(({ type }) => type !== 'money').map(({ code }) => code);
+    return { ...diversificationOf(growth, held, calendar), stockFundCodes, isIncomplete: hasFailed };
+  }, [funds, hasFailed, growth, calendar]);
+}
+
+/** Those of these stocks that the held funds have too. It reads a document for each fund. */
+export function useStocksAlreadyHeld(
+  stocks: readonly StockHolding[],
+  heldCodes: readonly string[],
+): Loaded<StockHolding[] | null> {
+  const { data: reports, isLoading } = useResources(heldCodes.map(topHoldingsResource));
+  const heldStocks = reports.flatMap((report) => report ?? []);
+  return { data: stocksAlreadyHeld(stocks, heldStocks), isLoading, hasFailed: reports.includes(undefined) };
 }

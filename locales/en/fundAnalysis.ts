@@ -56,6 +56,8 @@ export const fundAnalysis = {
     low: 'It moves largely on its own, so it would spread your risk.',
     correlation: 'Correlation with your funds',
     closest: 'Your most similar fund',
+    checkOverlap: 'Check the stock overlap',
+    noHeldStocks: 'Your other funds report no stocks.',
     overlap: 'Its weight in stocks you already hold',
     incomplete: 'Some of your funds could not be loaded, and are left out.',
     note: 'From a year of daily returns and each fund’s top ten. It is worked out on this device.',

@@ -53,6 +53,8 @@ export const fundAnalysis: typeof english = {
     low: '它与你持有的其他基金走势相对独立，有助于分散风险。',
     correlation: '与我的持仓的相关性',
     closest: '走势最像的持仓基金',
+    checkOverlap: '查看重仓股重合度',
+    noHeldStocks: '你持有的其他基金未披露股票持仓。',
     overlap: '重合的重仓股占其净值',
     incomplete: '部分持仓基金加载失败，未计入。',
     note: '依据近一年的日收益和各基金的十大重仓股，仅在本机计算。',

@@ -87,6 +87,38 @@ test("a link to a comparison shows its funds, and leaves the user's own tray alo
   expect(useTrays.getState().funds).toEqual([]);
 });
 
+test("a comparison's figures come from the NAVs that it charts, so a document of 0.2.1 lacks none", async () => {
+  const docs = { [FUND]: { ...server[FUND], return1m: 0.5 } };
+  await launch('/compare/funds?codes=000001,000002', { isGuest: true, docs });
+  expect(await findLabel(/松岳成长股票 \+33\.33%/)).toBeOnTheScreen();
+  expect(await findLabel(/6 months.*: 松岳成长股票 \+/i)).toBeOnTheScreen();
+});
+
+test('a comparison with a fund that the market does not have says so', async () => {
+  await launch('/compare/funds?codes=000001,999999', { isGuest: true });
+  expect(await findText('One of them is not in the market data')).toBeOnTheScreen();
+});
+
+test("a fund reads my other funds' stocks only when the overlap is asked for", async () => {
+  const copies = [paths.fund, paths.navHistory, paths.navRecent].map((pathOf) => [
+    pathOf('000009'),
+    { ...server[pathOf('000001')], code: '000009' },
+  ]);
+  await launch('/fund/000009', { docs: Object.fromEntries(copies) });
+  fetchDoc.mockClear();
+  await findText('Would it add anything?');
+  expect(fetchDoc).not.toHaveBeenCalledWith(FUND);
+  await press('Check the stock overlap');
+  expect(await findLabel(/^Its weight in stocks you already hold: 10\.50%/)).toBeOnTheScreen();
+});
+
+test("the share classes among a stock's holders of 0.2.1 are not taken for silent funds", async () => {
+  const path = paths.stockHolders('600002', 0);
+  await launch('/stock/600002', { isGuest: true, docs: { [path]: { ...server[path], holderCount: 2 } } });
+  await findText(/Held by 1 fund/);
+  expect(screen.queryByLabelText('Include funds with no recent NAV')).toBeNull();
+});
+
 test("a stock's holders leave out a silent fund until it is asked for", async () => {
   const path = paths.stockHolders('600002', 0);
   const holder = {

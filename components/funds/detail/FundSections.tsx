@@ -30,7 +30,7 @@ export function FundSections({ detail, against }: { detail: FundDetail; against:
       {!isMoney && <FundRisk figures={figures} />}
       {profile && (
         <>
-          {!isMoney && <FundDiversification detail={detail} />}
+          {!isMoney && <FundDiversification detail={detail} stocks={profile.topHoldings} />}
           <FundCosts profile={profile} />
           <FundManagers fund={profile} />
           {!isMoney && <FundHoldings holdings={profile} />}

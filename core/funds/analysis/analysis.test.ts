@@ -4,7 +4,7 @@ import { epochDay, isoDate } from '../../common/dates';
 import { indexFamiliesBy } from '../indexFunds';
 import { onManagerDays } from '../managers/tenureReturns';
 import { benchmarkCodeOf } from '../ownBenchmark';
-import { diversificationOf } from './diversification';
+import { diversificationOf, stocksAlreadyHeld } from './diversification';
 import { spanReturn, trackingOf } from './excess';
 import { chartedPeriod } from './fundPeriod';
 import { holdingExperienceOf } from './holdingExperience';
@@ -139,16 +139,14 @@ describe('share classes', () => {
 
 test('a fund is compared with my funds by their value, a young one over its own days, and by the stocks we share', () => {
   const stocks = (...codes) => codes.map((stockCode) => ({ stockCode }));
-  const compared = (...owned) =>
-    diversificationOf({ growth: swinging(0.01), stocks: stocks('x', 'y') }, owned, calendar);
-  const twin = { name: 'twin', valueFen: 1, growth: swinging(0.02, '2024-01-02'), stocks: stocks('y', 'z') };
-  const opposite = { name: 'opposite', valueFen: 1000, growth: swinging(-0.01), stocks: [] };
-  expect(compared(twin, opposite)).toEqual({
+  const twin = { name: 'twin', valueFen: 1, growth: swinging(0.02, '2024-01-02') };
+  const opposite = { name: 'opposite', valueFen: 1000, growth: swinging(-0.01) };
+  expect(diversificationOf(swinging(0.01), [twin, opposite], calendar)).toEqual({
     correlation: expect.closeTo(-1, 3),
     closest: { name: 'twin', correlation: expect.closeTo(1, 9) },
-    sharedStocks: stocks('y'),
   });
-  expect(compared(opposite).sharedStocks).toBeNull();
+  expect(stocksAlreadyHeld(stocks('x', 'y'), stocks('y', 'z'))).toEqual(stocks('y'));
+  expect(stocksAlreadyHeld(stocks('x', 'y'), [])).toBeNull();
 });
 
 test("a fund's chart tells when its NAVs cover only part of the period", () => {

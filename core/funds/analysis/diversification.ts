@@ -7,14 +7,9 @@ import { chartDays } from '../charts';
 import { correlationOnSharedDays, dailyReturnsOn } from '../comparison';
 import type { StockHolding } from '../stocks/stocks';
 
-interface Candidate {
-  growth: Curve;
-  /** Its top ten. */
-  stocks: readonly StockHolding[];
-}
-
-export interface OwnedFund extends Candidate {
+interface HeldFund {
   name: string;
+  growth: Curve;
   valueFen: Fen;
 }
 
@@ -23,8 +18,6 @@ export interface Diversification {
   /** With today's mix of the held funds, over the fund's last year. */
   correlation: number | null;
   closest: { name: string; correlation: number } | null;
-  /** Those of its top ten that are in a held fund's top ten too. Null when either side reports no stocks. */
-  sharedStocks: StockHolding[] | null;
 }
 
 export type Likeness = 'high' | 'medium' | 'low';
@@ -34,10 +27,10 @@ export function likenessOf(correlation: number): Likeness {
   return correlation >= 0.5 ? 'medium' : 'low';
 }
 
-export function diversificationOf(fund: Candidate, owned: readonly OwnedFund[], calendar: Calendar): Diversification {
-  const days = chartDays(fund.growth, calendar, 12);
-  const own = dailyReturnsOn(fund.growth, days);
-  const others = owned.map((other) => ({ ...other, returns: dailyReturnsOn(other.growth, days) }));
+export function diversificationOf(growth: Curve, held: readonly HeldFund[], calendar: Calendar): Diversification {
+  const days = chartDays(growth, calendar, 12);
+  const own = dailyReturnsOn(growth, days);
+  const others = held.map((other) => ({ ...other, returns: dailyReturnsOn(other.growth, days) }));
   // On a day for which a held fund has no return, the rest share its weight.
   const mixReturnAt = (place: number): number | null =>
     weightedMean(
@@ -50,12 +43,17 @@ export function diversificationOf(fund: Candidate, owned: readonly OwnedFund[], 
     const correlation = correlationOnSharedDays(own, returns);
     return correlation === null ? [] : { name, correlation };
   });
-
-  const heldCodes = new Set(owned.flatMap(({ stocks }) => stocks.map(({ stockCode }) => stockCode)));
-  const canOverlap = fund.stocks.length > 0 && heldCodes.size > 0;
   return {
     correlation: correlationOnSharedDays(own, mix),
     closest: sortedBy(pairs, ({ correlation }) => correlation, true).at(0) ?? null,
-    sharedStocks: canOverlap ? fund.stocks.filter(({ stockCode }) => heldCodes.has(stockCode)) : null,
   };
+}
+
+/** Those of a fund's top ten that are in a held fund's top ten too. Null when no held fund reports any stocks. */
+export function stocksAlreadyHeld(
+  stocks: readonly StockHolding[],
+  heldStocks: readonly StockHolding[],
+): StockHolding[] | null {
+  const heldCodes = new Set(heldStocks.map(({ stockCode }) => stockCode));
+  return heldCodes.size === 0 ? null : stocks.filter(({ stockCode }) => heldCodes.has(stockCode));
 }

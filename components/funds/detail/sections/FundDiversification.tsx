@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPoints, formatTwoDecimals } from '@/core/common/format';
 import { likenessOf } from '@/core/funds/analysis/diversification';
-import { totalWeightPctOf } from '@/core/funds/stocks/stocks';
+import { totalWeightPctOf, type StockHolding } from '@/core/funds/stocks/stocks';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
-import { useDiversification } from '@/hooks/funds/useMyFunds';
+import { useDiversification, useStocksAlreadyHeld } from '@/hooks/funds/useMyFunds';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
@@ -13,12 +14,25 @@ import { FinePrint } from '@/components/ui/Text';
 
 const TONES = { high: 'warning', medium: 'information', low: 'good' } as const;
 
-export function FundDiversification({ detail }: { detail: FundDetail }): ReactElement | null {
+interface FundDiversificationProps {
+  detail: FundDetail;
+  /** The fund's top ten. */
+  stocks: readonly StockHolding[];
+}
+
+export function FundDiversification({ detail, stocks }: FundDiversificationProps): ReactElement | null {
   const { t } = useTranslation();
   const found = useDiversification(detail);
+  // The overlap costs a read for each held fund, so it waits until it is asked for.
+  const [isAsked, setIsAsked] = useState(false);
+  const shared = useStocksAlreadyHeld(stocks, found && isAsked ? found.stockFundCodes : []);
   if (!found) return null;
-  const { correlation, closest, sharedStocks, isIncomplete } = found;
+
+  const { correlation, closest, stockFundCodes } = found;
   const likeness = correlation === null ? null : likenessOf(correlation);
+  const showsOverlap = isAsked && !shared.isLoading;
+  const isIncomplete = found.isIncomplete || (showsOverlap && shared.hasFailed);
+  const sharedNames = shared.data?.map(({ stockName }) => stockName).join(' · ') || undefined;
   return (
     <>
       <SectionTitle title={t('diversification.title')} />
@@ -32,13 +46,22 @@ export function FundDiversification({ detail }: { detail: FundDetail }): ReactEl
               note: closest.name,
               text: formatTwoDecimals(closest.correlation),
             },
-            !!sharedStocks && {
+            showsOverlap && {
               label: t('diversification.overlap'),
-              note: sharedStocks.map(({ stockName }) => stockName).join(' · ') || undefined,
-              text: formatPoints(totalWeightPctOf(sharedStocks)),
+              note: shared.data || shared.hasFailed ? sharedNames : t('diversification.noHeldStocks'),
+              text: formatPoints(shared.data && totalWeightPctOf(shared.data)),
             },
           ]}
         />
+        {!showsOverlap && stocks.length > 0 && stockFundCodes.length > 0 && (
+          <Button
+            look="outlined"
+            icon="layers"
+            label={t('diversification.checkOverlap')}
+            isBusy={isAsked}
+            onPress={() => setIsAsked(true)}
+          />
+        )}
         {isIncomplete && <FinePrint tone="warning">{t('diversification.incomplete')}</FinePrint>}
         <FinePrint>{t('diversification.note')}</FinePrint>
       </Card>
