@@ -45,6 +45,7 @@ export const fundAnalysis = {
     odds: 'The odds of a gain, had you bought on any day since {{date}}',
     after: { '6m': 'After 6 months', '1y': 'After 1 year', '2y': 'After 2 years', '3y': 'After 3 years' },
     longestRecovery: 'Longest recovery',
+    neverFell: 'It has never fallen',
     ongoing: 'Since {{from}}, and not over yet',
     belowPeak: 'Now below its peak by',
     peak: 'The peak was on {{date}}',

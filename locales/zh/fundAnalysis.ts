@@ -42,6 +42,7 @@ export const fundAnalysis: typeof english = {
     odds: '{{date}} 以来任意一天买入的历史盈利概率',
     after: { '6m': '持有6个月', '1y': '持有1年', '2y': '持有2年', '3y': '持有3年' },
     longestRecovery: '最长回本时间',
+    neverFell: '至今未出现回撤',
     ongoing: '{{from}} 至今，尚未回本',
     belowPeak: '当前回撤',
     peak: '最高点在 {{date}}',

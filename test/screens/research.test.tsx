@@ -40,12 +40,13 @@ test('a fund that was open before an import is brought up to date as soon as Ran
   expect(await findLabel('Score: 77')).toBeOnTheScreen();
 });
 
-test('a fund says when its history is shorter than the period, and what its feed lacks', async () => {
+test('a fund says when its history is shorter than the period or has no fall, and what its feed lacks', async () => {
   await launch('/fund/000001?period=3y', { isGuest: true });
   await findLabel(/^Return since 2023-08-01: /);
   for (const words of [
     /do not go back that far/,
     '样本300 price only',
+    'It has never fallen',
     /does not give the fees/,
     /does not give their industries/,
   ])

@@ -11,6 +11,8 @@ export interface HoldingExperience {
   gainOdds: Record<keyof typeof HOLDING_MONTHS, number | null>;
   /** From a peak to the day that regained it, or to the last NAV while it is still below. */
   longestRecovery: Span & { isOngoing: boolean };
+  /** Without a fall, the longest recovery is only the longest gap between two NAVs. */
+  hasFallen: boolean;
   /** How far the last NAV is below the highest value, as a positive fraction, and that peak's day. */
   fallFromPeak: number;
   peakDay: EpochDay;
@@ -29,18 +31,22 @@ function gainOddsOf(starts: Curve, growth: Curve, months: number): number | null
 
 function recoveriesOf({ days, values }: Curve, growth: Curve): Omit<HoldingExperience, 'gainOdds'> {
   let peakRow = 0;
+  let hasFallen = false;
   let longest = { start: days[0], end: days[0], isOngoing: false };
   const consider = (end: EpochDay, isOngoing: boolean): void => {
     if (end - days[peakRow] > longest.end - longest.start) longest = { start: days[peakRow], end, isOngoing };
   };
   for (let row = 1; row < days.length; row++) {
-    if (values[row] < values[peakRow] * (1 - ROUNDING_NOISE)) continue;
-    consider(days[row], false);
-    peakRow = row;
+    if (values[row] < values[peakRow] * (1 - ROUNDING_NOISE)) {
+      hasFallen = true;
+    } else {
+      consider(days[row], false);
+      peakRow = row;
+    }
   }
   if (peakRow < days.length - 1) consider(growth.days[growth.days.length - 1], true);
   const fallFromPeak = Math.max(0, 1 - lastValueOf(growth) / values[peakRow]);
-  return { longestRecovery: longest, fallFromPeak, peakDay: days[peakRow] };
+  return { longestRecovery: longest, hasFallen, fallFromPeak, peakDay: days[peakRow] };
 }
 
 /** Over a fund's whole history, for someone who could buy on any trading day with a NAV. Null with under two. */

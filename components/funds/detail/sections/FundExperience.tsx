@@ -1,22 +1,34 @@
+import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import { isoDate } from '@/core/common/dates';
-import { formatPercent } from '@/core/common/format';
-import { HOLDING_MONTHS, holdingExperienceOf } from '@/core/funds/analysis/holdingExperience';
+import { formatPercent, MISSING } from '@/core/common/format';
+import { HOLDING_MONTHS, holdingExperienceOf, type HoldingExperience } from '@/core/funds/analysis/holdingExperience';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { Meter } from '@/components/charts/Meter';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/Facts';
+import type { Fact } from '@/components/ui/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+
+function recoveryFact(
+  t: TFunction,
+  { hasFallen, longestRecovery: { start, end, isOngoing } }: HoldingExperience,
+): Fact {
+  const label = t('experience.longestRecovery');
+  if (!hasFallen) return { label, text: MISSING, note: t('experience.neverFell') };
+  const [from, to] = [start, end].map(isoDate);
+  const note = isOngoing ? t('experience.ongoing', { from }) : `${from} – ${to}`;
+  return { label, text: t('costs.days', { count: end - start }), note };
+}
 
 export function FundExperience({ detail: { growth, calendar } }: { detail: FundDetail }): ReactElement | null {
   const { t } = useTranslation();
   const experience = useMemo(() => holdingExperienceOf(growth, calendar), [growth, calendar]);
   if (!experience) return null;
-  const { gainOdds, longestRecovery, fallFromPeak, peakDay } = experience;
-  const [from, to] = [longestRecovery.start, longestRecovery.end].map(isoDate);
+  const { gainOdds, fallFromPeak, peakDay } = experience;
   return (
     <>
       <SectionTitle title={t('experience.title')} />
@@ -39,11 +51,7 @@ export function FundExperience({ detail: { growth, calendar } }: { detail: FundD
       <Card>
         <FactList
           facts={[
-            {
-              label: t('experience.longestRecovery'),
-              text: t('costs.days', { count: longestRecovery.end - longestRecovery.start }),
-              note: longestRecovery.isOngoing ? t('experience.ongoing', { from }) : `${from} – ${to}`,
-            },
+            recoveryFact(t, experience),
             {
               label: t('experience.belowPeak'),
               text: formatPercent(fallFromPeak),
