@@ -22,7 +22,8 @@ test('the jobs write series, figures, the catalogue, the benchmark, estimates an
   expect(await listed('000002')).toMatchObject({
     type: 'money',
     sizeBn: null,
-    dayReturn: 0.00005,
+    dayReturn: null,
+    incomePer10kE4: 5000,
   });
   expect(unpackCurve((await read(paths.benchmark)).closes).values).toEqual([4000, 4200]);
   expect(unpackEstimates(await read(paths.estimateShard('01')))['000001']).toMatchObject({ navE4: 10_100 });
