@@ -16,7 +16,7 @@ const REQUIRE_UPLOAD_KEY = `
 gradle.taskGraph.whenReady { graph ->
     def isRelease = graph.hasTask(':app:bundleRelease') || graph.hasTask(':app:assembleRelease')
     if (isRelease && !findProperty('RINGWOOD_UPLOAD_STORE_FILE')) {
-        throw new GradleException('A release needs your upload key. See "Phone builds" in docs/operations.md.')
+        throw new GradleException('A release needs your upload key. See "Phone builds" in docs/operator/operations.md.')
     }
 }
 `;

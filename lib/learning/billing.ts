@@ -6,7 +6,7 @@ export type Checkout =
   | { outcome: 'pending'; receipt: Receipt | null }
   | { outcome: 'cancelled' };
 
-/** All that the app needs of a store's billing client. docs/stores.md shows how to supply one. */
+/** All that the app needs of a store's billing client. docs/operator/stores.md shows how to supply one. */
 export interface Billing {
   /** As the store writes it, in the buyer's currency. Null if the store does not sell the product. */
   priceOf(productId: string): Promise<string | null>;
