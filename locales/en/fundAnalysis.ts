@@ -93,7 +93,7 @@ export const fundAnalysis = {
       trackingError1y: 'Closest',
       excessReturn1y: 'Most excess',
     },
-    none: { title: 'No fund tracks it', body: 'The market data has no live fund that tracks {{name}}.' },
+    none: { title: 'No fund tracks it', body: 'The market data has no active fund that tracks {{name}}.' },
   },
   valuationTable: {
     byPercentile: 'By percentile',

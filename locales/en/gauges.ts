@@ -6,7 +6,7 @@ export const gauges = {
     greed: 'Greed',
     extremeGreed: 'Extreme greed',
   },
-  level: { veryCheap: 'Very cheap', cheap: 'Cheap', fair: 'Middling', dear: 'Expensive', veryDear: 'Very expensive' },
+  level: { veryCheap: 'Very cheap', cheap: 'Cheap', fair: 'Fair', dear: 'Expensive', veryDear: 'Very expensive' },
   fearGreed: {
     reading: 'Reading',
     spoken: 'Fear and greed reading {{reading}} of 100: {{band}}',
@@ -62,7 +62,6 @@ export const gauges = {
     },
     notPositive:
       'A {{figure}} at or below zero comes from losses. It has no percentile, and does not mean that the index is cheap.',
-    atPercentile: 'Pctl. {{share}}',
     underTenYears: 'Under 10 years',
     percentile: 'Percentile',
     tenYearPercentile: 'Ten-year percentile',

@@ -82,7 +82,7 @@ export const holdings = {
     fee: 'Estimated fee',
     free: 'Free of fees today',
     waiting: 'Waiting until {{date}} would save {{amount}} in fees.',
-    noSchedule: 'The feed has no selling fees for this fund, so none is estimated.',
+    noSchedule: 'The market data has no selling fees for this fund, so none is estimated.',
     basis: 'For an order dealt on {{date}}, at the latest NAV of {{nav}}. That day’s own NAV will differ.',
     locked: '{{units}} of these units are locked. All can be sold from {{date}}.',
     shortHeld: '{{units}} of these units are held for under seven days, which usually costs 1.5%.',

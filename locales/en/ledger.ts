@@ -11,7 +11,7 @@ export const ledger = {
     unvalued_one: '{{count}} fund has no NAV and is not in these totals.',
     unvalued_other: '{{count}} funds have no NAV and are not in these totals.',
     unknownFunds:
-      'Prices for {{codes}} could not be loaded. Your trades in them are safe, and will show when they can be.',
+      'NAVs for {{codes}} could not be loaded. Your trades in them are safe, and will show when they can be.',
     holdings: 'Holdings',
     cost: 'Cost',
     profit: 'P/L',

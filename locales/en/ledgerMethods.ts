@@ -17,7 +17,7 @@ export const ledgerMethods = {
   },
   dayProfit: {
     title: 'The day’s figure',
-    body: 'What the units you held at the start of the day gained or lost, payouts included. It is an estimate until the official NAV is out. A fund with neither is left out.',
+    body: 'What the units you held at the start of the day gained or lost, dividends included. It is an estimate until the official NAV is out. A fund with neither is left out.',
   },
   pending: {
     title: 'Pending trades',

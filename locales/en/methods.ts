@@ -1,7 +1,7 @@
 export const methods = {
   returns: {
     title: 'Return',
-    body: 'Each day’s change in NAV, with dividends reinvested and splits applied, chained day by day. It is what a holder earned before buying and selling fees. The ratio of accumulated NAVs is not used, because it goes wrong after a payout or a split.',
+    body: 'Each day’s change in NAV, with dividends reinvested and splits applied, chained day by day. It is what a holder earned before buying and selling fees. The ratio of accumulated NAVs is not used, because it goes wrong after a dividend or a split.',
   },
   periods: {
     title: 'Periods',
@@ -23,7 +23,7 @@ export const methods = {
   },
   ranks: {
     title: 'Peers and ranks',
-    body: 'A fund’s peers are the live funds of its category, or of its whole type if the category has fewer than five. It is ranked by return among those that have one for the period, and a quartile is a quarter of that ranking. The peers’ average chains their mean daily return.',
+    body: 'A fund’s peers are the active funds of its category, or of its whole type if the category has fewer than five. It is ranked by return among those that have one for the period, and a quartile is a quarter of that ranking. The peers’ average chains their mean daily return.',
   },
   fundScore: {
     title: 'A fund’s score',
@@ -66,7 +66,7 @@ export const methods = {
     body: 'The growth over the last seven calendar days, to the power of 365 ÷ 7, less 1. Income that is published for several days at once is shared equally among them.',
   },
   fearGreed: {
-    title: 'Fear and greed',
+    title: 'Fear-Greed',
     body: 'The average of five parts’ percentiles, rounded. It takes at least three parts, each with 250 days behind it. Up to 24 is extreme fear, up to 44 fear, up to 55 neutral, up to 75 greed, and above that extreme greed.',
   },
   percentile: {

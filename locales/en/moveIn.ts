@@ -30,7 +30,7 @@ export const moveIn = {
     saved_one: '{{count}} fund added',
     saved_other: '{{count}} funds added',
     error: {
-      noPrices: 'This fund’s prices could not be loaded. Check its code and your connection.',
+      noPrices: 'This fund’s NAVs could not be loaded. Check its code and your connection.',
       noNavYet: 'This fund had no NAV by that date.',
       profitOverValue: 'This must be less than the value.',
     },
@@ -47,7 +47,8 @@ export const moveIn = {
   platformCheck: {
     title: 'Check against my platform',
     short: 'Check',
-    intro: 'Enter what your platform shows. Where the ledger differs, you get the likely cause and a way to mend it.',
+    intro:
+      'Enter what your platform shows. Where the ledger differs, you get the likely cause and a way to correct it.',
     empty: {
       title: 'Nothing to check yet',
       body: 'This account holds no funds. Add what you hold, or choose a file of holdings.',

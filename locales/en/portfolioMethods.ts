@@ -1,7 +1,7 @@
 export const portfolioMethods = {
   liveRecord: {
     title: 'A live record',
-    body: 'Our server works it out from the log and the funds’ NAVs, with payouts reinvested. No real money is invested. Each entry takes effect at the NAV of the first trading day after its date in Shanghai, and the old holdings earn through that day. Of several entries with one effective day, the last applies.',
+    body: 'Our server works it out from the log and the funds’ NAVs, with dividends reinvested. No real money is invested. Each entry takes effect at the NAV of the first trading day after its date in Shanghai, and the old holdings earn through that day. Of several entries with one effective day, the last applies.',
   },
   afterFees: {
     title: 'After fees',
@@ -29,7 +29,7 @@ export const portfolioMethods = {
   },
   lateNavs: {
     title: 'Late NAVs',
-    body: 'An entry waits for a day on which every fund involved has a NAV, and the curve ends on the last day that all its funds have reported. A fund that is silent for 10 trading days holds up neither, and counts at its last value. Money added to it meanwhile earns only from its next NAV.',
+    body: 'An entry waits for a day on which every fund involved has a NAV, and the curve ends on the last day that all its funds have reported. A fund with no NAV for 10 trading days delays neither, and counts at its last value. Money added to it meanwhile earns only from its next NAV.',
   },
   drift: {
     title: 'Target and drifted weights',

@@ -28,7 +28,7 @@ export const target = {
     value: 'The account holds {{value}}.',
     valueWithPending_one: 'The account holds {{value}}, counting {{count}} pending trade.',
     valueWithPending_other: 'The account holds {{value}}, counting {{count}} pending trades.',
-    leftOut: 'Left out, for being in another currency or having no prices: {{names}}.',
+    leftOut: 'Left out, for being in another currency or having no NAVs: {{names}}.',
     trades: 'Trades to reach it',
     mode: { buyAndSell: 'Buy and sell', buyOnly: 'Buy only' },
     newCash: 'New cash (optional)',

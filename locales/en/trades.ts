@@ -68,7 +68,7 @@ export const trades = {
     amountHint: {
       buy: 'What you paid, fee included.',
       sell: 'What you received, after the fee.',
-      dividend: 'The whole payout, or 0 if you did not receive it.',
+      dividend: 'The whole dividend, or 0 if you did not receive it.',
       opening: 'What those units cost you, fees included.',
     },
     by: { amount: 'By amount', units: 'By units', all: 'Sell all' },
@@ -89,7 +89,7 @@ export const trades = {
       blank: 'Leave it blank to have it estimated from the fund’s rates.',
       buy: 'Estimated at {{rate}}, after this account’s discount. You can type over it.',
       sell: 'Estimated from how long each lot was held. You can type over it.',
-      noRate: 'The feed has no rate for this fund, so nothing is estimated. Enter the fee that you paid.',
+      noRate: 'The market data has no rate for this fund, so nothing is estimated. Enter the fee that you paid.',
       confirmed: 'With confirmed figures, enter the fee from your confirmation too.',
     },
     useEstimate: 'Estimate',

@@ -2,7 +2,7 @@ import type { discovery as english } from '../en/discovery';
 
 export const discovery: typeof english = {
   circlesHome: {
-    write: '写帖子',
+    write: '发帖子',
     feed: '帖子范围',
     shortcut: { circles: '全部圈子', planners: '理财师', live: '直播', courses: '课程' },
     empty: '这里还没有内容',
@@ -34,14 +34,14 @@ export const discovery: typeof english = {
     },
     failed: '帖子加载失败，请检查网络后刷新。',
     heldBy: '持有该基金的公开组合',
-    weight: '目标占比 {{weight}}',
+    weight: '目标比例 {{weight}}',
     morePortfolios: '更多组合',
   },
   evidence: {
     post: '发到圈子',
     remove: '移除卡片',
-    kind: { backtest: '模拟回测', dca: '模拟定投', funds: '真实历史业绩', portfolio: '组合跟踪记录' },
-    figure: { return: '累计收益', afterFees: '费后收益', maxDrawdown: '最大回撤', worstReturn: '最大浮亏' },
+    kind: { backtest: '模拟回测', dca: '模拟定投', funds: '真实历史业绩', portfolio: '跟踪组合业绩' },
+    figure: { return: '收益率', afterFees: '费后收益', maxDrawdown: '最大回撤', worstReturn: '最大浮亏' },
     dates: '{{from}} 至 {{to}}',
     byValuation: '按 {{index}} 估值定投',
     notStarted: '发帖时组合尚未开始计算业绩',

@@ -80,7 +80,7 @@ export const fundAnalysis: typeof english = {
     title: '跟踪该指数的基金',
     figure: { yearlyFeePct: '年运作费率', sizeBn: '规模', trackingError1y: '跟踪误差', excessReturn1y: '近1年超额' },
     order: { yearlyFeePct: '费率低', sizeBn: '规模大', trackingError1y: '误差小', excessReturn1y: '超额高' },
-    none: { title: '暂无跟踪基金', body: '还没有跟踪{{name}}的在运作基金。' },
+    none: { title: '暂无跟踪基金', body: '目前没有跟踪{{name}}的存续基金。' },
   },
   valuationTable: {
     byPercentile: '按分位排序',

@@ -19,7 +19,7 @@ export const funds: typeof english = {
     '3y': '近3年',
     '5y': '近5年',
     all: '成立来',
-    manager: '现任经理以来',
+    manager: '现任经理任内',
   },
   shortPeriod: {
     '1m': '近1月',
@@ -58,7 +58,7 @@ export const funds: typeof english = {
   company: {
     funds_one: '旗下 {{count}} 只基金',
     funds_other: '旗下 {{count}} 只基金，按规模排序',
-    unknown: { title: '没有这家基金公司', body: '现有基金中，没有由这家公司管理的。' },
+    unknown: { title: '没有这家基金公司', body: '没有找到这家公司旗下的基金。' },
   },
   fund: {
     title: '基金详情',
@@ -74,10 +74,10 @@ export const funds: typeof english = {
     noProfile: '这只基金的评分、费率、基金经理和持仓加载失败。',
     shortened: '这只基金的净值历史不足所选区间，已显示全部历史。',
     noNavsInPeriod: '这个区间的净值还太少，暂时无法绘图。',
-    sinceManager: '现任经理以来',
+    sinceManager: '现任经理任内',
     managerChange: '基金经理变更',
     compareWith: '对比对象',
-    versus: '比{{name}}',
+    versus: 'vs {{name}}',
     benchmark: '基准',
     peers: '同类平均',
     anIndex: '其他指数…',
@@ -110,8 +110,8 @@ export const funds: typeof english = {
     noHoldings: '暂无股票持仓报告。',
   },
   figure: {
-    cumulativeReturn: '累计收益',
-    annualisedReturn: '年化收益',
+    cumulativeReturn: '累计收益率',
+    annualisedReturn: '年化收益率',
     volatility: '年化波动率',
     maxDrawdown: '最大回撤',
     sharpe: '夏普比率',

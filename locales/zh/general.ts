@@ -25,12 +25,12 @@ export const general: typeof english = {
     noAnswer: { title: '加载失败', body: '服务器没有响应，请检查网络后重试。' },
     noData: { title: '暂无数据', body: '行情数据中暂时还没有这项内容，请稍后再来。' },
     leave: { title: '放弃修改？', body: '已填写的内容还没有保存。', action: '放弃' },
-    refresh: '{{status}}，点按刷新',
+    refresh: '{{status}}，点击刷新',
   },
   sort: {
     unsorted: '按{{label}}排序',
-    descending: '已按{{label}}从高到低排序，点按反向',
-    ascending: '已按{{label}}从低到高排序，点按反向',
+    descending: '已按{{label}}从高到低排序，点击切换顺序',
+    ascending: '已按{{label}}从低到高排序，点击切换顺序',
   },
   home: {
     greeting: '你好，{{name}}',

@@ -2,8 +2,8 @@ import type { moveIn as english } from '../en/moveIn';
 
 export const moveIn: typeof english = {
   addHoldings: {
-    title: '添加持仓',
-    short: '添加持仓',
+    title: '录入已有持仓',
+    short: '录入持仓',
     intro: {
       title: '每只基金只需两个数',
       body: '搜索基金，照着平台填入持有金额和持有收益，份额和成本会按净值自动算出。',
@@ -50,7 +50,7 @@ export const moveIn: typeof english = {
     title: '与平台对账',
     short: '对账',
     intro: '填入平台显示的数字。如与账本不一致，会提示可能的原因，并可一键修正。',
-    empty: { title: '暂无可核对的持仓', body: '该账户还没有基金。可以先添加持仓，或选择一份持仓文件。' },
+    empty: { title: '暂无可核对的持仓', body: '该账户还没有基金。可以先录入已有持仓，或选择一份持仓文件。' },
     measure: '核对方式',
     measures: { value: '按金额', units: '按份额' },
     field: { value: '平台上的持有金额', units: '平台上的持有份额' },

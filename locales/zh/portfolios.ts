@@ -13,7 +13,7 @@ export const portfolios: typeof english = {
     },
     summary: {
       meanReturn: '平均费后收益',
-      bestReturn: '最好',
+      bestReturn: '最佳',
       worstReturn: '最差',
       counts:
         '统计全部公开组合：{{live}} 个运行中，{{closed}} 个已终止。其中 {{gained}} 个盈利，最长运行 {{longest}}。',
@@ -28,7 +28,7 @@ export const portfolios: typeof english = {
   },
   fees: {
     title: '交易成本',
-    returnAfter: '费后累计收益',
+    returnAfter: '费后收益率',
     annualisedAfter: '费后年化收益',
     after: '费后收益',
     before: '费前收益',
@@ -72,9 +72,9 @@ export const portfolios: typeof english = {
     noMoney: '业绩按公布的净值跟踪计算，不涉及真实资金。',
     invalidFunds: '该组合含有未收录的基金（按现金计算）或不同币种的基金，不会出现在“发现”中。',
     hidden: {
-      name: '已屏蔽的组合',
-      body: '管理员已屏蔽该组合的名称、介绍和调仓记录，业绩照常计算。',
-      because: '管理员已屏蔽该组合的名称、介绍和调仓记录，其他人看不到。原因：{{reason}}',
+      name: '已隐藏的组合',
+      body: '管理员已隐藏该组合的名称、介绍和调仓记录，业绩照常计算。',
+      because: '管理员已隐藏该组合的名称、介绍和调仓记录，其他人看不到。原因：{{reason}}',
     },
     statusChanged: {
       closed: '该组合已终止。',
@@ -101,7 +101,7 @@ export const portfolios: typeof english = {
     marks_other: '{{count}} 个调仓日',
     holdings: '持仓',
     target: '目标',
-    latestTarget: '最新目标权重',
+    latestTarget: '最新目标比例',
     now: '当前',
     atClose: '终止时',
     risk: '收益与风险',
@@ -139,7 +139,7 @@ export const portfolios: typeof english = {
     public: { title: '公开', body: '任何人都能查看和关注，之后不能改为私密。', action: '公开发布' },
     private: { title: '私密', body: '只有你自己能看到，之后不能改为公开。', action: '私密发布' },
     warning: '记录将永久保留。发布后可以调仓或终止，但不能改名或删除。',
-    start: '业绩从下一交易日的净值起算，不含回测的历史。在你调仓之前，权重会随涨跌漂移。',
+    start: '业绩从下一交易日的净值起算，不含回测的历史。在你调仓之前，比例会随涨跌变化。',
   },
   rebalance: {
     title: '调仓',
@@ -175,7 +175,7 @@ export const portfolios: typeof english = {
   copyMix: {
     title: '跟投试算',
     sum: '投入金额',
-    note: '按目标权重计算，未考虑费用和起购金额。',
+    note: '按目标比例计算，未考虑费用和起购金额。',
   },
   shareImage: {
     title: '生成分享图',
@@ -187,6 +187,6 @@ export const portfolios: typeof english = {
     copyFailed: '链接复制失败，请重试。',
     scan: '扫码在年轮中查看',
     qrCode: '二维码：{{link}}',
-    kind: { portfolio: '跟踪组合业绩', 'closed-portfolio': '已终止组合业绩', backtest: '回测模拟', dca: '定投模拟' },
+    kind: { portfolio: '跟踪组合业绩', 'closed-portfolio': '已终止组合业绩', backtest: '模拟回测', dca: '模拟定投' },
   },
 };

@@ -3,8 +3,8 @@ import type { research as english } from '../en/research';
 export const research: typeof english = {
   screener: {
     filters: '筛选',
-    min: '最小',
-    max: '最大',
+    min: '最低',
+    max: '最高',
     reset: '重置',
     show_one: '查看 {{count, whole}} 只基金',
     show_other: '查看 {{count, whole}} 只基金',
@@ -86,8 +86,8 @@ export const research: typeof english = {
     since: '{{from}} 起任职',
     undated: '任职起始日不详',
     current: '现任',
-    former: '非现任',
-    record: '任职收益',
+    former: '曾任',
+    record: '任职业绩',
     funds: '管理的基金',
     rated: '根据其在现任基金的任职期表现，按规模加权得出。',
     unrated: '需要在一只有评分的现任基金任职满一年，且任职日期明确。',
@@ -119,11 +119,11 @@ export const research: typeof english = {
     managers: { title: '经理对比', add: '添加基金经理', needTwo: '选择两到四位基金经理，逐项对比。' },
   },
   stocks: {
-    title: '选股找基',
+    title: '股票选基',
     note: '选一只股票，看看哪些基金持有它。',
     reported: '报告期 {{date}}',
     fundCount: '基金数',
-    totalWeightPct: '合计权重',
+    totalWeightPct: '合计占比',
     heldBy_one: '{{count}} 只基金持有，按各自报告期的持仓占比排序',
     heldBy_other: '{{count}} 只基金持有，按各自报告期的持仓占比排序',
     unheld: { title: '没有基金持有这只股票', body: '它没有出现在任何基金的最新报告中。' },
@@ -131,7 +131,7 @@ export const research: typeof english = {
   favourites: {
     title: '经理重仓股',
     fundCount: '按基金数',
-    totalWeightPct: '按权重',
+    totalWeightPct: '按占比',
     note: '基金经理持有最多的股票，取自各基金的最新报告。同一基金的不同份额只计一次。',
   },
   institutions: {

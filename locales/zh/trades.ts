@@ -35,7 +35,7 @@ export const trades: typeof english = {
     unitsOut: '卖出份额',
     pendingShort: '待确认',
     pending: '待确认：等待净值公布',
-    oversold: '需要处理：当时仅持有 {{held}} 份',
+    oversold: '待处理：当时仅持有 {{held}} 份',
     atNav: '净值\u00a0{{nav}}',
     withFee: '手续费 {{fee}}',
     save: '保存交易',
