@@ -48,6 +48,7 @@ export const transfer = {
       notFundTrade: 'This is not a fund trade.',
       otherSecurity: 'This is a stock or a bond, not the fund that has its code.',
       confirmedInFile: 'Another row confirms this order, and only that row counts.',
+      refund: 'A refund, which is taken off its buy in this file.',
       splitInFeed: 'The fund’s split is applied by itself.',
     },
     match: {
@@ -210,6 +211,8 @@ export const transfer = {
     typeWord: 'The type “{{text}}” is not known.',
     fundName: '“{{text}}” is not the name of exactly one fund.',
     noSwitchDirection: 'Nothing says which way this switch went. Call it “switch in” or “switch out”.',
+    refunded: 'A later line refunds this buy, so it does not count.',
+    refundWithoutBuy: 'A refund of a buy that is not in this file. If your ledger has that buy, edit or delete it.',
     pendingWithoutDate: 'This order has no date yet. Import it once it is confirmed.',
     profitOverValue: 'Its P/L is as large as its value, which leaves no cost.',
     feeTakesAll: 'Its fee is as large as the trade itself.',

@@ -45,6 +45,7 @@ export const transfer: typeof english = {
       notFundTrade: '不是基金交易。',
       otherSecurity: '这是股票或债券，并非同代码的基金。',
       confirmedInFile: '这笔申请已有确认记录，以确认记录为准。',
+      refund: '这是一笔退款，已从文件中对应的买入里扣除。',
       splitInFeed: '份额折算会自动计入，无需导入。',
     },
     match: {
@@ -201,6 +202,8 @@ export const transfer: typeof english = {
     typeWord: '无法识别交易类型“{{text}}”。',
     fundName: '无法确定“{{text}}”是哪只基金。',
     noSwitchDirection: '无法判断转换方向，请写明“转换转入”或“转换转出”。',
+    refunded: '这笔买入随后已全额退款，不计入账本。',
+    refundWithoutBuy: '这笔退款对应的买入不在文件中。如果账本里有这笔买入，请修改或删除。',
     pendingWithoutDate: '这笔申请还没有日期，请确认后再导入。',
     profitOverValue: '持有收益不小于持有金额，无法算出成本。',
     feeTakesAll: '手续费不小于交易金额。',

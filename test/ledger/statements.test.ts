@@ -132,3 +132,34 @@ test('the form finds what an opening balance overlaps, in its own account and up
     ]),
   ).toBeUndefined();
 });
+
+test.each(['已拒绝', '已过期', '支付超时', '余额不足', '审核未通过', 'Declined', 'Expired'])(
+  'an order whose status is %s is no trade',
+  async (status) => {
+    expect((await read('金额,状态', [`2024-03-01,1,定投,2000,${status}`])).statuses).toEqual(['refused']);
+  },
+);
+
+test.each([
+  ['定投协议扣款', 'new'],
+  ['分红(税后)', 'new'],
+  ['定投协议开通', 'passedOver'],
+  ['新增定投计划', 'passedOver'],
+  ['红利税补缴', 'passedOver'],
+  ['申购费退还', 'passedOver'],
+])('a row of type %s is %s', async (word, status) => {
+  expect((await read('金额', [`2024-03-01,1,${word},20`])).statuses).toEqual([status]);
+});
+
+test('a sell that was filled in full does not sell the whole holding', async () => {
+  const { trades } = await read('份额', ['2024-03-01,1,买入,1000', '2024-04-01,1,卖出(全部成交),400']);
+  expect(holdingIn(market, trades).unitsE2).toBe(60_000);
+});
+
+test('the day of the export does not date its trades', async () => {
+  expect((await read('金额,数据日期', ['2024-03-01,1,买入,2000,2024-04-01'])).trades[0].date).toBe('2024-03-01');
+});
+
+test.each(['股份余额', '资金余额'])('a whole number before its %s is not half of "500,500"', async (title) => {
+  expect((await read(`成交数量,${title}`, ['2024-03-01,1,买入,500,500'])).trades).toMatchObject([{ units: 50_000 }]);
+});

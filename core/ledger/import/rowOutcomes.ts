@@ -15,6 +15,8 @@ export type RowErrorReason =
   | FiguresError
   | 'extraCells'
   | 'pendingWithoutDate'
+  | 'refunded'
+  | 'refundWithoutBuy'
   | 'boughtAfterOpening'
   | 'profitOverValue'
   | 'beforeHistory'
@@ -37,7 +39,7 @@ export interface RefusedRow {
 /** A row that needs nothing done. */
 export interface PassedRow {
   line: Line;
-  reason: PassReason | 'confirmedInFile' | 'splitInFeed';
+  reason: PassReason | 'confirmedInFile' | 'refund' | 'splitInFeed';
 }
 
 /** Why a new row deserves a look. It is imported as written all the same. */

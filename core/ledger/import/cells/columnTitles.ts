@@ -10,7 +10,7 @@ const TITLE_PATTERNS = {
   boughtOn: [/^boughton$|^(首次买入|建仓)日期?$/],
   confirmDate: [/确认(日期?|时间)$|^confirm(ed|ation)?(date|time|on)$|^dateconfirmed$/],
   date: [
-    /^(份额|持仓|持有|截[至止]|数据|统计)日期?$|^asof(date)?$/,
+    /^(份额|持仓|持有)日期?$/,
     /净值日期?$|^navdate$/,
     /^(交易|成交)日期?$|^(trade|trading|transaction|deal(ing)?)?date$/,
     /(申请|委托|下单)日期?$|^(order|application)date$/,
@@ -18,6 +18,8 @@ const TITLE_PATTERNS = {
     /(交易|成交|申请|下单)时间$|^(date|trade|order)time$/,
     /(创建|发起|委托)时间$/,
     /(交收|清算|交割|结算)日期?$|^settle(ment)?date$/,
+    // Beside a trade's own date, this is only the day of the export.
+    /^(截[至止]|数据|统计)日期?$|^asof(date)?$/,
     /^(?!.*(修改|打印|导出|查询|到[账期]|成立|updated|modified)).*(日期|时间|date|time)$/,
   ],
   /** A time of day has a date's title, and is told by its cells. */
@@ -152,6 +154,12 @@ export function meaningOfTitle(title: string): TitleMeaning | undefined {
 /** A broker's 成交金额 is units × price, with no fee in it. */
 export function isTurnoverTitle(title: string): boolean {
   return /^成交金?额$/.test(partsOf(title).name);
+}
+
+/** Whether a column holds numbers, be they figures that we read or balances that we do not. */
+export function isNumberTitle(title: string): boolean {
+  const field = meaningOfTitle(title)?.field;
+  return field ? isFigureField(field) : /([余金份]额|数量|[费税]|balance)$/.test(partsOf(title).name);
 }
 
 /** 申请数 and 确认数 count yuan in one row and units in the next. */

@@ -16,17 +16,24 @@ export interface TypeCell extends Pick<TradeTerms, 'isSellAll' | 'dividendChoice
   stage?: 'order' | 'confirmation' | 'result';
   /** The order failed or was cancelled. */
   isVoid?: boolean;
+  /** The row is no buy, but the money that came back from one. */
+  isRefund?: true;
 }
 
 const SWITCH = '(转换|调仓|switch|conver(t|sion)|exchange)';
 const REINVEST = '(再投|转投|复投|转份额|reinvest)';
 const CHOICE = '((设置|设定|修改|变更|更改|选择)分红|^分红(方式|设置|选择))';
 const SELL = '(卖|赎|减仓|清仓|清盘|取现|sell|sold|^sale|redeem|redemption)';
+/** 全部成交 says that the whole order was filled, and not that the whole holding was sold. */
+const ALL = '全[部额](?!成|确认|到账)';
+const REFUND = '(退[款回还]|返款|冲正|refund|reversal)';
+const PLAN_CHANGE = '(开通|设置|新[增建]|创建|终止|暂停|恢复|修改|变更)';
+const TAX = '((?<![含免])税(?![前后])|(?<!netof|after|before|pre)tax)';
 
 /** Platforms wrap the same stems in words of their own. The first stem that fits decides, so the specific ones lead. */
 const STEMS: [pattern: string, meaning: TypeCell | null][] = [
   [
-    '税|回购|购回|新[股债]|配[号股售]|冻结|解冻|[签解]约|协议|定投(计划)?(开通|终止|暂停|修改)|tax',
+    `${TAX}|回购|购回|新[股债]|配[号股售]|冻结|解冻|([签解]约|协议)(?!.*(扣款|申购|赎回))|定投(计划)?${PLAN_CHANGE}|${PLAN_CHANGE}定投`,
     { kind: 'notTrade' },
   ],
   [`^dividendsreinvest$|${CHOICE}.*${REINVEST}`, { kind: 'dividendChoice', dividendChoice: 'reinvest' }],
@@ -44,8 +51,10 @@ const STEMS: [pattern: string, meaning: TypeCell | null][] = [
   [SWITCH, { kind: 'switch' }],
   ['期初|^持[仓有]$|opening', { kind: 'opening' }],
   ['买卖|申赎', null],
-  [`全[部额].*${SELL}|${SELL}.*(全部|all$)|清仓`, { kind: 'sell', isSellAll: true }],
+  [`${ALL}.*${SELL}|${SELL}.*(${ALL}|all$)|清仓`, { kind: 'sell', isSellAll: true }],
   [`${SELL}|^s$`, { kind: 'sell' }],
+  [`(费|fee).*${REFUND}`, { kind: 'notTrade' }],
+  [REFUND, { kind: 'buy', isRefund: true }],
   ['认购|subscri', { kind: 'buy', isSubscription: true }],
   ['买|申购|定投|定[期时]不?定额|[加建补]仓|buy|bought|purchase|^b$', { kind: 'buy' }],
   ['银[行证]|[利结]息|指定|资金|[入出]金|deposit|withdraw|removal|interest|^fees?$', { kind: 'notTrade' }],
@@ -77,8 +86,14 @@ const AFTER_CUTOFF_KEYWORD = keyword(AFTER_CUTOFF);
 const MAX_WORD_LENGTH = 40;
 
 /** 可撤单 is an order that could still be cancelled, and 部撤 one that was partly filled. */
-const VOID =
-  /失败|(?<![可部未])撤|取消|关闭|作废|废单|无效|退[款回]|返款|[不未]成|[待未](支付|付款)|fail|cancel|reject|void|refund|unpaid/;
+const VOID = new RegExp(
+  [
+    '失败|[不未]成|无效|拒绝|驳回|[不未]通过|不足|fail|reject|declin|unsuccess',
+    '(?<![可部未])撤|取消|关闭|作废|废单|过期|失效|超时|cancel|void|expire',
+    '[待未](支付|付款|扣款)|unpaid',
+    REFUND,
+  ].join('|'),
+);
 
 function stageOf(word: string): TypeCell['stage'] {
   if (/结果|result/.test(word)) return 'result';

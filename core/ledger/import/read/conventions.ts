@@ -79,7 +79,7 @@ function signedFigures(lines: readonly ParsedLine[]): Conventions['isSigned'] {
   }
   return ({ subject }, field) => {
     const kind = subject.type?.kind ?? '';
-    if (kind === 'adjustment' || kind === 'switch' || field === 'profit') return true;
+    if (kind === 'adjustment' || kind === 'switch' || subject.type?.isRefund || field === 'profit') return true;
     if (field === 'fee' || field === 'sellFee') return areAllNegative(field);
     return !!DIRECTED_FIGURES[kind]?.includes(field) && areAllNegative(field, kind);
   };

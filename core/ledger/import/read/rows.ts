@@ -35,6 +35,8 @@ export interface FileTrade {
   accountName: string;
 }
 
+export type FileRow = FileTrade | RefusedRow | PassedRow;
+
 export const CUTOFF_SECONDS = 15 * 3600;
 
 const FOREIGN_MONEY = /[$€£]|usd|hkd|eur|美元|港[元币]/i;
@@ -137,7 +139,7 @@ function withReinvestment(opening: FileTrade): FileTrade[] {
   return [opening, { ...opening, terms, type: { kind: 'dividendChoice' } }];
 }
 
-export function readRow(parsed: ParsedLine, context: RowContext): FileTrade | FileTrade[] | RefusedRow | PassedRow {
+export function readRow(parsed: ParsedLine, context: RowContext): FileRow | FileRow[] {
   const { line, status, subject } = parsed;
   if (changesNothing(parsed, context.layout)) return { line, reason: 'notFundTrade' };
   const read = fileTradeOf(parsed, context);

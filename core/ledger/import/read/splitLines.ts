@@ -1,13 +1,14 @@
-import { FIGURE_FIELDS } from '../cells/columnTitles';
+import { FIGURE_FIELDS, isNumberTitle } from '../cells/columnTitles';
 import type { Layout } from './layout';
 import type { Line } from '../sheet';
 
 const THOUSANDS = /^-?[1-9]\d{0,2},\d{3}(\.\d+)?$/;
 
 /** The lines of a comma-separated file in which an unquoted "1,200" or "12,5" has pushed cells out of their columns. */
-export function linesSplitByCommas({ body, mapping, width }: Layout): Line[] {
+export function linesSplitByCommas({ body, columns, mapping, width }: Layout): Line[] {
   const figurePlaces = FIGURE_FIELDS.flatMap((field) => mapping[field] ?? []);
   const suspectPlaces = figurePlaces.filter((place) => place + 1 !== mapping.fundCode && place + 1 !== mapping.date);
+  const holdsNumbers = columns.map(({ title }, place) => figurePlaces.includes(place) || isNumberTitle(title));
   /** Where a whole number is followed by what could be the rest of it. */
   const seamsOf = (cells: readonly string[]): number[] =>
     suspectPlaces.filter((place) => /^-?\d+$/.test(cells[place]) && /^\d/.test(cells[place + 1]));
@@ -28,7 +29,7 @@ export function linesSplitByCommas({ body, mapping, width }: Layout): Line[] {
     return suspectPlaces.some(
       (place) =>
         isThousands(cells, place) &&
-        (cells[place + 1].startsWith('0') || (place !== mapping.fee && !figurePlaces.includes(place + 1))),
+        (cells[place + 1].startsWith('0') || (place !== mapping.fee && !holdsNumbers[place + 1])),
     );
   });
 }

@@ -6,6 +6,7 @@ import { FileError, MAX_FILE_FUNDS, type Sheet } from '../sheet';
 import { conventionsOf, type ConventionAnswers, type ConventionQuestion } from './conventions';
 import { layoutOf, type ColumnQuestion, type Layout, type LayoutAnswers } from './layout';
 import { parseLines } from './parsedLines';
+import { withRefundsApplied } from './refunds';
 import { readRow, type FileTrade } from './rows';
 import { hasFundNames, subjectReader, type WordAnswer } from './subjects';
 import { crosswiseLayoutOf, headerScore, looksLikeTrade, MAX_LINES_ABOVE_HEADER } from './table';
@@ -91,7 +92,7 @@ export function readStatement(
   if ('about' in conventions) return { ...EMPTY_STATEMENT, layout, question: conventions };
 
   const context = { layout, conventions, today };
-  const rows = lines.flatMap<FileTrade | RefusedRow | PassedRow>((parsed) => readRow(parsed, context));
+  const rows = withRefundsApplied(lines.flatMap((parsed) => readRow(parsed, context)));
   const trades = rows.filter((row) => 'terms' in row);
   const fundCodes = fundCodesOf(trades.map(({ terms }) => terms));
   if (fundCodes.length > MAX_FILE_FUNDS) throw new FileError('tooManyFunds');

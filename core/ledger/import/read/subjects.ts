@@ -82,7 +82,7 @@ export function subjectReader(
   function subjectsFrom(fund: Fund | PassReason, typeWord: string): Subject[] | PassReason {
     if (typeof fund === 'string') return fund;
     const type = typeOf(typeWord);
-    const isCashMovement = type === null && fund.fundCode === undefined;
+    const isCashMovement = (type === null || type?.isRefund === true) && fund.fundCode === undefined;
     return isCashMovement || type?.kind === 'notTrade' ? 'notFundTrade' : [{ ...fund, typeWord, type }];
   }
 
@@ -109,7 +109,9 @@ export function subjectReader(
       return sides.some(Array.isArray) ? sides.filter((side) => typeof side !== 'string').flat() : 'notFundTrade';
     const item = billItemOf(text, isFund);
     if (!isInvesting && !isFund(item.name)) return 'notFundTrade';
-    return ofItem(item, [item.typeWord, typeCell].find(typeCellOf) ?? (item.typeWord || typeCell));
+    // A refund's line may repeat the description of its buy, so that only its type tells them apart.
+    const words = typeCellOf(typeCell)?.isRefund ? [`${item.typeWord} ${typeCell}`.trim()] : [item.typeWord, typeCell];
+    return ofItem(item, words.find(typeCellOf) ?? (item.typeWord || typeCell));
   }
 
   const places = (['fundCode', 'fundName', 'type', 'description'] satisfies Field[]).map((field) => mapping[field]);

@@ -81,8 +81,7 @@ export function settlePendingOrders(
   if (pending.length === 0) return;
   const isPartial = ({ outcome, trade, row: { figures } }: Entry): boolean =>
     !outcome &&
-    isFullyStated(trade) &&
-    (figures.appliedAmount > (trade.amount ?? 0) || figures.appliedUnits > (trade.units ?? 0));
+    (figures.appliedAmount > (trade.amount ?? Infinity) || figures.appliedUnits > (trade.units ?? Infinity));
   const byOrder = new Map(
     entries.filter((entry) => entry.row.voidError ?? isPartial(entry)).map((entry) => [asOrdered(entry), entry]),
   );
@@ -93,8 +92,9 @@ export function settlePendingOrders(
     const mayBeNeeded =
       match.type === 'buy' &&
       sells.some((sell) => holdingKey(sell) === holdingKey(match) && orderDay(sell) >= orderDay(match));
+    const { amount, units, nav, fee } = entry.trade;
     if (!entry.row.voidError)
-      entry.outcome = { status: 'updated', match, trade: confirmedBy(entry.trade, match) ?? match };
+      entry.outcome = { status: 'updated', match, trade: { ...match, amount, units, nav, fee } };
     else if (!mayBeNeeded && !match.switchId)
       entry.outcome = { status: 'updated', match, trade: match, isCancelled: true };
   });
