@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatNav, formatUnits } from '@/core/common/format';
+import type { PastImport } from '@/core/ledger/import/history';
 import { unusedPlaces, type Layout } from '@/core/ledger/import/read/layout';
 import type { Statement } from '@/core/ledger/import/read/statement';
 import type { RowError, Warning } from '@/core/ledger/import/rowOutcomes';
@@ -10,6 +11,10 @@ const MAX_QUOTED_LENGTH = 40;
 
 export function clipped(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+}
+
+function asLines(texts: readonly (string | false)[]): string {
+  return texts.filter(Boolean).join('\n');
 }
 
 export function fileErrorText(t: TFunction, { reason, line }: FileError): string {
@@ -44,6 +49,20 @@ export function warningText(t: TFunction, warning: Warning): string {
   return t(`importing.warning.${warning.about}`);
 }
 
+export function importedText(t: TFunction, { trades, replacedTrades }: PastImport): string {
+  return asLines([
+    trades.length > 0 && t('importing.done', { count: trades.length }),
+    replacedTrades.length > 0 && t('importing.updatesDone', { count: replacedTrades.length }),
+  ]);
+}
+
+export function undoText(t: TFunction, { trades, replacedTrades }: PastImport): string {
+  return asLines([
+    trades.length > 0 && t('importing.undoBody', { count: trades.length }),
+    replacedTrades.length > 0 && t('importing.undoUpdatesBody', { count: replacedTrades.length }),
+  ]);
+}
+
 export function columnTitle(t: TFunction, { columns }: Layout, place: number): string {
   return clipped(columns[place].title) || t('importing.columnNumber', { number: place + 1 });
 }
@@ -57,10 +76,8 @@ export function columnText(t: TFunction, layout: Layout, place: number): string 
 /** The columns and lines that were not read, so that nothing is left out in silence. Empty when there are none. */
 export function unreadText(t: TFunction, { layout, question, remarkLines }: Statement): string {
   const titles = layout && !question ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
-  return [
+  return asLines([
     titles.length > 0 && t('importing.unusedColumns', { titles: titles.join(', ') }),
     remarkLines.length > 0 && t('importing.remarkLines', { lines: clipped(remarkLines.join(', ')) }),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  ]);
 }

@@ -19,6 +19,7 @@ import { queryClient } from '@/lib/common/queries';
 import { actAs, userQueryKey, useSession, type Account } from '../user/session';
 import { useSyncStatus } from './syncStatus';
 import { forgetAllAnswers, useImportAnswers } from './importAnswers';
+import { forgetAllUpdates, useImportUpdates } from './importUpdates';
 import { useUpgradeNotice } from './upgradeNotice';
 
 export type StoredLedger = { [Name in CollectionName]: StoredCollection<CollectionItems[Name]> };
@@ -63,6 +64,7 @@ export async function restoreLedger(): Promise<void> {
     account && showStoredLedger(account.uid),
     useUpgradeNotice.persist.rehydrate(),
     useImportAnswers.persist.rehydrate(),
+    useImportUpdates.persist.rehydrate(),
   ]);
   const codes = fundCodesOf(liveItems(useLedgerStore.getState().stored?.trades.versions ?? []));
   await Promise.all(ledgerResources(codes).map((resource) => resource.restore()));
@@ -143,5 +145,6 @@ export async function forgetLedger(uid: string): Promise<void> {
   await syncInTurn(() => Promise.all(Object.values(localStoresOf(uid)).map((localStore) => localStore.clear())));
   localStoresByUser.delete(uid);
   forgetAllAnswers(uid);
+  forgetAllUpdates(uid);
   if (useLedgerStore.getState().stored?.uid === uid) useLedgerStore.setState({ stored: null });
 }

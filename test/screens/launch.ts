@@ -11,6 +11,7 @@ import { fetchPage } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { useLedgerStore } from '@/stores/ledger/ledger';
 import { useImportAnswers } from '@/stores/ledger/importAnswers';
+import { useImportUpdates } from '@/stores/ledger/importUpdates';
 import { useUpgradeNotice } from '@/stores/ledger/upgradeNotice';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { useScreenerStore } from '@/stores/funds/screener';
@@ -39,6 +40,7 @@ export async function launch(
     useLedgerStore,
     useUpgradeNotice,
     useImportAnswers,
+    useImportUpdates,
     useScreenerStore,
     useTrays,
     useNoticeSwitches,

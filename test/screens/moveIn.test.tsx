@@ -4,7 +4,8 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openRemoteStore } from '@/lib/ledger/remoteStore';
 import { shareFile } from '@/lib/common/device/share';
 import { rememberAnswer, useImportAnswers } from '@/stores/ledger/importAnswers';
-import { forgetLedger } from '@/stores/ledger/ledger';
+import { useImportUpdates } from '@/stores/ledger/importUpdates';
+import { forgetLedger, useLedgerStore } from '@/stores/ledger/ledger';
 import { storedInFirestore } from '../support/fixtures';
 import { findLabel, findText, launch } from './launch';
 
@@ -85,6 +86,31 @@ test('a file may sell units that a stored switch bought, though it does not name
   await findText('3 trades imported.');
   await choose(['2024-03-04,2,sell,10,Bank']);
   expect(await findLabel('New: 1')).toBeOnTheScreen();
+});
+
+test('an import that only confirms an order can be undone, and forgetting the ledger forgets that too', async () => {
+  async function importRow(figures, action, result) {
+    const uri = `date,code,type,amount,units,account\n2024-03-04,1,buy,${figures},Bank`;
+    getDocumentAsync.mockResolvedValue({ assets: [{ name: 'trades.csv', uri }] });
+    // An import is known by its time.
+    jest.setSystemTime(Date.now() + 60_000);
+    await press('Choose a file');
+    await press(action);
+    await findText(result);
+  }
+  const order = () => useLedgerStore.getState().stored.trades.versions.find(({ item }) => item.amount === 12_300);
+  await launch('/ledger/import', { isOnline: false });
+  await importRow('123,', 'Import 1 trade', '1 trade imported.');
+  await importRow('123,77', 'Update 1 trade', '1 trade updated.');
+  expect(order().item.units).toBe(7700);
+  fireEvent.press(screen.getAllByLabelText(/^Undo the import/)[0]);
+  await findText('The 1 trade that it updated goes back to how it was.');
+  await press('Undo import');
+  await waitFor(() => expect(order()).toMatchObject({ item: { units: null }, deleted: false }));
+
+  await importRow('123,77', 'Update 1 trade', '1 trade updated.');
+  await act(() => forgetLedger('lin'));
+  expect(useImportUpdates.getState().byUid).toEqual({});
 });
 
 test('a holding that the account has already is added only once the user says that its units are separate', async () => {

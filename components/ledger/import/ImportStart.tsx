@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { pastImports, type PastImport } from '@/core/ledger/import/history';
+import type { PastImport } from '@/core/ledger/import/history';
 import { useUndatedData } from '@/hooks/common/useScreenData';
 import { useTrades } from '@/hooks/ledger/useTrades';
+import { usePastImports } from '@/hooks/ledger/moveIn/usePastImports';
+import { importedText } from '@/locales/text/importing';
 import { localDateTime } from '@/locales/text/times';
 import { DataFrame } from '../../frame/DataFrame';
 import { Button } from '../../ui/Button';
@@ -21,12 +23,16 @@ import { ImportSource, type ImportSourceProps } from './ImportSource';
 import { Progress } from './Progress';
 import { UndoImportButton } from './UndoImportButton';
 
+function tradeCountOf({ trades, replacedTrades }: PastImport): number {
+  return trades.length + replacedTrades.length;
+}
+
 function JustImported({ past, unsyncedCount }: { past: PastImport; unsyncedCount: number }): ReactElement {
   const { t } = useTranslation();
-  const total = past.trades.length;
+  const total = tradeCountOf(past);
   const sent = { done: Math.max(0, total - unsyncedCount), total };
   return (
-    <Notice tone="good" text={t('importing.done', { count: total })}>
+    <Notice tone="good" text={importedText(t, past)}>
       {unsyncedCount > 0 && <Progress label={t('importing.step.syncing', sent)} {...sent} />}
       <PillRow>
         <Button label={t('trade.gone.action')} onPress={() => router.dismissTo('/ledger')} />
@@ -45,7 +51,7 @@ export function ImportStart({
   const { data, isLoading, hasFailed } = useTrades();
   const exporting = useLedgerExport();
   const source = useUndatedData({ data, isLoading, hasFailed: hasFailed && !data });
-  const imports = useMemo(() => (data ? pastImports(data) : []), [data]);
+  const imports = usePastImports(data);
   const done = imports.find(({ atMs }) => atMs === doneAtMs);
   const earlier = imports.filter((past) => past !== done);
   return (
@@ -65,7 +71,7 @@ export function ImportStart({
               <Card key={past.atMs}>
                 <ItemLine
                   tileIcon={{ icon: 'download', tone: 'accent' }}
-                  title={t('accounts.tradeCount', { count: past.trades.length })}
+                  title={t('accounts.tradeCount', { count: tradeCountOf(past) })}
                   detail={localDateTime(past.atMs)}
                 >
                   <UndoImportButton past={past} />

@@ -1,16 +1,13 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { linkedFundCodes } from '@/core/ledger/accounting/replay';
 import type { Answers } from '@/core/ledger/import/read/statement';
 import { reviewOf, type Destination, type ImportReview } from '@/core/ledger/import/review/review';
 import type { LedgerAccount } from '@/core/ledger/model/account';
-import { kept } from '@/core/ledger/sync/merge';
 import type { FundSeries } from '@/core/market/navSeries';
 import { useScreenData, type ScreenData } from '@/hooks/common/useScreenData';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useFundMarkets } from '@/hooks/market/useFundMarkets';
-import { toast } from '@/lib/common/toast';
-import { commitLedger } from '@/stores/ledger/commit';
+import { saveImport } from '@/stores/ledger/imports';
 import { useAccountScope } from '../useAccountScope';
 import { useTrades } from '../useTrades';
 import { useMarketDate } from './useMarketDate';
@@ -40,7 +37,6 @@ export interface ImportView extends ReadFile {
 }
 
 export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<ImportView> & { data: ImportView } {
-  const { t } = useTranslation();
   const [answers, setAnswers] = useState<Answers>({});
   const [choices, setChoices] = useState<Choices>({ reinvestedByHolding: {} });
   const viewedAccountId = useAccountScope().accountId;
@@ -56,18 +52,10 @@ export function useImport(file: OpenedFile, onSaved: () => void): ScreenData<Imp
   // A fund that failed to load must not pass for one that does not exist.
   const lacksPrices = !isLoading && loaded.hasFailed && markets.size < codes.length;
 
-  const saving = useWrite(
-    (account, review: ImportReview) =>
-      commitLedger(account, {
-        accounts: review.accounts.map(kept),
-        trades: [...review.updates, ...review.trades.map(kept)],
-      }),
-    {
-      showsError: true,
-      onDone: (_, { updates }) => updates.length > 0 && toast(t('importing.updatesDone', { count: updates.length })),
-      onDoneIfMounted: onSaved,
-    },
-  );
+  const saving = useWrite((account, review: ImportReview) => saveImport(account, review, file.atMs), {
+    showsError: true,
+    onDoneIfMounted: onSaved,
+  });
 
   const isReady =
     statement.layout !== null && !statement.question && !statement.needsNames && !isLoading && !lacksPrices;
