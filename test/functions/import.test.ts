@@ -19,12 +19,8 @@ test('the jobs write series, figures, the catalogue, the benchmark, estimates an
 
   expect(await navsOf('000001')).toEqual([12_000, 15_000, 15_000, 9000, 10_000]);
   expect(await fundOf('000001')).toMatchObject({ name: '松岳成长股票', return1m: 0.333333, return1y: null });
-  expect(await listed('000002')).toMatchObject({
-    type: 'money',
-    sizeBn: null,
-    dayReturn: null,
-    incomePer10kE4: 5000,
-  });
+  expect(await listed('000002')).toMatchObject({ type: 'money', sizeBn: null, dayReturn: null });
+  expect(await fundOf('000002')).toMatchObject({ incomePer10kE4: 5000 });
   expect(unpackCurve((await read(paths.benchmark)).closes).values).toEqual([4000, 4200]);
   expect(unpackEstimates(await read(paths.estimateShard('01')))['000001']).toMatchObject({ navE4: 10_100 });
   expect(await read(paths.status)).toMatchObject({
