@@ -20,7 +20,7 @@ test("a fund's circle is opened from the fund, joined, listed first, found and l
   await checkScreen(phone.page, 'fund-circle');
 
   await phone.page.goto('/circles');
-  await expect(phone.button(/Joined$/)).toContainText(FUNDS.longName.name);
+  await expect(phone.button(`${FUNDS.longName.name} Joined`)).toBeVisible();
   await phone.tap('All circles');
   await expect(phone.button(/ members? · /).first()).toContainText(FUNDS.longName.name);
   await phone.fill({ 'Search circles': FUNDS.longName.code });

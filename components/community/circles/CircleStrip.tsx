@@ -16,6 +16,8 @@ import { circleIcon } from './CircleRow';
 interface StripCardProps {
   tileIcon: TileIcon;
   name: string;
+  /** Shown in place of the name, which a screen reader still says in full. */
+  shortName?: string;
   detail: string;
   onPress: () => void;
 }
@@ -24,13 +26,13 @@ interface StripCardProps {
 const MAX_JOINED_SHOWN = 6;
 const MAX_CIRCLES_SHOWN = 10;
 
-function StripCard({ tileIcon, name, detail, onPress }: StripCardProps): ReactElement {
+function StripCard({ tileIcon, name, shortName = name, detail, onPress }: StripCardProps): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card label={`${name} ${detail}`} onPress={onPress} style={styles.card}>
       <IconTile {...tileIcon} />
       <View style={styles.words}>
         <Text kind="label" numberOfLines={1}>
-          {name}
+          {shortName}
         </Text>
         <Text kind="fine" tone="supporting" numberOfLines={1}>
           {detail}
@@ -56,7 +58,8 @@ export function CircleStrip(): ReactElement {
           <StripCard
             key={id}
             tileIcon={circleIcon(circle)}
-            name={circle.fundCode ? nameForPill(name) : name}
+            name={name}
+            shortName={circle.fundCode ? nameForPill(name) : undefined}
             detail={detail}
             onPress={() => openCircle(id)}
           />
