@@ -18,7 +18,9 @@ import { useBacktestResult } from '@/hooks/portfolios/useBacktestResult';
 
 export default function BacktestResultRoute(): ReactElement {
   const { t } = useTranslation();
-  const { draft: draftKey = '', ...params } = useLocalSearchParams<BacktestLink & { draft?: string }>();
+  const { draft: draftKey = '', ...params } = useLocalSearchParams<
+    BacktestLink & { draft?: string; leftOut?: string }
+  >();
   const source = useBacktestResult(params);
   const request = source.data?.figures?.request;
   const form = { pathname: '/backtest', params };
@@ -41,7 +43,7 @@ export default function BacktestResultRoute(): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       <DataFrame source={source} skeleton={['line', 'figure', 'chart', 'card']}>
-        {(result) => <BacktestReport result={result} />}
+        {(result) => <BacktestReport result={result} isFromLedger={params.leftOut !== undefined} />}
       </DataFrame>
     </Screen>
   );

@@ -265,6 +265,17 @@ test('my holdings open as a backtest', async () => {
   expect(await findLabel('Weight of 松岳成长股票')).toBeOnTheScreen();
 });
 
+test.each([
+  ['typed in', '', 1],
+  ['from the ledger', '&leftOut=0', 0],
+])('a backtest can be posted unless its mix is from the ledger: one %s', async (_, param, buttonCount) => {
+  await launch(`/backtest?mix=000001:100&from=2024-01-02&to=2024-03-01${param}`);
+  await findLabel('Weight of 松岳成长股票');
+  await press('Run backtest');
+  await findText('Max drawdown');
+  expect(screen.queryAllByText('Post this')).toHaveLength(buttonCount);
+});
+
 test('my own target starts from my holdings, and new cash is shared out by it', async () => {
   await launch('/ledger/target');
   for (const label of ['Choose a target', 'My own mix', 'Save target']) await press(label);

@@ -11,14 +11,16 @@ import { Notice } from '@/components/ui/Notice';
 import { BacktestErrorNotice, BacktestSettingsFields } from './BacktestSettings';
 import { MixEditor } from './MixEditor';
 
-/** `lead` says where the mix came from. */
-export function BacktestEditor({ initial, lead }: { initial: BacktestEntry; lead?: string }): ReactElement {
+/** A mix from the ledger comes with `leftOut`, the number of holdings that it leaves out. */
+export function BacktestEditor({ initial, leftOut }: { initial: BacktestEntry; leftOut?: string }): ReactElement {
   const { t } = useTranslation();
   const source = useBacktestForm(initial, (request) =>
-    router.push({ pathname: '/backtest/result', params: linkOf(request) }),
+    router.push({ pathname: '/backtest/result', params: { ...linkOf(request), ...(leftOut && { leftOut }) } }),
   );
   const { entry, hasTried, nameOf, weightError, change, submit } = source.data;
   const settings = { run: source.data, hasTried, onChange: change };
+  const count = Number(leftOut);
+  const lead = count > 0 ? t('backtest.held.leftOut', { count }) : leftOut && t('backtest.held.all');
 
   const footer = (
     <>

@@ -34,7 +34,13 @@ export function backtestLines(
   });
 }
 
-function Report({ figures, nameOf }: Pick<BacktestResult, 'nameOf'> & { figures: BacktestFigures }): ReactElement {
+interface ReportProps extends Pick<BacktestResult, 'nameOf'> {
+  figures: BacktestFigures;
+  /** Its mix is what the user holds, which a post must never carry. */
+  isFromLedger: boolean;
+}
+
+function Report({ figures, nameOf, isFromLedger }: ReportProps): ReactElement {
   const { t } = useTranslation();
   const { request, backtest, afterFees } = figures;
   const lines = useMemo(() => backtestLines(t, figures), [t, figures]);
@@ -51,9 +57,11 @@ function Report({ figures, nameOf }: Pick<BacktestResult, 'nameOf'> & { figures:
       <Card>
         <FactList facts={performanceFacts(t, backtest.performance)} />
       </Card>
-      <PillRow>
-        <PostEvidenceButton evidence={backtestEvidence(request)} />
-      </PillRow>
+      {!isFromLedger && (
+        <PillRow>
+          <PostEvidenceButton evidence={backtestEvidence(request)} />
+        </PillRow>
+      )}
       <YearlyReturns figures={figures} />
       <Drawdowns curve={backtest.curve} />
       <TradingCostsCard costs={afterFees} />
@@ -68,10 +76,16 @@ function Report({ figures, nameOf }: Pick<BacktestResult, 'nameOf'> & { figures:
 }
 
 /** A link can ask for a backtest that the form would have refused, so this says why there is none. */
-export function BacktestReport({ result }: { result: BacktestResult }): ReactElement {
+export function BacktestReport({
+  result,
+  isFromLedger,
+}: {
+  result: BacktestResult;
+  isFromLedger: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { figures, request, outcome, missingCodes, nameOf } = result;
-  if (figures) return <Report figures={figures} nameOf={nameOf} />;
+  if (figures) return <Report figures={figures} nameOf={nameOf} isFromLedger={isFromLedger} />;
   const inputError = request ? t('error.fundNotAtHand', { code: missingCodes.join(', ') }) : t('error.notADate');
   return (
     <Prompt
