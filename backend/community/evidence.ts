@@ -3,7 +3,7 @@ import { isIsoDate } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { cardOf, type EvidenceCard, type EvidenceSources } from '@/core/community/evidence/card';
-import { fundCodesOf, type Evidence } from '@/core/community/evidence/evidence';
+import { fundCodesOf, managedFundCodeOf, type Evidence } from '@/core/community/evidence/evidence';
 import { communityPaths } from '@/core/community/paths';
 import type { Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
@@ -21,11 +21,16 @@ async function readSources(db: Firestore, evidence: Evidence): Promise<EvidenceS
     const stored = await readDoc<PortfolioRecord>(db, recordPath({ ...evidence, id: evidence.portfolioId }));
     return { markets: [], record: stored && withNewerFields(stored) };
   }
-  const { fundMarket } = await openMarket(db);
+  const { fund, fundMarket } = await openMarket(db);
   const markets = await Promise.all(fundCodesOf(evidence).map((code) => fundMarket(code)));
   const indexCode = evidence.kind === 'dca' ? evidence.indexCode : null;
   const index = indexCode ? await readDoc<IndexHistory<PackedCurve>>(db, paths.index(indexCode)) : undefined;
-  return { markets: markets.filter((each) => each !== null), pePercentiles: index && unpackCurve(index.curves.pePct) };
+  const managedCode = managedFundCodeOf(evidence);
+  return {
+    markets: markets.filter((each) => each !== null),
+    profile: managedCode ? await fund(managedCode) : null,
+    pePercentiles: index && unpackCurve(index.curves.pePct),
+  };
 }
 
 async function computeCard(db: Firestore, evidence: Evidence): Promise<EvidenceCard | null> {

@@ -21,7 +21,7 @@ function isFundsEvidence(evidence) {
   return hasExactly(evidence, ['kind', 'fundCodes', 'period'])
     && isIntIn(evidence.fundCodes.size(), 1, 4)
     && areFundCodes(evidence.fundCodes)
-    && evidence.period in ['1m', '3m', '6m', 'ytd', '1y', '3y', '5y', 'all'];
+    && evidence.period in ['1m', '3m', '6m', 'ytd', '1y', '3y', '5y', 'all', 'manager'];
 }
 
 function isPortfolioEvidence(evidence) {

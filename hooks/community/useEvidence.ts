@@ -2,12 +2,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { MINUTE_MS } from '@/core/common/dates';
 import { cardOf, type EvidenceCard, type EvidenceSources } from '@/core/community/evidence/card';
-import { fundCodesOf, type Evidence } from '@/core/community/evidence/evidence';
+import { fundCodesOf, managedFundCodeOf, type Evidence } from '@/core/community/evidence/evidence';
 import { sincePosted, type SincePosted } from '@/core/community/evidence/sincePosted';
 import { communityPaths } from '@/core/community/paths';
 import type { Post } from '@/core/community/post';
 import { fetchIfVisible } from '@/lib/common/firebase/visibleDocs';
 import { indexResource } from '@/lib/market/gauges';
+import { fundResource } from '@/lib/market/resources';
 import { allOf, useResource, type Loaded } from '../common/useResources';
 import { useUndatedData, type ScreenData } from '../common/useScreenData';
 import { useFundMarkets } from '../market/useFundMarkets';
@@ -22,15 +23,18 @@ function useEvidenceSources(evidence: Evidence): Loaded<EvidenceSources | null |
   const record = useStoredRecord(
     evidence.kind === 'portfolio' ? { ownerId: evidence.ownerId, id: evidence.portfolioId } : null,
   );
-  const { isLoading, hasFailed } = allOf(markets, index, record);
+  const managedCode = managedFundCodeOf(evidence);
+  const profile = useResource(managedCode ? fundResource(managedCode) : null);
+  const { isLoading, hasFailed } = allOf(markets, index, record, profile);
   const data = useMemo(() => {
     const wanted = fundCodesOf(evidence).map((code) => markets.data.get(code));
     const found = wanted.filter((market) => market !== undefined);
     const lacksIndex = evidence.kind === 'dca' && evidence.indexCode !== null && !index.data;
-    if (found.length < wanted.length || lacksIndex || (evidence.kind === 'portfolio' && !record.data))
+    const lacksProfile = managedCode !== null && !profile.data;
+    if (found.length < wanted.length || lacksIndex || lacksProfile || (evidence.kind === 'portfolio' && !record.data))
       return isLoading || hasFailed ? undefined : null;
-    return { markets: found, pePercentiles: index.data?.curves.pePct, record: record.data };
-  }, [evidence, markets.data, index.data, record.data, isLoading, hasFailed]);
+    return { markets: found, profile: profile.data, pePercentiles: index.data?.curves.pePct, record: record.data };
+  }, [evidence, managedCode, markets.data, profile.data, index.data, record.data, isLoading, hasFailed]);
   return { isLoading, hasFailed, data };
 }
 

@@ -7,9 +7,11 @@ import { listPost } from '@/backend/community/listing';
 import { indexPerson } from '@/backend/community/people';
 import { copyLogEntry } from '@/backend/community/portfolioEvents';
 import { upgradeCommunity } from '@/backend/community/upgrade';
+import { epochDay } from '@/core/common/dates';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { communityQueries } from '@/core/community/queries';
 import { searchKeyOf } from '@/core/community/text';
+import { unpackCurve } from '@/core/market/packedCurve';
 import { CIRCLE, postDocs, postOf } from '../support/community';
 import { storedInFirestore } from '../support/fixtures';
 import { newCommunity } from './support/community';
@@ -30,6 +32,9 @@ test('the server works out a card from the stored market, once, and gives none f
   expect(card.figures.return).toBeCloseTo(1.5 / 1.2 - 1);
   expect(card.mix).toEqual([{ name: '松岳成长股票', weightBp: 10_000 }]);
   expect(await cardOf('p', { ...backtest, to: '2024-03-04' })).toEqual(card);
+
+  const sinceManager = await cardOf('manager', { kind: 'funds', fundCodes: ['000001'], period: 'manager' });
+  expect(unpackCurve(sinceManager.lines[0].curve).days[0]).toBe(epochDay('2024-01-02'));
 
   const withoutResult = [
     { ...backtest, mix: '999999:100' },

@@ -14,7 +14,7 @@ import { FundHeadline } from './top/FundHeadline';
 import { FundPills } from './top/FundPills';
 import { FundSummary } from './top/FundSummary';
 
-const LINKED_PERIODS: FundPeriod[] = [...RETURN_PERIODS, 'all'];
+const LINKED_PERIODS: FundPeriod[] = [...RETURN_PERIODS, 'all', 'manager'];
 
 export function FundOverview({ detail, opensAt }: { detail: FundDetail; opensAt?: string }): ReactElement {
   const { t } = useTranslation();

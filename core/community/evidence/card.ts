@@ -1,7 +1,7 @@
 import { chartedPeriod } from '../../funds/analysis/fundPeriod';
 import { outlineOf, returnsOver } from '../../funds/charts';
 import { comparedReturns } from '../../funds/comparison';
-import { PERIOD_MONTHS } from '../../funds/fund';
+import { PERIOD_MONTHS, type Fund } from '../../funds/fund';
 import type { FundMarket } from '../../market/dealing';
 import { curveOf, growthCurve, lastValueOf, type Curve } from '../../market/growth';
 import { packCurve, unpackCurve, type PackedCurve } from '../../market/packedCurve';
@@ -36,6 +36,8 @@ export interface EvidenceCard {
 export interface EvidenceSources {
   /** In the order of `fundCodesOf`. A fund that the market lacks is left out. */
   markets: readonly FundMarket[];
+  /** Of the fund that `managedFundCodeOf` names. */
+  profile?: Pick<Fund, 'inception' | 'managers'> | null;
   pePercentiles?: Curve;
   record?: PortfolioRecord | null;
 }
@@ -92,9 +94,10 @@ function dcaCard(
   };
 }
 
-function fundCard({ period }: EvidenceOf<'funds'>, { fund, calendar }: FundMarket): EvidenceCard | null {
+function fundCard({ period }: EvidenceOf<'funds'>, { markets, profile = null }: EvidenceSources): EvidenceCard | null {
+  const [{ fund, calendar }] = markets;
   const growth = growthCurve(fund.type, fund.series);
-  const returns = returnsOver(growth, chartedPeriod(period, growth, calendar, null).days);
+  const returns = returnsOver(growth, chartedPeriod(period, growth, calendar, profile).days);
   if (!returns) return null;
   const maxDrawdown = Math.max(...drawdownsOf(Float64Array.from(returns.values, (each) => 1 + each)));
   return {
@@ -106,7 +109,7 @@ function fundCard({ period }: EvidenceOf<'funds'>, { fund, calendar }: FundMarke
 }
 
 function comparisonCard({ period }: EvidenceOf<'funds'>, markets: readonly FundMarket[]): EvidenceCard | null {
-  if (period === 'ytd') return null;
+  if (period === 'ytd' || period === 'manager') return null;
   const growths = markets.map(({ fund }) => growthCurve(fund.type, fund.series));
   const { returns } = comparedReturns(growths, markets[0].calendar, PERIOD_MONTHS[period]);
   const lines = returns.flatMap((each, place) => (each ? lineOf(each.curve, markets[place].fund.name) : []));
@@ -138,7 +141,7 @@ export function cardOf(evidence: Evidence, sources: EvidenceSources): EvidenceCa
     case 'dca':
       return dcaCard(evidence, sources);
     case 'funds':
-      return markets.length === 1 ? fundCard(evidence, markets[0]) : comparisonCard(evidence, markets);
+      return markets.length === 1 ? fundCard(evidence, sources) : comparisonCard(evidence, markets);
     case 'portfolio':
       return portfolioCard(sources);
   }

@@ -1,4 +1,4 @@
-import type { ReturnPeriod } from '../../funds/fund';
+import type { FundPeriod } from '../../funds/analysis/fundPeriod';
 import type { BacktestRequest, BacktestSettings } from '../../portfolios/backtest/backtest';
 import { entryOfLink, mixOfEntry, mixParamOf } from '../../portfolios/backtest/backtestEntry';
 import type { DcaPlan } from '../../portfolios/dca/dca';
@@ -11,7 +11,7 @@ export type Evidence =
   /** With an index, the plan is by that index's valuation. */
   | ({ kind: 'dca'; fundCode: string; indexCode: string | null } & DcaPlan)
   /** One fund's chart, or a comparison of several. */
-  | { kind: 'funds'; fundCodes: string[]; period: ReturnPeriod | 'all' }
+  | { kind: 'funds'; fundCodes: string[]; period: FundPeriod }
   | { kind: 'portfolio'; ownerId: string; portfolioId: string };
 
 export type EvidenceOf<Kind extends Evidence['kind']> = Extract<Evidence, { kind: Kind }>;
@@ -40,6 +40,11 @@ export function fundCodesOf(evidence: Evidence): string[] {
     case 'portfolio':
       return [];
   }
+}
+
+/** The fund whose managers it needs, if it is a chart of the time since they took over. */
+export function managedFundCodeOf(evidence: Evidence): string | null {
+  return evidence.kind === 'funds' && evidence.period === 'manager' ? evidence.fundCodes[0] : null;
 }
 
 /** A simulation is chosen with hindsight, and the others show what really happened. */

@@ -20,9 +20,7 @@ export function FundPills({ fund: { code, name }, period }: { fund: NamedFund; p
         onPress={() => router.push({ pathname: '/dca', params: { fund: code } })}
       />
       <Pill icon="message-circle" label={t('circle.open')} onPress={() => openCircle(fundCircleId(code))} />
-      <PostEvidenceButton
-        evidence={{ kind: 'funds', fundCodes: [code], period: period === 'manager' ? 'all' : period }}
-      />
+      <PostEvidenceButton evidence={{ kind: 'funds', fundCodes: [code], period }} />
     </PillRow>
   );
 }
