@@ -1,12 +1,15 @@
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 import { communityPaths } from '@/core/community/paths';
 import { communityQueries as queries } from '@/core/community/queries';
-import { quotaPath } from '@/core/community/quota';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { changeEach, deleteEach, queryOf } from '../common/queries';
 import { removePortfolioCards } from './evidence';
+import { deleteAndClearQuotas } from './quotas';
+
+/** The log's entries for these hold a planner's credential, which identifies them. */
+const CREDENTIAL_ACTIONS: unknown[] = ['approvePlanner', 'recordCredential'];
 
 function updateEach(query: Query, fields: Record<string, unknown>): Promise<void> {
   return changeEach(query, (batch, { ref }) => batch.update(ref, fields));
@@ -20,19 +23,20 @@ export async function eraseFromCommunity(db: Firestore, uid: string): Promise<vo
   await deleteEach(queryOf(db, bindQuery(queries.portfolioEventsOf, { authorId: [uid] })));
   await removePortfolioCards(db, uid);
   await deleteEach(queryOf(db, bindQuery(queries.namesReservedBy, { userId: uid })));
-  await deleteEach(queryOf(db, bindQuery(queries.followers, { targetType: 'user', targetId: uid })));
+  const follows = queryOf(db, bindQuery(queries.followers, { targetType: 'user', targetId: uid }));
+  await deleteAndClearQuotas(follows, 'follows');
   await updateEach(queryOf(db, bindQuery(queries.blockers, { userIds: uid })), {
     userIds: FieldValue.arrayRemove(uid),
   });
   await updateEach(queryOf(db, bindQuery(queries.followingLists, { followedIds: uid })), {
     followedIds: FieldValue.arrayRemove(uid),
   });
-  // A reporter's quota document holds the path of their last report, which contains this user's id.
-  await changeEach(queryOf(db, bindQuery(queries.reportsOn, { targetPath })), (batch, report) =>
-    batch.delete(report.ref).update(db.doc(quotaPath(report.get('reporterId') as string, 'reports')), { lastPath: '' }),
-  );
+  await deleteAndClearQuotas(queryOf(db, bindQuery(queries.reportsOn, { targetPath })), 'reports');
   for (const path of [communityPaths.review(targetPath), communityPaths.application(uid), communityPaths.ban(uid)])
     await db.doc(path).delete();
   await updateEach(queryOf(db, bindQuery(queries.loggedBy, { moderatorId: uid })), { moderatorId: DELETED_USER_ID });
-  await updateEach(queryOf(db, bindQuery(queries.loggedAbout, { subjectId: uid })), { subjectId: DELETED_USER_ID });
+  await changeEach(queryOf(db, bindQuery(queries.loggedAbout, { subjectId: uid })), (batch, entry) => {
+    const hasCredential = CREDENTIAL_ACTIONS.includes(entry.get('action'));
+    batch.update(entry.ref, { subjectId: DELETED_USER_ID, ...(hasCredential && { detail: '' }) });
+  });
 }

@@ -33,6 +33,8 @@ async function busyUser(community) {
     'posts/anns/replies/r': replyOf('anns', 'r', uid, now),
     'posts/theirs/replies/r': replyOf('theirs', 'r', 'ann', now),
     [`users/bo/follows/user~${uid}`]: { userId: 'bo', targetType: 'user', targetId: uid },
+    'users/bo/quotas/follows': { count: 1, lastPath: `users/bo/follows/user~${uid}`, times: {} },
+    'moderationLog/approval': { action: 'approvePlanner', subjectId: uid, detail: `CFP, held by ${NAME}` },
     'users/bo/lists/blocks': { userIds: ['cy', uid] },
   });
   await notifyOfReply(community.db, 'anns', 'r');
