@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { splitAtLinks } from './links';
 import { inThreadOrder } from './reply';
+import { searchKeyOf } from './text';
+
+test('a name has one search key, whatever its width, case, spacing or apostrophe', () => {
+  const keys = ["Lin's mix", 'lin’s  mix', 'Ｌｉｎ＇ｓ\u3000ｍｉｘ', 'Lins\u200bMix'].map(searchKeyOf);
+  expect(new Set(keys)).toEqual(new Set(['LINSMIX']));
+});
 
 test('an answer goes under what it answers, and stays in place if that is gone', () => {
   const replies = Object.entries({ a: null, b: 'a', c: 'a', d: 'b', e: 'gone', f: null });

@@ -19,5 +19,6 @@ export function excerptOf(text: string, maxLength = EXCERPT_LENGTH): string {
 
 /** A name or title without its width, case or spacing. A search matches the start of this. */
 export function searchKeyOf(text: string): string {
-  return fold(withPlainGaps(text));
+  // An iPhone types an apostrophe as a curly one.
+  return fold(withPlainGaps(text)).replaceAll('’', '');
 }

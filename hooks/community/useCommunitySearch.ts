@@ -71,7 +71,7 @@ export function useCommunitySearch(text: string, scope: SearchScope): ScreenData
 
   const state = allOf(people, circles, portfolios, courses, posts);
   const found: SearchResults = {
-    people: people.data ?? [],
+    people: people.data?.filter(({ id }) => !blockedIds.includes(id)) ?? [],
     circles: circles.data?.slice(0, sizeOf('circles')) ?? [],
     portfolios: portfolios.data?.filter(({ ownerId }) => !blockedIds.includes(ownerId)) ?? [],
     courses: courses.data ?? [],

@@ -8,7 +8,7 @@ import {
   type Portfolio,
   type PortfolioRef,
 } from '@/core/portfolios/portfolio';
-import { fold } from '@/core/funds/search/query';
+import { searchKeyOf } from '@/core/community/text';
 import { discoverQueries, IS_LISTED, portfolioQueries, type DiscoverOrder } from '@/core/portfolios/queries';
 import { rebalancePath, type Rebalance } from '@/core/portfolios/rebalance';
 import { emptyResults, type Results } from '@/core/portfolios/record/results';
@@ -142,7 +142,7 @@ export function fetchPublicRecords(ownerId: string, after: Cursor): Promise<Page
 
 /** The first listed portfolios whose name starts with the text, and then those whose owner's name does. */
 export async function searchRecords(text: string, size?: number): Promise<PortfolioRecord[]> {
-  const key = fold(text);
+  const key = searchKeyOf(text);
   const pages = await Promise.all([
     fetchRecords(bindQuery(portfolioQueries.byName, { ...IS_LISTED, nameKey: key }), null, size),
     fetchRecords(bindQuery(portfolioQueries.byOwner, { ...IS_LISTED, ownerKey: key }), null, size),

@@ -1,4 +1,4 @@
-import { fold } from '../../funds/search/query';
+import { searchKeyOf } from '../../community/text';
 import type { Portfolio } from '../portfolio';
 import type { RecordFigures } from './record';
 
@@ -46,8 +46,8 @@ export function listingOf(portfolio: Portfolio<unknown>, figures: RecordFigures,
   return {
     isListed: portfolio.isPublic && figures.status === 'live' && figures.hasValidFunds && !isHidden && !owner.isBanned,
     ageSteps: AGE_STEPS_DAYS.filter((days) => days <= figures.ageDays),
-    nameKey: fold(name),
-    ownerKey: fold(owner.displayName),
+    nameKey: searchKeyOf(name),
+    ownerKey: searchKeyOf(owner.displayName),
     fundCodes: Object.keys(figures.target).sort(),
   };
 }
