@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { outlineOf } from '@/core/learning/course';
 import { callServer } from '@/lib/common/firebase/calls';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
+import { surroundings } from '@/lib/surroundings';
 import { askForNotifications, cancelReminder, scheduleReminder } from '@/lib/user/notifications';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { useViewing } from '@/stores/learning/viewing';
@@ -46,10 +47,13 @@ const BOUGHT = {
 };
 
 const open = (route, { docs, ...options } = {}) => launch(route, { ...options, docs: { ...DOCS, ...docs } });
+const serverError = (reason) =>
+  Object.assign(new FirebaseError('functions/failed-precondition', ''), { details: { reason } });
 const press = (label) => findLabel(label).then((button) => act(async () => fireEvent.press(button)));
 
 beforeEach(() => {
   jest.clearAllMocks();
+  delete surroundings.billing;
   for (const store of [useViewing, useNoticeSwitches]) store.setState(store.getInitialState());
 });
 
@@ -78,6 +82,25 @@ test('a paid lesson is locked even to a moderator, is never fetched, and says wh
   for (const words of ['This lesson is locked', /^Purchases are unavailable/])
     expect(await findText(words)).toBeOnTheScreen();
   expect(fetchDoc).not.toHaveBeenCalledWith('courses/c/lessons/paid');
+});
+
+test('Restore Purchases restores the rest when one course has been deleted, and says how to get a refund', async () => {
+  const receipts = ['course.deleted', 'course.one'].map((productId) => ({
+    store: 'apple',
+    productId,
+    proof: productId,
+  }));
+  surroundings.billing = { owned: async () => receipts, finish: jest.fn(), watch: () => () => {} };
+  const server = await open('/purchases');
+  callServer.mockImplementation(async (_, { productId }) => {
+    if (productId === 'course.deleted') throw serverError('unknownProduct');
+    Object.assign(server, BOUGHT);
+    return 'active';
+  });
+  await press('Restore Purchases');
+  for (const words of [/^You own 1 course\s+A course that you paid for no longer exists/, 'Reading a fund'])
+    expect(await findText(words)).toBeOnTheScreen();
+  expect(surroundings.billing.finish.mock.calls).toEqual([[receipts[1]]]);
 });
 
 test('Markdown shows HTML as text, opens only https links and loads no other pictures', async () => {
@@ -142,11 +165,8 @@ test('following without permission says that no reminder can come', async () => 
 });
 
 test("an editor whose save clashes keeps the text, and replaces the other's version only on a second save", async () => {
-  const clash = Object.assign(new FirebaseError('functions/failed-precondition', ''), {
-    details: { reason: 'changedMeanwhile' },
-  });
   await open('/moderation/sessions/s1', { role: 'moderator' });
-  callServer.mockRejectedValueOnce(clash).mockResolvedValue(null);
+  callServer.mockRejectedValueOnce(serverError('changedMeanwhile')).mockResolvedValue(null);
   fireEvent.changeText(await findLabel('Title'), 'Mine');
   await press('Save and publish');
   await findText(/has changed since you opened it/);
