@@ -1,23 +1,25 @@
-// A quota is a ring of the latest writes' times. The slot being reused must be older than the window.
+// A quota has a fixed number of slots for the latest writes' times. A write takes any that is unused or older than the
+// window, so the app need not read the quota first.
 match /users/{uid}/quotas/{kind} {
   // The most writes, and the window in minutes.
   function limitOfKind() {
     return {
       'posts': [10, 60], 'replies': [10, 5], 'comments': [10, 1], 'reports': [10, 10], 'likes': [40, 2],
-      'follows': [30, 5], 'memberships': [30, 5], 'alerts': [30, 5], 'watchlist': [40, 2],
+      'follows': [30, 5], 'memberships': [30, 5], 'blocks': [30, 5], 'alerts': [30, 5], 'watchlist': [40, 2],
       'profile': [10, 10], 'applications': [5, 60], 'privatePortfolios': [10, 60]
     }[kind];
   }
 
   function advances(before, after, limit) {
-    let slot = string(before.count % limit[0]);
+    let replaced = before.times.values().removeAll(after.times.values());
     return hasExactly(after, ['count', 'lastPath', 'times'])
       && after.count is int
       && after.count == before.count + 1
       && isText(after.lastPath, 400)
-      && after.times.diff(before.times).affectedKeys().hasOnly([slot])
-      && after.times[slot] == request.time
-      && (before.count < limit[0] || before.times[slot] + duration.value(limit[1], 'm') <= request.time);
+      && after.times.diff(before.times).affectedKeys().size() == 1
+      && after.times.values().removeAll(before.times.values()) == [request.time]
+      && after.times.size() <= limit[0]
+      && (replaced == [] || replaced[0] + duration.value(limit[1], 'm') <= request.time);
   }
 
   allow get: if ownerMayRead(uid);

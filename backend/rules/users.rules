@@ -38,7 +38,8 @@ match /users/{uid} {
     allow get: if ownerMayRead(uid);
     allow create, update: if ownerMayWrite(uid)
       && isIdList('userIds', 500)
-      && (addedTo('userIds') == [] || isSomeoneElse(addedTo('userIds')[0]));
+      && (addedTo('userIds') == [] || isSomeoneElse(addedTo('userIds')[0]))
+      && spendsQuota('blocks', 'users/' + uid + '/lists/blocks');
   }
 }
 

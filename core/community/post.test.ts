@@ -18,7 +18,7 @@ test('my like is in the count exactly once, before and after the server counts i
 });
 
 test('the next post is allowed an hour after the tenth before it', () => {
-  const times = { ...Array.from({ length: 10 }, (_, slot) => slot) };
+  const times = { ...Array.from({ length: 10 }, (_, slot) => (slot < 3 ? slot + 10 : slot)) };
   expect(freeAtMs({ count: 13, times }, 'posts')).toBe(HOUR_MS + 3);
   expect(freeAtMs({ count: 1, times: { 0: 0 } }, 'posts')).toBeNull();
 });

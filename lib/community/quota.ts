@@ -1,5 +1,21 @@
-import { doc, getDoc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore/lite';
-import { quotaPath, UNUSED_QUOTA, withWrite, type Quota, type QuotaKind } from '@/core/community/quota';
+import {
+  doc,
+  getDoc,
+  increment,
+  runTransaction,
+  serverTimestamp,
+  writeBatch,
+  type Firestore,
+} from 'firebase/firestore/lite';
+import {
+  nextSlotOf,
+  QUOTA_LIMITS,
+  quotaPath,
+  UNUSED_QUOTA,
+  withWrite,
+  type Quota,
+  type QuotaKind,
+} from '@/core/community/quota';
 import { errorKindOf } from '../common/errors';
 import { overNetwork } from '../common/network';
 
@@ -15,11 +31,21 @@ export interface QuotaWrite {
 /** Longer than usual, since a post with nine photos is 4 MB. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/**
- * Writes documents, and counts one write against the user's quota. If a new document exists already it returns false
- * and changes nothing, so a retry is safe. The rules deny the write when the quota is used up.
- */
-export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promise<boolean> {
+/** The slot of each quota that this run of the app used last, by the quota's path. */
+const lastSlots = new Map<string, number>();
+
+/** Takes the slot after the last one used, and so reads nothing. The rules deny it if that slot is not free. */
+function writeWithoutReading(db: Firestore, { uid, kind, docs }: QuotaWrite): Promise<void> {
+  const quotaRef = doc(db, quotaPath(uid, kind));
+  const slot = ((lastSlots.get(quotaRef.path) ?? -1) + 1) % QUOTA_LIMITS[kind].maxWrites;
+  lastSlots.set(quotaRef.path, slot);
+  const step = { count: increment(1), lastPath: Object.keys(docs)[0], times: { [slot]: serverTimestamp() } };
+  const batch = writeBatch(db).set(quotaRef, step, { merge: true });
+  for (const [path, data] of Object.entries(docs)) batch.set(doc(db, path), data, { merge: true });
+  return overNetwork(() => batch.commit());
+}
+
+async function readAndWrite(db: Firestore, write: QuotaWrite): Promise<boolean> {
   const [path] = Object.keys(write.docs);
   const quotaRef = doc(db, quotaPath(write.uid, write.kind));
   let countSeen: number | undefined;
@@ -30,6 +56,7 @@ export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promis
       if (existing?.exists()) return false;
       const quota = (stored.data() as Quota<unknown> | undefined) ?? UNUSED_QUOTA;
       countSeen = quota.count;
+      lastSlots.set(quotaRef.path, nextSlotOf(quota, write.kind));
       transaction.set(quotaRef, withWrite(quota, write.kind, path, serverTimestamp()));
       for (const [docPath, data] of Object.entries(write.docs))
         transaction.set(doc(db, docPath), data, { merge: true });
@@ -44,6 +71,22 @@ export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promis
     // has changed it was a race, so try again.
     const countNow = ((await overNetwork(() => getDoc(quotaRef))).get('count') as number | undefined) ?? 0;
     if (countNow === countSeen) throw error;
-    return writeWithinQuota(db, write);
+    return readAndWrite(db, write);
+  }
+}
+
+/**
+ * Writes documents, and counts one write against the user's quota. If a new document exists already it returns false
+ * and changes nothing, so a retry is safe. The rules deny the write when the quota is used up.
+ */
+export async function writeWithinQuota(db: Firestore, write: QuotaWrite): Promise<boolean> {
+  if (!write.isUpdate) return readAndWrite(db, write);
+  try {
+    await writeWithoutReading(db, write);
+    return true;
+  } catch (error) {
+    if (errorKindOf(error) === 'unreachable') throw error;
+    // Another device, or an earlier run of the app, may have just used that slot.
+    return readAndWrite(db, write);
   }
 }

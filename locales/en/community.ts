@@ -205,6 +205,7 @@ export const community = {
       likes: 'You have reached the limit of 40 likes in two minutes.',
       follows: 'You have reached the limit of 30 follows in five minutes.',
       memberships: 'You can join or leave 30 circles in five minutes.',
+      blocks: 'You can block or unblock 30 people in five minutes.',
       alerts: 'You can change your alerts 30 times in five minutes.',
       watchlist: 'You can change your watchlist 40 times in two minutes.',
       profile: 'You can save your profile 10 times in ten minutes.',

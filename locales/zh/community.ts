@@ -180,6 +180,7 @@ export const community: typeof english = {
       likes: '每 2 分钟最多点赞 40 次。',
       follows: '每 5 分钟最多关注 30 次。',
       memberships: '每 5 分钟最多加入或退出圈子 30 次。',
+      blocks: '每 5 分钟最多屏蔽或取消屏蔽 30 次。',
       alerts: '每 5 分钟最多修改提醒 30 次。',
       watchlist: '每 2 分钟最多修改自选 40 次。',
       profile: '每 10 分钟最多修改资料 10 次。',

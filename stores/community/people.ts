@@ -20,6 +20,7 @@ export const BLOCKS: OwnList = {
   pathOf: communityPaths.blocks,
   field: 'userIds',
   limit: { maxIds: MAX_BLOCKED_USERS, textOf: (t) => t('writing.tooManyBlocked') },
+  quota: 'blocks',
 };
 
 export const FOLLOWING: OwnList = { pathOf: communityPaths.following, field: 'followedIds' };
@@ -65,19 +66,31 @@ export async function saveProfile(
   await refreshOwnProfile(uid);
 }
 
+function showFollowerCount(uid: string, change: 1 | -1): void {
+  queryClient.setQueryData<User<number> | null>(
+    personQueryKey(uid),
+    (person) => person && { ...person, followerCount: Math.max(0, (person.followerCount ?? 0) + change) },
+  );
+}
+
 async function followPerson(uid: string, targetId: string): Promise<void> {
   const follow: Follow<object> = { userId: uid, targetType: 'user', targetId, createdAt: serverNow() };
   const docs = {
     [followPath(uid, 'user', targetId)]: follow,
     [FOLLOWING.pathOf(uid)]: listChange(FOLLOWING.field, targetId, true),
   };
-  await withDenialCause(writeLimited({ uid, kind: 'follows', docs }), () => requireVisible(paths.user(targetId)));
+  const write = writeLimited({ uid, kind: 'follows', docs });
+  const isNew = await withDenialCause(write, () => requireVisible(paths.user(targetId)));
+  // A follow that 0.2.1 stored is not on the list until the server has upgraded it.
+  if (!isNew) await writeListed(FOLLOWING.pathOf(uid), FOLLOWING.field, targetId, true);
+  else showFollowerCount(targetId, 1);
 }
 
 /** The list goes last. If that write fails the person still shows as followed, and the user can try again. */
 async function unfollowPerson(uid: string, targetId: string): Promise<void> {
   await removeDoc(followPath(uid, 'user', targetId));
   await writeListed(FOLLOWING.pathOf(uid), FOLLOWING.field, targetId, false);
+  showFollowerCount(targetId, -1);
 }
 
 export async function setFollowingPerson(account: Account, targetId: string, isFollowing: boolean): Promise<void> {
@@ -87,11 +100,6 @@ export async function setFollowingPerson(account: Account, targetId: string, isF
     if (ids.includes(targetId) === isFollowing) return;
     if (isFollowing && ids.length >= MAX_PEOPLE_FOLLOWED) throw new NotSentError('tooManyFollowed');
     await (isFollowing ? followPerson : unfollowPerson)(account.uid, targetId);
-    queryClient.setQueryData<User<number> | null>(
-      personQueryKey(targetId),
-      (person) =>
-        person && { ...person, followerCount: Math.max(0, (person.followerCount ?? 0) + (isFollowing ? 1 : -1)) },
-    );
   });
   await queryClient.invalidateQueries({ queryKey: ownListResource(FOLLOWING, account).queryKey });
 }

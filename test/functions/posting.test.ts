@@ -2,8 +2,9 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { serverTimestamp } from 'firebase/firestore/lite';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { MODERATE } from '@/core/community/moderation';
+import { QUOTA_LIMITS, quotaPath } from '@/core/community/quota';
 import { writeWithinQuota } from '@/lib/community/quota';
 import { CIRCLE, postDocs } from '../support/community';
 import { member, serverOf } from './support/clients';
@@ -31,6 +32,22 @@ test('thirty posts at once, each tried twice, store exactly ten', { timeout: 180
 
   expect(await storedIds()).toEqual(ids.filter((_, index) => retries[index].status === 'fulfilled').sort());
   expect(retries.flatMap(({ reason }) => reason?.code ?? [])).toEqual(Array(20).fill('permission-denied'));
+});
+
+test("an update reads its quota only when another device has taken its slot, and both devices' writes count", async () => {
+  const [{ db, uid }, server] = [await member(), serverOf()];
+  await server.db.doc(quotaPath(uid, 'profile')).set({ count: 1, lastPath: '', times: { 2: new Date() } });
+  const requests = vi.spyOn(globalThis, 'fetch');
+  onTestFinished(() => requests.mockRestore());
+  const docs = { [`users/${uid}`]: { bio: 'Patient.' } };
+  const save = () => writeWithinQuota(db, { uid, kind: 'profile', docs, isUpdate: true });
+
+  for (let count = 1; count < QUOTA_LIMITS.profile.maxWrites; count++) await save();
+  expect(requests.mock.calls.filter(([url]) => String(url).includes(':batchGet'))).toHaveLength(1);
+  await expect(save()).rejects.toMatchObject({ code: 'permission-denied' });
+
+  await server.db.doc(quotaPath(uid, 'profile')).update({ 'times.7': new Date(0) });
+  expect(await save()).toBe(true);
 });
 
 test('a ban stops an old token at once, and reaches the claims', async () => {

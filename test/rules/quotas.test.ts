@@ -7,10 +7,13 @@ import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
 const { seed, commit, commitWithQuota } = postingDatabase('quotas');
 
-/** A ring that is full, whose next slot was used so long ago and the others just now. */
+/** A quota that is full, whose slot 3 was used so long ago and the others in the last few seconds. */
 async function fillQuota(kind, oldestMinutes) {
   const { maxWrites } = QUOTA_LIMITS[kind];
-  const times = { ...Array(maxWrites).fill(minutesAgo(0)), 3: minutesAgo(oldestMinutes) };
+  const times = {
+    ...Array.from({ length: maxWrites }, (_, slot) => minutesAgo(slot / 500)),
+    3: minutesAgo(oldestMinutes),
+  };
   await seed(quotaPath('owner', kind), { count: maxWrites + 3, lastPath: 'posts/last', times });
   return (changes) => ({
     [quotaPath('owner', kind)]: {
@@ -38,6 +41,7 @@ test.each([
   ['likes', { 'users/owner/likes/theirs': { postId: 'theirs', at: NOW } }],
   ['follows', { ...followOf('other'), ...following(['other']) }],
   ['memberships', { 'users/owner/lists/memberships': { circleIds: [CIRCLE.id] } }],
+  ['blocks', { 'users/owner/lists/blocks': { userIds: ['other'] } }],
   ['alerts', { 'users/owner/alertWishes/mine': { dividends: true } }],
   ['watchlist', { 'users/owner/lists/watchlist': { codes: ['000001'] } }],
   ['profile', { 'users/owner': { bio: 'Patient.' } }],
@@ -69,13 +73,18 @@ test.each(Object.entries(QUOTA_LIMITS))(
   },
 );
 
-test('a full quota cannot be reset, skipped ahead or back-dated', async () => {
+test('a full quota cannot be reset, skipped ahead, back-dated or widened, and frees only an old slot', async () => {
   const step = await fillQuota('posts', 61);
   for (const changes of [
     () => ({ count: 1, times: { 0: NOW } }),
     () => ({ count: 23 }),
     (times) => ({ times: { ...times, 3: minutesAgo(61) } }),
     (times) => ({ times: { ...times, 3: NOW, 4: minutesAgo(61) } }),
+    (times) => ({ times: { ...times, 3: NOW, 4: times[3] } }),
+    (times) => ({ times: { ...times, 4: times[3] } }),
+    (times) => ({ times: { ...times, 4: NOW } }),
+    (times) => ({ times: { ...times, 10: NOW } }),
+    () => ({ times: { 3: NOW } }),
   ])
     await assertFails(commit(step(changes)));
   await assertSucceeds(commit({ ...step(), ...postDocs('p', 'owner', NOW) }));

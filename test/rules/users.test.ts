@@ -86,7 +86,7 @@ test.each(['owner', 'deleted', 'nobody'])('%s cannot be followed or blocked by t
   const follow = { userId: 'owner', targetType: 'user', targetId, createdAt: serverTimestamp() };
   await seed('users/owner/lists/following', { followedIds: [targetId] });
   await assertFails(writeWithQuota('owner', 'follows', { [`users/owner/follows/user~${targetId}`]: follow }));
-  await assertFails(setDoc(doc(as('owner'), 'users/owner/lists/blocks'), { userIds: [targetId] }));
+  await assertFails(writeWithQuota('owner', 'blocks', { 'users/owner/lists/blocks': { userIds: [targetId] } }));
 });
 
 test("a user lists their own followers, and nobody else's", async () => {

@@ -124,7 +124,7 @@ export default [
   { path: at.saved, doc: () => ({ postIds: ['p'] }), ...ownList },
   { path: at.memberships, doc: () => ({ circleIds: [CIRCLE.id] }), given: circle, quota: 'memberships', ...ownList },
   { path: at.following, doc: () => ({ followedIds: ['stranger'] }), ...ownList },
-  { path: at.blocks, doc: () => ({ userIds: ['stranger'] }), given: stranger, ...ownList },
+  { path: at.blocks, doc: () => ({ userIds: ['stranger'] }), given: stranger, quota: 'blocks', ...ownList },
   {
     path: (uid) => followPath(uid, 'user', 'stranger'),
     doc: (userId, createdAt) => ({ userId, targetType: 'user', targetId: 'stranger', createdAt }),
