@@ -58,7 +58,7 @@ export function countMembers(db: Firestore, circleId: string): Promise<void> {
 /** Recounts the posts of a post's author, of its circle, and of each fund's circle that lists it. */
 export async function countPosts(
   db: Firestore,
-  { circleId, authorId, listedIn = [] }: Pick<Post<never>, 'circleId' | 'authorId' | 'listedIn'>,
+  { circleId, authorId, listedIn = [circleId] }: Pick<Post<never>, 'circleId' | 'authorId' | 'listedIn'>,
 ): Promise<void> {
   if (fundCodeOfCircle(circleId) === null)
     await recountOnCircle(circleId, 'postCount', queryOf(db, bindQuery(communityQueries.newest, { circleId, status })));

@@ -2,7 +2,7 @@ import { FieldValue, type Firestore, type QueryDocumentSnapshot } from 'firebase
 import { bindQuery, DOC_ID } from '@/core/common/documents/queryShape';
 import { fundCodeOfCircle } from '@/core/community/circle';
 import { communityPaths } from '@/core/community/paths';
-import type { Reply } from '@/core/community/reply';
+import { missingThreadOf, type Reply } from '@/core/community/reply';
 import { searchKeyOf } from '@/core/community/text';
 import { blockedWordsOf } from '@/core/community/words';
 import type { Follow } from '@/core/user/follow';
@@ -22,8 +22,8 @@ type Progress = Partial<Record<string, string>>;
 /** What each document of a collection needs if 0.2.1 stored it. Each step is safe to repeat, and on a newer document. */
 const STEPS: Record<string, (db: Firestore, doc: QueryDocumentSnapshot) => Promise<unknown>> = {
   async replies(_, doc) {
-    const { threadAt, createdAt } = doc.data() as Partial<Reply<unknown>>;
-    if (!threadAt) await doc.ref.update({ parentId: null, threadAt: createdAt });
+    const thread = missingThreadOf(doc.data() as Reply<unknown>);
+    if (thread) await doc.ref.update(thread);
   },
   async posts(db, doc) {
     const post = await listPost(db, doc.id);

@@ -94,9 +94,10 @@ match /posts/{postId} {
   }
 
   match /replies/{id} {
+    // A reply that 0.2.1 stored has no threadAt until the server has upgraded it.
     function joinsThread(reply) {
       let parent = get(/databases/$(database)/documents/posts/$(postId)/replies/$(reply.parentId)).data;
-      return parent.status == 'visible' && reply.threadAt == parent.threadAt;
+      return parent.status == 'visible' && reply.threadAt == parent.get('threadAt', parent.createdAt);
     }
 
     function isNewReply(reply) {

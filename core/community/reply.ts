@@ -31,6 +31,14 @@ export function newReply<Instant>(
   return { ...content, ...VISIBLE, createdAt, parentId: parent?.id ?? null, threadAt: parent?.threadAt ?? createdAt };
 }
 
+/** Where a reply that 0.2.1 stored belongs: it starts a thread of its own. Null for a reply that says so itself. */
+export function missingThreadOf<Instant>({
+  createdAt,
+  threadAt,
+}: Reply<Instant>): Pick<Reply<Instant>, 'parentId' | 'threadAt'> | null {
+  return threadAt === undefined ? { parentId: null, threadAt: createdAt } : null;
+}
+
 /** Moves each answer under the reply that it answers. One whose reply is missing keeps its place. */
 export function inThreadOrder<Each extends Pick<Reply<never>, 'id' | 'parentId'>>(replies: readonly Each[]): Each[] {
   const answersById = groupBy(replies, ({ parentId }) => parentId);

@@ -1,3 +1,4 @@
+import type { Post } from '@/core/community/post';
 import { inThreadOrder } from '@/core/community/reply';
 import type { Cursor, Page } from '@/lib/common/firebase/pages';
 import { fetchConversation, fetchReplies, withReplyLikesOf, type ReplyWithLike } from '@/lib/community/replies';
@@ -7,13 +8,13 @@ import { useUndatedData, type ScreenData } from '../common/useScreenData';
 import { useUnblocked } from './useBlocks';
 
 /** A post's replies, each answer under what it answers. With `replyId`, only the conversation around that reply. */
-export function useReplies(postId: string | undefined, replyId?: string): ScreenData<Paged<ReplyWithLike>> {
+export function useReplies(post: Post<number> | null | undefined, replyId?: string): ScreenData<Paged<ReplyWithLike>> {
   const uid = useSession((session) => session.account?.uid);
-  const fetch = async (id: string, after: Cursor): Promise<Page<ReplyWithLike>> =>
-    withReplyLikesOf(uid, await (replyId ? fetchConversation(id, replyId, after) : fetchReplies(id, after)));
+  const fetch = async (of: Post<number>, after: Cursor): Promise<Page<ReplyWithLike>> =>
+    withReplyLikesOf(uid, await (replyId ? fetchConversation(of.id, replyId, after) : fetchReplies(of, after)));
   const replies = usePaged(
-    [...userQueryKey(uid, 'replies'), postId, replyId],
-    postId ? (after) => fetch(postId, after) : null,
+    [...userQueryKey(uid, 'replies'), post?.id, replyId],
+    post ? (after) => fetch(post, after) : null,
   );
   const { data, ...state } = useUnblocked(replies, { showsAllToStaff: true });
   return useUndatedData({ ...state, data: data && { ...data, docs: inThreadOrder(data.docs) } });

@@ -60,6 +60,13 @@ test("a fund's circle is stored at its first member", async () => {
   expect(await read('circles/fund-000001')).toMatchObject({ name: '松岳成长', fundCode: '000001', memberCount: 1 });
 });
 
+test("deleting a post that 0.2.1 stored recounts its fund's circle, even before the server has upgraded it", async () => {
+  const { db, put, read } = await newCommunity();
+  await put({ 'circles/fund-000001': { ...CIRCLE, id: 'fund-000001', postCount: 1 } });
+  await countPosts(db, { circleId: 'fund-000001', authorId: 'ann' });
+  expect(await read('circles/fund-000001')).toMatchObject({ postCount: 0 });
+});
+
 test('an author hears once of a reply, not of their own or a blocked one, and not once it is hidden', async () => {
   const { db, put, all, moderate } = await newCommunity();
   await put({ 'users/ann/lists/blocks': { userIds: ['cy'] } });

@@ -27,6 +27,7 @@ test.each([
   DCA,
   { ...DCA, indexCode: '000300' },
   FUNDS,
+  { ...FUNDS, fundCodes: ['000001'], period: 'manager' },
   { kind: 'portfolio', ownerId: 'other', portfolioId: 'mix' },
 ])('a post can carry the inputs of a $kind result', (evidence) => assertSucceeds(post({ evidence })));
 
@@ -86,6 +87,12 @@ test('an answer joins the thread of a visible reply, and no reply chooses its ow
   for (const parentId of ['hidden', 'missing', null]) await assertFails(answer({ parentId, threadAt }));
   await assertFails(answer({ parentId: 'r' }));
   await assertSucceeds(answer({ parentId: 'r', threadAt }));
+});
+
+test('a reply that 0.2.1 stored can be answered before the server has upgraded it', async () => {
+  await seed('posts/theirs/replies/r', { status: 'visible', createdAt: threadAt });
+  const answer = replyOf('theirs', 'a', 'owner', NOW, { parentId: 'r', threadAt });
+  await assertSucceeds(commitWithQuota('replies', { 'posts/theirs/replies/a': answer }));
 });
 
 test('only a visible reply can be liked, and under one id', async () => {

@@ -4,12 +4,20 @@ import { FirebaseError } from 'firebase/app';
 import { cardOf } from '@/core/community/evidence/card';
 import { withNewerFields } from '@/core/portfolios/record/record';
 import { callServer } from '@/lib/common/firebase/calls';
+import { fetchPage } from '@/lib/common/firebase/pages';
+import { writeListed } from '@/lib/common/firebase/writes';
 import { writeWithinQuota } from '@/lib/community/quota';
 import { signOutUser } from '@/lib/user/auth';
 import { CIRCLE, postDocs, replyOf } from '../support/community';
 import { storedInFirestore } from '../support/fixtures';
 import { commentOf, SESSION_FIELDS } from '../support/learning';
 import { findLabel, findText, launch } from './launch';
+
+jest.mock('@/lib/common/firebase/writes', () => ({
+  serverNow: Date.now,
+  listChange: jest.fn(),
+  writeListed: jest.fn(),
+}));
 
 const AT = Date.UTC(2024, 2, 5);
 const LIN = storedInFirestore('v1')['users/lin'];
@@ -107,6 +115,32 @@ test('a post, a reply and its notice that 0.2.1 stored still show', async () => 
   await launch('/inbox', { docs: { ...Object.fromEntries(stored), ...notice } });
   fireEvent.press(await findText(/An excerpt/));
   for (const words of [/^Why do so many funds/, /^Same portfolio/]) expect(await findText(words)).toBeOnTheScreen();
+});
+
+test('a reply that 0.2.1 stored is counted, shown and answered before the server has upgraded it', async () => {
+  const stored = Object.entries(storedInFirestore('v2')).filter(([path]) => path.startsWith('posts/'));
+  const server = await launch('/inbox', { docs: Object.fromEntries(stored) });
+  // Firestore leaves out a document that lacks a field of the query's order.
+  const fetchAny = fetchPage.getMockImplementation();
+  fetchPage.mockImplementation(async (query, after) =>
+    query.shape.order?.threadAt ? { docs: [], next: null } : fetchAny(query, after),
+  );
+  await findLabel('Back');
+  await act(async () => router.push('/post/share-classes'));
+  for (const words of [/^Same portfolio/, '1 reply']) await findText(words);
+  await press('Answer');
+  fireEvent.changeText(await findLabel('Write a reply'), 'Thanks');
+  await press('Send reply');
+  const threadAt = new Date(server['posts/share-classes/replies/r0'].createdAt);
+  await waitFor(() => expect(written()).toMatchObject([{ parentId: 'r0', threadAt }]));
+});
+
+test('following someone again before the server has upgraded the follow puts them on the list', async () => {
+  await launch('/user/bo', { docs: { ...docs, 'users/lin/lists/following': null } });
+  writeWithinQuota.mockResolvedValue(false);
+  const follow = await screen.findByRole('button', { name: 'Follow', disabled: false }, { timeout: 10_000 });
+  await act(async () => fireEvent.press(follow));
+  await waitFor(() => expect(writeListed).toHaveBeenCalledWith('users/lin/lists/following', 'followedIds', 'bo', true));
 });
 
 test("a portfolio's card says what has happened since, also after that portfolio's own screen was open", async () => {

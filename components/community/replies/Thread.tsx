@@ -22,7 +22,7 @@ interface ThreadProps {
 
 export function Thread({ source, replyId, onShowAll }: ThreadProps): ReactElement {
   const { t } = useTranslation();
-  const replies = useReplies(source.data?.id, replyId);
+  const replies = useReplies(source.data, replyId);
   const { docs = [], hasMore = true, loadMore } = replies.data ?? {};
   return (
     <DataFrame
