@@ -22,7 +22,7 @@ import { learningFunctions } from './learning/functions';
 import type { Stores } from './learning/stores/verifier';
 import { portfolioFunctions } from './portfolios/functions';
 import type { Server } from './common/server';
-import { onShanghaiSchedule, USUAL_OPTIONS, type FunctionGroup } from './common/triggers';
+import { onShanghaiSchedule, DEFAULT_FUNCTION_OPTIONS, type FunctionGroup } from './common/triggers';
 
 /** All that differs from one deployment of the functions to another. */
 export interface Surroundings {
@@ -49,7 +49,7 @@ function scheduled(job: JobName, { app, feed, feedSecrets }: Surroundings): Sche
 export function createFunctions(surroundings: Surroundings): FunctionGroup {
   const server: Server = { db: getFirestore(surroundings.app), auth: getAuth(surroundings.app), clock: Date.now };
   return {
-    [ENSURE_USER]: onCall(USUAL_OPTIONS, (request) => ensureUser(server.db, server.auth, request)),
+    [ENSURE_USER]: onCall(DEFAULT_FUNCTION_OPTIONS, (request) => ensureUser(server.db, server.auth, request)),
     checkName: publicCall({ schema: z.object({ displayName: displayNameSchema }) }, ({ displayName }) =>
       nameErrorOf(server.db, displayName),
     ),

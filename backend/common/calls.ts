@@ -6,7 +6,7 @@ import { paths } from '@/core/common/documents/paths';
 import { isBanned, isOpenAccount, type User } from '@/core/user/user';
 import { readDoc } from './documents';
 import type { Server } from './server';
-import { USUAL_OPTIONS } from './triggers';
+import { DEFAULT_FUNCTION_OPTIONS } from './triggers';
 
 export type Caller = User<Timestamp>;
 
@@ -34,7 +34,7 @@ export function publicCall<Request, Reply>(
   { schema, ...options }: { schema: z.ZodType<Request> } & CallableOptions,
   handle: (request: Request) => Reply,
 ): object {
-  return onCall({ ...USUAL_OPTIONS, ...options }, ({ data }) => handle(parseRequest(schema, data)));
+  return onCall({ ...DEFAULT_FUNCTION_OPTIONS, ...options }, ({ data }) => handle(parseRequest(schema, data)));
 }
 
 /** A token lives for an hour, so bans, deletions and roles are read from the user's document. */
@@ -55,7 +55,7 @@ export function guardedCall<Request, Reply>(
   { access, schema, ...options }: { access: Access; schema: z.ZodType<Request> } & CallableOptions,
   handle: (request: Request, caller: Caller) => Promise<Reply>,
 ): CallableFunction<unknown, Promise<Reply>> {
-  return onCall<unknown, Promise<Reply>>({ ...USUAL_OPTIONS, ...options }, async ({ auth, data }) => {
+  return onCall<unknown, Promise<Reply>>({ ...DEFAULT_FUNCTION_OPTIONS, ...options }, async ({ auth, data }) => {
     const caller = await requireAccess(server, access, auth?.uid);
     return handle(parseRequest(schema, data), caller);
   });

@@ -4,7 +4,7 @@ import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import { JOB_TIMEOUT_SECONDS } from '../market/jobs/lease';
 
 /** The cap on instances is also a cap on the bill. */
-export const USUAL_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 } as const;
+export const DEFAULT_FUNCTION_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 } as const;
 
 /** Functions that deploy together, each named `group-function`. */
 export type FunctionGroup = Record<string, object>;
@@ -18,7 +18,7 @@ export interface DocumentChange<Doc> {
 
 /** An event is retried until it succeeds, and may repeat or come late, so a handler must be safe to run again. */
 export function onWrite<Doc>(document: string, handle: (write: DocumentChange<Doc>) => Promise<unknown>): object {
-  return onDocumentWritten({ ...USUAL_OPTIONS, document, retry: true, timeoutSeconds: 540 }, (event) =>
+  return onDocumentWritten({ ...DEFAULT_FUNCTION_OPTIONS, document, retry: true, timeoutSeconds: 540 }, (event) =>
     handle({
       path: event.document,
       params: event.params,
@@ -34,6 +34,6 @@ export function onShanghaiSchedule(
   run: () => Promise<void>,
   options: Partial<ScheduleOptions> = {},
 ): ScheduleFunction {
-  const usual = { ...USUAL_OPTIONS, maxInstances: 1, timeoutSeconds: JOB_TIMEOUT_SECONDS };
+  const usual = { ...DEFAULT_FUNCTION_OPTIONS, maxInstances: 1, timeoutSeconds: JOB_TIMEOUT_SECONDS };
   return onSchedule({ ...usual, schedule, timeZone: 'Asia/Shanghai', ...options }, run);
 }

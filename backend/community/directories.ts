@@ -6,14 +6,15 @@ import { searchKeyOf } from '@/core/community/text';
 import { blockedWordsOf, isTooLong, type BlockedWords } from '@/core/community/words';
 import { callError } from '../common/calls';
 import { logAction } from './log';
-import { requireAsSeen } from './requireAsSeen';
+import { requireUnchanged } from './requireUnchanged';
 
 export function saveCircle(db: Firestore, moderatorId: string, circle: Topic, seenCircle?: Topic): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const refs = [communityPaths.circle(circle.id), communityPaths.topics].map((path) => db.doc(path));
     const [stored, directory] = await transaction.getAll(...refs);
     if (stored.exists)
-      for (const field of ['name', 'about', 'isClosed'] as const) requireAsSeen(seenCircle?.[field], stored.get(field));
+      for (const field of ['name', 'about', 'isClosed'] as const)
+        requireUnchanged(seenCircle?.[field], stored.get(field));
     if (fundCodeOfCircle(circle.id) === null) {
       const others = (directory.data() as Topics | undefined)?.topics.filter(({ id }) => id !== circle.id) ?? [];
       if (others.length >= MAX_TOPICS) throw callError('tooManyTopics', `There are at most ${MAX_TOPICS} topics.`);

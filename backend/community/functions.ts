@@ -10,7 +10,7 @@ import { syncClaims } from '../user/claims';
 import { deleteAccount, resumeDeletions } from '../user/deletion';
 import { guardedCall } from '../common/calls';
 import type { Server } from '../common/server';
-import { onShanghaiSchedule, onWrite, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
+import { onShanghaiSchedule, onWrite, DEFAULT_FUNCTION_OPTIONS, type FunctionGroup } from '../common/triggers';
 import { countFollowers, countLikes, countMembers, countPosts, countReplies, countReplyLikes } from './counts';
 import { runModerationCommand, id, commandSchema } from './commands';
 import { addCard } from './evidence';
@@ -36,7 +36,7 @@ export function communityFunctions(server: Server): FunctionGroup {
       { access: 'writer', schema: z.object({ postId: id }), ...LONG_RUNNING },
       ({ postId }, caller) => deletePost(db, caller.id, postId),
     ),
-    deleteAccount: onCall({ ...USUAL_OPTIONS, ...LONG_RUNNING }, ({ auth }) => deleteAccount(server, auth)),
+    deleteAccount: onCall({ ...DEFAULT_FUNCTION_OPTIONS, ...LONG_RUNNING }, ({ auth }) => deleteAccount(server, auth)),
     resumeDeletions: onShanghaiSchedule('*/15 * * * *', () => resumeDeletions(server)),
     upgrade: onShanghaiSchedule('*/5 * * * *', () => upgradeCommunity(db), { concurrency: 1 }),
 

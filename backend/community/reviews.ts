@@ -3,7 +3,7 @@ import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import type { CommandOf } from '@/core/community/moderation';
 import type { ContentOutcome } from '@/core/community/notices';
-import { communityPaths, idAt } from '@/core/community/paths';
+import { communityPaths, idOfPath } from '@/core/community/paths';
 import { VISIBLE, type Hideable } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
 import {
@@ -11,7 +11,7 @@ import {
   awaitsReview,
   isHidden,
   kindAt,
-  postIdAt,
+  postIdOfPath,
   REPORTS_TO_HIDE,
   type Report,
   type Reported,
@@ -23,7 +23,7 @@ import { deleteEach, queryOf } from '../common/queries';
 import { retitlePortfolioCards } from './evidence';
 import { logAction } from './log';
 import { notifyOfOutcome } from './notify';
-import { requireAsSeen } from './requireAsSeen';
+import { requireUnchanged } from './requireUnchanged';
 
 interface ReviewState {
   /** Undefined once it has been deleted. */
@@ -66,7 +66,7 @@ function setVisibility(
 
 function notifyAuthor(db: Firestore, path: string, { target, noticeId, ...details }: AuthorNotice): Promise<void> {
   const content = { path, excerpt: excerptOf(target.title || target.text || (target.name ?? '')) };
-  return notifyOfOutcome(db, [authorIdOf(target)], { ...details, postId: postIdAt(path), content }, noticeId);
+  return notifyOfOutcome(db, [authorIdOf(target)], { ...details, postId: postIdOfPath(path), content }, noticeId);
 }
 
 /**
@@ -94,7 +94,8 @@ export async function countReports(db: Firestore, targetPath: string, { mayResto
     if (shouldHide || open.length > 0) transaction.set(review.ref, entry);
     else transaction.delete(review.ref);
 
-    if (shouldHide) return { target, outcome: 'autoHidden', noticeId: `hidden-${idAt(targetPath)}-${at.toMillis()}` };
+    if (shouldHide)
+      return { target, outcome: 'autoHidden', noticeId: `hidden-${idOfPath(targetPath)}-${at.toMillis()}` };
     return wasHidden ? { target, outcome: 'restored' } : null;
   });
   if (notice) await notifyAuthor(db, targetPath, notice);
@@ -123,7 +124,7 @@ function requireUndecided(command: CommandOf<'targetPath'>, target: Reported): v
     dismiss: !isHidden(target),
   }[command.action];
   if (!isPossible) throw callError('gone', 'It has been dealt with meanwhile.');
-  if (command.action === 'restore') requireAsSeen(command.seenReason, target.hiddenReason);
+  if (command.action === 'restore') requireUnchanged(command.seenReason, target.hiddenReason);
 }
 
 /** Any decision resolves the open reports, so it takes three new reporters to hide the content again. */

@@ -12,7 +12,7 @@ import { queryOf } from '../common/queries';
 import type { Server } from '../common/server';
 import { logAction } from './log';
 import { notifyOfOutcome } from './notify';
-import { requireAsSeen } from './requireAsSeen';
+import { requireUnchanged } from './requireUnchanged';
 import { withdrawReportsBy } from './reviews';
 
 const OUTCOMES = {
@@ -49,8 +49,8 @@ export async function changeUserStatus(
       throw callError('gone', 'That application has been decided.');
     if ((action === 'recordCredential' || action === 'revokePlanner') && user.role !== 'planner')
       throw callError('gone', 'That user is no longer a planner.');
-    if ('seenUntilMs' in command) requireAsSeen(command.seenUntilMs, user.bannedUntil?.toMillis() ?? null);
-    if ('seenStatement' in command) requireAsSeen(command.seenStatement, application.get('statement'));
+    if ('seenUntilMs' in command) requireUnchanged(command.seenUntilMs, user.bannedUntil?.toMillis() ?? null);
+    if ('seenStatement' in command) requireUnchanged(command.seenStatement, application.get('statement'));
     if (action === 'approvePlanner') {
       const reservation = await transaction.get(db.doc(reservedNamePath(user.displayName)));
       if (isNameReserved(user.displayName, reservation.data() as ReservedName | undefined, userId))

@@ -4,7 +4,7 @@ import { isProductId } from '@/core/learning/edits';
 import type { Receipt } from '@/core/learning/purchase';
 import { guardedCall } from '../common/calls';
 import type { Server } from '../common/server';
-import { onShanghaiSchedule, USUAL_OPTIONS, type FunctionGroup } from '../common/triggers';
+import { onShanghaiSchedule, DEFAULT_FUNCTION_OPTIONS, type FunctionGroup } from '../common/triggers';
 import { beginCheckout } from './checkout';
 import { editContent } from './editContent';
 import { editSchema } from './editSchema';
@@ -34,7 +34,7 @@ export function learningFunctions(server: Server, stores: Stores): FunctionGroup
       redeemReceipt(db, stores, receipt, id),
     ),
     // Each store posts to the path of its own name. Naming the invoker makes every deploy set it again.
-    storeNotifications: onRequest({ ...USUAL_OPTIONS, invoker: 'public' }, async (request, response) => {
+    storeNotifications: onRequest({ ...DEFAULT_FUNCTION_OPTIONS, invoker: 'public' }, async (request, response) => {
       const notification = { body: request.body as unknown, authorization: request.headers.authorization };
       response.sendStatus(await handleStoreNotification(db, stores, request.path.replace(/.*\//, ''), notification));
     }),

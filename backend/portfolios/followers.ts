@@ -3,7 +3,7 @@ import { shanghaiDate } from '@/core/common/dates';
 import type { Follow } from '@/core/user/follow';
 import { portfolioKey, refOfKey, type Portfolio, type PortfolioRef } from '@/core/portfolios/portfolio';
 import { portfolioQueries } from '@/core/portfolios/queries';
-import { kindOf, type Rebalance } from '@/core/portfolios/rebalance';
+import { logEntryKindOf, type Rebalance } from '@/core/portfolios/rebalance';
 import { publicNameOf } from '@/core/portfolios/record/listing';
 import { recordPath, type PortfolioRecord } from '@/core/portfolios/record/record';
 import { bindQuery } from '@/core/common/documents/queryShape';
@@ -25,7 +25,7 @@ export async function recountFollowers(db: Firestore, follow: Follow<unknown> | 
 
 /** A day's rebalances share one notice, and a closing has its own. */
 export function noticeIdOf(portfolio: PortfolioRef, entry: Rebalance<Timestamp>): string {
-  const occasion = kindOf(entry) === 'closed' ? 'closed' : shanghaiDate(entry.at.toMillis());
+  const occasion = logEntryKindOf(entry) === 'closed' ? 'closed' : shanghaiDate(entry.at.toMillis());
   return `rebalance~${portfolioKey(portfolio)}~${occasion}`;
 }
 
@@ -47,7 +47,7 @@ export async function notifyFollowers(
       portfolioKey: portfolioKey(portfolio),
       seq: entry.seq,
       name,
-      isClosing: kindOf(entry) === 'closed',
+      isClosing: logEntryKindOf(entry) === 'closed',
       note: isHidden ? null : entry.note,
     },
     replaces: (earlier) => earlier.kind === 'rebalance' && (earlier.seq ?? 0) < entry.seq,

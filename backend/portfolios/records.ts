@@ -21,7 +21,7 @@ import { readDoc } from '../common/documents';
 import { batchesOf, queryOf } from '../common/queries';
 import type { Server } from '../common/server';
 import { openMarket, type StoredMarket } from '../common/storedMarket';
-import { whenChanged } from '../common/whenChanged';
+import { runIfChanged } from '../common/runIfChanged';
 import { withLease } from '../market/jobs/lease';
 import { isOutdated, refreshSummary, saveRecord } from './saveRecord';
 
@@ -111,7 +111,7 @@ export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>
   const errors: unknown[] = [];
   await withLease(db, RECORDS_JOB, clock(), async () => {
     // Checking a frozen record means reading its log and its funds, so only each day's first run does it.
-    const wasFirstRun = await whenChanged(db, RECORDS_JOB, shanghaiDate(clock()), () => refreshAll(db, true, errors));
+    const wasFirstRun = await runIfChanged(db, RECORDS_JOB, shanghaiDate(clock()), () => refreshAll(db, true, errors));
     if (!wasFirstRun) await refreshAll(db, false, errors);
   });
   throwIfAny(errors);
@@ -123,6 +123,6 @@ export async function refreshRecords({ db, clock }: Pick<Server, 'db' | 'clock'>
  */
 export async function upgradeRecords(db: Firestore): Promise<void> {
   const errors: unknown[] = [];
-  await whenChanged(db, UPGRADE_JOB, RECORD_SCHEMA, () => refreshAll(db, true, errors));
+  await runIfChanged(db, UPGRADE_JOB, RECORD_SCHEMA, () => refreshAll(db, true, errors));
   throwIfAny(errors);
 }

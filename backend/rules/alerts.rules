@@ -7,16 +7,16 @@ match /users/{uid}/alertWishes/mine {
       && text.size() == text.replace('[|]', '').size() + levels.size();
   }
 
-  function areAlertWishes(wishes) {
-    return wishes.keys().hasOnly(['managers', 'dividends', 'fearGreed', 'indexLevels'])
-      && wishes.get('managers', false) is bool
-      && wishes.get('dividends', false) is bool
-      && wishes.get('fearGreed', false) is bool
-      && areIndexLevels(wishes.get('indexLevels', []));
+  function areAlertSubscriptions(subscriptions) {
+    return subscriptions.keys().hasOnly(['managers', 'dividends', 'fearGreed', 'indexLevels'])
+      && subscriptions.get('managers', false) is bool
+      && subscriptions.get('dividends', false) is bool
+      && subscriptions.get('fearGreed', false) is bool
+      && areIndexLevels(subscriptions.get('indexLevels', []));
   }
 
   allow get: if ownerMayRead(uid);
   allow create, update: if ownerMayWrite(uid)
-    && areAlertWishes(request.resource.data)
+    && areAlertSubscriptions(request.resource.data)
     && spendsQuota('alerts', 'users/' + uid + '/alertWishes/mine');
 }

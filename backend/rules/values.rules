@@ -6,8 +6,8 @@ function isIntIn(value, least, most) {
   return value is int && value >= least && value <= most;
 }
 
-function isName(value, mostLetters) {
-  return value is string && value.trim().size() > 0 && value.size() <= mostLetters;
+function isName(value, maxLength) {
+  return value is string && value.trim().size() > 0 && value.size() <= maxLength;
 }
 
 function isDate(value) {
@@ -23,8 +23,8 @@ function areFundCodes(codes) {
   return codes.join(',').matches('([0-9]{6}(,[0-9]{6})*)?') && codes.join('').size() == codes.size() * 6;
 }
 
-function isText(value, mostLetters) {
-  return value is string && value.size() <= mostLetters;
+function isText(value, maxLength) {
+  return value is string && value.size() <= maxLength;
 }
 
 function hasBlockedWord(text, words) {
@@ -53,8 +53,8 @@ function isIdList(field, most) {
 }
 
 // In base64, where a JPEG starts with "/9j/" and a WebP with "UklG". A thumbnail is 12 KB.
-function isPhoto(value, mostLetters) {
-  return isText(value, mostLetters) && value[0:4] in ['/9j/', 'UklG'];
+function isPhoto(value, maxLength) {
+  return isText(value, maxLength) && value[0:4] in ['/9j/', 'UklG'];
 }
 
 function isThumbnail(value) {

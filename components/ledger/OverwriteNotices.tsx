@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { formatPercent } from '@/core/common/format';
 import { E4 } from '@/core/common/money';
-import { USUAL_BUY_FEE_SHARE_BP } from '@/core/funds/fees';
+import { DEFAULT_BUY_FEE_SHARE_BP } from '@/core/funds/fees';
 
 /** An undo on one device can overwrite a whole import on another. The rest come up as these are dealt with. */
 const MAX_SHOWN = 3;
@@ -23,7 +23,7 @@ const MAX_SHOWN = 3;
 function sideText(t: TFunction, overwrite: Overwrite, side: 'mine' | 'theirs', accounts: LedgerAccount[]): string {
   if (overwrite[side].deleted) return t('sync.deleted');
   if (overwrite.collection === 'accounts') {
-    const { name, buyFeeShareBp = USUAL_BUY_FEE_SHARE_BP } = overwrite[side].item;
+    const { name, buyFeeShareBp = DEFAULT_BUY_FEE_SHARE_BP } = overwrite[side].item;
     const terms = t('accounts.withShare', {
       name: name || t('accounts.default'),
       share: formatPercent(buyFeeShareBp / E4),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/core/common/format';
 import { WHOLE_BP } from '@/core/portfolios/mix';
-import { weightChanges, type Change } from '@/core/portfolios/rebalance';
+import { weightChanges, type TargetChange } from '@/core/portfolios/rebalance';
 import { Icon } from '../ui/Icon';
 import { FigureTable } from './FigureTable';
 
@@ -18,7 +18,7 @@ function markOf(changeBp: number): ReactElement {
 }
 
 interface ChangeTableProps {
-  change: Change;
+  change: TargetChange;
   nameOf: (fundCode: string) => string;
 }
 

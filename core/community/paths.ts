@@ -24,7 +24,7 @@ export const communityPaths = {
   ban: (uid: string): string => `bans/${uid}`,
 } as const;
 
-export function idAt(path: string): string {
+export function idOfPath(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 

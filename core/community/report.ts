@@ -1,4 +1,4 @@
-import { communityPaths, idAt } from './paths';
+import { communityPaths, idOfPath } from './paths';
 
 export const REPORT_REASONS = ['spam', 'scam', 'abuse', 'misleading', 'other'] as const;
 export const REPORTS_TO_HIDE = 3;
@@ -27,7 +27,7 @@ export function kindAt(path: string): TargetKind | undefined {
   return (Object.keys(TARGET_PATTERNS) as TargetKind[]).find((kind) => TARGET_PATTERNS[kind].test(path));
 }
 
-export function postIdAt(path: string): string | null {
+export function postIdOfPath(path: string): string | null {
   return path.startsWith('posts/') ? path.split('/')[1] : null;
 }
 
@@ -81,8 +81,8 @@ export function newReport<Instant>(
   details: ReportDetails,
   createdAt: Instant,
 ): Report<Instant> {
-  const id = idAt(communityPaths.report(reporterId, targetPath));
-  return { id, targetPath, postId: postIdAt(targetPath), reporterId, ...details, state: 'open', createdAt };
+  const id = idOfPath(communityPaths.report(reporterId, targetPath));
+  return { id, targetPath, postId: postIdOfPath(targetPath), reporterId, ...details, state: 'open', createdAt };
 }
 
 /** `reviews/{target}`: an entry in the moderators' queue, or in their list of what is hidden. It names no reporter. */

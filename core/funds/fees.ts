@@ -5,12 +5,12 @@ import type { FundMarket } from '../market/dealing';
 import type { SellFeeStep } from './terms';
 
 /** Most platforms charge a tenth of the list buying rate. */
-export const USUAL_BUY_FEE_SHARE_BP = 1000;
+export const DEFAULT_BUY_FEE_SHARE_BP = 1000;
 
 /** Units held for less than this usually pay 1.5%, whatever the fund. */
 export const SHORT_HOLDING_DAYS = 7;
 
-export function discountedRateE8(listRateE8: number, shareBp = USUAL_BUY_FEE_SHARE_BP): number {
+export function discountedRateE8(listRateE8: number, shareBp = DEFAULT_BUY_FEE_SHARE_BP): number {
   return mulDiv(listRateE8, shareBp, E4);
 }
 

@@ -94,6 +94,6 @@ export interface Fund extends FundProfile, FundFigures, PeerRanking, FundTeam, T
   benchmarkCode: string | null;
   /** Null when its peers are its whole type. */
   peerCategory: string | null;
-  /** The live classes of its family that are in the same currency. */
+  /** The active classes of its family that are in the same currency. */
   otherClasses: ShareClassFees[];
 }

@@ -4,7 +4,7 @@ import type { Tracking } from './analysis/excess';
 import type { FundProfile } from './fund';
 import type { FundMetrics } from './scores/fundMetrics';
 
-/** A row of `indexFunds/{code}`: a live share class that tracks that index. */
+/** A row of `indexFunds/{code}`: an active share class that tracks that index. */
 export type IndexFund = Pick<FundProfile, 'code' | 'name' | 'type' | 'family' | 'yearlyFeePct' | 'sizeBn'> &
   Tracking & { indexCode: string };
 

@@ -39,6 +39,6 @@ export function isTradingDay(calendar: Calendar, day: EpochDay): boolean {
 }
 
 /** The place of the first trading day from this day on, for counting days between orders. Before the calendar, every day counts. */
-export function calendarPlace(calendar: Calendar, day: EpochDay): number {
+export function tradingDayIndex(calendar: Calendar, day: EpochDay): number {
   return day < calendar[0] ? day - calendar[0] : dayIndexAtOrAfter(calendar, day);
 }

@@ -17,7 +17,7 @@ export interface Rebalance<Instant> {
   note: string | null;
 }
 
-export type Change = Pick<Rebalance<never>, 'before' | 'after'>;
+export type TargetChange = Pick<Rebalance<never>, 'before' | 'after'>;
 
 export type LogEntryKind = 'published' | 'rebalanced' | 'closed';
 
@@ -31,13 +31,13 @@ export function rebalancePath(portfolio: PortfolioRef, seq: number): string {
   return `${portfolioPath(portfolio)}/rebalances/${seq}`;
 }
 
-export function kindOf({ before, after }: Change): LogEntryKind {
+export function logEntryKindOf({ before, after }: TargetChange): LogEntryKind {
   if (Object.keys(after).length === 0) return 'closed';
   return Object.keys(before).length === 0 ? 'published' : 'rebalanced';
 }
 
-export function statusAfter(change: Change): 'live' | 'closed' {
-  return kindOf(change) === 'closed' ? 'closed' : 'live';
+export function statusAfter(change: TargetChange): 'live' | 'closed' {
+  return logEntryKindOf(change) === 'closed' ? 'closed' : 'live';
 }
 
 export function nextLogEntry<Instant>(
@@ -49,7 +49,7 @@ export function nextLogEntry<Instant>(
 }
 
 /** Every fund on either side: those that are kept, heaviest first, and then those that are sold out. */
-export function weightChanges({ before, after }: Change): WeightChange[] {
+export function weightChanges({ before, after }: TargetChange): WeightChange[] {
   const codes = new Set([...mixOf(after), ...mixOf(before)].map(({ fundCode }) => fundCode));
   return [...codes].map((fundCode) => ({ fundCode, beforeBp: before[fundCode] ?? 0, afterBp: after[fundCode] ?? 0 }));
 }

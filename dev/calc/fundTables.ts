@@ -1,4 +1,4 @@
-import { tableOf, type FeedFile } from '@/backend/market/feed/feed';
+import { tableNameOf, type FeedFile } from '@/backend/market/feed/feed';
 import { calendarTable, fundsTable } from '@/backend/market/feed/tables';
 import type { ValidatedFund } from '@/backend/market/sources/fundSource';
 import { epochDay, latestDate, type IsoDate } from '@/core/common/dates';
@@ -29,7 +29,7 @@ export function withOnlyFunds(codes: readonly string[], file: FeedFile): FeedFil
 }
 
 export function navDatesIn(file: FeedFile): IsoDate[] {
-  return tableOf(file) === 'nav' ? [...new Set(file.text.match(/\d{4}-\d\d-\d\d/g))] : [];
+  return tableNameOf(file) === 'nav' ? [...new Set(file.text.match(/\d{4}-\d\d-\d\d/g))] : [];
 }
 
 export function marketDateOf(navDates: ReadonlySet<IsoDate>, calendar: Calendar, today: IsoDate): IsoDate | null {
@@ -46,7 +46,7 @@ export async function openFundTables({ today, report, readFiles, sources }: Feed
     marketDate: marketDateOf(new Set(files.flatMap(navDatesIn)), calendar, today) ?? today,
     fundsOf(wanted) {
       const codes = wanted.map(({ code }) => code);
-      const narrowed = files.map((file) => (tableOf(file) === 'calendar' ? file : withOnlyFunds(codes, file)));
+      const narrowed = files.map((file) => (tableNameOf(file) === 'calendar' ? file : withOnlyFunds(codes, file)));
       const { fundOf } = importFunds(narrowed, today, report);
       return codes.flatMap((code) => fundOf(code) ?? []);
     },

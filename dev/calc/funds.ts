@@ -1,4 +1,4 @@
-import { tableOf } from '@/backend/market/feed/feed';
+import { tableNameOf } from '@/backend/market/feed/feed';
 import { seriesDocsOf } from '@/backend/market/sources/fundSource';
 import { epochDay, type EpochDay, type IsoDate } from '@/core/common/dates';
 import type { Calendar } from '@/core/market/calendar';
@@ -21,7 +21,7 @@ export function findMarket(feed: string | undefined, codes: readonly string[]): 
     const navDates = new Set<IsoDate>();
     const files = await readFiles(FUND_TABLES, (file) => {
       for (const date of navDatesIn(file)) navDates.add(date);
-      return tableOf(file) === 'nav' ? withOnlyFunds(codes, file) : file;
+      return tableNameOf(file) === 'nav' ? withOnlyFunds(codes, file) : file;
     });
     const { calendar, fundOf } = importFunds(files, today, report);
     const marketDate = marketDateOf(navDates, calendar, today);

@@ -6,7 +6,7 @@ import { packCatalogue, unpackCatalogue } from '@/core/funds/catalogue/shards';
 import type { FundProfile } from '@/core/funds/fund';
 import { indexOfRows } from '@/core/funds/search/fundIndex';
 import { searchFunds } from '@/core/funds/search/fundSearch';
-import { fold, queryOf } from '@/core/funds/search/query';
+import { fold, searchQueryOf } from '@/core/funds/search/query';
 import { matchEntries } from '@/core/funds/search/search';
 import { unpackSyllables, type Syllables, type SyllablesDoc } from '@/core/funds/search/syllables';
 import { isSilent } from '@/core/market/status';
@@ -28,7 +28,10 @@ function inMatchingFamilies(text: string, profiles: readonly FundProfile[], syll
     ...recordOf(['code', 'name'] as const, (column) => profiles.map((profile) => profile[column])),
     ...recordOf(['initials', 'formerNames'] as const, (column) => profiles.map((profile) => profile[column])),
   };
-  const matches = matchEntries(indexOfRows({ ...columns, syllables }, [...profiles.keys()]), queryOf(text, syllables));
+  const matches = matchEntries(
+    indexOfRows({ ...columns, syllables }, [...profiles.keys()]),
+    searchQueryOf(text, syllables),
+  );
   const familyOf = ({ family, code }: FundProfile): string => family ?? code;
   const families = new Set(profiles.filter((_, row) => matches[row]).map(familyOf));
   return profiles.filter((profile) => families.has(familyOf(profile)));

@@ -10,7 +10,7 @@ import {
   type Stores,
   type StoreVerifier,
 } from '@/backend/learning/stores/verifier';
-import { USUAL_OPTIONS } from '@/backend/common/triggers';
+import { DEFAULT_FUNCTION_OPTIONS } from '@/backend/common/triggers';
 import { FINAL_REFUND } from '@/core/learning/paymentStatus';
 import { ordersPage } from './ordersPage';
 import { SANDBOX, SANDBOX_ORDERS, type SandboxOrder } from './sandboxOrders';
@@ -49,7 +49,7 @@ export function sandboxStoreFront(db: Firestore): HttpsFunction {
   const all = async (): Promise<SandboxOrder[]> =>
     (await orders.orderBy('atMs', 'desc').get()).docs.map((order) => order.data() as SandboxOrder);
 
-  return onRequest({ ...USUAL_OPTIONS, cors: true }, async (request, response) => {
+  return onRequest({ ...DEFAULT_FUNCTION_OPTIONS, cors: true }, async (request, response) => {
     const body = request.body as unknown;
     switch (`${request.method} ${request.path}`) {
       case 'POST /order': {

@@ -1,4 +1,4 @@
-import { tableOf, type FeedFile } from '@/backend/market/feed/feed';
+import { tableNameOf, type FeedFile } from '@/backend/market/feed/feed';
 import { readNavFile } from '@/backend/market/feed/navFile';
 import { calendarTable, fundsTable, navTable, type FeedTable } from '@/backend/market/feed/tables';
 import { ImportLog } from '@/backend/market/import/importLog';
@@ -26,7 +26,7 @@ function readAll<Read extends { badRows: BadRow[] }>(
   report: ImportLog,
   read: (file: FeedFile) => Read,
 ): { reads: Read[]; listed: ListedFiles } {
-  const own = files.filter((file) => tableOf(file) === table.name);
+  const own = files.filter((file) => tableNameOf(file) === table.name);
   const reads = own.map((file) => {
     try {
       return read(file);

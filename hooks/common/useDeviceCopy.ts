@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { marketCache } from '@/lib/common/device/deviceStorage';
-import { RANK } from '@/lib/market/cache';
+import { CACHE_RANK } from '@/lib/market/cache';
 import { useIsOnline } from './useIsOnline';
 import type { Paged } from './usePaged';
 import type { Loaded } from './useResources';
@@ -20,12 +20,12 @@ export function useDeviceCopy<Value>(name: string | null): Loaded<Value | undefi
 
 function useStoreOnDevice(name: string | null, value: unknown): void {
   useEffect(() => {
-    if (name && value !== undefined) void marketCache.write(name, RANK.lists, [value]);
+    if (name && value !== undefined) void marketCache.write(name, CACHE_RANK.lists, [value]);
   }, [name, value]);
 }
 
 /** Stores the server's answer, and gives the stored one while there is none. A user's data needs their uid in `name`. */
-export function useKeptDoc<Doc>(name: string | null, loaded: Loaded<Doc | undefined>): Loaded<Doc | undefined> {
+export function useOfflineDoc<Doc>(name: string | null, loaded: Loaded<Doc | undefined>): Loaded<Doc | undefined> {
   const copy = useDeviceCopy<Doc>(name);
   useStoreOnDevice(name, loaded.data);
   if (loaded.data !== undefined) return loaded;
@@ -33,7 +33,7 @@ export function useKeptDoc<Doc>(name: string | null, loaded: Loaded<Doc | undefi
 }
 
 /** The same for a paged list that is newest first. Offline, it goes on into the older rows that were read before. */
-export function useKeptList<Row extends { id: string }>(
+export function useOfflineList<Row extends { id: string }>(
   name: string | null,
   { data: paged, isLoading, hasFailed }: Loaded<Paged<Row> | undefined>,
   timeField: keyof Row,

@@ -31,7 +31,7 @@ export interface ScreenData<Data> extends Loaded<Data | undefined> {
 }
 
 /** What a screen shows. With nothing said, it is the NAVs of the whole market. */
-export interface Subject {
+export interface ShownData {
   /** The data sets whose failure makes it late. */
   sets?: readonly DataSet[];
   /** Its latest date, if it should gain one every trading day. Null for data that comes when it comes. */
@@ -43,7 +43,7 @@ export interface Subject {
 }
 
 function isLate(
-  { sets = ['nav'], funds = [], quotedAtMs, ...subject }: Subject,
+  { sets = ['nav'], funds = [], quotedAtMs, ...subject }: ShownData,
   status: MarketStatus,
   calendar: Calendar,
   nowMs: number,
@@ -58,7 +58,7 @@ function isLate(
   );
 }
 
-function asOfOf({ asOf, quotedAtMs, funds = [], dailyDate }: Subject, marketDate: IsoDate | null): string | null {
+function asOfOf({ asOf, quotedAtMs, funds = [], dailyDate }: ShownData, marketDate: IsoDate | null): string | null {
   if (quotedAtMs !== undefined) return shanghaiDateTime(quotedAtMs);
   return (
     asOf ??
@@ -67,7 +67,7 @@ function asOfOf({ asOf, quotedAtMs, funds = [], dailyDate }: Subject, marketDate
   );
 }
 
-export function useScreenData<Data>(loaded: Loaded<Data | undefined>, subject: Subject = {}): ScreenData<Data> {
+export function useScreenData<Data>(loaded: Loaded<Data | undefined>, subject: ShownData = {}): ScreenData<Data> {
   const status = useResource(statusResource).data;
   const calendar = useResource(calendarResource).data;
   const isOnline = useIsOnline();

@@ -5,7 +5,7 @@ import { useFundSearch } from '../funds/useFundSearch';
 import { useOwnList } from '../common/useOwnList';
 import { allOf, useResource, useResources, type Loaded } from '../common/useResources';
 import { useUndatedData, type ScreenData } from '../common/useScreenData';
-import { useSearched, type Listing } from '../common/useSearched';
+import { useListSearch, type SearchOptions } from '../common/useListSearch';
 
 /** The directory has no counts, so a circle known only from there has none. */
 export type ListedCircle = Topic & Partial<Circle>;
@@ -17,7 +17,7 @@ export interface CircleLists {
 }
 
 const NO_TOPICS: Topic[] = [];
-const TOPIC_LISTING: Listing<Topic> = { textsOf: ({ name, about }) => [name, about], weightOf: () => 0 };
+const TOPIC_LISTING: SearchOptions<Topic> = { textsOf: ({ name, about }) => [name, about], weightOf: () => 0 };
 const FUND_MATCHES_SHOWN = 50;
 const MAX_JOINED_OFFERED = 10;
 
@@ -57,7 +57,7 @@ export function usePostableCircles(fundCode?: string): ScreenData<ListedCircle[]
 /** Topics first, and then the circle of every fund that matches. */
 export function useCircleSearch(text: string): ScreenData<ListedCircle[]> {
   const [directory, funds] = [useTopics(), useFundSearch(text)];
-  const topics = useSearched(directory.data, TOPIC_LISTING, text);
+  const topics = useListSearch(directory.data, TOPIC_LISTING, text);
   const matches = funds.data;
   const ofFunds = (matches?.rows.slice(0, FUND_MATCHES_SHOWN).map(matches.fundAt) ?? []).map((fund): Topic => {
     const { memberCount, postCount, ...uncounted } = newFundCircle(fund);

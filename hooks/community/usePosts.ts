@@ -27,7 +27,7 @@ import { useUnblocked } from './useBlocks';
 
 export type FeedItem = PostWithLike | PortfolioEvent<number>;
 
-export type Feed<Item = PostWithLike> = ScreenData<Paged<Item>>;
+export type PostFeed<Item = PostWithLike> = ScreenData<Paged<Item>>;
 
 export const HOME_FEEDS = ['hot', 'featured', 'following'] as const;
 
@@ -66,14 +66,14 @@ function usePostPages<Other extends PortfolioEvent<number> = never>(
   );
 }
 
-export function useCircleFeed(circleId: string, order: FeedOrder): Feed {
+export function useCircleFeed(circleId: string, order: FeedOrder): PostFeed {
   return useUndatedData(
     useUnblocked(usePostPages<never>([order, circleId], (after) => fetchCirclePosts(circleId, order, after))),
   );
 }
 
 /** A feed of the Circles tab. */
-export function useHomeFeed(kind: HomeFeed): Feed<FeedItem> {
+export function useHomeFeed(kind: HomeFeed): PostFeed<FeedItem> {
   const account = useSession((session) => session.account);
   useRefetchOnReturn(usePostsQueryKey('following'));
   const feed = usePostPages<PortfolioEvent<number>>([kind], async (after) =>
@@ -85,7 +85,7 @@ export function useHomeFeed(kind: HomeFeed): Feed<FeedItem> {
 }
 
 /** An author sees their hidden posts too. */
-export function usePostsOf(authorId: string): Feed {
+export function usePostsOf(authorId: string): PostFeed {
   const isMine = useSession((session) => session.account?.uid === authorId);
   const query = isMine
     ? bindQuery(communityQueries.allPostsOf, { authorId })
@@ -94,7 +94,7 @@ export function usePostsOf(authorId: string): Feed {
 }
 
 /** The post that was saved last comes first. */
-export function useSavedFeed(): Feed {
+export function useSavedFeed(): PostFeed {
   const account = useSession((session) => session.account);
   const savedIds = useOwnList(SAVED_POSTS).data;
   async function fetch(after: Cursor): Promise<PostPage> {
@@ -109,7 +109,7 @@ export function useSavedFeed(): Feed {
 }
 
 /** The hottest few posts about a fund or a manager. They are shown as previews, so the reader's likes are not read. */
-export function useBestPosts(listId: string): Feed<Post<number>> {
+export function useBestPosts(listId: string): PostFeed<Post<number>> {
   const query = bindQuery(communityQueries.hotListedIn, { listedIn: listId, status });
   const best = usePaged(usePostsQueryKey('best', listId), () => fetchPage<Post<number>>(query, null, BEST_POSTS_SHOWN));
   return useUndatedData(useUnblocked(best));

@@ -3,7 +3,7 @@ import { companiesOf, searchFunds, type FundMatches } from '@/core/funds/search/
 import type { ScreenData } from '../common/useScreenData';
 import { useCatalogue } from './useCatalogue';
 
-/** Its data is null when no live fund is that company's. */
+/** Its data is null when no active fund is that company's. */
 export function useCompanyFunds(name: string): ScreenData<FundMatches | null> {
   const { data: catalogue, ...screen } = useCatalogue();
   const data = useMemo(() => {

@@ -6,7 +6,7 @@ import { valuationsResource } from '@/lib/market/gauges';
 import { useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 
-/** Its data is null when no live fund tracks the index. */
+/** Its data is null when no active fund tracks the index. */
 export function useIndexFunds(indexCode: string, figure: IndexFundFigure): ScreenData<IndexFamily[] | null> {
   const { data: funds, ...state } = useResource(indexFundsResource(indexCode));
   const data = useMemo(() => funds && indexFamiliesBy(figure, funds), [funds, figure]);

@@ -2,9 +2,9 @@ import { latestDate } from '@/core/common/dates';
 import type { Institution, InstitutionSummary } from '@/core/funds/stocks/institution';
 import { institutionResource, institutionsResource } from '@/lib/funds/research';
 import { useResource } from '../common/useResources';
-import { useScreenData, type ScreenData, type Subject } from '../common/useScreenData';
+import { useScreenData, type ScreenData, type ShownData } from '../common/useScreenData';
 
-const FILINGS: Subject = { sets: ['filings', 'institutions'], dailyDate: null };
+const FILINGS: ShownData = { sets: ['filings', 'institutions'], dailyDate: null };
 
 export function useInstitutions(): ScreenData<InstitutionSummary[] | null> {
   const loaded = useResource(institutionsResource);

@@ -4,8 +4,8 @@ import type { Manager, ManagerSummary } from '@/core/funds/managers/manager';
 import { managerResource, managersResource } from '@/lib/funds/research';
 import { benchmarkResource, calendarResource } from '@/lib/market/resources';
 import { allOf, useResource, useResources } from '../common/useResources';
-import { useScreenData, type ScreenData, type Subject } from '../common/useScreenData';
-import { useSearched, type Listing } from '../common/useSearched';
+import { useScreenData, type ScreenData, type ShownData } from '../common/useScreenData';
+import { useListSearch, type SearchOptions } from '../common/useListSearch';
 import { useSyllables } from './useCatalogue';
 
 export interface Managers {
@@ -14,18 +14,18 @@ export interface Managers {
   benchmark: Benchmark | null;
 }
 
-const LISTING: Listing<ManagerSummary> = {
+const LISTING: SearchOptions<ManagerSummary> = {
   textsOf: ({ name, company }) => [name, company],
   weightOf: ({ score }) => score,
 };
 
-function subjectOf(managers: readonly ManagerSummary[] | null | undefined): Subject {
+function subjectOf(managers: readonly ManagerSummary[] | null | undefined): ShownData {
   return { sets: ['nav', 'tenures', 'research'], dailyDate: managers?.at(0)?.marketDate };
 }
 
 export function useManagerSearch(text: string): ScreenData<ManagerSummary[] | null> {
   const { data: all, ...state } = useResource(managersResource);
-  return useScreenData({ ...state, data: useSearched(all, LISTING, text, useSyllables()) }, subjectOf(all));
+  return useScreenData({ ...state, data: useListSearch(all, LISTING, text, useSyllables()) }, subjectOf(all));
 }
 
 /** Its data is null when the server does not know one of them. */

@@ -35,7 +35,7 @@ const ofManager = ({ id, name, company, fundCount }: ManagerSummary): OtherMatch
 const ofStock = ({ code, name, fundCount }: StockSummary): OtherMatch => ({ id: code, name, code, fundCount });
 const ofIndex = ({ indexCode, name }: IndexValuation): OtherMatch => ({ id: indexCode, name, code: indexCode });
 
-const NO_MATCHES: Matches<OtherMatch> = { items: [], hasUnbroken: false };
+const NO_MATCHES: Matches<OtherMatch> = { items: [], hasSubstringMatch: false };
 
 function useOtherMatches<Item>(
   items: readonly Item[] | null | undefined,
@@ -68,6 +68,8 @@ export function useMarketSearch(text: string): ScreenData<MarketMatches | null> 
   const all = { funds, ...others };
   const counts = recordOf(SEARCH_KINDS, (kind) => (kind === 'funds' ? funds.rows : others[kind].items).length);
   const bestKind =
-    SEARCH_KINDS.find((kind) => all[kind].hasUnbroken) ?? SEARCH_KINDS.find((kind) => counts[kind] > 0) ?? 'funds';
+    SEARCH_KINDS.find((kind) => all[kind].hasSubstringMatch) ??
+    SEARCH_KINDS.find((kind) => counts[kind] > 0) ??
+    'funds';
   return { ...screen, data: { ...all, counts, bestKind } };
 }

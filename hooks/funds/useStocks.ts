@@ -3,8 +3,8 @@ import { latestDate } from '@/core/common/dates';
 import { HOLDERS_PER_PAGE, type Holder, type StockSummary } from '@/core/funds/stocks/stocks';
 import { holdersResource, stocksResource } from '@/lib/funds/research';
 import { useResource, useResources } from '../common/useResources';
-import { useScreenData, type ScreenData, type Subject } from '../common/useScreenData';
-import { useSearched, type Listing } from '../common/useSearched';
+import { useScreenData, type ScreenData, type ShownData } from '../common/useScreenData';
+import { useListSearch, type SearchOptions } from '../common/useListSearch';
 import { useSyllables } from './useCatalogue';
 
 export type StockOrder = 'fundCount' | 'totalWeightPct';
@@ -16,16 +16,19 @@ export interface StockHolders {
   loadMore: () => void;
 }
 
-const REPORTS: Subject = { sets: ['holdings', 'research'], dailyDate: null };
+const REPORTS: ShownData = { sets: ['holdings', 'research'], dailyDate: null };
 
 export function useStockSearch(text: string, order: StockOrder): ScreenData<StockSummary[] | null> {
   const { data: all, ...state } = useResource(stocksResource);
   const listing = useMemo(
-    (): Listing<StockSummary> => ({ textsOf: ({ code, name }) => [code, name], weightOf: (stock) => stock[order] }),
+    (): SearchOptions<StockSummary> => ({
+      textsOf: ({ code, name }) => [code, name],
+      weightOf: (stock) => stock[order],
+    }),
     [order],
   );
   const asOf = useMemo(() => latestDate(all?.map((stock) => stock.reportDate) ?? []), [all]);
-  return useScreenData({ ...state, data: useSearched(all, listing, text, useSyllables()) }, { ...REPORTS, asOf });
+  return useScreenData({ ...state, data: useListSearch(all, listing, text, useSyllables()) }, { ...REPORTS, asOf });
 }
 
 /** Its data is null when no fund holds the stock. */

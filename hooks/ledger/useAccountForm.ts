@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { E2, E4 } from '@/core/common/money';
 import { readTypedNumber } from '@/core/common/typedNumber';
-import { USUAL_BUY_FEE_SHARE_BP } from '@/core/funds/fees';
+import { DEFAULT_BUY_FEE_SHARE_BP } from '@/core/funds/fees';
 import {
   ACCOUNT_NAME_MAX_LENGTH,
   accountNamed,
@@ -59,12 +59,12 @@ export function useAccountForm(
         kept({
           ...(existing ?? newAccount(name, others, nowMs)),
           name,
-          buyFeeShareBp: shareBp === USUAL_BUY_FEE_SHARE_BP ? undefined : shareBp,
+          buyFeeShareBp: shareBp === DEFAULT_BUY_FEE_SHARE_BP ? undefined : shareBp,
         }),
       );
     },
   });
-  const feeSharePct = String((existing?.buyFeeShareBp ?? USUAL_BUY_FEE_SHARE_BP) / E2);
+  const feeSharePct = String((existing?.buyFeeShareBp ?? DEFAULT_BUY_FEE_SHARE_BP) / E2);
   const entry = { name: existing?.name ?? '', feeSharePct, ...formik.values };
   const name = tidyName(entry.name);
   const { scaled: shareBp, error: shareError } = readTypedNumber(entry.feeSharePct, 2, 'percent');

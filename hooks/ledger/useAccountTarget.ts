@@ -9,7 +9,7 @@ import { projectAccount, type Projection } from '@/core/ledger/target/projection
 import { accountTargetOf } from '@/core/ledger/target/target';
 import { mixOf } from '@/core/portfolios/portfolio';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
-import { curvesOf } from '@/core/portfolios/record/results';
+import { recordCurvesOf } from '@/core/portfolios/record/results';
 import { sum } from '@/core/common/math/sum';
 import { statusResource } from '@/lib/market/resources';
 import { useNow } from '../common/useNow';
@@ -65,7 +65,8 @@ export function useAccountTarget(account: LedgerAccount | undefined): ScreenData
     return {
       ...{ account, record, projection },
       pendingCount: sum(positions, ({ counts }) => counts.pending),
-      comparison: record && againstRecord(dailyResultsOf(positions), curvesOf(record), account.targetSinceMs ?? 0),
+      comparison:
+        record && againstRecord(dailyResultsOf(positions), recordCurvesOf(record), account.targetSinceMs ?? 0),
       nameOf: (code) => markets.get(code)?.fund.name ?? code,
     };
   }, [account, mix, isLoading, lacksPrices, trades, markets, dealingDay, marketDate, record]);

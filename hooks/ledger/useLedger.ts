@@ -7,7 +7,7 @@ import type { EstimatesByCode } from '@/core/market/estimate';
 import type { Quote } from '@/core/market/quote';
 import { memoize } from '@/lib/common/memoize';
 import { quotesResource } from '@/lib/market/gauges';
-import { keepLongest } from '@/lib/market/resource';
+import { markEssential } from '@/lib/market/resource';
 import { estimatesResource, ledgerResources } from '@/lib/market/resources';
 import { allOf, useResource, useResources, type Loaded } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
@@ -50,7 +50,7 @@ export function useLedger({ fundCode, accountId }: LedgerScope = {}): ScreenData
   const { inAccount, trades, codes } = tradesInScope(stored.data?.trades ?? NONE, scope);
   const replayed = usePositions(stored.data && inAccount, codes);
   const estimates = useEstimates(codes);
-  useEffect(() => keepLongest(ledgerResources(codes)), [codes]);
+  useEffect(() => markEssential(ledgerResources(codes)), [codes]);
 
   const { isLoading } = allOf(stored, replayed, estimates);
   const ledger = replayed.data && !isLoading ? sharedLedger(replayed.data, trades, estimates.data) : undefined;

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { entriesOf } from '@/core/ledger/model/switchEntry';
+import { formEntriesOf } from '@/core/ledger/model/switchEntry';
 import { fundCodesOf, legsOf, type LedgerTrade } from '@/core/ledger/model/trade';
 import type { TradeEntry } from '@/core/ledger/model/tradeEntry';
 import { upgradedTrades } from '@/core/ledger/accounting/replay';
@@ -33,7 +33,7 @@ export function useTradeToEdit(id: string): ScreenData<TradeToEdit | 'gone'> {
   const current = useMemo((): TradeToEdit | undefined => {
     if (trades.length === 0 || !replayed.data) return undefined;
     const { positions, markets } = replayed.data;
-    const entries = entriesOf(upgradedTrades(trades, positions), markets);
+    const entries = formEntriesOf(upgradedTrades(trades, positions), markets);
     return { trades, entries, state: all?.includes(trades[0]) ? 'stored' : 'instalment' };
   }, [all, trades, replayed.data]);
 

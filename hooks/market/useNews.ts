@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { NEWS_PAGE_SIZE, publishedTime, type NewsItem } from '@/core/market/news';
 import { fetchNews, latestNewsResource, newsItemResource } from '@/lib/market/news';
-import { useDeviceCopy, useKeptList } from '../common/useDeviceCopy';
+import { useDeviceCopy, useOfflineList } from '../common/useDeviceCopy';
 import type { Paged } from '../common/usePaged';
 import { allOf, useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
@@ -35,7 +35,7 @@ export function useNewsFeed(): ScreenData<Paged<NewsItem>> {
     data: docs && { docs, hasMore, loadMore },
     hasFailed: latest.hasFailed || older.isError,
   };
-  return { ...latest, ...useKeptList(LISTED_NEWS, fetched, 'publishedAt') };
+  return { ...latest, ...useOfflineList(LISTED_NEWS, fetched, 'publishedAt') };
 }
 
 export function useNewsItem(id: string): ScreenData<NewsItem | null> {

@@ -5,7 +5,7 @@ import { followPath, type Follow } from '@/core/user/follow';
 import type { Benchmark } from '@/core/market/benchmark';
 import { refOfKey, type PortfolioRef } from '@/core/portfolios/portfolio';
 import type { Rebalance } from '@/core/portfolios/rebalance';
-import { curvesOf, type RecordCurves } from '@/core/portfolios/record/results';
+import { recordCurvesOf, type RecordCurves } from '@/core/portfolios/record/results';
 import { benchmarkResource } from '@/lib/market/resources';
 import {
   fetchEditable,
@@ -73,7 +73,7 @@ export function usePortfolio(key: string, openedSeq: number | undefined): Screen
     queryFn: ref && openedSeq ? () => fetchLogEntry(ref, openedSeq) : skipToken,
   });
 
-  const curves = useMemo(() => record && curvesOf(record), [record]);
+  const curves = useMemo(() => record && recordCurvesOf(record), [record]);
   const benchmark = useResource(benchmarkResource).data ?? null;
   const follow = usePrivateDoc<Follow<number>>(ref && !isMine ? (uid) => followPath(uid, 'portfolio', key) : null);
   const listedNameOf = useFundNames(!!published?.isBehind);

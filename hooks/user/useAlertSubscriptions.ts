@@ -11,7 +11,7 @@ import { queryClient } from '@/lib/common/queries';
 import { listChange } from '@/lib/common/firebase/writes';
 import { writeLimited } from '@/stores/common/limitedWrites';
 import { actAs, userQueryKey, useSession, type Account } from '@/stores/user/session';
-import { useKeptDoc } from '../common/useDeviceCopy';
+import { useOfflineDoc } from '../common/useDeviceCopy';
 import { usePrivateDoc } from '../common/usePrivateDoc';
 import { allOf, useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
@@ -28,7 +28,7 @@ export interface SubscriptionChange {
 
 export function useAlertSubscriptions(): ScreenData<AlertsView> {
   const path = useSession(({ account }) => account && alertPaths.subscriptions(account.uid));
-  const subscriptions = useKeptDoc(path, usePrivateDoc<AlertSubscriptions>(alertPaths.subscriptions));
+  const subscriptions = useOfflineDoc(path, usePrivateDoc<AlertSubscriptions>(alertPaths.subscriptions));
   const valuations = useResource(valuationsResource);
   const isHere = subscriptions.data !== undefined && !valuations.isLoading;
   const data = isHere ? { subscriptions: subscriptions.data ?? {}, valuations: valuations.data ?? [] } : undefined;

@@ -6,7 +6,7 @@ import { bindQuery } from '@/core/common/documents/queryShape';
 import { countUnread } from '@/lib/user/inbox';
 import { INBOX } from '@/stores/user/inbox';
 import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
-import { useKeptList } from '../common/useDeviceCopy';
+import { useOfflineList } from '../common/useDeviceCopy';
 import { usePrivateList, type Paged } from '../common/usePaged';
 import type { Loaded } from '../common/useResources';
 
@@ -27,5 +27,5 @@ export function useUnreadCount(): number {
 export function useInbox(): Loaded<Paged<Notice<number>> | undefined> {
   const copyName = useSession(({ account }) => account && `${INBOX}/${account.uid}`);
   const list = usePrivateList<Notice<number>>(INBOX, (uid) => bindQuery(noticeQueries.all, {}, paths.user(uid)));
-  return useKeptList(copyName, list, 'at');
+  return useOfflineList(copyName, list, 'at');
 }

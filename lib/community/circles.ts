@@ -6,7 +6,7 @@ import type { FundDoc } from '@/core/funds/fundDocs';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchDoc } from '../common/firebase/firebase';
-import { RANK } from '../market/cache';
+import { CACHE_RANK } from '../market/cache';
 import { oneDoc } from '../market/oneDoc';
 import { defineResource, type Resource } from '../market/resource';
 import { fetchPage } from '../common/firebase/pages';
@@ -14,11 +14,16 @@ import { fetchPage } from '../common/firebase/pages';
 const FRESH_MS = 10 * MINUTE_MS;
 const POPULAR_SHOWN = 12;
 
-export const topicsResource = oneDoc(communityPaths.topics, RANK.essential, FRESH_MS, ({ topics }: Topics) => topics);
+export const topicsResource = oneDoc(
+  communityPaths.topics,
+  CACHE_RANK.essential,
+  FRESH_MS,
+  ({ topics }: Topics) => topics,
+);
 
 export const popularCirclesResource = defineResource<Circle[], [Circle[]]>({
   name: 'circles',
-  rank: RANK.essential,
+  rank: CACHE_RANK.essential,
   freshMs: FRESH_MS,
   async fetch() {
     const popular = bindQuery(communityQueries.popularCircles, { isClosed: false });
@@ -36,7 +41,7 @@ async function fetchCircle(id: string): Promise<Circle | null> {
 export function circleResource(id: string): Resource<Circle | null> {
   return defineResource<Circle | null, [Circle | null]>({
     name: communityPaths.circle(id),
-    rank: RANK.browsed,
+    rank: CACHE_RANK.browsed,
     freshMs: FRESH_MS,
     fetch: async () => [ID_PATTERN.test(id) ? await fetchCircle(id) : null],
     decode: ([circle]) => circle,

@@ -3,7 +3,7 @@ import { paths } from '@/core/common/documents/paths';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { unpackCatalogue, type CatalogueDoc } from '@/core/funds/catalogue/shards';
 import { unpackSyllables } from '@/core/funds/search/syllables';
-import { RANK } from '../market/cache';
+import { CACHE_RANK } from '../market/cache';
 import { fetchWholeDoc, oneDoc, PRICES_FRESH_MS } from '../market/oneDoc';
 import { defineResource } from '../market/resource';
 import { fetchLatestStatus, withImportCheck } from '../market/status';
@@ -13,7 +13,7 @@ type StoredDoc = (CatalogueDoc & { hash: string }) | null;
 /** The market's status has each document's hash, so only those that changed are downloaded. */
 export const catalogueResource = defineResource<Catalogue, StoredDoc[]>({
   name: 'catalogue',
-  rank: RANK.catalogue,
+  rank: CACHE_RANK.catalogue,
   freshMs: PRICES_FRESH_MS,
   async fetch(held) {
     const hashes = held && (await fetchLatestStatus())?.catalogueHashes;
@@ -25,4 +25,4 @@ export const catalogueResource = defineResource<Catalogue, StoredDoc[]>({
 });
 
 /** For the lists of managers and stocks, which are searched without the funds' catalogue. */
-export const syllablesResource = oneDoc(paths.syllables, RANK.lists, HOUR_MS, unpackSyllables);
+export const syllablesResource = oneDoc(paths.syllables, CACHE_RANK.lists, HOUR_MS, unpackSyllables);

@@ -11,19 +11,19 @@ import type { Holder, StockHolding, StockSummary } from '@/core/funds/stocks/sto
 import type { Curve } from '@/core/market/growth';
 import { joinCurves } from '@/core/market/joinCurves';
 import { unpackCurve } from '@/core/market/packedCurve';
-import { RANK } from '../market/cache';
+import { CACHE_RANK } from '../market/cache';
 import { fetchRow, fetchWholeDoc, listDoc, oneDoc, PRICES_FRESH_MS } from '../market/oneDoc';
 import { defineResource, type Resource } from '../market/resource';
 import { withImportCheck } from '../market/status';
 
-export const managersResource = listDoc<ManagerSummary>(paths.managers, RANK.lists, HOUR_MS);
-export const stocksResource = listDoc<StockSummary>(paths.stocks, RANK.lists, HOUR_MS);
-export const institutionsResource = listDoc<InstitutionSummary>(paths.institutions, RANK.browsed, HOUR_MS);
+export const managersResource = listDoc<ManagerSummary>(paths.managers, CACHE_RANK.lists, HOUR_MS);
+export const stocksResource = listDoc<StockSummary>(paths.stocks, CACHE_RANK.lists, HOUR_MS);
+export const institutionsResource = listDoc<InstitutionSummary>(paths.institutions, CACHE_RANK.browsed, HOUR_MS);
 
 export function managerResource(id: string): Resource<Manager | null> {
   return defineResource<Manager | null, [ManagerDoc | null, (ManagerFiguresRow | null)?]>({
     name: paths.manager(id),
-    rank: RANK.browsed,
+    rank: CACHE_RANK.browsed,
     freshMs: HOUR_MS,
     fetch: () =>
       withImportCheck([
@@ -39,7 +39,7 @@ export function peerAverageResource(group: PeerGroupKey): Resource<Curve | null>
   const partPaths = [paths.peerAverage(id, 'settled'), paths.peerAverage(id, 'recent')];
   return defineResource<Curve | null, (PeerAverageDoc | null)[]>({
     name: partPaths[0],
-    rank: RANK.browsed,
+    rank: CACHE_RANK.browsed,
     freshMs: PRICES_FRESH_MS,
     fetch: () => Promise.all(partPaths.map((path) => fetchWholeDoc<PeerAverageDoc>(path))),
     decode: ([settled, recent]) =>
@@ -51,7 +51,7 @@ export function peerAverageResource(group: PeerGroupKey): Resource<Curve | null>
 export function topHoldingsResource(code: string): Resource<StockHolding[]> {
   return defineResource<StockHolding[], [StockHolding[]]>({
     name: `topHoldings/${code}`,
-    rank: RANK.browsed,
+    rank: CACHE_RANK.browsed,
     freshMs: HOUR_MS,
     fetch: async () => [(await fetchWholeDoc<FundDoc>(paths.fund(code)))?.topHoldings ?? []],
     decode: ([holdings]) => holdings,
@@ -59,7 +59,7 @@ export function topHoldingsResource(code: string): Resource<StockHolding[]> {
 }
 
 export function indexFundsResource(indexCode: string): Resource<IndexFund[] | null> {
-  return listDoc(paths.indexFunds(indexCode), RANK.browsed, HOUR_MS);
+  return listDoc(paths.indexFunds(indexCode), CACHE_RANK.browsed, HOUR_MS);
 }
 
 export function holdersResource(
@@ -68,14 +68,14 @@ export function holdersResource(
 ): Resource<{ stock: StockSummary; holders: Holder[] } | null> {
   return oneDoc(
     paths.stockHolders(code, page),
-    RANK.browsed,
+    CACHE_RANK.browsed,
     HOUR_MS,
     ({ packed, ...stock }: StockSummary & RowsDoc) => ({ stock, holders: unpackRows<Holder>(packed) }),
   );
 }
 
 export function institutionResource(id: string): Resource<Institution | null> {
-  return oneDoc(paths.institution(id), RANK.browsed, HOUR_MS, (doc: Institution<string>) => ({
+  return oneDoc(paths.institution(id), CACHE_RANK.browsed, HOUR_MS, (doc: Institution<string>) => ({
     ...doc,
     holdings: unpackRows<InstitutionHolding>(doc.holdings),
   }));

@@ -3,7 +3,7 @@ import { TRADE_SCHEMA } from '@/core/ledger/model/trade';
 import type { SyncedItem, LocalVersion } from '@/core/ledger/sync/merge';
 import {
   chunkOf,
-  irreplaceable,
+  deviceOnlyRows,
   LEDGER_CHUNKS,
   packChunk,
   unpackChunk,
@@ -55,7 +55,7 @@ export function openLocalStore<Item extends SyncedItem>(
 
   /** A second copy of what only this device has. A full device goes without it, since an old copy would undo edits. */
   async function keepBackup(chunk: number, rows: readonly LocalVersion<Item>[]): Promise<void> {
-    const [key, backedUp] = [backupKeyOf(chunk), irreplaceable(rows)];
+    const [key, backedUp] = [backupKeyOf(chunk), deviceOnlyRows(rows)];
     if (backedUp.length > 0)
       await storage.set([[key, packChunk(collection, backedUp)]]).catch(() => storage.remove([key]));
     else await storage.remove([key]);

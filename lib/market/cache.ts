@@ -4,15 +4,15 @@ import { newQueue } from '../common/taskQueue';
 import type { KeyValue } from '../common/device/keyValue';
 
 /** The lowest rank is evicted first. Devices store these numbers, so they never change. */
-export const RANK = { browsed: 0, lists: 0.5, catalogue: 1, essential: 2 } as const;
+export const CACHE_RANK = { browsed: 0, lists: 0.5, catalogue: 1, essential: 2 } as const;
 
-export type Rank = (typeof RANK)[keyof typeof RANK];
+export type CacheRank = (typeof CACHE_RANK)[keyof typeof CACHE_RANK];
 
 export interface MarketCache {
   /** Undefined when they are absent or damaged. */
   read(name: string): Promise<unknown[] | undefined>;
   /** Never fails: documents that do not fit are simply not kept. */
-  write(name: string, rank: Rank, docs: readonly unknown[]): Promise<void>;
+  write(name: string, rank: CacheRank, docs: readonly unknown[]): Promise<void>;
   /** Keeps these as long as anything, whoever writes them. */
   markEssential(names: readonly string[]): Promise<void>;
   /** Drops every entry whose name holds this id. */
@@ -23,7 +23,7 @@ export interface MarketCache {
 
 interface Entry {
   name: string;
-  rank: Rank;
+  rank: CacheRank;
   bytes: number;
   docCount: number;
   /** One for each document. */
@@ -46,7 +46,7 @@ function isDamaged({ checksums = [], checksum }: Entry, texts: readonly string[]
 }
 
 /** The index lists entries in the order written, so this is the oldest of the lowest rank. */
-function nextToEvict(entries: readonly Entry[], upToRank: Rank): Entry | undefined {
+function nextToEvict(entries: readonly Entry[], upToRank: CacheRank): Entry | undefined {
   return entries.filter((entry) => entry.docCount > 0 && entry.rank <= upToRank).sort((a, b) => a.rank - b.rank)[0];
 }
 
@@ -63,7 +63,7 @@ export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): Market
 
   async function evictingUntilDone(
     attempt: (entries: Entry[]) => Promise<void>,
-    upToRank: Rank,
+    upToRank: CacheRank,
     keptName?: string,
   ): Promise<void> {
     const entries = await readIndex();
@@ -91,14 +91,14 @@ export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): Market
     return texts.map((text): unknown => JSON.parse(text));
   }
 
-  async function write(name: string, leastRank: Rank, docs: readonly unknown[]): Promise<void> {
+  async function write(name: string, minRank: CacheRank, docs: readonly unknown[]): Promise<void> {
     const texts = docs.map((doc) => JSON.stringify(doc));
     const fingerprints = texts.map(fingerprintOf);
     const stored = await readIndex();
     const earlier = stored.find((each) => each.name === name);
     const entry = {
       name,
-      rank: earlier && earlier.rank > leastRank ? earlier.rank : leastRank,
+      rank: earlier && earlier.rank > minRank ? earlier.rank : minRank,
       bytes: sum(fingerprints, ({ bytes }) => bytes),
       docCount: docs.length,
       checksums: fingerprints.map(({ checksum }) => checksum),
@@ -123,7 +123,7 @@ export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): Market
   async function markEssential(names: readonly string[]): Promise<void> {
     const entries = new Map((await readIndex()).map((entry) => [entry.name, entry]));
     for (const name of names)
-      entries.set(name, { name, bytes: 0, docCount: 0, ...entries.get(name), rank: RANK.essential });
+      entries.set(name, { name, bytes: 0, docCount: 0, ...entries.get(name), rank: CACHE_RANK.essential });
     await writeIndex([...entries.values()]);
   }
 
@@ -139,6 +139,6 @@ export function openMarketCache(storage: KeyValue, maxBytes = MAX_BYTES): Market
     write: (name, rank, docs) => enqueue(() => write(name, rank, docs)).catch(ignore),
     markEssential: (names) => enqueue(() => markEssential(names)).catch(ignore),
     forget: (id) => enqueue(() => forget(id)),
-    makingRoomFor: (attempt) => attempt().catch(() => enqueue(() => evictingUntilDone(attempt, RANK.essential))),
+    makingRoomFor: (attempt) => attempt().catch(() => enqueue(() => evictingUntilDone(attempt, CACHE_RANK.essential))),
   };
 }

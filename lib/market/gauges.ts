@@ -5,29 +5,29 @@ import { unpackCurve, type PackedCurve } from '@/core/market/packedCurve';
 import type { Quote } from '@/core/market/quote';
 import { paths } from '@/core/common/documents/paths';
 import { mapValues } from '@/core/common/collections/records';
-import { RANK } from './cache';
+import { CACHE_RANK } from './cache';
 import { listDoc, oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import type { Resource } from './resource';
 
-export const quotesResource = listDoc<Quote>(paths.quotes, RANK.essential, PRICES_FRESH_MS);
-export const valuationsResource = listDoc<IndexValuation>(paths.valuations, RANK.essential, PRICES_FRESH_MS);
+export const quotesResource = listDoc<Quote>(paths.quotes, CACHE_RANK.essential, PRICES_FRESH_MS);
+export const valuationsResource = listDoc<IndexValuation>(paths.valuations, CACHE_RANK.essential, PRICES_FRESH_MS);
 
 export const fearGreedResource = oneDoc(
   paths.fearGreed,
-  RANK.essential,
+  CACHE_RANK.essential,
   PRICES_FRESH_MS,
   (doc: FearGreed<PackedCurve>): FearGreed => ({ ...doc, fearGreed: unpackCurve(doc.fearGreed) }),
 );
 
 export const stockBondResource = oneDoc(
   paths.stockBond,
-  RANK.essential,
+  CACHE_RANK.essential,
   PRICES_FRESH_MS,
   (doc: StockBond<PackedCurve>): StockBond => mapValues(doc, unpackCurve),
 );
 
 export function indexResource(code: string): Resource<IndexHistory | null> {
-  return oneDoc(paths.index(code), RANK.browsed, PRICES_FRESH_MS, (doc: IndexHistory<PackedCurve>) => ({
+  return oneDoc(paths.index(code), CACHE_RANK.browsed, PRICES_FRESH_MS, (doc: IndexHistory<PackedCurve>) => ({
     ...doc,
     curves: mapValues(doc.curves, unpackCurve),
   }));

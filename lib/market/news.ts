@@ -4,7 +4,7 @@ import { marketQueries } from '@/core/market/queries';
 import { docIdOf, paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { fetchPage } from '../common/firebase/pages';
-import { RANK } from './cache';
+import { CACHE_RANK } from './cache';
 import { oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Resource } from './resource';
 
@@ -15,12 +15,12 @@ export async function fetchNews(after?: NewsItem): Promise<NewsItem[]> {
 
 export const latestNewsResource = defineResource<NewsItem[], [NewsItem[]]>({
   name: paths.news,
-  rank: RANK.essential,
+  rank: CACHE_RANK.essential,
   freshMs: PRICES_FRESH_MS,
   fetch: async () => [await fetchNews()],
   decode: ([items]) => items,
 });
 
 export function newsItemResource(id: string): Resource<NewsItem | null> {
-  return oneDoc(paths.newsItem(id), RANK.browsed, HOUR_MS, (doc: NewsItem) => doc);
+  return oneDoc(paths.newsItem(id), CACHE_RANK.browsed, HOUR_MS, (doc: NewsItem) => doc);
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/core/common/dates';
 import { unpackRows, type RowsDoc } from '@/core/common/documents/packedRows';
 import { joinParts, type PartDoc } from '@/core/common/documents/parts';
 import { fetchDoc } from '../common/firebase/firebase';
-import type { Rank } from './cache';
+import type { CacheRank } from './cache';
 import { defineResource, type Resource } from './resource';
 
 export const PRICES_FRESH_MS = 5 * MINUTE_MS;
@@ -21,7 +21,7 @@ export async function fetchRow<Row>(path: string, isWanted: (row: Row) => boolea
 /** Its value is null when the server has no such document. */
 export function oneDoc<Doc, Value>(
   path: string,
-  rank: Rank,
+  rank: CacheRank,
   freshMs: number,
   decode: (doc: Doc) => Value,
 ): Resource<Value | null> {
@@ -35,7 +35,7 @@ export function oneDoc<Doc, Value>(
 }
 
 /** A document that is only a list. Its value is null when there is no such document, or nothing in it. */
-export function listDoc<Row>(path: string, rank: Rank, freshMs: number): Resource<Row[] | null> {
+export function listDoc<Row>(path: string, rank: CacheRank, freshMs: number): Resource<Row[] | null> {
   return oneDoc(path, rank, freshMs, ({ packed }: RowsDoc) => {
     const rows = unpackRows<Row>(packed);
     return rows.length === 0 ? null : rows;

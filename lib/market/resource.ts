@@ -1,6 +1,6 @@
 import { marketCache } from '../common/device/deviceStorage';
 import { queryClient } from '../common/queries';
-import type { Rank } from './cache';
+import type { CacheRank } from './cache';
 
 /** A class, because the query layer then compares it by identity and never walks a series. */
 export class Fetched<Value, Docs = unknown> {
@@ -22,7 +22,7 @@ export interface Resource<Value> {
 
 interface Definition<Value, Docs extends unknown[]> {
   name: string;
-  rank: Rank;
+  rank: CacheRank;
   freshMs: number;
   /** Given the documents already held, so that it can skip those that have not changed. */
   fetch: (held: Docs | undefined) => Promise<Docs>;
@@ -86,6 +86,6 @@ export function defineResource<Value, Docs extends unknown[]>({
   };
 }
 
-export function keepLongest(resources: readonly Resource<unknown>[]): void {
+export function markEssential(resources: readonly Resource<unknown>[]): void {
   void marketCache.markEssential(resources.map(({ queryKey }) => queryKey[1]));
 }

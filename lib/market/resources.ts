@@ -9,23 +9,23 @@ import { unpackFundSeries, type FundSeries, type NavHistoryDoc, type NavRecentDo
 import { estimateShardOf, paths } from '@/core/common/documents/paths';
 import { fetchDoc } from '../common/firebase/firebase';
 import { queryClient } from '../common/queries';
-import { RANK } from './cache';
+import { CACHE_RANK } from './cache';
 import { fetchRow, oneDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource, type Fetched, type Resource } from './resource';
 import { statusResource, withImportCheck } from './status';
 
 export { statusResource };
-export const calendarResource = oneDoc(paths.calendar, RANK.essential, HOUR_MS, unpackCalendar);
-export const benchmarkResource = oneDoc(paths.benchmark, RANK.essential, PRICES_FRESH_MS, unpackMarketBenchmark);
+export const calendarResource = oneDoc(paths.calendar, CACHE_RANK.essential, HOUR_MS, unpackCalendar);
+export const benchmarkResource = oneDoc(paths.benchmark, CACHE_RANK.essential, PRICES_FRESH_MS, unpackMarketBenchmark);
 
 export function indexBenchmarkResource(code: string): Resource<Benchmark | null> {
-  return oneDoc(paths.indexBenchmark(code), RANK.browsed, PRICES_FRESH_MS, unpackBenchmark);
+  return oneDoc(paths.indexBenchmark(code), CACHE_RANK.browsed, PRICES_FRESH_MS, unpackBenchmark);
 }
 
 export function fundResource(code: string): Resource<Fund | null> {
   return defineResource<Fund | null, [FundDoc | null, (FundFiguresRow | null)?]>({
     name: paths.fund(code),
-    rank: RANK.browsed,
+    rank: CACHE_RANK.browsed,
     freshMs: PRICES_FRESH_MS,
     fetch: () =>
       withImportCheck([
@@ -37,14 +37,14 @@ export function fundResource(code: string): Resource<Fund | null> {
 }
 
 export function estimatesResource(shard: string): Resource<EstimatesByCode | null> {
-  return oneDoc(paths.estimateShard(shard), RANK.browsed, PRICES_FRESH_MS, unpackEstimates);
+  return oneDoc(paths.estimateShard(shard), CACHE_RANK.browsed, PRICES_FRESH_MS, unpackEstimates);
 }
 
 export function seriesResource(code: string): Resource<FundSeries | null> {
   const fetchHistory = (): Promise<NavHistoryDoc | null> => fetchDoc(paths.navHistory(code));
   return defineResource<FundSeries | null, [NavHistoryDoc | null, NavRecentDoc | null]>({
     name: `series/${code}`,
-    rank: RANK.browsed,
+    rank: CACHE_RANK.browsed,
     freshMs: PRICES_FRESH_MS,
     async fetch(held) {
       const [history, recent] = await withImportCheck([
@@ -61,13 +61,13 @@ export function seriesResource(code: string): Resource<FundSeries | null> {
 }
 
 /** The copy that the screens already have, or else the server's or the device's. */
-async function atHand<Value>(resource: Resource<Value>): Promise<Value | undefined> {
+async function loadValue<Value>(resource: Resource<Value>): Promise<Value | undefined> {
   await queryClient.ensureQueryData(resource).catch(() => undefined);
   return queryClient.getQueryData<Fetched<Value>>(resource.queryKey)?.value;
 }
 
-export async function marketAtHand(code: string): Promise<FundMarket | null> {
-  const [fund, calendar] = await Promise.all([atHand(seriesResource(code)), atHand(calendarResource)]);
+export async function loadFundMarket(code: string): Promise<FundMarket | null> {
+  const [fund, calendar] = await Promise.all([loadValue(seriesResource(code)), loadValue(calendarResource)]);
   return fund && calendar ? { fund, calendar } : null;
 }
 

@@ -1,7 +1,7 @@
 import { paths } from '@/core/common/documents/paths';
 import type { DataSet, MarketStatus } from '@/core/market/status';
 import { queryClient } from '../common/queries';
-import { RANK } from './cache';
+import { CACHE_RANK } from './cache';
 import { fetchWholeDoc, PRICES_FRESH_MS } from './oneDoc';
 import { defineResource } from './resource';
 
@@ -26,7 +26,7 @@ function expireFetchedBefore(atMs: number): void {
 /** When it tells of a new import, all market data from before that is fetched again, so that screens agree. */
 export const statusResource = defineResource<MarketStatus | null, [MarketStatus | null]>({
   name: paths.status,
-  rank: RANK.essential,
+  rank: CACHE_RANK.essential,
   freshMs: PRICES_FRESH_MS,
   async fetch(held) {
     const askedAtMs = Date.now();

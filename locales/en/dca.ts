@@ -54,7 +54,7 @@ export const dca = {
     noHistory: 'This fund has no NAV history yet. Choose another.',
     endNotAfterStart: 'The end date must be after the start date.',
     noBuys: 'No trading day with a NAV falls in this range. Choose a later end date.',
-    alwaysDear:
+    alwaysExpensive:
       'The index’s PE percentile was 80 or more before every instalment, so this plan never buys. Try other dates.',
     startsBeforeHistory: 'This fund’s NAVs begin on {{date}}. Start on that date or later.',
     startsAfterHistory: 'This fund’s latest NAV is dated {{date}}. Start before that date.',

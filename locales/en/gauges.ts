@@ -6,7 +6,13 @@ export const gauges = {
     greed: 'Greed',
     extremeGreed: 'Extreme greed',
   },
-  level: { veryCheap: 'Very cheap', cheap: 'Cheap', fair: 'Fair', dear: 'Expensive', veryDear: 'Very expensive' },
+  level: {
+    veryCheap: 'Very cheap',
+    cheap: 'Cheap',
+    fair: 'Fair',
+    expensive: 'Expensive',
+    veryExpensive: 'Very expensive',
+  },
   fearGreed: {
     reading: 'Reading',
     spoken: 'Fear and greed reading {{reading}} of 100: {{band}}',
@@ -45,8 +51,8 @@ export const gauges = {
       veryCheap: 'Stocks are very cheap against bonds.',
       cheap: 'Stocks are cheap against bonds.',
       fair: 'Stocks are priced about as usual against bonds.',
-      dear: 'Stocks are expensive against bonds.',
-      veryDear: 'Stocks are very expensive against bonds.',
+      expensive: 'Stocks are expensive against bonds.',
+      veryExpensive: 'Stocks are very expensive against bonds.',
     },
   },
   valuation: {

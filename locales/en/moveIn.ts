@@ -85,7 +85,7 @@ export const moveIn = {
         'No dividend, instalment or fee explains it. If no trade is missing, add an adjustment, which leaves the cost as it is.',
       notInLedger: 'Adding it starts an opening balance that cost {{cost}}.',
     },
-    mend: {
+    correction: {
       reinvest: 'Mark as reinvested',
       cash: 'Mark as paid in cash',
       instalments_one: 'Add the instalment',
@@ -94,6 +94,6 @@ export const moveIn = {
       differs: 'Add an adjustment',
       notInLedger: 'Add to the ledger',
     },
-    mended: 'Ledger updated',
+    corrected: 'Ledger updated',
   },
 };

@@ -2,7 +2,7 @@ export const portfolios = {
   portfolios: {
     list: { mine: 'Mine', followed: 'Followed', discover: 'Discover' },
     sortBy: 'Sort by',
-    leastAge: 'Minimum age',
+    minAgeLabel: 'Minimum age',
     minAge: { days0: 'Any age', days30: '1 month+', days90: '3 months+', days365: '1 year+' },
     noneOldEnough: {
       title: 'None is that old yet',

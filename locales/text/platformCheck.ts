@@ -19,7 +19,7 @@ export function causeText(t: TFunction, cause: Cause, currency: string): string 
   }
 }
 
-export function mendLabel(t: TFunction, cause: Cause): string {
-  if (cause.about === 'instalments') return t('platformCheck.mend.instalments', { count: cause.count });
-  return t(`platformCheck.mend.${cause.about === 'dividends' ? cause.choice : cause.about}`);
+export function correctionLabel(t: TFunction, cause: Cause): string {
+  if (cause.about === 'instalments') return t('platformCheck.correction.instalments', { count: cause.count });
+  return t(`platformCheck.correction.${cause.about === 'dividends' ? cause.choice : cause.about}`);
 }

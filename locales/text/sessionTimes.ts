@@ -7,14 +7,14 @@ const NEAR_DAYS: Partial<Record<number, 'today' | 'tomorrow'>> = ['today', 'tomo
 const BEIJING_ZONE = 'GMT+8';
 
 /** 90 is "1:30", of seconds or of minutes. */
-export function base60Text(count: number): string {
+export function clockText(count: number): string {
   return `${Math.floor(count / 60)}:${String(count % 60).padStart(2, '0')}`;
 }
 
 /** The viewer's zone at that time, which daylight saving may have changed by then. */
 export function zoneText(atMs: number): string {
   const minutesEast = -new Date(atMs).getTimezoneOffset();
-  return `GMT${minutesEast < 0 ? '−' : '+'}${base60Text(Math.abs(minutesEast)).replace(':00', '')}`;
+  return `GMT${minutesEast < 0 ? '−' : '+'}${clockText(Math.abs(minutesEast)).replace(':00', '')}`;
 }
 
 export function startText(t: TFunction, atMs: number, nowMs: number): string {

@@ -55,7 +55,7 @@ export const dca: typeof english = {
     noHistory: '这只基金还没有净值记录，请换一只。',
     endNotAfterStart: '结束日期必须晚于开始日期。',
     noBuys: '这段时间内没有可以买入的交易日，请把结束日期往后调。',
-    alwaysDear: '每期扣款前，指数的市盈率分位都在 80% 及以上，因此一期也没有买入。请换一段时间试试。',
+    alwaysExpensive: '每期扣款前，指数的市盈率分位都在 80% 及以上，因此一期也没有买入。请换一段时间试试。',
     startsBeforeHistory: '该基金的净值始于 {{date}}，开始日期不能早于这一天。',
     startsAfterHistory: '该基金最新的净值日是 {{date}}，开始日期须早于这一天。',
   },

@@ -2,7 +2,7 @@ import type { gauges as english } from '../en/gauges';
 
 export const gauges: typeof english = {
   band: { extremeFear: '极度恐惧', fear: '恐惧', neutral: '中性', greed: '贪婪', extremeGreed: '极度贪婪' },
-  level: { veryCheap: '极度低估', cheap: '低估', fair: '适中', dear: '高估', veryDear: '极度高估' },
+  level: { veryCheap: '极度低估', cheap: '低估', fair: '适中', expensive: '高估', veryExpensive: '极度高估' },
   fearGreed: {
     reading: '恐贪指数',
     spoken: '恐惧贪婪指数 {{reading}}，满分 100：{{band}}',
@@ -35,8 +35,8 @@ export const gauges: typeof english = {
       veryCheap: '相对债券，股票很便宜。',
       cheap: '相对债券，股票偏便宜。',
       fair: '相对债券，股票估值适中。',
-      dear: '相对债券，股票偏贵。',
-      veryDear: '相对债券，股票很贵。',
+      expensive: '相对债券，股票偏贵。',
+      veryExpensive: '相对债券，股票很贵。',
     },
   },
   valuation: {

@@ -76,7 +76,7 @@ export const moveIn: typeof english = {
       differs: '分红、定投和费率都无法解释这个差额。如果没有漏记交易，可以调整份额，成本保持不变。',
       notInLedger: '添加后将记为期初持仓，成本 {{cost}}。',
     },
-    mend: {
+    correction: {
       reinvest: '改为红利再投资',
       cash: '改为现金分红',
       instalments_one: '补记这笔定投',
@@ -85,6 +85,6 @@ export const moveIn: typeof english = {
       differs: '调整份额',
       notInLedger: '添加到账本',
     },
-    mended: '账本已更新',
+    corrected: '账本已更新',
   },
 };

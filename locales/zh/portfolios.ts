@@ -4,7 +4,7 @@ export const portfolios: typeof english = {
   portfolios: {
     list: { mine: '我的', followed: '关注', discover: '发现' },
     sortBy: '排序',
-    leastAge: '运行时长',
+    minAgeLabel: '运行时长',
     minAge: { days0: '不限时长', days30: '满1个月', days90: '满3个月', days365: '满1年' },
     noneOldEnough: {
       title: '还没有运行这么久的组合',

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/core/common/dates';
 import { WriteError } from '@/lib/common/errors';
 import { newQueue } from '@/lib/common/taskQueue';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
-import { RANK } from '@/lib/market/cache';
+import { CACHE_RANK } from '@/lib/market/cache';
 import { defineResource, type Resource } from '@/lib/market/resource';
 import { queryClient } from '@/lib/common/queries';
 import { listChange, writeListed } from '@/lib/common/firebase/writes';
@@ -28,7 +28,7 @@ export function ownListResource({ pathOf, field }: OwnList, account: Account): R
   const path = pathOf(account.uid);
   return defineResource<string[], [Record<string, string[]> | null]>({
     name: path,
-    rank: RANK.essential,
+    rank: CACHE_RANK.essential,
     freshMs: 5 * MINUTE_MS,
     fetch: () => confirmAccount(account).then(async () => [await fetchDoc<Record<string, string[]>>(path)]),
     decode: ([doc]) => [...(doc?.[field] ?? [])].reverse(),

@@ -15,7 +15,7 @@ import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { listChange, removedField } from '@/lib/common/firebase/writes';
 import { queryClient } from '@/lib/common/queries';
 import { newQueue } from '@/lib/common/taskQueue';
-import { RANK } from '@/lib/market/cache';
+import { CACHE_RANK } from '@/lib/market/cache';
 import { defineResource, type Resource } from '@/lib/market/resource';
 import { writeLimited } from '../common/limitedWrites';
 import { actAs, confirmAccount, type Account } from '../user/session';
@@ -28,7 +28,7 @@ export function watchlistResource(account: Account): Resource<WatchEntry[]> {
   const path = paths.watchlist(account.uid);
   return defineResource<WatchEntry[], [WatchlistDoc | null]>({
     name: path,
-    rank: RANK.essential,
+    rank: CACHE_RANK.essential,
     freshMs: 5 * MINUTE_MS,
     fetch: () => confirmAccount(account).then(async () => [await fetchDoc<WatchlistDoc>(path)]),
     decode: ([doc]) => watchEntriesOf(doc),

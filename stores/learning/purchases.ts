@@ -24,7 +24,7 @@ export type PurchaseError = 'unconfirmed' | 'unverified' | 'anotherAccount' | 'u
 
 export type BuyOutcome = PurchaseState | PurchaseError | 'cancelled';
 
-export interface Restored {
+export interface RestoreResult {
   courseCount: number;
   error: PurchaseError | undefined;
   /** The store also has a purchase of a course that no longer exists. */
@@ -75,7 +75,7 @@ async function fetchOwnedCourseIds(uid: string, after: Cursor = null): Promise<s
   return next ? [...ids, ...(await fetchOwnedCourseIds(uid, next))] : ids;
 }
 
-export async function restorePurchases(account: Account): Promise<Restored> {
+export async function restorePurchases(account: Account): Promise<RestoreResult> {
   const errors = await sendReceipts(account, await surroundings.billing?.owned());
   const courseIds = await actAs(account, () => fetchOwnedCourseIds(account.uid));
   void refreshShownData();

@@ -17,7 +17,7 @@ import {
 import type { CollectionName } from '@/core/ledger/sync/stored';
 import { marketsByCode } from '@/core/market/dealing';
 import { WriteError } from '@/lib/common/errors';
-import { marketAtHand } from '@/lib/market/resources';
+import { loadFundMarket } from '@/lib/market/resources';
 import { oversellText } from '@/locales/text/trades';
 import type { Account } from '../user/session';
 import { dismissOverwrites, showStoredLedger, storeVersions, type StoredLedger } from './ledger';
@@ -52,7 +52,7 @@ export async function loadReplayInputs(
   accounts: readonly LedgerAccount[],
   codes = fundCodesOf(trades),
 ): Promise<ReplayInputs> {
-  return { trades, accounts, markets: marketsByCode(await Promise.all(codes.map(marketAtHand))) };
+  return { trades, accounts, markets: marketsByCode(await Promise.all(codes.map(loadFundMarket))) };
 }
 
 function requireNoOversell(changes: readonly Version<LedgerTrade>[], before: ReplayInputs, after: ReplayInputs): void {

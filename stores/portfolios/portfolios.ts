@@ -4,7 +4,7 @@ import { portfolioPath, refOfKey, type Description, type PortfolioRef } from '@/
 import { errorKindOf, WriteError } from '@/lib/common/errors';
 import { fetchDoc, firebase } from '@/lib/common/firebase/firebase';
 import { fetchIfVisible } from '@/lib/common/firebase/visibleDocs';
-import { marketAtHand } from '@/lib/market/resources';
+import { loadFundMarket } from '@/lib/market/resources';
 import { editDraft, type DraftEdit } from '@/lib/portfolios/drafts';
 import { appendLogEntry, StatusChangedError, type NewLogEntry, type PortfolioSnapshot } from '@/lib/portfolios/log';
 import type { PublishedPortfolio } from '@/lib/portfolios/reads';
@@ -48,7 +48,7 @@ async function requireStatus(
 }
 
 async function requireOneCurrency(codes: readonly string[]): Promise<void> {
-  const error = currencyError((await Promise.all(codes.map(marketAtHand))).filter((market) => market !== null));
+  const error = currencyError((await Promise.all(codes.map(loadFundMarket))).filter((market) => market !== null));
   if (error) throw new WriteError((t) => backtestErrorText(t, error));
 }
 

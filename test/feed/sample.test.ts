@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { tableOf } from '@/backend/market/feed/feed';
+import { tableNameOf } from '@/backend/market/feed/feed';
 import { ImportLog } from '@/backend/market/import/importLog';
 import { isoDate } from '@/core/common/dates';
 import { FUND_TYPES, isFundCode } from '@/core/funds/fund';
@@ -11,7 +11,7 @@ const marketAt = (time, fundCount) => [...sampleFiles({ nowMs: Date.parse(`${tim
 const files = marketAt('2026-06-10T21:00', 16);
 
 test('the sample fills every table of the feed', () => {
-  const filled = files.filter((file) => file.text.trim().includes('\n')).map(tableOf);
+  const filled = files.filter((file) => file.text.trim().includes('\n')).map(tableNameOf);
   expect([...new Set(filled)].sort().join(' ')).toBe(
     'bond_yields calendar estimates funds holdings index_days indices institution_holdings institutions managers nav news quotes tenures',
   );

@@ -8,7 +8,7 @@ import { packEstimates, unpackEstimates } from '@/core/market/estimate';
 import { packSeries, unpackFundSeries } from '@/core/market/navSeries';
 import { packCurve, unpackCurve } from '@/core/market/packedCurve';
 import { packRows, unpackRows } from '@/core/common/documents/packedRows';
-import { openMarketCache, RANK } from '@/lib/market/cache';
+import { openMarketCache, CACHE_RANK } from '@/lib/market/cache';
 import { memoryStorage } from '../support/memoryStorage';
 import { buy } from '../support/trades';
 
@@ -105,7 +105,7 @@ test('a cached value is read back, but never with any one character changed', as
   const damage = fc.asyncProperty(fc.jsonValue(), oneLetterChanged, async (doc, damaged) => {
     const storage = memoryStorage();
     const cache = openMarketCache(storage);
-    await cache.write('doc', RANK.browsed, [doc]);
+    await cache.write('doc', CACHE_RANK.browsed, [doc]);
     expect(JSON.stringify(await cache.read('doc'))).toBe(JSON.stringify([doc]));
     storage.map.set('market/v1/doc/0', damaged(storage.map.get('market/v1/doc/0')));
     expect(await cache.read('doc')).toBeUndefined();

@@ -16,7 +16,7 @@ function open(index: string): void {
   router.push(`/moderation/courses/${index}`);
 }
 
-export default function CourseDeskRoute(): ReactElement {
+export default function CourseEditorListRoute(): ReactElement {
   const { t } = useTranslation();
   const add = <Button icon="plus" label={t('editor.courses.add')} onPress={() => open(`${NEW}/details`)} />;
   return (

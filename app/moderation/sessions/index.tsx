@@ -7,7 +7,7 @@ import { NEW } from '@/components/learning/editors/EditorLoader';
 import { SessionEditorList } from '@/components/learning/editors/SessionEditorList';
 import { Button } from '@/components/ui/Button';
 
-export default function SessionDeskRoute(): ReactElement {
+export default function SessionEditorListRoute(): ReactElement {
   const { t } = useTranslation();
   const add = (
     <Button icon="plus" label={t('editor.sessions.add')} onPress={() => router.push(`/moderation/sessions/${NEW}`)} />

@@ -1,5 +1,5 @@
 import type { DataSet } from '@/core/market/status';
-import { whenChanged } from '../../common/whenChanged';
+import { runIfChanged } from '../../common/runIfChanged';
 import type { FeedTable } from '../feed/tables';
 import type { ImportContext } from '../import/importer';
 import { revisionsOf } from '../sources/changes';
@@ -27,7 +27,7 @@ export async function runDerivation(derivation: Derivation, context: ImportConte
   const [{ db }, { set, name = set }] = [context, derivation];
   const revisions = await revisionsOf(db, derivation.tables);
   if (revisions.every((revision) => revision === null)) return;
-  await whenChanged(db, name, [revisions, await derivation.otherInputs?.(context)], async () => {
+  await runIfChanged(db, name, [revisions, await derivation.otherInputs?.(context)], async () => {
     await derivation.derive({ ...context, sources: storedSources(db), publisher: await openPublisher(db, name) });
     await markImported(set, context);
   });

@@ -12,7 +12,7 @@ import { bondYieldsTable, indexDaysTable, indicesTable } from '../feed/tables';
 import type { Sources } from '../sources/sources';
 import { setLatestDate } from '../status';
 import type { Derivation } from './derivation';
-import { curvesOf, readIndices } from './indices';
+import { indexCurvesOf, readIndices } from './indices';
 import type { PublicDoc } from './publisher';
 
 export interface Gauges {
@@ -24,7 +24,7 @@ export interface Gauges {
 }
 
 export async function gaugesFrom(sources: Sources, benchmarkCode: string | undefined): Promise<Gauges> {
-  const bondYields = curvesOf(await sources.rows(bondYieldsTable), ['bond10y']).bond10y;
+  const bondYields = indexCurvesOf(await sources.rows(bondYieldsTable), ['bond10y']).bond10y;
   const all = await readIndices(sources);
 
   const indices = all.map(({ code, name, curves }) => ({ code, name, curves: valuationCurves(curves) }));

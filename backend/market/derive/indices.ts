@@ -9,7 +9,7 @@ import type { Sources } from '../sources/sources';
 import { readIndexNames } from './indexNames';
 
 /** A curve for each column of a dated table, without the days on which it is blank. */
-export function curvesOf<Column extends string>(
+export function indexCurvesOf<Column extends string>(
   rows: ({ date: string } & Record<Column, number | null>)[],
   columns: readonly Column[],
 ): Record<Column, Curve> {
@@ -22,7 +22,7 @@ export async function readIndices(sources: Sources): Promise<(Benchmark & { curv
   const { nameOf, isWithdrawn } = await readIndexNames(sources);
   const indexDays = (await sources.rows(indexDaysTable)).filter((row) => !isWithdrawn(row.indexCode));
   return [...groupBy(indexDays, (row) => row.indexCode)].map(([code, rows]) => {
-    const curves = curvesOf(rows, ['close', 'totalReturnClose', 'turnoverBn', ...VALUATION_MEASURES]);
+    const curves = indexCurvesOf(rows, ['close', 'totalReturnClose', 'turnoverBn', ...VALUATION_MEASURES]);
     return { code, name: nameOf(code), ...indexGrowthOf(curves), curves };
   });
 }

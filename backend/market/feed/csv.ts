@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 import type { z } from 'zod';
 import type { IsoDate } from '@/core/common/dates';
-import type { Origin } from '@/core/market/feed/navRow';
+import type { FileLocation } from '@/core/market/feed/navRow';
 import { withdrawn } from './cells';
 import type { FeedFile } from './feed';
 import type { FeedTable } from './tables';
 
-export interface BadRow extends Origin {
+export interface BadRow extends FileLocation {
   reason: string;
   cells: Partial<Record<string, string>>;
 }

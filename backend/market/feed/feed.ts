@@ -46,13 +46,13 @@ export async function readListedFile(feed: Feed, entry: ManifestEntry): Promise<
 }
 
 /** `nav.csv` and `nav/2025-12-04.csv` both belong to `nav`. */
-export function tableOf({ path }: { path: string }): string {
+export function tableNameOf({ path }: { path: string }): string {
   return path.split(/[/.]/, 1)[0];
 }
 
 /** A table's files in the manifest's order. One that is listed twice counts at its last place. */
 export function filesOf(manifest: Manifest, table: string): ManifestEntry[] {
-  const files = manifest.files.filter((file) => tableOf(file) === table);
+  const files = manifest.files.filter((file) => tableNameOf(file) === table);
   const lastByPath = new Map(files.map((file) => [file.path, file]));
   return files.filter((file) => lastByPath.get(file.path) === file);
 }

@@ -18,7 +18,7 @@ interface FileState {
   validOn?: IsoDate;
 }
 
-export interface ReadFile extends ManifestEntry, Pick<FileState, 'validOn'> {
+export interface ImportedFile extends ManifestEntry, Pick<FileState, 'validOn'> {
   /** The hash of its rows in each source document that it reaches. */
   hashesByDoc: Map<string, string>;
 }
@@ -32,7 +32,7 @@ export interface Checkpoint {
    * Has `write` bring up to date the source documents in which these files' rows differ from before, and those that
    * hold rows of files that have left the manifest.
    */
-  apply(files: readonly ReadFile[], write: (docIds: Set<string>) => Promise<void>): Promise<void>;
+  apply(files: readonly ImportedFile[], write: (docIds: Set<string>) => Promise<void>): Promise<void>;
   markAllUnread(): Promise<void>;
 }
 
@@ -78,7 +78,7 @@ export async function openCheckpoint(
   );
 
   /** Notes where the files' rows are about to go, and returns the documents to visit. */
-  async function begin(files: readonly Pick<ReadFile, 'path' | 'hashesByDoc'>[]): Promise<string[]> {
+  async function begin(files: readonly Pick<ImportedFile, 'path' | 'hashesByDoc'>[]): Promise<string[]> {
     const stored = await readDocs<RowsDoc>(
       db,
       files.map(({ path }) => contentsPathOf(path)),

@@ -5,10 +5,10 @@ import { IN_THE_FUTURE } from '../feed/cells';
 import { readListedFile, type Feed, type FeedFile, type ManifestEntry } from '../feed/feed';
 import { markTableChanged } from '../sources/changes';
 import { markImported } from '../status';
-import { openCheckpoint, type Checkpoint, type ReadFile } from './checkpoint';
+import { openCheckpoint, type Checkpoint, type ImportedFile } from './checkpoint';
 import type { ImportContext, Importer } from './importer';
 
-export interface Reading {
+export interface ReadOptions {
   feed: Feed;
   /** After this instant, a table's next file is left for the next run. */
   deadlineMs: number;
@@ -21,7 +21,7 @@ export interface ImportCounts {
   filesLeft: number;
 }
 
-type ParsedFile<Rows> = ReadFile & { rowsByDoc: Map<string, Rows> };
+type ParsedFile<Rows> = ImportedFile & { rowsByDoc: Map<string, Rows> };
 
 /** About 500,000 rows of NAVs. */
 const BATCH_CHARACTERS = 20_000_000;
@@ -66,7 +66,7 @@ function writeBatch<Rows>(
 export async function runImporter<Rows>(
   importer: Importer<Rows>,
   context: ImportContext,
-  { feed, deadlineMs, onProgress }: Reading,
+  { feed, deadlineMs, onProgress }: ReadOptions,
 ): Promise<ImportCounts> {
   const checkpoint = await openCheckpoint(importer, context);
   const failedPaths = new Set<string>();

@@ -34,7 +34,7 @@ export function inShards(count: number): TableStorage<unknown> {
   return { shardOf: (owner) => String(parseInt(sha256(owner).slice(0, 8), 16) % count) };
 }
 
-export const A_SHARD_EACH = inShards(2 ** 32);
+export const ONE_SHARD_PER_OWNER = inShards(2 ** 32);
 
 const SHARDS_PER_GROUP = 16;
 const PARALLEL_GROUPS = 4;

@@ -7,12 +7,12 @@ import { runDerivation } from '../derive/derivation';
 import { MANIFEST_PATH, readManifest } from '../feed/feed';
 import type { ImportContext } from '../import/importer';
 import { ImportLog } from '../import/importLog';
-import { runImporter, type ImportCounts, type Reading } from '../import/runImporter';
+import { runImporter, type ImportCounts, type ReadOptions } from '../import/runImporter';
 import { updateStatus } from '../status';
 import { withLease } from './lease';
 import { JOBS, type JobName } from './plan';
 
-export interface JobInputs extends Omit<Reading, 'deadlineMs'> {
+export interface JobInputs extends Omit<ReadOptions, 'deadlineMs'> {
   db: Firestore;
   clock: () => number;
 }
@@ -25,7 +25,7 @@ export interface JobResult extends ImportCounts {
 type StepResults = ImportCounts & { failedSets: DataSet[] };
 
 /** A step that fails is reported and marks its own set, and the others still run. */
-async function runSteps(job: JobName, context: ImportContext, reading: Reading): Promise<StepResults> {
+async function runSteps(job: JobName, context: ImportContext, reading: ReadOptions): Promise<StepResults> {
   const { report } = context;
   const results: StepResults = { filesRead: 0, filesLeft: 0, failedSets: [] };
   for (const step of JOBS[job].steps) {

@@ -9,7 +9,7 @@ import { calendarImporter } from '../import/calendar';
 import { fundsImporter, navImporter } from '../import/funds';
 import type { Importer } from '../import/importer';
 import { newsImporter } from '../import/news';
-import { A_SHARD_EACH, inShards, tableImporter } from '../import/tableImporter';
+import { ONE_SHARD_PER_OWNER, inShards, tableImporter } from '../import/tableImporter';
 import { researchDerivation } from '../research/research';
 import { JOB_TIMEOUT_SECONDS } from './lease';
 
@@ -31,11 +31,11 @@ export const JOBS: Record<JobName, Job> = {
     // The small tables come first, so that a long backfill of NAVs does not hold them up.
     steps: [
       tableImporter('indices', feed.indicesTable, inShards(1)),
-      tableImporter('indices', feed.indexDaysTable, A_SHARD_EACH),
+      tableImporter('indices', feed.indexDaysTable, ONE_SHARD_PER_OWNER),
       tableImporter('bondYields', feed.bondYieldsTable, inShards(1)),
       gaugesDerivation,
       tableImporter('filings', feed.institutionsTable, inShards(1)),
-      tableImporter('filings', feed.institutionHoldingsTable, A_SHARD_EACH),
+      tableImporter('filings', feed.institutionHoldingsTable, ONE_SHARD_PER_OWNER),
       institutionsDerivation,
       tableImporter('tenures', feed.managersTable, inShards(4)),
       tableImporter('tenures', feed.tenuresTable, inShards(16)),

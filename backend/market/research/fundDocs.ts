@@ -19,7 +19,7 @@ import { holdingsTable } from '../feed/tables';
 import { revisionsOf } from '../sources/changes';
 import type { Sources } from '../sources/sources';
 import { versionOf } from '../../common/hashes';
-import { whenChanged } from '../../common/whenChanged';
+import { runIfChanged } from '../../common/runIfChanged';
 
 /** For each reused code, the date of its former fund's last NAV. Reports and tenures up to then are that fund's. */
 export type FormerFundEnds = ReadonlyMap<string, IsoDate>;
@@ -70,7 +70,7 @@ export async function publishFundsAndStocks(
 
   // Holdings are the largest table after the NAVs, so they are read only when something here has changed.
   const inputs = [await revisionsOf(db, [holdingsTable]), profileVersions, [...formerFundEnds]];
-  await whenChanged(db, 'fundsAndStocks', inputs, async () => {
+  await runIfChanged(db, 'fundsAndStocks', inputs, async () => {
     const profiles = funds.map(profileOf);
     const reportsByFund = await readReports(sources, formerFundEnds);
     const fundDocs = profiles.map((profile): [string, FundDoc] => [

@@ -12,7 +12,7 @@ import { serverPaths } from '../../common/documents';
 import { versionOf } from '../../common/hashes';
 import { openStoredMap } from '../../common/storedMap';
 import { markFundsChanged, readChangedFunds } from '../sources/changes';
-import { whenChanged } from '../../common/whenChanged';
+import { runIfChanged } from '../../common/runIfChanged';
 import type { ValidatedFund } from '../sources/fundSource';
 import { updateFunds } from '../sources/updateFunds';
 import { fundBenchmarksOf, type StoredBenchmarks } from './fundBenchmarks';
@@ -71,7 +71,7 @@ export async function measureFunds(
   tenures: readonly Tenure[],
 ): Promise<MeasuredFund[]> {
   const { calendar, settledDay } = inputs;
-  await whenChanged(db, 'measuredFunds', [calendar, settledDay], async () =>
+  await runIfChanged(db, 'measuredFunds', [calendar, settledDay], async () =>
     markFundsChanged(db, await allFundCodes(db)),
   );
   const changed = await readChangedFunds(db);

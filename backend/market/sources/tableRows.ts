@@ -1,7 +1,7 @@
 import { groupBy } from '@/core/common/collections/groupBy';
 import { recordOf } from '@/core/common/collections/records';
 import type { IsoDate } from '@/core/common/dates';
-import type { Origin } from '@/core/market/feed/navRow';
+import type { FileLocation } from '@/core/market/feed/navRow';
 import {
   fileIdOf,
   mergedByKey,
@@ -20,7 +20,7 @@ export interface TableRow extends FileRow {
   /** The columns that its file had, and `withdrawn` if it is. */
   cells: Record<string, unknown>;
   /** Only for a row that has just been read. */
-  origin?: Origin;
+  origin?: FileLocation;
 }
 
 function keyOf({ key }: FeedTable, cells: TableRow['cells']): string {

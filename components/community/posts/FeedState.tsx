@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Paged } from '@/hooks/common/usePaged';
-import type { Feed, FeedItem } from '@/hooks/community/usePosts';
+import type { PostFeed, FeedItem } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { isPost } from '@/lib/community/posts';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
@@ -11,7 +11,7 @@ import { PortfolioEventCard } from './PortfolioEventCard';
 import { PostCard } from './PostCard';
 
 /** `circleId` is the circle whose feed this is, if it is one's. */
-export function postRows({ data }: Feed<FeedItem>, circleId?: string): Rows<unknown, FeedItem> {
+export function postRows({ data }: PostFeed<FeedItem>, circleId?: string): Rows<unknown, FeedItem> {
   return {
     of: () => data?.docs ?? [],
     keyOf: ({ id }) => id,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import type { PortfolioEvent } from '@/core/community/portfolioEvent';
-import { kindOf } from '@/core/portfolios/rebalance';
+import { logEntryKindOf } from '@/core/portfolios/rebalance';
 import { useStoredRecord } from '@/hooks/community/useRecords';
 import { ChangeTable } from '@/components/portfolios/ChangeTable';
 import { portfolioHref } from '@/components/portfolios/links';
@@ -20,7 +20,7 @@ const ICONS = { published: 'flag', rebalanced: 'refresh-cw', closed: 'archive' }
 /** A new portfolio, a rebalance or a closing, in the Following feed. */
 export function PortfolioEventCard({ event }: { event: PortfolioEvent<number> }): ReactElement {
   const { t } = useTranslation();
-  const [kind, ref] = [kindOf(event), { ownerId: event.authorId, id: event.portfolioId }];
+  const [kind, ref] = [logEntryKindOf(event), { ownerId: event.authorId, id: event.portfolioId }];
   const record = useStoredRecord(ref).data;
   return (
     <Card style={styles.card}>

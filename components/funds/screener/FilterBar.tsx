@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
-import { conditionsOf, PRESETS, without } from '@/core/funds/catalogue/screener';
+import { conditionsOf, PRESETS, withoutCondition } from '@/core/funds/catalogue/screener';
 import type { ScreenerResult } from '@/hooks/funds/useScreener';
 import { applySavedFilter, setFilter, useScreenerStore } from '@/stores/funds/screener';
 import { Button } from '@/components/ui/Button';
@@ -27,7 +27,7 @@ export function FilterBar({
   const close = (): void => setSheet(null);
   const chips = conditionsOf(filter).map((condition) => ({
     name: conditionText(t, filter, condition),
-    filterWithout: without(filter, condition),
+    filterWithout: withoutCondition(filter, condition),
   }));
   const canSave = chips.length > 0;
   if (filter.includesSilent)

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NO_FILTER, tightestCondition, without } from '@/core/funds/catalogue/screener';
+import { NO_FILTER, tightestCondition, withoutCondition } from '@/core/funds/catalogue/screener';
 import type { ScreenerResult } from '@/hooks/funds/useScreener';
 import { setFilter } from '@/stores/funds/screener';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +18,7 @@ export function NoFundPasses({ screened: { catalogue, filter } }: { screened: Sc
       <Button
         look="outlined"
         label={t(tightest ? 'screener.none.drop' : 'screener.none.clear')}
-        onPress={() => setFilter(tightest ? without(filter, tightest.condition) : NO_FILTER)}
+        onPress={() => setFilter(tightest ? withoutCondition(filter, tightest.condition) : NO_FILTER)}
       />
     </Prompt>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
 import { useNow } from '@/hooks/common/useNow';
-import { base60Text, startText } from '@/locales/text/sessionTimes';
+import { clockText, startText } from '@/locales/text/sessionTimes';
 import { playbackPositionOf, useViewing } from '@/stores/learning/viewing';
 import { Tag } from '../../ui/Tag';
 import { MediaCard } from '../MediaCard';
@@ -59,7 +59,7 @@ export function SessionCard({ session, isWide, onPress, children }: SessionCardP
       {position && (
         <ProgressBar
           share={position.atSeconds / position.lengthSeconds}
-          label={t('player.resumesAt', { time: base60Text(position.atSeconds) })}
+          label={t('player.resumesAt', { time: clockText(position.atSeconds) })}
         />
       )}
       {children}

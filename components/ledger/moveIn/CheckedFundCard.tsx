@@ -13,10 +13,10 @@ import type { LedgerTrade, TradeTerms } from '@/core/ledger/model/trade';
 import { storedCorrection, type Comparison } from '@/core/ledger/moveIn/platformCheck';
 import type { Version } from '@/core/ledger/sync/merge';
 import { useWrite } from '@/hooks/common/useWrite';
-import type { CheckRow, PlatformCheck } from '@/hooks/ledger/moveIn/usePlatformCheck';
+import type { PlatformCheckRow, PlatformCheck } from '@/hooks/ledger/moveIn/usePlatformCheck';
 import { newId } from '@/lib/common/ids';
 import { toast } from '@/lib/common/toast';
-import { causeText, mendLabel } from '@/locales/text/platformCheck';
+import { causeText, correctionLabel } from '@/locales/text/platformCheck';
 import { unitsText } from '@/locales/text/trades';
 import { commitLedger } from '@/stores/ledger/commit';
 
@@ -29,10 +29,10 @@ export const VERDICT_ICONS = {
 
 const UNCHECKED_ICON: TileIcon = { icon: 'help-circle', tone: 'supporting' };
 
-function Difference({ row, comparison }: { row: CheckRow; comparison: Comparison }): ReactElement | null {
+function Difference({ row, comparison }: { row: PlatformCheckRow; comparison: Comparison }): ReactElement | null {
   const { t } = useTranslation();
-  const mend = useWrite((account, trades: Version<LedgerTrade>[]) => commitLedger(account, { trades }), {
-    onDone: () => toast(t('platformCheck.mended')),
+  const save = useWrite((account, trades: Version<LedgerTrade>[]) => commitLedger(account, { trades }), {
+    onDone: () => toast(t('platformCheck.corrected')),
   });
   const { verdict, gapE2, explanation, correction } = comparison;
   if (verdict === 'agrees') return null;
@@ -43,7 +43,7 @@ function Difference({ row, comparison }: { row: CheckRow; comparison: Comparison
     value: formatMoney(worthFen(Math.abs(gapE2), row.dealing.navE4), currency),
   };
   const correct = (terms: TradeTerms): void =>
-    mend.run([storedCorrection(terms, { id: newId(), accountId: row.accountId, createdAt: Date.now() })]);
+    save.run([storedCorrection(terms, { id: newId(), accountId: row.accountId, createdAt: Date.now() })]);
   return (
     <>
       <Text kind="label">{t(gapE2 > 0 ? 'platformCheck.more' : 'platformCheck.fewer', gap)}</Text>
@@ -56,15 +56,15 @@ function Difference({ row, comparison }: { row: CheckRow; comparison: Comparison
         <ButtonRow>
           {explanation && (
             <Button
-              label={mendLabel(t, explanation.cause)}
-              isBusy={mend.isBusy}
-              onPress={() => mend.run(explanation.changes)}
+              label={correctionLabel(t, explanation.cause)}
+              isBusy={save.isBusy}
+              onPress={() => save.run(explanation.changes)}
             />
           )}
           <Button
             look="outlined"
-            label={t(`platformCheck.mend.${verdict}`)}
-            isBusy={mend.isBusy}
+            label={t(`platformCheck.correction.${verdict}`)}
+            isBusy={save.isBusy}
             onPress={() => correct(correction)}
           />
         </ButtonRow>
@@ -73,7 +73,13 @@ function Difference({ row, comparison }: { row: CheckRow; comparison: Comparison
   );
 }
 
-export function CheckedFundCard({ row, measure }: { row: CheckRow; measure: PlatformCheck['measure'] }): ReactElement {
+export function CheckedFundCard({
+  row,
+  measure,
+}: {
+  row: PlatformCheckRow;
+  measure: PlatformCheck['measure'];
+}): ReactElement {
   const { t } = useTranslation();
   const { market, unitsE2, dealing, comparison } = row;
   const { name, terms } = market.fund;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import type { Tone } from '@/constants/palettes';
 import { motion } from '@/constants/scales';
-import { BAND_TOPS, bandOf, type Band } from '@/core/market/gauges/fearGreed';
+import { MAX_READING_BY_BAND, bandOf, type Band } from '@/core/market/gauges/fearGreed';
 import { keysOf } from '@/core/common/collections/records';
 import { usePalette } from '@/hooks/common/usePalette';
 import { polar } from '@/components/charts/polar';
@@ -16,7 +16,7 @@ export const BAND_TONES: Record<Band, Tone> = {
   extremeGreed: 'danger',
 };
 
-const BANDS = keysOf(BAND_TOPS);
+const BANDS = keysOf(MAX_READING_BY_BAND);
 const ARC_RADIUS = 88;
 const NEEDLE_LENGTH = 66;
 const GAP = 0.6;
@@ -27,8 +27,8 @@ function pointAt(reading: number, distance: number): [number, number] {
 
 function arcOf(place: number): string {
   const [from, to] = [
-    place === 0 ? 0 : BAND_TOPS[BANDS[place - 1]] + 0.5 + GAP,
-    Math.min(100, BAND_TOPS[BANDS[place]] + 0.5 - GAP),
+    place === 0 ? 0 : MAX_READING_BY_BAND[BANDS[place - 1]] + 0.5 + GAP,
+    Math.min(100, MAX_READING_BY_BAND[BANDS[place]] + 0.5 - GAP),
   ];
   return `M${pointAt(from, ARC_RADIUS).join()} A${ARC_RADIUS},${ARC_RADIUS} 0 0 1 ${pointAt(to, ARC_RADIUS).join()}`;
 }

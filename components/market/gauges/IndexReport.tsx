@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { kindOf, VALUATION_MEASURES, type IndexHistory } from '@/core/market/gauges/valuation';
+import { measureKindOf, VALUATION_MEASURES, type IndexHistory } from '@/core/market/gauges/valuation';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Choice } from '@/components/ui/forms/Choice';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
@@ -33,7 +33,12 @@ export function IndexReport({
       {view === 'close' ? (
         <IndexPrice code={code} closes={curves.close} />
       ) : (
-        <ValueHistory label={label} kind={kindOf(view)} values={curves[view]} percentiles={curves[`${view}Pct`]} />
+        <ValueHistory
+          label={label}
+          kind={measureKindOf(view)}
+          values={curves[view]}
+          percentiles={curves[`${view}Pct`]}
+        />
       )}
       <MethodsButton topics={['valuation', 'percentile']} />
     </>

@@ -8,8 +8,8 @@ export const LEVEL_TONES: Record<ValueLevel, Tone> = {
   veryCheap: 'information',
   cheap: 'accent',
   fair: 'supporting',
-  dear: 'warning',
-  veryDear: 'danger',
+  expensive: 'warning',
+  veryExpensive: 'danger',
 };
 
 export function LevelTag({ level }: { level: ValueLevel }): ReactElement {

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { formatPercentile, formatPoints, formatTwoDecimals } from '@/core/common/format';
 import { valueLevelOf } from '@/core/market/gauges/percentiles';
-import { kindOf, VALUATION_MEASURES, type IndexValuation, type ValuationMeasure } from '@/core/market/gauges/valuation';
+import {
+  measureKindOf,
+  VALUATION_MEASURES,
+  type IndexValuation,
+  type ValuationMeasure,
+} from '@/core/market/gauges/valuation';
 import type { SortOrder } from '@/core/common/collections/sortOrder';
 import { sortedBy } from '@/core/common/collections/sortRows';
 import { useValuations } from '@/hooks/market/useGauges';
@@ -23,7 +28,7 @@ const SHORT_HISTORY_MARK = '*';
 function MeasureCell({ valuation, measure }: { valuation: IndexValuation; measure: ValuationMeasure }): ReactElement {
   const { t } = useTranslation();
   const percentile = valuation[`${measure}Pct`];
-  const text = (kindOf(measure) === 'yield' ? formatPoints : formatTwoDecimals)(valuation[measure]);
+  const text = (measureKindOf(measure) === 'yield' ? formatPoints : formatTwoDecimals)(valuation[measure]);
   const isShort = valuation.shortHistories.includes(measure);
   const spoken = [
     text,
@@ -40,7 +45,7 @@ function MeasureCell({ valuation, measure }: { valuation: IndexValuation; measur
       <FigureText kind="label" text={text} align="right" />
       <FinePrint
         align="right"
-        tone={percentile === null ? 'faint' : LEVEL_TONES[valueLevelOf(percentile, kindOf(measure))]}
+        tone={percentile === null ? 'faint' : LEVEL_TONES[valueLevelOf(percentile, measureKindOf(measure))]}
       >
         {formatPercentile(percentile) + (isShort ? SHORT_HISTORY_MARK : '')}
       </FinePrint>

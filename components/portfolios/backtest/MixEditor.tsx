@@ -2,7 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SLICE_COLOURS } from '@/constants/palettes';
 import { formatPercent } from '@/core/common/format';
-import { evenly, mixOfEntry, withFund, withoutFund, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
+import {
+  withEqualWeights,
+  mixOfEntry,
+  withFund,
+  withoutFund,
+  type WeightEntry,
+} from '@/core/portfolios/backtest/backtestEntry';
 import { mixError, MAX_FUNDS_IN_MIX, totalWeightBp, WHOLE_BP } from '@/core/portfolios/mix';
 import { MixBar } from '@/components/charts/MixBar';
 import { FundPicker } from '@/components/onDemand';
@@ -35,7 +41,7 @@ export function MixEditor({ weights, nameOf, errorOf, onChange }: MixEditorProps
     <>
       <SectionTitle title={t('backtest.funds')}>
         {weights.length > 1 && (
-          <Button look="plain" label={t('backtest.splitEvenly')} onPress={() => onChange(evenly(weights))} />
+          <Button look="plain" label={t('backtest.splitEvenly')} onPress={() => onChange(withEqualWeights(weights))} />
         )}
       </SectionTitle>
       <Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { isoDate, shanghaiDateTime } from '@/core/common/dates';
-import { kindOf, type LogEntryKind, type Rebalance } from '@/core/portfolios/rebalance';
+import { logEntryKindOf, type LogEntryKind, type Rebalance } from '@/core/portfolios/rebalance';
 import { entryStateOf, targetBefore, type EntryState } from '@/core/portfolios/record/record';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
@@ -39,7 +39,7 @@ interface LogEntryCardProps {
 export function LogEntryCard({ entry, view: { record, log, nameOf }, children }: LogEntryCardProps): ReactElement {
   const { t } = useTranslation();
   const { page } = usePalette();
-  const kind = kindOf(entry);
+  const kind = logEntryKindOf(entry);
   const next = log.docs.find(({ seq }) => seq === entry.seq + 1);
   const added = record.addedBySeq[entry.seq];
   const until = entry.seq < record.effectiveDays.length ? 'untilNext' : 'soFar';

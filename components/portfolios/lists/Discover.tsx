@@ -57,7 +57,7 @@ export function Discover(): ReactElement {
             <Pill
               icon="clock"
               label={ageText}
-              spoken={`${t('portfolios.leastAge')}: ${ageText}`}
+              spoken={`${t('portfolios.minAgeLabel')}: ${ageText}`}
               isOn={minAgeDays > 0}
               onPress={() => setIsChoosingAge(true)}
             />
@@ -83,7 +83,7 @@ export function Discover(): ReactElement {
       </PortfolioList>
       {isChoosingAge && (
         <MenuSheet
-          title={t('portfolios.leastAge')}
+          title={t('portfolios.minAgeLabel')}
           items={AGE_STEPS_DAYS.map((days) => ({
             icon: days === minAgeDays ? 'check-circle' : 'circle',
             label: t(`portfolios.minAge.days${days}`),

@@ -20,9 +20,9 @@ export interface Diversification {
   closest: { name: string; correlation: number } | null;
 }
 
-export type Likeness = 'high' | 'medium' | 'low';
+export type CorrelationLevel = 'high' | 'medium' | 'low';
 
-export function likenessOf(correlation: number): Likeness {
+export function correlationLevelOf(correlation: number): CorrelationLevel {
   if (correlation >= 0.8) return 'high';
   return correlation >= 0.5 ? 'medium' : 'low';
 }

@@ -132,7 +132,7 @@ describe('a ranking', () => {
     ]);
   });
 
-  test("keeps to a category, of those that the type's live funds have, and takes silent funds when asked", async () => {
+  test("keeps to a category, of those that the type's active funds have, and takes silent funds when asked", async () => {
     const funds = [
       { return1y: 0.1, category: 'REITs' },
       { return1y: 0.2, category: '股票型' },

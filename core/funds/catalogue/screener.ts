@@ -148,7 +148,7 @@ export function countFamilies(catalogue: Catalogue, filter: FundFilter): number 
   return bestOfEachFamily(catalogue, failingRows(catalogue, filter), catalogue.sizeBn, true).length;
 }
 
-/** The categories of a type's live funds, the largest first. */
+/** The categories of a type's active funds, the largest first. */
 export function categoriesOf(catalogue: Catalogue, wanted: FundKind['type']): string[] {
   if (wanted === 'all') return [];
   const { type, category, isSilent } = catalogue;
@@ -165,7 +165,7 @@ export function conditionsOf({ type, category, limits }: FundFilter): Condition[
   return category ? ['type', 'category', ...keysOf(limits)] : ['type', ...keysOf(limits)];
 }
 
-export function without(filter: FundFilter, dropped: Condition): FundFilter {
+export function withoutCondition(filter: FundFilter, dropped: Condition): FundFilter {
   if (dropped === 'type') return { ...filter, type: 'all', category: undefined };
   if (dropped === 'category') return { ...filter, category: undefined };
   return {
@@ -181,7 +181,7 @@ export function tightestCondition(
 ): { condition: Condition; count: number } | null {
   const freed = conditionsOf(filter).map((condition) => ({
     condition,
-    count: countFamilies(catalogue, without(filter, condition)),
+    count: countFamilies(catalogue, withoutCondition(filter, condition)),
   }));
   return freed.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count)[0] ?? null;
 }

@@ -8,7 +8,7 @@ export const MIN_PEERS = 5;
 export type PeerGroupKey = Pick<Fund, 'type' | 'peerCategory'>;
 
 export interface PeerGroup extends PeerGroupKey {
-  /** The live funds of the category, or of the whole type. */
+  /** The active funds of the category, or of the whole type. */
   peers: FundMetrics[];
   /** The funds that are compared with them, silent ones included. */
   funds: FundMetrics[];
@@ -23,21 +23,21 @@ export function peerGroupId({ type, peerCategory }: PeerGroupKey): string {
   return peerCategory === null ? type : `${type}-${peerCategory}`;
 }
 
-export function isLive({ isSilent, facts }: FundMetrics): boolean {
+export function isActiveFund({ isSilent, facts }: FundMetrics): boolean {
   return !isSilent && facts.navDate !== null;
 }
 
-/** A fund's peers are the live funds of its type and category, or of its whole type if those are too few. */
+/** A fund's peers are the active funds of its type and category, or of its whole type if those are too few. */
 export function peerGroupsOf(all: readonly FundMetrics[]): PeerGroup[] {
   return [...groupBy(all, ({ facts }) => facts.type)].flatMap(([type, ofType]) => {
-    const live = ofType.filter(isLive);
-    const categories = groupBy(live, ({ facts }) => facts.category);
+    const active = ofType.filter(isActiveFund);
+    const categories = groupBy(active, ({ facts }) => facts.category);
     const peerCategoryOf = ({ facts: { category } }: FundMetrics): string | null =>
       category && (categories.get(category)?.length ?? 0) >= MIN_PEERS ? category : null;
     return [...groupBy(ofType, peerCategoryOf)].map(([peerCategory, funds]) => ({
       type,
       peerCategory,
-      peers: peerCategory === null ? live : funds.filter(isLive),
+      peers: peerCategory === null ? active : funds.filter(isActiveFund),
       funds,
     }));
   });

@@ -106,7 +106,7 @@ describe("a fund's score", () => {
 });
 
 describe("a fund's peers", () => {
-  test('are its category if that has five live funds, and otherwise its whole type', () => {
+  test('are its category if that has five active funds, and otherwise its whole type', () => {
     const ended = picker({ type: 'bond', category: 'short', to: '2023-12-29' });
     expect(
       research([...plain('bond', 5, 'long'), ...plain('bond', 4, 'short'), ended, ...plain('equity', 5, 'short-')]),

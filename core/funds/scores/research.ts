@@ -12,7 +12,7 @@ import type { Tenure } from '../managers/managerCurve';
 import type { TopHoldings } from '../stocks/topHoldings';
 import type { FundMetrics } from './fundMetrics';
 import { peerRankingsOf } from './peerRankings';
-import { isLive, peerGroupsOf, type PeerGroup } from './peers';
+import { isActiveFund, peerGroupsOf, type PeerGroup } from './peers';
 import { percentilesOf } from './scores';
 
 export type RankedFund = Omit<Fund, keyof TopHoldings>;
@@ -67,7 +67,7 @@ export function researchOf(
   );
 
   const tenuresByFund = groupBy(tenures, (tenure) => tenure.fundCode);
-  const liveProfiles = metrics.filter(isLive).map(({ facts }) => facts);
+  const liveProfiles = metrics.filter(isActiveFund).map(({ facts }) => facts);
   const families = groupBy(liveProfiles, ({ family, code }) => family ?? code);
   const funds = peerGroups.flatMap((group) =>
     peerRankingsOf(group, percentiles).map((ranking, place): RankedFund => {

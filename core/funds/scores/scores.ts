@@ -3,7 +3,7 @@ import { midPercentileAmong } from '../../common/math/percentile';
 import { keysOf, recordOf } from '../../common/collections/records';
 import { weightedMean } from '../../common/math/sum';
 import type { ScoreParts } from './measures';
-import { isLive, MIN_PEERS, type PeerGroup } from './peers';
+import { isActiveFund, MIN_PEERS, type PeerGroup } from './peers';
 
 const PART_WEIGHTS = { return: 40, risk: 15, stability: 15, selection: 15, timing: 15 };
 
@@ -35,7 +35,7 @@ function percentilesIn({ peers, funds }: PeerGroup, period: RiskPeriod): [code: 
     Float64Array.from(peers.flatMap(({ windows }) => windows[period].measures?.[part] ?? [])).sort(),
   );
   if (peers.length < MIN_PEERS || ascending.return.length < 2) return [];
-  return funds.filter(isLive).flatMap(({ facts, windows }) => {
+  return funds.filter(isActiveFund).flatMap(({ facts, windows }) => {
     const { measures } = windows[period];
     return measures
       ? [[facts.code, recordOf(SCORE_PARTS, (part) => percentileOf(measures[part], ascending[part]))]]

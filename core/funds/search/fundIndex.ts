@@ -6,11 +6,11 @@ import { initialsOf } from './syllables';
 
 /** Families by their first rows, the largest first. A family is silent when all its classes are. */
 export interface FamiliesBySize {
-  live: number[];
+  active: number[];
   silent: number[];
 }
 
-/** It has an entry for each live family, and then for each silent one. */
+/** It has an entry for each active family, and then for each silent one. */
 export type FundIndex = SearchIndex & FamiliesBySize;
 
 type SearchedColumns = Pick<Catalogue, 'code' | 'name' | 'initials' | 'formerNames' | 'syllables'>;
@@ -34,19 +34,19 @@ function buildIndex(catalogue: Catalogue): FundIndex {
   const { familyStarts, sizeBn, isSilent } = catalogue;
   const totalSizesBn = new Array<number>(sizeBn.length).fill(0);
   const ends = new Uint32Array(sizeBn.length);
-  const families: FamiliesBySize = { live: [], silent: [] };
+  const families: FamiliesBySize = { active: [], silent: [] };
   for (let family = 0; family < familyStarts.length - 1; family++) {
     const start = familyStarts[family];
-    let isLive = false;
+    let isActive = false;
     ends[start] = familyStarts[family + 1];
     for (let row = start; row < ends[start]; row++) {
       totalSizesBn[start] += sizeBn[row] ?? 0;
-      isLive ||= !isSilent[row];
+      isActive ||= !isSilent[row];
     }
-    (isLive ? families.live : families.silent).push(start);
+    (isActive ? families.active : families.silent).push(start);
   }
-  const [live, silent] = [families.live, families.silent].map((starts) => sortRows(starts, totalSizesBn, true));
-  return { live, silent, ...indexOfRows(catalogue, live.concat(silent), ends) };
+  const [active, silent] = [families.active, families.silent].map((starts) => sortRows(starts, totalSizesBn, true));
+  return { active, silent, ...indexOfRows(catalogue, active.concat(silent), ends) };
 }
 
 const indexes = new WeakMap<Catalogue, FundIndex>();

@@ -2,13 +2,13 @@ import { groupBy } from '../../common/collections/groupBy';
 import type { Catalogue } from '../catalogue/catalogue';
 import { classRowsOf, listedFundAt, type ListedFund } from '../catalogue/families';
 import { fundIndexOf, indexOfRows } from './fundIndex';
-import { queryOf, type Query } from './query';
+import { searchQueryOf, type Query } from './query';
 import { matchEntries, rankMatches } from './search';
 
 /** Matches are families' first rows, so that only the few on screen are made into objects. */
 export interface FundMatches {
   rows: number[];
-  hasUnbroken: boolean;
+  hasSubstringMatch: boolean;
   fundAt: (row: number) => ListedFund;
 }
 
@@ -24,26 +24,26 @@ function matchedClass(catalogue: Catalogue, row: number, query: Query, preferred
 /** A row for each family that matches: unbroken matches first, then the larger family, and silent funds last. */
 export function searchFunds(catalogue: Catalogue, typed: string, preferredCodes: readonly string[] = []): FundMatches {
   const index = fundIndexOf(catalogue);
-  const query = queryOf(typed, catalogue.syllables);
+  const query = searchQueryOf(typed, catalogue.syllables);
   const matches = matchEntries(index, query);
-  const live = rankMatches(index.live, matches);
-  const silent = rankMatches(index.silent, matches.subarray(index.live.length));
+  const active = rankMatches(index.active, matches);
+  const silent = rankMatches(index.silent, matches.subarray(index.active.length));
   return {
-    rows: live.items.concat(silent.items),
-    hasUnbroken: live.hasUnbroken || silent.hasUnbroken,
+    rows: active.items.concat(silent.items),
+    hasSubstringMatch: active.hasSubstringMatch || silent.hasSubstringMatch,
     fundAt: (row) => listedFundAt(catalogue, matchedClass(catalogue, row, query, preferredCodes)),
   };
 }
 
 export interface Company {
   name: string;
-  /** Its live families' first rows, the largest first. */
+  /** Its active families' first rows, the largest first. */
   rows: number[];
 }
 
 /** The company with the most funds comes first. */
 export function companiesOf(catalogue: Catalogue): Company[] {
-  return [...groupBy(fundIndexOf(catalogue).live, (row) => catalogue.company[row])]
+  return [...groupBy(fundIndexOf(catalogue).active, (row) => catalogue.company[row])]
     .flatMap(([name, rows]) => (name === null ? [] : { name, rows }))
     .sort((a, b) => b.rows.length - a.rows.length);
 }

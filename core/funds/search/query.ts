@@ -1,11 +1,11 @@
-import { readingsOf, type Reading, type Syllables } from './syllables';
+import { readingsOf, type PinyinReading, type Syllables } from './syllables';
 
 export interface Query {
   /** Folded. */
   text: string;
   /** The text read as pinyin, and again with its last syllable still being typed. */
-  readings: Reading[];
-  unfinishedReadings: Reading[];
+  readings: PinyinReading[];
+  unfinishedReadings: PinyinReading[];
 }
 
 /** Evens out width, case and spacing, so that "（qdii）" is "(QDII)" and "五 粮 液" is "五粮液". Tabs and newlines stay. */
@@ -13,7 +13,7 @@ export function fold(text: string): string {
   return text.normalize('NFKC').toUpperCase().replaceAll(' ', '').replaceAll("'", '');
 }
 
-export function queryOf(typed: string, syllables: Syllables): Query {
+export function searchQueryOf(typed: string, syllables: Syllables): Query {
   // An iPhone types the apostrophe of xi'an as a curly one.
   const text = fold(typed).replace(/[\s’]/g, '');
   return { text, readings: readingsOf(text, syllables, false), unfinishedReadings: readingsOf(text, syllables, true) };

@@ -86,7 +86,7 @@ test('no text lists every family by size', () => {
   expect(find('')).toEqual(['510030', '160135', '510017', '510020', '001601', '510040']);
 });
 
-test('a company has its live families, the largest first', () => {
+test('a company has its active families, the largest first', () => {
   expect(companiesOf(catalogue).map(({ name, rows }) => [name, ...rows.map((row) => catalogue.code[row])])).toEqual([
     ['松岳基金', '160135', '510020'],
     ['云杉基金', '510016'],

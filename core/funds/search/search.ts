@@ -1,5 +1,13 @@
-import { queryOf, type Query } from './query';
-import { BROKEN, markInOrder, markReading, markUnbroken, searchTextOf, UNBROKEN, type SearchText } from './searchText';
+import { searchQueryOf, type Query } from './query';
+import {
+  SUBSEQUENCE_MATCH,
+  markSubsequenceMatches,
+  markPinyinMatches,
+  markSubstringMatches,
+  searchTextOf,
+  SUBSTRING_MATCH,
+  type SearchText,
+} from './searchText';
 import { initialsOf, type Syllables } from './syllables';
 
 /** A list made ready to search. Each part has a line for every entry. */
@@ -13,17 +21,17 @@ export interface SearchIndex {
 export interface Matches<Item> {
   /** Unbroken matches first, and otherwise in the list's order. */
   items: Item[];
-  hasUnbroken: boolean;
+  hasSubstringMatch: boolean;
 }
 
 /** How well each entry matches. An empty query matches all. */
 export function matchEntries({ names, keys, formerNames }: SearchIndex, query: Query): Uint8Array {
   const matches = new Uint8Array(names.starts.length - 1);
-  if (query.text === '') return matches.fill(UNBROKEN);
-  for (const texts of [names, keys, formerNames]) if (texts) markUnbroken(texts, query.text, matches);
-  for (const reading of query.readings) markReading(names, reading, matches, UNBROKEN);
-  for (const reading of query.unfinishedReadings) markReading(names, reading, matches, BROKEN);
-  for (const texts of [keys, names]) markInOrder(texts, query.text, matches);
+  if (query.text === '') return matches.fill(SUBSTRING_MATCH);
+  for (const texts of [names, keys, formerNames]) if (texts) markSubstringMatches(texts, query.text, matches);
+  for (const reading of query.readings) markPinyinMatches(names, reading, matches, SUBSTRING_MATCH);
+  for (const reading of query.unfinishedReadings) markPinyinMatches(names, reading, matches, SUBSEQUENCE_MATCH);
+  for (const texts of [keys, names]) markSubsequenceMatches(texts, query.text, matches);
   return matches;
 }
 
@@ -31,8 +39,8 @@ export function rankMatches<Item>(items: readonly Item[], matches: Uint8Array): 
   const unbroken: Item[] = [];
   const broken: Item[] = [];
   for (let entry = 0, count = items.length; entry < count; entry++)
-    if (matches[entry]) (matches[entry] === UNBROKEN ? unbroken : broken).push(items[entry]);
-  return { items: unbroken.concat(broken), hasUnbroken: unbroken.length > 0 };
+    if (matches[entry]) (matches[entry] === SUBSTRING_MATCH ? unbroken : broken).push(items[entry]);
+  return { items: unbroken.concat(broken), hasSubstringMatch: unbroken.length > 0 };
 }
 
 /** A search over any list by its items' texts, their initials and their pinyin. It is indexed when first used. */
@@ -50,8 +58,8 @@ export function listSearch<Item>(
     };
   }
   return (typed) => {
-    const query = queryOf(typed, syllables);
-    if (query.text === '') return { items: [...items], hasUnbroken: false };
+    const query = searchQueryOf(typed, syllables);
+    if (query.text === '') return { items: [...items], hasSubstringMatch: false };
     return rankMatches(items, matchEntries((index ??= buildIndex()), query));
   };
 }

@@ -1,5 +1,5 @@
 import { fold } from './query';
-import type { Reading } from './syllables';
+import type { PinyinReading } from './syllables';
 
 /**
  * The texts of up to 65,536 entries in one folded string. A phone has no JIT, so a search leaves the scanning to the
@@ -16,8 +16,8 @@ export interface SearchText {
 
 /** How well each entry matches. */
 export const NO_MATCH = 0;
-export const BROKEN = 1;
-export const UNBROKEN = 2;
+export const SUBSEQUENCE_MATCH = 1;
+export const SUBSTRING_MATCH = 2;
 
 /** Each line has one entry's texts, with tabs between them. */
 export function searchTextOf(lines: readonly string[]): SearchText {
@@ -32,16 +32,20 @@ export function searchTextOf(lines: readonly string[]): SearchText {
   return { text, starts, entryAt };
 }
 
-export function markUnbroken({ text, starts, entryAt }: SearchText, query: string, matches: Uint8Array): void {
+export function markSubstringMatches({ text, starts, entryAt }: SearchText, query: string, matches: Uint8Array): void {
   for (let at = text.indexOf(query); at >= 0;) {
     const entry = entryAt[at];
-    matches[entry] = UNBROKEN;
+    matches[entry] = SUBSTRING_MATCH;
     at = text.indexOf(query, starts[entry + 1]);
   }
 }
 
 /** Marks the unmatched entries that have the query's characters in order within one of their texts. */
-export function markInOrder({ text, starts, entryAt }: SearchText, query: string, matches: Uint8Array): void {
+export function markSubsequenceMatches(
+  { text, starts, entryAt }: SearchText,
+  query: string,
+  matches: Uint8Array,
+): void {
   const [opening, ...others] = query;
   const count = others.length;
   for (let first = count === 0 ? -1 : text.indexOf(opening); first >= 0;) {
@@ -51,7 +55,7 @@ export function markInOrder({ text, starts, entryAt }: SearchText, query: string
       let last = first;
       for (let place = 0; place < count; place++) if ((last = text.indexOf(others[place], last + 1)) < 0) return;
       textStart = text.lastIndexOf('\t', last);
-      if (textStart < first) matches[entry] = BROKEN;
+      if (textStart < first) matches[entry] = SUBSEQUENCE_MATCH;
     }
     // The earliest run of these characters ended in a later text, so none of the texts between can match.
     if (textStart > first) first = text.indexOf(opening, textStart);
@@ -63,9 +67,9 @@ export function markInOrder({ text, starts, entryAt }: SearchText, query: string
 }
 
 /** Marks the unmatched entries that hold a reading, looking only around the place that has the fewest choices. */
-export function markReading(
+export function markPinyinMatches(
   { text, starts, entryAt }: SearchText,
-  reading: Reading,
+  reading: PinyinReading,
   matches: Uint8Array,
   match: number,
 ): void {

@@ -38,7 +38,7 @@ export function initialsOf(name: string, { initials }: Syllables): string[] {
 }
 
 /** One way to read typed letters as a piece of a name: for each character of that piece, all that it could be. */
-export type Reading = readonly string[];
+export type PinyinReading = readonly string[];
 
 const MAX_SYLLABLE_LENGTH = 6;
 const MAX_READINGS = 4;
@@ -55,7 +55,7 @@ function charactersStarting(letters: string, { characters }: Syllables): string 
  * The readings of a text in capitals that have the fewest syllables: XIAN is 先 or 西安. Anything may also stand for
  * itself, as the end of HUSHEN300ETF does. With `isUnfinished`, the last syllable is taken as only partly typed.
  */
-export function readingsOf(text: string, syllables: Syllables, isUnfinished: boolean): Reading[] {
+export function readingsOf(text: string, syllables: Syllables, isUnfinished: boolean): PinyinReading[] {
   if (!(isUnfinished ? /.[A-Z]$/ : /[A-Z]/).test(text)) return [];
   const charactersOf = (start: number, end: number): string => {
     const letters = text.slice(start, end);
@@ -63,10 +63,10 @@ export function readingsOf(text: string, syllables: Syllables, isUnfinished: boo
     return (letters.length === 1 ? letters : '') + (syllables.characters.get(letters) ?? '');
   };
 
-  const readingsFrom: Reading[][] = [];
+  const readingsFrom: PinyinReading[][] = [];
   readingsFrom[text.length] = [[]];
   for (let start = text.length - 1; start >= 0; start--) {
-    const readings: Reading[] = [];
+    const readings: PinyinReading[] = [];
     for (let end = Math.min(start + MAX_SYLLABLE_LENGTH, text.length); end > start; end--) {
       const characters = charactersOf(start, end);
       if (characters !== '') readings.push(...readingsFrom[end].map((rest) => [characters, ...rest]));

@@ -58,17 +58,17 @@ export function latestReports<Row extends { reportDate: IsoDate }>(rows: readonl
   return rows.filter((row) => dates.includes(row.reportDate));
 }
 
-/** A family is shown by its live class with the latest report, and then by its largest. */
+/** A family is shown by its active class with the latest report, and then by its largest. */
 function holderOf(classes: readonly ClassHolding[]): Holder {
-  const live = classes.filter(({ fund }) => !fund.isSilent);
-  const listed = live.length > 0 ? live : classes;
+  const active = classes.filter(({ fund }) => !fund.isSilent);
+  const listed = active.length > 0 ? active : classes;
   const [shown] = latestReports(listed, 1).sort((a, b) => (b.fund.sizeBn ?? 0) - (a.fund.sizeBn ?? 0));
   const named = ({ fund: { code, name, type } }: ClassHolding): NamedFund => ({ code, name, type });
   return {
     ...named(shown),
     weightPct: shown.weightPct,
     reportDate: shown.reportDate,
-    isSilent: live.length === 0,
+    isSilent: active.length === 0,
     otherClasses: listed.filter((other) => other !== shown).map(named),
   };
 }
@@ -78,10 +78,10 @@ export function stocksOf(reports: readonly FundReport[]): { stock: StockSummary;
   return [...groupBy(positions, ({ holding }) => holding.stockCode)].map(([code, own]) => {
     const classes = own.map(({ fund, holding }) => ({ fund, ...holding }));
     const holders = [...groupBy(classes, ({ fund }) => fund.family ?? fund.code).values()].map(holderOf).sort(byWeight);
-    const live = holders.filter(({ isSilent }) => !isSilent);
+    const active = holders.filter(({ isSilent }) => !isSilent);
     // Companies rename themselves, and the latest report has the name in use.
     const [{ stockName: name, reportDate }] = latestReports(classes, 1);
-    const totals = { holderCount: holders.length, fundCount: live.length, totalWeightPct: totalWeightPctOf(live) };
+    const totals = { holderCount: holders.length, fundCount: active.length, totalWeightPct: totalWeightPctOf(active) };
     return { stock: { code, name, ...totals, reportDate }, holders };
   });
 }

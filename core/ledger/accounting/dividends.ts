@@ -12,7 +12,7 @@ export const MATCH_WITHIN_DAYS = 10;
 const LATE_MATCH_WITHIN_DAYS = 90;
 const SAME_AMOUNT_SHARE = 0.05;
 
-export function isAbout(amountFen: Fen, { earnedFen }: Payout, share = SAME_AMOUNT_SHARE): boolean {
+export function isCloseToPayout(amountFen: Fen, { earnedFen }: Payout, share = SAME_AMOUNT_SHARE): boolean {
   return earnedFen > 0 && Math.abs(amountFen - earnedFen) <= share * earnedFen;
 }
 
@@ -49,7 +49,7 @@ export function matchOneByAmount({ postings, payouts, market }: Position): boole
         !each.record &&
         each.exDay <= day &&
         day - each.exDay <= LATE_MATCH_WITHIN_DAYS &&
-        isAbout(figures.amountFen, each),
+        isCloseToPayout(figures.amountFen, each),
     );
     if (!payout) continue;
     if (posting.payout) posting.payout.record = null;
@@ -68,7 +68,7 @@ export function dividendStatus(
   if (!isDividend(posting) || !figures) return null;
   if (!trade) return 'calculated';
   if (figures.amountFen === 0) return 'notReceived';
-  if (payout) return isAbout(figures.amountFen, payout) ? null : 'differs';
+  if (payout) return isCloseToPayout(figures.amountFen, payout) ? null : 'differs';
   return fund.type !== 'money' && hasFeedPassed(fund, posting) ? 'notInFeed' : null;
 }
 

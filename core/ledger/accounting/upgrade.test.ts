@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
 import { buy, dividend, holdingIn, legacy, postingsOf, sell } from '@/test/support/trades';
-import { answered, likelyReinvestments, upgradeSummaryOf } from '../reports/upgradeSummary';
+import { withReinvestmentAnswer, likelyReinvestments, upgradeSummaryOf } from '../reports/upgradeSummary';
 import { kept, withChanges } from '../sync/merge';
 import { sellsToUpgrade } from './upgrade';
 
@@ -100,8 +100,17 @@ test('a buy that looks like a reinvestment is asked about until it is answered',
   const likely = legacy(buy('2024-03-12', { amount: 199, nav: 2 }));
   const askedOf = (trade) => likelyReinvestments(holdingIn(market, [bought, trade]).positions[0]);
   expect(askedOf(likely)).toEqual([likely]);
-  expect([{ ...likely, amount: 18_000 }, answered(likely, true), answered(likely, false)].flatMap(askedOf)).toEqual([]);
-  expect(holdingIn(market, [bought, answered(likely, true)])).toMatchObject({ costFen: 200_000, cashDividendsFen: 0 });
+  expect(
+    [
+      { ...likely, amount: 18_000 },
+      withReinvestmentAnswer(likely, true),
+      withReinvestmentAnswer(likely, false),
+    ].flatMap(askedOf),
+  ).toEqual([]);
+  expect(holdingIn(market, [bought, withReinvestmentAnswer(likely, true)])).toMatchObject({
+    costFen: 200_000,
+    cashDividendsFen: 0,
+  });
 });
 
 test('a ledger whose total is the same, or that 0.2.1 never stored, gets no notice', () => {

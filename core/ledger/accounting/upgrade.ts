@@ -13,7 +13,7 @@ import {
   type LedgerTrade,
 } from '../model/trade';
 import { asChoice } from '../model/dividendChoice';
-import { isAbout } from './dividends';
+import { isCloseToPayout } from './dividends';
 import { foldPositions } from './fold';
 import { postingsAfter, type Position, type PositionTrades } from './position';
 import type { Posting } from './posting';
@@ -120,7 +120,7 @@ function withPromptedChoices(positions: Position[]): Position[] {
     prompted[place].filter(([record, choice]) => {
       const exDay = epochDay(choice.date);
       const payout = payouts.find((each) => each.exDay === exDay);
-      return !payout || payout.record || !isAbout(record.amount ?? 0, payout, SAME_AS_PROMPTED_SHARE);
+      return !payout || payout.record || !isCloseToPayout(record.amount ?? 0, payout, SAME_AS_PROMPTED_SHARE);
     }),
   );
   return refolded(positions, outdated);

@@ -20,7 +20,7 @@ function guarded(text: string): string {
   return text.replace(FORMULA_START, "$1'");
 }
 
-export function unguarded(cell: string): string {
+export function withoutFormulaEscape(cell: string): string {
   return cell.replace(/(^|;)'/g, '$1');
 }
 

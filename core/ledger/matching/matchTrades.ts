@@ -5,7 +5,7 @@ import { isTradePosting } from '../accounting/posting';
 import { replay, type ReplayInputs } from '../accounting/replay';
 import { isLegacy } from '../accounting/upgrade';
 import { orderDay, type LedgerTrade, type TradeTerms } from '../model/trade';
-import { comparedOf, kindKey, likenessOf, type Compared, type Likeness } from './sameTrade';
+import { comparableTradeOf, kindKey, likenessOf, type ComparableTrade, type Likeness } from './sameTrade';
 
 /** The ledger's entry that counts a new one already, and why. */
 export interface Match {
@@ -45,7 +45,7 @@ const IDENTITIES: { keyOf: (trade: LedgerTrade) => string; appliesTo: (stored: L
 ];
 
 /** Lower is closer: sure before probable, then the entry's own account, its own date, and the nearest day. */
-function distanceOf(entry: Compared, other: Compared, likeness: Likeness): number {
+function distanceOf(entry: ComparableTrade, other: ComparableTrade, likeness: Likeness): number {
   const differences = [
     likeness !== 'same',
     entry.trade.accountId !== other.trade.accountId,
@@ -65,11 +65,11 @@ function likelyPairs(entries: readonly LedgerTrade[], free: readonly LedgerTrade
     const market = markets.get(code);
     const stacks = [...groupBy(freeByFund.get(code) ?? [], exactKey).values()].map((stack) => {
       const { trade = stack[0], figures = null } = postingsById.get(stack[0].id) ?? {};
-      return { stack, other: comparedOf(trade, figures, market, calendar) };
+      return { stack, other: comparableTradeOf(trade, figures, market, calendar) };
     });
     const byPlace = groupBy(stacks, ({ other }) => other.place);
     for (const entry of stacks.length > 0 ? own : []) {
-      const compared = comparedOf(entry, null, market, calendar);
+      const compared = comparableTradeOf(entry, null, market, calendar);
       for (let lagDays = -MAX_LAG_DAYS[entry.type]; lagDays <= MAX_LAG_DAYS[entry.type]; lagDays++)
         byPlace.get(compared.place + lagDays)?.forEach(({ stack, other }) => {
           const relation = likenessOf(compared, other);

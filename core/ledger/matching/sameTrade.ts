@@ -1,6 +1,6 @@
 import { epochDay, type EpochDay } from '../../common/dates';
 import type { NavE4 } from '../../common/money';
-import { calendarPlace, type Calendar } from '../../market/calendar';
+import { tradingDayIndex, type Calendar } from '../../market/calendar';
 import { dealingFor, launchDayFor, type FundMarket } from '../../market/dealing';
 import { MATCH_WITHIN_DAYS } from '../accounting/dividends';
 import { isLegacy } from '../accounting/upgrade';
@@ -19,7 +19,7 @@ import { INSTALMENT_ID_PREFIX } from '../plans/plan';
 export type Likeness = 'same' | 'similar';
 
 /** An entry with all that the comparison needs to know of it. */
-export interface Compared {
+export interface ComparableTrade {
   trade: LedgerTrade;
   kind: string;
   /** With the figures that the replay derived, if it is in the ledger. */
@@ -45,18 +45,18 @@ function exDayOf({ date }: TradeTerms, { fund }: FundMarket): EpochDay | null {
   return near.sort((a, b) => Math.abs(a.day - day) - Math.abs(b.day - day)).at(0)?.day ?? null;
 }
 
-function occasionOf(trade: LedgerTrade, isPayout: boolean, isAtLaunch: boolean): Compared['occasion'] {
+function occasionOf(trade: LedgerTrade, isPayout: boolean, isAtLaunch: boolean): ComparableTrade['occasion'] {
   if (trade.isOpening) return 'opening';
   if (trade.id.startsWith(INSTALMENT_ID_PREFIX)) return 'instalment';
   return isPayout ? 'payout' : isAtLaunch ? 'launch' : null;
 }
 
-export function comparedOf(
+export function comparableTradeOf(
   trade: LedgerTrade,
   derived: TradeFigures | null,
   market: FundMarket | undefined,
   calendar: Calendar,
-): Compared {
+): ComparableTrade {
   const exDay = market && trade.type === 'dividend' && !trade.dividendChoice ? exDayOf(trade, market) : null;
   const isBeforeLaunch = market && trade.type === 'buy' && orderDay(trade) <= market.fund.series.days[0];
   const launchDay = isBeforeLaunch ? launchDayFor(market, orderDay(trade), trade.nav) : null;
@@ -66,13 +66,13 @@ export function comparedOf(
     trade,
     kind: kindKey(trade),
     figures: derived ? { amount: derived.amountFen, units: derived.unitsE2, nav: derived.navE4 } : trade,
-    place: calendarPlace(calendar, dealing && !trade.isOpening && trade.units !== 0 ? dealing.day : day),
+    place: tradingDayIndex(calendar, dealing && !trade.isOpening && trade.units !== 0 ? dealing.day : day),
     publishedNavE4: dealing?.navE4,
     occasion: occasionOf(trade, exDay !== null, launchDay !== null),
   };
 }
 
-function haveOneSize(entry: Compared, other: Compared): boolean {
+function haveOneSize(entry: ComparableTrade, other: ComparableTrade): boolean {
   const { amount, units, dividendChoice } = entry.trade;
   if (entry.kind !== other.kind) return false;
   if (dividendChoice || (amount === other.trade.amount && units === other.trade.units)) return true;
@@ -80,16 +80,16 @@ function haveOneSize(entry: Compared, other: Compared): boolean {
 }
 
 /** 0.2.1 knew fewer columns, so it may have taken a row's sum before its charges, or its confirmation's date. */
-function isOldImport({ trade }: Compared): boolean {
+function isOldImport({ trade }: ComparableTrade): boolean {
   return isLegacy(trade) && trade.importedAt !== undefined;
 }
 
-function differByCharges({ trade: { amount, fee } }: Compared, { figures }: Compared): boolean {
+function differByCharges({ trade: { amount, fee } }: ComparableTrade, { figures }: ComparableTrade): boolean {
   return !!amount && !!figures.amount && Math.abs(amount - figures.amount) <= (fee ?? 0);
 }
 
 /** Two records of one opening balance, dividend or instalment would count it twice, even if their sizes differ. */
-function recordOneOccasion(entry: Compared, other: Compared): boolean {
+function recordOneOccasion(entry: ComparableTrade, other: ComparableTrade): boolean {
   if (entry.place !== other.place || entry.trade.accountId !== other.trade.accountId) return false;
   if (entry.kind === other.kind && isOldImport(other) && differByCharges(entry, other)) return true;
   if (entry.kind === 'sell') return !!other.trade.isSellAll && other.trade.importedAt === undefined;
@@ -97,7 +97,7 @@ function recordOneOccasion(entry: Compared, other: Compared): boolean {
 }
 
 /** For entries of one size that are a few days apart. */
-function likenessAcrossDays(entry: Compared, other: Compared, areBothImported: boolean): Likeness | null {
+function likenessAcrossDays(entry: ComparableTrade, other: ComparableTrade, areBothImported: boolean): Likeness | null {
   // A plan's date is exact, so nothing earlier is its instalment.
   if (entry.occasion === 'instalment' && other.place < entry.place) return null;
   const { amount, units, nav } = entry.figures;
@@ -109,7 +109,7 @@ function likenessAcrossDays(entry: Compared, other: Compared, areBothImported: b
 }
 
 /** Whether a new entry is an entry of the ledger. They are of one fund, and at most a few trading days apart. */
-export function likenessOf(entry: Compared, other: Compared): Likeness | null {
+export function likenessOf(entry: ComparableTrade, other: ComparableTrade): Likeness | null {
   if (!haveOneSize(entry, other)) return recordOneOccasion(entry, other) ? 'similar' : null;
   if (!mayShareAccount(entry.trade, other.trade)) return null;
   const areBothImported = entry.trade.importedAt !== undefined && other.trade.importedAt !== undefined;

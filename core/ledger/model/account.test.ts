@@ -13,23 +13,23 @@ const market = marketOf([
   ['2024-03-05', 2, { dividend: 0.1 }],
 ]);
 const cheap = buy('2024-03-01', { units: 100, nav: 1 });
-const dear = buy('2024-03-04', { units: 300, nav: 2, accountId: 'bank' });
+const expensive = buy('2024-03-04', { units: 300, nav: 2, accountId: 'bank' });
 
 test("a sell takes its own account's cost and units", () => {
   const sold = sell('2024-03-04', { units: 50, nav: 2 });
-  expect(holdingIn(market, [cheap, dear, sold])).toMatchObject({
+  expect(holdingIn(market, [cheap, expensive, sold])).toMatchObject({
     unitsE2: 35_000,
     costFen: 65_000,
     realisedFen: 5000,
     move: { changeFen: 3500 },
   });
-  expect(sellBrokenBy([kept({ ...cheap, accountId: 'bank' })], inputsOf([market], [cheap, dear, sold])).trade).toBe(
-    sold,
-  );
+  expect(
+    sellBrokenBy([kept({ ...cheap, accountId: 'bank' })], inputsOf([market], [cheap, expensive, sold])).trade,
+  ).toBe(sold);
 });
 
 test('each account earns its own dividend, and takes it its own way', () => {
-  const { positions } = holdingIn(market, [cheap, dear, choice('2024-03-01', 'reinvest', { accountId: 'bank' })]);
+  const { positions } = holdingIn(market, [cheap, expensive, choice('2024-03-01', 'reinvest', { accountId: 'bank' })]);
   expect(positions).toMatchObject([
     { accountId: 'default', cashDividendsFen: 1000, unitsE2: 10_000 },
     { accountId: 'bank', cashDividendsFen: 0, unitsE2: 31_500 },

@@ -57,7 +57,7 @@ export function tradesToStore(
 }
 
 /** The form for one stored trade, or for both legs of a switch. A leg that has lost the other is a plain buy or sell. */
-export function entriesOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<string, FundMarket>): TradeEntry[] {
+export function formEntriesOf(trades: readonly LedgerTrade[], markets: ReadonlyMap<string, FundMarket>): TradeEntry[] {
   return trades.map((trade) =>
     entryOf(trades.length > 1 ? trade : { ...trade, switchId: undefined }, markets.get(trade.fundCode)),
   );

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
 import { buy, legacy, pricedAt } from '@/test/support/trades';
 import { describeInBothZones } from '@/test/support/zones';
-import { entriesOf, readEntries, switchInEntry, tradesToStore } from './switchEntry';
+import { formEntriesOf, readEntries, switchInEntry, tradesToStore } from './switchEntry';
 import { blankEntry, entryOf, readEntry } from './tradeEntry';
 
 const today = '2024-03-05';
@@ -129,7 +129,7 @@ test('two devices that turn one sell into a switch store one buy, which replaces
 });
 
 test('the buy of a switch that has lost its sell opens as a plain buy, which needs an amount', () => {
-  const entries = entriesOf([buy('2024-03-01', { switchId: 'gone' })], markets);
+  const entries = formEntriesOf([buy('2024-03-01', { switchId: 'gone' })], markets);
   expect(readEntries(entries, markets, today)).toMatchObject([{ terms: null, errors: { amount: 'required' } }]);
 });
 

@@ -22,7 +22,7 @@ export type Cause =
 
 export interface Explanation {
   cause: Cause;
-  /** What mends it. */
+  /** The changes that correct it. */
   changes: Version<LedgerTrade>[];
 }
 

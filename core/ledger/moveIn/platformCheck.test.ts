@@ -33,7 +33,7 @@ test.each([
   [{ about: 'instalments', count: 1, amountFen: 20_030, date: '2024-03-19' }, plain, monthly, 600],
   [{ about: 'instalments', count: 2, amountFen: 20_030, date: '2024-01-19' }, plain, [bought], 1200, monthly],
   [{ about: 'fee', rateE8: 1_500_000 }, plain, [buy('2024-01-02', { amount: 2030, fee: null })], 1000],
-])('a difference is put down to %j, and its mend ends it', (cause, market, trades, units, due = []) => {
+])('a difference is put down to %j, and its correction ends it', (cause, market, trades, units, due = []) => {
   const { explanation } = compare(market, trades, units, { due });
   expect(explanation.cause).toEqual(cause);
   expect(compare(market, withChanges(trades, explanation.changes), 2 * units, { measure: 'value' }).verdict).toBe(
@@ -51,13 +51,13 @@ test.each([
     const { correction, ...found } = compare(paying, trades, units);
     expect(found).toMatchObject({ verdict, explanation: null });
     const corrected = withChanges(trades, [
-      storedCorrection(correction, { id: 'mend', accountId: 'default', createdAt: 1 }),
+      storedCorrection(correction, { id: 'correction', accountId: 'default', createdAt: 1 }),
     ]);
     expect(holdingIn(paying, corrected)).toMatchObject({ unitsE2: Math.round(units * 100), costFen });
   },
 );
 
-test('an order that the platform has yet to confirm needs no mend', () => {
+test('an order that the platform has yet to confirm needs no correction', () => {
   expect(compare(plain, [bought, buy('2024-06-28', { amount: 500 })], 1000)).toMatchObject({
     verdict: 'unconfirmed',
     correction: null,

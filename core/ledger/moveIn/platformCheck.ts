@@ -73,7 +73,7 @@ export function storedCorrection(
   return kept({ ...terms, ...identity, schema: TRADE_SCHEMA });
 }
 
-/** Compares a holding with its platform's figure. Each possible cause of a difference is tried by replaying its mend. */
+/** Compares a holding with its platform's figure. Each possible cause is tried by replaying its correction. */
 export function holdingCheckOf(
   { market, accountId, dealing, due }: CheckedHolding,
   ledger: ReplayInputs,
@@ -87,15 +87,15 @@ export function holdingCheckOf(
   const position = positionWith([]);
   const unitsE2 = position ? unitsAtCloseE2(position, dealing.day) : 0;
 
-  let tried: (Explanation & { mendedE2: UnitsE2 })[] | undefined;
+  let tried: (Explanation & { correctedE2: UnitsE2 })[] | undefined;
   function explain(held: Position, platformE2: UnitsE2, roundingE2: UnitsE2): Explanation | null {
     tried ??= possibleExplanations(held, due, dealing.day, nowMs).flatMap((explanation) => {
-      const mended = positionWith(explanation.changes);
-      return mended && mended.counts.oversold <= held.counts.oversold
-        ? { ...explanation, mendedE2: unitsAtCloseE2(mended, dealing.day) }
+      const corrected = positionWith(explanation.changes);
+      return corrected && corrected.counts.oversold <= held.counts.oversold
+        ? { ...explanation, correctedE2: unitsAtCloseE2(corrected, dealing.day) }
         : [];
     });
-    const leftE2 = ({ mendedE2 }: { mendedE2: UnitsE2 }): UnitsE2 => Math.abs(platformE2 - mendedE2);
+    const leftE2 = ({ correctedE2 }: { correctedE2: UnitsE2 }): UnitsE2 => Math.abs(platformE2 - correctedE2);
     const gapE2 = Math.abs(platformE2 - unitsE2);
     const maxLeftE2 = Math.min(gapE2 / 4, Math.max(MAX_UNEXPLAINED_SHARE * gapE2, roundingE2 + held.postings.length));
     return (

@@ -8,10 +8,10 @@ import type { DailyResults } from './dailyResults';
 /** How many of a date's first letters name its year, its month and itself. */
 export const SPAN_LENGTHS = { year: 4, month: 7, day: 10 } as const;
 
-export type Span = keyof typeof SPAN_LENGTHS;
+export type CalendarSpan = keyof typeof SPAN_LENGTHS;
 
 /** P/L by "2024", by "2024-03" and by "2024-03-01", ascending. A span in which nothing was held is absent. */
-export interface ProfitCalendar extends Record<Span, Map<string, Fen>> {
+export interface ProfitCalendar extends Record<CalendarSpan, Map<string, Fen>> {
   undatedFen: Fen;
   totalFen: Fen;
 }
@@ -19,7 +19,7 @@ export interface ProfitCalendar extends Record<Span, Map<string, Fen>> {
 export function profitCalendarOf({ calendar, isValued, profit, undatedFen }: DailyResults): ProfitCalendar {
   const day = new Map<string, Fen>();
   calendar.forEach((each, place) => isValued[place] && day.set(isoDate(each), profit[place]));
-  const summed = (parts: Map<string, Fen>, span: Span): Map<string, Fen> => {
+  const summed = (parts: Map<string, Fen>, span: CalendarSpan): Map<string, Fen> => {
     const totals = new Map<string, Fen>();
     for (const [part, fen] of parts) {
       const key = part.slice(0, SPAN_LENGTHS[span]);

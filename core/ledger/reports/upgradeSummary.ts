@@ -1,7 +1,7 @@
 import { epochDay } from '../../common/dates';
 import { sum } from '../../common/math/sum';
 import type { Fen } from '../../common/money';
-import { isAbout, MATCH_WITHIN_DAYS } from '../accounting/dividends';
+import { isCloseToPayout, MATCH_WITHIN_DAYS } from '../accounting/dividends';
 import { foldPositions } from '../accounting/fold';
 import type { Position } from '../accounting/position';
 import { isDividend, isTradePosting } from '../accounting/posting';
@@ -55,13 +55,13 @@ export function likelyReinvestments({ trades, payouts }: Position): LedgerTrade[
   const buys = trades.filter((trade) => isLegacy(trade) && trade.type === 'buy' && !trade.isOpening);
   const found = payouts.flatMap((payout) => {
     const isNear = ({ date, amount }: LedgerTrade): boolean =>
-      isAbout(amount ?? 0, payout) && Math.abs(epochDay(date) - payout.exDay) <= MATCH_WITHIN_DAYS;
+      isCloseToPayout(amount ?? 0, payout) && Math.abs(epochDay(date) - payout.exDay) <= MATCH_WITHIN_DAYS;
     return (!payout.record && buys.find(isNear)) || [];
   });
   return [...new Set(found)];
 }
 
 /** The buy once its owner has answered, after which it is not asked about again. */
-export function answered(buy: LedgerTrade, wasReinvestment: boolean): LedgerTrade {
+export function withReinvestmentAnswer(buy: LedgerTrade, wasReinvestment: boolean): LedgerTrade {
   return { ...buy, schema: TRADE_SCHEMA, ...(wasReinvestment && { type: 'dividend', afterCutoff: false }) };
 }

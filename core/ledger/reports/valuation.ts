@@ -31,12 +31,12 @@ function mostInvested(positions: readonly Position[]): Fen {
   const paidByDay = new Map<EpochDay, Fen>();
   for (const { postings } of positions)
     postings.forEach(({ day, cashFen }) => cashFen !== 0 && paidByDay.set(day, (paidByDay.get(day) ?? 0) - cashFen));
-  let [netCostFen, mostFen] = [0, 0];
+  let [netCostFen, maxFen] = [0, 0];
   new Int32Array([...paidByDay.keys()]).sort().forEach((day) => {
     netCostFen += paidByDay.get(day) ?? 0;
-    if (netCostFen > mostFen) mostFen = netCostFen;
+    if (netCostFen > maxFen) maxFen = netCostFen;
   });
-  return mostFen;
+  return maxFen;
 }
 
 export function shareOf(partFen: Fen | null, wholeFen: Fen): number | null {

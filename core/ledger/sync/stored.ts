@@ -108,7 +108,7 @@ function rowsIn<Item>(collection: SyncedCollection<Item>, json: string): LocalVe
 }
 
 /** The rows that hold something which the cloud cannot give back. */
-export function irreplaceable<Item>(rows: readonly LocalVersion<Item>[]): LocalVersion<Item>[] {
+export function deviceOnlyRows<Item>(rows: readonly LocalVersion<Item>[]): LocalVersion<Item>[] {
   return rows.filter((row) => row.unsent ?? row.lost);
 }
 
@@ -125,7 +125,7 @@ export function unpackChunk<Item>(collection: SyncedCollection<Item>, text: stri
   const isDamaged = checksum !== '' && Number(checksum) !== fingerprintOf(json).checksum;
   try {
     const rows = rowsIn(collection, json);
-    return { rows: isDamaged ? irreplaceable(rows) : rows, isDamaged };
+    return { rows: isDamaged ? deviceOnlyRows(rows) : rows, isDamaged };
   } catch {
     return { rows: [], isDamaged: true };
   }

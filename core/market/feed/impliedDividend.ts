@@ -9,7 +9,7 @@ export interface PayoutTrail {
   isSteady: boolean;
 }
 
-export interface Implied {
+export interface ImpliedDividend {
   trail: PayoutTrail;
   dividendE8: number;
   undeclaredSplit: boolean;
@@ -46,12 +46,12 @@ function paidUpTo(
 }
 
 /** `before` is the last row that loaded. */
-export function impliedBy(
+export function impliedDividendOf(
   rows: readonly NavRow[],
   index: number,
   before: NavRow | undefined,
   trail: PayoutTrail,
-): Implied {
+): ImpliedDividend {
   const row = rows[index];
   const unitsPerOriginal = (trail.unitsPerOriginal * row.splitE9) / E9;
   const paidE4 = paidUpTo(rows, index, trail.paidE4, unitsPerOriginal);

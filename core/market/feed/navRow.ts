@@ -3,7 +3,7 @@ import { E9, type NavE4 } from '../../common/money';
 import type { FileId, FileRow, UpsertRules } from './upsert';
 
 /** Where the feed said something. Lines count from 1. */
-export interface Origin {
+export interface FileLocation {
   file: string;
   line: number;
 }
@@ -40,7 +40,7 @@ export interface NavRow extends FileRow {
   /** The day's return as the fund published it, in hundredths of a percent. */
   publishedReturnBp: number | null;
   /** Null for a row from an earlier run, which has been reported on already. */
-  origin: Origin | null;
+  origin: FileLocation | null;
 }
 
 export function blankNavRow(day: EpochDay, state: NavRowState, file: FileId | null): NavRow {

@@ -5,8 +5,8 @@ import type { FundType } from '../../funds/fund';
 import { incomeRatio, unitsPerUnit, valueOn, type Curve } from '../growth';
 import type { NavSeries } from '../navSeries';
 import { E4, E9 } from '../../common/money';
-import { impliedBy, NO_PAYOUTS_YET } from './impliedDividend';
-import type { NavRow, Origin } from './navRow';
+import { impliedDividendOf, NO_PAYOUTS_YET } from './impliedDividend';
+import type { NavRow, FileLocation } from './navRow';
 import type { CurrentNavs } from './navSource';
 
 /** A day's return beyond this is suspect until something confirms it. */
@@ -16,7 +16,7 @@ const JUMP_RETURN = 0.5;
 const PUBLISHED_TOLERANCE = 0.0005;
 
 /** What became of a row that the operator should look at. */
-export interface Finding extends Origin {
+export interface Finding extends FileLocation {
   outcome: 'loaded' | 'held' | 'skipped';
   reason: string;
 }
@@ -76,7 +76,7 @@ export function validateNavs(navs: CurrentNavs, type: FundType, calendar: Calend
 
   for (let index = 0; index < rows.length && rows[index].day < stopDay; index++) {
     const row = rows[index];
-    const implied = impliedBy(rows, index, before, trail);
+    const implied = impliedDividendOf(rows, index, before, trail);
     const ratio = before ? dayRatio(type, before, row, implied.dividendE8) : 1;
     const value = (growth.values.at(-1) ?? 1) * ratio;
     const isConfirmed = !before || (row.publishedReturnBp !== null && matchesPublished(row, value, growth, calendar));

@@ -18,15 +18,15 @@ export interface FearGreed<Series = Curve> {
 }
 
 /** The highest reading in each band. */
-export const BAND_TOPS = { extremeFear: 24, fear: 44, neutral: 55, greed: 75, extremeGreed: 100 };
+export const MAX_READING_BY_BAND = { extremeFear: 24, fear: 44, neutral: 55, greed: 75, extremeGreed: 100 };
 
-export type Band = keyof typeof BAND_TOPS;
+export type Band = keyof typeof MAX_READING_BY_BAND;
 
 const MIN_PARTS = 3;
 const MIN_VALUES_IN_WINDOW = 250;
 
 export function bandOf(reading: number): Band {
-  return keysOf(BAND_TOPS).find((band) => reading <= BAND_TOPS[band]) ?? 'extremeGreed';
+  return keysOf(MAX_READING_BY_BAND).find((band) => reading <= MAX_READING_BY_BAND[band]) ?? 'extremeGreed';
 }
 
 export function fearGreedOf(inputs: GaugeInputs): FearGreed {

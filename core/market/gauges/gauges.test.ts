@@ -56,10 +56,10 @@ test('PE 12.5 and a yield of 2.5% give a spread of 5.5, with a yield up to seven
   expect([spread.days.map(isoDate), spread.values]).toEqual([['2024-03-08'], [5.5]]);
 });
 
-test('a high spread is cheap, and a high PE is dear', () => {
+test('a high spread is cheap, and a high PE is expensive', () => {
   expect([valueLevelOf(90, 'yield'), valueLevelOf(90, 'ratio'), valueLevelOf(50, 'ratio')]).toEqual([
     'veryCheap',
-    'veryDear',
+    'veryExpensive',
     'fair',
   ]);
 });

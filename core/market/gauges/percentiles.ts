@@ -39,12 +39,12 @@ export function shortHistorySince({ days }: Curve): string | null {
   return days.length > 0 && days[0] > windowStart(days[days.length - 1]) ? isoDate(days[0]) : null;
 }
 
-const VALUE_LEVELS = ['veryCheap', 'cheap', 'fair', 'dear', 'veryDear'] as const;
+const VALUE_LEVELS = ['veryCheap', 'cheap', 'fair', 'expensive', 'veryExpensive'] as const;
 
 export type ValueLevel = (typeof VALUE_LEVELS)[number];
 
-/** A percentile in words, by fifths. A high price ratio is dear, but a high yield is cheap. */
+/** A percentile in words, by fifths. A high price ratio is expensive, but a high yield is cheap. */
 export function valueLevelOf(percentile: number, measure: 'ratio' | 'yield'): ValueLevel {
-  const dearness = measure === 'ratio' ? percentile : 100 - percentile;
-  return VALUE_LEVELS[Math.min(VALUE_LEVELS.length - 1, Math.floor(dearness / 20))];
+  const pricePercentile = measure === 'ratio' ? percentile : 100 - percentile;
+  return VALUE_LEVELS[Math.min(VALUE_LEVELS.length - 1, Math.floor(pricePercentile / 20))];
 }

@@ -7,7 +7,7 @@ export const VALUATION_MEASURES = ['pe', 'pb', 'divYield'] as const;
 
 export type ValuationMeasure = (typeof VALUATION_MEASURES)[number];
 
-export function kindOf(measure: ValuationMeasure): 'ratio' | 'yield' {
+export function measureKindOf(measure: ValuationMeasure): 'ratio' | 'yield' {
   return measure === 'divYield' ? 'yield' : 'ratio';
 }
 

@@ -66,7 +66,7 @@ export function mixOfEntry(weights: readonly WeightEntry[]): Mix {
   }));
 }
 
-export function evenly(weights: readonly Pick<WeightEntry, 'fundCode'>[]): WeightEntry[] {
+export function withEqualWeights(weights: readonly Pick<WeightEntry, 'fundCode'>[]): WeightEntry[] {
   return equalWeightsBp(weights.length).map((weightBp, index) => ({
     fundCode: weights[index].fundCode,
     percent: percentText(weightBp),
@@ -74,19 +74,19 @@ export function evenly(weights: readonly Pick<WeightEntry, 'fundCode'>[]): Weigh
 }
 
 function isEven(weights: readonly WeightEntry[]): boolean {
-  return evenly(weights).every(({ percent }, index) => percent === weights[index].percent);
+  return withEqualWeights(weights).every(({ percent }, index) => percent === weights[index].percent);
 }
 
 /** An even mix stays even. Weights that the user has set stay as they are, and the new fund gets what is left. */
 export function withFund(weights: readonly WeightEntry[], fundCode: string): WeightEntry[] {
-  if (isEven(weights)) return evenly([...weights, { fundCode }]);
+  if (isEven(weights)) return withEqualWeights([...weights, { fundCode }]);
   const leftBp = WHOLE_BP - totalWeightBp(mixOfEntry(weights));
   return [...weights, { fundCode, percent: leftBp > 0 ? percentText(leftBp) : '' }];
 }
 
 export function withoutFund(weights: readonly WeightEntry[], fundCode: string): WeightEntry[] {
   const others = weights.filter((weight) => weight.fundCode !== fundCode);
-  return isEven(weights) ? evenly(others) : others;
+  return isEven(weights) ? withEqualWeights(others) : others;
 }
 
 /** Dates that the user has not set are the last three years of the common history, or as many as it has. */

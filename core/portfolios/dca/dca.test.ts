@@ -97,7 +97,7 @@ test.each([
 });
 
 test('a plan by valuation that never buys says so', () => {
-  expect(runDca(FOUR_WEEKS, FLAT_MARKET, { days: [0], values: [90] }).error).toEqual({ kind: 'alwaysDear' });
+  expect(runDca(FOUR_WEEKS, FLAT_MARKET, { days: [0], values: [90] }).error).toEqual({ kind: 'alwaysExpensive' });
 });
 
 test('a plan by valuation uses nothing dated on or after its buy’s day', () => {

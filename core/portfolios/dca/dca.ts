@@ -18,7 +18,7 @@ export interface DcaPlan extends DateRange {
 }
 
 export type DcaError =
-  | { kind: 'noHistory' | 'endNotAfterStart' | 'noBuys' | 'alwaysDear' }
+  | { kind: 'noHistory' | 'endNotAfterStart' | 'noBuys' | 'alwaysExpensive' }
   | { kind: 'startsBeforeHistory' | 'startsAfterHistory'; date: IsoDate };
 
 /** What one way of putting the money in came to. */
@@ -138,7 +138,7 @@ export function runDca(plan: DcaPlan, market: FundMarket, pePercentiles?: Curve)
   const buys = fixedBuys
     .map(({ day }) => ({ day, amountFen: amountFen * (pePercentiles ? valuationMultiple(pePercentiles, day) : 1) }))
     .filter((buy) => buy.amountFen > 0);
-  if (buys.length === 0) return { error: { kind: 'alwaysDear' } };
+  if (buys.length === 0) return { error: { kind: 'alwaysExpensive' } };
 
   const days = periodDays(market.calendar, fixedBuys[0].day, lastOrderDayBefore(market, epochDay(plan.to) + 1));
   const prices = { days, values: valuesOn(growthCurve(market.fund.type, market.fund.series), days) };

@@ -67,7 +67,7 @@ export function resultsOf(log: readonly LogEntry[], market: LogMarket): Results 
 
 export type RecordCurves = Record<'curve' | 'curveAfterFees', Curve>;
 
-export function curvesOf({ curve, curveAfterFees }: Results): RecordCurves {
+export function recordCurvesOf({ curve, curveAfterFees }: Results): RecordCurves {
   return { curve: unpackCurve(curve), curveAfterFees: unpackCurve(curveAfterFees) };
 }
 

@@ -21,7 +21,7 @@ type Measure = PlatformFigure['measure'];
 /** What was typed or pasted for one fund. It goes before a file's figure. */
 type TypedFigures = Partial<Record<Measure, string>> & { costFen?: Fen };
 
-export interface CheckRow extends CheckedHolding, Pick<HoldingCheck, 'unitsE2'> {
+export interface PlatformCheckRow extends CheckedHolding, Pick<HoldingCheck, 'unitsE2'> {
   text: string;
   error: string | undefined;
   /** Null until there is a figure to compare. */
@@ -30,7 +30,7 @@ export interface CheckRow extends CheckedHolding, Pick<HoldingCheck, 'unitsE2'> 
 }
 
 export interface PlatformCheck {
-  rows: CheckRow[];
+  rows: PlatformCheckRow[];
   unpricedCodes: string[];
   accountId: string;
   chooseAccount: (accountId: string) => void;
@@ -87,7 +87,7 @@ export function usePlatformCheck(): ScreenData<PlatformCheck> {
       [accountId]: { ...before[accountId], [code]: { ...before[accountId]?.[code], ...figures } },
     }));
   }
-  function rowOf(check: CheckedHolding & HoldingCheck): CheckRow {
+  function rowOf(check: CheckedHolding & HoldingCheck): PlatformCheckRow {
     const { code } = check.market.fund;
     const filed = inFile.byCode.get(code);
     const text = typed[code]?.[measure] ?? (filed?.measure === measure ? decimalText(filed.size, 2) : '');

@@ -22,7 +22,7 @@ export const userStorage: KeyValue = {
   set: (rows) => writeToDevice(() => marketCache.makingRoomFor(() => storage.set(rows))),
 };
 
-export const storeStorage: StateStorage = {
+export const zustandStorage: StateStorage = {
   getItem: async (key) => (await userStorage.get([key]))[0],
   // On a full device a preference holds until the app closes, which is no reason to interrupt anyone.
   setItem: (key, value) => userStorage.set([[key, value]]).catch(() => undefined),

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPoints, formatTwoDecimals } from '@/core/common/format';
-import { likenessOf } from '@/core/funds/analysis/diversification';
+import { correlationLevelOf } from '@/core/funds/analysis/diversification';
 import { totalWeightPctOf, type StockHolding } from '@/core/funds/stocks/stocks';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { useDiversification, useStocksAlreadyHeld } from '@/hooks/funds/useMyFunds';
@@ -29,7 +29,7 @@ export function FundDiversification({ detail, stocks }: FundDiversificationProps
   if (!found) return null;
 
   const { correlation, closest, stockFundCodes } = found;
-  const likeness = correlation === null ? null : likenessOf(correlation);
+  const correlationLevel = correlation === null ? null : correlationLevelOf(correlation);
   const showsOverlap = isAsked && !shared.isLoading;
   const isIncomplete = found.isIncomplete || (showsOverlap && shared.hasFailed);
   const sharedNames = shared.data?.map(({ stockName }) => stockName).join(' · ') || undefined;
@@ -37,7 +37,7 @@ export function FundDiversification({ detail, stocks }: FundDiversificationProps
     <>
       <SectionTitle title={t('diversification.title')} />
       <Card>
-        {likeness && <Notice tone={TONES[likeness]} text={t(`diversification.${likeness}`)} />}
+        {correlationLevel && <Notice tone={TONES[correlationLevel]} text={t(`diversification.${correlationLevel}`)} />}
         <FactList
           facts={[
             { label: t('diversification.correlation'), text: formatTwoDecimals(correlation) },

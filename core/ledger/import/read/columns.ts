@@ -16,7 +16,7 @@ import type { Table } from './table';
 
 const MAX_SAMPLES = 20;
 
-export interface Column {
+export interface FileColumn {
   /** Empty in a file with no header. */
   title: string;
   /** Its first cells that are not empty. */
@@ -60,9 +60,9 @@ function exponentOf(title: string, unit: string): number | null {
   return exponentOfUnit(unit) ?? (meaningOfTitle(unit) ? exponentOfTitle(unit) : null);
 }
 
-export function columnsOf({ titles, units, body }: Table): Column[] {
+export function columnsOf({ titles, units, body }: Table): FileColumn[] {
   const count = body.reduce((most, { cells }) => Math.max(most, cells.length), titles.length);
-  return Array.from({ length: count }, (_, place): Column => {
+  return Array.from({ length: count }, (_, place): FileColumn => {
     const [title = '', unit = ''] = [titles[place], units[place]];
     const [samples, meaning, exponent] = [samplesOf(body, place), meaningOfTitle(title), exponentOf(title, unit)];
     const field = meaning ? fieldByCells(meaning.field, samples) : null;

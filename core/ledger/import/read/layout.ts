@@ -1,11 +1,11 @@
 import { recordOf } from '../../../common/collections/records';
 import { FIELDS, isBillTitle, isFigureField, type Field } from '../cells/columnTitles';
 import type { Line, Sheet } from '../sheet';
-import { columnsOf, type Column } from './columns';
+import { columnsOf, type FileColumn } from './columns';
 import { tableOf } from './table';
 
 /** A bill lists fund trades among other spending, and names them in its descriptions. */
-export type Content = 'trades' | 'bill' | 'holdings';
+export type StatementContent = 'trades' | 'bill' | 'holdings';
 
 const TRADE_FIELDS: Field[] = [
   ...(['date', 'fundCode', 'fundName', 'type', 'amount', 'units', 'nav', 'fee', 'account', 'status'] as const),
@@ -14,7 +14,7 @@ const TRADE_FIELDS: Field[] = [
 ];
 
 /** The fields that each kind of file can have, the commonest first. */
-export const FIELDS_OF: Record<Content, Field[]> = {
+export const FIELDS_OF: Record<StatementContent, Field[]> = {
   trades: TRADE_FIELDS,
   bill: TRADE_FIELDS,
   holdings: [
@@ -41,8 +41,8 @@ export interface ColumnQuestion {
 }
 
 export interface Layout {
-  content: Content;
-  columns: Column[];
+  content: StatementContent;
+  columns: FileColumn[];
   mapping: Mapping;
   /** How many cells the header has. */
   width: number;
@@ -51,7 +51,7 @@ export interface Layout {
 }
 
 /** The fields that a file must have. Any of a group will do, and the first is the one to ask for. */
-const REQUIRED: Record<Content, Field[][]> = {
+const REQUIRED: Record<StatementContent, Field[][]> = {
   trades: [
     ['date', 'confirmDate'],
     ['fundCode', 'fundName'],
@@ -83,7 +83,7 @@ const ASKED_FIELDS: Field[] = [
 ];
 
 /** The columns that suit a field best. One whose cells do not fit gives way to any whose cells do. */
-function bestPlaces(columns: readonly Column[], field: Field): number[] {
+function bestPlaces(columns: readonly FileColumn[], field: Field): number[] {
   const ranks = columns.map((column) => {
     const isUsable = !isFigureField(field) || column.exponent !== null || ASKED_FIELDS.includes(field);
     return column.field === field && isUsable ? column.rank + (column.hasFittingCells ? 0 : FIELDS.length) : Infinity;
@@ -92,7 +92,7 @@ function bestPlaces(columns: readonly Column[], field: Field): number[] {
   return best === Infinity ? [] : ranks.flatMap((rank, place) => (rank === best ? place : []));
 }
 
-function contentOf(columns: readonly Column[], mapping: Mapping, answers: LayoutAnswers): Content {
+function contentOf(columns: readonly FileColumn[], mapping: Mapping, answers: LayoutAnswers): StatementContent {
   const has = (...fields: Field[]): boolean => fields.some((field) => mapping[field] !== null);
   if (answers.kind) return answers.kind === 'opening' ? 'holdings' : 'trades';
   const isBill = has('fundName') ? columns.some(({ title }) => isBillTitle(title)) : has('description');

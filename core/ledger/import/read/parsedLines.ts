@@ -6,7 +6,7 @@ import { codeInText, fundCodeOf } from '../cells/fundCells';
 import { numberCellOf, type NumberCell } from '../cells/numberCells';
 import { cachedByText, keyword } from '../cells/text';
 import { dividendChoiceOf, isTotalLabel, statusOf, typeCellOf, type OrderStatus } from '../cells/typeWords';
-import { unguarded } from '../exportCsv';
+import { withoutFormulaEscape } from '../exportCsv';
 import { FileError, type Line } from '../sheet';
 import type { Layout } from './layout';
 import { linesSplitByCommas } from './splitLines';
@@ -81,7 +81,7 @@ export function parseLines(layout: Layout, isCommaSeparated: boolean, reader: Su
   const accountOf = readerOf(
     layout,
     'account',
-    cachedByText((cell) => tidyName(unguarded(cell))),
+    cachedByText((cell) => tidyName(withoutFormulaEscape(cell))),
   );
   const figureColumns = FIGURE_FIELDS.map((field) => ({ field, place: layout.mapping[field] ?? -1 })).filter(
     ({ place }) => place >= 0,

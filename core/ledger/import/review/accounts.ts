@@ -40,7 +40,7 @@ export function assignAccounts(
 }
 
 /** An id comes from its row's content and how many alike came before, so two devices that import one file agree. */
-export function idMaker(): (content: string) => string {
+export function newIdGenerator(): (content: string) => string {
   const counts = new Map<string, number>();
   return (content) => {
     const hash = shortHash(content);

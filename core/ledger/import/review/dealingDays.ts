@@ -1,7 +1,7 @@
 import { epochDay, isoDate, type EpochDay } from '../../../common/dates';
 import { E4, type NavE4 } from '../../../common/money';
 import { confirmationDay } from '../../../funds/fees';
-import { calendarPlace } from '../../../market/calendar';
+import { tradingDayIndex } from '../../../market/calendar';
 import {
   dealingFor,
   launchDayFor,
@@ -27,7 +27,7 @@ export function isOwnNav(terms: TradeTerms, navE4: NavE4 | undefined): boolean {
 }
 
 function tradingDaysBefore({ calendar }: FundMarket, confirmedDay: EpochDay): EpochDay[] {
-  const place = Math.max(0, calendarPlace(calendar, confirmedDay));
+  const place = Math.max(0, tradingDayIndex(calendar, confirmedDay));
   return calendar.slice(Math.max(0, place - MAX_CONFIRMATION_LAG_DAYS), place);
 }
 

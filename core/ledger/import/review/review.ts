@@ -8,7 +8,7 @@ import { exportFormatOf } from '../exportCsv';
 import type { Statement } from '../read/statement';
 import type { Outcome, ReviewedRow } from '../rowOutcomes';
 import type { Line } from '../sheet';
-import { accountWithMost, assignAccounts, idMaker } from './accounts';
+import { accountWithMost, assignAccounts, newIdGenerator } from './accounts';
 import { joinOrdersInFile } from './confirmations';
 import { entriesOf, refuse, tradesOf, unsettled, type Entry } from './entries';
 import { matchWithLedger } from './ledgerMatches';
@@ -88,7 +88,7 @@ export function reviewOf(statement: Statement, destination: Destination): Import
   const suggestedId = namesAccounts ? undefined : (destination.viewedAccountId ?? accountWithMostId);
   const accountId = destination.chosenAccountId ?? suggestedId ?? DEFAULT_ACCOUNT_ID;
   const accounts = assignAccounts(entries, destination.accounts, accountId, nowMs);
-  const idOf = idMaker();
+  const idOf = newIdGenerator();
   entries.forEach(
     ({ trade, content, row }) => (trade.id = idOf(`${content} ${trade.accountId}${row.voidError ? ' void' : ''}`)),
   );

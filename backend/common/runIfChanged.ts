@@ -4,7 +4,7 @@ import { readDoc, serverPaths } from './documents';
 import { versionOf } from './hashes';
 
 /** Does the work, unless this release has already finished it for these inputs. Returns whether it did. */
-export async function whenChanged(
+export async function runIfChanged(
   db: Firestore,
   name: string,
   inputs: unknown,
