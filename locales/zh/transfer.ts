@@ -7,7 +7,7 @@ export const transfer: typeof english = {
     source: '交易记录来源',
     from: { file: '选择文件', paste: '粘贴表格' },
     intro: {
-      title: '把历史交易搬进来',
+      title: '导入历史交易',
       body: '平台导出的对账单、账单、持仓表，或自己整理的表格，都可以直接导入。文件只在本机读取，导入前可逐行核对。',
     },
     chooseFile: '选择一个文件',
@@ -18,7 +18,7 @@ export const transfer: typeof english = {
     check: '核对记录',
     format: {
       title: '每行需要的内容',
-      body: '日期、基金代码或名称、类型，以及金额或份额。持仓只需基金及其份额或市值。支持 CSV、TSV、Excel，最大 5 MB、10,000 行。',
+      body: '日期、基金代码或名称、类型，以及金额或份额。持仓只需基金及其份额或持有金额。支持 CSV、TSV、Excel，最大 5 MB、10,000 行。',
     },
     template: '获取空白模板',
     step: {
@@ -73,7 +73,7 @@ export const transfer: typeof english = {
     },
     line: '第 {{number}} 行',
     warning: {
-      fee: '金额未计手续费，盈亏也不会计入',
+      fee: '金额未含手续费，收益也不扣除',
       units: '按此净值应为 {{units}} 份',
       nav: '当日公布的净值为 {{nav}}',
       name: '文件中的名称是“{{name}}”',
@@ -140,7 +140,7 @@ export const transfer: typeof english = {
     twoColumns: '有多列都可能是“{{field}}”，应该用哪一列？',
     unknownUnit: '“{{column}}”这一列的单位似乎不是元或份。',
     mixed: '“{{column}}”这一列可能是金额，也可能是份额，第 {{line}} 行的“{{text}}”没有写单位。这类数字应该怎么读？',
-    counts: { byType: '卖出和红利再投是份额，其余是金额', yuan: '都是金额', units: '都是份额' },
+    counts: { byType: '卖出和红利再投资是份额，其余是金额', yuan: '都是金额', units: '都是份额' },
     takeAsIs: '单位没错，按原样读取',
     leaveOut: '不使用这一列',
     allAre: { buy: '都不是：每行都是买入', opening: '都不是：每行都是期初持仓' },
@@ -175,7 +175,7 @@ export const transfer: typeof english = {
     tooManyColumns: '文件最多 200 列，请删去表格右侧多余的单元格。',
     cellTooLong: '每个单元格最多 500 个字符，请缩短或删去过长的内容。',
     archive: '这是一个压缩包。请先解压（可能需要解压密码），再选择里面的文件。',
-    pdf: '无法读取 PDF。请向平台申请 CSV 或 Excel 文件，或使用“添加持仓”。',
+    pdf: '无法读取 PDF。请向平台申请 CSV 或 Excel 文件，或使用“录入已有持仓”。',
     columnPerFund: '这个文件每只基金占一列。请改为每笔交易占一行，基金代码或名称放在同一列。',
     columnPerDate: '这个文件每个日期占一列。请改为每笔交易占一行，日期放在同一列。',
     tooManyRows: '文件超过 10,000 行，而一个账本最多 10,000 笔交易。',
@@ -252,7 +252,7 @@ export const transfer: typeof english = {
       other: {
         name: '天天基金、银行及其他平台',
         gives: '暂未核实导出方式',
-        steps: '如果网页版以表格显示交易记录，可连同表头复制后使用“粘贴表格”，否则请使用“添加持仓”。',
+        steps: '如果网页版以表格显示交易记录，可连同表头复制后使用“粘贴表格”，否则请使用“录入已有持仓”。',
       },
     },
   },
