@@ -5,7 +5,7 @@ import { MIXED_READINGS } from '@/core/ledger/import/read/conventions';
 import type { Layout } from '@/core/ledger/import/read/layout';
 import type { Answers, FileQuestion } from '@/core/ledger/import/read/statement';
 import type { RowQuestion } from '@/core/ledger/import/review/review';
-import { clipped, columnText } from './importing';
+import { truncated, columnText } from './importing';
 
 export interface AskedQuestion {
   text: string;
@@ -21,9 +21,9 @@ export function askedQuestion(t: TFunction, question: FileQuestion, layout: Layo
   if (question.about === 'mixed')
     return {
       text: t('importQuestion.mixed', {
-        column: clipped(question.column),
+        column: truncated(question.column),
         line: question.line,
-        text: clipped(question.text),
+        text: truncated(question.text),
       }),
       options: MIXED_READINGS.map((mixed) => ({ label: t(`importQuestion.counts.${mixed}`), answer: { mixed } })),
     };
@@ -36,7 +36,7 @@ export function askedQuestion(t: TFunction, question: FileQuestion, layout: Layo
             answer: { decimalMark },
           }));
     return {
-      text: t(`importQuestion.${question.about}`, { line: question.line, text: clipped(question.text) }),
+      text: t(`importQuestion.${question.about}`, { line: question.line, text: truncated(question.text) }),
       options,
     };
   }
@@ -59,5 +59,5 @@ export function askedQuestion(t: TFunction, question: FileQuestion, layout: Layo
 export function rowQuestionText(t: TFunction, question: RowQuestion, nameOf = (code: string): string => code): string {
   return question.about === 'reinvested'
     ? t('importQuestion.reinvested', { fund: nameOf(question.fundCode), date: question.date })
-    : t(`importQuestion.${question.about}`, { text: clipped(question.text), count: question.rowCount });
+    : t(`importQuestion.${question.about}`, { text: truncated(question.text), count: question.rowCount });
 }

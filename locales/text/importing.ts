@@ -9,7 +9,7 @@ import { oversellText } from './trades';
 
 const MAX_QUOTED_LENGTH = 40;
 
-export function clipped(text: string): string {
+export function truncated(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }
 
@@ -25,12 +25,12 @@ export function fileErrorText(t: TFunction, { reason, line }: FileError): string
 export function rowErrorText(t: TFunction, error: RowError): string {
   switch (error.of) {
     case 'cell':
-      return t(`cellError.${error.reason}`, { field: t(`importField.${error.field}`), text: clipped(error.text) });
+      return t(`cellError.${error.reason}`, { field: t(`importField.${error.field}`), text: truncated(error.text) });
     case 'row':
       return t(`rowError.${error.reason}`);
     case 'typeWord':
     case 'fundName':
-      return t(`rowError.${error.of}`, { text: clipped(error.text) });
+      return t(`rowError.${error.of}`, { text: truncated(error.text) });
     case 'duplicate': {
       const { relation, trade } = error.match;
       return t(`rowError.duplicate.${relation === 'same' ? 'similar' : relation}`, { date: trade.date });
@@ -45,7 +45,7 @@ export function rowErrorText(t: TFunction, error: RowError): string {
 export function warningText(t: TFunction, warning: Warning): string {
   if (warning.about === 'nav') return t('importing.warning.nav', { nav: formatNav(warning.navE4) });
   if (warning.about === 'units') return t('importing.warning.units', { units: formatUnits(warning.unitsE2) });
-  if (warning.about === 'name') return t('importing.warning.name', { name: clipped(warning.name) });
+  if (warning.about === 'name') return t('importing.warning.name', { name: truncated(warning.name) });
   return t(`importing.warning.${warning.about}`);
 }
 
@@ -64,13 +64,13 @@ export function undoText(t: TFunction, { trades, replacedTrades }: PastImport): 
 }
 
 export function columnTitle(t: TFunction, { columns }: Layout, place: number): string {
-  return clipped(columns[place].title) || t('importing.columnNumber', { number: place + 1 });
+  return truncated(columns[place].title) || t('importing.columnNumber', { number: place + 1 });
 }
 
 /** A column's title with one of its values, which tells two of one title apart. */
 export function columnText(t: TFunction, layout: Layout, place: number): string {
   const [sample = ''] = layout.columns[place].samples;
-  return [columnTitle(t, layout, place), clipped(sample)].filter(Boolean).join(' · ');
+  return [columnTitle(t, layout, place), truncated(sample)].filter(Boolean).join(' · ');
 }
 
 /** The columns and lines that were not read, so that nothing is left out in silence. Empty when there are none. */
@@ -78,6 +78,6 @@ export function unreadText(t: TFunction, { layout, question, remarkLines }: Stat
   const titles = layout && !question ? unusedPlaces(layout).map((place) => columnTitle(t, layout, place)) : [];
   return asLines([
     titles.length > 0 && t('importing.unusedColumns', { titles: titles.join(', ') }),
-    remarkLines.length > 0 && t('importing.remarkLines', { lines: clipped(remarkLines.join(', ')) }),
+    remarkLines.length > 0 && t('importing.remarkLines', { lines: truncated(remarkLines.join(', ')) }),
   ]);
 }

@@ -11,7 +11,7 @@ import type { WordAnswer } from '@/core/ledger/import/read/subjects';
 import type { ImportReview } from '@/core/ledger/import/review/review';
 import type { ImportView } from '@/hooks/ledger/moveIn/useImport';
 import { useWordAnswers } from '@/hooks/ledger/moveIn/useWordAnswers';
-import { clipped, unreadText } from '@/locales/text/importing';
+import { truncated, unreadText } from '@/locales/text/importing';
 import { accountName } from '@/locales/text/trades';
 import { AccountField } from '../accounts/AccountChoice';
 
@@ -57,7 +57,7 @@ function RememberedAnswers({ view }: { view: ImportView }): ReactElement {
           <Pill
             key={answer.about + answer.text}
             icon="x"
-            label={`${clipped(answer.text)} → ${meaningOf(answer)}`}
+            label={`${truncated(answer.text)} → ${meaningOf(answer)}`}
             spoken={t('importing.forget', { text: answer.text })}
             onPress={() => forget(answer)}
           />

@@ -5,12 +5,12 @@ import { isTradePosting } from '../accounting/posting';
 import { replay, type ReplayInputs } from '../accounting/replay';
 import { isLegacy } from '../accounting/upgrade';
 import { orderDay, type LedgerTrade, type TradeTerms } from '../model/trade';
-import { comparableTradeOf, kindKey, likenessOf, type ComparableTrade, type Likeness } from './sameTrade';
+import { comparableTradeOf, kindKey, matchCertaintyOf, type ComparableTrade, type MatchCertainty } from './sameTrade';
 
 /** The ledger's entry that counts a new one already, and why. */
 export interface Match {
   trade: LedgerTrade;
-  relation: Likeness | 'beforeOpening' | 'afterHistory';
+  relation: MatchCertainty | 'beforeOpening' | 'afterHistory';
 }
 
 /** Without a fund's market, its entries are compared as they are stored, by their order dates. */
@@ -25,7 +25,7 @@ interface Pair {
   entry: LedgerTrade;
   /** The ledger's entries that are alike in every way, and not matched yet. */
   stack: LedgerTrade[];
-  relation: Likeness;
+  relation: MatchCertainty;
   distance: number;
 }
 
@@ -45,7 +45,7 @@ const IDENTITIES: { keyOf: (trade: LedgerTrade) => string; appliesTo: (stored: L
 ];
 
 /** Lower is closer: sure before probable, then the entry's own account, its own date, and the nearest day. */
-function distanceOf(entry: ComparableTrade, other: ComparableTrade, likeness: Likeness): number {
+function distanceOf(entry: ComparableTrade, other: ComparableTrade, likeness: MatchCertainty): number {
   const differences = [
     likeness !== 'same',
     entry.trade.accountId !== other.trade.accountId,
@@ -72,7 +72,7 @@ function likelyPairs(entries: readonly LedgerTrade[], free: readonly LedgerTrade
       const compared = comparableTradeOf(entry, null, market, calendar);
       for (let lagDays = -MAX_LAG_DAYS[entry.type]; lagDays <= MAX_LAG_DAYS[entry.type]; lagDays++)
         byPlace.get(compared.place + lagDays)?.forEach(({ stack, other }) => {
-          const relation = likenessOf(compared, other);
+          const relation = matchCertaintyOf(compared, other);
           if (relation) pairs.push({ entry, stack, relation, distance: distanceOf(compared, other, relation) });
         });
     }
@@ -87,7 +87,7 @@ function likelyPairs(entries: readonly LedgerTrade[], free: readonly LedgerTrade
 export function matchTrades(entries: readonly LedgerTrade[], ledger: MatchedLedger): Map<LedgerTrade, Match> {
   const matches = new Map<LedgerTrade, Match>();
   const free = new Set(ledger.trades);
-  function take(entry: LedgerTrade, stack: LedgerTrade[] | undefined, relation: Likeness): boolean {
+  function take(entry: LedgerTrade, stack: LedgerTrade[] | undefined, relation: MatchCertainty): boolean {
     const trade = stack?.pop();
     if (trade) matches.set(entry, { trade, relation });
     return !!trade && free.delete(trade);

@@ -16,7 +16,7 @@ import {
 import { INSTALMENT_ID_PREFIX } from '../plans/plan';
 
 /** Two entries are surely one trade, or probably one, and then only the user can tell. */
-export type Likeness = 'same' | 'similar';
+export type MatchCertainty = 'same' | 'similar';
 
 /** An entry with all that the comparison needs to know of it. */
 export interface ComparableTrade {
@@ -97,7 +97,11 @@ function recordOneOccasion(entry: ComparableTrade, other: ComparableTrade): bool
 }
 
 /** For entries of one size that are a few days apart. */
-function likenessAcrossDays(entry: ComparableTrade, other: ComparableTrade, areBothImported: boolean): Likeness | null {
+function likenessAcrossDays(
+  entry: ComparableTrade,
+  other: ComparableTrade,
+  areBothImported: boolean,
+): MatchCertainty | null {
   // A plan's date is exact, so nothing earlier is its instalment.
   if (entry.occasion === 'instalment' && other.place < entry.place) return null;
   const { amount, units, nav } = entry.figures;
@@ -109,7 +113,7 @@ function likenessAcrossDays(entry: ComparableTrade, other: ComparableTrade, areB
 }
 
 /** Whether a new entry is an entry of the ledger. They are of one fund, and at most a few trading days apart. */
-export function likenessOf(entry: ComparableTrade, other: ComparableTrade): Likeness | null {
+export function matchCertaintyOf(entry: ComparableTrade, other: ComparableTrade): MatchCertainty | null {
   if (!haveOneSize(entry, other)) return recordOneOccasion(entry, other) ? 'similar' : null;
   if (!mayShareAccount(entry.trade, other.trade)) return null;
   const areBothImported = entry.trade.importedAt !== undefined && other.trade.importedAt !== undefined;

@@ -80,7 +80,7 @@ export function lastWrite<Item>(
   if (!theirs) return { item, deleted, editId, editedAtMs, overwritten: [] };
   // A flush that landed but was never acknowledged comes again.
   if (theirs.editId === editId || theirs.overwritten.includes(editId)) return theirs;
-  // An edit made in sight of the cloud's version is later than it, whatever the clocks say.
+  // The device already had the server's version when the user edited, so the edit is later, whatever the clocks say.
   if (unsent.replaces.includes(theirs.editId)) {
     return {
       item,

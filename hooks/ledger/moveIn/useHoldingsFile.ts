@@ -5,7 +5,7 @@ import { FileError } from '@/core/ledger/import/sheet';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { pickFile } from '@/lib/ledger/pickFile';
 import { sheetsOf } from '@/lib/ledger/readFile';
-import { clipped, fileErrorText } from '@/locales/text/importing';
+import { truncated, fileErrorText } from '@/locales/text/importing';
 import { useStatement, type OpenedFile } from './useStatement';
 
 export interface HoldingsFile {
@@ -37,7 +37,7 @@ export function useHoldingsFile(onChosen: () => void): HoldingsFile {
     const error = opening.error ?? fileError;
     if (error) return error instanceof FileError ? fileErrorText(t, error) : t('fileError.notOpened');
     if (file && !isHoldings) return t('platformCheck.notHoldings');
-    const lines = clipped(statement.refused.map(({ line }) => line.number).join(', '));
+    const lines = truncated(statement.refused.map(({ line }) => line.number).join(', '));
     return lines ? t('platformCheck.unreadRows', { lines }) : undefined;
   }
   return {

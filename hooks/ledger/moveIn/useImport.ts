@@ -11,14 +11,14 @@ import { saveImport } from '@/stores/ledger/imports';
 import { useAccountScope } from '../useAccountScope';
 import { useTrades } from '../useTrades';
 import { useMarketDate } from './useMarketDate';
-import { useStatement, type OpenedFile, type ReadFile } from './useStatement';
+import { useStatement, type OpenedFile, type ParsedFile } from './useStatement';
 
 /** What the user decides about the rows, once they are read. */
 interface Choices extends Pick<Destination, 'chosenAccountId' | 'takesDuplicates'> {
   reinvestedByHolding: Partial<Record<string, boolean>>;
 }
 
-export interface ImportView extends ReadFile {
+export interface ImportView extends ParsedFile {
   answers: Answers;
   answer: (more: Answers) => void;
   choices: Choices;

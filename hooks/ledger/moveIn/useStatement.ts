@@ -12,14 +12,14 @@ export interface OpenedFile {
   atMs: number;
 }
 
-export interface ReadFile {
+export interface ParsedFile {
   statement: Statement;
   /** Why the whole file cannot be read. */
   fileError: FileError | null;
   names: NameLookup | undefined;
 }
 
-function tryReading(file: OpenedFile | null, answers: Answers, names?: NameLookup): ReadFile {
+function tryReading(file: OpenedFile | null, answers: Answers, names?: NameLookup): ParsedFile {
   try {
     const statement = file ? readStatement(file.sheets, answers, shanghaiDate(file.atMs), names) : EMPTY_STATEMENT;
     return { statement, fileError: null, names };
@@ -30,7 +30,7 @@ function tryReading(file: OpenedFile | null, answers: Answers, names?: NameLooku
 }
 
 /** A file's rows. The market's names are loaded only for a file that has names in it. */
-export function useStatement(file: OpenedFile | null, answers?: Answers): ReadFile {
+export function useStatement(file: OpenedFile | null, answers?: Answers): ParsedFile {
   const { words } = useWordAnswers();
   const withoutNames = useMemo(() => tryReading(file, { ...answers, words }), [file, answers, words]);
   const names = useNameLookup(withoutNames.statement.needsNames);

@@ -9,7 +9,7 @@ import { parseLines } from './parsedLines';
 import { withRefundsApplied } from './refunds';
 import { readRow, type FileTrade } from './rows';
 import { hasFundNames, subjectReader, type WordAnswer } from './subjects';
-import { crosswiseLayoutOf, headerScore, looksLikeTrade, MAX_LINES_ABOVE_HEADER } from './table';
+import { transposedLayoutOf, headerScore, looksLikeTrade, MAX_LINES_ABOVE_HEADER } from './table';
 
 /** What the user has said of a file, where it could not speak for itself. */
 export interface Answers extends LayoutAnswers, ConventionAnswers {
@@ -60,7 +60,7 @@ function likelySheets(sheets: readonly Sheet[]): readonly Sheet[] {
 
 function requireReadable(sheet: Sheet, { content, body, columns, question }: Layout): void {
   const crosswise =
-    question?.about === 'missingColumn' || question?.about === 'twoColumns' ? crosswiseLayoutOf(sheet) : null;
+    question?.about === 'missingColumn' || question?.about === 'twoColumns' ? transposedLayoutOf(sheet) : null;
   if (crosswise) throw new FileError(crosswise);
   // Most of a bill's lines are other spending, so only its trades count towards the limit.
   if (content !== 'bill' && body.length > MAX_TRADES + MAX_LINES_ABOVE_HEADER) throw new FileError('tooManyRows');

@@ -54,7 +54,7 @@ export function tableOf({ lines }: Sheet): Table {
 }
 
 /** For a sheet with no column of funds or of dates: whether it runs them across the top instead. */
-export function crosswiseLayoutOf({ lines }: Sheet): 'columnPerFund' | 'columnPerDate' | null {
+export function transposedLayoutOf({ lines }: Sheet): 'columnPerFund' | 'columnPerDate' | null {
   const top = lines.slice(0, MAX_LINES_ABOVE_HEADER).map(({ cells }) => cells);
   const isFund = (cell: string): boolean =>
     codeInText(cell) !== null || looksLikeFundName(cell.replace(/^(基金|股票|fund)/i, ''));
