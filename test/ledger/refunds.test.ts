@@ -40,3 +40,16 @@ test.each(['03-01 09:00', '03-28 09:00'])('a refund at %s, with no buy shortly b
   const result = await read([FRIDAY, line(time, '买入退款', 1000)]);
   expect([result.reasons, holdingsOf(result)]).toEqual([[expect.stringContaining('not in this file')], FRIDAY_ALONE]);
 });
+
+test('a buy whose status names a partial refund counts with the rest of its money', async () => {
+  const paid = line('03-01 10:00', '买入', 1300, { status: '已退款(￥300.00)' });
+  expect(holdingsOf(await read([paid, line('03-04 09:00', '退款', 300)]))).toEqual(FRIDAY_ALONE);
+});
+
+test("a cancellation in a bank's bill is a refund only if its money came back", async () => {
+  const bill = (...rows) =>
+    readRows(['记账日期,交易金额,交易摘要', '2024-03-01,-1000.00,基金申购扣款 002036', ...rows]);
+  const cameBack = await bill('2024-03-04,1000.00,基金申购撤单 002036', '2024-03-04,-1000.00,基金申购 002036');
+  const neverPaid = await bill('2024-03-04,-1000.00,基金申购撤单 002036');
+  expect([cameBack, neverPaid].map(holdingsOf)).toEqual([FRIDAY_ALONE, FRIDAY_ALONE]);
+});

@@ -12,6 +12,9 @@ export interface BillItem {
 /** No fund's line in a bill is longer. */
 const MAX_ITEM_LENGTH = 120;
 
+/** Anything shorter is a word such as 确认 or 扣款. */
+const MIN_NAME_LENGTH = 3;
+
 /** The hyphens in (QDII-LOF) and 1-3年 belong to the name. */
 const SEPARATOR = /(?:-(?!\d\d?[-年])|[—–_|:·,\s[\]【】])(?![^()]*\))/;
 const LEADING_TYPE = /^((?:基金)?(?:买入|购买|申购|认购|定投|卖出|赎回))/;
@@ -33,6 +36,7 @@ export function billItemOf(description: string, isFund: (name: string) => boolea
   const longestFirst = [...parts].sort((a, b) => b.length - a.length);
   // A fund's name may have a type's stem in it, as 中欧红利优享混合C has.
   const mayBeName = (part: string): boolean =>
+    part.length >= MIN_NAME_LENGTH &&
     hasChinese(part) &&
     (!typeCellOf(part) || (looksLikeFundName(part.replace('基金', '')) && !LEADING_TYPE.test(part)));
   const name = parts.find(isFund) ?? longestFirst.find(mayBeName) ?? '';

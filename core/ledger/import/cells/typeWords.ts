@@ -122,6 +122,11 @@ export function statusOf(cell: string): OrderStatus {
     : 'done';
 }
 
+/** Whether a status names only a part of the money as refunded, as 已退款(¥300.00) does. */
+export function saysPartlyRefunded(cell: string): boolean {
+  return /部分.*退|退款.{0,2}\d|partial.*refund/.test(folded(cell));
+}
+
 export function dividendChoiceOf(cell: string): TradeTerms['dividendChoice'] | null {
   const word = keyword(cell);
   if (new RegExp(REINVEST).test(word)) return 'reinvest';

@@ -2,6 +2,7 @@ import { groupBy } from '../../../common/collections/groupBy';
 import { epochDay, isoDate } from '../../../common/dates';
 import type { Fen } from '../../../common/money';
 import { tradeKind } from '../../model/trade';
+import { saysPartlyRefunded } from '../cells/typeWords';
 import type { FileRow, FileTrade } from './rows';
 
 /** A refund follows its buy within a few trading days, which a long holiday stretches to this many days. */
@@ -17,9 +18,14 @@ function isBuyOrRefund(row: FileRow): row is FileTrade {
 /** Without times, a day's refunds come after its buys. */
 function inTimeOrder(rows: readonly FileTrade[]): FileTrade[] {
   return rows
-    .map((row) => ({ row, day: epochDay(row.terms.date), rank: row.type.isRefund ? 1 : 0 }))
+    .map((row) => ({ row, day: epochDay(row.terms.date), rank: row.type.isVoid ? 1 : 0 }))
     .sort((a, b) => a.day - b.day || a.row.seconds - b.row.seconds || a.rank - b.rank)
     .map(({ row }) => row);
+}
+
+/** 申购撤单 may be the cancelled order itself. It is a refund if its money went the other way than a buy's. */
+function isRefund({ type, hasMinus }: FileTrade, lastBuy: FileTrade | undefined): boolean {
+  return type.isRefund ?? (!!type.isVoid && !!lastBuy && hasMinus !== lastBuy.hasMinus);
 }
 
 /** What the buy's own row already says did not go through. */
@@ -43,22 +49,24 @@ function refundedBuy({ terms: { amount, date } }: FileTrade, earlierBuys: readon
 
 /** The buy as a statement would list it: cancelled, or applied for in full and filled in part. */
 function afterRefund(buy: FileTrade, refundFen: Fen): FileTrade {
-  if (buy.voidError || unfilledFen(buy) === refundFen) return buy;
+  const { voidError } = buy;
+  const isCancelled = !!voidError && !(voidError.of === 'cell' && saysPartlyRefunded(voidError.text));
+  if (isCancelled || unfilledFen(buy) === refundFen) return buy;
   const paidFen = buy.terms.amount ?? 0;
   if (paidFen === refundFen) return { ...buy, voidError: { of: 'row', reason: 'refunded' } };
   const figures = { ...buy.figures, appliedAmount: paidFen };
-  return { ...buy, figures, terms: { ...buy.terms, amount: paidFen - refundFen } };
+  return { ...buy, figures, voidError: null, terms: { ...buy.terms, amount: paidFen - refundFen } };
 }
 
 /** A bill lists the money that came back from a buy as a line of its own. This takes it off that buy. */
 export function withRefundsApplied(rows: readonly FileRow[]): readonly FileRow[] {
-  if (!rows.some((row) => 'terms' in row && row.type.isRefund)) return rows;
+  if (!rows.some((row) => 'terms' in row && row.type.isVoid)) return rows;
   const changed = new Map<FileRow, FileRow>();
   const byHolding = groupBy(rows.filter(isBuyOrRefund), ({ terms, accountName }) => `${terms.fundCode} ${accountName}`);
-  for (const own of [...byHolding.values()].filter((each) => each.some(({ type }) => type.isRefund))) {
+  for (const own of [...byHolding.values()].filter((each) => each.some(({ type }) => type.isVoid))) {
     const buys: FileTrade[] = [];
     for (const row of inTimeOrder(own)) {
-      if (!row.type.isRefund) {
+      if (!isRefund(row, buys.at(-1))) {
         buys.push(row);
         continue;
       }

@@ -24,6 +24,8 @@ export interface FileTrade {
   priceE8: (field: FigureField) => number;
   /** The holding P/L has a minus. */
   isLoss: boolean;
+  /** The sum of money has a minus, as a payment has in a bank's bill. */
+  hasMinus: boolean;
   /** What its date is of. A holding may have none. */
   dateOf: 'order' | 'confirmation' | 'none';
   /** The time of day, which orders one day's trades. */
@@ -102,6 +104,7 @@ function fileTradeOf(parsed: ParsedLine, { layout, conventions, today }: RowCont
     figures,
     priceE8: (field) => sizeOf(parsed, field, 8, layout, conventions) ?? 0,
     isLoss: !!parsed.numbers.profit?.isNegative,
+    hasMinus: !!(parsed.numbers.cash ?? parsed.numbers.amount)?.isNegative,
     dateOf: isUndated ? 'none' : dateField === 'date' ? 'order' : 'confirmation',
     seconds,
     isPending: parsed.status === 'pending' || type.stage === 'order',
