@@ -5,7 +5,7 @@ import { unpackCurve } from '../../market/packedCurve';
 import { indexAtOrAfter } from '../../common/collections/sorted';
 import { roundedMix, type Mix } from '../mix';
 import { mixOf, portfolioKey, type Portfolio, type PortfolioRef, type Target } from '../portfolio';
-import { statusAfter, type LogEntryKind, type Rebalance } from '../rebalance';
+import { logEntryKindOf, statusAfter, type LogEntryKind, type Rebalance } from '../rebalance';
 import { publicNameOf, UNLISTED, type Listing, type PublicName } from './listing';
 import { ageDaysOf, emptyResults, type Results } from './results';
 import { isReplaced } from './timing';
@@ -78,9 +78,9 @@ export function entryStateOf(
   return isReplaced(effectiveDays, seq) ? { kind: 'replaced' } : { kind: 'effective', day: effectiveDays[seq - 1] };
 }
 
-/** The target that an entry really moves from, which is not that of an entry it replaced. */
+/** The target that an entry really moves from, which is not that of a rebalance it replaced. */
 export function targetBefore(results: Results, entry: Rebalance<number>, log: readonly Rebalance<number>[]): Target {
-  const previous = log.find(({ seq }) => seq === entry.seq - 1);
+  const previous = log.find((each) => each.seq === entry.seq - 1 && logEntryKindOf(each) === 'rebalanced');
   const replacesPrevious = previous && entryStateOf(results, previous, entry).kind === 'replaced';
   return replacesPrevious ? targetBefore(results, previous, log) : entry.before;
 }

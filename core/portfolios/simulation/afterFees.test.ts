@@ -117,6 +117,8 @@ test('an entry that is replaced on its day costs nothing, and shows as replaced'
   const found = record(steps, FLAT);
   expect(found.returnAfterFees).toBeCloseTo(1 / 1.0015 - 1, 12);
   expect(targetBefore(found, log[2], log)).toEqual(A);
+  const onFirstDay = [log[0], { ...log[1], at: log[0].at }];
+  expect(targetBefore(record([], FLAT), onFirstDay[1], onFirstDay)).toEqual(A);
   expect(statesIn(found)).toEqual(['effective', 'replaced', 'effective']);
   expect(statesIn(record(steps.slice(0, 1), FLAT))).toEqual(['effective', 'replaced', 'pending']);
 });
