@@ -106,9 +106,9 @@ export const community = {
     },
   },
   photo: {
-    place: 'Image {{number}} of {{total}}',
-    previous: 'Previous image',
-    next: 'Next image',
+    place: 'Photo {{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
     remove: 'Remove photo {{number}}',
     tooLarge: '{{name}} was left out: it is over 5 MB.',
     unreadable: '{{name}} was left out: it could not be read as a picture.',
@@ -130,7 +130,7 @@ export const community = {
     delete: {
       title: 'Delete this?',
       body: 'It cannot be brought back.',
-      postBody: 'Its images, replies and likes go with it, and it cannot be brought back.',
+      postBody: 'Its photos, replies and likes go with it, and it cannot be brought back.',
       action: 'Delete',
       done: 'Deleted',
     },

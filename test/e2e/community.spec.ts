@@ -52,7 +52,7 @@ test('a feed is paged, liked, answered, ordered by heat, and deleted from', asyn
   await phone.tap('Post 2');
   await phone.tap('Post options');
   await phone.tap('Delete');
-  await phone.sees('Its images, replies and likes go with it');
+  await phone.sees('Its photos, replies and likes go with it');
   await phone.confirm('Delete');
   await expect.poll(() => topPost(phone)).toBe('Post 1');
 

@@ -43,8 +43,8 @@ test('check 10: a post with two images that three people report is hidden, and q
   await phone.pickFund(FUNDS.longName);
   await checkScreen(phone.page, 'composer');
   await phone.button('Post').dblclick();
-  await phone.tap('Image 2 of 2');
-  await expect(phone.page.getByRole('img', { name: 'Image 2 of 2' })).toBeAttached();
+  await phone.tap('Photo 2 of 2');
+  await expect(phone.page.getByRole('img', { name: 'Photo 2 of 2' })).toBeAttached();
   await checkScreen(phone.page, 'viewer');
 
   const [post, ...twins] = await circle.posts();

@@ -64,7 +64,7 @@ test.each([
 
 test('an image opens in the viewer, and a tag leads to its fund', async () => {
   await launch('/post/p', { docs, isGuest: true });
-  fireEvent.press(await findLabel('Image 1 of 1'));
+  fireEvent.press(await findLabel('Photo 1 of 1'));
   fireEvent.press(await findLabel('Close'));
   fireEvent.press(await findLabel('松岳成长股票'));
   expect(await findLabel('Open circle')).toBeOnTheScreen();
