@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_CIRCLE_ABOUT_LENGTH, MAX_CIRCLE_NAME_LENGTH } from '@/core/community/circle';
 import { BAN_DAYS, type ModerationCommand } from '@/core/community/moderation';
 import { ID_PATTERN } from '@/core/community/paths';
-import { kindAt, MAX_REPORT_NOTE_LENGTH } from '@/core/community/report';
+import { targetKindOfPath, MAX_REPORT_NOTE_LENGTH } from '@/core/community/report';
 import { MAX_WORD_LENGTH, withPlainGaps } from '@/core/community/words';
 import { keysOf } from '@/core/common/collections/records';
 import { MAX_CREDENTIAL_LENGTH } from '@/core/user/user';
@@ -16,7 +16,7 @@ export const id = z.string().regex(ID_PATTERN);
 
 const text = (maxLength: number): z.ZodString => z.string().trim().max(maxLength);
 const reason = text(MAX_REPORT_NOTE_LENGTH).min(1);
-const targetPath = text(200).refine(kindAt);
+const targetPath = text(200).refine(targetKindOfPath);
 const seenUntilMs = z.number().nullish();
 const circle = z.object({
   id,

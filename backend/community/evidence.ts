@@ -3,7 +3,7 @@ import { isIsoDate } from '@/core/common/dates';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { cardOf, type EvidenceCard, type EvidenceSources } from '@/core/community/evidence/card';
-import { fundCodesOf, managedFundCodeOf, type Evidence } from '@/core/community/evidence/evidence';
+import { fundCodesOfEvidence, managedFundCodeOf, type Evidence } from '@/core/community/evidence/evidence';
 import { communityPaths } from '@/core/community/paths';
 import type { Post } from '@/core/community/post';
 import { communityQueries } from '@/core/community/queries';
@@ -22,7 +22,7 @@ async function readSources(db: Firestore, evidence: Evidence): Promise<EvidenceS
     return { markets: [], record: stored && withNewerFields(stored) };
   }
   const { fund, fundMarket } = await openMarket(db);
-  const markets = await Promise.all(fundCodesOf(evidence).map((code) => fundMarket(code)));
+  const markets = await Promise.all(fundCodesOfEvidence(evidence).map((code) => fundMarket(code)));
   const indexCode = evidence.kind === 'dca' ? evidence.indexCode : null;
   const index = indexCode ? await readDoc<IndexHistory<PackedCurve>>(db, paths.index(indexCode)) : undefined;
   const managedCode = managedFundCodeOf(evidence);

@@ -10,7 +10,7 @@ import {
   authorIdOf,
   awaitsReview,
   isHidden,
-  kindAt,
+  targetKindOfPath,
   postIdOfPath,
   REPORTS_TO_HIDE,
   type Report,
@@ -61,7 +61,10 @@ function setVisibility(
   path: string,
   { status, hiddenReason }: Hideable,
 ): void {
-  transaction.update(db.doc(path), kindAt(path) === 'portfolio' ? { hiddenReason } : { status, hiddenReason });
+  transaction.update(
+    db.doc(path),
+    targetKindOfPath(path) === 'portfolio' ? { hiddenReason } : { status, hiddenReason },
+  );
 }
 
 function notifyAuthor(db: Firestore, path: string, { target, noticeId, ...details }: AuthorNotice): Promise<void> {
@@ -119,7 +122,7 @@ export async function withdrawReportsBy(db: Firestore, uid: string): Promise<voi
 /** Rejects a decision on something that a colleague has dealt with since the moderator's screen was opened. */
 function requireUndecided(command: CommandOf<'targetPath'>, target: Reported): void {
   const isPossible = {
-    hide: kindAt(command.targetPath) !== 'user' && (!isHidden(target) || awaitsReview(target)),
+    hide: targetKindOfPath(command.targetPath) !== 'user' && (!isHidden(target) || awaitsReview(target)),
     restore: isHidden(target),
     dismiss: !isHidden(target),
   }[command.action];

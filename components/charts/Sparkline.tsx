@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Polyline } from 'react-native-svg';
 import type { Tone } from '@/constants/palettes';
 import { size, space } from '@/constants/scales';
-import { outlineOf } from '@/core/funds/charts';
+import { downsampledIndexes } from '@/core/funds/charts';
 import type { Curve } from '@/core/market/growth';
 import { usePalette } from '@/hooks/common/usePalette';
 
@@ -12,7 +12,7 @@ const [WIDTH, HEIGHT] = [size.avatar, space.xl];
 export function Sparkline({ curve: { values }, tone = 'accent' }: { curve: Curve; tone?: Tone }): ReactElement | null {
   const stroke = usePalette()[tone];
   if (values.length < 2) return null;
-  const rows = outlineOf(values, WIDTH / 2);
+  const rows = downsampledIndexes(values, WIDTH / 2);
   const [lowest, highest] = [Math.min, Math.max].map((pick) => pick(...rows.map((row) => values[row])));
   const depthOf = (row: number): number => (highest === lowest ? 0.5 : (highest - values[row]) / (highest - lowest));
   const points = rows.map((row) => `${(WIDTH * row) / (values.length - 1)},${1 + (HEIGHT - 2) * depthOf(row)}`);

@@ -3,7 +3,7 @@ import { area, line } from 'd3-shape';
 import type { Tone } from '@/constants/palettes';
 import { size } from '@/constants/scales';
 import type { EpochDay } from '@/core/common/dates';
-import { outlineOf } from '@/core/funds/charts';
+import { downsampledIndexes } from '@/core/funds/charts';
 import type { DividendBasis } from '@/core/market/benchmark';
 import type { Curve } from '@/core/market/growth';
 import { CHART_UNITS, type ChartUnit, type ChartUnitName } from './units';
@@ -101,7 +101,7 @@ export function plotOf(
   height: number,
 ): Plot {
   const points = lines.map(({ curve }) =>
-    outlineOf(curve.values, fullWidth / POINTS_PER_COLUMN).map((index): Point => [
+    downsampledIndexes(curve.values, fullWidth / POINTS_PER_COLUMN).map((index): Point => [
       curve.days[index],
       curve.values[index],
     ]),

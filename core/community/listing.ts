@@ -1,6 +1,6 @@
 import { paths } from '../common/documents/paths';
 import { fundCircleId } from './circle';
-import { fundCodesOf } from './evidence/evidence';
+import { fundCodesOfEvidence } from './evidence/evidence';
 import type { Post } from './post';
 import { unpackTag, type Tag } from './tags';
 
@@ -11,6 +11,6 @@ export function listIdOf({ kind, id }: Pick<Tag, 'kind' | 'id'>): string {
 
 /** Every list that a post belongs in, its own circle first. */
 export function listIdsOf({ circleId, tags, evidence }: Post<unknown>): string[] {
-  const ofEvidence = evidence ? fundCodesOf(evidence).map(fundCircleId) : [];
+  const ofEvidence = evidence ? fundCodesOfEvidence(evidence).map(fundCircleId) : [];
   return [...new Set([circleId, ...tags.map(unpackTag).map(listIdOf), ...ofEvidence])];
 }

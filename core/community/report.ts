@@ -23,7 +23,7 @@ export interface ReportTarget {
   authorId: string;
 }
 
-export function kindAt(path: string): TargetKind | undefined {
+export function targetKindOfPath(path: string): TargetKind | undefined {
   return (Object.keys(TARGET_PATTERNS) as TargetKind[]).find((kind) => TARGET_PATTERNS[kind].test(path));
 }
 

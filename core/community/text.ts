@@ -1,4 +1,4 @@
-import { fold } from '../funds/search/query';
+import { normaliseForSearch } from '../funds/search/query';
 import { withPlainGaps } from './words';
 
 const EXCERPT_LENGTH = 80;
@@ -20,5 +20,5 @@ export function excerptOf(text: string, maxLength = EXCERPT_LENGTH): string {
 /** A name or title without its width, case or spacing. A search matches the start of this. */
 export function searchKeyOf(text: string): string {
   // An iPhone types an apostrophe as a curly one.
-  return fold(withPlainGaps(text)).replaceAll('’', '');
+  return normaliseForSearch(withPlainGaps(text)).replaceAll('’', '');
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { calendar, seriesOf } from '@/test/support/market';
-import { chartDays, navsOver, outlineOf, returnsOver } from './charts';
+import { chartDays, navsOver, downsampledIndexes, returnsOver } from './charts';
 import { periodReturn } from './figures';
 import { growthCurve } from '../market/growth';
 
@@ -34,7 +34,7 @@ test('a missing accumulated NAV is left out of its line, not drawn as zero', () 
 
 test("thinning a long line keeps its ends and a single day's spike and crash", () => {
   const values = Object.assign(new Array(2500).fill(1), { 1234: 9, 1240: 0.1 });
-  const kept = outlineOf(values, 100);
+  const kept = downsampledIndexes(values, 100);
   expect(kept).toEqual(expect.arrayContaining([0, 1234, 1240, 2499]));
   expect(kept.length).toBeLessThanOrEqual(202);
 });

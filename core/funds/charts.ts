@@ -56,7 +56,7 @@ export function navsOver(series: NavSeries, days: readonly EpochDay[]): { unit: 
 }
 
 /** The points worth drawing across so many columns: both ends, and each column's lowest and highest. */
-export function outlineOf(values: ArrayLike<number>, columnCount: number): number[] {
+export function downsampledIndexes(values: ArrayLike<number>, columnCount: number): number[] {
   const perColumn = Math.ceil(values.length / columnCount);
   const kept = new Set([0]);
   for (let first = 0; first < values.length; first += perColumn) {

@@ -6,7 +6,7 @@ import { packCatalogue, unpackCatalogue } from '@/core/funds/catalogue/shards';
 import type { FundProfile } from '@/core/funds/fund';
 import { indexOfRows } from '@/core/funds/search/fundIndex';
 import { searchFunds } from '@/core/funds/search/fundSearch';
-import { fold, searchQueryOf } from '@/core/funds/search/query';
+import { normaliseForSearch, searchQueryOf } from '@/core/funds/search/query';
 import { matchEntries } from '@/core/funds/search/search';
 import { unpackSyllables, type Syllables, type SyllablesDoc } from '@/core/funds/search/syllables';
 import { isSilent } from '@/core/market/status';
@@ -18,7 +18,7 @@ export const SEARCH_USAGE = 'search WORDS';
 
 /** Reading a market's names as pinyin is slow, and only a query with letters in it can be pinyin. */
 async function syllablesFor(text: string, profiles: readonly FundProfile[]): Promise<SyllablesDoc> {
-  if (!/[A-Z]/.test(fold(text))) return { syllables: '[]' };
+  if (!/[A-Z]/.test(normaliseForSearch(text))) return { syllables: '[]' };
   const names = profiles.flatMap(({ name, company }) => [name, company ?? '']);
   return await syllablesOf(names, []);
 }

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { MINUTE_MS } from '@/core/common/dates';
 import { cardOf, type EvidenceCard, type EvidenceSources } from '@/core/community/evidence/card';
-import { fundCodesOf, managedFundCodeOf, type Evidence } from '@/core/community/evidence/evidence';
+import { fundCodesOfEvidence, managedFundCodeOf, type Evidence } from '@/core/community/evidence/evidence';
 import { sincePosted, type SincePosted } from '@/core/community/evidence/sincePosted';
 import { communityPaths } from '@/core/community/paths';
 import type { Post } from '@/core/community/post';
@@ -18,7 +18,7 @@ const RECHECK_STEP_MS = 1000;
 
 /** Undefined while they load, and null if a fund or the portfolio no longer exists. */
 function useEvidenceSources(evidence: Evidence): Loaded<EvidenceSources | null | undefined> {
-  const markets = useFundMarkets(fundCodesOf(evidence));
+  const markets = useFundMarkets(fundCodesOfEvidence(evidence));
   const index = useResource(evidence.kind === 'dca' && evidence.indexCode ? indexResource(evidence.indexCode) : null);
   const record = useStoredRecord(
     evidence.kind === 'portfolio' ? { ownerId: evidence.ownerId, id: evidence.portfolioId } : null,
@@ -27,7 +27,7 @@ function useEvidenceSources(evidence: Evidence): Loaded<EvidenceSources | null |
   const profile = useResource(managedCode ? fundResource(managedCode) : null);
   const { isLoading, hasFailed } = allOf(markets, index, record, profile);
   const data = useMemo(() => {
-    const wanted = fundCodesOf(evidence).map((code) => markets.data.get(code));
+    const wanted = fundCodesOfEvidence(evidence).map((code) => markets.data.get(code));
     const found = wanted.filter((market) => market !== undefined);
     const lacksIndex = evidence.kind === 'dca' && evidence.indexCode !== null && !index.data;
     const lacksProfile = managedCode !== null && !profile.data;

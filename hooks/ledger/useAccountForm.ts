@@ -4,7 +4,7 @@ import { E2, E4 } from '@/core/common/money';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import { DEFAULT_BUY_FEE_SHARE_BP } from '@/core/funds/fees';
 import {
-  ACCOUNT_NAME_MAX_LENGTH,
+  MAX_ACCOUNT_NAME_LENGTH,
   accountNamed,
   DEFAULT_ACCOUNT_ID,
   isReservedName,
@@ -71,7 +71,7 @@ export function useAccountForm(
 
   function nameError(): string | undefined {
     if (name === '' && existing?.id === DEFAULT_ACCOUNT_ID) return undefined;
-    if (name === '' || name.length > ACCOUNT_NAME_MAX_LENGTH) return t('error.nameLength');
+    if (name === '' || name.length > MAX_ACCOUNT_NAME_LENGTH) return t('error.nameLength');
     if (isReservedName(name)) return t('accounts.nameReserved');
     if (accountNamed(others, name)) return t('accounts.nameTaken');
     return !existing && others.length >= MAX_ACCOUNTS ? t('accounts.tooMany') : undefined;

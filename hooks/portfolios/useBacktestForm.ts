@@ -33,7 +33,7 @@ export function useBacktestForm(
     hasTried,
     weightError(weight) {
       if (!source.isLoading && run.missingCodes.includes(weight.fundCode))
-        return t('error.fundNotAtHand', { code: weight.fundCode });
+        return t('error.fundNotLoaded', { code: weight.fundCode });
       const error = weightError(weight);
       return hasTried && error ? t(`error.${error}`, { decimals: 2 }) : undefined;
     },

@@ -16,7 +16,7 @@ export const errors = {
     beforeHistory: 'This fund’s history does not go back that far. Enter the NAV from your confirmation.',
     noFund: 'Choose a fund.',
     checkFields: 'Not saved. Check the marked field.',
-    fundNotAtHand: 'No data for fund {{code}} could be loaded. Check the code and your connection.',
+    fundNotLoaded: 'No data for fund {{code}} could be loaded. Check the code and your connection.',
     oversell: 'You cannot sell {{size}} on {{date}}: only {{held}} units were held.',
     breaksSell: 'That would leave only {{held}} units for your sell of {{size}} on {{date}}. Change that sell first.',
     tooManyTrades: 'A ledger holds at most 10,000 trades.',

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { CommunityPayload, ModerationPayload, ReplyPayload } from '@/core/community/notices';
-import { kindAt } from '@/core/community/report';
+import { targetKindOfPath } from '@/core/community/report';
 import { portfolioKey } from '@/core/portfolios/portfolio';
 import type { NoticeText } from '@/core/user/notices/notice';
 
@@ -20,14 +20,14 @@ function moderationHref({ outcome, postId, content }: ModerationPayload): string
   if (postId) return `/post/${postId}`;
   if (!content) return '/me';
   const [, parentId, , id] = content.path.split('/');
-  return kindAt(content.path) === 'comment'
+  return targetKindOfPath(content.path) === 'comment'
     ? `/live/${parentId}`
     : `/portfolio/${portfolioKey({ ownerId: parentId, id })}`;
 }
 
 function moderationText(t: TFunction, payload: ModerationPayload): NoticeText {
   const { outcome, reason, content } = payload;
-  const kind = content && kindAt(content.path);
+  const kind = content && targetKindOfPath(content.path);
   const what = t(`outcome.yours.${kind && kind !== 'user' ? kind : 'unknown'}`);
   const quotation = content?.excerpt && t('outcome.quotation', { text: content.excerpt });
   const explanation = reason ? t('writing.reason', { reason }) : t(`outcome.${outcome}.body`);

@@ -18,7 +18,7 @@ export const errors: typeof english = {
     beforeHistory: '没有这么早的净值记录，请按交易确认单填写净值。',
     noFund: '请选择基金。',
     checkFields: '未保存，请检查标出的项目。',
-    fundNotAtHand: '无法获取基金 {{code}} 的数据，请检查代码和网络。',
+    fundNotLoaded: '无法获取基金 {{code}} 的数据，请检查代码和网络。',
     oversell: '{{date}} 仅持有 {{held}} 份，不能卖出 {{size}}。',
     breaksSell: '这样一来，{{date}} 卖出 {{size}} 时只剩 {{held}} 份。请先修改那笔卖出。',
     tooManyTrades: '一个账本最多 10,000 笔交易。',

@@ -1,5 +1,5 @@
 import { communityPaths } from '@/core/community/paths';
-import { isHidden, kindAt, postIdOfPath, type Reported } from '@/core/community/report';
+import { isHidden, targetKindOfPath, postIdOfPath, type Reported } from '@/core/community/report';
 import { errorKindOf, WriteError } from '@/lib/common/errors';
 import { fetchIfVisible } from '@/lib/common/firebase/visibleDocs';
 
@@ -18,7 +18,7 @@ export async function withDenialCause<Result>(
 
 /** Throws if the post, reply, comment, portfolio or user at this path has been hidden or deleted. */
 export async function requireVisible(path: string): Promise<void> {
-  const [kind = 'post', postId] = [kindAt(path), postIdOfPath(path)];
+  const [kind = 'post', postId] = [targetKindOfPath(path), postIdOfPath(path)];
   if (kind === 'reply' && postId) await requireVisible(communityPaths.post(postId));
   const doc = await fetchIfVisible<Reported>(path);
   if (!doc || doc.deleted || isHidden(doc)) throw new WriteError((t) => t(`writing.gone.${kind}`));

@@ -1,6 +1,6 @@
 import type { Application } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
-import { kindAt, newReport, type Report, type ReportDetails } from '@/core/community/report';
+import { targetKindOfPath, newReport, type Report, type ReportDetails } from '@/core/community/report';
 import { followPath, MAX_PEOPLE_FOLLOWED, type Follow } from '@/core/user/follow';
 import { paths } from '@/core/common/documents/paths';
 import { MAX_BLOCKED_USERS, type User } from '@/core/user/user';
@@ -113,7 +113,7 @@ export function sendReport(account: Account, targetPath: string, details: Report
   const { uid } = account;
   const path = communityPaths.report(uid, targetPath);
   return actAs(account, async () => {
-    const earlier = kindAt(targetPath) === 'user' ? await fetchDoc<Report<number>>(path) : null;
+    const earlier = targetKindOfPath(targetPath) === 'user' ? await fetchDoc<Report<number>>(path) : null;
     const docs = { [path]: newReport(uid, targetPath, details, serverNow()) };
     const write = writeLimited({ uid, kind: 'reports', docs, isUpdate: earlier?.state === 'resolved' });
     return withDenialCause(write, () => requireVisible(targetPath));

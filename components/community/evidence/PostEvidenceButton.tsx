@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fundCodesOf, type Evidence } from '@/core/community/evidence/evidence';
+import { fundCodesOfEvidence, type Evidence } from '@/core/community/evidence/evidence';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { attachEvidence } from '@/stores/community/postDrafts';
@@ -20,7 +20,11 @@ export function PostEvidenceButton({ evidence }: { evidence: Evidence }): ReactE
     <>
       <Pill icon="edit-3" label={t('evidence.post')} isDisabled={isBanned} onPress={() => setIsPicking(true)} />
       {isPicking && (
-        <CirclePicker fundCode={fundCodesOf(evidence).at(0)} onPick={attach.run} onClose={() => setIsPicking(false)} />
+        <CirclePicker
+          fundCode={fundCodesOfEvidence(evidence).at(0)}
+          onPick={attach.run}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );

@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@/core/community/post';
-import { authorIdOf, isHidden, kindAt, postIdOfPath, type Reported, type Review } from '@/core/community/report';
+import {
+  authorIdOf,
+  isHidden,
+  targetKindOfPath,
+  postIdOfPath,
+  type Reported,
+  type Review,
+} from '@/core/community/report';
 import { withoutExtraBlankLines } from '@/core/community/text';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
 import type { Description } from '@/core/portfolios/portfolio';
@@ -50,7 +57,11 @@ export function ReviewCard({
   if (!target)
     return isLoading ? <Skeleton skeleton={['card']} /> : <Notice tone="warning" text={t('staff.queue.unread')} />;
 
-  const [kind, authorId, postId] = [kindAt(targetPath) ?? 'post', authorIdOf(target), postIdOfPath(targetPath)];
+  const [kind, authorId, postId] = [
+    targetKindOfPath(targetPath) ?? 'post',
+    authorIdOf(target),
+    postIdOfPath(targetPath),
+  ];
   const { id, ownerId, title = target.name, description, imageUrls = [], tags = [], hiddenReason = null } = target;
   const text = [target.text, target.bio, description?.strategy, description?.audience].filter(Boolean).join('\n');
   const keepAction = isHidden(target) ? 'restore' : 'dismiss';

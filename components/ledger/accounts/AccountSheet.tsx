@@ -4,7 +4,7 @@ import { Sheet } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
-import { ACCOUNT_NAME_MAX_LENGTH, DEFAULT_ACCOUNT_ID, type LedgerAccount } from '@/core/ledger/model/account';
+import { MAX_ACCOUNT_NAME_LENGTH, DEFAULT_ACCOUNT_ID, type LedgerAccount } from '@/core/ledger/model/account';
 import { useAccountForm } from '@/hooks/ledger/useAccountForm';
 
 interface AccountSheetProps {
@@ -31,7 +31,7 @@ export function AccountSheet({ existing, onSaved, onClose }: AccountSheetProps):
         value={form.entry.name}
         onChangeText={(name) => form.change({ name })}
         onSubmitEditing={form.submit}
-        maxLength={ACCOUNT_NAME_MAX_LENGTH}
+        maxLength={MAX_ACCOUNT_NAME_LENGTH}
       />
       <TextField
         inSheet

@@ -86,7 +86,7 @@ export function BacktestReport({
   const { t } = useTranslation();
   const { figures, request, outcome, missingCodes, nameOf } = result;
   if (figures) return <Report figures={figures} nameOf={nameOf} isFromLedger={isFromLedger} />;
-  const inputError = request ? t('error.fundNotAtHand', { code: missingCodes.join(', ') }) : t('error.notADate');
+  const inputError = request ? t('error.fundNotLoaded', { code: missingCodes.join(', ') }) : t('error.notADate');
   return (
     <Prompt
       picture="sliders"

@@ -38,7 +38,7 @@ export function DcaEditor({ initial }: { initial: DcaEntry }): ReactElement {
   }
   function fundError(): string | undefined {
     if (values.fund === '') return submitCount > 0 ? t('error.noFund') : undefined;
-    return fund || source.isLoading ? undefined : t('error.fundNotAtHand', { code: values.fund });
+    return fund || source.isLoading ? undefined : t('error.fundNotLoaded', { code: values.fund });
   }
 
   const error = submitCount > 0 ? result?.error : undefined;

@@ -38,7 +38,7 @@ export function DraftEditor({ portfolio, header }: EditorProps): ReactElement {
   function formError(): string | undefined {
     if (hasTried && (name === '' || !run.request)) return t('error.checkFields');
     if (hasTried && !form.isLoading && !run.outcome)
-      return t('error.fundNotAtHand', { code: run.missingCodes.join(', ') });
+      return t('error.fundNotLoaded', { code: run.missingCodes.join(', ') });
     return saving.button.error;
   }
 

@@ -1,5 +1,5 @@
 import { chartedPeriod } from '../../funds/analysis/fundPeriod';
-import { outlineOf, returnsOver } from '../../funds/charts';
+import { downsampledIndexes, returnsOver } from '../../funds/charts';
 import { comparedReturns } from '../../funds/comparison';
 import { PERIOD_MONTHS, type Fund } from '../../funds/fund';
 import type { FundMarket } from '../../market/dealing';
@@ -11,7 +11,7 @@ import { runDca } from '../../portfolios/dca/dca';
 import { mixOf } from '../../portfolios/portfolio';
 import type { PortfolioRecord } from '../../portfolios/record/record';
 import { afterFeesOf } from '../../portfolios/simulation/afterFees';
-import { fundCodesOf, mixOfEvidence, type Evidence, type EvidenceOf } from './evidence';
+import { fundCodesOfEvidence, mixOfEvidence, type Evidence, type EvidenceOf } from './evidence';
 
 /** In the order that a card shows them. All are fractions. */
 export const CARD_FIGURES = ['return', 'afterFees', 'maxDrawdown', 'worstReturn'] as const;
@@ -46,7 +46,7 @@ const CHART_COLUMNS = 60;
 const CURVE_DECIMALS = 6;
 
 function lineOf({ days, values }: Curve, name = ''): EvidenceCard['lines'][number] {
-  const rows = days.length === 0 ? [] : outlineOf(values, CHART_COLUMNS);
+  const rows = days.length === 0 ? [] : downsampledIndexes(values, CHART_COLUMNS);
   const thinned = { days: rows.map((row) => days[row]), values: rows.map((row) => values[row]) };
   return { name, curve: packCurve(thinned, CURVE_DECIMALS) };
 }
@@ -134,7 +134,7 @@ function portfolioCard({ record }: EvidenceSources): EvidenceCard | null {
 /** Null if the inputs give no result, as for an unknown fund, dates outside its history or a private portfolio. */
 export function cardOf(evidence: Evidence, sources: EvidenceSources): EvidenceCard | null {
   const { markets } = sources;
-  if (markets.length < fundCodesOf(evidence).length) return null;
+  if (markets.length < fundCodesOfEvidence(evidence).length) return null;
   switch (evidence.kind) {
     case 'backtest':
       return backtestCard(evidence, sources);

@@ -29,7 +29,7 @@ export function mixOfEvidence({ mix }: EvidenceOf<'backtest'>): Mix {
 }
 
 /** The funds whose NAVs it needs. A portfolio's figures come from its record instead. */
-export function fundCodesOf(evidence: Evidence): string[] {
+export function fundCodesOfEvidence(evidence: Evidence): string[] {
   switch (evidence.kind) {
     case 'backtest':
       return mixOfEvidence(evidence).map(({ fundCode }) => fundCode);

@@ -1,5 +1,5 @@
 import { lazyRecordOf } from '../../common/collections/records';
-import { fold } from '../search/query';
+import { normaliseForSearch } from '../search/query';
 import type { Columns } from './catalogue';
 
 export interface FundName {
@@ -60,7 +60,7 @@ export function nameLookupOf({ code, name, formerNames }: Pick<Columns, 'code' |
 
   // One long string folds far faster than 30,000 short ones.
   const keys = lazyRecordOf(['exact', 'loose'], (kind) => {
-    const folded = fold(allNames.join('\0'));
+    const folded = normaliseForSearch(allNames.join('\0'));
     const list = (kind === 'exact' ? folded : withoutOptionalWords(folded)).split('\0');
     return { list, set: new Set(list) };
   });
@@ -68,10 +68,10 @@ export function nameLookupOf({ code, name, formerNames }: Pick<Columns, 'code' |
     key && keys[kind].set.has(key) ? placesOf(keys[kind].list, key) : [];
 
   function find(typed: string): FundName[] {
-    const exact = placesBy('exact', fold(typed));
+    const exact = placesBy('exact', normaliseForSearch(typed));
     const current = exact.filter((place) => place < name.length);
     if (exact.length > 0) return fundsAt(current.length > 0 ? current : exact);
-    const loose = placesBy('loose', withoutOptionalWords(fold(typed)));
+    const loose = placesBy('loose', withoutOptionalWords(normaliseForSearch(typed)));
     return fundsAt(loose.filter((place) => haveOneType(typed, allNames[place])));
   }
 
@@ -79,7 +79,7 @@ export function nameLookupOf({ code, name, formerNames }: Pick<Columns, 'code' |
     const found = find(typed);
     if (found.length > 0) return found;
     const { list } = keys.loose;
-    const similarity = similarityTo(withoutOptionalWords(fold(typed.slice(0, MAX_NAME_LENGTH))));
+    const similarity = similarityTo(withoutOptionalWords(normaliseForSearch(typed.slice(0, MAX_NAME_LENGTH))));
     const close = list
       .map((key, place) => ({ place, share: similarity(key) }))
       .filter(({ share }) => share >= 0.5)

@@ -9,12 +9,12 @@ export interface Query {
 }
 
 /** Evens out width, case and spacing, so that "（qdii）" is "(QDII)" and "五 粮 液" is "五粮液". Tabs and newlines stay. */
-export function fold(text: string): string {
+export function normaliseForSearch(text: string): string {
   return text.normalize('NFKC').toUpperCase().replaceAll(' ', '').replaceAll("'", '');
 }
 
 export function searchQueryOf(typed: string, syllables: Syllables): Query {
   // An iPhone types the apostrophe of xi'an as a curly one.
-  const text = fold(typed).replace(/[\s’]/g, '');
+  const text = normaliseForSearch(typed).replace(/[\s’]/g, '');
   return { text, readings: readingsOf(text, syllables, false), unfinishedReadings: readingsOf(text, syllables, true) };
 }

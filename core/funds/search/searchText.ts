@@ -1,4 +1,4 @@
-import { fold } from './query';
+import { normaliseForSearch } from './query';
 import type { PinyinReading } from './syllables';
 
 /**
@@ -21,7 +21,7 @@ export const SUBSTRING_MATCH = 2;
 
 /** Each line has one entry's texts, with tabs between them. */
 export function searchTextOf(lines: readonly string[]): SearchText {
-  const text = fold(`\t${lines.join('\n\t')}\n`);
+  const text = normaliseForSearch(`\t${lines.join('\n\t')}\n`);
   const starts = [0];
   const entryAt = new Uint16Array(text.length);
   for (let entry = 0, start = 0; entry < lines.length; entry++) {

@@ -5,7 +5,7 @@ import type { SyncedItem, Version } from '../sync/merge';
 export const DEFAULT_ACCOUNT_ID = 'default';
 
 export const MAX_ACCOUNTS = 20;
-export const ACCOUNT_NAME_MAX_LENGTH = 30;
+export const MAX_ACCOUNT_NAME_LENGTH = 30;
 
 /** A platform on which the user holds funds. */
 export interface LedgerAccount extends SyncedItem {

@@ -1,6 +1,6 @@
 import { keysOf } from '../../../common/collections/records';
 import { exponentOfUnit } from './numberCells';
-import { folded, keyword } from './text';
+import { normaliseCell, keyword } from './text';
 
 /**
  * What a column can hold, and the stems of its titles. A title belongs to the first field that it fits. A field's
@@ -134,7 +134,7 @@ export interface TitleMeaning {
 
 /** A title's name, and what follows in brackets or after a slash: a unit, or the name in another language. */
 function partsOf(title: string): { name: string; unit: string } {
-  const text = folded(title).replace(/(\bp|买|buy|gain|profit) ?\/ ?(l\b|卖|sell|loss)/, '$1$2');
+  const text = normaliseCell(title).replace(/(\bp|买|buy|gain|profit) ?\/ ?(l\b|卖|sell|loss)/, '$1$2');
   const [, name = '', unit = ''] = /^([^([【/]*)[([【/]?([^)\]】]*)/.exec(text) ?? [];
   return { name: keyword(name).replace(/(cny|rmb|yuan|元|(?<!股)份)$/, ''), unit };
 }

@@ -1,5 +1,5 @@
 import { isIsoDate, isoDate, shanghaiDateTime, type IsoDate } from '../../../common/dates';
-import { cachedByText, folded } from './text';
+import { cachedByText, normaliseCell } from './text';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 
@@ -40,7 +40,7 @@ function endingTimeOf(text: string): number | null {
 /** A time of day in a column of its own, as 13:48:09 or 134809. */
 export function timeCellOf(cell: string): number | null {
   if (cell.length > MAX_DATE_LENGTH) return null;
-  return endingTimeOf(folded(cell).replace(/^([01]?\d|2[0-3])([0-5]\d)([0-5]\d)$/, '$1:$2:$3'));
+  return endingTimeOf(normaliseCell(cell).replace(/^([01]?\d|2[0-3])([0-5]\d)([0-5]\d)$/, '$1:$2:$3'));
 }
 
 function dateOf(year: string, month: string, day: string): IsoDate | undefined {
@@ -74,7 +74,7 @@ function readingsOf(text: string): DateCell['readings'] {
 /** Null when the cell is no real date in any order. An instant with a zone is put on Shanghai's clock. */
 export function dateCellOf(cell: string): DateCell | null {
   if (cell.length > MAX_DATE_LENGTH) return null;
-  const typed = folded(cell);
+  const typed = normaliseCell(cell);
   const atMs = INSTANT.test(typed) ? Date.parse(typed.toUpperCase()) : NaN;
   const text = Number.isNaN(atMs)
     ? typed.replace(WEEKDAY, '').replace(/^(\d{8})[ t]?(\d\d)(\d\d)(\d\d)$/, '$1 $2:$3:$4')

@@ -1,5 +1,5 @@
 import { similarityTo } from '../../../funds/catalogue/nameLookup';
-import { folded, hasChinese, keyword } from './text';
+import { normaliseCell, hasChinese, keyword } from './text';
 
 const SIX_DIGITS = /(?<!\d)\d{6}(?!\d)/g;
 
@@ -11,7 +11,7 @@ export function codeInText(text: string): string | null {
 
 /** Gives back the zeros that a spreadsheet drops, and finds a code beside a name or a market's letters. */
 export function fundCodeOf(cell: string): string | null {
-  const text = folded(cell);
+  const text = normaliseCell(cell);
   const asNumber = /^(\d{1,6}|[1-9]\d{0,2}[,. ]\d{3})([.,]00?)?$/.exec(text)?.[1];
   if (asNumber) return asNumber.replace(/\D/, '').padStart(6, '0');
   return /^[\d., -]+$/.test(text) ? null : codeInText(text);
@@ -28,7 +28,7 @@ const FUND_WORDS =
   /基金|混合|股票|债券|[纯短]债|指数|货币|联接|增强|配置|持有|定开|etf|lof|fof|qdii|reit|fund|index|[\u4e00-\u9fff\d]{4}\)?[a-z]$/;
 
 export function looksLikeFundName(name: string): boolean {
-  return FUND_WORDS.test(folded(name));
+  return FUND_WORDS.test(normaliseCell(name));
 }
 
 /** The exchanges keep these codes for funds. Other funds' codes are also those of stocks and bonds. */

@@ -1,5 +1,5 @@
 import { keysOf } from '../../../common/collections/records';
-import { folded } from './text';
+import { normaliseCell } from './text';
 
 export type DecimalMark = '.' | ',';
 
@@ -24,7 +24,7 @@ const PLAIN_UNITS =
 
 /** Null for anything but yuan, fund units and their multiples: dollars, a percentage, a word. */
 export function exponentOfUnit(unit: string): number | null {
-  return EXPONENTS.get(folded(unit).replace(PLAIN_UNITS, '')) ?? null;
+  return EXPONENTS.get(normaliseCell(unit).replace(PLAIN_UNITS, '')) ?? null;
 }
 
 const MEASURE_WORDS = {
@@ -34,7 +34,7 @@ const MEASURE_WORDS = {
 
 /** What a cell or a title speaks of. Yuan come first, since "元/份" is a price. */
 export function measuresIn(text: string): Measure[] {
-  const words = folded(text);
+  const words = normaliseCell(text);
   return keysOf(MEASURE_WORDS).filter((measure) => MEASURE_WORDS[measure].test(words));
 }
 
@@ -56,7 +56,7 @@ export function numberCellOf(cell: string): NumberCell | null {
     const mark = cell.includes('.') && !EITHER_WAY.test(cell) ? '.' : null;
     return { digits: cell, exponent: 0, isNegative: false, mark };
   }
-  const text = folded(cell)
+  const text = normaliseCell(cell)
     .replace('。', '.')
     .replace('−', '-')
     .replace(/^\((.*)\)$/, '-$1');

@@ -1,11 +1,11 @@
 /** Half-width, lower case and singly spaced, without the apostrophe that marks a spreadsheet's cell as text. */
-export function folded(cell: string): string {
+export function normaliseCell(cell: string): string {
   return cell.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/^['`]/, '');
 }
 
 /** A word as it is looked up: with no spaces or punctuation. */
 export function keyword(cell: string): string {
-  return folded(cell).replace(/[ _.:*。()-]/g, '');
+  return normaliseCell(cell).replace(/[ _.:*。()-]/g, '');
 }
 
 export function hasChinese(text: string): boolean {

@@ -1,5 +1,5 @@
 import type { TradeKind, TradeTerms } from '../../model/trade';
-import { folded, keyword } from './text';
+import { normaliseCell, keyword } from './text';
 
 /** What a row's type says of it. */
 export interface TypeCell extends Pick<TradeTerms, 'isSellAll' | 'dividendChoice'> {
@@ -113,7 +113,7 @@ export type OrderStatus = 'void' | 'pending' | 'done';
 
 /** A platform lists the orders that came to nothing, and those that wait for their NAV, among the rest. */
 export function statusOf(cell: string): OrderStatus {
-  const text = folded(cell);
+  const text = normaliseCell(cell);
   if (VOID.test(text)) return 'void';
   return /受理|[待未]确认|(确认|处理|进行|交易)中|已报|已申请|已提交|在途|可撤|pending|processing|submitted|accepted/.test(
     text,
@@ -124,7 +124,7 @@ export function statusOf(cell: string): OrderStatus {
 
 /** Whether a status names only a part of the money as refunded, as 已退款(¥300.00) does. */
 export function saysPartlyRefunded(cell: string): boolean {
-  return /部分.*退|退款.{0,2}\d|partial.*refund/.test(folded(cell));
+  return /部分.*退|退款.{0,2}\d|partial.*refund/.test(normaliseCell(cell));
 }
 
 export function dividendChoiceOf(cell: string): TradeTerms['dividendChoice'] | null {

@@ -10,13 +10,13 @@ import { withoutFormulaEscape } from '../exportCsv';
 import { FileError, type Line } from '../sheet';
 import type { Layout } from './layout';
 import { linesSplitByCommas } from './splitLines';
-import type { PassReason, Subject, SubjectReader } from './subjects';
+import type { PassReason, RowSubject, SubjectReader } from './subjects';
 import { headerScore } from './table';
 
 /** A line's cells, each read by itself. An empty one is undefined, and one that makes no sense is null. */
 export interface ParsedLine {
   line: Line;
-  subject: Subject;
+  subject: RowSubject;
   date: DateCell | null | undefined;
   /** Where the date is from. A confirmation's serves only when the order's own is missing. */
   dateField: 'date' | 'confirmDate';

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../../common/dates';
-import { ACCOUNT_NAME_MAX_LENGTH } from '../../model/account';
+import { MAX_ACCOUNT_NAME_LENGTH } from '../../model/account';
 import { EARLIEST_TRADE_DATE, type TradeTerms } from '../../model/trade';
 import type { Field, FigureField } from '../cells/columnTitles';
 import { isZero } from '../cells/numberCells';
@@ -10,14 +10,14 @@ import type { Conventions } from './conventions';
 import { figuresOf, sizeOf, type Figures } from './figures';
 import type { Layout } from './layout';
 import type { ParsedLine } from './parsedLines';
-import type { Subject } from './subjects';
+import type { RowSubject } from './subjects';
 import { tradeTermsOf } from './tradeTerms';
 
 /** A trade as the file gives it, with nothing derived yet. */
 export interface FileTrade {
   line: Line;
   terms: TradeTerms;
-  subject: Subject;
+  subject: RowSubject;
   type: TypeCell;
   figures: Figures;
   /** Reads a cell as the price of one unit, with more decimals than a NAV has. It is 0 for an empty one. */
@@ -79,7 +79,7 @@ function fileTradeOf(parsed: ParsedLine, { layout, conventions, today }: RowCont
   const figures = figuresOf(parsed, layout, conventions);
   if ('reason' in figures) return cellError(parsed, layout, figures.field, figures.reason);
   if (accountName.includes('\ufffd')) return cellError(parsed, layout, 'account');
-  if (accountName.length > ACCOUNT_NAME_MAX_LENGTH) return cellError(parsed, layout, 'account', 'tooLong');
+  if (accountName.length > MAX_ACCOUNT_NAME_LENGTH) return cellError(parsed, layout, 'account', 'tooLong');
 
   const boughtOn = parsed.boughtOn?.readings[conventions.dateOrder];
   if (type.kind === 'opening' && parsed.boughtOn !== undefined) {

@@ -12,7 +12,7 @@ export type WordAnswer =
   { about: 'typeWord'; text: string; type: TypeAnswer } | { about: 'fundName'; text: string; code: string | null };
 
 /** Which fund a row is about, and what was done. What the row lacks is undefined, and what is not understood is null. */
-export interface Subject {
+export interface RowSubject {
   fundCode: string | null | undefined;
   /** As the row gives them. */
   fundName: string;
@@ -26,12 +26,12 @@ export type PassReason = 'notFundTrade' | 'otherSecurity';
 
 export interface SubjectReader {
   /** A switch in a bill is one line about two funds. */
-  subjectsOf(line: Line): Subject[] | PassReason;
+  subjectsOf(line: Line): RowSubject[] | PassReason;
   /** The answers that some line has needed so far. */
   usedAnswers: Set<WordAnswer>;
 }
 
-type Fund = Pick<Subject, 'fundCode' | 'fundName' | 'hasOtherName'>;
+type Fund = Pick<RowSubject, 'fundCode' | 'fundName' | 'hasOtherName'>;
 
 /** Whether reading the file takes the market's list of names. */
 export function hasFundNames({ content, mapping, body }: Layout): boolean {
@@ -79,14 +79,14 @@ export function subjectReader(
     return answer.code ? { fundCode: answer.code, fundName, hasOtherName: false } : 'notFundTrade';
   }
 
-  function subjectsFrom(fund: Fund | PassReason, typeWord: string): Subject[] | PassReason {
+  function subjectsFrom(fund: Fund | PassReason, typeWord: string): RowSubject[] | PassReason {
     if (typeof fund === 'string') return fund;
     const type = typeOf(typeWord);
     const isCashMovement = (type === null || type?.isRefund === true) && fund.fundCode === undefined;
     return isCashMovement || type?.kind === 'notTrade' ? 'notFundTrade' : [{ ...fund, typeWord, type }];
   }
 
-  function listedSubjects([codeCell, nameCell, typeCell, description]: string[]): Subject[] | PassReason {
+  function listedSubjects([codeCell, nameCell, typeCell, description]: string[]): RowSubject[] | PassReason {
     const code = codeCell ? fundCodeOf(codeCell) : (codeInText(nameCell) ?? undefined);
     const name = withoutCode(nameCell || (hasChinese(codeCell) ? codeCell : ''));
     const described =
@@ -94,8 +94,11 @@ export function subjectReader(
     return subjectsFrom(fundOf(code, codeCell, name), typeCellOf(described) ? described : typeCell || description);
   }
 
-  function billSubjects([, nameCell, typeCell, description]: string[], isInvesting: boolean): Subject[] | PassReason {
-    function ofItem({ code, name }: BillItem, typeWord: string): Subject[] | PassReason {
+  function billSubjects(
+    [, nameCell, typeCell, description]: string[],
+    isInvesting: boolean,
+  ): RowSubject[] | PassReason {
+    function ofItem({ code, name }: BillItem, typeWord: string): RowSubject[] | PassReason {
       const mayBeFund = code !== null || looksLikeFundName(name) || (name !== '' && typeCellOf(typeWord) !== null);
       return isFund(name) || (isInvesting && mayBeFund)
         ? subjectsFrom(fundOf(code, '', name), typeWord)
@@ -115,8 +118,8 @@ export function subjectReader(
   }
 
   const places = (['fundCode', 'fundName', 'type', 'description'] satisfies Field[]).map((field) => mapping[field]);
-  const known = new Map<string, Subject[] | PassReason>();
-  function subjectsOf({ cells }: Line): Subject[] | PassReason {
+  const known = new Map<string, RowSubject[] | PassReason>();
+  function subjectsOf({ cells }: Line): RowSubject[] | PassReason {
     const texts = places.map((place) => (place === null ? '' : (cells[place] ?? '')));
     const isInvesting = content === 'bill' && cells.some(mentionsFunds);
     const key = `${texts.join('\0')}${isInvesting}`;
