@@ -23,7 +23,7 @@ test("a user's text goes into a sentence exactly as typed", () => {
 });
 
 test("no subject's words replace another's", () => {
-  const files = import.meta.glob(['./en/*.ts', '!./en/index.ts', '!./en/*[mM]ethods.ts'], { eager: true });
+  const files = import.meta.glob(['./en/**/*.ts', '!./en/index.ts', '!./en/methods/*.ts'], { eager: true });
   const keys = Object.values(files).flatMap((file) => Object.values(file).flatMap(Object.keys));
   expect(keys.filter((key, place) => keys.indexOf(key) !== place)).toEqual([]);
 });

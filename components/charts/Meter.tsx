@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palettes';
 import { space } from '@/constants/scales';
 import { formatWhole } from '@/core/common/format';
-import { Bar } from '../ui/Bar';
-import { FactList } from '../ui/Facts';
+import { Bar } from '../ui/figures/Bar';
+import { FactList } from '../ui/figures/Facts';
 import { Text } from '../ui/Text';
 
 interface MeterProps {

@@ -7,7 +7,7 @@ import { useIndexFunds, useIndexValuation } from '@/hooks/funds/useIndexFunds';
 import { sizeText } from '@/locales/text/figures';
 import { DataFrame } from '../frame/DataFrame';
 import { MethodsButton } from '../frame/MethodsButton';
-import { percentChange, type Figure } from '../ui/figures';
+import { percentChange, type Figure } from '../ui/figures/figures';
 import { Choice } from '../ui/forms/Choice';
 import { Prompt } from '../ui/Prompt';
 import { LIST_SKELETON } from '../ui/Skeleton';

@@ -9,7 +9,7 @@ import { useRankings } from '@/hooks/funds/useRankings';
 import { DataFrame } from '../frame/DataFrame';
 import { CheckRow } from '../ui/forms/CheckRow';
 import { Choice } from '../ui/forms/Choice';
-import { percentChange } from '../ui/figures';
+import { percentChange } from '../ui/figures/figures';
 import { Prompt } from '../ui/Prompt';
 import { LIST_SKELETON } from '../ui/Skeleton';
 import { FinePrint } from '../ui/Text';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatPercent, formatTwoDecimals } from '@/core/common/format';
-import type { Fact } from '../ui/figures';
+import type { Fact } from '../ui/figures/figures';
 
 type Risk = Record<'volatility' | 'maxDrawdown' | 'sharpe', number | null>;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
-import { Bar } from '../ui/Bar';
+import { Bar } from '../ui/figures/Bar';
 import { Text } from '../ui/Text';
 
 export function ProgressBar({ share, label }: { share: number; label: string }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { shanghaiDateTime } from '@/core/common/dates';
 import { E2 } from '@/core/common/money';
 import type { Quote } from '@/core/market/quote';
-import { percentChange } from '../ui/figures';
+import { percentChange } from '../ui/figures/figures';
 import { Text } from '../ui/Text';
 
 /** What a fund's index did on a day for which the fund itself has no figure yet. */

@@ -6,8 +6,8 @@ import { formatMoney } from '@/core/common/format';
 import type { Valuation } from '@/core/ledger/reports/valuation';
 import { MethodsButton } from '../frame/MethodsButton';
 import { Card } from '../ui/Card';
-import { FactList } from '../ui/Facts';
-import { moneyChange, type Fact } from '../ui/figures';
+import { FactList } from '../ui/figures/Facts';
+import { moneyChange, type Fact } from '../ui/figures/figures';
 import { profitFigure } from './profitFigure';
 
 interface LedgerBreakdownProps {

@@ -4,7 +4,7 @@ import { SLICE_COLOURS } from '@/constants/palettes';
 import { size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Dot } from '../charts/Dot';
-import type { Figure } from '../ui/figures';
+import type { Figure } from '../ui/figures/figures';
 import { FinePrint, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

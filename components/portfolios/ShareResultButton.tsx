@@ -8,8 +8,8 @@ import type { ChartUnitName } from '../charts/units';
 import { LineChart } from '@/components/charts/LineChart';
 import { ShareButton } from '../share/ShareButton';
 import type { ShareContent } from '../share/ShareCard';
-import { FactStrip } from '../ui/Facts';
-import type { Fact } from '../ui/figures';
+import { FactStrip } from '../ui/figures/Facts';
+import type { Fact } from '../ui/figures/figures';
 
 interface ShareResultButtonProps extends Pick<ShareContent, 'title' | 'detail' | 'path' | 'children'> {
   kind: 'portfolio' | 'closed-portfolio' | 'backtest' | 'dca';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/core/common/format';
 import type { TradingCosts } from '@/core/portfolios/simulation/afterFees';
 import { Card } from '../ui/Card';
-import { FactList } from '../ui/Facts';
+import { FactList } from '../ui/figures/Facts';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
 import { missingFeesText } from './figures';

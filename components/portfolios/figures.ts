@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { isoDate, shanghaiDate } from '@/core/common/dates';
 import { formatPercentChange, formatTwoDecimals, formatWhole, MISSING } from '@/core/common/format';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
-import { percentChange, type Fact, type Figure } from '../ui/figures';
+import { percentChange, type Fact, type Figure } from '../ui/figures/figures';
 
 export function portfolioName(t: TFunction, { name }: { name: string }): string {
   return name || t('portfolio.hidden.name');

@@ -7,8 +7,8 @@ import type { Evidence } from '@/core/community/evidence/evidence';
 import { usePalette } from '@/hooks/common/usePalette';
 import { useSincePosted } from '@/hooks/community/useEvidence';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
-import { FactList, FactStrip } from '@/components/ui/Facts';
-import { percentChange } from '@/components/ui/figures';
+import { FactList, FactStrip } from '@/components/ui/figures/Facts';
+import { percentChange } from '@/components/ui/figures/figures';
 import { FinePrint, Text } from '@/components/ui/Text';
 
 interface SincePostedProps {

@@ -9,7 +9,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { NoDataYet } from '@/components/frame/NoDataYet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';

@@ -14,7 +14,7 @@ import { Avatar } from './Avatar';
 import { Credential } from './Credential';
 import { RoleBadge } from './RoleBadge';
 import { Card } from '@/components/ui/Card';
-import { FactStrip } from '@/components/ui/Facts';
+import { FactStrip } from '@/components/ui/figures/Facts';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';

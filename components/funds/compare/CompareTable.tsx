@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
 import { Card } from '@/components/ui/Card';
-import { FigureText } from '@/components/ui/FigureText';
+import { FigureText } from '@/components/ui/figures/FigureText';
 import { Text } from '@/components/ui/Text';
 
 export interface CompareRow {

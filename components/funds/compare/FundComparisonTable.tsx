@@ -9,7 +9,7 @@ import { useIsSilent } from '@/hooks/funds/useIsSilent';
 import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { PillRow } from '@/components/ui/Pill';
 import { SectionTitle } from '@/components/ui/SectionTitle';

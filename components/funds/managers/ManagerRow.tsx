@@ -5,7 +5,7 @@ import type { ManagerSummary } from '@/core/funds/managers/manager';
 import { yearsText } from '@/locales/text/figures';
 import type { Rows } from '@/components/frame/DataFrame';
 import { Card } from '@/components/ui/Card';
-import { EndFigure } from '@/components/ui/Facts';
+import { EndFigure } from '@/components/ui/figures/Facts';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 

@@ -11,7 +11,7 @@ import {
   type ScreenFigure,
 } from '@/core/funds/catalogue/screener';
 import { sizeText, yearsText } from '@/locales/text/figures';
-import { percentChange, type Fact, type Figure } from '@/components/ui/figures';
+import { percentChange, type Fact, type Figure } from '@/components/ui/figures/figures';
 
 const SHOWN: Record<ScreenFigure, (value: number | null, t: TFunction) => Figure> = {
   score: (value) => ({ text: formatWhole(value) }),

@@ -13,7 +13,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { openStock } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
-import { FactStrip } from '@/components/ui/Facts';
+import { FactStrip } from '@/components/ui/figures/Facts';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';

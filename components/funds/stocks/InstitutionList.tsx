@@ -6,7 +6,7 @@ import type { InstitutionSummary } from '@/core/funds/stocks/institution';
 import { useInstitutions } from '@/hooks/funds/useInstitutions';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Card } from '@/components/ui/Card';
-import { EndFigure } from '@/components/ui/Facts';
+import { EndFigure } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';

@@ -7,7 +7,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { NoMatches } from '@/components/frame/Search';
 import { openStock } from '@/components/links';
 import { Card } from '@/components/ui/Card';
-import { EndFigure } from '@/components/ui/Facts';
+import { EndFigure } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { openFund } from '@/components/links';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FigureColumn } from '@/components/ui/FigureColumn';
+import { FigureColumn } from '@/components/ui/figures/FigureColumn';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';

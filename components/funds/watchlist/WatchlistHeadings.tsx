@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SortHeading } from '@/components/ui/SortHeading';
+import { SortHeading } from '@/components/ui/figures/SortHeading';
 import { space } from '@/constants/scales';
 import type { WatchlistOrder } from '@/core/funds/watchlist';
 import { useSettings } from '@/stores/user/settings';

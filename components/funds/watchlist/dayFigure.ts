@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { percentChange, type Figure } from '@/components/ui/figures';
+import { percentChange, type Figure } from '@/components/ui/figures/figures';
 import { formatNav, formatYield } from '@/core/common/format';
 import { sevenDayYield } from '@/core/funds/analysis/moneyYield';
 import type { WatchedFund } from '@/core/funds/watchlist';

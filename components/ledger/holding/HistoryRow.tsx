@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag, TagRow } from '@/components/ui/Tag';
-import { FittedText } from '@/components/ui/FittedText';
+import { FittedText } from '@/components/ui/figures/FittedText';
 import { isoDate } from '@/core/common/dates';
 import { formatMoney, formatNav, formatUnits } from '@/core/common/format';
 import { decimalText } from '@/core/common/typedNumber';

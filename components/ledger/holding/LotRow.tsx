@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { EndFigure } from '@/components/ui/Facts';
+import { EndFigure } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { isoDate } from '@/core/common/dates';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { FactStrip } from '@/components/ui/Facts';
+import { FactStrip } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { keysOf } from '@/core/common/collections/records';

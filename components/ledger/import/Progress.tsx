@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
-import { Bar } from '../../ui/Bar';
+import { Bar } from '@/components/ui/figures/Bar';
 import { Text } from '../../ui/Text';
 
 /** A step under way. One that cannot be counted has no bar. */

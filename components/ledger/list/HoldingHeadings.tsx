@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SortHeading } from '@/components/ui/SortHeading';
+import { SortHeading } from '@/components/ui/figures/SortHeading';
 import { space } from '@/constants/scales';
 import type { HoldingOrder } from '@/core/ledger/reports/holdingList';
 import { useSettings } from '@/stores/user/settings';

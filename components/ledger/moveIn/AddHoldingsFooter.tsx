@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { FactStrip } from '@/components/ui/Facts';
-import { moneyChange } from '@/components/ui/figures';
+import { FactStrip } from '@/components/ui/figures/Facts';
+import { moneyChange } from '@/components/ui/figures/figures';
 import { ErrorText } from '@/components/ui/forms/Field';
 import { groupBy } from '@/core/common/collections/groupBy';
 import { formatMoney } from '@/core/common/format';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { FactStrip } from '@/components/ui/Facts';
+import { FactStrip } from '@/components/ui/figures/Facts';
 import { Choice } from '@/components/ui/forms/Choice';
 import { DateField } from '@/components/ui/forms/DateField';
 import { Notice } from '@/components/ui/Notice';

@@ -10,7 +10,7 @@ import { MethodsButton } from '@/components/frame/MethodsButton';
 import { openStock } from '@/components/links';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EndFigure, FactList } from '@/components/ui/Facts';
+import { EndFigure, FactList } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';

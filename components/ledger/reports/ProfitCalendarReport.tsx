@@ -6,12 +6,12 @@ import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
-import { FactList } from '@/components/ui/Facts';
-import { moneyChange } from '@/components/ui/figures';
+import { FactList } from '@/components/ui/figures/Facts';
+import { moneyChange } from '@/components/ui/figures/figures';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { FittedText } from '@/components/ui/FittedText';
+import { FittedText } from '@/components/ui/figures/FittedText';
 import { DayProfits } from './DayProfits';
 import { ProfitGrid } from './ProfitGrid';
 

@@ -5,7 +5,7 @@ import { radius, size, space } from '@/constants/scales';
 import type { Fen } from '@/core/common/money';
 import { usePalette } from '@/hooks/common/usePalette';
 import { shortYuanChange } from '@/locales/text/figures';
-import { moneyChange } from '@/components/ui/figures';
+import { moneyChange } from '@/components/ui/figures/figures';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 

@@ -9,9 +9,9 @@ import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { ReturnChart } from '@/components/charts/ReturnChart';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
-import { percentChange, moneyChange, type Figure } from '@/components/ui/figures';
-import { Headline, HeadlineNote } from '@/components/ui/Headline';
+import { FactList } from '@/components/ui/figures/Facts';
+import { percentChange, moneyChange, type Figure } from '@/components/ui/figures/figures';
+import { Headline, HeadlineNote } from '@/components/ui/figures/Headline';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 

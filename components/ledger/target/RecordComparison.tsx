@@ -4,8 +4,8 @@ import { isoDate } from '@/core/common/dates';
 import type { AgainstRecord } from '@/core/ledger/target/againstRecord';
 import { afterFeesText, pointsFigure } from '@/components/portfolios/figures';
 import { Card } from '@/components/ui/Card';
-import { FactList, FactStrip } from '@/components/ui/Facts';
-import { percentChange } from '@/components/ui/figures';
+import { FactList, FactStrip } from '@/components/ui/figures/Facts';
+import { percentChange } from '@/components/ui/figures/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint, Text } from '@/components/ui/Text';
 

@@ -10,7 +10,7 @@ import type { TargetView } from '@/hooks/ledger/useAccountTarget';
 import { TRADE_MODES, type SuggestionForm } from '@/hooks/ledger/useSuggestion';
 import { pointsText } from '@/components/portfolios/figures';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { Choice } from '@/components/ui/forms/Choice';
 import { TextField } from '@/components/ui/forms/Input';
 import { Notice } from '@/components/ui/Notice';

@@ -12,7 +12,7 @@ import { pointsChange, pointsText, portfolioName } from '@/components/portfolios
 import { FigureTable, SliceDot } from '@/components/portfolios/FigureTable';
 import { portfolioHref } from '@/components/portfolios/links';
 import { Card } from '@/components/ui/Card';
-import { Headline } from '@/components/ui/Headline';
+import { Headline } from '@/components/ui/figures/Headline';
 import { Icon } from '@/components/ui/Icon';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Notice } from '@/components/ui/Notice';

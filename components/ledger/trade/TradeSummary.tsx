@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FactStrip } from '@/components/ui/Facts';
-import type { Fact, Figure } from '@/components/ui/figures';
+import { FactStrip } from '@/components/ui/figures/Facts';
+import type { Fact, Figure } from '@/components/ui/figures/figures';
 import { formatMoney, formatNav, formatUnits } from '@/core/common/format';
 import type { LegForm } from '@/hooks/ledger/useTradeForm';
 

@@ -8,7 +8,7 @@ import { mapValues } from '@/core/common/collections/records';
 import { useBenchmarkName } from '@/hooks/market/useBenchmarkName';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
 import { Text } from '@/components/ui/Text';
 import { ValueHistory } from './ValueHistory';

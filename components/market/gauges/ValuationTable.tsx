@@ -17,9 +17,9 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { openIndex } from '@/components/links';
 import { Card } from '@/components/ui/Card';
-import { FigureText } from '@/components/ui/FigureText';
+import { FigureText } from '@/components/ui/figures/FigureText';
 import { Choice } from '@/components/ui/forms/Choice';
-import { SortHeading } from '@/components/ui/SortHeading';
+import { SortHeading } from '@/components/ui/figures/SortHeading';
 import { FinePrint, Text } from '@/components/ui/Text';
 import { LEVEL_TONES } from './LevelTag';
 

@@ -13,7 +13,7 @@ import { CHART_UNITS } from '@/components/charts/units';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartBand, ChartLine } from '@/components/charts/plot';
 import { LineChart } from '@/components/charts/LineChart';
-import { Headline, HeadlineNote } from '@/components/ui/Headline';
+import { Headline, HeadlineNote } from '@/components/ui/figures/Headline';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';

@@ -7,7 +7,7 @@ import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartLine } from '@/components/charts/plot';
 import { LedgerHeadline } from '@/components/ledger/LedgerHeadline';
 import { UpgradeNotice } from '@/components/ledger/UpgradeNotice';
-import { moneyChange } from '@/components/ui/figures';
+import { moneyChange } from '@/components/ui/figures/figures';
 import { Pill } from '@/components/ui/Pill';
 import { size, space } from '@/constants/scales';
 import { isoDate } from '@/core/common/dates';

@@ -12,8 +12,8 @@ import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartLine } from '@/components/charts/plot';
 import { NoDataYet } from '@/components/frame/NoDataYet';
 import { LineChart } from '@/components/charts/LineChart';
-import { percentChange, type Fact } from '@/components/ui/figures';
-import { Headline, HeadlineNote } from '@/components/ui/Headline';
+import { percentChange, type Fact } from '@/components/ui/figures/figures';
+import { Headline, HeadlineNote } from '@/components/ui/figures/Headline';
 import { Notice } from '@/components/ui/Notice';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
 

@@ -8,7 +8,7 @@ import { formatTwoDecimals } from '@/core/common/format';
 import { E2 } from '@/core/common/money';
 import { lagOf, type Quote } from '@/core/market/quote';
 import { Card } from '@/components/ui/Card';
-import { percentChange } from '@/components/ui/figures';
+import { percentChange } from '@/components/ui/figures/figures';
 import { Text } from '@/components/ui/Text';
 
 interface QuoteCardProps {

@@ -10,8 +10,8 @@ import { deepestFallOf, type DeepestFall } from '@/core/portfolios/backtest/deep
 import type { ChartLine } from '@/components/charts/plot';
 import { LineChart } from '@/components/charts/LineChart';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
-import type { Fact } from '@/components/ui/figures';
+import { FactList } from '@/components/ui/figures/Facts';
+import type { Fact } from '@/components/ui/figures/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { daysText } from '../figures';
 

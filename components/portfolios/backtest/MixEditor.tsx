@@ -14,7 +14,7 @@ import { MixBar } from '@/components/charts/MixBar';
 import { FundPicker } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/lib/common/toast';

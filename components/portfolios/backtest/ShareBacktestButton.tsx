@@ -6,7 +6,7 @@ import type { BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import type { ScreenData } from '@/hooks/common/useScreenData';
 import { pathWith } from '@/lib/common/publicLinks';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
-import { percentChange } from '@/components/ui/figures';
+import { percentChange } from '@/components/ui/figures/figures';
 import { afterFeesFact, missingFeesText } from '../figures';
 import { ShareResultButton } from '../ShareResultButton';
 import { backtestLines } from './BacktestReport';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { backtestYears } from '@/core/portfolios/backtest/years';
 import type { BacktestFigures } from '@/hooks/portfolios/useBacktestResult';
 import { Card } from '@/components/ui/Card';
-import { percentChange } from '@/components/ui/figures';
+import { percentChange } from '@/components/ui/figures/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint } from '@/components/ui/Text';
 import { FigureTable } from '../FigureTable';

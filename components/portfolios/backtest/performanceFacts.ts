@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Performance } from '@/core/market/risk';
 import { riskFacts } from '@/components/funds/riskFacts';
-import { percentChange, type Fact } from '@/components/ui/figures';
+import { percentChange, type Fact } from '@/components/ui/figures/figures';
 
 const UNKNOWN = { annualisedReturn: null, maxDrawdown: null, volatility: null, sharpe: null };
 

@@ -14,7 +14,7 @@ import { FundField } from '@/components/funds/FundField';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/forms/Choice';
 import { DateField } from '@/components/ui/forms/DateField';
-import { FactStrip } from '@/components/ui/Facts';
+import { FactStrip } from '@/components/ui/figures/Facts';
 import { TextField } from '@/components/ui/forms/Input';
 import { Notice } from '@/components/ui/Notice';
 import { dcaFacts } from './dcaFacts';

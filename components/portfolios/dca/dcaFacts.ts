@@ -6,7 +6,7 @@ import type { DcaPlan, DcaResult } from '@/core/portfolios/dca/dca';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import type { ChartLine } from '@/components/charts/plot';
 import type { ChartUnitName } from '@/components/charts/units';
-import { percentChange, type Fact } from '@/components/ui/figures';
+import { percentChange, type Fact } from '@/components/ui/figures/figures';
 
 export function dcaFacts(
   t: TFunction,

@@ -8,7 +8,7 @@ import { entryStateOf, targetBefore, type EntryState } from '@/core/portfolios/r
 import { usePalette } from '@/hooks/common/usePalette';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag, TagRow } from '@/components/ui/Tag';

@@ -7,7 +7,7 @@ import { readTypedNumber } from '@/core/common/typedNumber';
 import { useFundMarkets } from '@/hooks/market/useFundMarkets';
 import { Sheet } from '@/components/onDemand';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { TextField } from '@/components/ui/forms/Input';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/common/useNow';
 import { useFundMarkets } from '@/hooks/market/useFundMarkets';
 import type { EditablePortfolio } from '@/lib/portfolios/reads';
 import { Card } from '@/components/ui/Card';
-import { FactList, FactStrip } from '@/components/ui/Facts';
+import { FactList, FactStrip } from '@/components/ui/figures/Facts';
 import { MissingFeesNotice } from '../TradingCostsCard';
 
 const EXAMPLE_FEN = 1_000_000;

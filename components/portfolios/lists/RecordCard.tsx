@@ -9,7 +9,7 @@ import { usePerson } from '@/hooks/community/usePerson';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { RoleBadge } from '@/components/community/people/RoleBadge';
 import { Card } from '@/components/ui/Card';
-import { FactStrip } from '@/components/ui/Facts';
+import { FactStrip } from '@/components/ui/figures/Facts';
 import { Tag, TagRow } from '@/components/ui/Tag';
 import { FinePrint, Text } from '@/components/ui/Text';
 import { performanceFacts } from '../backtest/performanceFacts';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecordSummary } from '@/core/portfolios/record/summary';
 import { Card } from '@/components/ui/Card';
-import { FactStrip } from '@/components/ui/Facts';
-import { percentChange } from '@/components/ui/figures';
+import { FactStrip } from '@/components/ui/figures/Facts';
+import { percentChange } from '@/components/ui/figures/figures';
 import { Text } from '@/components/ui/Text';
 import { daysText } from '../figures';
 

@@ -4,7 +4,7 @@ import { MISSING } from '@/core/common/format';
 import type { FundProfile } from '@/core/funds/fund';
 import { sizeText } from '@/locales/text/figures';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 
 export function FundAbout({ profile: { company, inception, sizeBn } }: { profile: FundProfile }): ReactElement {

@@ -10,8 +10,8 @@ import { rateE8Of, termsOf, type BuyStatus, type SellFeeStep } from '@/core/fund
 import { daysHeldText } from '@/locales/text/figures';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
-import type { Fact } from '@/components/ui/figures';
+import { FactList } from '@/components/ui/figures/Facts';
+import type { Fact } from '@/components/ui/figures/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tag } from '@/components/ui/Tag';
 import { FinePrint } from '@/components/ui/Text';

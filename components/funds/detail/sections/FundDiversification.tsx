@@ -7,7 +7,7 @@ import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { useDiversification, useStocksAlreadyHeld } from '@/hooks/funds/useMyFunds';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint } from '@/components/ui/Text';

@@ -8,8 +8,8 @@ import { HOLDING_MONTHS, holdingExperienceOf, type HoldingExperience } from '@/c
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { Meter } from '@/components/charts/Meter';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
-import type { Fact } from '@/components/ui/figures';
+import { FactList } from '@/components/ui/figures/Facts';
+import type { Fact } from '@/components/ui/figures/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 

@@ -10,7 +10,7 @@ import { industriesOf, type TopHolding, type TopHoldings } from '@/core/funds/st
 import { Meter } from '@/components/charts/Meter';
 import { openStock } from '@/components/links';
 import { Card } from '@/components/ui/Card';
-import { percentChange, type Figure } from '@/components/ui/figures';
+import { percentChange, type Figure } from '@/components/ui/figures/figures';
 import { Icon } from '@/components/ui/Icon';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint, Text } from '@/components/ui/Text';

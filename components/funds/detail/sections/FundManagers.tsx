@@ -5,7 +5,7 @@ import { yearsText } from '@/locales/text/figures';
 import { openManager } from '@/components/links';
 import { MANAGER_ICON } from '../../managers/ManagerRow';
 import { Card } from '@/components/ui/Card';
-import { FactStrip } from '@/components/ui/Facts';
+import { FactStrip } from '@/components/ui/figures/Facts';
 import { Icon } from '@/components/ui/Icon';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { SectionTitle } from '@/components/ui/SectionTitle';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RISK_PERIODS, type FundFigures, type RiskPeriod } from '@/core/funds/fund';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { riskFacts } from '../../riskFacts';
 

@@ -5,8 +5,8 @@ import { size, space } from '@/constants/scales';
 import { excessOf } from '@/core/funds/analysis/excess';
 import type { Quartile } from '@/core/funds/scores/peerRankings';
 import { usePalette } from '@/hooks/common/usePalette';
-import { percentChange } from '@/components/ui/figures';
-import { FigureText } from '@/components/ui/FigureText';
+import { percentChange } from '@/components/ui/figures/figures';
+import { FigureText } from '@/components/ui/figures/FigureText';
 import { Text } from '@/components/ui/Text';
 import { QUARTILE_TONES } from '../quartileTones';
 

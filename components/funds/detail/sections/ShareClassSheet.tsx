@@ -12,7 +12,7 @@ import { openFund } from '@/components/links';
 import { Sheet } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FactList } from '@/components/ui/Facts';
+import { FactList } from '@/components/ui/figures/Facts';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { TextField } from '@/components/ui/forms/Input';
 import { Notice } from '@/components/ui/Notice';

@@ -9,8 +9,8 @@ import type { ChartedPeriod } from '@/core/funds/analysis/fundPeriod';
 import { returnSince } from '@/core/funds/figures';
 import { quartileOf } from '@/core/funds/scores/peerRankings';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
-import { percentChange, type Fact } from '@/components/ui/figures';
-import { Headline } from '@/components/ui/Headline';
+import { percentChange, type Fact } from '@/components/ui/figures/figures';
+import { Headline } from '@/components/ui/figures/Headline';
 import { Text } from '@/components/ui/Text';
 import { QUARTILE_TONES } from '../quartileTones';
 
