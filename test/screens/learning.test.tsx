@@ -12,8 +12,6 @@ import { useViewing } from '@/stores/learning/viewing';
 import { commentOf, COURSE_FIELDS, LESSON_FIELDS, SESSION_FIELDS } from '../support/learning';
 import { findLabel, findText, launch } from './launch';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const REPLAY_URL = 'https://video.example.com/replay.mp4';
 const MARKDOWN = `## Fees
 - [safe](https://example.com/a) and [plain](http://example.com) and [script](javascript:alert(1))

@@ -8,8 +8,6 @@ import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { buy, planOf, sell, switched } from '../support/trades';
 import { findLabel, findText, launch } from './launch';
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
-
 const press = async (label) => fireEvent.press(await findLabel(label));
 const type = async (label, text) => fireEvent.changeText(await findLabel(label), text);
 const storedTrades = () => useLedgerStore.getState().stored.trades.versions.map(({ item }) => item);

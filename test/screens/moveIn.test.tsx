@@ -20,7 +20,6 @@ function mockOnPhone(name) {
   }
 }
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@/lib/common/device/share', () => ({ shareFile: jest.fn(async () => {}) }));
 // Jest cannot load a module on demand.
 jest.mock('@/lib/ledger/readFile', () => {

@@ -15,7 +15,6 @@ import { useLedgerStore } from '@/stores/ledger/ledger';
 import { ALL_IN, asReleased, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { findLabel, findText, launch } from './launch';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@/lib/portfolios/drafts');
 jest.mock('@/lib/portfolios/log', () => ({ ...jest.requireActual('@/lib/portfolios/log'), appendLogEntry: jest.fn() }));
 jest.mock('@/lib/common/device/shareImage', () => ({ shareImageOf: jest.fn() }));

@@ -4,12 +4,6 @@ import { Platform, RefreshControl } from 'react-native';
 import { fetchDoc, missingSettings } from '@/lib/common/firebase/firebase';
 import { findLabel, findText, launch } from './launch';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 test.each([
   ['/', '收评'],
   ['/funds', /^000001 · Equity/],
@@ -49,7 +43,7 @@ test.each([
 
 test.each([
   ['/', 'Add first trade'],
-  ['/circles', 'No circles yet'],
+  ['/circles', 'Open a circle above, and write its first post.'],
   ['/me', 'You are browsing as a guest'],
   ['/drafts', 'Run a backtest'],
   ['/sign-in', 'Forgot your password?'],

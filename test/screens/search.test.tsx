@@ -3,12 +3,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, renderHook, screen, testRouter, waitFor } from 'expo-router/testing-library';
 import { paths } from '@/core/common/documents/paths';
 import { packCatalogue } from '@/core/funds/catalogue/shards';
+import { packSeries } from '@/core/market/navSeries';
 import { useFundChoices } from '@/hooks/funds/useFundSearch';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { queryClient, refreshShownData } from '@/lib/common/queries';
 import { useRecentPicks } from '@/stores/funds/recentPicks';
 import { useSession } from '@/stores/user/session';
 import { storedInFirestore } from '../support/fixtures';
+import { seriesOf } from '../support/market';
 import { findLabel, findText, launch } from './launch';
 
 const FUNDS = [
@@ -95,10 +97,18 @@ test('with no network and no catalogue, a picker offers its suggested funds and 
 });
 
 test('a silent fund is never the best of a comparison', async () => {
-  const [ended, live] = [paths.fund('000001'), paths.fund('000002')];
-  await launch('/compare/funds', {
-    docs: { [ended]: { ...server[ended], navDate: '2024-01-02' }, [live]: { ...server[live], return1m: 0.01 } },
+  const withNavs = (code, rows) => {
+    const { history, recent } = packSeries(seriesOf(rows));
+    return {
+      [paths.navHistory(code)]: { ...server[paths.navHistory(code)], packed: history },
+      [paths.navRecent(code)]: { ...server[paths.navRecent(code)], type: 'equity', packed: recent },
+    };
+  };
+  const first = ['2023-08-01', 1];
+  await launch('/compare/funds?codes=000001,000002', {
+    isGuest: true,
+    docs: { ...withNavs('000001', [first, ['2024-01-02', 1.3]]), ...withNavs('000002', [first, ['2024-03-04', 1.01]]) },
   });
   await findText(/never marked best.* 松岳成长股票.2024-01-02$/);
-  expect(await findLabel('Return · 1 month: 松岳成长股票 +33.33%, 柏川现金宝货币 +1.00%')).toBeOnTheScreen();
+  expect(await findLabel('Return · 1 month: 松岳成长股票 +30.00%, 柏川现金宝货币 +1.00%')).toBeOnTheScreen();
 });
