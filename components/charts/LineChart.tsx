@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, size, space, textStyles } from '@/constants/scales';
@@ -12,7 +12,7 @@ import { Legend } from './Legend';
 import { CHART_UNITS, type ChartUnitName } from './units';
 import { daysOf, plotOf, type ChartBand, type ChartEvents, type ChartLevel, type ChartLine } from './plot';
 import { PlotArea } from './PlotArea';
-import { useTouchedX } from './useTouchedX';
+import { TouchArea } from './TouchArea';
 
 interface LineChartProps {
   title: string;
@@ -61,7 +61,7 @@ export function LineChart({
     const alwaysIncludes = (unit.alwaysIncludes ?? []).concat(levelValue ?? []);
     return plotOf(lines, days, { ...unit, alwaysIncludes }, width, height);
   }, [lines, days, measure, levelValue, width, height]);
-  const [touchedX, touchHandlers] = useTouchedX();
+  const [touchedX, setTouchedX] = useState<number | null>(null);
 
   const lastDay = days[days.length - 1];
   const [from, to] = [days[0], lastDay].map(isoDate);
@@ -103,7 +103,7 @@ export function LineChart({
             {text}
           </Text>
         ))}
-        <View {...touchHandlers} style={styles.touchArea}>
+        <TouchArea onTouch={setTouchedX}>
           <PlotArea
             lines={lines}
             bands={bands}
@@ -113,7 +113,7 @@ export function LineChart({
             areEquals={areEquals}
             mark={mark}
           />
-        </View>
+        </TouchArea>
         <View style={styles.dates}>
           <Text kind="fine" tone="faint" allowFontScaling={false}>
             {from}
@@ -132,8 +132,6 @@ export function LineChart({
 const styles = StyleSheet.create({
   panel: { gap: space.s, padding: space.m, borderRadius: radius.card },
   oneLine: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between', gap: space.s },
-  // In a browser, a drag with the mouse would otherwise select the text around the chart.
-  touchArea: { userSelect: 'none' },
   tick: { position: 'absolute', left: 0, marginTop: -textStyles.fine.lineHeight / 2 },
   dates: { flexDirection: 'row', justifyContent: 'space-between' },
 });
