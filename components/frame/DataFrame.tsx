@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { usePalette } from '@/hooks/common/usePalette';
@@ -12,8 +11,8 @@ import { BelowTheFold } from './BelowTheFold';
 import { DataPlaceholder } from './DataPlaceholder';
 import { FreshnessLine } from './FreshnessLine';
 import { NoDataYet } from './NoDataYet';
-import { Blocks, Page, usePageProps } from './Screen';
-import { WhileFocused } from './WhileFocused';
+import { RowList } from './RowList';
+import { Page } from './Screen';
 
 export interface Rows<Data, Row> {
   of: (data: Data) => readonly Row[];
@@ -22,6 +21,8 @@ export interface Rows<Data, Row> {
   onEnd?: () => void;
   /** The search or filter behind the rows. When it changes, the list scrolls to its top. */
   query?: string;
+  /** How many rows the first screenful has. The others are then drawn a frame later. Not for a list with `onEnd`. */
+  inViewCount?: number;
 }
 
 interface DataFrameProps<Data, Row> {
@@ -41,10 +42,6 @@ interface DataFrameProps<Data, Row> {
   children: (data: Data) => ReactNode;
 }
 
-const KEEP_TOP = { disabled: true };
-/** A screenful in one pass. FlashList would otherwise draw and measure two rows at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 6 };
-
 /** The body of every data screen: its as-of time, its loading and failed states, pull to refresh and the disclaimer. */
 export function DataFrame<Data, Row>({
   source,
@@ -58,10 +55,7 @@ export function DataFrame<Data, Row>({
 }: DataFrameProps<Data, Row>): ReactElement {
   const { t } = useTranslation();
   const { accent } = usePalette();
-  const pageProps = usePageProps();
   const refresh = useAsyncAction(source.refresh);
-  const list = useRef<FlashListRef<Row>>(null);
-  useEffect(() => list.current?.scrollToTop(), [rows?.query]);
   const { data } = source;
 
   const refreshControl = (
@@ -100,32 +94,9 @@ export function DataFrame<Data, Row>({
       </Page>
     );
   }
-  return (
-    <WhileFocused>
-      <FlashList
-        {...pageProps}
-        ref={list}
-        data={rows.of(data)}
-        keyExtractor={rows.keyOf}
-        renderItem={({ item, index }) => <View style={styles.row}>{rows.render(item, data, index)}</View>}
-        onEndReached={rows.onEnd}
-        maintainVisibleContentPosition={KEEP_TOP}
-        overrideProps={FIRST_DRAW}
-        refreshControl={refreshControl}
-        ListHeaderComponent={
-          <Blocks>
-            {top}
-            {/* Ends the top with a gap, but only if it has anything in it. */}
-            <View />
-          </Blocks>
-        }
-        ListFooterComponent={<Blocks>{bottom}</Blocks>}
-      />
-    </WhileFocused>
-  );
+  return <RowList data={data} rows={rows} top={top} bottom={bottom} refreshControl={refreshControl} />;
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: space.s },
   disclaimer: { paddingTop: space.s, paddingHorizontal: space.gutter },
 });

@@ -38,7 +38,7 @@ export function Screener(): ReactElement {
     <DataFrame
       source={source}
       skeleton={['row', 'line', 'control', 'card', 'card']}
-      rows={{ of: ({ rows }) => rows, keyOf: String, render }}
+      rows={{ of: ({ rows }) => rows, keyOf: String, render, inViewCount: 6 }}
     >
       {(screened) => (
         <>

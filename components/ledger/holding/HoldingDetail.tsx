@@ -76,7 +76,7 @@ export function HoldingDetail({
       source={source}
       skeleton={['line', 'figure', 'line', 'chart', 'row']}
       tags={<SyncTag ledger={ledger} />}
-      rows={{ of: () => rows ?? [], keyOf: (row) => row.key, render: (row) => row.render() }}
+      rows={{ of: () => rows ?? [], keyOf: (row) => row.key, render: (row) => row.render(), inViewCount: 0 }}
     >
       {(loaded) => (
         <>
