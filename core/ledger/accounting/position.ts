@@ -107,12 +107,28 @@ export function postingsAfter({ postings, market }: Pick<Position, 'postings' | 
   if (market.fund.type !== 'money') return later;
   const { days } = market.fund.series;
   const byRow = later.flatMap((posting) => {
-    const firstRow = dayIndexAtOrAfter(days, posting.day) + 1 - (posting.unitsByRowE2?.length ?? 0);
+    const firstRow = firstIncomeRow(posting, days);
     return (
       posting.unitsByRowE2?.map((unitsE2, place) => ({ ...posting, unitsE2, day: days[firstRow + place] })) ?? posting
     );
   });
   return byRow.filter((posting) => posting.day > day);
+}
+
+function firstIncomeRow({ day, unitsByRowE2 }: Posting, days: readonly EpochDay[]): number {
+  return dayIndexAtOrAfter(days, day) + 1 - (unitsByRowE2?.length ?? 0);
+}
+
+/** The units that a money fund's income added, for each row of its series. */
+export function incomeByRowE2({ postings, market }: Position): Float64Array {
+  const { days } = market.fund.series;
+  const incomeE2 = new Float64Array(days.length);
+  for (const posting of postings) {
+    if (!posting.unitsByRowE2) continue;
+    const firstRow = firstIncomeRow(posting, days);
+    posting.unitsByRowE2.forEach((unitsE2, place) => (incomeE2[firstRow + place] += unitsE2));
+  }
+  return incomeE2;
 }
 
 export function unitsAtCloseE2(position: Position, day: EpochDay): UnitsE2 {

@@ -7,7 +7,7 @@ import type { CashFlow } from '../../common/math/irr';
 import { worthFen, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
 import type { Calendar } from '../../market/calendar';
 import { predatesHistory, type FundMarket } from '../../market/dealing';
-import { postingsAfter, type Position } from '../accounting/position';
+import { incomeByRowE2, type Position } from '../accounting/position';
 import { isDividend, type Posting } from '../accounting/posting';
 
 /**
@@ -81,15 +81,16 @@ function addUp(results: DailyResults, postings: readonly Posting[], navE4: NavE4
 }
 
 function addPosition(results: DailyResults, position: Position): void {
-  const { calendar } = results;
+  const { calendar, isValued, valueChange, profit } = results;
   const { market } = position;
   const { days, navE4 } = market.fund.series;
-  const queue = postingsAfter(position, -Infinity)
+  const queue = position.postings
     .map((posting, place, all) => ({ posting, day: earningDay(all, place, market) }))
-    .filter(({ posting }) => posting.unitsE2 !== 0 || posting.cashFen !== 0)
+    .filter(({ posting }) => !posting.unitsByRowE2 && (posting.unitsE2 !== 0 || posting.cashFen !== 0))
     .sort((a, b) => a.day - b.day);
   if (queue.length === 0) return;
-  let [next, heldE2, valueFen, place] = [0, 0, 0, 0];
+  const incomeE2 = incomeByRowE2(position);
+  let [next, heldE2, earnedE2, valueFen, place] = [0, 0, 0, 0, 0];
 
   function takeUpTo(day: EpochDay, closeE4: NavE4 | undefined): DayTotals {
     const first = next;
@@ -103,20 +104,24 @@ function addPosition(results: DailyResults, position: Position): void {
   let totals = NO_POSTINGS;
   for (let row = indexAtOrAfter(days, queue[0].day); row < days.length; row++) {
     const day = days[row];
+    earnedE2 += incomeE2[row];
     while (calendar[place] < day) place++;
     if (calendar[place] !== day) continue;
     if (market.fund.type === 'money' && calendar[place - 1] < day - 1) results.soldButEarning[place] += totals.soldFen;
 
     totals = takeUpTo(day, navE4[row]);
-    heldE2 += totals.unitsE2;
+    const isQuiet = totals === NO_POSTINGS && earnedE2 === 0;
+    heldE2 += earnedE2 + totals.unitsE2;
+    earnedE2 = 0;
     const changeFen = worthFen(heldE2, navE4[row]) - valueFen;
-    if (valueFen === 0 && changeFen === 0 && totals === NO_POSTINGS) continue;
+    if (valueFen === 0 && changeFen === 0 && isQuiet) continue;
     valueFen += changeFen;
-    results.isValued[place] = 1;
-    results.valueChange[place] += changeFen;
+    isValued[place] = 1;
+    valueChange[place] += changeFen;
     if (isBeforeHistory) results.undatedFen += changeFen + totals.cashFen;
+    else if (totals === NO_POSTINGS) profit[place] += changeFen;
     else {
-      results.profit[place] += changeFen + totals.cashFen;
+      profit[place] += changeFen + totals.cashFen;
       results.buying[place] += totals.buyingFen;
       results.selling[place] += totals.sellingFen;
       results.sold[place] += totals.soldFen;
@@ -141,10 +146,8 @@ function withSwitchesNetted(flows: DailyResults['flows']): CashFlow[] {
   });
 }
 
-/** The positions' P/L, day by day. */
-export function dailyResultsOf(positions: readonly Position[]): DailyResults {
-  const calendar = positions.at(0)?.market.calendar ?? [];
-  const results: DailyResults = {
+function emptyResults(calendar: Calendar): DailyResults {
+  return {
     ...recordOf(MEASURES, () => new Float64Array(calendar.length)),
     calendar,
     isValued: new Uint8Array(calendar.length),
@@ -153,6 +156,44 @@ export function dailyResultsOf(positions: readonly Position[]): DailyResults {
     valueFen: 0,
     valueDay: 0,
   };
-  for (const position of positions) addPosition(results, position);
-  return { ...results, flows: withSwitchesNetted(results.flows).sort((a, b) => a.day - b.day) };
+}
+
+/** A new trade leaves the other positions the same objects, so only its own is worked out again. */
+const resultsByPosition = new WeakMap<Position, DailyResults>();
+
+/** To save memory, its arrays start at its first valued day. They end with the calendar. */
+function ownResultsOf(position: Position, calendar: Calendar): DailyResults {
+  const known = resultsByPosition.get(position);
+  if (known?.calendar === calendar) return known;
+  const results = emptyResults(calendar);
+  addPosition(results, position);
+  const first = Math.max(0, results.isValued.indexOf(1));
+  for (const measure of MEASURES) results[measure] = results[measure].slice(first);
+  results.isValued = results.isValued.slice(first);
+  resultsByPosition.set(position, results);
+  return results;
+}
+
+function addToEnd(totals: Float64Array, values: Float64Array): void {
+  const offset = totals.length - values.length;
+  for (let place = 0; place < values.length; place++) totals[offset + place] += values[place];
+}
+
+/** The positions' P/L, day by day. */
+export function dailyResultsOf(positions: readonly Position[]): DailyResults {
+  const results = emptyResults(positions.at(0)?.market.calendar ?? []);
+  const { calendar, isValued } = results;
+  const parts = positions.map((position) => ownResultsOf(position, calendar));
+  for (const part of parts) {
+    for (const measure of MEASURES) addToEnd(results[measure], part[measure]);
+    const offset = calendar.length - part.isValued.length;
+    part.isValued.forEach((flag, place) => (isValued[offset + place] |= flag));
+  }
+  return {
+    ...results,
+    undatedFen: sum(parts, ({ undatedFen }) => undatedFen),
+    flows: withSwitchesNetted(parts.flatMap(({ flows }) => flows)).sort((a, b) => a.day - b.day),
+    valueFen: sum(parts, ({ valueFen }) => valueFen),
+    valueDay: Math.max(0, ...parts.map(({ valueDay }) => valueDay)),
+  };
 }
