@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
+import { prefetchHomeFeed } from '@/hooks/community/usePosts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -38,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-selected={isOpen}
             aria-label={t(`tabs.${label}`)}
+            onPressIn={() => route === 'circles' && prefetchHomeFeed()}
             onPress={() => navigation.navigate(route)}
             style={styles.tab}
           >

@@ -17,9 +17,9 @@ import {
 import { fetchOwnList } from '@/stores/common/ownLists';
 import { FOLLOWING } from '@/stores/community/people';
 import { SAVED_POSTS } from '@/stores/community/posts';
-import { confirmAccount, userQueryKey, useSession } from '@/stores/user/session';
+import { confirmAccount, userQueryKey, useSession, type Account } from '@/stores/user/session';
 import { useOwnList } from '../common/useOwnList';
-import { usePaged, type Paged } from '../common/usePaged';
+import { prefetchFirstPage, usePaged, type Paged } from '../common/usePaged';
 import { useRefetchOnReturn } from '../common/useRefetchOnReturn';
 import { loadedOf, type Loaded } from '../common/useResources';
 import { useUndatedData, type ScreenData } from '../common/useScreenData';
@@ -41,14 +41,21 @@ const ACROSS_CIRCLES = {
   featured: bindQuery(communityQueries.featured, { status, isFeatured: true }),
 };
 
+function postsQueryKey(uid: string | undefined, name: string[]): string[] {
+  return [...userQueryKey(uid, 'posts'), ...name];
+}
+
 function usePostsQueryKey(...name: string[]): string[] {
-  return [
-    ...userQueryKey(
-      useSession((session) => session.account?.uid),
-      'posts',
-    ),
-    ...name,
-  ];
+  const uid = useSession((session) => session.account?.uid);
+  return postsQueryKey(uid, name);
+}
+
+async function fetchWithLikes<Other extends PortfolioEvent<number>>(
+  account: Account | null,
+  fetch: () => Promise<Page<Post<number> | Other>>,
+): Promise<Page<PostWithLike | Other>> {
+  if (account) await confirmAccount(account);
+  return withLikesOf<Other>(account?.uid, await fetch());
 }
 
 function usePostPages<Other extends PortfolioEvent<number> = never>(
@@ -56,14 +63,7 @@ function usePostPages<Other extends PortfolioEvent<number> = never>(
   fetch: ((after: Cursor) => Promise<Page<Post<number> | NoInfer<Other>>>) | null,
 ): Loaded<Paged<PostWithLike | Other> | undefined> {
   const account = useSession((session) => session.account);
-  return usePaged(
-    usePostsQueryKey(...name),
-    fetch &&
-      (async (after) => {
-        if (account) await confirmAccount(account);
-        return withLikesOf<Other>(account?.uid, await fetch(after));
-      }),
-  );
+  return usePaged(usePostsQueryKey(...name), fetch && ((after) => fetchWithLikes<Other>(account, () => fetch(after))));
 }
 
 export function useCircleFeed(circleId: string, order: FeedOrder): PostFeed {
@@ -82,6 +82,14 @@ export function useHomeFeed(kind: HomeFeed): PostFeed<FeedItem> {
       : fetchPage(ACROSS_CIRCLES[kind], after),
   );
   return useUndatedData(useUnblocked(feed));
+}
+
+/** Asks for the Circles tab's first posts as the tab is touched, so that they travel while it is drawn. */
+export function prefetchHomeFeed(): void {
+  const { account } = useSession.getState();
+  prefetchFirstPage(postsQueryKey(account?.uid, ['hot']), (after) =>
+    fetchWithLikes<never>(account, () => fetchPage(ACROSS_CIRCLES.hot, after)),
+  );
 }
 
 /** An author sees their hidden posts too. */
