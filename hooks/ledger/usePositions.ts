@@ -1,9 +1,10 @@
 import type { Position } from '@/core/ledger/accounting/position';
-import { linkedFundCodes, replay, type ReplayCache } from '@/core/ledger/accounting/replay';
+import { linkedFundCodes } from '@/core/ledger/accounting/replay';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
 import type { FundMarket } from '@/core/market/dealing';
 import { memoize } from '@/lib/common/memoize';
+import { replayPreview, replayStored } from '@/stores/ledger/replays';
 import type { Loaded } from '../common/useResources';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useTrades } from './useTrades';
@@ -14,18 +15,13 @@ export interface Positions {
   markets: ReadonlyMap<string, FundMarket>;
 }
 
-/** Shared by every screen, so that a change replays its own funds once. */
-const storedReplays: ReplayCache = new WeakMap();
-/** A preview reuses what it leaves unchanged, but must not replace the stored ledger's replays. */
-const previewReplays: ReplayCache = { get: (firstTrade) => storedReplays.get(firstTrade) };
-
 const NO_TRADES: LedgerTrade[] = [];
 
 const sharedLinkedCodes = memoize(linkedFundCodes);
 const sharedPositions = memoize(
   (trades: readonly LedgerTrade[], accounts: LedgerAccount[], markets: Positions['markets'], isPreview: boolean) => ({
     markets,
-    positions: replay({ trades, accounts, markets }, isPreview ? previewReplays : storedReplays),
+    positions: (isPreview ? replayPreview : replayStored)({ trades, accounts, markets }),
   }),
 );
 

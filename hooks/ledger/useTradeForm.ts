@@ -8,7 +8,7 @@ import type { Posting } from '@/core/ledger/accounting/posting';
 import { matchOpenings } from '@/core/ledger/matching/matchTrades';
 import { NUMBER_FIELDS } from '@/core/ledger/model/entryNumbers';
 import { readEntries, switchInEntry, tradesToStore } from '@/core/ledger/model/switchEntry';
-import { feeTakesAll, fundCodesOf, type LedgerTrade } from '@/core/ledger/model/trade';
+import { feeTakesAll, fundCodesOf, TYPE_OF_KIND, type LedgerTrade } from '@/core/ledger/model/trade';
 import { fieldsOf, type EntryField, type ReadEntry, type TradeEntry } from '@/core/ledger/model/tradeEntry';
 import { kept, liveItems, removed, withChanges } from '@/core/ledger/sync/merge';
 import type { FundMarket } from '@/core/market/dealing';
@@ -65,8 +65,14 @@ interface TradeFormOptions {
 /** A field that is merely unfinished shows no error before the first try to save. */
 const UNFINISHED = ['noFund', 'required', 'zero', 'tooSmall', 'notADate'];
 
+/** Only these are previewed before they are finished. */
+export function showsUnitsHeld({ kind }: TradeEntry): boolean {
+  return TYPE_OF_KIND[kind] === 'sell' || kind === 'adjustment';
+}
+
 function firstOverlap(trades: readonly LedgerTrade[], ledger: readonly LedgerTrade[]): LedgerTrade | undefined {
-  const others = ledger.filter(({ id }) => !trades.some((trade) => trade.id === id));
+  const [codes, ids] = [fundCodesOf(trades), trades.map(({ id }) => id)];
+  const others = ledger.filter(({ fundCode, id }) => codes.includes(fundCode) && !ids.includes(id));
   return [...matchOpenings(trades, others).values()].at(0)?.trade;
 }
 
@@ -76,7 +82,8 @@ export function useTradeForm({
   onSaved,
 }: TradeFormOptions): ScreenData<TradeForm> & { data: TradeForm } {
   const { t } = useTranslation();
-  const ledger = useTrades().data?.trades;
+  const latestLedger = useTrades().data?.trades;
+  const [ledger, setLedger] = useState(latestLedger);
   const today = shanghaiDate(useNow());
   const [identity] = useState(() => ({ id: newId(), createdAt: Date.now() }));
   const [countsBoth, setCountsBoth] = useState(false);
@@ -102,15 +109,18 @@ export function useTradeForm({
     const tradesOf = (each: ReadEntry[]): LedgerTrade[] | null =>
       tradesToStore(each, entries[0].accountId, existing, identity, ledger);
     const typed = readEntries(entries, markets, today);
-    const asSellAll = readEntries([{ ...entries[0], by: 'all', nav: null, fee: null }], markets, today);
+    const asSellAll = (): LedgerTrade[] | null =>
+      showsUnitsHeld(entries[0])
+        ? tradesOf(readEntries([{ ...entries[0], by: 'all', nav: null, fee: null }], markets, today))
+        : null;
     const complete = tradesOf(typed);
-    const shown = complete ?? tradesOf(typed.slice(0, 1)) ?? tradesOf(asSellAll) ?? [];
+    const shown = complete ?? tradesOf(typed.slice(0, 1)) ?? asSellAll() ?? [];
     const changes = [...existing.map(removed), ...shown.map(kept)];
     return { read: typed, trades: complete, previewed: shown, withTrade: withChanges(ledger ?? [], changes) };
   }, [entries, markets, today, existing, identity, ledger]);
   const positions = usePositions(withTrade, codes, { isPreview: true }).data?.positions;
 
-  async function store(account: Account, saved: LedgerTrade[]): Promise<void> {
+  async function store(account: Account, saved: LedgerTrade[]): Promise<LedgerTrade[]> {
     // A guest's form had no ledger to check against.
     const stored = liveItems((await showStoredLedger(account.uid)).trades.versions);
     if (!countsBoth && firstOverlap(saved, stored)) throw new WriteError(() => t('trade.overlapRefused'));
@@ -118,8 +128,11 @@ export function useTradeForm({
       trades: [...saved.map(kept), ...existing.slice(saved.length).map(removed)],
       shown: existing,
     });
+    return saved;
   }
-  const save = useWrite(store, { showsError: true, onDone: (_, saved) => onSaved(saved) });
+  const save = useWrite(store, { showsError: true, onDone: (saved) => onSaved(saved) });
+  // The form closes once it has saved, so it does not preview its trade again for the change that it made itself.
+  if (ledger !== latestLedger && !save.isBusy && !save.result) setLedger(latestLedger);
   const submit = (): void => void formik.submitForm();
 
   const legs = entries.map((entry, place): LegForm => {

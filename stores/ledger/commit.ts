@@ -21,6 +21,7 @@ import { loadFundMarket } from '@/lib/market/resources';
 import { oversellText } from '@/locales/text/trades';
 import type { Account } from '../user/session';
 import { dismissOverwrites, showStoredLedger, storeVersions, type StoredLedger } from './ledger';
+import { replayPreview, replayStored } from './replays';
 
 export type LedgerChanges = { [Name in CollectionName]?: readonly Version<CollectionItems[Name]>[] } & {
   /** The items as a form showed them. If one has changed since, nothing is stored. */
@@ -56,7 +57,10 @@ export async function loadReplayInputs(
 }
 
 function requireNoOversell(changes: readonly Version<LedgerTrade>[], before: ReplayInputs, after: ReplayInputs): void {
-  const broken = sellBrokenBy(changes, before, after.accounts);
+  const broken = sellBrokenBy(changes, before, after.accounts, {
+    replayBefore: replayStored,
+    replayAfter: replayPreview,
+  });
   if (broken)
     throw new OversellError(
       broken,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FREQUENCIES } from '@/core/portfolios/dca/dca';
 import { LATEST_PLAN_START } from '@/core/ledger/plans/planEntry';
 import { currencyName } from '@/locales/text/trades';
-import { useHeldFunds } from '@/hooks/ledger/useHeldFunds';
 import type { PlanForm } from '@/hooks/ledger/usePlanForm';
 import { FundField } from '../../funds/FundField';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
@@ -18,7 +17,6 @@ export function PlanFields({ form, isNew }: { form: PlanForm; isNew: boolean }):
   const { t } = useTranslation();
   const { entry, fund, errorOf, change } = form;
   const currency = currencyName(t, fund);
-  const heldFunds = useHeldFunds();
   const terms = (
     <>
       <AccountField value={entry.accountId} onChange={(accountId) => change({ accountId })} />
@@ -58,7 +56,7 @@ export function PlanFields({ form, isNew }: { form: PlanForm; isNew: boolean }):
       <FundField
         code={entry.fundCode}
         fund={fund}
-        suggested={heldFunds}
+        offersHeldFunds
         error={errorOf('fundCode')}
         onChange={(fundCode) => change({ fundCode })}
       />

@@ -7,7 +7,6 @@ import { DateField } from '@/components/ui/forms/DateField';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { asKind, FORM_KINDS } from '@/core/ledger/model/tradeEntry';
-import { useHeldFunds } from '@/hooks/ledger/useHeldFunds';
 import type { LegForm, TradeForm } from '@/hooks/ledger/useTradeForm';
 import { AccountField } from '../accounts/AccountChoice';
 import { TradeNumbers } from './TradeNumbers';
@@ -19,13 +18,7 @@ function LegFundField({ leg: { entry, market, errorOf, change } }: { leg: LegFor
   const pick = (fundCode: string): void =>
     change({ fundCode, ...(!['', fundCode].includes(entry.fundCode) && { nav: null }) });
   return (
-    <FundField
-      code={entry.fundCode}
-      fund={market?.fund}
-      suggested={useHeldFunds()}
-      error={errorOf('fundCode')}
-      onChange={pick}
-    />
+    <FundField code={entry.fundCode} fund={market?.fund} offersHeldFunds error={errorOf('fundCode')} onChange={pick} />
   );
 }
 

@@ -10,7 +10,7 @@ import { hasFeeRate, isFeeEstimated } from '@/core/ledger/accounting/pricing';
 import type { NumberField } from '@/core/ledger/model/entryNumbers';
 import { TYPE_OF_KIND } from '@/core/ledger/model/trade';
 import { fieldsOf } from '@/core/ledger/model/tradeEntry';
-import type { LegForm } from '@/hooks/ledger/useTradeForm';
+import { showsUnitsHeld, type LegForm } from '@/hooks/ledger/useTradeForm';
 import { currencyName } from '@/locales/text/trades';
 
 interface FieldContent {
@@ -59,7 +59,7 @@ function contentOf(t: TFunction, field: NumberField, leg: LegForm): FieldContent
     posting,
   } = leg;
   const currency = currencyName(t, leg.market?.fund);
-  const showsHeld = posting && (TYPE_OF_KIND[kind] === 'sell' || kind === 'adjustment');
+  const showsHeld = posting && showsUnitsHeld(leg.entry);
   switch (field) {
     case 'amount':
       return kind === 'opening'

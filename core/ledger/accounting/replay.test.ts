@@ -98,3 +98,13 @@ test('a change replays only its own fund', () => {
   expect(after.map((position, place) => position === before[place])).toEqual([false, true]);
   expect(after[0].unitsE2).toBe(125_000);
 });
+
+test('a trade that was previewed is not replayed again once stored, wherever it stands among the others', () => {
+  const [stored, previews] = [new WeakMap(), new WeakMap()];
+  const [second, added] = [buy(DATES[1], { amount: 500 }), buy(DATES[1], { amount: 700 })];
+  const [before] = replay(inputsOf(markets, [bought, second]), stored, previews);
+  const [previewed] = replay(inputsOf(markets, [bought, second, added]), previews, stored);
+  expect(replay(inputsOf(markets, [bought, second]), stored, previews)[0]).toBe(before);
+  expect(replay(inputsOf(markets, [bought, added, second]), stored, previews)[0]).toBe(previewed);
+  expect(replay(inputsOf(markets, [bought, { ...added, amount: 1 }, second]), stored, previews)[0]).not.toBe(previewed);
+});

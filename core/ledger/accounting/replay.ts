@@ -19,11 +19,8 @@ interface ReplayedGroup {
   positions: Position[];
 }
 
-/** The last replay of each group of positions, by its first trade. Without `set`, it is only read. */
-export interface ReplayCache {
-  get(firstTrade: LedgerTrade): ReplayedGroup | undefined;
-  set?(firstTrade: LedgerTrade, replayed: ReplayedGroup): void;
-}
+/** The last replay of each group of positions, by its first trade. */
+export type ReplayCache = WeakMap<LedgerTrade, ReplayedGroup>;
 
 /** These funds, and all that switches link them to. A fund's figures can depend on the cash switched into it. */
 export function linkedFundCodes(trades: readonly LedgerTrade[], codes: readonly string[]): string[] {
@@ -58,26 +55,33 @@ function linkedGroups(inputs: ReplayInputs): PositionTrades[][] {
   return [...new Set(groups.values())];
 }
 
+/** Their order does not matter to a replay, and storing a new trade changes it. */
+function areSameTrades(a: readonly LedgerTrade[], b: readonly LedgerTrade[]): boolean {
+  if (a.length !== b.length) return false;
+  return a.every((trade, place) => trade === b[place]) || new Set([...a, ...b]).size === a.length;
+}
+
 function isSame(a: PositionTrades, b: PositionTrades): boolean {
   return (
     a.market.fund === b.market.fund &&
     a.market.calendar === b.market.calendar &&
     a.buyRateE8 === b.buyRateE8 &&
-    a.trades.length === b.trades.length &&
-    a.trades.every((trade, place) => trade === b.trades[place])
+    areSameTrades(a.trades, b.trades)
   );
 }
 
-/** One position for each fund in each account, as each platform keeps its own. With a cache, only what changed is redone. */
-export function replay(inputs: ReplayInputs, cache?: ReplayCache): Position[] {
+/**
+ * One position for each fund in each account, as each platform keeps its own. What any of the caches has is not redone,
+ * and the first cache keeps the result.
+ */
+export function replay(inputs: ReplayInputs, ...caches: ReplayCache[]): Position[] {
   const fold = inputs.trades.some(isLegacy) ? foldUpgraded : foldPositions;
   return linkedGroups(inputs).flatMap((group) => {
     const [key] = group[0].trades;
-    const last = cache?.get(key);
-    if (last?.group.length === group.length && group.every((own, place) => isSame(own, last.group[place])))
-      return last.positions;
-    const positions = fold(group);
-    cache?.set?.(key, { group, positions });
+    const isUnchanged = (last: ReplayedGroup | undefined): boolean =>
+      last?.group.length === group.length && group.every((own, place) => isSame(own, last.group[place]));
+    const positions = caches.map((cache) => cache.get(key)).find(isUnchanged)?.positions ?? fold(group);
+    caches.at(0)?.set(key, { group, positions });
     return positions;
   });
 }
