@@ -39,6 +39,13 @@ function dividendsToCheckIn({ positions }: Holding): number {
   return sum(positions, (position) => dividendsToCheck(position));
 }
 
+const WORD_JOINER = '\u2060';
+
+/** A line may otherwise break between the sign and the currency, and a loss would then read as a gain. */
+function afterWords(words: string, change: string): string {
+  return words ? words + change.replace(/^[+-]/, `$&${WORD_JOINER}`) : change;
+}
+
 export function needsAttention(holding: Holding): boolean {
   return holding.oversoldCount + dividendsToCheckIn(holding) > 0;
 }
@@ -106,7 +113,7 @@ export const HoldingCard = memo(function HoldingCard({ holding, indexQuote, acco
         </View>
         <FigureColumn
           figure={percentChange(dayReturn)}
-          detail={move ? estimate + formatMoneyChange(move.changeFen, currency) : ''}
+          detail={move ? afterWords(estimate, formatMoneyChange(move.changeFen, currency)) : ''}
           align="right"
           style={holdingColumns.day}
         />
