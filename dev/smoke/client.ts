@@ -8,7 +8,7 @@ import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
 import { TRADE_SCHEMA, type LedgerTrade } from '@/core/ledger/model/trade';
 import { COLLECTIONS } from '@/core/ledger/sync/collections';
-import { edited, kept, liveItems } from '@/core/ledger/sync/merge';
+import { afterEdit, savedVersion, liveItems } from '@/core/ledger/sync/merge';
 import { ENSURE_USER } from '@/core/user/user';
 import type { KeyValue } from '@/lib/common/device/keyValue';
 import { openLocalStore } from '@/lib/ledger/localStore';
@@ -93,7 +93,7 @@ export function newDevice(client: Client, uid: string): Device {
       localStore.update(
         Array.from({ length: count }, (_, place) => newBuy(place)).map((trade) => ({
           id: trade.id,
-          apply: (before) => edited(before, kept(trade), trade.id, Date.now()),
+          apply: (before) => afterEdit(before, savedVersion(trade), trade.id, Date.now()),
         })),
       ),
     sync: (onProgress) => syncCollection(localStore, remoteStore, { nowMs: Date.now, onProgress }),

@@ -13,7 +13,7 @@ import {
   tidyName,
   type LedgerAccount,
 } from '@/core/ledger/model/account';
-import { kept, removed, type Version } from '@/core/ledger/sync/merge';
+import { savedVersion, deletedVersion, type Version } from '@/core/ledger/sync/merge';
 import { commitLedger } from '@/stores/ledger/commit';
 import type { Account } from '@/stores/user/session';
 import { useNow } from '../common/useNow';
@@ -46,7 +46,11 @@ export function useAccountForm(
     const choices = trades.filter(
       (trade) => version.deleted && trade.accountId === version.item.id && trade.dividendChoice,
     );
-    return commitLedger(user, { accounts: [version], trades: choices.map(removed), shown: existing && [existing] });
+    return commitLedger(user, {
+      accounts: [version],
+      trades: choices.map(deletedVersion),
+      shown: existing && [existing],
+    });
   }
   const write = useWrite(store, { showsError: true, onDone: (_, { item }) => onDone(item) });
 
@@ -56,7 +60,7 @@ export function useAccountForm(
     onSubmit() {
       if (errors.name || errors.feeSharePct) return;
       write.run(
-        kept({
+        savedVersion({
           ...(existing ?? newAccount(name, others, nowMs)),
           name,
           buyFeeShareBp: shareBp === DEFAULT_BUY_FEE_SHARE_BP ? undefined : shareBp,
@@ -89,6 +93,6 @@ export function useAccountForm(
       void formik.setValues((before) => ({ ...before, ...typed }), false);
     },
     submit: () => void formik.submitForm(),
-    remove: () => existing && write.run(removed(existing)),
+    remove: () => existing && write.run(deletedVersion(existing)),
   };
 }

@@ -12,7 +12,7 @@ import {
   type PlanEntry,
   type PlanErrors,
 } from '@/core/ledger/plans/planEntry';
-import { kept, removed } from '@/core/ledger/sync/merge';
+import { savedVersion, deletedVersion } from '@/core/ledger/sync/merge';
 import type { FundSeries } from '@/core/market/navSeries';
 import { WriteError } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
@@ -66,8 +66,8 @@ export function usePlanForm(
     const terms = { ...typed, accountId: entry.accountId };
     const plan = existing ? withNewTerms(existing, terms, today) : { ...fields, ...terms, ...identity, pausedOn: null };
     return commitLedger(account, {
-      plans: [kept({ ...plan, pausedOn: isPaused ? (plan.pausedOn ?? today) : null })],
-      trades: isPaused ? [] : missedInPause(plan, ledger.tradeVersions, calendar ?? [], today).map(removed),
+      plans: [savedVersion({ ...plan, pausedOn: isPaused ? (plan.pausedOn ?? today) : null })],
+      trades: isPaused ? [] : missedInPause(plan, ledger.tradeVersions, calendar ?? [], today).map(deletedVersion),
       shown: existing && [existing],
     });
   }
@@ -77,7 +77,7 @@ export function usePlanForm(
     onDone(outcome, entry.accountId);
   }
   const save = useWrite(store, { showsError: true, onDoneIfMounted: () => finish('saved') });
-  const removal = useWrite((account, plan: RegularPlan) => commitLedger(account, { plans: [removed(plan)] }), {
+  const removal = useWrite((account, plan: RegularPlan) => commitLedger(account, { plans: [deletedVersion(plan)] }), {
     showsError: true,
     onDoneIfMounted: () => finish('deleted'),
   });

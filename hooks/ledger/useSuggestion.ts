@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readNumber } from '@/core/ledger/model/entryNumbers';
-import { kept } from '@/core/ledger/sync/merge';
+import { savedVersion } from '@/core/ledger/sync/merge';
 import { pendingTradesOf, suggestTrades, type Suggestion } from '@/core/ledger/target/suggestion';
 import { newId } from '@/lib/common/ids';
 import { toast } from '@/lib/common/toast';
@@ -40,7 +40,7 @@ export function useSuggestion(view: TargetView | null | undefined): SuggestionFo
       const { account, projection } = view;
       const identity = { id: newId(), accountId: account.id, createdAt: Date.now() };
       const trades = pendingTradesOf(suggestion.trades, projection.dealingDay, identity);
-      await commitLedger(user, { trades: trades.map(kept), shown: [account] });
+      await commitLedger(user, { trades: trades.map(savedVersion), shown: [account] });
       change({ newCash: '' });
       toast(t('target.recorded', { count: trades.length }));
     },

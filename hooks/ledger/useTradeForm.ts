@@ -10,7 +10,7 @@ import { NUMBER_FIELDS } from '@/core/ledger/model/entryNumbers';
 import { readEntries, switchInEntry, tradesToStore } from '@/core/ledger/model/switchEntry';
 import { feeTakesAll, fundCodesOf, TYPE_OF_KIND, type LedgerTrade } from '@/core/ledger/model/trade';
 import { fieldsOf, type EntryField, type ReadEntry, type TradeEntry } from '@/core/ledger/model/tradeEntry';
-import { kept, liveItems, removed, withChanges } from '@/core/ledger/sync/merge';
+import { savedVersion, liveItems, deletedVersion, withChanges } from '@/core/ledger/sync/merge';
 import type { FundMarket } from '@/core/market/dealing';
 import { WriteError } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
@@ -115,7 +115,7 @@ export function useTradeForm({
         : null;
     const complete = tradesOf(typed);
     const shown = complete ?? tradesOf(typed.slice(0, 1)) ?? asSellAll() ?? [];
-    const changes = [...existing.map(removed), ...shown.map(kept)];
+    const changes = [...existing.map(deletedVersion), ...shown.map(savedVersion)];
     return { read: typed, trades: complete, previewed: shown, withTrade: withChanges(ledger ?? [], changes) };
   }, [entries, markets, today, existing, identity, ledger]);
   const positions = usePositions(withTrade, codes, { isPreview: true }).data?.positions;
@@ -125,7 +125,7 @@ export function useTradeForm({
     const stored = liveItems((await showStoredLedger(account.uid)).trades.versions);
     if (!countsBoth && firstOverlap(saved, stored)) throw new WriteError(() => t('trade.overlapRefused'));
     await commitLedger(account, {
-      trades: [...saved.map(kept), ...existing.slice(saved.length).map(removed)],
+      trades: [...saved.map(savedVersion), ...existing.slice(saved.length).map(deletedVersion)],
       shown: existing,
     });
     return saved;

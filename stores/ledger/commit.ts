@@ -7,9 +7,9 @@ import { fundCodesOf, holdingKey, MAX_TRADES, unfundedBuys, type LedgerTrade } f
 import type { CollectionItems } from '@/core/ledger/sync/collections';
 import {
   isSameVersion,
-  kept,
+  savedVersion,
   liveItems,
-  removed,
+  deletedVersion,
   withChanges,
   type SyncedItem,
   type Version,
@@ -41,7 +41,7 @@ export class OversellError extends WriteError {
 function requireUnchanged(stored: StoredLedger, shown: readonly SyncedItem[]): void {
   for (const item of shown) {
     const hasChanged = (now: Version<SyncedItem>): boolean =>
-      now.item.id === item.id && !now.deleted && !isSameVersion(now, kept(item));
+      now.item.id === item.id && !now.deleted && !isSameVersion(now, savedVersion(item));
     if (Object.values(stored).some(({ versions }) => versions.some(hasChanged)))
       throw new WriteError((t) => t('sync.changedMeanwhile'));
   }
@@ -92,20 +92,20 @@ export async function commitLedger({ uid }: Account, changes: LedgerChanges): Pr
   const upgrades = [...before.markets.values()].flatMap((market) => sellsToUpgrade(trades, after.trades, market));
   requireNoOversell(
     tradeChanges,
-    { ...before, trades: withChanges(trades, upgrades.map(kept)) },
+    { ...before, trades: withChanges(trades, upgrades.map(savedVersion)) },
     { ...before, ...after },
   );
 
   const unfunded = unfundedBuys(after.trades, tradeIds);
 
   await storeVersions(uid, 'accounts', accountChanges);
-  await storeVersions(uid, 'trades', [...tradeChanges, ...upgrades.map(kept), ...unfunded.map(removed)]);
+  await storeVersions(uid, 'trades', [...tradeChanges, ...upgrades.map(savedVersion), ...unfunded.map(deletedVersion)]);
   await storeVersions(uid, 'plans', plans);
 }
 
 /** Gives up edits that another device overwrote. If one had turned a sell into a switch, its buy goes with it. */
 export async function acceptOverwrites(account: Account, name: CollectionName, ids: readonly string[]): Promise<void> {
   const trades = liveItems((await showStoredLedger(account.uid)).trades.versions);
-  await storeVersions(account.uid, 'trades', unfundedBuys(trades, new Set(ids)).map(removed));
+  await storeVersions(account.uid, 'trades', unfundedBuys(trades, new Set(ids)).map(deletedVersion));
   await dismissOverwrites(account, name, ids);
 }

@@ -1,6 +1,6 @@
 import { importUpdatesOf, undoChangesOf, type PastImport } from '@/core/ledger/import/history';
 import type { ImportReview } from '@/core/ledger/import/review/review';
-import { kept, liveItems } from '@/core/ledger/sync/merge';
+import { savedVersion, liveItems } from '@/core/ledger/sync/merge';
 import type { Account } from '../user/session';
 import { commitLedger } from './commit';
 import { forgetUpdates, rememberUpdates } from './importUpdates';
@@ -9,8 +9,8 @@ import { showStoredLedger } from './ledger';
 export async function saveImport(account: Account, review: ImportReview, atMs: number): Promise<void> {
   const storedTrades = liveItems((await showStoredLedger(account.uid)).trades.versions);
   await commitLedger(account, {
-    accounts: review.accounts.map(kept),
-    trades: [...review.updates, ...review.trades.map(kept)],
+    accounts: review.accounts.map(savedVersion),
+    trades: [...review.updates, ...review.trades.map(savedVersion)],
   });
   rememberUpdates(account.uid, importUpdatesOf(review.updates, storedTrades, atMs));
 }

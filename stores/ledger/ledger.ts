@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { COLLECTIONS, type CollectionItems } from '@/core/ledger/sync/collections';
-import { edited, isUnsynced, liveItems, MAX_PER_FLUSH, type Version } from '@/core/ledger/sync/merge';
+import { afterEdit, isUnsynced, liveItems, MAX_PER_FLUSH, type Version } from '@/core/ledger/sync/merge';
 import type { CollectionName } from '@/core/ledger/sync/stored';
 import { fundCodesOf } from '@/core/ledger/model/trade';
 import { keysOf } from '@/core/common/collections/records';
@@ -125,7 +125,7 @@ export async function storeVersions<Name extends CollectionName>(
   await update(
     uid,
     name,
-    versions.map((version) => ({ id: version.item.id, apply: (before) => edited(before, version, editId, nowMs) })),
+    versions.map((version) => ({ id: version.item.id, apply: (before) => afterEdit(before, version, editId, nowMs) })),
   );
   // A sync that is under way has already read the outbox, so a new one must follow it.
   const queryKey = userQueryKey(uid, 'ledger');

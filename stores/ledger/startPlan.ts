@@ -1,7 +1,7 @@
 import { shanghaiDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
 import { MAX_PLANS, type RegularPlan } from '@/core/ledger/plans/plan';
-import { kept, liveItems } from '@/core/ledger/sync/merge';
+import { savedVersion, liveItems } from '@/core/ledger/sync/merge';
 import { WriteError } from '@/lib/common/errors';
 import { newId } from '@/lib/common/ids';
 import type { Account } from '../user/session';
@@ -18,6 +18,6 @@ export async function startPlan(account: Account, { fundCode, amount, every }: N
   if (plans.length >= MAX_PLANS) throw new WriteError((t) => t('plans.tooMany'));
   const createdAt = Date.now();
   const terms = { accountId: DEFAULT_ACCOUNT_ID, fee: null, from: shanghaiDate(createdAt), pausedOn: null };
-  await commitLedger(account, { plans: [kept({ id: newId(), createdAt, fundCode, amount, every, ...terms })] });
+  await commitLedger(account, { plans: [savedVersion({ id: newId(), createdAt, fundCode, amount, every, ...terms })] });
   return true;
 }

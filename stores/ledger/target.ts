@@ -1,5 +1,5 @@
 import type { LedgerAccount } from '@/core/ledger/model/account';
-import { kept } from '@/core/ledger/sync/merge';
+import { savedVersion } from '@/core/ledger/sync/merge';
 import { withTarget, type AccountTarget } from '@/core/ledger/target/target';
 import { refOfKey } from '@/core/portfolios/portfolio';
 import { setFollowingPortfolio } from '../portfolios/portfolios';
@@ -16,5 +16,5 @@ export async function setAccountTarget(
   if (key !== undefined && refOfKey(key)?.ownerId !== user.uid) await setFollowingPortfolio(user, key, true);
   // Choosing the same portfolio again must not restart the comparison with its record.
   if (key !== undefined && key === account.targetPortfolio) return;
-  await commitLedger(user, { accounts: [kept(withTarget(account, target, Date.now()))], shown: [account] });
+  await commitLedger(user, { accounts: [savedVersion(withTarget(account, target, Date.now()))], shown: [account] });
 }

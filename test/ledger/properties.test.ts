@@ -19,7 +19,7 @@ import { ledgerCsv } from '@/core/ledger/import/exportCsv';
 import { profitCalendarOf } from '@/core/ledger/reports/profitCalendar';
 import { orderDay, switchLegs } from '@/core/ledger/model/trade';
 import { replay } from '@/core/ledger/accounting/replay';
-import { kept, removed, withChanges } from '@/core/ledger/sync/merge';
+import { savedVersion, deletedVersion, withChanges } from '@/core/ledger/sync/merge';
 import { growthCurve, lastValueOf, valueOn } from '@/core/market/growth';
 import { dealingFor } from '@/core/market/dealing';
 import { sum } from '@/core/common/math/sum';
@@ -169,10 +169,10 @@ test('the same trades give the same figures in whatever order they were entered,
       .sort(([a], [b]) => a - b)
       .map(([, trade]) => trade);
     const steps = [
-      shuffled.map((trade) => kept({ ...trade, date: dates[1] })),
-      undone.map(kept),
-      shuffled.map(kept),
-      undone.map(removed),
+      shuffled.map((trade) => savedVersion({ ...trade, date: dates[1] })),
+      undone.map(savedVersion),
+      shuffled.map(savedVersion),
+      undone.map(deletedVersion),
     ];
     let [ledger, positions] = [[], []];
     for (const changes of steps) positions = replay(inputsOf(markets, (ledger = withChanges(ledger, changes))), cache);

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { newAccount } from '@/core/ledger/model/account';
 import { ledgerCsv } from '@/core/ledger/import/exportCsv';
 import { pastImports } from '@/core/ledger/import/history';
-import { removed } from '@/core/ledger/sync/merge';
+import { deletedVersion } from '@/core/ledger/sync/merge';
 import { sellBrokenBy } from '@/core/ledger/accounting/oversell';
 import { deviceOn } from '../support/device';
 import { imported } from '../support/importing';
@@ -173,8 +173,10 @@ test('an undo takes its own trades and unused accounts, and is refused while a l
     { trades: [{ type: 'sell' }], accounts: [] },
     { accounts: [{ name: 'Broker' }] },
   ]);
-  expect(sellBrokenBy(earlier.trades.map(removed), inputsOf([market], ledger.trades)).trade).toBe(later.trades[0]);
-  expect(sellBrokenBy(later.trades.map(removed), inputsOf([market], ledger.trades))).toBeNull();
+  expect(sellBrokenBy(earlier.trades.map(deletedVersion), inputsOf([market], ledger.trades)).trade).toBe(
+    later.trades[0],
+  );
+  expect(sellBrokenBy(later.trades.map(deletedVersion), inputsOf([market], ledger.trades))).toBeNull();
 });
 
 test('a new account never takes the id of one that was renamed', () => {

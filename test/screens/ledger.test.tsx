@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { COLLECTIONS } from '@/core/ledger/sync/collections';
-import { afterDenial, edited, kept, liveItems } from '@/core/ledger/sync/merge';
+import { afterDenial, afterEdit, savedVersion, liveItems } from '@/core/ledger/sync/merge';
 import { packChunk } from '@/core/ledger/sync/stored';
 import { acceptOverwrites, commitLedger } from '@/stores/ledger/commit';
 import { storeVersions, useLedgerStore } from '@/stores/ledger/ledger';
@@ -47,7 +47,7 @@ test("an edit that arrives while a trade's form is open shows there, and is kept
   await launch('/trade/bought');
   await type('Fee (¥)', '20');
   await commit({
-    trades: [kept({ ...storedTrades().find(({ id }) => id === 'bought'), amount: 601_500, units: 400_000 })],
+    trades: [savedVersion({ ...storedTrades().find(({ id }) => id === 'bought'), amount: 601_500, units: 400_000 })],
   });
   expect(await findText(/^Another device has just changed this to: .*¥6,015\.00/)).toBeOnTheScreen();
   await press('Save trade');
@@ -60,7 +60,9 @@ test('a save from a form that has not shown the latest edit is refused', async (
   await launch('/ledger');
   await findLabel('Holdings');
   const stale = { ...storedTrades().find(({ id }) => id === 'bought'), amount: 1 };
-  await expect(commitLedger({ uid: 'lin' }, { trades: [kept(stale)], shown: [stale] })).rejects.toThrow('rejected');
+  await expect(commitLedger({ uid: 'lin' }, { trades: [savedVersion(stale)], shown: [stale] })).rejects.toThrow(
+    'rejected',
+  );
 });
 
 test('the buy of a switch goes when a conflict ends with its sell as a plain one', async () => {
@@ -71,11 +73,13 @@ test('the buy of a switch goes when a conflict ends with its sell as a plain one
   const legs = switched(plain, buy(date, { fundCode: '000002' }));
   const legCount = () =>
     liveItems(useLedgerStore.getState().stored.trades.versions).filter(({ switchId }) => switchId).length;
-  const restoreMine = () => commitLedger({ uid: 'lin' }, { trades: [kept(plain)] });
+  const restoreMine = () => commitLedger({ uid: 'lin' }, { trades: [savedVersion(plain)] });
   const keepTheirs = () =>
-    storeVersions('lin', 'trades', [kept(plain)]).then(() => acceptOverwrites({ uid: 'lin' }, 'trades', [plain.id]));
+    storeVersions('lin', 'trades', [savedVersion(plain)]).then(() =>
+      acceptOverwrites({ uid: 'lin' }, 'trades', [plain.id]),
+    );
   for (const endConflict of [restoreMine, keepTheirs]) {
-    void commitLedger({ uid: 'lin' }, { trades: legs.map(kept) });
+    void commitLedger({ uid: 'lin' }, { trades: legs.map(savedVersion) });
     await waitFor(() => expect(legCount()).toBe(2));
     void endConflict();
     await waitFor(() => expect(legCount()).toBe(0));
@@ -83,7 +87,7 @@ test('the buy of a switch goes when a conflict ends with its sell as a plain one
 });
 
 test('the ledger names a change that the server denied', async () => {
-  const denied = afterDenial(edited(undefined, kept(planOf()), 'edit', 0), 'edit');
+  const denied = afterDenial(afterEdit(undefined, savedVersion(planOf()), 'edit', 0), 'edit');
   const device = { 'ringwood/demo-fixture/ledger/v1/lin/plans/0': packChunk(COLLECTIONS.plans, [denied]) };
   await launch('/ledger', { device, isOnline: false });
   await press('Keep as is');
@@ -138,7 +142,9 @@ test.each([
 test("plans that are opened from one account confirm only that account's instalments", async () => {
   await launch('/ledger/plans?account=bank');
   await findText('Let your ledger keep up');
-  await commit({ plans: ['default', 'bank'].map((id) => kept(planOf({ id, accountId: id, pausedOn: '2024-03-01' }))) });
+  await commit({
+    plans: ['default', 'bank'].map((id) => savedVersion(planOf({ id, accountId: id, pausedOn: '2024-03-01' }))),
+  });
   await press('Confirm all');
   const confirmed = () => storedTrades().flatMap(({ id, accountId }) => (id.startsWith('plan-') ? accountId : []));
   await waitFor(() => expect(confirmed()).toEqual(['bank', 'bank']));

@@ -1,5 +1,5 @@
 import { COLLECTIONS } from '@/core/ledger/sync/collections';
-import { edited, liveItems } from '@/core/ledger/sync/merge';
+import { afterEdit, liveItems } from '@/core/ledger/sync/merge';
 import { openLocalStore } from '@/lib/ledger/localStore';
 import { syncCollection } from '@/lib/ledger/sync';
 import { memoryStorage } from './memoryStorage';
@@ -17,7 +17,7 @@ export function deviceOn(
     localStore.update(
       trades.map((trade) => ({
         id: trade.id,
-        apply: (before) => edited(before, { item: trade, deleted }, `edit-${++editCount}`, nowMs()),
+        apply: (before) => afterEdit(before, { item: trade, deleted }, `edit-${++editCount}`, nowMs()),
       })),
     );
   return {

@@ -7,7 +7,7 @@ import { differingDividends } from '@/core/ledger/accounting/dividends';
 import type { Position } from '@/core/ledger/accounting/position';
 import { asCalculated } from '@/core/ledger/model/dividendChoice';
 import { withReinvestmentAnswer, likelyReinvestments } from '@/core/ledger/reports/upgradeSummary';
-import { kept } from '@/core/ledger/sync/merge';
+import { savedVersion } from '@/core/ledger/sync/merge';
 import { useWrite } from '@/hooks/common/useWrite';
 import { commitLedger } from '@/stores/ledger/commit';
 
@@ -37,7 +37,7 @@ function ReinvestmentQuestion({ position }: { position: Position }): ReactElemen
   const { t } = useTranslation();
   const buys = useMemo(() => likelyReinvestments(position), [position]);
   const answer = useWrite((account, wereReinvestments: boolean) =>
-    commitLedger(account, { trades: buys.map((buy) => kept(withReinvestmentAnswer(buy, wereReinvestments))) }),
+    commitLedger(account, { trades: buys.map((buy) => savedVersion(withReinvestmentAnswer(buy, wereReinvestments))) }),
   );
   if (buys.length === 0) return null;
   const dates = buys.map(({ date }) => date).join(', ');

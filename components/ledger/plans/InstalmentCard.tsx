@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/core/common/format';
-import { kept, removed } from '@/core/ledger/sync/merge';
+import { savedVersion, deletedVersion } from '@/core/ledger/sync/merge';
 import type { Instalment } from '@/core/ledger/plans/plan';
 import type { PlansView } from '@/hooks/ledger/usePlans';
 import { useWrite } from '@/hooks/common/useWrite';
@@ -32,7 +32,7 @@ export function ConfirmDraftsButton({
       look={look}
       label={t(drafts.length > 1 ? 'plans.confirmAll' : 'plans.confirm')}
       isBusy={confirm.isBusy}
-      onPress={() => confirm.run({ trades: drafts.map(({ trade }) => kept(trade)) })}
+      onPress={() => confirm.run({ trades: drafts.map(({ trade }) => savedVersion(trade)) })}
     />
   );
 }
@@ -69,7 +69,7 @@ export function InstalmentCard({ draft, view }: { draft: Instalment; view: Plans
           confirmLabel={t('plans.skipAction')}
           error={skip.errorText}
           isBusy={skip.isBusy}
-          onConfirm={() => skip.run({ trades: [removed(trade)] })}
+          onConfirm={() => skip.run({ trades: [deletedVersion(trade)] })}
           onClose={() => setIsSkipping(false)}
         />
       )}

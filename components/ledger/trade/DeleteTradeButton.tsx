@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
-import { removed } from '@/core/ledger/sync/merge';
+import { deletedVersion } from '@/core/ledger/sync/merge';
 import { useWrite } from '@/hooks/common/useWrite';
 import { tradeText } from '@/locales/text/trades';
 import { commitLedger } from '@/stores/ledger/commit';
@@ -29,7 +29,7 @@ export function DeleteTradeButton({ trades, currency, onDeleted }: DeleteTradeBu
           confirmLabel={t('common.delete')}
           error={removal.errorText}
           isBusy={removal.isBusy}
-          onConfirm={() => removal.run({ trades: trades.map(removed) })}
+          onConfirm={() => removal.run({ trades: trades.map(deletedVersion) })}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorText } from '@/components/ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
-import { isSameVersion, kept } from '@/core/ledger/sync/merge';
+import { isSameVersion, savedVersion } from '@/core/ledger/sync/merge';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { useTradeForm } from '@/hooks/ledger/useTradeForm';
 import type { TradeToEdit } from '@/hooks/ledger/useTradeToEdit';
@@ -33,7 +33,7 @@ export function TradeEditor({ trades, entries, state }: TradeToEdit): ReactEleme
   const currency = form.legs[0].market?.fund.terms.currency;
   const isOpen = !isClosing && !form.isSaving;
   const hasChanged = opened.trades.some(
-    (trade, place) => !trades[place] || !isSameVersion(kept(trade), kept(trades[place])),
+    (trade, place) => !trades[place] || !isSameVersion(savedVersion(trade), savedVersion(trades[place])),
   );
 
   function finish(message: string, fundCode: string): void {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
 import { buy, inputsOf, sell, sellAll } from '@/test/support/trades';
-import { kept, removed } from '../sync/merge';
+import { savedVersion, deletedVersion } from '../sync/merge';
 import { sellBrokenBy } from './oversell';
 
 const market = marketOf([
@@ -10,7 +10,8 @@ const market = marketOf([
 ]);
 const march = buy('2024-03-01', { units: 500, nav: 1 });
 const april = sell('2024-04-01', { units: 500, nav: 1 });
-const brokenBy = (trade, trades = [march, april]) => sellBrokenBy([kept(trade)], inputsOf([market], trades))?.trade.id;
+const brokenBy = (trade, trades = [march, april]) =>
+  sellBrokenBy([savedVersion(trade)], inputsOf([market], trades))?.trade.id;
 
 test('a sell of all 500 may become 400', () => {
   expect(brokenBy({ ...april, units: 40_000 })).toBeUndefined();
@@ -23,7 +24,7 @@ test('moving the sell before the buy is refused, naming the sell', () => {
 test('cutting the buy, moving it to another fund or deleting it is refused, naming the sell', () => {
   expect(brokenBy({ ...march, units: 30_000 })).toBe(april.id);
   expect(brokenBy({ ...march, fundCode: '000002' })).toBe(april.id);
-  expect(sellBrokenBy([removed(march)], inputsOf([market], [march, april]))).toMatchObject({
+  expect(sellBrokenBy([deletedVersion(march)], inputsOf([market], [march, april]))).toMatchObject({
     trade: april,
     sellableE2: 0,
   });
@@ -51,7 +52,7 @@ test('a sell that a merge left oversold blocks no other change, but cannot be sa
 test('"Sell all" lets its buy be cut, but not deleted', () => {
   const trades = [march, sellAll('2024-04-01')];
   expect(brokenBy({ ...march, units: 30_000 }, trades)).toBeUndefined();
-  expect(sellBrokenBy([removed(march)], inputsOf([market], trades)).trade).toBe(trades[1]);
+  expect(sellBrokenBy([deletedVersion(march)], inputsOf([market], trades)).trade).toBe(trades[1]);
 });
 
 test('a smaller discount that leaves a sell short of units is refused', () => {

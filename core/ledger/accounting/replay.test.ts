@@ -4,7 +4,7 @@ import { buy, holdingIn, inputsOf, ledgerIn, sell, sellAll, switched } from '@/t
 import { dailyResultsOf } from '../reports/dailyResults';
 import { realReturnOf } from '../reports/realReturn';
 import { editGroupsOf, nextFlushOf } from '../sync/flush';
-import { kept, MAX_PER_FLUSH } from '../sync/merge';
+import { savedVersion, MAX_PER_FLUSH } from '../sync/merge';
 import { linkedFundCodes, replay } from './replay';
 
 const DATES = ['2024-03-01', '2024-03-04', '2024-03-05'];
@@ -50,7 +50,9 @@ test.each([DATES[1], DATES[2]])('a switch that buys on %s is not new money', (da
 test('the two legs of a switch sync in one flush, and link their funds', () => {
   const [out, into] = switchAll(DATES[1], '000001', '000002');
   const others = Array.from({ length: 199 }, () => buy(DATES[0], { amount: 1, fundCode: '000003' }));
-  expect(nextFlushOf(editGroupsOf([...others, out, into].map(kept)), MAX_PER_FLUSH).flat()).toEqual(others.map(kept));
+  expect(nextFlushOf(editGroupsOf([...others, out, into].map(savedVersion)), MAX_PER_FLUSH).flat()).toEqual(
+    others.map(savedVersion),
+  );
   expect(linkedFundCodes([...others, out, into], ['000002'])).toEqual(['000001', '000002']);
 });
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
 import { buy, dividend, holdingIn, legacy, postingsOf, sell } from '@/test/support/trades';
 import { withReinvestmentAnswer, likelyReinvestments, upgradeSummaryOf } from '../reports/upgradeSummary';
-import { kept, withChanges } from '../sync/merge';
+import { savedVersion, withChanges } from '../sync/merge';
 import { sellsToUpgrade } from './upgrade';
 
 const market = marketOf(
@@ -49,8 +49,8 @@ test('a sold-out fund stays sold out, also after its buy is edited, and a partia
   expect(holdingIn(market, soldOut)).toMatchObject({ unitsE2: 0, profitFen: 42_000 });
   expect(summaryOf(soldOut).counts.soldAll).toBe(1);
 
-  const edited = withChanges(soldOut, [kept(buy('2024-03-01', { amount: 4000, id: bought.id }))]);
-  const stored = withChanges(edited, sellsToUpgrade(soldOut, edited, market).map(kept));
+  const edited = withChanges(soldOut, [savedVersion(buy('2024-03-01', { amount: 4000, id: bought.id }))]);
+  const stored = withChanges(edited, sellsToUpgrade(soldOut, edited, market).map(savedVersion));
   expect(holdingIn(market, stored)).toMatchObject({ unitsE2: 0, profitFen: 84_000 });
   expect(holdingIn(market, [bought, legacy(sell('2024-07-01', { units: 999, nav: 2 }))]).unitsE2).toBe(100);
 });
@@ -58,8 +58,8 @@ test('a sold-out fund stays sold out, also after its buy is edited, and a partia
 test('editing a buy turns none of the partial sells after it into "Sell all"', () => {
   const sells = ['2024-03-11', '2024-07-01'].map((date) => legacy(sell(date, { units: 500, nav: 2 })));
   const before = [bought, legacy(buy('2024-03-01', { units: 500, nav: 2 })), ...sells];
-  const edited = withChanges(before, [kept(buy('2024-03-01', { amount: 4000, id: bought.id }))]);
-  expect(holdingIn(market, withChanges(edited, sellsToUpgrade(before, edited, market).map(kept))).unitsE2).toBe(
+  const edited = withChanges(before, [savedVersion(buy('2024-03-01', { amount: 4000, id: bought.id }))]);
+  expect(holdingIn(market, withChanges(edited, sellsToUpgrade(before, edited, market).map(savedVersion))).unitsE2).toBe(
     150_000,
   );
   expect(sellsToUpgrade(before, [...before, buy('2024-07-01', { amount: 1 })], market)).toEqual([]);

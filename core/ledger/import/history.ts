@@ -2,7 +2,7 @@ import { groupBy } from '../../common/collections/groupBy';
 import type { LedgerAccount } from '../model/account';
 import type { RegularPlan } from '../plans/plan';
 import type { LedgerTrade } from '../model/trade';
-import { isSameVersion, kept, removed, type Version } from '../sync/merge';
+import { isSameVersion, savedVersion, deletedVersion, type Version } from '../sync/merge';
 
 /** What the import of `atMs` did to a trade that the ledger had: it confirmed it, or removed it as cancelled. */
 export interface ImportUpdate {
@@ -43,7 +43,7 @@ function updatesInEffect(updates: readonly ImportUpdate[], { trades, accounts }:
   const tradesById = new Map(trades.map((trade) => [trade.id, trade]));
   return updates.filter(({ before, after }) => {
     const stored = tradesById.get(before.id);
-    if (stored) return isSameVersion(kept(stored), after);
+    if (stored) return isSameVersion(savedVersion(stored), after);
     return after.deleted && accounts.some(({ id }) => id === before.accountId);
   });
 }
@@ -72,5 +72,8 @@ export function undoChangesOf({ trades, accounts, replacedTrades }: PastImport):
   trades: Version<LedgerTrade>[];
   accounts: Version<LedgerAccount>[];
 } {
-  return { trades: [...trades.map(removed), ...replacedTrades.map(kept)], accounts: accounts.map(removed) };
+  return {
+    trades: [...trades.map(deletedVersion), ...replacedTrades.map(savedVersion)],
+    accounts: accounts.map(deletedVersion),
+  };
 }

@@ -3,7 +3,7 @@ import { marketOf } from '@/test/support/market';
 import { buy, choice, holdingIn, inputsOf, opening, sell } from '@/test/support/trades';
 import { createTranslator } from '@/locales/translator';
 import { isReservedName, shownAccounts } from './account';
-import { kept, removed } from '../sync/merge';
+import { savedVersion, deletedVersion } from '../sync/merge';
 import { sellBrokenBy } from '../accounting/oversell';
 import { entryOf, readEntry } from './tradeEntry';
 
@@ -24,7 +24,7 @@ test("a sell takes its own account's cost and units", () => {
     move: { changeFen: 3500 },
   });
   expect(
-    sellBrokenBy([kept({ ...cheap, accountId: 'bank' })], inputsOf([market], [cheap, expensive, sold])).trade,
+    sellBrokenBy([savedVersion({ ...cheap, accountId: 'bank' })], inputsOf([market], [cheap, expensive, sold])).trade,
   ).toBe(sold);
 });
 
@@ -43,7 +43,7 @@ test.each(['en', 'zh'])("no account takes the screens' own names in %s", (langua
 });
 
 test('an account that one device removed while another traded in it stays', () => {
-  const stored = ['bank', 'broker'].map((id) => removed({ id, name: id.toUpperCase(), createdAt: 1 }));
+  const stored = ['bank', 'broker'].map((id) => deletedVersion({ id, name: id.toUpperCase(), createdAt: 1 }));
   expect(shownAccounts(stored, new Set(['bank'])).map(({ name }) => name)).toEqual(['', 'BANK']);
 });
 

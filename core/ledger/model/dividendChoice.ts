@@ -1,6 +1,6 @@
 import { isoDate, type EpochDay, type IsoDate } from '../../common/dates';
 import type { Fen } from '../../common/money';
-import { kept, removed, type Version } from '../sync/merge';
+import { savedVersion, deletedVersion, type Version } from '../sync/merge';
 import { TRADE_SCHEMA, type DividendChoice, type LedgerTrade } from './trade';
 
 const NO_FIGURES = { amount: null, units: null, nav: null, fee: 0 };
@@ -35,11 +35,11 @@ export function chooseDividends(
     ...NO_FIGURES,
   };
   const later = holdingTrades.filter((trade) => trade.dividendChoice && trade.date >= date && trade.id !== id);
-  return [kept(choice), ...later.map(removed)];
+  return [savedVersion(choice), ...later.map(deletedVersion)];
 }
 
 /** Gives up a recorded dividend's own figure for the calculated one, and keeps only the way in which it was taken. */
 export function asCalculated(record: LedgerTrade, payout: { exDay: EpochDay; earnedFen: Fen }): Version<LedgerTrade> {
-  if (payout.earnedFen === 0) return removed(record);
-  return kept({ ...asChoice(record, isoDate(payout.exDay)), ...NO_FIGURES, schema: TRADE_SCHEMA });
+  if (payout.earnedFen === 0) return deletedVersion(record);
+  return savedVersion({ ...asChoice(record, isoDate(payout.exDay)), ...NO_FIGURES, schema: TRADE_SCHEMA });
 }

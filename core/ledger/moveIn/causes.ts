@@ -12,7 +12,7 @@ import {
   type DividendChoice,
   type LedgerTrade,
 } from '../model/trade';
-import { kept, type Version } from '../sync/merge';
+import { savedVersion, type Version } from '../sync/merge';
 
 /** What a ledger may have got wrong about a holding. A `since` of null is from the start. */
 export type Cause =
@@ -93,7 +93,7 @@ function missingInstalments(buys: readonly LedgerTrade[]): Explanation[] {
   const runs = singles.slice(1).map((_, place) => buys.slice(0, place + 2));
   return [...singles, ...runs, ...(buys.length > MAX_TRIES ? [buys] : [])].map((own) => ({
     cause: { about: 'instalments', count: own.length, amountFen: own[0].amount ?? 0, date: own[0].date },
-    changes: own.map(kept),
+    changes: own.map(savedVersion),
   }));
 }
 
@@ -104,7 +104,7 @@ function otherBuyFees({ trades, market }: Position): Explanation[] {
   if (!buyRateE8 || estimated.length === 0) return [];
   return BUY_FEE_SHARES_BP.map((shareBp) => discountedRateE8(buyRateE8, shareBp)).map((rateE8) => ({
     cause: { about: 'fee', rateE8 },
-    changes: estimated.map((buy) => kept({ ...buy, fee: buyFeeFen(buy.amount ?? 0, rateE8) })),
+    changes: estimated.map((buy) => savedVersion({ ...buy, fee: buyFeeFen(buy.amount ?? 0, rateE8) })),
   }));
 }
 

@@ -5,7 +5,7 @@ import type { Dealing, FundMarket } from '../../market/dealing';
 import { unitsAtCloseE2, type Position } from '../accounting/position';
 import { linkedFundCodes, replay, type ReplayInputs } from '../accounting/replay';
 import { TRADE_SCHEMA, type LedgerTrade, type TradeTerms } from '../model/trade';
-import { kept, withChanges, type Version } from '../sync/merge';
+import { savedVersion, withChanges, type Version } from '../sync/merge';
 import { possibleExplanations, type Explanation } from './causes';
 import { openingAt } from './heldEntry';
 
@@ -70,7 +70,7 @@ export function storedCorrection(
   terms: TradeTerms,
   identity: Pick<LedgerTrade, 'id' | 'accountId' | 'createdAt'>,
 ): Version<LedgerTrade> {
-  return kept({ ...terms, ...identity, schema: TRADE_SCHEMA });
+  return savedVersion({ ...terms, ...identity, schema: TRADE_SCHEMA });
 }
 
 /** Compares a holding with its platform's figure. Each possible cause is tried by replaying its correction. */

@@ -4,7 +4,7 @@ import { marketOf, weekdays } from '@/test/support/market';
 import { memoryRemoteStore } from '@/test/support/memoryRemoteStore';
 import { buy, opening, planOf } from '@/test/support/trades';
 import { describeInBothZones } from '@/test/support/zones';
-import { kept, removed } from '../sync/merge';
+import { savedVersion, deletedVersion } from '../sync/merge';
 import { draftsOf, missedInPause } from './drafts';
 import { nextInstalmentDate, withNewTerms } from './plan';
 import { planEntryOf, readPlanEntry } from './planEntry';
@@ -39,15 +39,22 @@ test("nothing is drafted past the calendar's end", () => {
 
 test('an instalment that was confirmed, edited, skipped or imported is not drafted again', () => {
   const [first, second] = draftsOf([weekly], [], calendar, '2024-10-15').map(({ trade }) => trade);
-  const stored = [kept({ ...first, amount: 1 }), removed(second), kept(buy('2024-10-15', { amount: 1000 }))];
+  const stored = [
+    savedVersion({ ...first, amount: 1 }),
+    deletedVersion(second),
+    savedVersion(buy('2024-10-15', { amount: 1000 })),
+  ];
   expect(datesOf(weekly, '2024-10-22', stored)).toEqual(['10-08', '10-22']);
-  expect(datesOf(weekly, '2024-10-08', [kept(buy('2024-10-08', { amount: 1000 }))])).toEqual(['09-24', '10-08']);
+  expect(datesOf(weekly, '2024-10-08', [savedVersion(buy('2024-10-08', { amount: 1000 }))])).toEqual([
+    '09-24',
+    '10-08',
+  ]);
 });
 
 test('a pause keeps the drafts before it, and resuming skips those during it', () => {
   const paused = planOf({ pausedOn: '2024-03-01' });
   expect(datesOf(paused, '2024-05-31')).toEqual(['01-31', '02-29']);
-  const skipped = missedInPause(paused, [], calendar, '2024-05-31').map(removed);
+  const skipped = missedInPause(paused, [], calendar, '2024-05-31').map(deletedVersion);
   expect(datesOf(planOf(), '2024-05-31', skipped)).toEqual(['01-31', '02-29', '05-31']);
   expect(missedInPause(planOf(), [], calendar, '2024-05-31')).toEqual([]);
 });
@@ -55,7 +62,9 @@ test('a pause keeps the drafts before it, and resuming skips those during it', (
 test.each([{ amount: 150_000 }, { accountId: 'broker' }])('an edit to %j drafts nothing that was recorded', (edit) => {
   const before = planOf({ accountId: 'bank' });
   const after = withNewTerms(before, { ...before, ...edit }, '2024-05-31');
-  const stored = ['2024-01-31', '2024-04-01'].map((date) => kept(buy(date, { amount: 1000, accountId: 'bank' })));
+  const stored = ['2024-01-31', '2024-04-01'].map((date) =>
+    savedVersion(buy(date, { amount: 1000, accountId: 'bank' })),
+  );
   expect(datesOf(after, '2024-05-31', stored)).toEqual(['02-29', '04-30', '05-31']);
 });
 
@@ -65,13 +74,13 @@ test("a statement's buy stands for an instalment under its confirmation's date, 
     buy('2024-03-04', { amount: 1000 }),
     buy('2024-04-03', { amount: 50_000 }),
     buy('2024-05-03', { amount: 1000 }),
-  ].map((trade) => kept({ ...trade, importedAt: 1 }));
-  const extra = kept(buy('2024-05-31', { amount: 5000 }));
+  ].map((trade) => savedVersion({ ...trade, importedAt: 1 }));
+  const extra = savedVersion(buy('2024-05-31', { amount: 5000 }));
   expect(datesOf(planOf(), '2024-05-31', [...stored, extra])).toEqual(['04-01', '04-30', '05-31']);
 });
 
 test("a deleted plan's instalments stand for its successor's, and a running plan's for no other's", () => {
-  const stored = draftsOf([planOf()], [], calendar, '2024-03-01').map(({ trade }) => kept(trade));
+  const stored = draftsOf([planOf()], [], calendar, '2024-03-01').map(({ trade }) => savedVersion(trade));
   const again = planOf({ id: 'again' });
   expect(datesOf(again, '2024-04-01', stored)).toEqual(['04-01']);
   expect(draftsOf([planOf(), again], stored, calendar, '2024-03-01')).toHaveLength(2);
@@ -91,12 +100,14 @@ test('raising a plan leaves the instalments that were already due as they were',
 });
 
 test('a plan that is deleted and added again does not draft what was skipped', () => {
-  const skipped = draftsOf([planOf()], [], calendar, '2024-03-01').map(({ trade }) => removed(trade));
+  const skipped = draftsOf([planOf()], [], calendar, '2024-03-01').map(({ trade }) => deletedVersion(trade));
   expect(datesOf(planOf({ id: 'again', amount: 1 }), '2024-04-01', skipped)).toEqual(['04-01']);
 });
 
 test('instalments that an opening balance counts are not drafted', () => {
-  expect(datesOf(planOf(), '2024-04-01', [kept(opening('2024-03-01', { amount: 1, units: 1 }))])).toEqual(['04-01']);
+  expect(datesOf(planOf(), '2024-04-01', [savedVersion(opening('2024-03-01', { amount: 1, units: 1 }))])).toEqual([
+    '04-01',
+  ]);
 });
 
 test('two devices that confirm the same instalments offline record each once', async () => {

@@ -57,7 +57,7 @@ export interface ServerClock {
   offsetMs: number;
 }
 
-export function edited<Item>(
+export function afterEdit<Item>(
   before: LocalVersion<Item> | undefined,
   { item, deleted }: Version<Item>,
   editId: string,
@@ -167,10 +167,10 @@ export function withChanges<Item extends SyncedItem>(
   return items.filter(({ id }) => !changed.has(id)).concat(liveItems(changes));
 }
 
-export function kept<Item>(item: Item): Version<Item> {
+export function savedVersion<Item>(item: Item): Version<Item> {
   return { item, deleted: false };
 }
 
-export function removed<Item>(item: Item): Version<Item> {
+export function deletedVersion<Item>(item: Item): Version<Item> {
   return { item, deleted: true };
 }

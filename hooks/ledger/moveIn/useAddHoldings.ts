@@ -12,7 +12,7 @@ import {
   type HeldError,
   type ReadHolding,
 } from '@/core/ledger/moveIn/heldEntry';
-import { kept, liveItems } from '@/core/ledger/sync/merge';
+import { savedVersion, liveItems } from '@/core/ledger/sync/merge';
 import type { FundSeries } from '@/core/market/navSeries';
 import { useLeaveGuard, type LeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { useScreenData, type ScreenData } from '@/hooks/common/useScreenData';
@@ -123,7 +123,7 @@ export function useAddHoldings(
     const found = overlapsIn(liveItems((await showStoredLedger(account.uid)).trades.versions));
     if (entries.some(({ id, isSeparate }) => found.has(id) && !isSeparate))
       throw new WriteError(() => t('error.checkFields'));
-    await commitLedger(account, { trades: openings.map(kept) });
+    await commitLedger(account, { trades: openings.map(savedVersion) });
   }
   const guard = useLeaveGuard(entries.length > 0);
   const save = useWrite(store, {

@@ -3,7 +3,7 @@ import type { IsoDate } from '../../../common/dates';
 import type { ReplayInputs } from '../../accounting/replay';
 import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '../../model/account';
 import { TRADE_SCHEMA, type LedgerTrade } from '../../model/trade';
-import { kept, removed, withChanges, type Version } from '../../sync/merge';
+import { savedVersion, deletedVersion, withChanges, type Version } from '../../sync/merge';
 import { exportFormatOf } from '../exportCsv';
 import type { Statement } from '../read/statement';
 import type { Outcome, ReviewedRow } from '../rowOutcomes';
@@ -58,7 +58,7 @@ function wordQuestionsOf({ refused }: Statement): RowQuestion[] {
 
 function updatesOf(entries: readonly Entry[]): Version<LedgerTrade>[] {
   const outcomes = entries.map(({ outcome }) => outcome).filter((outcome) => outcome?.status === 'updated');
-  return outcomes.map(({ trade, isCancelled }) => (isCancelled ? removed(trade) : kept(trade)));
+  return outcomes.map(({ trade, isCancelled }) => (isCancelled ? deletedVersion(trade) : savedVersion(trade)));
 }
 
 function reviewedRows(statement: Statement, entries: readonly Entry[], { markets }: Destination): ReviewedRow[] {
@@ -120,7 +120,7 @@ export function reviewOf(statement: Statement, destination: Destination): Import
     questions: [...wordQuestionsOf(statement), ...questions],
     trades,
     accounts: accounts.filter(({ id }) => usedAccountIds.has(id)),
-    updates: [...updatesOf(entries), ...changedSells.map(kept)],
+    updates: [...updatesOf(entries), ...changedSells.map(savedVersion)],
     duplicateCount: duplicates.size,
     accountId,
     accountWithMostId,
