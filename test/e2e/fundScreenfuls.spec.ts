@@ -5,7 +5,7 @@ import { expect, FUNDS, test } from './support/phone';
 const WHOLLY = { ratio: 0.99 };
 
 for (const language of ['en', 'zh']) {
-  test.describe(language, () => {
+  test.describe(language, { tag: language === 'zh' ? '@full' : [] }, () => {
     const { t } = createTranslator(language);
     test.use({ locale: language });
 

@@ -5,7 +5,7 @@ import { daysAgo, expect, FUNDS, test } from './support/phone';
 const areInView = (parts) => Promise.all(parts.map((part) => expect(part).toBeInViewport({ ratio: 0.99 })));
 
 for (const language of ['en', 'zh']) {
-  test.describe(language, () => {
+  test.describe(language, { tag: language === 'zh' ? '@full' : [] }, () => {
     const { t } = createTranslator(language);
     const periodSwitch = (phone) => phone.page.getByRole('radiogroup', { name: t('chart.period') });
     const market = (phone) => [phone.button(/^样本300/), phone.button(new RegExp(t('tools.fearGreed.title')))];
