@@ -24,9 +24,6 @@ function errorsOf({ folder, expectedSource, pathOf }: Bundle): string[] {
   return [
     ...(sources.includes(expectedSource) ? [] : [`does not list ${expectedSource}`]),
     ...sources.filter((source) => /^(dev|test|bench)\/|\.test\.tsx?$/.test(source)).map((source) => `holds ${source}`),
-    ...(sources.filter((source) => /\/xlsx\.m?js$/.test(source)).length > 1
-      ? ['holds the workbook library twice']
-      : []),
     // Metro can take a library's CommonJS build as well as its module, which for SheetJS adds over a megabyte.
     ...(sources.filter((source) => /\/xlsx\.m?js$/.test(source)).length > 1 ? ['holds SheetJS twice'] : []),
     ...secrets
