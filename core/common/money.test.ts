@@ -22,3 +22,12 @@ test('a result is never more than half away from the true quotient', () => {
   };
   assert(property(large, integer({ min: 0, max: 1e7 }), integer({ min: 1e4, max: 1e9 }), nearest), { seed: 1 });
 });
+
+test('the largest products that floats divide still round to the right side of a half', () => {
+  for (const divisor of [3, 10_001, 100_150_001]) {
+    const whole = Math.floor(2 ** 51 / divisor) - 1;
+    const underHalf = whole * divisor + (divisor - 1) / 2;
+    expect([mulDiv(underHalf, 1, divisor), mulDiv(underHalf + 1, 1, divisor)]).toEqual([whole, whole + 1]);
+  }
+  expect(mulDiv(0, -5, 3)).toBe(0);
+});

@@ -14,6 +14,9 @@ export const E4 = 10_000;
 export const E8 = 100_000_000;
 export const E9 = 1_000_000_000;
 
+/** Up to this, a division's error is too small to carry a quotient across a half. */
+const MAX_FLOAT_PRODUCT = 2 ** 51;
+
 /** For a dividend that is not negative, with halves rounded up. */
 export function roundedQuotient(dividend: bigint, divisor: number): number {
   return Number((2n * dividend + BigInt(divisor)) / (2n * BigInt(divisor)));
@@ -23,9 +26,9 @@ export function roundedQuotient(dividend: bigint, divisor: number): number {
 export function mulDiv(a: number, b: number, divisor: number): number {
   const product = a * b;
   if (product < 0) return 0 - mulDiv(-a, b, divisor);
-  const doubled = 2 * product + divisor;
-  if (doubled > Number.MAX_SAFE_INTEGER) return roundedQuotient(BigInt(a) * BigInt(b), divisor);
-  return Math.floor(doubled / (2 * divisor));
+  if (product > MAX_FLOAT_PRODUCT) return roundedQuotient(BigInt(a) * BigInt(b), divisor);
+  // Adding 0 turns -0 into 0.
+  return Math.round(product / divisor) + 0;
 }
 
 export function worthFen(unitsE2: UnitsE2, navE4: NavE4): Fen {

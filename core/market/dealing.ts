@@ -28,7 +28,8 @@ export function dealingFor(market: FundMarket, orderDay: EpochDay): Dealing | nu
   if (predatesHistory(market, orderDay)) return null;
   const { days, navE4 } = market.fund.series;
   for (let row = dayIndexAtOrAfter(days, orderDay); row < days.length; row++) {
-    if (isTradingDay(market.calendar, days[row])) return { day: days[row], navE4: navE4[row] };
+    const day = days[row];
+    if (isTradingDay(market.calendar, day)) return { day, navE4: navE4[row] };
   }
   return null;
 }

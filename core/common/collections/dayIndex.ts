@@ -18,7 +18,6 @@ function tableOf(days: readonly EpochDay[]): Int32Array {
  * and without a JIT the binary searches would be its largest cost.
  */
 export function dayIndexAtOrAfter(days: readonly EpochDay[], day: EpochDay): number {
-  if (!(day > days[0])) return 0;
-  const table = tables.get(days) ?? tableOf(days);
-  return day - days[0] < table.length ? table[day - days[0]] : days.length;
+  const offset = day - days[0];
+  return offset > 0 ? ((tables.get(days) ?? tableOf(days))[offset] ?? days.length) : 0;
 }

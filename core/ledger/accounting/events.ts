@@ -1,5 +1,6 @@
 import { dayIndexAtOrAfter } from '../../common/collections/dayIndex';
 import { indexAtOrBefore } from '../../common/collections/sorted';
+import { sortedBy } from '../../common/collections/sortRows';
 import { epochDay, type EpochDay } from '../../common/dates';
 import { E9, type NavE4 } from '../../common/money';
 import { tradingDayOnOrBefore } from '../../market/calendar';
@@ -120,11 +121,14 @@ function byOrderThenEntry(a: OrderedTrade, b: OrderedTrade): number {
   return a.order - b.order || a.trade.createdAt - b.trade.createdAt || (a.trade.id < b.trade.id ? -1 : 1);
 }
 
+/** The first sort is the fast one, and leaves the second only ties to settle. */
+function inOrder<Each extends OrderedTrade>(trades: readonly Each[]): Each[] {
+  return sortedBy(trades, ({ order }) => order, false).sort(byOrderThenEntry);
+}
+
 export function inReplayOrder(trades: readonly LedgerTrade[]): LedgerTrade[] {
-  return trades
-    .map((trade) => ({ trade, order: orderOf(orderDay(trade), PLACE_IN_DAY[tradeKind(trade)]) }))
-    .sort(byOrderThenEntry)
-    .map(({ trade }) => trade);
+  const ordered = trades.map((trade) => ({ trade, order: orderOf(orderDay(trade), PLACE_IN_DAY[tradeKind(trade)]) }));
+  return inOrder(ordered).map(({ trade }) => trade);
 }
 
 /** By date, then by place in the day, then by time of entry, then by id. */
@@ -134,7 +138,7 @@ export function eventsOf(
   payouts: readonly Payout[],
   switchSells: SwitchSells,
 ): LedgerEvent[] {
-  const own: LedgerEvent[] = trades.map((trade) => tradeEvent(trade, market, switchSells)).sort(byOrderThenEntry);
+  const own: LedgerEvent[] = inOrder(trades.map((trade) => tradeEvent(trade, market, switchSells)));
   const fromFeed = feedEvents(market, payouts);
   const events = fromFeed.length === 0 ? own : own.concat(fromFeed).sort((a, b) => a.order - b.order);
   return market.fund.type === 'money' ? withIncome(events, market.fund.series.days) : events;

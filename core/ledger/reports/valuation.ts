@@ -28,12 +28,14 @@ export function marketValueFen({ unitsE2, market }: Position): Fen | null {
 
 /** The highest that cash paid less cash received has been at a day's end. */
 function mostInvested(positions: readonly Position[]): Fen {
-  const paidByDay = new Map<EpochDay, Fen>();
+  const ends = positions.flatMap(({ postings }) => [postings.at(0)?.day ?? [], postings.at(-1)?.day ?? []].flat());
+  const firstDay = Math.min(...ends);
+  const paidByDay = new Array<Fen>(Math.max(0, Math.max(...ends) - firstDay + 1));
   for (const { postings } of positions)
-    postings.forEach(({ day, cashFen }) => cashFen !== 0 && paidByDay.set(day, (paidByDay.get(day) ?? 0) - cashFen));
+    postings.forEach(({ day, cashFen }) => (paidByDay[day - firstDay] = (paidByDay[day - firstDay] || 0) - cashFen));
   let [netCostFen, maxFen] = [0, 0];
-  new Int32Array([...paidByDay.keys()]).sort().forEach((day) => {
-    netCostFen += paidByDay.get(day) ?? 0;
+  paidByDay.forEach((paidFen) => {
+    netCostFen += paidFen;
     if (netCostFen > maxFen) maxFen = netCostFen;
   });
   return maxFen;
