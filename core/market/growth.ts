@@ -22,7 +22,10 @@ export function incomeRatio(incomePer10kE4: number): number {
 
 function incomeGrowth({ incomePer10kE4 }: NavSeries): Float64Array {
   const growth = new Float64Array(incomePer10kE4.length).fill(1);
-  for (let row = 1; row < growth.length; row++) growth[row] = growth[row - 1] * incomeRatio(incomePer10kE4[row]);
+  for (let row = 1, value = 1, count = growth.length; row < count; row++) {
+    value *= incomeRatio(incomePer10kE4[row]);
+    growth[row] = value;
+  }
   return growth;
 }
 
@@ -71,6 +74,22 @@ export interface TradingCurve extends Curve {
   values: Float64Array;
 }
 
+const MONDAY_TO_FRIDAY_DAYS = 4;
+
+/** The first index after `start` whose day is not that of the row `shift` places further on. */
+function endOfRun(days: readonly EpochDay[], rowDays: readonly EpochDay[], start: number, shift: number): number {
+  const step = MONDAY_TO_FRIDAY_DAYS;
+  let end = start + 1;
+  for (const count = days.length; end < count; end++) {
+    const day = days[end];
+    if (rowDays[end + shift] !== day) break;
+    // Where both lists have a Friday four places after its Monday, the three days between need no check.
+    const friday = day + step;
+    if (days[end + step] === friday && rowDays[end + step + shift] === friday) end += step;
+  }
+  return end;
+}
+
 export function onTradingDays(curve: Curve, calendar: Calendar): TradingCurve {
   const lastDay = curve.days.at(-1);
   const days =
@@ -79,10 +98,14 @@ export function onTradingDays(curve: Curve, calendar: Calendar): TradingCurve {
       : calendar.slice(indexAtOrAfter(calendar, curve.days[0]), indexAtOrBefore(calendar, lastDay) + 1);
   // Most rows are on successive trading days. Without a JIT, copying each such run whole is twice as fast as `valuesOn`.
   const [rowDays, rowValues, values] = [curve.days, new Float64Array(curve.values), new Float64Array(days.length)];
-  for (let start = 0, end = 1, count = days.length; start < count; start = end++) {
-    const shift = indexAtOrBefore(rowDays, days[start]) - start;
-    while (end < count && rowDays[end + shift] === days[end]) end++;
-    values.set(rowValues.subarray(start + shift, end + shift), start);
+  let row = indexAtOrBefore(rowDays, days[0]);
+  for (let start = 0, count = days.length; start < count;) {
+    const day = days[start];
+    while (rowDays[row + 1] <= day) row++;
+    const length = endOfRun(days, rowDays, start, row - start) - start;
+    values.set(rowValues.subarray(row, row + length), start);
+    start += length;
+    row += length - 1;
   }
   return { days, values };
 }

@@ -37,12 +37,37 @@ export function growthAfter({ values, firstRow }: PeriodGrowth, dayCount: number
   return values[firstRow + dayCount] / values[firstRow];
 }
 
+/** It is worth `units * values[index + shift]` on the curve's day of that index. */
+interface HeldUnits {
+  units: number;
+  values: ArrayLike<number>;
+  shift: number;
+}
+
+/** Without a JIT, a pass over the days costs as much as one fund's arithmetic, so several funds share each pass. */
+const FUNDS_PER_PASS = 5;
+
 /** Adds to `totals` what these amounts, put into the period's funds at its start, have become on each later day. */
 export function addHoldings(totals: Float64Array, { start, end, growths }: HoldingPeriod, amounts: number[]): void {
-  for (let fund = 0; fund < growths.length; fund++) {
-    const { values, firstRow } = growths[fund];
-    const units = amounts[fund] / values[firstRow];
-    const shift = firstRow - start;
-    for (let index = end; index > start; index--) totals[index] += units * values[index + shift];
+  // A place past the last fund holds no units.
+  const held = (fund: number): HeldUnits => {
+    const { values, firstRow } = growths[fund] ?? growths[0];
+    return { units: (amounts[fund] ?? 0) / values[firstRow], values, shift: firstRow - start };
+  };
+  for (let fund = 0; fund < growths.length; fund += FUNDS_PER_PASS) {
+    const { units: unitsA, values: valuesA, shift: shiftA } = held(fund);
+    const { units: unitsB, values: valuesB, shift: shiftB } = held(fund + 1);
+    const { units: unitsC, values: valuesC, shift: shiftC } = held(fund + 2);
+    const { units: unitsD, values: valuesD, shift: shiftD } = held(fund + 3);
+    const { units: unitsE, values: valuesE, shift: shiftE } = held(fund + 4);
+    for (let index = start + 1; index <= end; index++) {
+      totals[index] =
+        totals[index] +
+        unitsA * valuesA[index + shiftA] +
+        unitsB * valuesB[index + shiftB] +
+        unitsC * valuesC[index + shiftC] +
+        unitsD * valuesD[index + shiftD] +
+        unitsE * valuesE[index + shiftE];
+    }
   }
 }
