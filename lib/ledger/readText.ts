@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 import { parse, type ParseResult } from 'papaparse';
-import { headerScore, looksLikeTrade, MAX_LINES_ABOVE_HEADER } from '@/core/ledger/import/read/table';
+import { headerScores, looksLikeTrade, MAX_LINES_ABOVE_HEADER } from '@/core/ledger/import/read/table';
 import {
   FileError,
   lineOf,
@@ -49,7 +49,7 @@ function delimiterOf(text: string): string {
     const rows = top.includes(delimiter)
       ? parsed(top, delimiter, 0).data.map((row) => row.slice(0, MAX_COLUMNS).map(tidyCell))
       : [];
-    const named = Math.max(0, ...rows.map(headerScore));
+    const named = Math.max(0, ...headerScores(rows));
     return (named >= 2 ? named * MAX_LINES_ABOVE_HEADER : 0) + rows.filter(looksLikeTrade).length;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))];

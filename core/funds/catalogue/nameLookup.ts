@@ -68,11 +68,12 @@ export function nameLookupOf({ code, name, formerNames }: Pick<Columns, 'code' |
     key && keys[kind].set.has(key) ? placesOf(keys[kind].list, key) : [];
 
   function find(typed: string): FundName[] {
-    const exact = placesBy('exact', normaliseForSearch(typed));
+    const folded = normaliseForSearch(typed);
+    const exact = placesBy('exact', folded);
     const current = exact.filter((place) => place < name.length);
     if (exact.length > 0) return fundsAt(current.length > 0 ? current : exact);
-    const loose = placesBy('loose', withoutOptionalWords(normaliseForSearch(typed)));
-    return fundsAt(loose.filter((place) => haveOneType(typed, allNames[place])));
+    const loose = placesBy('loose', withoutOptionalWords(folded));
+    return loose.length > 0 ? fundsAt(loose.filter((place) => haveOneType(typed, allNames[place]))) : [];
   }
 
   function suggest(typed: string): FundName[] {

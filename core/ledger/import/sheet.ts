@@ -1,4 +1,5 @@
 import { MAX_TRADES } from '../model/trade';
+import { startsWithDigit } from './cells/text';
 
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
@@ -15,6 +16,11 @@ export interface Line {
   /** In the file, from 1. */
   number: number;
   cells: string[];
+}
+
+/** Empty for a column that the file or the line lacks. */
+export function cellAt({ cells }: Line, place: number | null): string {
+  return place === null ? '' : (cells[place] ?? '');
 }
 
 /** A file's or a worksheet's lines, without the empty ones. */
@@ -62,6 +68,7 @@ export function withoutInvisible(text: string): string {
 export function tidyCell(cell: string): string {
   if (cell === '') return cell;
   const trimmed = cell.trim();
+  if (startsWithDigit(trimmed)) return trimmed;
   const text = trimmed.startsWith('="') && trimmed.endsWith('"') ? trimmed.slice(2, -1).trim() : trimmed;
   return text.length <= 4 && NO_VALUE.test(text) ? '' : text;
 }

@@ -74,6 +74,7 @@ function readingsOf(text: string): DateCell['readings'] {
 /** Null when the cell is no real date in any order. An instant with a zone is put on Shanghai's clock. */
 export function dateCellOf(cell: string): DateCell | null {
   if (cell.length > MAX_DATE_LENGTH) return null;
+  if (isIsoDate(cell)) return { readings: inAnyOrder(cell), seconds: 0 };
   const typed = normaliseCell(cell);
   const atMs = INSTANT.test(typed) ? Date.parse(typed.toUpperCase()) : NaN;
   const text = Number.isNaN(atMs)

@@ -1,5 +1,5 @@
 import { keysOf } from '../../../common/collections/records';
-import { normaliseCell } from './text';
+import { cachedByText, normaliseCell } from './text';
 
 export type DecimalMark = '.' | ',';
 
@@ -49,13 +49,20 @@ const FORMS = {
 /** No number with its unit is longer, and the patterns are then quick whatever the cell. */
 const MAX_NUMBER_LENGTH = 40;
 
-/** Null when the cell is not a number. */
-export function numberCellOf(cell: string): NumberCell | null {
+function isReadEitherWay(digits: string): boolean {
+  const separator = digits[digits.length - 4];
+  return (separator === '.' || separator === ',') && EITHER_WAY.test(digits);
+}
+
+function plainNumberOf(cell: string): NumberCell | null {
+  if (cell.length > MAX_NUMBER_LENGTH || !PLAIN.test(cell)) return null;
+  const mark = cell.includes('.') && !isReadEitherWay(cell) ? '.' : null;
+  return { digits: cell, exponent: 0, isNegative: false, mark };
+}
+
+/** A number with a sign, group marks, a unit or the like. */
+function formattedNumberOf(cell: string): NumberCell | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
-  if (PLAIN.test(cell)) {
-    const mark = cell.includes('.') && !EITHER_WAY.test(cell) ? '.' : null;
-    return { digits: cell, exponent: 0, isNegative: false, mark };
-  }
   const text = normaliseCell(cell)
     .replace('。', '.')
     .replace('−', '-')
@@ -69,22 +76,44 @@ export function numberCellOf(cell: string): NumberCell | null {
   return { digits, exponent: Number(power) + unitExponent, isNegative, mark, measure: measuresIn(text).at(0) };
 }
 
+/** Null when the cell is not a number. */
+export function numberCellOf(cell: string): NumberCell | null {
+  return plainNumberOf(cell) ?? formattedNumberOf(cell);
+}
+
+/** `numberCellOf` for a whole file. A plain number is quicker to read again than to look up. */
+export function numberCellReader(): (cell: string) => NumberCell | null {
+  const readFormatted = cachedByText(formattedNumberOf);
+  return (cell) => plainNumberOf(cell) ?? readFormatted(cell);
+}
+
 export function isZero(cell: NumberCell | null | undefined): boolean {
   return !!cell && !/[1-9]/.test(cell.digits);
 }
 
 /** The one separator of "1,200" or "1.200", which could mark decimals or thousands. */
 export function ambiguousMarkOf({ digits, mark }: NumberCell): DecimalMark | null {
-  return mark === null && EITHER_WAY.test(digits) ? (digits.at(-4) as DecimalMark) : null;
+  return mark === null && isReadEitherWay(digits) ? (digits.at(-4) as DecimalMark) : null;
 }
 
 const GROUP_MARKS = { '.': /[,' ]/g, ',': /[.' ]/g };
 
-/** Its size as a whole count of 10^-decimals, rounded half up on its digits and never through a float. */
+/** Below this, a float's error is far less than a half, so the nearest whole number is the exact one. */
+const MAX_EXACT_SIZE = 1e14;
+
+/** Its size as a whole count of 10^-decimals. Further decimals are rounded half up on its digits, never as a float. */
 export function scaledSizeOf({ digits, exponent }: NumberCell, mark: DecimalMark, decimals: number): number {
+  const shift = decimals + exponent;
+  // Most cells are plain and have nothing to round. One with group marks gives NaN here.
+  if (mark === '.') {
+    const value = Number(digits);
+    const scale = 10 ** shift;
+    const size = Math.round(value * scale);
+    if (size < MAX_EXACT_SIZE && size / scale === value) return size;
+  }
   const ungrouped = digits.replace(GROUP_MARKS[mark], '');
   const all = ungrouped.replace(mark, '');
-  const keptCount = (all === ungrouped ? all.length : ungrouped.indexOf(mark)) + decimals + exponent;
+  const keptCount = (all === ungrouped ? all.length : ungrouped.indexOf(mark)) + shift;
   if (keptCount >= all.length) return Number(all) * 10 ** (keptCount - all.length);
   return keptCount < 0 ? 0 : Number(all.slice(0, keptCount)) + (all[keptCount] >= '5' ? 1 : 0);
 }

@@ -12,6 +12,14 @@ export function hasChinese(text: string): boolean {
   return /[\u4e00-\u9fff]/.test(text);
 }
 
+const DIGIT_CODES = { first: '0'.charCodeAt(0), last: '9'.charCodeAt(0) };
+
+/** Every cell of a file is asked this, so it uses no pattern. */
+export function startsWithDigit(text: string): boolean {
+  const code = text.charCodeAt(0);
+  return code >= DIGIT_CODES.first && code <= DIGIT_CODES.last;
+}
+
 /** A file repeats its dates, codes and words, so each text is read once. */
 export function cachedByText<Value>(read: (text: string) => Value): (text: string) => Value {
   const known = new Map<string, Value>();

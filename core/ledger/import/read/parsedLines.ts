@@ -3,11 +3,11 @@ import type { DividendChoice } from '../../model/trade';
 import { FIGURE_FIELDS, type Field, type FigureField } from '../cells/columnTitles';
 import { dateCellReader, timeCellOf, type DateCell } from '../cells/dateCells';
 import { codeInText, fundCodeOf } from '../cells/fundCells';
-import { numberCellOf, type NumberCell } from '../cells/numberCells';
-import { cachedByText, keyword } from '../cells/text';
+import { numberCellReader, type NumberCell } from '../cells/numberCells';
+import { cachedByText, keyword, startsWithDigit } from '../cells/text';
 import { dividendChoiceOf, isTotalLabel, statusOf, typeCellOf, type OrderStatus } from '../cells/typeWords';
 import { withoutFormulaEscape } from '../exportCsv';
-import { FileError, type Line } from '../sheet';
+import { cellAt, FileError, type Line } from '../sheet';
 import type { Layout } from './layout';
 import { linesSplitByCommas } from './splitLines';
 import type { PassReason, RowSubject, SubjectReader } from './subjects';
@@ -48,7 +48,7 @@ function readerOf<Value>(
 }
 
 function isHeaderAgain({ cells, number }: Line, { columns }: Layout): boolean {
-  if (cells.some((cell) => /^\d/.test(cell)) || headerScore(cells) < 3) return false;
+  if (cells.some(startsWithDigit) || headerScore(cells) < 3) return false;
   if (cells.every((cell, place) => keyword(cell) === keyword(columns[place].title))) return true;
   throw new FileError('secondTable', number);
 }
@@ -60,18 +60,19 @@ function mentionsTrade({ cells }: Line): boolean {
 
 /** A total, a footnote, or the header again on a new page. Anything that might be a trade is not one. */
 function isRemark(line: Line, layout: Layout, hasDate: boolean, hasNumber: boolean): boolean {
-  const textOf = (field: Field): string => line.cells[layout.mapping[field] ?? -1] ?? '';
-  const namesFund = !!(textOf('fundCode') || textOf('fundName') || textOf('description'));
+  const { fundCode, fundName, description, type } = layout.mapping;
+  const codeCell = cellAt(line, fundCode);
+  const namesFund = !!(codeCell || cellAt(line, fundName) || cellAt(line, description));
   if (hasDate && namesFund) return false;
   if (!hasNumber && isHeaderAgain(line, layout)) return true;
   if (line.cells.some(isTotalLabel)) return true;
   if (line.cells.filter(Boolean).length === 1) return !hasNumber && !mentionsTrade(line);
-  if (layout.content === 'holdings') return !(namesFund && hasNumber) && !fundCodeOf(textOf('fundCode'));
-  return !(hasDate || hasNumber || fundCodeOf(textOf('fundCode')) || typeCellOf(textOf('type')) || mentionsTrade(line));
+  if (layout.content === 'holdings') return !(namesFund && hasNumber) && !fundCodeOf(codeCell);
+  return !(hasDate || hasNumber || fundCodeOf(codeCell) || typeCellOf(cellAt(line, type)) || mentionsTrade(line));
 }
 
 export function parseLines(layout: Layout, isCommaSeparated: boolean, reader: SubjectReader): ParsedLines {
-  const [readDate, readNumber] = [dateCellReader(), cachedByText(numberCellOf)];
+  const [readDate, readNumber] = [dateCellReader(), numberCellReader()];
   const dateOf = readerOf(layout, 'date', readDate);
   const confirmDateOf = readerOf(layout, 'confirmDate', readDate);
   const boughtOnOf = readerOf(layout, 'boughtOn', readDate);

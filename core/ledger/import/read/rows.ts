@@ -5,7 +5,7 @@ import type { Field, FigureField } from '../cells/columnTitles';
 import { isZero } from '../cells/numberCells';
 import type { TypeCell } from '../cells/typeWords';
 import type { CellErrorReason, PassedRow, RefusedRow, RowError } from '../rowOutcomes';
-import type { Line } from '../sheet';
+import { cellAt, type Line } from '../sheet';
 import type { Conventions } from './conventions';
 import { figuresOf, sizeOf, type Figures } from './figures';
 import type { Layout } from './layout';
@@ -50,7 +50,7 @@ interface RowContext {
 }
 
 function cellError({ line }: ParsedLine, { mapping }: Layout, field: Field, reason?: CellErrorReason): RowError {
-  const text = line.cells[mapping[field] ?? -1] ?? '';
+  const text = cellAt(line, mapping[field]);
   const isForeign = reason === 'unreadable' && FOREIGN_MONEY.test(text);
   return { of: 'cell', field, text, reason: isForeign ? 'foreign' : (reason ?? (text ? 'unreadable' : 'missing')) };
 }

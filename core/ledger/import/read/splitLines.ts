@@ -1,8 +1,10 @@
 import { FIGURE_FIELDS, isNumberTitle } from '../cells/columnTitles';
+import { cachedByText } from '../cells/text';
 import type { Layout } from './layout';
 import type { Line } from '../sheet';
 
-const THOUSANDS = /^-?[1-9]\d{0,2},\d{3}(\.\d+)?$/;
+/** The two halves of "1,200.50". */
+const THOUSANDS = { before: /^-?[1-9]\d{0,2}$/, after: /^\d{3}(\.\d+)?$/ };
 
 /** The lines of a comma-separated file in which an unquoted "1,200" or "12,5" has pushed cells out of their columns. */
 export function linesSplitByCommas({ body, columns, mapping, width }: Layout): Line[] {
@@ -12,8 +14,9 @@ export function linesSplitByCommas({ body, columns, mapping, width }: Layout): L
   /** Where a whole number is followed by what could be the rest of it. */
   const seamsOf = (cells: readonly string[]): number[] =>
     suspectPlaces.filter((place) => /^-?\d+$/.test(cells[place]) && /^\d/.test(cells[place + 1]));
+  const startsThousands = cachedByText((cell) => THOUSANDS.before.test(cell));
   const isThousands = (cells: readonly string[], place: number): boolean =>
-    cells[place]?.length <= 4 && THOUSANDS.test(`${cells[place]},${cells[place + 1]}`);
+    cells[place]?.length <= 4 && startsThousands(cells[place]) && THOUSANDS.after.test(cells[place + 1]);
   const couldBeSplit = (cells: readonly string[]): boolean =>
     seamsOf(cells).some(
       (place) => isThousands(cells, place) || !figurePlaces.some((each) => cells[each]?.includes('.')),

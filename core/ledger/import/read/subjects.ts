@@ -1,10 +1,10 @@
 import type { NameLookup } from '../../../funds/catalogue/nameLookup';
-import { billItemOf, mentionsFunds, switchSidesOf, type BillItem } from '../cells/billItems';
+import { billItemOf, mentionsFunds, namesFund, switchSidesOf, type BillItem } from '../cells/billItems';
 import type { Field } from '../cells/columnTitles';
 import { codeInText, fundCodeOf, isNameOf, isOtherSecurity, looksLikeFundName, withoutCode } from '../cells/fundCells';
-import { cachedByText, hasChinese } from '../cells/text';
+import { cachedByText, hasChinese, startsWithDigit } from '../cells/text';
 import { TYPE_ANSWERS, typeCellOf, type TypeAnswer, type TypeCell } from '../cells/typeWords';
-import type { Line } from '../sheet';
+import { cellAt, type Line } from '../sheet';
 import type { Layout, LayoutAnswers } from './layout';
 
 /** What the user has said of a word or a name. It holds for every row and file that has it. A null code is no fund. */
@@ -36,10 +36,7 @@ type Fund = Pick<RowSubject, 'fundCode' | 'fundName' | 'hasOtherName'>;
 /** Whether reading the file takes the market's list of names. */
 export function hasFundNames({ content, mapping, body }: Layout): boolean {
   if (content === 'bill' || mapping.fundName !== null) return true;
-  return body.some(({ cells }) => {
-    const code = cells[mapping.fundCode ?? -1] ?? '';
-    return hasChinese(code) && cells.some((cell) => /^\d/.test(cell));
-  });
+  return body.some((line) => hasChinese(cellAt(line, mapping.fundCode)) && line.cells.some(startsWithDigit));
 }
 
 export function subjectReader(
@@ -110,8 +107,8 @@ export function subjectReader(
     );
     if (sides)
       return sides.some(Array.isArray) ? sides.filter((side) => typeof side !== 'string').flat() : 'notFundTrade';
+    if (!isInvesting && !namesFund(text, isFund)) return 'notFundTrade';
     const item = billItemOf(text, isFund);
-    if (!isInvesting && !isFund(item.name)) return 'notFundTrade';
     // A refund's line may repeat the description of its buy, so that only its type tells them apart.
     const words = typeCellOf(typeCell)?.isRefund ? [`${item.typeWord} ${typeCell}`.trim()] : [item.typeWord, typeCell];
     return ofItem(item, words.find(typeCellOf) ?? (item.typeWord || typeCell));
@@ -119,9 +116,9 @@ export function subjectReader(
 
   const places = (['fundCode', 'fundName', 'type', 'description'] satisfies Field[]).map((field) => mapping[field]);
   const known = new Map<string, RowSubject[] | PassReason>();
-  function subjectsOf({ cells }: Line): RowSubject[] | PassReason {
-    const texts = places.map((place) => (place === null ? '' : (cells[place] ?? '')));
-    const isInvesting = content === 'bill' && cells.some(mentionsFunds);
+  function subjectsOf(line: Line): RowSubject[] | PassReason {
+    const texts = places.map((place) => cellAt(line, place));
+    const isInvesting = content === 'bill' && mentionsFunds(line.cells);
     const key = `${texts.join('\0')}${isInvesting}`;
     let subjects = known.get(key);
     if (!subjects)

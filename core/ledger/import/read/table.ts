@@ -1,6 +1,7 @@
 import { meaningOfTitle } from '../cells/columnTitles';
 import { dateCellOf } from '../cells/dateCells';
 import { codeInText, looksLikeFundName } from '../cells/fundCells';
+import { cachedByText } from '../cells/text';
 import { typeCellOf } from '../cells/typeWords';
 import type { Line, Sheet } from '../sheet';
 
@@ -17,8 +18,14 @@ export interface Table {
 }
 
 /** How many of our fields a line names. */
-export function headerScore(cells: readonly string[]): number {
-  return new Set(cells.flatMap((cell) => meaningOfTitle(cell)?.field ?? [])).size;
+export function headerScore(cells: readonly string[], meaningOf = meaningOfTitle): number {
+  return new Set(cells.flatMap((cell) => meaningOf(cell)?.field ?? [])).size;
+}
+
+/** `headerScore` for many lines, which repeat their words. */
+export function headerScores(rows: readonly string[][]): number[] {
+  const meaningOf = cachedByText(meaningOfTitle);
+  return rows.map((cells) => headerScore(cells, meaningOf));
 }
 
 export function looksLikeTrade(cells: readonly string[]): boolean {
@@ -28,7 +35,7 @@ export function looksLikeTrade(cells: readonly string[]): boolean {
 /** The line that names most fields. If none names two, it is a line of words just above the first trade, or -1. */
 function headerPlace(lines: readonly Line[]): number {
   const top = lines.slice(0, MAX_LINES_ABOVE_HEADER).map(({ cells }) => cells);
-  const scores = top.map(headerScore);
+  const scores = headerScores(top);
   if (Math.max(...scores) >= 2) return scores.indexOf(Math.max(...scores));
   const above = top.findIndex(looksLikeTrade) - 1;
   return top[above]?.filter((cell) => /^\D+$/.test(cell)).length >= 3 ? above : -1;

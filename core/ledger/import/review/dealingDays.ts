@@ -13,17 +13,23 @@ import { MATCH_WITHIN_DAYS } from '../../accounting/dividends';
 import { figuresAt, isOrder, orderDay, tradeKind, type TradeTerms } from '../../model/trade';
 import type { FileTrade } from '../read/rows';
 
+/** Some funds cut the last digit off where others round it. */
+function isAbout(derived: number | undefined, stated: number): boolean {
+  return derived !== undefined && Math.abs(derived - stated) <= 1;
+}
+
 /** Whether a NAV is the row's own: the one that it states, or else the one that turns its amount into its units. */
 export function isOwnNav(terms: TradeTerms, navE4: NavE4 | undefined): boolean {
   const { amount, units, nav } = terms;
   if (nav !== null || !amount || !units || !navE4) return nav === navE4;
-  // Some funds cut the last digit off where others round it.
-  const isAbout = (derived: number | undefined, stated: number): boolean =>
-    Math.abs((derived ?? Infinity) - stated) <= 1;
   return (
     isAbout(figuresAt({ ...terms, units: null }, navE4)?.unitsE2, units) ||
     isAbout(figuresAt({ ...terms, amount: null }, navE4)?.amountFen, amount)
   );
+}
+
+function hasNavOfDay(terms: TradeTerms, market: FundMarket, day: EpochDay): boolean {
+  return isOwnNav(terms, dealingFor(market, day)?.navE4);
 }
 
 function tradingDaysBefore({ calendar }: FundMarket, confirmedDay: EpochDay): EpochDay[] {
@@ -34,7 +40,7 @@ function tradingDaysBefore({ calendar }: FundMarket, confirmedDay: EpochDay): Ep
 /** The latest of the row's day and the three trading days before whose NAV is the row's. */
 function dayOfOwnNav(terms: TradeTerms, market: FundMarket): EpochDay | undefined {
   const days = [...tradingDaysBefore(market, epochDay(terms.date)), epochDay(terms.date)];
-  return days.findLast((day) => isOwnNav(terms, dealingFor(market, day)?.navE4));
+  return days.findLast((day) => hasNavOfDay(terms, market, day));
 }
 
 /** For a row that is dated by its confirmation: the day of its NAV, or else the day that the usual delay gives. */
@@ -44,8 +50,7 @@ function dayDealt(terms: TradeTerms, market: FundMarket): EpochDay {
     (day) => confirmationDay(market, day) <= confirmedDay && !predatesHistory(market, day),
   );
   // A small trade's rounded units fit several days' NAVs, which is no proof against the usual day.
-  if (usualDay !== undefined && terms.nav === null && isOwnNav(terms, dealingFor(market, usualDay)?.navE4))
-    return usualDay;
+  if (usualDay !== undefined && terms.nav === null && hasNavOfDay(terms, market, usualDay)) return usualDay;
   return dayOfOwnNav(terms, market) ?? usualDay ?? confirmedDay;
 }
 
@@ -66,8 +71,8 @@ function asSubscription(terms: TradeTerms, market: FundMarket): TradeTerms | nul
 
 /** An order's time says "next NAV", but the row's own NAV may say otherwise, and an exchange has no cut-off. */
 function isDealtOnItsDate(terms: TradeTerms, market: FundMarket): boolean {
-  const [own, next] = [epochDay(terms.date), orderDay(terms)].map((day) => dealingFor(market, day)?.navE4);
-  return market.fund.terms.buyStatus === 'exchange' || (isOwnNav(terms, own) && !isOwnNav(terms, next));
+  if (market.fund.terms.buyStatus === 'exchange') return true;
+  return hasNavOfDay(terms, market, epochDay(terms.date)) && !hasNavOfDay(terms, market, orderDay(terms));
 }
 
 /** A row's trade on the day whose NAV priced it, which decides its side of a split or a dividend. */

@@ -1,4 +1,4 @@
-import { epochDay } from '../../../common/dates';
+import { epochDay, type EpochDay } from '../../../common/dates';
 import { E9 } from '../../../common/money';
 import type { FundMarket } from '../../../market/dealing';
 import { MATCH_WITHIN_DAYS } from '../../accounting/dividends';
@@ -12,8 +12,6 @@ import { pricedTerms, type PricingContext } from './pricing';
 /** A row on its way through the review. Each step settles some rows, and those that none settles are new. */
 export interface Entry {
   row: FileTrade;
-  /** The row as it is written, which its id is made from. */
-  content: string;
   trade: LedgerTrade;
   outcome: Outcome | null;
 }
@@ -30,15 +28,26 @@ export function refuse(entry: Entry, error: RowError): void {
   entry.outcome = { status: 'refused', error };
 }
 
+/** The row as it is written, which its id is made from. Stored ids depend on every character of it. */
+export function contentOf({ terms }: FileTrade): string {
+  const { date, fundCode, afterCutoff, amount, units, nav, fee } = terms;
+  return `${date} ${fundCode} ${kindKey(terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee ?? 0}`;
+}
+
+interface SortedRow {
+  row: FileTrade;
+  day: EpochDay;
+  /** Made only for a row that shares its day and time with another. */
+  text?: string;
+}
+
 /** By date, time and content, so that the order of a file's rows changes nothing. */
-function inOwnOrder(rows: readonly FileTrade[]): Pick<Entry, 'row' | 'content'>[] {
+function inOwnOrder(rows: readonly FileTrade[]): SortedRow[] {
+  const textOf = (sorted: SortedRow): string => (sorted.text ??= `${contentOf(sorted.row)} ${sorted.row.accountName}`);
+  const byText = (a: SortedRow, b: SortedRow): number => (textOf(a) < textOf(b) ? -1 : Number(textOf(a) > textOf(b)));
   return rows
-    .map((row) => {
-      const { date, fundCode, afterCutoff, amount, units, nav, fee } = row.terms;
-      const content = `${date} ${fundCode} ${kindKey(row.terms)} ${+afterCutoff} ${amount} ${units} ${nav} ${fee ?? 0}`;
-      return { row, content, day: orderDay(row.terms), text: `${content} ${row.accountName}` };
-    })
-    .sort((a, b) => a.day - b.day || a.row.seconds - b.row.seconds || (a.text < b.text ? -1 : Number(a.text > b.text)));
+    .map((row) => ({ row, day: orderDay(row.terms) }))
+    .sort((a, b) => a.day - b.day || a.row.seconds - b.row.seconds || byText(a, b));
 }
 
 function isFeedsSplit({ type, terms }: FileTrade, { fund }: FundMarket): boolean {
@@ -53,7 +62,7 @@ export function entriesOf(
   context: PricingContext & { nowMs: number; schema: LedgerTrade['schema'] },
 ): Entry[] {
   const { nowMs, schema } = context;
-  return inOwnOrder(rows).map(({ row, content }, place) => {
+  return inOwnOrder(rows).map(({ row }, place) => {
     const market = markets.get(row.terms.fundCode);
     const priced = market && pricedTerms(row, market, context);
     const terms = typeof priced === 'object' ? priced : row.terms;
@@ -65,7 +74,7 @@ export function entriesOf(
       schema,
       ...terms,
     };
-    const entry: Entry = { row, content, trade, outcome: null };
+    const entry: Entry = { row, trade, outcome: null };
     if (row.voidError) refuse(entry, row.voidError);
     else if (!market) refuse(entry, { of: 'fund', code: trade.fundCode });
     else if (typeof priced === 'string') refuse(entry, { of: 'row', reason: priced });

@@ -10,7 +10,7 @@ import type { Outcome, ReviewedRow } from '../rowOutcomes';
 import type { Line } from '../sheet';
 import { accountWithMost, assignAccounts, newIdGenerator } from './accounts';
 import { joinOrdersInFile } from './confirmations';
-import { entriesOf, refuse, tradesOf, unsettled, type Entry } from './entries';
+import { contentOf, entriesOf, refuse, tradesOf, unsettled, type Entry } from './entries';
 import { matchWithLedger } from './ledgerMatches';
 import { settleSells, type ReinvestQuestion } from './sells';
 import { pairSwitches, unpairLoneLegs } from './switches';
@@ -90,7 +90,7 @@ export function reviewOf(statement: Statement, destination: Destination): Import
   const accounts = assignAccounts(entries, destination.accounts, accountId, nowMs);
   const idOf = newIdGenerator();
   entries.forEach(
-    ({ trade, content, row }) => (trade.id = idOf(`${content} ${trade.accountId}${row.voidError ? ' void' : ''}`)),
+    ({ trade, row }) => (trade.id = idOf(`${contentOf(row)} ${trade.accountId}${row.voidError ? ' void' : ''}`)),
   );
 
   joinOrdersInFile(entries, ledger);

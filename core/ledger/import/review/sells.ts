@@ -75,7 +75,8 @@ export function settleSells(
   const { accepted, refused } = choices.length > 0 ? checkSells([...choices, ...trades], ledger) : asWritten;
 
   changes.forEach(({ entry, trade: { id } }) => {
-    const [trade, posting] = [accepted.get(id), refused.get(id)];
+    const trade = accepted.get(id);
+    const posting = refused.get(id);
     accepted.delete(id);
     if (posting) refuse(entry, { of: 'sell', posting, isOwn: posting.trade.id === id });
     else if (trade && entry.outcome?.status === 'updated') entry.outcome.trade = trade;
