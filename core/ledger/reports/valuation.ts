@@ -1,5 +1,4 @@
 import { groupBy } from '../../common/collections/groupBy';
-import type { EpochDay } from '../../common/dates';
 import { sum } from '../../common/math/sum';
 import { worthFen, YUAN, type Fen } from '../../common/money';
 import type { Position } from '../accounting/position';
