@@ -108,5 +108,6 @@ test('a trade that was previewed is not replayed again once stored, wherever it 
   const [previewed] = replay(inputsOf(markets, [bought, second, added]), previews, stored);
   expect(replay(inputsOf(markets, [bought, second]), stored, previews)[0]).toBe(before);
   expect(replay(inputsOf(markets, [bought, added, second]), stored, previews)[0]).toBe(previewed);
+  expect(replay(inputsOf(markets, [added, second, bought]), stored, previews)[0]).toBe(previewed);
   expect(replay(inputsOf(markets, [bought, { ...added, amount: 1 }, second]), stored, previews)[0]).not.toBe(previewed);
 });

@@ -1,7 +1,7 @@
 import { groupBy } from '../../common/collections/groupBy';
 import { discountedRateE8 } from '../../funds/fees';
 import type { FundMarket } from '../../market/dealing';
-import type { LedgerAccount } from '../model/account';
+import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '../model/account';
 import { fundCodesOf, holdingKey, switchLegs, type LedgerTrade } from '../model/trade';
 import { foldPositions } from './fold';
 import type { Position, PositionTrades } from './position';
@@ -19,7 +19,7 @@ interface ReplayedGroup {
   positions: Position[];
 }
 
-/** The last replay of each group of positions, by its first trade. */
+/** The last replay of each group of positions, by one of its trades. */
 export type ReplayCache = WeakMap<LedgerTrade, ReplayedGroup>;
 
 /** These funds, and all that switches link them to. A fund's figures can depend on the cash switched into it. */
@@ -32,11 +32,24 @@ export function linkedFundCodes(trades: readonly LedgerTrade[], codes: readonly 
   return [...linked].sort();
 }
 
+function defaultAccountFirst([a]: [string, unknown], [b]: [string, unknown]): number {
+  return Number(b === DEFAULT_ACCOUNT_ID) - Number(a === DEFAULT_ACCOUNT_ID) || (a < b ? -1 : 1);
+}
+
+/** By fund code and then by account, so that the order in which the trades are stored changes nothing. */
 function positionTradesOf({ trades, accounts, markets }: ReplayInputs): PositionTrades[] {
-  return [...groupBy(trades, (trade) => trade.fundCode)].flatMap(([code, fundTrades]) => {
+  const byFund = new Map([...markets.keys()].sort().map((code) => [code, new Map<string, LedgerTrade[]>()]));
+  for (let place = 0; place < trades.length; place++) {
+    const trade = trades[place];
+    const byAccount = byFund.get(trade.fundCode);
+    const own = byAccount?.get(trade.accountId);
+    if (own) own.push(trade);
+    else byAccount?.set(trade.accountId, [trade]);
+  }
+  return [...byFund].flatMap(([code, byAccount]) => {
     const market = markets.get(code);
     if (!market) return [];
-    return [...groupBy(fundTrades, (trade) => trade.accountId)].map(([accountId, own]) => {
+    return [...byAccount].sort(defaultAccountFirst).map(([accountId, own]) => {
       const shareBp = accounts.find(({ id }) => id === accountId)?.buyFeeShareBp;
       return { market, accountId, trades: own, buyRateE8: discountedRateE8(market.fund.terms.buyRateE8 ?? 0, shareBp) };
     });
@@ -45,14 +58,21 @@ function positionTradesOf({ trades, accounts, markets }: ReplayInputs): Position
 
 /** Positions that switches link are replayed together. Most are alone. */
 function linkedGroups(inputs: ReplayInputs): PositionTrades[][] {
-  const groups = new Map(positionTradesOf(inputs).map((own) => [holdingKey(own.trades[0]), [own]]));
+  const all = positionTradesOf(inputs);
+  const keyOf = ({ trades }: PositionTrades): string => holdingKey(trades[0]);
+  const linkedKeys = new Map(all.map(keyOf).map((key) => [key, [key]]));
   for (const legs of switchLegs(inputs.trades)) {
-    const [one, other] = legs.map((leg) => groups.get(holdingKey(leg)));
+    const [one, other] = legs.map((leg) => linkedKeys.get(holdingKey(leg)));
     if (!one || !other || one === other) continue;
     const joined = [...one, ...other];
-    for (const { trades } of joined) groups.set(holdingKey(trades[0]), joined);
+    for (const key of joined) linkedKeys.set(key, joined);
   }
-  return [...new Set(groups.values())];
+  return [...groupBy(all, (own) => linkedKeys.get(keyOf(own))).values()];
+}
+
+/** The same trade whatever their order. */
+function cacheKeyOf([{ trades }]: readonly PositionTrades[]): LedgerTrade {
+  return trades.reduce((first, trade) => (trade.id < first.id ? trade : first));
 }
 
 /** Their order does not matter to a replay, and storing a new trade changes it. */
@@ -77,7 +97,7 @@ function isSame(a: PositionTrades, b: PositionTrades): boolean {
 export function replay(inputs: ReplayInputs, ...caches: ReplayCache[]): Position[] {
   const fold = inputs.trades.some(isLegacy) ? foldUpgraded : foldPositions;
   return linkedGroups(inputs).flatMap((group) => {
-    const [key] = group[0].trades;
+    const key = cacheKeyOf(group);
     const isUnchanged = (last: ReplayedGroup | undefined): boolean =>
       last?.group.length === group.length && group.every((own, place) => isSame(own, last.group[place]));
     const positions = caches.map((cache) => cache.get(key)).find(isUnchanged)?.positions ?? fold(group);
