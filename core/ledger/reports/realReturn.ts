@@ -5,7 +5,7 @@ import { valueOn, type Curve } from '../../market/growth';
 import type { Fen } from '../../common/money';
 import { indexAtOrBefore } from '../../common/collections/sorted';
 import { sum } from '../../common/math/sum';
-import type { DailyResults } from './dailyResults';
+import { cashFlowsOf, type DailyResults } from './dailyResults';
 
 /** A yearly rate from a few days says nothing: 1% in a day is 3,678% a year. */
 export const MIN_IRR_DAYS = 30;
@@ -81,7 +81,8 @@ function againstBenchmark(flows: readonly CashFlow[], to: EpochDay, benchmark: B
 
 /** Null while no trade has settled. */
 export function realReturnOf(results: DailyResults, benchmark: Benchmark | null): RealReturn | null {
-  const { flows, valueFen, valueDay } = results;
+  const { valueFen, valueDay } = results;
+  const flows = cashFlowsOf(results);
   if (flows.length === 0) return null;
   const to = Math.max(valueDay, flows[flows.length - 1].day);
   return {
