@@ -14,9 +14,16 @@ export const DAY_MS = 24 * HOUR_MS;
 // China has had no daylight saving since 1991.
 const SHANGHAI_OFFSET_MS = 8 * HOUR_MS;
 
+/** A ledger or a feed names the same few thousand dates over and over, and parsing one is slow without a JIT. */
+const daysByDate = new Map<IsoDate, EpochDay>();
+
 export function epochDay(date: IsoDate): EpochDay {
+  const known = daysByDate.get(date);
+  if (known !== undefined) return known;
   // Rounding changes no value, but lets the engine keep days as small integers, which it compares and indexes faster.
-  return Math.round(Date.parse(date) / DAY_MS);
+  const day = Math.round(Date.parse(date) / DAY_MS);
+  if (!Number.isNaN(day)) daysByDate.set(date, day);
+  return day;
 }
 
 export function isoDate(day: EpochDay): IsoDate {

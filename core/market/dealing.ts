@@ -2,7 +2,7 @@ import type { EpochDay } from '../common/dates';
 import { E4, type NavE4 } from '../common/money';
 import { dayIndexAtOrAfter } from '../common/collections/dayIndex';
 import { indexAtOrBefore } from '../common/collections/sorted';
-import { isTradingDay, tradingDayOnOrAfter, type Calendar } from './calendar';
+import { isTradingDay, tradingDayOnOrAfter, tradingDayOnOrBefore, type Calendar } from './calendar';
 import type { FundSeries } from './navSeries';
 
 /** All that it takes to price and value one fund. */
@@ -23,15 +23,37 @@ export function predatesHistory({ fund, calendar }: FundMarket, orderDay: EpochD
   return orderDay < firstDay && (tradingDayOnOrAfter(calendar, orderDay) ?? orderDay) < firstDay;
 }
 
+/** For each order day from `firstDay` on, the row of the fund's series that prices it. */
+export interface DealingRows {
+  calendar: Calendar;
+  firstDay: EpochDay;
+  rows: Int32Array;
+}
+
+const dealingRowsByFund = new WeakMap<FundSeries, DealingRows>();
+
+export function dealingRowsOf({ fund, calendar }: FundMarket): DealingRows {
+  const known = dealingRowsByFund.get(fund);
+  if (known?.calendar === calendar) return known;
+  const { days } = fund.series;
+  const firstDay = (tradingDayOnOrBefore(calendar, days[0] - 1) ?? calendar[0] - 1) + 1;
+  const rows = new Int32Array(Math.max(0, days[days.length - 1] - firstDay + 1));
+  let dayCount = 0;
+  for (let row = 0, place = 0; row < days.length; row++) {
+    while (calendar[place] < days[row]) place++;
+    if (calendar[place] === days[row]) while (firstDay + dayCount <= days[row]) rows[dayCount++] = row;
+  }
+  const dealingRows = { calendar, firstDay, rows: rows.subarray(0, dayCount) };
+  dealingRowsByFund.set(fund, dealingRows);
+  return dealingRows;
+}
+
 /** The first trading day on or after the order's for which the fund has a NAV, or null while that is unknown. */
 export function dealingFor(market: FundMarket, orderDay: EpochDay): Dealing | null {
-  if (predatesHistory(market, orderDay)) return null;
-  const { days, navE4 } = market.fund.series;
-  for (let row = dayIndexAtOrAfter(days, orderDay); row < days.length; row++) {
-    const day = days[row];
-    if (isTradingDay(market.calendar, day)) return { day, navE4: navE4[row] };
-  }
-  return null;
+  const { rows, firstDay } = dealingRowsOf(market);
+  const row: number | undefined = rows[orderDay - firstDay];
+  const { series } = market.fund;
+  return row === undefined ? null : { day: series.days[row], navE4: series.navE4[row] };
 }
 
 /** The last trading day on or before this day for which the fund has a NAV. It values a holding, and prices no trade. */

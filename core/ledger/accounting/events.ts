@@ -1,10 +1,9 @@
 import { dayIndexAtOrAfter } from '../../common/collections/dayIndex';
 import { indexAtOrBefore } from '../../common/collections/sorted';
-import { sortedBy } from '../../common/collections/sortRows';
 import { epochDay, type EpochDay } from '../../common/dates';
 import { E9, type NavE4 } from '../../common/money';
 import { tradingDayOnOrBefore } from '../../market/calendar';
-import { dealingFor, type FundMarket } from '../../market/dealing';
+import { dealingRowsOf, type FundMarket } from '../../market/dealing';
 import { orderDay, tradeKind, type LedgerTrade, type TradeKind } from '../model/trade';
 import type { Payout } from './posting';
 
@@ -47,31 +46,34 @@ const MAX_WAIT_DAYS = 1000;
 
 /** The feed's events open a day. Its trades follow by order date, so that Saturday's come before Monday's own. */
 function orderOf(day: EpochDay, place: number, waitedDays = MAX_WAIT_DAYS): number {
-  return (day * (MAX_WAIT_DAYS + 1) - waitedDays) * PLACES + place;
+  return (day * (MAX_WAIT_DAYS + 1) - (waitedDays < MAX_WAIT_DAYS ? waitedDays : MAX_WAIT_DAYS)) * PLACES + place;
 }
 
-function tradeEvent(trade: LedgerTrade, market: FundMarket, switchSells: SwitchSells): TradeEvent {
-  const kind = tradeKind(trade);
-  if (kind === 'dividendChoice') {
-    const day = epochDay(trade.date);
-    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind]), trade, navE4: null };
-  }
-  if (kind === 'opening') {
-    // Units held on a Saturday were held at Friday's close, so they take part in Monday's events.
-    const day = tradingDayOnOrBefore(market.calendar, epochDay(trade.date)) ?? epochDay(trade.date);
-    return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], 0), trade, navE4: null };
-  }
-  // The buy of a switch that states no amount waits for its sell's cash.
-  const cashDay = kind === 'switchIn' && trade.amount === null ? switchSells.get(trade.switchId)?.day : undefined;
-  const ordered = cashDay === undefined ? orderDay(trade) : Math.max(cashDay, orderDay(trade));
-  const dealing = dealingFor(market, ordered);
-  const day = dealing?.day ?? ordered;
-  const order = orderOf(
-    day,
-    cashDay === undefined ? PLACE_IN_DAY[kind] : AFTER_SELLS,
-    Math.min(day - ordered, MAX_WAIT_DAYS),
-  );
-  return { kind, day, order, trade, navE4: trade.nav ?? dealing?.navE4 ?? null };
+/** These two are no orders, so no NAV prices them. */
+function unpricedEvent(trade: LedgerTrade, kind: 'dividendChoice' | 'opening', { calendar }: FundMarket): TradeEvent {
+  const dated = epochDay(trade.date);
+  if (kind === 'dividendChoice')
+    return { kind, day: dated, order: orderOf(dated, PLACE_IN_DAY[kind]), trade, navE4: null };
+  // Units held on a Saturday were held at Friday's close, so they take part in Monday's events.
+  const day = tradingDayOnOrBefore(calendar, dated) ?? dated;
+  return { kind, day, order: orderOf(day, PLACE_IN_DAY[kind], 0), trade, navE4: null };
+}
+
+function tradeEvents(trades: readonly LedgerTrade[], market: FundMarket, switchSells: SwitchSells): LedgerEvent[] {
+  const { rows, firstDay } = dealingRowsOf(market);
+  const { days, navE4 } = market.fund.series;
+  return trades.map((trade): TradeEvent => {
+    const kind = tradeKind(trade);
+    if (kind === 'dividendChoice' || kind === 'opening') return unpricedEvent(trade, kind, market);
+    // The buy of a switch that states no amount waits for its sell's cash.
+    const cashDay = kind === 'switchIn' && trade.amount === null ? switchSells.get(trade.switchId)?.day : undefined;
+    const ordered = cashDay === undefined ? orderDay(trade) : Math.max(cashDay, orderDay(trade));
+    const place = cashDay === undefined ? PLACE_IN_DAY[kind] : AFTER_SELLS;
+    const row: number | undefined = rows[ordered - firstDay];
+    if (row === undefined) return { kind, day: ordered, order: orderOf(ordered, place, 0), trade, navE4: trade.nav };
+    const day = days[row];
+    return { kind, day, order: orderOf(day, place, day - ordered), trade, navE4: trade.nav ?? navE4[row] };
+  });
 }
 
 /** A money fund pays through its daily income instead. */
@@ -115,15 +117,20 @@ function withIncome(events: readonly LedgerEvent[], days: readonly EpochDay[]): 
   return all;
 }
 
-type OrderedTrade = Pick<TradeEvent, 'order' | 'trade'>;
+/** Only trades ever tie. */
+type Ordered = Pick<Timed, 'order'> & { trade?: LedgerTrade };
 
-function byOrderThenEntry(a: OrderedTrade, b: OrderedTrade): number {
-  return a.order - b.order || a.trade.createdAt - b.trade.createdAt || (a.trade.id < b.trade.id ? -1 : 1);
+function byEntry(a: LedgerTrade | undefined, b: LedgerTrade | undefined): number {
+  return a && b ? a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1) : 0;
 }
 
-/** The first sort is the fast one, and leaves the second only ties to settle. */
-function inOrder<Each extends OrderedTrade>(trades: readonly Each[]): Each[] {
-  return sortedBy(trades, ({ order }) => order, false).sort(byOrderThenEntry);
+/** Numbers sort natively, which is fast. That leaves the comparator only ties to settle. */
+function inOrder<Each extends Ordered>(events: readonly Each[]): Each[] {
+  const count = events.length;
+  const keys = new Float64Array(events.map((event, place) => event.order * count + place)).sort();
+  return events
+    .map((_, place) => events.at(keys[place] % count) as Each)
+    .sort((a, b) => a.order - b.order || byEntry(a.trade, b.trade));
 }
 
 export function inReplayOrder(trades: readonly LedgerTrade[]): LedgerTrade[] {
@@ -138,8 +145,6 @@ export function eventsOf(
   payouts: readonly Payout[],
   switchSells: SwitchSells,
 ): LedgerEvent[] {
-  const own: LedgerEvent[] = inOrder(trades.map((trade) => tradeEvent(trade, market, switchSells)));
-  const fromFeed = feedEvents(market, payouts);
-  const events = fromFeed.length === 0 ? own : own.concat(fromFeed).sort((a, b) => a.order - b.order);
+  const events = inOrder(tradeEvents(trades, market, switchSells).concat(feedEvents(market, payouts)));
   return market.fund.type === 'money' ? withIncome(events, market.fund.series.days) : events;
 }

@@ -25,15 +25,15 @@ function postAll(positions: readonly Position[], events: readonly LedgerEvent[][
   const postedCounts = positions.map(() => 0);
 
   function postBefore(place: number, order: number): void {
-    const [position, own] = [positions[place], events[place]];
-    for (let next = postedCounts[place]; next < own.length && own[next].order < order; next++) {
+    const position = positions[place];
+    const own = events[place];
+    for (let next = postedCounts[place], count = own.length; next < count;) {
       const event = own[next];
-      const { kind } = event;
-      postedCounts[place] = next + 1;
-      if (kind === 'switchIn') postBefore(switchSells.get(event.trade.switchId)?.place ?? place, event.order);
+      if (event.order >= order) return;
+      postedCounts[place] = ++next;
+      if (event.kind === 'switchIn') postBefore(switchSells.get(event.trade.switchId)?.place ?? place, event.order);
       const posting = postingOf(position, event, switchCashFen);
       if (posting) addPosting(position, posting);
-      if (kind === 'switchOut' && posting?.cashFen) switchCashFen.set(event.trade.switchId, posting.cashFen);
     }
   }
   positions.forEach((_, place) => postBefore(place, Infinity));

@@ -33,10 +33,10 @@ export function addToNewestLot(lots: Lot[], unitsE2: UnitsE2): void {
 /** The parts of the lots that a sell of so many units would take, oldest first. */
 export function oldestUnits(lots: readonly Lot[], unitsE2: UnitsE2): Lot[] {
   const parts: Lot[] = [];
-  for (let leftE2 = unitsE2; leftE2 > 0 && parts.length < lots.length;) {
-    const lot = lots[parts.length];
-    parts.push({ day: lot.day, unitsE2: Math.min(leftE2, lot.unitsE2) });
-    leftE2 -= lot.unitsE2;
+  for (let place = 0, leftE2 = unitsE2; leftE2 > 0 && place < lots.length; place++) {
+    const { day, unitsE2: lotE2 } = lots[place];
+    parts[place] = { day, unitsE2: lotE2 < leftE2 ? lotE2 : leftE2 };
+    leftE2 -= lotE2;
   }
   return parts;
 }

@@ -76,28 +76,31 @@ function addToMoneyFund(position: Position, posting: Posting): void {
   }
 }
 
-function addToLots(position: Position, posting: Posting): void {
-  const { kind, day, unitsE2, trade } = posting;
+function addToLots(position: Position, posting: Posting, kind: Posting['kind'], unitsE2: UnitsE2): void {
   const { lots } = position;
   if (kind === 'split') position.lots = scaledLots(lots, position.unitsE2, position.unitsE2 + unitsE2);
   else if (unitsE2 < 0) posting.takenLots = takeOldestUnits(lots, -unitsE2);
   else if (kind === 'income' || kind === 'adjustment') addToNewestLot(lots, unitsE2);
-  else if (kind === 'opening') addLot(lots, { day: trade?.boughtOn ? epochDay(trade.boughtOn) : LONG_HELD, unitsE2 });
-  else addLot(lots, { day, unitsE2 });
+  else addLot(lots, { day: kind === 'opening' ? boughtDay(posting.trade) : posting.day, unitsE2 });
+}
+
+function boughtDay(opening: LedgerTrade | null): EpochDay {
+  return opening?.boughtOn ? epochDay(opening.boughtOn) : LONG_HELD;
 }
 
 export function addPosting(position: Position, posting: Posting): void {
+  const { kind, state, unitsE2, figures } = posting;
   position.postings.push(posting);
-  if (posting.state !== 'settled') {
-    position.counts[posting.state] += 1;
+  if (state !== 'settled') {
+    position.counts[state] += 1;
     return;
   }
-  if (posting.unitsE2 !== 0) addToLots(position, posting);
-  if (posting.figures) position.feesFen += posting.figures.feeFen;
-  position.unitsE2 += posting.unitsE2;
+  if (unitsE2 !== 0) addToLots(position, posting, kind, unitsE2);
+  if (figures) position.feesFen += figures.feeFen;
+  position.unitsE2 += unitsE2;
   position.costFen += posting.costFen;
   position.cashFen += posting.cashFen;
-  if (posting.kind === 'cashDividend') position.cashDividendsFen += posting.cashFen;
+  if (kind === 'cashDividend') position.cashDividendsFen += posting.cashFen;
   if (position.market.fund.type === 'money') addToMoneyFund(position, posting);
 }
 

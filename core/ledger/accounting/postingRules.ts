@@ -39,11 +39,12 @@ function unitsPosting(position: Position, kind: 'split' | 'income', day: EpochDa
 }
 
 function incomePosting(position: Position, { day, firstRow, endRow }: IncomeEvent): Posting | null {
-  const { market, unitsE2, inTransit } = position;
-  const unitsByRowE2: UnitsE2[] = [];
+  const { unitsE2, inTransit } = position;
+  const { series } = position.market.fund;
+  const unitsByRowE2 = new Array<UnitsE2>(endRow - firstRow);
   let earnedE2 = 0;
   for (let row = firstRow; row < endRow; row++)
-    earnedE2 += unitsByRowE2[row - firstRow] = rowIncomeE2(market.fund.series, row, unitsE2 + earnedE2, inTransit);
+    earnedE2 += unitsByRowE2[row - firstRow] = rowIncomeE2(series, row, unitsE2 + earnedE2, inTransit);
   const posting = unitsPosting(position, 'income', day, earnedE2);
   if (posting) posting.unitsByRowE2 = unitsByRowE2;
   return posting;
@@ -72,7 +73,7 @@ function sellPosting(position: Position, { kind, day, trade, navE4 }: TradeEvent
   const orderedE2 = (figures ?? figuresAt(terms, fund.series.navE4.at(-1) ?? null))?.unitsE2 ?? 0;
   const soldE2 = trade.isSellAll ? posting.sellableE2 : orderedE2;
   if (soldE2 > posting.sellableE2 || posting.sellableE2 === 0) posting.state = 'oversold';
-  else if (figures) settle(posting, -soldE2, -mulDiv(position.costFen, soldE2, position.unitsE2), figures.amountFen);
+  else if (figures) settle(posting, -soldE2, 0 - mulDiv(position.costFen, soldE2, position.unitsE2), figures.amountFen);
   else position.reservedE2 += soldE2;
   return posting;
 }
@@ -125,17 +126,24 @@ function calculatedDividendPosting(position: Position, payout: Payout): Posting 
 
 /**
  * The one place that says what each kind of event does to a position. Null when it does nothing.
- * `switchCashFen` has the cash of each switch's sell so far, by switch id.
+ * A switch's sell leaves its cash in `switchCashFen`, by switch id, and its buy takes it from there.
  */
 export function postingOf(
   position: Position,
   event: LedgerEvent,
-  switchCashFen: ReadonlyMap<string | undefined, Fen>,
+  switchCashFen: Map<string | undefined, Fen>,
 ): Posting | null {
   switch (event.kind) {
     case 'buy':
     case 'opening':
       return buyPosting(position, event);
+    case 'sell':
+      return sellPosting(position, event);
+    case 'switchOut': {
+      const posting = sellPosting(position, event);
+      if (posting.cashFen !== 0) switchCashFen.set(event.trade.switchId, posting.cashFen);
+      return posting;
+    }
     case 'switchIn': {
       const { trade } = event;
       const amount = trade.amount ?? switchCashFen.get(trade.switchId) ?? null;
@@ -143,9 +151,6 @@ export function postingOf(
       const fee = trade.fee && Math.min(trade.fee, amount ?? trade.fee);
       return buyPosting(position, event, { ...trade, amount, fee });
     }
-    case 'sell':
-    case 'switchOut':
-      return sellPosting(position, event);
     case 'adjustment':
       return adjustmentPosting(position, event);
     case 'cashDividend':

@@ -145,8 +145,8 @@ export function orderDay({ date, afterCutoff }: Pick<TradeTerms, 'date' | 'after
 }
 
 /** A fee adds to the cash paid for a buy, and comes out of the cash received for a sell. */
-export function feeSign(type: TradeType): 1 | -1 {
-  return type === 'sell' ? -1 : 1;
+export function signedFeeFen(type: TradeType, feeFen: Fen): Fen {
+  return type === 'sell' ? 0 - feeFen : feeFen;
 }
 
 /** Derives whichever of amount and units is missing. Null when that takes a NAV and there is none. */
@@ -154,9 +154,9 @@ export function figuresAt(terms: TradeTerms, navE4: NavE4 | null, feeFen = terms
   const { amount, units } = terms;
   if (amount !== null && units !== null) return { amountFen: amount, unitsE2: units, navE4: terms.nav, feeFen };
   if (navE4 === null) return null;
-  const signedFeeFen = feeSign(terms.type) * feeFen;
-  if (amount !== null) return { amountFen: amount, unitsE2: unitsE2For(amount - signedFeeFen, navE4), navE4, feeFen };
-  return units === null ? null : { amountFen: worthFen(units, navE4) + signedFeeFen, unitsE2: units, navE4, feeFen };
+  const addedFen = signedFeeFen(terms.type, feeFen);
+  if (amount !== null) return { amountFen: amount, unitsE2: unitsE2For(amount - addedFen, navE4), navE4, feeFen };
+  return units === null ? null : { amountFen: worthFen(units, navE4) + addedFen, unitsE2: units, navE4, feeFen };
 }
 
 export type FiguresError = 'feeTakesAll' | 'tooSmall' | 'overTradeLimit';

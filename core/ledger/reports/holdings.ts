@@ -4,7 +4,7 @@ import { sum } from '../../common/math/sum';
 import { E4, mulDiv, YUAN, type Fen, type NavE4, type UnitsE2 } from '../../common/money';
 import { lastDateOf } from '../../market/growth';
 import type { FundSeries } from '../../market/navSeries';
-import { fundCodesOf, type LedgerTrade } from '../model/trade';
+import type { LedgerTrade } from '../model/trade';
 import { dayMove, latestQuotedDay, valueBeforeFen, type DayMove, type LiveFundMarket } from './dayMove';
 import { unitsAtCloseE2, type Position } from '../accounting/position';
 import { shareOf, totalsOf, valuationOf, type Valuation } from './valuation';
@@ -128,14 +128,19 @@ function bySize(a: Holding, b: Holding): number {
   );
 }
 
+/** A choice of dividends that has outlived its fund's trades is no holding. */
+function tradedFundCodes(trades: readonly LedgerTrade[]): string[] {
+  const codes = new Set(trades.map((trade) => (trade.dividendChoice ? null : trade.fundCode)));
+  return [...codes].filter((code) => code !== null).sort();
+}
+
 /** The holdings in these trades' funds. `replayed` may have more, such as the funds that switches link them to. */
 export function ledgerOf(
   trades: readonly LedgerTrade[],
   replayed: readonly Position[],
   markets: ReadonlyMap<string, LiveFundMarket>,
 ): Ledger {
-  // A choice of dividends that has outlived its fund's trades is no holding.
-  const codes = fundCodesOf(trades.filter((trade) => !trade.dividendChoice));
+  const codes = tradedFundCodes(trades);
   const traded = replayed.filter((position) => position.trades.some((trade) => !trade.dividendChoice));
   const byFund = groupBy(traded, ({ market }) => market.fund.code);
   const funds = codes.flatMap((code) => {

@@ -31,8 +31,13 @@ function mostInvested(positions: readonly Position[]): Fen {
   const firstDay = Math.min(...ends);
   const paidByDay = new Array<Fen>(Math.max(0, Math.max(...ends) - firstDay + 1));
   for (const { postings } of positions)
-    postings.forEach(({ day, cashFen }) => (paidByDay[day - firstDay] = (paidByDay[day - firstDay] || 0) - cashFen));
-  let [netCostFen, maxFen] = [0, 0];
+    for (let place = 0, count = postings.length; place < count; place++) {
+      const posting = postings[place];
+      const offset = posting.day - firstDay;
+      paidByDay[offset] = (paidByDay[offset] || 0) - posting.cashFen;
+    }
+  let netCostFen = 0;
+  let maxFen = 0;
   paidByDay.forEach((paidFen) => {
     netCostFen += paidFen;
     if (netCostFen > maxFen) maxFen = netCostFen;

@@ -1,5 +1,12 @@
 import { worthFen, type Fen } from '../../../common/money';
-import { feeSign, isOrder, TYPE_OF_KIND, type TradeKind, type TradeTerms } from '../../model/trade';
+import {
+  isOrder,
+  signedFeeFen,
+  TYPE_OF_KIND,
+  type TradeKind,
+  type TradeTerms,
+  type TradeType,
+} from '../../model/trade';
 import type { TypeCell } from '../cells/typeWords';
 import type { Figures } from './figures';
 import type { Layout } from './layout';
@@ -21,26 +28,27 @@ export function leavesOutFee({ amount, units, nav, fee }: OrderFigures): boolean
   return fee > 2 * roundingFen && Math.abs(worthFen(units, nav) - amount) <= roundingFen;
 }
 
-function withCharges({ amount, units, nav }: Figures, sign: 1 | -1, feeFen: Fen): OrderFigures {
-  return { amount: amount + sign * feeFen, units, nav, fee: feeFen };
+function withCharges({ amount, units, nav }: Figures, type: TradeType, feeFen: Fen): OrderFigures {
+  return { amount: amount + signedFeeFen(type, feeFen), units, nav, fee: feeFen };
 }
 
 /** A trade's amount is the cash that moved, which a statement may give beside the sum that was dealt. */
-function withCashMoved(figures: Figures, sign: 1 | -1, isTurnover: boolean): OrderFigures {
+function withCashMoved(figures: Figures, type: TradeType, isTurnover: boolean): OrderFigures {
   const { amount, fee, cash, appliedAmount } = figures;
-  const chargesFen = sign * (cash - amount);
+  const chargesFen = signedFeeFen(type, cash - amount);
   if (chargesFen === 0) return figures;
   const maxChargesFen = fee + Math.max(MAX_OTHER_CHARGES.share * amount, MAX_OTHER_CHARGES.fen);
-  if (cash && chargesFen > 0 && chargesFen <= maxChargesFen) return withCharges(figures, sign, chargesFen);
-  const isNetOfFee = fee > 0 && (sign * (appliedAmount - amount) === fee || (isTurnover && leavesOutFee(figures)));
-  return isNetOfFee ? withCharges(figures, sign, fee) : figures;
+  if (cash && chargesFen > 0 && chargesFen <= maxChargesFen) return withCharges(figures, type, chargesFen);
+  const isNetOfFee =
+    fee > 0 && (signedFeeFen(type, appliedAmount - amount) === fee || (isTurnover && leavesOutFee(figures)));
+  return isNetOfFee ? withCharges(figures, type, fee) : figures;
 }
 
 /** The confirmed figures, or else what was applied for: a sum for a buy, and units for a sell. */
 function orderFiguresOf(figures: Figures, kind: TradeKind, { columns, mapping }: Layout): OrderFigures {
-  const sign = feeSign(TYPE_OF_KIND[kind]);
-  const dealt = figures.amount ? withCashMoved(figures, sign, !!columns[mapping.amount ?? -1]?.isTurnover) : figures;
-  const isBuy = sign === 1;
+  const type = TYPE_OF_KIND[kind];
+  const dealt = figures.amount ? withCashMoved(figures, type, !!columns[mapping.amount ?? -1]?.isTurnover) : figures;
+  const isBuy = type !== 'sell';
   const confirmedFen = dealt.amount || figures.cash;
   const { units, appliedUnits, nav } = figures;
   const appliedFen = figures.appliedAmount || (isBuy && mapping.amount === null ? figures.cost : 0);

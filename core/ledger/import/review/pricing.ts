@@ -1,7 +1,7 @@
 import { epochDay, type IsoDate } from '../../../common/dates';
 import { E4, E8, mulDiv, unitsE2For, worthFen, type Fen, type NavE4, type UnitsE2 } from '../../../common/money';
 import { dealingFor, lastDealingBy, predatesHistory, type FundMarket } from '../../../market/dealing';
-import { feeSign, figuresError, MAX_NAV_E4, orderDay, type TradeTerms } from '../../model/trade';
+import { figuresError, MAX_NAV_E4, orderDay, signedFeeFen, type TradeTerms } from '../../model/trade';
 import type { FigureField } from '../cells/columnTitles';
 import type { FileTrade } from '../read/rows';
 import type { RowErrorReason } from '../rowOutcomes';
@@ -75,7 +75,7 @@ function openingTerms(
 /** The published NAV if it explains the amount and the units, and otherwise the price that they imply. */
 function navBehind(terms: TradeTerms, amountFen: Fen, unitsE2: UnitsE2, publishedE4: NavE4 | undefined): NavE4 {
   if (publishedE4 && isOwnNav(terms, publishedE4)) return publishedE4;
-  const impliedE4 = mulDiv(amountFen - feeSign(terms.type) * (terms.fee ?? 0), E4, unitsE2);
+  const impliedE4 = mulDiv(amountFen - signedFeeFen(terms.type, terms.fee ?? 0), E4, unitsE2);
   return Math.min(Math.max(impliedE4, 1), MAX_NAV_E4);
 }
 
