@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AlertSettings } from '@/components/user/alerts/AlertSettings';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAlertSubscriptions } from '@/hooks/user/useAlertSubscriptions';
 
 export default function AlertsRoute(): ReactElement {

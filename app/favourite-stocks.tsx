@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { StockList } from '@/components/funds/stocks/StockList';
 import { Choice } from '@/components/ui/forms/Choice';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function FavouriteStocksRoute(): ReactElement {
   const { t } = useTranslation();

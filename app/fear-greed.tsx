@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { FearGreedReport } from '@/components/market/gauges/FearGreedReport';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFearGreed } from '@/hooks/market/useGauges';
 
 export default function FearGreedRoute(): ReactElement {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BanNotice } from '@/components/community/BanNotice';
 import { PlannerCard } from '@/components/community/discovery/PlannerCard';
 import { FeedPlaceholder } from '@/components/community/posts/FeedState';
@@ -9,6 +8,7 @@ import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePlannerDirectory } from '@/hooks/community/usePlannerDirectory';
 
 export default function PlannerDirectoryRoute(): ReactElement {

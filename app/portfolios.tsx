@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { Discover } from '@/components/portfolios/lists/Discover';
@@ -8,6 +7,7 @@ import { FollowedPortfolios } from '@/components/portfolios/lists/FollowedPortfo
 import { MyPortfolios } from '@/components/portfolios/lists/MyPortfolios';
 import { Choice } from '@/components/ui/forms/Choice';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const LISTS = ['mine', 'followed', 'discover'] as const;
 

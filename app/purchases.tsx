@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { PagedList } from '@/components/frame/PagedList';
@@ -12,6 +11,7 @@ import { learningQueries } from '@/core/learning/queries';
 import { paths } from '@/core/common/documents/paths';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { usePrivateList } from '@/hooks/common/usePaged';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function PurchasesRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CommunitySearchResults } from '@/components/community/discovery/CommunitySearchResults';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
 import { Choice } from '@/components/ui/forms/Choice';
 import { Prompt } from '@/components/ui/Prompt';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { SEARCH_SCOPES, type SearchScope } from '@/hooks/community/useCommunitySearch';
 
 export default function CommunitySearchRoute(): ReactElement {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoginPanel } from '@/components/user/account/LoginPanel';
 import { BackHeader, goBack } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSession } from '@/stores/user/session';
 import { resumeAfterSignIn } from '@/stores/user/signInFirst';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { StockBondReport } from '@/components/market/gauges/StockBondReport';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useStockBond } from '@/hooks/market/useGauges';
 
 export default function StockBondRoute(): ReactElement {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CirclePicker } from '@/components/community/circles/CirclePicker';
 import { CirclesHome } from '@/components/community/discovery/CirclesHome';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 
 export default function CirclesRoute(): ReactElement {

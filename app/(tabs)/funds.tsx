@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchBox } from '@/components/funds/search/SearchBox';
 import { SearchResults } from '@/components/funds/search/SearchResults';
 import { Screener } from '@/components/funds/screener/Screener';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 /** A search looks at every fund, so that a filter from last week cannot hide the one asked for. */
 export default function FundsRoute(): ReactElement {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchBox } from '@/components/funds/search/SearchBox';
@@ -8,6 +7,7 @@ import { HomeContent } from '@/components/market/home/HomeContent';
 import { openTradeForm } from '@/components/links';
 import { IconButton } from '@/components/ui/IconButton';
 import { Bell } from '@/components/user/notices/Bell';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSession } from '@/stores/user/session';
 
 /** The catalogue loads only once something is typed, so Home never waits for it. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccountCard } from '@/components/user/account/AccountCard';
 import { AboutMenu, SignedInMenus } from '@/components/user/account/AccountMenus';
 import { GuestCard } from '@/components/user/account/GuestCard';
@@ -7,6 +6,7 @@ import { Preferences } from '@/components/user/account/Preferences';
 import { SignOutButton } from '@/components/user/account/SignOutButton';
 import { TabHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSession } from '@/stores/user/session';
 
 export default function MeRoute(): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { TabHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -7,6 +6,7 @@ import { LedgerHeadline } from '@/components/ledger/LedgerHeadline';
 import { SyncTag } from '@/components/ledger/SyncTag';
 import { ToolTiles } from '@/components/shell/ToolTiles';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useLedger } from '@/hooks/ledger/useLedger';
 
 export default function ToolsRoute(): ReactElement {

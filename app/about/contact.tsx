@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContactCard } from '@/components/user/account/ContactCard';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function ContactRoute(): ReactElement {
   const { t } = useTranslation();

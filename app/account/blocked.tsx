@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeopleScreen } from '@/components/community/people/PeopleScreen';
 import { useOwnList } from '@/hooks/common/useOwnList';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { BLOCKS, setBlocked } from '@/stores/community/people';
 
 export default function BlockedRoute(): ReactElement {

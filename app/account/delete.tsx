@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccountDeletion } from '@/components/user/account/AccountDeletion';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function DeleteAccountRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeopleScreen } from '@/components/community/people/PeopleScreen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFollowedIds } from '@/hooks/community/useFollowedPeople';
 import { setFollowingPerson } from '@/stores/community/people';
 

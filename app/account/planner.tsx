@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SignedInOnly } from '@/components/user/account/SignedInOnly';
 import { PlannerApplication } from '@/components/user/account/PlannerApplication';
 import { BackHeader } from '@/components/frame/Headers';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function PlannerRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BanNotice } from '@/components/community/BanNotice';
 import { FeedPlaceholder, postRows } from '@/components/community/posts/FeedState';
 import { DataFrame } from '@/components/frame/DataFrame';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSavedFeed } from '@/hooks/community/usePosts';
 
 export default function SavedPostsRoute(): ReactElement {

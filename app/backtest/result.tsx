@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BacktestReport } from '@/components/portfolios/backtest/BacktestReport';
 import { SaveDraftButton } from '@/components/portfolios/backtest/SaveDraftButton';
@@ -14,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { space } from '@/constants/scales';
 import type { BacktestLink } from '@/core/portfolios/backtest/backtestEntry';
 import { refOfKey } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useBacktestResult } from '@/hooks/portfolios/useBacktestResult';
 
 export default function BacktestResultRoute(): ReactElement {

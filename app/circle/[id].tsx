@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CircleFeed, NewPostButton } from '@/components/community/circles/CircleFeed';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCircle } from '@/hooks/community/useCircles';
 
 export default function CircleRoute(): ReactElement {

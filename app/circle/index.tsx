@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CircleLists, CircleMatches } from '@/components/community/circles/CircleLists';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function AllCirclesRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GuestCard } from '@/components/user/account/GuestCard';
 import { DeletedContent } from '@/components/community/posts/DeletedContent';
 import { PostComposer } from '@/components/community/posts/PostComposer';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCircle } from '@/hooks/community/useCircles';
 import { useSession } from '@/stores/user/session';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -8,6 +7,7 @@ import { CourseCard } from '@/components/learning/courses/CourseCard';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCourseCatalogue, type MyCourse } from '@/hooks/learning/useCourses';
 
 function render({ course, purchase }: MyCourse): ReactElement {

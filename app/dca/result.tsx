@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DcaReport } from '@/components/portfolios/dca/DcaReport';
 import { ShareDcaButton } from '@/components/portfolios/dca/ShareDcaButton';
 import { StartPlanButton } from '@/components/portfolios/dca/StartPlanButton';
@@ -8,6 +7,7 @@ import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { dcaEntryOfLink, type DcaLink } from '@/core/portfolios/dca/dcaEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useDca } from '@/hooks/portfolios/useDca';
 
 export default function DcaResultRoute(): ReactElement {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
@@ -10,6 +9,7 @@ import { FundActions } from '@/components/funds/detail/FundActions';
 import { FundOverview } from '@/components/funds/detail/FundOverview';
 import { WatchButton } from '@/components/funds/detail/WatchButton';
 import { Prompt } from '@/components/ui/Prompt';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFundDetail } from '@/hooks/funds/useFundDetail';
 
 export default function FundRoute(): ReactElement {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { InstitutionHoldings } from '@/components/funds/stocks/InstitutionHoldings';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function InstitutionRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { openFund } from '@/components/links';
 import { HoldingActions } from '@/components/ledger/holding/HoldingActions';
 import { HoldingDetail } from '@/components/ledger/holding/HoldingDetail';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 import { useLedger } from '@/hooks/ledger/useLedger';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { AccountSheet } from '@/components/ledger/accounts/AccountSheet';
 import { AccountSubtotalCard } from '@/components/ledger/accounts/AccountSubtotalCard';
@@ -8,6 +7,7 @@ import { LedgerScreen } from '@/components/ledger/LedgerScreen';
 import { SyncTag } from '@/components/ledger/SyncTag';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccounts, type AccountSubtotal } from '@/hooks/ledger/useAccounts';
 
 export default function AccountsRoute(): ReactElement {

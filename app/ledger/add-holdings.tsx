@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { Screen } from '@/components/frame/Screen';
 import { AddHoldingsFields } from '@/components/ledger/moveIn/AddHoldingsFields';
 import { AddHoldingsFooter } from '@/components/ledger/moveIn/AddHoldingsFooter';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAddHoldings } from '@/hooks/ledger/moveIn/useAddHoldings';
 import { toast } from '@/lib/common/toast';
 

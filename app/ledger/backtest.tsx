@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HeldMixLoader } from '@/components/ledger/target/HeldMixLoader';
 import { mixParamOf } from '@/core/portfolios/backtest/backtestEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 
 export default function BacktestHoldingsRoute(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AnalysisScreen } from '@/components/ledger/reports/AnalysisScreen';
 import { ProfitCalendarReport } from '@/components/ledger/reports/ProfitCalendarReport';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useProfitCalendar } from '@/hooks/ledger/useLedgerAnalysis';
 
 export default function ProfitCalendarRoute(): ReactElement {

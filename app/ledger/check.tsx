@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
 import { CheckTally, PlatformCheckList } from '@/components/ledger/moveIn/PlatformCheckList';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePlatformCheck } from '@/hooks/ledger/moveIn/usePlatformCheck';
 
 export default function PlatformCheckRoute(): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { HoldingList } from '@/components/ledger/list/HoldingList';
 import { openTradeForm } from '@/components/links';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 
 export default function LedgerRoute(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AnalysisScreen } from '@/components/ledger/reports/AnalysisScreen';
 import { LookThroughReport } from '@/components/ledger/reports/LookThroughReport';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useLookThrough } from '@/hooks/ledger/useLedgerAnalysis';
 
 export default function LookThroughRoute(): ReactElement {

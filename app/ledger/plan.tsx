@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/frame/Screen';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
 import { PlanEditor } from '@/components/ledger/plans/PlanEditor';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTrades } from '@/hooks/ledger/useTrades';
 
 export default function PlanRoute(): ReactElement {

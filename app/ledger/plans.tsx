@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LedgerScreen } from '@/components/ledger/LedgerScreen';
 import { PlanList } from '@/components/ledger/plans/PlanList';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function PlansRoute(): ReactElement {
   const { t } = useTranslation();

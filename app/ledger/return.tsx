@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AnalysisScreen } from '@/components/ledger/reports/AnalysisScreen';
 import { RealReturnReport } from '@/components/ledger/reports/RealReturnReport';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useRealReturn } from '@/hooks/ledger/useLedgerAnalysis';
 
 export default function RealReturnRoute(): ReactElement {

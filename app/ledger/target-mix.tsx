@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HeldMixLoader } from '@/components/ledger/target/HeldMixLoader';
 import { TargetMixEditor } from '@/components/ledger/target/TargetMixEditor';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTargetAccount } from '@/hooks/ledger/useAccountTarget';
 
 export default function TargetMixRoute(): ReactElement {

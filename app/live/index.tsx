@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SessionList } from '@/components/learning/live/SessionList';
 import { Choice } from '@/components/ui/forms/Choice';
 import { keysOf } from '@/core/common/collections/records';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { SESSION_GROUPS, type SessionGroup } from '@/hooks/learning/useLive';
 
 export default function LiveRoute(): ReactElement {

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { ManagerProfile } from '@/components/funds/managers/ManagerProfile';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function ManagerRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CompareTray } from '@/components/funds/compare/CompareTray';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
@@ -8,6 +7,7 @@ import { NoMatches, SearchInput } from '@/components/frame/Search';
 import { openManager } from '@/components/links';
 import { managerRows } from '@/components/funds/managers/ManagerRow';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useManagerSearch } from '@/hooks/funds/useManagers';
 
 export default function ManagersRoute(): ReactElement {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CircleRow } from '@/components/community/circles/CircleRow';
 import { PagedList } from '@/components/frame/PagedList';
 import { CircleSheet } from '@/components/community/moderation/CircleSheet';
 import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 import { Button } from '@/components/ui/Button';
 import type { Topic } from '@/core/community/circle';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTopics } from '@/hooks/community/useCircles';
 import { newId } from '@/lib/common/ids';
 

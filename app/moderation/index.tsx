@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Page, Screen } from '@/components/frame/Screen';
 import { EditorRows } from '@/components/learning/EditorRows';
 import { STAFF_ICONS } from '@/components/community/moderation/StaffScreen';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { keysOf } from '@/core/common/collections/records';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function ModerationRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CredentialSheet } from '@/components/community/moderation/CredentialSheet';
 import { Applications, ApprovedPlanners, type PlannerCommand } from '@/components/community/moderation/Planners';
 import { ReasonSheet } from '@/components/community/moderation/ReasonSheet';
 import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 import { Choice } from '@/components/ui/forms/Choice';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const LISTS = ['applications', 'approved'] as const;
 

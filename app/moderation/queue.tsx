@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Queue } from '@/components/community/moderation/Queue';
 import { StaffScreen } from '@/components/community/moderation/StaffScreen';
 import { Choice } from '@/components/ui/forms/Choice';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const STATES = ['open', 'hidden'] as const;
 

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { Article } from '@/components/market/news/Article';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useNewsItem } from '@/hooks/market/useNews';
 
 export default function NewsRoute(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { NewsList } from '@/components/market/news/NewsList';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function NewsRoute(): ReactElement {
   const { t } = useTranslation();

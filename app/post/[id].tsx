@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { postShareContent } from '@/components/community/posts/postShareContent';
 import { ReplyBar } from '@/components/community/replies/ReplyBar';
 import { Thread } from '@/components/community/replies/Thread';
@@ -8,6 +7,7 @@ import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { ShareButton } from '@/components/share/ShareButton';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePost } from '@/hooks/community/usePosts';
 import { useSession } from '@/stores/user/session';
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { StockHolders } from '@/components/funds/stocks/StockHolders';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function StockRoute(): ReactElement {
   const { t } = useTranslation();

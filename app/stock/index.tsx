@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { SearchInput } from '@/components/frame/Search';
 import { StockList } from '@/components/funds/stocks/StockList';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function StocksRoute(): ReactElement {
   const { t } = useTranslation();

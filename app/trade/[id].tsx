@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
@@ -8,6 +7,7 @@ import { Screen } from '@/components/frame/Screen';
 import { TradeEditor } from '@/components/ledger/trade/TradeEditor';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTradeToEdit } from '@/hooks/ledger/useTradeToEdit';
 
 export default function EditTradeRoute(): ReactElement {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ShareProfileButton } from '@/components/community/people/ShareProfileButton';
 import { BackHeader } from '@/components/frame/Headers';
@@ -8,6 +7,7 @@ import { Screen } from '@/components/frame/Screen';
 import { PersonMenu, Profile } from '@/components/community/people/Profile';
 import { usePerson } from '@/hooks/community/usePerson';
 import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSession } from '@/stores/user/session';
 
 export default function PersonRoute(): ReactElement {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -8,6 +7,7 @@ import { openIndexFunds } from '@/components/links';
 import { IndexReport } from '@/components/market/gauges/IndexReport';
 import { IndexWithoutHistory } from '@/components/market/quotes/IndexPrice';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useIndexHistory } from '@/hooks/market/useGauges';
 
 export default function IndexRoute(): ReactElement {

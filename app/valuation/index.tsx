@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { ValuationTable } from '@/components/market/gauges/ValuationTable';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function ValuationRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, size, space, textStyles } from '@/constants/scales';
 import { isoDate, type EpochDay } from '@/core/common/dates';
 import { lastDateOf, valueOn, type Curve } from '@/core/market/growth';
 import { nearest } from '@/core/common/collections/sorted';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Text } from '../ui/Text';
 import { Legend } from './Legend';
 import { CHART_UNITS, type ChartUnitName } from './units';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Period } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Choice } from '../ui/forms/Choice';
 
 const PERIODS: Record<'months' | 'years', Period[]> = {

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EpochDay } from '@/core/common/dates';
 import type { Benchmark } from '@/core/market/benchmark';
 import type { Calendar } from '@/core/market/calendar';
 import { chartDays, isYoungerThan } from '@/core/funds/charts';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import type { Curve } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { LineChart } from './LineChart';
 import { PeriodChoice } from './PeriodChoice';
 import { returnLines, type LabelledCurve } from './returnLines';

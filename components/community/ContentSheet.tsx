@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import type { ReportTarget } from '@/core/community/report';
 import { DELETED_USER_ID } from '@/core/user/user';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useBlockedIds } from '@/hooks/community/useBlocks';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_REPORT_NOTE_LENGTH, REPORT_REASONS, type ReportReason, type ReportTarget } from '@/core/community/report';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { sendReport } from '@/stores/community/people';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Sheet } from '../onDemand';
 import { ChoiceField } from '../ui/forms/Choice';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
 import { usePalette } from '@/hooks/common/usePalette';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { SkeletonShape } from '../ui/Skeleton';
 import { FinePrint } from '../ui/Text';
 import { BelowTheFold } from './BelowTheFold';

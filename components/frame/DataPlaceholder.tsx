@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Button } from '../ui/Button';
 import { Prompt } from '../ui/Prompt';
 import { Skeleton, type SkeletonShape } from '../ui/Skeleton';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space, textStyles } from '@/constants/scales';
 import type { Freshness } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Tag } from '../ui/Tag';
 import { FinePrint } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

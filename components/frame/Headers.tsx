@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 

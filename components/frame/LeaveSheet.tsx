@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LeaveGuard } from '@/hooks/common/useLeaveGuard';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 export function LeaveSheet({ guard }: { guard: LeaveGuard }): ReactElement | null {

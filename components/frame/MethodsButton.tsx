@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Translations } from '@/locales/translator';
 import { Button } from '../ui/Button';
 import { Sheet } from '../onDemand';

@@ -1,9 +1,9 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Sheet } from '../ui/Sheet';
 import { LIST_SKELETON } from '../ui/Skeleton';
 import { DataPlaceholder } from './DataPlaceholder';

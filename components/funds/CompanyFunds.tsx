@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCompanyFunds } from '@/hooks/funds/useCompanyFunds';
 import { DataFrame } from '../frame/DataFrame';
 import { Prompt } from '../ui/Prompt';

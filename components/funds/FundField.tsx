@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { FundPicker } from '../onDemand';
 import { PickerField } from '../ui/forms/PickerField';
 import type { NamedFund } from '@/core/funds/names';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import type { ListedFund } from '@/core/funds/catalogue/families';
 import type { NamedFund } from '@/core/funds/names';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { openFund } from '../links';
 import { Card } from '../ui/Card';
 import { EndFigure } from '../ui/figures/Facts';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { SubjectTitle } from '../ui/SubjectTitle';
 import type { NamedFund } from '@/core/funds/names';
 

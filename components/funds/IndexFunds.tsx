@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent, formatPoints } from '@/core/common/format';
 import { INDEX_FUND_FIGURES, type IndexFamily, type IndexFundFigure } from '@/core/funds/indexFunds';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useIndexFunds, useIndexValuation } from '@/hooks/funds/useIndexFunds';
 import { sizeText } from '@/locales/text/figures';
 import { DataFrame } from '../frame/DataFrame';

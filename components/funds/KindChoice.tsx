@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
 import { categoriesOf, type FundKind } from '@/core/funds/catalogue/screener';
 import { FUND_TYPES } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Choice } from '../ui/forms/Choice';
 import { Text } from '../ui/Text';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { shareClassOf, type NamedFund } from '@/core/funds/names';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Tag } from '../ui/Tag';
 import { FinePrint } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { listedFundAt } from '@/core/funds/catalogue/families';
 import type { RankingScope } from '@/core/funds/catalogue/rankings';
 import { RETURN_FIELDS, RETURN_PERIODS, type ReturnPeriod } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useRankings } from '@/hooks/funds/useRankings';
 import { DataFrame } from '../frame/DataFrame';
 import { CheckRow } from '../ui/forms/CheckRow';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { MenuRow } from '../ui/Menu';
 
 const ICONS = { sessions: 'radio', courses: 'book-open' } as const;

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Card } from '../ui/Card';
 import { IconTile, type TileIcon } from '../ui/IconTile';
 import { Text } from '../ui/Text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Byline } from '../community/people/Byline';
 import { openManager } from '../links';
 import { Icon } from '../ui/Icon';

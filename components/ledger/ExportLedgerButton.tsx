@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useLedgerExport } from '@/hooks/ledger/useLedgerExport';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shanghaiDateTime } from '@/core/common/dates';
 import { E2 } from '@/core/common/money';
 import type { Quote } from '@/core/market/quote';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { percentChange } from '../ui/figures/figures';
 import { Text } from '../ui/Text';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import { formatMoney } from '@/core/common/format';
 import type { Valuation } from '@/core/ledger/reports/valuation';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { MethodsButton } from '../frame/MethodsButton';
 import { Card } from '../ui/Card';
 import { FactList } from '../ui/figures/Facts';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatMoney, HIDDEN_AMOUNT } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useSettings } from '@/stores/user/settings';
 import { moneyChange, type Fact, type Figure } from '../ui/figures/figures';

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSession } from '@/stores/user/session';
 import { GuestSignInButton } from '../user/account/GuestSignInButton';
 import { BackHeader } from '../frame/Headers';

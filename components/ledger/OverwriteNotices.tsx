@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { groupBy } from '@/core/common/collections/groupBy';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import { accountTargetOf } from '@/core/ledger/target/target';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import type { Overwrite, Trades } from '@/hooks/ledger/useTrades';
 import { planText, tradeText, withAccount } from '@/locales/text/trades';

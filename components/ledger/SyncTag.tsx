@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { useTrades } from '@/hooks/ledger/useTrades';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import { formatMoney, formatMoneyChange } from '@/core/common/format';
 import { upgradeSummaryOf } from '@/core/ledger/reports/upgradeSummary';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { markUpgradeRead, useUpgradeNotice } from '@/stores/ledger/upgradeNotice';
 import { useSession } from '@/stores/user/session';

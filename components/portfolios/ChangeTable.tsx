@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/core/common/format';
 import { WHOLE_BP } from '@/core/portfolios/mix';
 import { weightChanges, type TargetChange } from '@/core/portfolios/rebalance';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Icon } from '../ui/Icon';
 import { FigureTable } from './FigureTable';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import type { IsoDate } from '@/core/common/dates';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ChartLine } from '../charts/plot';
 import type { ChartUnitName } from '../charts/units';
 import { LineChart } from '@/components/charts/LineChart';

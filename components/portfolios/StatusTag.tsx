@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Tag } from '../ui/Tag';
 
 export function audienceText(t: TFunction, { isPublic, followerCount }: PortfolioRecord): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/core/common/format';
 import type { TradingCosts } from '@/core/portfolios/simulation/afterFees';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Card } from '../ui/Card';
 import { FactList } from '../ui/figures/Facts';
 import { Notice } from '../ui/Notice';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { toQR } from 'toqr';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 /** Scanners need a light margin, and dark modules on a light ground whatever the theme. */
 const MARGIN_MODULES = 4;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { ShareSheet } from '../onDemand';
 import { IconButton } from '../ui/IconButton';
 import type { ShareContent } from './ShareCard';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { publicLinkTo } from '@/lib/common/publicLinks';
 import { Rings } from '../ui/Rings';
 import { Text } from '../ui/Text';

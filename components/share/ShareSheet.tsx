@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { shareImageOf } from '@/lib/common/device/shareImage';
 import { publicLinkTo } from '@/lib/common/publicLinks';
 import { Button, ButtonRow } from '../ui/Button';

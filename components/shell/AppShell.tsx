@@ -4,11 +4,11 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PALETTES } from '@/constants/palettes';
 import { size } from '@/constants/scales';
 import { PaletteContext } from '@/hooks/common/usePalette';
+import { TranslationContext } from '@/hooks/common/useTranslation';
 import { queryClient } from '@/lib/common/queries';
 import { createTranslator } from '@/locales/translator';
 import { gainColourOf, languageOf, useSettings } from '@/stores/user/settings';
@@ -19,7 +19,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const palette = useSettings((settings) => PALETTES[settings.theme][gainColourOf(settings)]);
   const { theme, page } = palette;
   const language = useSettings(languageOf);
-  const translator = useMemo(() => createTranslator(language), [language]);
+  const translation = useMemo(() => ({ t: createTranslator(language).t, language }), [language]);
   const navigationTheme = useMemo(() => {
     const base = theme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: page } };
@@ -34,7 +34,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <I18nextProvider i18n={translator}>
+      <TranslationContext value={translation}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
           <PaletteContext value={palette}>
@@ -42,7 +42,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
           </PaletteContext>
           <TapShield />
         </ThemeProvider>
-      </I18nextProvider>
+      </TranslationContext>
     </QueryClientProvider>
   );
 }

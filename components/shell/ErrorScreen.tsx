@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { TabHeader } from '../frame/Headers';
 import { Page, Screen } from '../frame/Screen';
 import { Button } from '../ui/Button';

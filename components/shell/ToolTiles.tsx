@@ -1,12 +1,12 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
 import { formatPoints } from '@/core/common/format';
 import { bandOf } from '@/core/market/gauges/fearGreed';
 import { lastValueOf } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFearGreed, useStockBond } from '@/hooks/market/useGauges';
 import { Card } from '../ui/Card';
 import { IconTile, type TileIcon } from '../ui/IconTile';

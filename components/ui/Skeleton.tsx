@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { motion, radius, size, space, textStyles } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useMotion } from '@/stores/common/motion';
 
 export type SkeletonShape = 'line' | 'figure' | 'control' | 'row' | 'card' | 'chart';

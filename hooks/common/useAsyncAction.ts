@@ -1,10 +1,10 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
 import { useEffect, useId, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/lib/common/queries';
 import { toast } from '@/lib/common/toast';
 import { errorText } from '@/stores/common/errorText';
 import { shieldLastTap } from '@/stores/common/tapShield';
+import { useTranslation } from './useTranslation';
 
 export interface AsyncAction<Input = void, Result = unknown> {
   run: (input: Input) => void;

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { MAX_PHOTOS } from '@/core/community/photos';
 import { lengthOf, MAX_POST_LENGTH } from '@/core/community/post';
 import { MAX_REPLY_LENGTH } from '@/core/community/reply';
@@ -16,6 +15,7 @@ import {
   type PostDraft,
 } from '@/stores/community/postDrafts';
 import type { Account } from '@/stores/user/session';
+import { useTranslation } from '../common/useTranslation';
 import { useWrite } from '../common/useWrite';
 import { useWriteRestriction } from './useWriteRestriction';
 

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import type { Ban } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import { freeAtMs, quotaPath, type Quota, type QuotaKind } from '@/core/community/quota';
@@ -12,6 +11,7 @@ import { useIsOnline } from '../common/useIsOnline';
 import { useMe } from '../user/useMe';
 import { useNow } from '../common/useNow';
 import { usePrivateDoc } from '../common/usePrivateDoc';
+import { useTranslation } from '../common/useTranslation';
 
 export interface WriteRestriction {
   cause: 'guest' | 'offline' | 'banned' | 'overLimit';

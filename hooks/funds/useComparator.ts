@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { STOCK_PICKING_TYPES } from '@/core/funds/scores/scores';
 import type { Benchmark, Comparator } from '@/core/market/benchmark';
 import { peerAverageResource } from '@/lib/funds/research';
 import { benchmarkResource, indexBenchmarkResource } from '@/lib/market/resources';
 import type { Resource } from '@/lib/market/resource';
 import { useResource } from '../common/useResources';
+import { useTranslation } from '../common/useTranslation';
 import type { FundDetail } from './useFundDetail';
 
 export type ComparatorKind = 'benchmark' | 'peers' | 'index';

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { E4, type Fen } from '@/core/common/money';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import {
@@ -12,6 +11,7 @@ import {
 } from '@/core/funds/analysis/shareClassCosts';
 import type { Fund } from '@/core/funds/fund';
 import { readNumber } from '@/core/ledger/model/entryNumbers';
+import { useTranslation } from '../common/useTranslation';
 
 interface CostEntry {
   amount: string;

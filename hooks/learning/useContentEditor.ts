@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EDIT_CONTENT, EDIT_ERROR_REASONS, isValid, type Edit, type FieldErrors } from '@/core/learning/edits';
 import { callServer } from '@/lib/common/firebase/calls';
 import { serverReasonOf } from '@/lib/common/errors';
@@ -7,6 +6,7 @@ import { refreshShownData } from '@/lib/common/queries';
 import { actAs, useSession } from '@/stores/user/session';
 import { changePostDraft, discardPostDraft, postDraftKey, usePostDrafts } from '@/stores/community/postDrafts';
 import { newId } from '@/lib/common/ids';
+import { useTranslation } from '../common/useTranslation';
 import { useWrite } from '../common/useWrite';
 
 export interface ContentEdit {

@@ -1,5 +1,4 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 import { E2, E4 } from '@/core/common/money';
 import { readTypedNumber } from '@/core/common/typedNumber';
 import { DEFAULT_BUY_FEE_SHARE_BP } from '@/core/funds/fees';
@@ -17,6 +16,7 @@ import { savedVersion, deletedVersion, type Version } from '@/core/ledger/sync/m
 import { commitLedger } from '@/stores/ledger/commit';
 import type { Account } from '@/stores/user/session';
 import { useNow } from '../common/useNow';
+import { useTranslation } from '../common/useTranslation';
 import { useWrite } from '../common/useWrite';
 import { useTrades } from './useTrades';
 

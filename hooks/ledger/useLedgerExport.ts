@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/common/dates';
 import { replay, upgradedTrades } from '@/core/ledger/accounting/replay';
 import { isLegacy } from '@/core/ledger/accounting/upgrade';
@@ -8,6 +7,7 @@ import { writeToDevice } from '@/lib/common/errors';
 import { toast } from '@/lib/common/toast';
 import { loadReplayInputs } from '@/stores/ledger/commit';
 import { useAsyncAction, type AsyncAction } from '../common/useAsyncAction';
+import { useTranslation } from '../common/useTranslation';
 import type { Trades } from './useTrades';
 
 type Exported = Pick<Trades, 'trades' | 'accounts'> & Partial<Pick<Trades, 'hasPulled'>>;

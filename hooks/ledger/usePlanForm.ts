@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/common/dates';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
 import { missedInPause } from '@/core/ledger/plans/drafts';
@@ -23,6 +22,7 @@ import type { AsyncAction } from '../common/useAsyncAction';
 import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
 import { useNow } from '../common/useNow';
 import { useResource } from '../common/useResources';
+import { useTranslation } from '../common/useTranslation';
 import { useWrite } from '../common/useWrite';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { useAccountScope } from './useAccountScope';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { readNumber } from '@/core/ledger/model/entryNumbers';
 import { savedVersion } from '@/core/ledger/sync/merge';
 import { pendingTradesOf, suggestTrades, type Suggestion } from '@/core/ledger/target/suggestion';
@@ -7,6 +6,7 @@ import { newId } from '@/lib/common/ids';
 import { toast } from '@/lib/common/toast';
 import { commitLedger } from '@/stores/ledger/commit';
 import type { AsyncAction } from '../common/useAsyncAction';
+import { useTranslation } from '../common/useTranslation';
 import { useWrite } from '../common/useWrite';
 import type { TargetView } from './useAccountTarget';
 

@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { shanghaiDate, type IsoDate } from '@/core/common/dates';
 import type { Position } from '@/core/ledger/accounting/position';
@@ -20,6 +19,7 @@ import { NO_EDITS, saveTradeDraft, tradeDraftFor } from '@/stores/ledger/tradeDr
 import type { Account } from '@/stores/user/session';
 import { useNow } from '../common/useNow';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
+import { useTranslation } from '../common/useTranslation';
 import { useWrite } from '../common/useWrite';
 import { useFundMarkets } from '../market/useFundMarkets';
 import { usePositions } from './usePositions';

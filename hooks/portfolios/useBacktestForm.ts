@@ -1,9 +1,9 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
 import { weightError, type BacktestEntry, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
 import { useBacktest, type BacktestRun } from './useBacktest';
 import type { ScreenData } from '../common/useScreenData';
+import { useTranslation } from '../common/useTranslation';
 
 export interface BacktestForm extends BacktestRun {
   entry: BacktestEntry;

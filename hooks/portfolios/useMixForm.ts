@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { mixOfEntry, weightEntriesOf, weightError, type WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
 import { currencyError, mixError, type Mix } from '@/core/portfolios/mix';
 import { backtestErrorText } from '@/locales/text/errors';
 import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
+import { useTranslation } from '../common/useTranslation';
 import { useFundMarkets } from '../market/useFundMarkets';
 
 type MixEntry<Fields> = Fields & { weights: WeightEntry[] };

@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 import { cleanEmail, loginErrors, type LoginEntry, type LoginErrors } from '@/core/user/loginEntry';
 import { sendPasswordReset, signIn } from '@/lib/user/auth';
 import { NameRejectedError, signUp } from '@/stores/user/session';
 import { languageOf, useSettings } from '@/stores/user/settings';
 import { useAsyncAction } from '../common/useAsyncAction';
+import { useTranslation } from '../common/useTranslation';
 
 export interface LoginForm {
   entry: LoginEntry;

@@ -1,12 +1,12 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { photoUri } from '@/core/community/photos';
 import type { User } from '@/core/user/user';
 import { pickPhotos } from '@/lib/community/photos';
 import { saveProfile, type ProfileFields } from '@/stores/community/people';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useLeaveGuard, type LeaveGuard } from '../common/useLeaveGuard';
+import { useTranslation } from '../common/useTranslation';
 import { useWriteRestriction } from '../community/useWriteRestriction';
 import { useWrite } from '../common/useWrite';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { PagedList } from '@/components/frame/PagedList';
@@ -11,6 +10,7 @@ import type { Course } from '@/core/learning/course';
 import { learningQueries } from '@/core/learning/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { usePrivateList } from '@/hooks/common/usePaged';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 function open(index: string): void {
   router.push(`/moderation/courses/${index}`);

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
 import { NEW } from '@/components/learning/editors/EditorLoader';
 import { SessionEditorList } from '@/components/learning/editors/SessionEditorList';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function SessionEditorListRoute(): ReactElement {
   const { t } = useTranslation();

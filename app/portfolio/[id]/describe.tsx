@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { DescriptionEditor } from '@/components/portfolios/editors/DescriptionEditor';
 import { OwnPortfolioLoader } from '@/components/portfolios/editors/OwnPortfolioLoader';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function DescribeRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -9,6 +8,7 @@ import { hasAction, PortfolioAction } from '@/components/portfolios/detail/Portf
 import { PortfolioOverview } from '@/components/portfolios/detail/PortfolioOverview';
 import { SharePortfolioButton } from '@/components/portfolios/detail/SharePortfolioButton';
 import { PortfolioGone } from '@/components/portfolios/PortfolioGone';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePortfolio } from '@/hooks/portfolios/usePortfolio';
 
 export default function PortfolioRoute(): ReactElement {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { RebalanceEditor } from '@/components/portfolios/editors/RebalanceEditor';
 import { OwnPortfolioLoader } from '@/components/portfolios/editors/OwnPortfolioLoader';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export default function RebalanceRoute(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
 import { useOwnList } from '@/hooks/common/useOwnList';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { MEMBERSHIPS, setJoined } from '@/stores/community/circles';
 import { useSession } from '@/stores/user/session';

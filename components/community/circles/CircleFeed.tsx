@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
 import { useCircleFeed } from '@/hooks/community/usePosts';
 import { FEED_ORDERS, type FeedOrder } from '@/lib/community/posts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Choice } from '@/components/ui/forms/Choice';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { MAX_JOINED_CIRCLES } from '@/core/community/circle';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCircleLists, useCircleSearch } from '@/hooks/community/useCircles';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { PagedList } from '@/components/frame/PagedList';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePostableCircles } from '@/hooks/community/useCircles';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { Sheet } from '@/components/onDemand';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ListedCircle } from '@/hooks/community/useCircles';
 import { openCircle } from '@/components/links';
 import { Card } from '@/components/ui/Card';

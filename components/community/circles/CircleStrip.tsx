@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCircleLists } from '@/hooks/community/useCircles';
 import { nameForPill } from '@/components/funds/shortNames';
 import { openCircle } from '@/components/links';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { HOME_FEEDS, useHomeFeed, type HomeFeed } from '@/hooks/community/usePosts';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Button } from '@/components/ui/Button';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import { portfolioKey } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import {
   FIRST_MATCHES_SHOWN,
   useCommunitySearch,

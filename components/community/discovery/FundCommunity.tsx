@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/core/common/format';
 import { fundCircleId } from '@/core/community/circle';
 import { WHOLE_BP } from '@/core/portfolios/mix';
 import { portfolioKey } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useRecordsHolding } from '@/hooks/community/useRecords';
 import { openCircle } from '@/components/links';
 import { portfolioHref } from '@/components/portfolios/links';

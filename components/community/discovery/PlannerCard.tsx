@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { User } from '@/core/user/user';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSession } from '@/stores/user/session';
 import { RecordSummaryFacts } from '@/components/portfolios/lists/RecordSummaryCard';
 import { Card } from '@/components/ui/Card';

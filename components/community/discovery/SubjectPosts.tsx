@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listIdOf } from '@/core/community/listing';
 import type { Tag } from '@/core/community/tags';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useBestPosts } from '@/hooks/community/usePosts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Evidence } from '@/core/community/evidence/evidence';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCardPreview } from '@/hooks/community/useEvidence';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { Notice } from '@/components/ui/Notice';

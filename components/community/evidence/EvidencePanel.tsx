@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
 import { isoDate, type EpochDay } from '@/core/common/dates';
@@ -11,6 +10,7 @@ import type { Evidence } from '@/core/community/evidence/evidence';
 import { lastValueOf, type Curve } from '@/core/market/growth';
 import { unpackCurve } from '@/core/market/packedCurve';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Legend } from '@/components/charts/Legend';
 import { COMPARED_TONES } from '@/components/funds/compare/tones';
 import { Card } from '@/components/ui/Card';

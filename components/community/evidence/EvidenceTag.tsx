@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isSimulated, type Evidence } from '@/core/community/evidence/evidence';
 import { Tag } from '@/components/ui/Tag';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 /** Says whether figures are simulated or a record. It goes wherever they do. */
 export function EvidenceTag({ evidence }: { evidence: Evidence }): ReactElement {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Evidence } from '@/core/community/evidence/evidence';
 import type { Post } from '@/core/community/post';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePostCard } from '@/hooks/community/useEvidence';
 import { Notice } from '@/components/ui/Notice';
 import { EvidencePanel } from './EvidencePanel';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fundCodesOfEvidence, type Evidence } from '@/core/community/evidence/evidence';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { attachEvidence } from '@/stores/community/postDrafts';

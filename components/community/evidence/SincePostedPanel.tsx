@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
 import { isoDate } from '@/core/common/dates';
 import type { Evidence } from '@/core/community/evidence/evidence';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSincePosted } from '@/hooks/community/useEvidence';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { FactList, FactStrip } from '@/components/ui/figures/Facts';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { MAX_PHOTOS } from '@/core/community/photos';
 import { MAX_TAGS } from '@/core/community/post';
 import { packTag, type Tag } from '@/core/community/tags';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useDraftThumbnail, type PhotoAttacher } from '@/hooks/community/useComposer';
 import { changePostDraft, detachPhoto, type PostDraft } from '@/stores/community/postDrafts';

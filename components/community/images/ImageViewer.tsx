@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { space } from '@/constants/scales';
 import { mayBeTransparent, PHOTO_BACKGROUND, photoUri } from '@/core/community/photos';
 import type { ImageDoc } from '@/core/community/post';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useImageDoc } from '@/hooks/community/usePosts';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { communityPaths } from '@/core/community/paths';
 import type { Post, ThumbnailsDoc } from '@/core/community/post';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useImageDoc } from '@/hooks/community/usePosts';
 import { ImageViewer } from '@/components/onDemand';
 import { Thumbnail, ThumbnailGrid } from './Thumbnails';

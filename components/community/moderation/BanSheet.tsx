@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BAN_DAYS, type BanLength } from '@/core/community/moderation';
 import { keysOf } from '@/core/common/collections/records';
 import { isBanned } from '@/core/user/user';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { banText } from '@/locales/text/times';
 import { Notice } from '@/components/ui/Notice';
 import { usePerson } from '@/hooks/community/usePerson';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBans } from '@/hooks/community/useModeration';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { banText } from '@/locales/text/times';
 import { Byline } from '../people/Byline';
 import { PagedList } from '@/components/frame/PagedList';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_WORD_LENGTH } from '@/core/community/words';
 import { useBlockedWords } from '@/hooks/community/useModeration';
 import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { TextField } from '@/components/ui/forms/Input';
 import { Pill, PillRow } from '@/components/ui/Pill';

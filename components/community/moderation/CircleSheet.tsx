@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_CIRCLE_ABOUT_LENGTH, MAX_CIRCLE_NAME_LENGTH, fundCodeOfCircle, type Topic } from '@/core/community/circle';
 import { Sheet } from '@/components/onDemand';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useModerationCommand } from './useModerationCommand';
 
 export function CircleSheet({ circle, onClose }: { circle: Topic; onClose: () => void }): ReactElement {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CommandOf } from '@/core/community/moderation';
 import { MAX_CREDENTIAL_LENGTH } from '@/core/user/user';
 import { Sheet } from '@/components/onDemand';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useModerationCommand } from './useModerationCommand';
 
 /** Asks a moderator what they checked, which the planner's profile then shows. */

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shanghaiDateTime } from '@/core/common/dates';
 import { IMPORT_OUTCOMES, type ImportReport } from '@/core/market/feed/importReport';
 import { formatWhole, MISSING } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFeedHealth } from '@/hooks/community/useModeration';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { NoDataYet } from '@/components/frame/NoDataYet';

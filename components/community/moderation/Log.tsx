@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ModerationLogEntry } from '@/core/community/log';
 import { DELETED_USER_ID } from '@/core/user/user';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useModerationLog } from '@/hooks/community/useModeration';
 import { usePerson } from '@/hooks/community/usePerson';
 import { localDateTime } from '@/locales/text/times';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CommandOf } from '@/core/community/moderation';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useApplications, usePlanners } from '@/hooks/community/useModeration';
 import { Byline } from '../people/Byline';
 import { PagedList } from '@/components/frame/PagedList';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Review } from '@/core/community/report';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useReviews } from '@/hooks/community/useModeration';
 import { PagedList } from '@/components/frame/PagedList';
 import { BanSheet } from './BanSheet';

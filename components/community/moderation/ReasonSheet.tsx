@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CommandOf } from '@/core/community/moderation';
 import { MAX_REPORT_NOTE_LENGTH } from '@/core/community/report';
 import { Sheet } from '@/components/onDemand';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useModerationCommand } from './useModerationCommand';
 
 type WithoutReason<Each> = Each extends unknown ? Omit<Each, 'reason'> : never;

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Post } from '@/core/community/post';
 import {
   authorIdOf,
@@ -15,6 +14,7 @@ import { sessionPath, type LiveSession } from '@/core/learning/session';
 import type { Description } from '@/core/portfolios/portfolio';
 import { DELETED_USER_ID } from '@/core/user/user';
 import { usePrivateDoc } from '@/hooks/common/usePrivateDoc';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Byline } from '../people/Byline';
 import { PostImages } from '../images/PostImages';
 import { portfolioHref } from '@/components/portfolios/links';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SignedInOnly } from '@/components/user/account/SignedInOnly';
 import { BackHeader } from '@/components/frame/Headers';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 /** Hides the moderation screens from other users. The real protection is in the rules and the functions. */
 export function StaffOnly({ children }: { children: ReactElement }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export const STAFF_ICONS = {
   queue: 'flag',

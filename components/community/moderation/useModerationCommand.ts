@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { ModerationCommand } from '@/core/community/moderation';
 import { sendModerationCommand } from '@/stores/community/moderation';
 import type { AsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { toast } from '@/lib/common/toast';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePerson } from '@/hooks/community/usePerson';
 import { agoText } from '@/locales/text/times';
 import { openPerson } from '@/components/links';

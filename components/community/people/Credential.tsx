@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { shanghaiDate } from '@/core/common/dates';
 import type { User } from '@/core/user/user';
 import { Icon } from '@/components/ui/Icon';
 import { FinePrint, Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 /** What a moderator checked before approving a planner, and when. */
 export function Credential({ of: { role, credential } }: { of: User<number> }): ReactElement | null {

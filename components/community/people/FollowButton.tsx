@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useFollowedIds } from '@/hooks/community/useFollowedPeople';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Paged } from '@/hooks/common/usePaged';
 import type { Loaded } from '@/hooks/common/useResources';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Account } from '@/stores/user/session';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { excerptOf } from '@/core/community/text';
 import type { User } from '@/core/user/user';
 import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePeopleSearch } from '@/hooks/community/useCommunitySearch';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { NoMatches, SearchInput } from '@/components/frame/Search';

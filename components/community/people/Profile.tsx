@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { paths } from '@/core/common/documents/paths';
 import { isBanned, type User } from '@/core/user/user';
 import { useBlockedIds } from '@/hooks/community/useBlocks';
 import { useNow } from '@/hooks/common/useNow';
 import { usePostsOf } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Appearances } from '@/components/learning/Appearances';
 import { BanNotice } from '../BanNotice';
 import { ContentMenu } from '../ContentMenu';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { fromLocalDate } from '@/core/common/dates';
@@ -8,6 +7,7 @@ import { formatWhole } from '@/core/common/format';
 import { singleLine } from '@/core/community/text';
 import { isBanned, type User } from '@/core/user/user';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { banText } from '@/locales/text/times';
 import { LinkedText } from '../LinkedText';
 import { Avatar } from './Avatar';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Role } from '@/core/user/user';
 import { Tag } from '@/components/ui/Tag';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const LOOKS = {
   planner: { icon: 'award', tone: 'accent' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { singleLine } from '@/core/community/text';
 import type { User } from '@/core/user/user';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Credential } from './Credential';
 
 export function ShareProfileButton({ person }: { person: User<number> }): ReactElement {

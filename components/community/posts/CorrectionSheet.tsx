@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_CORRECTION_LENGTH } from '@/core/community/post';
 import { singleLine } from '@/core/community/text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { toast } from '@/lib/common/toast';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import type { Post } from '@/core/community/post';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { localDateTime } from '@/locales/text/times';
 import { Text } from '@/components/ui/Text';
 import { LinkedText } from '../LinkedText';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Paged } from '@/hooks/common/usePaged';
 import type { PostFeed, FeedItem } from '@/hooks/community/usePosts';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { isPost } from '@/lib/community/posts';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import type { Rows } from '@/components/frame/DataFrame';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Hideable } from '@/core/community/post';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export function HiddenNotice({ status, hiddenReason: reason }: Hideable): ReactElement | null {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { setLiked, type LikeChange } from '@/stores/community/likes';

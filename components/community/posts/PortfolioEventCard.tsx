@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import type { PortfolioEvent } from '@/core/community/portfolioEvent';
 import { logEntryKindOf } from '@/core/portfolios/rebalance';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useStoredRecord } from '@/hooks/community/useRecords';
 import { ChangeTable } from '@/components/portfolios/ChangeTable';
 import { portfolioHref } from '@/components/portfolios/links';

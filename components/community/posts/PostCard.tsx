@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { formatWhole } from '@/core/common/format';
 import { singleLine } from '@/core/community/text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PostWithLike } from '@/lib/community/posts';
 import { openPost } from '@/components/links';
 import { Card } from '@/components/ui/Card';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Circle } from '@/core/community/circle';
 import { communityPaths } from '@/core/community/paths';
 import { MAX_TITLE_LENGTH } from '@/core/community/post';
 import { formatWhole } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useComposer, usePhotoAttacher } from '@/hooks/community/useComposer';
 import { sendPost } from '@/stores/community/posts';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { communityPaths } from '@/core/community/paths';
 import type { Post } from '@/core/community/post';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { deletePost } from '@/stores/community/posts';
 import { goBack } from '@/components/frame/Headers';
 import { ShareSheet } from '@/components/onDemand';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Post } from '@/core/community/post';
 import { singleLine } from '@/core/community/text';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { agoText } from '@/locales/text/times';
 import { openPost } from '@/components/links';
 import { Card } from '@/components/ui/Card';

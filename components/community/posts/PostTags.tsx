@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { unpackTag } from '@/core/community/tags';
 import { openFund, openManager } from '@/components/links';
 import { Pill, PillRow } from '@/components/ui/Pill';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const KINDS = { fund: { icon: 'trending-up', open: openFund }, manager: { icon: 'user', open: openManager } } as const;
 

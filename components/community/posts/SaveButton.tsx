@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOwnList } from '@/hooks/common/useOwnList';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { toast } from '@/lib/common/toast';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePerson } from '@/hooks/community/usePerson';
 import { Text } from '@/components/ui/Text';
 import { RoleBadge } from '../people/RoleBadge';

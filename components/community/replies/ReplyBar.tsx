@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { communityPaths } from '@/core/community/paths';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useComposer } from '@/hooks/community/useComposer';
 import { changePostDraft, postDraftKey } from '@/stores/community/postDrafts';
 import { sendReply } from '@/stores/community/replies';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { communityPaths } from '@/core/community/paths';
 import type { Post } from '@/core/community/post';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import type { ReplyWithLike } from '@/lib/community/replies';
 import { deleteReply, startAnswer } from '@/stores/community/replies';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useReplies } from '@/hooks/community/useReplies';
 import type { PostWithLike } from '@/lib/community/posts';
 import { DataFrame } from '@/components/frame/DataFrame';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTray } from '@/hooks/funds/useTray';
 import type { TrayItem, TrayKind } from '@/stores/funds/trays';
 import { Pill } from '@/components/ui/Pill';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_COMPARED } from '@/core/funds/comparison';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Tray } from '@/hooks/funds/useTray';
 import { toast } from '@/lib/common/toast';
 import type { TrayKind } from '@/stores/funds/trays';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Tray } from '@/hooks/funds/useTray';
 import { IconButton } from '@/components/ui/IconButton';
 import { FinePrint, Text } from '@/components/ui/Text';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EpochDay } from '@/core/common/dates';
 import type { Comparator } from '@/core/market/benchmark';
 import type { Calendar } from '@/core/market/calendar';
@@ -8,6 +7,7 @@ import { comparedReturns } from '@/core/funds/comparison';
 import { LineChart } from '@/components/charts/LineChart';
 import { Choice } from '@/components/ui/forms/Choice';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { nameForRow } from '../shortNames';
 import { COMPARED_TONES } from './tones';
 

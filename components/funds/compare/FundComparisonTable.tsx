@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPoints, formatTwoDecimals } from '@/core/common/format';
 import type { Fund } from '@/core/funds/fund';
 import { pairCorrelations } from '@/core/funds/comparison';
 import { sharedHoldings } from '@/core/funds/stocks/stocks';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { FundComparison } from '@/hooks/funds/useFundComparison';
 import { useIsSilent } from '@/hooks/funds/useIsSilent';
 import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
 import type { Manager } from '@/core/funds/managers/manager';
 import { SCORE_PARTS } from '@/core/funds/scores/scores';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Managers } from '@/hooks/funds/useManagers';
 import { sizeText, yearsText } from '@/locales/text/figures';
 import { MethodsButton } from '@/components/frame/MethodsButton';

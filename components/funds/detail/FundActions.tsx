@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openTradeForm } from '@/components/links';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export function FundActions({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { chartedPeriod, type FundPeriod } from '@/core/funds/analysis/fundPeriod';
 import { RETURN_PERIODS } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useComparator } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { BanNotice } from '@/components/community/BanNotice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { NamedFund } from '@/core/funds/names';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { useWatchSwitch } from '@/hooks/funds/useWatchlist';
 import { IconButton } from '@/components/ui/IconButton';

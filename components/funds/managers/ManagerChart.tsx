@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FundType } from '@/core/funds/fund';
 import { onManagerDays } from '@/core/funds/managers/tenureReturns';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Managers } from '@/hooks/funds/useManagers';
 import { ReturnChart } from '@/components/charts/ReturnChart';
 import { Notice } from '@/components/ui/Notice';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole, MISSING } from '@/core/common/format';
 import { excessOf } from '@/core/funds/analysis/excess';
 import type { ManagedFund } from '@/core/funds/managers/manager';
 import { tenureKey, type TenureReturn } from '@/core/funds/managers/tenureReturns';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useManagers, type Managers } from '@/hooks/funds/useManagers';
 import { sizeText, yearsText } from '@/locales/text/figures';
 import { ComparePill } from '../compare/ComparePill';

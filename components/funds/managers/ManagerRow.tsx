@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
 import type { ManagerSummary } from '@/core/funds/managers/manager';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { yearsText } from '@/locales/text/figures';
 import type { Rows } from '@/components/frame/DataFrame';
 import { Card } from '@/components/ui/Card';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import type { Tone } from '@/constants/palettes';
@@ -7,6 +6,7 @@ import { size, textStyles } from '@/constants/scales';
 import type { ScoreParts } from '@/core/funds/scores/measures';
 import { SCORE_PARTS } from '@/core/funds/scores/scores';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { polar } from '@/components/charts/polar';
 import { Text } from '@/components/ui/Text';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { size } from '@/constants/scales';
 import { formatWhole } from '@/core/common/format';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Text } from '@/components/ui/Text';
 
 const RING = { r: 45, fill: 'none', strokeWidth: 9 };

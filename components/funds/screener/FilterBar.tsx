@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
 import { conditionsOf, PRESETS, withoutCondition } from '@/core/funds/catalogue/screener';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ScreenerResult } from '@/hooks/funds/useScreener';
 import { applySavedFilter, setFilter, useScreenerStore } from '@/stores/funds/screener';
 import { Button } from '@/components/ui/Button';

@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
@@ -20,6 +19,7 @@ import {
   type FundFilter,
   type ScreenFigure,
 } from '@/core/funds/catalogue/screener';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { sizeUnitsPerBn } from '@/locales/text/figures';
 import { setFilter } from '@/stores/funds/screener';
 import { Blocks } from '@/components/frame/Screen';
@@ -47,8 +47,8 @@ const SIGNED_KEYPAD = Platform.select({
 } as const);
 
 export function FilterSheet({ catalogue, initial, onClose }: FilterSheetProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const sizeUnits = sizeUnitsPerBn(i18n.language);
+  const { t, language } = useTranslation();
+  const sizeUnits = sizeUnitsPerBn(language);
   const { values, handleChange, setValues, submitForm } = useFormik({
     initialValues: entryOfFilter(initial, sizeUnits),
     validate: (entry) => readFilterEntry(entry, sizeUnits).errors,

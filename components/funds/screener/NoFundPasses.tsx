@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NO_FILTER, tightestCondition, withoutCondition } from '@/core/funds/catalogue/screener';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ScreenerResult } from '@/hooks/funds/useScreener';
 import { setFilter } from '@/stores/funds/screener';
 import { Button } from '@/components/ui/Button';

@@ -1,9 +1,9 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import type { TileIcon } from '@/components/ui/IconTile';
 import { TileStrip } from '@/components/ui/TileStrip';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const SCREENS = {
   rankings: { href: '/rankings', tileIcon: { icon: 'award', tone: 'warning' } },

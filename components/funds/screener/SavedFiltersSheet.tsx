@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { conditionsOf } from '@/core/funds/catalogue/screener';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import {
   applySavedFilter,
   deleteSavedFilter,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listedFundAt } from '@/core/funds/catalogue/families';
 import { keysOf } from '@/core/common/collections/records';
 import { LIMITS, type ScreenFigure } from '@/core/funds/catalogue/screener';
 import type { FundType } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useScreener, type ScreenerResult } from '@/hooks/funds/useScreener';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { FundRow } from '../FundRow';

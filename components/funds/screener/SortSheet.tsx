@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LOWER_IS_BETTER, SCREEN_FIGURES } from '@/core/funds/catalogue/screener';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useScreenerStore } from '@/stores/funds/screener';
 import { Sheet } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';

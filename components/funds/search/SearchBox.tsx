@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchInput } from '@/components/frame/Search';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { clearRecentPicks, useRecentPicks } from '@/stores/funds/recentPicks';
 import { nameForPill } from '../shortNames';
 import { openPick } from './picks';

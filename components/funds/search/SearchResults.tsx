@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { NoMatches } from '@/components/frame/Search';
 import { Card } from '@/components/ui/Card';
@@ -7,6 +6,7 @@ import { Choice } from '@/components/ui/forms/Choice';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { formatWhole } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useMarketSearch, type MarketMatches, type OtherMatch } from '@/hooks/funds/useMarketSearch';
 import { SEARCH_KINDS, type SearchKind } from '@/stores/funds/recentPicks';
 import { FundRow } from '../FundRow';

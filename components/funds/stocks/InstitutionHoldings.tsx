@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole, formatWholeChange } from '@/core/common/format';
 import {
   SHARE_CHANGES,
@@ -8,6 +7,7 @@ import {
   type InstitutionHolding,
   type ShareChange,
 } from '@/core/funds/stocks/institution';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useInstitution } from '@/hooks/funds/useInstitutions';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { openStock } from '@/components/links';

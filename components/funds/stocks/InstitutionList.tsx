@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
 import type { InstitutionSummary } from '@/core/funds/stocks/institution';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useInstitutions } from '@/hooks/funds/useInstitutions';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Card } from '@/components/ui/Card';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPoints } from '@/core/common/format';
 import type { Holder } from '@/core/funds/stocks/stocks';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useStockHolders } from '@/hooks/funds/useStocks';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { FundRow } from '../FundRow';

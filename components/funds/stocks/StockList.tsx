@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPoints, formatWhole } from '@/core/common/format';
 import type { StockSummary } from '@/core/funds/stocks/stocks';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useStockSearch, type StockOrder } from '@/hooks/funds/useStocks';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { NoMatches } from '@/components/frame/Search';

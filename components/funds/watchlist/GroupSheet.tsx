@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/onDemand';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { MAX_GROUP_NAME_LENGTH, type WatchEntry } from '@/core/funds/watchlist';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { groupFunds, unwatchFund } from '@/stores/funds/watchlist';
 

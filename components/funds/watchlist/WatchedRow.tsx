@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openFund } from '@/components/links';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { space } from '@/constants/scales';
 import type { WatchedFund } from '@/core/funds/watchlist';
 import { lastDateOf } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { FundTrendLine } from '../FundTrendLine';
 import { dayFigure } from './dayFigure';
 

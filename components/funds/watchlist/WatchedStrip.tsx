@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { openFund } from '@/components/links';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { size, space } from '@/constants/scales';
 import { lastDateOf } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWatchlist } from '@/hooks/funds/useWatchlist';
 import { nameForPill } from '../shortNames';
 import { dayFigure } from './dayFigure';

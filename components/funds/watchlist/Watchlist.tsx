@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -9,6 +8,7 @@ import { Prompt } from '@/components/ui/Prompt';
 import { LIST_SKELETON } from '@/components/ui/Skeleton';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { groupsOf, sortWatched, type WatchEntry } from '@/core/funds/watchlist';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFundNames } from '@/hooks/funds/useFundNames';
 import { useWatchlist } from '@/hooks/funds/useWatchlist';
 import { useSettings } from '@/stores/user/settings';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SortHeading } from '@/components/ui/figures/SortHeading';
 import { space } from '@/constants/scales';
 import type { WatchlistOrder } from '@/core/funds/watchlist';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSettings } from '@/stores/user/settings';
 
 const COLUMNS = ['dayReturn', 'return1y', 'returnSinceWatched'] as const;

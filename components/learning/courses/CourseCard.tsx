@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { doneCountOf } from '@/core/learning/course';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useDoneIds, type MyCourse } from '@/hooks/learning/useCourses';
 import { Tag } from '../../ui/Tag';
 import { MediaCard } from '../MediaCard';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCourse, useDoneIds } from '@/hooks/learning/useCourses';
 import { DataFrame } from '../../frame/DataFrame';
 import { BackHeader } from '../../frame/Headers';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DONE_LESSONS, useDoneIds } from '@/hooks/learning/useCourses';
 import { useIsBanned } from '@/hooks/community/useWriteRestriction';
 import { BanNotice } from '../../community/BanNotice';
 import { setListed } from '@/stores/common/ownLists';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Button, ButtonRow } from '../../ui/Button';
 

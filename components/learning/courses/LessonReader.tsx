@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isLocked, lessonPath } from '@/core/learning/course';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCourse } from '@/hooks/learning/useCourses';
 import { DataFrame } from '../../frame/DataFrame';
 import { BackHeader } from '../../frame/Headers';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isLocked, type LessonOutline } from '@/core/learning/course';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useDoneIds, type MyCourse } from '@/hooks/learning/useCourses';
 import { Card } from '../../ui/Card';
 import type { TileIcon } from '../../ui/IconTile';

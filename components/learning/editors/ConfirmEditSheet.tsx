@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Edit } from '@/core/learning/edits';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useContentEdit } from '@/hooks/learning/useContentEditor';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { toast } from '@/lib/common/toast';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Course } from '@/core/learning/course';
 import { courseErrors, type CourseFields } from '@/core/learning/edits';
 import { ChoiceField } from '@/components/ui/forms/Choice';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Text } from '../../ui/Text';
 import { CourseCard } from '../courses/CourseCard';
 import { EditorScreen } from './EditorScreen';

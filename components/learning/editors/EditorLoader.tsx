@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePublishedDoc } from '@/hooks/common/useWatchedDoc';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
 import { BackHeader } from '@/components/frame/Headers';

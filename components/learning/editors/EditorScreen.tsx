@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useContentForm, type ContentForm, type EditorConfig } from '@/hooks/learning/useContentEditor';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { BackHeader, goBack } from '../../frame/Headers';
 import { LeaveSheet } from '../../frame/LeaveSheet';
 import { Page, Screen } from '../../frame/Screen';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { TextField } from '@/components/ui/forms/Input';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const URL_INPUT = { inputMode: 'url', autoCapitalize: 'none', placeholder: 'https://' } as const;
 

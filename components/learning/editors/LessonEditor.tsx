@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { coursePath, type Lesson } from '@/core/learning/course';
 import { isHttpsUrl, lessonErrors, type LessonFields } from '@/core/learning/edits';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Text } from '../../ui/Text';
 import { LessonBody } from '../courses/LessonContent';
 import { EditorScreen } from './EditorScreen';

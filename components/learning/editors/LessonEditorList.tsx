@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import { coursePath, type Course, type Lesson } from '@/core/learning/course';
@@ -8,6 +7,7 @@ import { learningQueries } from '@/core/learning/queries';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { useContentEdit } from '@/hooks/learning/useContentEditor';
 import { usePrivateList } from '@/hooks/common/usePaged';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePublishedDoc } from '@/hooks/common/useWatchedDoc';
 import { BackHeader } from '@/components/frame/Headers';
 import { PagedList } from '@/components/frame/PagedList';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { paths } from '@/core/common/documents/paths';
 import { PersonPicker } from '@/components/community/people/PersonPicker';
 import { ManagerPicker } from '@/components/onDemand';
 import { Field } from '@/components/ui/forms/Field';
 import { Pill, PillRow } from '@/components/ui/Pill';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { ProfileLink } from '../ProfileLink';
 
 interface ProfileFieldProps {

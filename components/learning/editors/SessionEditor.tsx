@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DAY_MS, plusMonths } from '@/core/common/dates';
 import { isHttpsUrl, sessionErrors, type SessionFields } from '@/core/learning/edits';
 import { SESSION_KINDS, stateOnSaving, type LiveSession } from '@/core/learning/session';
 import { clockEntryOf, sessionFieldsOf, type SessionEntry } from '@/core/learning/sessionEntry';
 import type { ContentForm } from '@/hooks/learning/useContentEditor';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { zoneText } from '@/locales/text/sessionTimes';
 import { ChoiceField } from '@/components/ui/forms/Choice';
 import { DateField } from '@/components/ui/forms/DateField';

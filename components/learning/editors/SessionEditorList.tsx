@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { learningQueries } from '@/core/learning/queries';
 import type { LiveSession } from '@/core/learning/session';
 import { bindQuery } from '@/core/common/documents/queryShape';
 import { usePrivateList } from '@/hooks/common/usePaged';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { PagedList } from '@/components/frame/PagedList';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { SessionCard } from '../live/SessionCard';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useComposer } from '@/hooks/community/useComposer';
 import { sendComment } from '@/stores/learning/comments';
 import { useSession, type Account } from '@/stores/user/session';

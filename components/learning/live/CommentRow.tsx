@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { singleLine } from '@/core/community/text';
 import type { LiveComment } from '@/core/learning/session';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { agoText } from '@/locales/text/times';
 import { Avatar } from '@/components/community/people/Avatar';
 import { RoleBadge } from '@/components/community/people/RoleBadge';

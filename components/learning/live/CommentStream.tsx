@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { commentPath, type LiveComment, type LiveSession } from '@/core/learning/session';
 import { useLiveComments } from '@/hooks/learning/useLive';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { removeDoc } from '@/lib/common/firebase/writes';
 import { actAs } from '@/stores/user/session';
 import { ContentSheet } from '../../community/ContentSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { followSession, unfollowSession } from '@/stores/learning/reminders';
 import { useViewing, type FollowedSession } from '@/stores/learning/viewing';
 import { Button } from '../../ui/Button';

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePublishedDoc } from '@/hooks/common/useWatchedDoc';
 import { useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { saveFollowedSession, updateReminder, unfollowSession } from '@/stores/learning/reminders';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LiveSession } from '@/core/learning/session';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { startText } from '@/locales/text/sessionTimes';
 import { Blocks } from '../../frame/Screen';
 import { Card } from '../../ui/Card';

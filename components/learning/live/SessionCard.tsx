@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sessionPath, type LiveSession } from '@/core/learning/session';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { clockText, startText } from '@/locales/text/sessionTimes';
 import { playbackPositionOf, useViewing } from '@/stores/learning/viewing';
 import { Tag } from '../../ui/Tag';

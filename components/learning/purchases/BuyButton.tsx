@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePrice, type MyCourse } from '@/hooks/learning/useCourses';
 import { refreshShownData } from '@/lib/common/queries';
 import { surroundings } from '@/lib/surroundings';
 import { buyCourse } from '@/stores/learning/purchases';
 import { signInFirst } from '@/stores/user/signInFirst';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

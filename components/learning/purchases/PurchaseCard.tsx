@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Purchase } from '@/core/learning/purchase';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { localDateTime } from '@/locales/text/times';
 import { Tag } from '../../ui/Tag';
 import { MediaCard } from '../MediaCard';

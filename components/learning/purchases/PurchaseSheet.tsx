@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Course } from '@/core/learning/course';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Sheet } from '../../onDemand';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';

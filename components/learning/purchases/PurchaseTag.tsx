@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PurchaseState } from '@/core/learning/purchase';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Tag } from '../../ui/Tag';
 
 const LOOKS = {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { restorePurchases } from '@/stores/learning/purchases';
 import type { AsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { toast } from '@/lib/common/toast';
 

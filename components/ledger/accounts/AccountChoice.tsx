@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { AccountScope } from '@/hooks/ledger/useAccountScope';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { accountName } from '@/locales/text/trades';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/Input';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { MAX_ACCOUNT_NAME_LENGTH, DEFAULT_ACCOUNT_ID, type LedgerAccount } from '@/core/ledger/model/account';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountForm } from '@/hooks/ledger/useAccountForm';
 
 interface AccountSheetProps {

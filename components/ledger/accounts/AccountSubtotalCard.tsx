@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { AccountSubtotal } from '@/hooks/ledger/useAccounts';
 import { accountName } from '@/locales/text/trades';
 import { Card } from '@/components/ui/Card';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/onDemand';
 import { ChoiceField } from '@/components/ui/forms/Choice';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
@@ -8,6 +7,7 @@ import { shanghaiDate } from '@/core/common/dates';
 import type { Position } from '@/core/ledger/accounting/position';
 import { chooseDividends } from '@/core/ledger/model/dividendChoice';
 import { DIVIDEND_CHOICES, EARLIEST_TRADE_DATE } from '@/core/ledger/model/trade';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { commitLedger } from '@/stores/ledger/commit';
 import type { Account } from '@/stores/user/session';

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { formatMoney } from '@/core/common/format';
@@ -8,6 +7,7 @@ import type { Position } from '@/core/ledger/accounting/position';
 import { asCalculated } from '@/core/ledger/model/dividendChoice';
 import { withReinvestmentAnswer, likelyReinvestments } from '@/core/ledger/reports/upgradeSummary';
 import { savedVersion } from '@/core/ledger/sync/merge';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { commitLedger } from '@/stores/ledger/commit';
 

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openTrade, openTradeForm } from '@/components/links';
 import { Card } from '@/components/ui/Card';
 import type { TileIcon } from '@/components/ui/IconTile';
@@ -15,6 +14,7 @@ import type { Posting } from '@/core/ledger/accounting/posting';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import { EARLIEST_TRADE_DATE, tradeKind, type LedgerTrade } from '@/core/ledger/model/trade';
 import type { FundSeries } from '@/core/market/navSeries';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { tradeText, tradeTitle, unitsText, withAccount } from '@/locales/text/trades';
 
 const ICONS: Record<Posting['kind'], TileIcon> = {

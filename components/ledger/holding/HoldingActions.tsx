@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Holding } from '@/core/ledger/reports/holdings';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { openTradeForm } from '@/components/links';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 interface HoldingActionsProps {
   code: string;

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LineChart } from '@/components/charts/LineChart';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartLine } from '@/components/charts/plot';
@@ -8,6 +7,7 @@ import { size } from '@/constants/scales';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import { heldNavCurve, markedDays, TRADE_MARKS, type TradeMark } from '@/core/ledger/reports/holdingChart';
 import type { Holding } from '@/core/ledger/reports/holdings';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useProfitCurve } from '@/hooks/ledger/useLedgerAnalysis';
 

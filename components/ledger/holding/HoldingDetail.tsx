@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Choice } from '@/components/ui/forms/Choice';
 import { Notice } from '@/components/ui/Notice';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { sum } from '@/core/common/math/sum';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { AccountScope } from '@/hooks/ledger/useAccountScope';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useSellableLots, type SellableLots } from '@/hooks/ledger/useSellableLots';

@@ -1,5 +1,4 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BelowTheFold } from '@/components/frame/BelowTheFold';
 import { FundTitle } from '@/components/funds/FundTitle';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +6,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { formatNav, formatUnits } from '@/core/common/format';
 import { trackedIndexQuote } from '@/core/ledger/reports/holdingList';
 import type { Holding } from '@/core/ledger/reports/holdings';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useIndexQuotes, type LedgerView } from '@/hooks/ledger/useLedger';
 import type { SellableLots } from '@/hooks/ledger/useSellableLots';
 import { accountName } from '@/locales/text/trades';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { EndFigure } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
@@ -9,6 +8,7 @@ import { formatRate } from '@/core/common/format';
 import { LONG_HELD } from '@/core/ledger/accounting/lots';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import type { LotStatus } from '@/core/ledger/reports/saleQuote';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { unitsText, withAccount } from '@/locales/text/trades';
 
 interface LotRowProps {

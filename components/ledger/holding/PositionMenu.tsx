@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { formatMoney } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
 import { saleQuote } from '@/core/ledger/reports/saleQuote';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { SellableLots } from '@/hooks/ledger/useSellableLots';
 import { openTradeForm } from '@/components/links';
 import { DividendChoiceSheet } from './DividendChoiceSheet';

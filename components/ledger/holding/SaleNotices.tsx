@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { isoDate } from '@/core/common/dates';
 import { formatUnits } from '@/core/common/format';
 import { saleWarnings, type LotStatus } from '@/core/ledger/reports/saleQuote';
 import type { FundMarket } from '@/core/market/dealing';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 /** Warns of units in a sell that are locked, or were bought in the last seven days. */
 export function SaleNotices({

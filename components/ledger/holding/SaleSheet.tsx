@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/onDemand';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/figures/Facts';
@@ -14,6 +13,7 @@ import { unitsE2For, worthFen, type UnitsE2 } from '@/core/common/money';
 import { decimalText } from '@/core/common/typedNumber';
 import { readNumber } from '@/core/ledger/model/entryNumbers';
 import { feeFreeUnitsE2, saleQuote } from '@/core/ledger/reports/saleQuote';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { SellableLots } from '@/hooks/ledger/useSellableLots';
 import { currencyName, unitsText } from '@/locales/text/trades';
 import { SaleNotices } from './SaleNotices';

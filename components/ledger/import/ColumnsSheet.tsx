@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FIELDS, type Field } from '@/core/ledger/import/cells/columnTitles';
 import { FIELDS_OF, type Layout, type Mapping } from '@/core/ledger/import/read/layout';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { columnText, columnTitle } from '@/locales/text/importing';
 import { Blocks } from '../../frame/Screen';
 import { Sheet } from '../../onDemand';

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FundPicker } from '@/components/onDemand';
 import { Button } from '@/components/ui/Button';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import type { NameLookup } from '@/core/funds/catalogue/nameLookup';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 interface FundNameChoiceProps {
   name: string;

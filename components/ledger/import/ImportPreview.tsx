@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatWhole } from '@/core/common/format';
 import { groupBy } from '@/core/common/collections/groupBy';
 import type { ImportReview } from '@/core/ledger/import/review/review';
 import type { ReviewedRow, RowStatus } from '@/core/ledger/import/rowOutcomes';
 import { MAX_TRADES } from '@/core/ledger/model/trade';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useImport, type ImportView } from '@/hooks/ledger/moveIn/useImport';
 import type { OpenedFile } from '@/hooks/ledger/moveIn/useStatement';
 import { fileErrorText } from '@/locales/text/importing';

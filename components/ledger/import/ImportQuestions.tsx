@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Pill, PillRow } from '@/components/ui/Pill';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { keysOf } from '@/core/common/collections/records';
 import { TYPE_ANSWERS } from '@/core/ledger/import/cells/typeWords';
 import type { RowQuestion } from '@/core/ledger/import/review/review';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ImportView } from '@/hooks/ledger/moveIn/useImport';
 import { useWordAnswers } from '@/hooks/ledger/moveIn/useWordAnswers';
 import { askedQuestion, rowQuestionText } from '@/locales/text/importQuestions';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { Field } from '@/components/ui/forms/Field';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { CUTOFF_SECONDS } from '@/core/ledger/import/read/rows';
 import type { WordAnswer } from '@/core/ledger/import/read/subjects';
 import type { ImportReview } from '@/core/ledger/import/review/review';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ImportView } from '@/hooks/ledger/moveIn/useImport';
 import { useWordAnswers } from '@/hooks/ledger/moveIn/useWordAnswers';
 import { truncated, unreadText } from '@/locales/text/importing';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FileError } from '@/core/ledger/import/sheet';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { OpenedFile } from '@/hooks/ledger/moveIn/useStatement';
 import { clipboardText, pickFile } from '@/lib/ledger/pickFile';
 import { sheetsOf, type ChosenFile } from '@/lib/ledger/readFile';

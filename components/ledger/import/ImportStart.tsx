@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PastImport } from '@/core/ledger/import/history';
 import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { usePastImports } from '@/hooks/ledger/moveIn/usePastImports';
 import { importedText } from '@/locales/text/importing';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { FactStrip } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
@@ -7,6 +6,7 @@ import { Pill, PillRow } from '@/components/ui/Pill';
 import { keysOf } from '@/core/common/collections/records';
 import { formatWhole } from '@/core/common/format';
 import type { RowStatus } from '@/core/ledger/import/rowOutcomes';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ImportView } from '@/hooks/ledger/moveIn/useImport';
 import { AccountSheet } from '../accounts/AccountSheet';
 import { ColumnsSheet } from './ColumnsSheet';

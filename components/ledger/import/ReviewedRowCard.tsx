@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Tag, TagRow } from '@/components/ui/Tag';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/scales';
 import type { ReviewedRow } from '@/core/ledger/import/rowOutcomes';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ImportView } from '@/hooks/ledger/moveIn/useImport';
 import { rowErrorText, warningText } from '@/locales/text/importing';
 import { tradeText, withAccount } from '@/locales/text/trades';

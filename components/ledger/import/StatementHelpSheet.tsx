@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Blocks } from '@/components/frame/Screen';
 import { Sheet } from '@/components/onDemand';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import type { TileIcon } from '@/components/ui/IconTile';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Text } from '@/components/ui/Text';
 import { keysOf } from '@/core/common/collections/records';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const PLATFORM_ICONS = {
   eAccount: { icon: 'layers', tone: 'accent' },

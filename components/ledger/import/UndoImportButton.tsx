@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PastImport } from '@/core/ledger/import/history';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { undoImport } from '@/stores/ledger/imports';
 import { undoText } from '@/locales/text/importing';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FundTrendLine } from '@/components/funds/FundTrendLine';
 import { openHolding } from '@/components/links';
@@ -19,6 +18,7 @@ import { isSoldOut } from '@/core/ledger/reports/holdingList';
 import type { Holding } from '@/core/ledger/reports/holdings';
 import { likelyReinvestments } from '@/core/ledger/reports/upgradeSummary';
 import type { Quote } from '@/core/market/quote';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFundNames } from '@/hooks/funds/useFundNames';
 import { memoize } from '@/lib/common/memoize';
 import { IndexMove } from '../IndexMove';

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SortHeading } from '@/components/ui/figures/SortHeading';
 import { space } from '@/constants/scales';
 import type { HoldingOrder } from '@/core/ledger/reports/holdingList';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSettings } from '@/stores/user/settings';
 
 export function HoldingHeadings({ order }: { order: HoldingOrder }): ReactElement {

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { isSoldOut, sortHoldings, trackedIndexQuote } from '@/core/ledger/reports/holdingList';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { AccountScope } from '@/hooks/ledger/useAccountScope';
 import { useIndexQuotes, useLedger } from '@/hooks/ledger/useLedger';
 import { accountName } from '@/locales/text/trades';

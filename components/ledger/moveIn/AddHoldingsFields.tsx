@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchInput } from '@/components/frame/Search';
 import { DateField } from '@/components/ui/forms/DateField';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Prompt } from '@/components/ui/Prompt';
 import type { NamedFund } from '@/core/funds/names';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { AddHoldingsForm } from '@/hooks/ledger/moveIn/useAddHoldings';
 import { useSession } from '@/stores/user/session';
 import { AccountField } from '../accounts/AccountChoice';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FactStrip } from '@/components/ui/figures/Facts';
 import { moneyChange } from '@/components/ui/figures/figures';
@@ -7,6 +6,7 @@ import { ErrorText } from '@/components/ui/forms/Field';
 import { groupBy } from '@/core/common/collections/groupBy';
 import { formatMoney } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { AddHoldingsForm } from '@/hooks/ledger/moveIn/useAddHoldings';
 
 /** The totals so far in each currency, to hold against the platform's own, and the button that saves. */

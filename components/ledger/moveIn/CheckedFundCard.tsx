@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/forms/Input';
@@ -12,6 +11,7 @@ import { worthFen } from '@/core/common/money';
 import type { LedgerTrade, TradeTerms } from '@/core/ledger/model/trade';
 import { storedCorrection, type Comparison } from '@/core/ledger/moveIn/platformCheck';
 import type { Version } from '@/core/ledger/sync/merge';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import type { PlatformCheckRow, PlatformCheck } from '@/hooks/ledger/moveIn/usePlatformCheck';
 import { newId } from '@/lib/common/ids';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FundRow } from '@/components/funds/FundRow';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { NamedFund } from '@/core/funds/names';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFundSearch } from '@/hooks/funds/useFundSearch';
 
 const MAX_MATCHES = 6;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
@@ -12,6 +11,7 @@ import { size, space } from '@/constants/scales';
 import { isoDate } from '@/core/common/dates';
 import { formatMoney, formatNav } from '@/core/common/format';
 import type { NameLookup } from '@/core/funds/catalogue/nameLookup';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { HeldRow } from '@/hooks/ledger/moveIn/useAddHoldings';
 import { useWordAnswers } from '@/hooks/ledger/moveIn/useWordAnswers';
 import { currencyName, unitsText } from '@/locales/text/trades';

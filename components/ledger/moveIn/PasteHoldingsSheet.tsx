@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/onDemand';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/Input';
 import { MAX_PASTED_LENGTH, type PastedHolding } from '@/core/ledger/moveIn/pastedHoldings';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useNameLookup } from '@/hooks/ledger/moveIn/useNameLookup';
 import { usePastedHoldings } from '@/hooks/ledger/moveIn/usePastedHoldings';
 import { clipboardText } from '@/lib/ledger/pickFile';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FactStrip } from '@/components/ui/figures/Facts';
 import { Choice } from '@/components/ui/forms/Choice';
@@ -10,6 +9,7 @@ import { Pill, PillRow } from '@/components/ui/Pill';
 import { Prompt } from '@/components/ui/Prompt';
 import { Text } from '@/components/ui/Text';
 import { MEASURES } from '@/core/ledger/moveIn/platformCheck';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useNameLookup } from '@/hooks/ledger/moveIn/useNameLookup';
 import type { PlatformCheck } from '@/hooks/ledger/moveIn/usePlatformCheck';
 import { useWordAnswers } from '@/hooks/ledger/moveIn/useWordAnswers';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePlans } from '@/hooks/ledger/usePlans';
 import { Button } from '../../ui/Button';
 import { Pill } from '../../ui/Pill';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/core/common/format';
 import { savedVersion, deletedVersion } from '@/core/ledger/sync/merge';
 import type { Instalment } from '@/core/ledger/plans/plan';
 import type { PlansView } from '@/hooks/ledger/usePlans';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { commitLedger } from '@/stores/ledger/commit';
 import { openTrade } from '@/components/links';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 import { usePlanForm } from '@/hooks/ledger/usePlanForm';
 import type { Trades } from '@/hooks/ledger/useTrades';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FREQUENCIES } from '@/core/portfolios/dca/dca';
 import { LATEST_PLAN_START } from '@/core/ledger/plans/planEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { currencyName } from '@/locales/text/trades';
 import type { PlanForm } from '@/hooks/ledger/usePlanForm';
 import { FundField } from '../../funds/FundField';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@/core/common/format';
 import type { RegularPlan } from '@/core/ledger/plans/plan';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 import { usePlans, type PlansView } from '@/hooks/ledger/usePlans';
 import { withAccount } from '@/locales/text/trades';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { YUAN } from '@/core/common/money';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountScope } from '@/hooks/ledger/useAccountScope';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import type { Analysis } from '@/hooks/ledger/useLedgerAnalysis';

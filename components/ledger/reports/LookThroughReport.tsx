@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent, formatPoints, formatMoney, MISSING } from '@/core/common/format';
 import { reportedWeightPct, type LookThrough } from '@/core/ledger/reports/lookThrough';
 import type { FundType } from '@/core/funds/fund';
 import { WHOLE_BP } from '@/core/portfolios/mix';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LookThroughView } from '@/hooks/ledger/useLedgerAnalysis';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import { MethodsButton } from '@/components/frame/MethodsButton';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { quartersOf, SPAN_LENGTHS, WEEKDAYS, weeksOf, type ProfitCalendar } from '@/core/ledger/reports/profitCalendar';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
 import type { Fen } from '@/core/common/money';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { shortYuanChange } from '@/locales/text/figures';
 import { moneyChange } from '@/components/ui/figures/figures';
 import { Text } from '@/components/ui/Text';
@@ -27,7 +27,7 @@ const FIXED_SIZE = {
 } as const;
 
 function Cell({ span, profits, labelOf, chosen, onChoose }: ProfitGridProps & { span: string | null }): ReactElement {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const palette = usePalette();
   const fen = span === null ? undefined : profits.get(span);
   if (span === null || fen === undefined) {

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
 import { formatMoney } from '@/core/common/format';
 import { MIN_IRR_DAYS, type InvestmentResult, type RealReturn } from '@/core/ledger/reports/realReturn';
 import { lastValueOf } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { ReturnChart } from '@/components/charts/ReturnChart';
 import { MethodsButton } from '@/components/frame/MethodsButton';

@@ -1,9 +1,9 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import { accountTargetOf, type AccountTarget } from '@/core/ledger/target/target';
 import { portfolioKey } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useFollowedPortfolios } from '@/hooks/portfolios/usePortfolios';
 import { setAccountTarget } from '@/stores/ledger/target';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
 import type { AgainstRecord } from '@/core/ledger/target/againstRecord';
 import { afterFeesText, pointsFigure } from '@/components/portfolios/figures';
@@ -8,6 +7,7 @@ import { FactList, FactStrip } from '@/components/ui/figures/Facts';
 import { percentChange } from '@/components/ui/figures/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint, Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export function RecordComparison({ comparison }: { comparison: AgainstRecord | null }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { isoDate } from '@/core/common/dates';
@@ -10,6 +9,7 @@ import { saleWarnings } from '@/core/ledger/reports/saleQuote';
 import type { SuggestedTrade } from '@/core/ledger/target/suggestion';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Tag, TagRow } from '@/components/ui/Tag';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 const ICONS = {
   buy: { icon: 'arrow-up-right', tone: 'gain' },

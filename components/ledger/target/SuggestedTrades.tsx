@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
 import { formatMoney, formatUnits } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
 import { largestDrift } from '@/core/ledger/target/drift';
 import type { Obstacle, Suggestion } from '@/core/ledger/target/suggestion';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { TargetView } from '@/hooks/ledger/useAccountTarget';
 import { TRADE_MODES, type SuggestionForm } from '@/hooks/ledger/useSuggestion';
 import { pointsText } from '@/components/portfolios/figures';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import { accountTargetOf } from '@/core/ledger/target/target';
 import type { Mix } from '@/core/portfolios/mix';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useMixForm } from '@/hooks/portfolios/useMixForm';
 import { setAccountTarget } from '@/stores/ledger/target';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import { accountTargetOf } from '@/core/ledger/target/target';
 import { mixOf } from '@/core/portfolios/portfolio';
 import { useScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useRecord } from '@/hooks/portfolios/usePortfolio';
 import { setAccountTarget } from '@/stores/ledger/target';

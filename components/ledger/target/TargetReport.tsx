@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shanghaiDate } from '@/core/common/dates';
 import { formatMoney, formatPercent } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
 import { driftsOf, largestDrift } from '@/core/ledger/target/drift';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { TargetView } from '@/hooks/ledger/useAccountTarget';
 import type { SuggestionForm } from '@/hooks/ledger/useSuggestion';
 import { MethodsButton } from '@/components/frame/MethodsButton';

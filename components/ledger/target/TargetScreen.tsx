@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useAccountTarget, useTargetAccount } from '@/hooks/ledger/useAccountTarget';
 import { useSuggestion } from '@/hooks/ledger/useSuggestion';
 import { DataFrame } from '@/components/frame/DataFrame';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { LedgerTrade } from '@/core/ledger/model/trade';
 import { deletedVersion } from '@/core/ledger/sync/merge';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { tradeText } from '@/locales/text/trades';
 import { commitLedger } from '@/stores/ledger/commit';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader, goBack } from '@/components/frame/Headers';
 import { Screen } from '@/components/frame/Screen';
@@ -10,6 +9,7 @@ import { ErrorText } from '@/components/ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
 import { isSameVersion, savedVersion } from '@/core/ledger/sync/merge';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTradeForm } from '@/hooks/ledger/useTradeForm';
 import type { TradeToEdit } from '@/hooks/ledger/useTradeToEdit';
 import { toast } from '@/lib/common/toast';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FundField } from '@/components/funds/FundField';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { Choice } from '@/components/ui/forms/Choice';
@@ -7,6 +6,7 @@ import { DateField } from '@/components/ui/forms/DateField';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { asKind, FORM_KINDS } from '@/core/ledger/model/tradeEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LegForm, TradeForm } from '@/hooks/ledger/useTradeForm';
 import { AccountField } from '../accounts/AccountChoice';
 import { TradeNumbers } from './TradeNumbers';

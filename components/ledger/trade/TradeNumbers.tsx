@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/Input';
 import { isoDate } from '@/core/common/dates';
@@ -10,6 +9,7 @@ import { hasFeeRate, isFeeEstimated } from '@/core/ledger/accounting/pricing';
 import type { NumberField } from '@/core/ledger/model/entryNumbers';
 import { TYPE_OF_KIND } from '@/core/ledger/model/trade';
 import { fieldsOf } from '@/core/ledger/model/tradeEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { showsUnitsHeld, type LegForm } from '@/hooks/ledger/useTradeForm';
 import { currencyName } from '@/locales/text/trades';
 

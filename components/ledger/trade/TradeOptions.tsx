@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { Choice, ChoiceField } from '@/components/ui/forms/Choice';
 import { DateField } from '@/components/ui/forms/DateField';
 import { Notice } from '@/components/ui/Notice';
 import { DIVIDEND_CHOICES } from '@/core/ledger/model/trade';
 import { asKind, basesOf } from '@/core/ledger/model/tradeEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LegForm } from '@/hooks/ledger/useTradeForm';
 
 /** The choices that only some kinds of trade have. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FactStrip } from '@/components/ui/figures/Facts';
 import type { Fact, Figure } from '@/components/ui/figures/figures';
 import { formatMoney, formatNav, formatUnits } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LegForm } from '@/hooks/ledger/useTradeForm';
 
 /** What saving would record, kept beside the button as the user types. */

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { isoDate } from '@/core/common/dates';
 import { formatMoney, formatUnits } from '@/core/common/format';
@@ -9,6 +8,7 @@ import type { Position } from '@/core/ledger/accounting/position';
 import { isDividend, type Posting } from '@/core/ledger/accounting/posting';
 import { expectedUnitsE2 } from '@/core/ledger/model/trade';
 import { lotStatus } from '@/core/ledger/reports/saleQuote';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LegForm } from '@/hooks/ledger/useTradeForm';
 import { SaleNotices } from '../holding/SaleNotices';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { bandOf, FEAR_GREED_PARTS, type FearGreed } from '@/core/market/gauges/fearGreed';
@@ -13,6 +12,7 @@ import { LineChart } from '@/components/charts/LineChart';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { BAND_TONES, Dial } from './Dial';
 
 export function FearGreedReport({

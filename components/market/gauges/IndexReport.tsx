@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { measureKindOf, VALUATION_MEASURES, type IndexHistory } from '@/core/market/gauges/valuation';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Choice } from '@/components/ui/forms/Choice';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { IndexPrice } from '../quotes/IndexPrice';
 import { ValueHistory } from './ValueHistory';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tone } from '@/constants/palettes';
 import type { ValueLevel } from '@/core/market/gauges/percentiles';
 import { Tag } from '@/components/ui/Tag';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export const LEVEL_TONES: Record<ValueLevel, Tone> = {
   veryCheap: 'information',

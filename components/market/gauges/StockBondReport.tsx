@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercentile, formatPoints } from '@/core/common/format';
 import { valueLevelOf } from '@/core/market/gauges/percentiles';
 import type { StockBond } from '@/core/market/gauges/stockBond';
 import { freshValueOn } from '@/core/market/growth';
 import { mapValues } from '@/core/common/collections/records';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useBenchmarkName } from '@/hooks/market/useBenchmarkName';
 import { MethodsButton } from '@/components/frame/MethodsButton';
 import { Card } from '@/components/ui/Card';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { formatPercentile, formatPoints, formatTwoDecimals } from '@/core/common/format';
@@ -12,6 +11,7 @@ import {
 } from '@/core/market/gauges/valuation';
 import type { SortOrder } from '@/core/common/collections/sortOrder';
 import { sortedBy } from '@/core/common/collections/sortRows';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useValuations } from '@/hooks/market/useGauges';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { MethodsButton } from '@/components/frame/MethodsButton';

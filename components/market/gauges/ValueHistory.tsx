@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { size } from '@/constants/scales';
 import { formatPercentile } from '@/core/common/format';
 import { latestWindow, shortHistorySince, valueLevelOf } from '@/core/market/gauges/percentiles';
@@ -17,6 +16,7 @@ import { Headline, HeadlineNote } from '@/components/ui/figures/Headline';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { LEVEL_TONES, LevelTag } from './LevelTag';
 
 interface ValueHistoryProps {

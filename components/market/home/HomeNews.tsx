@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BelowTheFold } from '@/components/frame/BelowTheFold';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/scales';
 import type { NewsItem } from '@/core/market/news';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { NewsCard } from '../news/NewsCard';
 
 /** As many as can be in view before any scrolling. */

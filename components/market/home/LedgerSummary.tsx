@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from '@/components/charts/LineChart';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
@@ -12,6 +11,7 @@ import { Pill } from '@/components/ui/Pill';
 import { size, space } from '@/constants/scales';
 import { isoDate } from '@/core/common/dates';
 import { lastValueOf } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useProfitCurve } from '@/hooks/ledger/useLedgerAnalysis';
 import { useSettings } from '@/stores/user/settings';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FundTrendLine } from '@/components/funds/FundTrendLine';
 import { openHolding } from '@/components/links';
@@ -13,6 +12,7 @@ import { size } from '@/constants/scales';
 import { formatMoneyChange, HIDDEN_AMOUNT } from '@/core/common/format';
 import { biggestMovers } from '@/core/ledger/reports/holdingList';
 import type { Ledger } from '@/core/ledger/reports/holdings';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useSettings } from '@/stores/user/settings';
 
 const MAX_MOVERS = 3;

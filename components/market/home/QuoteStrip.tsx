@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/scales';
 import { newestQuoteMs, type Quote } from '@/core/market/quote';
 import { Card } from '@/components/ui/Card';
 import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { QuoteCard } from '../quotes/QuoteCard';
 
 /** The strip is not virtualised, so the rest have a screen of their own. */

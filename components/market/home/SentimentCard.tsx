@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { bandOf, type FearGreed } from '@/core/market/gauges/fearGreed';
 import { lastDateOf, lastValueOf } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { BAND_TONES, Dial } from '../gauges/Dial';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { openTradeForm } from '@/components/links';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { space } from '@/constants/scales';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export function StartLedgerCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shanghaiDateTime } from '@/core/common/dates';
 import { formatTwoDecimals } from '@/core/common/format';
 import { E2 } from '@/core/common/money';
@@ -7,6 +6,7 @@ import { lastMonthsOf } from '@/core/funds/charts';
 import { PERIOD_MONTHS, type Period } from '@/core/funds/fund';
 import { lastDateOf, lastValueOf, type Curve } from '@/core/market/growth';
 import { isAfterLastClose, type Quote } from '@/core/market/quote';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useQuote } from '@/hooks/market/useQuotes';
 import { PeriodChoice } from '@/components/charts/PeriodChoice';
 import type { ChartLine } from '@/components/charts/plot';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { shanghaiDateTime } from '@/core/common/dates';
@@ -10,6 +9,7 @@ import { lagOf, type Quote } from '@/core/market/quote';
 import { Card } from '@/components/ui/Card';
 import { percentChange } from '@/components/ui/figures/figures';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 interface QuoteCardProps {
   quote: Quote;

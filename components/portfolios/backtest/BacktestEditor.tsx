@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { linkOf, type BacktestEntry } from '@/core/portfolios/backtest/backtestEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useBacktestForm } from '@/hooks/portfolios/useBacktestForm';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { BackHeader } from '@/components/frame/Headers';

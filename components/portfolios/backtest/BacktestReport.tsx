@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { backtestEvidence } from '@/core/community/evidence/evidence';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { BacktestFigures, BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import { backtestErrorText } from '@/locales/text/errors';
 import { LineChart } from '@/components/charts/LineChart';

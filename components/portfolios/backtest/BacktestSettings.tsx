@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isIsoDate } from '@/core/common/dates';
 import { REBALANCE_RULES, type BacktestSettings, type RebalanceRule } from '@/core/portfolios/backtest/backtest';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { BacktestRun } from '@/hooks/portfolios/useBacktest';
 import { backtestErrorText } from '@/locales/text/errors';
 import { Button } from '@/components/ui/Button';

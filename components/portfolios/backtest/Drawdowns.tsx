@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { size } from '@/constants/scales';
 import { isoDate, type EpochDay } from '@/core/common/dates';
 import { formatPercent } from '@/core/common/format';
@@ -13,6 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/figures/Facts';
 import type { Fact } from '@/components/ui/figures/figures';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { daysText } from '../figures';
 
 function fallFacts(t: TFunction, { depth, peakDay, troughDay, recoveryDay }: DeepestFall, lastDay: EpochDay): Fact[] {

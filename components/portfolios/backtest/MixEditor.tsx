@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SLICE_COLOURS } from '@/constants/palettes';
 import { formatPercent } from '@/core/common/format';
 import {
@@ -17,6 +16,7 @@ import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/figures/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { toast } from '@/lib/common/toast';
 import { WeightRow } from './WeightRow';
 

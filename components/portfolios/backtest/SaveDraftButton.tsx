@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { signInFirst } from '@/stores/user/signInFirst';
 import { Button } from '@/components/ui/Button';
 import { SaveDraftSheet } from './SaveDraftSheet';

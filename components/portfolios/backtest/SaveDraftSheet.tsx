@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BacktestRequest } from '@/core/portfolios/backtest/backtest';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { newId } from '@/lib/common/ids';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { lastDateOf } from '@/core/market/growth';
 import { linkOf } from '@/core/portfolios/backtest/backtestEntry';
 import type { BacktestResult } from '@/hooks/portfolios/useBacktestResult';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { pathWith } from '@/lib/common/publicLinks';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import { percentChange } from '@/components/ui/figures/figures';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import type { WeightEntry } from '@/core/portfolios/backtest/backtestEntry';
@@ -8,6 +7,7 @@ import { ErrorText } from '@/components/ui/forms/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/forms/Input';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 interface WeightRowProps {
   weight: WeightEntry;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { backtestYears } from '@/core/portfolios/backtest/years';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { BacktestFigures } from '@/hooks/portfolios/useBacktestResult';
 import { Card } from '@/components/ui/Card';
 import { percentChange } from '@/components/ui/figures/figures';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isoDate } from '@/core/common/dates';
 import type { Dca, DcaResult } from '@/core/portfolios/dca/dca';
 import { Card } from '@/components/ui/Card';
 import { EndFigure, FactStrip } from '@/components/ui/figures/Facts';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { afterFeesFact } from '../figures';
 import { dcaFacts, worstFact } from './dcaFacts';
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { currencySymbol } from '@/core/common/format';
 import { FREQUENCIES } from '@/core/portfolios/dca/dca';
 import { DCA_BASES, dcaLinkOf, type DcaEntry } from '@/core/portfolios/dca/dcaEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useDca } from '@/hooks/portfolios/useDca';
 import { dcaErrorText } from '@/locales/text/errors';
 import { DataFrame } from '@/components/frame/DataFrame';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatMoney, formatWhole } from '@/core/common/format';
 import { dcaEvidence } from '@/core/community/evidence/evidence';
 import { lastDateOf } from '@/core/market/growth';
 import { stopsEarly } from '@/core/portfolios/dca/dca';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import { dcaErrorText } from '@/locales/text/errors';
 import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';

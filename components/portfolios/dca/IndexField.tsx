@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercentile } from '@/core/common/format';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import { PickerField } from '@/components/ui/forms/PickerField';
 import { MenuSheet } from '@/components/ui/Menu';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { lastDateOf } from '@/core/market/growth';
 import { dcaLinkOf } from '@/core/portfolios/dca/dcaEntry';
 import type { DcaView } from '@/hooks/portfolios/useDca';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { pathWith } from '@/lib/common/publicLinks';
 import { afterFeesFact, missingFeesText } from '../figures';
 import { ShareResultButton } from '../ShareResultButton';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { DcaPlan } from '@/core/portfolios/dca/dca';
 import type { DcaEntry } from '@/core/portfolios/dca/dcaEntry';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { toast } from '@/lib/common/toast';
 import { startPlan } from '@/stores/ledger/startPlan';

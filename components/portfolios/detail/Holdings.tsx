@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent } from '@/core/common/format';
 import { sum } from '@/core/common/math/sum';
 import { WHOLE_BP } from '@/core/portfolios/mix';
 import { weightChanges } from '@/core/portfolios/rebalance';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { openFund } from '@/components/links';
 import { Card } from '@/components/ui/Card';

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { isoDate, shanghaiDateTime } from '@/core/common/dates';
 import { logEntryKindOf, type LogEntryKind, type Rebalance } from '@/core/portfolios/rebalance';
 import { entryStateOf, targetBefore, type EntryState } from '@/core/portfolios/record/record';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/figures/Facts';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { formatPercent } from '@/core/common/format';
@@ -8,6 +7,7 @@ import { MixBar } from '@/components/charts/MixBar';
 import { OneLineFundName } from '@/components/funds/OneLineFundName';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { SliceDot } from '../FigureTable';
 
 /** A mix at a glance: its bar, over its funds in two columns. */

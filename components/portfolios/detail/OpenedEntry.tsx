@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';

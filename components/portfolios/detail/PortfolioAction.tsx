@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { portfolioKey } from '@/core/portfolios/portfolio';
 import { MAX_LOG_ENTRIES } from '@/core/portfolios/rebalance';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { setFollowingPortfolio } from '@/stores/portfolios/portfolios';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '@/components/ui/Button';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { portfolioPath } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { ContentMenu } from '@/components/community/ContentMenu';
 import { Byline } from '@/components/community/people/Byline';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { shanghaiDate } from '@/core/common/dates';
 import { mixParamOf } from '@/core/portfolios/backtest/backtestEntry';
 import { mixOf } from '@/core/portfolios/portfolio';
 import { pendingKindOf, returnSinceNextNav } from '@/core/portfolios/record/record';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
 import { MethodsButton } from '@/components/frame/MethodsButton';

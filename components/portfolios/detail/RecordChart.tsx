@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { size } from '@/constants/scales';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import { ReturnChart } from '@/components/charts/ReturnChart';
 

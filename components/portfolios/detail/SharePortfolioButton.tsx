@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { mixOf } from '@/core/portfolios/portfolio';
 import { usePerson } from '@/hooks/community/usePerson';
 import type { PortfolioView } from '@/hooks/portfolios/usePortfolio';
 import type { Freshness } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
 import { returnLines } from '@/components/charts/returnLines';
 import { Text } from '@/components/ui/Text';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { currencySymbol, formatPercent, formatMoney } from '@/core/common/format';
 import { MAX_TRADE_FEN } from '@/core/ledger/model/trade';
 import { splitAmountFen, WHOLE_BP, type Mix } from '@/core/portfolios/mix';
 import { readTypedNumber } from '@/core/common/typedNumber';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFundMarkets } from '@/hooks/market/useFundMarkets';
 import { Sheet } from '@/components/onDemand';
 import { Card } from '@/components/ui/Card';

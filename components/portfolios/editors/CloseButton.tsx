@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { PortfolioSnapshot } from '@/lib/portfolios/log';
 import { Sheet } from '@/components/onDemand';
 import { Pill } from '@/components/ui/Pill';

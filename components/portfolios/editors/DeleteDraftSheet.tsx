@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Portfolio } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { deleteDraft } from '@/stores/portfolios/portfolios';
 import { Sheet } from '@/components/onDemand';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';

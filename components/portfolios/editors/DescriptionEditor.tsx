@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   HORIZONS,
   MAX_AUDIENCE_LENGTH,
@@ -9,6 +8,7 @@ import {
   type Description,
 } from '@/core/portfolios/portfolio';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { toast } from '@/lib/common/toast';
 import { describePortfolio } from '@/stores/portfolios/portfolios';
 import { goBack } from '@/components/frame/Headers';

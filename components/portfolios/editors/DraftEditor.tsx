@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { mixOf, portfolioKey, targetOf } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useBacktest } from '@/hooks/portfolios/useBacktest';
 import { useMixForm } from '@/hooks/portfolios/useMixForm';
 import { toast } from '@/lib/common/toast';

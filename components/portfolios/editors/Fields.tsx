@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_PORTFOLIO_NAME_LENGTH } from '@/core/portfolios/portfolio';
 import { MAX_REBALANCE_NOTE_LENGTH } from '@/core/portfolios/rebalance';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { MixForm } from '@/hooks/portfolios/useMixForm';
 import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { TextField } from '@/components/ui/forms/Input';

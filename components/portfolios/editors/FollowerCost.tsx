@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatMoney, formatPercent } from '@/core/common/format';
 import type { Target } from '@/core/portfolios/portfolio';
 import { estimateCost } from '@/core/portfolios/record/followerResults';
 import { lacksFees } from '@/core/portfolios/simulation/follower';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFundMarkets } from '@/hooks/market/useFundMarkets';
 import type { EditablePortfolio } from '@/lib/portfolios/reads';
 import { Card } from '@/components/ui/Card';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Portfolio } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useOwnPortfolio } from '@/hooks/portfolios/usePortfolio';
 import type { EditablePortfolio } from '@/lib/portfolios/reads';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';

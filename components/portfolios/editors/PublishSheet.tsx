@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { mixOf, type Portfolio } from '@/core/portfolios/portfolio';
 import { MixLegend } from '@/components/charts/MixBar';
 import { Sheet } from '@/components/onDemand';
@@ -10,6 +9,7 @@ import { Field } from '@/components/ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/forms/SubmitButton';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { portfolioHref } from '../links';
 import { useLogEntry } from './usePortfolioWrite';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { weightEntriesOf } from '@/core/portfolios/backtest/backtestEntry';
 import { mixOf, portfolioKey, targetOf } from '@/core/portfolios/portfolio';
 import { currentMixOf } from '@/core/portfolios/record/record';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useMixForm } from '@/hooks/portfolios/useMixForm';
 import { toast } from '@/lib/common/toast';
 import type { NewLogEntry } from '@/lib/portfolios/log';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { keysOf } from '@/core/common/collections/records';
 import { discoverQueries, type DiscoverOrder } from '@/core/portfolios/queries';
 import { AGE_STEPS_DAYS, type AgeStep } from '@/core/portfolios/record/listing';
 import { useDebounced } from '@/hooks/common/useDebounced';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useDiscover } from '@/hooks/portfolios/usePortfolios';
 import { NoMatches, SearchInput } from '@/components/frame/Search';
 import { Button } from '@/components/ui/Button';

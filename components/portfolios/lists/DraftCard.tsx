@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { linkOf } from '@/core/portfolios/backtest/backtestEntry';
 import { mixOf, portfolioKey, type Portfolio } from '@/core/portfolios/portfolio';
 import { MixBar, MixLegend } from '@/components/charts/MixBar';
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ItemLine } from '@/components/ui/ItemLine';
 import { Pill, PillRow } from '@/components/ui/Pill';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { portfolioHref } from '../links';
 
 interface DraftCardProps {

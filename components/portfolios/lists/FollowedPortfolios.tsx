@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFollowedPortfolios } from '@/hooks/portfolios/usePortfolios';
 import { GuestSignInButton } from '@/components/user/account/GuestSignInButton';
 import { Prompt } from '@/components/ui/Prompt';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Portfolio } from '@/core/portfolios/portfolio';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useFundNames } from '@/hooks/funds/useFundNames';
 import { useOwnPortfolios } from '@/hooks/portfolios/usePortfolios';
 import { useSession } from '@/stores/user/session';

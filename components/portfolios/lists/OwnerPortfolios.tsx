@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePerson } from '@/hooks/community/usePerson';
 import { usePublicPortfolios } from '@/hooks/portfolios/usePortfolios';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';

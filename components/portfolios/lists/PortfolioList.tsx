@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { portfolioKey, type PortfolioRef } from '@/core/portfolios/portfolio';
 import type { Paged } from '@/hooks/common/usePaged';
 import type { ScreenData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Button } from '@/components/ui/Button';
 

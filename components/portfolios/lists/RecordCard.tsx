@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { unpackCurve } from '@/core/market/packedCurve';
 import type { PortfolioRecord } from '@/core/portfolios/record/record';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { usePerson } from '@/hooks/community/usePerson';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { RoleBadge } from '@/components/community/people/RoleBadge';

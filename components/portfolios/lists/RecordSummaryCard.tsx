@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RecordSummary } from '@/core/portfolios/record/summary';
 import { Card } from '@/components/ui/Card';
 import { FactStrip } from '@/components/ui/figures/Facts';
 import { percentChange } from '@/components/ui/figures/figures';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { daysText } from '../figures';
 
 export function RecordSummaryFacts({ summary }: { summary: RecordSummary }): ReactElement {

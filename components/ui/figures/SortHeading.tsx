@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/constants/scales';
 import { orderAfterTap, type SortOrder } from '@/core/common/collections/sortOrder';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';

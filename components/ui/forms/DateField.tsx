@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { fromLocalDate, isIsoDate, toLocalDate, type IsoDate } from '@/core/common/dates';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { Button } from '../Button';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
@@ -16,7 +16,7 @@ export interface DateFieldProps extends FieldProps {
 }
 
 export function DateField({ value, latest, onChange, ...field }: DateFieldProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { theme, accent } = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   const picker = {
@@ -36,7 +36,7 @@ export function DateField({ value, latest, onChange, ...field }: DateFieldProps)
             {...picker}
             aria-label={field.label}
             display="inline"
-            locale={i18n.language}
+            locale={language}
             themeVariant={theme}
             accentColor={accent}
           />

@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { tint } from '@/constants/palettes';
 import { radius, size, space } from '@/constants/scales';
 import { useMe } from '@/hooks/user/useMe';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Account } from '@/stores/user/session';
 import { Avatar } from '@/components/community/people/Avatar';
 import { Rings } from '@/components/ui/Rings';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { deleteAccount } from '@/stores/user/accountDeletion';
 import { useSession } from '@/stores/user/session';
 import { useWrite } from '@/hooks/common/useWrite';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { Account } from '@/stores/user/session';
 import { AlertsRow } from '../alerts/AlertsRow';
 import { PurchaseRows } from '@/components/learning/PurchaseRows';

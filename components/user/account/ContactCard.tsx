@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { surroundings } from '@/lib/surroundings';
 import { Button } from '@/components/ui/Button';
 import { Prompt } from '@/components/ui/Prompt';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Prompt } from '@/components/ui/Prompt';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { GuestSignInButton } from './GuestSignInButton';
 
 export function GuestCard(): ReactElement {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_STATEMENT_LENGTH, MIN_STATEMENT_LENGTH, type Application } from '@/core/community/moderation';
 import { communityPaths } from '@/core/community/paths';
 import type { Role } from '@/core/user/user';
 import { useLeaveGuard } from '@/hooks/common/useLeaveGuard';
 import { usePrivateDoc } from '@/hooks/common/usePrivateDoc';
 import { useUndatedData } from '@/hooks/common/useScreenData';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { applyAsPlanner } from '@/stores/community/people';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';

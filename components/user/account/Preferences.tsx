@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { LANGUAGE_NAMES } from '@/locales/translator';
 import { gainColourOf, languageOf, useSettings } from '@/stores/user/settings';
 import { Card } from '@/components/ui/Card';

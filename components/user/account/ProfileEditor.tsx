@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { MAX_BIO_LENGTH, MAX_DISPLAY_NAME_LENGTH, type User } from '@/core/user/user';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useProfileForm } from '@/hooks/user/useProfileForm';
 import { Avatar } from '@/components/community/people/Avatar';
 import { goBack } from '@/components/frame/Headers';

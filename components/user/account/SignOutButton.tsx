@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useTrades } from '@/hooks/ledger/useTrades';
 import { signOutUser } from '@/lib/user/auth';
 import { Button } from '@/components/ui/Button';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { ErrorText } from '@/components/ui/forms/Field';
 import { Pill, PillRow } from '@/components/ui/Pill';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 interface TermsConsentProps {
   isGiven: boolean;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ALERT_SWITCHES,
   MAX_INDEX_LEVELS,
@@ -12,6 +11,7 @@ import { changeSubscription, type AlertsView } from '@/hooks/user/useAlertSubscr
 import { useIsBanned, useWriteRestriction } from '@/hooks/community/useWriteRestriction';
 import { levelNowText } from '@/locales/text/alerts';
 import { Blocks } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/Menu';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 export function AlertsRow(): ReactElement {
   const { t } = useTranslation();

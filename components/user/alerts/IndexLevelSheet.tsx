@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { readPercentile, type IndexLevel } from '@/core/user/alerts/subscriptions';
 import { VALUATION_MEASURES, type IndexValuation } from '@/core/market/gauges/valuation';
 import { changeSubscription } from '@/hooks/user/useAlertSubscriptions';
 import { levelNowText } from '@/locales/text/alerts';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { Sheet } from '@/components/onDemand';
 import { ChoiceField } from '@/components/ui/forms/Choice';

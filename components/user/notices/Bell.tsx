@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/scales';
 import { MAX_BADGE_COUNT, useUnreadCount } from '@/hooks/user/useInbox';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 

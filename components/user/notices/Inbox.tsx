@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useInbox, useUnreadCount } from '@/hooks/user/useInbox';
 import { useOpenNotice } from '@/hooks/user/useOpenNotice';
 import { readAllNotices } from '@/stores/user/inbox';
@@ -9,6 +8,7 @@ import { GuestSignInButton } from '../account/GuestSignInButton';
 import { BackHeader } from '@/components/frame/Headers';
 import { PagedList } from '@/components/frame/PagedList';
 import { Screen } from '@/components/frame/Screen';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { DiscoverButton } from '@/components/portfolios/lists/PortfolioList';
 import { Button } from '@/components/ui/Button';

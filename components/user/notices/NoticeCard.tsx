@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import type { Notice } from '@/core/user/notices/notice';
 import { useNow } from '@/hooks/common/useNow';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { noticeText } from '@/locales/text/notices';
 import { agoText } from '@/locales/text/times';
 import { RoleBadge } from '@/components/community/people/RoleBadge';

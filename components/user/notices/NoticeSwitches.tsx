@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { NOTICE_SWITCHES, useNoticeSwitches } from '@/stores/user/noticeSwitches';
 import { Card } from '@/components/ui/Card';
 import { ItemLine } from '@/components/ui/ItemLine';

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { askForNotifications, notificationPermission } from '@/lib/user/notifications';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';

@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { NameLookup } from '@/core/funds/catalogue/nameLookup';
 import { matchOpenings, matchTrades, type Match } from '@/core/ledger/matching/matchTrades';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
@@ -28,6 +27,7 @@ import { useAccountScope } from '../useAccountScope';
 import { useTrades } from '../useTrades';
 import { useNameLookup } from './useNameLookup';
 import { useValuesDate, type ValuesDate } from './useValuesDate';
+import { useTranslation } from '../../common/useTranslation';
 
 export interface HeldRow extends Omit<ReadHolding, 'errors'> {
   entry: HeldEntry;

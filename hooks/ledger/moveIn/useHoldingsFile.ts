@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EMPTY_STATEMENT, type Statement } from '@/core/ledger/import/read/statement';
 import { FileError } from '@/core/ledger/import/sheet';
 import { useAsyncAction } from '@/hooks/common/useAsyncAction';
@@ -7,6 +6,7 @@ import { pickFile } from '@/lib/ledger/pickFile';
 import { sheetsOf } from '@/lib/ledger/readFile';
 import { truncated, fileErrorText } from '@/locales/text/importing';
 import { useStatement, type OpenedFile } from './useStatement';
+import { useTranslation } from '../../common/useTranslation';
 
 export interface HoldingsFile {
   /** Empty unless a list of holdings has been chosen. */

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { E2, roundScaled, type Fen } from '@/core/common/money';
 import { decimalText } from '@/core/common/typedNumber';
 import { DEFAULT_ACCOUNT_ID } from '@/core/ledger/model/account';
@@ -15,6 +14,7 @@ import { useTrades } from '../useTrades';
 import { useHoldingChecks } from './useHoldingChecks';
 import { useHoldingsFile, type HoldingsFile } from './useHoldingsFile';
 import { useValuesDate, type ValuesDate } from './useValuesDate';
+import { useTranslation } from '../../common/useTranslation';
 
 type Measure = PlatformFigure['measure'];
 

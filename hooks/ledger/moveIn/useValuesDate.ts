@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isIsoDate, shanghaiDate, type IsoDate } from '@/core/common/dates';
 import { useNow } from '@/hooks/common/useNow';
 import { useMarketDate } from './useMarketDate';
+import { useTranslation } from '../../common/useTranslation';
 
 export interface ValuesDate {
   /** As typed. */

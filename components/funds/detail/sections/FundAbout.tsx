@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MISSING } from '@/core/common/format';
 import type { FundProfile } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { sizeText } from '@/locales/text/figures';
 import { Card } from '@/components/ui/Card';
 import { FactList } from '@/components/ui/figures/Facts';

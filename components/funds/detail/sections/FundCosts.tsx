@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tone } from '@/constants/palettes';
 import { formatRate, MISSING } from '@/core/common/format';
 import { discountedRateE8 } from '@/core/funds/fees';
 import type { Fund } from '@/core/funds/fund';
 import { shareClassOf } from '@/core/funds/names';
 import { rateE8Of, termsOf, type BuyStatus, type SellFeeStep } from '@/core/funds/terms';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { daysHeldText } from '@/locales/text/figures';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPoints, formatTwoDecimals } from '@/core/common/format';
 import { correlationLevelOf } from '@/core/funds/analysis/diversification';
 import { totalWeightPctOf, type StockHolding } from '@/core/funds/stocks/stocks';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { useDiversification, useStocksAlreadyHeld } from '@/hooks/funds/useMyFunds';
 import { Button } from '@/components/ui/Button';

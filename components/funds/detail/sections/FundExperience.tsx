@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { keysOf } from '@/core/common/collections/records';
 import { isoDate } from '@/core/common/dates';
 import { formatPercent, MISSING } from '@/core/common/format';
 import { HOLDING_MONTHS, holdingExperienceOf, type HoldingExperience } from '@/core/funds/analysis/holdingExperience';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { Meter } from '@/components/charts/Meter';
 import { Card } from '@/components/ui/Card';

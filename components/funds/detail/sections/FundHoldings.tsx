@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { formatPoints } from '@/core/common/format';
@@ -15,6 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/hooks/common/useTranslation';
 
 function weightChange(t: TFunction, { weightPct, priorWeightPct = null }: TopHolding): Figure {
   if (priorWeightPct === null) return { text: t('institutions.change.new'), tone: 'information' };

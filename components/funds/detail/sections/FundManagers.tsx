@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Fund } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { yearsText } from '@/locales/text/figures';
 import { openManager } from '@/components/links';
 import { MANAGER_ICON } from '../../managers/ManagerRow';

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { spanReturn, spanSince } from '@/core/funds/analysis/excess';
 import { returnPeriodStart, yearlyReturns } from '@/core/funds/figures';
 import { RETURN_FIELDS, RETURN_PERIODS } from '@/core/funds/fund';
 import { quartileOf } from '@/core/funds/scores/peerRankings';
 import type { Curve } from '@/core/market/growth';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ComparatorChoice } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { Card } from '@/components/ui/Card';

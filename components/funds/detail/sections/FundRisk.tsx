@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RISK_PERIODS, type FundFigures, type RiskPeriod } from '@/core/funds/fund';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/forms/Choice';
 import { FactList } from '@/components/ui/figures/Facts';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { riskFacts } from '../../riskFacts';
 
 export function FundRisk({ figures }: { figures: FundFigures }): ReactElement {

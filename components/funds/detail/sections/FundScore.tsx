@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Fund } from '@/core/funds/fund';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { peersText } from '../../kindText';
 import { Scorecard } from '../../scores/Scorecard';
 

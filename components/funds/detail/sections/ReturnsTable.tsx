@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { excessOf } from '@/core/funds/analysis/excess';
 import type { Quartile } from '@/core/funds/scores/peerRankings';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { percentChange } from '@/components/ui/figures/figures';
 import { FigureText } from '@/components/ui/figures/FigureText';
 import { Text } from '@/components/ui/Text';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { formatMoney } from '@/core/common/format';
 import type { ShareClassFees } from '@/core/funds/analysis/shareClassCosts';
 import type { Fund } from '@/core/funds/fund';
 import { shareClassOf } from '@/core/funds/names';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { useShareClassCosts } from '@/hooks/funds/useShareClassCosts';
 import { daysHeldText } from '@/locales/text/figures';
 import { openFund } from '@/components/links';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent, formatPercentile, formatTwoDecimals } from '@/core/common/format';
 import { trackingOf } from '@/core/funds/analysis/excess';
 import type { Fund } from '@/core/funds/fund';
 import type { Benchmark } from '@/core/market/benchmark';
 import { valueLevelOf } from '@/core/market/gauges/percentiles';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { useIndexValuation } from '@/hooks/funds/useIndexFunds';
 import { openIndex } from '@/components/links';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ComparatorChoice, ComparatorKind } from '@/hooks/funds/useComparator';
 import { useValuations } from '@/hooks/market/useGauges';
 import { DataPlaceholder } from '@/components/frame/DataPlaceholder';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { epochDay } from '@/core/common/dates';
@@ -9,6 +8,7 @@ import { drawdownsOver, navsOver } from '@/core/funds/charts';
 import { startsSoonAfter } from '@/core/funds/figures';
 import { earliestStart } from '@/core/funds/managers/manager';
 import type { Comparator } from '@/core/market/benchmark';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { ComparatorChoice } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import type { ChartLine } from '@/components/charts/plot';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { isoDate, shanghaiDateTime } from '@/core/common/dates';
@@ -8,6 +7,7 @@ import { formatNav, formatYield } from '@/core/common/format';
 import type { ChartedPeriod } from '@/core/funds/analysis/fundPeriod';
 import { returnSince } from '@/core/funds/figures';
 import { quartileOf } from '@/core/funds/scores/peerRankings';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { percentChange, type Fact } from '@/components/ui/figures/figures';
 import { Headline } from '@/components/ui/figures/Headline';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fundCircleId } from '@/core/community/circle';
 import type { FundPeriod } from '@/core/funds/analysis/fundPeriod';
 import { PostEvidenceButton } from '@/components/community/evidence/PostEvidenceButton';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import { ComparePill } from '../../compare/ComparePill';
 import { openCircle } from '@/components/links';
 import { Pill, PillRow } from '@/components/ui/Pill';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { formatMoney, formatPercent, formatWhole, MISSING } from '@/core/common/format';
@@ -9,6 +8,7 @@ import type { Fund } from '@/core/funds/fund';
 import { valuesOn } from '@/core/market/growth';
 import { MIN_DAILY_VALUES, performanceOf } from '@/core/market/risk';
 import { usePalette } from '@/hooks/common/usePalette';
+import { useTranslation } from '@/hooks/common/useTranslation';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { useMyHolding } from '@/hooks/funds/useMyFunds';
 import { refreshShownData } from '@/lib/common/queries';
