@@ -24,5 +24,9 @@
   <body>
     <noscript>Ringwood needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // A browser reads all of a site's storage at its first use. This makes it do so while the app downloads.
+      localStorage.length;
+    </script>
   </body>
 </html>
