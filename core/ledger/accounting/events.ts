@@ -120,7 +120,7 @@ function withIncome(events: readonly LedgerEvent[], days: readonly EpochDay[]): 
 /** Only trades ever tie. */
 type Ordered = Pick<Timed, 'order'> & { trade?: LedgerTrade };
 
-function byEntry(a: LedgerTrade | undefined, b: LedgerTrade | undefined): number {
+export function byEntry(a: LedgerTrade | undefined, b: LedgerTrade | undefined): number {
   return a && b ? a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1) : 0;
 }
 

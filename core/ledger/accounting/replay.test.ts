@@ -111,3 +111,14 @@ test('a trade that was previewed is not replayed again once stored, wherever it 
   expect(replay(inputsOf(markets, [added, second, bought]), stored, previews)[0]).toBe(previewed);
   expect(replay(inputsOf(markets, [bought, { ...added, amount: 1 }, second]), stored, previews)[0]).not.toBe(previewed);
 });
+
+test('a fund that a switch links stays the same position, unless the cash switched into it changes', () => {
+  const cache = new WeakMap();
+  const trades = [bought, ...switchAll(DATES[1], '000001', '000002')];
+  const before = replay(inputsOf(markets, trades), cache);
+  const withLaterBuy = [...trades, buy(DATES[2], { amount: 500 })];
+  expect(replay(inputsOf(markets, withLaterBuy), cache)[1]).toBe(before[1]);
+  const withEarlierBuy = inputsOf(markets, [...trades, buy(DATES[0], { amount: 500 })]);
+  expect(replay(withEarlierBuy, cache)[1].costFen).toBe(replay(withEarlierBuy)[1].costFen);
+  expect(replay(withEarlierBuy)[1].costFen).toBeGreaterThan(before[1].costFen);
+});

@@ -3,8 +3,10 @@ import { discountedRateE8 } from '../../funds/fees';
 import type { FundMarket } from '../../market/dealing';
 import { DEFAULT_ACCOUNT_ID, type LedgerAccount } from '../model/account';
 import { fundCodesOf, holdingKey, switchLegs, type LedgerTrade } from '../model/trade';
+import { byEntry } from './events';
 import { foldPositions } from './fold';
 import type { Position, PositionTrades } from './position';
+import type { Posting } from './posting';
 import { foldUpgraded, isLegacy } from './upgrade';
 
 /** All that a ledger's figures follow from. Trades in a fund that has no market here are left out. */
@@ -70,15 +72,15 @@ function linkedGroups(inputs: ReplayInputs): PositionTrades[][] {
   return [...groupBy(all, (own) => linkedKeys.get(keyOf(own))).values()];
 }
 
-/** The same trade whatever their order. */
+/** The trade that was entered first, so that neither their order nor a new trade changes it. */
 function cacheKeyOf([{ trades }]: readonly PositionTrades[]): LedgerTrade {
-  return trades.reduce((first, trade) => (trade.id < first.id ? trade : first));
+  return trades.reduce((first, trade) => (byEntry(trade, first) < 0 ? trade : first));
 }
 
 /** Their order does not matter to a replay, and storing a new trade changes it. */
 function areSameTrades(a: readonly LedgerTrade[], b: readonly LedgerTrade[]): boolean {
   if (a.length !== b.length) return false;
-  return a.every((trade, place) => trade === b[place]) || new Set([...a, ...b]).size === a.length;
+  return a.every((trade, place) => trade === b[place]) || new Set(a.concat(b)).size === a.length;
 }
 
 function isSame(a: PositionTrades, b: PositionTrades): boolean {
@@ -90,6 +92,19 @@ function isSame(a: PositionTrades, b: PositionTrades): boolean {
   );
 }
 
+/** Beyond its own trades, a position depends only on the cash that switches bring into it. */
+function hasSamePostings(a: Position, b: Position): boolean {
+  const isSameSwitchIn = ({ kind, day, cashFen }: Posting, place: number): boolean =>
+    kind !== 'switchIn' || (day === b.postings[place].day && cashFen === b.postings[place].cashFen);
+  return a.postings.length === b.postings.length && isSame(a, b) && a.postings.every(isSameSwitchIn);
+}
+
+/** Where a change left a linked position as it was, it stays the same object, so its reports are not redone either. */
+function keepingUnchanged(positions: Position[], earlier: readonly ReplayedGroup[]): Position[] {
+  const known = earlier.flatMap((last) => last.positions);
+  return positions.map((position) => known.find((each) => hasSamePostings(position, each)) ?? position);
+}
+
 /**
  * One position for each fund in each account, as each platform keeps its own. What any of the caches has is not redone,
  * and the first cache keeps the result.
@@ -98,9 +113,10 @@ export function replay(inputs: ReplayInputs, ...caches: ReplayCache[]): Position
   const fold = inputs.trades.some(isLegacy) ? foldUpgraded : foldPositions;
   return linkedGroups(inputs).flatMap((group) => {
     const key = cacheKeyOf(group);
-    const isUnchanged = (last: ReplayedGroup | undefined): boolean =>
-      last?.group.length === group.length && group.every((own, place) => isSame(own, last.group[place]));
-    const positions = caches.map((cache) => cache.get(key)).find(isUnchanged)?.positions ?? fold(group);
+    const earlier = caches.flatMap((cache) => cache.get(key) ?? []);
+    const isUnchanged = (last: ReplayedGroup): boolean =>
+      last.group.length === group.length && group.every((own, place) => isSame(own, last.group[place]));
+    const positions = earlier.find(isUnchanged)?.positions ?? keepingUnchanged(fold(group), earlier);
     caches.at(0)?.set(key, { group, positions });
     return positions;
   });
