@@ -7,12 +7,17 @@ import { NoticeListener } from '../user/notices/NoticeListener';
 import { Preload } from '../onDemand';
 import { Toasts } from '../ui/Toasts';
 
+function LedgerSync(): null {
+  useTrades();
+  return null;
+}
+
 /** Work that continues whichever screen is open, such as the ledger's sync. */
 export function BackgroundTasks(): ReactElement {
-  useTrades();
   useExitIfDeleted();
   return (
     <>
+      <LedgerSync />
       <NoticeListener />
       <LearningTasks />
       <Preload />

@@ -51,6 +51,7 @@ export interface TradeForm {
   /** Why the last save did not happen, to show by the button, since the wrong field may be out of sight. */
   error: string | undefined;
   isDirty: boolean;
+  /** It stays true once the trade is saved, while the form closes. */
   isSaving: boolean;
   submit: () => void;
 }
@@ -91,7 +92,7 @@ export function useTradeForm({
   // Only what was typed is kept, so every other field follows an edit that arrives from another device.
   const formik = useFormik({
     initialValues: existing.length > 0 ? NO_EDITS : tradeDraftFor(initial[0]),
-    onSubmit: () => void (trades && !hasError && save.run(trades)),
+    onSubmit: () => undefined,
   });
   const edits = formik.values;
   const entries = useMemo(() => {
@@ -131,9 +132,11 @@ export function useTradeForm({
     return saved;
   }
   const save = useWrite(store, { showsError: true, onDone: (saved) => onSaved(saved) });
+  const isSaving = save.isBusy || !!save.result;
   // The form closes once it has saved, so it does not preview its trade again for the change that it made itself.
-  if (ledger !== latestLedger && !save.isBusy && !save.result) setLedger(latestLedger);
-  const submit = (): void => void formik.submitForm();
+  if (ledger !== latestLedger && !isSaving) setLedger(latestLedger);
+  // Submitting an unfinished form only shows its errors.
+  const submit = (): void => (trades && !hasError ? save.run(trades) : void formik.submitForm());
 
   const legs = entries.map((entry, place): LegForm => {
     const market = markets.get(entry.fundCode);
@@ -186,7 +189,7 @@ export function useTradeForm({
     isDirty: [edits.main, edits.switchIn].some(
       (typed, place) => !shallow({ ...initial[place] }, { ...initial[place], ...typed }),
     ),
-    isSaving: save.isBusy,
+    isSaving,
     submit,
   };
   return { ...useScreenData({ ...loading, data }, { funds: [...markets.values()].map(({ fund }) => fund) }), data };

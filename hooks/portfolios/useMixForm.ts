@@ -57,17 +57,13 @@ export function useMixForm<Fields extends object>(
   const { data: markets, isLoading } = useFundMarkets([...mix.map(({ fundCode }) => fundCode), ...heldCodes]);
   const error = mixError(mix) ?? currencyError([...markets.values()]);
 
-  const guard = useLeaveGuard(JSON.stringify(entry) !== JSON.stringify(blank));
-  const discardThen = (next: () => void) => (): void => {
-    unsavedEntries.delete(formKey);
-    next();
-  };
+  const guard = useLeaveGuard(JSON.stringify(entry) !== JSON.stringify(blank), () => unsavedEntries.delete(formKey));
   const change = (typed: object): void => void formik.setValues((before) => ({ ...before, ...typed }), false);
   const hasTried = formik.submitCount > 0;
   return {
     ...{ entry, hasTried, isLoading, change },
     error: error && hasTried ? backtestErrorText(t, error) : undefined,
-    guard: { ...guard, leave: discardThen(guard.leave), release: discardThen(guard.release) },
+    guard,
     nameOf: (code) => markets.get(code)?.fund.name ?? code,
     errorOf(weight) {
       const kind = hasTried && weightError(weight);

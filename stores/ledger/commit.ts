@@ -1,7 +1,7 @@
 import { sellBrokenBy } from '@/core/ledger/accounting/oversell';
 import type { TradePosting } from '@/core/ledger/accounting/posting';
 import { linkedFundCodes, type ReplayInputs } from '@/core/ledger/accounting/replay';
-import { sellsToUpgrade } from '@/core/ledger/accounting/upgrade';
+import { isLegacy, sellsToUpgrade } from '@/core/ledger/accounting/upgrade';
 import type { LedgerAccount } from '@/core/ledger/model/account';
 import { fundCodesOf, holdingKey, MAX_TRADES, unfundedBuys, type LedgerTrade } from '@/core/ledger/model/trade';
 import type { CollectionItems } from '@/core/ledger/sync/collections';
@@ -89,7 +89,8 @@ export async function commitLedger({ uid }: Account, changes: LedgerChanges): Pr
   const changed = liveItems(tradeChanges);
   const codes = linkedFundCodes([...trades, ...changed], fundCodesOf([...touched, ...changed]));
   const before = await loadReplayInputs(trades, accounts, codes);
-  const upgrades = [...before.markets.values()].flatMap((market) => sellsToUpgrade(trades, after.trades, market));
+  const [oldBefore, oldAfter] = [trades, after.trades].map((each) => each.filter(isLegacy));
+  const upgrades = [...before.markets.values()].flatMap((market) => sellsToUpgrade(oldBefore, oldAfter, market));
   requireNoOversell(
     tradeChanges,
     { ...before, trades: withChanges(trades, upgrades.map(savedVersion)) },

@@ -8,6 +8,7 @@ import { keysOf } from '@/core/common/collections/records';
 import { sum } from '@/core/common/math/sum';
 import { callServer } from '@/lib/common/firebase/calls';
 import { userStorage } from '@/lib/common/device/deviceStorage';
+import { nextFrame } from '@/lib/common/device/firstFrame';
 import { firebase } from '@/lib/common/firebase/firebase';
 import { newId } from '@/lib/common/ids';
 import { newQueue } from '@/lib/common/taskQueue';
@@ -93,6 +94,8 @@ async function isInStep(uid: string, stored: StoredLedger): Promise<boolean> {
 /** Shows what the device has, then exchanges changes with the cloud. A collection that fails holds up no other. */
 export async function loadAndSync(account: Account): Promise<void> {
   const { uid } = account;
+  // A screen that has just opened with the ledger in it is drawn first.
+  if (useLedgerStore.getState().stored?.uid === uid) await nextFrame();
   const stored = await showStoredLedger(uid);
   await actAs(account, async () => {
     const names = (await isInStep(uid, stored)) ? [] : keysOf(COLLECTIONS);
@@ -127,9 +130,11 @@ export async function storeVersions<Name extends CollectionName>(
     name,
     versions.map((version) => ({ id: version.item.id, apply: (before) => afterEdit(before, version, editId, nowMs) })),
   );
-  // A sync that is under way has already read the outbox, so a new one must follow it.
+  // A sync that is under way has already read the outbox, so a new one must follow it. The screens draw first.
   const queryKey = userQueryKey(uid, 'ledger');
-  void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  void nextFrame()
+    .then(() => queryClient.cancelQueries({ queryKey }))
+    .then(() => queryClient.invalidateQueries({ queryKey }));
 }
 
 export function dismissOverwrites({ uid }: Account, name: CollectionName, ids: readonly string[]): Promise<void> {

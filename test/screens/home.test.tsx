@@ -11,6 +11,7 @@ jest.mock('@/core/ledger/accounting/fold', () => ({
   foldPositions: jest.fn(jest.requireActual('@/core/ledger/accounting/fold').foldPositions),
 }));
 jest.mock('@/core/ledger/reports/dailyResults', () => ({
+  ...jest.requireActual('@/core/ledger/reports/dailyResults'),
   dailyResultsOf: jest.fn(jest.requireActual('@/core/ledger/reports/dailyResults').dailyResultsOf),
 }));
 jest.mock('@/core/ledger/reports/holdings', () => ({

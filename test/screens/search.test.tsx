@@ -79,7 +79,7 @@ test("a device with 0.2.1's catalogue takes the new one, and after that download
 
   const nextDay = docsOf(FUNDS.map((fund) => ({ ...fund, return1y: 0.25 })));
   fetchDoc.mockClear().mockImplementation(async (path) => nextDay[path] ?? server[path] ?? null);
-  await act(refreshShownData);
+  await act(async () => void refreshShownData());
   await findText('+25.00%');
   expect(fetchDoc.mock.calls.flat().filter((path) => path.startsWith('catalogue'))).toEqual(['catalogue/figures-0']);
 });

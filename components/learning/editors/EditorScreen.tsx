@@ -41,20 +41,14 @@ export function EditorScreen<Entry extends { isPublished: boolean }, Fields>({
   const [view, setView] = useState<(typeof VIEWS)[number]>('edit');
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useContentForm(config, (id) => finish(id));
-  const guard = useLeaveGuard(form.isDirty);
+  const guard = useLeaveGuard(form.isDirty, form.discard);
 
   function finish(savedId?: string): void {
-    form.discard();
     guard.release();
     if (savedId) toast(t('editor.saved'));
     if (savedId && nextOf) router.replace(nextOf(savedId));
     else if (savedId) goBack(parent);
     else router.dismissTo(parent);
-  }
-
-  function leave(): void {
-    form.discard();
-    guard.leave();
   }
 
   function save(): void {
@@ -96,7 +90,7 @@ export function EditorScreen<Entry extends { isPublished: boolean }, Fields>({
           </>
         )}
       </Page>
-      <LeaveSheet guard={{ ...guard, leave }} />
+      <LeaveSheet guard={guard} />
       {deletion && isDeleting && (
         <ConfirmEditSheet edit={deletion} onDone={finish} onClose={() => setIsDeleting(false)} />
       )}

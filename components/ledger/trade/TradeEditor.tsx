@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DataFrame } from '@/components/frame/DataFrame';
+import { Frozen } from '@/components/frame/Frozen';
 import { BackHeader, goBack } from '@/components/frame/Headers';
+import { LeaveSheet } from '@/components/frame/LeaveSheet';
 import { Screen } from '@/components/frame/Screen';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorText } from '@/components/ui/forms/Field';
 import { Notice } from '@/components/ui/Notice';
 import { isSameVersion, savedVersion } from '@/core/ledger/sync/merge';
@@ -22,32 +23,24 @@ import { TradeSummary } from './TradeSummary';
 export function TradeEditor({ trades, entries, state }: TradeToEdit): ReactElement {
   const { t } = useTranslation();
   const [opened] = useState({ trades, state });
-  const [isClosing, setIsClosing] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
   const source = useTradeForm({
     initial: entries,
     existing: trades,
     onSaved: ([saved]) => finish(t('trade.saved'), saved.fundCode),
   });
   const form = source.data;
-  const guard = useLeaveGuard(form.isDirty);
+  const guard = useLeaveGuard(form.isDirty, discardTradeDraft);
   const currency = form.legs[0].market?.fund.terms.currency;
-  const isOpen = !isClosing && !form.isSaving;
   const hasChanged = opened.trades.some(
     (trade, place) => !trades[place] || !isSameVersion(savedVersion(trade), savedVersion(trades[place])),
   );
 
   function finish(message: string, fundCode: string): void {
-    setIsClosing(true);
-    discardTradeDraft();
     guard.release();
     toast(message);
     if (opened.state === 'instalment') goBack('/ledger/plans');
     else router.dismissTo(`/ledger/${fundCode}`);
-  }
-
-  function discard(): void {
-    discardTradeDraft();
-    guard.leave();
   }
 
   const header = (
@@ -56,7 +49,10 @@ export function TradeEditor({ trades, entries, state }: TradeToEdit): ReactEleme
         <DeleteTradeButton
           trades={trades}
           currency={currency}
-          onDeleted={() => finish(t('trade.deleted'), trades[0].fundCode)}
+          onDeleted={() => {
+            setIsDeleted(true);
+            finish(t('trade.deleted'), trades[0].fundCode);
+          }}
         />
       )}
     </BackHeader>
@@ -70,31 +66,26 @@ export function TradeEditor({ trades, entries, state }: TradeToEdit): ReactEleme
   );
   return (
     <Screen header={header} footer={footer}>
-      <DataFrame source={source}>
-        {() => (
-          <>
-            {isOpen && state === 'deleted' && <Notice tone="warning" text={t('sync.deletedElsewhere')} />}
-            {isOpen && hasChanged && (
-              <Notice
-                tone="warning"
-                text={t('sync.changedElsewhere', {
-                  now: trades.map((trade) => tradeText(t, trade, currency)).join('; '),
-                })}
-              />
-            )}
-            <TradeFields form={form} />
-          </>
-        )}
-      </DataFrame>
-      {guard.isAsking && (
-        <ConfirmSheet
-          title={t('trade.discard.title')}
-          body={t('trade.discard.body')}
-          confirmLabel={t('trade.discard.action')}
-          onConfirm={discard}
-          onClose={guard.stay}
-        />
-      )}
+      {/* Saving changes the ledger, which the closing form need not show. */}
+      <Frozen isFrozen={isDeleted || form.isSaving}>
+        <DataFrame source={source}>
+          {() => (
+            <>
+              {state === 'deleted' && <Notice tone="warning" text={t('sync.deletedElsewhere')} />}
+              {hasChanged && (
+                <Notice
+                  tone="warning"
+                  text={t('sync.changedElsewhere', {
+                    now: trades.map((trade) => tradeText(t, trade, currency)).join('; '),
+                  })}
+                />
+              )}
+              <TradeFields form={form} />
+            </>
+          )}
+        </DataFrame>
+      </Frozen>
+      <LeaveSheet guard={guard} words="trade.discard" />
     </Screen>
   );
 }
