@@ -19,6 +19,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
+    // A pulsing skeleton is redrawn at every frame. The full run keeps the motion.
+    contextOptions: { reducedMotion: process.env.RINGWOOD_FULL_TESTS ? 'no-preference' : 'reduce' },
     // As far from Shanghai as a user gets, so that any date that leaks through local time shows.
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 30_000,

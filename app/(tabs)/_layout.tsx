@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { PreparedTab } from '@/components/shell/PreparedTab';
-import { TabBar } from '@/components/shell/TabBar';
+import { PreparedTab } from '@/components/shell/tabs/PreparedTab';
+import { TabBar } from '@/components/shell/tabs/TabBar';
 
 export default function TabsLayout(): ReactElement {
   return (

@@ -3,5 +3,5 @@ import { StaffOnly } from '@/components/community/moderation/StaffOnly';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 
 export default function ModerationLayout(): ReactElement {
-  return <ScreenStack screenLayout={({ children }) => <StaffOnly>{children}</StaffOnly>} />;
+  return <ScreenStack Guard={StaffOnly} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Period } from '@/core/funds/fund';
 import { useTranslation } from '@/hooks/common/useTranslation';
 import { Choice } from '../ui/forms/Choice';
@@ -16,7 +16,12 @@ interface PeriodChoiceProps {
   allLabel?: string;
 }
 
-export function PeriodChoice({ value, onChange, reach = 'months', allLabel }: PeriodChoiceProps): ReactElement {
+export const PeriodChoice = memo(function PeriodChoice({
+  value,
+  onChange,
+  reach = 'months',
+  allLabel,
+}: PeriodChoiceProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Choice
@@ -27,4 +32,4 @@ export function PeriodChoice({ value, onChange, reach = 'months', allLabel }: Pe
       onChange={onChange}
     />
   );
-}
+});

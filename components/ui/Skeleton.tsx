@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { motion, radius, size, space, textStyles } from '@/constants/scales';
@@ -14,15 +15,16 @@ export function Skeleton({ skeleton }: { skeleton: readonly SkeletonShape[] }): 
   const { t } = useTranslation();
   const backgroundColor = usePalette().hairline;
   const reducesMotion = useMotion((state) => state.isReduced);
+  const pulses = useIsFocused() && !reducesMotion;
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
     const fadeTo = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: 2 * motion.slowMs, useNativeDriver: Platform.OS !== 'web' });
     const pulse = Animated.loop(Animated.sequence([fadeTo(motion.disabledOpacity), fadeTo(1)]));
-    if (!reducesMotion) pulse.start();
+    if (pulses) pulse.start();
     return () => pulse.stop();
-  }, [opacity, reducesMotion]);
+  }, [opacity, pulses]);
 
   return (
     <Animated.View accessible role="progressbar" aria-label={t('frame.loading')} style={[styles.stack, { opacity }]}>

@@ -5,6 +5,7 @@ import { HorizontalScroll } from './HorizontalScroll';
 import { IconTile, type TileIcon } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useStripItems } from './useStripItems';
 
 export interface Tile {
   label: string;
@@ -14,9 +15,10 @@ export interface Tile {
 
 /** Shortcuts in one low row that scrolls sideways, so that the screen's own list stays in view. */
 export function TileStrip({ tiles }: { tiles: readonly Tile[] }): ReactElement {
+  const drawn = useStripItems(tiles, size.avatar);
   return (
     <HorizontalScroll>
-      {tiles.map(({ label, tileIcon, onPress }) => (
+      {drawn.map(({ label, tileIcon, onPress }) => (
         <Touchable key={label} onPress={onPress} style={styles.tile}>
           <IconTile {...tileIcon} />
           <Text kind="fine" align="center" maxFontSizeMultiplier={1.4}>

@@ -24,14 +24,18 @@ export function usePaged<Doc>(
   queryKey: QueryKey,
   fetch: ((after: Cursor) => Promise<Page<Doc>>) | null,
 ): Loaded<Paged<Doc> | undefined> {
-  const { data, isLoading, isError, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, isPending, isError, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: fetch ? ({ pageParam }) => fetch(pageParam) : skipToken,
     ...PAGING,
   });
   const docs = useMemo(() => data?.pages.flatMap((page) => page.docs), [data]);
   const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
-  return { data: docs && { docs, hasMore: hasNextPage, loadMore }, isLoading, hasFailed: isError };
+  return {
+    data: docs && { docs, hasMore: hasNextPage, loadMore },
+    isLoading: isPending && fetch !== null,
+    hasFailed: isError,
+  };
 }
 
 /** Fetches the first page of a list that `usePaged` is about to show for the first time. */

@@ -6,7 +6,6 @@ import { communityQueries } from '@/core/community/queries';
 import { fetchDoc } from '@/lib/common/firebase/firebase';
 import { fetchPage, type Cursor, type Page } from '@/lib/common/firebase/pages';
 import {
-  fetchActivityOf,
   fetchCirclePosts,
   fetchPostsById,
   withLikesOf,
@@ -15,12 +14,11 @@ import {
   type PostWithLike,
 } from '@/lib/community/posts';
 import { fetchOwnList } from '@/stores/common/ownLists';
-import { FOLLOWING } from '@/stores/community/people';
+import { postsQueryKey } from '@/stores/community/cachedLists';
 import { SAVED_POSTS } from '@/stores/community/posts';
-import { confirmAccount, userQueryKey, useSession, type Account } from '@/stores/user/session';
+import { confirmAccount, useSession, type Account } from '@/stores/user/session';
 import { useOwnList } from '../common/useOwnList';
-import { prefetchFirstPage, usePaged, type Paged } from '../common/usePaged';
-import { useRefetchOnReturn } from '../common/useRefetchOnReturn';
+import { usePaged, type Paged } from '../common/usePaged';
 import { loadedOf, type Loaded } from '../common/useResources';
 import { useUndatedData, type ScreenData } from '../common/useScreenData';
 import { useUnblocked } from './useBlocks';
@@ -29,28 +27,15 @@ export type FeedItem = PostWithLike | PortfolioEvent<number>;
 
 export type PostFeed<Item = PostWithLike> = ScreenData<Paged<Item>>;
 
-export const HOME_FEEDS = ['hot', 'featured', 'following'] as const;
-
-export type HomeFeed = (typeof HOME_FEEDS)[number];
-
 const status = 'visible';
 const BEST_POSTS_SHOWN = 3;
 
-const ACROSS_CIRCLES = {
-  hot: bindQuery(communityQueries.hotEverywhere, { status }),
-  featured: bindQuery(communityQueries.featured, { status, isFeatured: true }),
-};
-
-function postsQueryKey(uid: string | undefined, name: string[]): string[] {
-  return [...userQueryKey(uid, 'posts'), ...name];
-}
-
 function usePostsQueryKey(...name: string[]): string[] {
   const uid = useSession((session) => session.account?.uid);
-  return postsQueryKey(uid, name);
+  return postsQueryKey(uid, ...name);
 }
 
-async function fetchWithLikes<Other extends PortfolioEvent<number>>(
+export async function fetchWithLikes<Other extends PortfolioEvent<number>>(
   account: Account | null,
   fetch: () => Promise<Page<Post<number> | Other>>,
 ): Promise<Page<PostWithLike | Other>> {
@@ -58,7 +43,7 @@ async function fetchWithLikes<Other extends PortfolioEvent<number>>(
   return withLikesOf<Other>(account?.uid, await fetch());
 }
 
-function usePostPages<Other extends PortfolioEvent<number> = never>(
+export function usePostPages<Other extends PortfolioEvent<number> = never>(
   name: string[],
   fetch: ((after: Cursor) => Promise<Page<Post<number> | NoInfer<Other>>>) | null,
 ): Loaded<Paged<PostWithLike | Other> | undefined> {
@@ -69,26 +54,6 @@ function usePostPages<Other extends PortfolioEvent<number> = never>(
 export function useCircleFeed(circleId: string, order: FeedOrder): PostFeed {
   return useUndatedData(
     useUnblocked(usePostPages<never>([order, circleId], (after) => fetchCirclePosts(circleId, order, after))),
-  );
-}
-
-/** A feed of the Circles tab. */
-export function useHomeFeed(kind: HomeFeed): PostFeed<FeedItem> {
-  const account = useSession((session) => session.account);
-  useRefetchOnReturn(usePostsQueryKey('following'));
-  const feed = usePostPages<PortfolioEvent<number>>([kind], async (after) =>
-    kind === 'following'
-      ? fetchActivityOf(await fetchOwnList(FOLLOWING, account, { isFresh: !after }), after)
-      : fetchPage(ACROSS_CIRCLES[kind], after),
-  );
-  return useUndatedData(useUnblocked(feed));
-}
-
-/** Asks for the Circles tab's first posts as the tab is touched, so that they travel while it is drawn. */
-export function prefetchHomeFeed(): void {
-  const { account } = useSession.getState();
-  prefetchFirstPage(postsQueryKey(account?.uid, ['hot']), (after) =>
-    fetchWithLikes<never>(account, () => fetchPage(ACROSS_CIRCLES.hot, after)),
   );
 }
 

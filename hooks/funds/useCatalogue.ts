@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
 import type { Catalogue } from '@/core/funds/catalogue/catalogue';
+import { fundIndexOf } from '@/core/funds/search/fundIndex';
 import { NO_SYLLABLES, type Syllables } from '@/core/funds/search/syllables';
 import { catalogueResource, syllablesResource } from '@/lib/funds/catalogue';
+import { useHasFramePassed } from '../common/useHasFramePassed';
 import { useResource } from '../common/useResources';
 import { useScreenData, type ScreenData } from '../common/useScreenData';
 
@@ -11,6 +14,14 @@ export function useCatalogue(): ScreenData<Catalogue | null> {
     { ...state, data: data && (data.code.length === 0 ? null : data) },
     { sets: ['nav', 'research'], dailyDate: data?.marketDate },
   );
+}
+
+/** Indexes the device's catalogue once a search box is touched, so that the first key does not wait for that. */
+export function usePreparedSearch(isTouched: boolean): void {
+  const isDue = useHasFramePassed(isTouched);
+  useEffect(() => {
+    if (isDue) void catalogueResource.restore().then((stored) => stored && fundIndexOf(stored.value));
+  }, [isDue]);
 }
 
 export function useSyllables(): Syllables {

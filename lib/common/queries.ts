@@ -18,6 +18,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The same cache, for screens that are drawn ahead of being opened. They show what it has, and fetch nothing. */
+export const cacheOnlyClient = new QueryClient({
+  queryCache: queryClient.getQueryCache(),
+  mutationCache: queryClient.getMutationCache(),
+  defaultOptions: {
+    ...queryClient.getDefaultOptions(),
+    queries: { ...queryClient.getDefaultOptions().queries, enabled: false },
+  },
+});
+
 export function refreshShownData(): Promise<void> {
   return queryClient.invalidateQueries({ type: 'active' });
 }

@@ -3,6 +3,10 @@ import type { Page } from '@/lib/common/firebase/pages';
 import { queryClient } from '@/lib/common/queries';
 import { userQueryKey } from '../user/session';
 
+export function postsQueryKey(uid: string | undefined, ...name: string[]): string[] {
+  return [...userQueryKey(uid, 'posts'), ...name];
+}
+
 /**
  * Changes a post or a reply in every list that has it, since the server's counts follow a moment later. Return an empty
  * array to remove it.

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
@@ -103,4 +104,24 @@ test('a 151st person is not followed, and the limit is named', async () => {
   await launch('/user/bo', { docs: { 'users/bo': docs['users/bo'], 'users/lin/lists/following': { followedIds } } });
   fireEvent.press(await screen.findByRole('button', { name: 'Follow', disabled: false }, { timeout: 10_000 }));
   expect(await findText(/at most 150 people/)).toBeOnTheScreen();
+});
+
+test('the Circles tab opens on the posts that it last showed, until the server has others', async () => {
+  await launch('/circles', { docs });
+  await findText('Bo');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  const device = Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  async function reopenCircles(options) {
+    screen.unmount();
+    await launch('/', { device, ...options });
+    await findLabel('Circles');
+    await act(() => jest.advanceTimersByTimeAsync(4000));
+    fireEvent.press(await findLabel('Circles'));
+    return ['Post p', 'Bo'].map((words) => screen.getByText(words));
+  }
+
+  expect(await reopenCircles({ isOnline: false })).toHaveLength(2);
+  const [post] = await reopenCircles({ docs: {} });
+  await findText('Open a circle above, and write its first post.');
+  expect(post).not.toBeOnTheScreen();
 });

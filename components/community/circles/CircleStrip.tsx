@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { useTranslation } from '@/hooks/common/useTranslation';
 import { useCircleLists } from '@/hooks/community/useCircles';
+import { MAX_JOINED_IN_STRIP } from '@/hooks/community/useHomeFeed';
 import { nameForPill } from '@/components/funds/shortNames';
 import { openCircle } from '@/components/links';
 import { Card } from '@/components/ui/Card';
@@ -22,8 +23,6 @@ interface StripCardProps {
   onPress: () => void;
 }
 
-/** Each joined circle is a read. */
-const MAX_JOINED_SHOWN = 6;
 const MAX_CIRCLES_SHOWN = 10;
 
 function StripCard({ tileIcon, name, shortName = name, detail, onPress }: StripCardProps): ReactElement {
@@ -45,7 +44,7 @@ function StripCard({ tileIcon, name, shortName = name, detail, onPress }: StripC
 /** The reader's own circles, then the largest others, and last a way to the full list. */
 export function CircleStrip(): ReactElement {
   const { t } = useTranslation();
-  const { data, isLoading } = useCircleLists(MAX_JOINED_SHOWN);
+  const { data, isLoading } = useCircleLists(MAX_JOINED_IN_STRIP);
   if (!data && isLoading) return <Skeleton skeleton={['control']} />;
   const { joined = [], others = [] } = data ?? {};
   return (

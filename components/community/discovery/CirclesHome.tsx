@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/scales';
 import { useTranslation } from '@/hooks/common/useTranslation';
-import { HOME_FEEDS, useHomeFeed, type HomeFeed } from '@/hooks/community/usePosts';
+import { HOME_FEEDS, useHomeFeed, type HomeFeed } from '@/hooks/community/useHomeFeed';
 import { DataFrame } from '@/components/frame/DataFrame';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/forms/Choice';

@@ -1,10 +1,11 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { chartedPeriod, type FundPeriod } from '@/core/funds/analysis/fundPeriod';
 import { RETURN_PERIODS } from '@/core/funds/fund';
 import { useTranslation } from '@/hooks/common/useTranslation';
 import { useComparator } from '@/hooks/funds/useComparator';
 import type { FundDetail } from '@/hooks/funds/useFundDetail';
 import { BanNotice } from '@/components/community/BanNotice';
+import { BelowTheFold } from '@/components/frame/BelowTheFold';
 import { Notice } from '@/components/ui/Notice';
 import { SubjectTitle } from '@/components/ui/SubjectTitle';
 import { kindText } from '../kindText';
@@ -24,8 +25,6 @@ export function FundOverview({ detail, opensAt }: { detail: FundDetail; opensAt?
     LINKED_PERIODS.find((each) => each === opensAt) ?? (figures.return1y === null ? 'all' : '1y'),
   );
   const charted = useMemo(() => chartedPeriod(period, growth, calendar, profile), [period, growth, calendar, profile]);
-  // The first screenful is drawn before the sections under it are worked out.
-  const showsSections = useDeferredValue(true, false);
   return (
     <>
       <SubjectTitle title={fund.name} detail={`${fund.code} · ${kindText(t, fund.type, profile?.category)}`} />
@@ -35,7 +34,9 @@ export function FundOverview({ detail, opensAt }: { detail: FundDetail; opensAt?
       <FundChart detail={detail} charted={charted} against={against} onPeriodChange={setPeriod} />
       <BanNotice />
       <FundPills fund={fund} period={period} />
-      {showsSections && <FundSections detail={detail} against={against} />}
+      <BelowTheFold>
+        <FundSections detail={detail} against={against} />
+      </BelowTheFold>
     </>
   );
 }

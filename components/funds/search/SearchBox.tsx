@@ -5,6 +5,7 @@ import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { useTranslation } from '@/hooks/common/useTranslation';
+import { usePreparedSearch } from '@/hooks/funds/useCatalogue';
 import { clearRecentPicks, useRecentPicks } from '@/stores/funds/recentPicks';
 import { nameForPill } from '../shortNames';
 import { openPick } from './picks';
@@ -35,6 +36,7 @@ export function SearchBox({ value, onChange }: { value: string; onChange: (text:
   // They stay until the screen is left, because a browser takes the focus from the box before a tap on one lands.
   const [isTouched, setIsTouched] = useState(false);
   useFocusEffect(useCallback(() => () => setIsTouched(false), []));
+  usePreparedSearch(isTouched);
   return (
     <>
       <SearchInput

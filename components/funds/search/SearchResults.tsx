@@ -50,6 +50,7 @@ export function SearchResults({ text }: { text: string }): ReactElement {
         keyOf: (row) => `${kind} ${typeof row === 'number' ? row : row.id}`,
         render,
         query: `${kind} ${text}`,
+        inViewCount: 7,
       }}
     >
       {({ counts }) =>

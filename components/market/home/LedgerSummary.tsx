@@ -10,11 +10,16 @@ import { moneyChange } from '@/components/ui/figures/figures';
 import { Pill } from '@/components/ui/Pill';
 import { size, space } from '@/constants/scales';
 import { isoDate } from '@/core/common/dates';
+import type { Period } from '@/core/funds/fund';
 import { lastValueOf } from '@/core/market/growth';
 import { useTranslation } from '@/hooks/common/useTranslation';
 import type { LedgerView } from '@/hooks/ledger/useLedger';
 import { useProfitCurve } from '@/hooks/ledger/useLedgerAnalysis';
 import { useSettings } from '@/stores/user/settings';
+
+function choosePeriod(homePeriod: Period): void {
+  useSettings.setState({ homePeriod });
+}
 
 /** My total, what it made on the day and over a period, and that period's curve. */
 export function LedgerSummary({ ledger }: { ledger: LedgerView }): ReactElement {
@@ -50,11 +55,7 @@ export function LedgerSummary({ ledger }: { ledger: LedgerView }): ReactElement 
             lines={lines}
             height={size.shortChart}
           />
-          <PeriodChoice
-            value={period}
-            onChange={(homePeriod) => useSettings.setState({ homePeriod })}
-            allLabel={t('home.allTime')}
-          />
+          <PeriodChoice value={period} onChange={choosePeriod} allLabel={t('home.allTime')} />
         </View>
       )}
     </>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/scales';
 import { bandOf, type FearGreed } from '@/core/market/gauges/fearGreed';
@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-export function SentimentCard({ fearGreed }: FearGreed): ReactElement {
+export const SentimentCard = memo(function SentimentCard({ fearGreed }: FearGreed): ReactElement {
   const { t } = useTranslation();
   const reading = lastValueOf(fearGreed);
   const band = bandOf(reading);
@@ -29,7 +29,7 @@ export function SentimentCard({ fearGreed }: FearGreed): ReactElement {
       <Icon name="chevron-right" tone="supporting" />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.s },
