@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 
+const IS_FULL = !!process.env.RINGWOOD_FULL_TESTS;
 const MOCKS = readdirSync(`${__dirname}/test/screens/mocks`).map((name) => `<rootDir>/test/screens/mocks/${name}`);
 
 // These packages are published as ES modules, TypeScript or Flow, none of which Jest runs as it is.
@@ -18,13 +19,17 @@ const COMPILED_BY_ESBUILD = [
   '@exodus',
 ];
 
+/** The full run compiles the app with Babel, as its bundles are. A test always needs Babel, which hoists its mocks. */
+const OWN_SOURCE = `^${__dirname.replace(/[^\w/]/g, '\\$&')}/(?!node_modules/|test/).*\\.tsx?$`;
+const LIBRARIES = `/node_modules/(${COMPILED_BY_ESBUILD.join('|')}).*\\.m?[jt]sx?$`;
+
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/screens'],
   setupFiles: ['react-native-gesture-handler/jestSetup', ...MOCKS],
   transform: {
-    [`/node_modules/(${COMPILED_BY_ESBUILD.join('|')}).*\\.m?[jt]sx?$`]: [
-      '<rootDir>/test/screens/libraryTransformer.js',
+    [IS_FULL ? LIBRARIES : `${LIBRARIES}|${OWN_SOURCE}`]: [
+      '<rootDir>/test/screens/esbuildTransformer.js',
       { platform },
     ],
     '\\.m?[jt]sx?$': [
@@ -37,7 +42,7 @@ const projectFor = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
 });
 
-const PLATFORMS = process.env.RINGWOOD_FULL_TESTS ? ['ios', 'android'] : ['ios'];
+const PLATFORMS = IS_FULL ? ['ios', 'android'] : ['ios'];
 
 module.exports = {
   projects: PLATFORMS.map(projectFor),

@@ -169,7 +169,7 @@ for (const [width, words, language, theme, login] of [
 ]) {
   test(
     `portfolio screens, sheets and images are complete at ${width} points, in ${language}, ${theme}`,
-    { tag: words === zh ? '@full' : [] },
+    { tag: '@full' },
     async ({ phone, tablet }) => {
       test.slow();
       const { page } = phone;

@@ -167,7 +167,7 @@ test('check 12: in airplane mode the post button is disabled', async ({ phone })
   await phone.restart();
   await phone.context.setOffline(true);
   await phone.tab('Circles');
-  await phone.tap(/^First steps/);
+  await phone.tap(/^First steps .*members?$/);
   await phone.sees('You are offline. This can be sent once you reconnect.');
   await expect(phone.button('New post')).toBeDisabled();
 });

@@ -3,7 +3,7 @@ import { test } from 'vitest';
 import { alertPaths, MAX_INDEX_LEVELS } from '@/core/user/alerts/subscriptions';
 import { rulesDatabase } from './support/database';
 
-const { writeWithQuota } = rulesDatabase('alerts');
+const { writeWithQuota } = rulesDatabase();
 const subscribe = (subscriptions) =>
   writeWithQuota('owner', 'alerts', { [alertPaths.subscriptions('owner')]: subscriptions });
 const levels = (count) => Array.from({ length: count }, (_, index) => `divYield:${99 - index}:H30269`);

@@ -17,7 +17,7 @@ import { MAX_COMMENT_LENGTH } from '@/core/learning/session';
 import { commentOf, SESSION_FIELDS } from '../support/learning';
 import { rulesDatabase } from './support/database';
 
-const { as, seed } = rulesDatabase('comments');
+const { as, seed } = rulesDatabase();
 const hold = (fields) => seed('liveSessions/s1', { ...SESSION_FIELDS, state: 'live', ...fields });
 beforeEach(() => hold());
 

@@ -6,7 +6,7 @@ import { blockedWordsOf } from '@/core/community/words';
 import { BACKTEST, postDocs, postOf, replyOf } from '../support/community';
 import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { as, seed, seedAll, commit, commitWithQuota } = postingDatabase('conversations');
+const { as, seed, seedAll, commit, commitWithQuota } = postingDatabase();
 
 const post = (fields) => commitWithQuota('posts', postDocs('mine', 'owner', NOW, fields));
 const change = (fields) => updateDoc(doc(as('owner'), 'posts/mine'), fields);

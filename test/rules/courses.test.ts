@@ -18,7 +18,7 @@ import { entitlementPath } from '@/core/learning/purchase';
 import { COURSE_FIELDS, LESSON_FIELDS } from '../support/learning';
 import { rulesDatabase } from './support/database';
 
-const { as, seedAll } = rulesDatabase('courses');
+const { as, seedAll } = rulesDatabase();
 const LESSON = 'courses/c/lessons/l';
 const seedCourse = ({ course, lesson, state, productId = 'course.one' }) =>
   seedAll({

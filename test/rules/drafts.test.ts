@@ -20,7 +20,7 @@ import { draftOf, MAX_PORTFOLIO_NAME_LENGTH } from '@/core/portfolios/portfolio'
 import { PAGE_SIZE } from '@/core/common/documents/queryShape';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed } = rulesDatabase('drafts');
+const { as, seed } = rulesDatabase();
 
 const request = {
   mix: [{ fundCode: '000001', weight: 10_000 }],

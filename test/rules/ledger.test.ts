@@ -21,7 +21,7 @@ import { MAX_NAV_E4, MAX_TRADE_FEN, MAX_TRADE_UNITS_E2 } from '@/core/ledger/mod
 import { itemDoc } from './table/ledger';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seedAll } = rulesDatabase('ledger');
+const { as, seedAll } = rulesDatabase();
 
 const COLLECTION_NAMES = Object.keys(COLLECTIONS);
 

@@ -18,7 +18,7 @@ import { placeholderRecord, recordPath } from '@/core/portfolios/record/record';
 import { ALL_IN, draftBy, followOf, published, SIXTY_FORTY } from '../support/portfolios';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed, seedAll, writeWithQuota } = rulesDatabase('portfolios');
+const { as, seed, seedAll, writeWithQuota } = rulesDatabase();
 
 const EARLIER = Timestamp.fromMillis(Date.now() - 86_400_000);
 const tenFunds = (first) => Object.fromEntries(equalWeightsBp(10).map((weight, index) => [first + index, weight]));

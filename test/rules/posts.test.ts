@@ -6,7 +6,7 @@ import { blockedWordIn, blockedWordsOf, isTooLong } from '@/core/community/words
 import { BACKTEST, CIRCLE, PHOTO, postDocs, replyOf } from '../support/community';
 import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { as, seed, commitWithQuota } = postingDatabase('posts');
+const { as, seed, commitWithQuota } = postingDatabase();
 
 let serial = 0;
 const post = (fields) => commitWithQuota('posts', postDocs(`p${++serial}`, 'owner', NOW, fields));

@@ -5,7 +5,7 @@ import { MAX_PEOPLE_FOLLOWED } from '@/core/user/follow';
 import { CIRCLE, postDocs } from '../support/community';
 import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { seed, commit, commitWithQuota } = postingDatabase('quotas');
+const { seed, commit, commitWithQuota } = postingDatabase();
 
 /** A quota that is full, whose slot 3 was used so long ago and the others in the last few seconds. */
 async function fillQuota(kind, oldestMinutes) {

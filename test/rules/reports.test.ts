@@ -4,7 +4,7 @@ import { newReport } from '@/core/community/report';
 import { postOf, replyOf } from '../support/community';
 import { minutesAgo, NOW, postingDatabase } from './support/posting';
 
-const { seed, seedAll, commitWithQuota } = postingDatabase('reports');
+const { seed, seedAll, commitWithQuota } = postingDatabase();
 
 function report(targetPath, fields) {
   const sent = { ...newReport('owner', targetPath, { reason: 'spam', note: '' }, NOW), ...fields };

@@ -19,7 +19,7 @@ import { EVERYONE } from './support/access';
 import { ROWS } from './support/rows';
 import { rulesDatabase } from './support/database';
 
-const { as, seedAll } = rulesDatabase('table');
+const { as, seedAll } = rulesDatabase();
 
 const EARLIER = Timestamp.fromMillis(Date.now() - 60_000);
 

@@ -18,7 +18,7 @@ import { blockedWordsOf } from '@/core/community/words';
 import { reservedNamePath } from '@/core/user/reservedNames';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, seed, writeWithQuota } = rulesDatabase('users');
+const { as, seed, writeWithQuota } = rulesDatabase();
 const avatar = (length) => photoUri('/9j/'.padEnd(length, 'A'));
 const change = (who, uid, fields) => writeWithQuota(who, 'profile', { [`users/${uid}`]: fields });
 

@@ -5,7 +5,7 @@ import { paths } from '@/core/common/documents/paths';
 import { MAX_WATCHED } from '@/core/funds/watchlist';
 import { rulesDatabase, STRANGERS } from './support/database';
 
-const { as, writeWithQuota } = rulesDatabase('watchlist');
+const { as, writeWithQuota } = rulesDatabase();
 const list = (who, uid = who) => doc(as(who), paths.watchlist(uid));
 const write = (who, fields, uid = who) => writeWithQuota(who, 'watchlist', { [paths.watchlist(uid)]: fields });
 const codes = (count) => Array.from({ length: count }, (_, index) => String(100_000 + index));

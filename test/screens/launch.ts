@@ -23,6 +23,9 @@ import { storedInFirestore, storedOnDevice } from '../support/fixtures';
 import { memoryRemoteStore } from '../support/memoryRemoteStore';
 import { matchesIn } from '../support/memoryQueries';
 
+// React records a stack for every element that it creates, and Jest asks for ten times the usual depth.
+Error.stackTraceLimit = 10;
+
 const FIND_OPTIONS = { timeout: 10_000 };
 
 /**

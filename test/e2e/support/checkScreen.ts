@@ -31,14 +31,15 @@ async function seriousAxeFindings(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-/** Saves a screenshot, and fails on cut text, a small target or a missing translation. `--full` adds axe's audit. */
+/** Fails on cut text, a small target or a missing translation. `--full` adds a screenshot and axe's audit. */
 export async function checkScreen(page, name) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /^(Loading|加载中)$/ })).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
-  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-
-  if (process.env.RINGWOOD_FULL_TESTS) expect.soft(await seriousAxeFindings(page), name).toEqual([]);
+  if (process.env.RINGWOOD_FULL_TESTS) {
+    await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+    expect.soft(await seriousAxeFindings(page), name).toEqual([]);
+  }
   for (const findErrors of [layoutErrors, stringsOutsideText])
     expect.soft(await page.evaluate(findErrors), name).toEqual([]);
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(/{{|undefined|NaN|^[a-z]\w+(\.\w+)+$/m);

@@ -18,11 +18,11 @@ const USERS = {
   demoted: {},
 };
 
-/** A database of its own under the real rules, reset to the users above before each test. */
-export function rulesDatabase(name) {
+/** This worker's database under the real rules, reset to the users above before each test. */
+export function rulesDatabase() {
   let environment;
   const clients = {};
-  const projectId = `demo-rules-${name}`;
+  const projectId = `demo-rules-${process.env.VITEST_POOL_ID}`;
   const server = getFirestore(initializeApp({ projectId }, projectId));
   const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
   connectFirestoreEmulator(server, host, Number(port), { mockUserToken: 'owner' });
@@ -39,10 +39,10 @@ export function rulesDatabase(name) {
 
   beforeAll(async () => {
     setLogLevel('silent');
-    environment = await initializeTestEnvironment({
-      projectId,
-      firestore: { rules: assembleRules('backend/rules') },
-    });
+    // Compiling the rules takes a second, and a worker runs its files in turn, so they share one project.
+    const firestore = globalThis.hasLoadedRules ? {} : { rules: assembleRules('backend/rules') };
+    environment = await initializeTestEnvironment({ projectId, firestore });
+    globalThis.hasLoadedRules = true;
   });
   beforeEach(async () => {
     await environment.clearFirestore();

@@ -7,8 +7,8 @@ export const NOW = serverTimestamp();
 export const minutesAgo = (minutes) => Timestamp.fromMillis(Date.now() - minutes * 60_000);
 
 /** A database with a circle, in which someone else has a visible post and a hidden one. */
-export function postingDatabase(name) {
-  const database = rulesDatabase(name);
+export function postingDatabase() {
+  const database = rulesDatabase();
   beforeEach(() =>
     database.seedAll({
       [`circles/${CIRCLE.id}`]: CIRCLE,

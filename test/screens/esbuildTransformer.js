@@ -1,6 +1,6 @@
 const { transformSync } = require('esbuild');
 
-/** Compiles libraries that need no Babel plugin. Babel would spend most of a first run on them. */
+/** Compiles files that need no Babel plugin. Babel would spend most of a first run on them. */
 exports.process = (source, file, { transformerConfig: { platform } }) => ({
   code: transformSync(source, {
     loader: /\.(tsx?)$/.exec(file)?.[1] ?? 'jsx',
