@@ -36,6 +36,8 @@ export interface Position extends PositionTrades {
   /** All that a money fund has paid as units, and the part of it that no recorded dividend has replaced. */
   incomeE2: UnitsE2;
   unrecordedIncomeE2: UnitsE2;
+  /** Such unrecorded income that "Sell all" has since turned into cash. */
+  soldIncomeFen: Fen;
   inTransit: UnitsInTransit[];
 }
 
@@ -58,6 +60,7 @@ export function emptyPosition({ market, accountId, trades, buyRateE8 }: Position
     reservedE2: 0,
     incomeE2: 0,
     unrecordedIncomeE2: 0,
+    soldIncomeFen: 0,
     inTransit: [],
   };
 }
@@ -68,6 +71,9 @@ function addToMoneyFund(position: Position, posting: Posting): void {
     position.incomeE2 += unitsE2;
     position.unrecordedIncomeE2 += unitsE2;
   } else if (posting.trade?.isSellAll) {
+    // A sell whose own figures are less than the holding has left that much of the income out.
+    const leftOutE2 = Math.max(0, -unitsE2 - (figures ? figures.amountFen + figures.feeFen : 0));
+    position.soldIncomeFen += Math.max(0, position.unrecordedIncomeE2 - leftOutE2);
     position.inTransit = [];
     position.unrecordedIncomeE2 = 0;
   } else if (kind !== 'opening' && kind !== 'split' && kind !== 'adjustment') {

@@ -100,17 +100,21 @@ function adjustmentPosting(position: Position, { kind, day, trade }: TradeEvent)
   return posting;
 }
 
-/** A money fund's dividend replaces income that the feed has added as units, so only what exceeds that income is new. */
+/** A money fund's dividend replaces income that the feed has added, held or sold since, so only what exceeds that income is new. */
 function recordedDividendPosting(position: Position, { kind, day, trade, navE4 }: TradeEvent): Posting {
   const posting = pendingPosting(position, kind, day, trade);
   const figures = (posting.figures = figuresAt(trade, navE4));
   posting.payout = position.payouts.find(({ record }) => record === trade) ?? null;
   if (trade.amount !== 0) position.dividendChoice = kind === 'cashDividend' ? 'cash' : 'reinvest';
   if (!figures) return posting;
-  const cashFen = kind === 'cashDividend' ? figures.amountFen : 0;
-  const paidE2 = figures.unitsE2 || Math.min(cashFen, posting.sellableE2);
+  const beyondHeldIncomeFen = Math.max(0, figures.amountFen - position.unrecordedIncomeE2);
+  const soldFen = Math.min(beyondHeldIncomeFen, position.soldIncomeFen);
+  position.soldIncomeFen -= soldFen;
+  const [cashFen, unitsE2] =
+    kind === 'cashDividend' ? [figures.amountFen - soldFen, 0] : [0, Math.max(0, figures.unitsE2 - soldFen)];
+  const paidE2 = unitsE2 || Math.min(cashFen, posting.sellableE2);
   const replacedE2 = Math.max(0, Math.min(paidE2, position.unrecordedIncomeE2));
-  return settleUnitsOnly(position, posting, figures.unitsE2 - replacedE2, cashFen);
+  return settleUnitsOnly(position, posting, unitsE2 - replacedE2, cashFen);
 }
 
 function calculatedDividendPosting(position: Position, payout: Payout): Posting | null {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { marketOf } from '@/test/support/market';
-import { buy, holdingIn, inputsOf, ledgerIn, sell, sellAll, switched } from '@/test/support/trades';
+import { buy, dividend, holdingIn, inputsOf, ledgerIn, sell, sellAll, switched } from '@/test/support/trades';
 import { dailyResultsOf } from '../reports/dailyResults';
 import { realReturnOf } from '../reports/realReturn';
 import { editGroupsOf, nextFlushOf } from '../sync/flush';
@@ -91,6 +91,27 @@ test.each([
     expect(holding).toMatchObject({ unitsE2: 0, costFen: 0, profitFen: 300 });
   },
 );
+
+test.each([
+  ['in cash, when the sell already paid it', {}, { units: 0 }],
+  ['as units, when the sell already paid it', {}, {}],
+  ['in cash, when the sell states the sum without it', { amount: 10_000 }, { units: 0 }],
+])('a money fund\'s income that is recorded after "Sell all" counts once: %s', (_, sold, paid) => {
+  const market = marketOf(
+    [
+      ['2024-02-29', 1],
+      [DATES[0], 1, { income: 3 }],
+      [DATES[1], 1],
+    ],
+    { type: 'money' },
+  );
+  const trades = [
+    buy('2024-02-29', { amount: 10_000 }),
+    sellAll(DATES[0], sold),
+    dividend(DATES[1], { amount: 3, ...paid }),
+  ];
+  expect(holdingIn(market, trades)).toMatchObject({ unitsE2: 0, profitFen: 300 });
+});
 
 test('a change replays only its own fund', () => {
   const cache = new WeakMap();
