@@ -106,6 +106,12 @@ test('a bad row is stored in a report with its file, line and reason', async () 
   ]);
 });
 
+test('a file that belongs to no table is reported by name', async () => {
+  const { run, deliver } = await importedMarket();
+  deliver({ 'navs/2024-03-05.csv': csv('fundCode,date,nav', '000001,2024-03-05,1.1') });
+  expect((await run()).errors).toMatchObject([{ file: 'navs/2024-03-05.csv', outcome: 'skipped' }]);
+});
+
 test('NAVs that come before their fund is described are kept for it', async () => {
   const { read, run, deliver, navsOf } = await newMarket();
   const navs = { 'nav/000003.csv': csv('fundCode,date,nav', '000003,2024-03-04,1') };

@@ -4,7 +4,8 @@ import type { FeedError, ImportReport } from '@/core/market/feed/importReport';
 import type { DataSet } from '@/core/market/status';
 import { serverPaths } from '../../common/documents';
 import { runDerivation } from '../derive/derivation';
-import { MANIFEST_PATH, readManifest } from '../feed/feed';
+import { MANIFEST_PATH, readManifest, tableNameOf, type Manifest } from '../feed/feed';
+import * as tables from '../feed/tables';
 import type { ImportContext } from '../import/importer';
 import { ImportLog } from '../import/importLog';
 import { runImporter, type ImportCounts, type ReadOptions } from '../import/runImporter';
@@ -24,6 +25,8 @@ export interface JobResult extends ImportCounts {
 
 type StepResults = ImportCounts & { failedSets: DataSet[] };
 
+const TABLE_NAMES = Object.values(tables).map(({ name }) => name);
+
 /** A step that fails is reported and marks its own set, and the others still run. */
 async function runSteps(job: JobName, context: ImportContext, reading: ReadOptions): Promise<StepResults> {
   const { report } = context;
@@ -39,6 +42,12 @@ async function runSteps(job: JobName, context: ImportContext, reading: ReadOptio
   return results;
 }
 
+/** A misspelt name, such as `navs.csv`, would otherwise leave its rows out without a word. */
+function reportUnknownFiles({ files }: Manifest, report: ImportLog): void {
+  for (const { path } of files.filter((file) => !TABLE_NAMES.includes(tableNameOf(file))))
+    report.add({ file: path, line: null, outcome: 'skipped', reason: "its path does not start with a table's name" });
+}
+
 async function importFeed(
   job: JobName,
   { db, clock, ...reading }: JobInputs,
@@ -49,6 +58,7 @@ async function importFeed(
   // Half of the time limit is left for the last batch and for what is derived from it.
   const deadlineMs = startMs + (JOBS[job].timeoutSeconds * 1000) / 2;
   const manifest = await readManifest(reading.feed).catch((error: unknown) => report.fail(MANIFEST_PATH, error));
+  if (manifest && job === 'nightly') reportUnknownFiles(manifest, report);
   const { failedSets, ...counts } = manifest
     ? await runSteps(job, { db, clock, manifest, report, today: shanghaiDate(startMs) }, { ...reading, deadlineMs })
     : { filesRead: 0, filesLeft: 0, failedSets: sets };
