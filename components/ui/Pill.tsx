@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/scales';
 import { usePalette } from '@/hooks/common/usePalette';
@@ -36,17 +36,24 @@ export function PillRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.wrap}>{children}</View>;
 }
 
+/** A screen's actions. Each row of them is stretched to the full width. */
+export function PillGrid({ children }: { children: ReactNode }): ReactElement {
+  return <PillRow>{Children.map(children, (pill) => pill && <View style={styles.cell}>{pill}</View>)}</PillRow>;
+}
+
 const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderWidth: size.border,
     borderRadius: radius.inner,
   },
+  cell: { flexGrow: 1, maxWidth: '100%' },
   label: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s, marginVertical: -space.xs },
 });

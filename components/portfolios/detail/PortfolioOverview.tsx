@@ -15,7 +15,7 @@ import { EndFigure, FactList } from '@/components/ui/figures/Facts';
 import { percentChange } from '@/components/ui/figures/figures';
 import { Headline, HeadlineNote } from '@/components/ui/figures/Headline';
 import { Notice } from '@/components/ui/Notice';
-import { Pill, PillRow } from '@/components/ui/Pill';
+import { Pill, PillGrid } from '@/components/ui/Pill';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { FinePrint } from '@/components/ui/Text';
 import { performanceFacts } from '../backtest/performanceFacts';
@@ -54,7 +54,7 @@ function Tools({ view: { record, portfolio, openedEntry, isMine, nameOf } }: { v
   const { t } = useTranslation();
   const [mix, isLive] = [mixOf(record.target), record.status === 'live'];
   return (
-    <PillRow>
+    <PillGrid>
       {isLive && !openedEntry && (
         <Pill isOn icon="target" label={t('target.offer.open')} onPress={() => openMyTrades(record)} />
       )}
@@ -68,7 +68,7 @@ function Tools({ view: { record, portfolio, openedEntry, isMine, nameOf } }: { v
         <PostEvidenceButton evidence={{ kind: 'portfolio', ownerId: record.ownerId, portfolioId: record.id }} />
       )}
       {isLive && isMine && portfolio && <CloseButton portfolio={portfolio} />}
-    </PillRow>
+    </PillGrid>
   );
 }
 
