@@ -35,7 +35,7 @@ export function BackHeader({ title, parent, children }: BackHeaderProps): ReactE
   return (
     <View style={styles.bar}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(parent)} />
-      <Text role="heading" kind="section" align="center" numberOfLines={1} style={styles.title}>
+      <Text role="heading" kind="section" align="center" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       <View style={styles.end}>{children}</View>

@@ -25,7 +25,7 @@ export function WatchlistHeadings({ order }: { order: WatchlistOrder }): ReactEl
           order={order}
           onChange={onChange}
           align={index > 0 ? 'right' : undefined}
-          style={styles.heading}
+          style={[styles.heading, index > 0 ? styles.later : styles.first]}
         />
       ))}
     </View>
@@ -35,4 +35,6 @@ export function WatchlistHeadings({ order }: { order: WatchlistOrder }): ReactEl
 const styles = StyleSheet.create({
   headings: { flexDirection: 'row', marginTop: -space.s, marginBottom: -space.gutter, paddingHorizontal: space.m },
   heading: { flex: 1 },
+  first: { paddingRight: space.s },
+  later: { paddingLeft: space.s },
 });

@@ -53,7 +53,11 @@ export function FactStrip({ facts, kind = 'label' }: FactsProps & { kind?: TextK
         <View
           key={fact.label}
           {...accessibilityProps(fact)}
-          style={[styles.cell, index > 0 && index === shown.length - 1 && styles.lastCell]}
+          style={[
+            styles.cell,
+            index < shown.length - 2 && styles.spaced,
+            index > 0 && index === shown.length - 1 && styles.lastCell,
+          ]}
         >
           <Text kind="fine" tone="supporting">
             {fact.label}
@@ -85,6 +89,8 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1, flexBasis: '40%' },
   value: { flexShrink: 1, marginLeft: 'auto' },
   strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
-  lastCell: { alignItems: 'flex-end' },
+  // The spare width is shared out between the cells, and a last one that wraps stays at the right edge.
+  spaced: { flexGrow: 1 },
+  lastCell: { flexGrow: 1, alignItems: 'flex-end' },
   cell: { gap: space.hair, maxWidth: '100%' },
 });
