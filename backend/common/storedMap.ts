@@ -14,7 +14,7 @@ export interface StoredMap<Value> {
 }
 
 /** The text of a whole market's measures is over 100 MB, so it is not all made at once. */
-const SHARDS_AT_A_TIME = 32;
+const SHARDS_AT_A_TIME = 16;
 
 /** A key's shard is named by the first hexadecimal digits of its hash: 16 shards for one digit, and 256 for two. */
 export async function openStoredMap<Value>(

@@ -19,13 +19,14 @@ export async function catalogueDocs(
   { calendar, marketDate }: { calendar: Calendar; marketDate: IsoDate },
   { people, others }: OtherNames = { people: [], others: [] },
 ): Promise<{ docs: [path: string, doc: CatalogueDoc][]; catalogueHashes: string[] }> {
-  const listed = funds.map((fund) => ({
+  const listed = (fund: (typeof funds)[number]): CatalogueFund => ({
     isSilent: isSilent(fund.navDate, calendar, marketDate),
     isBeforeLaunch: fund.navDate === null && (!fund.inception || fund.inception > marketDate),
     ...fund,
-  }));
+  });
   const names = funds.flatMap(({ name, company }) => [name, company ?? '']);
-  const docs = packCatalogue(listed, marketDate, await syllablesOf([...names, ...others], people)).map((doc) => ({
+  const syllables = await syllablesOf([...names, ...others], people);
+  const docs = packCatalogue(funds, marketDate, syllables, listed).map((doc) => ({
     ...doc,
     hash: versionOf(JSON.stringify(doc)),
   }));

@@ -1,7 +1,7 @@
 import { latestDate } from '@/core/common/dates';
 import { unpackRows, type RowsDoc } from '@/core/common/documents/packedRows';
 import { paths } from '@/core/common/documents/paths';
-import { researchOf } from '@/core/funds/scores/research';
+import { researchOf, type Research } from '@/core/funds/scores/research';
 import type { StockSummary } from '@/core/funds/stocks/stocks';
 import { readDoc } from '../../common/documents';
 import { catalogueDocs } from '../derive/catalogue';
@@ -13,7 +13,7 @@ import { readCalendar } from '../sources/updateFunds';
 import { setLatestDate, updateStatus } from '../status';
 import { averageCurvesOf } from './averageCurves';
 import { readBenchmarks } from './fundBenchmarks';
-import { publishFundsAndStocks } from './fundDocs';
+import { publishFundsAndStocks, type FormerFundEnds } from './fundDocs';
 import { publishManagers } from './managerDocs';
 import { measureFunds, settledDayOn, type MeasuringInputs } from './measuredFunds';
 import { publishPeerAverages } from './peerAverages';
@@ -26,6 +26,21 @@ async function readMeasuringInputs(context: ImportContext): Promise<MeasuringInp
 async function readStockAndIndexNames({ db, sources }: DerivationContext): Promise<string[]> {
   const [stocks, indices] = await Promise.all([readDoc<RowsDoc>(db, paths.stocks), sources.rows(feed.indicesTable)]);
   return [...(stocks ? unpackRows<StockSummary>(stocks.packed) : []), ...indices].map(({ name }) => name);
+}
+
+/** The ranked funds are a quarter of the job's memory, so they are not kept once their documents are written. */
+async function rankAndPublishFunds(
+  [measured, people, market]: Parameters<typeof researchOf>,
+  formerFundEnds: FormerFundEnds,
+  context: DerivationContext,
+): Promise<Omit<Research, 'funds'>> {
+  const { funds, ...others } = researchOf(measured, people, market);
+  await publishFundsAndStocks(funds, formerFundEnds, context);
+  const names = { people: others.managers.map(({ name }) => name), others: await readStockAndIndexNames(context) };
+  const { docs, catalogueHashes } = await catalogueDocs(funds, market, names);
+  await context.publisher.publish(docs, ['catalogue/']);
+  await updateStatus(context.db, (status) => Object.assign(status, { catalogueHashes }));
+  return others;
 }
 
 async function derive(context: DerivationContext): Promise<void> {
@@ -45,17 +60,12 @@ async function derive(context: DerivationContext): Promise<void> {
     ({ fundCode, from, to }) =>
       measuredByCode.has(fundCode) && (from ?? to ?? today) > (formerFundEnds.get(fundCode) ?? ''),
   );
-  const { funds, managers, peerGroups, indexFunds } = researchOf(
-    measured,
-    { managers: await sources.rows(feed.managersTable), tenures },
-    market,
+  const people = { managers: await sources.rows(feed.managersTable), tenures };
+  const { managers, peerGroups, indexFunds } = await rankAndPublishFunds(
+    [measured, people, market],
+    formerFundEnds,
+    context,
   );
-
-  await publishFundsAndStocks(funds, formerFundEnds, context);
-  const names = { people: managers.map(({ name }) => name), others: await readStockAndIndexNames(context) };
-  const { docs, catalogueHashes } = await catalogueDocs(funds, market, names);
-  await publisher.publish(docs, ['catalogue/']);
-  await updateStatus(db, (status) => Object.assign(status, { catalogueHashes }));
 
   const curves = averageCurvesOf(db, measuredByCode, inputs);
   const records = await publishPeerAverages(peerGroups, curves, context);

@@ -40,7 +40,7 @@ const NOT_LAUNCHED = '9999';
 const CODECS: Record<Column, ColumnCodec<unknown>> = { ...PROFILE_COLUMNS, ...FIGURE_COLUMNS };
 
 /** The oldest family first, so that a new fund changes only the last shard. */
-function familiesByAge(funds: readonly CatalogueFund[]): CatalogueFund[][] {
+function familiesByAge<Each extends CatalogueFund>(funds: readonly Each[]): Each[][] {
   const byCode = [...funds].sort((a, b) => Number(a.code) - Number(b.code));
   return [...groupBy(byCode, (fund) => fund.family ?? fund.code).values()]
     .map((classes) => ({ classes, inception: classes.map((fund) => fund.inception ?? NOT_LAUNCHED).sort()[0] }))
@@ -57,21 +57,20 @@ function packShard(funds: readonly CatalogueFund[], codecs: ColumnCodecs): Shard
   };
 }
 
-export function packCatalogue(
-  funds: readonly CatalogueFund[],
+/** `listed` adds what else the catalogue says of a fund. It is applied a shard at a time, to save memory. */
+export function packCatalogue<Each extends CatalogueFund>(
+  funds: readonly Each[],
   marketDate: IsoDate,
   syllables: SyllablesDoc,
+  listed: (fund: Each) => CatalogueFund = (fund) => fund,
 ): CatalogueDoc[] {
   const families = familiesByAge(funds);
   const size = Math.ceil(families.length / CATALOGUE_SHARDS / FAMILIES_PER_STEP) * FAMILIES_PER_STEP;
-  const shards = Array.from({ length: CATALOGUE_SHARDS }, (_, shard) =>
-    families.slice(shard * size, (shard + 1) * size).flat(),
-  );
-  return [
-    ...shards.map((shard) => packShard(shard, PROFILE_COLUMNS)),
-    ...shards.map((shard) => ({ ...packShard(shard, FIGURE_COLUMNS), marketDate })),
-    syllables,
-  ];
+  const shards = Array.from({ length: CATALOGUE_SHARDS }, (_, shard) => {
+    const own = families.slice(shard * size, (shard + 1) * size).flatMap((classes) => classes.map(listed));
+    return { profiles: packShard(own, PROFILE_COLUMNS), figures: { ...packShard(own, FIGURE_COLUMNS), marketDate } };
+  });
+  return [...shards.map(({ profiles }) => profiles), ...shards.map(({ figures }) => figures), syllables];
 }
 
 /** Gives one column of a shard. */
