@@ -29,11 +29,7 @@ export const Sheet = onDemand((parts) => parts.Sheet);
 /** Fetches the parts once the first screen is up, so that they are there if the connection then goes. */
 export function Preload(): null {
   useEffect(() => {
-    const timer = setTimeout(() => {
-      void queryClient.prefetchQuery(partsQuery);
-      // Its hundred modules would otherwise all run at the first tap that opens a form.
-      void import('formik');
-    }, PRELOAD_AFTER_MS);
+    const timer = setTimeout(() => void queryClient.prefetchQuery(partsQuery), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
   return null;

@@ -6,6 +6,7 @@ import { LearningTasks } from '../learning/LearningTasks';
 import { NoticeListener } from '../user/notices/NoticeListener';
 import { Preload } from '../onDemand';
 import { Toasts } from '../ui/Toasts';
+import { Prerender } from './Prerender';
 
 function LedgerSync(): null {
   useTrades();
@@ -21,6 +22,7 @@ export function BackgroundTasks(): ReactElement {
       <NoticeListener />
       <LearningTasks />
       <Preload />
+      <Prerender />
       <ResumedContentSheet />
       <Toasts />
     </>

@@ -42,7 +42,7 @@ export function HoldingList({ scope }: { scope: AccountScope }): ReactElement {
       tags={<SyncTag ledger={source.data} />}
       rows={{
         of: () => rows,
-        inViewCount: 5,
+        inViewCount: 4,
         keyOf: (holding) => holding.fund.code,
         render: (holding, ledger) => (
           <HoldingCard holding={holding} indexQuote={trackedIndexQuote(holding, ledger, quotes)} account={account} />
