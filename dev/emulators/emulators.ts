@@ -9,6 +9,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import which from 'which';
 import { assembleRules } from '@/backend/access/rules';
 import type { Server } from '@/backend/common/server';
+import { FUNCTIONS_REGION } from '@/core/common/documents/paths';
+import { CHECK_NAME } from '@/core/user/nameCheck';
 import { localPath, ROOT } from '../common/folders';
 import type { Defer } from '../common/cleanUp';
 import type { Ports } from './portPlan';
@@ -45,6 +47,7 @@ const THROWAWAY_PROJECT_ID = 'demo-ringwood-test';
 const DATA_FOLDER = 'data';
 const LOG_FILE = 'emulators.log';
 const MIN_JAVA_VERSION = 17;
+const MAX_FUNCTIONS_STARTS = 3;
 
 /** In a run of minutes, Java's optimising compiler and concurrent collector use more time than they save. */
 const SHORT_LIVED_JAVA = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
@@ -183,13 +186,23 @@ export async function startEmulators(plan: EmulatorPlan, defer: Defer): Promise<
   };
 }
 
+/** While the one process for all functions is starting, it can hand a call to the wrong function and die of that. */
+async function waitForFunctions({ ports, projectId }: EmulatorPlan): Promise<void> {
+  const url = `http://${LOOPBACK}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/${CHECK_NAME.name}`;
+  const body = JSON.stringify({ data: { displayName: 'Lin' } });
+  const call = { method: 'POST', headers: { 'content-type': 'application/json' }, body };
+  for (let tries = 0; tries < MAX_FUNCTIONS_STARTS; tries++) if ((await fetch(url, call)).ok) return;
+  throw new Error('The functions do not answer.');
+}
+
 /** For bulk writes that bring their own counts. The emulator would start a process for each event. */
-export async function withoutTriggers({ ports }: EmulatorPlan, work: () => Promise<void>): Promise<void> {
+export async function withoutTriggers(plan: EmulatorPlan, work: () => Promise<void>): Promise<void> {
   const setTriggers = (action: 'enable' | 'disable'): Promise<Response> =>
-    fetch(`http://${LOOPBACK}:${ports.hub}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
+    fetch(`http://${LOOPBACK}:${plan.ports.hub}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
   await setTriggers('disable');
   await work();
   await setTriggers('enable');
+  if (plan.functions === 'sequential') await waitForFunctions(plan);
 }
 
 /** Emulators for a test or a benchmark: on free ports, and with nothing kept. */
