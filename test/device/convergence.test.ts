@@ -17,6 +17,7 @@ import { deviceOn } from '../support/device';
 import { memoryRemoteStore } from '../support/memoryRemoteStore';
 import { memoryStorage } from '../support/memoryStorage';
 import { buy } from '../support/trades';
+import { runsOf } from '../support/runs';
 
 const YEAR_MS = 365 * 86_400_000;
 const template = buy('2024-03-01', { amount: 100, nav: 1 });
@@ -105,5 +106,5 @@ test('two devices converge and lose no trade, whatever the order of edits, resta
     }
   };
   const steps = array(oneof(edit, sync, edit, sync, restart), { maxLength: 30, size: 'max' });
-  await assert(asyncProperty(tuple(skew, skew), steps, converges), { seed: 4, numRuns: 500 });
+  await assert(asyncProperty(tuple(skew, skew), steps, converges), { seed: 4, numRuns: runsOf(500) });
 });

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '@/core/common/dates';
 import { calendarCsv, csv } from '../support/feeds';
 import { memoryMarket } from '../support/memoryMarket';
+import { runsOf } from '../support/runs';
 
 const FUNDS = ['000001', '000002'];
 const DATES = ['2022-06-01', '2023-12-01', '2024-03-01', '2024-03-04'];
@@ -114,5 +115,5 @@ test('after any changes to the files, with cut-off runs among them, the document
     await fresh.run(texts());
     expect([counts.failed, market.publicDocs()]).toEqual([0, fresh.publicDocs()]);
   };
-  await fc.assert(fc.asyncProperty(histories, isLikeFresh), { seed: 16, numRuns: 40 });
+  await fc.assert(fc.asyncProperty(histories, isLikeFresh), { seed: 16, numRuns: runsOf(40) });
 });

@@ -6,6 +6,7 @@ import { dealingFor } from '@/core/market/dealing';
 import { weekdays } from '../support/market';
 import { holdingsOf, PLATFORM_FUNDS, readRows } from '../support/statements';
 import { buy, dividend, legacy } from '../support/trades';
+import { runsOf } from '../support/runs';
 
 const ORDERS = '申请日期,基金代码,业务类型,申请金额,申请份额,确认金额,确认份额,手续费,状态';
 const PENDING = '2024-03-18,002035,申购,2100,,0.00,0.00,0.00,待确认';
@@ -125,6 +126,6 @@ test('two overlapping statements, imported in either order, give the ledger of t
       integer({ min: 2, max: 5 }),
       agree,
     ),
-    { seed: 17, numRuns: 100 },
+    { seed: 17, numRuns: runsOf(100) },
   );
 });

@@ -39,8 +39,9 @@ import {
   sellAll,
   switched,
 } from '../support/trades';
+import { runsOf } from '../support/runs';
 
-const RUNS = { seed: 8, numRuns: 100 };
+const RUNS = { seed: 8, numRuns: runsOf(100) };
 const FIRST_DAY = epochDay('2024-03-18');
 const dates = weekdays('2024-03-18', '2024-04-12', ['2024-04-04', '2024-04-05']).map(isoDate);
 const EVENTS = { 5: { dividend: 0.05 }, 10: { split: 1.37 }, 14: { dividend: 0.11 } };
@@ -236,7 +237,7 @@ test("no account's name becomes a formula, whatever the separator, and each come
       ).toEqual([]);
     expect((await imported(file, markets)).accounts).toMatchObject([{ name }]);
   };
-  await assert(asyncProperty(names, survives), { ...RUNS, numRuns: 1000 });
+  await assert(asyncProperty(names, survives), { ...RUNS, numRuns: runsOf(1000) });
 });
 
 test('the order of rows in a file does not matter, even to which sells are refused', async () => {

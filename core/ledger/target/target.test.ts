@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { calendar, marketOf } from '@/test/support/market';
+import { runsOf } from '@/test/support/runs';
 import { epochDay, isoDate } from '../../common/dates';
 import { marketsByCode } from '../../market/dealing';
 import { mixOf } from '../../portfolios/portfolio';
@@ -137,7 +138,7 @@ test('the suggested trades, once recorded and dealt, leave the drift that was pr
       expect((values.get(fundCode) ?? 0) / totalFen - target).toBeCloseTo(drift, 4);
     expect(suggest(trades, funds, { ...options, cash: 0 }).orders).toEqual([]);
   };
-  fc.assert(fc.property(someCase, keepsItsPromise), { seed: 19, numRuns: 80 });
+  fc.assert(fc.property(someCase, keepsItsPromise), { seed: 19, numRuns: runsOf(80) });
 });
 
 test('my return starts with the fees of my first trades, and its gap to the record is fees plus the rest', () => {
