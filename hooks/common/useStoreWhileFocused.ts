@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
-import { nextFrame } from '@/lib/common/device/firstFrame';
+import { afterNextFrame } from '@/lib/common/device/firstFrame';
 
 export interface ReadableStore<State> {
   getState: () => State;
@@ -24,7 +24,7 @@ export function useStoreWhileFocused<State, Selected>(
         // It goes out with the queries' updates, so a form that closes on saving is not rendered again first.
         store.subscribe(notifyManager.batchCalls(() => navigation.isFocused() && onChange())),
         navigation.addListener('focus', onChange),
-        tabs?.addListener('focus', () => nextFrame().then(onChange)),
+        tabs?.addListener('focus', () => afterNextFrame(onChange)),
       ];
       return () => stops.forEach((stop) => stop?.());
     },

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { nextFrame } from './device/firstFrame';
+import { afterNextFrame } from './device/firstFrame';
 
 const SHOWN_MS = { success: 2500, error: 6000 };
 
@@ -15,6 +15,6 @@ function show(text: string, type: keyof typeof SHOWN_MS): void {
 
 export function toast(text: string, type: keyof typeof SHOWN_MS = 'success'): void {
   // It slides in over whatever the same tap has changed, so that is drawn first.
-  void nextFrame().then(() => show(text, type));
+  afterNextFrame(() => show(text, type));
   AccessibilityInfo.announceForAccessibility(text);
 }

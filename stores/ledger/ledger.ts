@@ -8,7 +8,7 @@ import { keysOf } from '@/core/common/collections/records';
 import { sum } from '@/core/common/math/sum';
 import { callServer } from '@/lib/common/firebase/calls';
 import { userStorage } from '@/lib/common/device/deviceStorage';
-import { nextFrame } from '@/lib/common/device/firstFrame';
+import { afterNextFrame, nextFrame } from '@/lib/common/device/firstFrame';
 import { firebase } from '@/lib/common/firebase/firebase';
 import { newId } from '@/lib/common/ids';
 import { newQueue } from '@/lib/common/taskQueue';
@@ -132,9 +132,7 @@ export async function storeVersions<Name extends CollectionName>(
   );
   // A sync that is under way has already read the outbox, so a new one must follow it. The screens draw first.
   const queryKey = userQueryKey(uid, 'ledger');
-  void nextFrame()
-    .then(() => queryClient.cancelQueries({ queryKey }))
-    .then(() => queryClient.invalidateQueries({ queryKey }));
+  afterNextFrame(() => queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey })));
 }
 
 export function dismissOverwrites({ uid }: Account, name: CollectionName, ids: readonly string[]): Promise<void> {

@@ -11,6 +11,10 @@ export function nextFrame(): Promise<void> {
   });
 }
 
+export function afterNextFrame(work: () => unknown): void {
+  void nextFrame().then(work);
+}
+
 /** Call as the first screen is laid out. Starting Firebase before it is drawn would hold it up by a tenth. */
 export function holdUntilDrawn(): Promise<void> {
   return (drawing = nextFrame());
