@@ -164,3 +164,18 @@ test('an account takes its own discount, and not the name of the total', async (
     { item: { name: 'Bank', buyFeeShareBp: 10_000 } },
   ]);
 });
+
+test('an estimate that arrives while its field has the cursor is not typed onto', async () => {
+  await launch('/trade/new?fund=000001&date=2024-03-04');
+  const nav = await findLabel('NAV');
+  await findText(/1\.0000/);
+  expect(nav).toHaveDisplayValue('1.0000');
+  const afterCutoff = await findText('Ordered after 15:00');
+  fireEvent.press(afterCutoff);
+  fireEvent(nav, 'focus');
+  fireEvent.press(afterCutoff);
+  await findText(/1\.0000/);
+  expect(nav).toHaveDisplayValue('');
+  fireEvent(nav, 'blur');
+  expect(nav).toHaveDisplayValue('1.0000');
+});

@@ -16,7 +16,6 @@ import { currencyName } from '@/locales/text/trades';
 interface FieldContent {
   label: string;
   hint?: string;
-  /** What the form derives. It fills the field until the user types over it, and stays as its placeholder. */
   derived?: string;
   after?: ReactNode;
 }
@@ -89,9 +88,9 @@ export function TradeNumbers({ leg }: { leg: LegForm }): ReactElement[] {
       <TextField
         key={field}
         {...content}
-        placeholder={derived}
+        derived={derived ?? ''}
         selectTextOnFocus={leg.entry[field] === null}
-        value={leg.entry[field] ?? derived ?? ''}
+        value={leg.entry[field] ?? undefined}
         onChangeText={(text) => leg.change({ [field]: text })}
         onSubmitEditing={leg.submit}
         error={leg.errorOf(field)}

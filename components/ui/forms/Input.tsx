@@ -12,6 +12,8 @@ interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'
   inSheet?: boolean;
   /** With `multiline`: starts as one line, and grows to a few. */
   isLow?: boolean;
+  /** What the form works out. It fills the box while there is no `value`, and is its placeholder. */
+  derived?: string;
   before?: ReactNode;
   after?: ReactNode;
   onFocus?: () => void;
@@ -23,6 +25,8 @@ export function Input({
   isWrong,
   inSheet,
   isLow,
+  value,
+  derived,
   before,
   after,
   onFocus,
@@ -31,6 +35,9 @@ export function Input({
 }: InputProps): ReactElement {
   const { main, faint, accent, theme } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  // Text that arrived under the cursor would be typed onto, and not over.
+  const [derivedAtFocus, setDerivedAtFocus] = useState(derived);
+  const filled = isFocused && derived !== derivedAtFocus ? '' : derived;
   const Control = (inSheet ? SheetTextInput : TextInput) as typeof TextInput;
   return (
     <InputBox isFocused={isFocused} isWrong={isWrong}>
@@ -38,12 +45,15 @@ export function Input({
       <Control
         ref={inputRef}
         aria-label={label}
+        value={value ?? filled}
+        placeholder={derived}
         autoCorrect={false}
         keyboardAppearance={theme}
         placeholderTextColor={faint}
         selectionColor={accent}
         onFocus={() => {
           setIsFocused(true);
+          setDerivedAtFocus(derived);
           onFocus?.();
         }}
         onBlur={() => setIsFocused(false)}
