@@ -34,7 +34,13 @@ export function SortHeading<Key extends string>({
       onPress={() => onChange(orderAfterTap(order, by))}
       style={[styles.heading, align === 'right' && styles.right, style]}
     >
-      <Text kind="tag" tone={isSorted ? 'accent' : 'supporting'} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        kind="tag"
+        tone={isSorted ? 'accent' : 'supporting'}
+        align={align}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </Text>
       {isSorted && <Icon name={order.isDescending ? 'arrow-down' : 'arrow-up'} tone="accent" size="small" />}
