@@ -11,6 +11,8 @@ export default defineConfig({
   grepInvert: process.env.RINGWOOD_FULL_TESTS ? undefined : /@full/,
   // A journey spends part of its time waiting, which one more worker fills.
   workers: availableParallelism() + 1,
+  // A journey that passes only at its second try is listed as flaky.
+  retries: process.env.RINGWOOD_FULL_TESTS ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

@@ -61,5 +61,5 @@ test('Chinese turns gains red, and the choices outlast a restart', async ({ phon
   await phone.choose('Light');
   await phone.choose('简体中文');
   await phone.page.goto(`/fund/${FUNDS.money.code}`);
-  await expect(phone.fact(/^近1年/).getByText(/^\+/)).toHaveCSS('color', 'rgb(172, 24, 24)');
+  await expect(phone.fact(/^近1年涨跌幅/).getByText(/^\+/)).toHaveCSS('color', 'rgb(172, 24, 24)');
 });
